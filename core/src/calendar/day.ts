@@ -1,0 +1,47 @@
+/** A calendar day, `YYYY-MM-DD`. Days order correctly as strings. */
+export type Day = string;
+
+const MS_PER_DAY = 86_400_000;
+
+// Days have no zone, so UTC arithmetic is exact, and a rota does this thousands of times.
+function dayOfUtc(milliseconds: number): Day {
+  return new Date(milliseconds).toISOString().slice(0, 10);
+}
+
+export function addDays(day: Day, count: number): Day {
+  return dayOfUtc(Date.parse(day) + count * MS_PER_DAY);
+}
+
+/** Negative when `to` comes first. */
+export function daysBetween(from: Day, to: Day): number {
+  return (Date.parse(to) - Date.parse(from)) / MS_PER_DAY;
+}
+
+/** Monday is 1 and Sunday is 7. */
+export function weekdayOf(day: Day): number {
+  return new Date(day).getUTCDay() || 7;
+}
+
+export function dayOfMonthOf(day: Day): number {
+  return Number(day.slice(8));
+}
+
+export function startOfWeek(day: Day): Day {
+  return addDays(day, 1 - weekdayOf(day));
+}
+
+export function startOfMonth(day: Day): Day {
+  return `${day.slice(0, 8)}01`;
+}
+
+/** Lands on `dayOfMonth`, or on the last day of a month too short for it. */
+export function addMonths(
+  day: Day,
+  count: number,
+  dayOfMonth: number = dayOfMonthOf(day),
+): Day {
+  const year = Number(day.slice(0, 4));
+  const monthIndex = Number(day.slice(5, 7)) - 1 + count;
+  const lastDay = Date.UTC(year, monthIndex + 1, 0);
+  return dayOfUtc(Math.min(Date.UTC(year, monthIndex, dayOfMonth), lastDay));
+}

@@ -1,0 +1,4 @@
+export * from './day.ts';
+export * from './schedule.ts';
+export * from './wording.ts';
+export * from './zone.ts';

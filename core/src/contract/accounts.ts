@@ -1,0 +1,89 @@
+import { z } from 'zod';
+import { idField, instantField, textField } from './fields.ts';
+import { LIMITS } from './limits.ts';
+
+export const FORMER_FLATMATE = 'Former flatmate';
+export const RESET_CODE_LENGTH = 8;
+
+const emailField = textField('E-mail', LIMITS.emailLength)
+  .overwrite((text) => text.replace(/\s/g, '').toLowerCase())
+  .regex(
+    /^[^@,;:<>()[\]"\\]+@[^@,;:<>()[\]"\\]+\.[^@,;:<>()[\]"\\.]{2,}$/,
+    'Enter a valid e-mail address',
+  );
+
+// bcrypt reads 72 bytes; anything after them would be silently ignored.
+const passwordField = z
+  .string('Password is required')
+  .min(1, 'Password is required')
+  .normalize('NFC')
+  .refine(
+    (password) =>
+      new TextEncoder().encode(password).length <= LIMITS.passwordBytes,
+    `Password can be at most ${LIMITS.passwordBytes} bytes`,
+  );
+
+const newPasswordField = passwordField.min(
+  LIMITS.passwordMinLength,
+  `Password needs at least ${LIMITS.passwordMinLength} characters`,
+);
+
+export const displayNameField = textField('Name', LIMITS.nameLength);
+
+export const signUpSchema = z.object({
+  email: emailField,
+  password: newPasswordField,
+  displayName: displayNameField,
+});
+export type SignUpInput = z.infer<typeof signUpSchema>;
+
+export const signInSchema = z.object({
+  email: emailField,
+  password: passwordField,
+});
+export type SignInInput = z.infer<typeof signInSchema>;
+
+/** The address alone asks for a code; with `code` and `password` it sets the password. */
+export const resetSchema = z
+  .object({
+    email: emailField,
+    code: textField('Code', 20)
+      .overwrite((text) => text.replace(/\s/g, ''))
+      .optional(),
+    password: newPasswordField.optional(),
+  })
+  .refine(
+    ({ code, password }) => code === undefined || password !== undefined,
+    {
+      path: ['password'],
+      message: 'Password is required',
+    },
+  )
+  .refine(
+    ({ code, password }) => password === undefined || code !== undefined,
+    {
+      path: ['code'],
+      message: 'Code is required',
+    },
+  );
+export type ResetInput = z.infer<typeof resetSchema>;
+
+export const accountEditSchema = z.object({
+  displayName: displayNameField.optional(),
+  pushToken: textField('Push token', 200).nullable().optional(),
+});
+export type AccountEdit = z.infer<typeof accountEditSchema>;
+
+export const userSchema = z.object({
+  id: idField,
+  email: z.string(),
+  displayName: z.string(),
+  pushToken: z.string().nullable(),
+  createdAt: instantField,
+  /** The flat that the user is an active member of. */
+  flatId: idField.nullable(),
+});
+export type User = z.infer<typeof userSchema>;
+
+export const sessionSchema = z.object({ token: z.string(), user: userSchema });
+export type Session = z.infer<typeof sessionSchema>;

@@ -1,0 +1,81 @@
+import { z } from 'zod';
+import { readTimeZone } from '../calendar/zone.ts';
+import { findCurrency } from '../money/currency.ts';
+import { dayField, idField, instantField, textField } from './fields.ts';
+import { LIMITS } from './limits.ts';
+
+/** No 0, O, 1 or I: they are misread. */
+export const INVITE_CODE_ALPHABET = 'ABCDEFGHJKLMNPQRSTUVWXYZ23456789';
+export const INVITE_CODE_LENGTH = 6;
+
+const flatNameField = textField('Flat name', LIMITS.nameLength);
+
+const currencyField = z
+  .string('Currency is required')
+  .trim()
+  .toUpperCase()
+  .refine(
+    (code) => findCurrency(code) !== undefined,
+    'Choose a currency by its ISO code, such as EUR',
+  );
+
+const timeZoneField = z
+  .string('Time zone is required')
+  .overwrite((name) => readTimeZone(name.trim()) ?? '')
+  .min(1, 'Choose a time zone such as Europe/London');
+
+export const newFlatSchema = z.object({
+  name: flatNameField,
+  currency: currencyField,
+  timeZone: timeZoneField.default('UTC'),
+});
+export type NewFlat = z.infer<typeof newFlatSchema>;
+
+export const flatEditSchema = z.object({
+  name: flatNameField.optional(),
+  currency: currencyField.optional(),
+  timeZone: timeZoneField.optional(),
+  adminId: idField.optional(),
+});
+export type FlatEdit = z.infer<typeof flatEditSchema>;
+
+export const joinSchema = z.object({
+  code: z
+    .string('Invite code is required')
+    .overwrite((text) => text.replace(/\s/g, '').toUpperCase())
+    .regex(
+      new RegExp(`^[A-Z0-9]{${INVITE_CODE_LENGTH}}$`),
+      `An invite code has ${INVITE_CODE_LENGTH} letters or digits`,
+    ),
+});
+export type JoinInput = z.infer<typeof joinSchema>;
+
+export const flatSchema = z.object({
+  id: idField,
+  name: z.string(),
+  currency: z.string(),
+  currencyDecimals: z.int(),
+  timeZone: z.string(),
+  inviteCode: z.string(),
+  adminId: idField,
+  createdAt: instantField,
+});
+export type Flat = z.infer<typeof flatSchema>;
+
+export const memberSchema = z.object({
+  flatId: idField,
+  userId: idField,
+  displayName: z.string(),
+  role: z.enum(['admin', 'member']),
+  status: z.enum(['active', 'left']),
+  joinedAt: instantField,
+  xp: z.int(),
+  level: z.int(),
+  xpThisMonth: z.int(),
+  choresCompleted: z.int(),
+  /** Both days included. */
+  away: z.object({ from: dayField, to: dayField }).nullable(),
+  /** Known only by a name in an imported file; the admin can hand this history to a member. */
+  imported: z.boolean(),
+});
+export type Member = z.infer<typeof memberSchema>;

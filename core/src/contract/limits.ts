@@ -1,0 +1,18 @@
+export const LIMITS = {
+  nameLength: 40,
+  titleLength: 120,
+  emailLength: 254,
+  passwordMinLength: 8,
+  passwordBytes: 72,
+  activeMembers: 12,
+  amountMinor: 100_000_000,
+  weight: 10_000,
+  chores: 500,
+  shoppingItems: 2_000,
+  openPolls: 50,
+  reminders: 200,
+  recurringBills: 100,
+  bodyBytes: 100_000,
+  importBytes: 10_000_000,
+  importRows: 50_000,
+} as const;

@@ -1,0 +1,39 @@
+import { z } from 'zod';
+import { recurringBillSchema } from './bills.ts';
+import { choreSchema } from './chores.ts';
+import { flatSchema, memberSchema } from './flats.ts';
+import { ledgerSchema } from './ledger.ts';
+import { pollSchema } from './polls.ts';
+import { reminderSchema } from './reminders.ts';
+import { shoppingItemSchema } from './shopping.ts';
+
+const sectionsSchema = z.object({
+  flat: flatSchema,
+  members: z.array(memberSchema),
+  chores: z.array(choreSchema),
+  ledger: ledgerSchema,
+  bills: z.array(recurringBillSchema),
+  shopping: z.array(shoppingItemSchema),
+  polls: z.array(pollSchema),
+  reminders: z.array(reminderSchema),
+});
+export type Sections = z.infer<typeof sectionsSchema>;
+export type SectionName = keyof Sections;
+export const SECTION_NAMES: SectionName[] = sectionsSchema.keyof().options;
+
+export const syncQuerySchema = z.object({
+  since: z
+    .string()
+    .regex(/^\d{0,16}$/, 'since must be a revision')
+    .transform(Number)
+    .default(0),
+});
+export type SyncQuery = z.infer<typeof syncQuerySchema>;
+
+export const syncAnswerSchema = sectionsSchema
+  .partial()
+  .extend({ revision: z.int() });
+export type SyncAnswer = z.infer<typeof syncAnswerSchema>;
+
+/** Everything that a phone knows of its flat. */
+export type FlatSnapshot = Sections & { revision: number };

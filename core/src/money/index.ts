@@ -1,0 +1,2 @@
+export * from './currency.ts';
+export * from './ledger-state.ts';

@@ -1,0 +1,40 @@
+export type RuleErrorKind =
+  | 'invalid'
+  | 'unauthenticated'
+  | 'forbidden'
+  | 'missing'
+  | 'conflict'
+  | 'tooLarge'
+  | 'tooFast';
+
+/** A refusal whose message is fit to show. `details` join the message in the API's answer. */
+export class RuleError extends Error {
+  readonly kind: RuleErrorKind;
+  readonly details: RuleErrorDetails;
+
+  constructor(
+    kind: RuleErrorKind,
+    message: string,
+    details: RuleErrorDetails = {},
+  ) {
+    super(message);
+    this.kind = kind;
+    this.details = details;
+  }
+}
+
+export interface RuleErrorDetails {
+  field?: string;
+  /** The same request goes through with `?confirm=true`. */
+  needsConfirmation?: true;
+  /** What an idempotency key stored when it was first used. */
+  saved?: unknown;
+}
+
+/** For lookups that the surrounding logic guarantees; a miss is a bug, not bad input. */
+export function required<Value>(value: Value | null | undefined): Value {
+  if (value === undefined || value === null) {
+    throw new Error('A required value is missing');
+  }
+  return value;
+}
