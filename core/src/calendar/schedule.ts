@@ -2,6 +2,7 @@ import {
   addDays,
   addMonths,
   dayOfMonthOf,
+  daysBetween,
   weekdayOf,
   type Day,
 } from './day.ts';
@@ -71,6 +72,12 @@ export function nextDueDayAfter(
   day: Day,
 ): Day | null {
   let next = nextDueDay(schedule, dueDay);
+  if (next !== null && next < day && schedule.frequency !== 'monthly') {
+    // Years overdue must not take years of steps.
+    const period =
+      schedule.interval * (schedule.frequency === 'weekly' ? 7 : 1);
+    next = addDays(next, period * Math.floor(daysBetween(next, day) / period));
+  }
   while (next !== null && next <= day) next = nextDueDay(schedule, next);
   return next;
 }

@@ -1,1 +1,9 @@
-export {};
+export * from './editing.ts';
+export * from './even-out.ts';
+export * from './fairness.ts';
+export * from './handovers.ts';
+export * from './household.ts';
+export * from './lists.ts';
+export * from './reminder.ts';
+export * from './rota.ts';
+export * from './turns.ts';
