@@ -1,5 +1,47 @@
 import { z } from 'zod';
-import { idField } from './fields.ts';
+import {
+  dayField,
+  frequencyField,
+  idField,
+  instantField,
+  wholeNumberField,
+} from './fields.ts';
+import { costInputSchema, costSchema } from './ledger.ts';
 
-export const recurringBillSchema = z.object({ id: idField, flatId: idField });
+export const BILL_FREQUENCIES = ['daily', 'weekly', 'monthly'] as const;
+export type BillFrequency = (typeof BILL_FREQUENCIES)[number];
+
+/** `review` is a pause that began when the payer, or someone included, left. */
+export const BILL_STATUSES = ['active', 'paused', 'review'] as const;
+
+export const billIntervalField = wholeNumberField('The interval', 1, 365);
+
+export const newBillSchema = costInputSchema.extend({
+  frequency: z.enum(BILL_FREQUENCIES, 'Choose daily, weekly or monthly'),
+  interval: billIntervalField.optional(),
+  weekdays: z
+    .array(wholeNumberField('A weekday', 1, 7))
+    .max(7, 'A week has 7 days')
+    .optional(),
+  /** The next day to post on. Days up to today are posted at once. */
+  dueDay: dayField,
+});
+export type NewBill = z.infer<typeof newBillSchema>;
+
+export const billEditSchema = newBillSchema.partial();
+export type BillEdit = z.infer<typeof billEditSchema>;
+
+export const recurringBillSchema = costSchema.extend({
+  id: idField,
+  flatId: idField,
+  frequency: frequencyField,
+  interval: z.int(),
+  weekdays: z.array(z.int()),
+  dayOfMonth: z.int().nullable(),
+  dueDay: dayField,
+  lastPostedDay: dayField.nullable(),
+  status: z.enum(BILL_STATUSES),
+  createdBy: idField,
+  createdAt: instantField,
+});
 export type RecurringBill = z.infer<typeof recurringBillSchema>;

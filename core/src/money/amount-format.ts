@@ -1,0 +1,80 @@
+/** The flat's currency, with the separators of the phone that shows it. */
+export interface MoneyFormat {
+  currency: string;
+  decimals: number;
+  decimalSeparator: string;
+  groupSeparator: string;
+}
+
+const NO_BREAK_SPACE = '\u00a0';
+const MINUS = '\u2212';
+
+// A flat has one currency, so "$" is never in doubt. The others are written as their code.
+const SYMBOLS: Record<string, string> = {
+  AUD: '$',
+  BRL: 'R$',
+  CAD: '$',
+  CNY: '¥',
+  EUR: '€',
+  GBP: '£',
+  HKD: '$',
+  ILS: '₪',
+  INR: '₹',
+  JPY: '¥',
+  KRW: '₩',
+  MXN: '$',
+  NGN: '₦',
+  NZD: '$',
+  PHP: '₱',
+  SGD: '$',
+  THB: '฿',
+  TRY: '₺',
+  UAH: '₴',
+  USD: '$',
+  VND: '₫',
+};
+
+/** For text that no phone shapes, such as the server's messages. */
+export function plainMoneyFormat(flat: {
+  currency: string;
+  currencyDecimals: number;
+}): MoneyFormat {
+  return {
+    currency: flat.currency,
+    decimals: flat.currencyDecimals,
+    decimalSeparator: '.',
+    groupSeparator: ',',
+  };
+}
+
+export function currencySymbolOf(currency: string): string {
+  return SYMBOLS[currency] ?? currency;
+}
+
+/** "1,234.56", without sign or currency. */
+export function formatAmount(
+  amountMinor: number,
+  { decimals, decimalSeparator, groupSeparator }: MoneyFormat,
+): string {
+  const digits = String(Math.abs(amountMinor)).padStart(decimals + 1, '0');
+  const point = digits.length - decimals;
+  const whole = digits
+    .slice(0, point)
+    .replace(/\B(?=(\d{3})+$)/g, groupSeparator);
+  return decimals === 0
+    ? whole
+    : whole + decimalSeparator + digits.slice(point);
+}
+
+/** "€1,234.56", "−CHF 5.00". */
+export function formatMoney(amountMinor: number, format: MoneyFormat): string {
+  const symbol = SYMBOLS[format.currency] ?? format.currency + NO_BREAK_SPACE;
+  return (
+    (amountMinor < 0 ? MINUS : '') + symbol + formatAmount(amountMinor, format)
+  );
+}
+
+/** "+€6.66", "−€3.33", "€0.00". */
+export function formatNet(netMinor: number, format: MoneyFormat): string {
+  return (netMinor > 0 ? '+' : '') + formatMoney(netMinor, format);
+}

@@ -1,0 +1,86 @@
+import { describe, expect, it } from 'vitest';
+import type { Expense } from '../contract/ledger.ts';
+import {
+  changedFields,
+  costFrom,
+  editExpense,
+  leaversAffected,
+  versionOf,
+} from './entry-rules.ts';
+import { among, expense, booksOf } from './testing/fixtures.ts';
+
+const stored = (payerId: string, amountMinor: number, names: string) =>
+  ({
+    ...expense(payerId, amountMinor, among(names)),
+    description: 'Gas',
+  }) as Expense;
+
+describe('a new expense', () => {
+  const input = {
+    description: 'Gas',
+    amountMinor: 100,
+    payerId: 'A',
+    splitMethod: 'equal' as const,
+    participants: among('AB'),
+  };
+
+  it('cannot name a leaver or a stranger', () => {
+    expect(() => costFrom(input, booksOf('A', 'B'))).toThrow('has left');
+    expect(() => costFrom(input, booksOf('B', 'A'))).toThrow('has left');
+    expect(() => costFrom(input, booksOf('A'))).toThrow('not in this flat');
+  });
+});
+
+describe('an edit', () => {
+  it('keeps an expense for B alone', () => {
+    const before = stored('A', 2000, 'B');
+    expect(editExpense(before, {}, booksOf('ABC'))).toEqual(versionOf(before));
+  });
+
+  it('keeps a payer who has left, but adds no other leaver', () => {
+    const before = stored('A', 2000, 'AB');
+    const books = booksOf('B', 'AC');
+    expect(editExpense(before, { description: 'Power' }, books).payerId).toBe(
+      'A',
+    );
+    expect(() =>
+      editExpense(before, { participants: among('ABC') }, books),
+    ).toThrow('has left');
+  });
+
+  it('keeps the stored shares unless the amount or the split changes', () => {
+    const before = {
+      ...stored('A', 101, 'AB'),
+      shares: [
+        { userId: 'B', shareMinor: 51 },
+        { userId: 'A', shareMinor: 50 },
+      ],
+    };
+    const books = booksOf('AB');
+    expect(
+      editExpense(
+        before,
+        { participants: among('AB'), date: '2027-01-09' },
+        books,
+      ).shares,
+    ).toEqual(before.shares);
+
+    const after = editExpense(before, { amountMinor: 103 }, books);
+    expect(after.shares).toEqual([
+      { userId: 'A', shareMinor: 52 },
+      { userId: 'B', shareMinor: 51 },
+    ]);
+    expect(changedFields(before, after)).toEqual(['amountMinor', 'shares']);
+  });
+
+  it('concerns a leaver only when their net moves', () => {
+    const { people } = booksOf('AB', 'C');
+    const removed = [stored('A', 900, 'ABC')];
+    expect(
+      leaversAffected({ removed, added: [stored('B', 900, 'ABC')] }, people),
+    ).toEqual([]);
+    expect(
+      leaversAffected({ removed, added: [stored('A', 990, 'ABC')] }, people),
+    ).toEqual([{ userId: 'C', status: 'left' }]);
+  });
+});

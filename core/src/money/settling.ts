@@ -1,0 +1,100 @@
+import type {
+  Balance,
+  Debt,
+  Ledger,
+  PlannedPayment,
+} from '../contract/ledger.ts';
+import { sumOf } from './split.ts';
+
+export function balanceOf(balances: Balance[], userId: string): number {
+  return balances.find((balance) => balance.userId === userId)?.netMinor ?? 0;
+}
+
+export type Suggestion =
+  | { payment: PlannedPayment; reason?: undefined }
+  | {
+      payment?: undefined;
+      reason: 'firstIsSettled' | 'secondIsSettled' | 'bothOwe' | 'bothAreOwed';
+    };
+
+/** The smaller of two opposite nets, from the one who owes; otherwise why there is nothing to suggest. */
+export function suggestSettlement(
+  balances: Balance[],
+  firstId: string,
+  secondId: string,
+): Suggestion {
+  const first = balanceOf(balances, firstId);
+  const second = balanceOf(balances, secondId);
+  if (first === 0) return { reason: 'firstIsSettled' };
+  if (second === 0) return { reason: 'secondIsSettled' };
+  if (first < 0 && second < 0) return { reason: 'bothOwe' };
+  if (first > 0 && second > 0) return { reason: 'bothAreOwed' };
+  const amountMinor = Math.min(Math.abs(first), Math.abs(second));
+  return {
+    payment:
+      first < 0
+        ? { fromId: firstId, toId: secondId, amountMinor }
+        : { fromId: secondId, toId: firstId, amountMinor },
+  };
+}
+
+/** How much of a payment goes beyond what the sender owes or the receiver is owed. */
+export function overpaymentOf(
+  balances: Balance[],
+  { fromId, toId, amountMinor }: PlannedPayment,
+): number {
+  const owed = Math.min(
+    -balanceOf(balances, fromId),
+    balanceOf(balances, toId),
+  );
+  return Math.max(0, amountMinor - Math.max(0, owed));
+}
+
+export interface OwnLines {
+  owesYou: PlannedPayment[];
+  youOwe: PlannedPayment[];
+}
+
+export function ownLines(plan: PlannedPayment[], userId: string): OwnLines {
+  return {
+    owesYou: plan.filter(({ toId }) => toId === userId),
+    youOwe: plan.filter(({ fromId }) => fromId === userId),
+  };
+}
+
+export interface LineExplanation {
+  /** What the sender owes the flat as a whole. */
+  owesMinor: number;
+  /** What the flat as a whole owes the receiver. */
+  isOwedMinor: number;
+  /** The sender's other lines, and the receiver's. */
+  alsoPays: PlannedPayment[];
+  alsoReceives: PlannedPayment[];
+}
+
+/** Why the plan has this line: both people's nets, and the lines that make up the rest of them. */
+export function explainLine(
+  { balances, plan }: Pick<Ledger, 'balances' | 'plan'>,
+  { fromId, toId }: PlannedPayment,
+): LineExplanation {
+  return {
+    owesMinor: -balanceOf(balances, fromId),
+    isOwedMinor: balanceOf(balances, toId),
+    alsoPays: plan.filter(
+      (line) => line.fromId === fromId && line.toId !== toId,
+    ),
+    alsoReceives: plan.filter(
+      (line) => line.toId === toId && line.fromId !== fromId,
+    ),
+  };
+}
+
+/** How much of a line is the sender's debt to others, passed straight on to the receiver. */
+export function passedOnIn(line: PlannedPayment, senderDebts: Debt[]): number {
+  const direct = sumOf(
+    senderDebts.map(({ userId, owedMinor }) =>
+      userId === line.toId ? owedMinor : 0,
+    ),
+  );
+  return Math.max(0, line.amountMinor - Math.max(0, direct));
+}
