@@ -11,6 +11,10 @@ export default defineConfig({
         extends: true,
         test: { name: 'core', include: ['core/src/**/*.spec.ts'] },
       },
+      {
+        extends: true,
+        test: { name: 'backend', include: ['backend/src/**/*.spec.ts'] },
+      },
     ],
   },
 });

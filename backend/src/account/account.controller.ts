@@ -1,0 +1,41 @@
+import {
+  accountEditSchema,
+  confirmQuerySchema,
+  userSchema,
+  type AccountEdit,
+  type ConfirmQuery,
+  type User,
+} from '@flatmate/core';
+import { Body, Controller, Delete, Get, Patch, Query } from '@nestjs/common';
+import { Answers, CurrentCaller } from '../http/decorators.ts';
+import type { Caller } from '../write/caller.ts';
+import { AccountService } from './account.service.ts';
+
+@Controller('me')
+export class AccountController {
+  constructor(private readonly account: AccountService) {}
+
+  @Get()
+  @Answers('My account', userSchema)
+  read(@CurrentCaller() caller: Caller): Promise<User> {
+    return this.account.read(caller);
+  }
+
+  @Patch()
+  @Answers('Change my name or push token', userSchema)
+  edit(
+    @CurrentCaller() caller: Caller,
+    @Body({ schema: accountEditSchema }) edit: AccountEdit,
+  ): Promise<User> {
+    return this.account.edit(caller, edit);
+  }
+
+  @Delete()
+  @Answers('Delete my account')
+  delete(
+    @CurrentCaller() caller: Caller,
+    @Query({ schema: confirmQuerySchema }) { confirm }: ConfirmQuery,
+  ): Promise<void> {
+    return this.account.delete(caller, confirm);
+  }
+}

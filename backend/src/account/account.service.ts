@@ -1,0 +1,88 @@
+import { netOf, type AccountEdit, type User } from '@flatmate/core';
+import { Injectable } from '@nestjs/common';
+import { describeUser } from '../auth/user-answer.ts';
+import { Database, type Db } from '../db/database.ts';
+import { eraseFlatIfAbandoned } from '../db/queries/flats.ts';
+import { listMembershipsOf } from '../db/queries/memberships.ts';
+import { endSessionsOf } from '../db/queries/sessions.ts';
+import { eraseAccount, lockAccount, updateUser } from '../db/queries/users.ts';
+import type { UserRow } from '../db/schema/accounts.ts';
+import { MembersService } from '../flats/members.service.ts';
+import { Announcer } from '../live/announcer.ts';
+import type { Caller } from '../write/caller.ts';
+import type { FlatChange } from '../write/flat-change.ts';
+import { needsConfirmation, sessionEnded } from '../write/refusals.ts';
+import { Writer, type Write } from '../write/writer.ts';
+
+async function accountOf(db: Db, { userId }: Caller): Promise<UserRow> {
+  const user = await lockAccount(db, { userId });
+  if (!user) throw sessionEnded();
+  return user;
+}
+
+/** Past flats too, since they show the user's name. */
+async function openFlatsOf(
+  { db, openFlat }: Write,
+  userId: string,
+): Promise<FlatChange[]> {
+  const changes: FlatChange[] = [];
+  for (const { flatId } of await listMembershipsOf(db, { userId }))
+    changes.push(await openFlat(flatId));
+  return changes;
+}
+
+@Injectable()
+export class AccountService {
+  constructor(
+    private readonly database: Database,
+    private readonly writer: Writer,
+    private readonly members: MembersService,
+    private readonly announcer: Announcer,
+  ) {}
+
+  async read(caller: Caller): Promise<User> {
+    const { db } = this.database;
+    return describeUser(db, await accountOf(db, caller));
+  }
+
+  edit(caller: Caller, edit: AccountEdit): Promise<User> {
+    return this.writer.asUser(caller, async (write) => {
+      const user = await accountOf(write.db, caller);
+      if (edit.displayName !== undefined) {
+        for (const change of await openFlatsOf(write, user.id))
+          change.touch('members');
+      }
+      await updateUser(write.db, { userId: user.id, ...edit });
+      return describeUser(write.db, { ...user, ...edit });
+    });
+  }
+
+  async delete(caller: Caller, confirmed: boolean): Promise<void> {
+    const { userId } = caller;
+    // No key is kept: nobody is left to repeat the request.
+    await this.writer.asUser(
+      { ...caller, idempotency: null },
+      async (write) => {
+        await accountOf(write.db, caller);
+        const changes = await openFlatsOf(write, userId);
+        const unsettled = changes.find(
+          ({ flat }) => netOf(flat.ledger, userId) !== 0,
+        );
+        if (unsettled && !confirmed) {
+          throw needsConfirmation(
+            `Your balance in ${unsettled.flat.name} is not settled. It will stay there under "Former flatmate"`,
+          );
+        }
+        await eraseAccount(write.db, { userId });
+        await endSessionsOf(write.db, { userId });
+        for (const change of changes) {
+          if (change.activeMemberIds.includes(userId))
+            await this.members.moveOut(change, userId);
+          change.touch('members');
+          await eraseFlatIfAbandoned(write.db, { flatId: change.flat.id });
+        }
+      },
+    );
+    this.announcer.announce({ type: 'access', userId });
+  }
+}

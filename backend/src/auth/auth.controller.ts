@@ -1,0 +1,69 @@
+import {
+  resetSchema,
+  sessionSchema,
+  signInSchema,
+  signUpSchema,
+  type ResetInput,
+  type Session,
+  type SignInInput,
+  type SignUpInput,
+} from '@flatmate/core';
+import { Body, Controller, Ip, Post, Res } from '@nestjs/common';
+import { ApiAcceptedResponse } from '@nestjs/swagger';
+import type { FastifyReply } from 'fastify';
+import { Answers, CurrentCaller, NoSession } from '../http/decorators.ts';
+import type { Caller } from '../write/caller.ts';
+import { ResetService } from './reset.service.ts';
+import { SignInService } from './sign-in.service.ts';
+
+@Controller('auth')
+export class AuthController {
+  constructor(
+    private readonly accounts: SignInService,
+    private readonly resets: ResetService,
+  ) {}
+
+  @Post('signup')
+  @NoSession()
+  @Answers('Create an account', sessionSchema, 201)
+  signUp(
+    @Body({ schema: signUpSchema }) input: SignUpInput,
+    @Ip() address: string,
+  ): Promise<Session> {
+    return this.accounts.signUp(input, address);
+  }
+
+  @Post('login')
+  @NoSession()
+  @Answers('Sign in', sessionSchema)
+  signIn(
+    @Body({ schema: signInSchema }) input: SignInInput,
+    @Ip() address: string,
+  ): Promise<Session> {
+    return this.accounts.signIn(input, address);
+  }
+
+  @Post('logout')
+  @Answers('End this session')
+  signOut(@CurrentCaller() caller: Caller): Promise<void> {
+    return this.accounts.signOut(caller);
+  }
+
+  @Post('reset')
+  @NoSession()
+  @Answers('Mail a reset code, or set a new password with it', sessionSchema)
+  @ApiAcceptedResponse({
+    description: 'A code is on its way, if the address has an account',
+  })
+  async reset(
+    @Body({ schema: resetSchema }) { email, code, password }: ResetInput,
+    @Ip() address: string,
+    @Res({ passthrough: true }) reply: FastifyReply,
+  ): Promise<Session | { message: string }> {
+    if (code !== undefined && password !== undefined)
+      return this.resets.setPassword({ email, code, password });
+    await this.resets.requestCode(email, address);
+    void reply.status(202);
+    return { message: 'If that address has an account, a code is on its way' };
+  }
+}

@@ -1,0 +1,69 @@
+import { randomUUID } from 'node:crypto';
+import postgres from 'postgres';
+import { rethrowAsFailure } from '../failure.ts';
+import {
+  asText,
+  TIME_TYPE_IDS,
+  TRANSACTION_MODES,
+  type Driver,
+  type Run,
+  type Statement,
+} from './driver.ts';
+
+const CHANNEL = 'flatmate';
+const JSON_TYPE_IDS = [114, 3802];
+
+function runnerOn(connection: Pick<postgres.Sql, 'unsafe'>): Run {
+  return <Row>({
+    text,
+    parameters = [],
+    asArrays,
+    reuse = false,
+  }: Statement) => {
+    const query = connection.unsafe(text, parameters, { prepare: reuse });
+    return (asArrays ? query.values() : query).catch(
+      rethrowAsFailure,
+    ) as Promise<unknown> as Promise<Row[]>;
+  };
+}
+
+export function connectToPostgres(url: string): Driver {
+  const pool = postgres(url, {
+    connect_timeout: 5,
+    backoff: () => 0.5,
+    onnotice: () => undefined,
+    connection: {
+      TimeZone: 'UTC',
+      DateStyle: 'ISO',
+      application_name: 'flatmate',
+    },
+  });
+  for (const id of TIME_TYPE_IDS) pool.options.parsers[id] = asText;
+  for (const id of [...TIME_TYPE_IDS, ...JSON_TYPE_IDS])
+    pool.options.serializers[id] = asText;
+  const serverId = randomUUID();
+
+  return {
+    run: runnerOn(pool),
+    async transaction(mode, work) {
+      // Wrapped, because `begin` treats a returned array as queries to run.
+      const { result } = await pool
+        .begin(TRANSACTION_MODES[mode], async (connection) => ({
+          result: await work(runnerOn(connection)),
+        }))
+        .catch(rethrowAsFailure);
+      return result;
+    },
+    async broadcast(message) {
+      await pool.notify(CHANNEL, serverId + message).catch(rethrowAsFailure);
+    },
+    async listen({ onMessage, onGap }) {
+      const receive = (payload: string): void => {
+        if (!payload.startsWith(serverId))
+          onMessage(payload.slice(serverId.length));
+      };
+      await pool.listen(CHANNEL, receive, onGap);
+    },
+    close: () => pool.end({ timeout: 5 }),
+  };
+}

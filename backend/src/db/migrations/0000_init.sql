@@ -1,0 +1,95 @@
+CREATE TABLE "attempts" (
+	"key" text PRIMARY KEY NOT NULL,
+	"count" integer NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "idempotency_keys" (
+	"user_id" uuid NOT NULL,
+	"key" uuid NOT NULL,
+	"request_hash" text NOT NULL,
+	"answer" text NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "idempotency_keys_user_id_key_pk" PRIMARY KEY("user_id","key")
+);
+--> statement-breakpoint
+CREATE TABLE "reset_codes" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"code_hash" text NOT NULL,
+	"tries_left" integer NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "secrets" (
+	"name" text PRIMARY KEY NOT NULL,
+	"value" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"email" text,
+	"display_name" text NOT NULL,
+	"password_hash" text,
+	"push_token" text,
+	"imported" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "users_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "flats" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"currency" text NOT NULL,
+	"currency_decimals" integer NOT NULL,
+	"time_zone" text NOT NULL,
+	"invite_code" text NOT NULL,
+	"admin_id" uuid NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"revision" bigint NOT NULL,
+	"section_revisions" jsonb NOT NULL,
+	"ledger" jsonb NOT NULL,
+	"next_midnight_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "flats_inviteCode_unique" UNIQUE("invite_code")
+);
+--> statement-breakpoint
+CREATE TABLE "memberships" (
+	"flat_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"join_order" integer NOT NULL,
+	"status" text NOT NULL,
+	"joined_at" timestamp with time zone NOT NULL,
+	"xp" integer DEFAULT 0 NOT NULL,
+	"chores_completed" integer DEFAULT 0 NOT NULL,
+	"away_from" date,
+	"away_to" date,
+	CONSTRAINT "memberships_flat_id_user_id_pk" PRIMARY KEY("flat_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "xp_events" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"flat_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"amount" integer NOT NULL,
+	"reason" text NOT NULL,
+	"source_id" uuid NOT NULL,
+	"day" date NOT NULL,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "reset_codes" ADD CONSTRAINT "reset_codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memberships" ADD CONSTRAINT "memberships_flat_id_flats_id_fk" FOREIGN KEY ("flat_id") REFERENCES "public"."flats"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "xp_events" ADD CONSTRAINT "xp_events_flat_id_flats_id_fk" FOREIGN KEY ("flat_id") REFERENCES "public"."flats"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "flats_next_midnight_at_index" ON "flats" USING btree ("next_midnight_at");--> statement-breakpoint
+CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "one_flat_at_a_time" ON "memberships" USING btree ("user_id") WHERE status = 'active';--> statement-breakpoint
+CREATE INDEX "xp_events_flat_id_user_id_day_reason_index" ON "xp_events" USING btree ("flat_id","user_id","day","reason");--> statement-breakpoint
+CREATE INDEX "xp_events_source_id_index" ON "xp_events" USING btree ("source_id");

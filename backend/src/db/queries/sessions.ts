@@ -1,0 +1,73 @@
+import { and, eq, sql } from 'drizzle-orm';
+import type { Db } from '../database.ts';
+import { param, prepared } from '../prepared.ts';
+import { secrets, sessions, type SessionRow } from '../schema/accounts.ts';
+import { flats, memberships } from '../schema/flats.ts';
+
+export interface SessionState {
+  userId: string;
+  flatId: string | null;
+  flatRevision: number | null;
+}
+
+const sessionState = prepared((db) =>
+  db
+    .select({
+      userId: sessions.userId,
+      flatId: flats.id,
+      flatRevision: flats.revision,
+    })
+    .from(sessions)
+    .leftJoin(
+      memberships,
+      and(
+        eq(memberships.userId, sessions.userId),
+        sql`${memberships.status} = 'active'`,
+      ),
+    )
+    .leftJoin(flats, eq(flats.id, memberships.flatId))
+    .where(eq(sessions.id, param('sessionId'))),
+);
+
+/** Brings the flat's revision along, so that a sync with nothing new needs no other query. */
+export async function findSessionState(
+  db: Db,
+  { sessionId }: { sessionId: string },
+): Promise<SessionState | undefined> {
+  const [state] = await sessionState(db, { sessionId });
+  return state;
+}
+
+export async function createSession(
+  db: Db,
+  session: SessionRow,
+): Promise<void> {
+  await db.insert(sessions).values(session);
+}
+
+export async function endSession(
+  db: Db,
+  { sessionId }: { sessionId: string },
+): Promise<void> {
+  await db.delete(sessions).where(eq(sessions.id, sessionId));
+}
+
+export async function endSessionsOf(
+  db: Db,
+  { userId }: { userId: string },
+): Promise<void> {
+  await db.delete(sessions).where(eq(sessions.userId, userId));
+}
+
+/** Stores `candidate` unless there is a secret already. */
+export async function keepSecret(
+  db: Db,
+  { name, candidate }: { name: string; candidate: string },
+): Promise<string> {
+  await db
+    .insert(secrets)
+    .values({ name, value: candidate })
+    .onConflictDoNothing();
+  const [kept] = await db.select().from(secrets).where(eq(secrets.name, name));
+  return kept?.value ?? candidate;
+}

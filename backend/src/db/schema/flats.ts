@@ -1,0 +1,67 @@
+import type { LedgerState, SectionName } from '@flatmate/core';
+import { sql } from 'drizzle-orm';
+import {
+  bigint,
+  date,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { instant, jsonDocument } from '../columns.ts';
+import { users } from './accounts.ts';
+
+/** A shared home. Every write locks this row, so a flat's changes happen one at a time. */
+export const flats = pgTable(
+  'flats',
+  {
+    id: uuid().primaryKey(),
+    name: text().notNull(),
+    currency: text().notNull(),
+    currencyDecimals: integer().notNull(),
+    timeZone: text().notNull(),
+    inviteCode: text().notNull().unique(),
+    adminId: uuid().notNull(),
+    createdAt: instant().notNull(),
+    revision: bigint({ mode: 'number' }).notNull(),
+    /** The revision at which each section last changed. */
+    sectionRevisions: jsonDocument()
+      .$type<Record<SectionName, number>>()
+      .notNull(),
+    ledger: jsonDocument().$type<LedgerState>().notNull(),
+    nextMidnightAt: instant().notNull(),
+  },
+  (table) => [index().on(table.nextMidnightAt)],
+);
+export type FlatRow = typeof flats.$inferSelect;
+
+/** Who lives or has lived in a flat. A leaver keeps the row, and with it their place and XP. */
+export const memberships = pgTable(
+  'memberships',
+  {
+    flatId: uuid()
+      .notNull()
+      .references(() => flats.id, { onDelete: 'cascade' }),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    joinOrder: integer().notNull(),
+    status: text({ enum: ['active', 'left'] }).notNull(),
+    joinedAt: instant().notNull(),
+    xp: integer().notNull().default(0),
+    choresCompleted: integer().notNull().default(0),
+    awayFrom: date(),
+    awayTo: date(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.flatId, table.userId] }),
+    index().on(table.userId),
+    uniqueIndex('one_flat_at_a_time')
+      .on(table.userId)
+      .where(sql`status = 'active'`),
+  ],
+);
+export type MembershipRow = typeof memberships.$inferSelect;

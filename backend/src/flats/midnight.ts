@@ -1,0 +1,25 @@
+import { addDays, dayAt, startOfDay } from '@flatmate/core';
+import { listFlatIdsPastMidnight } from '../db/queries/flats.ts';
+import type { TimedJob } from '../timed-work/timed-work.ts';
+import type { FlatChange } from '../write/flat-change.ts';
+
+export function nextMidnight(now: Date, timeZone: string): string {
+  return startOfDay(addDays(dayAt(now, timeZone), 1), timeZone).toISOString();
+}
+
+/** Stamps the sections whose content depends on the date. */
+export async function beginNewDay(change: FlatChange): Promise<void> {
+  await change.updateFlat({
+    nextMidnightAt: nextMidnight(change.now, change.flat.timeZone),
+  });
+  change.touch('members', 'chores', 'polls');
+}
+
+export const midnightJob: TimedJob = {
+  name: 'Beginning a new day',
+  listDueFlatIds: listFlatIdsPastMidnight,
+  async run(change) {
+    if (change.flat.nextMidnightAt <= change.now.toISOString())
+      await beginNewDay(change);
+  },
+};

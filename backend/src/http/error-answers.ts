@@ -1,0 +1,101 @@
+import {
+  LIMITS,
+  RuleError,
+  type ErrorAnswer,
+  type RuleErrorKind,
+} from '@flatmate/core';
+import {
+  Catch,
+  HttpException,
+  StandardSchemaValidationPipe,
+  type ArgumentsHost,
+  type ExceptionFilter,
+} from '@nestjs/common';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import { databaseFailureOf } from '../db/failure.ts';
+import { logFailure } from '../log.ts';
+
+const STATUS_OF: Record<RuleErrorKind, number> = {
+  invalid: 400,
+  unauthenticated: 401,
+  forbidden: 403,
+  missing: 404,
+  conflict: 409,
+  tooLarge: 413,
+  tooFast: 429,
+};
+
+export class Validation extends StandardSchemaValidationPipe {
+  constructor() {
+    super({
+      exceptionFactory: ([issue]) => {
+        const field = issue?.path?.join('.') || undefined;
+        const message = issue?.message ?? 'Invalid input';
+        // Zod's stock messages do not say which field they are about.
+        const isStock =
+          field !== undefined && /^(Invalid|Too (big|small))/.test(message);
+        return new RuleError(
+          'invalid',
+          isStock ? `${field}: ${message}` : message,
+          { field },
+        );
+      },
+    });
+  }
+
+  /** The schemas copy only the keys that they know, and this walk overflows the stack on deep nesting. */
+  protected override stripProtoKeys(): void {}
+}
+
+function frameworkStatusOf(error: unknown): number {
+  if (error instanceof HttpException) return error.getStatus();
+  return error instanceof Error && 'statusCode' in error
+    ? Number(error.statusCode)
+    : 500;
+}
+
+function answerTo(
+  error: unknown,
+  request: FastifyRequest,
+): [status: number, ErrorAnswer] {
+  if (error instanceof RuleError)
+    return [
+      STATUS_OF[error.kind],
+      { message: error.message, ...error.details },
+    ];
+
+  const status = frameworkStatusOf(error);
+  if (status === 404) return [status, { message: 'There is no such route' }];
+  if (status === 413) {
+    const message = request.routeOptions.config.takesFile
+      ? `A file can be at most ${LIMITS.importBytes / 1e6} MB`
+      : `A request can be at most ${LIMITS.bodyBytes / 1e3} kB`;
+    return [status, { message }];
+  }
+  if (status < 500) return [status, { message: (error as Error).message }];
+
+  logFailure(`${request.method} ${request.routeOptions.url}`, error);
+  return databaseFailureOf(error)?.isTemporary
+    ? [
+        503,
+        {
+          message:
+            'The server cannot use its database just now. Try again shortly',
+        },
+      ]
+    : [500, { message: 'Something went wrong on the server. Try again' }];
+}
+
+@Catch()
+export class ErrorAnswers implements ExceptionFilter {
+  catch(error: unknown, host: ArgumentsHost): void {
+    const http = host.switchToHttp();
+    const [status, answer] = answerTo(error, http.getRequest<FastifyRequest>());
+    void http
+      .getResponse<FastifyReply>()
+      .status(status)
+      .removeHeader('content-disposition')
+      .type('application/json')
+      .send(answer);
+  }
+}

@@ -1,0 +1,40 @@
+import { extname } from 'node:path';
+import helmet from '@fastify/helmet';
+import staticFiles from '@fastify/static';
+import type { FastifyInstance } from 'fastify';
+import { WEB_APP_DIR } from '../paths.ts';
+
+/** Serves the app's web build. Register it under /app. */
+export async function webApp(fastify: FastifyInstance): Promise<void> {
+  await fastify.register(helmet, {
+    contentSecurityPolicy: {
+      directives: {
+        // The sign-in screen takes another server's address, and a home server may have no HTTPS.
+        connectSrc: ["'self'", 'http:', 'https:', 'ws:', 'wss:'],
+        upgradeInsecureRequests: null,
+      },
+    },
+    strictTransportSecurity: { includeSubDomains: false },
+  });
+  await fastify.register(staticFiles, {
+    root: WEB_APP_DIR,
+    // Expo exports fonts under the package manager's dot-folder.
+    dotfiles: 'allow',
+    cacheControl: false,
+    setHeaders: (reply, path) => {
+      const isNamedByContent = /[.-][0-9a-f]{32}\b/.test(path);
+      void reply.header(
+        'cache-control',
+        isNamedByContent ? 'public, max-age=31536000, immutable' : 'no-cache',
+      );
+    },
+  });
+  fastify.setNotFoundHandler((request, reply) => {
+    const isScreen =
+      request.method === 'GET' &&
+      extname(request.url.replace(/\?.*/, '')) === '';
+    return isScreen
+      ? reply.sendFile('index.html')
+      : reply.status(404).send({ message: 'There is no such file' });
+  });
+}

@@ -1,0 +1,75 @@
+import 'reflect-metadata';
+import type { AddressInfo } from 'node:net';
+import compress from '@fastify/compress';
+import { NestFactory } from '@nestjs/core';
+import {
+  FastifyAdapter,
+  type NestFastifyApplication,
+} from '@nestjs/platform-fastify';
+import { AppModule, type Surroundings } from './app.module.ts';
+import { ErrorAnswers, Validation } from './http/error-answers.ts';
+import { serveOpenApi } from './http/openapi.ts';
+import { readRequestBodies } from './http/request-bodies.ts';
+import { webApp } from './http/web-app.ts';
+import { TimedWork } from './timed-work/timed-work.ts';
+
+const REQUEST_TIMEOUT_MS = 120_000;
+
+export interface RunningServer {
+  port: number;
+  /** Does the timed work that is due, without waiting for its next round. */
+  runDueWork(): Promise<void>;
+  /** Finishes what is under way. The database stays open. */
+  close(): Promise<void>;
+}
+
+export async function startServer(
+  surroundings: Surroundings,
+): Promise<RunningServer> {
+  const { port, host, trustedProxies } = surroundings.settings;
+  const adapter = new FastifyAdapter({
+    trustProxy: trustedProxies.length > 0 && trustedProxies,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    skipMiddie: true,
+  });
+  const app = await NestFactory.create<NestFastifyApplication>(
+    AppModule.within(surroundings),
+    adapter,
+    {
+      bodyParser: false,
+      abortOnError: false,
+      logger: ['error', 'warn'],
+    },
+  );
+  const fastify = adapter.getInstance();
+  readRequestBodies(fastify);
+  fastify.addHook('onRequest', (_request, reply, done) => {
+    void reply
+      .header('cache-control', 'no-store')
+      .header('x-content-type-options', 'nosniff');
+    done();
+  });
+  await app.register(compress, {
+    encodings: ['gzip'],
+    globalDecompression: false,
+  });
+  await app.register(webApp, { prefix: '/app' });
+  // Sessions are bearer tokens, never cookies, so another origin gains nothing by asking.
+  app.enableCors({
+    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    maxAge: 86_400,
+  });
+  app.useGlobalPipes(new Validation());
+  app.useGlobalFilters(new ErrorAnswers());
+  serveOpenApi(app);
+
+  await app.listen(port, host).catch(async (error: unknown) => {
+    await app.close();
+    throw error;
+  });
+  return {
+    port: (app.getHttpServer().address() as AddressInfo).port,
+    runDueWork: () => app.get(TimedWork).runDue(),
+    close: () => app.close(),
+  };
+}

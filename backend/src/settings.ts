@@ -1,0 +1,81 @@
+import { resolve } from 'node:path';
+import envPaths from 'env-paths';
+import { z } from 'zod';
+import { OperatorError } from './operator-error.ts';
+
+export abstract class Settings {
+  abstract port: number;
+  abstract host: string;
+  abstract dataDir: string;
+  abstract databaseUrl: string | undefined;
+  abstract smtpUrl: string | undefined;
+  abstract mailFrom: string;
+  abstract rateLimitPerMinute: number;
+  abstract trustedProxies: string[];
+  abstract passwordCost: number;
+}
+
+const PASSWORD_COST = 12;
+
+const addressList = z
+  .string()
+  .transform((list) => list.split(',').map((address) => address.trim()))
+  .pipe(
+    z.array(
+      z.union(
+        [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
+        'must list addresses or ranges, such as 127.0.0.1,10.0.0.0/8',
+      ),
+    ),
+  );
+
+const environmentSchema = z.object({
+  PORT: z.coerce
+    .number('must be a number from 0 to 65535')
+    .int()
+    .min(0)
+    .max(65535)
+    .default(3000),
+  HOST: z.string().default('127.0.0.1'),
+  DATA_DIR: z.string().default(envPaths('flatmate', { suffix: '' }).data),
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//, 'must begin with postgres://')
+    .optional(),
+  SMTP_URL: z
+    .string()
+    .regex(/^smtps?:\/\//, 'must begin with smtp:// or smtps://')
+    .optional(),
+  MAIL_FROM: z.string().default('Flatmate <flatmate@localhost>'),
+  RATE_LIMIT_PER_MINUTE: z.coerce
+    .number('must be a positive number')
+    .int()
+    .positive()
+    .default(600),
+  TRUST_PROXY: addressList.default([]),
+});
+
+export function readSettings(environment: NodeJS.ProcessEnv): Settings {
+  const given = Object.entries(environment).filter(([, value]) => value !== '');
+  const { data, error } = environmentSchema.safeParse(
+    Object.fromEntries(given),
+  );
+  if (error) {
+    throw new OperatorError(
+      error.issues
+        .map(({ path, message }) => `${String(path[0])}: ${message}`)
+        .join('\n'),
+    );
+  }
+  return {
+    port: data.PORT,
+    host: data.HOST,
+    dataDir: resolve(data.DATA_DIR),
+    databaseUrl: data.DATABASE_URL,
+    smtpUrl: data.SMTP_URL,
+    mailFrom: data.MAIL_FROM,
+    rateLimitPerMinute: data.RATE_LIMIT_PER_MINUTE,
+    trustedProxies: data.TRUST_PROXY,
+    passwordCost: PASSWORD_COST,
+  };
+}

@@ -1,0 +1,118 @@
+import {
+  dayAt,
+  required,
+  SECTION_NAMES,
+  type SectionName,
+} from '@flatmate/core';
+import { Injectable } from '@nestjs/common';
+import { LRUCache } from 'lru-cache';
+import { Clock } from '../clock.ts';
+import { Database } from '../db/database.ts';
+import { findFlat } from '../db/queries/flats.ts';
+import type { Caller } from '../write/caller.ts';
+import { flatIdOf, found } from '../write/refusals.ts';
+import { SectionRegistry, type LoadedSection } from './section-registry.ts';
+
+const CACHE_CHARACTERS = 24_000_000;
+
+/** One flat as of one revision, with the sections that have been asked for. */
+interface CachedFlat {
+  revision: number;
+  sectionRevisions: Record<SectionName, number>;
+  sections: Partial<Record<SectionName, LoadedSection>>;
+}
+
+function changedSince(
+  { revision, sectionRevisions }: Omit<CachedFlat, 'sections'>,
+  since: number,
+): SectionName[] {
+  return SECTION_NAMES.filter(
+    (name) => since > revision || sectionRevisions[name] > since,
+  );
+}
+
+@Injectable()
+export class SyncService {
+  readonly #flats = new LRUCache<string, CachedFlat>({
+    maxSize: CACHE_CHARACTERS,
+    sizeCalculation: ({ sections }) =>
+      Object.values(sections).reduce((total, { size }) => total + size, 1),
+  });
+  /** A change sends every phone in the flat here at once; they share one reading. */
+  readonly #readings = new Map<string, Promise<CachedFlat>>();
+
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+    private readonly registry: SectionRegistry,
+  ) {}
+
+  /** The answer as JSON text, joined from the sections' cached text. */
+  async read(
+    caller: Caller,
+    namedFlatId: string,
+    since: number,
+  ): Promise<string> {
+    const flatId = flatIdOf(caller, namedFlatId);
+    const revision = required(caller.flatRevision);
+    if (since === revision) return `{"revision":${revision}}`;
+
+    const flat =
+      this.#cached(flatId, revision, since) ??
+      (await this.#readOnce(flatId, revision, since));
+    const reader = { userId: caller.userId, now: this.clock.now() };
+    const sections = changedSince(flat, since).map(
+      (name) => `,"${name}":${required(flat.sections[name]).render(reader)}`,
+    );
+    return `{"revision":${flat.revision}${sections.join('')}}`;
+  }
+
+  #cached(
+    flatId: string,
+    revision: number,
+    since: number,
+  ): CachedFlat | undefined {
+    const flat = this.#flats.get(flatId);
+    const isEnough =
+      flat?.revision === revision &&
+      changedSince(flat, since).every((name) => flat.sections[name]);
+    return isEnough ? flat : undefined;
+  }
+
+  #readOnce(
+    flatId: string,
+    revision: number,
+    since: number,
+  ): Promise<CachedFlat> {
+    const key = `${flatId} ${revision} ${since}`;
+    const reading =
+      this.#readings.get(key) ??
+      this.#read(flatId, since).finally(() => this.#readings.delete(key));
+    this.#readings.set(key, reading);
+    return reading;
+  }
+
+  #read(flatId: string, since: number): Promise<CachedFlat> {
+    return this.database.snapshot(async (db) => {
+      const flat = found(await findFlat(db, { flatId }), 'flat');
+      const { revision, sectionRevisions } = flat;
+      const now = this.clock.now();
+      const view = { db, flat, now, today: dayAt(now, flat.timeZone) };
+      const previous = this.#flats.peek(flatId);
+      const wanted = changedSince(flat, since);
+      const sections: CachedFlat['sections'] = {};
+      for (const name of SECTION_NAMES) {
+        const kept =
+          previous?.sectionRevisions[name] === sectionRevisions[name]
+            ? previous.sections[name]
+            : undefined;
+        if (kept) sections[name] = kept;
+        else if (wanted.includes(name))
+          sections[name] = await this.registry.load(name, view);
+      }
+      const cached = { revision, sectionRevisions, sections };
+      this.#flats.set(flatId, cached);
+      return cached;
+    });
+  }
+}

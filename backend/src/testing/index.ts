@@ -1,0 +1,3 @@
+export * from './api-client.ts';
+export * from './test-database.ts';
+export * from './test-server.ts';

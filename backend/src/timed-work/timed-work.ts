@@ -1,0 +1,69 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { Injectable, type BeforeApplicationShutdown } from '@nestjs/common';
+import { Interval } from '@nestjs/schedule';
+import { Clock } from '../clock.ts';
+import { Database, type Db } from '../db/database.ts';
+import { logFailure } from '../log.ts';
+import type { FlatChange } from '../write/flat-change.ts';
+import { Writer } from '../write/writer.ts';
+
+const CHECK_EVERY_MS = 2_000;
+
+export interface TimedJob {
+  name: string;
+  /** Runs every two seconds, so it must be one indexed, prepared query. */
+  listDueFlatIds(db: Db, where: { now: string }): Promise<string[]>;
+  /** Must read again what is due. The flat's lock is the claim: another server may have just done the work. */
+  run(change: FlatChange): Promise<void>;
+}
+
+@Injectable()
+export class TimedWork implements BeforeApplicationShutdown {
+  readonly #jobs: TimedJob[] = [];
+  #round: Promise<void> | null = null;
+
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+    private readonly writer: Writer,
+  ) {}
+
+  add(job: TimedJob): void {
+    this.#jobs.push(job);
+  }
+
+  /** Resolves once a round that began after this call has ended. */
+  async runDue(): Promise<void> {
+    await this.#round;
+    this.startRound();
+    await this.#round;
+  }
+
+  @Interval(CHECK_EVERY_MS)
+  startRound(): void {
+    this.#round ??= this.#runJobs().finally(() => (this.#round = null));
+  }
+
+  async beforeApplicationShutdown(): Promise<void> {
+    this.#jobs.length = 0;
+    await this.#round;
+  }
+
+  async #runJobs(): Promise<void> {
+    for (const job of this.#jobs) {
+      const report = (error: unknown): void => logFailure(job.name, error);
+      const flatIds = await job
+        .listDueFlatIds(this.database.db, {
+          now: this.clock.now().toISOString(),
+        })
+        .catch(report);
+      for (const flatId of new Set(flatIds ?? [])) {
+        await this.writer
+          .asServer(flatId, (change) => job.run(change))
+          .catch(report);
+        // The embedded database never waits for I/O, so requests get in only if let in.
+        await nextTurn();
+      }
+    }
+  }
+}

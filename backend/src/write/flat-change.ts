@@ -1,0 +1,147 @@
+import {
+  dayAt,
+  RuleError,
+  type Day,
+  type LedgerState,
+  type PushMessage,
+  type SectionName,
+} from '@flatmate/core';
+import type { Db } from '../db/database.ts';
+import {
+  stampFlat,
+  updateFlat,
+  type FlatDetails,
+} from '../db/queries/flats.ts';
+import {
+  createMembership,
+  updateMembership,
+  type Resident,
+} from '../db/queries/memberships.ts';
+import type { FlatRow } from '../db/schema/flats.ts';
+import type { Announcement } from '../live/announcement.ts';
+
+/** One locked flat inside a write. `flat` and `members` stay current as long as they are changed through this. */
+export class FlatChange {
+  readonly db: Db;
+  readonly flat: FlatRow;
+  /** In join order, leavers included. */
+  readonly members: Resident[];
+  readonly now: Date;
+  readonly #touched = new Set<SectionName>();
+  readonly #announcements: Announcement[] = [];
+  #ledgerChanged = false;
+
+  constructor({
+    db,
+    flat,
+    members,
+    now,
+  }: Pick<FlatChange, 'db' | 'flat' | 'members' | 'now'>) {
+    this.db = db;
+    this.flat = flat;
+    this.members = members;
+    this.now = now;
+  }
+
+  get today(): Day {
+    return dayAt(this.now, this.flat.timeZone);
+  }
+
+  /** In join order. */
+  get activeMemberIds(): string[] {
+    return this.members
+      .filter(({ status }) => status === 'active')
+      .map(({ userId }) => userId);
+  }
+
+  /** Someone who lives or has lived here. `field` is where the request named them. */
+  member(userId: string, field?: string): Resident {
+    const member = this.members.find(
+      (candidate) => candidate.userId === userId,
+    );
+    if (!member)
+      throw new RuleError('missing', 'That person is not in this flat', {
+        field,
+      });
+    return member;
+  }
+
+  activeMember(userId: string, field?: string): Resident {
+    const member = this.member(userId, field);
+    if (member.status !== 'active')
+      throw new RuleError('invalid', 'That person has left the flat', {
+        field,
+      });
+    return member;
+  }
+
+  requireAdmin(userId: string, action: string): void {
+    if (userId !== this.flat.adminId)
+      throw new RuleError('forbidden', `Only the admin can ${action}`);
+  }
+
+  /** Marks sections for phones to fetch again. A write that touches none leaves the revision alone. */
+  touch(...sections: SectionName[]): void {
+    for (const section of sections) this.#touched.add(section);
+  }
+
+  setLedger(ledger: LedgerState): void {
+    this.flat.ledger = ledger;
+    this.#ledgerChanged = true;
+    this.touch('ledger');
+  }
+
+  async updateFlat(details: Partial<FlatDetails>): Promise<void> {
+    await updateFlat(this.db, { flatId: this.flat.id, ...details });
+    Object.assign(this.flat, details);
+    this.touch('flat');
+  }
+
+  async addMember(userId: string, status: Resident['status']): Promise<void> {
+    const joinOrder = (this.members.at(-1)?.joinOrder ?? 0) + 1;
+    const member = { userId, joinOrder, status, awayFrom: null, awayTo: null };
+    await createMembership(this.db, {
+      ...member,
+      flatId: this.flat.id,
+      joinedAt: this.now.toISOString(),
+    });
+    this.members.push(member);
+    this.touch('members');
+  }
+
+  async updateMember(
+    userId: string,
+    changes: Partial<Pick<Resident, 'status' | 'awayFrom' | 'awayTo'>>,
+  ): Promise<void> {
+    await updateMembership(this.db, {
+      flatId: this.flat.id,
+      userId,
+      ...changes,
+    });
+    Object.assign(this.member(userId), changes);
+    this.touch('members');
+  }
+
+  /** Delivered once the write has committed. */
+  push(userIds: string[], message: PushMessage): void {
+    this.announce({ type: 'push', userIds, message });
+  }
+
+  announce(announcement: Announcement): void {
+    this.#announcements.push(announcement);
+  }
+
+  /** Raises the revision, and returns what to announce after the commit. */
+  async finish(): Promise<Announcement[]> {
+    if (this.#touched.size === 0) return this.#announcements;
+    const { flat } = this;
+    flat.revision += 1;
+    for (const section of this.#touched)
+      flat.sectionRevisions[section] = flat.revision;
+    await stampFlat(this.db, { flat, withLedger: this.#ledgerChanged });
+    return [
+      { type: 'changed', flatId: flat.id, revision: flat.revision },
+      ...this.#announcements,
+    ];
+  }
+}

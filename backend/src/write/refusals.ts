@@ -1,0 +1,37 @@
+import { RuleError } from '@flatmate/core';
+import type { Caller } from './caller.ts';
+
+/** Another flat's record is as unknown as one that never existed. */
+export function found<Record>(
+  record: Record | null | undefined,
+  noun: string,
+): Record {
+  if (record === undefined || record === null)
+    throw new RuleError('missing', `That ${noun} was not found`);
+  return record;
+}
+
+export function notInFlat(): RuleError {
+  return new RuleError('missing', 'You are not a member of this flat');
+}
+
+export function sessionEnded(): RuleError {
+  return new RuleError(
+    'unauthenticated',
+    'Your session has ended. Sign in again',
+  );
+}
+
+/** The caller's flat; where a route names a flat, it must be that one. */
+export function flatIdOf(
+  caller: Caller,
+  namedFlatId: string | null = caller.flatId,
+): string {
+  if (caller.flatId === null || caller.flatId !== namedFlatId)
+    throw notInFlat();
+  return caller.flatId;
+}
+
+export function needsConfirmation(message: string): RuleError {
+  return new RuleError('conflict', message, { needsConfirmation: true });
+}
