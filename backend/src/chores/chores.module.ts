@@ -1,4 +1,14 @@
 import { Module } from '@nestjs/common';
+import { ChoresController } from './chores.controller.ts';
+import { ChoresService } from './chores.service.ts';
+import { HistoryService } from './history.service.ts';
+import { RotaController } from './rota.controller.ts';
+import { RotaService } from './rota.service.ts';
+import { TurnsController } from './turns.controller.ts';
+import { TurnsService } from './turns.service.ts';
 
-@Module({})
+@Module({
+  controllers: [ChoresController, TurnsController, RotaController],
+  providers: [ChoresService, TurnsService, RotaService, HistoryService],
+})
 export class ChoresModule {}

@@ -176,14 +176,18 @@ export const absenceSchema = z
   });
 export type Absence = z.infer<typeof absenceSchema>;
 
-export const choreHistoryQuerySchema = z.object({
-  choreId: idField.optional(),
+const PAGE_MESSAGE = 'before must be the “next” of an earlier page';
+
+export const doneListQuerySchema = z.object({
   before: z
-    .string()
-    .regex(
-      /^\d{1,13}_\d{1,15}$/,
-      'before must be the `next` of an earlier page',
-    )
+    .string(PAGE_MESSAGE)
+    .regex(/^(-\d{1,8}|\d{1,13})_\d{1,15}$/, PAGE_MESSAGE)
+    .optional(),
+});
+export const choreHistoryQuerySchema = z.object({
+  before: z
+    .string(PAGE_MESSAGE)
+    .regex(/^\d{1,9}$/, PAGE_MESSAGE)
     .optional(),
 });
 export type ChoreHistoryQuery = z.infer<typeof choreHistoryQuerySchema>;

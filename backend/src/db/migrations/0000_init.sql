@@ -42,6 +42,50 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+CREATE TABLE "chore_completions" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"flat_id" uuid NOT NULL,
+	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "chore_completions_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"chore_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"turn" integer NOT NULL,
+	"kind" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	"assignee_id" uuid,
+	"due_day" date NOT NULL,
+	"completed_at" timestamp with time zone NOT NULL,
+	"days_late" integer NOT NULL,
+	"xp_awarded" integer NOT NULL,
+	"undo_point" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "chores" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"flat_id" uuid NOT NULL,
+	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "chores_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"title" text NOT NULL,
+	"xp_value" integer NOT NULL,
+	"frequency" text NOT NULL,
+	"interval" integer NOT NULL,
+	"weekdays" jsonb NOT NULL,
+	"day_of_month" integer,
+	"due_day" date NOT NULL,
+	"assignment" text NOT NULL,
+	"rotation" jsonb NOT NULL,
+	"rotation_index" integer NOT NULL,
+	"shared_rotation_id" uuid,
+	"assignee_id" uuid,
+	"swap" jsonb,
+	"turn" integer NOT NULL,
+	"status" text NOT NULL,
+	"last_completion" jsonb,
+	"undo_by" uuid,
+	"created_by" uuid NOT NULL,
+	"finished_at" timestamp with time zone,
+	"remind_at" timestamp with time zone,
+	"reminded_day" date
+);
+--> statement-breakpoint
 CREATE TABLE "flats" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"name" text NOT NULL,
@@ -84,10 +128,17 @@ CREATE TABLE "xp_events" (
 --> statement-breakpoint
 ALTER TABLE "reset_codes" ADD CONSTRAINT "reset_codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "chore_completions" ADD CONSTRAINT "chore_completions_flat_id_flats_id_fk" FOREIGN KEY ("flat_id") REFERENCES "public"."flats"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "chore_completions" ADD CONSTRAINT "chore_completions_chore_id_chores_id_fk" FOREIGN KEY ("chore_id") REFERENCES "public"."chores"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "chores" ADD CONSTRAINT "chores_flat_id_flats_id_fk" FOREIGN KEY ("flat_id") REFERENCES "public"."flats"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_flat_id_flats_id_fk" FOREIGN KEY ("flat_id") REFERENCES "public"."flats"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "xp_events" ADD CONSTRAINT "xp_events_flat_id_flats_id_fk" FOREIGN KEY ("flat_id") REFERENCES "public"."flats"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "chore_completions_chore_id_turn_index" ON "chore_completions" USING btree ("chore_id","turn");--> statement-breakpoint
+CREATE INDEX "chore_completions_flat_id_completed_at_position_index" ON "chore_completions" USING btree ("flat_id","completed_at","position");--> statement-breakpoint
+CREATE INDEX "chores_flat_id_status_finished_at_index" ON "chores" USING btree ("flat_id","status","finished_at");--> statement-breakpoint
+CREATE INDEX "chores_remind_at_index" ON "chores" USING btree ("remind_at") WHERE remind_at is not null;--> statement-breakpoint
 CREATE INDEX "flats_next_midnight_at_index" ON "flats" USING btree ("next_midnight_at");--> statement-breakpoint
 CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "one_flat_at_a_time" ON "memberships" USING btree ("user_id") WHERE status = 'active';--> statement-breakpoint

@@ -1,0 +1,104 @@
+import {
+  choreEditSchema,
+  choreHistoryQuerySchema,
+  choreHistorySchema,
+  choreSchema,
+  doneListQuerySchema,
+  fairnessSchema,
+  newChoreSchema,
+  type Chore,
+  type ChoreEdit,
+  type ChoreHistory,
+  type ChoreHistoryQuery,
+  type Fairness,
+  type NewChore,
+} from '@flatmate/core';
+import {
+  Body,
+  Controller,
+  Delete,
+  Get,
+  Patch,
+  Post,
+  Query,
+} from '@nestjs/common';
+import { Answers, CurrentCaller, IdParam } from '../http/decorators.ts';
+import type { Caller } from '../write/caller.ts';
+import { ChoresService } from './chores.service.ts';
+import { HistoryService } from './history.service.ts';
+
+@Controller('chores')
+export class ChoresController {
+  constructor(
+    private readonly chores: ChoresService,
+    private readonly history: HistoryService,
+  ) {}
+
+  @Post()
+  @Answers('Add a chore', choreSchema, 201)
+  create(
+    @CurrentCaller() caller: Caller,
+    @Body({ schema: newChoreSchema }) chore: NewChore,
+  ): Promise<Chore> {
+    return this.chores.create(caller, chore);
+  }
+
+  @Get('history')
+  @Answers(
+    'List the flat’s done and skipped turns, latest first',
+    choreHistorySchema,
+  )
+  flatHistory(
+    @CurrentCaller() caller: Caller,
+    @Query({ schema: doneListQuerySchema }) page: ChoreHistoryQuery,
+  ): Promise<ChoreHistory> {
+    return this.history.ofFlat(caller, page);
+  }
+
+  @Get('fairness')
+  @Answers(
+    'Compare each member’s XP done with their XP assigned',
+    fairnessSchema,
+  )
+  fairness(@CurrentCaller() caller: Caller): Promise<Fairness> {
+    return this.history.fairness(caller);
+  }
+
+  @Get(':id')
+  @Answers('Read a chore, even an old or deleted one', choreSchema)
+  read(@CurrentCaller() caller: Caller, @IdParam() id: string): Promise<Chore> {
+    return this.history.chore(caller, id);
+  }
+
+  @Get(':id/history')
+  @Answers(
+    'List a chore’s done and skipped turns, latest first',
+    choreHistorySchema,
+  )
+  choreHistory(
+    @CurrentCaller() caller: Caller,
+    @IdParam() id: string,
+    @Query({ schema: choreHistoryQuerySchema }) page: ChoreHistoryQuery,
+  ): Promise<ChoreHistory> {
+    return this.history.ofChore(caller, id, page);
+  }
+
+  @Patch(':id')
+  @Answers('Edit a chore; fields left out stay as they are', choreSchema)
+  edit(
+    @CurrentCaller() caller: Caller,
+    @IdParam() id: string,
+    @Body({ schema: choreEditSchema }) edit: ChoreEdit,
+  ): Promise<Chore> {
+    return this.chores.edit(caller, id, edit);
+  }
+
+  @Delete(':id')
+  @Answers('Archive a chore; its history and XP stay', choreSchema)
+  archive(
+    @CurrentCaller() caller: Caller,
+    @IdParam() id: string,
+  ): Promise<Chore> {
+    return this.chores.archive(caller, id);
+  }
+}

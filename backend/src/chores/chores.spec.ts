@@ -1,0 +1,279 @@
+import { describe, expect, it, vi } from 'vitest';
+import { createChoreFlat } from '../testing/chore-flat.ts';
+import { useServer } from '../testing/use-server.ts';
+
+const server = useServer();
+
+describe('adding and editing', () => {
+  it('refuses bad input at its field and stores nothing', async () => {
+    const { ana, input } = await createChoreFlat(server);
+    const cases = [
+      ['title', ' '],
+      ['title', 'x'.repeat(121)],
+      ['xpValue', 0],
+      ['xpValue', 51],
+      ['xpValue', 1.5],
+      ['frequency', 'yearly'],
+      ['interval', 0],
+      ['dueAt', undefined],
+      ['dueAt', '2027-02-30T00:00:00Z'],
+      ['rotation', [ana.id, ana.id.toUpperCase()]],
+    ] as const;
+    for (const [field, value] of cases) {
+      expect(
+        await ana.send('POST', '/chores', { ...input, [field]: value }),
+      ).toMatchObject({ status: 400, body: { field } });
+    }
+    expect((await ana.sync()).chores).toHaveLength(1);
+  });
+
+  it('keeps the turn and the day through an edit', async () => {
+    const { ana, ben, cleo, path } = await createChoreFlat(server);
+    await ana.post(`${path}/complete`);
+    const edit = {
+      title: 'Glass',
+      xpValue: 5,
+      weekdays: [1, 4],
+      rotation: [cleo.id, ana.id, ben.id],
+    };
+    const edited = await cleo.patch(path, edit);
+    expect(edited).toMatchObject({
+      ...edit,
+      assigneeId: ben.id,
+      rotationIndex: 2,
+      dueDay: '2027-01-11',
+    });
+    expect(await ana.get(path)).toEqual(edited);
+  });
+
+  it('archives, keeping history and XP', async () => {
+    const { ana, ben, path, xp } = await createChoreFlat(server);
+    await ana.post(`${path}/complete`);
+    await ben.delete(path);
+    expect((await ana.sync()).chores).toEqual([]);
+    expect((await ana.get(`${path}/history`)).entries).toHaveLength(1);
+    expect(await xp()).toEqual([10, 0, 0]);
+    expect((await ana.send('POST', `${path}/complete`)).status).toBe(404);
+  });
+
+  it('keeps chores that go round together in one order', async () => {
+    const { ana, ben, cleo, add, chore, path } = await createChoreFlat(server);
+    await ana.post(`${path}/complete`);
+    const twin = await add({ rotation: undefined, sameRotationAs: chore.id });
+    expect(twin).toMatchObject({
+      rotation: chore.rotation,
+      assigneeId: ben.id,
+    });
+    const rotation = [ben.id, ana.id];
+    await ana.patch(path, { rotation });
+    expect((await ana.get(`/chores/${twin.id}`)).rotation).toEqual(rotation);
+    await ana.patch(path, { rotation: [cleo.id], sameRotationAs: null });
+    expect((await ana.get(`/chores/${twin.id}`)).rotation).toEqual(rotation);
+  });
+
+  it('holds 500 open chores, by adding or by undoing', async () => {
+    const { ana, add, input } = await createChoreFlat(server);
+    const once = `/chores/${(await add({ frequency: 'once' })).id}`;
+    await ana.post(`${once}/complete`);
+    for (let count = 1; count < 500; count += 1) await add();
+    const refusal = {
+      status: 409,
+      body: { message: expect.stringContaining('500') },
+    };
+    expect(await ana.send('POST', '/chores', input)).toMatchObject(refusal);
+    expect(await ana.send('POST', `${once}/undo`)).toMatchObject(refusal);
+  });
+
+  it('knows nothing of another flat’s chores or people', async () => {
+    const ours = await createChoreFlat(server);
+    const { ana, input, path, chore } = await createChoreFlat(server);
+    const handover = {
+      choreId: ours.chore.id,
+      turn: 0,
+      fromId: ours.ana.id,
+      toId: ana.id,
+    };
+    const calls = [
+      ['GET', ours.path],
+      ['GET', `${ours.path}/history`],
+      ['PATCH', ours.path, { title: 'Mine' }],
+      ['DELETE', ours.path],
+      ...['complete', 'skip', 'undo', 'take'].map((verb) => [
+        'POST',
+        `${ours.path}/${verb}`,
+      ]),
+      ['POST', `${ours.path}/swap`, { userId: ours.ben.id }],
+      ['POST', `${path}/swap`, { userId: ours.ben.id }],
+      ['POST', '/chores', ours.input],
+      ['POST', '/chores', { ...input, rotation: [], assigneeId: ours.ana.id }],
+      ['POST', '/chores', { ...input, sameRotationAs: ours.chore.id }],
+      ['POST', '/chores/even-out', { handovers: [handover] }],
+      [
+        'POST',
+        '/chores/add-to-rotations',
+        { userId: ana.id, choreIds: [ours.chore.id] },
+      ],
+      [
+        'POST',
+        '/chores/add-to-rotations',
+        { userId: ours.ana.id, choreIds: [chore.id] },
+      ],
+    ];
+    for (const call of calls) {
+      expect((await ana.send(...call)).status, JSON.stringify(call)).toBe(404);
+    }
+    expect((await ours.ana.sync()).chores).toEqual([ours.chore]);
+  });
+});
+
+describe('the flat changing', () => {
+  it('passes a leaver’s turn on and leaves their own chores unassigned', async () => {
+    const { ana, ben, cleo, add, path } = await createChoreFlat(server);
+    await add({ rotation: [], assigneeId: ben.id });
+    await ana.post(`${path}/complete`);
+    await ben.leave();
+    expect((await ana.sync()).chores).toMatchObject([
+      {
+        rotation: [ana.id, cleo.id],
+        assigneeId: cleo.id,
+        dueDay: '2027-01-11',
+      },
+      { assigneeId: null },
+    ]);
+  });
+
+  it('adds a joiner only to the chosen rotations and their companions', async () => {
+    const { flat, ana, add, chore } = await createChoreFlat(server);
+    await add();
+    await add({ sameRotationAs: chore.id });
+    const dev = await server.signUp('Dev');
+    await dev.join(flat);
+    const places = async () =>
+      (await ana.sync()).chores.map(({ rotation }) => rotation.indexOf(dev.id));
+    expect(await places()).toEqual([-1, -1, -1]);
+    await ana.post('/chores/add-to-rotations', {
+      userId: dev.id,
+      choreIds: [chore.id],
+    });
+    expect(await places()).toEqual([3, -1, 3]);
+  });
+
+  it('passes a turn on at once for an absence, and does not take it back', async () => {
+    const { ana, ben, path } = await createChoreFlat(server);
+    const away = { from: '2027-01-04', to: '2027-01-08' };
+    expect(
+      await ana.send('PUT', '/me/away', { from: away.to, to: away.from }),
+    ).toMatchObject({ status: 400, body: { field: 'to' } });
+    await ana.put('/me/away', away);
+    expect((await ben.sync()).members[0].away).toEqual(away);
+    await ana.delete('/me/away');
+    expect((await ben.sync()).members[0].away).toBeNull();
+    expect((await ana.get(path)).assigneeId).toBe(ben.id);
+  });
+
+  it('keeps due days as they read when the time zone changes', async () => {
+    const { flat, ana } = await createChoreFlat(server);
+    await ana.patch(`/flats/${flat.id}`, { timeZone: 'Pacific/Auckland' });
+    expect((await ana.sync()).chores).toMatchObject([
+      { dueDay: '2027-01-04', dueAt: '2027-01-03T11:00:00.000Z' },
+    ]);
+  });
+});
+
+describe('fairness', () => {
+  it('sums this month and the last 90 days', async () => {
+    const { ana, ben, add } = await createChoreFlat(server, ['Ana', 'Ben']);
+    const { id } = await add({
+      dueAt: '2026-09-01T12:00:00Z',
+      rotation: [ana.id],
+    });
+    for (const day of ['2026-10-06', '2026-10-07', '2027-01-01']) {
+      await ben.post(`/chores/${id}/complete`, {
+        completedAt: `${day}T12:00:00Z`,
+      });
+    }
+    expect(await ana.get('/chores/fairness')).toMatchObject({
+      thisMonth: [
+        { doneXp: 0, assignedXp: 10 },
+        { doneXp: 10, assignedXp: 0 },
+      ],
+      last90Days: [
+        { doneXp: 0, assignedXp: 20 },
+        { doneXp: 20, assignedXp: 0 },
+      ],
+    });
+  });
+
+  it('applies a proposal whole or not at all', async () => {
+    const { ana, ben, cleo, add, chore } = await createChoreFlat(server);
+    const other = await add();
+    const handovers = (turn) => [
+      { choreId: chore.id, turn: 0, fromId: ana.id, toId: ben.id },
+      { choreId: other.id, turn, fromId: ana.id, toId: cleo.id },
+    ];
+    const assignees = async () =>
+      (await ana.sync()).chores.map(({ assigneeId }) => assigneeId);
+    expect(
+      (await ana.send('POST', '/chores/even-out', { handovers: handovers(1) }))
+        .status,
+    ).toBe(409);
+    expect(await assignees()).toEqual([ana.id, ana.id]);
+    await ana.post('/chores/even-out', { handovers: handovers(0) });
+    expect(await assignees()).toEqual([ben.id, cleo.id]);
+  });
+});
+
+describe('the 09:00 reminder', () => {
+  /** A socket delivers in order, so once a later change has arrived, so has every push. */
+  async function titlesSentTo(member, live) {
+    await member.post('/chores', {
+      title: 'Marker',
+      frequency: 'once',
+      dueDay: '2030-01-01',
+    });
+    const { revision } = await member.sync();
+    await vi.waitFor(() =>
+      expect(live.changes.at(-1)?.revision).toBe(revision),
+    );
+    return live.pushes.map(({ title }) =>
+      title.replace('Your turn today: ', ''),
+    );
+  }
+
+  it('goes once, to the assignee alone, unless they are away', async () => {
+    const { flat, ana, ben, cleo, add, path } = await createChoreFlat(server);
+    const dueDay = '2027-01-11';
+    await add({ title: 'Plants', dueDay, rotation: [], assigneeId: cleo.id });
+    await add({ title: 'Post', dueDay, rotation: [] });
+    await cleo.put('/me/away', { from: dueDay, to: dueDay });
+    await ana.post(`${path}/complete`);
+    const [toAna, toBen, toCleo] = await Promise.all(
+      [ana, ben, cleo].map((member) => member.listen()),
+    );
+
+    await server.setTime('2027-01-11T08:59:59Z');
+    expect(await titlesSentTo(ben, toBen)).toEqual([]);
+    await server.setTime('2027-01-11T09:00:00Z');
+    expect(await titlesSentTo(ben, toBen)).toEqual(['Bins']);
+
+    await ana.patch(path, { xpValue: 20 });
+    await ana.patch(`/flats/${flat.id}`, { timeZone: 'America/New_York' });
+    await server.setTime('2027-01-11T15:00:00Z');
+    expect(await titlesSentTo(ben, toBen)).toEqual(['Bins']);
+    expect(await titlesSentTo(ana, toAna)).toEqual([]);
+    expect(await titlesSentTo(cleo, toCleo)).toEqual([]);
+    for (const { socket } of [toAna, toBen, toCleo]) socket.close();
+  });
+
+  it('follows a new time zone and an early return', async () => {
+    const { flat, ana, add } = await createChoreFlat(server, ['Ana']);
+    await ana.put('/me/away', { from: '2027-01-05', to: '2027-01-09' });
+    await add({ title: 'Plants', dueDay: '2027-01-06' });
+    await ana.delete('/me/away');
+    await ana.patch(`/flats/${flat.id}`, { timeZone: 'Europe/Berlin' });
+    const live = await ana.listen();
+    await server.setTime('2027-01-06T08:00:00Z');
+    expect(await titlesSentTo(ana, live)).toEqual(['Plants']);
+    live.socket.close();
+  });
+});

@@ -1,0 +1,218 @@
+import { startOfDay, type Chore, type FinishedTurn } from '@flatmate/core';
+import {
+  and,
+  count,
+  eq,
+  getTableColumns,
+  gte,
+  isNotNull,
+  lte,
+  or,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
+import type { Db } from '../database.ts';
+import { param, prepared, rawParam, rowParams } from '../prepared.ts';
+import { choreCompletions, chores } from '../schema/chores.ts';
+
+interface InFlat {
+  flatId: string;
+  timeZone: string;
+}
+
+/** `fireAt` is when the chore's current turn has its reminder, if it has one. */
+interface ReminderTime {
+  fireAt: string | null;
+  now: string;
+}
+
+const { position, finishedAt, remindAt, remindedDay, ...choreColumns } =
+  getTableColumns(chores);
+const inFlat = eq(chores.flatId, param('flatId'));
+const hasId = eq(chores.id, param('id'));
+const isPending = sql`${chores.status} = 'pending'`;
+const isDone = sql`${chores.status} = 'done'`;
+
+function choresWhere<Values>(
+  condition: SQL | undefined,
+): (db: Db, where: InFlat & Values) => Promise<Chore[]> {
+  const query = prepared((db) =>
+    db
+      .select(choreColumns)
+      .from(chores)
+      .where(and(inFlat, condition))
+      .orderBy(position),
+  );
+  return async (db, where) =>
+    (await query(db, where)).map((row) => ({
+      ...row,
+      dueAt: startOfDay(row.dueDay, where.timeZone).toISOString(),
+    }));
+}
+
+const choresById = choresWhere<{ id: string }>(hasId);
+
+export async function findChore(
+  db: Db,
+  where: InFlat & { id: string },
+): Promise<Chore | undefined> {
+  const [chore] = await choresById(db, where);
+  return chore;
+}
+
+export const listPendingChores = choresWhere(isPending);
+
+/** Those that are open, and one-offs finished since a time. */
+export const listVisibleChores = choresWhere<{ since: string }>(
+  or(isPending, and(isDone, gte(finishedAt, param('since')))),
+);
+
+/** Finished one-offs too, since an undo can reopen them. */
+export const listChoresInvolving = choresWhere<{ userId: string }>(
+  and(
+    or(isPending, isDone),
+    or(
+      eq(chores.assigneeId, param('userId')),
+      sql`${chores.rotation} ? ${param('userId')}`,
+    ),
+  ),
+);
+
+const reminderIsDue = and(isNotNull(remindAt), lte(remindAt, param('now')));
+
+export const listChoresToRemind = choresWhere<{ now: string }>(reminderIsDue);
+
+const flatsToRemind = prepared((db) =>
+  db.selectDistinct({ id: chores.flatId }).from(chores).where(reminderIsDue),
+);
+
+export async function listFlatIdsToRemind(
+  db: Db,
+  where: { now: string },
+): Promise<string[]> {
+  return (await flatsToRemind(db, where)).map(({ id }) => id);
+}
+
+const markReminded = prepared((db) =>
+  db
+    .update(chores)
+    .set({ remindAt: null, remindedDay: chores.dueDay })
+    .where(and(inFlat, reminderIsDue)),
+);
+
+export async function markChoresReminded(
+  db: Db,
+  where: { flatId: string; now: string },
+): Promise<void> {
+  await markReminded(db, where);
+}
+
+const pendingCount = prepared((db) =>
+  db.select({ total: count() }).from(chores).where(and(inFlat, isPending)),
+);
+
+export async function countPendingChores(
+  db: Db,
+  where: { flatId: string },
+): Promise<number> {
+  const [row] = await pendingCount(db, where);
+  return row?.total ?? 0;
+}
+
+const insert = prepared((db) =>
+  db
+    .insert(chores)
+    .values(rowParams(chores, 'position', 'finishedAt', 'remindedDay')),
+);
+
+export async function insertChore(
+  db: Db,
+  { chore, fireAt, now }: { chore: Chore } & ReminderTime,
+): Promise<void> {
+  const isAhead = fireAt !== null && fireAt > now;
+  await insert(db, { ...chore, remindAt: isAhead ? fireAt : null });
+}
+
+const setFromParams = (...names: (keyof Chore)[]): Record<string, SQL> =>
+  Object.fromEntries(names.map((name) => [name, rawParam(name)]));
+
+const fireAt = sql`${param('fireAt')}::timestamptz`;
+
+/** What finishing a turn changes. */
+const turnChanges = {
+  ...setFromParams('dueDay', 'rotationIndex', 'assigneeId', 'swap', 'turn'),
+  ...setFromParams('status', 'lastCompletion', 'undoBy'),
+  // A change after 09:00 neither sends a late reminder nor loses one that is about to go.
+  remindAt: sql`case
+    when ${remindedDay} is distinct from ${param('dueDay')}::date
+      and (${fireAt} > ${param('now')}::timestamptz or ${fireAt} = ${remindAt})
+    then ${fireAt} end`,
+};
+
+function turnValues(chore: Chore, reminder: ReminderTime): object {
+  return {
+    ...chore,
+    ...reminder,
+    swap: chore.swap && JSON.stringify(chore.swap),
+    lastCompletion:
+      chore.lastCompletion && JSON.stringify(chore.lastCompletion),
+  };
+}
+
+const update = prepared((db) =>
+  db
+    .update(chores)
+    .set({
+      ...turnChanges,
+      ...setFromParams('title', 'xpValue'),
+      ...setFromParams('frequency', 'interval', 'weekdays', 'dayOfMonth'),
+      ...setFromParams('assignment', 'rotation', 'sharedRotationId'),
+    })
+    .where(hasId),
+);
+
+export async function updateChore(
+  db: Db,
+  { chore, ...reminder }: { chore: Chore } & ReminderTime,
+): Promise<void> {
+  await update(db, {
+    ...turnValues(chore, reminder),
+    weekdays: JSON.stringify(chore.weekdays),
+    rotation: JSON.stringify(chore.rotation),
+  });
+}
+
+const finish = prepared((db) => {
+  const entryParams = Object.keys(rowParams(choreCompletions, 'position')).map(
+    (name) => [name, param(`entry.${name}`)],
+  );
+  const entry = db
+    .$with('entry')
+    .as(db.insert(choreCompletions).values(Object.fromEntries(entryParams)));
+  return db
+    .with(entry)
+    .update(chores)
+    .set({ ...turnChanges, finishedAt: rawParam('finishedAt') })
+    .where(hasId);
+});
+
+/** Writes the history entry and advances the chore, in one statement. */
+export async function recordTurn(
+  db: Db,
+  {
+    id,
+    chore,
+    entry,
+    undoPoint,
+    ...reminder
+  }: { id: string } & FinishedTurn & ReminderTime,
+): Promise<void> {
+  const row = { ...entry, id, flatId: chore.flatId, undoPoint };
+  await finish(db, {
+    ...turnValues(chore, reminder),
+    finishedAt: chore.status === 'done' ? entry.completedAt : null,
+    ...Object.fromEntries(
+      Object.entries(row).map(([name, value]) => [`entry.${name}`, value]),
+    ),
+  });
+}
