@@ -1,4 +1,6 @@
 import { Module } from '@nestjs/common';
+import { BillsController } from './bills.controller.ts';
+import { BillsService } from './bills.service.ts';
 
-@Module({})
+@Module({ controllers: [BillsController], providers: [BillsService] })
 export class BillsModule {}

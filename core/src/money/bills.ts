@@ -120,3 +120,9 @@ export function resumeBill(bill: BillTerms, today: Day): BillTerms {
   const { dueDay } = dueDaysUntil(bill, addDays(today, -1));
   return { ...bill, status: 'active', dueDay };
 }
+
+/** The days that pass during a review stay due; those of an earlier pause do not. */
+export function holdForReview(bill: BillTerms, today: Day): BillTerms {
+  const current = bill.status === 'paused' ? resumeBill(bill, today) : bill;
+  return { ...current, status: 'review' };
+}

@@ -42,6 +42,27 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+CREATE TABLE "bills" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"flat_id" uuid NOT NULL,
+	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "bills_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"description" text NOT NULL,
+	"amount_minor" integer NOT NULL,
+	"payer_id" uuid NOT NULL,
+	"split_method" text NOT NULL,
+	"shares" jsonb NOT NULL,
+	"frequency" text NOT NULL,
+	"interval" integer NOT NULL,
+	"weekdays" jsonb NOT NULL,
+	"day_of_month" integer,
+	"due_day" date NOT NULL,
+	"last_posted_day" date,
+	"status" text NOT NULL,
+	"post_at" timestamp with time zone,
+	"created_by" uuid NOT NULL,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "chore_completions" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"flat_id" uuid NOT NULL,
@@ -86,6 +107,36 @@ CREATE TABLE "chores" (
 	"reminded_day" date
 );
 --> statement-breakpoint
+CREATE TABLE "entries" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"flat_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "entries_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"amount_minor" integer NOT NULL,
+	"payer_id" uuid NOT NULL,
+	"receiver_id" uuid,
+	"description" text,
+	"search_text" text NOT NULL,
+	"split_method" text,
+	"shares" jsonb,
+	"created_by" uuid NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"edited_at" timestamp with time zone,
+	"deleted_at" timestamp with time zone,
+	"deleted_by" uuid,
+	"bill_id" uuid,
+	"import_id" uuid
+);
+--> statement-breakpoint
+CREATE TABLE "expense_edits" (
+	"position" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "expense_edits_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"expense_id" uuid NOT NULL,
+	"edited_by" uuid NOT NULL,
+	"edited_at" timestamp with time zone NOT NULL,
+	"before" jsonb NOT NULL,
+	"after" jsonb NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "flats" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"name" text NOT NULL,
@@ -128,17 +179,24 @@ CREATE TABLE "xp_events" (
 --> statement-breakpoint
 ALTER TABLE "reset_codes" ADD CONSTRAINT "reset_codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bills" ADD CONSTRAINT "bills_flat_id_flats_id_fk" FOREIGN KEY ("flat_id") REFERENCES "public"."flats"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "chore_completions" ADD CONSTRAINT "chore_completions_flat_id_flats_id_fk" FOREIGN KEY ("flat_id") REFERENCES "public"."flats"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "chore_completions" ADD CONSTRAINT "chore_completions_chore_id_chores_id_fk" FOREIGN KEY ("chore_id") REFERENCES "public"."chores"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "chores" ADD CONSTRAINT "chores_flat_id_flats_id_fk" FOREIGN KEY ("flat_id") REFERENCES "public"."flats"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "entries" ADD CONSTRAINT "entries_flat_id_flats_id_fk" FOREIGN KEY ("flat_id") REFERENCES "public"."flats"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "expense_edits" ADD CONSTRAINT "expense_edits_expense_id_entries_id_fk" FOREIGN KEY ("expense_id") REFERENCES "public"."entries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_flat_id_flats_id_fk" FOREIGN KEY ("flat_id") REFERENCES "public"."flats"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "xp_events" ADD CONSTRAINT "xp_events_flat_id_flats_id_fk" FOREIGN KEY ("flat_id") REFERENCES "public"."flats"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "bills_flat_id_position_index" ON "bills" USING btree ("flat_id","position");--> statement-breakpoint
+CREATE INDEX "bills_post_at_index" ON "bills" USING btree ("post_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "chore_completions_chore_id_turn_index" ON "chore_completions" USING btree ("chore_id","turn");--> statement-breakpoint
 CREATE INDEX "chore_completions_flat_id_completed_at_position_index" ON "chore_completions" USING btree ("flat_id","completed_at","position");--> statement-breakpoint
 CREATE INDEX "chores_flat_id_status_finished_at_index" ON "chores" USING btree ("flat_id","status","finished_at");--> statement-breakpoint
 CREATE INDEX "chores_remind_at_index" ON "chores" USING btree ("remind_at") WHERE remind_at is not null;--> statement-breakpoint
+CREATE INDEX "entries_flat_id_date_position_index" ON "entries" USING btree ("flat_id","date","position");--> statement-breakpoint
+CREATE INDEX "expense_edits_expense_id_position_index" ON "expense_edits" USING btree ("expense_id","position");--> statement-breakpoint
 CREATE INDEX "flats_next_midnight_at_index" ON "flats" USING btree ("next_midnight_at");--> statement-breakpoint
 CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "one_flat_at_a_time" ON "memberships" USING btree ("user_id") WHERE status = 'active';--> statement-breakpoint

@@ -1,0 +1,85 @@
+import type { EditRecord, Entry } from '@flatmate/core';
+import { eq, getTableColumns, sql } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
+import type { Db } from '../database.ts';
+import { param, prepared, rowParams } from '../prepared.ts';
+import { entries, expenseEdits } from '../schema/entries.ts';
+import { entryOf, rowOf } from './entry-rows.ts';
+
+/** A flat, as far as reading its entries needs it. */
+export interface EntryOwner {
+  id: string;
+  ledger: { importIds: string[] };
+}
+
+const insertEntry = prepared((db) =>
+  db.insert(entries).values(rowParams(entries, 'position')),
+);
+
+export async function createEntry(db: Db, entry: Entry): Promise<void> {
+  await insertEntry(db, rowOf(entry));
+}
+
+const writtenColumns = Object.entries(getTableColumns(entries)).filter(
+  ([name]) => name !== 'position',
+);
+const columnNames = sql.raw(
+  writtenColumns.map(([name]) => `"${toSnakeCase(name)}"`).join(),
+);
+const recordShape = sql.raw(
+  writtenColumns
+    .map(([name, column]) => `"${name}" ${column.getSQLType()}`)
+    .join(),
+);
+
+/** In this order. The batch travels as one JSON value, which is far cheaper than a parameter for each cell. */
+export async function createEntries(db: Db, batch: Entry[]): Promise<void> {
+  const rows = JSON.stringify(batch.map(rowOf));
+  await db.execute(
+    sql`insert into ${entries} (${columnNames}) select * from json_to_recordset(${rows}::json) as batch(${recordShape})`,
+  );
+}
+
+export async function replaceEntry(db: Db, entry: Entry): Promise<void> {
+  const { id, flatId, ...values } = rowOf(entry);
+  await db.update(entries).set(values).where(eq(entries.id, id));
+}
+
+// By id alone: given the flat too, a planner without statistics may walk the flat's whole history.
+const entryById = prepared((db) =>
+  db
+    .select()
+    .from(entries)
+    .where(eq(entries.id, param('id'))),
+);
+
+export async function findEntry(
+  db: Db,
+  { flat, id }: { flat: EntryOwner; id: string },
+): Promise<Entry | undefined> {
+  const [row] = await entryById(db, { id });
+  if (row?.flatId !== flat.id) return undefined;
+  const isPublished =
+    row.importId === null || flat.ledger.importIds.includes(row.importId);
+  return isPublished ? entryOf(row) : undefined;
+}
+
+export async function createEditRecord(
+  db: Db,
+  edit: EditRecord & { expenseId: string },
+): Promise<void> {
+  await db.insert(expenseEdits).values(edit);
+}
+
+/** Oldest first. */
+export function listEditRecords(
+  db: Db,
+  { expenseId }: { expenseId: string },
+): Promise<EditRecord[]> {
+  const { editedBy, editedAt, before, after } = expenseEdits;
+  return db
+    .select({ editedBy, editedAt, before, after })
+    .from(expenseEdits)
+    .where(eq(expenseEdits.expenseId, expenseId))
+    .orderBy(expenseEdits.position);
+}

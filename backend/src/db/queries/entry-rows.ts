@@ -1,0 +1,59 @@
+import { required, type Entry } from '@flatmate/core';
+import type { EntryRow } from '../schema/entries.ts';
+
+export function foldForSearch(text: string): string {
+  return text
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase();
+}
+
+export function rowOf(entry: Entry): Omit<EntryRow, 'position'> {
+  if (entry.kind === 'expense') {
+    const { kind, ...expense } = entry;
+    return {
+      ...expense,
+      receiverId: null,
+      searchText: foldForSearch(expense.description),
+    };
+  }
+  const { kind, fromId, toId, ...settlement } = entry;
+  return {
+    ...settlement,
+    payerId: fromId,
+    receiverId: toId,
+    description: null,
+    searchText: 'payment',
+    splitMethod: null,
+    shares: null,
+    editedAt: null,
+    billId: null,
+  };
+}
+
+export function entryOf(row: EntryRow): Entry {
+  const {
+    position,
+    searchText,
+    payerId,
+    receiverId,
+    description,
+    splitMethod,
+    shares,
+    editedAt,
+    billId,
+    ...common
+  } = row;
+  return receiverId === null
+    ? {
+        kind: 'expense',
+        ...common,
+        description: required(description),
+        payerId,
+        splitMethod: required(splitMethod),
+        shares: required(shares),
+        editedAt,
+        billId,
+      }
+    : { kind: 'settlement', ...common, fromId: payerId, toId: receiverId };
+}

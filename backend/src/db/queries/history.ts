@@ -1,0 +1,138 @@
+import type { Day, Entry } from '@flatmate/core';
+import {
+  and,
+  desc,
+  eq,
+  gte,
+  isNull,
+  lt,
+  sql,
+  sum,
+  type Column,
+  type Placeholder,
+  type SQL,
+} from 'drizzle-orm';
+import type { Db } from '../database.ts';
+import { param, prepared } from '../prepared.ts';
+import { entries, type EntryRow } from '../schema/entries.ts';
+import type { EntryOwner } from './entries.ts';
+import { entryOf, foldForSearch } from './entry-rows.ts';
+
+/** Where an entry stands in its flat's history. */
+export type Place = Pick<EntryRow, 'date' | 'position'>;
+
+export interface EntryFilter {
+  flat: EntryOwner;
+  text?: string;
+  userId?: string;
+}
+
+export interface EntryPage {
+  entries: Entry[];
+  /** Where the next page begins; null after the last. */
+  next: Place | null;
+}
+
+const AFTER_EVERYTHING: Place = { date: '9999-12-31', position: 0 };
+const inFlat = eq(entries.flatId, param('flatId'));
+
+function filterValues({ flat, text = '', userId }: EntryFilter): object {
+  return {
+    flatId: flat.id,
+    importIds: flat.ledger.importIds,
+    text: foldForSearch(text),
+    userId: userId ?? null,
+    share: JSON.stringify([{ userId }]),
+  };
+}
+
+function matchesFilter(
+  row: Record<
+    'importId' | 'searchText' | 'payerId' | 'receiverId' | 'shares',
+    Column
+  >,
+): SQL {
+  const userId = sql`${param('userId')}::uuid`;
+  return sql`(${row.importId} is null or ${row.importId} = any(${param('importIds')}::text::uuid[]))
+    and strpos(${row.searchText}, ${param('text')}) > 0
+    and (${userId} is null or ${userId} in (${row.payerId}, ${row.receiverId}) or ${row.shares} @> ${param('share')}::jsonb)`;
+}
+
+// A planner without fresh statistics expects few rows, and would fetch and sort the whole history. It cannot
+// see through this limit, so it walks the index from the top, and stops when the outer query has its page.
+const OPAQUE_LIMIT = sql`(select 2147483647)` as unknown as Placeholder;
+
+const pageOfEntries = prepared((db) => {
+  const older = db
+    .select()
+    .from(entries)
+    .where(
+      and(
+        inFlat,
+        sql`(${entries.date}, ${entries.position}) < (${param('date')}, ${param('position')})`,
+      ),
+    )
+    .orderBy(desc(entries.date), desc(entries.position))
+    .limit(OPAQUE_LIMIT)
+    .as('older');
+  return db
+    .select()
+    .from(older)
+    .where(matchesFilter(older))
+    .orderBy(desc(older.date), desc(older.position))
+    .limit(param('limit'));
+});
+
+/** Latest date first, deleted entries included, unpublished imports left out. */
+export async function listEntries(
+  db: Db,
+  {
+    before,
+    size,
+    ...filter
+  }: EntryFilter & { before?: Place | null; size: number },
+): Promise<EntryPage> {
+  const rows = await pageOfEntries(db, {
+    ...filterValues(filter),
+    ...(before ?? AFTER_EVERYTHING),
+    limit: size + 1,
+  });
+  const last = rows.length > size ? rows[size - 1] : undefined;
+  return {
+    entries: rows.slice(0, size).map(entryOf),
+    next: last ? { date: last.date, position: last.position } : null,
+  };
+}
+
+const spendingByMonth = prepared((db) => {
+  const month = sql<string>`to_char(${entries.date}, 'YYYY-MM')`;
+  return db
+    .select({ month, totalMinor: sum(entries.amountMinor).mapWith(Number) })
+    .from(entries)
+    .where(
+      and(
+        inFlat,
+        gte(entries.date, param('from')),
+        lt(entries.date, param('until')),
+        isNull(entries.receiverId),
+        isNull(entries.deletedAt),
+        matchesFilter(entries),
+      ),
+    )
+    .groupBy(month);
+});
+
+/** What the matching expenses come to, by `YYYY-MM`. `until` is not included. */
+export async function sumExpensesByMonth(
+  db: Db,
+  { from, until, ...filter }: EntryFilter & { from: Day; until: Day },
+): Promise<Record<string, number>> {
+  const rows = await spendingByMonth(db, {
+    ...filterValues(filter),
+    from,
+    until,
+  });
+  return Object.fromEntries(
+    rows.map(({ month, totalMinor }) => [month, totalMinor]),
+  );
+}

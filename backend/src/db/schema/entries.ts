@@ -1,0 +1,63 @@
+import { SPLIT_METHODS, type EditRecord, type Share } from '@flatmate/core';
+import {
+  bigint,
+  date,
+  index,
+  integer,
+  pgTable,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { instant, jsonDocument } from '../columns.ts';
+import { flats } from './flats.ts';
+
+/** An expense or a settlement. One table with the shares inline makes adding one insert, and history one index. */
+export const entries = pgTable(
+  'entries',
+  {
+    id: uuid().primaryKey(),
+    flatId: uuid()
+      .notNull()
+      .references(() => flats.id, { onDelete: 'cascade' }),
+    date: date().notNull(),
+    /** Orders the entries of one day. */
+    position: bigint({ mode: 'number' }).generatedAlwaysAsIdentity(),
+    amountMinor: integer().notNull(),
+    payerId: uuid().notNull(),
+    /** Set for a settlement, which then has no description, method or shares. */
+    receiverId: uuid(),
+    description: text(),
+    /** The description without capitals or accents: the database's own folding depends on its locale. */
+    searchText: text().notNull(),
+    splitMethod: text({ enum: SPLIT_METHODS }),
+    shares: jsonDocument().$type<Share[]>(),
+    createdBy: uuid().notNull(),
+    createdAt: instant().notNull(),
+    editedAt: instant(),
+    deletedAt: instant(),
+    deletedBy: uuid(),
+    billId: uuid(),
+    /** Nobody sees the entry unless the flat's ledger lists this import as published. */
+    importId: uuid(),
+  },
+  (table) => [index().on(table.flatId, table.date, table.position)],
+);
+export type EntryRow = typeof entries.$inferSelect;
+
+/** One edit of an expense: who, when, and all its values before and after. */
+export const expenseEdits = pgTable(
+  'expense_edits',
+  {
+    position: bigint({ mode: 'number' })
+      .primaryKey()
+      .generatedAlwaysAsIdentity(),
+    expenseId: uuid()
+      .notNull()
+      .references(() => entries.id, { onDelete: 'cascade' }),
+    editedBy: uuid().notNull(),
+    editedAt: instant().notNull(),
+    before: jsonDocument().$type<EditRecord['before']>().notNull(),
+    after: jsonDocument().$type<EditRecord['after']>().notNull(),
+  },
+  (table) => [index().on(table.expenseId, table.position)],
+);

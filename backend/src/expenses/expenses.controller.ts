@@ -1,0 +1,80 @@
+import {
+  confirmQuerySchema,
+  expenseEditSchema,
+  expenseSchema,
+  newExpenseSchema,
+  newSettlementSchema,
+  settlementSchema,
+  type ConfirmQuery,
+  type Expense,
+  type ExpenseEdit,
+  type NewExpense,
+  type NewSettlement,
+  type Settlement,
+} from '@flatmate/core';
+import { Body, Controller, Delete, Patch, Post, Query } from '@nestjs/common';
+import { Answers, CurrentCaller, IdParam } from '../http/decorators.ts';
+import type { Caller } from '../write/caller.ts';
+import { ExpensesService } from './expenses.service.ts';
+import { SettlementsService } from './settlements.service.ts';
+
+@Controller()
+export class ExpensesController {
+  constructor(
+    private readonly expenses: ExpensesService,
+    private readonly settlements: SettlementsService,
+  ) {}
+
+  @Post('expenses')
+  @Answers(
+    'Add an expense; the server works out the shares',
+    expenseSchema,
+    201,
+  )
+  add(
+    @CurrentCaller() caller: Caller,
+    @Body({ schema: newExpenseSchema }) expense: NewExpense,
+  ): Promise<Expense> {
+    return this.expenses.add(caller, expense);
+  }
+
+  @Patch('expenses/:id')
+  @Answers('Edit an expense; what is not sent is kept', expenseSchema)
+  edit(
+    @CurrentCaller() caller: Caller,
+    @IdParam() id: string,
+    @Body({ schema: expenseEditSchema }) edit: ExpenseEdit,
+    @Query({ schema: confirmQuerySchema }) { confirm }: ConfirmQuery,
+  ): Promise<Expense> {
+    return this.expenses.edit(caller, { id, edit, confirmed: confirm });
+  }
+
+  @Delete('expenses/:id')
+  @Answers('Mark an expense as deleted', expenseSchema)
+  delete(
+    @CurrentCaller() caller: Caller,
+    @IdParam() id: string,
+    @Query({ schema: confirmQuerySchema }) { confirm }: ConfirmQuery,
+  ): Promise<Expense> {
+    return this.expenses.delete(caller, { id, confirmed: confirm });
+  }
+
+  @Post('settlements')
+  @Answers('Record a payment between two people', settlementSchema, 201)
+  record(
+    @CurrentCaller() caller: Caller,
+    @Body({ schema: newSettlementSchema }) payment: NewSettlement,
+  ): Promise<Settlement> {
+    return this.settlements.record(caller, payment);
+  }
+
+  @Delete('settlements/:id')
+  @Answers('Void a payment', settlementSchema)
+  void(
+    @CurrentCaller() caller: Caller,
+    @IdParam() id: string,
+    @Query({ schema: confirmQuerySchema }) { confirm }: ConfirmQuery,
+  ): Promise<Settlement> {
+    return this.settlements.void(caller, { id, confirmed: confirm });
+  }
+}

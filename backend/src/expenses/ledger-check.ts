@@ -1,0 +1,56 @@
+import {
+  EMPTY_TALLY,
+  findLedgerMismatches,
+  sumOf,
+  tallyEntries,
+  type Entry,
+} from '@flatmate/core';
+import type { Db } from '../db/database.ts';
+import type { EntryOwner } from '../db/queries/entries.ts';
+import { findFlat } from '../db/queries/flats.ts';
+import { listEntries, type Place } from '../db/queries/history.ts';
+import { found } from '../write/refusals.ts';
+
+const BATCH_SIZE = 500;
+
+/** A flat's whole history, latest date first. */
+export async function* entryBatches(
+  db: Db,
+  flat: EntryOwner,
+): AsyncGenerator<Entry[]> {
+  let before: Place | null = null;
+  do {
+    const { entries, next } = await listEntries(db, {
+      flat,
+      before,
+      size: BATCH_SIZE,
+    });
+    yield entries;
+    before = next;
+  } while (before);
+}
+
+function isUnevenlyShared(entry: Entry): boolean {
+  return (
+    entry.kind === 'expense' &&
+    sumOf(entry.shares.map(({ shareMinor }) => shareMinor)) !==
+      entry.amountMinor
+  );
+}
+
+/** Recomputes a flat's stored figures from its entries, and says where they differ. Run it in a snapshot. */
+export async function checkLedger(
+  db: Db,
+  { flatId }: { flatId: string },
+): Promise<string[]> {
+  const flat = found(await findFlat(db, { flatId }), 'flat');
+  const problems: string[] = [];
+  let records = EMPTY_TALLY;
+  for await (const added of entryBatches(db, flat)) {
+    records = tallyEntries({ added }, records);
+    for (const { id } of added.filter(isUnevenlyShared)) {
+      problems.push(`The shares of expense ${id} do not add up to its amount`);
+    }
+  }
+  return [...problems, ...findLedgerMismatches(flat.ledger, records)];
+}

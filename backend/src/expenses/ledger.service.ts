@@ -1,0 +1,158 @@
+import {
+  addMonths,
+  debtsOf,
+  findPerson,
+  LEDGER_PAGE_SIZE,
+  monthOf,
+  netOf,
+  RuleError,
+  startOfMonth,
+  statementLines,
+  totalsOf,
+  type EntryDetail,
+  type HistoryPage,
+  type HistoryQuery,
+  type Ledger,
+  type StatementPage,
+} from '@flatmate/core';
+import { Injectable } from '@nestjs/common';
+import { Database, type Db } from '../db/database.ts';
+import { findEntry, listEditRecords } from '../db/queries/entries.ts';
+import { findFlat } from '../db/queries/flats.ts';
+import { listEntries, sumExpensesByMonth } from '../db/queries/history.ts';
+import { listResidents } from '../db/queries/memberships.ts';
+import type { FlatRow } from '../db/schema/flats.ts';
+import { SectionRegistry, type FlatView } from '../sync/section-registry.ts';
+import type { Caller } from '../write/caller.ts';
+import { flatIdOf, found } from '../write/refusals.ts';
+import { readCursor, writeCursor } from './cursor.ts';
+
+async function historyPage(
+  db: Db,
+  flat: FlatRow,
+  { cursor, ...search }: HistoryQuery,
+): Promise<HistoryPage> {
+  const { entries, next } = await listEntries(db, {
+    flat,
+    ...search,
+    before: cursor ? readCursor(cursor) : null,
+    size: LEDGER_PAGE_SIZE,
+  });
+  const [latest, earliest] = [entries[0], entries.at(-1)];
+  const totals =
+    latest && earliest && (search.text || search.userId)
+      ? await sumExpensesByMonth(db, {
+          flat,
+          ...search,
+          from: startOfMonth(earliest.date),
+          until: addMonths(latest.date, 1, 1),
+        })
+      : flat.ledger.months;
+  return {
+    entries,
+    monthTotals: Object.fromEntries(
+      entries.map(({ date }) => [monthOf(date), totals[monthOf(date)] ?? 0]),
+    ),
+    nextCursor: writeCursor(next),
+  };
+}
+
+async function ledgerSection({ db, flat }: FlatView): Promise<Ledger> {
+  const [members, page] = await Promise.all([
+    listResidents(db, { flatId: flat.id }),
+    historyPage(db, flat, {}),
+  ]);
+  const { ledger } = flat;
+  const balances = members
+    .filter(
+      ({ userId, status }) =>
+        status === 'active' || netOf(ledger, userId) !== 0,
+    )
+    .map(({ userId }) => ({ userId, netMinor: netOf(ledger, userId) }));
+  return { version: ledger.version, balances, plan: ledger.plan, ...page };
+}
+
+async function requirePerson(
+  db: Db,
+  flat: FlatRow,
+  userId: string,
+): Promise<void> {
+  findPerson(await listResidents(db, { flatId: flat.id }), userId);
+}
+
+@Injectable()
+export class LedgerService {
+  constructor(
+    private readonly database: Database,
+    sections: SectionRegistry,
+  ) {
+    sections.provide('ledger', ledgerSection);
+  }
+
+  history(caller: Caller, query: HistoryQuery): Promise<HistoryPage> {
+    return this.#read(caller, async (db, flat) => {
+      if (query.userId) await requirePerson(db, flat, query.userId);
+      return historyPage(db, flat, query);
+    });
+  }
+
+  entry(caller: Caller, id: string): Promise<EntryDetail> {
+    return this.#read(caller, async (db, flat) => ({
+      entry: found(await findEntry(db, { flat, id }), 'entry'),
+      edits: await listEditRecords(db, { expenseId: id }),
+    }));
+  }
+
+  /** The cursor carries the running balance on, so no page adds up the ones before it. */
+  statement(
+    caller: Caller,
+    userId: string,
+    cursor?: string,
+  ): Promise<StatementPage> {
+    return this.#read(caller, async (db, flat) => {
+      await requirePerson(db, flat, userId);
+      const { ledger } = flat;
+      const netMinor = netOf(ledger, userId);
+      const before = cursor ? readCursor(cursor) : null;
+      const [version, closingMinor = 0] = before?.figures ?? [
+        ledger.version,
+        netMinor,
+      ];
+      if (version !== ledger.version) {
+        throw new RuleError(
+          'conflict',
+          'The ledger has changed. Read the statement again from its first page',
+        );
+      }
+
+      const { entries, next } = await listEntries(db, {
+        flat,
+        userId,
+        before,
+        size: LEDGER_PAGE_SIZE,
+      });
+      const lines = statementLines(entries, userId, closingMinor);
+      const last = lines.at(-1);
+      return {
+        userId,
+        netMinor,
+        totals: totalsOf(ledger, userId),
+        debts: debtsOf(ledger, userId),
+        lines,
+        nextCursor: last
+          ? writeCursor(next, version, last.balanceMinor - last.changeMinor)
+          : null,
+      };
+    });
+  }
+
+  #read<Answer>(
+    caller: Caller,
+    read: (db: Db, flat: FlatRow) => Promise<Answer>,
+  ): Promise<Answer> {
+    const flatId = flatIdOf(caller);
+    return this.database.snapshot(async (db) =>
+      read(db, found(await findFlat(db, { flatId }), 'flat')),
+    );
+  }
+}
