@@ -1,4 +1,6 @@
 import { Module } from '@nestjs/common';
+import { PollsController } from './polls.controller.ts';
+import { PollsService } from './polls.service.ts';
 
-@Module({})
+@Module({ controllers: [PollsController], providers: [PollsService] })
 export class PollsModule {}

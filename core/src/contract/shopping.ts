@@ -1,5 +1,25 @@
 import { z } from 'zod';
-import { idField, instantField } from './fields.ts';
+import { idField, instantField, lineField, textField } from './fields.ts';
+import { LIMITS } from './limits.ts';
+
+export const newItemSchema = z.object({
+  /** Chosen by the phone, so that an item added offline can be ticked. */
+  id: idField.optional(),
+  name: textField('Item', LIMITS.titleLength),
+  quantity: lineField('Quantity', LIMITS.nameLength).nullish(),
+});
+export type NewItem = z.infer<typeof newItemSchema>;
+
+export const clearBoughtSchema = z.object({
+  /** What the member could see, so that a tick made meanwhile is not cleared unseen. */
+  itemIds: z
+    .array(idField, 'List the items to clear')
+    .max(
+      LIMITS.shoppingItems,
+      `At most ${LIMITS.shoppingItems} items can be cleared at once`,
+    ),
+});
+export type ClearBought = z.infer<typeof clearBoughtSchema>;
 
 export const shoppingItemSchema = z.object({
   id: idField,

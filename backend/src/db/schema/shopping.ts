@@ -1,0 +1,32 @@
+import { sql } from 'drizzle-orm';
+import { bigint, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { instant } from '../columns.ts';
+import { flats } from './flats.ts';
+
+/** Something to buy. It outlives its removal, so that a tick that arrives late still learns what became of it. */
+export const shoppingItems = pgTable(
+  'shopping_items',
+  {
+    id: uuid().primaryKey(),
+    flatId: uuid()
+      .notNull()
+      .references(() => flats.id, { onDelete: 'cascade' }),
+    position: bigint({ mode: 'number' }).generatedAlwaysAsIdentity(),
+    name: text().notNull(),
+    quantity: text(),
+    addedBy: uuid().notNull(),
+    boughtBy: uuid(),
+    boughtAt: instant(),
+    /** Names the purchase's XP. The item's id cannot: a phone chooses it, and could choose another award's. */
+    purchaseId: uuid(),
+    expenseId: uuid(),
+    removedAt: instant(),
+  },
+  (table) => [
+    index().on(table.flatId, table.expenseId),
+    index('shopping_list')
+      .on(table.flatId, table.position)
+      .where(sql`removed_at is null`),
+  ],
+);
+export type ShoppingItemRow = typeof shoppingItems.$inferSelect;

@@ -1,0 +1,139 @@
+import { randomUUID } from 'node:crypto';
+import {
+  checkClosingTime,
+  checkVote,
+  closerOf,
+  isPollOpen,
+  LIMITS,
+  pollSeenBy,
+  RuleError,
+  XP_AWARDS,
+  type NewPoll,
+  type Poll,
+  type PollRecord,
+} from '@flatmate/core';
+import { Injectable } from '@nestjs/common';
+import { DAY_MS, instantAfter } from '../clock.ts';
+import {
+  closeOverduePolls,
+  closePoll,
+  countOpenPolls,
+  createPoll,
+  findPoll,
+  listFlatIdsWithOverduePolls,
+  listPolls,
+  replaceVotes,
+} from '../db/queries/polls.ts';
+import { SectionRegistry } from '../sync/section-registry.ts';
+import { TimedWork } from '../timed-work/timed-work.ts';
+import type { Caller } from '../write/caller.ts';
+import type { FlatChange } from '../write/flat-change.ts';
+import { found } from '../write/refusals.ts';
+import { Writer } from '../write/writer.ts';
+import { awardXp } from '../xp/awards.ts';
+
+const CLOSED_POLLS_SHOWN_MS = 30 * DAY_MS;
+
+async function requirePoll(
+  { db, flat }: FlatChange,
+  id: string,
+): Promise<PollRecord> {
+  return found(await findPoll(db, { flatId: flat.id, id }), 'poll');
+}
+
+async function closeOverdue(change: FlatChange): Promise<void> {
+  const where = { flatId: change.flat.id, now: change.now.toISOString() };
+  if (await closeOverduePolls(change.db, where)) change.touch('polls');
+}
+
+@Injectable()
+export class PollsService {
+  constructor(
+    private readonly writer: Writer,
+    sections: SectionRegistry,
+    timedWork: TimedWork,
+  ) {
+    sections.providePerReader(
+      'polls',
+      ({ db, flat, now }) =>
+        listPolls(db, {
+          flatId: flat.id,
+          closedSince: instantAfter(now, -CLOSED_POLLS_SHOWN_MS),
+        }),
+      (polls, reader) => polls.map((poll) => pollSeenBy(poll, reader)),
+    );
+    timedWork.add({
+      name: 'Closing polls',
+      listDueFlatIds: listFlatIdsWithOverduePolls,
+      run: closeOverdue,
+    });
+  }
+
+  create(
+    caller: Caller,
+    { question, options, multi, closesAt }: NewPoll,
+  ): Promise<Poll> {
+    return this.writer.inFlat(caller, async (change) => {
+      const { db, flat, now } = change;
+      if (closesAt) checkClosingTime(closesAt, now);
+      await closeOverdue(change);
+      if ((await countOpenPolls(db, { flatId: flat.id })) >= LIMITS.openPolls)
+        throw new RuleError(
+          'conflict',
+          `A flat can have at most ${LIMITS.openPolls} open polls. Close one first`,
+        );
+      const poll = {
+        id: randomUUID(),
+        flatId: flat.id,
+        question,
+        options: options.map((text) => ({ id: randomUUID(), text })),
+        multi,
+        closesAt: closesAt ? new Date(closesAt).toISOString() : null,
+        closedAt: null,
+        createdBy: caller.userId,
+      };
+      await createPoll(db, poll);
+      change.touch('polls');
+      return pollSeenBy({ ...poll, votes: [] }, { userId: caller.userId, now });
+    });
+  }
+
+  vote(caller: Caller, id: string, optionIds: string[]): Promise<Poll> {
+    return this.writer.inFlat(caller, async (change) => {
+      const { userId } = caller;
+      const poll = await requirePoll(change, id);
+      checkVote(poll, optionIds, change.now);
+      await replaceVotes(change.db, { pollId: id, userId, optionIds });
+      if (!poll.votes.some((vote) => vote.userId === userId))
+        await awardXp(change, {
+          userId,
+          reason: 'poll',
+          amount: XP_AWARDS.poll,
+          sourceId: id,
+        });
+      change.touch('polls');
+      return pollSeenBy(await requirePoll(change, id), {
+        userId,
+        now: change.now,
+      });
+    });
+  }
+
+  close(caller: Caller, id: string): Promise<Poll> {
+    return this.writer.inFlat(caller, async (change) => {
+      const { flat, activeMemberIds, now } = change;
+      const poll = await requirePoll(change, id);
+      if (
+        caller.userId !==
+        closerOf(poll, { adminId: flat.adminId, activeMemberIds })
+      )
+        throw new RuleError('forbidden', 'Only its creator can close a poll');
+      if (isPollOpen(poll, now)) {
+        poll.closedAt = now.toISOString();
+        await closePoll(change.db, { id, closedAt: poll.closedAt });
+        change.touch('polls');
+      }
+      return pollSeenBy(poll, { userId: caller.userId, now });
+    });
+  }
+}

@@ -1,0 +1,178 @@
+import { reminderSchema } from '@flatmate/core';
+import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
+import { useServer } from '../testing/use-server.ts';
+
+const server = useServer();
+let ana, ben, cleo;
+const sockets = [];
+beforeEach(async () => {
+  [ana, ben, cleo] = (await server.createFlat()).members;
+});
+afterEach(() => sockets.splice(0).forEach((socket) => socket.close()));
+
+const SOON = '2027-01-04T10:02:00.000Z';
+const remind = (details = {}) =>
+  ana.post('/reminders', {
+    title: 'Bins out',
+    fireAt: SOON,
+    repeat: 'weekly',
+    ...details,
+  });
+const stored = async () => (await ana.sync()).reminders[0];
+
+/** Returns a function that gives all pushes so far: events keep their order, so a later change proves that they have arrived. */
+async function listen(member) {
+  const live = await member.listen();
+  sockets.push(live.socket);
+  return async () => {
+    await member.post('/shopping', { name: 'Marker' });
+    const { revision } = await member.sync();
+    await vi.waitFor(() => expect(live.changes).toContainEqual({ revision }));
+    return live.pushes;
+  };
+}
+
+describe('sending', () => {
+  it('reaches every active member on time, once, and moves a weekly one 7 days on', async () => {
+    const reminder = reminderSchema.strict().parse(await remind());
+    await cleo.leave();
+    await cleo
+      .post('/flats', { name: 'Oak St', currency: 'EUR' })
+      .then(({ id }) => (cleo.flatId = id));
+    const [toAna, toBen, toCleo] = await Promise.all(
+      [ana, ben, cleo].map(listen),
+    );
+    await server.setTime('2027-01-04T10:01:59Z');
+    expect(await toAna()).toEqual([]);
+    await server.setTime(SOON);
+    await server.advance(5_000);
+    const message = {
+      key: `reminder:${reminder.id}:${SOON}`,
+      kind: 'reminder',
+      title: 'Bins out',
+      fireAt: SOON,
+    };
+    expect([await toAna(), await toBen(), await toCleo()]).toEqual([
+      [message],
+      [message],
+      [],
+    ]);
+    expect(await stored()).toMatchObject({
+      fireAt: '2027-01-11T10:02:00.000Z',
+      lastSentAt: SOON,
+      status: 'pending',
+    });
+  });
+
+  it('sends a one-off once and keeps it as sent', async () => {
+    await remind({ repeat: 'none' });
+    const pushes = await listen(ana);
+    await server.setTime(SOON);
+    await server.advance(86_400_000);
+    expect(await pushes()).toHaveLength(1);
+    expect(await stored()).toMatchObject({
+      status: 'sent',
+      fireAt: SOON,
+      lastSentAt: SOON,
+    });
+  });
+
+  it('sends once after weeks of downtime', async () => {
+    await remind();
+    const pushes = await listen(ana);
+    await server.setTime('2027-01-27T08:00:00Z');
+    await server.advance(5_000);
+    expect(await pushes()).toHaveLength(1);
+    expect((await stored()).fireAt).toBe('2027-02-01T10:02:00.000Z');
+  });
+
+  it('keeps its local time when the flat changes zone', async () => {
+    await remind({ fireAt: '2027-01-05T19:00:00Z' });
+    await ana.patch(`/flats/${ana.flatId}`, {
+      timeZone: 'America/Los_Angeles',
+    });
+    expect((await stored()).fireAt).toBe('2027-01-06T03:00:00.000Z');
+  });
+});
+
+describe('editing', () => {
+  it('keeps the 31st when only the title changes in February', async () => {
+    const { id } = await remind({
+      fireAt: '2027-01-31T09:00:00Z',
+      repeat: 'monthly',
+    });
+    await server.setTime('2027-02-01T00:00:00Z');
+    await ben.patch(`/reminders/${id}`, {
+      title: 'Rent',
+      fireAt: '2027-02-28T09:00:00Z',
+      repeat: 'monthly',
+    });
+    await server.setTime('2027-03-01T00:00:00Z');
+    expect(await stored()).toMatchObject({
+      title: 'Rent',
+      fireAt: '2027-03-31T08:00:00.000Z',
+    });
+  });
+
+  it('sends a sent reminder again once it is given a new time', async () => {
+    const { id } = await remind({ repeat: 'none' });
+    await server.setTime(SOON);
+    await ana.patch(`/reminders/${id}`, { fireAt: '2027-01-05T08:00:00Z' });
+    const pushes = await listen(ben);
+    await server.setTime('2027-01-05T08:00:00Z');
+    expect(await pushes()).toHaveLength(1);
+  });
+
+  it('sends nothing for a deleted reminder', async () => {
+    const { id } = await remind();
+    const pushes = await listen(ana);
+    await ben.delete(`/reminders/${id}`);
+    await server.setTime(SOON);
+    expect([await pushes(), await stored()]).toEqual([[], undefined]);
+  });
+});
+
+describe('refusing', () => {
+  it.each([
+    ['title', ' '],
+    ['fireAt', 'tomorrow'],
+    ['fireAt', '2027-01-04T09:59:00Z'],
+    ['repeat', 'daily'],
+  ])('a bad %s: %s', async (field, value) => {
+    expect(
+      await ana.send('POST', '/reminders', {
+        title: 'Rent',
+        fireAt: SOON,
+        [field]: value,
+      }),
+    ).toMatchObject({ status: 400, body: { field } });
+  });
+
+  it('more than 200, not counting sent ones', async () => {
+    const oneOff = await remind({ repeat: 'none' });
+    const later = { title: 'Rent', fireAt: '2030-01-01T09:00:00Z' };
+    for (let count = 0; count < 199; count++) await remind(later);
+    expect(await ana.send('POST', '/reminders', later)).toMatchObject({
+      status: 409,
+      body: { message: expect.stringContaining('200') },
+    });
+    await server.setTime(SOON);
+    await remind(later);
+    expect(
+      (await ana.send('PATCH', `/reminders/${oneOff.id}`, later)).status,
+    ).toBe(409);
+  });
+
+  it("another flat's reminder", async () => {
+    const reminder = await remind();
+    const [eve] = (await server.createFlat(['Eve'])).members;
+    expect(
+      (await eve.send('PATCH', `/reminders/${reminder.id}`, { title: 'Mine' }))
+        .status,
+    ).toBe(404);
+    expect((await eve.send('DELETE', `/reminders/${reminder.id}`)).status).toBe(
+      404,
+    );
+    expect(await stored()).toEqual(reminder);
+  });
+});

@@ -1,0 +1,217 @@
+import { randomUUID } from 'node:crypto';
+import { itemFrom, shoppingItemSchema } from '@flatmate/core';
+import { beforeEach, describe, expect, it, vi } from 'vitest';
+import { createItem } from '../db/queries/shopping.ts';
+import { useServer } from '../testing/use-server.ts';
+
+const server = useServer();
+let ana, ben;
+beforeEach(async () => {
+  [ana, ben] = (
+    await server.createFlat(['Ana', 'Ben'], { timeZone: 'Pacific/Auckland' })
+  ).members;
+});
+
+const add = (member, name = 'Milk') => member.post('/shopping', { name });
+const tick = (member, item) => member.post(`/shopping/${item.id}/bought`);
+const untick = (member, item) =>
+  member.send('DELETE', `/shopping/${item.id}/bought`);
+const buy = async (member, name?) => tick(member, await add(member, name));
+const listOf = async (member) => (await member.sync()).shopping;
+const xpOf = async (member) =>
+  (await member.sync()).members.find(({ userId }) => userId === member.id).xp;
+
+describe('adding', () => {
+  it('lists items for everyone in the order added', async () => {
+    const milk = await ana.post('/shopping', {
+      name: ' Milk ',
+      quantity: '2 l',
+    });
+    const eggs = await ben.post('/shopping', { name: 'Eggs', quantity: ' ' });
+    expect(shoppingItemSchema.strict().parse(milk)).toMatchObject({
+      name: 'Milk',
+      quantity: '2 l',
+      addedBy: ana.id,
+      boughtBy: null,
+    });
+    expect(eggs.quantity).toBeNull();
+    expect(await listOf(ben)).toEqual([milk, eggs]);
+  });
+
+  it.each([
+    ['name', ' '],
+    ['name', 'x'.repeat(121)],
+    ['quantity', 'x'.repeat(41)],
+    ['id', 'milk'],
+  ])('refuses a bad %s at the field', async (field, value) => {
+    expect(
+      await ana.send('POST', '/shopping', { name: 'Milk', [field]: value }),
+    ).toMatchObject({ status: 400, body: { field } });
+  });
+
+  it('stores an item once however often its id is sent, even after it was cleared', async () => {
+    const eggs = { id: randomUUID(), name: 'Eggs' };
+    await Promise.all([
+      ana.post('/shopping', eggs),
+      ana.post('/shopping', eggs),
+    ]);
+    expect(await listOf(ana)).toMatchObject([eggs]);
+    await tick(ana, eggs);
+    await ana.post('/shopping/clear', { itemIds: [eggs.id] });
+    await ana.post('/shopping', eggs);
+    expect(await listOf(ana)).toEqual([]);
+  });
+
+  it('holds 2,000 items, and clears them all at once', async () => {
+    await server.database.transaction(async (db) => {
+      for (let index = 0; index < 1_999; index++) {
+        const item = itemFrom(
+          { name: `Item ${index}` },
+          { id: randomUUID(), flatId: ana.flatId, addedBy: ana.id },
+        );
+        await createItem(db, { ...item, boughtBy: ana.id });
+      }
+    });
+    await buy(ana);
+    expect(await ana.send('POST', '/shopping', { name: 'More' })).toMatchObject(
+      { status: 409, body: { message: expect.stringContaining('2000') } },
+    );
+    const itemIds = (await listOf(ana)).map(({ id }) => id);
+    expect(itemIds).toHaveLength(2_000);
+    await ana.post('/shopping/clear', { itemIds });
+    await add(ana, 'More');
+    expect(await listOf(ana)).toHaveLength(1);
+  });
+});
+
+describe('ticking', () => {
+  it('tells the flat who bought it', async () => {
+    const milk = await add(ana);
+    const { revision } = await ben.sync();
+    const live = await ben.listen();
+    await tick(ana, milk);
+    await vi.waitFor(() =>
+      expect(live.changes).toEqual([{ revision: revision + 1 }]),
+    );
+    live.socket.close();
+    expect((await ben.sync(revision)).shopping).toMatchObject([
+      { boughtBy: ana.id, boughtAt: server.now().toISOString() },
+    ]);
+    expect(await xpOf(ana)).toBe(2);
+  });
+
+  it('keeps the first of two buyers, and awards only them', async () => {
+    const milk = await add(ana);
+    const [first, second] = await Promise.all([
+      tick(ana, milk),
+      tick(ben, milk),
+    ]);
+    expect(second).toEqual(first);
+    expect([await xpOf(ana), await xpOf(ben)]).toEqual(
+      first.boughtBy === ana.id ? [2, 0] : [0, 2],
+    );
+  });
+
+  it('names the first buyer to a tick that arrives after clearing', async () => {
+    const milk = await buy(ana);
+    await ana.post('/shopping/clear', { itemIds: [milk.id] });
+    expect((await tick(ben, milk)).boughtBy).toBe(ana.id);
+    expect(await listOf(ben)).toEqual([]);
+  });
+
+  it('says so when the item was deleted meanwhile', async () => {
+    const milk = await add(ana);
+    await ben.delete(`/shopping/${milk.id}`);
+    expect(
+      await ana.send('POST', `/shopping/${milk.id}/bought`, {}),
+    ).toMatchObject({
+      status: 404,
+      body: { message: '“Milk” is no longer on the list' },
+    });
+    expect(await xpOf(ana)).toBe(0);
+  });
+
+  it('lets only the buyer untick, and takes the XP back', async () => {
+    const milk = await buy(ben);
+    expect((await untick(ana, milk)).status).toBe(403);
+    expect((await untick(ben, milk)).body).toMatchObject({
+      boughtBy: null,
+      boughtAt: null,
+    });
+    expect((await untick(ben, milk)).status).toBe(200);
+    expect(await xpOf(ben)).toBe(0);
+    expect((await tick(ana, milk)).boughtBy).toBe(ana.id);
+  });
+
+  it('takes back no other award when an item shares its id', async () => {
+    const poll = await ana.post('/polls', {
+      question: 'Cat?',
+      options: ['Yes', 'No'],
+    });
+    await ana.put(`/polls/${poll.id}/vote`, {
+      optionIds: [poll.options[0].id],
+    });
+    const item = await ben.post('/shopping', { id: poll.id, name: 'Milk' });
+    await tick(ben, item);
+    await untick(ben, item);
+    expect([await xpOf(ana), await xpOf(ben)]).toEqual([1, 0]);
+  });
+});
+
+describe('the daily XP cap', () => {
+  it("stops at 20, and starts again at the flat's midnight", async () => {
+    for (let count = 0; count < 10; count++) await buy(ana);
+    const unrewarded = await buy(ana);
+    expect(await xpOf(ana)).toBe(20);
+    await untick(ana, unrewarded);
+    expect(await xpOf(ana)).toBe(20);
+    await server.setTime('2027-01-04T11:00:00Z');
+    await buy(ana);
+    expect(await xpOf(ana)).toBe(22);
+  });
+
+  it('does not cap votes', async () => {
+    for (let count = 0; count < 10; count++) await buy(ana);
+    const poll = await ana.post('/polls', {
+      question: 'Cat?',
+      options: ['Yes', 'No'],
+    });
+    await ana.put(`/polls/${poll.id}/vote`, {
+      optionIds: [poll.options[0].id],
+    });
+    expect(await xpOf(ana)).toBe(21);
+  });
+});
+
+describe('clearing', () => {
+  it('removes only what the member saw and is still bought, and keeps its XP', async () => {
+    const milk = await buy(ana);
+    const eggs = await buy(ana, 'Eggs');
+    await untick(ana, eggs);
+    await buy(ana, 'Soap');
+    await ben.post('/shopping/clear', { itemIds: [milk.id, eggs.id] });
+    expect(await listOf(ben)).toMatchObject([
+      { name: 'Eggs' },
+      { name: 'Soap' },
+    ]);
+    expect(await xpOf(ana)).toBe(4);
+  });
+});
+
+it("neither shows nor changes another flat's item", async () => {
+  const milk = await buy(ana, 'Secret milk');
+  const [eve] = (await server.createFlat(['Eve'])).members;
+  const before = [await ana.sync(), await eve.sync()];
+  for (const [method, path, body] of [
+    ['POST', '/shopping', { id: milk.id, name: 'Mine now' }],
+    ['POST', `/shopping/${milk.id}/bought`, {}],
+    ['DELETE', `/shopping/${milk.id}/bought`],
+    ['DELETE', `/shopping/${milk.id}`],
+    ['POST', '/shopping/clear', { itemIds: [milk.id] }],
+  ]) {
+    const answer = await eve.send(method, path, body);
+    expect(answer.status).toBe(404);
+    expect(JSON.stringify(answer.body)).not.toContain('Secret');
+  }
+  expect([await ana.sync(), await eve.sync()]).toEqual(before);
+});

@@ -1,0 +1,34 @@
+import { expect, it } from 'vitest';
+import { checkVote, pollsAwaitingVote, pollSeenBy } from './voting.ts';
+
+const poll: any = {
+  options: [{ id: 'yes' }, { id: 'no' }],
+  closesAt: '2027-01-04T12:00:00.000Z',
+  closedAt: null,
+  votes: [{ userId: 'ana', optionId: 'no' }],
+};
+const before = new Date('2027-01-04T11:59:59.999Z');
+const onTime = new Date(poll.closesAt);
+
+it('closes by the clock, before anything has recorded it', () => {
+  expect(pollSeenBy(poll, { userId: 'ben', now: before })).toMatchObject({
+    status: 'open',
+    counts: null,
+  });
+  expect(pollSeenBy(poll, { userId: 'ben', now: onTime })).toMatchObject({
+    status: 'closed',
+    counts: { yes: 0, no: 1 },
+  });
+  expect(() => checkVote(poll, ['yes'], before)).not.toThrow();
+  expect(() => checkVote(poll, ['yes'], onTime)).toThrow(
+    'This poll has closed',
+  );
+});
+
+it('awaits only members who have not voted, while it is open', () => {
+  const [ana, ben] = ['ana', 'ben'].map((userId) =>
+    pollSeenBy(poll, { userId, now: before }),
+  );
+  expect(pollsAwaitingVote([ana, ben], before)).toEqual([ben]);
+  expect(pollsAwaitingVote([ana, ben], onTime)).toEqual([]);
+});
