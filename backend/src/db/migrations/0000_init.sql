@@ -166,6 +166,53 @@ CREATE TABLE "memberships" (
 	CONSTRAINT "memberships_flat_id_user_id_pk" PRIMARY KEY("flat_id","user_id")
 );
 --> statement-breakpoint
+CREATE TABLE "polls" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"flat_id" uuid NOT NULL,
+	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "polls_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"question" text NOT NULL,
+	"options" jsonb NOT NULL,
+	"multi" boolean NOT NULL,
+	"closes_at" timestamp with time zone,
+	"closed_at" timestamp with time zone,
+	"created_by" uuid NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "votes" (
+	"poll_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"option_id" uuid NOT NULL,
+	CONSTRAINT "votes_poll_id_user_id_option_id_pk" PRIMARY KEY("poll_id","user_id","option_id")
+);
+--> statement-breakpoint
+CREATE TABLE "reminders" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"flat_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"fire_at" timestamp with time zone NOT NULL,
+	"repeat" text NOT NULL,
+	"day" date NOT NULL,
+	"time" text NOT NULL,
+	"day_of_month" integer,
+	"status" text NOT NULL,
+	"created_by" uuid NOT NULL,
+	"last_sent_at" timestamp with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "shopping_items" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"flat_id" uuid NOT NULL,
+	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "shopping_items_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"name" text NOT NULL,
+	"quantity" text,
+	"added_by" uuid NOT NULL,
+	"bought_by" uuid,
+	"bought_at" timestamp with time zone,
+	"purchase_id" uuid,
+	"expense_id" uuid,
+	"removed_at" timestamp with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "xp_events" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"flat_id" uuid NOT NULL,
@@ -187,6 +234,10 @@ ALTER TABLE "entries" ADD CONSTRAINT "entries_flat_id_flats_id_fk" FOREIGN KEY (
 ALTER TABLE "expense_edits" ADD CONSTRAINT "expense_edits_expense_id_entries_id_fk" FOREIGN KEY ("expense_id") REFERENCES "public"."entries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_flat_id_flats_id_fk" FOREIGN KEY ("flat_id") REFERENCES "public"."flats"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "polls" ADD CONSTRAINT "polls_flat_id_flats_id_fk" FOREIGN KEY ("flat_id") REFERENCES "public"."flats"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "votes" ADD CONSTRAINT "votes_poll_id_polls_id_fk" FOREIGN KEY ("poll_id") REFERENCES "public"."polls"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reminders" ADD CONSTRAINT "reminders_flat_id_flats_id_fk" FOREIGN KEY ("flat_id") REFERENCES "public"."flats"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shopping_items" ADD CONSTRAINT "shopping_items_flat_id_flats_id_fk" FOREIGN KEY ("flat_id") REFERENCES "public"."flats"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "xp_events" ADD CONSTRAINT "xp_events_flat_id_flats_id_fk" FOREIGN KEY ("flat_id") REFERENCES "public"."flats"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "bills_flat_id_position_index" ON "bills" USING btree ("flat_id","position");--> statement-breakpoint
@@ -200,5 +251,11 @@ CREATE INDEX "expense_edits_expense_id_position_index" ON "expense_edits" USING 
 CREATE INDEX "flats_next_midnight_at_index" ON "flats" USING btree ("next_midnight_at");--> statement-breakpoint
 CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "one_flat_at_a_time" ON "memberships" USING btree ("user_id") WHERE status = 'active';--> statement-breakpoint
+CREATE INDEX "polls_flat_id_closed_at_index" ON "polls" USING btree ("flat_id","closed_at");--> statement-breakpoint
+CREATE INDEX "polls_to_close" ON "polls" USING btree ("closes_at") WHERE closed_at is null;--> statement-breakpoint
+CREATE INDEX "reminders_flat_id_status_last_sent_at_index" ON "reminders" USING btree ("flat_id","status","last_sent_at");--> statement-breakpoint
+CREATE INDEX "reminders_to_send" ON "reminders" USING btree ("fire_at") WHERE status = 'pending';--> statement-breakpoint
+CREATE INDEX "shopping_items_flat_id_expense_id_index" ON "shopping_items" USING btree ("flat_id","expense_id");--> statement-breakpoint
+CREATE INDEX "shopping_list" ON "shopping_items" USING btree ("flat_id","position") WHERE removed_at is null;--> statement-breakpoint
 CREATE INDEX "xp_events_flat_id_user_id_day_reason_index" ON "xp_events" USING btree ("flat_id","user_id","day","reason");--> statement-breakpoint
 CREATE INDEX "xp_events_source_id_index" ON "xp_events" USING btree ("source_id");
