@@ -1,0 +1,37 @@
+import type { Page } from '@playwright/test';
+
+export const button = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true });
+
+export const field = (page: Page, label: string) =>
+  page
+    .getByLabel(label, { exact: true })
+    .and(page.locator('input:visible, textarea:visible'));
+
+/** Text on the screen in front; screens behind it stay in the page. */
+export const text = (page: Page, content: string | RegExp) =>
+  page.getByText(content, { exact: true }).filter({ visible: true });
+
+export const toast = (page: Page) => page.getByTestId('toast');
+
+export const openTab = (page: Page, name: string) =>
+  page.getByRole('tab', { name }).click();
+
+export async function openSettings(page: Page) {
+  await button(page, 'Flat menu').click();
+  await button(page, 'Settings').click();
+}
+
+/** Presses a button of the dialog or sheet in front. */
+export const answer = (page: Page, name: string) =>
+  page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
+
+/** Picks from a select field's sheet. */
+export async function choose(
+  page: Page,
+  label: string,
+  option: string | RegExp,
+) {
+  await page.getByRole('button', { name: `${label}: ` }).click();
+  await page.getByRole('dialog').getByRole('radio', { name: option }).click();
+}

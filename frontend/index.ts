@@ -1,0 +1,5 @@
+import './src/platform/zod-setup';
+import { registerRootComponent } from 'expo';
+import { App } from './src/app-root';
+
+registerRootComponent(App);

@@ -1,0 +1,50 @@
+import { countOf, type AccountEdit, type User } from '@flatmate/core';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { confirm } from '../components/confirm';
+import { forgetFlats } from '../offline/flat-storage';
+import { followSession, openFlat } from './open-flat';
+import { request } from './request';
+import { endSession, sessionState } from './session';
+import { useStore } from './use-store';
+import { useWrite, type Write } from './write';
+
+/** Undefined only for the moment in which a signed-out screen is still mounted. */
+export function useUser(): User | undefined {
+  return useStore(sessionState)?.session?.user;
+}
+
+/** Asks first when changes would be lost. Works offline. */
+export async function signOut(): Promise<void> {
+  const unsent = openFlat.get()?.client.queue.unanswered().length ?? 0;
+  const isAgreed =
+    unsent === 0 ||
+    (await confirm({
+      title: 'Sign out?',
+      message: `${countOf(unsent, 'change')} on this phone ${unsent === 1 ? 'has' : 'have'} not been sent yet and will be lost.`,
+      confirmLabel: 'Sign out',
+      destructive: true,
+    }));
+  if (!isAgreed) return;
+  request({ method: 'POST', path: '/auth/logout' }).catch(() => undefined);
+  await endSession();
+}
+
+export function useEditAccount(): Write<AccountEdit, User> {
+  return useWrite((body) => ({ method: 'PATCH', path: '/me', body }));
+}
+
+export function useDeleteAccount(): () => Promise<void> {
+  const deletion = useWrite(() => ({ method: 'DELETE', path: '/me' }), {
+    confirmTitle: 'Delete anyway?',
+    confirmLabel: 'Delete anyway',
+    syncsAfter: false,
+  });
+  return async () => {
+    const scope = openFlat.get()?.scope;
+    if (!(await deletion.attempt())) return;
+    await endSession();
+    // A sync may have met the ended session first, which keeps the queue.
+    await followSession();
+    if (scope) await forgetFlats(AsyncStorage, scope);
+  };
+}

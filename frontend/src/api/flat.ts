@@ -1,0 +1,102 @@
+import {
+  dayAt,
+  FORMER_FLATMATE,
+  required,
+  type Day,
+  type Flat,
+  type FlatSnapshot,
+  type Member,
+  type SectionName,
+  type Sections,
+} from '@flatmate/core';
+import { skipToken, useQuery } from '@tanstack/react-query';
+import { createContext, use, useCallback, useMemo } from 'react';
+import type { Connection } from '../offline/syncer';
+import { useClock } from './clock';
+import type { OpenFlat } from './open-flat';
+import { useStore } from './use-store';
+
+/** Provided once there is a snapshot, so that no hook below has a loading state. */
+export const OpenFlatContext = createContext<OpenFlat | null>(null);
+
+export function useOpenFlat(): OpenFlat {
+  return required(use(OpenFlatContext));
+}
+
+/** The last sync with queued actions on top. Redraws when `select` gives another value. */
+export function useSnapshot<Value>(
+  select: (snapshot: FlatSnapshot) => Value,
+): Value {
+  const { client, queryKey } = useOpenFlat();
+  return useQuery({
+    queryKey,
+    queryFn: skipToken,
+    initialData: () => required(client.view.get()),
+    select,
+  }).data as Value;
+}
+
+export function useSection<Name extends SectionName>(
+  name: Name,
+): Sections[Name] {
+  return useSnapshot((snapshot): Sections[Name] => snapshot[name]);
+}
+
+export function useFlat(): Flat {
+  return useSection('flat');
+}
+
+export function useMyId(): string {
+  return useOpenFlat().scope.userId;
+}
+
+export function useMe(): Member {
+  const myId = useMyId();
+  return useSnapshot(({ members }) =>
+    required(members.find(({ userId }) => userId === myId)),
+  );
+}
+
+export function useIsAdmin(): boolean {
+  return useFlat().adminId === useMyId();
+}
+
+/** In join order. */
+export function useActiveMembers(): Member[] {
+  const members = useSection('members');
+  return useMemo(
+    () => members.filter(({ status }) => status === 'active'),
+    [members],
+  );
+}
+
+/** Gives any member's name, leavers included. Stays the same function until a name changes. */
+export function useNameOf(): (userId: string) => string {
+  const namesAsText = useSnapshot(selectNamesAsText);
+  return useMemo(() => {
+    const names = new Map<string, string>(JSON.parse(namesAsText));
+    return (userId) => names.get(userId) ?? FORMER_FLATMATE;
+  }, [namesAsText]);
+}
+
+// As text, because members also change with every XP award, which must not redraw each row.
+function selectNamesAsText({ members }: FlatSnapshot): string {
+  return JSON.stringify(
+    members.map(({ userId, displayName }) => [userId, displayName]),
+  );
+}
+
+/** In the flat's zone; it changes at the flat's midnight. */
+export function useToday(): Day {
+  const { timeZone } = useFlat();
+  return useClock((now) => dayAt(now, timeZone));
+}
+
+export function useConnection(): Connection {
+  return useStore(useOpenFlat().client.syncer.connection);
+}
+
+export function useSyncNow(): () => Promise<void> {
+  const { client } = useOpenFlat();
+  return useCallback(() => client.syncer.sync(), [client]);
+}

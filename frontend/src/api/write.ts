@@ -1,0 +1,99 @@
+import { useMutation } from '@tanstack/react-query';
+import { useCallback, useState } from 'react';
+import { confirm } from '../components/confirm';
+import { showError } from '../components/toast';
+import {
+  ApiError,
+  wentUnanswered,
+  type ApiRequest,
+  type Send,
+} from '../offline/transport';
+import { newId } from '../platform/new-id';
+import { messageOf } from './failure';
+import { openFlat } from './open-flat';
+import { request } from './request';
+import { createWriter, Declined } from './writer';
+
+export interface Write<Input, Answer> {
+  /** For forms: rejects, so that `useSubmit` can show the error in place. */
+  run: (input: Input) => Promise<Answer>;
+  /** For buttons: a failure becomes a toast and null. */
+  attempt: (input: Input) => Promise<{ answer: Answer } | null>;
+  isPending: boolean;
+}
+
+export interface WriteOptions {
+  /** Words for the question that the server may ask; its own message explains why. */
+  confirmTitle?: string;
+  confirmLabel?: string;
+  /** False for a write that ends the membership or the session. */
+  syncsAfter?: boolean;
+}
+
+const OFFLINE_MESSAGE = 'You’re offline. This needs a connection.';
+
+async function writeOnline<Answer>(
+  send: Send,
+  call: ApiRequest,
+  syncsAfter: boolean,
+): Promise<Answer> {
+  const client = openFlat.get()?.client;
+  if (client?.syncer.connection.get() === 'offline') {
+    void client.syncer.sync();
+    showError(OFFLINE_MESSAGE);
+    throw new ApiError('unreachable', { message: OFFLINE_MESSAGE });
+  }
+  try {
+    // What was tapped first reaches the server first.
+    await client?.flush();
+    const answer = await send<Answer>(call);
+    if (syncsAfter) await client?.syncer.sync();
+    return answer;
+  } catch (error) {
+    if (wentUnanswered(error)) client?.syncer.noteOffline();
+    throw error;
+  }
+}
+
+/** A change that needs a connection. It resolves once the snapshot shows it. */
+export function useWrite<Input = void, Answer = unknown>(
+  describe: (input: Input) => ApiRequest,
+  {
+    confirmTitle = 'Go ahead?',
+    confirmLabel = 'Go ahead',
+    syncsAfter = true,
+  }: WriteOptions = {},
+): Write<Input, Answer> {
+  const [send] = useState(() =>
+    createWriter({
+      send: request,
+      newId,
+      askToGoOn: (message) =>
+        confirm({ title: confirmTitle, message, confirmLabel }),
+      askToSaveAnother: () =>
+        confirm({
+          title: 'Already saved',
+          message:
+            'Your earlier try reached the server after all, without the changes you made since.',
+          confirmLabel: 'Save this as well',
+          cancelLabel: 'Keep the first',
+        }),
+    }),
+  );
+  const { mutateAsync: run, isPending } = useMutation({
+    mutationFn: (input: Input) =>
+      writeOnline<Answer>(send, describe(input), syncsAfter),
+  });
+  const attempt = useCallback(
+    (input: Input) =>
+      run(input).then(
+        (answer) => ({ answer }),
+        (error: unknown) => {
+          if (!(error instanceof Declined)) showError(messageOf(error));
+          return null;
+        },
+      ),
+    [run],
+  );
+  return { run, attempt, isPending };
+}

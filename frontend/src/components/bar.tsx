@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useColors } from '../theme';
+
+interface BarProps {
+  /** From 0 to 1. */
+  fraction: number;
+  tone?: 'accent' | 'positive' | 'negative' | 'outline';
+  height?: number;
+}
+
+/** A chart's bar. Screen readers skip it, so write its number beside it. */
+export function Bar({
+  fraction,
+  tone = 'accent',
+  height = 8,
+}: BarProps): ReactNode {
+  const colors = useColors();
+  const shape = { height, borderRadius: height / 2 };
+  const percent = Math.min(Math.max(fraction || 0, 0), 1) * 100;
+  return (
+    <View aria-hidden style={[shape, { backgroundColor: colors.line }]}>
+      <View
+        style={[shape, { width: `${percent}%`, backgroundColor: colors[tone] }]}
+      />
+    </View>
+  );
+}

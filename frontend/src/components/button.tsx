@@ -1,0 +1,138 @@
+import type { ReactNode } from 'react';
+import {
+  ActivityIndicator,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { makeStyles, RADIUS, raised, SIZE, SPACE, useColors } from '../theme';
+import { Icon, type IconName } from './icon';
+import { Text, type Tone } from './text';
+import { Touchable } from './touchable';
+
+interface ButtonProps {
+  label: string;
+  onPress: () => void;
+  kind?: 'filled' | 'tonal' | 'text';
+  destructive?: boolean;
+  icon?: IconName;
+  loading?: boolean;
+  disabled?: boolean;
+  /** When the label alone does not say what it acts on. */
+  accessibilityLabel?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+const useStyles = makeStyles((colors) => ({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    maxWidth: '100%',
+    paddingHorizontal: SPACE.inset,
+    paddingVertical: 8,
+    borderRadius: RADIUS.button,
+  },
+  filled: { minHeight: 48, backgroundColor: colors.fill },
+  tonal: { backgroundColor: colors.accentWash },
+  text: { paddingHorizontal: SPACE.page },
+  danger: { backgroundColor: colors.dangerFill },
+  icon: { alignItems: 'center', borderRadius: SIZE.target / 2 },
+  add: {
+    position: 'absolute',
+    right: SPACE.inset,
+    bottom: SPACE.inset,
+    width: SIZE.addButton,
+    height: SIZE.addButton,
+    alignItems: 'center',
+    borderRadius: 16,
+    backgroundColor: colors.accent,
+    ...raised(colors),
+  },
+}));
+
+export function Button({
+  label,
+  onPress,
+  kind = 'filled',
+  destructive,
+  icon,
+  loading,
+  disabled,
+  accessibilityLabel = label,
+  style,
+}: ButtonProps): ReactNode {
+  const styles = useStyles();
+  const colors = useColors();
+  const isFilled = kind === 'filled';
+  const plainTone = destructive ? 'negative' : 'accentText';
+  const tone = isFilled ? 'onFill' : plainTone;
+  return (
+    <Touchable
+      aria-label={accessibilityLabel}
+      aria-busy={loading}
+      disabled={disabled}
+      onPress={loading ? undefined : () => onPress()}
+      style={[
+        styles.button,
+        styles[kind],
+        isFilled && destructive && styles.danger,
+        style,
+      ]}
+    >
+      {loading && (
+        <ActivityIndicator
+          aria-label="Working"
+          size="small"
+          color={colors[tone]}
+        />
+      )}
+      {!loading && icon && <Icon name={icon} size={20} tone={tone} />}
+      <Text variant={isFilled ? 'title' : 'body'} tone={tone} bold centered>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+interface IconButtonProps {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
+  tone?: Tone;
+  disabled?: boolean;
+}
+
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  tone,
+  disabled,
+}: IconButtonProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Touchable
+      aria-label={label}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={styles.icon}
+    >
+      <Icon name={icon} tone={tone} />
+    </Touchable>
+  );
+}
+
+export interface AddAction {
+  label: string;
+  onPress: () => void;
+}
+
+/** Screens get it through their `add` prop, which also keeps content clear of it. */
+export function AddButton({ label, onPress }: AddAction): ReactNode {
+  const styles = useStyles();
+  return (
+    <Touchable aria-label={label} onPress={() => onPress()} style={styles.add}>
+      <Icon name="plus" tone="onFill" />
+    </Touchable>
+  );
+}

@@ -1,0 +1,232 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { tickFeedback } from '../platform/haptics';
+import { makeStyles, RADIUS, raised, SPACE } from '../theme';
+import { Icon, type IconName } from './icon';
+import { Column, Row } from './layout';
+import { Text, type Tone } from './text';
+import { Touchable } from './touchable';
+
+export interface CardProps {
+  title?: string;
+  subtitle?: string;
+  subtitleTone?: Tone;
+  /** Greys and strikes the title: bought, deleted. */
+  struck?: boolean;
+  icon?: IconName;
+  left?: ReactNode;
+  /** An amount or chevron; part of the tappable area. */
+  right?: ReactNode;
+  /** Controls of their own, beside the tappable area. */
+  action?: ReactNode;
+  onPress?: () => void;
+  /** Replaces the card's text as its spoken name. */
+  accessibilityLabel?: string;
+  /** Goes under the title and second line. */
+  children?: ReactNode;
+}
+
+const useStyles = makeStyles((colors) => ({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.card,
+    ...raised(colors),
+  },
+  body: {
+    flex: 1,
+    minHeight: 60,
+    justifyContent: 'center',
+    gap: SPACE.page,
+    paddingHorizontal: SPACE.inset,
+    paddingVertical: 12,
+    borderRadius: RADIUS.card,
+  },
+  action: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginLeft: -8,
+    paddingRight: 5,
+  },
+  right: { flexShrink: 1, maxWidth: '50%', alignItems: 'flex-end' },
+  struck: { textDecorationLine: 'line-through' },
+  checkbox: { alignItems: 'center' },
+}));
+
+function CardContent({
+  title,
+  subtitle,
+  subtitleTone = 'muted',
+  struck,
+  icon,
+  left,
+  right,
+  children,
+}: CardProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <>
+      {title !== undefined && (
+        <Row gap={12}>
+          {icon && <Icon name={icon} tone="accentText" />}
+          {left}
+          <Column gap={2} grow>
+            <Text
+              variant="title"
+              tone={struck ? 'muted' : 'text'}
+              style={struck && styles.struck}
+            >
+              {title}
+            </Text>
+            {subtitle ? <Text tone={subtitleTone}>{subtitle}</Text> : null}
+          </Column>
+          {right ? <View style={styles.right}>{right}</View> : null}
+        </Row>
+      )}
+      {children}
+    </>
+  );
+}
+
+export function Card({
+  action,
+  onPress,
+  accessibilityLabel,
+  ...content
+}: CardProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.card}>
+      {onPress ? (
+        <Touchable
+          aria-label={accessibilityLabel}
+          onPress={() => onPress()}
+          style={styles.body}
+        >
+          <CardContent {...content} />
+        </Touchable>
+      ) : (
+        <View style={styles.body}>
+          <CardContent {...content} />
+        </View>
+      )}
+      {action ? <View style={styles.action}>{action}</View> : null}
+    </View>
+  );
+}
+
+/** For the `right` of a card that opens a screen. */
+export function Chevron(): ReactNode {
+  return <Icon name="chevron-right" tone="muted" />;
+}
+
+const MARKS = {
+  checkbox: ['checkbox-blank-outline', 'checkbox-marked'],
+  radio: ['radiobox-blank', 'radiobox-marked'],
+} as const;
+
+interface CheckMarkProps {
+  checked: boolean;
+  role?: keyof typeof MARKS;
+}
+
+/** The drawing alone, for a row that is itself the checkbox. */
+export function CheckMark({
+  checked,
+  role = 'checkbox',
+}: CheckMarkProps): ReactNode {
+  return (
+    <Icon
+      name={MARKS[role][checked ? 1 : 0]}
+      tone={checked ? 'accent' : 'text'}
+    />
+  );
+}
+
+interface CheckboxProps extends CheckMarkProps {
+  label: string;
+  onToggle: () => void;
+  disabled?: boolean;
+}
+
+function checkboxBehaviour({
+  label,
+  checked,
+  onToggle,
+  disabled,
+  role = 'checkbox',
+}: CheckboxProps) {
+  return {
+    role,
+    disabled,
+    'aria-label': label,
+    'aria-checked': checked,
+    onPress: () => {
+      tickFeedback();
+      onToggle();
+    },
+  };
+}
+
+/** Gives haptic feedback. */
+export function Checkbox(props: CheckboxProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Touchable {...checkboxBehaviour(props)} style={styles.checkbox}>
+      <CheckMark checked={props.checked} role={props.role} />
+    </Touchable>
+  );
+}
+
+interface CheckboxCardProps extends CardProps, Omit<CheckboxProps, 'label'> {
+  title: string;
+  /** The checkbox's name; the title unless given. */
+  checkboxLabel?: string;
+}
+
+/** The whole card ticks, unless it has an `onPress` of its own. Gives haptic feedback. */
+export function CheckboxCard({
+  checked,
+  onToggle,
+  disabled,
+  role,
+  checkboxLabel,
+  ...card
+}: CheckboxCardProps): ReactNode {
+  const styles = useStyles();
+  const checkbox = {
+    label: checkboxLabel ?? card.title,
+    checked,
+    onToggle,
+    disabled,
+    role,
+  };
+  if (card.onPress) {
+    const action = (
+      <>
+        {card.action}
+        <Checkbox {...checkbox} />
+      </>
+    );
+    return <Card {...card} action={action} />;
+  }
+  const right = (
+    <Row>
+      {card.right}
+      <CheckMark checked={checked} role={role} />
+    </Row>
+  );
+  return (
+    <View style={styles.card}>
+      <Touchable
+        {...checkboxBehaviour(checkbox)}
+        accessibilityHint={card.subtitle}
+        style={styles.body}
+      >
+        <CardContent {...card} right={right} />
+      </Touchable>
+      {card.action ? <View style={styles.action}>{card.action}</View> : null}
+    </View>
+  );
+}

@@ -1,0 +1,32 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { confirm } from '../confirm';
+import type { Submission } from './use-submit';
+
+type Draft = Pick<Submission, 'isDirty' | 'isReleased'>;
+
+export async function mayDiscard({
+  isDirty,
+  isReleased,
+}: Draft): Promise<boolean> {
+  return (
+    !isDirty ||
+    isReleased() ||
+    confirm({
+      title: 'Discard changes?',
+      message: 'What you entered has not been saved.',
+      confirmLabel: 'Discard',
+      cancelLabel: 'Keep editing',
+      destructive: true,
+    })
+  );
+}
+
+/** Asks before going back throws away what was typed. `FormScreen` has it built in. */
+export function useDiscardGuard(draft: Draft): void {
+  const navigation = useNavigation();
+  usePreventRemove(draft.isDirty, ({ data }) => {
+    void mayDiscard(draft).then((isAllowed) => {
+      if (isAllowed) navigation.dispatch(data.action);
+    });
+  });
+}

@@ -1,0 +1,25 @@
+import type { Member } from '@flatmate/core';
+import type { ReactNode } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { useActiveMembers, useMyId } from '../../api/flat';
+import type { Option } from '../segmented-switch';
+import type { Binding, Labelled } from './field-frame';
+import { SelectField } from './select-field';
+
+/** Of the active members, unless others are given. */
+export function useMemberOptions(members?: Member[]): Option<string>[] {
+  const active = useActiveMembers();
+  const myId = useMyId();
+  return (members ?? active).map(({ userId, displayName }) => ({
+    value: userId,
+    label: userId === myId ? `${displayName} (you)` : displayName,
+  }));
+}
+
+/** Picks one member. For several, give `useMemberOptions()` to a `ChipsField`. */
+export function MemberField<Values extends FieldValues, Output>({
+  members,
+  ...field
+}: Binding<Values, Output> & Labelled & { members?: Member[] }): ReactNode {
+  return <SelectField {...field} options={useMemberOptions(members)} />;
+}

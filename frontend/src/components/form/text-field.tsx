@@ -1,0 +1,122 @@
+import { useState, type ReactNode, type Ref } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+import { TextInput, type TextInputProps } from 'react-native';
+import { FIELD_INPUT, makeStyles, useColors } from '../../theme';
+import { IconButton } from '../button';
+import { Text } from '../text';
+import { FieldFrame, type Binding, type Labelled } from './field-frame';
+
+export interface TextBoxProps extends Labelled, TextInputProps {
+  hideLabel?: boolean;
+  /** A currency sign, say. */
+  prefix?: string;
+  right?: ReactNode;
+  ref?: Ref<TextInput>;
+}
+
+const useStyles = makeStyles((colors) => ({
+  // The frame's underline shows the focus.
+  input: {
+    ...FIELD_INPUT,
+    color: colors.text,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  prefix: {
+    flexShrink: 0,
+    marginLeft: FIELD_INPUT.paddingLeft,
+    marginRight: -6,
+  },
+}));
+
+export function TextBox({
+  label,
+  hint,
+  error,
+  hideLabel,
+  prefix,
+  right,
+  secureTextEntry,
+  style,
+  ...input
+}: TextBoxProps): ReactNode {
+  const styles = useStyles();
+  const colors = useColors();
+  const [isFocused, setFocused] = useState(false);
+  const [isRevealed, setRevealed] = useState(false);
+  return (
+    <FieldFrame {...{ label, hint, error, hideLabel, isFocused }}>
+      {prefix !== undefined && (
+        <Text variant="title" tone="muted" style={styles.prefix}>
+          {prefix}
+        </Text>
+      )}
+      <TextInput
+        aria-label={label}
+        aria-invalid={error !== undefined}
+        placeholderTextColor={colors.muted}
+        {...input}
+        secureTextEntry={secureTextEntry && !isRevealed}
+        onFocus={(event) => {
+          setFocused(true);
+          input.onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setFocused(false);
+          input.onBlur?.(event);
+        }}
+        style={[styles.input, style]}
+      />
+      {secureTextEntry && (
+        <IconButton
+          icon={isRevealed ? 'eye-off-outline' : 'eye-outline'}
+          label={isRevealed ? 'Hide what you typed' : 'Show what you typed'}
+          tone="muted"
+          onPress={() => setRevealed(!isRevealed)}
+        />
+      )}
+      {right}
+    </FieldFrame>
+  );
+}
+
+export function TextField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...box
+}: Binding<Values, Output> & TextBoxProps): ReactNode {
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <TextBox
+      error={fieldState.error?.message}
+      {...box}
+      ref={field.ref}
+      value={field.value ?? ''}
+      onChangeText={field.onChange}
+      onBlur={field.onBlur}
+    />
+  );
+}
+
+/** For a whole number. Anything else reaches the schema as typed, so that its message shows. */
+export function NumberField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...box
+}: Binding<Values, Output> & TextBoxProps): ReactNode {
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <TextBox
+      inputMode="numeric"
+      selectTextOnFocus
+      error={fieldState.error?.message}
+      {...box}
+      ref={field.ref}
+      value={String(field.value ?? '')}
+      onChangeText={(text) =>
+        field.onChange(/^\d{1,15}$/.test(text) ? Number(text) : text)
+      }
+      onBlur={field.onBlur}
+    />
+  );
+}

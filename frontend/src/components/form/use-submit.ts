@@ -1,0 +1,90 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useRef, useState } from 'react';
+import {
+  useForm,
+  type DefaultValues,
+  type FieldPath,
+  type FieldValues,
+  type UseFormReturn,
+} from 'react-hook-form';
+import type { z } from 'zod';
+import { fieldOf, messageOf } from '../../api/failure';
+import { Declined } from '../../api/writer';
+import { failedWith, wentUnanswered } from '../../offline/transport';
+
+export function useZodForm<Values extends FieldValues, Output>(
+  schema: z.ZodType<Output, Values>,
+  defaultValues: NoInfer<DefaultValues<Values>>,
+): UseFormReturn<Values, unknown, Output> {
+  return useForm({ resolver: zodResolver(schema), defaultValues });
+}
+
+export interface Submission {
+  submit: () => void;
+  isSubmitting: boolean;
+  /** A failure that belongs to no field. */
+  error: string | undefined;
+  /** The last try got no answer, so the button says "Try again". */
+  canRetry: boolean;
+  isUnreachable: boolean;
+  clearError: () => void;
+  isDirty: boolean;
+  /** Lets the screen close without asking, such as after deleting what it edits. */
+  release: () => void;
+  isReleased: () => boolean;
+}
+
+/** Validates, saves once, and puts a refusal at the field that it names. What was typed stays. */
+export function useSubmit<Values extends FieldValues, Output, Answer>(
+  form: UseFormReturn<Values, unknown, Output>,
+  save: (values: Output) => Promise<Answer>,
+  onSaved?: (answer: Answer) => void,
+): Submission {
+  const [failure, setFailure] = useState<unknown>();
+  const isBusy = useRef(false);
+  const isReleased = useRef(false);
+  const { isSubmitting, isDirty } = form.formState;
+
+  function report(error: unknown): void {
+    if (error instanceof Declined) return;
+    const field = fieldOf(error) as FieldPath<Values> | undefined;
+    // Only a mounted field has somewhere to show its error.
+    if (field !== undefined && form.control._names.mount.has(field)) {
+      form.setError(
+        field,
+        { message: messageOf(error) },
+        { shouldFocus: true },
+      );
+    } else {
+      setFailure(error);
+    }
+  }
+
+  async function submit(): Promise<void> {
+    if (isBusy.current) return;
+    isBusy.current = true;
+    setFailure(undefined);
+    await form.handleSubmit(async (values) => {
+      try {
+        const answer = await save(values);
+        isReleased.current = true;
+        onSaved?.(answer);
+      } catch (error) {
+        report(error);
+      }
+    })();
+    isBusy.current = false;
+  }
+
+  return {
+    submit: () => void submit(),
+    isSubmitting,
+    error: failure === undefined ? undefined : messageOf(failure),
+    canRetry: wentUnanswered(failure),
+    isUnreachable: failedWith(failure, 'unreachable'),
+    clearError: () => setFailure(undefined),
+    isDirty,
+    release: () => void (isReleased.current = true),
+    isReleased: () => isReleased.current,
+  };
+}

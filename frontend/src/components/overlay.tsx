@@ -1,0 +1,140 @@
+import {
+  useEffect,
+  useEffectEvent,
+  useId,
+  useState,
+  type ReactNode,
+} from 'react';
+import { Animated, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { Portal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from '../api/use-store';
+import { createStore } from '../offline/store';
+import { onDismissKey } from '../platform/dismiss-key';
+import { outOfReach } from '../platform/out-of-reach';
+import { makeStyles, RADIUS, raised, SIZE, SPACE } from '../theme';
+
+/** Bottom first. Only the last one can be reached. */
+const openOverlays = createStore<string[]>([]);
+
+const useStyles = makeStyles((colors) => ({
+  fill: { flex: 1 },
+  scrim: { backgroundColor: colors.scrim },
+  surface: {
+    maxHeight: '100%',
+    backgroundColor: colors.overlay,
+    ...raised(colors),
+  },
+  sheet: {
+    marginTop: 'auto',
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+  },
+  dialog: {
+    margin: 'auto',
+    width: '88%',
+    maxWidth: 400,
+    borderRadius: RADIUS.sheet,
+  },
+  menu: {
+    alignSelf: 'flex-end',
+    marginRight: SPACE.page,
+    minWidth: 200,
+    maxWidth: '90%',
+    borderRadius: RADIUS.panel,
+  },
+}));
+
+/** Wraps the screens, so that an open overlay takes them out of reach. */
+export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
+  const styles = useStyles();
+  const isCovered = useStore(openOverlays).length > 0;
+  return (
+    <Portal.Host>
+      <View {...outOfReach(isCovered)} style={styles.fill}>
+        {children}
+      </View>
+    </Portal.Host>
+  );
+}
+
+interface OverlayProps {
+  label: string;
+  placement: 'sheet' | 'dialog' | 'menu';
+  onClose: () => void;
+  children: ReactNode;
+}
+
+function Layer({
+  label,
+  placement,
+  onClose,
+  children,
+}: OverlayProps): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const id = useId();
+  const isOnTop = (useStore(openOverlays).at(-1) ?? id) === id;
+  const [arrival] = useState(
+    () => new Animated.Value(placement === 'sheet' ? 60 : 0),
+  );
+  const close = useEffectEvent(onClose);
+
+  useEffect(() => {
+    openOverlays.set([...openOverlays.get(), id]);
+    Animated.timing(arrival, {
+      toValue: 0,
+      duration: 160,
+      useNativeDriver: Platform.OS !== 'web',
+    }).start();
+    return () =>
+      openOverlays.set(openOverlays.get().filter((open) => open !== id));
+  }, [id, arrival]);
+  useEffect(
+    () => (isOnTop ? onDismissKey(() => close()) : undefined),
+    [isOnTop],
+  );
+
+  return (
+    <View
+      {...outOfReach(!isOnTop)}
+      style={[
+        StyleSheet.absoluteFill,
+        { paddingTop: insets.top + SIZE.target, overflow: 'hidden' },
+      ]}
+    >
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        onPress={onClose}
+        style={[StyleSheet.absoluteFill, placement !== 'menu' && styles.scrim]}
+      />
+      <Animated.View
+        role="dialog"
+        aria-modal
+        aria-label={label}
+        onAccessibilityEscape={onClose}
+        style={[
+          styles.surface,
+          styles[placement],
+          placement === 'sheet' && { paddingBottom: insets.bottom },
+          { transform: [{ translateY: arrival }] },
+        ]}
+      >
+        {children}
+      </Animated.View>
+    </View>
+  );
+}
+
+/**
+ * Open while it is mounted; the back button, Escape and a tap outside close it. It is no native
+ * modal, because iOS shows only one of those at a time and toasts would lie under it.
+ */
+export function Overlay(props: OverlayProps): ReactNode {
+  return (
+    <Portal>
+      <Layer {...props} />
+    </Portal>
+  );
+}

@@ -1,0 +1,107 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
+import { messageOf } from '../api/failure';
+import { makeStyles, RADIUS, SPACE } from '../theme';
+import { Button } from './button';
+import { Icon, type IconName } from './icon';
+import { Text } from './text';
+
+const useStyles = makeStyles((colors) => ({
+  state: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.inset,
+    padding: SPACE.form,
+  },
+  badge: {
+    padding: SPACE.gap,
+    borderRadius: 40,
+    backgroundColor: colors.accentWash,
+  },
+  note: {
+    flexDirection: 'row',
+    gap: SPACE.page,
+    padding: 12,
+    borderRadius: RADIUS.panel,
+    backgroundColor: colors.bar,
+  },
+}));
+
+interface EmptyStateProps {
+  icon: IconName;
+  /** One line that says what to do next. */
+  hint: string;
+  action?: { label: string; onPress: () => void };
+}
+
+export function EmptyState({ icon, hint, action }: EmptyStateProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.state}>
+      <View style={styles.badge}>
+        <Icon name={icon} size={36} tone="accentText" />
+      </View>
+      <Text variant="title" tone="muted" centered>
+        {hint}
+      </Text>
+      {action && <Button kind="tonal" {...action} />}
+    </View>
+  );
+}
+
+export function LoadingState({
+  label = 'Loading',
+}: {
+  label?: string;
+}): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.state}>
+      <ActivityIndicator aria-label={label} size={32} />
+    </View>
+  );
+}
+
+export function ErrorState({
+  error,
+  onRetry,
+}: {
+  error: unknown;
+  onRetry: () => void;
+}): ReactNode {
+  return (
+    <EmptyState
+      icon="cloud-alert-outline"
+      hint={messageOf(error)}
+      action={{ label: 'Try again', onPress: onRetry }}
+    />
+  );
+}
+
+/** A boxed remark within a screen; as an error it is announced. */
+export function Note({
+  text,
+  isError = false,
+}: {
+  text: string;
+  isError?: boolean;
+}): ReactNode {
+  const styles = useStyles();
+  const tone = isError ? 'negative' : 'muted';
+  return (
+    <View
+      role={isError ? 'alert' : undefined}
+      aria-live="polite"
+      style={styles.note}
+    >
+      <Icon
+        name={isError ? 'alert-circle-outline' : 'information-outline'}
+        size={20}
+        tone={tone}
+      />
+      <Text tone={tone}>{text}</Text>
+    </View>
+  );
+}

@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ConnectionBanner, IconButton, Text } from '../components';
+import { makeStyles, SIZE, SPACE } from '../theme';
+
+interface AppBarProps {
+  title: string;
+  onBack?: () => void;
+  action?: ReactNode;
+}
+
+const useStyles = makeStyles((colors) => ({
+  ground: { backgroundColor: colors.page },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: SIZE.appBar,
+    paddingHorizontal: SPACE.tight,
+  },
+  side: { flexDirection: 'row', minWidth: SIZE.target },
+  title: { flex: 1 },
+}));
+
+export function AppBar({ title, onBack, action }: AppBarProps): ReactNode {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  return (
+    <View style={[styles.ground, { paddingTop: top }]}>
+      <View style={styles.bar}>
+        <View style={styles.side}>
+          {onBack && (
+            <IconButton icon="arrow-left" label="Back" onPress={onBack} />
+          )}
+        </View>
+        <Text
+          variant="heading"
+          role="heading"
+          centered
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.5}
+          style={styles.title}
+        >
+          {title}
+        </Text>
+        <View style={styles.side}>{action}</View>
+      </View>
+      <ConnectionBanner />
+    </View>
+  );
+}

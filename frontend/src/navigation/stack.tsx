@@ -1,0 +1,104 @@
+import {
+  NavigationContainer,
+  type LinkingOptions,
+  type ParamListBase,
+} from '@react-navigation/native';
+import {
+  createNativeStackNavigator,
+  type NativeStackHeaderProps,
+} from '@react-navigation/native-stack';
+import { createURL } from 'expo-linking';
+import { useMemo, type ComponentType, type ReactNode } from 'react';
+import { Platform } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import { ConfirmHost } from '../components';
+import { OverlayHost } from '../components/overlay';
+import { THEMES } from '../theme';
+import { AppBar } from './app-bar';
+import type { Route } from './types';
+
+/** A `Route` of any name. */
+interface AnyRoute extends Pick<Route<never>, 'path' | 'parse'> {
+  screen: unknown;
+  title: string | ((params: never) => string);
+  /** The paths of a navigator inside it. */
+  screens?: Record<string, string>;
+}
+
+interface StackProps {
+  /** The first lies under all others, and draws its own app bar if it has one. */
+  routes: Record<string, AnyRoute>;
+  /** Mounted beside the screens, with access to navigation. */
+  children?: ReactNode;
+}
+
+const Native = createNativeStackNavigator();
+
+function linkingFor(
+  routes: StackProps['routes'],
+): LinkingOptions<ParamListBase> {
+  return {
+    prefixes: [createURL('/')],
+    config: {
+      path: Platform.OS === 'web' ? 'app' : undefined,
+      initialRouteName: Object.keys(routes)[0],
+      screens: Object.fromEntries(
+        Object.entries(routes).map(([name, { path, parse, screens }]) => [
+          name,
+          { path, parse, screens },
+        ]),
+      ),
+    },
+  };
+}
+
+function StackAppBar({
+  options,
+  navigation,
+}: NativeStackHeaderProps): ReactNode {
+  return (
+    <AppBar
+      title={options.title ?? ''}
+      onBack={navigation.goBack}
+      action={options.headerRight?.({})}
+    />
+  );
+}
+
+export function Stack({ routes, children }: StackProps): ReactNode {
+  const { dark } = useTheme();
+  const linking = useMemo(() => linkingFor(routes), [routes]);
+  return (
+    <NavigationContainer
+      theme={THEMES[dark ? 'dark' : 'light'].navigation}
+      linking={linking}
+      documentTitle={{
+        formatter: (options, route) =>
+          `${options?.title ?? route?.name} · Flatmate`,
+      }}
+    >
+      <OverlayHost>
+        <Native.Navigator
+          screenOptions={{ header: (props) => <StackAppBar {...props} /> }}
+        >
+          {Object.entries(routes).map(([name, { screen, title }], index) => (
+            <Native.Screen
+              key={name}
+              name={name}
+              component={screen as ComponentType}
+              options={({ route }) => ({
+                headerShown: index > 0,
+                title:
+                  typeof title === 'string'
+                    ? title
+                    : title(route.params as never),
+              })}
+            />
+          ))}
+        </Native.Navigator>
+        {children}
+        <ConfirmHost />
+      </OverlayHost>
+    </NavigationContainer>
+  );
+}

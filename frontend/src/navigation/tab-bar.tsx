@@ -1,0 +1,113 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useEffect, useState, type ReactNode } from 'react';
+import { Keyboard, View } from 'react-native';
+import { Icon, Text, Touchable, type IconName } from '../components';
+import { makeStyles, SIZE } from '../theme';
+import { useBadges } from './badges';
+import type { TabName } from './types';
+
+const ICONS: Record<TabName, [resting: IconName, active: IconName]> = {
+  Home: ['home-outline', 'home'],
+  Chores: ['clipboard-check-outline', 'clipboard-check'],
+  Expenses: ['wallet-outline', 'wallet'],
+  Shopping: ['cart-outline', 'cart'],
+  Polls: ['vote-outline', 'vote'],
+  Profile: ['account-outline', 'account'],
+};
+
+const useStyles = makeStyles((colors) => ({
+  bar: { flexDirection: 'row', backgroundColor: colors.bar },
+  tab: { flex: 1, minHeight: SIZE.tabBar, alignItems: 'center', gap: 4 },
+  pill: {
+    width: 50,
+    height: 30,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 15,
+  },
+  activePill: { backgroundColor: colors.accent },
+  label: { fontSize: 11 },
+  badge: {
+    position: 'absolute',
+    top: -4,
+    right: 0,
+    minWidth: 18,
+    padding: 1,
+    paddingHorizontal: 4,
+    borderRadius: 9,
+    backgroundColor: colors.dangerFill,
+  },
+}));
+
+function useIsKeyboardOpen(): boolean {
+  const [isOpen, setOpen] = useState(false);
+  useEffect(() => {
+    const subscriptions = [
+      Keyboard.addListener('keyboardDidShow', () => setOpen(true)),
+      Keyboard.addListener('keyboardDidHide', () => setOpen(false)),
+    ];
+    return () => subscriptions.forEach((subscription) => subscription.remove());
+  }, []);
+  return isOpen;
+}
+
+export function TabBar({
+  state,
+  navigation,
+  insets,
+}: BottomTabBarProps): ReactNode {
+  const styles = useStyles();
+  const badges = useBadges();
+  if (useIsKeyboardOpen()) return null;
+  return (
+    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      {state.routes.map((route, index) => {
+        const name = route.name as TabName;
+        const isActive = index === state.index;
+        const { count = 0, meaning } = badges[name] ?? {};
+        return (
+          <Touchable
+            key={route.key}
+            role="tab"
+            aria-selected={isActive}
+            aria-label={count > 0 ? `${name}, ${count} ${meaning}` : name}
+            accessibilityShowsLargeContentViewer
+            accessibilityLargeContentTitle={name}
+            onPress={() => navigation.navigate(name)}
+            style={styles.tab}
+          >
+            <View style={[styles.pill, isActive && styles.activePill]}>
+              <Icon
+                name={ICONS[name][isActive ? 1 : 0]}
+                size={22}
+                tone={isActive ? 'onFill' : 'text'}
+              />
+              {count > 0 && (
+                <View style={styles.badge}>
+                  <Text
+                    variant="caption"
+                    tone="onFill"
+                    bold
+                    centered
+                    allowFontScaling={false}
+                  >
+                    {count > 99 ? '99+' : count}
+                  </Text>
+                </View>
+              )}
+            </View>
+            {/* Six labels leave no room to grow; a long press enlarges one on iOS. */}
+            <Text
+              variant="caption"
+              numberOfLines={1}
+              allowFontScaling={false}
+              style={styles.label}
+            >
+              {name}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}

@@ -1,0 +1,42 @@
+import { useState, type ReactNode } from 'react';
+import { FieldFrame } from '../components/form/field-frame';
+import type { MomentInputProps } from '../components/form/moment-fields';
+import { FIELD_INPUT, useColors } from '../theme';
+
+export function MomentInput({
+  mode,
+  value,
+  onChange,
+  min,
+  max,
+  label,
+  hint,
+  error,
+}: MomentInputProps): ReactNode {
+  const colors = useColors();
+  const [isFocused, setFocused] = useState(false);
+  return (
+    <FieldFrame label={label} hint={hint} error={error} isFocused={isFocused}>
+      <input
+        type={mode}
+        aria-label={label}
+        aria-invalid={error !== undefined}
+        value={mode === 'time' ? value.slice(0, 5) : value}
+        min={min}
+        max={max}
+        onChange={(event) => onChange(event.target.value)}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
+        style={{
+          ...FIELD_INPUT,
+          boxSizing: 'border-box',
+          border: 0,
+          outline: 0,
+          background: 'none',
+          color: colors.text,
+          fontFamily: 'system-ui, Roboto, Helvetica, Arial, sans-serif',
+        }}
+      />
+    </FieldFrame>
+  );
+}

@@ -1,0 +1,3 @@
+export function outOfReach(isHidden: boolean): object {
+  return isHidden ? { 'aria-hidden': true, inert: true } : {};
+}

@@ -1,0 +1,125 @@
+import {
+  findCurrency,
+  joinSchema,
+  newFlatSchema,
+  readTimeZone,
+} from '@flatmate/core';
+import { getCalendars, getLocales } from 'expo-localization';
+import { useEffect, useState, type ReactNode } from 'react';
+import { signOut, useUser } from '../../api/account';
+import { useCreateFlat, useJoinFlat } from '../../api/flats';
+import { refreshUser } from '../../api/open-flat';
+import { useStore } from '../../api/use-store';
+import {
+  Button,
+  Column,
+  SegmentedSwitch,
+  SelectField,
+  SubmitButton,
+  TextField,
+  useSubmit,
+  useZodForm,
+} from '../../components';
+import {
+  currencyOfRegion,
+  CURRENCY_OPTIONS,
+  timeZoneOptions,
+} from '../settings/region-options';
+import { useDeleteAccountAfterAsking } from '../settings/use-delete-account';
+import { pendingInvite } from './invite-link';
+import { WelcomeFrame } from './welcome-frame';
+
+const MODES = [
+  { value: false, label: 'Create flat' },
+  { value: true, label: 'Join flat' },
+];
+
+function phoneDefaults(): { currency: string; timeZone: string } {
+  const { currencyCode, regionCode } = getLocales()[0];
+  return {
+    currency:
+      findCurrency(currencyCode ?? currencyOfRegion(regionCode))?.code ?? 'EUR',
+    timeZone: readTimeZone(getCalendars()[0].timeZone ?? '') ?? 'UTC',
+  };
+}
+
+export function FlatSetupScreen(): ReactNode {
+  const invite = useStore(pendingInvite);
+  const [isJoining, setJoining] = useState(false);
+  const [defaults] = useState(phoneDefaults);
+  const deleteAccount = useDeleteAccountAfterAsking();
+  const forgetInvite = (): void => pendingInvite.set(null);
+  const createForm = useZodForm(newFlatSchema, { name: '', ...defaults });
+  const creating = useSubmit(createForm, useCreateFlat(), forgetInvite);
+  const joinForm = useZodForm(joinSchema, { code: '' });
+  const joining = useSubmit(joinForm, useJoinFlat(), forgetInvite);
+  const submission = isJoining ? joining : creating;
+
+  useEffect(() => void refreshUser(), []);
+  useEffect(() => {
+    if (invite === null) return;
+    joinForm.reset({ code: invite });
+    setJoining(true);
+  }, [invite, joinForm]);
+
+  return (
+    <WelcomeFrame
+      title={`Hello, ${useUser()?.displayName}`}
+      subtitle="Start a flat, or join one with a flatmate’s code."
+      isOffline={submission.isUnreachable}
+    >
+      <SegmentedSwitch
+        label="Create or join"
+        options={MODES}
+        value={isJoining}
+        onChange={setJoining}
+      />
+      {isJoining ? (
+        <TextField
+          control={joinForm.control}
+          name="code"
+          label="Invite code"
+          hint="Six letters or digits, from a flatmate’s Settings"
+          autoCapitalize="characters"
+          autoCorrect={false}
+          onSubmitEditing={joining.submit}
+        />
+      ) : (
+        <>
+          <TextField
+            control={createForm.control}
+            name="name"
+            label="Flat name"
+            placeholder="Elm St"
+            onSubmitEditing={creating.submit}
+          />
+          <SelectField
+            control={createForm.control}
+            name="currency"
+            label="Currency"
+            options={CURRENCY_OPTIONS}
+          />
+          <SelectField
+            control={createForm.control}
+            name="timeZone"
+            label="Time zone"
+            options={timeZoneOptions(defaults.timeZone)}
+          />
+        </>
+      )}
+      <Column>
+        <SubmitButton
+          submission={submission}
+          submitLabel={isJoining ? 'Join flat' : 'Create flat'}
+        />
+        <Button kind="text" label="Sign out" onPress={signOut} />
+        <Button
+          kind="text"
+          destructive
+          label="Delete account"
+          onPress={deleteAccount}
+        />
+      </Column>
+    </WelcomeFrame>
+  );
+}

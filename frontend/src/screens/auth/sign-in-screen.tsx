@@ -1,0 +1,147 @@
+import { LIMITS, signInSchema, signUpSchema } from '@flatmate/core';
+import { useState, type ReactNode } from 'react';
+import { z } from 'zod';
+import { serverAddressField, signIn, signUp } from '../../api/auth';
+import { currentServerUrl, sessionState } from '../../api/session';
+import { useStore } from '../../api/use-store';
+import {
+  Button,
+  Column,
+  Note,
+  SegmentedSwitch,
+  SubmitButton,
+  TextField,
+  useSubmit,
+  useZodForm,
+} from '../../components';
+import type { ScreenProps } from '../../navigation/types';
+import { EMAIL_INPUT, PASSWORD_INPUT, typedAtSignIn } from './credentials';
+import { pendingInvite } from './invite-link';
+import { WelcomeFrame } from './welcome-frame';
+
+const MODES = [
+  { value: false, label: 'Sign in' },
+  { value: true, label: 'Sign up' },
+];
+
+const atServer = { serverUrl: serverAddressField };
+const signInForm = signInSchema.extend({
+  ...atServer,
+  displayName: z.string(),
+});
+const signUpForm = signUpSchema.extend(atServer);
+
+/** Sign in and Sign up share their fields, so switching keeps what was typed. */
+export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
+  const expiredEmail = useStore(sessionState)?.expiredEmail;
+  const isInvited = useStore(pendingInvite) !== null;
+  const [chosenMode, setMode] = useState<boolean>();
+  const isNew = chosenMode ?? isInvited;
+  const [isEditingServer, setEditingServer] = useState(
+    currentServerUrl() === '',
+  );
+  const form = useZodForm(isNew ? signUpForm : signInForm, {
+    displayName: '',
+    email: expiredEmail ?? '',
+    password: '',
+    serverUrl: currentServerUrl(),
+  });
+  const { control } = form;
+  const submission = useSubmit(form, ({ displayName, ...credentials }) =>
+    isNew ? signUp({ ...credentials, displayName }) : signIn(credentials),
+  );
+
+  async function openReset(): Promise<void> {
+    if (!(await form.trigger('serverUrl', { shouldFocus: true }))) return;
+    const { email, serverUrl } = form.getValues();
+    typedAtSignIn.set({ email, serverUrl });
+    navigation.navigate('Reset');
+  }
+
+  return (
+    <WelcomeFrame
+      title="Flatmate"
+      subtitle="Chores, bills and shopping, shared fairly."
+      isOffline={submission.isUnreachable}
+    >
+      {isInvited && (
+        <Note text="You have been invited to a flat. Sign up or sign in to join it." />
+      )}
+      {expiredEmail !== undefined && (
+        <Note text="Your session has ended. Sign in again, and anything unsent will sync." />
+      )}
+      <SegmentedSwitch
+        label="Sign in or sign up"
+        options={MODES}
+        value={isNew}
+        onChange={(mode) => {
+          setMode(mode);
+          form.clearErrors();
+          submission.clearError();
+        }}
+      />
+      {isNew && (
+        <TextField
+          control={control}
+          name="displayName"
+          label="Your name"
+          autoComplete="given-name"
+          returnKeyType="next"
+          onSubmitEditing={() => form.setFocus('email')}
+        />
+      )}
+      <TextField
+        control={control}
+        name="email"
+        {...EMAIL_INPUT}
+        returnKeyType="next"
+        onSubmitEditing={() => form.setFocus('password')}
+      />
+      <TextField
+        control={control}
+        name="password"
+        label="Password"
+        hint={
+          isNew ? `At least ${LIMITS.passwordMinLength} characters` : undefined
+        }
+        {...PASSWORD_INPUT}
+        autoComplete={isNew ? 'new-password' : 'current-password'}
+        onSubmitEditing={submission.submit}
+      />
+      {isEditingServer && (
+        <TextField
+          control={control}
+          name="serverUrl"
+          label="Server address"
+          hint="Where your flat runs Flatmate. You can paste an invite link."
+          placeholder="flat.example.org"
+          inputMode="url"
+          autoCapitalize="none"
+          autoCorrect={false}
+          onSubmitEditing={submission.submit}
+        />
+      )}
+      <Column>
+        <SubmitButton
+          submission={submission}
+          submitLabel={isNew ? 'Create account' : 'Sign in'}
+        />
+        {!isNew && (
+          <Button
+            kind="text"
+            label="Forgot your password?"
+            onPress={openReset}
+          />
+        )}
+        {!isEditingServer && (
+          <Button
+            kind="text"
+            icon="server-outline"
+            label="Use another server"
+            onPress={() => setEditingServer(true)}
+          />
+        )}
+      </Column>
+    </WelcomeFrame>
+  );
+}

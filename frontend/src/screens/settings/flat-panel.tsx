@@ -1,0 +1,80 @@
+import { findCurrency, type FlatEdit } from '@flatmate/core';
+import { useState, type ReactNode } from 'react';
+import { useFlat, useIsAdmin, useSnapshot } from '../../api/flat';
+import { useEditFlat } from '../../api/flats';
+import { Card, Chevron, OptionSheet, Panel, showToast } from '../../components';
+import { FlatNameSheet } from './name-sheets';
+import {
+  CURRENCY_OPTIONS,
+  timeZoneLabel,
+  timeZoneOptions,
+} from './region-options';
+
+type Setting = 'name' | 'timeZone' | 'currency';
+
+export function FlatPanel(): ReactNode {
+  const { name, timeZone, currency } = useFlat();
+  const isAdmin = useIsAdmin();
+  const hasEntries = useSnapshot(({ ledger }) => ledger.entries.length > 0);
+  const editFlat = useEditFlat();
+  const [editing, setEditing] = useState<Setting>();
+  const close = (): void => setEditing(undefined);
+  const opens = (setting: Setting): object =>
+    isAdmin ? { right: <Chevron />, onPress: () => setEditing(setting) } : {};
+
+  async function save(edit: FlatEdit, result: string): Promise<void> {
+    if (await editFlat.attempt(edit)) showToast(result);
+  }
+
+  return (
+    <Panel
+      title="Flat"
+      subtitle={isAdmin ? undefined : 'Only the admin can change these.'}
+    >
+      <Card
+        icon="home-outline"
+        title="Flat name"
+        subtitle={name}
+        {...opens('name')}
+      />
+      <Card
+        icon="earth"
+        title="Time zone"
+        subtitle={timeZoneLabel(timeZone)}
+        {...opens('timeZone')}
+      />
+      <Card
+        icon="cash-multiple"
+        title="Currency"
+        subtitle={`${currency} – ${findCurrency(currency)?.name}${hasEntries ? '\nFixed now that expenses are recorded' : ''}`}
+        {...(hasEntries ? {} : opens('currency'))}
+      />
+      {editing === 'name' && <FlatNameSheet onClose={close} />}
+      {editing === 'timeZone' && (
+        <OptionSheet
+          title="Time zone"
+          options={timeZoneOptions(timeZone)}
+          value={timeZone}
+          onChange={(zone) =>
+            save(
+              { timeZone: zone },
+              'Time zone changed. Due days and reminder times read as before.',
+            )
+          }
+          onClose={close}
+        />
+      )}
+      {editing === 'currency' && (
+        <OptionSheet
+          title="Currency"
+          options={CURRENCY_OPTIONS}
+          value={currency}
+          onChange={(code) =>
+            save({ currency: code }, `The flat now counts in ${code}`)
+          }
+          onClose={close}
+        />
+      )}
+    </Panel>
+  );
+}

@@ -1,0 +1,156 @@
+import { DarkTheme, DefaultTheme, type Theme } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import {
+  MD3DarkTheme,
+  MD3LightTheme,
+  useTheme,
+  type MD3Theme,
+} from 'react-native-paper';
+
+const LIGHT = {
+  page: '#FFFFFF',
+  card: '#FFFFFF',
+  panel: '#F5F5F5',
+  /** The tab bar, fields and the segmented switch. */
+  bar: '#F5F5F5',
+  /** Sheets, dialogs and menus. */
+  overlay: '#FFFFFF',
+  text: '#1B1B1B',
+  muted: '#5F6368',
+  /** Shapes only: the pill, checkboxes, bars. */
+  accent: '#448AFF',
+  accentText: '#2158F0',
+  /** A wash behind `accentText`. */
+  accentWash: '#E8F0FF',
+  fill: '#2962FF',
+  dangerFill: '#C62828',
+  onFill: '#FFFFFF',
+  positive: '#1B7038',
+  negative: '#C62828',
+  line: '#E0E0E0',
+  outline: '#80868B',
+  toast: '#303030',
+  onToast: '#FFFFFF',
+  toastAction: '#9CC0FF',
+  scrim: 'rgba(0, 0, 0, 0.5)',
+  shadow: 'rgba(0, 0, 0, 0.16)',
+};
+export type Colors = typeof LIGHT;
+
+const DARK: Colors = {
+  ...LIGHT,
+  page: '#212121',
+  card: '#212121',
+  panel: '#181818',
+  bar: '#303030',
+  overlay: '#262626',
+  text: '#FFFFFF',
+  muted: '#BDBDBD',
+  accentText: '#6EA3FF',
+  accentWash: '#222E45',
+  positive: '#7BD88F',
+  negative: '#FF8A80',
+  line: '#424242',
+  outline: '#9E9E9E',
+  toast: '#EEEEEE',
+  onToast: '#1B1B1B',
+  toastAction: '#1A4BD1',
+  scrim: 'rgba(0, 0, 0, 0.65)',
+  shadow: 'rgba(0, 0, 0, 0.55)',
+};
+
+export const SPACE = {
+  tight: 4,
+  page: 10,
+  inset: 15,
+  gap: 20,
+  form: 30,
+} as const;
+export const RADIUS = {
+  panel: 8,
+  switch: 10,
+  button: 12,
+  card: 13,
+  sheet: 24,
+} as const;
+export const SIZE = {
+  target: 44,
+  appBar: 56,
+  tabBar: 66,
+  addButton: 56,
+} as const;
+
+export const TYPE = {
+  display: { fontSize: 30, lineHeight: 38, fontWeight: '500' },
+  heading: { fontSize: 20, lineHeight: 26 },
+  title: { fontSize: 16, lineHeight: 22 },
+  body: { fontSize: 14, lineHeight: 20 },
+  caption: { fontSize: 12, lineHeight: 16 },
+} as const;
+
+/** The box of any input inside a field's frame. */
+export const FIELD_INPUT = {
+  flex: 1,
+  minWidth: 0,
+  minHeight: 48,
+  paddingLeft: 12,
+  paddingRight: 12,
+  fontSize: TYPE.title.fontSize,
+} as const;
+
+export function raised(colors: Colors): { boxShadow: string } {
+  return { boxShadow: `0 1px 4px ${colors.shadow}` };
+}
+
+export function useColors(): Colors {
+  return useTheme().dark ? DARK : LIGHT;
+}
+
+/** Builds both themes' styles once, and returns the hook that picks between them. */
+export function makeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  build: (colors: Colors) => Styles,
+): () => Styles {
+  const light = StyleSheet.create(build(LIGHT));
+  const dark = StyleSheet.create(build(DARK));
+  return function useStyles() {
+    return useTheme().dark ? dark : light;
+  };
+}
+
+function libraryThemes(
+  colors: Colors,
+  paper: MD3Theme,
+  navigation: Theme,
+): { paper: MD3Theme; navigation: Theme } {
+  const shared = { primary: colors.accentText, background: colors.page };
+  return {
+    paper: {
+      ...paper,
+      colors: {
+        ...paper.colors,
+        ...shared,
+        surface: colors.card,
+        onSurface: colors.text,
+        surfaceVariant: colors.line,
+        onSurfaceVariant: colors.muted,
+        outline: colors.outline,
+        outlineVariant: colors.line,
+        error: colors.negative,
+      },
+    },
+    navigation: {
+      ...navigation,
+      colors: {
+        ...navigation.colors,
+        ...shared,
+        card: colors.page,
+        text: colors.text,
+      },
+    },
+  };
+}
+
+export const THEMES = {
+  light: libraryThemes(LIGHT, MD3LightTheme, DefaultTheme),
+  dark: libraryThemes(DARK, MD3DarkTheme, DarkTheme),
+};
