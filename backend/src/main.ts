@@ -1,15 +1,82 @@
-import { systemClock } from './clock.ts';
-import { migrate, readMigrations } from './db/migrate.ts';
-import { connect } from './db/open.ts';
-import { startServer } from './server.ts';
-import { readSettings } from './settings.ts';
+#!/usr/bin/env node
+import { resolve } from 'node:path';
+import { program } from 'commander';
+import { backupPath, writeBackup } from './backups/backup-file.ts';
+import { restoreBackup } from './backups/restore.ts';
+import { upgradeDatabase } from './backups/upgrade.ts';
+import { explainFailure } from './cli/explain-failure.ts';
+import { withDatabase } from './cli/with-database.ts';
+import { readSchemaVersion } from './db/migrate.ts';
+import { OperatorError } from './operator-error.ts';
+import { VERSION } from './paths.ts';
 
-const settings = readSettings(process.env);
-const database = await connect(settings);
-await database.driver.transaction('write', (run) =>
-  migrate(run, readMigrations()),
-);
-const { port } = await startServer({ settings, clock: systemClock, database });
-console.log(
-  `Flatmate is at http://${settings.host}:${port}/app/\nIts data is in ${settings.dataDir}`,
-);
+program
+  .name('flatmate')
+  .description('Serves the Flatmate API and app.')
+  .version(VERSION)
+  .showHelpAfterError()
+  .addHelpText(
+    'after',
+    `
+Settings, from the environment:
+  PORT, HOST             where to listen (3000, 127.0.0.1)
+  DATA_DIR               the embedded database, backups and mail files
+  DATABASE_URL           use PostgreSQL instead of the embedded database
+  SMTP_URL, MAIL_FROM    send mail instead of writing it to DATA_DIR/mail
+  TRUST_PROXY            addresses of proxies whose X-Forwarded-For is believed
+  RATE_LIMIT_PER_MINUTE  requests per user (600)`,
+  );
+
+program
+  .command('serve', { isDefault: true })
+  .description('migrate the database and serve (the default)')
+  .action(async () => withDatabase((await import('./cli/serve.ts')).serve));
+
+program
+  .command('migrate')
+  .description('bring the database up to date without serving')
+  .action(() =>
+    withDatabase(async ({ database, settings, clock }) => {
+      await upgradeDatabase(database, { dataDir: settings.dataDir, now: clock.now() });
+      console.log('The database is up to date.');
+    }),
+  );
+
+program
+  .command('backup')
+  .argument('[file]', 'where to write it (default: in DATA_DIR/backups)')
+  .description('save the whole database to one file')
+  .action((given?: string) =>
+    withDatabase(async ({ database, settings, clock }) => {
+      if ((await readSchemaVersion(database.driver.run)) === 0) throw new OperatorError('There is no data to back up. Check DATA_DIR or DATABASE_URL.');
+      const file = resolve(given ?? backupPath(settings.dataDir, 'manual', clock.now()));
+      await writeBackup(database, file, clock.now());
+      console.log(`Saved ${file}`);
+    }),
+  );
+
+program
+  .command('restore')
+  .argument('<file>')
+  .description('replace the database with a backup, saving what was there')
+  .action((file: string) =>
+    withDatabase(async ({ database, settings, clock }) => {
+      const replaced = await restoreBackup(database, { file, dataDir: settings.dataDir, now: clock.now() });
+      console.log(`Restored ${file}`);
+      if (replaced !== null) console.log(`What it replaced is in ${replaced}`);
+    }),
+  );
+
+program
+  .command('check')
+  .description('recompute balances and XP from the records, and report any difference')
+  .action(async () => withDatabase((await import('./cli/check.ts')).check));
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  const explanation = explainFailure(error);
+  if (explanation === null) throw error;
+  console.error(explanation);
+  process.exitCode = 1;
+}

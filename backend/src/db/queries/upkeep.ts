@@ -19,3 +19,11 @@ export async function deleteExpired(
     await db.delete(table).where(lte(table.expiresAt, now));
   }
 }
+
+export async function checkpoint(db: Db): Promise<void> {
+  await db.execute(sql`checkpoint`);
+}
+
+export async function vacuum(db: Db, { table }: { table: string }): Promise<void> {
+  await db.execute(sql`vacuum analyze ${sql.identifier(table)}`);
+}

@@ -1,0 +1,18 @@
+import { databaseFailureOf } from '../db/failure.ts';
+import { OperatorError } from '../operator-error.ts';
+
+const DATABASE_ADVICE: Record<string, string> = {
+  DISK_FULL: 'The disk that holds the data folder is full.',
+  ECONNREFUSED: 'Nothing answers at DATABASE_URL.',
+  '28P01': 'PostgreSQL refused the user or password in DATABASE_URL.',
+  '3D000': 'The database named in DATABASE_URL does not exist.',
+};
+
+/** What to print for an error that whoever runs the command can act on; null for a bug. */
+export function explainFailure(error: unknown): string | null {
+  if (error instanceof OperatorError) return error.message;
+  const failure = databaseFailureOf(error);
+  if (failure) return DATABASE_ADVICE[failure.code] ?? `The database could not be used (error ${failure.code}).`;
+  if (!(error instanceof Error && 'syscall' in error)) return null;
+  return 'code' in error && error.code === 'EADDRINUSE' ? `${error.message}. Set PORT to another port.` : error.message;
+}
