@@ -3,7 +3,12 @@ import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import tseslint from 'typescript-eslint';
 
-const tests = ['**/*.spec.{ts,tsx}', '**/testing/**', 'e2e/**'];
+const tests = [
+  '**/*.spec.{ts,tsx}',
+  '**/testing/**',
+  'e2e/**',
+  'backend/system/**',
+];
 
 const forbidImports = (group, message) => ({
   'no-restricted-imports': ['error', { patterns: [{ group, message }] }],

@@ -15,6 +15,10 @@ export default defineConfig({
         extends: true,
         test: { name: 'backend', include: ['backend/src/**/*.spec.ts'] },
       },
+      {
+        extends: true,
+        test: { name: 'system', include: ['backend/system/*.spec.ts'] },
+      },
     ],
   },
 });

@@ -37,7 +37,10 @@ program
   .description('bring the database up to date without serving')
   .action(() =>
     withDatabase(async ({ database, settings, clock }) => {
-      await upgradeDatabase(database, { dataDir: settings.dataDir, now: clock.now() });
+      await upgradeDatabase(database, {
+        dataDir: settings.dataDir,
+        now: clock.now(),
+      });
       console.log('The database is up to date.');
     }),
   );
@@ -48,8 +51,13 @@ program
   .description('save the whole database to one file')
   .action((given?: string) =>
     withDatabase(async ({ database, settings, clock }) => {
-      if ((await readSchemaVersion(database.driver.run)) === 0) throw new OperatorError('There is no data to back up. Check DATA_DIR or DATABASE_URL.');
-      const file = resolve(given ?? backupPath(settings.dataDir, 'manual', clock.now()));
+      if ((await readSchemaVersion(database.driver.run)) === 0)
+        throw new OperatorError(
+          'There is no data to back up. Check DATA_DIR or DATABASE_URL.',
+        );
+      const file = resolve(
+        given ?? backupPath(settings.dataDir, 'manual', clock.now()),
+      );
       await writeBackup(database, file, clock.now());
       console.log(`Saved ${file}`);
     }),
@@ -61,7 +69,11 @@ program
   .description('replace the database with a backup, saving what was there')
   .action((file: string) =>
     withDatabase(async ({ database, settings, clock }) => {
-      const replaced = await restoreBackup(database, { file, dataDir: settings.dataDir, now: clock.now() });
+      const replaced = await restoreBackup(database, {
+        file,
+        dataDir: settings.dataDir,
+        now: clock.now(),
+      });
       console.log(`Restored ${file}`);
       if (replaced !== null) console.log(`What it replaced is in ${replaced}`);
     }),
@@ -69,7 +81,9 @@ program
 
 program
   .command('check')
-  .description('recompute balances and XP from the records, and report any difference')
+  .description(
+    'recompute balances and XP from the records, and report any difference',
+  )
   .action(async () => withDatabase((await import('./cli/check.ts')).check));
 
 try {

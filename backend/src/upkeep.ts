@@ -9,9 +9,15 @@ import { logFailure } from './log.ts';
 const ROUNDS_AN_HOUR = 60;
 
 /** One round of housekeeping. A PostgreSQL server checkpoints and vacuums by itself; the embedded one does neither. */
-export async function tidyUp({ database, clock, settings }: Surroundings, { thoroughly }: { thoroughly: boolean }): Promise<void> {
+export async function tidyUp(
+  { database, clock, settings }: Surroundings,
+  { thoroughly }: { thoroughly: boolean },
+): Promise<void> {
   const now = clock.now();
-  if (thoroughly) await database.transaction((db) => deleteExpired(db, { now: now.toISOString() }));
+  if (thoroughly)
+    await database.transaction((db) =>
+      deleteExpired(db, { now: now.toISOString() }),
+    );
   if (settings.databaseUrl !== undefined) return;
   await checkpoint(database.db);
   if (!thoroughly) return;
@@ -28,7 +34,9 @@ export function startUpkeep(surroundings: Surroundings): () => Promise<void> {
   let latest = Promise.resolve();
   const queueRound = (): void => {
     const thoroughly = rounds++ % ROUNDS_AN_HOUR === 0;
-    latest = latest.then(() => tidyUp(surroundings, { thoroughly })).catch((error: unknown) => logFailure('Upkeep', error));
+    latest = latest
+      .then(() => tidyUp(surroundings, { thoroughly }))
+      .catch((error: unknown) => logFailure('Upkeep', error));
   };
   const timer = setInterval(queueRound, MINUTE_MS);
   queueRound();

@@ -6,7 +6,9 @@ import { useServer } from '../testing/use-server.ts';
 const server = useServer();
 
 it('shows a new name to the flat', async () => {
-  const { members: [ana, ben] } = await server.createFlat();
+  const {
+    members: [ana, ben],
+  } = await server.createFlat();
   const { revision } = await ben.sync();
   await ana.patch('/me', { displayName: ' Anna ' });
   expect((await ben.sync(revision)).members[0].displayName).toBe('Anna');
@@ -18,16 +20,31 @@ it('asks before deleting an account with a balance, then keeps its records namel
   await philippa.post('/expenses', equalExpense(members));
   const { socket } = await philippa.listen();
 
-  expect(await philippa.send('DELETE', '/me')).toMatchObject({ status: 409, body: { needsConfirmation: true } });
+  expect(await philippa.send('DELETE', '/me')).toMatchObject({
+    status: 409,
+    body: { needsConfirmation: true },
+  });
   await philippa.delete('/me?confirm=true');
 
   await expect(philippa.get('/me')).rejects.toThrow('401');
   await vi.waitFor(() => expect(socket.connected).toBe(false), 10_000);
   const { members: after, ledger } = await ben.sync();
-  expect(after).toMatchObject([{ displayName: 'Former flatmate', status: 'left' }, { role: 'admin' }, { role: 'member' }]);
-  expect(ledger.balances.map(({ netMinor }) => netMinor)).toEqual([666, -333, -333]);
-  expect(await dumpText(server.database)).not.toMatch(new RegExp(`Philippa|${philippa.email}`));
-  await server.stranger.post('/auth/signup', { email: philippa.email, password: PASSWORD, displayName: 'Again' });
+  expect(after).toMatchObject([
+    { displayName: 'Former flatmate', status: 'left' },
+    { role: 'admin' },
+    { role: 'member' },
+  ]);
+  expect(ledger.balances.map(({ netMinor }) => netMinor)).toEqual([
+    666, -333, -333,
+  ]);
+  expect(await dumpText(server.database)).not.toMatch(
+    new RegExp(`Philippa|${philippa.email}`),
+  );
+  await server.stranger.post('/auth/signup', {
+    email: philippa.email,
+    password: PASSWORD,
+    displayName: 'Again',
+  });
 });
 
 it('erases a flat with the last of its accounts', async () => {
@@ -38,5 +55,7 @@ it('erases a flat with the last of its accounts', async () => {
   for (const member of [ana, ben]) await member.delete('/me?confirm=true');
   expect(await dumpText(server.database)).toContain(flat.id);
   await cleo.delete('/me?confirm=true');
-  expect(await dumpText(server.database)).not.toMatch(new RegExp(`${flat.id}|Imported Ida`));
+  expect(await dumpText(server.database)).not.toMatch(
+    new RegExp(`${flat.id}|Imported Ida`),
+  );
 });

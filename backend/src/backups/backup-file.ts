@@ -7,23 +7,44 @@ import { compose } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { createGunzip, createGzip } from 'node:zlib';
 import type { Database } from '../db/database.ts';
-import { DUMP_FORMAT, dumpLines, type DumpBatch, type DumpHeader } from '../db/transfer/dump.ts';
+import {
+  DUMP_FORMAT,
+  dumpLines,
+  type DumpBatch,
+  type DumpHeader,
+} from '../db/transfer/dump.ts';
 import { OperatorError } from '../operator-error.ts';
 
-export const backupFolder = (dataDir: string): string => join(dataDir, 'backups');
+export const backupFolder = (dataDir: string): string =>
+  join(dataDir, 'backups');
 
 /** Names sort by time within each occasion. */
-export function backupPath(dataDir: string, occasion: 'daily' | 'manual' | 'before-migration' | 'before-restore', now: Date): string {
-  return join(backupFolder(dataDir), `${occasion}-${now.toISOString().replaceAll(':', '')}.jsonl.gz`);
+export function backupPath(
+  dataDir: string,
+  occasion: 'daily' | 'manual' | 'before-migration' | 'before-restore',
+  now: Date,
+): string {
+  return join(
+    backupFolder(dataDir),
+    `${occasion}-${now.toISOString().replaceAll(':', '')}.jsonl.gz`,
+  );
 }
 
 /** The file appears whole or not at all. It holds password hashes and the signing key, so only its owner may read it. */
-export async function writeBackup({ driver }: Database, file: string, now: Date): Promise<void> {
+export async function writeBackup(
+  { driver }: Database,
+  file: string,
+  now: Date,
+): Promise<void> {
   await mkdir(dirname(file), { recursive: true, mode: 0o700 });
   const draft = `${file}.${randomUUID()}.partial`;
   try {
     await driver.transaction('snapshot', (run) =>
-      pipeline(dumpLines(run, now), createGzip(), createWriteStream(draft, { mode: 0o600, flush: true })),
+      pipeline(
+        dumpLines(run, now),
+        createGzip(),
+        createWriteStream(draft, { mode: 0o600, flush: true }),
+      ),
     );
     await rename(draft, file);
   } finally {
@@ -34,17 +55,26 @@ export async function writeBackup({ driver }: Database, file: string, now: Date)
 async function* readJsonLines(file: string): AsyncGenerator<unknown> {
   const handle = await open(file);
   try {
-    for await (const line of createInterface(compose(handle.createReadStream(), createGunzip()))) yield JSON.parse(line);
+    for await (const line of createInterface(
+      compose(handle.createReadStream(), createGunzip()),
+    ))
+      yield JSON.parse(line);
   } catch {
-    throw new OperatorError(`${file} is damaged, or is not a Flatmate backup. Nothing was changed.`);
+    throw new OperatorError(
+      `${file} is damaged, or is not a Flatmate backup. Nothing was changed.`,
+    );
   }
 }
 
-export async function readBackup(file: string): Promise<{ header: DumpHeader; batches: AsyncIterable<DumpBatch> }> {
+export async function readBackup(
+  file: string,
+): Promise<{ header: DumpHeader; batches: AsyncIterable<DumpBatch> }> {
   const lines = readJsonLines(file);
   const header = (await lines.next()).value as DumpHeader | undefined;
   if (header?.flatmateBackup !== DUMP_FORMAT) {
-    throw new OperatorError(`${file} is not a backup that this Flatmate can read. Nothing was changed.`);
+    throw new OperatorError(
+      `${file} is not a backup that this Flatmate can read. Nothing was changed.`,
+    );
   }
   return { header, batches: lines as AsyncIterable<DumpBatch> };
 }

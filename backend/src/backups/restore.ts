@@ -1,5 +1,9 @@
 import type { Database } from '../db/database.ts';
-import { readMigrations, readSchemaVersion, type Migrations } from '../db/migrate.ts';
+import {
+  readMigrations,
+  readSchemaVersion,
+  type Migrations,
+} from '../db/migrate.ts';
 import { isBeingServed, loadDump } from '../db/transfer/load.ts';
 import { OperatorError } from '../operator-error.ts';
 import { backupPath, readBackup, writeBackup } from './backup-file.ts';
@@ -7,13 +11,31 @@ import { backupPath, readBackup, writeBackup } from './backup-file.ts';
 /** Returns where the replaced data was saved, if there was any. */
 export async function restoreBackup(
   database: Database,
-  { file, dataDir, now, migrations = readMigrations() }: { file: string; dataDir: string; now: Date; migrations?: Migrations },
+  {
+    file,
+    dataDir,
+    now,
+    migrations = readMigrations(),
+  }: { file: string; dataDir: string; now: Date; migrations?: Migrations },
 ): Promise<string | null> {
   const { driver } = database;
-  if (await isBeingServed(driver.run)) throw new OperatorError('Stop every Flatmate server on this database first.');
+  if (await isBeingServed(driver.run))
+    throw new OperatorError(
+      'Stop every Flatmate server on this database first.',
+    );
   const { header, batches } = await readBackup(file);
-  const replaced = (await readSchemaVersion(driver.run)) > 0 ? backupPath(dataDir, 'before-restore', now) : null;
+  const replaced =
+    (await readSchemaVersion(driver.run)) > 0
+      ? backupPath(dataDir, 'before-restore', now)
+      : null;
   if (replaced !== null) await writeBackup(database, replaced, now);
-  await driver.transaction('write', (run) => loadDump(run, { schemaVersion: header.schemaVersion, batches, migrations, now }));
+  await driver.transaction('write', (run) =>
+    loadDump(run, {
+      schemaVersion: header.schemaVersion,
+      batches,
+      migrations,
+      now,
+    }),
+  );
   return replaced;
 }

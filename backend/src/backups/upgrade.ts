@@ -1,15 +1,30 @@
 import type { Database } from '../db/database.ts';
-import { migrate, readMigrations, readSchemaVersion, refuseNewerVersion, type Migrations } from '../db/migrate.ts';
+import {
+  migrate,
+  readMigrations,
+  readSchemaVersion,
+  refuseNewerVersion,
+  type Migrations,
+} from '../db/migrate.ts';
 import { backupPath, writeBackup } from './backup-file.ts';
 
 /** Brings the schema up to date, saving any existing data first. */
 export async function upgradeDatabase(
   database: Database,
-  { dataDir, now, migrations = readMigrations() }: { dataDir: string; now: Date; migrations?: Migrations },
+  {
+    dataDir,
+    now,
+    migrations = readMigrations(),
+  }: { dataDir: string; now: Date; migrations?: Migrations },
 ): Promise<void> {
   const version = await readSchemaVersion(database.driver.run);
   refuseNewerVersion('This database', version, migrations);
   if (version === migrations.length) return;
-  if (version > 0) await writeBackup(database, backupPath(dataDir, 'before-migration', now), now);
+  if (version > 0)
+    await writeBackup(
+      database,
+      backupPath(dataDir, 'before-migration', now),
+      now,
+    );
   await database.driver.transaction('write', (run) => migrate(run, migrations));
 }

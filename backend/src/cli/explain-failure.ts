@@ -12,7 +12,13 @@ const DATABASE_ADVICE: Record<string, string> = {
 export function explainFailure(error: unknown): string | null {
   if (error instanceof OperatorError) return error.message;
   const failure = databaseFailureOf(error);
-  if (failure) return DATABASE_ADVICE[failure.code] ?? `The database could not be used (error ${failure.code}).`;
+  if (failure)
+    return (
+      DATABASE_ADVICE[failure.code] ??
+      `The database could not be used (error ${failure.code}).`
+    );
   if (!(error instanceof Error && 'syscall' in error)) return null;
-  return 'code' in error && error.code === 'EADDRINUSE' ? `${error.message}. Set PORT to another port.` : error.message;
+  return 'code' in error && error.code === 'EADDRINUSE'
+    ? `${error.message}. Set PORT to another port.`
+    : error.message;
 }

@@ -3,7 +3,9 @@ import { systemClock } from '../clock.ts';
 import { connect } from '../db/open.ts';
 import { readSettings } from '../settings.ts';
 
-export async function withDatabase(work: (surroundings: Surroundings) => Promise<void>): Promise<void> {
+export async function withDatabase(
+  work: (surroundings: Surroundings) => Promise<void>,
+): Promise<void> {
   const settings = readSettings(process.env);
   const database = await connect(settings);
   try {

@@ -4,31 +4,63 @@ import { useServer } from '../testing/use-server.ts';
 
 const server = useServer();
 
-it.each([undefined, '', 'nonsense', 7, { sid: 1 }])('refuses the token %j and carries on', async (token) => {
-  await expect(new ApiClient(server.url, token).listen()).rejects.toThrow('Sign in again');
-  expect((await server.stranger.send('GET', '/health')).status).toBe(200);
-});
+it.each([undefined, '', 'nonsense', 7, { sid: 1 }])(
+  'refuses the token %j and carries on',
+  async (token) => {
+    await expect(new ApiClient(server.url, token).listen()).rejects.toThrow(
+      'Sign in again',
+    );
+    expect((await server.stranger.send('GET', '/health')).status).toBe(200);
+  },
+);
 
 it("tells a flat's changes and reminders to its active members only", async () => {
-  const { flat, members: [admin, member, leaver] } = await server.createFlat();
-  const { members: [neighbour] } = await server.createFlat(['Next door']);
+  const {
+    flat,
+    members: [admin, member, leaver],
+  } = await server.createFlat();
+  const {
+    members: [neighbour],
+  } = await server.createFlat(['Next door']);
   const flatless = await server.signUp();
   const leaverBefore = await leaver.listen();
   await leaver.leave();
-  await vi.waitFor(() => expect(leaverBefore.socket.connected).toBe(false), 10_000);
-  const insiders = await Promise.all([admin, member].map((user) => user.listen()));
-  const outsiders = await Promise.all([leaver, neighbour, flatless].map((user) => user.listen()));
+  await vi.waitFor(
+    () => expect(leaverBefore.socket.connected).toBe(false),
+    10_000,
+  );
+  const insiders = await Promise.all(
+    [admin, member].map((user) => user.listen()),
+  );
+  const outsiders = await Promise.all(
+    [leaver, neighbour, flatless].map((user) => user.listen()),
+  );
   for (const { socket } of outsiders) socket.emit('join', flat.id);
 
-  await admin.post('/reminders', { title: 'Rent', fireAt: '2027-01-04T10:05:00Z', repeat: 'none' });
+  await admin.post('/reminders', {
+    title: 'Rent',
+    fireAt: '2027-01-04T10:05:00Z',
+    repeat: 'none',
+  });
   await server.advance(5 * 60_000);
 
-  await vi.waitFor(() => expect(insiders).toMatchObject(Array(2).fill({ changes: [{}, {}], pushes: [{ title: 'Rent' }] })), 10_000);
-  expect(outsiders.flatMap(({ changes, pushes }) => [...changes, ...pushes])).toEqual([]);
+  await vi.waitFor(
+    () =>
+      expect(insiders).toMatchObject(
+        Array(2).fill({ changes: [{}, {}], pushes: [{ title: 'Rent' }] }),
+      ),
+    10_000,
+  );
+  expect(
+    outsiders.flatMap(({ changes, pushes }) => [...changes, ...pushes]),
+  ).toEqual([]);
 });
 
 it('moves a connection into the flat that its user joins', async () => {
-  const { flat, members: [admin] } = await server.createFlat(['Ana']);
+  const {
+    flat,
+    members: [admin],
+  } = await server.createFlat(['Ana']);
   const newcomer = await server.signUp();
   const { changes } = await newcomer.listen();
   await newcomer.join(flat);

@@ -16,21 +16,33 @@ it('sends every section, as documented, without a revision or with one from the 
 });
 
 it('sends only what changed, and announces it', async () => {
-  const { members: [ana, ben] } = await server.createFlat();
+  const {
+    members: [ana, ben],
+  } = await server.createFlat();
   const { revision } = await ben.sync();
   const { changes } = await ben.listen();
   expect(await ben.sync(revision)).toEqual({ revision });
 
   await ana.post('/shopping', { name: 'Milk' });
-  await vi.waitFor(() => expect(changes).toEqual([{ revision: revision + 1 }]), 10_000);
-  expect(await ben.sync(revision)).toEqual({ revision: revision + 1, shopping: [expect.objectContaining({ name: 'Milk' })] });
+  await vi.waitFor(
+    () => expect(changes).toEqual([{ revision: revision + 1 }]),
+    10_000,
+  );
+  expect(await ben.sync(revision)).toEqual({
+    revision: revision + 1,
+    shopping: [expect.objectContaining({ name: 'Milk' })],
+  });
 });
 
 it("stamps what depends on the date at the flat's midnight", async () => {
-  const { members: [ana] } = await server.createFlat(['Ana'], { timeZone: 'Pacific/Auckland' });
+  const {
+    members: [ana],
+  } = await server.createFlat(['Ana'], { timeZone: 'Pacific/Auckland' });
   const { revision } = await ana.sync();
   await server.setTime('2027-01-04T10:59:59Z');
   expect(await ana.sync(revision)).toEqual({ revision });
   await server.setTime('2027-01-04T11:00:00Z');
-  expect(sectionsOf(await ana.sync(revision))).toEqual(expect.arrayContaining(['members', 'chores', 'polls']));
+  expect(sectionsOf(await ana.sync(revision))).toEqual(
+    expect.arrayContaining(['members', 'chores', 'polls']),
+  );
 });

@@ -13,23 +13,48 @@ it('stores a repeated write once, also when the repeats arrive together', async 
   const [ana] = members;
   const { revision } = await ana.sync();
   const key = freshKey();
-  const answers = await Promise.all(Array.from({ length: 8 }, () => ana.send('POST', '/expenses', equalExpense(members), key)));
-  expect(new Set(answers.map(({ status, body }) => JSON.stringify([status, body]))).size).toBe(1);
-  expect(await ana.sync()).toMatchObject({ revision: revision + 1, ledger: { entries: [{ id: answers[0].body.id }] }, members: [{ xp: 5 }, {}, {}] });
+  const answers = await Promise.all(
+    Array.from({ length: 8 }, () =>
+      ana.send('POST', '/expenses', equalExpense(members), key),
+    ),
+  );
+  expect(
+    new Set(answers.map(({ status, body }) => JSON.stringify([status, body])))
+      .size,
+  ).toBe(1);
+  expect(await ana.sync()).toMatchObject({
+    revision: revision + 1,
+    ledger: { entries: [{ id: answers[0].body.id }] },
+    members: [{ xp: 5 }, {}, {}],
+  });
 });
 
 it('answers a reused key with 409 and the saved record', async () => {
   const { members } = await server.createFlat();
   const key = freshKey();
-  const first = await members[0].send('POST', '/expenses', equalExpense(members), key);
-  const second = await members[0].send('POST', '/expenses', equalExpense(members, { amountMinor: 7 }), key);
+  const first = await members[0].send(
+    'POST',
+    '/expenses',
+    equalExpense(members),
+    key,
+  );
+  const second = await members[0].send(
+    'POST',
+    '/expenses',
+    equalExpense(members, { amountMinor: 7 }),
+    key,
+  );
   expect(second).toMatchObject({ status: 409, body: { saved: first.body } });
 });
 
 it('repeats an answer although the write could no longer be made', async () => {
-  const { flat, members: [, ben] } = await server.createFlat();
+  const {
+    flat,
+    members: [, ben],
+  } = await server.createFlat();
   const key = freshKey();
-  const leave = () => ben.send('DELETE', `/flats/${flat.id}/members/${ben.id}`, undefined, key);
+  const leave = () =>
+    ben.send('DELETE', `/flats/${flat.id}/members/${ben.id}`, undefined, key);
   expect([(await leave()).status, (await leave()).status]).toEqual([204, 204]);
 });
 
@@ -37,17 +62,36 @@ it('keeps keys per user, and only for successes', async () => {
   const { members } = await server.createFlat();
   const [ana, ben] = members;
   const key = freshKey();
-  expect((await ana.send('POST', '/expenses', equalExpense(members, { payerId: randomUUID() }), key)).status).toBe(404);
-  for (const member of [ana, ben]) await member.send('POST', '/expenses', equalExpense(members), key);
+  expect(
+    (
+      await ana.send(
+        'POST',
+        '/expenses',
+        equalExpense(members, { payerId: randomUUID() }),
+        key,
+      )
+    ).status,
+  ).toBe(404);
+  for (const member of [ana, ben])
+    await member.send('POST', '/expenses', equalExpense(members), key);
   expect((await ana.sync()).ledger.entries).toHaveLength(2);
 });
 
 it('keeps a key for ninety days', async () => {
-  const { members: [ana] } = await server.createFlat(['Ana']);
+  const {
+    members: [ana],
+  } = await server.createFlat(['Ana']);
   const key = freshKey();
   const addAfterDays = async (days) => {
     await server.advance(days * 86_400_000);
-    await tidyUp({ database: server.database, clock: server, settings: { databaseUrl: 'postgres://' } }, { thoroughly: true });
+    await tidyUp(
+      {
+        database: server.database,
+        clock: server,
+        settings: { databaseUrl: 'postgres://' },
+      },
+      { thoroughly: true },
+    );
     return (await ana.send('POST', '/shopping', { name: 'Milk' }, key)).body.id;
   };
   const first = await addAfterDays(0);
@@ -61,17 +105,28 @@ it('stores, announces and logs nothing of a write that fails half way', async ()
   const before = await ana.sync();
   const { changes } = await ana.listen();
   const log = vi.spyOn(process.stderr, 'write').mockReturnValue(true);
-  const alterKeys = (how) => server.database.driver.run({ text: `alter table idempotency_keys ${how}` });
+  const alterKeys = (how) =>
+    server.database.driver.run({ text: `alter table idempotency_keys ${how}` });
   await alterKeys('add constraint broken check (false) not valid');
 
-  const answer = await ana.send('POST', '/expenses', equalExpense(members, { description: 'Private matter' }), freshKey());
+  const answer = await ana.send(
+    'POST',
+    '/expenses',
+    equalExpense(members, { description: 'Private matter' }),
+    freshKey(),
+  );
   await alterKeys('drop constraint broken');
   const logged = log.mock.calls.join();
   log.mockRestore();
 
-  expect(answer).toMatchObject({ status: 500, body: { message: 'Something went wrong on the server. Try again' } });
+  expect(answer).toMatchObject({
+    status: 500,
+    body: { message: 'Something went wrong on the server. Try again' },
+  });
   expect(logged).toContain('POST /expenses failed: database error 23514');
-  expect(logged).not.toMatch(new RegExp(`Private matter|insert into|${ana.token}`, 'i'));
+  expect(logged).not.toMatch(
+    new RegExp(`Private matter|insert into|${ana.token}`, 'i'),
+  );
   expect(await ana.sync()).toEqual(before);
   expect(changes).toEqual([]);
 });

@@ -6,7 +6,10 @@ import { folderStore } from './folder-store.ts';
 
 const dataDir = temporaryFolder();
 let driver;
-const addRow = () => driver.transaction('write', (run) => run({ text: 'insert into notes default values' }));
+const addRow = () =>
+  driver.transaction('write', (run) =>
+    run({ text: 'insert into notes default values' }),
+  );
 
 beforeAll(async () => {
   driver = await openEmbedded(folderStore(dataDir));
@@ -36,9 +39,13 @@ it('does not acknowledge a commit that the disk refused, and recovers', async ()
   await expect(addRow()).rejects.toMatchObject({ isTemporary: true });
   fsync.mockRestore();
   await addRow();
-  expect((await driver.run({ text: 'select from notes' })).length).toBeGreaterThanOrEqual(6);
+  expect(
+    (await driver.run({ text: 'select from notes' })).length,
+  ).toBeGreaterThanOrEqual(6);
 });
 
 it('refuses a second opening of the folder', () => {
-  expect(() => folderStore(dataDir)).toThrow(`Another Flatmate is using ${dataDir}`);
+  expect(() => folderStore(dataDir)).toThrow(
+    `Another Flatmate is using ${dataDir}`,
+  );
 });

@@ -24,6 +24,9 @@ export async function checkpoint(db: Db): Promise<void> {
   await db.execute(sql`checkpoint`);
 }
 
-export async function vacuum(db: Db, { table }: { table: string }): Promise<void> {
+export async function vacuum(
+  db: Db,
+  { table }: { table: string },
+): Promise<void> {
   await db.execute(sql`vacuum analyze ${sql.identifier(table)}`);
 }

@@ -15,20 +15,29 @@ export interface DumpBatch {
   rows: object[];
 }
 
-export const quoted = (name: string): string => `"${name.replaceAll('"', '""')}"`;
+export const quoted = (name: string): string =>
+  `"${name.replaceAll('"', '""')}"`;
 
 /**
  * The whole database as JSON lines: a header, then batches of rows. It asks the catalogue, not today's
  * schema, so it can also save a database that has not been migrated yet.
  */
 export async function* dumpLines(run: Run, now: Date): AsyncGenerator<string> {
-  const header: DumpHeader = { flatmateBackup: DUMP_FORMAT, schemaVersion: await readSchemaVersion(run), createdAt: now.toISOString() };
+  const header: DumpHeader = {
+    flatmateBackup: DUMP_FORMAT,
+    schemaVersion: await readSchemaVersion(run),
+    createdAt: now.toISOString(),
+  };
   yield `${JSON.stringify(header)}\n`;
   for (const table of await listTables(run)) {
     if (table === MIGRATION_LOG) continue;
-    await run({ text: `declare dump cursor for select row_to_json(source)::text as json from ${quoted(table)} source` });
+    await run({
+      text: `declare dump cursor for select row_to_json(source)::text as json from ${quoted(table)} source`,
+    });
     for (;;) {
-      const rows = await run<{ json: string }>({ text: `fetch ${ROWS_PER_LINE} from dump` });
+      const rows = await run<{ json: string }>({
+        text: `fetch ${ROWS_PER_LINE} from dump`,
+      });
       if (rows.length === 0) break;
       yield `{"table":${JSON.stringify(table)},"rows":[${rows.map(({ json }) => json).join()}]}\n`;
     }

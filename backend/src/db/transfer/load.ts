@@ -1,20 +1,37 @@
 import { SECTION_NAMES } from '@flatmate/core';
 import type { Run } from '../drivers/driver.ts';
-import { listTables, lockSchema, migrate, readSchemaVersion, refuseNewerVersion, type Migrations } from '../migrate.ts';
+import {
+  listTables,
+  lockSchema,
+  migrate,
+  readSchemaVersion,
+  refuseNewerVersion,
+  type Migrations,
+} from '../migrate.ts';
 import { quoted, type DumpBatch } from './dump.ts';
 
 /** Tables arrive in any order, so references are checked once all rows are in. */
-async function withoutForeignKeys(run: Run, work: () => Promise<void>): Promise<void> {
+async function withoutForeignKeys(
+  run: Run,
+  work: () => Promise<void>,
+): Promise<void> {
   const keys = await run<{ table: string; name: string; definition: string }>({
     text: `select conrelid::regclass::text as table, conname as name, pg_get_constraintdef(oid) as definition
            from pg_constraint where contype = 'f' and connamespace = 'public'::regnamespace`,
   });
-  for (const { table, name } of keys) await run({ text: `alter table ${table} drop constraint ${quoted(name)}` });
+  for (const { table, name } of keys)
+    await run({ text: `alter table ${table} drop constraint ${quoted(name)}` });
   await work();
-  for (const { table, name, definition } of keys) await run({ text: `alter table ${table} add constraint ${quoted(name)} ${definition}` });
+  for (const { table, name, definition } of keys)
+    await run({
+      text: `alter table ${table} add constraint ${quoted(name)} ${definition}`,
+    });
 }
 
-async function insertBatch(run: Run, { table, rows }: DumpBatch): Promise<void> {
+async function insertBatch(
+  run: Run,
+  { table, rows }: DumpBatch,
+): Promise<void> {
   const stored = await run<{ name: string }>({
     text: "select attname as name from pg_attribute where attrelid = $1::text::regclass and attnum > 0 and not attisdropped and attgenerated = ''",
     parameters: [quoted(table)],
@@ -28,19 +45,29 @@ async function insertBatch(run: Run, { table, rows }: DumpBatch): Promise<void> 
 }
 
 async function advanceSequences(run: Run): Promise<void> {
-  const counters = await run<{ table: string; column: string; sequence: string | null }>({
+  const counters = await run<{
+    table: string;
+    column: string;
+    sequence: string | null;
+  }>({
     text: `select table_name as table, column_name as column, pg_get_serial_sequence(quote_ident(table_name), column_name) as sequence
            from information_schema.columns where table_schema = 'public'`,
   });
   for (const { table, column, sequence } of counters) {
     if (sequence === null) continue;
-    await run({ text: `select setval($1::text::regclass, max(${quoted(column)})) from ${quoted(table)}`, parameters: [sequence] });
+    await run({
+      text: `select setval($1::text::regclass, max(${quoted(column)})) from ${quoted(table)}`,
+      parameters: [sequence],
+    });
   }
 }
 
 /** Phones may have seen revisions that the backup lacks; none has seen one this high. */
 async function liftRevisions(run: Run, now: Date): Promise<void> {
-  await run({ text: 'update flats set revision = greatest(revision + 1, $1)', parameters: [now.getTime()] });
+  await run({
+    text: 'update flats set revision = greatest(revision + 1, $1)',
+    parameters: [now.getTime()],
+  });
   await run({
     text: 'update flats set section_revisions = (select jsonb_object_agg(name, revision) from json_array_elements_text($1) name)',
     parameters: [JSON.stringify(SECTION_NAMES)],
@@ -57,12 +84,23 @@ export async function isBeingServed(run: Run): Promise<boolean> {
 /** Replaces everything with a dump made at `schemaVersion`, then migrates it. All in the caller's transaction. */
 export async function loadDump(
   run: Run,
-  { schemaVersion, batches, migrations, now }: { schemaVersion: number; batches: AsyncIterable<DumpBatch>; migrations: Migrations; now: Date },
+  {
+    schemaVersion,
+    batches,
+    migrations,
+    now,
+  }: {
+    schemaVersion: number;
+    batches: AsyncIterable<DumpBatch>;
+    migrations: Migrations;
+    now: Date;
+  },
 ): Promise<void> {
   refuseNewerVersion('This backup', schemaVersion, migrations);
   await lockSchema(run);
   refuseNewerVersion('This database', await readSchemaVersion(run), migrations);
-  for (const table of await listTables(run)) await run({ text: `drop table ${quoted(table)} cascade` });
+  for (const table of await listTables(run))
+    await run({ text: `drop table ${quoted(table)} cascade` });
   await migrate(run, migrations.slice(0, schemaVersion));
   await withoutForeignKeys(run, async () => {
     for await (const batch of batches) await insertBatch(run, batch);
