@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { createWriteStream } from 'node:fs';
-import { mkdir, open, rename, rm } from 'node:fs/promises';
+import { createReadStream, createWriteStream } from 'node:fs';
+import { access, mkdir, rename, rm } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { createInterface } from 'node:readline';
-import { compose } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { createGunzip, createGzip } from 'node:zlib';
 import type { Database } from '../db/database.ts';
@@ -53,22 +52,24 @@ export async function writeBackup(
 }
 
 async function* readJsonLines(file: string): AsyncGenerator<unknown> {
-  const handle = await open(file);
+  const bytes = createReadStream(file);
+  const text = createGunzip();
+  bytes.on('error', (error) => text.destroy(error)).pipe(text);
   try {
-    for await (const line of createInterface(
-      compose(handle.createReadStream(), createGunzip()),
-    ))
-      yield JSON.parse(line);
+    for await (const line of createInterface(text)) yield JSON.parse(line);
   } catch {
     throw new OperatorError(
       `${file} is damaged, or is not a Flatmate backup. Nothing was changed.`,
     );
+  } finally {
+    bytes.destroy();
   }
 }
 
 export async function readBackup(
   file: string,
 ): Promise<{ header: DumpHeader; batches: AsyncIterable<DumpBatch> }> {
+  await access(file);
   const lines = readJsonLines(file);
   const header = (await lines.next()).value as DumpHeader | undefined;
   if (header?.flatmateBackup !== DUMP_FORMAT) {

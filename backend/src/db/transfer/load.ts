@@ -69,7 +69,7 @@ async function liftRevisions(run: Run, now: Date): Promise<void> {
     parameters: [now.getTime()],
   });
   await run({
-    text: 'update flats set section_revisions = (select jsonb_object_agg(name, revision) from json_array_elements_text($1) name)',
+    text: 'update flats set section_revisions = (select jsonb_object_agg(value, revision) from json_array_elements_text($1))',
     parameters: [JSON.stringify(SECTION_NAMES)],
   });
 }
