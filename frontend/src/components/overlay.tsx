@@ -45,6 +45,10 @@ const useStyles = makeStyles((colors) => ({
   },
 }));
 
+export function isOverlayOpen(): boolean {
+  return openOverlays.get().length > 0;
+}
+
 /** Wraps the screens, so that an open overlay takes them out of reach. */
 export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();

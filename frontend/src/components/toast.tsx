@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { makeStyles, RADIUS, raised, SIZE, SPACE } from '../theme';
 import { Icon } from './icon';
+import { isOverlayOpen } from './overlay';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
@@ -22,6 +23,8 @@ function show(content: ToastContent): void {
   AccessibilityInfo.announceForAccessibility(content.message);
   Toast.show({
     type: 'plain',
+    // Sheets lie at the bottom.
+    position: isOverlayOpen() ? 'top' : 'bottom',
     visibilityTime: content.action || content.isError ? 7_000 : 3_500,
     props: content,
   });
@@ -85,12 +88,12 @@ const CLEAR_OF_CONTROLS =
   SIZE.tabBar + SIZE.addButton + SPACE.inset + SPACE.page;
 
 export function ToastHost(): ReactNode {
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   return (
     <Toast
       config={CONFIG}
       type="plain"
-      position="bottom"
+      topOffset={top + SIZE.appBar}
       bottomOffset={bottom + CLEAR_OF_CONTROLS}
       // The whole app already makes room for the keyboard.
       avoidKeyboard={false}

@@ -73,7 +73,7 @@ export function FieldGroup({
   return (
     <Column gap={6}>
       {!hideLabel && (
-        <Text aria-hidden tone={isFocused ? 'accentText' : 'muted'}>
+        <Text aria-hidden tone={isFocused && !error ? 'accentText' : 'muted'}>
           {label}
         </Text>
       )}

@@ -11,8 +11,7 @@ import { useCreateFlat, useJoinFlat } from '../../api/flats';
 import { refreshUser } from '../../api/open-flat';
 import { useStore } from '../../api/use-store';
 import {
-  Button,
-  Column,
+  OverflowMenu,
   SegmentedSwitch,
   SelectField,
   SubmitButton,
@@ -67,6 +66,20 @@ export function FlatSetupScreen(): ReactNode {
       title={`Hello, ${useUser()?.displayName}`}
       subtitle="Start a flat, or join one with a flatmate’s code."
       isOffline={submission.isUnreachable}
+      menu={
+        <OverflowMenu
+          label="Account menu"
+          items={[
+            { label: 'Sign out', icon: 'logout', onPress: signOut },
+            {
+              label: 'Delete account',
+              icon: 'trash-can-outline',
+              destructive: true,
+              onPress: deleteAccount,
+            },
+          ]}
+        />
+      }
     >
       <SegmentedSwitch
         label="Create or join"
@@ -107,19 +120,10 @@ export function FlatSetupScreen(): ReactNode {
           />
         </>
       )}
-      <Column>
-        <SubmitButton
-          submission={submission}
-          submitLabel={isJoining ? 'Join flat' : 'Create flat'}
-        />
-        <Button kind="text" label="Sign out" onPress={signOut} />
-        <Button
-          kind="text"
-          destructive
-          label="Delete account"
-          onPress={deleteAccount}
-        />
-      </Column>
+      <SubmitButton
+        submission={submission}
+        submitLabel={isJoining ? 'Join flat' : 'Create flat'}
+      />
     </WelcomeFrame>
   );
 }

@@ -1,35 +1,33 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Column, Icon, OfflineBanner, Screen, Text } from '../../components';
-import { makeStyles, SPACE } from '../../theme';
+import LOGO from '../../../assets/logo.png';
+import { Column, OfflineBanner, Screen, Text } from '../../components';
+import { SPACE } from '../../theme';
 
 interface WelcomeFrameProps {
   title: string;
   subtitle: string;
   isOffline?: boolean;
+  menu?: ReactNode;
   children: ReactNode;
 }
 
-const useStyles = makeStyles((colors) => ({
+const styles = StyleSheet.create({
   frame: { flex: 1 },
   heading: { alignItems: 'center', paddingTop: SPACE.gap },
-  mark: {
-    padding: 14,
-    marginBottom: 6,
-    borderRadius: 18,
-    backgroundColor: colors.fill,
-  },
-}));
+  logo: { width: 64, height: 64, marginBottom: 6 },
+  menu: { position: 'absolute', right: SPACE.tight },
+});
 
 /** The screens before there is a flat, and so before there is an app bar. */
 export function WelcomeFrame({
   title,
   subtitle,
   isOffline,
+  menu,
   children,
 }: WelcomeFrameProps): ReactNode {
-  const styles = useStyles();
   const { top } = useSafeAreaInsets();
   return (
     <View style={[styles.frame, { paddingTop: top }]}>
@@ -38,10 +36,8 @@ export function WelcomeFrame({
       )}
       <Screen roomy>
         <Column gap={SPACE.tight} style={styles.heading}>
-          <View style={styles.mark}>
-            <Icon name="home" size={36} tone="onFill" />
-          </View>
-          <Text variant="display" role="heading" centered>
+          <Image aria-hidden source={LOGO} style={styles.logo} />
+          <Text variant="display" role="heading" centered numberOfLines={2}>
             {title}
           </Text>
           <Text tone="muted" centered>
@@ -50,6 +46,7 @@ export function WelcomeFrame({
         </Column>
         {children}
       </Screen>
+      <View style={[styles.menu, { top: top + SPACE.tight }]}>{menu}</View>
     </View>
   );
 }
