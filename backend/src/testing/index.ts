@@ -4,3 +4,4 @@ export * from './test-server.ts';
 export * from './postgres-cluster.ts';
 export * from './samples.ts';
 export * from './server-process.ts';
+export * from './route-samples.ts';

@@ -18,6 +18,10 @@ const passwordField = z
   .min(1, 'Password is required')
   .normalize('NFC')
   .refine(
+    (password) => !password.includes('\0'),
+    'Password contains a character that cannot be saved',
+  )
+  .refine(
     (password) =>
       new TextEncoder().encode(password).length <= LIMITS.passwordBytes,
     `Password can be at most ${LIMITS.passwordBytes} bytes`,

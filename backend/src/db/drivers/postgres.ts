@@ -39,8 +39,9 @@ export function connectToPostgres(url: string): Driver {
     },
   });
   for (const id of TIME_TYPE_IDS) pool.options.parsers[id] = asText;
-  for (const id of [...TIME_TYPE_IDS, ...JSON_TYPE_IDS])
+  for (const id of [...TIME_TYPE_IDS, ...JSON_TYPE_IDS]) {
     pool.options.serializers[id] = asText;
+  }
   const serverId = randomUUID();
 
   return {

@@ -1,0 +1,122 @@
+import { afterAll, expect, it } from 'vitest';
+import {
+  documentedRoutes,
+  dumpText,
+  ROUTES,
+  sampleRequest,
+} from '../testing/index.ts';
+import { useServer } from '../testing/use-server.ts';
+
+const server = useServer();
+const UUID = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
+const idsIn = ({ path, body }) =>
+  JSON.stringify([path, body]).match(UUID) ?? [];
+const send = (user, { method, path, body }) => user.send(method, path, body);
+const outcome = ({ status }) => (status < 400 ? 'done' : status);
+
+/** These ids are only compared with the caller's own record, so a foreign one is refused like any that differs. */
+const COMPARED_IDS = { 'POST /chores/even-out': { 1: 409 }, 'PUT /polls/{id}/vote': { 1: 400 } };
+
+let refusals = 0;
+afterAll(() =>
+  console.log(
+    `${Object.keys(ROUTES).length} routes, ${refusals} refusals checked`,
+  ),
+);
+
+async function scene() {
+  const { flat, members } = await server.createFlat([
+    'Admin',
+    'Member',
+    'Third',
+    'Leaver',
+  ]);
+  const leaver = members.pop();
+  await leaver.leave();
+  return { url: server.url, flat, members, leaver };
+}
+
+async function rowsOf({ flat }) {
+  return (await dumpText(server.database))
+    .split('\n')
+    .filter((row) => row.includes(flat.id));
+}
+
+/** `request` with its `index`th id replaced. */
+function withId(request, index, id) {
+  let seen = 0;
+  const [path, body] = JSON.parse(
+    JSON.stringify([request.path, request.body]).replace(UUID, (own) =>
+      seen++ === index ? id : own,
+    ),
+  );
+  return { ...request, path, body: body ?? undefined };
+}
+
+async function expectOutcome(who, answering, expected) {
+  const answer = await answering;
+  expect(outcome(answer), `${who}: ${JSON.stringify(answer.body)}`).toBe(
+    expected,
+  );
+  if (expected !== 'done') refusals += 1;
+  return answer;
+}
+
+it('has an expectation for every documented route, and no other', async () => {
+  expect(Object.keys(await documentedRoutes(server.stranger)).sort()).toEqual(
+    Object.keys(ROUTES).sort(),
+  );
+});
+
+it.each(Object.entries(ROUTES))('%s', async (route, [audience]) => {
+  const home = await scene();
+  const request = await sampleRequest(route, home);
+  const [admin, member] = home.members;
+  if (audience === 'anyone')
+    return void (await expectOutcome(
+      'stranger',
+      send(server.stranger, request),
+      'done',
+    ));
+
+  await expectOutcome('stranger', send(server.stranger, request), 401);
+  if (audience === 'account')
+    return void (await expectOutcome(
+      'its user',
+      send(request.as ?? home.leaver, request),
+      'done',
+    ));
+
+  const nextDoor = await scene();
+  const neighbour = nextDoor.members[0];
+  const neighboursOwn = await sampleRequest(route, nextDoor);
+  const before = await rowsOf(home);
+
+  await expectOutcome('leaver', send(home.leaver, request), 404);
+  const { body } = await expectOutcome(
+    'neighbour',
+    send(neighbour, request),
+    idsIn(request).length > 0 ? 404 : 'done',
+  );
+  expect(JSON.stringify(body)).not.toMatch(
+    new RegExp(`${home.flat.id}|${admin.id}`),
+  );
+  for (const [index, id] of idsIn(request).entries()) {
+    await expectOutcome(
+      `neighbour, with id ${index} of theirs swapped`,
+      send(neighbour, withId(neighboursOwn, index, id)),
+      COMPARED_IDS[route]?.[index] ?? 404,
+    );
+  }
+  if (audience === 'admin')
+    await expectOutcome('member', send(member, request), 403);
+  expect(await rowsOf(home)).toEqual(before);
+
+  if (audience === 'member')
+    await expectOutcome(
+      'member',
+      send(member, await sampleRequest(route, home)),
+      'done',
+    );
+  await expectOutcome('admin', send(admin, request), 'done');
+});
