@@ -3,6 +3,7 @@ export * from './bills.ts';
 export * from './chores.ts';
 export * from './fields.ts';
 export * from './flats.ts';
+export * from './imports.ts';
 export * from './ledger.ts';
 export * from './limits.ts';
 export * from './live.ts';

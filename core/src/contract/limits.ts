@@ -15,4 +15,6 @@ export const LIMITS = {
   bodyBytes: 100_000,
   importBytes: 10_000_000,
   importRows: 50_000,
+  importPeople: 100,
+  imports: 200,
 } as const;

@@ -1,0 +1,104 @@
+import { z } from 'zod';
+import { dayField, idField, instantField } from './fields.ts';
+
+export const DATE_ORDERS = ['dmy', 'mdy', 'ymd'] as const;
+export type DateOrder = (typeof DATE_ORDERS)[number];
+
+export const DECIMAL_MARKS = ['point', 'comma'] as const;
+export type DecimalMark = (typeof DECIMAL_MARKS)[number];
+
+/** In `people`, someone who is not in the flat. */
+export const NEW_PERSON = 'new';
+
+/** A preview names this many left-out rows, and counts the rest. */
+export const LISTED_PROBLEMS = 1_000;
+
+/** The body is the file, so its options travel in the query. */
+export const importOptionsSchema = z.object({
+  /** Needed only after a refusal with this `field`. */
+  dateOrder: z.enum(DATE_ORDERS, 'Choose dmy, mdy or ymd').optional(),
+  /** Needed only after a refusal with this `field`. */
+  decimalMark: z.enum(DECIMAL_MARKS, 'Choose point or comma').optional(),
+  /** For each person in the file a member's id or `new`, joined by commas. Without it they are matched by name. */
+  people: z.string().toLowerCase().optional(),
+});
+export type ImportOptions = z.infer<typeof importOptionsSchema>;
+
+export const importQuerySchema = importOptionsSchema.extend({
+  fileName: z.string().optional(),
+  confirm: z.stringbool('confirm must be true or false').default(false),
+});
+export type ImportQuery = z.infer<typeof importQuerySchema>;
+
+const problemSchema = z.object({
+  /** `currency` and `row` are left out; `totals` is the file's own total, which is never imported. */
+  kind: z.enum(['currency', 'row', 'totals']),
+  /** As a spreadsheet numbers it. */
+  row: z.int(),
+  description: z.string(),
+  message: z.string(),
+});
+export type ImportProblem = z.infer<typeof problemSchema>;
+
+const filePersonSchema = z.object({
+  name: z.string(),
+  /** Over all the rows that are not left out. */
+  netMinor: z.int(),
+  /** The part of that net which the flat does not have yet. */
+  addedMinor: z.int(),
+  /** Null for someone who would become a former member. */
+  userId: idField.nullable(),
+});
+export type FilePerson = z.infer<typeof filePersonSchema>;
+
+export const importPreviewSchema = z.object({
+  /** In column order. */
+  people: z.array(filePersonSchema),
+  problems: z.array(problemSchema),
+  totals: z.enum(['agree', 'differ', 'absent']),
+  /** Every row of the file is counted under one of these. */
+  rows: z.object({
+    new: z.int(),
+    known: z.int(),
+    withoutEffect: z.int(),
+    leftOut: z.int(),
+  }),
+  /** New rows with the date, description and cost of an entry that is here, but other people or shares. */
+  lookalikeRows: z.int(),
+  dates: z.object({ first: dayField, last: dayField }).nullable(),
+});
+export type ImportPreview = z.infer<typeof importPreviewSchema>;
+
+export const importSchema = z.object({
+  id: idField,
+  flatId: idField,
+  fileName: z.string(),
+  status: z.enum(['staging', 'published']),
+  /** The rows that it adds. */
+  rowCount: z.int(),
+  stagedRows: z.int(),
+  createdBy: idField,
+  createdAt: instantField,
+});
+export type Import = z.infer<typeof importSchema>;
+
+export const importListSchema = z.object({
+  /** Latest first. */
+  imports: z.array(importSchema),
+});
+export type ImportList = z.infer<typeof importListSchema>;
+
+export const importResultSchema = importPreviewSchema
+  .omit({ problems: true })
+  .extend({
+    /** Null when the file held nothing new. */
+    importId: idField.nullable(),
+  });
+export type ImportResult = z.infer<typeof importResultSchema>;
+
+export const historyHandOverSchema = z.object({ toUserId: idField });
+export type HistoryHandOver = z.infer<typeof historyHandOverSchema>;
+
+export function exportFileNameOf(day: string): string {
+  return `flatmate-${day}.csv`;
+}

@@ -1,0 +1,86 @@
+import type { DecimalMark } from '../contract/imports.ts';
+import type { MoneyFormat } from '../money/amount-format.ts';
+import { readAmount } from '../money/amount-reading.ts';
+import { RuleError } from '../rule-error.ts';
+import type { Line } from './csv-lines.ts';
+import { forEachPaced, type Pause } from './pacing.ts';
+import { quoted } from './text-cells.ts';
+
+/** The minor units in a cell, or why it holds none. */
+export type ReadCell = (cell: string) => number | string;
+
+const LONGEST_AMOUNT = 40;
+/** Accounting formats write zero as a dash. */
+const ZERO = /^\p{Sc}? *[-−–]? *\p{Sc}?$/u;
+const SIGNED = /^([^\d.,]*)[-−–](.*)$|^(.*\d[^.,]*)[-−–]$|^([^\d]*)\((.*)\)$/;
+/** "1,234" has thousands or three decimals. */
+const TWO_WAYS = /^\D*[1-9]\d{0,2}([.,])\d{3}\D*$/;
+const LAST_MARK = /([.,])\d+\D*$/;
+
+const markOf = (character: string): DecimalMark =>
+  character === '.' ? 'point' : 'comma';
+
+/** The other amounts of a file tell how to read "1,234". Where they do not, the file is refused. */
+export async function findDecimalMark(
+  amounts: Pick<Line, 'number' | 'cells'>[],
+  { decimals, delimiter }: { decimals: number; delimiter: string },
+  pause: Pause,
+): Promise<DecimalMark> {
+  const seen = new Set<string>();
+  let doubt: { row: number; cell: string; character: string } | undefined;
+  await forEachPaced(amounts, pause, ({ number, cells }) => {
+    for (const cell of cells) {
+      if (cell.length > LONGEST_AMOUNT) continue;
+      const character = LAST_MARK.exec(cell)?.[1];
+      if (character === undefined) continue;
+      if (TWO_WAYS.test(cell)) doubt ??= { row: number, cell, character };
+      else if (cell.indexOf(character) === cell.lastIndexOf(character))
+        seen.add(character);
+      else seen.add(character === '.' ? ',' : '.');
+    }
+  });
+
+  const [first = '.'] = seen;
+  if (!doubt || seen.size === 1) return markOf(first);
+  if (seen.size === 0) {
+    if (decimals === 0) return doubt.character === '.' ? 'comma' : 'point';
+    const isAsExported =
+      decimals === 3 && delimiter === ',' && doubt.character === '.';
+    if (isAsExported) return 'point';
+  }
+  throw new RuleError(
+    'invalid',
+    `Row ${doubt.row}: in ${quoted(doubt.cell)} the ${markOf(doubt.character)} could mark thousands or decimals. Choose how the file writes decimals`,
+    { field: 'decimalMark' },
+  );
+}
+
+export function amountReader(
+  { currency, decimals }: MoneyFormat,
+  mark: DecimalMark,
+): ReadCell {
+  const [decimalSeparator, groupSeparator] =
+    mark === 'point' ? ['.', ','] : [',', '.'];
+  const format = { currency, decimals, decimalSeparator, groupSeparator };
+  // Nearly every cell is this plain, and a total may be larger than any amount that can be typed.
+  const plain = new RegExp(
+    `^(-?\\d{1,15})(?:[${decimalSeparator}](\\d{0,${decimals}})0*)?$`,
+  );
+
+  return (cell) => {
+    if (cell.length > LONGEST_AMOUNT) return `${quoted(cell)} is not an amount`;
+    const [, whole, fraction = ''] = plain.exec(cell) ?? [];
+    // Adding 0 turns "-0.00" into plain zero.
+    if (whole) return Number(whole + fraction.padEnd(decimals, '0')) + 0;
+    if (ZERO.test(cell)) return 0;
+
+    const text = cell.replace(/^'?\+?/, '');
+    const unsigned = SIGNED.exec(text)?.slice(1).join('');
+    const { amountMinor, problem } = readAmount(unsigned ?? text, format);
+    if (amountMinor !== undefined)
+      return unsigned === undefined ? amountMinor : 0 - amountMinor;
+    return /^(Enter|An amount)/.test(problem)
+      ? `${quoted(cell)} is not an amount`
+      : `${quoted(cell)} does not fit. ${problem}`;
+  };
+}

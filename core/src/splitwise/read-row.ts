@@ -1,0 +1,78 @@
+import type { Day } from '../calendar/day.ts';
+import { LIMITS } from '../contract/limits.ts';
+import {
+  formatMoney,
+  formatNet,
+  type MoneyFormat,
+} from '../money/amount-format.ts';
+import { sumOf } from '../money/split.ts';
+import type { ReadCell } from './amounts.ts';
+import type { Line } from './csv-lines.ts';
+import type { Layout } from './headings.ts';
+import type { Row } from './rows.ts';
+import { cellAt } from './table.ts';
+import { quoted, readTextCell } from './text-cells.ts';
+
+/** How one file is written. */
+export interface Spelling {
+  layout: Layout;
+  format: MoneyFormat;
+  readCell: ReadCell;
+  readDay: (cell: string) => Day | undefined;
+}
+
+const PAYMENT =
+  /^(payment|zahlung|pago|paiement|pagamento|betaling|betalning|płatność|pembayaran|支払い)$/i;
+
+export function descriptionOf(line: Line, layout: Layout): string {
+  return (
+    readTextCell(cellAt(line, layout.description), LIMITS.titleLength) ||
+    readTextCell(cellAt(line, layout.category), LIMITS.titleLength) ||
+    'Imported expense'
+  );
+}
+
+/** Everyone's amount, or why one cannot be read. */
+export function readCells(
+  line: Line,
+  { layout, readCell }: Spelling,
+): number[] | string {
+  const cells = layout.people.map((place) => readCell(cellAt(line, place)));
+  return cells.find((cell) => typeof cell === 'string') ?? (cells as number[]);
+}
+
+/** The row, or why it is left out. */
+export function readRow(line: Line, spelling: Spelling): Row | string {
+  const { layout, format, readCell, readDay } = spelling;
+  const date = readDay(cellAt(line, layout.date));
+  if (date === undefined) {
+    return `${quoted(cellAt(line, layout.date))} is not a date with a day, a month and a year`;
+  }
+  const costMinor = readCell(cellAt(line, layout.cost));
+  if (typeof costMinor === 'string') return costMinor;
+  const cells = readCells(line, spelling);
+  if (typeof cells === 'string') return cells;
+
+  if (costMinor < 0) return 'Its cost is negative';
+  if (costMinor > LIMITS.amountMinor)
+    return `It costs more than the limit of ${formatMoney(LIMITS.amountMinor, format)}`;
+  if (
+    costMinor > 0 &&
+    layout.people.every((place) => cellAt(line, place) === '')
+  )
+    return 'It does not say who paid or who owes';
+  const lentMinor = sumOf(cells.filter((cell) => cell > 0));
+  if (sumOf(cells) !== 0)
+    return `Its amounts add up to ${formatNet(sumOf(cells), format)}, not to zero`;
+  if (lentMinor > costMinor)
+    return `It moves ${formatMoney(lentMinor, format)} between people but costs ${formatMoney(costMinor, format)}`;
+
+  return {
+    date,
+    description: descriptionOf(line, layout),
+    isPayment:
+      lentMinor === costMinor && PAYMENT.test(cellAt(line, layout.category)),
+    costMinor,
+    cells,
+  };
+}
