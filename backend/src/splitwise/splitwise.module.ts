@@ -1,4 +1,17 @@
 import { Module } from '@nestjs/common';
+import { ExportService } from './export.service.ts';
+import { HandOverService } from './hand-over.service.ts';
+import { ImportService } from './import.service.ts';
+import { PastImportsService } from './past-imports.service.ts';
+import { SplitwiseController } from './splitwise.controller.ts';
 
-@Module({})
+@Module({
+  controllers: [SplitwiseController],
+  providers: [
+    ImportService,
+    PastImportsService,
+    HandOverService,
+    ExportService,
+  ],
+})
 export class SplitwiseModule {}

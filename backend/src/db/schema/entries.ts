@@ -1,4 +1,5 @@
 import { SPLIT_METHODS, type EditRecord, type Share } from '@flatmate/core';
+import { sql } from 'drizzle-orm';
 import {
   bigint,
   date,
@@ -40,7 +41,12 @@ export const entries = pgTable(
     /** Nobody sees the entry unless the flat's ledger lists this import as published. */
     importId: uuid(),
   },
-  (table) => [index().on(table.flatId, table.date, table.position)],
+  (table) => [
+    index().on(table.flatId, table.date, table.position),
+    index()
+      .on(table.importId)
+      .where(sql`import_id is not null`),
+  ],
 );
 export type EntryRow = typeof entries.$inferSelect;
 

@@ -1,0 +1,55 @@
+import type { MatchedName, Row } from '@flatmate/core/splitwise';
+import {
+  date,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { instant, jsonDocument } from '../columns.ts';
+import { flats } from './flats.ts';
+
+/** One file brought in. Its entries count only while it is published. */
+export const imports = pgTable(
+  'imports',
+  {
+    id: uuid().primaryKey(),
+    flatId: uuid()
+      .notNull()
+      .references(() => flats.id, { onDelete: 'cascade' }),
+    position: integer().generatedAlwaysAsIdentity(),
+    fileName: text().notNull(),
+    status: text({ enum: ['staging', 'published', 'discarded'] }).notNull(),
+    /** In column order. */
+    people: jsonDocument().$type<MatchedName[]>().notNull(),
+    rowCount: integer().notNull(),
+    stagedRows: integer().notNull(),
+    createdBy: uuid().notNull(),
+    createdAt: instant().notNull(),
+    /** From then on it is swept away. Staging keeps moving this ahead, and publishing clears it. */
+    expiresAt: instant(),
+  },
+  (table) => [
+    index().on(table.flatId, table.position),
+    index().on(table.expiresAt),
+  ],
+);
+export type ImportRow = typeof imports.$inferSelect;
+
+/** Imported rows as the file had them, so that they are known again after their entries are edited or deleted. */
+export const importBatches = pgTable(
+  'import_batches',
+  {
+    importId: uuid()
+      .notNull()
+      .references(() => imports.id, { onDelete: 'cascade' }),
+    /** How many of the import's rows come before this batch. */
+    start: integer().notNull(),
+    firstDate: date().notNull(),
+    lastDate: date().notNull(),
+    rows: jsonDocument().$type<Row[]>().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.importId, table.start] })],
+);

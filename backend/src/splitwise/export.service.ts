@@ -1,0 +1,70 @@
+import { Readable } from 'node:stream';
+import {
+  exportFileNameOf,
+  netOf,
+  plainMoneyFormat,
+  RuleError,
+} from '@flatmate/core';
+import { SplitwiseWriter } from '@flatmate/core/splitwise';
+import { Injectable } from '@nestjs/common';
+import { Clock } from '../clock.ts';
+import { Database, type Db } from '../db/database.ts';
+import { entriesByDate } from '../db/queries/entry-batches.ts';
+import { findFlat } from '../db/queries/flats.ts';
+import type { FlatRow } from '../db/schema/flats.ts';
+import type { Caller } from '../write/caller.ts';
+import { flatIdOf } from '../write/refusals.ts';
+import { pause, readOutset, type Outset } from './long-work.ts';
+
+/** Holds no transaction open, since a slow download would stop the embedded database. */
+export async function* csvPiecesOf(
+  db: Db,
+  { flat, members, today }: Outset,
+): AsyncGenerator<string> {
+  const writer = new SplitwiseWriter(members, plainMoneyFormat(flat));
+  yield writer.heading();
+  for await (const entries of entriesByDate(db, { flat })) {
+    yield writer.entries(entries.filter(({ deletedAt }) => !deletedAt));
+    await pause();
+  }
+
+  const addsUpTo = (state?: FlatRow): boolean =>
+    state !== undefined &&
+    members.every(
+      ({ userId }, column) =>
+        netOf(state.ledger, userId) === writer.nets[column],
+    ) &&
+    Object.keys(state.ledger.nets).every((id) =>
+      members.some(({ userId }) => userId === id),
+    );
+  // Changes between pages can give a file that matches no moment. A broken download is better than that.
+  if (!addsUpTo(flat) && !addsUpTo(await findFlat(db, { flatId: flat.id })))
+    throw new RuleError(
+      'conflict',
+      'The expenses changed during the export. Try again',
+    );
+  yield writer.totals(today);
+}
+
+@Injectable()
+export class ExportService {
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+  ) {}
+
+  async export(
+    caller: Caller,
+    flatId: string,
+  ): Promise<{ fileName: string; content: Readable }> {
+    const outset = await this.database.snapshot((db) =>
+      readOutset(db, flatIdOf(caller, flatId), this.clock.now()),
+    );
+    return {
+      fileName: exportFileNameOf(outset.today),
+      content: Readable.from(csvPiecesOf(this.database.db, outset), {
+        objectMode: false,
+      }),
+    };
+  }
+}

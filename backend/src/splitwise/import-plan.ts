@@ -1,0 +1,123 @@
+import {
+  LIMITS,
+  LISTED_PROBLEMS,
+  plainMoneyFormat,
+  RuleError,
+  type ImportOptions,
+  type ImportPreview,
+} from '@flatmate/core';
+import {
+  datesOf,
+  forEachPaced,
+  KnownRows,
+  netsOfRows,
+  readMatches,
+  readSplitwiseFile,
+  suggestMatches,
+  type Row,
+} from '@flatmate/core/splitwise';
+import type { Db } from '../db/database.ts';
+import { entriesByDate } from '../db/queries/entry-batches.ts';
+import { importedRowsOf } from '../db/queries/imports.ts';
+import { pause, type Outset } from './long-work.ts';
+
+export interface ImportPlan {
+  preview: ImportPreview;
+  newRows: Row[];
+  /** For each person, whether any new row moves their balance. */
+  isInvolved: boolean[];
+}
+
+async function knownRowsOf(
+  db: Db,
+  { flat, members, imports }: Outset,
+  dates: ImportPreview['dates'],
+): Promise<KnownRows> {
+  const known = new KnownRows();
+  if (!dates) return known;
+  for (const { id, people } of imports) {
+    for await (const rows of importedRowsOf(db, { importId: id, ...dates })) {
+      known.addImported(rows, people);
+      await pause();
+    }
+  }
+  const memberIds = members.map(({ userId }) => userId);
+  for await (const entries of entriesByDate(db, { flat, ...dates })) {
+    known.addEntries(
+      entries.filter(({ deletedAt }) => !deletedAt),
+      memberIds,
+    );
+    await pause();
+  }
+  return known;
+}
+
+/** Reads the file and holds it against what the flat has. Stores nothing. */
+export async function planImport(
+  db: Db,
+  outset: Outset,
+  { bytes, options }: { bytes: Uint8Array; options: ImportOptions },
+): Promise<ImportPlan> {
+  const { flat, today, members, imports } = outset;
+  const format = plainMoneyFormat(flat);
+  const file = await readSplitwiseFile(bytes, {
+    ...options,
+    format,
+    today,
+    pause,
+  });
+  const userIds =
+    options.people === undefined
+      ? suggestMatches(
+          file.names,
+          members,
+          imports.map(({ people }) => people),
+        )
+      : readMatches(options.people, file.names, members);
+  const people = file.names.map((name, column) => ({
+    name,
+    userId: userIds[column] ?? null,
+  }));
+
+  const dates = datesOf(file.rows);
+  const known = await knownRowsOf(db, outset, dates);
+  const { newRows, lookalikeRows } = await known.sift(file.rows, people, pause);
+  let added = people.map(() => 0);
+  const isInvolved = people.map(() => false);
+  await forEachPaced(newRows, pause, (row) => {
+    added = netsOfRows([row], added);
+    row.cells.forEach((cell, column) => (isInvolved[column] ||= cell !== 0));
+  });
+
+  const newcomers = people.filter(
+    ({ userId }, column) => !userId && isInvolved[column],
+  );
+  if (
+    members.filter(({ imported }) => imported).length + newcomers.length >
+    LIMITS.importPeople
+  ) {
+    throw new RuleError(
+      'conflict',
+      `A flat can keep at most ${LIMITS.importPeople} imported names. Hand some to members first`,
+    );
+  }
+
+  const preview: ImportPreview = {
+    people: people.map((person, column) => ({
+      ...person,
+      netMinor: file.nets[column] ?? 0,
+      addedMinor: added[column] ?? 0,
+    })),
+    problems: file.problems.slice(0, LISTED_PROBLEMS),
+    totals: file.totals,
+    rows: {
+      new: newRows.length,
+      known: file.rows.length - newRows.length,
+      withoutEffect: file.rowsWithoutEffect,
+      leftOut: file.problems.filter(({ kind }) => kind !== 'totals').length,
+    },
+    lookalikeRows,
+    dates,
+  };
+  return { preview, newRows, isInvolved };
+}

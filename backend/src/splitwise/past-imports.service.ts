@@ -1,0 +1,175 @@
+import {
+  applyTally,
+  EMPTY_TALLY,
+  importSchema,
+  peopleIn,
+  RuleError,
+  tallyEntries,
+  type ImportList,
+  type Tally,
+} from '@flatmate/core';
+import { Injectable } from '@nestjs/common';
+import { Clock } from '../clock.ts';
+import { Database, type Db } from '../db/database.ts';
+import { entriesByDate } from '../db/queries/entry-batches.ts';
+import {
+  discardExpiredImports,
+  listFlatIdsWithExpiredImports,
+  listImports,
+  sweepImport,
+  updateImport,
+} from '../db/queries/imports.ts';
+import { TimedWork, type TimedJob } from '../timed-work/timed-work.ts';
+import type { Caller } from '../write/caller.ts';
+import { flatIdOf, found } from '../write/refusals.ts';
+import { Writer } from '../write/writer.ts';
+import { dropImportedPerson } from './imported-people.ts';
+import {
+  answerOnce,
+  pause,
+  readOutset,
+  requireAdmin,
+  type Outset,
+} from './long-work.ts';
+
+const ACTION = 'undo an import';
+const UNDO_TRIES = 3;
+const SWEPT_PER_ROUND = 2_000;
+
+/** Deletes what undone, failed and abandoned imports stored. Nobody sees it, so there is no hurry. */
+const sweepJob: TimedJob = {
+  name: 'Sweeping imports',
+  listDueFlatIds: listFlatIdsWithExpiredImports,
+  async run({ db, flat, now }) {
+    let limit = SWEPT_PER_ROUND;
+    for (const id of await discardExpiredImports(db, {
+      flatId: flat.id,
+      now: now.toISOString(),
+    })) {
+      if (limit > 0) limit -= await sweepImport(db, { id, limit });
+    }
+  },
+};
+
+class LedgerMoved extends Error {}
+
+/** What the ledger loses with an import, as its entries stand now, and the names that only it brought. */
+async function effectOfUndoing(
+  db: Db,
+  { flat, members, imports }: Outset,
+  importId: string,
+): Promise<{ tally: Tally; orphanIds: string[] }> {
+  let tally = EMPTY_TALLY;
+  const stillNamed = new Set(
+    imports.flatMap(({ id, people }) =>
+      id === importId ? [] : people.map(({ userId }) => userId),
+    ),
+  );
+  for await (const entries of entriesByDate(db, { flat })) {
+    tally = tallyEntries(
+      { removed: entries.filter((entry) => entry.importId === importId) },
+      tally,
+    );
+    for (const entry of entries.filter(
+      (other) => other.importId !== importId,
+    )) {
+      const named =
+        entry.kind === 'expense' ? peopleIn(entry) : [entry.fromId, entry.toId];
+      for (const userId of named) stillNamed.add(userId);
+    }
+    await pause();
+  }
+  const orphans = members.filter(
+    ({ imported, userId }) => imported && !stillNamed.has(userId),
+  );
+  return { tally, orphanIds: orphans.map(({ userId }) => userId) };
+}
+
+@Injectable()
+export class PastImportsService {
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+    private readonly writer: Writer,
+    timedWork: TimedWork,
+  ) {
+    timedWork.add(sweepJob);
+  }
+
+  async list(caller: Caller, flatId: string): Promise<ImportList> {
+    const rows = await listImports(this.database.db, {
+      flatId: flatIdOf(caller, flatId),
+    });
+    return {
+      imports: rows
+        .filter(({ status }) => status !== 'discarded')
+        .map((row) => importSchema.parse(row)),
+    };
+  }
+
+  undo(
+    caller: Caller,
+    { flatId, importId }: { flatId: string; importId: string },
+  ): Promise<void> {
+    return answerOnce(this.writer, caller, async () => {
+      for (let tries = 0; tries < UNDO_TRIES; tries += 1) {
+        try {
+          return await this.#tryUndo(
+            caller,
+            flatIdOf(caller, flatId),
+            importId,
+          );
+        } catch (error) {
+          if (!(error instanceof LedgerMoved)) throw error;
+        }
+      }
+      throw new RuleError(
+        'conflict',
+        'The expenses kept changing, so nothing was undone. Try again',
+      );
+    });
+  }
+
+  /** Adds up outside the lock, which is then held only briefly, however large the import. */
+  async #tryUndo(
+    caller: Caller,
+    flatId: string,
+    importId: string,
+  ): Promise<void> {
+    const outset = await this.database.snapshot((db) =>
+      readOutset(db, flatId, this.clock.now()),
+    );
+    found(
+      outset.imports.find(({ id }) => id === importId),
+      'import',
+    );
+    requireAdmin(outset, caller, ACTION);
+    const { tally, orphanIds } = await effectOfUndoing(
+      this.database.db,
+      outset,
+      importId,
+    );
+
+    await this.writer.inFlat(caller, async (change) => {
+      const { ledger } = change.flat;
+      change.requireAdmin(caller.userId, ACTION);
+      if (ledger.version !== outset.flat.ledger.version)
+        throw new LedgerMoved();
+      await updateImport(change.db, {
+        id: importId,
+        from: 'published',
+        status: 'discarded',
+        expiresAt: change.now.toISOString(),
+      });
+      for (const userId of orphanIds) await dropImportedPerson(change, userId);
+      change.setLedger({
+        ...applyTally(
+          ledger,
+          tally,
+          change.members.map(({ userId }) => userId),
+        ),
+        importIds: ledger.importIds.filter((id) => id !== importId),
+      });
+    });
+  }
+}

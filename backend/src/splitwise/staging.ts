@@ -1,0 +1,105 @@
+import { randomUUID } from 'node:crypto';
+import {
+  EMPTY_TALLY,
+  required,
+  RuleError,
+  tallyEntries,
+  type Entry,
+  type Tally,
+} from '@flatmate/core';
+import { bookingsOf, datesOf, type Row } from '@flatmate/core/splitwise';
+import { instantAfter, MINUTE_MS, type Clock } from '../clock.ts';
+import type { Database } from '../db/database.ts';
+import { createEntries } from '../db/queries/entries.ts';
+import { createImportBatch, updateImport } from '../db/queries/imports.ts';
+import { pause } from './long-work.ts';
+
+/** An import that has stored nothing for this long belongs to a server that has stopped. */
+const LEASE_MS = MINUTE_MS;
+/** Entries plus their shares: what one transaction may write while everyone else waits. */
+const BATCH_WEIGHT = 2_000;
+
+export interface Staging {
+  importId: string;
+  flatId: string;
+  createdBy: string;
+  createdAt: string;
+  rows: Row[];
+  /** For each column. */
+  userIds: string[];
+  joinOrder: string[];
+}
+
+export function leaseFrom(now: Date): string {
+  return instantAfter(now, LEASE_MS);
+}
+
+export function interrupted(cause: string): RuleError {
+  return new RuleError(
+    'conflict',
+    `${cause}, so nothing was added. Check the file again`,
+  );
+}
+
+function* batchesOf({
+  rows,
+  userIds,
+  joinOrder,
+  ...origin
+}: Staging): Generator<{ start: number; end: number; entries: Entry[] }> {
+  const untouched = {
+    deletedAt: null,
+    deletedBy: null,
+    editedAt: null,
+    billId: null,
+  };
+  for (let start = 0, end = 0; start < rows.length; start = end) {
+    const entries: Entry[] = [];
+    for (let weight = 0; weight < BATCH_WEIGHT && end < rows.length; end += 1) {
+      weight += 1;
+      for (const booking of bookingsOf(
+        required(rows[end]),
+        userIds,
+        joinOrder,
+      )) {
+        entries.push({ id: randomUUID(), ...booking, ...origin, ...untouched });
+        weight += 2 + (booking.kind === 'expense' ? booking.shares.length : 0);
+      }
+    }
+    yield { start, end, entries };
+  }
+}
+
+/** Stores the entries, which nobody sees yet, in short transactions. Returns what they add up to. */
+export async function stage(
+  database: Database,
+  clock: Clock,
+  staging: Staging,
+): Promise<Tally> {
+  const { importId } = staging;
+  let tally = EMPTY_TALLY;
+  for (const { start, end, entries } of batchesOf(staging)) {
+    const rows = staging.rows.slice(start, end);
+    const { first, last } = required(datesOf(rows));
+    await database.transaction(async (db) => {
+      const isHeld = await updateImport(db, {
+        id: importId,
+        from: 'staging',
+        stagedRows: end,
+        expiresAt: leaseFrom(clock.now()),
+      });
+      if (!isHeld) throw interrupted('The import stalled');
+      await createEntries(db, entries);
+      await createImportBatch(db, {
+        importId,
+        start,
+        firstDate: first,
+        lastDate: last,
+        rows,
+      });
+    });
+    tally = tallyEntries({ added: entries }, tally);
+    await pause();
+  }
+  return tally;
+}
