@@ -166,6 +166,29 @@ CREATE TABLE "memberships" (
 	CONSTRAINT "memberships_flat_id_user_id_pk" PRIMARY KEY("flat_id","user_id")
 );
 --> statement-breakpoint
+CREATE TABLE "import_batches" (
+	"import_id" uuid NOT NULL,
+	"start" integer NOT NULL,
+	"first_date" date NOT NULL,
+	"last_date" date NOT NULL,
+	"rows" jsonb NOT NULL,
+	CONSTRAINT "import_batches_import_id_start_pk" PRIMARY KEY("import_id","start")
+);
+--> statement-breakpoint
+CREATE TABLE "imports" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"flat_id" uuid NOT NULL,
+	"position" integer GENERATED ALWAYS AS IDENTITY (sequence name "imports_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"file_name" text NOT NULL,
+	"status" text NOT NULL,
+	"people" jsonb NOT NULL,
+	"row_count" integer NOT NULL,
+	"staged_rows" integer NOT NULL,
+	"created_by" uuid NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"expires_at" timestamp with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "polls" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"flat_id" uuid NOT NULL,
@@ -234,6 +257,8 @@ ALTER TABLE "entries" ADD CONSTRAINT "entries_flat_id_flats_id_fk" FOREIGN KEY (
 ALTER TABLE "expense_edits" ADD CONSTRAINT "expense_edits_expense_id_entries_id_fk" FOREIGN KEY ("expense_id") REFERENCES "public"."entries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_flat_id_flats_id_fk" FOREIGN KEY ("flat_id") REFERENCES "public"."flats"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "import_batches" ADD CONSTRAINT "import_batches_import_id_imports_id_fk" FOREIGN KEY ("import_id") REFERENCES "public"."imports"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "imports" ADD CONSTRAINT "imports_flat_id_flats_id_fk" FOREIGN KEY ("flat_id") REFERENCES "public"."flats"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "polls" ADD CONSTRAINT "polls_flat_id_flats_id_fk" FOREIGN KEY ("flat_id") REFERENCES "public"."flats"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "votes" ADD CONSTRAINT "votes_poll_id_polls_id_fk" FOREIGN KEY ("poll_id") REFERENCES "public"."polls"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reminders" ADD CONSTRAINT "reminders_flat_id_flats_id_fk" FOREIGN KEY ("flat_id") REFERENCES "public"."flats"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -247,10 +272,13 @@ CREATE INDEX "chore_completions_flat_id_completed_at_position_index" ON "chore_c
 CREATE INDEX "chores_flat_id_status_finished_at_index" ON "chores" USING btree ("flat_id","status","finished_at");--> statement-breakpoint
 CREATE INDEX "chores_remind_at_index" ON "chores" USING btree ("remind_at") WHERE remind_at is not null;--> statement-breakpoint
 CREATE INDEX "entries_flat_id_date_position_index" ON "entries" USING btree ("flat_id","date","position");--> statement-breakpoint
+CREATE INDEX "entries_import_id_index" ON "entries" USING btree ("import_id") WHERE import_id is not null;--> statement-breakpoint
 CREATE INDEX "expense_edits_expense_id_position_index" ON "expense_edits" USING btree ("expense_id","position");--> statement-breakpoint
 CREATE INDEX "flats_next_midnight_at_index" ON "flats" USING btree ("next_midnight_at");--> statement-breakpoint
 CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "one_flat_at_a_time" ON "memberships" USING btree ("user_id") WHERE status = 'active';--> statement-breakpoint
+CREATE INDEX "imports_flat_id_position_index" ON "imports" USING btree ("flat_id","position");--> statement-breakpoint
+CREATE INDEX "imports_expires_at_index" ON "imports" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "polls_flat_id_closed_at_index" ON "polls" USING btree ("flat_id","closed_at");--> statement-breakpoint
 CREATE INDEX "polls_to_close" ON "polls" USING btree ("closes_at") WHERE closed_at is null;--> statement-breakpoint
 CREATE INDEX "reminders_flat_id_status_last_sent_at_index" ON "reminders" USING btree ("flat_id","status","last_sent_at");--> statement-breakpoint
