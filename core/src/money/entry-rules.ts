@@ -2,6 +2,7 @@ import type { Member } from '../contract/flats.ts';
 import type {
   Cost,
   CostInput,
+  Entry,
   Expense,
   ExpenseEdit,
   ExpenseVersion,
@@ -170,5 +171,25 @@ export function leaversAffected<Known extends Person>(
   const moved = netsOf(tallyEntries(change));
   return people.filter(
     ({ userId, status }) => status === 'left' && userId in moved,
+  );
+}
+
+/** The expense whose split someone would reuse: the latest of that description, or else the last that they added. */
+export function lastSplitFor(
+  entries: Entry[],
+  { userId, description }: { userId: string; description: string },
+): Expense | undefined {
+  const wanted = description.trim().toLowerCase();
+  const expenses = entries
+    .filter(
+      (entry): entry is Expense => entry.kind === 'expense' && !entry.deletedAt,
+    )
+    .sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt));
+  return (
+    expenses.find((expense) => expense.description.toLowerCase() === wanted) ??
+    expenses.find(
+      ({ createdBy, billId, importId }) =>
+        createdBy === userId && !billId && !importId,
+    )
   );
 }

@@ -1,13 +1,82 @@
+import { countOf, mayChangeCost } from '@flatmate/core';
 import type { ReactNode } from 'react';
-import { EmptyState, Screen } from '../../components';
+import { useSection } from '../../api/flat';
+import { Card, Chevron, Chip, Column, EmptyState, Row } from '../../components';
+import { useAppNavigation } from '../../navigation/hooks';
+import { SPACE } from '../../theme';
+import { BalancesPanel } from './balances/balances-panel';
+import { SummaryPanel } from './balances/summary-panel';
+import { MonthList } from './history/month-list';
+import { useRecentHistory } from './history/use-recent-history';
+import { useAuthority } from './wording';
+
+function BillsToReview(): ReactNode {
+  const navigation = useAppNavigation();
+  const authority = useAuthority();
+  return useSection('bills')
+    .filter(
+      (bill) => bill.status === 'review' && mayChangeCost(bill, authority),
+    )
+    .map(({ id, description }) => (
+      <Card
+        key={id}
+        icon="alert-circle-outline"
+        title={`Review ${description}`}
+        subtitle="Paused, because someone on it has left"
+        subtitleTone="negative"
+        right={<Chevron />}
+        onPress={() => navigation.navigate('BillEditor', { billId: id })}
+      />
+    ));
+}
+
+function Overview({ hasEntries }: { hasEntries: boolean }): ReactNode {
+  const navigation = useAppNavigation();
+  const billCount = useSection('bills').length;
+  return (
+    <Column style={{ marginBottom: SPACE.page }}>
+      <BillsToReview />
+      {hasEntries && <SummaryPanel />}
+      {hasEntries && <BalancesPanel />}
+      <Row wrap gap={8}>
+        {hasEntries && (
+          <Chip
+            icon="magnify"
+            label="Search"
+            onPress={() => navigation.navigate('SearchHistory')}
+          />
+        )}
+        <Chip
+          icon="calendar-sync-outline"
+          label={
+            billCount === 0
+              ? 'Recurring bills'
+              : countOf(billCount, 'recurring bill')
+          }
+          onPress={() => navigation.navigate('Bills')}
+        />
+      </Row>
+    </Column>
+  );
+}
 
 export function ExpensesScreen(): ReactNode {
+  const navigation = useAppNavigation();
+  const history = useRecentHistory();
   return (
-    <Screen>
-      <EmptyState
-        icon="wallet-outline"
-        hint="No expenses yet. Add what you paid for."
-      />
-    </Screen>
+    <MonthList
+      {...history}
+      add={{
+        label: 'Add expense',
+        onPress: () => navigation.navigate('AddExpense'),
+      }}
+      intro={<Overview hasEntries={history.items.length > 0} />}
+      empty={
+        <EmptyState
+          icon="wallet-outline"
+          hint="No expenses yet. Add what you paid for."
+        />
+      }
+    />
   );
 }

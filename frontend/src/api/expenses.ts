@@ -1,0 +1,97 @@
+import type {
+  Entry,
+  EntryDetail,
+  Expense,
+  HistoryPage,
+  HistoryQuery,
+  NewExpense,
+  NewSettlement,
+  Settlement,
+  StatementPage,
+} from '@flatmate/core';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useQuery,
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useSnapshot } from './flat';
+import { request } from './request';
+import { useWrite, type Write } from './write';
+
+export type Pages<Page> = UseInfiniteQueryResult<InfiniteData<Page>>;
+export type HistorySearch = Omit<HistoryQuery, 'cursor'>;
+
+function pagesOf<Page extends { nextCursor: string | null }>(
+  path: string,
+  query: HistorySearch = {},
+) {
+  return {
+    queryKey: ['ledger', path, query],
+    queryFn: ({ pageParam }: { pageParam: string | undefined }) =>
+      request<Page>({ path, query: { ...query, cursor: pageParam } }),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: ({ nextCursor }: Page) => nextCursor,
+  };
+}
+
+export function useHistory(
+  search: HistorySearch,
+  enabled = true,
+): Pages<HistoryPage> {
+  return useInfiniteQuery({
+    ...pagesOf<HistoryPage>('/ledger/entries', search),
+    enabled,
+    placeholderData: keepPreviousData,
+  });
+}
+
+export function useStatement(userId: string): Pages<StatementPage> {
+  return useInfiniteQuery(
+    pagesOf<StatementPage>(`/ledger/statements/${encodeURIComponent(userId)}`),
+  );
+}
+
+/** A recent entry comes with the sync, so it shows at once and offline; its edits need the server. */
+export function useEntry(id: string): {
+  entry: Entry | undefined;
+  detail: UseQueryResult<EntryDetail>;
+} {
+  const synced = useSnapshot(({ ledger }) =>
+    ledger.entries.find((entry) => entry.id === id),
+  );
+  const detail = useQuery({
+    queryKey: ['ledger', 'entry', id],
+    queryFn: () =>
+      request<EntryDetail>({
+        path: `/ledger/entries/${encodeURIComponent(id)}`,
+      }),
+    enabled: !synced || (synced.kind === 'expense' && synced.editedAt !== null),
+  });
+  return { entry: synced ?? detail.data?.entry, detail };
+}
+
+/** Adds an expense, or edits the one with this id. */
+export function useSaveExpense(id?: string): Write<NewExpense, Expense> {
+  return useWrite(
+    (body) =>
+      id === undefined
+        ? { method: 'POST', path: '/expenses', body }
+        : { method: 'PATCH', path: `/expenses/${id}`, body },
+    { confirmTitle: 'Save this change?', confirmLabel: 'Save anyway' },
+  );
+}
+
+export function useRecordPayment(): Write<NewSettlement, Settlement> {
+  return useWrite((body) => ({ method: 'POST', path: '/settlements', body }));
+}
+
+/** Deletes an expense or voids a payment. */
+export function useStrikeEntry(): Write<Entry, Entry> {
+  return useWrite(({ kind, id }) => ({
+    method: 'DELETE',
+    path: `/${kind === 'expense' ? 'expenses' : 'settlements'}/${id}`,
+  }));
+}

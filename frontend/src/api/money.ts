@@ -1,0 +1,31 @@
+import { formatMoney, formatNet, type MoneyFormat } from '@flatmate/core';
+import { getLocales } from 'expo-localization';
+import { useMemo } from 'react';
+import { useFlat } from './flat';
+
+export interface Money {
+  format: MoneyFormat;
+  /** "€6.66" */
+  money: (amountMinor: number) => string;
+  /** "+€6.66" */
+  net: (netMinor: number) => string;
+}
+
+const [locale] = getLocales();
+const PHONE_SEPARATORS = {
+  decimalSeparator: locale.decimalSeparator || '.',
+  groupSeparator: locale.digitGroupingSeparator ?? '',
+};
+
+/** Writes amounts in the flat's currency, with this phone's separators. */
+export function useMoney(): Money {
+  const { currency, currencyDecimals: decimals } = useFlat();
+  return useMemo(() => {
+    const format = { currency, decimals, ...PHONE_SEPARATORS };
+    return {
+      format,
+      money: (amountMinor) => formatMoney(amountMinor, format),
+      net: (netMinor) => formatNet(netMinor, format),
+    };
+  }, [currency, decimals]);
+}

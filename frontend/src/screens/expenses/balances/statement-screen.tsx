@@ -1,0 +1,69 @@
+import type { StatementPage } from '@flatmate/core';
+import { useMemo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useStatement } from '../../../api/expenses';
+import { Card, EmptyState, Panel, Text } from '../../../components';
+import type { ScreenProps } from '../../../navigation/types';
+import { SPACE } from '../../../theme';
+import { FigureRow, Rule } from '../figures';
+import { MonthList, pagingOf } from '../history/month-list';
+import { standingWord, toneOf, useWording } from '../wording';
+
+function Totals({ userId, netMinor, totals }: StatementPage): ReactNode {
+  const { money, net, nameOf } = useWording();
+  return (
+    <View testID="statement-totals" style={{ marginBottom: SPACE.page }}>
+      <Panel title={nameOf(userId)} subtitle="Everything since the first entry">
+        <Card>
+          <FigureRow
+            label="Paid for expenses"
+            amount={money(totals.paidMinor)}
+          />
+          <FigureRow label="+ Payments sent" amount={money(totals.sentMinor)} />
+          <FigureRow label="− Own shares" amount={money(totals.sharesMinor)} />
+          <FigureRow
+            label="− Payments received"
+            amount={money(totals.receivedMinor)}
+          />
+          <Rule />
+          <FigureRow
+            bold
+            label="= Balance"
+            amount={net(netMinor)}
+            tone={toneOf(netMinor)}
+            caption={standingWord(netMinor)}
+          />
+        </Card>
+        <Text tone="muted">
+          {totals.remainderMinor === 0
+            ? 'These shares include no remainders from uneven splits.'
+            : `These shares include ${money(totals.remainderMinor)} in remainders from uneven splits.`}
+        </Text>
+      </Panel>
+    </View>
+  );
+}
+
+export function StatementScreen({
+  route,
+}: ScreenProps<'Statement'>): ReactNode {
+  const statement = useStatement(route.params.userId);
+  const pages = statement.data?.pages;
+  const items = useMemo(
+    () => pages?.flatMap(({ lines }) => lines) ?? [],
+    [pages],
+  );
+  return (
+    <MonthList
+      items={items}
+      paging={pagingOf(statement)}
+      intro={pages?.[0] && <Totals {...pages[0]} />}
+      empty={
+        <EmptyState
+          icon="text-box-outline"
+          hint="No expense or payment names them yet."
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,80 @@
+import type { SplitMethod } from '@flatmate/core';
+import type { ReactNode } from 'react';
+import {
+  Chip,
+  Column,
+  FieldGroup,
+  Row,
+  SegmentedSwitch,
+  Text,
+  type Option,
+} from '../../../components';
+import { useWording } from '../wording';
+import type { SplitDraft, SplitPreview, SplitRow } from './split-draft';
+import { SplitLine } from './split-line';
+
+const METHODS: Option<SplitMethod>[] = [
+  { value: 'equal', label: 'Equally' },
+  { value: 'exact', label: 'Exact' },
+  { value: 'shares', label: 'Shares' },
+];
+
+interface SplitEditorProps {
+  draft: SplitDraft;
+  preview: SplitPreview;
+  onChange: (draft: SplitDraft) => void;
+  shortcut?: ReactNode;
+}
+
+export function SplitEditor({
+  draft,
+  preview,
+  onChange,
+  shortcut,
+}: SplitEditorProps): ReactNode {
+  const wording = useWording();
+  const { splitMethod, rows } = draft;
+  const isEveryoneIn = rows.every(({ isIncluded }) => isIncluded);
+  const changeRows = (change: (row: SplitRow) => SplitRow): void =>
+    onChange({ ...draft, rows: rows.map(change) });
+  return (
+    <Column>
+      <FieldGroup label="Split">
+        <SegmentedSwitch
+          label="Split"
+          options={METHODS}
+          value={splitMethod}
+          onChange={(chosen) => onChange({ ...draft, splitMethod: chosen })}
+        />
+      </FieldGroup>
+      <Column gap={4} role="group" aria-label="Who shares it">
+        {rows.map((row) => (
+          <SplitLine
+            key={row.userId}
+            {...{ row, splitMethod, wording }}
+            shareMinor={preview.shares[row.userId]}
+            carriesRemainder={preview.remainderCarriers.includes(row.userId)}
+            problem={preview.rowProblems[row.userId]}
+            onChange={(changed) =>
+              changeRows((known) => (known === row ? changed : known))
+            }
+          />
+        ))}
+      </Column>
+      {preview.remainderCarriers.length > 0 && (
+        <Text tone="muted">{wording.remainder(preview.remainderCarriers)}</Text>
+      )}
+      <Row wrap gap={8}>
+        {shortcut}
+        {rows.length > 3 && (
+          <Chip
+            label={isEveryoneIn ? 'Untick all' : 'Tick all'}
+            onPress={() =>
+              changeRows((row) => ({ ...row, isIncluded: !isEveryoneIn }))
+            }
+          />
+        )}
+      </Row>
+    </Column>
+  );
+}

@@ -1,0 +1,118 @@
+import {
+  currencySymbolOf,
+  formatAmount,
+  type SplitMethod,
+} from '@flatmate/core';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  CheckMark,
+  FieldError,
+  Row,
+  Text,
+  TextBox,
+  Touchable,
+} from '../../../components';
+import { Figure } from '../figures';
+import type { Wording } from '../wording';
+import type { SplitRow } from './split-draft';
+
+const styles = StyleSheet.create({
+  person: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-start',
+    gap: 10,
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 110,
+    minHeight: 50,
+  },
+  exact: { flexBasis: 140, marginLeft: 'auto' },
+  weight: { flexBasis: 72 },
+  share: { minWidth: 88, maxWidth: '100%', marginLeft: 'auto' },
+  input: { textAlign: 'right', fontVariant: ['tabular-nums'] },
+});
+
+interface SplitLineProps {
+  row: SplitRow;
+  splitMethod: SplitMethod;
+  shareMinor: number | undefined;
+  carriesRemainder: boolean;
+  problem: string | undefined;
+  wording: Wording;
+  onChange: (row: SplitRow) => void;
+}
+
+export function SplitLine({
+  row,
+  splitMethod,
+  shareMinor,
+  carriesRemainder,
+  problem,
+  wording,
+  onChange,
+}: SplitLineProps): ReactNode {
+  const { userId, isIncluded } = row;
+  const { format, money, myId, nameOf } = wording;
+  const name = nameOf(userId);
+  const box = {
+    hideLabel: true,
+    selectTextOnFocus: true,
+    'aria-invalid': problem !== undefined,
+    style: styles.input,
+  };
+  return (
+    <View testID="split-line">
+      <Row wrap gap={8}>
+        <Touchable
+          role="checkbox"
+          aria-checked={isIncluded}
+          onPress={() => onChange({ ...row, isIncluded: !isIncluded })}
+          style={styles.person}
+        >
+          <CheckMark checked={isIncluded} />
+          <Text variant="title" tone={isIncluded ? 'text' : 'muted'}>
+            {userId === myId ? `${name} (you)` : name}
+          </Text>
+        </Touchable>
+        {isIncluded && splitMethod === 'exact' && (
+          <View style={styles.exact}>
+            <TextBox
+              {...box}
+              label={`Amount for ${name}`}
+              prefix={currencySymbolOf(format.currency)}
+              placeholder={formatAmount(0, format)}
+              inputMode="decimal"
+              value={row.exact}
+              onChangeText={(exact) => onChange({ ...row, exact })}
+            />
+          </View>
+        )}
+        {isIncluded && splitMethod === 'shares' && (
+          <View style={styles.weight}>
+            <TextBox
+              {...box}
+              label={`Shares for ${name}`}
+              inputMode="numeric"
+              value={row.weight}
+              onChangeText={(weight) => onChange({ ...row, weight })}
+            />
+          </View>
+        )}
+        {isIncluded && splitMethod !== 'exact' && (
+          <View style={styles.share}>
+            {shareMinor !== undefined && (
+              <Figure
+                amount={money(shareMinor)}
+                caption={carriesRemainder ? `includes ${money(1)}` : undefined}
+                captionTone="accentText"
+              />
+            )}
+          </View>
+        )}
+      </Row>
+      <FieldError error={problem} />
+    </View>
+  );
+}

@@ -1,0 +1,41 @@
+import { countOf, ownLines } from '@flatmate/core';
+import type { ReactNode } from 'react';
+import { useMyId, useSection } from '../../../api/flat';
+import { EmptyState, Note, Panel, Screen } from '../../../components';
+import { PlanLineCard } from './plan-line-card';
+
+export function PlanScreen(): ReactNode {
+  const { plan } = useSection('ledger');
+  const { owesYou, youOwe } = ownLines(plan, useMyId());
+  const mine = [...youOwe, ...owesYou];
+  const groups = [
+    { title: 'Yours', subtitle: 'Tap one to record it', lines: mine },
+    {
+      title: 'Between the others',
+      lines: plan.filter((line) => !mine.includes(line)),
+    },
+  ];
+  return (
+    <Screen>
+      {plan.length === 0 ? (
+        <EmptyState
+          icon="check-circle-outline"
+          hint="Everyone is settled up."
+        />
+      ) : (
+        <Note
+          text={`${countOf(plan.length, 'payment')} will settle the whole flat. Paying one, wholly or in part, leaves the others as they are.`}
+        />
+      )}
+      {groups
+        .filter(({ lines }) => lines.length > 0)
+        .map(({ lines, ...heading }) => (
+          <Panel key={heading.title} {...heading}>
+            {lines.map((line) => (
+              <PlanLineCard key={line.fromId + line.toId} line={line} />
+            ))}
+          </Panel>
+        ))}
+    </Screen>
+  );
+}

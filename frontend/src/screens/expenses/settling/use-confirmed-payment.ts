@@ -1,0 +1,36 @@
+import {
+  overpaymentOf,
+  type NewSettlement,
+  type Settlement,
+} from '@flatmate/core';
+import { useRef } from 'react';
+import { useRecordPayment } from '../../../api/expenses';
+import { useSection } from '../../../api/flat';
+import { Declined } from '../../../api/writer';
+import { confirm } from '../../../components';
+import { useWording } from '../wording';
+
+/** Records a payment, asking first when it is more than is owed. */
+export function useConfirmedPayment(): (
+  payment: NewSettlement,
+) => Promise<Settlement> {
+  const { balances } = useSection('ledger');
+  const { money } = useWording();
+  const record = useRecordPayment();
+  // A retry is not asked about: the balances may already include its first try.
+  const lastSent = useRef('');
+
+  return async (payment) => {
+    const overMinor = overpaymentOf(balances, payment);
+    if (overMinor > 0 && lastSent.current !== JSON.stringify(payment)) {
+      const isMeant = await confirm({
+        title: 'More than is owed',
+        message: `This is ${money(overMinor)} more than is owed, so that much will be owed back.`,
+        confirmLabel: 'Record anyway',
+      });
+      if (!isMeant) throw new Declined();
+    }
+    lastSent.current = JSON.stringify(payment);
+    return record.run(payment);
+  };
+}

@@ -1,0 +1,70 @@
+import { listInWords, type Authority, type SplitMethod } from '@flatmate/core';
+import { useMemo } from 'react';
+import { useFlat, useMyId, useNameOf } from '../../api/flat';
+import { useMoney, type Money } from '../../api/money';
+import type { Tone } from '../../components';
+
+export const METHOD_NAMES: Record<SplitMethod, string> = {
+  equal: 'equally',
+  exact: 'by exact amounts',
+  shares: 'by shares',
+};
+
+export interface Wording extends Money {
+  myId: string;
+  nameOf: (userId: string) => string;
+  /** To begin a sentence: "You" or a name. */
+  subject: (userId: string) => string;
+  /** Within one: "you" or a name. */
+  object: (userId: string) => string;
+  /** "You owe", "Ben owes". */
+  does: (userId: string, verb: string) => string;
+  /** "You are owed", "Ben owes", "Ben is settled up". */
+  standing: (userId: string, netMinor: number) => string;
+  /** Who carries the remainder, and why. */
+  remainder: (carrierIds: string[]) => string;
+}
+
+/** Money and people, put into words for the person holding the phone. */
+export function useWording(): Wording {
+  const myId = useMyId();
+  const nameOf = useNameOf();
+  const amounts = useMoney();
+  return useMemo(() => {
+    const { money } = amounts;
+    const subject = (userId: string): string =>
+      userId === myId ? 'You' : nameOf(userId);
+    const object = (userId: string): string =>
+      userId === myId ? 'you' : nameOf(userId);
+    const does = (userId: string, verb: string): string =>
+      `${subject(userId)} ${verb}${userId === myId ? '' : 's'}`;
+    return {
+      ...amounts,
+      myId,
+      nameOf,
+      subject,
+      object,
+      does,
+      standing: (userId, netMinor) =>
+        netMinor < 0
+          ? does(userId, 'owe')
+          : `${subject(userId)} ${userId === myId ? 'are' : 'is'} ${netMinor > 0 ? 'owed' : 'settled up'}`,
+      remainder: (carrierIds) =>
+        `This doesn’t divide evenly. The ${money(carrierIds.length)} left over goes to ${listInWords(carrierIds.map(object))}, who joined the flat first.`,
+    };
+  }, [amounts, myId, nameOf]);
+}
+
+export function useAuthority(): Authority {
+  return { userId: useMyId(), adminId: useFlat().adminId };
+}
+
+export function toneOf(netMinor: number): Tone {
+  if (netMinor === 0) return 'muted';
+  return netMinor > 0 ? 'positive' : 'negative';
+}
+
+export function standingWord(netMinor: number): string {
+  if (netMinor === 0) return 'settled up';
+  return netMinor > 0 ? 'is owed' : 'owes';
+}
