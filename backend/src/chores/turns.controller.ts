@@ -4,11 +4,13 @@ import {
   completionSchema,
   swapInputSchema,
   turnSchema,
+  undoSchema,
   type Chore,
   type CompletionAnswer,
   type CompletionInput,
   type SwapInput,
   type TurnInput,
+  type UndoInput,
 } from '@flatmate/core';
 import { Body, Controller, Post } from '@nestjs/common';
 import { Answers, CurrentCaller, IdParam } from '../http/decorators.ts';
@@ -47,7 +49,7 @@ export class TurnsController {
   undo(
     @CurrentCaller() caller: Caller,
     @IdParam() id: string,
-    @Body({ schema: turnSchema }) input: TurnInput,
+    @Body({ schema: undoSchema }) input: UndoInput,
   ): Promise<Chore> {
     return this.turns.undo(caller, id, input);
   }

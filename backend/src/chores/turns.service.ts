@@ -11,6 +11,7 @@ import {
   type CompletionInput,
   type SwapInput,
   type TurnInput,
+  type UndoInput,
 } from '@flatmate/core';
 import { Injectable } from '@nestjs/common';
 import {
@@ -59,7 +60,7 @@ export class TurnsService {
     });
   }
 
-  undo(caller: Caller, id: string, { turn }: TurnInput): Promise<Chore> {
+  undo(caller: Caller, id: string, input: UndoInput): Promise<Chore> {
     return this.#onChore(caller, id, async (chore, book) => {
       const { change } = book;
       const { userId } = caller;
@@ -70,7 +71,7 @@ export class TurnsService {
       const undone = undoTurn(
         chore,
         last?.undoPoint,
-        { userId, isAdmin: userId === change.flat.adminId, turn },
+        { userId, isAdmin: userId === change.flat.adminId, ...input },
         book.household,
       );
       if (chore.status === 'done') await book.requireRoom();

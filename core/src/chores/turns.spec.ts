@@ -205,6 +205,9 @@ describe('undoing', () => {
     expect(() =>
       undoTurn(chore, undoPoint, { ...by('B'), turn: 0 }, ABC),
     ).toThrow('Only the latest');
+    expect(() =>
+      undoTurn(chore, undoPoint, { ...by('C', true), tappedBy: 'C' }, ABC),
+    ).toThrow('Someone else');
     const undone = undoTurn(chore, undoPoint, by('C', true), ABC);
     expect(() => undoTurn(undone, first.undoPoint, by('A', true), ABC)).toThrow(
       'no longer',

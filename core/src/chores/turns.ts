@@ -8,7 +8,7 @@ import {
   weekdayOf,
   type Day,
 } from '../calendar/index.ts';
-import type { Chore, ChoreCompletion } from '../contract/chores.ts';
+import type { Chore, ChoreCompletion, UndoInput } from '../contract/chores.ts';
 import { RuleError } from '../rule-error.ts';
 import type { Household } from './household.ts';
 import {
@@ -180,7 +180,7 @@ export function canUndoTurn(
 export function undoTurn(
   chore: Chore,
   point: UndoPoint | undefined,
-  { turn = chore.turn - 1, ...undoer }: Undoer & { turn?: number | undefined },
+  { turn = chore.turn - 1, tappedBy, ...undoer }: Undoer & UndoInput,
   household: Household,
 ): Chore {
   checkNotArchived(chore);
@@ -197,6 +197,9 @@ export function undoTurn(
       'conflict',
       `“${chore.title}” has changed since, so this can no longer be undone`,
     );
+  }
+  if (tappedBy !== undefined && tappedBy !== chore.undoBy) {
+    throw new RuleError('conflict', 'Someone else finished that turn');
   }
   if (!canUndoTurn(chore, undoer)) {
     throw new RuleError(

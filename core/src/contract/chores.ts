@@ -138,6 +138,14 @@ export const completionSchema = turnBody
   .default({});
 export type CompletionInput = z.infer<typeof completionSchema>;
 
+export const undoSchema = turnBody
+  .extend({
+    /** Whose tap is meant, so that an admin never takes back someone else's by accident. */
+    tappedBy: idField.optional(),
+  })
+  .default({});
+export type UndoInput = z.infer<typeof undoSchema>;
+
 export const swapInputSchema = turnBody.extend({ userId: idField });
 export type SwapInput = z.infer<typeof swapInputSchema>;
 

@@ -1,7 +1,10 @@
 import type { ActionKind } from '../action-kind';
+import { completeChore } from './chores';
 
 /** Phones store these names and their payloads, so later releases must keep reading them. */
-export const ACTION_KINDS = {} satisfies Record<string, ActionKind<unknown>>;
+export const ACTION_KINDS = {
+  completeChore,
+} satisfies Record<string, ActionKind<unknown>>;
 
 type Kinds = typeof ACTION_KINDS;
 export type ActionName = keyof Kinds;

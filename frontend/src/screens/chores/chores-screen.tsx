@@ -1,10 +1,41 @@
-import type { ReactNode } from 'react';
-import { EmptyState, Screen } from '../../components';
+import { useState, type ReactNode } from 'react';
+import { SegmentedSwitch } from '../../components';
+import { useAppNavigation } from '../../navigation/hooks';
+import { DoneList } from './done-list';
+import { OpenList } from './open-list';
+
+const FILTERS = [
+  { value: 'mine', label: 'Mine' },
+  { value: 'all', label: 'All' },
+  { value: 'done', label: 'Done' },
+] as const;
 
 export function ChoresScreen(): ReactNode {
-  return (
-    <Screen>
-      <EmptyState icon="broom" hint="No chores yet. Add the first one." />
-    </Screen>
+  const navigation = useAppNavigation();
+  const [filter, setFilter] =
+    useState<(typeof FILTERS)[number]['value']>('mine');
+  const frame = {
+    header: (
+      <SegmentedSwitch
+        label="Which chores"
+        options={FILTERS}
+        value={filter}
+        onChange={setFilter}
+      />
+    ),
+    add: {
+      label: 'Add chore',
+      onPress: () => navigation.navigate('ChoreEditor'),
+    },
+  };
+  return filter === 'done' ? (
+    <DoneList {...frame} />
+  ) : (
+    <OpenList
+      {...frame}
+      key={filter}
+      onlyMine={filter === 'mine'}
+      onShowAll={() => setFilter('all')}
+    />
   );
 }

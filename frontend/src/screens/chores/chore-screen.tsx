@@ -1,0 +1,128 @@
+import { dayAt, formatDay, type Chore } from '@flatmate/core';
+import { useMemo, type ReactNode } from 'react';
+import { useChore } from '../../api/chores';
+import { useFlat, useNameOf, useToday } from '../../api/flat';
+import {
+  Button,
+  Card,
+  Column,
+  ErrorState,
+  IconButton,
+  ListScreen,
+  LoadingState,
+  Panel,
+  PanelHeading,
+  PanelSlice,
+  Row,
+  Screen,
+} from '../../components';
+import { useAppBarAction, useAppNavigation } from '../../navigation/hooks';
+import type { ScreenProps } from '../../navigation/types';
+import { tickFeedback } from '../../platform/haptics';
+import {
+  Award,
+  describeDoer,
+  historyKey,
+  useHistory,
+  withLateness,
+} from './history';
+import { NextTurns } from './next-turns';
+import { TurnPanel } from './turn-panel';
+import { useDeleteChore, useTurnActions } from './use-chore-actions';
+
+function ChoreDetail({ chore }: { chore: Chore }): ReactNode {
+  const { timeZone } = useFlat();
+  const today = useToday();
+  const nameOf = useNameOf();
+  const { complete } = useTurnActions();
+  const { entries, footer, loadMore } = useHistory(
+    useMemo(() => [chore], [chore]),
+    chore.id,
+  );
+  const isOpen = chore.status === 'pending';
+
+  function markDone(): void {
+    tickFeedback();
+    void complete(chore);
+  }
+
+  return (
+    <ListScreen
+      gap={0}
+      data={entries}
+      keyExtractor={historyKey}
+      onEndReached={loadMore}
+      footer={
+        isOpen && <Button icon="check" label="Mark done" onPress={markDone} />
+      }
+      ListHeaderComponent={
+        <Column>
+          <TurnPanel chore={chore} />
+          {isOpen && chore.frequency !== 'once' && (
+            <Panel title="Next turns">
+              <NextTurns chore={chore} />
+            </Panel>
+          )}
+          <PanelSlice first last={entries.length === 0}>
+            <PanelHeading
+              title="History"
+              subtitle={
+                entries.length === 0 && !footer
+                  ? 'Nobody has done this yet.'
+                  : undefined
+              }
+            />
+          </PanelSlice>
+        </Column>
+      }
+      ListFooterComponent={<>{footer}</>}
+      renderItem={({ item, index }) => (
+        <PanelSlice last={index === entries.length - 1}>
+          <Card
+            title={describeDoer(item, nameOf)}
+            subtitle={withLateness(
+              formatDay(dayAt(new Date(item.completedAt), timeZone), today),
+              item,
+            )}
+            right={<Award entry={item} />}
+          />
+        </PanelSlice>
+      )}
+    />
+  );
+}
+
+export function ChoreScreen({ route }: ScreenProps<'Chore'>): ReactNode {
+  const { choreId } = route.params;
+  const navigation = useAppNavigation();
+  const { chore, error, retry } = useChore(choreId);
+  const deleteChore = useDeleteChore();
+
+  async function remove(doomed: Chore): Promise<void> {
+    if (await deleteChore(doomed)) navigation.goBack();
+  }
+
+  useAppBarAction(
+    chore?.status === 'pending' && (
+      <Row gap={0}>
+        <IconButton
+          icon="pencil-outline"
+          label="Edit chore"
+          onPress={() => navigation.navigate('ChoreEditor', { choreId })}
+        />
+        <IconButton
+          icon="trash-can-outline"
+          label="Delete chore"
+          onPress={() => void remove(chore)}
+        />
+      </Row>
+    ),
+  );
+
+  if (chore) return <ChoreDetail chore={chore} />;
+  return (
+    <Screen>
+      {error ? <ErrorState error={error} onRetry={retry} /> : <LoadingState />}
+    </Screen>
+  );
+}

@@ -1,0 +1,65 @@
+import { dayAt, formatDay, type Day } from '@flatmate/core';
+import type { ReactNode } from 'react';
+import { useFlat, useNameOf, useSection, useToday } from '../../api/flat';
+import {
+  Card,
+  ListScreen,
+  PanelHeading,
+  PanelSlice,
+  type AddAction,
+} from '../../components';
+import { useAppNavigation } from '../../navigation/hooks';
+import {
+  Award,
+  describeDoer,
+  historyKey,
+  useHistory,
+  withLateness,
+} from './history';
+
+export function DoneList(frame: {
+  header: ReactNode;
+  add: AddAction;
+}): ReactNode {
+  const navigation = useAppNavigation();
+  const { timeZone } = useFlat();
+  const today = useToday();
+  const nameOf = useNameOf();
+  const { entries, footer, loadMore } = useHistory(useSection('chores'));
+  const dayOf = (at: number): Day | undefined => {
+    const entry = entries[at];
+    return entry && dayAt(new Date(entry.completedAt), timeZone);
+  };
+  return (
+    <ListScreen
+      {...frame}
+      gap={0}
+      data={entries}
+      keyExtractor={historyKey}
+      onEndReached={loadMore}
+      ListFooterComponent={<>{footer}</>}
+      ListFooterComponentStyle={{ flexGrow: 1 }}
+      renderItem={({ item, index }) => {
+        const day = dayOf(index) ?? today;
+        const first = day !== dayOf(index - 1);
+        return (
+          <PanelSlice first={first} last={day !== dayOf(index + 1)}>
+            {first && (
+              <PanelHeading
+                title={day === today ? 'Today' : formatDay(day, today)}
+              />
+            )}
+            <Card
+              title={item.title}
+              subtitle={withLateness(describeDoer(item, nameOf), item)}
+              right={<Award entry={item} />}
+              onPress={() =>
+                navigation.navigate('Chore', { choreId: item.choreId })
+              }
+            />
+          </PanelSlice>
+        );
+      }}
+    />
+  );
+}

@@ -1,0 +1,115 @@
+import {
+  countOf,
+  formatDay,
+  proposeEvenOut,
+  required,
+  type MemberLoad,
+} from '@flatmate/core';
+import { useMemo, type ReactNode } from 'react';
+import { useEvenOut, useHousehold } from '../../api/chores';
+import { useNameOf, useSection, useToday } from '../../api/flat';
+import {
+  Button,
+  Card,
+  EmptyState,
+  ListScreen,
+  Panel,
+  PanelHeading,
+  PanelSlice,
+  Screen,
+  showToast,
+} from '../../components';
+import type { ScreenProps } from '../../navigation/types';
+import { XpChart } from './xp-chart';
+
+const heaviestOf = (loads: MemberLoad[]): number =>
+  Math.max(...loads.map(({ heaviestWeekXp }) => heaviestWeekXp));
+
+export function EvenOutScreen({
+  navigation,
+}: ScreenProps<'EvenOut'>): ReactNode {
+  const chores = useSection('chores');
+  const household = useHousehold();
+  const today = useToday();
+  const nameOf = useNameOf();
+  const evenOut = useEvenOut();
+  const { handovers, before, after } = useMemo(
+    () => proposeEvenOut(chores, household, today),
+    [chores, household, today],
+  );
+  const turns = countOf(handovers.length, 'turn');
+
+  async function apply(): Promise<void> {
+    if (!(await evenOut.attempt({ handovers }))) return;
+    navigation.goBack();
+    showToast(`Rota evened out: ${turns} moved`);
+  }
+
+  if (handovers.length === 0) {
+    return (
+      <Screen>
+        <EmptyState
+          icon="scale-balance"
+          hint="Nothing to even out. Moving a next turn would not lighten the weeks ahead."
+          action={{ label: 'Go back', onPress: navigation.goBack }}
+        />
+      </Screen>
+    );
+  }
+  const [was, willBe] = [heaviestOf(before), heaviestOf(after)];
+  return (
+    <ListScreen
+      gap={0}
+      data={handovers}
+      keyExtractor={({ choreId }) => choreId}
+      footer={
+        <Button
+          label={`Move ${turns}`}
+          loading={evenOut.isPending}
+          onPress={() => void apply()}
+        />
+      }
+      ListHeaderComponent={
+        <PanelSlice first>
+          <PanelHeading
+            title={
+              willBe < was
+                ? `Heaviest week: ${was} → ${willBe} XP`
+                : 'A more even spread'
+            }
+            subtitle="These next turns would change hands. Orders and due days stay as they are."
+          />
+        </PanelSlice>
+      }
+      renderItem={({ item: { choreId, fromId, toId }, index }) => {
+        const { title, dueDay } = required(
+          chores.find(({ id }) => id === choreId),
+        );
+        return (
+          <PanelSlice last={index === handovers.length - 1}>
+            <Card
+              title={title}
+              subtitle={`${nameOf(toId)} instead of ${nameOf(fromId)} · ${formatDay(dueDay, today)}`}
+            />
+          </PanelSlice>
+        );
+      }}
+      ListFooterComponent={
+        <Panel
+          title="Each person’s heaviest week"
+          subtitle="In the next four weeks"
+        >
+          <XpChart
+            rows={before.map(({ userId, heaviestWeekXp }, at) => ({
+              userId,
+              bars: [
+                { label: 'Before', xp: heaviestWeekXp, faint: true },
+                { label: 'After', xp: required(after[at]).heaviestWeekXp },
+              ],
+            }))}
+          />
+        </Panel>
+      }
+    />
+  );
+}

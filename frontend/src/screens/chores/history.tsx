@@ -1,0 +1,108 @@
+import { countOf, type Chore, type ChoreCompletion } from '@flatmate/core';
+import { useMemo, type ReactNode } from 'react';
+import { useChoreHistory } from '../../api/chores';
+import { Button, EmptyState, LoadingState, Note, Text } from '../../components';
+import { joinParts, type NameOf } from './wording';
+
+type Known = 'choreId' | 'title' | 'turn' | 'kind' | 'userId' | 'completedAt';
+/** The details are missing from a completion that only the last sync, or the queue, knows of. */
+export type HistoryEntry = Pick<ChoreCompletion, Known> &
+  Partial<ChoreCompletion>;
+
+export const historyKey = ({ choreId, turn }: HistoryEntry): string =>
+  `${choreId} ${turn}`;
+
+/** The server's pages, plus what this phone knows and they lack: ticks made, or last seen, offline. */
+export function useHistory(
+  chores: Chore[],
+  choreId?: string,
+): { entries: HistoryEntry[]; footer: ReactNode; loadMore: () => void } {
+  const {
+    data,
+    isPending,
+    isError,
+    isFetching,
+    hasNextPage,
+    fetchNextPage,
+    refetch,
+  } = useChoreHistory(choreId);
+  const entries = useMemo(() => {
+    const paged = data?.pages.flatMap((page) => page.entries) ?? [];
+    const pagedKeys = new Set(paged.map(historyKey));
+    const pagedSince = hasNextPage ? (paged.at(-1)?.completedAt ?? '') : '';
+    const local = chores
+      .flatMap(({ id, title, lastCompletion }): HistoryEntry[] =>
+        lastCompletion
+          ? [{ ...lastCompletion, choreId: id, title, kind: 'done' }]
+          : [],
+      )
+      .filter(
+        (entry) =>
+          entry.completedAt > pagedSince && !pagedKeys.has(historyKey(entry)),
+      );
+    return [...local, ...paged].sort((a, b) =>
+      choreId
+        ? b.turn - a.turn
+        : Date.parse(b.completedAt) - Date.parse(a.completedAt),
+    );
+  }, [data, hasNextPage, chores, choreId]);
+
+  let footer: ReactNode = null;
+  if (isError) {
+    footer = (
+      <>
+        <Note text="The full history could not be loaded." />
+        <Button
+          kind="text"
+          label="Try again"
+          loading={isFetching}
+          onPress={() => void refetch()}
+        />
+      </>
+    );
+  } else if (isPending || hasNextPage) {
+    footer = <LoadingState label="Loading history" />;
+  } else if (entries.length === 0 && choreId === undefined) {
+    footer = (
+      <EmptyState
+        icon="history"
+        hint="Nothing done yet. Tick a chore and it shows here."
+      />
+    );
+  }
+  return {
+    entries,
+    footer,
+    loadMore: () =>
+      void (hasNextPage && !isFetching && !isError && fetchNextPage()),
+  };
+}
+
+/** "Ben, for Ana", "Skipped by Ben". */
+export function describeDoer(
+  { kind, userId, assigneeId }: HistoryEntry,
+  nameOf: NameOf,
+): string {
+  const doer = `${kind === 'skipped' ? 'Skipped by ' : ''}${nameOf(userId)}`;
+  return assigneeId && assigneeId !== userId
+    ? `${doer}, for ${nameOf(assigneeId)}`
+    : doer;
+}
+
+export function withLateness(
+  text: string,
+  { kind, daysLate }: HistoryEntry,
+): string {
+  return joinParts(
+    text,
+    kind === 'done' && !!daysLate && `${countOf(daysLate, 'day')} late`,
+  );
+}
+
+export function Award({ entry }: { entry: HistoryEntry }): ReactNode {
+  return entry.xpAwarded ? (
+    <Text tone="accentText" bold tabular>
+      +{entry.xpAwarded} XP
+    </Text>
+  ) : null;
+}

@@ -1,0 +1,41 @@
+import {
+  countOf,
+  daysBetween,
+  formatDay,
+  formatRelativeDay,
+  type Absence,
+  type Chore,
+  type Day,
+} from '@flatmate/core';
+
+export type NameOf = (userId: string) => string;
+
+export function describeDue(dueDay: Day, today: Day): string {
+  return dueDay < today
+    ? `Overdue by ${countOf(daysBetween(dueDay, today), 'day')}`
+    : `Due ${formatRelativeDay(dueDay, today)}`;
+}
+
+export function holderName(
+  { assigneeId, assignment }: Pick<Chore, 'assigneeId' | 'assignment'>,
+  nameOf: NameOf,
+): string {
+  if (assigneeId !== null) return nameOf(assigneeId);
+  return assignment === 'anyone' ? 'Anyone' : 'Unassigned';
+}
+
+export function describeOrder({ rotation }: Chore, nameOf: NameOf): string {
+  return rotation.map(nameOf).join(' → ');
+}
+
+export function describeSpan({ from, to }: Absence, today: Day): string {
+  const first = formatDay(from, today);
+  return from === to ? first : `${first} – ${formatDay(to, today)}`;
+}
+
+/** Leaves out the parts that do not apply. */
+export function joinParts(
+  ...parts: (string | false | null | undefined)[]
+): string {
+  return parts.filter(Boolean).join(' · ');
+}
