@@ -56,6 +56,12 @@ export function formatRelativeDay(day: Day, today: Day): string {
   return distance > 0 ? `in ${distance} days` : `${-distance} days ago`;
 }
 
+/** "today at 19:00", "tomorrow at 09:00", "Mon 11 Jan at 19:00". */
+export function formatDayAndTime(day: Day, time: string, today: Day): string {
+  const isNear = Math.abs(daysBetween(today, day)) <= 1;
+  return `${(isNear ? formatRelativeDay : formatDay)(day, today)} at ${time.slice(0, 5)}`;
+}
+
 function ordinal(number: number): string {
   const isTeen = number > 10 && number < 20;
   return `${number}${(!isTeen && ['th', 'st', 'nd', 'rd'][number % 10]) || 'th'}`;

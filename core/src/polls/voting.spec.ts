@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { checkVote, pollsAwaitingVote, pollSeenBy } from './voting.ts';
+import { checkVote, pollSeenBy } from './voting.ts';
 
 const poll: any = {
   options: [{ id: 'yes' }, { id: 'no' }],
@@ -23,12 +23,4 @@ it('closes by the clock, before anything has recorded it', () => {
   expect(() => checkVote(poll, ['yes'], onTime)).toThrow(
     'This poll has closed',
   );
-});
-
-it('awaits only members who have not voted, while it is open', () => {
-  const [ana, ben] = ['ana', 'ben'].map((userId) =>
-    pollSeenBy(poll, { userId, now: before }),
-  );
-  expect(pollsAwaitingVote([ana, ben], before)).toEqual([ben]);
-  expect(pollsAwaitingVote([ana, ben], onTime)).toEqual([]);
 });

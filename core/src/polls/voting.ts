@@ -87,9 +87,3 @@ export function pollSeenBy(
       : null,
   };
 }
-
-export function pollsAwaitingVote(polls: readonly Poll[], now: Date): Poll[] {
-  return polls.filter(
-    (poll) => isPollOpen(poll, now) && poll.myOptionIds.length === 0,
-  );
-}

@@ -5,6 +5,7 @@ export * from './card';
 export * from './chip';
 export * from './confirm';
 export * from './form/choice-fields';
+export * from './form/day-and-time-field';
 export * from './form/discard-guard';
 export * from './form/field-frame';
 export * from './form/form-screen';

@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { use, type ReactNode } from 'react';
+import { use, type ReactNode, type Ref } from 'react';
 import { FlatList, ScrollView, View, type FlatListProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, SIZE, SPACE } from '../theme';
@@ -100,7 +100,11 @@ export function ListScreen<Item>({
   add,
   gap = SPACE.page,
   ...list
-}: FrameProps & FlatListProps<Item> & { gap?: number }): ReactNode {
+}: FrameProps &
+  FlatListProps<Item> & {
+    gap?: number;
+    ref?: Ref<FlatList<Item>>;
+  }): ReactNode {
   const styles = useStyles();
   return (
     <ScreenFrame header={header} footer={footer} add={add}>

@@ -1,4 +1,4 @@
-import { useRef, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Swipeable, {
   type SwipeableMethods,
@@ -15,6 +15,7 @@ interface SwipeToDeleteProps {
 const useStyles = makeStyles((colors) => ({
   // The card's shadow lies outside it.
   row: { overflow: 'visible' },
+  swiped: { pointerEvents: 'none' },
   behind: {
     justifyContent: 'center',
     marginLeft: SPACE.page,
@@ -30,6 +31,7 @@ export function SwipeToDelete({
 }: SwipeToDeleteProps): ReactNode {
   const styles = useStyles();
   const row = useRef<SwipeableMethods>(null);
+  const [isSwiped, setSwiped] = useState(false);
   return (
     <Swipeable
       ref={row}
@@ -41,12 +43,15 @@ export function SwipeToDelete({
           <Icon name="trash-can-outline" tone="onFill" />
         </View>
       )}
+      onSwipeableOpenStartDrag={() => setSwiped(true)}
+      onSwipeableWillClose={() => setSwiped(false)}
       onSwipeableWillOpen={async () => {
         await onDelete();
         row.current?.close();
       }}
     >
-      {children}
+      {/* Letting go of a mouse would otherwise also press the card. */}
+      <View style={isSwiped && styles.swiped}>{children}</View>
     </Swipeable>
   );
 }

@@ -1,6 +1,7 @@
 import { choresDueFor } from '@flatmate/core';
-import { useClock } from '../api/clock';
 import { useMyId, useSection, useToday } from '../api/flat';
+import { usePollsAwaitingVote } from '../api/polls';
+import { useUpcomingReminders } from '../api/reminders';
 import type { TabName } from './types';
 
 export interface Badge {
@@ -13,19 +14,16 @@ export interface Badge {
 export function useBadges(): Partial<Record<TabName, Badge>> {
   const myId = useMyId();
   const today = useToday();
-  const polls = useSection('polls');
   const dueChores = choresDueFor(useSection('chores'), myId, today);
-  const awaitedVotes = useClock(
-    (now) =>
-      polls.filter(
-        ({ status, closesAt, myOptionIds }) =>
-          status === 'open' &&
-          myOptionIds.length === 0 &&
-          (closesAt === null || new Date(closesAt) > now),
-      ).length,
+  const todaysReminders = useUpcomingReminders().filter(
+    ({ day }) => day === today,
   );
   return {
+    Home: { count: todaysReminders.length, meaning: 'to remember today' },
     Chores: { count: dueChores.length, meaning: 'due' },
-    Polls: { count: awaitedVotes, meaning: 'awaiting your vote' },
+    Polls: {
+      count: usePollsAwaitingVote().length,
+      meaning: 'awaiting your vote',
+    },
   };
 }

@@ -28,3 +28,7 @@ jest.mock('expo-constants', () => ({
     expoConfig: require('../../app.json').expo,
   },
 }));
+jest.mock(
+  'expo-notifications',
+  () => require('./phone-notifications').expoNotifications,
+);

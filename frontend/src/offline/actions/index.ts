@@ -1,9 +1,21 @@
 import type { ActionKind } from '../action-kind';
 import { completeChore } from './chores';
+import {
+  addItem,
+  clearBought,
+  deleteItem,
+  tickItem,
+  untickItem,
+} from './shopping';
 
 /** Phones store these names and their payloads, so later releases must keep reading them. */
 export const ACTION_KINDS = {
   completeChore,
+  addItem,
+  tickItem,
+  untickItem,
+  deleteItem,
+  clearBought,
 } satisfies Record<string, ActionKind<unknown>>;
 
 type Kinds = typeof ACTION_KINDS;

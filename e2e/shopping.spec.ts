@@ -1,0 +1,218 @@
+import {
+  answer,
+  button,
+  expect,
+  expectAccessible,
+  field,
+  openTab,
+  test,
+  text,
+  toast,
+} from './support/index.ts';
+
+const item = (page, name) => page.getByRole('checkbox', { name, exact: true });
+const boughtSection = (page) => button(page, /^Bought \(/);
+const banner = (page) => text(page, 'Offline – changes will sync');
+const stored = async (member) => (await member.sync()).shopping;
+
+async function flatNeeding(server, ...names) {
+  const { members } = await server.createFlat(['Ana', 'Ben']);
+  for (const name of names) await members[0].post('/shopping', { name });
+  return members;
+}
+
+async function add(page, name) {
+  await field(page, 'New item').fill(name);
+  await page.keyboard.press('Enter');
+}
+
+/** Notes whether the item is ever drawn unticked from now on. */
+async function watchForFlicker(page, name) {
+  const seen = await page.evaluateHandle((label) => {
+    const seen = { unticked: false };
+    new MutationObserver(() => {
+      seen.unticked ||= !!document.querySelector(
+        `[aria-label="${label}"][aria-checked=false]`,
+      );
+    }).observe(document.body, {
+      subtree: true,
+      childList: true,
+      attributes: true,
+    });
+    return seen;
+  }, name);
+  return () => seen.evaluate(({ unticked }) => unticked);
+}
+
+for (const blockSocket of [false, true]) {
+  test(`check 7: a tick reaches a second device${blockSocket ? ' with the socket blocked' : ''}`, async ({
+    server,
+    openDevice,
+  }) => {
+    const [ana, ben] = await flatNeeding(server, 'Milk', 'Eggs');
+    const page = await openDevice(ana, { path: 'shopping', blockSocket });
+    const other = await openDevice(ben, { path: 'shopping', blockSocket });
+    await expect(
+      text(other, blockSocket ? /^Updating every/ : /^Live/),
+    ).toBeVisible();
+
+    await item(page, 'Milk').click();
+    await expect(boughtSection(other)).toContainText('Milk · Bought by Ana');
+    await boughtSection(other).click();
+    await expect(item(other, 'Milk')).toBeChecked();
+    await expect(item(other, 'Milk')).toContainText('Bought by Ana');
+    await expect(item(other, 'Eggs')).not.toBeChecked();
+  });
+}
+
+test('check 8: an offline tick shows the banner, syncs on reconnecting and never flickers back', async ({
+  server,
+  openDevice,
+}) => {
+  const [ana] = await flatNeeding(server, 'Milk');
+  const page = await openDevice(ana, { path: 'shopping' });
+  await page.context().setOffline(true);
+  await item(page, 'Milk').click();
+  await expect(banner(page)).toBeVisible();
+  await boughtSection(page).click();
+  await expect(item(page, 'Milk')).toBeChecked();
+  expect(await stored(ana)).toMatchObject([{ boughtBy: null }]);
+
+  const flickered = await watchForFlicker(page, 'Milk');
+  await page.context().setOffline(false);
+  await expect.poll(() => stored(ana)).toMatchObject([{ boughtBy: ana.id }]);
+  await ana.post('/shopping', { name: 'Tea' });
+  await expect(item(page, 'Tea')).toBeVisible();
+  await expect(banner(page)).toBeHidden();
+  expect(await flickered()).toBe(false);
+});
+
+test('eggs added and ticked with no network outlive a restart and are stored once', async ({
+  server,
+  openDevice,
+}) => {
+  const [ana] = await flatNeeding(server, 'Milk');
+  const page = await openDevice(ana, { path: 'shopping', blockSocket: true });
+  // The page itself must still load, as an installed app does.
+  const api = (url) => !url.pathname.startsWith('/app');
+  await page.route(api, (route) => route.abort());
+  await add(page, 'Eggs');
+  await item(page, 'Eggs').click();
+  await expect(boughtSection(page)).toContainText('Eggs');
+  await page.reload();
+  await expect(banner(page)).toBeVisible();
+  await expect(boughtSection(page)).toContainText('Eggs');
+
+  await page.unroute(api);
+  await expect
+    .poll(() => stored(ana))
+    .toMatchObject([{ name: 'Milk' }, { name: 'Eggs', boughtBy: ana.id }]);
+});
+
+test('on a weak signal the list stays and ticks queue', async ({
+  server,
+  openDevice,
+}) => {
+  const [ana] = await flatNeeding(server, 'Milk', 'Eggs', 'Tea');
+  const page = await openDevice(ana, { path: 'shopping' });
+  await expect(text(page, /^Live/)).toBeVisible();
+  let hasSignal = false;
+  await page.route(/\/(sync|bought)/, (route) => hasSignal && route.continue());
+  await item(page, 'Milk').click();
+  await expect(banner(page)).toBeVisible({ timeout: 40_000 });
+  await item(page, 'Eggs').click();
+  await expect(boughtSection(page)).toContainText('Bought (2)');
+  await expect(item(page, 'Tea')).toBeVisible();
+
+  hasSignal = true;
+  await expect
+    .poll(() => stored(ana), { timeout: 40_000 })
+    .toMatchObject([
+      { boughtBy: ana.id },
+      { boughtBy: ana.id },
+      { boughtBy: null },
+    ]);
+});
+
+test('an offline tick that loses is told who was first', async ({
+  server,
+  openDevice,
+}) => {
+  const [ana, ben] = await flatNeeding(server, 'Milk');
+  const page = await openDevice(ana, { path: 'shopping' });
+  await page.context().setOffline(true);
+  await item(page, 'Milk').click();
+  await ben.post(`/shopping/${(await stored(ben))[0].id}/bought`);
+  await page.context().setOffline(false);
+  await expect(toast(page)).toHaveText('Ben had already bought Milk.');
+  await boughtSection(page).click();
+  await item(page, 'Milk').click();
+  await expect(toast(page)).toHaveText('Only Ben can untick Milk.');
+  await expect(item(page, 'Milk')).toContainText('Bought by Ben');
+});
+
+test('adding, unticking, deleting and clearing', async ({
+  server,
+  openDevice,
+}) => {
+  const [ana] = await flatNeeding(server);
+  const page = await openDevice(ana, { path: 'shopping' });
+  await expectAccessible(page, 'shopping-empty');
+  await add(page, 'x'.repeat(121));
+  await expect(page.getByRole('alert')).toHaveText(
+    'Item can be at most 120 characters',
+  );
+  await field(page, 'Quantity').fill('2 litres');
+  await add(page, 'Oat milk');
+  await page.keyboard.type('Eggs\nTea\nWashing-up liquid\nBin bags\n');
+  await expect(item(page, 'Oat milk')).toContainText('2 litres');
+
+  await item(page, 'Tea').click();
+  await toast(page).getByRole('button', { name: 'Undo' }).click();
+  await item(page, 'Eggs').click();
+  await item(page, 'Bin bags').click();
+  await boughtSection(page).click();
+  await expectAccessible(page, 'shopping');
+  await item(page, 'Eggs').click();
+  await button(page, 'More for Washing-up liquid').click();
+  await answer(page, 'Delete');
+  await answer(page, 'Delete');
+  await button(page, 'Clear bought items').click();
+  await answer(page, 'Clear');
+  await expect(boughtSection(page)).toBeHidden();
+  await expect
+    .poll(() => stored(ana))
+    .toMatchObject([
+      { name: 'Oat milk', quantity: '2 litres' },
+      { name: 'Eggs', quantity: null, boughtBy: null },
+      { name: 'Tea', boughtBy: null },
+    ]);
+  await openTab(page, 'Profile');
+  await expect(page.getByTestId('xp')).toHaveText('2 XP');
+});
+
+test('swiping an item asks to delete it, and does not tick it', async ({
+  server,
+  openDevice,
+}) => {
+  const [ana] = await flatNeeding(server, 'Milk');
+  const page = await openDevice(ana, { path: 'shopping' });
+  const { y } = await item(page, 'Milk').boundingBox();
+  await page.mouse.move(280, y + 30);
+  await page.mouse.down();
+  await page.mouse.move(120, y + 30, { steps: 10 });
+  await page.mouse.up();
+  await answer(page, 'Cancel');
+  await expect(item(page, 'Milk')).not.toBeChecked();
+});
+
+test('an item becomes an expense', async ({ server, openDevice }) => {
+  const [ana] = await flatNeeding(server, 'Milk');
+  const page = await openDevice(ana, { path: 'shopping' });
+  await button(page, 'More for Milk').click();
+  await answer(page, 'Turn into an expense');
+  await expect(field(page, 'Description')).toHaveValue('Milk');
+  await field(page, 'Amount').fill('1.20');
+  await button(page, /^Save/).click();
+  await expect(item(page, 'Milk')).toContainText('Added to expenses');
+});

@@ -1,0 +1,97 @@
+import {
+  FORMER_FLATMATE,
+  itemFrom,
+  mayTick,
+  mayUntick,
+  type FlatSnapshot,
+  type NewItem,
+  type ShoppingItem,
+} from '@flatmate/core';
+import type { ActionKind } from '../action-kind';
+
+/** `edit` returns the item itself to leave it alone. */
+function withItem(
+  snapshot: FlatSnapshot,
+  id: string,
+  edit: (item: ShoppingItem) => ShoppingItem,
+): FlatSnapshot {
+  const item = snapshot.shopping.find((listed) => listed.id === id);
+  const edited = item && edit(item);
+  if (!edited || edited === item) return snapshot;
+  return {
+    ...snapshot,
+    shopping: snapshot.shopping.map((listed) =>
+      listed === item ? edited : listed,
+    ),
+  };
+}
+
+function withoutItems(
+  snapshot: FlatSnapshot,
+  isGone: (item: ShoppingItem) => boolean,
+): FlatSnapshot {
+  const shopping = snapshot.shopping.filter((item) => !isGone(item));
+  return shopping.length === snapshot.shopping.length
+    ? snapshot
+    : { ...snapshot, shopping };
+}
+
+export const addItem: ActionKind<NewItem & { id: string }, ShoppingItem> = {
+  request: (body) => ({ method: 'POST', path: '/shopping', body }),
+  apply(snapshot, input, userId) {
+    if (snapshot.shopping.some(({ id }) => id === input.id)) return snapshot;
+    const item = itemFrom(input, {
+      id: input.id,
+      flatId: snapshot.flat.id,
+      addedBy: userId,
+    });
+    return { ...snapshot, shopping: [...snapshot.shopping, item] };
+  },
+};
+
+export const tickItem: ActionKind<
+  { id: string; tappedAt: string },
+  ShoppingItem
+> = {
+  request: ({ id }) => ({
+    method: 'POST',
+    path: `/shopping/${id}/bought`,
+    body: {},
+  }),
+  apply: (snapshot, { id, tappedAt }, userId) =>
+    withItem(snapshot, id, (item) =>
+      mayTick(item) ? { ...item, boughtBy: userId, boughtAt: tappedAt } : item,
+    ),
+  notice({ name, boughtBy }, { snapshot, userId }) {
+    if (boughtBy === userId) return null;
+    const buyer = snapshot.members.find((member) => member.userId === boughtBy);
+    return `${buyer?.displayName ?? FORMER_FLATMATE} had already bought ${name}.`;
+  },
+};
+
+export const untickItem: ActionKind<{ id: string }, ShoppingItem> = {
+  request: ({ id }) => ({ method: 'DELETE', path: `/shopping/${id}/bought` }),
+  apply: (snapshot, { id }, userId) =>
+    withItem(snapshot, id, (item) =>
+      mayUntick(item, userId)
+        ? { ...item, boughtBy: null, boughtAt: null }
+        : item,
+    ),
+};
+
+// Removals queue too, or one could overtake the addition or tick that it follows.
+export const deleteItem: ActionKind<{ id: string }> = {
+  request: ({ id }) => ({ method: 'DELETE', path: `/shopping/${id}` }),
+  apply: (snapshot, { id }) => withoutItems(snapshot, (item) => item.id === id),
+};
+
+export const clearBought: ActionKind<{ itemIds: string[] }> = {
+  request: (body) => ({ method: 'POST', path: '/shopping/clear', body }),
+  apply(snapshot, { itemIds }) {
+    const seen = new Set(itemIds);
+    return withoutItems(
+      snapshot,
+      ({ id, boughtBy }) => boughtBy !== null && seen.has(id),
+    );
+  },
+};

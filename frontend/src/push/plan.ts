@@ -1,0 +1,53 @@
+import {
+  bySoonest,
+  choreReminderOf,
+  householdOf,
+  nextOccurrences,
+  reminderMessageOf,
+  type FlatSnapshot,
+  type PushMessage,
+  type Reminder,
+} from '@flatmate/core';
+import type { ScheduledMessage } from './types';
+
+/** iOS silently drops any more. */
+export const MAX_PENDING = 64;
+
+export interface PlanInput {
+  snapshot: Pick<FlatSnapshot, 'flat' | 'members' | 'chores' | 'reminders'>;
+  userId: string;
+  wanted: Record<PushMessage['kind'], boolean>;
+}
+
+/** The soonest notifications that this member is to get. */
+export function planNotifications(
+  { snapshot: { flat, members, chores, reminders }, userId, wanted }: PlanInput,
+  now: Date,
+): PushMessage[] {
+  const household = householdOf(flat, members);
+  const myChores = chores
+    .filter(({ assigneeId }) => assigneeId === userId)
+    .flatMap((chore) => choreReminderOf(chore, household)?.message ?? []);
+  const occurrences = nextOccurrences(
+    reminders,
+    { now, timeZone: flat.timeZone },
+    MAX_PENDING,
+  );
+  return [...myChores, ...occurrences.map(reminderMessageOf)]
+    .filter(({ kind, fireAt }) => wanted[kind] && new Date(fireAt) > now)
+    .sort(bySoonest)
+    .slice(0, MAX_PENDING);
+}
+
+/** Whether the server has already sent this occurrence, and so moved on from it. */
+export function wasSent(
+  { key, fireAt }: ScheduledMessage,
+  reminders: readonly Reminder[],
+): boolean {
+  return reminders.some(
+    (reminder) =>
+      reminder.lastSentAt !== null &&
+      reminder.lastSentAt >= fireAt &&
+      reminderMessageOf({ ...reminder, fireAt }).key === key,
+  );
+}

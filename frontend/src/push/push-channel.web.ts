@@ -1,0 +1,53 @@
+import { onLivePush } from '../api/live-channel';
+import { showToast } from '../components/toast';
+import { newId } from '../platform/new-id';
+import { announce } from './announce';
+import { localToken } from './local-token';
+import type { PushChannel, ScheduledMessage } from './types';
+
+// Looking at the clock survives a sleeping laptop, and waits longer than the 25 days that a timer can.
+const CHECK_EVERY_MS = 1_000;
+
+/** A page can notify only while it is open, so this need not outlive it. */
+const scheduled = new Map<string, ScheduledMessage>();
+
+// Safari on iOS has it only for pages on the home screen.
+const hasNotifications = 'Notification' in window;
+
+function isAllowed(): boolean {
+  return hasNotifications && Notification.permission === 'granted';
+}
+
+function showDue(): void {
+  const due = [...scheduled.values()].filter(
+    ({ fireAt }) => Date.parse(fireAt) <= Date.now(),
+  );
+  if (due.length === 0) return;
+  for (const { key } of due) scheduled.delete(key);
+  announce(due.map(({ title }) => title).join(' · '));
+  if (!document.hidden || !isAllowed()) return;
+  for (const { key, title } of due) new Notification(title, { tag: key });
+}
+
+setInterval(showDue, CHECK_EVERY_MS);
+
+export const pushChannel: PushChannel = {
+  isAllowed: async () => isAllowed(),
+  onReceive: onLivePush,
+  listScheduled: async () => [...scheduled.values()],
+  cancel: async (key) => void scheduled.delete(key),
+
+  async register() {
+    if (hasNotifications) await Notification.requestPermission();
+    return isAllowed() ? localToken() : null;
+  },
+
+  async openSettings() {
+    showToast('Allow notifications in your browser’s settings for this site.');
+  },
+
+  async scheduleLocal(title, fireAt, key = newId()) {
+    scheduled.set(key, { key, title, fireAt: fireAt.toISOString() });
+    return true;
+  },
+};

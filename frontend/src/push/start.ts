@@ -1,0 +1,35 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { openFlat, syncInBackground } from '../api/open-flat';
+import { currentSession, sessionState } from '../api/session';
+import { announce } from './announce';
+import { refreshInBackground } from './background-refresh';
+import { Notifier } from './notifier';
+import { loadPreferences } from './preferences';
+import { pushChannel } from './push-channel';
+
+const notifier = new Notifier({
+  channel: pushChannel,
+  storage: AsyncStorage,
+  announce,
+});
+
+/** Schedules from what the phone now knows of its flat, and cancels everything when it has none. */
+export async function reschedule(): Promise<void> {
+  const wanted = await loadPreferences();
+  if (!currentSession()?.user.flatId) return notifier.cancelAll();
+  const flat = openFlat.get();
+  const snapshot = flat?.client.view.get();
+  if (flat && snapshot)
+    await notifier.follow({ snapshot, userId: flat.scope.userId, wanted });
+}
+
+/** The part that needs no screen. Android also unmounts the screens of an app that is merely closed. */
+export function startNotifications(): void {
+  sessionState.subscribe(() => void reschedule());
+  pushChannel.onReceive((message) => {
+    void loadPreferences().then((wanted) =>
+      wanted[message.kind] ? notifier.receive(message) : undefined,
+    );
+  });
+  void refreshInBackground(() => syncInBackground().then(reschedule));
+}

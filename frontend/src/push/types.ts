@@ -1,0 +1,19 @@
+import type { PushMessage } from '@flatmate/core';
+
+export type ScheduledMessage = Omit<PushMessage, 'kind'>;
+
+/** How this device shows notifications. A push vendor would be another implementation. */
+export interface PushChannel {
+  /** Asks for permission if the system still can. Resolves with this device's token, or null when refused. */
+  register(): Promise<string | null>;
+  isAllowed(): Promise<boolean>;
+  /** Leads to where a refused permission can be given after all. */
+  openSettings(): Promise<void>;
+  /** What the server sends while the app runs. Returns what unsubscribes. */
+  onReceive(handler: (message: PushMessage) => void): () => void;
+  /** Replaces what was scheduled under `key`; a time that has come shows at once. False when it is not allowed. */
+  scheduleLocal(title: string, fireAt: Date, key?: string): Promise<boolean>;
+  /** What has not been shown yet. */
+  listScheduled(): Promise<ScheduledMessage[]>;
+  cancel(key: string): Promise<void>;
+}

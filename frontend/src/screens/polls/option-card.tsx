@@ -1,0 +1,44 @@
+import { countOf, type Poll } from '@flatmate/core';
+import type { ReactNode } from 'react';
+import { Bar, Card, CheckboxCard } from '../../components';
+import { joinParts } from '../chores/wording';
+
+interface OptionCardProps {
+  poll: Poll;
+  option: Poll['options'][number];
+  isChosen: boolean;
+  /** Left out once the poll has closed. */
+  onChoose?: () => void;
+}
+
+export function OptionCard({
+  poll,
+  option,
+  isChosen,
+  onChoose,
+}: OptionCardProps): ReactNode {
+  const count = poll.counts?.[option.id];
+  const votes = count === undefined ? undefined : countOf(count, 'vote');
+  const bar = count !== undefined && (
+    <Bar fraction={count / (poll.voterCount || 1)} />
+  );
+  if (!onChoose) {
+    const details = joinParts(votes, isChosen && 'Your choice');
+    return (
+      <Card title={option.text} subtitle={details}>
+        {bar}
+      </Card>
+    );
+  }
+  return (
+    <CheckboxCard
+      role={poll.multi ? 'checkbox' : 'radio'}
+      title={option.text}
+      subtitle={votes}
+      checked={isChosen}
+      onToggle={onChoose}
+    >
+      {bar}
+    </CheckboxCard>
+  );
+}

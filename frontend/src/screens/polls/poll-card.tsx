@@ -1,0 +1,48 @@
+import { listInWords, type Poll } from '@flatmate/core';
+import { memo, type ReactNode } from 'react';
+import { Card, Chevron } from '../../components';
+import { useAppNavigation } from '../../navigation/hooks';
+import { joinParts } from '../chores/wording';
+import { useClosingText } from './use-closing-text';
+
+function describeResult({ options, counts }: Poll): string | null {
+  if (counts === null) return null;
+  const most = Math.max(...Object.values(counts));
+  if (most === 0) return 'Nobody voted';
+  const leaders = options
+    .filter(({ id }) => counts[id] === most)
+    .map(({ text }) => text);
+  return `${leaders.length > 1 ? 'Tie' : 'Result'}: ${listInWords(leaders)}`;
+}
+
+function describeMyVote({ options, myOptionIds }: Poll): string {
+  const chosen = options
+    .filter(({ id }) => myOptionIds.includes(id))
+    .map(({ text }) => text);
+  return chosen.length === 0 ? 'Vote now' : `You voted ${listInWords(chosen)}`;
+}
+
+export const PollCard = memo(function PollCard({
+  poll,
+  isOpen,
+}: {
+  poll: Poll;
+  isOpen: boolean;
+}): ReactNode {
+  const navigation = useAppNavigation();
+  const details = joinParts(
+    isOpen ? describeMyVote(poll) : describeResult(poll),
+    useClosingText(poll),
+  );
+  return (
+    <Card
+      title={poll.question}
+      subtitle={details}
+      subtitleTone={
+        isOpen && poll.myOptionIds.length === 0 ? 'accentText' : 'muted'
+      }
+      right={<Chevron />}
+      onPress={() => navigation.navigate('Poll', { pollId: poll.id })}
+    />
+  );
+});

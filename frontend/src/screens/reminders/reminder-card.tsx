@@ -1,0 +1,32 @@
+import {
+  describeSchedule,
+  formatDayAndTime,
+  reminderScheduleOf,
+  type Reminder,
+} from '@flatmate/core';
+import type { ReactNode } from 'react';
+import { useToday } from '../../api/flat';
+import { Card, type CardProps } from '../../components';
+import { joinParts } from '../chores/wording';
+
+export function ReminderCard({
+  reminder,
+  ...card
+}: { reminder: Reminder } & Pick<CardProps, 'onPress' | 'action'>): ReactNode {
+  const { title, day, time, repeat, status } = reminder;
+  const when = formatDayAndTime(day, time, useToday());
+  const details = joinParts(
+    status === 'sent'
+      ? `Sent ${when}`
+      : when.charAt(0).toUpperCase() + when.slice(1),
+    repeat !== 'none' && describeSchedule(reminderScheduleOf(reminder)),
+  );
+  return (
+    <Card
+      {...card}
+      icon={status === 'sent' ? 'bell-check-outline' : 'bell-outline'}
+      title={title}
+      subtitle={details}
+    />
+  );
+}

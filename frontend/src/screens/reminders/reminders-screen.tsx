@@ -1,0 +1,81 @@
+import type { Reminder } from '@flatmate/core';
+import { memo, type ReactNode } from 'react';
+import { useSection } from '../../api/flat';
+import { useDeleteReminder, useUpcomingReminders } from '../../api/reminders';
+import {
+  confirm,
+  EmptyState,
+  ListScreen,
+  OverflowMenu,
+  SwipeToDelete,
+} from '../../components';
+import { useAppNavigation } from '../../navigation/hooks';
+import type { ScreenProps } from '../../navigation/types';
+import { ReminderCard } from './reminder-card';
+
+const ReminderRow = memo(function ReminderRow({
+  reminder,
+}: {
+  reminder: Reminder;
+}): ReactNode {
+  const navigation = useAppNavigation();
+  const deletion = useDeleteReminder();
+  const { id, title } = reminder;
+  const edit = (): void =>
+    navigation.navigate('ReminderEditor', { reminderId: id });
+
+  async function remove(): Promise<void> {
+    const isSure = await confirm({
+      title: `Delete ${title}?`,
+      message: 'Nobody in the flat will be reminded of it.',
+      confirmLabel: 'Delete',
+      destructive: true,
+    });
+    if (isSure) await deletion.attempt(id);
+  }
+
+  const menu = (
+    <OverflowMenu
+      label={`More for ${title}`}
+      title={title}
+      items={[
+        { label: 'Edit', icon: 'pencil-outline', onPress: edit },
+        {
+          label: 'Delete',
+          icon: 'trash-can-outline',
+          destructive: true,
+          onPress: () => void remove(),
+        },
+      ]}
+    />
+  );
+  return (
+    <SwipeToDelete onDelete={remove}>
+      <ReminderCard reminder={reminder} onPress={edit} action={menu} />
+    </SwipeToDelete>
+  );
+});
+
+export function RemindersScreen({
+  navigation,
+}: ScreenProps<'Reminders'>): ReactNode {
+  const upcoming = useUpcomingReminders();
+  const upcomingIds = new Set(upcoming.map(({ id }) => id));
+  const past = useSection('reminders').filter(({ id }) => !upcomingIds.has(id));
+  return (
+    <ListScreen
+      add={{
+        label: 'Add reminder',
+        onPress: () => navigation.navigate('ReminderEditor'),
+      }}
+      data={[...upcoming, ...past.reverse()]}
+      renderItem={({ item }) => <ReminderRow reminder={item} />}
+      ListEmptyComponent={
+        <EmptyState
+          icon="bell-outline"
+          hint="No reminders yet. Add rent day or bin night."
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,66 @@
+import { countOf, type ShoppingItem } from '@flatmate/core';
+import type { ReactNode } from 'react';
+import { useNameOf } from '../../api/flat';
+import { useShoppingActions } from '../../api/shopping';
+import {
+  Button,
+  Column,
+  confirm,
+  Icon,
+  Row,
+  Text,
+  Touchable,
+} from '../../components';
+
+interface BoughtHeadingProps {
+  /** Latest first. */
+  bought: ShoppingItem[];
+  isOpen: boolean;
+  onToggle: () => void;
+}
+
+const GROW = { flex: 1 };
+
+/** While collapsed it names the latest purchase, so that a flatmate's tick is seen as it happens. */
+export function BoughtHeading({
+  bought,
+  isOpen,
+  onToggle,
+}: BoughtHeadingProps): ReactNode {
+  const nameOf = useNameOf();
+  const actions = useShoppingActions();
+  const [latest] = bought;
+
+  async function clear(): Promise<void> {
+    const isSure = await confirm({
+      title: `Clear ${countOf(bought.length, 'bought item')}?`,
+      message: 'This clears the section for everyone. XP and expenses stay.',
+      confirmLabel: 'Clear',
+    });
+    if (isSure) await actions.clear(bought.map(({ id }) => id));
+  }
+
+  return (
+    <Row>
+      <Touchable aria-expanded={isOpen} onPress={onToggle} style={GROW}>
+        <Row>
+          <Icon name={isOpen ? 'chevron-down' : 'chevron-right'} tone="muted" />
+          <Column gap={2} grow>
+            <Text variant="heading">Bought ({bought.length})</Text>
+            {!isOpen && latest?.boughtBy && (
+              <Text tone="muted" numberOfLines={2}>
+                {latest.name} · Bought by {nameOf(latest.boughtBy)}
+              </Text>
+            )}
+          </Column>
+        </Row>
+      </Touchable>
+      <Button
+        kind="text"
+        label="Clear"
+        accessibilityLabel="Clear bought items"
+        onPress={() => void clear()}
+      />
+    </Row>
+  );
+}
