@@ -50,7 +50,7 @@ export function useWording(): Wording {
           ? does(userId, 'owe')
           : `${subject(userId)} ${userId === myId ? 'are' : 'is'} ${netMinor > 0 ? 'owed' : 'settled up'}`,
       remainder: (carrierIds) =>
-        `This doesn’t divide evenly. The ${money(carrierIds.length)} left over goes to ${listInWords(carrierIds.map(object))}, who joined the flat first.`,
+        `This doesn’t divide evenly. The ${money(carrierIds.length)} left over is carried by ${listInWords(carrierIds.map(object))}, who joined the flat first.`,
     };
   }, [amounts, myId, nameOf]);
 }

@@ -5,7 +5,7 @@ import { useMoney } from '../../../api/money';
 import { TextBox, type Binding } from '../../../components';
 
 /** Thousands and decimals are easily confused, so such an amount is spelled out as it was read. */
-const HAS_THREE_AFTER_A_MARK = /[.,]\d{3}/;
+const COULD_BE_THOUSANDS = /^[^.,]*[.,]\d{3}\D*$/;
 
 export function AmountField<Values extends FieldValues, Output>(
   binding: Binding<Values, Output>,
@@ -25,7 +25,7 @@ export function AmountField<Values extends FieldValues, Output>(
       onChangeText={field.onChange}
       onBlur={field.onBlur}
       hint={
-        amountMinor !== undefined && HAS_THREE_AFTER_A_MARK.test(text)
+        amountMinor !== undefined && COULD_BE_THOUSANDS.test(text)
           ? `Read as ${money(amountMinor)}`
           : undefined
       }

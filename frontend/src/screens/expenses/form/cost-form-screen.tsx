@@ -1,10 +1,12 @@
 import { readPositiveAmount, type Member } from '@flatmate/core';
 import type { ReactNode } from 'react';
 import { useController, useWatch, type UseFormReturn } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 import { useMoney } from '../../../api/money';
 import {
   FormScreen,
   MemberField,
+  Row,
   Text,
   TextField,
   type Submission,
@@ -13,6 +15,11 @@ import { AmountField } from './amount-field';
 import type { CostDraft } from './cost-form';
 import { previewSplit } from './split-draft';
 import { SplitEditor } from './split-editor';
+
+const styles = StyleSheet.create({
+  pair: { alignItems: 'flex-start' },
+  half: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
+});
 
 interface CostFormScreenProps<Draft extends CostDraft, Output> {
   form: UseFormReturn<Draft, unknown, Output>;
@@ -23,8 +30,10 @@ interface CostFormScreenProps<Draft extends CostDraft, Output> {
   intro?: ReactNode;
   /** A shortcut above the split. */
   splitShortcut?: ReactNode;
-  /** The form's own fields: a date, or a schedule. */
-  children: ReactNode;
+  /** Goes beside the payer, where there is room. */
+  dayField?: ReactNode;
+  /** Further fields, above the split. */
+  children?: ReactNode;
 }
 
 /** What for, how much, who pays and who shares it. Save stays disabled until the split is sound. */
@@ -34,6 +43,7 @@ export function CostFormScreen<Draft extends CostDraft, Output>({
   placeholder,
   intro,
   splitShortcut,
+  dayField,
   children,
   form,
 }: CostFormScreenProps<Draft, Output>): ReactNode {
@@ -79,12 +89,17 @@ export function CostFormScreen<Draft extends CostDraft, Output>({
         onSubmitEditing={() => setFocus('amount')}
       />
       <AmountField control={control} name="amount" />
-      <MemberField
-        control={control}
-        name="payerId"
-        label="Paid by"
-        members={people}
-      />
+      <Row wrap style={styles.pair}>
+        <View style={styles.half}>
+          <MemberField
+            control={control}
+            name="payerId"
+            label="Paid by"
+            members={people}
+          />
+        </View>
+        {dayField && <View style={styles.half}>{dayField}</View>}
+      </Row>
       {children}
       <SplitEditor
         draft={split.value}

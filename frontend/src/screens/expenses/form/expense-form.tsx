@@ -106,8 +106,7 @@ export function ExpenseForm({
       {...{ form, submission, people }}
       placeholder="Groceries"
       splitShortcut={!editing && <SameSplitChip form={form} />}
-    >
-      <DayField control={form.control} name="date" label="Date" />
-    </CostFormScreen>
+      dayField={<DayField control={form.control} name="date" label="Date" />}
+    />
   );
 }

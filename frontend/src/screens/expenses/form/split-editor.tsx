@@ -47,6 +47,17 @@ export function SplitEditor({
           onChange={(chosen) => onChange({ ...draft, splitMethod: chosen })}
         />
       </FieldGroup>
+      <Row wrap gap={8}>
+        {shortcut}
+        {rows.length > 3 && (
+          <Chip
+            label={isEveryoneIn ? 'Untick all' : 'Tick all'}
+            onPress={() =>
+              changeRows((row) => ({ ...row, isIncluded: !isEveryoneIn }))
+            }
+          />
+        )}
+      </Row>
       <Column gap={4} role="group" aria-label="Who shares it">
         {rows.map((row) => (
           <SplitLine
@@ -64,17 +75,6 @@ export function SplitEditor({
       {preview.remainderCarriers.length > 0 && (
         <Text tone="muted">{wording.remainder(preview.remainderCarriers)}</Text>
       )}
-      <Row wrap gap={8}>
-        {shortcut}
-        {rows.length > 3 && (
-          <Chip
-            label={isEveryoneIn ? 'Untick all' : 'Tick all'}
-            onPress={() =>
-              changeRows((row) => ({ ...row, isIncluded: !isEveryoneIn }))
-            }
-          />
-        )}
-      </Row>
     </Column>
   );
 }

@@ -58,7 +58,6 @@ export function SplitLine({
   const name = nameOf(userId);
   const box = {
     hideLabel: true,
-    selectTextOnFocus: true,
     'aria-invalid': problem !== undefined,
     style: styles.input,
   };
@@ -95,6 +94,7 @@ export function SplitLine({
               {...box}
               label={`Shares for ${name}`}
               inputMode="numeric"
+              selectTextOnFocus
               value={row.weight}
               onChangeText={(weight) => onChange({ ...row, weight })}
             />

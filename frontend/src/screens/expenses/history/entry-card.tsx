@@ -68,9 +68,12 @@ export const EntryCard = memo(function EntryCard({
     isExpense
       ? `${subject(entry.payerId)} paid${isOnStatement ? ` ${money(entry.amountMinor)}` : ''}`
       : 'Payment',
-    isExpense && entry.billId && 'recurring',
-    isExpense && entry.editedAt && 'edited',
-    isOnStatement && entry.deletedAt && struckWordFor(entry),
+    ...(isOnStatement
+      ? [entry.deletedAt && struckWordFor(entry)]
+      : [
+          isExpense && entry.billId && 'recurring',
+          isExpense && entry.editedAt && 'edited',
+        ]),
   ];
   return (
     <PanelSlice last={isLast}>

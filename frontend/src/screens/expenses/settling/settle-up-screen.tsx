@@ -141,6 +141,7 @@ export function SettleUpScreen({
       {isAdmin && people.length > 2 && (
         <Select
           label="On behalf of"
+          hint="As the admin, you can record a payment between two others."
           options={people}
           value={partyId}
           onChange={(chosen) => fill(chosen, chosen === otherId ? '' : otherId)}
