@@ -4,6 +4,7 @@ import {
   changedFields,
   costFrom,
   editExpense,
+  lastSplitFor,
   leaversAffected,
   versionOf,
 } from './entry-rules.ts';
@@ -83,4 +84,33 @@ describe('an edit', () => {
       leaversAffected({ removed, added: [stored('A', 990, 'ABC')] }, people),
     ).toEqual([{ userId: 'C', status: 'left' }]);
   });
+});
+
+it('offers the split of the same description, or else of the last expense that I added', () => {
+  const added = (
+    description: string,
+    createdBy: string,
+    day: number,
+    changes = {},
+  ) =>
+    ({
+      ...stored('A', 100, 'AB'),
+      description,
+      createdBy,
+      createdAt: `2027-01-0${day}T10:00:00Z`,
+      ...changes,
+    }) as Expense;
+  const entries = [
+    added('Soap', 'A', 1),
+    added('Milk', 'A', 2),
+    added('Gas', 'B', 3),
+    added('Rent', 'A', 4, { billId: 'bill' }),
+    added('Typo', 'A', 5, { deletedAt: '2027-01-05T11:00:00Z' }),
+  ];
+  const offered = (userId: string, description: string) =>
+    lastSplitFor(entries, { userId, description })?.description;
+
+  expect(offered('A', ' gas')).toBe('Gas');
+  expect(offered('A', 'Tea')).toBe('Milk');
+  expect(offered('C', 'Tea')).toBeUndefined();
 });

@@ -12,10 +12,10 @@ const styles = StyleSheet.create({
   },
   right: { textAlign: 'right' },
   struck: { textDecorationLine: 'line-through' },
-  label: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+  label: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
 });
 
-interface FigureProps {
+export interface FigureProps {
   amount: string;
   tone?: Tone;
   bold?: boolean;
@@ -61,18 +61,31 @@ export function FigureRow({
 }: FigureProps & { label: string; detail?: string }): ReactNode {
   return (
     <Row wrap>
-      <Column gap={0} style={styles.label}>
-        <Text variant="title" bold={figure.bold}>
+      <Column gap={2} style={styles.label}>
+        <Text
+          variant="title"
+          bold={figure.bold}
+          tone={figure.struck ? 'muted' : 'text'}
+          style={figure.struck && styles.struck}
+        >
           {label}
         </Text>
-        {detail !== undefined && (
-          <Text variant="caption" tone="muted">
-            {detail}
-          </Text>
-        )}
+        {detail !== undefined && <Text tone="muted">{detail}</Text>}
       </Column>
       <Figure {...figure} />
     </Row>
+  );
+}
+
+/** The one large amount of a screen. It grows less than other text, so that it stays on one line. */
+export function Headline({
+  amount,
+  tone,
+}: Pick<FigureProps, 'amount' | 'tone'>): ReactNode {
+  return (
+    <Text variant="display" tabular tone={tone} maxFontSizeMultiplier={1.3}>
+      {amount}
+    </Text>
   );
 }
 

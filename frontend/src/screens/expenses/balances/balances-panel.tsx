@@ -73,7 +73,7 @@ const BalanceRow = memo(function BalanceRow({
       style={styles.row}
     >
       <Row wrap gap={6}>
-        <Text variant="title" numberOfLines={2} style={styles.name}>
+        <Text variant="title" style={styles.name}>
           {name}
         </Text>
         <Text tone="muted" style={styles.amount}>

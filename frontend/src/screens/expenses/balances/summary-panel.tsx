@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useSection } from '../../../api/flat';
 import { Button, Column, Panel, Row, Text } from '../../../components';
 import { useAppNavigation } from '../../../navigation/hooks';
+import { Headline } from '../figures';
 import { PlanLineCard } from '../settling/plan-line-card';
 import { toneOf, useWording } from '../wording';
 
@@ -28,9 +29,7 @@ export function SummaryPanel(): ReactNode {
         <Text variant="heading" role="heading" aria-level={2}>
           {standing(myId, netMinor)}
         </Text>
-        <Text variant="display" tabular tone={toneOf(netMinor)}>
-          {money(Math.abs(netMinor))}
-        </Text>
+        <Headline amount={money(Math.abs(netMinor))} tone={toneOf(netMinor)} />
       </Column>
       {lines.slice(0, MAX_LINES).map((line) => (
         <PlanLineCard key={line.fromId + line.toId} line={line} />

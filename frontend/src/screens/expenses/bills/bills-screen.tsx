@@ -9,7 +9,7 @@ import { useSection, useToday } from '../../../api/flat';
 import { useMoney } from '../../../api/money';
 import { Card, EmptyState, ListScreen } from '../../../components';
 import type { ScreenProps } from '../../../navigation/types';
-import { Figure } from '../figures';
+import { FigureRow } from '../figures';
 import { BillSheet } from './bill-sheet';
 
 function statusOf({ status, dueDay }: RecurringBill, today: Day): string {
@@ -41,18 +41,15 @@ export function BillsScreen({ navigation }: ScreenProps<'Bills'>): ReactNode {
           />
         }
         renderItem={({ item: bill }) => (
-          <Card
-            title={bill.description}
-            subtitle={describeSchedule(bill)}
-            right={
-              <Figure
-                amount={money(bill.amountMinor)}
-                caption={statusOf(bill, today)}
-                captionTone={bill.status === 'review' ? 'negative' : 'muted'}
-              />
-            }
-            onPress={() => setOpenId(bill.id)}
-          />
+          <Card onPress={() => setOpenId(bill.id)}>
+            <FigureRow
+              label={bill.description}
+              detail={describeSchedule(bill)}
+              amount={money(bill.amountMinor)}
+              caption={statusOf(bill, today)}
+              captionTone={bill.status === 'review' ? 'negative' : 'muted'}
+            />
+          </Card>
         )}
       />
       {open && (

@@ -8,7 +8,7 @@ import {
 import { memo, type ReactNode } from 'react';
 import { Card, PanelSlice } from '../../../components';
 import { useAppNavigation } from '../../../navigation/hooks';
-import { Figure } from '../figures';
+import { FigureRow, type FigureProps } from '../figures';
 import { toneOf, type Wording } from '../wording';
 
 /** On a statement, an entry comes with its effect and the balance after it. */
@@ -24,25 +24,14 @@ export function struckWordFor({ kind }: Entry): string {
   return kind === 'expense' ? 'deleted' : 'voided';
 }
 
-function HistoryFigure({
-  entry,
-  wording: { money, myId },
-}: {
-  entry: Entry;
-  wording: Wording;
-}): ReactNode {
+/** The amount, over what it means for me. */
+function historyFigure(entry: Entry, { money, myId }: Wording): FigureProps {
   const amount = money(entry.amountMinor);
-  if (entry.deletedAt)
-    return <Figure struck amount={amount} caption={struckWordFor(entry)} />;
+  if (entry.deletedAt) return { amount, caption: struckWordFor(entry) };
   const effect = entry.kind === 'expense' ? effectOn(entry, myId) : 0;
+  if (effect === 0) return { amount };
   const caption = `${effect > 0 ? 'you lent' : 'your share'} ${money(Math.abs(effect))}`;
-  return (
-    <Figure
-      amount={amount}
-      caption={effect === 0 ? undefined : caption}
-      captionTone={toneOf(effect)}
-    />
-  );
+  return { amount, caption, captionTone: toneOf(effect) };
 }
 
 interface EntryCardProps extends ListedEntry {
@@ -75,24 +64,19 @@ export const EntryCard = memo(function EntryCard({
           isExpense && entry.editedAt && 'edited',
         ]),
   ];
+  const figure = isOnStatement
+    ? { amount: net(changeMinor), caption: `balance ${net(balanceMinor)}` }
+    : historyFigure(entry, wording);
   return (
     <PanelSlice last={isLast}>
-      <Card
-        title={titleOf(entry, wording)}
-        subtitle={facts.filter(Boolean).join(' · ')}
-        struck={entry.deletedAt !== null}
-        right={
-          isOnStatement ? (
-            <Figure
-              amount={net(changeMinor)}
-              caption={`balance ${net(balanceMinor)}`}
-            />
-          ) : (
-            <HistoryFigure entry={entry} wording={wording} />
-          )
-        }
-        onPress={() => navigation.navigate('Entry', { entryId: entry.id })}
-      />
+      <Card onPress={() => navigation.navigate('Entry', { entryId: entry.id })}>
+        <FigureRow
+          label={titleOf(entry, wording)}
+          detail={facts.filter(Boolean).join(' · ')}
+          struck={entry.deletedAt !== null}
+          {...figure}
+        />
+      </Card>
     </PanelSlice>
   );
 });

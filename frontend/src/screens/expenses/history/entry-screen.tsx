@@ -13,6 +13,7 @@ import {
   Text,
 } from '../../../components';
 import type { ScreenProps } from '../../../navigation/types';
+import { Headline } from '../figures';
 import { SharesList } from '../shares-list';
 import { METHOD_NAMES, useWording } from '../wording';
 import { EntryActions } from './entry-actions';
@@ -54,13 +55,10 @@ export function EntryScreen({ route }: ScreenProps<'Entry'>): ReactNode {
           <Text variant="heading" role="heading" aria-level={2}>
             {titleOf(entry, wording)}
           </Text>
-          <Text
-            variant="display"
-            tabular
+          <Headline
+            amount={wording.money(entry.amountMinor)}
             tone={entry.deletedAt ? 'muted' : 'text'}
-          >
-            {wording.money(entry.amountMinor)}
-          </Text>
+          />
           <Text tone="muted">
             {isExpense ? `Paid by ${wording.object(entry.payerId)}` : 'Payment'}{' '}
             on {formatDay(entry.date, today)}

@@ -34,6 +34,13 @@ export function LineExplanation({ line }: { line: PlannedPayment }): ReactNode {
         {standing(toId, isOwedMinor)} {money(isOwedMinor)} in all. Those who owe
         pay those who are owed, in as few payments as possible.
       </Text>
+      {passedOn > 0 && (
+        <Text>
+          {money(passedOn)} of this {money(amountMinor)} is owed to others. It
+          goes straight to {object(toId)} and saves them passing it on. Nobody
+          pays more in total.
+        </Text>
+      )}
       {debts && (
         <Column>
           <Text tone="muted">If every expense were paid back on its own:</Text>
@@ -55,13 +62,6 @@ export function LineExplanation({ line }: { line: PlannedPayment }): ReactNode {
             amount={money(owesMinor)}
           />
         </Column>
-      )}
-      {passedOn > 0 && (
-        <Text>
-          {money(passedOn)} of this {money(amountMinor)} is owed to others. It
-          goes straight to {object(toId)} and saves them passing it on. Nobody
-          pays more in total.
-        </Text>
       )}
       {restPaid.length > 0 && (
         <Text>

@@ -2,7 +2,7 @@ import { mayRecordOrVoid, type PlannedPayment } from '@flatmate/core';
 import { useState, type ReactNode } from 'react';
 import { Card, IconButton, Sheet } from '../../../components';
 import { useAppNavigation } from '../../../navigation/hooks';
-import { Figure } from '../figures';
+import { FigureRow } from '../figures';
 import { useAuthority, useWording } from '../wording';
 import { LineExplanation } from './line-explanation';
 
@@ -19,8 +19,6 @@ export function PlanLineCard({ line }: { line: PlannedPayment }): ReactNode {
   return (
     <>
       <Card
-        title={`${does(fromId, 'owe')} ${object(toId)}`}
-        right={<Figure amount={money(amountMinor)} tone={tone} />}
         onPress={
           mayRecordOrVoid(line, authority)
             ? () => navigation.navigate('SettleUp', { fromId, toId })
@@ -34,7 +32,13 @@ export function PlanLineCard({ line }: { line: PlannedPayment }): ReactNode {
             onPress={explain}
           />
         }
-      />
+      >
+        <FigureRow
+          label={`${does(fromId, 'owe')} ${object(toId)}`}
+          amount={money(amountMinor)}
+          tone={tone}
+        />
+      </Card>
       {isExplaining && (
         <Sheet title={question} onClose={() => setExplaining(false)}>
           <LineExplanation line={line} />
