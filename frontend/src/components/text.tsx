@@ -23,7 +23,7 @@ export interface TextProps extends NativeTextProps {
 
 const styles = StyleSheet.create({
   ...TYPE,
-  base: { flexShrink: 1, maxWidth: '100%' },
+  base: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },
   bold: { fontWeight: '600' },
   centered: { textAlign: 'center' },
   tabular: { fontVariant: ['tabular-nums'] },

@@ -4,7 +4,7 @@ import {
   type SplitMethod,
 } from '@flatmate/core';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
   CheckMark,
   FieldError,
@@ -25,11 +25,9 @@ const styles = StyleSheet.create({
     gap: 10,
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 110,
     minHeight: 50,
   },
-  exact: { flexBasis: 140, marginLeft: 'auto' },
-  weight: { flexBasis: 72 },
+  box: { maxWidth: '100%', marginLeft: 'auto' },
   share: { minWidth: 88, maxWidth: '100%', marginLeft: 'auto' },
   input: { textAlign: 'right', fontVariant: ['tabular-nums'] },
 });
@@ -56,6 +54,8 @@ export function SplitLine({
   const { userId, isIncluded } = row;
   const { format, money, myId, nameOf } = wording;
   const name = nameOf(userId);
+  // Widths grow with the text, so that large text wraps the line instead of breaking words.
+  const { fontScale } = useWindowDimensions();
   const box = {
     hideLabel: true,
     'aria-invalid': problem !== undefined,
@@ -68,7 +68,7 @@ export function SplitLine({
           role="checkbox"
           aria-checked={isIncluded}
           onPress={() => onChange({ ...row, isIncluded: !isIncluded })}
-          style={styles.person}
+          style={[styles.person, { flexBasis: 110 * fontScale }]}
         >
           <CheckMark checked={isIncluded} />
           <Text variant="title" tone={isIncluded ? 'text' : 'muted'}>
@@ -76,7 +76,7 @@ export function SplitLine({
           </Text>
         </Touchable>
         {isIncluded && splitMethod === 'exact' && (
-          <View style={styles.exact}>
+          <View style={[styles.box, { width: 140 * fontScale }]}>
             <TextBox
               {...box}
               label={`Amount for ${name}`}
@@ -89,7 +89,7 @@ export function SplitLine({
           </View>
         )}
         {isIncluded && splitMethod === 'shares' && (
-          <View style={styles.weight}>
+          <View style={[styles.box, { width: 72 * fontScale }]}>
             <TextBox
               {...box}
               label={`Shares for ${name}`}
