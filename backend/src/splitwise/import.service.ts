@@ -126,7 +126,7 @@ export class ImportService {
       const { problems, ...summary } = plan.preview;
       if (summary.lookalikeRows > 0 && !upload.options.confirm) {
         throw needsConfirmation(
-          'Some rows have the date, description and cost of an entry that is already here, with other people or shares. They would count twice.',
+          'Some rows differ from an entry that is already here only in their description, or in who paid and shares. They may count twice.',
         );
       }
       if (summary.rows.new === 0)

@@ -196,6 +196,16 @@ describe('importing', () => {
     });
   });
 
+  it('asks before adding a row that differs from an entry only in its description', async () => {
+    const [ana] = await twoPeople();
+    await importFile(ana, fileOf(RENT));
+    const reworded = RENT.replace('Rent', 'November');
+    const lookalikesIn = async (file) =>
+      (await ana.post(previewPath(ana), file)).lookalikeRows;
+    expect(await lookalikesIn(fileOf(reworded))).toBe(1);
+    expect(await lookalikesIn(fileOf(reworded, RENT))).toBe(0);
+  });
+
   it('gives a repeated request its first answer', async () => {
     const [ana] = await twoPeople();
     const headers = { 'idempotency-key': randomUUID() };

@@ -63,7 +63,7 @@ export const importPreviewSchema = z.object({
     withoutEffect: z.int(),
     leftOut: z.int(),
   }),
-  /** New rows with the date, description and cost of an entry that is here, but other people or shares. */
+  /** New rows that differ from an entry only in their description, or only in who paid and shares. */
   lookalikeRows: z.int(),
   dates: z.object({ first: dayField, last: dayField }).nullable(),
 });

@@ -30,6 +30,11 @@ function keyOf(row: Row, people: string[]): string {
   return [outlineOf(row), ...effects.sort()].join('\n');
 }
 
+/** What is left of a row without its people, and without its description. */
+function likenessesOf(row: Row, people: string[]): string[] {
+  return [outlineOf(row), keyOf({ ...row, description: '' }, people)];
+}
+
 function labelsOf(people: MatchedName[]): { names: string[]; ids: string[] } {
   const names = nameKeysOf(people.map(({ name }) => name));
   return {
@@ -47,7 +52,7 @@ export class KnownRows {
   readonly #byName = new Pool();
   readonly #byMember = new Pool();
   readonly #entries = new Pool();
-  readonly #outlines = new Pool();
+  readonly #likenesses = new Pool();
 
   addImported(rows: Row[], people: MatchedName[]): void {
     const { names, ids } = labelsOf(people);
@@ -62,7 +67,8 @@ export class KnownRows {
       const row = rowOf(entry, memberIds);
       row.description = tidyText(row.description, LIMITS.titleLength);
       this.#entries.add(keyOf(row, memberIds));
-      this.#outlines.add(outlineOf(row));
+      for (const likeness of likenessesOf(row, memberIds))
+        this.#likenesses.add(likeness);
     }
   }
 
@@ -73,6 +79,10 @@ export class KnownRows {
     pause: Pause,
   ): Promise<{ newRows: Row[]; lookalikeRows: number }> {
     const { names, ids } = labelsOf(people);
+    const takeLookalike = (row: Row): boolean =>
+      likenessesOf(row, ids).filter((likeness) =>
+        this.#likenesses.take(likeness),
+      ).length > 0;
     const newRows: Row[] = [];
     await forEachPaced(rows, pause, (row) => {
       const key = keyOf(row, ids);
@@ -81,12 +91,12 @@ export class KnownRows {
         this.#byMember.take(key),
         this.#entries.take(key),
       ];
-      if (matches.includes(true)) this.#outlines.take(outlineOf(row));
+      if (matches.includes(true)) takeLookalike(row);
       else newRows.push(row);
     });
     let lookalikeRows = 0;
     await forEachPaced(newRows, pause, (row) => {
-      if (this.#outlines.take(outlineOf(row))) lookalikeRows += 1;
+      if (takeLookalike(row)) lookalikeRows += 1;
     });
     return { newRows, lookalikeRows };
   }

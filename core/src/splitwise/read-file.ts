@@ -85,7 +85,7 @@ function totalsFault(
 ): string | undefined {
   const stated = readCells(line, spelling);
   if (typeof stated === 'string')
-    return `The file's totals cannot be read: ${stated}`;
+    return `The file’s totals cannot be read: ${stated}`;
   const differences = stated.flatMap((totalMinor, column) =>
     totalMinor === nets[column]
       ? []
@@ -93,7 +93,7 @@ function totalsFault(
   );
   return differences.length === 0
     ? undefined
-    : `The file's totals say ${differences.join(', ')}, which is not what its rows add up to`;
+    : `The file’s totals say ${differences.join(', ')}, which is not what its rows add up to`;
 }
 
 /** Throws when the file as a whole cannot be read for certain. A faulty row becomes a problem. */

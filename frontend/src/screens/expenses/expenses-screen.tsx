@@ -55,6 +55,11 @@ function Overview({ hasEntries }: { hasEntries: boolean }): ReactNode {
           }
           onPress={() => navigation.navigate('Bills')}
         />
+        <Chip
+          icon="swap-vertical"
+          label="Import and export"
+          onPress={() => navigation.navigate('ImportExport')}
+        />
       </Row>
     </Column>
   );

@@ -1,5 +1,21 @@
 import type { Routes } from '../../navigation/types';
+import { ImportExportScreen } from './import-export-screen';
+import { PreviewScreen } from './preview-screen';
 
-export type ImportParams = Record<never, never>;
+export type ImportParams = {
+  ImportExport: undefined;
+  ImportPreview: undefined;
+};
 
-export const importRoutes: Routes<ImportParams> = {};
+export const importRoutes: Routes<ImportParams> = {
+  ImportExport: {
+    screen: ImportExportScreen,
+    title: 'Import and export',
+    path: 'import',
+  },
+  ImportPreview: {
+    screen: PreviewScreen,
+    title: 'Check the file',
+    path: 'import/check',
+  },
+};

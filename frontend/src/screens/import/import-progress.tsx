@@ -1,0 +1,25 @@
+import type { Import } from '@flatmate/core';
+import type { ReactNode } from 'react';
+import { Bar, Column, Text } from '../../components';
+
+/** Without an import, the file is still on its way. */
+export function ImportProgress({ running }: { running?: Import }): ReactNode {
+  const fraction = running ? running.stagedRows / running.rowCount : 0;
+  return (
+    <Column
+      role="progressbar"
+      aria-label="Importing"
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={Math.floor(fraction * 100)}
+      accessible
+    >
+      <Text tabular>
+        {running
+          ? `Adding row ${running.stagedRows} of ${running.rowCount}`
+          : 'Sending the file'}
+      </Text>
+      <Bar fraction={fraction} />
+    </Column>
+  );
+}

@@ -1,0 +1,180 @@
+import {
+  countOf,
+  type ImportOptions,
+  type ImportPreview,
+} from '@flatmate/core';
+import { useEffect, useState, type ReactNode } from 'react';
+import { fieldOf, messageOf } from '../../api/failure';
+import {
+  peopleOption,
+  runningImportOf,
+  useImportFile,
+  useImportPreview,
+  useImports,
+  type Upload,
+} from '../../api/imports';
+import { useStore } from '../../api/use-store';
+import {
+  Button,
+  Column,
+  EmptyState,
+  ErrorState,
+  ListScreen,
+  LoadingState,
+  Screen,
+  showToast,
+} from '../../components';
+import { useAppNavigation, useOpenTab } from '../../navigation/hooks';
+import { failedWith } from '../../offline/transport';
+import { SPACE } from '../../theme';
+import { chooseFile, chosenFile } from './chosen-file';
+import { ImportProgress } from './import-progress';
+import { LeftOutRow } from './left-out-row';
+import { PeoplePanel } from './people-panel';
+import { SPELLING_QUESTIONS, SpellingQuestion } from './spelling-question';
+import { SummaryPanel } from './summary-panel';
+
+function ChooseFile({
+  hint,
+  label,
+}: {
+  hint: string;
+  label: string;
+}): ReactNode {
+  return (
+    <EmptyState
+      icon="file-alert-outline"
+      hint={hint}
+      action={{ label, onPress: () => void chooseFile() }}
+    />
+  );
+}
+
+function RunningImport(): ReactNode {
+  return <ImportProgress running={runningImportOf(useImports(true).data)} />;
+}
+
+interface NoPreviewProps {
+  error: unknown;
+  onAnswer: (spelling: ImportOptions) => void;
+  onRetry: () => void;
+}
+
+function NoPreview({ error, onAnswer, onRetry }: NoPreviewProps): ReactNode {
+  if (!error) return <LoadingState label="Reading the file" />;
+  const question = SPELLING_QUESTIONS[fieldOf(error) ?? ''];
+  if (question)
+    return (
+      <SpellingQuestion
+        {...question}
+        cause={messageOf(error)}
+        onAnswer={onAnswer}
+      />
+    );
+  return failedWith(error, 400, 409, 413) ? (
+    <ChooseFile hint={messageOf(error)} label="Choose another file" />
+  ) : (
+    <ErrorState error={error} onRetry={onRetry} />
+  );
+}
+
+function FileCheck({ file }: { file: Upload }): ReactNode {
+  const navigation = useAppNavigation();
+  const openTab = useOpenTab();
+  const [spelling, setSpelling] = useState<ImportOptions>({});
+  const [chosenMatches, setChosenMatches] = useState<(string | null)[]>();
+  const {
+    data: preview,
+    error,
+    isFetching,
+    refetch,
+  } = useImportPreview(file, {
+    ...spelling,
+    people: chosenMatches && peopleOption(chosenMatches),
+  });
+  const importing = useImportFile(file);
+
+  if (!preview) {
+    return (
+      <Screen>
+        <NoPreview
+          error={isFetching ? null : error}
+          onAnswer={(answer) => setSpelling({ ...spelling, ...answer })}
+          onRetry={() => void refetch()}
+        />
+      </Screen>
+    );
+  }
+
+  async function add({ people }: ImportPreview): Promise<void> {
+    const done = await importing.attempt({
+      ...spelling,
+      people: peopleOption(people.map(({ userId }) => userId)),
+    });
+    // The flat may have changed, or the import may have gone through after all.
+    if (!done) return void refetch();
+    showToast(`Imported ${countOf(done.answer.rows.new, 'row')}`);
+    if (navigation.isFocused()) openTab('Expenses');
+  }
+
+  const leftOut = preview.problems.filter(({ kind }) => kind !== 'totals');
+  const hasNewRows = preview.rows.new > 0;
+  return (
+    <ListScreen
+      gap={0}
+      ListHeaderComponent={
+        <Column style={{ marginBottom: SPACE.page }}>
+          <SummaryPanel fileName={file.name} preview={preview} />
+          <PeoplePanel
+            people={preview.people}
+            matches={
+              chosenMatches ?? preview.people.map(({ userId }) => userId)
+            }
+            onChange={importing.isPending ? undefined : setChosenMatches}
+          />
+        </Column>
+      }
+      data={leftOut}
+      keyExtractor={({ row }) => String(row)}
+      renderItem={({ item, index }) => (
+        <LeftOutRow
+          problem={item}
+          isFirst={index === 0}
+          isLast={index === leftOut.length - 1}
+          unlisted={preview.rows.leftOut - leftOut.length}
+        />
+      )}
+      footer={
+        importing.isPending ? (
+          <RunningImport />
+        ) : (
+          <Button
+            label={
+              hasNewRows
+                ? `Import ${countOf(preview.rows.new, 'row')}`
+                : 'Nothing new to import'
+            }
+            loading={isFetching}
+            disabled={!hasNewRows}
+            onPress={() => add(preview)}
+          />
+        )
+      }
+    />
+  );
+}
+
+export function PreviewScreen(): ReactNode {
+  const file = useStore(chosenFile);
+  useEffect(() => () => chosenFile.set(null), []);
+  return file ? (
+    <FileCheck key={file.id} file={file} />
+  ) : (
+    <Screen>
+      <ChooseFile
+        hint="Pick a Splitwise export to check."
+        label="Choose file"
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,81 @@
+import { countOf, formatDay, type ImportPreview } from '@flatmate/core';
+import type { ReactNode } from 'react';
+import { useFlat, useToday } from '../../api/flat';
+import { Card, Icon, Note, Panel, Row, Text } from '../../components';
+import { FigureRow } from '../expenses/figures';
+
+const TOTALS_VERDICTS = {
+  agree: {
+    icon: 'check-circle-outline',
+    text: 'The file’s own totals agree with its rows',
+  },
+  absent: {
+    icon: 'minus-circle-outline',
+    text: 'The file has no totals to check against',
+  },
+} as const;
+
+function TotalsCheck({ totals, problems }: ImportPreview): ReactNode {
+  if (totals === 'differ') {
+    const fault = problems.find(({ kind }) => kind === 'totals');
+    return (
+      <Note
+        isError
+        text={`${fault?.message}. Rows may be missing from it or left out. Only the rows are imported.`}
+      />
+    );
+  }
+  const { icon, text } = TOTALS_VERDICTS[totals];
+  return (
+    <Row>
+      <Icon
+        name={icon}
+        size={20}
+        tone={totals === 'agree' ? 'accentText' : 'muted'}
+      />
+      <Text tone="muted">{text}</Text>
+    </Row>
+  );
+}
+
+export function SummaryPanel({
+  fileName,
+  preview,
+}: {
+  fileName: string;
+  preview: ImportPreview;
+}): ReactNode {
+  const today = useToday();
+  const { currency } = useFlat();
+  const { rows, dates, problems, lookalikeRows } = preview;
+  const otherRows = [
+    { label: 'Already here', count: rows.known },
+    { label: 'Change no balance', count: rows.withoutEffect },
+    { label: 'Left out', count: rows.leftOut },
+  ].filter(({ count }) => count > 0);
+  const days =
+    dates &&
+    [...new Set([dates.first, dates.last])].map((day) => formatDay(day, today));
+  return (
+    <Panel title={fileName} subtitle={days?.join(' to ')}>
+      <Card>
+        <FigureRow bold label="New rows" amount={String(rows.new)} />
+        {otherRows.map(({ label, count }) => (
+          <FigureRow key={label} label={label} amount={String(count)} />
+        ))}
+      </Card>
+      <TotalsCheck {...preview} />
+      {!dates && problems.some(({ kind }) => kind === 'currency') && (
+        <Note
+          text={`No row is in ${currency}. While the flat has no expenses, you can change its currency in Settings.`}
+        />
+      )}
+      {lookalikeRows > 0 && (
+        <Note
+          isError
+          text={`${countOf(lookalikeRows, 'new row')} may be here already: an entry differs only in its description, or in who paid and shares. Check who is who below.`}
+        />
+      )}
+    </Panel>
+  );
+}
