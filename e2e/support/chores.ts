@@ -1,0 +1,26 @@
+import type { Page } from '@playwright/test';
+
+/** Weekly, due on the first day of the test clock, rotating through `members`. */
+export const addChore = (members, changes = {}) =>
+  members[0].post('/chores', {
+    title: 'Bins',
+    frequency: 'weekly',
+    dueDay: '2027-01-04',
+    rotation: members.map(({ id }) => id),
+    ...changes,
+  });
+
+export const tick = (page: Page, title: string) =>
+  page.getByRole('checkbox', { name: `Mark ${title} done` }).click();
+
+export const pick = (page: Page, name: string) =>
+  page.getByRole('radio', { name, exact: true }).click();
+
+export const heading = (page: Page, name: string) =>
+  page.getByRole('heading', { name, exact: true });
+
+export const openChore = (page: Page, title: string) =>
+  page.getByRole('button', { name: new RegExp(`^${title}`) }).click();
+
+export const nextTurns = (page: Page) =>
+  page.getByTestId('next-turn').filter({ visible: true });
