@@ -11,6 +11,7 @@ import {
   button,
   expect,
   field,
+  openTab,
   test,
   text,
   toast,
@@ -19,7 +20,7 @@ import {
 const undoFromToast = (page) =>
   toast(page).getByRole('button', { name: 'Undo' }).click();
 
-test('acceptance 3: a weekly chore rotates from A to B', async ({
+test('check 3: a weekly chore rotates from A to B', async ({
   server,
   openDevice,
 }) => {
@@ -43,7 +44,7 @@ test('acceptance 3: a weekly chore rotates from A to B', async ({
   });
 });
 
-test('acceptance 11: 190 XP and a 10 XP chore make level 3', async ({
+test('check 11: 190 XP and a 10 XP chore make level 3', async ({
   server,
   openDevice,
 }) => {
@@ -60,6 +61,8 @@ test('acceptance 11: 190 XP and a 10 XP chore make level 3', async ({
   const page = await openDevice(members[0], { path: 'chores' });
   await tick(page, 'Bins');
   await expect(toast(page)).toContainText('You reached level 3');
+  await openTab(page, 'Profile');
+  await expect(page.getByTestId('level')).toHaveText('Level 3');
   await expect
     .poll(async () => (await members[0].sync()).members)
     .toMatchObject([{ xp: 200, level: 3 }]);

@@ -3,10 +3,13 @@ import { AccessibilityInfo, Pressable, View } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 import { useActiveMembers, useNameOf } from '../../../api/flat';
 import { Chip, Icon, IconButton, Row, Text } from '../../../components';
+import { LETS_PAGE_SCROLL } from '../../../platform/lets-page-scroll';
 import { makeStyles, RADIUS, raised, SIZE } from '../../../theme';
 
 // Only the handles drag, so that the form still scrolls from anywhere else on the list.
 const HANDLE_COLUMN = { left: 0, width: SIZE.target };
+// The new order counts only once the row has settled, so it settles at once.
+const QUICK_SPRING = { stiffness: 2_000, damping: 40, overshootClamping: true };
 
 const useStyles = makeStyles((colors) => ({
   slot: { paddingVertical: 3 },
@@ -55,6 +58,7 @@ export function RotationOrder({
         keyExtractor={(userId) => userId}
         scrollEnabled={false}
         initialNumToRender={order.length}
+        animationConfig={QUICK_SPRING}
         dragHitSlop={HANDLE_COLUMN}
         onDragEnd={({ data }) => onChange(data)}
         renderItem={({ item: userId, drag, isActive }) => {
@@ -72,7 +76,7 @@ export function RotationOrder({
                 >
                   <Icon name="drag" tone="muted" />
                 </Pressable>
-                <Row grow wrap gap={0}>
+                <Row grow wrap gap={0} style={LETS_PAGE_SCROLL}>
                   <Text variant="title" style={styles.name}>
                     {place + 1}. {name}
                   </Text>
