@@ -1,11 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import { JwtService } from '@nestjs/jwt';
+import DataLoader from 'dataloader';
+import { LRUCache } from 'lru-cache';
 import { Clock, DAY_MS, instantAfter } from '../clock.ts';
 import { Database, type Db } from '../db/database.ts';
 import {
   createSession,
-  findSessionState,
+  listSessionStates,
   type SessionState,
 } from '../db/queries/sessions.ts';
 import { sessionEnded } from '../write/refusals.ts';
@@ -13,12 +15,36 @@ import { SigningKey } from './signing-key.ts';
 
 const SESSION_LIFETIME_MS = 365 * DAY_MS;
 
+const REMEMBERED_TOKENS = 10_000;
+
+interface Claims {
+  sid: string;
+  exp: number;
+}
+
 const inSeconds = (milliseconds: number): number =>
   Math.floor(milliseconds / 1000);
 
 @Injectable()
 export class Sessions {
   readonly #tokens: JwtService;
+  /** A signature that was right once stays right. */
+  readonly #claims = new LRUCache<string, Claims>({
+    max: REMEMBERED_TOKENS,
+    memoMethod: (token) =>
+      this.#tokens.verify<Claims>(token, { ignoreExpiration: true }),
+  });
+  /** Requests that arrive together share one query. Nothing is remembered between batches. */
+  readonly #states = new DataLoader(
+    async (sessionIds: readonly string[]) => {
+      const states = await listSessionStates(this.database.db, {
+        sessionIds: [...sessionIds],
+      });
+      const byId = new Map(states.map((state) => [state.sessionId, state]));
+      return sessionIds.map((id) => byId.get(id));
+    },
+    { cache: false, batchScheduleFn: setImmediate },
+  );
 
   constructor(
     private readonly database: Database,
@@ -47,20 +73,20 @@ export class Sessions {
   }
 
   /** Asks the database every time, so that an ended session ends on all servers at once. */
-  async verify(token: unknown): Promise<SessionState & { sessionId: string }> {
-    const sessionId = this.#sessionIdIn(token);
-    const state = await findSessionState(this.database.db, { sessionId });
+  async verify(token: unknown): Promise<SessionState> {
+    const claims = this.#claimsIn(token);
+    const isCurrent =
+      claims !== null && claims.exp > inSeconds(this.clock.now().getTime());
+    const state = isCurrent && (await this.#states.load(claims.sid));
     if (!state) throw sessionEnded();
-    return { ...state, sessionId };
+    return state;
   }
 
-  #sessionIdIn(token: unknown): string {
+  #claimsIn(token: unknown): Claims | null {
     try {
-      return this.#tokens.verify<{ sid: string }>(token as string, {
-        clockTimestamp: inSeconds(this.clock.now().getTime()),
-      }).sid;
+      return this.#claims.memo(token as string);
     } catch {
-      throw sessionEnded();
+      return null;
     }
   }
 }

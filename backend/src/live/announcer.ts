@@ -1,20 +1,27 @@
 import { EventEmitter } from 'node:events';
-import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { setTimeout as pause } from 'node:timers/promises';
+import {
+  Injectable,
+  type OnApplicationShutdown,
+  type OnModuleInit,
+} from '@nestjs/common';
 import { Database } from '../db/database.ts';
 import { logFailure } from '../log.ts';
 import type { Announcement } from './announcement.ts';
 
 /** PostgreSQL takes less than 8,000 bytes in one notification. */
 const MAX_BATCH_BYTES = 7_500;
+/** Under load, announcements gather this long and share a notification. */
+const GATHER_MS = 5;
 
 /** Carries announcements to this server's listeners at once, and to other servers through the database. */
 @Injectable()
 export class Announcer
   extends EventEmitter<{ announcement: [Announcement]; gap: [] }>
-  implements OnModuleInit
+  implements OnModuleInit, OnApplicationShutdown
 {
   readonly #outbox: string[] = [];
-  #isSending = false;
+  #sending: Promise<void> | null = null;
 
   constructor(private readonly database: Database) {
     super();
@@ -33,12 +40,15 @@ export class Announcer
   announce(announcement: Announcement): void {
     this.emit('announcement', announcement);
     this.#outbox.push(JSON.stringify(announcement));
-    if (!this.#isSending) void this.#sendOutbox();
+    this.#sending ??= this.#sendOutbox();
+  }
+
+  async onApplicationShutdown(): Promise<void> {
+    await this.#sending;
   }
 
   // Not sent inside the write: NOTIFY there would make all flats' commits wait for each other.
   async #sendOutbox(): Promise<void> {
-    this.#isSending = true;
     while (this.#outbox.length > 0) {
       let bytes = 0;
       const overflow = this.#outbox.findIndex(
@@ -51,7 +61,8 @@ export class Announcer
       await this.database.driver
         .broadcast(`[${batch.join()}]`)
         .catch((error: unknown) => logFailure('Telling other servers', error));
+      if (overflow < 0) await pause(GATHER_MS);
     }
-    this.#isSending = false;
+    this.#sending = null;
   }
 }

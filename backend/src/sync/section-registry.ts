@@ -1,4 +1,9 @@
-import type { Day, SectionName, Sections } from '@flatmate/core';
+import {
+  required,
+  type Day,
+  type SectionName,
+  type Sections,
+} from '@flatmate/core';
 import { Injectable } from '@nestjs/common';
 import type { Db } from '../db/database.ts';
 import type { FlatRow } from '../db/schema/flats.ts';
@@ -15,12 +20,10 @@ export interface Reader {
   now: Date;
 }
 
-/** A section as one reader gets it, as JSON. */
-export type RenderSection = (reader: Reader) => string;
-
+/** A section's JSON: the same bytes for everyone, or text made for each reader. */
 export interface LoadedSection {
-  render: RenderSection;
-  /** Roughly, in characters of JSON. */
+  content: Buffer | ((reader: Reader) => string);
+  /** Roughly, in bytes. */
   size: number;
 }
 
@@ -37,8 +40,8 @@ export class SectionRegistry {
     load: (view: FlatView) => Promise<Sections[Name]> | Sections[Name],
   ): void {
     this.#loaders.set(name, async (view) => {
-      const json = JSON.stringify(await load(view));
-      return { render: () => json, size: json.length };
+      const content = Buffer.from(JSON.stringify(await load(view)));
+      return { content, size: content.length };
     });
   }
 
@@ -51,21 +54,13 @@ export class SectionRegistry {
     this.#loaders.set(name, async (view) => {
       const shared = await load(view);
       return {
-        render: (reader) => JSON.stringify(present(shared, reader)),
+        content: (reader) => JSON.stringify(present(shared, reader)),
         size: JSON.stringify(shared).length,
       };
     });
   }
 
   load(name: SectionName, view: FlatView): Promise<LoadedSection> {
-    const load = this.#loaders.get(name);
-    // TEMPORARY until every feature provides its section
-    if (!load)
-      return Promise.resolve({
-        render: () =>
-          name === 'ledger' ? '{"balances":[],"plan":[],"entries":[]}' : '[]',
-        size: 1,
-      });
-    return load(view);
+    return required(this.#loaders.get(name))(view);
   }
 }

@@ -3,23 +3,36 @@ import {
   syncQuerySchema,
   type SyncQuery,
 } from '@flatmate/core';
-import { Controller, Get, Header, Query } from '@nestjs/common';
+import { Controller, Get, Query, Res } from '@nestjs/common';
+import type { FastifyReply } from 'fastify';
 import { Answers, CurrentCaller, IdParam } from '../http/decorators.ts';
 import type { Caller } from '../write/caller.ts';
+import { SyncEncoder } from './sync-encoder.ts';
 import { SyncService } from './sync.service.ts';
 
 @Controller()
 export class SyncController {
-  constructor(private readonly sync: SyncService) {}
+  constructor(
+    private readonly sync: SyncService,
+    private readonly encoder: SyncEncoder,
+  ) {}
 
   @Get('flats/:id/sync')
-  @Header('content-type', 'application/json; charset=utf-8')
   @Answers('The sections that changed after a revision', syncAnswerSchema)
-  read(
+  async read(
     @CurrentCaller() caller: Caller,
     @IdParam() flatId: string,
     @Query({ schema: syncQuerySchema }) { since }: SyncQuery,
-  ): Promise<string> {
-    return this.sync.read(caller, flatId, since);
+    @Res() reply: FastifyReply,
+  ): Promise<void> {
+    const acceptsGzip = /\bgzip\b(?!;\s*q=0(\.0*)?(,|$))/.test(
+      String(reply.request.headers['accept-encoding']),
+    );
+    const { bytes, isGzipped } = await this.encoder.encode(
+      await this.sync.read(caller, flatId, since),
+      acceptsGzip,
+    );
+    if (isGzipped) void reply.header('content-encoding', 'gzip');
+    void reply.type('application/json; charset=utf-8').send(bytes);
   }
 }

@@ -11,9 +11,10 @@ import { Database } from '../db/database.ts';
 import { findFlat } from '../db/queries/flats.ts';
 import type { Caller } from '../write/caller.ts';
 import { flatIdOf, found } from '../write/refusals.ts';
+import type { SyncBody } from './sync-encoder.ts';
 import { SectionRegistry, type LoadedSection } from './section-registry.ts';
 
-const CACHE_CHARACTERS = 24_000_000;
+const CACHE_BYTES = 24_000_000;
 
 /** One flat as of one revision, with the sections that have been asked for. */
 interface CachedFlat {
@@ -34,7 +35,7 @@ function changedSince(
 @Injectable()
 export class SyncService {
   readonly #flats = new LRUCache<string, CachedFlat>({
-    maxSize: CACHE_CHARACTERS,
+    maxSize: CACHE_BYTES,
     sizeCalculation: ({ sections }) =>
       Object.values(sections).reduce((total, { size }) => total + size, 1),
   });
@@ -47,24 +48,31 @@ export class SyncService {
     private readonly registry: SectionRegistry,
   ) {}
 
-  /** The answer as JSON text, joined from the sections' cached text. */
   async read(
     caller: Caller,
     namedFlatId: string,
     since: number,
-  ): Promise<string> {
+  ): Promise<SyncBody> {
     const flatId = flatIdOf(caller, namedFlatId);
     const revision = required(caller.flatRevision);
-    if (since === revision) return `{"revision":${revision}}`;
+    if (since === revision)
+      return { flatId, pieces: [`{"revision":${revision}}`] };
 
     const flat =
       this.#cached(flatId, revision, since) ??
       (await this.#readOnce(flatId, revision, since));
     const reader = { userId: caller.userId, now: this.clock.now() };
-    const sections = changedSince(flat, since).map(
-      (name) => `,"${name}":${required(flat.sections[name]).render(reader)}`,
-    );
-    return `{"revision":${flat.revision}${sections.join('')}}`;
+    const sections = changedSince(flat, since).flatMap((name) => {
+      const { content } = required(flat.sections[name]);
+      return [
+        `,"${name}":`,
+        typeof content === 'function' ? content(reader) : content,
+      ];
+    });
+    return {
+      flatId,
+      pieces: [`{"revision":${flat.revision}`, ...sections, '}'],
+    };
   }
 
   #cached(

@@ -1,6 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { createFlat, PASSWORD, signUp } from './api-client.ts';
-import { equalExpense, weeklyChore } from './samples.ts';
+import {
+  equalExpense,
+  importSample,
+  splitwiseFile,
+  weeklyChore,
+} from './samples.ts';
 
 /**
  * Who may call each route, and a valid request for it in a flat of at least three, given as
@@ -11,6 +16,7 @@ type Audience = 'anyone' | 'account' | 'member' | 'admin';
 type Sample = {
   id?: string;
   userId?: string;
+  importId?: string;
   query?: object;
   body?: unknown;
   as?: any;
@@ -248,6 +254,40 @@ export const ROUTES: Record<string, Route> = {
   'POST /bills/{id}/pause': ['admin', on(made('/bills', bill))],
   'POST /bills/{id}/resume': ['admin', on(made('/bills', bill, 'pause'))],
   'DELETE /bills/{id}': ['admin', on(made('/bills', bill))],
+
+  'POST /flats/{id}/import/preview': [
+    'admin',
+    on(
+      theFlat,
+      withBody(({ members }) => splitwiseFile(members)),
+    ),
+  ],
+  'POST /flats/{id}/import': [
+    'admin',
+    on(theFlat, ({ members }) => ({
+      body: splitwiseFile(members),
+      query: { people: `${members[0].id},${members[2].id}` },
+    })),
+  ],
+  'GET /flats/{id}/imports': ['member', on(theFlat)],
+  'DELETE /flats/{id}/imports/{importId}': [
+    'admin',
+    async ({ flat, members }) => ({
+      id: flat.id,
+      importId: (await importSample(members)).importId,
+    }),
+  ],
+  'POST /flats/{id}/members/{userId}/hand-over': [
+    'admin',
+    async ({ flat, members }) => {
+      await importSample(members, 'Old name');
+      const { userId } = (await members[0].sync()).members.findLast(
+        ({ imported }) => imported,
+      );
+      return { id: flat.id, userId, body: { toUserId: members[2].id } };
+    },
+  ],
+  'GET /flats/{id}/export': ['member', on(theFlat)],
 
   'POST /shopping': ['member', () => ({ body: { name: 'Milk' } })],
   'POST /shopping/clear': [

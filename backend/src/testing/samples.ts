@@ -1,3 +1,4 @@
+import { randomInt } from 'node:crypto';
 import { dumpLines } from '@flatmate/backend/db/transfer/dump';
 
 /** 10.00 paid by the first of `members` for all of them. */
@@ -23,8 +24,17 @@ export function weeklyChore(members, changes = {}) {
   };
 }
 
-export function splitwiseFile(name, description = 'Sofa') {
-  return `Date,Description,Category,Cost,Currency,${name},Imported Ida\n2026-12-01,${description},General,80.00,EUR,40.00,-40.00\n`;
+/** One new row, shared by the admin and someone who is not in the flat. */
+export function splitwiseFile([admin], stranger = 'Imported Ida') {
+  const row = `2026-12-01,Sofa ${randomInt(1e9)},General,80.00,EUR,40.00,-40.00`;
+  return `Date,Description,Category,Cost,Currency,${admin.name},${stranger}\n${row}\n`;
+}
+
+export function importSample(members, stranger?) {
+  return members[0].post(
+    `/flats/${members[0].flatId}/import`,
+    splitwiseFile(members, stranger),
+  );
 }
 
 /** One record of every kind, all made by the first of `members`, who must be the admin. */
@@ -55,6 +65,7 @@ export async function furnishFlat(members) {
     expense,
     boughtItem,
     poll,
+    imported: await importSample(members),
     chore: await admin.post('/chores', weeklyChore([admin, second])),
     openChore: await admin.post(
       '/chores',

@@ -5,14 +5,16 @@ import { secrets, sessions, type SessionRow } from '../schema/accounts.ts';
 import { flats, memberships } from '../schema/flats.ts';
 
 export interface SessionState {
+  sessionId: string;
   userId: string;
   flatId: string | null;
   flatRevision: number | null;
 }
 
-const sessionState = prepared((db) =>
+const sessionStates = prepared((db) =>
   db
     .select({
+      sessionId: sessions.id,
       userId: sessions.userId,
       flatId: flats.id,
       flatRevision: flats.revision,
@@ -26,16 +28,15 @@ const sessionState = prepared((db) =>
       ),
     )
     .leftJoin(flats, eq(flats.id, memberships.flatId))
-    .where(eq(sessions.id, param('sessionId'))),
+    .where(sql`${sessions.id} = any(${param('sessionIds')}::uuid[])`),
 );
 
 /** Brings the flat's revision along, so that a sync with nothing new needs no other query. */
-export async function findSessionState(
+export function listSessionStates(
   db: Db,
-  { sessionId }: { sessionId: string },
-): Promise<SessionState | undefined> {
-  const [state] = await sessionState(db, { sessionId });
-  return state;
+  where: { sessionIds: string[] },
+): Promise<SessionState[]> {
+  return sessionStates(db, where);
 }
 
 export async function createSession(
