@@ -204,6 +204,12 @@ test('swiping an item asks to delete it, and does not tick it', async ({
   await page.mouse.up();
   await answer(page, 'Cancel');
   await expect(item(page, 'Milk')).not.toBeChecked();
+  await expect(async () => {
+    await item(page, 'Milk').click();
+    expect(await toast(page).textContent({ timeout: 2_000 })).toContain(
+      'Milk bought',
+    );
+  }).toPass();
 });
 
 test('an item becomes an expense', async ({ server, openDevice }) => {

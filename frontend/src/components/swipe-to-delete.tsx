@@ -1,10 +1,11 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Swipeable, {
   type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { makeStyles, RADIUS, SPACE } from '../theme';
 import { Icon } from './icon';
+import { IsSwipedContext } from './touchable';
 
 interface SwipeToDeleteProps {
   /** Asks for confirmation, then deletes. Offer the same in a visible menu. */
@@ -15,7 +16,6 @@ interface SwipeToDeleteProps {
 const useStyles = makeStyles((colors) => ({
   // The card's shadow lies outside it.
   row: { overflow: 'visible' },
-  swiped: { pointerEvents: 'none' },
   behind: {
     justifyContent: 'center',
     marginLeft: SPACE.page,
@@ -31,7 +31,7 @@ export function SwipeToDelete({
 }: SwipeToDeleteProps): ReactNode {
   const styles = useStyles();
   const row = useRef<SwipeableMethods>(null);
-  const [isSwiped, setSwiped] = useState(false);
+  const isSwiped = useRef(false);
   return (
     <Swipeable
       ref={row}
@@ -43,15 +43,14 @@ export function SwipeToDelete({
           <Icon name="trash-can-outline" tone="onFill" />
         </View>
       )}
-      onSwipeableOpenStartDrag={() => setSwiped(true)}
-      onSwipeableWillClose={() => setSwiped(false)}
+      onSwipeableOpenStartDrag={() => (isSwiped.current = true)}
+      onSwipeableClose={() => (isSwiped.current = false)}
       onSwipeableWillOpen={async () => {
         await onDelete();
         row.current?.close();
       }}
     >
-      {/* Letting go of a mouse would otherwise also press the card. */}
-      <View style={isSwiped && styles.swiped}>{children}</View>
+      <IsSwipedContext value={isSwiped}>{children}</IsSwipedContext>
     </Swipeable>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -26,12 +26,23 @@ const styles = StyleSheet.create({
   disabled: { opacity: 0.45 },
 });
 
+/** A browser also clicks the row that a mouse lets go of after a swipe. */
+export const IsSwipedContext = createContext({ current: false });
+
 /** Anything tappable: at least 44 points, and it shows the press. A button unless `role` says otherwise. */
-export function Touchable({ style, ...props }: TouchableProps): ReactNode {
+export function Touchable({
+  style,
+  onPress,
+  ...props
+}: TouchableProps): ReactNode {
+  const isSwiped = use(IsSwipedContext);
   return (
     <Pressable
       role="button"
       {...props}
+      onPress={(event) => {
+        if (!isSwiped.current) onPress?.(event);
+      }}
       style={({ pressed }) => [
         styles.target,
         style,
