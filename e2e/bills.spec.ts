@@ -30,6 +30,7 @@ test('rent by shares posts on the 1st, waits for review after a departure, and i
 
   await cleo.leave();
   await server.setTime('2027-03-02T09:00:00Z');
+  await expect(page.getByRole('tab', { name: '1 to review' })).toBeVisible();
   await card(page, 'Review Rent').click();
   await expect(
     text(page, 'Every month on the 1st. Saving posts 1 expense now.'),

@@ -52,7 +52,7 @@ test('Settle up says why it suggests nothing, asks before overpaying, and can be
   await field(page, 'Amount').fill('5');
   await button(page, 'Record payment').click();
   await expect(page.getByRole('dialog')).toContainText(
-    '€1.67 more than is owed',
+    '€1.67 more than is owed. After it: You are owed €1.67. Ana is owed €1.66.',
   );
   await answer(page, 'Record anyway');
   await expectBalances(page, { Ben: '+€1.67' });

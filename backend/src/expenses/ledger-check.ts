@@ -14,7 +14,7 @@ import { found } from '../write/refusals.ts';
 const BATCH_SIZE = 500;
 
 /** A flat's whole history, latest date first. */
-export async function* entryBatches(
+async function* entryBatches(
   db: Db,
   flat: EntryOwner,
 ): AsyncGenerator<Entry[]> {

@@ -69,7 +69,7 @@ async function ledgerSection({ db, flat }: FlatView): Promise<Ledger> {
         status === 'active' || netOf(ledger, userId) !== 0,
     )
     .map(({ userId }) => ({ userId, netMinor: netOf(ledger, userId) }));
-  return { version: ledger.version, balances, plan: ledger.plan, ...page };
+  return { balances, plan: ledger.plan, ...page };
 }
 
 async function requirePerson(

@@ -8,17 +8,14 @@ import {
 } from './fields.ts';
 import { costInputSchema, costSchema } from './ledger.ts';
 
-export const BILL_FREQUENCIES = ['daily', 'weekly', 'monthly'] as const;
-export type BillFrequency = (typeof BILL_FREQUENCIES)[number];
+const BILL_FREQUENCIES = ['daily', 'weekly', 'monthly'] as const;
 
 /** `review` is a pause that began when the payer, or someone included, left. */
 export const BILL_STATUSES = ['active', 'paused', 'review'] as const;
 
-export const billIntervalField = wholeNumberField('The interval', 1, 365);
-
 export const newBillSchema = costInputSchema.extend({
   frequency: z.enum(BILL_FREQUENCIES, 'Choose daily, weekly or monthly'),
-  interval: billIntervalField.optional(),
+  interval: wholeNumberField('The interval', 1, 365).optional(),
   weekdays: z
     .array(wholeNumberField('A weekday', 1, 7))
     .max(7, 'A week has 7 days')

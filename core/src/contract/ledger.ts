@@ -121,7 +121,7 @@ export const expenseSchema = expenseVersionSchema.extend({
 });
 export type Expense = z.infer<typeof expenseSchema>;
 
-export const paymentSchema = z.object({
+const paymentSchema = z.object({
   fromId: idField,
   toId: idField,
   amountMinor: z.int(),
@@ -135,7 +135,7 @@ export const settlementSchema = paymentSchema.extend({
 });
 export type Settlement = z.infer<typeof settlementSchema>;
 
-export const entrySchema = z.discriminatedUnion('kind', [
+const entrySchema = z.discriminatedUnion('kind', [
   expenseSchema,
   settlementSchema,
 ]);
@@ -180,8 +180,6 @@ const balanceSchema = z.object({ userId: idField, netMinor: z.int() });
 export type Balance = z.infer<typeof balanceSchema>;
 
 export const ledgerSchema = historyPageSchema.extend({
-  /** Rises with every change to the ledger. */
-  version: z.int(),
   /** In join order: active members, and leavers whose net is not zero. */
   balances: z.array(balanceSchema),
   plan: z.array(paymentSchema),

@@ -7,7 +7,13 @@ import {
 import { formatDay } from '../calendar/wording.ts';
 import type { BillEdit, NewBill, RecurringBill } from '../contract/bills.ts';
 import { required, RuleError } from '../rule-error.ts';
-import { costFrom, editCost, type Books } from './entry-rules.ts';
+import {
+  costFrom,
+  editCost,
+  mayChangeCost,
+  type Authority,
+  type Books,
+} from './entry-rules.ts';
 
 /** The part of a bill that its rules read and change. */
 export type BillTerms = Omit<
@@ -125,4 +131,13 @@ export function resumeBill(bill: BillTerms, today: Day): BillTerms {
 export function holdForReview(bill: BillTerms, today: Day): BillTerms {
   const current = bill.status === 'paused' ? resumeBill(bill, today) : bill;
   return { ...current, status: 'review' };
+}
+
+export function billsToReview(
+  bills: RecurringBill[],
+  authority: Authority,
+): RecurringBill[] {
+  return bills.filter(
+    (bill) => bill.status === 'review' && mayChangeCost(bill, authority),
+  );
 }

@@ -11,6 +11,7 @@ import {
 
 /** What is kept with the flat on every ledger change, so that reads never scan history. */
 export interface LedgerState extends Tally {
+  /** Rises with every change, which tells whether something worked out earlier still holds. */
   version: number;
   nets: Record<string, number>;
   plan: PlannedPayment[];

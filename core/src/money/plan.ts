@@ -2,7 +2,7 @@ import type { Balance, PlannedPayment } from '../contract/ledger.ts';
 import { required } from '../rule-error.ts';
 
 /** The search doubles with each open balance. */
-export const MAX_EXACT_BALANCES = 16;
+const MAX_EXACT_BALANCES = 16;
 
 /** The first who owes pays the first who is owed, and so on: at most one payment fewer than there are people. */
 export function matchInOrder(balances: Balance[]): PlannedPayment[] {

@@ -1,5 +1,18 @@
-import type { NewBill, RecurringBill } from '@flatmate/core';
+import {
+  billsToReview,
+  type NewBill,
+  type RecurringBill,
+} from '@flatmate/core';
+import { useFlat, useMyId, useSection } from './flat';
 import { useWrite, type Write } from './write';
+
+/** The bills that wait for me, because someone on them has left. */
+export function useBillsToReview(): RecurringBill[] {
+  return billsToReview(useSection('bills'), {
+    userId: useMyId(),
+    adminId: useFlat().adminId,
+  });
+}
 
 /** Adds a bill, or edits the one with this id. */
 export function useSaveBill(id?: string): Write<NewBill, RecurringBill> {

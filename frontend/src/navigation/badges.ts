@@ -1,4 +1,5 @@
 import { choresDueFor } from '@flatmate/core';
+import { useBillsToReview } from '../api/bills';
 import { useMyId, useSection, useToday } from '../api/flat';
 import { usePollsAwaitingVote } from '../api/polls';
 import { useUpcomingReminders } from '../api/reminders';
@@ -21,6 +22,7 @@ export function useBadges(): Partial<Record<TabName, Badge>> {
   return {
     Home: { count: todaysReminders.length, meaning: 'to remember today' },
     Chores: { count: dueChores.length, meaning: 'due' },
+    Expenses: { count: useBillsToReview().length, meaning: 'to review' },
     Polls: {
       count: usePollsAwaitingVote().length,
       meaning: 'awaiting your vote',

@@ -1,5 +1,6 @@
-import { countOf, mayChangeCost } from '@flatmate/core';
+import { countOf } from '@flatmate/core';
 import type { ReactNode } from 'react';
+import { useBillsToReview } from '../../api/bills';
 import { useSection } from '../../api/flat';
 import { Card, Chevron, Chip, Column, EmptyState, Row } from '../../components';
 import { useAppNavigation } from '../../navigation/hooks';
@@ -8,26 +9,20 @@ import { BalancesPanel } from './balances/balances-panel';
 import { SummaryPanel } from './balances/summary-panel';
 import { MonthList } from './history/month-list';
 import { useRecentHistory } from './history/use-recent-history';
-import { useAuthority } from './wording';
 
 function BillsToReview(): ReactNode {
   const navigation = useAppNavigation();
-  const authority = useAuthority();
-  return useSection('bills')
-    .filter(
-      (bill) => bill.status === 'review' && mayChangeCost(bill, authority),
-    )
-    .map(({ id, description }) => (
-      <Card
-        key={id}
-        icon="alert-circle-outline"
-        title={`Review ${description}`}
-        subtitle="Paused, because someone on it has left"
-        subtitleTone="negative"
-        right={<Chevron />}
-        onPress={() => navigation.navigate('BillEditor', { billId: id })}
-      />
-    ));
+  return useBillsToReview().map(({ id, description }) => (
+    <Card
+      key={id}
+      icon="alert-circle-outline"
+      title={`Review ${description}`}
+      subtitle="Paused, because someone on it has left"
+      subtitleTone="negative"
+      right={<Chevron />}
+      onPress={() => navigation.navigate('BillEditor', { billId: id })}
+    />
+  ));
 }
 
 function Overview({ hasEntries }: { hasEntries: boolean }): ReactNode {

@@ -21,6 +21,8 @@ export interface Wording extends Money {
   does: (userId: string, verb: string) => string;
   /** "You are owed", "Ben owes", "Ben is settled up". */
   standing: (userId: string, netMinor: number) => string;
+  /** "You are owed €6.66", "Ben is settled up". */
+  position: (userId: string, netMinor: number) => string;
   /** Who carries the remainder, and why. */
   remainder: (carrierIds: string[]) => string;
 }
@@ -38,6 +40,10 @@ export function useWording(): Wording {
       userId === myId ? 'you' : nameOf(userId);
     const does = (userId: string, verb: string): string =>
       `${subject(userId)} ${verb}${userId === myId ? '' : 's'}`;
+    const standing = (userId: string, netMinor: number): string =>
+      netMinor < 0
+        ? does(userId, 'owe')
+        : `${subject(userId)} ${userId === myId ? 'are' : 'is'} ${netMinor > 0 ? 'owed' : 'settled up'}`;
     return {
       ...amounts,
       myId,
@@ -45,10 +51,10 @@ export function useWording(): Wording {
       subject,
       object,
       does,
-      standing: (userId, netMinor) =>
-        netMinor < 0
-          ? does(userId, 'owe')
-          : `${subject(userId)} ${userId === myId ? 'are' : 'is'} ${netMinor > 0 ? 'owed' : 'settled up'}`,
+      standing,
+      position: (userId, netMinor) =>
+        standing(userId, netMinor) +
+        (netMinor === 0 ? '' : ` ${money(Math.abs(netMinor))}`),
       remainder: (carrierIds) =>
         `This doesn’t divide evenly. The ${money(carrierIds.length)} left over is carried by ${listInWords(carrierIds.map(object))}, who joined the flat first.`,
     };

@@ -5,6 +5,7 @@ import { useActiveMembers, useSection } from '../../../api/flat';
 import { Card, Panel, Row, Text, Touchable } from '../../../components';
 import { useAppNavigation } from '../../../navigation/hooks';
 import { makeStyles, useColors } from '../../../theme';
+import { useFirstRowsFirst } from '../use-first-rows-first';
 import { standingWord, toneOf, useWording, type Wording } from '../wording';
 
 const useStyles = makeStyles((colors) => ({
@@ -90,6 +91,7 @@ const BalanceRow = memo(function BalanceRow({
 
 export function BalancesPanel(): ReactNode {
   const { balances } = useSection('ledger');
+  const shown = useFirstRowsFirst(balances);
   const active = useActiveMembers();
   const wording = useWording();
   const largestMinor = Math.max(
@@ -99,7 +101,7 @@ export function BalancesPanel(): ReactNode {
   return (
     <Panel title="Balances" subtitle="Tap one to see how it adds up">
       <Card>
-        {balances.map((balance) => (
+        {shown.map((balance) => (
           <BalanceRow
             key={balance.userId}
             {...balance}

@@ -9,6 +9,7 @@ import {
   Text,
   type Option,
 } from '../../../components';
+import { useFirstRowsFirst } from '../use-first-rows-first';
 import { useWording } from '../wording';
 import type { SplitDraft, SplitPreview, SplitRow } from './split-draft';
 import { SplitLine } from './split-line';
@@ -34,6 +35,7 @@ export function SplitEditor({
 }: SplitEditorProps): ReactNode {
   const wording = useWording();
   const { splitMethod, rows } = draft;
+  const shown = useFirstRowsFirst(rows);
   const isEveryoneIn = rows.every(({ isIncluded }) => isIncluded);
   const changeRows = (change: (row: SplitRow) => SplitRow): void =>
     onChange({ ...draft, rows: rows.map(change) });
@@ -59,7 +61,7 @@ export function SplitEditor({
         )}
       </Row>
       <Column gap={4} role="group" aria-label="Who shares it">
-        {rows.map((row) => (
+        {shown.map((row) => (
           <SplitLine
             key={row.userId}
             {...{ row, splitMethod, wording }}

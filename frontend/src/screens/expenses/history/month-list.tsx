@@ -122,7 +122,7 @@ export function MonthList({
       gap={0}
       data={rows}
       renderItem={renderRow}
-      initialNumToRender={6}
+      initialNumToRender={intro ? 3 : 8}
       onEndReached={paging.loadMore}
       onEndReachedThreshold={1}
       ListHeaderComponent={intro}

@@ -13,7 +13,7 @@ import { useWording } from '../wording';
 
 export function LineExplanation({ line }: { line: PlannedPayment }): ReactNode {
   const { fromId, toId, amountMinor } = line;
-  const { money, does, object, standing } = useWording();
+  const { money, does, object, position } = useWording();
   const { owesMinor, isOwedMinor, alsoPays, alsoReceives } = explainLine(
     useSection('ledger'),
     line,
@@ -30,9 +30,9 @@ export function LineExplanation({ line }: { line: PlannedPayment }): ReactNode {
   return (
     <>
       <Text variant="title">
-        {standing(fromId, -owesMinor)} {money(owesMinor)} in all.{' '}
-        {standing(toId, isOwedMinor)} {money(isOwedMinor)} in all. Those who owe
-        pay those who are owed, in as few payments as possible.
+        {position(fromId, -owesMinor)} in all. {position(toId, isOwedMinor)} in
+        all. Those who owe pay those who are owed, in as few payments as
+        possible.
       </Text>
       {passedOn > 0 && (
         <Text>

@@ -91,13 +91,8 @@ export function SettleUpScreen({
       standingWord(netMinor) +
       (netMinor === 0 ? '' : ` ${money(Math.abs(netMinor))}`),
   }));
-  const overall = (userId: string): string => {
-    const netMinor = balanceOf(balances, userId);
-    return (
-      wording.standing(userId, netMinor) +
-      (netMinor === 0 ? '.' : ` ${money(Math.abs(netMinor))} in all.`)
-    );
-  };
+  const overall = (userId: string): string =>
+    wording.position(userId, balanceOf(balances, userId));
   const planned =
     findLine(plan, { fromId: partyId, toId: otherId }) ??
     findLine(plan, { fromId: otherId, toId: partyId });
@@ -112,7 +107,7 @@ export function SettleUpScreen({
         options={people.filter(({ value }) => value !== partyId)}
         value={otherId}
         onChange={(chosen) => fill(partyId, chosen)}
-        hint={otherId ? `${overall(partyId)} ${overall(otherId)}` : undefined}
+        hint={otherId ? `${overall(partyId)}. ${overall(otherId)}.` : undefined}
         error={formState.errors.otherId?.message}
       />
       {whyNothing ? <Note text={whyNothing} /> : null}

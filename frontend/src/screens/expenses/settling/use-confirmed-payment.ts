@@ -1,4 +1,5 @@
 import {
+  balanceOf,
   overpaymentOf,
   type NewSettlement,
   type Settlement,
@@ -15,7 +16,7 @@ export function useConfirmedPayment(): (
   payment: NewSettlement,
 ) => Promise<Settlement> {
   const { balances } = useSection('ledger');
-  const { money } = useWording();
+  const { money, position } = useWording();
   const record = useRecordPayment();
   // A retry is not asked about: the balances may already include its first try.
   const lastSent = useRef('');
@@ -23,9 +24,15 @@ export function useConfirmedPayment(): (
   return async (payment) => {
     const overMinor = overpaymentOf(balances, payment);
     if (overMinor > 0 && lastSent.current !== JSON.stringify(payment)) {
+      const { fromId, toId, amountMinor } = payment;
+      const sender = position(
+        fromId,
+        balanceOf(balances, fromId) + amountMinor,
+      );
+      const receiver = position(toId, balanceOf(balances, toId) - amountMinor);
       const isMeant = await confirm({
         title: 'More than is owed',
-        message: `This is ${money(overMinor)} more than is owed, so that much will be owed back.`,
+        message: `This is ${money(overMinor)} more than is owed. After it:\n${sender}.\n${receiver}.`,
         confirmLabel: 'Record anyway',
       });
       if (!isMeant) throw new Declined();
