@@ -118,6 +118,24 @@ test('a wrong file is refused, and a doubtful one asks how to read it', async ({
   ]);
 });
 
+test('parts of a yen are rounded only when asked', async ({
+  server,
+  openDevice,
+}) => {
+  const [ana] = (await server.createFlat(['Ana'], { currency: 'JPY' })).members;
+  const page = await openDevice(ana, { path: 'import' });
+  await pick(
+    page,
+    fileOf('2026-11-01,Ramen,General,1000.00,JPY,666.67,-333.34,-333.33'),
+  );
+  await expect(button(page, 'Nothing new to import')).toBeDisabled();
+  await expectAccessible(page, 'import-yen');
+  await page.getByRole('switch', { name: 'Round to whole JPY' }).click();
+  await button(page, 'Import 1 row').click();
+  await expect(toast(page)).toHaveText('Imported 1 row');
+  expect(await netsOf(ana)).toEqual([667, -334, -333]);
+});
+
 test('a large import shows its progress, and outlasts the usual timeout', async ({
   server,
   openDevice,

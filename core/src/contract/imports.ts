@@ -19,6 +19,8 @@ export const importOptionsSchema = z.object({
   dateOrder: z.enum(DATE_ORDERS, 'Choose dmy, mdy or ymd').optional(),
   /** Needed only after a refusal with this `field`. */
   decimalMark: z.enum(DECIMAL_MARKS, 'Choose point or comma').optional(),
+  /** For a currency without decimals: rounds rows that have some, which are otherwise left out. */
+  fractions: z.literal('round', 'fractions can only be round').optional(),
   /** For each person in the file a member's id or `new`, joined by commas. Without it they are matched by name. */
   people: z.string().toLowerCase().optional(),
 });
@@ -31,8 +33,8 @@ export const importQuerySchema = importOptionsSchema.extend({
 export type ImportQuery = z.infer<typeof importQuerySchema>;
 
 const problemSchema = z.object({
-  /** `currency` and `row` are left out; `totals` is the file's own total, which is never imported. */
-  kind: z.enum(['currency', 'row', 'totals']),
+  /** All but `totals`, which is the file's own sum, are rows that are left out. */
+  kind: z.enum(['currency', 'fraction', 'row', 'totals']),
   /** As a spreadsheet numbers it. */
   row: z.int(),
   description: z.string(),

@@ -177,7 +177,7 @@ describe('reading a Splitwise file', () => {
     expect(file.rows.map(({ description }) => description)).toEqual(
       lines.map((_, row) => `Row "${row}", end`),
     );
-    expect(file.problems).toMatchObject([{ row: 5_002 }]);
+    expect(file.problems).toMatchObject([{ row: 5_002, description: 'x' }]);
     expect(pauses).toBeGreaterThan(5);
   });
 
@@ -263,7 +263,7 @@ describe('reading a Splitwise file', () => {
     ]);
   });
 
-  it('takes yen written with two decimals, and never rounds a part of one', async () => {
+  it('takes yen written with two decimals, and rounds none unasked', async () => {
     const file = await read(
       fileOf(
         '2026-01-03,Ramen,General,1000.00,JPY,666.00,-333.00,-333.00',
@@ -274,6 +274,28 @@ describe('reading a Splitwise file', () => {
     expect(file.nets).toEqual([666, -333, -333]);
     expect(file.problems).toMatchObject([
       { row: 3, message: expect.stringContaining('JPY has no decimals') },
+    ]);
+  });
+});
+
+describe('parts of a yen', () => {
+  it('are rounded when asked, and the totals are checked before rounding', async () => {
+    const file = await read(
+      fileOf(
+        '2026-01-03,Ramen,General,1000.00,JPY,666.67,-333.34,-333.33',
+        '2026-01-04,Ben paid Ana,Payment,333.34,JPY,-333.34,333.34,0.00',
+        '2026-01-05,Rent,Rent,"90,000,000",JPY,0,"-30,000,000","30,000,000"',
+        '2026-01-06,Total balance,,,JPY,333.33,-30000000.00,29999666.67',
+      ),
+      { format: JPY, fractions: 'round' },
+    );
+    expect(file).toMatchObject({ problems: [], totals: 'agree' });
+    expect(
+      file.rows.map(({ costMinor, cells }) => [costMinor, ...cells]),
+    ).toEqual([
+      [1000, 667, -334, -333],
+      [333, -333, 333, 0],
+      [90_000_000, 0, -30_000_000, 30_000_000],
     ]);
   });
 });

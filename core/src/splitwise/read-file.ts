@@ -1,25 +1,14 @@
-import type { Day } from '../calendar/day.ts';
-import type {
-  ImportOptions,
-  ImportPreview,
-  ImportProblem,
-} from '../contract/imports.ts';
+import type { ImportPreview, ImportProblem } from '../contract/imports.ts';
 import { LIMITS } from '../contract/limits.ts';
-import { formatNet, type MoneyFormat } from '../money/amount-format.ts';
-import { RuleError } from '../rule-error.ts';
-import { amountReader, findDecimalMark } from './amounts.ts';
+import { formatNet } from '../money/amount-format.ts';
 import type { Line } from './csv-lines.ts';
-import { findDateOrder, readDate } from './dates.ts';
-import { CURRENCY_CODE } from './headings.ts';
-import { forEachPaced, type Pause } from './pacing.ts';
-import {
-  descriptionOf,
-  readCells,
-  readRow,
-  type Spelling,
-} from './read-row.ts';
+import { hasFractions, roundRow } from './fractions.ts';
+import { CURRENCY_CODE, type Layout } from './headings.ts';
+import { forEachPaced } from './pacing.ts';
+import { readCells, readRow } from './read-row.ts';
 import { mostEntriesOf, netsOfRows, type Row } from './rows.ts';
-import { cellAt, readTable, type Table } from './table.ts';
+import { spellingOf, type Reading, type Spelling } from './spelling.ts';
+import { cellAt, readTable, refuseOver } from './table.ts';
 import { quoted, readTextCell } from './text-cells.ts';
 
 export interface SplitwiseFile {
@@ -34,62 +23,65 @@ export interface SplitwiseFile {
   totals: ImportPreview['totals'];
 }
 
-export interface Reading extends Omit<ImportOptions, 'people'> {
-  /** The flat's currency. Rows in any other are left out. */
-  format: MoneyFormat;
-  today: Day;
-  pause: Pause;
-}
+type Fault = Pick<ImportProblem, 'kind' | 'message'>;
 
 /** A row with several payers becomes several entries, so rows alone do not bound an import. */
 const MOST_ENTRIES = 2 * LIMITS.importRows;
 
-async function spellingOf(
-  { layout, delimiter }: Table,
-  lines: Line[],
-  { format, today, pause, dateOrder, decimalMark }: Reading,
-): Promise<Spelling> {
-  const rowByDate = new Map<string, number>();
-  const amounts: Pick<Line, 'number' | 'cells'>[] = [];
-  const amountPlaces = [layout.cost, ...layout.people];
-  await forEachPaced(lines, pause, (line) => {
-    const date = cellAt(line, layout.date);
-    if (!rowByDate.has(date)) rowByDate.set(date, line.number);
-    amounts.push({
-      number: line.number,
-      cells: amountPlaces.map((place) => cellAt(line, place)),
-    });
-  });
-  const order = dateOrder ?? (await findDateOrder(rowByDate, today, pause));
-  const mark =
-    decimalMark ??
-    (await findDecimalMark(amounts, { ...format, delimiter }, pause));
+function currencyOf(line: Line, layout: Layout): string {
+  return cellAt(line, layout.currency)
+    .normalize('NFKC')
+    .replace(/\.$/, '')
+    .toUpperCase();
+}
 
-  const days = new Map<string, Day | undefined>();
-  await forEachPaced([...rowByDate.keys()], pause, (cell) => {
-    days.set(cell, readDate(cell, order));
-  });
+function currencyFault(currency: string, ours: string): Fault {
+  if (CURRENCY_CODE.test(currency))
+    return {
+      kind: 'currency',
+      message: `It is in ${currency}, and this flat counts in ${ours}`,
+    };
   return {
-    layout,
-    format,
-    readCell: amountReader(format, mark),
-    readDay: (cell) => days.get(cell),
+    kind: 'row',
+    message: currency
+      ? `${quoted(currency)} is not a currency code`
+      : 'It has no currency',
   };
+}
+
+/** The row as the file has it, or why it is left out. */
+function judgeLine(
+  line: Line,
+  spelling: Spelling,
+  { format, fractions }: Reading,
+): Row | Fault {
+  const currency = currencyOf(line, spelling.layout);
+  if (currency !== format.currency)
+    return currencyFault(currency, format.currency);
+  const row = readRow(line, spelling);
+  if (typeof row === 'string') return { kind: 'row', message: row };
+  return fractions !== 'round' && hasFractions(row, spelling.scale)
+    ? {
+        kind: 'fraction',
+        message: `Its amounts are not whole, and ${currency} has no decimals`,
+      }
+    : row;
 }
 
 /** Why the file's own totals are not the sum of its rows, if they are not. */
 function totalsFault(
   line: Line,
-  { names, nets }: SplitwiseFile,
   spelling: Spelling,
+  names: string[],
+  sums: number[],
 ): string | undefined {
   const stated = readCells(line, spelling);
   if (typeof stated === 'string')
     return `The file’s totals cannot be read: ${stated}`;
-  const differences = stated.flatMap((totalMinor, column) =>
-    totalMinor === nets[column]
+  const differences = stated.flatMap((total, column) =>
+    total === sums[column]
       ? []
-      : [`${formatNet(totalMinor, spelling.format)} for ${names[column]}`],
+      : [`${formatNet(total, spelling.format)} for ${names[column]}`],
   );
   return differences.length === 0
     ? undefined
@@ -104,12 +96,8 @@ export async function readSplitwiseFile(
   const { format, pause } = reading;
   const table = await readTable(bytes, pause);
   const { layout } = table;
-  const currencyOf = (line: Line): string =>
-    cellAt(line, layout.currency)
-      .normalize('NFKC')
-      .replace(/\.$/, '')
-      .toUpperCase();
-  const isOurs = (line: Line): boolean => currencyOf(line) === format.currency;
+  const isOurs = (line: Line): boolean =>
+    currencyOf(line, layout) === format.currency;
   const spelling = await spellingOf(table, table.lines.filter(isOurs), reading);
 
   const names = layout.people.map(
@@ -125,62 +113,47 @@ export async function readSplitwiseFile(
     problems: [],
     totals: 'absent',
   };
-  const problem = (
-    kind: ImportProblem['kind'],
-    line: Line,
-    message: string,
-  ): ImportProblem => ({
-    kind,
+  const problemAt = (line: Line, fault: Fault): ImportProblem => ({
+    ...fault,
     row: line.number,
-    description: descriptionOf(line, layout),
-    message,
+    description: readTextCell(
+      cellAt(line, layout.description) || line.cells.filter(Boolean).join(' '),
+      LIMITS.titleLength,
+    ),
   });
 
+  let unroundedNets = file.nets;
   let entryCount = 0;
   await forEachPaced(table.lines, pause, (line) => {
-    const currency = currencyOf(line);
-    if (!isOurs(line)) {
-      file.problems.push(
-        CURRENCY_CODE.test(currency)
-          ? problem(
-              'currency',
-              line,
-              `It is in ${currency}, and this flat counts in ${format.currency}`,
-            )
-          : problem(
-              'row',
-              line,
-              currency
-                ? `${quoted(currency)} is not a currency code`
-                : 'It has no currency',
-            ),
-      );
+    const verdict = judgeLine(line, spelling, reading);
+    if ('kind' in verdict) {
+      file.problems.push(problemAt(line, verdict));
       return;
     }
-    const row = readRow(line, spelling);
-    if (typeof row === 'string') file.problems.push(problem('row', line, row));
-    else if (!row.cells.some(Boolean)) file.rowsWithoutEffect += 1;
-    else {
-      file.rows.push(row);
-      file.nets = netsOfRows([row], file.nets);
-      entryCount += mostEntriesOf(row);
-    }
+    const row = roundRow(verdict, spelling.scale);
+    unroundedNets = netsOfRows([verdict], unroundedNets);
+    file.nets = netsOfRows([row], file.nets);
+    entryCount += mostEntriesOf(row);
+    if (row.cells.some(Boolean)) file.rows.push(row);
+    else file.rowsWithoutEffect += 1;
   });
-  if (entryCount > MOST_ENTRIES) {
-    throw new RuleError(
-      'tooLarge',
-      `A file can make at most ${MOST_ENTRIES.toLocaleString('en-US')} entries, one for each payer of a row`,
-    );
-  }
+  refuseOver(
+    entryCount,
+    MOST_ENTRIES,
+    'entries, counting one for each payer of a row',
+  );
 
   const ourTotals = table.totals.filter(isOurs);
   const last = ourTotals.pop();
   for (const line of ourTotals)
-    file.problems.push(problem('row', line, 'It has no cost'));
+    file.problems.push(
+      problemAt(line, { kind: 'row', message: 'It has no cost' }),
+    );
   if (last) {
-    const fault = totalsFault(last, file, spelling);
-    file.totals = fault ? 'differ' : 'agree';
-    if (fault) file.problems.unshift(problem('totals', last, fault));
+    const message = totalsFault(last, spelling, names, unroundedNets);
+    file.totals = message ? 'differ' : 'agree';
+    if (message)
+      file.problems.unshift(problemAt(last, { kind: 'totals', message }));
   }
   return file;
 }

@@ -1,30 +1,17 @@
-import type { Day } from '../calendar/day.ts';
 import { LIMITS } from '../contract/limits.ts';
-import {
-  formatMoney,
-  formatNet,
-  type MoneyFormat,
-} from '../money/amount-format.ts';
+import { formatMoney, formatNet } from '../money/amount-format.ts';
 import { sumOf } from '../money/split.ts';
-import type { ReadCell } from './amounts.ts';
 import type { Line } from './csv-lines.ts';
 import type { Layout } from './headings.ts';
 import type { Row } from './rows.ts';
+import type { Spelling } from './spelling.ts';
 import { cellAt } from './table.ts';
 import { quoted, readTextCell } from './text-cells.ts';
-
-/** How one file is written. */
-export interface Spelling {
-  layout: Layout;
-  format: MoneyFormat;
-  readCell: ReadCell;
-  readDay: (cell: string) => Day | undefined;
-}
 
 const PAYMENT =
   /^(payment|zahlung|pago|paiement|pagamento|betaling|betalning|płatność|pembayaran|支払い)$/i;
 
-export function descriptionOf(line: Line, layout: Layout): string {
+function descriptionOf(line: Line, layout: Layout): string {
   return (
     readTextCell(cellAt(line, layout.description), LIMITS.titleLength) ||
     readTextCell(cellAt(line, layout.category), LIMITS.titleLength) ||
@@ -43,7 +30,8 @@ export function readCells(
 
 /** The row, or why it is left out. */
 export function readRow(line: Line, spelling: Spelling): Row | string {
-  const { layout, format, readCell, readDay } = spelling;
+  const { layout, format, scale, readCell, readDay } = spelling;
+  const mostMinor = LIMITS.amountMinor * scale;
   const date = readDay(cellAt(line, layout.date));
   if (date === undefined) {
     return `${quoted(cellAt(line, layout.date))} is not a date with a day, a month and a year`;
@@ -54,8 +42,8 @@ export function readRow(line: Line, spelling: Spelling): Row | string {
   if (typeof cells === 'string') return cells;
 
   if (costMinor < 0) return 'Its cost is negative';
-  if (costMinor > LIMITS.amountMinor)
-    return `It costs more than the limit of ${formatMoney(LIMITS.amountMinor, format)}`;
+  if (costMinor > mostMinor)
+    return `It costs more than the limit of ${formatMoney(mostMinor, format)}`;
   if (
     costMinor > 0 &&
     layout.people.every((place) => cellAt(line, place) === '')

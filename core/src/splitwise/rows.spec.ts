@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { sumOf } from '../money/split.ts';
 import { JOIN_ORDER, SEEDED } from '../money/testing/fixtures.ts';
+import { roundRow } from './fractions.ts';
 import { bookingsOf, mostEntriesOf, netsOfRows, rowOf } from './rows.ts';
 
 const row = (costMinor, cells, isPayment = false) => ({
@@ -91,6 +92,28 @@ describe('turning a row into entries', () => {
             expect(Math.min(...amounts)).toBeGreaterThan(0);
             expect(sumOf(amounts)).toBe(booking.amountMinor);
           }
+        },
+      ),
+      SEEDED,
+    );
+  });
+});
+
+describe('rounding a row', () => {
+  it('moves each cell by less than one unit, and keeps the sum at zero and the cost large enough', () => {
+    fc.assert(
+      fc.property(
+        fc.array(fc.integer({ min: -5000, max: 5000 }), { maxLength: 11 }),
+        (some) => {
+          const cells = [...some, 0 - sumOf(some)];
+          const lent = (amounts) =>
+            sumOf(amounts.filter((amount) => amount > 0));
+          const rounded = roundRow(row(lent(cells), cells), 100);
+          expect(sumOf(rounded.cells)).toBe(0);
+          expect(rounded.costMinor).toBeGreaterThanOrEqual(lent(rounded.cells));
+          rounded.cells.forEach((cell, column) =>
+            expect(Math.abs(cell * 100 - cells[column])).toBeLessThan(100),
+          );
         },
       ),
       SEEDED,

@@ -99,7 +99,7 @@ export function bookingsOf(
 /** The most entries that `bookingsOf` makes of a row. */
 export function mostEntriesOf({ isPayment, cells }: Row): number {
   return isPayment
-    ? cells.filter(Boolean).length - 1
+    ? Math.max(cells.filter(Boolean).length - 1, 0)
     : cells.filter((cell) => cell > 0).length;
 }
 

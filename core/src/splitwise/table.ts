@@ -37,7 +37,7 @@ function findLayout(text: string): Pick<Table, 'delimiter' | 'layout'> {
   );
 }
 
-function refuseOver(count: number, limit: number, what: string): void {
+export function refuseOver(count: number, limit: number, what: string): void {
   if (count > limit) {
     throw new RuleError(
       'tooLarge',

@@ -76,7 +76,7 @@ export function PeoplePanel({
                 size={20}
                 tone="accentText"
               />
-              <Text tone="accentText" bold style={{ minWidth: 0 }}>
+              <Text tone="accentText" bold>
                 {userId ? nameOf(userId) : NOT_HERE}
               </Text>
               <Icon name="menu-down" size={20} tone="accentText" />

@@ -124,7 +124,20 @@ function FileCheck({ file }: { file: Upload }): ReactNode {
       gap={0}
       ListHeaderComponent={
         <Column style={{ marginBottom: SPACE.page }}>
-          <SummaryPanel fileName={file.name} preview={preview} />
+          <SummaryPanel
+            fileName={file.name}
+            preview={preview}
+            isRounding={spelling.fractions === 'round'}
+            onRounding={
+              importing.isPending
+                ? undefined
+                : (isOn) =>
+                    setSpelling({
+                      ...spelling,
+                      fractions: isOn ? 'round' : undefined,
+                    })
+            }
+          />
           <PeoplePanel
             people={preview.people}
             matches={

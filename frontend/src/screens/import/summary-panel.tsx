@@ -1,7 +1,15 @@
 import { countOf, formatDay, type ImportPreview } from '@flatmate/core';
 import type { ReactNode } from 'react';
 import { useFlat, useToday } from '../../api/flat';
-import { Card, Icon, Note, Panel, Row, Text } from '../../components';
+import {
+  Card,
+  Icon,
+  Note,
+  Panel,
+  Row,
+  SwitchRow,
+  Text,
+} from '../../components';
 import { FigureRow } from '../expenses/figures';
 
 const TOTALS_VERDICTS = {
@@ -38,13 +46,20 @@ function TotalsCheck({ totals, problems }: ImportPreview): ReactNode {
   );
 }
 
+interface SummaryPanelProps {
+  fileName: string;
+  preview: ImportPreview;
+  isRounding: boolean;
+  /** Without it the choice cannot be changed. */
+  onRounding?: (isRounding: boolean) => void;
+}
+
 export function SummaryPanel({
   fileName,
   preview,
-}: {
-  fileName: string;
-  preview: ImportPreview;
-}): ReactNode {
+  isRounding,
+  onRounding,
+}: SummaryPanelProps): ReactNode {
   const today = useToday();
   const { currency } = useFlat();
   const { rows, dates, problems, lookalikeRows } = preview;
@@ -64,6 +79,17 @@ export function SummaryPanel({
           <FigureRow key={label} label={label} amount={String(count)} />
         ))}
       </Card>
+      {(isRounding || problems.some(({ kind }) => kind === 'fraction')) && (
+        <Card>
+          <SwitchRow
+            label={`Round to whole ${currency}`}
+            hint="Some rows have decimals, and are otherwise left out. Balances may then differ a little from Splitwise’s."
+            value={isRounding}
+            disabled={!onRounding}
+            onChange={(value) => onRounding?.(value)}
+          />
+        </Card>
+      )}
       <TotalsCheck {...preview} />
       {!dates && problems.some(({ kind }) => kind === 'currency') && (
         <Note
