@@ -17,6 +17,13 @@ export default defineConfig({
       },
       {
         extends: true,
+        test: {
+          name: 'offline',
+          include: ['frontend/src/offline/**/*.spec.ts'],
+        },
+      },
+      {
+        extends: true,
         test: { name: 'system', include: ['backend/system/*.spec.ts'] },
       },
     ],

@@ -1,5 +1,5 @@
 const SHIPPED_AS_MODULES =
-  '.*react-native|.*expo|@react-navigation|standard-navigation|temporal-|uuid|@hookform';
+  '.*react-native|.*expo|@react-navigation|standard-navigation|temporal-|uuid|@hookform|country-to-currency';
 
 function project(platform) {
   const { watchPlugins, ...preset } = require(
@@ -18,6 +18,9 @@ function project(platform) {
     ],
     moduleNameMapper: {
       ...preset.moduleNameMapper,
+      // As Metro does: the prebuilt copies lose their worklets.
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
       '^react-native-draggable-flatlist$':
         'react-native-draggable-flatlist/src/index.tsx',
     },

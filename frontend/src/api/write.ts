@@ -38,14 +38,14 @@ async function writeOnline<Answer>(
   syncsAfter: boolean,
 ): Promise<Answer> {
   const client = openFlat.get()?.client;
+  // What was tapped first reaches the server first.
+  await client?.flush();
   if (client?.syncer.connection.get() === 'offline') {
     void client.syncer.sync();
     showError(OFFLINE_MESSAGE);
     throw new ApiError('unreachable', { message: OFFLINE_MESSAGE });
   }
   try {
-    // What was tapped first reaches the server first.
-    await client?.flush();
     const answer = await send<Answer>(call);
     if (syncsAfter) await client?.syncer.sync();
     return answer;

@@ -13,11 +13,6 @@ jest.mock('../api/live-channel', () => ({
   onLivePush: jest.fn(),
   openLiveChannel: () => () => {},
 }));
-jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
-jest.mock('expo-background-task', () => ({
-  registerTaskAsync: jest.fn(async () => {}),
-  BackgroundTaskResult: { Success: 1, Failed: 2 },
-}));
 
 const fireAt = '2027-02-01T09:00:00.000Z';
 const now = new Date('2027-01-04T10:00:00Z');

@@ -21,7 +21,7 @@ jest.mock('expo-secure-store', () => {
   };
 });
 jest.mock('expo-constants', () => ({
-  ...jest.requireActual('expo-constants'),
+  ExecutionEnvironment: { Bare: 'bare' },
   __esModule: true,
   default: {
     executionEnvironment: 'bare',
@@ -32,3 +32,13 @@ jest.mock(
   'expo-notifications',
   () => require('./phone-notifications').expoNotifications,
 );
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: () => null,
+  DateTimePickerAndroid: { open() {} },
+}));
+jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
+jest.mock('expo-background-task', () => ({
+  BackgroundTaskResult: { Success: 1, Failed: 2 },
+  registerTaskAsync: jest.fn(async () => {}),
+}));

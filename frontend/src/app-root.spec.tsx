@@ -1,0 +1,193 @@
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import DateTimePicker, {
+  DateTimePickerAndroid,
+} from '@react-native-community/datetimepicker';
+import {
+  act,
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
+import * as SecureStore from 'expo-secure-store';
+import { BackHandler, Linking, Platform } from 'react-native';
+import { signIn } from './api/auth';
+import { followSession, openFlat, startFromCache } from './api/open-flat';
+import { queryClient } from './api/query-client';
+import { currentSession, endSession } from './api/session';
+import { App } from './app-root';
+import { FLAT_ROUTES } from './navigation/flat-routes';
+
+// React Native's own networking does not run under Jest.
+jest.mock('axios', () =>
+  jest.requireActual('../node_modules/axios/dist/node/axios.cjs'),
+);
+jest.mock('socket.io-client', () => ({
+  io: () => ({ active: true, on() {}, close() {} }),
+}));
+
+const PATIENTLY = { timeout: 30_000 };
+let server, flat;
+const backHandlers = [];
+const complaints = [];
+
+beforeAll(async () => {
+  server = fork(`${__dirname}/testing/lived-in-server.mts`, {
+    execArgv: ['--import', 'tsx'],
+  });
+  const exit = once(server, 'exit').then(() =>
+    Promise.reject(new Error('The server did not start')),
+  );
+  [flat] = await Promise.race([once(server, 'message'), exit]);
+  queryClient.setDefaultOptions({
+    queries: { ...queryClient.getDefaultOptions().queries, gcTime: Infinity },
+    mutations: {
+      ...queryClient.getDefaultOptions().mutations,
+      gcTime: Infinity,
+    },
+  });
+  await startFromCache();
+});
+
+beforeEach(() => {
+  jest
+    .spyOn(BackHandler, 'addEventListener')
+    .mockImplementation((_event, handler) => {
+      backHandlers.push(handler);
+      return {
+        remove: () => backHandlers.splice(backHandlers.indexOf(handler), 1),
+      };
+    });
+  // Syncs land whenever the server answers; any other complaint from React fails the test.
+  jest.spyOn(console, 'error').mockImplementation((...words) => {
+    if (!/act\(/.test(words[0])) complaints.push(words.join(' '));
+  });
+});
+
+afterEach(() => expect(complaints.splice(0)).toEqual([]));
+
+afterAll(async () => {
+  await endSession();
+  await followSession();
+  server.disconnect();
+});
+
+const find = (text) => screen.findAllByText(text, {}, PATIENTLY);
+const press = async (role, name) =>
+  fireEvent.press(await screen.findByRole(role, { name }, PATIENTLY));
+const type = (label, text) =>
+  fireEvent.changeText(screen.getByLabelText(label), text);
+const pressBack = () =>
+  act(async () => void backHandlers.findLast((handler) => handler()));
+
+function launch(path = '') {
+  Linking.getInitialURL.mockResolvedValue(`flatmate://${path}`);
+  render(<App />);
+}
+
+describe('before there is a flat', () => {
+  test('an invite link leads through sign-up to Flat setup, with the token in the keychain', async () => {
+    launch('join/abc234');
+    await find(/You have been invited/);
+    type('Your name', 'Dev');
+    type('E-mail', 'dev@example.com');
+    type('Password', flat.password);
+    type('Server address', flat.serverUrl);
+    await press('button', 'Create account');
+
+    expect(
+      (await screen.findByLabelText('Invite code', {}, PATIENTLY)).props.value,
+    ).toBe('ABC234');
+    const { token } = currentSession();
+    expect(await SecureStore.getItemAsync('session-token')).toBe(token);
+    expect(
+      JSON.stringify(
+        await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()),
+      ),
+    ).not.toContain(token);
+  });
+});
+
+describe('in a flat', () => {
+  beforeAll(async () => {
+    const { serverUrl, email, password } = flat;
+    await signIn({ serverUrl, email, password });
+    await followSession();
+    await openFlat.get().client.syncer.sync();
+  });
+
+  test.each([
+    ['home', ['Elm St', 'Bins', /6\.66/, 'Bin night', 'New sofa?']],
+    ['chores', ['Bins', /Every week/]],
+    ['expenses', ['Pizza', /6\.66/]],
+    ['shopping', ['Milk']],
+    ['polls', ['New sofa?']],
+    ['profile', [/Level 1/, 'Ben']],
+    ['settings', ['3 members', 'Ana (you)']],
+  ])('%s shows the flat', async (path, contents) => {
+    launch(path);
+    for (const content of contents) await find(content);
+  });
+
+  test.each(Object.entries(FLAT_ROUTES).slice(1))(
+    '%s opens from its link',
+    async (_name, { path, title }) => {
+      launch(
+        path
+          .replace(/\/:\w+\?/g, '')
+          .replace(/:(\w+)/g, (_match, param) => flat.ids[param]),
+      );
+      await screen.findByRole('button', { name: 'Back' }, PATIENTLY);
+      if (typeof title === 'string') await find(title);
+      await waitFor(
+        () => expect(screen.queryAllByLabelText('Loading').length).toBe(0),
+        PATIENTLY,
+      );
+      expect(screen.queryAllByText('Try again').length).toBe(0);
+    },
+  );
+
+  test('tabs count what needs me', async () => {
+    launch();
+    await screen.findByRole('tab', { name: 'Chores, 1 due' }, PATIENTLY);
+    await screen.findByRole('tab', { name: 'Polls, 1 awaiting your vote' });
+  });
+
+  test('the back button closes a sheet, then asks before a draft is lost', async () => {
+    launch('expenses/new');
+    fireEvent.changeText(
+      await screen.findByLabelText('Description', {}, PATIENTLY),
+      'Soap',
+    );
+    await press('button', /^Paid by/);
+    await screen.findByRole('button', { name: 'Close' });
+    await pressBack();
+    expect(screen.queryByRole('button', { name: 'Close' })).toBeNull();
+
+    await pressBack();
+    await press('button', 'Keep editing');
+    expect(screen.getByLabelText('Description').props.value).toBe('Soap');
+    await pressBack();
+    await press('button', 'Discard');
+    await screen.findByRole('tab', { name: 'Home' }, PATIENTLY);
+  });
+
+  test('the system’s date picker sets the day that it shows', async () => {
+    const openOnAndroid = jest
+      .spyOn(DateTimePickerAndroid, 'open')
+      .mockImplementation(() => {});
+    launch('expenses/new');
+    await press('button', /^Date/);
+    const picker =
+      Platform.OS === 'android'
+        ? openOnAndroid.mock.calls[0][0]
+        : screen.UNSAFE_getByType(DateTimePicker).props;
+    await act(async () =>
+      picker.onValueChange({}, new Date(2021, 7, 1, 23, 30)),
+    );
+    if (Platform.OS === 'ios') await press('button', 'Done');
+    await screen.findByRole('button', { name: 'Date: Sun 1 Aug 2021' });
+  });
+});

@@ -1,0 +1,327 @@
+import { randomUUID } from 'node:crypto';
+import { PASSWORD, startTestServer } from '@flatmate/backend/testing';
+import {
+  afterAll,
+  afterEach,
+  beforeAll,
+  beforeEach,
+  describe,
+  expect,
+  test,
+} from 'vitest';
+import { Phone } from './testing/phone';
+import { Timeline } from './testing/timeline';
+
+const SECOND = 1_000;
+const DAY = 86_400 * SECOND;
+const timeline = new Timeline();
+let server, ana, ben, phone;
+
+beforeAll(
+  async () => void (server = await startTestServer({ clock: timeline })),
+);
+afterAll(() => server.close());
+beforeEach(async () => {
+  [ana, ben] = (await server.createFlat(['Ana', 'Ben'])).members;
+  phone = new Phone(timeline, ben);
+  await phone.open();
+  await timeline.pass(SECOND);
+});
+afterEach(() => phone.kill());
+
+async function add(name) {
+  const id = randomUUID();
+  return {
+    itemId: id,
+    ...(await phone.client.enqueue('addItem', { id, name })),
+  };
+}
+const tick = (id) =>
+  phone.client.enqueue('tickItem', {
+    id,
+    tappedAt: timeline.now().toISOString(),
+  });
+const listOf = ({ shopping }) =>
+  shopping.map(({ name, boughtBy }) => (boughtBy ? `${name} ✓` : name));
+const connection = () => phone.client.syncer.connection.get();
+const xpOfBen = async () => (await ana.sync()).members[1].xp;
+
+/** The next writes meet these fates; later ones, and syncs, go through. */
+function nextWritesMeet(...fates) {
+  phone.fateOf = ({ method }) => (method && fates.shift()) || {};
+}
+
+async function goOffline() {
+  phone.isAirplaneMode = true;
+  await timeline.pass(4 * SECOND);
+}
+
+async function listedByAna(name) {
+  const item = await ana.post('/shopping', { name });
+  await timeline.pass(4 * SECOND);
+  return item;
+}
+
+async function expectSettledOn(list) {
+  await timeline.pass(120 * SECOND);
+  const onServer = await ben.sync();
+  expect(listOf(onServer)).toEqual(list);
+  expect(phone.view).toEqual(onServer);
+  expect(phone.client.queue.actions.get()).toEqual([]);
+}
+
+describe('the queue', () => {
+  test('shows offline changes at once, keeps them through a restart, and replays them in order', async () => {
+    await goOffline();
+    const eggs = await add('Eggs');
+    await tick(eggs.itemId);
+    await add('Rice');
+    await phone.restart();
+    expect(listOf(phone.view)).toEqual(['Eggs ✓', 'Rice']);
+    expect(listOf(await ana.sync())).toEqual([]);
+
+    phone.isAirplaneMode = false;
+    await expectSettledOn(['Eggs ✓', 'Rice']);
+    expect(phone.writes).toHaveLength(3);
+  });
+
+  test.each([
+    ['a lost answer', { answerDelay: Infinity }],
+    ['a dropped request', { arrivals: [] }],
+    ['a request that arrives after its retry', { arrivals: [60 * SECOND] }],
+    ['a repeated request', { arrivals: [10, 50 * SECOND] }],
+    ...[408, 429, 500, 503].map((failure) => [`a ${failure}`, { failure }]),
+  ])('loses and doubles nothing through %s', async (_name, fate) => {
+    const milk = await listedByAna('Milk');
+    const tea = await listedByAna('Tea');
+    nextWritesMeet(fate, fate, {}, fate);
+    await tick(milk.id);
+    await phone.client.enqueue('untickItem', { id: milk.id });
+    await tick(tea.id);
+    await expectSettledOn(['Milk', 'Tea ✓']);
+    expect(await xpOfBen()).toBe(2);
+    expect(phone.refusals).toEqual([]);
+  });
+
+  test('backs off from 1 second to 1 minute, with one key', async () => {
+    nextWritesMeet(...Array(8).fill({ failure: 500 }));
+    await add('Eggs');
+    await timeline.pass(200 * SECOND);
+    const { writes } = phone;
+    const waits = writes
+      .slice(1)
+      .map(({ sentAt }, index) => (sentAt - writes[index].sentAt) / SECOND);
+    expect(waits).toEqual([1, 2, 4, 8, 16, 32, 60, 60]);
+    expect(
+      new Set(writes.map(({ idempotencyKey }) => idempotencyKey)).size,
+    ).toBe(1);
+  });
+
+  test.each([5, 15, 25, 35, 45, 55, 65])(
+    'survives a restart %i ms into a replay',
+    async (moment) => {
+      await goOffline();
+      const eggs = await add('Eggs');
+      await tick(eggs.itemId);
+      await add('Rice');
+      phone.isAirplaneMode = false;
+      await phone.restart();
+      await timeline.pass(20 + moment);
+      phone.isAirplaneMode = true;
+      await phone.restart();
+      expect(listOf(phone.view)).toEqual(['Eggs ✓', 'Rice']);
+
+      phone.isAirplaneMode = false;
+      await expectSettledOn(['Eggs ✓', 'Rice']);
+      expect(await xpOfBen()).toBe(2);
+    },
+  );
+
+  test('never flickers a tick back, even when an older sync lands after its answer', async () => {
+    const milk = await listedByAna('Milk');
+    await ana.post('/shopping', { name: 'Tea' });
+    phone.fateOf = ({ method }) =>
+      method ? { arrivals: [50] } : { answerDelay: 500 };
+    void phone.client.syncer.sync();
+    await tick(milk.id);
+    const shown = new Set();
+    phone.client.view.subscribe(() => shown.add(listOf(phone.view)[0]));
+    await expectSettledOn(['Milk ✓', 'Tea']);
+    expect([...shown]).toEqual(['Milk ✓']);
+  });
+
+  test('drops a refused action with its message, and goes on', async () => {
+    const milk = await listedByAna('Milk');
+    await goOffline();
+    const refused = await tick(milk.id);
+    await add('Rice');
+    await ana.delete(`/shopping/${milk.id}`);
+    phone.isAirplaneMode = false;
+    await expectSettledOn(['Rice']);
+    expect(phone.refusals).toEqual(['“Milk” is no longer on the list']);
+    expect(await refused.answer).toBeNull();
+  });
+
+  test('tells who was first when a tick loses', async () => {
+    const milk = await listedByAna('Milk');
+    await goOffline();
+    await tick(milk.id);
+    await ana.post(`/shopping/${milk.id}/bought`);
+    phone.isAirplaneMode = false;
+    await expectSettledOn(['Milk ✓']);
+    expect(phone.view.shopping[0].boughtBy).toBe(ana.id);
+    expect(phone.notices).toEqual([expect.stringContaining('Ana')]);
+  });
+
+  test('counts three turns done offline over three days', async () => {
+    const dueAt = timeline.now().toISOString();
+    await ana.post('/chores', {
+      title: 'Bins',
+      frequency: 'daily',
+      dueAt,
+      rotation: [ben.id, ana.id],
+    });
+    await timeline.pass(4 * SECOND);
+    phone.isAirplaneMode = true;
+    for (let day = 0; day < 3; day++) {
+      await phone.complete(phone.view.chores[0]);
+      await phone.kill();
+      await timeline.pass(DAY);
+      await phone.open();
+    }
+    const shownOffline = phone.view.chores[0];
+    phone.isAirplaneMode = false;
+    await expectSettledOn([]);
+    expect(phone.view.chores[0]).toMatchObject({
+      turn: 3,
+      assigneeId: ana.id,
+      dueDay: shownOffline.dueDay,
+    });
+    expect(await xpOfBen()).toBe(30);
+  });
+
+  test('holds through an expired session until the same user signs in', async () => {
+    await ben.post('/auth/logout');
+    await add('Eggs');
+    await timeline.pass(60 * SECOND);
+    expect(phone.endings).toEqual(['session']);
+    expect(phone.writes).toHaveLength(1);
+
+    const sameDevice = Object.assign(new Phone(timeline, ana), {
+      storage: phone.storage,
+    });
+    await sameDevice.open();
+    await timeline.pass(10 * SECOND);
+    expect(listOf(sameDevice.view)).toEqual([]);
+    await sameDevice.kill();
+
+    ben.token = (
+      await server.stranger.post('/auth/login', {
+        email: ben.email,
+        password: PASSWORD,
+      })
+    ).token;
+    await phone.open();
+    await expectSettledOn(['Eggs']);
+  });
+
+  test('takes back an action only while the server cannot have it', async () => {
+    nextWritesMeet({ answerDelay: Infinity });
+    const sent = await add('Eggs');
+    const unsent = await add('Rice');
+    await timeline.pass(SECOND);
+    expect(await phone.client.unqueue(sent.id)).toBe(false);
+    expect(await phone.client.unqueue(unsent.id)).toBe(true);
+    expect(listOf(phone.view)).toEqual(['Eggs']);
+    await expectSettledOn(['Eggs']);
+  });
+
+  test('shows nothing that it could not store', async () => {
+    phone.storage.refuses = () => true;
+    await expect(add('Eggs')).rejects.toThrow('The disk is full');
+    expect(listOf(phone.view)).toEqual([]);
+  });
+
+  test('sends nothing into a flat that was joined elsewhere meanwhile', async () => {
+    await goOffline();
+    await add('Eggs');
+    await ben.leave();
+    await ben.post('/flats', { name: 'Oak Rd', currency: 'EUR' });
+    phone.isAirplaneMode = false;
+    await timeline.pass(10 * SECOND);
+    expect(phone.endings).toEqual(['membership']);
+    expect(phone.writes).toEqual([]);
+  });
+});
+
+describe('sync', () => {
+  test('takes a weak signal as offline, keeping the list and queueing ticks', async () => {
+    const milk = await listedByAna('Milk');
+    phone.fateOf = () => ({ arrivals: [] });
+    await timeline.pass(20 * SECOND);
+    expect(connection()).toBe('offline');
+    await tick(milk.id);
+    expect(listOf(phone.view)).toEqual(['Milk ✓']);
+    phone.fateOf = () => ({});
+    await expectSettledOn(['Milk ✓']);
+    expect(connection()).toBe('polling');
+  });
+
+  test('polls every 3 seconds only while the live channel is down', async () => {
+    let syncCount = 0;
+    phone.onAccepted = () => syncCount++;
+    await timeline.pass(30 * SECOND);
+    expect(syncCount).toBe(10);
+    phone.client.syncer.setLive(true);
+    await timeline.pass(SECOND);
+    syncCount = 0;
+    await timeline.pass(30 * SECOND);
+    expect([syncCount, connection()]).toEqual([0, 'live']);
+  });
+
+  test('catches a change announced while a slow answer is on its way', async () => {
+    phone.fateOf = () => ({ answerDelay: 2 * SECOND });
+    phone.client.syncer.setLive(true);
+    await timeline.pass(SECOND);
+    await ana.post('/shopping', { name: 'Milk' });
+    phone.client.syncer.noteRevision((await ana.sync()).revision);
+    await expectSettledOn(['Milk']);
+  });
+
+  test('keeps unchanged rows and sections as the same objects', async () => {
+    await listedByAna('Milk');
+    const tea = await listedByAna('Tea');
+    const before = phone.view;
+    await ana.delete(`/shopping/${before.shopping[0].id}`);
+    await timeline.pass(4 * SECOND);
+    expect(phone.view.shopping).toEqual([tea]);
+    expect(phone.view.shopping[0]).toBe(before.shopping[1]);
+    expect(phone.view.members).toBe(before.members);
+  });
+
+  test('follows a server whose revision is behind the cache', async () => {
+    await phone.kill();
+    for (const key of await phone.storage.getAllKeys()) {
+      if (key.endsWith('|cache'))
+        await phone.storage.setItem(
+          key,
+          '{"format":1,"revision":1800000000000}',
+        );
+      if (key.endsWith('|shopping'))
+        await phone.storage.setItem(key, '[{"id":"1","name":"Lost"}]');
+    }
+    await phone.open();
+    expect(listOf(phone.view)).toEqual(['Lost']);
+    await expectSettledOn([]);
+  });
+
+  test('fetches a section again after it could not be stored', async () => {
+    phone.storage.refuses = (key) => key.endsWith('|shopping');
+    await listedByAna('Milk');
+    await ana.patch(`/flats/${ana.flatId}`, { name: 'Oak Rd' });
+    await timeline.pass(4 * SECOND);
+    phone.storage.refuses = () => false;
+    await phone.restart();
+    await expectSettledOn(['Milk']);
+  });
+});
