@@ -29,8 +29,9 @@ const useStyles = makeStyles((colors) => ({
   label: { fontSize: 11 },
   badge: {
     position: 'absolute',
-    top: -4,
-    right: 0,
+    top: 4,
+    left: '50%',
+    marginLeft: 6,
     minWidth: 18,
     padding: 1,
     paddingHorizontal: 4,
@@ -82,19 +83,6 @@ export function TabBar({
                 size={22}
                 tone={isActive ? 'onFill' : 'text'}
               />
-              {count > 0 && (
-                <View style={styles.badge}>
-                  <Text
-                    variant="caption"
-                    tone="onFill"
-                    bold
-                    centered
-                    allowFontScaling={false}
-                  >
-                    {count > 99 ? '99+' : count}
-                  </Text>
-                </View>
-              )}
             </View>
             {/* Six labels leave no room to grow; a long press enlarges one on iOS. */}
             <Text
@@ -105,6 +93,20 @@ export function TabBar({
             >
               {name}
             </Text>
+            {/* After the label, in the order of the tab's spoken name. */}
+            {count > 0 && (
+              <View style={styles.badge}>
+                <Text
+                  variant="caption"
+                  tone="onFill"
+                  bold
+                  centered
+                  allowFontScaling={false}
+                >
+                  {count > 99 ? '99+' : count}
+                </Text>
+              </View>
+            )}
           </Touchable>
         );
       })}

@@ -5,7 +5,6 @@ import { shareCsv } from './files';
 
 const mockDisk = new Map();
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-file-system', () => ({
   Paths: { cache: 'file:///cache' },
   File: function (...parts) {

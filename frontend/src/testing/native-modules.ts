@@ -42,3 +42,4 @@ jest.mock('expo-background-task', () => ({
   BackgroundTaskResult: { Success: 1, Failed: 2 },
   registerTaskAsync: jest.fn(async () => {}),
 }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
