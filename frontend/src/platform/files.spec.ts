@@ -4,7 +4,6 @@ import { pickFile } from './file-picker';
 import { shareCsv } from './files';
 
 const mockDisk = new Map();
-jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-file-system', () => ({
   Paths: { cache: 'file:///cache' },
   File: function (...parts) {
