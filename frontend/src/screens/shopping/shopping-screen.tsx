@@ -61,6 +61,19 @@ export function ShoppingScreen(): ReactNode {
     [toBuy, bought, showsBought],
   );
 
+  const header = useMemo(
+    () => (
+      <>
+        <ConnectionStatus />
+        <QuickAdd
+          nameField={nameField}
+          onAdded={() => list.current?.scrollToOffset({ offset: 0 })}
+        />
+      </>
+    ),
+    [],
+  );
+
   function drawRow({
     item: row,
     index,
@@ -98,15 +111,7 @@ export function ShoppingScreen(): ReactNode {
     <ListScreen
       ref={list}
       gap={0}
-      header={
-        <>
-          <ConnectionStatus />
-          <QuickAdd
-            nameField={nameField}
-            onAdded={() => list.current?.scrollToOffset({ offset: 0 })}
-          />
-        </>
-      }
+      header={header}
       data={rows}
       keyExtractor={keyOf}
       renderItem={drawRow}
