@@ -60,11 +60,13 @@ describe('register', () => {
     const token = await pushChannel.register();
     expect(token).toMatch(/^local-/);
     expect(await pushChannel.register()).toBe(token);
+    expect(system.requestPermissionsAsync).not.toHaveBeenCalled();
     phone.isAllowed = false;
     expect(await pushChannel.register()).toBeNull();
   });
 
-  it('creates a channel on Android alone', async () => {
+  it('creates a channel before asking, on Android alone', async () => {
+    phone.isAllowed = false;
     await pushChannel.register();
     expect(system.setNotificationChannelAsync).toHaveBeenCalledTimes(
       Platform.OS === 'android' ? 1 : 0,

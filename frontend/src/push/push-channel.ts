@@ -48,6 +48,8 @@ export const pushChannel: PushChannel = {
   cancel: cancelScheduledNotificationAsync,
 
   async register() {
+    // On Android even a needless request pauses the app, and coming back registers again.
+    if (await isAllowed()) return localToken();
     // Android shows its prompt only to an app that has a channel.
     await createAndroidChannel();
     return (await requestPermissionsAsync()).granted ? localToken() : null;

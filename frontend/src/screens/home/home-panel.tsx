@@ -1,5 +1,13 @@
 import type { ReactNode } from 'react';
-import { Button, Card, Chevron, Panel, type IconName } from '../../components';
+import {
+  Button,
+  Card,
+  Chevron,
+  Panel,
+  Row,
+  Text,
+  type IconName,
+} from '../../components';
 
 interface HomePanelProps<Item> {
   title: string;
@@ -24,17 +32,19 @@ export function HomePanel<Item>({
 }: HomePanelProps<Item>): ReactNode {
   const label = items.length > limit ? `See all ${items.length}` : 'See all';
   return (
-    <Panel
-      title={title}
-      action={
+    <Panel>
+      {/* Unlike a panel's own heading, this wraps, so that large text does not break the title. */}
+      <Row wrap spread gap={0}>
+        <Text variant="heading" role="heading" aria-level={2}>
+          {title}
+        </Text>
         <Button
           kind="text"
           label={label}
           accessibilityLabel={`${label} ${noun}`}
           onPress={onOpen}
         />
-      }
-    >
+      </Row>
       {items.slice(0, limit).map(draw)}
       {items.length === 0 && (
         <Card {...empty} right={<Chevron />} onPress={onOpen} />

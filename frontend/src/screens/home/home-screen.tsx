@@ -21,7 +21,7 @@ function Greeting(): ReactNode {
   const name = useNameOf()(useMyId());
   return (
     <Row wrap spread style={GREETING}>
-      <Text variant="heading">
+      <Text variant="heading" numberOfLines={1}>
         Hi,{' '}
         <Text variant="heading" tone="accentText">
           {name}

@@ -27,13 +27,13 @@ export function Leaderboard(): ReactNode {
   const best = Math.max(...scores, 1);
   return (
     <Panel title="Leaderboard">
-      <SegmentedSwitch
-        label="Period"
-        options={PERIODS}
-        value={period}
-        onChange={setPeriod}
-      />
       <Card>
+        <SegmentedSwitch
+          label="Period"
+          options={PERIODS}
+          value={period}
+          onChange={setPeriod}
+        />
         <Column role="list" aria-label="Leaderboard" gap={16}>
           {ranked.map(({ userId, displayName, level, [period]: score }) => (
             <Row key={userId} role="listitem" gap={12}>
