@@ -203,7 +203,7 @@ test('going away passes the turn on, and the rota shows it', async ({
   await expect(heading(page, 'Every week → Ben')).toBeVisible();
   await expect(text(page, 'Due tomorrow · away')).toBeVisible();
   await button(page, 'Rota').click();
-  await expect(text(page, 'Away Mon 4 Jan – Fri 8 Jan')).toBeVisible();
+  await expect(text(page, '10 XP · Away Mon 4 Jan – Fri 8 Jan')).toBeVisible();
   await expect(text(page, 'Tue (away)')).toBeVisible();
 
   await page.goBack();

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { SegmentedSwitch } from '../../components';
+import { ScreenFrame, SegmentedSwitch } from '../../components';
 import { useAppNavigation } from '../../navigation/hooks';
 import { DoneList } from './done-list';
 import { OpenList } from './open-list';
@@ -14,28 +14,32 @@ export function ChoresScreen(): ReactNode {
   const navigation = useAppNavigation();
   const [filter, setFilter] =
     useState<(typeof FILTERS)[number]['value']>('mine');
-  const frame = {
-    header: (
-      <SegmentedSwitch
-        label="Which chores"
-        options={FILTERS}
-        value={filter}
-        onChange={setFilter}
-      />
-    ),
-    add: {
-      label: 'Add chore',
-      onPress: () => navigation.navigate('ChoreEditor'),
-    },
+  const add = {
+    label: 'Add chore',
+    onPress: () => navigation.navigate('ChoreEditor'),
   };
-  return filter === 'done' ? (
-    <DoneList {...frame} />
-  ) : (
-    <OpenList
-      {...frame}
-      key={filter}
-      onlyMine={filter === 'mine'}
-      onShowAll={() => setFilter('all')}
-    />
+  // The switch stays outside the lists, so that it keeps the focus when they change.
+  return (
+    <ScreenFrame
+      header={
+        <SegmentedSwitch
+          label="Which chores"
+          options={FILTERS}
+          value={filter}
+          onChange={setFilter}
+        />
+      }
+    >
+      {filter === 'done' ? (
+        <DoneList add={add} />
+      ) : (
+        <OpenList
+          key={filter}
+          add={add}
+          onlyMine={filter === 'mine'}
+          onShowAll={() => setFilter('all')}
+        />
+      )}
+    </ScreenFrame>
   );
 }

@@ -17,10 +17,7 @@ import {
   withLateness,
 } from './history';
 
-export function DoneList(frame: {
-  header: ReactNode;
-  add: AddAction;
-}): ReactNode {
+export function DoneList({ add }: { add: AddAction }): ReactNode {
   const navigation = useAppNavigation();
   const { timeZone } = useFlat();
   const today = useToday();
@@ -32,7 +29,7 @@ export function DoneList(frame: {
   };
   return (
     <ListScreen
-      {...frame}
+      add={add}
       gap={0}
       data={entries}
       keyExtractor={historyKey}

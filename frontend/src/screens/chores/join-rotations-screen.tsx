@@ -16,7 +16,7 @@ import {
   showToast,
 } from '../../components';
 import type { ScreenProps } from '../../navigation/types';
-import { describeOrder } from './wording';
+import { summariseRotation } from './wording';
 
 export function JoinRotationsScreen({
   navigation,
@@ -68,7 +68,7 @@ export function JoinRotationsScreen({
       renderItem={({ item }) => (
         <CheckboxCard
           title={item.title}
-          subtitle={describeOrder(item, nameOf)}
+          subtitle={summariseRotation(item)}
           checked={!leftOutIds.includes(item.id)}
           onToggle={() => toggle(item)}
         />

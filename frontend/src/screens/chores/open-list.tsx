@@ -97,7 +97,6 @@ const ChoreRow = memo(function ChoreRow({
 });
 
 interface OpenListProps {
-  header: ReactNode;
   add: AddAction;
   onlyMine: boolean;
   onShowAll: () => void;
@@ -106,7 +105,7 @@ interface OpenListProps {
 export function OpenList({
   onlyMine,
   onShowAll,
-  ...frame
+  add,
 }: OpenListProps): ReactNode {
   const chores = useListedChores();
   const myId = useMyId();
@@ -125,7 +124,7 @@ export function OpenList({
   );
   return (
     <ListScreen
-      {...frame}
+      add={add}
       gap={0}
       data={places}
       initialNumToRender={6}

@@ -89,14 +89,12 @@ function ShareCard({
   const shown = showsAll ? lines : lines.slice(0, LINES_AT_FIRST);
   return (
     <Card
-      left={<Avatar name={share.userId === null ? '?' : name} size={28} />}
+      left={<Avatar name={share.userId === null ? '?' : name} />}
       title={name}
-      subtitle={joinParts(absence && `Away ${describeSpan(absence, today)}`)}
-      right={
-        <Text tone="muted" tabular>
-          {share.xp} XP
-        </Text>
-      }
+      subtitle={joinParts(
+        share.xp > 0 && `${share.xp} XP`,
+        absence && `Away ${describeSpan(absence, today)}`,
+      )}
     >
       {shown.map((turns) => (
         <Row key={turns[0]?.chore.id} spread wrap gap={2}>

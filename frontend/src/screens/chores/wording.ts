@@ -1,6 +1,7 @@
 import {
   countOf,
   daysBetween,
+  describeSchedule,
   formatDay,
   formatRelativeDay,
   type Absence,
@@ -26,6 +27,14 @@ export function holderName(
 
 export function describeOrder({ rotation }: Chore, nameOf: NameOf): string {
   return rotation.map(nameOf).join(' → ');
+}
+
+export function summariseRotation(chore: Chore): string {
+  const { length } = chore.rotation;
+  return joinParts(
+    describeSchedule(chore),
+    `${length} ${length === 1 ? 'person' : 'people'}`,
+  );
 }
 
 export function describeSpan({ from, to }: Absence, today: Day): string {

@@ -15,7 +15,7 @@ import {
   Row,
   Select,
 } from '../../../components';
-import { describeOrder } from '../wording';
+import { summariseRotation } from '../wording';
 import { firstChosenDay, setValues, type ChoreForm } from './chore-form';
 
 const PERIODS = { daily: 'days', weekly: 'weeks', monthly: 'months' };
@@ -110,7 +110,7 @@ function RotationFields({ form, chore }: MoreFieldsProps): ReactNode {
             ...models.map((model) => ({
               value: model.id,
               label: model.title,
-              detail: describeOrder(model, nameOf),
+              detail: summariseRotation(model),
             })),
           ]}
           value={keepsLink ? (companion?.id ?? null) : sameRotationAs}
