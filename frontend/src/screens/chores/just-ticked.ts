@@ -1,36 +1,35 @@
 import type { Chore } from '@flatmate/core';
-import { useMemo, useSyncExternalStore } from 'react';
+import { useState, useSyncExternalStore } from 'react';
 import { useSection } from '../../api/flat';
-import { useStore } from '../../api/use-store';
 import { createStore } from '../../offline/store';
 
 const LINGER_MS = 600;
-const justTicked = createStore<Chore[]>([]);
+const tickedIds = createStore<string[]>([]);
+let release: ReturnType<typeof setTimeout> | undefined;
 
-/** Keeps a card in place for a moment, so that its tick is seen and a double tap cannot hit the next one. */
-export function linger(chore: Chore): void {
-  justTicked.set([...justTicked.get(), chore]);
-  setTimeout(
-    () => justTicked.set(justTicked.get().filter((each) => each !== chore)),
-    LINGER_MS,
-  );
+/** Holds lists still for a moment, so that the tick is seen and a double tap cannot hit the next card. */
+export function linger({ id }: Chore): void {
+  tickedIds.set([...tickedIds.get(), id]);
+  clearTimeout(release);
+  release = setTimeout(() => tickedIds.set([]), LINGER_MS);
 }
 
 export function isLingering({ id }: Chore): boolean {
-  return justTicked.get().some((each) => each.id === id);
+  return tickedIds.get().includes(id);
 }
 
 export function useIsLingering(chore: Chore): boolean {
-  return useSyncExternalStore(justTicked.subscribe, () => isLingering(chore));
+  return useSyncExternalStore(tickedIds.subscribe, () => isLingering(chore));
 }
 
-/** The flat's chores for a list of `ChoreCard`s: one that was just ticked still shows as it was. */
+/** The flat's chores for a list of cards: just after a tick, as they were before it. */
 export function useListedChores(): Chore[] {
   const chores = useSection('chores');
-  const ticked = useStore(justTicked);
-  return useMemo(
-    () =>
-      chores.map((chore) => ticked.find(({ id }) => id === chore.id) ?? chore),
-    [chores, ticked],
+  const isHeld = useSyncExternalStore(
+    tickedIds.subscribe,
+    () => tickedIds.get().length > 0,
   );
+  const [listed, setListed] = useState(chores);
+  if (!isHeld && listed !== chores) setListed(chores);
+  return isHeld ? listed : chores;
 }

@@ -127,7 +127,8 @@ export function OpenList({
       add={add}
       gap={0}
       data={places}
-      initialNumToRender={6}
+      initialNumToRender={5}
+      windowSize={3}
       keyExtractor={({ chore }) => chore.id}
       renderItem={({ item }) => <ChoreRow {...item} {...shared} />}
       ListHeaderComponent={<Shortcuts />}

@@ -1,0 +1,49 @@
+import { createChore, householdOf } from '@flatmate/core';
+import { expect, it } from 'vitest';
+import { completeChore } from './chores';
+
+const flat = { timeZone: 'Europe/London' };
+const members = ['ana', 'ben'].map((userId) => ({
+  userId,
+  status: 'active' as const,
+  away: null,
+  xp: 190,
+  xpThisMonth: 0,
+  level: 2,
+  choresCompleted: 0,
+}));
+const chores = ['bins', 'hall'].map((id) =>
+  createChore(
+    {
+      title: id,
+      xpValue: 10,
+      frequency: 'daily',
+      dueDay: '2027-01-04',
+      rotation: ['ana', 'ben'],
+    },
+    { id, flatId: 'flat', createdBy: 'ana' },
+    householdOf(flat, members),
+  ),
+);
+const snapshot: any = { flat, members, chores };
+const tap = { choreId: 'bins', turn: 0, completedAt: '2027-01-04T10:00:00Z' };
+
+it('shows the next turn and the XP, and leaves other rows alone', () => {
+  const shown = completeChore.apply(snapshot, tap, 'ana');
+  expect(shown.chores[0]).toMatchObject({
+    assigneeId: 'ben',
+    dueDay: '2027-01-05',
+  });
+  expect(shown.members[0]).toMatchObject({ xp: 200, level: 3 });
+  expect(shown.chores[1]).toBe(chores[1]);
+  expect(shown.members[1]).toBe(members[1]);
+});
+
+it('changes nothing when the turn is over, the chore is gone or the tap is a repeat', () => {
+  const shown = completeChore.apply(snapshot, tap, 'ana');
+  for (const change of [{}, { choreId: 'gone' }, { turn: 1 }]) {
+    expect(completeChore.apply(shown, { ...tap, ...change }, 'ana')).toBe(
+      shown,
+    );
+  }
+});
