@@ -11,6 +11,7 @@ import { newId } from '../platform/new-id';
 import { createSend } from './http';
 import { openLiveChannel } from './live-channel';
 import { queryClient } from './query-client';
+import { reportFromQueue } from './queue-report';
 import { request } from './request';
 import {
   currentServerUrl,
@@ -50,8 +51,7 @@ function createClient(scope: FlatScope, token: string): FlatClient {
     send: createSend(scope.serverUrl, token),
     schedule: scheduleInRealTime,
     newId,
-    onNotice: showToast,
-    onRefused: showError,
+    onNotice: reportFromQueue,
     onSectionsChanged: (names) =>
       names.forEach(
         (name) => void queryClient.invalidateQueries({ queryKey: [name] }),

@@ -5,7 +5,7 @@ import { createStore } from '../offline/store';
 import { SPACE } from '../theme';
 import { Button } from './button';
 import { Row } from './layout';
-import { Overlay } from './overlay';
+import { AS_TALL_AS_CONTENT, Overlay } from './overlay';
 import { Text } from './text';
 
 export interface Question {
@@ -50,7 +50,10 @@ export function ConfirmHost(): ReactNode {
   } = question;
   return (
     <Overlay label={title} placement="dialog" onClose={() => answer(false)}>
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView
+        style={AS_TALL_AS_CONTENT}
+        contentContainerStyle={styles.content}
+      >
         <Text variant="heading" role="heading" aria-level={2}>
           {title}
         </Text>

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { SPACE } from '../theme';
 import { IconButton } from './button';
 import { Icon, type IconName } from './icon';
-import { Overlay } from './overlay';
+import { AS_TALL_AS_CONTENT, Overlay } from './overlay';
 import { Sheet } from './sheet';
 import { Text } from './text';
 import { Touchable } from './touchable';
@@ -45,6 +45,7 @@ export function OverflowMenu({
   const close = (): void => setOpen(false);
   const list = isOpen && (
     <ScrollView
+      style={AS_TALL_AS_CONTENT}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.list}
     >

@@ -45,6 +45,9 @@ const useStyles = makeStyles((colors) => ({
   },
 }));
 
+/** For a scroll view in an overlay, which on a phone would otherwise stretch it to full height. */
+export const AS_TALL_AS_CONTENT = { flexGrow: 0 };
+
 export function isOverlayOpen(): boolean {
   return openOverlays.get().length > 0;
 }

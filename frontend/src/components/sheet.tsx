@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { SPACE } from '../theme';
 import { IconButton } from './button';
 import { Row } from './layout';
-import { Overlay } from './overlay';
+import { AS_TALL_AS_CONTENT, Overlay } from './overlay';
 import { Text } from './text';
 
 export interface SheetProps {
@@ -43,6 +43,7 @@ export function Sheet({
       </Row>
       {scrolls ? (
         <ScrollView
+          style={AS_TALL_AS_CONTENT}
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}

@@ -100,7 +100,7 @@ describe('the queue', () => {
     await tick(tea.id);
     await expectSettledOn(['Milk', 'Tea ✓']);
     expect(await xpOfBen()).toBe(2);
-    expect(phone.refusals).toEqual([]);
+    expect(phone.notices).toEqual([]);
   });
 
   test('backs off from 1 second to 1 minute, with one key', async () => {
@@ -158,7 +158,7 @@ describe('the queue', () => {
     await ana.delete(`/shopping/${milk.id}`);
     phone.isAirplaneMode = false;
     await expectSettledOn(['Rice']);
-    expect(phone.refusals).toEqual(['“Milk” is no longer on the list']);
+    expect(phone.notices).toEqual(['“Milk” is no longer on the list']);
     expect(await refused.answer).toBeNull();
   });
 

@@ -25,8 +25,8 @@ export interface FlatClientOptions {
   send: Send;
   schedule: Schedule;
   newId: () => string;
+  /** An action did not count, because it was refused or someone else was first. */
   onNotice: (message: string) => void;
-  onRefused: (message: string) => void;
   onSectionsChanged: (names: SectionName[]) => void;
   /** The client has stopped, with its queue stored. */
   onSessionEnded: () => void;
@@ -82,7 +82,7 @@ export class FlatClient {
       onAccepted: (action, answer) => this.afterAccepted(action, answer),
       onRefused: ({ id }, error) => {
         this.settle(id, null);
-        options.onRefused(error.message);
+        options.onNotice(error.message);
         void this.syncer.sync();
       },
       onFailed: (error) => {

@@ -4,6 +4,7 @@ import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
 import { SPACE } from '../../theme';
 import { CheckMark } from '../card';
 import { Column } from '../layout';
+import { AS_TALL_AS_CONTENT } from '../overlay';
 import type { Option } from '../segmented-switch';
 import { Sheet } from '../sheet';
 import { EmptyState } from '../states';
@@ -89,7 +90,7 @@ function OptionList<Value>({
         keyExtractor={(option) => String(option.value)}
         keyboardShouldPersistTaps="handled"
         initialNumToRender={SEARCHABLE_FROM}
-        style={isSearchable && styles.searchedList}
+        style={[AS_TALL_AS_CONTENT, isSearchable && styles.searchedList]}
         contentContainerStyle={styles.list}
         ListEmptyComponent={
           <EmptyState icon="magnify" hint="Nothing matches." />

@@ -31,7 +31,6 @@ export class Phone {
   onRefused = (_request) => {};
   writes = [];
   notices = [];
-  refusals = [];
   endings = [];
 
   constructor(timeline, member) {
@@ -60,7 +59,6 @@ export class Phone {
       schedule: this.timeline.schedule,
       newId: randomUUID,
       onNotice: (message) => this.notices.push(message),
-      onRefused: (message) => this.refusals.push(message),
       onSectionsChanged: () => {},
       onSessionEnded: () =>
         void this.end('session', (client) => client.storage.forgetSnapshot()),
