@@ -6,6 +6,7 @@ import {
   expectAccessible,
   field,
   openSettings,
+  storedKeys,
   test,
   text,
 } from './support/index.ts';
@@ -208,8 +209,6 @@ test('deleting the account signs out and leaves nothing on the phone', async ({
   await answer(page, 'Delete account');
   await expect(button(page, 'Sign in')).toBeVisible();
   await expect(text(page, /Your session has ended/)).toBeHidden();
-  await expect
-    .poll(() => page.evaluate(() => Object.keys(localStorage)))
-    .toEqual(['account']);
+  await expect.poll(() => storedKeys(page)).toEqual(['account']);
   expect((await ana.sync()).members[1].displayName).toBe('Former flatmate');
 });

@@ -4,6 +4,7 @@ import {
   button,
   expect,
   field,
+  storedKeys,
   test,
   text,
   toast,
@@ -36,13 +37,7 @@ test('signing out warns of unsent changes, and then clears them', async ({
   );
   await answer(page, 'Sign out');
   await expect(button(page, 'Sign in')).toBeVisible();
-  await expect
-    .poll(() =>
-      page.evaluate(() =>
-        Object.keys(localStorage).filter((key) => key.startsWith('flat|')),
-      ),
-    )
-    .toEqual([]);
+  await expect.poll(() => storedKeys(page)).toEqual(['account']);
 });
 
 test('an unsent tick outlives an expired session', async ({

@@ -6,13 +6,12 @@ import {
   field,
   openSettings,
   openTab,
+  storedKeys,
   test,
   text,
   toast,
 } from './support/index.ts';
 
-const storedKeys = (page) =>
-  page.evaluate(() => Object.keys(localStorage).sort());
 const flatSetup = (page) => page.getByRole('radio', { name: 'Create flat' });
 
 test('the admin renames the flat and changes its zone and currency, live', async ({

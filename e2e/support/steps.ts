@@ -35,3 +35,11 @@ export async function choose(
   await page.getByRole('button', { name: `${label}: ` }).click();
   await page.getByRole('dialog').getByRole('radio', { name: option }).click();
 }
+
+/** What the device stores, except the log of shown notifications, which holds only ids and times. */
+export const storedKeys = (page: Page) =>
+  page.evaluate(() =>
+    Object.keys(localStorage)
+      .filter((key) => key !== 'notification-log')
+      .sort(),
+  );

@@ -1,10 +1,8 @@
 import { useMemo } from 'react';
 import { showError } from '../components/toast';
-import type { QueuedAction } from '../offline/action-queue';
 import type { ActionName, AnswerOf, PayloadOf } from '../offline/actions';
 import type { Enqueued } from '../offline/flat-client';
 import { useOpenFlat } from './flat';
-import { useStore } from './use-store';
 
 export interface Queue {
   /** Resolves once the action is stored and shown; with null, after a toast, if it could not be stored. */
@@ -32,9 +30,4 @@ export function useQueue(): Queue {
     }),
     [client],
   );
-}
-
-/** Oldest first, until a sync has confirmed them. */
-export function useQueuedActions(): QueuedAction[] {
-  return useStore(useOpenFlat().client.queue.actions);
 }

@@ -12,7 +12,7 @@ export * from './form/form-screen';
 export * from './form/member-field';
 export * from './form/moment-fields';
 export * from './form/select-field';
-export * from './form/switch-field';
+export * from './form/switch-row';
 export * from './form/text-field';
 export * from './form/use-submit';
 export * from './icon';

@@ -94,7 +94,7 @@ describe('the queue', () => {
   ])('loses and doubles nothing through %s', async (_name, fate) => {
     const milk = await listedByAna('Milk');
     const tea = await listedByAna('Tea');
-    nextWritesMeet(fate, fate, {}, fate);
+    nextWritesMeet(fate, {}, {}, fate);
     await tick(milk.id);
     await phone.client.enqueue('untickItem', { id: milk.id });
     await tick(tea.id);

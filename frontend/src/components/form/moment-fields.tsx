@@ -57,12 +57,3 @@ export function DayField<Values extends FieldValues, Output>({
 }: Binding<Values, Output> & DayProps): ReactNode {
   return <DayPicker {...picker} {...useBound({ control, name })} />;
 }
-
-/** Holds `HH:MM`. */
-export function TimeField<Values extends FieldValues, Output>({
-  control,
-  name,
-  ...picker
-}: Binding<Values, Output> & Labelled): ReactNode {
-  return <TimePicker {...picker} {...useBound({ control, name })} />;
-}

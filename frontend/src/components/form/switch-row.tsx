@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useController, type FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
 import { Switch } from 'react-native-paper';
 import { outOfReach } from '../../platform/out-of-reach';
@@ -7,7 +6,6 @@ import { useColors } from '../../theme';
 import { Column, Row } from '../layout';
 import { Text } from '../text';
 import { Touchable } from '../touchable';
-import type { Binding } from './field-frame';
 
 interface SwitchLabel {
   label: string;
@@ -46,20 +44,5 @@ export function SwitchRow({
         </View>
       </Row>
     </Touchable>
-  );
-}
-
-export function SwitchField<Values extends FieldValues, Output>({
-  control,
-  name,
-  ...row
-}: Binding<Values, Output> & SwitchLabel): ReactNode {
-  const { field } = useController({ control, name });
-  return (
-    <SwitchRow
-      {...row}
-      value={Boolean(field.value)}
-      onChange={field.onChange}
-    />
   );
 }
