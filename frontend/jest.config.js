@@ -18,9 +18,7 @@ function project(platform) {
     ],
     moduleNameMapper: {
       ...preset.moduleNameMapper,
-      // As Metro does: the prebuilt copies lose their worklets.
-      '^react-native-gesture-handler/ReanimatedSwipeable$':
-        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+      // As Metro does: the prebuilt copy loses its worklets.
       '^react-native-draggable-flatlist$':
         'react-native-draggable-flatlist/src/index.tsx',
     },

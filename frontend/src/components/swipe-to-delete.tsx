@@ -1,8 +1,5 @@
-import { useRef, type ReactNode } from 'react';
-import { View } from 'react-native';
-import Swipeable, {
-  type SwipeableMethods,
-} from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { Animated, PanResponder, Platform, View } from 'react-native';
 import { makeStyles, RADIUS, SPACE } from '../theme';
 import { Icon } from './icon';
 import { IsSwipedContext } from './touchable';
@@ -13,44 +10,77 @@ interface SwipeToDeleteProps {
   children: ReactNode;
 }
 
+const START_DISTANCE = 10;
+const DELETE_DISTANCE = 60;
+const OPEN_WIDTH = 74;
+
 const useStyles = makeStyles((colors) => ({
-  // The card's shadow lies outside it.
-  row: { overflow: 'visible' },
+  // Without this a browser takes a sideways touch for its own scrolling.
+  row: Platform.OS === 'web' ? ({ touchAction: 'pan-y' } as object) : {},
   behind: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    width: OPEN_WIDTH - SPACE.page,
+    alignItems: 'center',
     justifyContent: 'center',
-    marginLeft: SPACE.page,
-    paddingHorizontal: SPACE.gap,
     borderRadius: RADIUS.card,
     backgroundColor: colors.dangerFill,
   },
 }));
 
+/** Built on PanResponder: gesture-handler's Swipeable is too slow to mount for each row of a long list. */
 export function SwipeToDelete({
   onDelete,
   children,
 }: SwipeToDeleteProps): ReactNode {
   const styles = useStyles();
-  const row = useRef<SwipeableMethods>(null);
+  const [isOpen, setOpen] = useState(false);
   const isSwiped = useRef(false);
+  const latestOnDelete = useRef(onDelete);
+  useEffect(() => void (latestOnDelete.current = onDelete));
+
+  const [{ offset, panHandlers }] = useState(() => {
+    const offset = new Animated.Value(0);
+    function markSwiped(value: boolean): void {
+      isSwiped.current = value;
+      setOpen(value);
+    }
+    function close(): void {
+      Animated.timing(offset, {
+        toValue: 0,
+        duration: 150,
+        useNativeDriver: false,
+      }).start(({ finished }) => finished && markSwiped(false));
+    }
+    async function release(distance: number): Promise<void> {
+      if (distance >= DELETE_DISTANCE) await latestOnDelete.current();
+      close();
+    }
+    const { panHandlers } = PanResponder.create({
+      onMoveShouldSetPanResponder: (_, { dx, dy }) =>
+        -dx > Math.max(START_DISTANCE, 2 * Math.abs(dy)),
+      onPanResponderGrant: () => markSwiped(true),
+      onPanResponderMove: (_, { dx }) =>
+        offset.setValue(Math.max(-OPEN_WIDTH, Math.min(dx, 0))),
+      onPanResponderTerminationRequest: () => false,
+      onPanResponderRelease: (_, { dx }) => void release(-dx),
+      onPanResponderTerminate: close,
+    });
+    return { offset, panHandlers };
+  });
+
   return (
-    <Swipeable
-      ref={row}
-      containerStyle={styles.row}
-      rightThreshold={60}
-      overshootRight={false}
-      renderRightActions={() => (
+    <View {...panHandlers} style={styles.row}>
+      {isOpen && (
         <View style={styles.behind}>
           <Icon name="trash-can-outline" tone="onFill" />
         </View>
       )}
-      onSwipeableOpenStartDrag={() => (isSwiped.current = true)}
-      onSwipeableClose={() => (isSwiped.current = false)}
-      onSwipeableWillOpen={async () => {
-        await onDelete();
-        row.current?.close();
-      }}
-    >
-      <IsSwipedContext value={isSwiped}>{children}</IsSwipedContext>
-    </Swipeable>
+      <Animated.View style={isOpen && { transform: [{ translateX: offset }] }}>
+        <IsSwipedContext value={isSwiped}>{children}</IsSwipedContext>
+      </Animated.View>
+    </View>
   );
 }
