@@ -51,10 +51,11 @@ program
   .description('save the whole database to one file')
   .action((given?: string) =>
     withDatabase(async ({ database, settings, clock }) => {
-      if ((await readSchemaVersion(database.driver.run)) === 0)
+      if ((await readSchemaVersion(database.driver.run)) === 0) {
         throw new OperatorError(
           'There is no data to back up. Check DATA_DIR or DATABASE_URL.',
         );
+      }
       const file = resolve(
         given ?? backupPath(settings.dataDir, 'manual', clock.now()),
       );

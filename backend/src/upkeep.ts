@@ -14,10 +14,11 @@ export async function tidyUp(
   { thoroughly }: { thoroughly: boolean },
 ): Promise<void> {
   const now = clock.now();
-  if (thoroughly)
+  if (thoroughly) {
     await database.transaction((db) =>
       deleteExpired(db, { now: now.toISOString() }),
     );
+  }
   if (settings.databaseUrl !== undefined) return;
   await checkpoint(database.db);
   if (!thoroughly) return;

@@ -26,8 +26,9 @@ async function openFlatsOf(
   userId: string,
 ): Promise<FlatChange[]> {
   const changes: FlatChange[] = [];
-  for (const { flatId } of await listMembershipsOf(db, { userId }))
+  for (const { flatId } of await listMembershipsOf(db, { userId })) {
     changes.push(await openFlat(flatId));
+  }
   return changes;
 }
 
@@ -49,8 +50,9 @@ export class AccountService {
     return this.writer.asUser(caller, async (write) => {
       const user = await accountOf(write.db, caller);
       if (edit.displayName !== undefined) {
-        for (const change of await openFlatsOf(write, user.id))
+        for (const change of await openFlatsOf(write, user.id)) {
           change.touch('members');
+        }
       }
       await updateUser(write.db, { userId: user.id, ...edit });
       return describeUser(write.db, { ...user, ...edit });
@@ -76,8 +78,9 @@ export class AccountService {
         await eraseAccount(write.db, { userId });
         await endSessionsOf(write.db, { userId });
         for (const change of changes) {
-          if (change.activeMemberIds.includes(userId))
+          if (change.activeMemberIds.includes(userId)) {
             await this.members.moveOut(change, userId);
+          }
           change.touch('members');
           await eraseFlatIfAbandoned(write.db, { flatId: change.flat.id });
         }

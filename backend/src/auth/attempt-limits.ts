@@ -44,11 +44,12 @@ export class AttemptLimits {
       );
     };
     const allow = (count: number): void => {
-      if (count > most)
+      if (count > most) {
         throw new RuleError(
           'tooFast',
           `Too many ${kind}: the limit is ${most} in ${minutes} minutes`,
         );
+      }
     };
     return {
       count: async () => allow(await add(1)),

@@ -60,8 +60,9 @@ export class AuthController {
     @Ip() address: string,
     @Res({ passthrough: true }) reply: FastifyReply,
   ): Promise<Session | { message: string }> {
-    if (code !== undefined && password !== undefined)
+    if (code !== undefined && password !== undefined) {
       return this.resets.setPassword({ email, code, password });
+    }
     await this.resets.requestCode(email, address);
     void reply.status(202);
     return { message: 'If that address has an account, a code is on its way' };

@@ -62,18 +62,20 @@ export class ResetService {
           codeHash,
           now: this.clock.now().toISOString(),
         }))
-      )
+      ) {
         return null;
+      }
       await updateUser(db, { userId: user.id, passwordHash });
       await endSessionsOf(db, { userId: user.id });
       return this.signIn.startSession(db, user);
     });
-    if (!session)
+    if (!session) {
       throw new RuleError(
         'unauthenticated',
         'That code is wrong or has expired',
         { field: 'code' },
       );
+    }
     this.announcer.announce({ type: 'access', userId: session.user.id });
     return session;
   }

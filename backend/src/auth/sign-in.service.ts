@@ -53,12 +53,13 @@ export class SignInService {
         passwordHash,
         createdAt: this.clock.now().toISOString(),
       });
-      if (!user)
+      if (!user) {
         throw new RuleError(
           'conflict',
           'That e-mail address already has an account',
           { field: 'email' },
         );
+      }
       return this.startSession(db, user);
     });
   }

@@ -152,11 +152,12 @@ describe('upgrading', () => {
 
 it('keeps one backup a day for fourteen days', async () => {
   const { database, dataDir } = await scratch(openTestDatabase);
-  for (let half = 0; half < 40; half++)
+  for (let half = 0; half < 40; half++) {
     await keepDailyBackup(database, {
       dataDir,
       now: new Date(Date.UTC(2027, 0, 1, 12 * half)),
     });
+  }
   const days = readdirSync(backupFolder(dataDir)).map((name) =>
     Number(name.match(/2027-01-(\d\d)/)[1]),
   );

@@ -16,10 +16,12 @@ export async function keepDailyBackup(
     .filter((name) => name.startsWith('daily-'))
     .sort();
   const whole = daily.filter((name) => name.endsWith('.gz'));
-  if (whole.some((name) => name.includes(now.toISOString().slice(0, 10))))
+  if (whole.some((name) => name.includes(now.toISOString().slice(0, 10)))) {
     return;
+  }
   await writeBackup(database, backupPath(dataDir, 'daily', now), now);
   const kept = whole.slice(1 - DAILY_BACKUPS_KEPT);
-  for (const name of daily)
+  for (const name of daily) {
     if (!kept.includes(name)) await rm(join(folder, name));
+  }
 }

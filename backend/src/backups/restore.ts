@@ -19,10 +19,11 @@ export async function restoreBackup(
   }: { file: string; dataDir: string; now: Date; migrations?: Migrations },
 ): Promise<string | null> {
   const { driver } = database;
-  if (await isBeingServed(driver.run))
+  if (await isBeingServed(driver.run)) {
     throw new OperatorError(
       'Stop every Flatmate server on this database first.',
     );
+  }
   const { header, batches } = await readBackup(file);
   const replaced =
     (await readSchemaVersion(driver.run)) > 0

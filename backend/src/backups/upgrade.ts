@@ -20,11 +20,12 @@ export async function upgradeDatabase(
   const version = await readSchemaVersion(database.driver.run);
   refuseNewerVersion('This database', version, migrations);
   if (version === migrations.length) return;
-  if (version > 0)
+  if (version > 0) {
     await writeBackup(
       database,
       backupPath(dataDir, 'before-migration', now),
       now,
     );
+  }
   await database.driver.transaction('write', (run) => migrate(run, migrations));
 }

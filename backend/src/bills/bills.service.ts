@@ -64,8 +64,9 @@ export class BillsService {
     timedWork.add(postingJob);
     hooks.on('memberLeft', holdBillsForReview);
     hooks.on('timeZoneChanged', async (change) => {
-      for (const bill of await billsIn(change))
+      for (const bill of await billsIn(change)) {
         await postAndStore(change, bill);
+      }
     });
     hooks.on('currencyChanging', async (change) => {
       if ((await billsIn(change)).length > 0) {

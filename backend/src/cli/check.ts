@@ -34,10 +34,11 @@ export async function check({ database }: Surroundings): Promise<void> {
   const migrations = readMigrations();
   const version = await readSchemaVersion(database.driver.run);
   refuseNewerVersion('This database', version, migrations);
-  if (version < migrations.length)
+  if (version < migrations.length) {
     throw new OperatorError(
       'This database is empty or out of date. Run "flatmate migrate" first.',
     );
+  }
   const { flatCount, problems } = await findProblems(database);
   if (problems.length > 0) throw new OperatorError(problems.join('\n'));
   console.log(

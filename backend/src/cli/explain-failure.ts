@@ -12,11 +12,12 @@ const DATABASE_ADVICE: Record<string, string> = {
 export function explainFailure(error: unknown): string | null {
   if (error instanceof OperatorError) return error.message;
   const failure = databaseFailureOf(error);
-  if (failure)
+  if (failure) {
     return (
       DATABASE_ADVICE[failure.code] ??
       `The database could not be used (error ${failure.code}).`
     );
+  }
   if (!(error instanceof Error && 'syscall' in error)) return null;
   return 'code' in error && error.code === 'EADDRINUSE'
     ? `${error.message}. Set PORT to another port.`

@@ -55,10 +55,11 @@ export async function migrate(run: Run, migrations: Migrations): Promise<void> {
   await lockSchema(run);
   const version = await readSchemaVersion(run);
   refuseNewerVersion('This database', version, migrations);
-  if (version === 0)
+  if (version === 0) {
     await run({
       text: `create table ${MIGRATION_LOG} (version integer primary key)`,
     });
+  }
   for (const [index, statements] of migrations.entries()) {
     if (index < version) continue;
     for (const text of statements) await run({ text });

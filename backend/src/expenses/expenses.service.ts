@@ -99,8 +99,9 @@ export class ExpensesService {
   ): Promise<Expense> {
     return this.writer.inFlat(caller, async (change) => {
       const before = await expenseToChange(change, caller, id);
-      if (before.deletedAt)
+      if (before.deletedAt) {
         throw new RuleError('conflict', 'This expense was deleted');
+      }
       const version = editExpense(before, edit, booksOf(change));
       if (changedFields(before, version).length === 0) return before;
 

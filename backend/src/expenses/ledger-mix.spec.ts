@@ -57,27 +57,34 @@ function requestFor(
     participants,
   });
 
-  if (action === 'edit' && entry)
+  if (action === 'edit' && entry) {
     return admin.send('PATCH', `/expenses/${entry.id}?confirm=true`, body);
-  if (action === 'strike' && entry)
+  }
+  if (action === 'strike' && entry) {
     return admin.send('DELETE', `/${entry.kind}s/${entry.id}?confirm=true`);
-  if (action === 'payLine' && line)
+  }
+  if (action === 'payLine' && line) {
     return admin.send('POST', '/settlements', { ...line, date: '2027-01-04' });
-  if (action === 'settle')
+  }
+  if (action === 'settle') {
     return admin.send(
       'POST',
       '/settlements',
       paymentBody(member, members[people[0]], amountMinor),
     );
-  if (action === 'leave')
+  }
+  if (action === 'leave') {
     return member.send(
       'DELETE',
       `/flats/${flat.id}/members/${member.id}?confirm=true`,
     );
-  if (action === 'rejoin')
+  }
+  if (action === 'rejoin') {
     return member.send('POST', '/flats/join', { code: flat.inviteCode });
-  if (action === 'deleteAccount')
+  }
+  if (action === 'deleteAccount') {
     return member.send('DELETE', '/me?confirm=true');
+  }
   return member.send('POST', '/expenses', body);
 }
 
@@ -89,8 +96,9 @@ function netsFrom(entries) {
     add(entry.payerId ?? entry.fromId, entry.amountMinor);
     for (const { userId, shareMinor } of entry.shares ?? [
       { userId: entry.toId, shareMinor: entry.amountMinor },
-    ])
+    ]) {
       add(userId, -shareMinor);
+    }
   }
   return Object.fromEntries(
     Object.entries(nets).filter(([, net]) => net !== 0),

@@ -54,8 +54,9 @@ export class MembersService {
     return this.writer.inFlat(caller, async (change) => {
       flatIdOf(caller, flatId);
       const isLeaving = userId === caller.userId;
-      if (change.member(userId).status !== 'active')
+      if (change.member(userId).status !== 'active') {
         throw new RuleError('missing', 'That person has already left');
+      }
       if (!isLeaving) change.requireAdmin(caller.userId, 'remove a member');
       const isLast = change.activeMemberIds.length === 1;
       if (userId === change.flat.adminId && !isLast) {
@@ -70,13 +71,15 @@ export class MembersService {
         isLast &&
           `You are the last member. The records stay, and a former member can come back with the code ${change.flat.inviteCode}.`,
       ].filter(Boolean);
-      if (warnings.length > 0 && !confirmed)
+      if (warnings.length > 0 && !confirmed) {
         throw needsConfirmation(warnings.join(' '));
+      }
       await this.moveOut(change, userId);
-      if (!isLeaving)
+      if (!isLeaving) {
         await change.updateFlat({
           inviteCode: await unusedInviteCode(change.db),
         });
+      }
     });
   }
 
@@ -93,11 +96,12 @@ export class MembersService {
   }
 
   async moveIn(change: FlatChange, userId: string): Promise<void> {
-    if (change.activeMemberIds.length === 0)
+    if (change.activeMemberIds.length === 0) {
       await change.updateFlat({ adminId: userId });
-    if (change.members.some((member) => member.userId === userId))
+    }
+    if (change.members.some((member) => member.userId === userId)) {
       await change.updateMember(userId, { status: 'active' });
-    else await change.addMember(userId, 'active');
+    } else await change.addMember(userId, 'active');
     // The balances list the active members.
     change.touch('ledger');
     change.announce({ type: 'access', userId });
@@ -110,8 +114,9 @@ export class MembersService {
       awayTo: null,
     });
     const [earliest] = change.activeMemberIds;
-    if (change.flat.adminId === userId && earliest !== undefined)
+    if (change.flat.adminId === userId && earliest !== undefined) {
       await change.updateFlat({ adminId: earliest });
+    }
     await this.hooks.fire('memberLeft', change, { userId });
     change.touch('ledger');
     change.announce({ type: 'access', userId });
@@ -128,10 +133,12 @@ export class MembersService {
         headcount === 0 &&
         !change.members.some(({ userId }) => userId === caller.userId);
       // The code may have changed while this waited for the lock.
-      if (change.flat.inviteCode !== code || isStrangerToEmptyFlat)
+      if (change.flat.inviteCode !== code || isStrangerToEmptyFlat) {
         throw unknownCode();
-      if (headcount >= LIMITS.activeMembers)
+      }
+      if (headcount >= LIMITS.activeMembers) {
         throw new RuleError('conflict', 'Flat is full', { field: 'code' });
+      }
       await this.moveIn(change, caller.userId);
       return describeFlat(change.flat);
     });

@@ -19,7 +19,8 @@ export const midnightJob: TimedJob = {
   name: 'Beginning a new day',
   listDueFlatIds: listFlatIdsPastMidnight,
   async run(change) {
-    if (change.flat.nextMidnightAt <= change.now.toISOString())
+    if (change.flat.nextMidnightAt <= change.now.toISOString()) {
       await beginNewDay(change);
+    }
   },
 };

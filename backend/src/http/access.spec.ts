@@ -15,7 +15,10 @@ const send = (user, { method, path, body }) => user.send(method, path, body);
 const outcome = ({ status }) => (status < 400 ? 'done' : status);
 
 /** These ids are only compared with the caller's own record, so a foreign one is refused like any that differs. */
-const COMPARED_IDS = { 'POST /chores/even-out': { 1: 409 }, 'PUT /polls/{id}/vote': { 1: 400 } };
+const COMPARED_IDS = {
+  'POST /chores/even-out': { 1: 409 },
+  'PUT /polls/{id}/vote': { 1: 400 },
+};
 
 let refusals = 0;
 afterAll(() =>
@@ -72,20 +75,22 @@ it.each(Object.entries(ROUTES))('%s', async (route, [audience]) => {
   const home = await scene();
   const request = await sampleRequest(route, home);
   const [admin, member] = home.members;
-  if (audience === 'anyone')
+  if (audience === 'anyone') {
     return void (await expectOutcome(
       'stranger',
       send(server.stranger, request),
       'done',
     ));
+  }
 
   await expectOutcome('stranger', send(server.stranger, request), 401);
-  if (audience === 'account')
+  if (audience === 'account') {
     return void (await expectOutcome(
       'its user',
       send(request.as ?? home.leaver, request),
       'done',
     ));
+  }
 
   const nextDoor = await scene();
   const neighbour = nextDoor.members[0];
@@ -108,15 +113,17 @@ it.each(Object.entries(ROUTES))('%s', async (route, [audience]) => {
       COMPARED_IDS[route]?.[index] ?? 404,
     );
   }
-  if (audience === 'admin')
+  if (audience === 'admin') {
     await expectOutcome('member', send(member, request), 403);
+  }
   expect(await rowsOf(home)).toEqual(before);
 
-  if (audience === 'member')
+  if (audience === 'member') {
     await expectOutcome(
       'member',
       send(member, await sampleRequest(route, home)),
       'done',
     );
+  }
   await expectOutcome('admin', send(admin, request), 'done');
 });

@@ -80,8 +80,9 @@ const ODD_QUERIES = [
 function* placesIn({ anyOf, ...plain }, path = []) {
   const schema = anyOf?.[0] ?? plain;
   yield { path, type: [schema.type].flat()[0] };
-  for (const [name, property] of Object.entries<any>(schema.properties ?? {}))
+  for (const [name, property] of Object.entries<any>(schema.properties ?? {})) {
     yield* placesIn(property, [...path, name]);
+  }
   if (schema.items) yield* placesIn(schema.items, [...path, 0]);
 }
 
@@ -119,13 +120,14 @@ it.each(Object.keys(ROUTES))('%s', async (route) => {
       ? ['{"cut', '\u0000', Buffer.from([0x22, 0xff, 0x22])]
       : []),
   ].map((text) => ({ path, body: text }));
-  if (route.includes('{'))
+  if (route.includes('{')) {
     damaged.push(
       ...['7', '%00', '%ff', "'"].map((id) => ({
         path: path.replace(/[0-9a-f-]{36}/, id),
         body,
       })),
     );
+  }
 
   const before = await dumpText(server.database, 'attempts');
   for (const request of damaged) {

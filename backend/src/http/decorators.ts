@@ -34,8 +34,9 @@ export function IdParam(name = 'id'): ParameterDecorator {
   return Param(name, {
     transform(text: string): string {
       const { data } = idField.safeParse(text);
-      if (data === undefined)
+      if (data === undefined) {
         throw new RuleError('missing', 'Nothing has that id');
+      }
       return data;
     },
   });

@@ -58,11 +58,12 @@ function answerTo(
   error: unknown,
   request: FastifyRequest,
 ): [status: number, ErrorAnswer] {
-  if (error instanceof RuleError)
+  if (error instanceof RuleError) {
     return [
       STATUS_OF[error.kind],
       { message: error.message, ...error.details },
     ];
+  }
 
   const status = frameworkStatusOf(error);
   if (status === 404) return [status, { message: 'There is no such route' }];

@@ -62,8 +62,9 @@ describe('without a trusted proxy', () => {
         { email, password },
         { 'x-forwarded-for': address },
       );
-    for (let guess = 0; guess < 10; guess++)
+    for (let guess = 0; guess < 10; guess++) {
       await signIn('not the one', `2001:db8::${guess}`);
+    }
     expect((await signIn(PASSWORD, '2001:db8::99')).body.message).toContain(
       'Too many wrong passwords',
     );

@@ -21,8 +21,9 @@ function idempotencyOf({
   const header = headers['idempotency-key'];
   if (header === undefined || method === 'GET') return null;
   const { data: key } = idField.safeParse(header);
-  if (key === undefined)
+  if (key === undefined) {
     throw new RuleError('invalid', 'Idempotency-Key must be a UUID');
+  }
   return {
     key,
     requestHash: hash(

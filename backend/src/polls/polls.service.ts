@@ -77,11 +77,12 @@ export class PollsService {
       const { db, flat, now } = change;
       if (closesAt) checkClosingTime(closesAt, now);
       await closeOverdue(change);
-      if ((await countOpenPolls(db, { flatId: flat.id })) >= LIMITS.openPolls)
+      if ((await countOpenPolls(db, { flatId: flat.id })) >= LIMITS.openPolls) {
         throw new RuleError(
           'conflict',
           `A flat can have at most ${LIMITS.openPolls} open polls. Close one first`,
         );
+      }
       const poll = {
         id: randomUUID(),
         flatId: flat.id,
@@ -104,13 +105,14 @@ export class PollsService {
       const poll = await requirePoll(change, id);
       checkVote(poll, optionIds, change.now);
       await replaceVotes(change.db, { pollId: id, userId, optionIds });
-      if (!poll.votes.some((vote) => vote.userId === userId))
+      if (!poll.votes.some((vote) => vote.userId === userId)) {
         await awardXp(change, {
           userId,
           reason: 'poll',
           amount: XP_AWARDS.poll,
           sourceId: id,
         });
+      }
       change.touch('polls');
       return pollSeenBy(await requirePoll(change, id), {
         userId,
@@ -126,8 +128,9 @@ export class PollsService {
       if (
         caller.userId !==
         closerOf(poll, { adminId: flat.adminId, activeMemberIds })
-      )
+      ) {
         throw new RuleError('forbidden', 'Only its creator can close a poll');
+      }
       if (isPollOpen(poll, now)) {
         poll.closedAt = now.toISOString();
         await closePoll(change.db, { id, closedAt: poll.closedAt });

@@ -91,11 +91,12 @@ describe('voting', () => {
       await vote(ana, poll),
       await vote(ana, poll, 0, 1),
       await vote(ana, stray, 0),
-    ])
+    ]) {
       expect(answer).toMatchObject({
         status: 400,
         body: { field: 'optionIds' },
       });
+    }
     expect(tally(await seenBy(ana))).toEqual([0, 0, 1]);
   });
 });

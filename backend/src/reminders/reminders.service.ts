@@ -47,11 +47,12 @@ async function requireReminder(
 }
 
 async function requireRoom(change: FlatChange): Promise<void> {
-  if ((await pendingIn(change)).length >= LIMITS.reminders)
+  if ((await pendingIn(change)).length >= LIMITS.reminders) {
     throw new RuleError(
       'conflict',
       `A flat can have at most ${LIMITS.reminders} reminders. Delete one first`,
     );
+  }
 }
 
 async function save(change: FlatChange, reminder: Reminder): Promise<Reminder> {
@@ -88,8 +89,9 @@ export class RemindersService {
       }),
     );
     hooks.on('timeZoneChanged', async (change) => {
-      for (const reminder of await pendingIn(change))
+      for (const reminder of await pendingIn(change)) {
         await save(change, inTimeZone(reminder, change.flat.timeZone));
+      }
     });
     timedWork.add({
       name: 'Sending reminders',

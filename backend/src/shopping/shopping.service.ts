@@ -40,8 +40,9 @@ async function requireItem(
 }
 
 function requireOnList({ item, removedAt }: StoredItem): void {
-  if (removedAt !== null)
+  if (removedAt !== null) {
     throw new RuleError('missing', `“${item.name}” is no longer on the list`);
+  }
 }
 
 @Injectable()
@@ -56,17 +57,21 @@ export class ShoppingService {
     );
     hooks.on('itemExpensed', async (change, { itemId, expenseId }) => {
       const { item } = await requireItem(change, itemId);
-      if (item.expenseId !== null)
+      if (item.expenseId !== null) {
         throw new RuleError(
           'conflict',
           `“${item.name}” has already been turned into an expense`,
         );
+      }
       await linkExpense(change.db, { id: itemId, expenseId });
       change.touch('shopping');
     });
     hooks.on('expenseDeleted', async (change, { expenseId }) => {
-      if (await unlinkExpense(change.db, { flatId: change.flat.id, expenseId }))
+      if (
+        await unlinkExpense(change.db, { flatId: change.flat.id, expenseId })
+      ) {
         change.touch('shopping');
+      }
     });
   }
 
@@ -79,13 +84,15 @@ export class ShoppingService {
         addedBy: caller.userId,
       });
       // A taken id is either this item sent again, or another flat's and so unknown.
-      if (!(await createItem(change.db, item)))
+      if (!(await createItem(change.db, item))) {
         return (await requireItem(change, item.id)).item;
-      if ((await countItems(change.db, { flatId })) > LIMITS.shoppingItems)
+      }
+      if ((await countItems(change.db, { flatId })) > LIMITS.shoppingItems) {
         throw new RuleError(
           'conflict',
           `The list holds at most ${LIMITS.shoppingItems} items. Clear or delete some first`,
         );
+      }
       change.touch('shopping');
       return item;
     });
@@ -120,11 +127,12 @@ export class ShoppingService {
       const stored = await requireItem(change, id);
       requireOnList(stored);
       if (stored.item.boughtBy === null) return stored.item;
-      if (!mayUntick(stored.item, caller.userId))
+      if (!mayUntick(stored.item, caller.userId)) {
         throw new RuleError(
           'forbidden',
           `Only the buyer can untick “${stored.item.name}”`,
         );
+      }
       const item = { ...stored.item, boughtBy: null, boughtAt: null };
       await savePurchase(change.db, { ...item, purchaseId: null });
       await revokeXp(change, required(stored.purchaseId));
@@ -149,8 +157,9 @@ export class ShoppingService {
   clearBought(caller: Caller, itemIds: string[]): Promise<void> {
     return this.writer.inFlat(caller, async (change) => {
       const where = { flatId: change.flat.id, ids: [...new Set(itemIds)] };
-      if ((await countKnownItems(change.db, where)) < where.ids.length)
+      if ((await countKnownItems(change.db, where)) < where.ids.length) {
         throw new RuleError('missing', 'One of those items was not found');
+      }
       await removeBoughtItems(change.db, {
         ...where,
         now: change.now.toISOString(),

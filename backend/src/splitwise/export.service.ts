@@ -38,11 +38,12 @@ export async function* csvPiecesOf(
       members.some(({ userId }) => userId === id),
     );
   // Changes between pages can give a file that matches no moment. A broken download is better than that.
-  if (!addsUpTo(flat) && !addsUpTo(await findFlat(db, { flatId: flat.id })))
+  if (!addsUpTo(flat) && !addsUpTo(await findFlat(db, { flatId: flat.id }))) {
     throw new RuleError(
       'conflict',
       'The expenses changed during the export. Try again',
     );
+  }
   yield writer.totals(today);
 }
 

@@ -39,10 +39,11 @@ function heirOf(
   change.member(fromId);
   change.member(toId, 'toUserId');
   change.requireAdmin(caller.userId, 'hand over history');
-  if (fromId === toId)
+  if (fromId === toId) {
     throw new RuleError('invalid', 'Choose someone else', {
       field: 'toUserId',
     });
+  }
   return {
     fromId,
     toId,
@@ -74,8 +75,9 @@ async function moveBatch(
     else selfPaymentIds.push(entry.id);
   }
   if (added.length > 0) await replaceEntryPeople(db, added);
-  if (selfPaymentIds.length > 0)
+  if (selfPaymentIds.length > 0) {
     await deleteEntries(db, { ids: selfPaymentIds });
+  }
   change.setLedger(
     applyTally(
       flat.ledger,
@@ -136,11 +138,12 @@ export class HandOverService {
         members.find(({ userId }) => userId === parties.fromId),
         'person',
       );
-      if (!imported)
+      if (!imported) {
         throw new RuleError(
           'invalid',
           'Only the history of an imported name can be handed over',
         );
+      }
 
       let before: Place | null = null;
       do {

@@ -44,13 +44,16 @@ const ACTION = 'import a file';
 
 /** What the plan took for granted, checked under the flat's lock. */
 function requireUnchanged({ flat, members }: FlatChange, outset: Outset): void {
-  if (flat.currency !== outset.flat.currency)
+  if (flat.currency !== outset.flat.currency) {
     throw interrupted("The flat's currency changed meanwhile");
-  if (flat.ledger.importIds.join() !== outset.flat.ledger.importIds.join())
+  }
+  if (flat.ledger.importIds.join() !== outset.flat.ledger.importIds.join()) {
     throw interrupted('Another import finished or was undone meanwhile');
+  }
   const memberIds = members.map(({ userId }) => userId);
-  if (outset.members.some(({ userId }) => !memberIds.includes(userId)))
+  if (outset.members.some(({ userId }) => !memberIds.includes(userId))) {
     throw interrupted('An imported name was handed over meanwhile');
+  }
 }
 
 async function requireRoom({ db, flat, now }: FlatChange): Promise<void> {
@@ -60,16 +63,18 @@ async function requireRoom({ db, flat, now }: FlatChange): Promise<void> {
     (await listImports(db, { flatId })).some(
       ({ status }) => status === 'staging',
     )
-  )
+  ) {
     throw new RuleError(
       'conflict',
       'An import is already running. Wait until it ends',
     );
-  if (flat.ledger.importIds.length >= LIMITS.imports)
+  }
+  if (flat.ledger.importIds.length >= LIMITS.imports) {
     throw new RuleError(
       'conflict',
       `A flat can keep at most ${LIMITS.imports} imports`,
     );
+  }
 }
 
 async function publish(
@@ -129,11 +134,12 @@ export class ImportService {
           'Some rows differ from an entry that is already here only in their description, or in who paid and shares. They may count twice.',
         );
       }
-      if (summary.rows.new === 0)
+      if (summary.rows.new === 0) {
         return this.writer.inFlat(caller, async () => ({
           ...summary,
           importId: null,
         }));
+      }
       return this.#add(caller, plan, upload.options.fileName);
     });
   }

@@ -52,8 +52,9 @@ export function requireAdmin(
   caller: Caller,
   action: string,
 ): void {
-  if (caller.userId !== flat.adminId)
+  if (caller.userId !== flat.adminId) {
     throw new RuleError('forbidden', `Only the admin can ${action}`);
+  }
 }
 
 /** For the writes that lead up to the one which answers the request, and so claims its idempotency key. */

@@ -153,8 +153,9 @@ export class PastImportsService {
     await this.writer.inFlat(caller, async (change) => {
       const { ledger } = change.flat;
       change.requireAdmin(caller.userId, ACTION);
-      if (ledger.version !== outset.flat.ledger.version)
+      if (ledger.version !== outset.flat.ledger.version) {
         throw new LedgerMoved();
+      }
       await updateImport(change.db, {
         id: importId,
         from: 'published',

@@ -47,10 +47,11 @@ export class ApiClient {
 
   async succeed(method, path, body?) {
     const answer = await this.send(method, path, body);
-    if (answer.status >= 300)
+    if (answer.status >= 300) {
       throw new Error(
         `${method} ${path}: ${answer.status} ${JSON.stringify(answer.body)}`,
       );
+    }
     return answer.body;
   }
 

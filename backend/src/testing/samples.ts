@@ -100,8 +100,9 @@ export function dumpText(database, ...leftOutTables) {
     const rows = [];
     for await (const line of dumpLines(run, new Date(0))) {
       const { table, rows: batch = [] } = JSON.parse(line);
-      if (!leftOutTables.includes(table))
+      if (!leftOutTables.includes(table)) {
         rows.push(...batch.map((row) => `${table} ${JSON.stringify(row)}`));
+      }
     }
     return rows.sort().join('\n');
   });

@@ -183,8 +183,9 @@ describe('after any history', () => {
 
   it('undo restores exactly', () => {
     forEveryHistory(({ kind, chore, last }) => {
-      if (kind === 'undo')
+      if (kind === 'undo') {
         expect(chore).toEqual({ ...last.before, undoBy: null });
+      }
     });
   });
 

@@ -64,8 +64,9 @@ describe('reading an amount', () => {
     ['１２．５', 1250],
     ['0', 0],
   ])('reads %j as %i on any phone', (text, amountMinor) => {
-    for (const locale of LOCALES)
+    for (const locale of LOCALES) {
       expect(readAmount(text, on(locale))).toEqual({ amountMinor });
+    }
   });
 
   it('lets the phone decide what 1,234 means, and never rounds', () => {

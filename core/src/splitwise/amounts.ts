@@ -34,9 +34,9 @@ export async function findDecimalMark(
       const character = LAST_MARK.exec(cell)?.[1];
       if (character === undefined) continue;
       if (TWO_WAYS.test(cell)) doubt ??= { row: number, cell, character };
-      else if (cell.indexOf(character) === cell.lastIndexOf(character))
+      else if (cell.indexOf(character) === cell.lastIndexOf(character)) {
         seen.add(character);
-      else seen.add(character === '.' ? ',' : '.');
+      } else seen.add(character === '.' ? ',' : '.');
     }
   });
 
@@ -77,8 +77,9 @@ export function amountReader(
     const text = cell.replace(/^'?\+?/, '');
     const unsigned = SIGNED.exec(text)?.slice(1).join('');
     const { amountMinor, problem } = readAmount(unsigned ?? text, format);
-    if (amountMinor !== undefined)
+    if (amountMinor !== undefined) {
       return unsigned === undefined ? amountMinor : 0 - amountMinor;
+    }
     return /^(Enter|An amount)/.test(problem)
       ? `${quoted(cell)} is not an amount`
       : `${quoted(cell)} does not fit. ${problem}`;

@@ -52,8 +52,9 @@ export function* stretchesOf(
       number += 1;
       const cells = data.map((cell) => cell.trim());
       const hasBrokenQuotes = errors.length > 0;
-      if (hasBrokenQuotes || cells.some(Boolean))
+      if (hasBrokenQuotes || cells.some(Boolean)) {
         lines.push({ number, cells, hasBrokenQuotes });
+      }
     }
     yield lines;
   }

@@ -50,10 +50,12 @@ export function readDate(cell: string, order: DateOrder): Day | undefined {
   const [first = '', second, third] = numbers;
   const isYearFirst = first.length === 4;
 
-  if (/^\d{8}$/.test(text))
+  if (/^\d{8}$/.test(text)) {
     return dayOf(text.slice(0, 4), text.slice(4, 6), text.slice(6));
-  if (/^[3-6]\d{4}$/.test(text))
+  }
+  if (/^[3-6]\d{4}$/.test(text)) {
     return addDays(SPREADSHEET_DAY_ZERO, Number(text));
+  }
   if (numbers.length === 2) {
     const month = monthNamedIn(text);
     return isYearFirst
@@ -103,8 +105,9 @@ export async function findDateOrder(
   if (
     fitting.includes('dmy') &&
     doubtful.every(({ cell }) => /^\d+\./.test(cell))
-  )
+  ) {
     return 'dmy';
+  }
   await forEachPaced(doubtful, pause, ({ cell, row }) => {
     const days = new Set(fitting.map((order) => readDate(cell, order)));
     if (days.size > 1) {

@@ -16,8 +16,9 @@ export function handOverCost<Version extends Cost>(
   heir: Heir,
 ): Version {
   const payerId = inherit(cost.payerId, heir);
-  if (cost.shares.every(({ userId }) => userId !== heir.fromId))
+  if (cost.shares.every(({ userId }) => userId !== heir.fromId)) {
     return { ...cost, payerId };
+  }
 
   const totals = new Map<string, number>();
   for (const { userId, shareMinor } of cost.shares) {

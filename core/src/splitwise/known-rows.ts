@@ -67,8 +67,9 @@ export class KnownRows {
       const row = rowOf(entry, memberIds);
       row.description = tidyText(row.description, LIMITS.titleLength);
       this.#entries.add(keyOf(row, memberIds));
-      for (const likeness of likenessesOf(row, memberIds))
+      for (const likeness of likenessesOf(row, memberIds)) {
         this.#likenesses.add(likeness);
+      }
     }
   }
 

@@ -26,8 +26,9 @@ export function distinctNames(names: string[]): string[] {
   const taken = new Set<string>();
   return names.map((name) => {
     let label = name;
-    for (let count = 2; taken.has(fold(label)); count += 1)
+    for (let count = 2; taken.has(fold(label)); count += 1) {
       label = `${name} (${count})`;
+    }
     taken.add(fold(label));
     return label;
   });
@@ -57,8 +58,9 @@ export function suggestMatches(
     const earlierKeys = nameKeysOf(people.map(({ name }) => name));
     people.forEach(({ userId }, column) => {
       const isMember = members.some((member) => member.userId === userId);
-      if (userId && isMember && !remembered.has(earlierKeys[column]))
+      if (userId && isMember && !remembered.has(earlierKeys[column])) {
         remembered.set(earlierKeys[column], userId);
+      }
     });
   }
   const sure = keys.map(

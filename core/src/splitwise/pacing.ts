@@ -10,7 +10,8 @@ export async function forEachPaced<Item>(
 ): Promise<void> {
   for (let start = 0; start < items.length; start += ITEMS_PER_STRETCH) {
     if (start > 0) await pause();
-    for (const item of items.slice(start, start + ITEMS_PER_STRETCH))
+    for (const item of items.slice(start, start + ITEMS_PER_STRETCH)) {
       visit(item);
+    }
   }
 }

@@ -36,11 +36,12 @@ function currencyOf(line: Line, layout: Layout): string {
 }
 
 function currencyFault(currency: string, ours: string): Fault {
-  if (CURRENCY_CODE.test(currency))
+  if (CURRENCY_CODE.test(currency)) {
     return {
       kind: 'currency',
       message: `It is in ${currency}, and this flat counts in ${ours}`,
     };
+  }
   return {
     kind: 'row',
     message: currency
@@ -56,8 +57,9 @@ function judgeLine(
   { format, fractions }: Reading,
 ): Row | Fault {
   const currency = currencyOf(line, spelling.layout);
-  if (currency !== format.currency)
+  if (currency !== format.currency) {
     return currencyFault(currency, format.currency);
+  }
   const row = readRow(line, spelling);
   if (typeof row === 'string') return { kind: 'row', message: row };
   return fractions !== 'round' && hasFractions(row, spelling.scale)
@@ -76,8 +78,9 @@ function totalsFault(
   sums: number[],
 ): string | undefined {
   const stated = readCells(line, spelling);
-  if (typeof stated === 'string')
+  if (typeof stated === 'string') {
     return `The file’s totals cannot be read: ${stated}`;
+  }
   const differences = stated.flatMap((total, column) =>
     total === sums[column]
       ? []
@@ -145,15 +148,17 @@ export async function readSplitwiseFile(
 
   const ourTotals = table.totals.filter(isOurs);
   const last = ourTotals.pop();
-  for (const line of ourTotals)
+  for (const line of ourTotals) {
     file.problems.push(
       problemAt(line, { kind: 'row', message: 'It has no cost' }),
     );
+  }
   if (last) {
     const message = totalsFault(last, spelling, names, unroundedNets);
     file.totals = message ? 'differ' : 'agree';
-    if (message)
+    if (message) {
       file.problems.unshift(problemAt(last, { kind: 'totals', message }));
+    }
   }
   return file;
 }

@@ -42,18 +42,22 @@ export function readRow(line: Line, spelling: Spelling): Row | string {
   if (typeof cells === 'string') return cells;
 
   if (costMinor < 0) return 'Its cost is negative';
-  if (costMinor > mostMinor)
+  if (costMinor > mostMinor) {
     return `It costs more than the limit of ${formatMoney(mostMinor, format)}`;
+  }
   if (
     costMinor > 0 &&
     layout.people.every((place) => cellAt(line, place) === '')
-  )
+  ) {
     return 'It does not say who paid or who owes';
+  }
   const lentMinor = sumOf(cells.filter((cell) => cell > 0));
-  if (sumOf(cells) !== 0)
+  if (sumOf(cells) !== 0) {
     return `Its amounts add up to ${formatNet(sumOf(cells), format)}, not to zero`;
-  if (lentMinor > costMinor)
+  }
+  if (lentMinor > costMinor) {
     return `It moves ${formatMoney(lentMinor, format)} between people but costs ${formatMoney(costMinor, format)}`;
+  }
 
   return {
     date,

@@ -19,13 +19,15 @@ async function withoutForeignKeys(
     text: `select conrelid::regclass::text as table, conname as name, pg_get_constraintdef(oid) as definition
            from pg_constraint where contype = 'f' and connamespace = 'public'::regnamespace`,
   });
-  for (const { table, name } of keys)
+  for (const { table, name } of keys) {
     await run({ text: `alter table ${table} drop constraint ${quoted(name)}` });
+  }
   await work();
-  for (const { table, name, definition } of keys)
+  for (const { table, name, definition } of keys) {
     await run({
       text: `alter table ${table} add constraint ${quoted(name)} ${definition}`,
     });
+  }
 }
 
 async function insertBatch(
@@ -99,8 +101,9 @@ export async function loadDump(
   refuseNewerVersion('This backup', schemaVersion, migrations);
   await lockSchema(run);
   refuseNewerVersion('This database', await readSchemaVersion(run), migrations);
-  for (const table of await listTables(run))
+  for (const table of await listTables(run)) {
     await run({ text: `drop table ${quoted(table)} cascade` });
+  }
   await migrate(run, migrations.slice(0, schemaVersion));
   await withoutForeignKeys(run, async () => {
     for await (const batch of batches) await insertBatch(run, batch);
