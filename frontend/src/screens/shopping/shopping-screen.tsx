@@ -111,6 +111,7 @@ export function ShoppingScreen(): ReactNode {
     <ListScreen
       ref={list}
       gap={0}
+      windowSize={3}
       header={header}
       data={rows}
       keyExtractor={keyOf}

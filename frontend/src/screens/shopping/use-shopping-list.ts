@@ -1,5 +1,5 @@
 import type { ShoppingItem } from '@flatmate/core';
-import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useCallback, useMemo, useRef, useState } from 'react';
 import { useSection } from '../../api/flat';
 
 const LINGER_MS = 800;
@@ -20,22 +20,23 @@ function byLatestPurchase(a: ShoppingItem, b: ShoppingItem): number {
 
 export function useShoppingList(): ShoppingList {
   const items = useSection('shopping');
-  const [heldIds, setHeldIds] = useState<string[]>([]);
-  const holdInPlace = useCallback(
-    (id: string) => setHeldIds((held) => [...held, id]),
-    [],
-  );
-
-  useEffect(() => {
-    if (heldIds.length === 0) return;
-    const timer = setTimeout(() => setHeldIds([]), LINGER_MS);
-    return () => clearTimeout(timer);
-  }, [heldIds]);
+  // Added to in place: the tick that follows redraws the list, and once is enough.
+  const held = useRef(new Set<string>());
+  const [heldIds, setHeldIds] = useState(held.current);
+  const release = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const holdInPlace = useCallback((id: string) => {
+    held.current.add(id);
+    clearTimeout(release.current);
+    release.current = setTimeout(() => {
+      held.current = new Set();
+      setHeldIds(held.current);
+    }, LINGER_MS);
+  }, []);
 
   return useMemo(() => {
     const newestFirst = [...items].reverse();
     const isPutAway = ({ id, boughtBy }: ShoppingItem): boolean =>
-      boughtBy !== null && !heldIds.includes(id);
+      boughtBy !== null && !heldIds.has(id);
     return {
       toBuy: newestFirst.filter((item) => !isPutAway(item)),
       bought: newestFirst.filter(isPutAway).sort(byLatestPurchase),
