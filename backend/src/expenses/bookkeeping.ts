@@ -14,6 +14,9 @@ import { createEntry, replaceEntry } from '../db/queries/entries.ts';
 import type { FlatChange } from '../write/flat-change.ts';
 import { needsConfirmation } from '../write/refusals.ts';
 
+export const MOVES_A_LEAVER =
+  'This changes the balance of someone who has left the flat.';
+
 export function booksOf({ flat, members }: FlatChange): Books {
   return { people: members, format: plainMoneyFormat(flat) };
 }
@@ -75,9 +78,7 @@ export async function rewriteEntry(
 ): Promise<void> {
   const entryChange = { removed: [before], added: [after] };
   if (!confirmed && leaversAffected(entryChange, change.members).length > 0) {
-    throw needsConfirmation(
-      'This changes the balance of someone who has left the flat.',
-    );
+    throw needsConfirmation(MOVES_A_LEAVER);
   }
   moveLedger(change, entryChange);
   await replaceEntry(change.db, after);

@@ -1,5 +1,5 @@
-import { drizzle } from 'drizzle-orm/pg-proxy';
 import { describe, expect, it } from 'vitest';
+import { Database } from '../db/database.ts';
 import {
   expectSoundLedger,
   historyOf,
@@ -100,23 +100,19 @@ describe('the export', () => {
     const { db } = database;
     // Moves an entry from the last page to the first, once that has been read.
     let pages = 0;
-    database.db = drizzle(
-      async (text, parameters, method) => {
-        if (text.includes('"entries"') && ++pages === 2) {
+    database.db = new Database({
+      ...database.driver,
+      async run(statement) {
+        if (statement.text.includes('"entries"') && ++pages === 2) {
           database.db = db;
           await ana.patch(`/expenses/${latest.id}`, { date: '2020-01-01' });
         }
-        return {
-          rows: await database.driver.run({
-            text,
-            parameters,
-            asArrays: method === 'all',
-          }),
-        };
+        return database.driver.run(statement);
       },
-      { casing: 'snake_case' },
+    }).db;
+    await expect(exportOf(ana)).rejects.toThrow(
+      /terminated|changed during the export/,
     );
-    await expect(exportOf(ana)).rejects.toThrow();
     expect(await exportOf(ana)).toContain('2020-01-01,Tea');
   });
 });

@@ -11,6 +11,7 @@ import {
 } from '@flatmate/core';
 import { tidyText, type MatchedName } from '@flatmate/core/splitwise';
 import { Injectable } from '@nestjs/common';
+import pLimit from 'p-limit';
 import { Clock } from '../clock.ts';
 import { Database } from '../db/database.ts';
 import {
@@ -41,6 +42,7 @@ interface Upload<Options> {
 }
 
 const ACTION = 'import a file';
+const LARGE_FILE_BYTES = 1_000_000;
 
 /** What the plan took for granted, checked under the flat's lock. */
 function requireUnchanged({ flat, members }: FlatChange, outset: Outset): void {
@@ -112,6 +114,9 @@ async function publish(
 
 @Injectable()
 export class ImportService {
+  /** A file takes tens of times its size in memory, so large ones take turns. */
+  readonly #largeFiles = pLimit(1);
+
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
@@ -122,26 +127,37 @@ export class ImportService {
     caller: Caller,
     upload: Upload<ImportOptions>,
   ): Promise<ImportPreview> {
-    return (await this.#plan(caller, upload)).preview;
+    return (await this.#inTurn(upload, () => this.#plan(caller, upload)))
+      .preview;
   }
 
   import(caller: Caller, upload: Upload<ImportQuery>): Promise<ImportResult> {
-    return answerOnce(this.writer, caller, async () => {
-      const plan = await this.#plan(caller, upload);
-      const { problems, ...summary } = plan.preview;
-      if (summary.lookalikeRows > 0 && !upload.options.confirm) {
-        throw needsConfirmation(
-          'Some rows differ from an entry that is already here only in their description, or in who paid and shares. They may count twice.',
-        );
-      }
-      if (summary.rows.new === 0) {
-        return this.writer.inFlat(caller, async () => ({
-          ...summary,
-          importId: null,
-        }));
-      }
-      return this.#add(caller, plan, upload.options.fileName);
-    });
+    return answerOnce(this.writer, caller, () =>
+      this.#inTurn(upload, () => this.#import(caller, upload)),
+    );
+  }
+
+  #inTurn<Result>(
+    { bytes }: Upload<unknown>,
+    work: () => Promise<Result>,
+  ): Promise<Result> {
+    return bytes.length > LARGE_FILE_BYTES ? this.#largeFiles(work) : work();
+  }
+
+  async #import(
+    caller: Caller,
+    upload: Upload<ImportQuery>,
+  ): Promise<ImportResult> {
+    const plan = await this.#plan(caller, upload);
+    const { problems, ...summary } = plan.preview;
+    if (summary.lookalikeRows > 0 && !upload.options.confirm) {
+      throw needsConfirmation(
+        'Some rows differ from an entry that is already here only in their description, or in who paid and shares. They may count twice.',
+      );
+    }
+    return summary.rows.new === 0
+      ? this.writer.inFlat(caller, async () => ({ ...summary, importId: null }))
+      : this.#add(caller, plan, upload.options.fileName);
   }
 
   async #plan(
@@ -187,6 +203,7 @@ export class ImportService {
         people,
         rowCount: newRows.length,
         stagedRows: 0,
+        knownRows: preview.rows.known,
         expiresAt: leaseFrom(change.now),
       });
     });

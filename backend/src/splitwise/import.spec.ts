@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { describe, expect, it } from 'vitest';
 import { MINUTE_MS } from '../clock.ts';
 import {
@@ -373,4 +374,18 @@ describe('while an import is staged', () => {
     expect(stalled.status).toBe(409);
     expect(await netsByName(ana)).toEqual(NETS);
   });
+});
+
+it('reads one large file at a time, and small ones meanwhile', async () => {
+  const [[ana], [neighbour]] = [await twoPeople(), await twoPeople()];
+  const largeFile = FILE + `\n${' '.repeat(1_000)}`.repeat(1_000);
+  let waiting, meanwhile;
+  beforeTransaction(server, 2, async () => {
+    waiting = neighbour.post(previewPath(neighbour), largeFile);
+    await neighbour.post(previewPath(neighbour), FILE);
+    meanwhile = await Promise.race([waiting, sleep(500, 'still waiting')]);
+  });
+  const { rows } = await importFile(ana, largeFile);
+  expect(meanwhile).toBe('still waiting');
+  expect((await waiting).rows).toEqual(rows);
 });

@@ -2,6 +2,8 @@ import {
   applyTally,
   EMPTY_TALLY,
   importSchema,
+  listInWords,
+  netsOf,
   peopleIn,
   RuleError,
   tallyEntries,
@@ -12,16 +14,11 @@ import { Injectable } from '@nestjs/common';
 import { Clock } from '../clock.ts';
 import { Database, type Db } from '../db/database.ts';
 import { entriesByDate } from '../db/queries/entry-batches.ts';
-import {
-  discardExpiredImports,
-  listFlatIdsWithExpiredImports,
-  listImports,
-  sweepImport,
-  updateImport,
-} from '../db/queries/imports.ts';
-import { TimedWork, type TimedJob } from '../timed-work/timed-work.ts';
+import { listImports, updateImport } from '../db/queries/imports.ts';
+import { MOVES_A_LEAVER } from '../expenses/bookkeeping.ts';
+import { TimedWork } from '../timed-work/timed-work.ts';
 import type { Caller } from '../write/caller.ts';
-import { flatIdOf, found } from '../write/refusals.ts';
+import { flatIdOf, found, needsConfirmation } from '../write/refusals.ts';
 import { Writer } from '../write/writer.ts';
 import { dropImportedPerson } from './imported-people.ts';
 import {
@@ -31,25 +28,16 @@ import {
   requireAdmin,
   type Outset,
 } from './long-work.ts';
+import { sweepJob } from './sweeping.ts';
 
 const ACTION = 'undo an import';
 const UNDO_TRIES = 3;
-const SWEPT_PER_ROUND = 2_000;
 
-/** Deletes what undone, failed and abandoned imports stored. Nobody sees it, so there is no hurry. */
-const sweepJob: TimedJob = {
-  name: 'Sweeping imports',
-  listDueFlatIds: listFlatIdsWithExpiredImports,
-  async run({ db, flat, now }) {
-    let limit = SWEPT_PER_ROUND;
-    for (const id of await discardExpiredImports(db, {
-      flatId: flat.id,
-      now: now.toISOString(),
-    })) {
-      if (limit > 0) limit -= await sweepImport(db, { id, limit });
-    }
-  },
-};
+interface Undoing {
+  flatId: string;
+  importId: string;
+  confirmed: boolean;
+}
 
 class LedgerMoved extends Error {}
 
@@ -85,6 +73,31 @@ async function effectOfUndoing(
   return { tally, orphanIds: orphans.map(({ userId }) => userId) };
 }
 
+/** What an undo would do beyond the obvious. */
+function warningsFor(
+  { members, imports }: Outset,
+  importId: string,
+  tally: Tally,
+): string[] {
+  const laterFiles = imports
+    .slice(
+      0,
+      imports.findIndex(({ id }) => id === importId),
+    )
+    .filter(({ knownRows }) => knownRows > 0)
+    .map(({ fileName }) => `“${fileName}”`);
+  const moved = netsOf(tally);
+  const movesLeaver = members.some(
+    ({ userId, status, imported }) =>
+      status === 'left' && !imported && userId in moved,
+  );
+  return [
+    laterFiles.length > 0 &&
+      `Rows that were already here were skipped in ${listInWords(laterFiles)}. Those that came with this import go too, until you import them again.`,
+    movesLeaver && MOVES_A_LEAVER,
+  ].filter((warning) => warning !== false);
+}
+
 @Injectable()
 export class PastImportsService {
   constructor(
@@ -107,18 +120,11 @@ export class PastImportsService {
     };
   }
 
-  undo(
-    caller: Caller,
-    { flatId, importId }: { flatId: string; importId: string },
-  ): Promise<void> {
+  undo(caller: Caller, undoing: Undoing): Promise<void> {
     return answerOnce(this.writer, caller, async () => {
       for (let tries = 0; tries < UNDO_TRIES; tries += 1) {
         try {
-          return await this.#tryUndo(
-            caller,
-            flatIdOf(caller, flatId),
-            importId,
-          );
+          return await this.#tryUndo(caller, undoing);
         } catch (error) {
           if (!(error instanceof LedgerMoved)) throw error;
         }
@@ -133,11 +139,10 @@ export class PastImportsService {
   /** Adds up outside the lock, which is then held only briefly, however large the import. */
   async #tryUndo(
     caller: Caller,
-    flatId: string,
-    importId: string,
+    { flatId, importId, confirmed }: Undoing,
   ): Promise<void> {
     const outset = await this.database.snapshot((db) =>
-      readOutset(db, flatId, this.clock.now()),
+      readOutset(db, flatIdOf(caller, flatId), this.clock.now()),
     );
     found(
       outset.imports.find(({ id }) => id === importId),
@@ -149,6 +154,11 @@ export class PastImportsService {
       outset,
       importId,
     );
+
+    const warnings = warningsFor(outset, importId, tally);
+    if (warnings.length > 0 && !confirmed) {
+      throw needsConfirmation(warnings.join(' '));
+    }
 
     await this.writer.inFlat(caller, async (change) => {
       const { ledger } = change.flat;

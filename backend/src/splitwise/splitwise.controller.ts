@@ -1,10 +1,12 @@
 import {
+  confirmQuerySchema,
   historyHandOverSchema,
   importListSchema,
   importOptionsSchema,
   importPreviewSchema,
   importQuerySchema,
   importResultSchema,
+  type ConfirmQuery,
   type HistoryHandOver,
   type ImportList,
   type ImportOptions,
@@ -87,8 +89,13 @@ export class SplitwiseController {
     @CurrentCaller() caller: Caller,
     @IdParam() flatId: string,
     @IdParam('importId') importId: string,
+    @Query({ schema: confirmQuerySchema }) { confirm }: ConfirmQuery,
   ): Promise<void> {
-    return this.pastImports.undo(caller, { flatId, importId });
+    return this.pastImports.undo(caller, {
+      flatId,
+      importId,
+      confirmed: confirm,
+    });
   }
 
   @Post('members/:userId/hand-over')

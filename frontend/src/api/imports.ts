@@ -100,11 +100,14 @@ export function useImports(isStarting = false): UseQueryResult<Import[]> {
 
 export function useUndoImport(): Write<string, void> {
   const { id } = useFlat();
-  return useWrite((importId) => ({
-    method: 'DELETE',
-    path: `/flats/${id}/imports/${importId}`,
-    timeoutMs: LONG_TIMEOUT_MS,
-  }));
+  return useWrite(
+    (importId) => ({
+      method: 'DELETE',
+      path: `/flats/${id}/imports/${importId}`,
+      timeoutMs: LONG_TIMEOUT_MS,
+    }),
+    { confirmTitle: 'Undo it anyway?', confirmLabel: 'Undo import' },
+  );
 }
 
 export function useHandOverHistory(userId: string): Write<string, void> {

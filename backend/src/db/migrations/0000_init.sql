@@ -184,6 +184,7 @@ CREATE TABLE "imports" (
 	"people" jsonb NOT NULL,
 	"row_count" integer NOT NULL,
 	"staged_rows" integer NOT NULL,
+	"known_rows" integer NOT NULL,
 	"created_by" uuid NOT NULL,
 	"created_at" timestamp with time zone NOT NULL,
 	"expires_at" timestamp with time zone

@@ -26,6 +26,8 @@ export const imports = pgTable(
     people: jsonDocument().$type<MatchedName[]>().notNull(),
     rowCount: integer().notNull(),
     stagedRows: integer().notNull(),
+    /** Rows of the file that the flat already had, and that this import therefore does not hold. */
+    knownRows: integer().notNull(),
     createdBy: uuid().notNull(),
     createdAt: instant().notNull(),
     /** From then on it is swept away. Staging keeps moving this ahead, and publishing clears it. */
