@@ -12,7 +12,7 @@ export async function beginNewDay(change: FlatChange): Promise<void> {
   await change.updateFlat({
     nextMidnightAt: nextMidnight(change.now, change.flat.timeZone),
   });
-  change.touch('members', 'chores', 'polls');
+  change.touch('members', 'chores', 'polls', 'reminders');
 }
 
 export const midnightJob: TimedJob = {

@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import {
+  afterSending,
+  editReminder,
   inTimeZone,
   LIMITS,
   reminderMessageOf,
-  rolledForward,
-  RuleError,
   reminderTimingFrom,
+  RuleError,
   type FlatClock,
   type NewReminder,
   type Reminder,
@@ -66,9 +67,8 @@ async function sendDue(change: FlatChange): Promise<void> {
   for (const reminder of await pendingIn(change)) {
     if (reminder.fireAt > lastSentAt) break;
     change.push(change.activeMemberIds, reminderMessageOf(reminder));
-    const next = rolledForward(reminder, clockOf(change));
     await save(change, {
-      ...(next ?? { ...reminder, status: 'sent' }),
+      ...afterSending(reminder, clockOf(change)),
       lastSentAt,
     });
   }
@@ -119,19 +119,11 @@ export class RemindersService {
   edit(caller: Caller, id: string, edit: ReminderEdit): Promise<Reminder> {
     return this.writer.inFlat(caller, async (change) => {
       const reminder = await requireReminder(change, id);
-      const {
-        title = reminder.title,
-        fireAt = reminder.fireAt,
-        repeat = reminder.repeat,
-      } = edit;
-      // Timing it afresh would turn "on the 31st" into "on the 28th" during February.
-      const keepsTiming =
-        repeat === reminder.repeat &&
-        Date.parse(fireAt) === Date.parse(reminder.fireAt);
-      if (keepsTiming) return save(change, { ...reminder, title });
-      const timing = reminderTimingFrom({ fireAt, repeat }, clockOf(change));
-      if (reminder.status === 'sent') await requireRoom(change);
-      return save(change, { ...reminder, title, ...timing, status: 'pending' });
+      const edited = editReminder(reminder, edit, clockOf(change));
+      if (reminder.status === 'sent' && edited.status === 'pending') {
+        await requireRoom(change);
+      }
+      return save(change, edited);
     });
   }
 

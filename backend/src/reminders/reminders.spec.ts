@@ -123,6 +123,27 @@ describe('editing', () => {
     expect(await pushes()).toHaveLength(1);
   });
 
+  it('does not send again when it is made weekly just after going off', async () => {
+    const { id } = await remind({ repeat: 'none' });
+    const pushes = await listen(ana);
+    await server.setTime(SOON);
+    await ana.patch(`/reminders/${id}`, { repeat: 'weekly' });
+    await server.advance(10_000);
+    expect(await pushes()).toHaveLength(1);
+    expect(await stored()).toMatchObject({
+      status: 'pending',
+      fireAt: '2027-01-11T10:02:00.000Z',
+    });
+  });
+
+  it('drops a sent one from phones after a week', async () => {
+    await remind({ repeat: 'none' });
+    await server.setTime(SOON);
+    const { revision } = await ana.sync();
+    await server.setTime('2027-01-12T00:00:00Z');
+    expect((await ana.sync(revision)).reminders).toEqual([]);
+  });
+
   it('sends nothing for a deleted reminder', async () => {
     const { id } = await remind();
     const pushes = await listen(ana);

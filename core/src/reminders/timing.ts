@@ -8,7 +8,7 @@ import {
   type Schedule,
 } from '../calendar/index.ts';
 import type { PushMessage } from '../contract/live.ts';
-import type { Reminder, Repeat } from '../contract/reminders.ts';
+import type { Reminder, ReminderEdit, Repeat } from '../contract/reminders.ts';
 import { RuleError } from '../rule-error.ts';
 
 export type ReminderTiming = Pick<
@@ -80,6 +80,37 @@ export function rolledForward(
   return new Date(next.fireAt) > now
     ? next
     : rolledForward(next, { now, timeZone });
+}
+
+export function afterSending(reminder: Reminder, clock: FlatClock): Reminder {
+  return rolledForward(reminder, clock) ?? { ...reminder, status: 'sent' };
+}
+
+export function editReminder(
+  reminder: Reminder,
+  edit: ReminderEdit,
+  clock: FlatClock,
+): Reminder {
+  const {
+    title = reminder.title,
+    fireAt = reminder.fireAt,
+    repeat = reminder.repeat,
+  } = edit;
+  // Timing it afresh would turn "on the 31st" into "on the 28th" during February.
+  const keepsTiming =
+    repeat === reminder.repeat &&
+    Date.parse(fireAt) === Date.parse(reminder.fireAt);
+  if (keepsTiming) return { ...reminder, title };
+
+  const edited: Reminder = {
+    ...reminder,
+    title,
+    ...reminderTimingFrom({ fireAt, repeat }, clock),
+    status: 'pending',
+  };
+  const wasJustSent =
+    reminder.lastSentAt !== null && edited.fireAt <= reminder.lastSentAt;
+  return wasJustSent ? afterSending(edited, clock) : edited;
 }
 
 export function bySoonest(
