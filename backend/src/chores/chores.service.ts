@@ -6,6 +6,7 @@ import {
   companionsOf,
   createChore,
   editChore,
+  newStarterOf,
   rotationLike,
   startOfDay,
   type Chore,
@@ -85,7 +86,8 @@ export class ChoresService {
       );
       if (edited === chore) return chore;
 
-      const { rotation, assigneeId, sameRotationAs } = edit;
+      const { rotation, sameRotationAs } = edit;
+      const assigneeId = newStarterOf(chore, edit);
       if (rotation && !sameRotationAs && edited.sharedRotationId !== null) {
         await book.revise(
           companionsOf(edited, await book.listPending()),

@@ -9,6 +9,7 @@ describe('adding and editing', () => {
     const { ana, input } = await createChoreFlat(server);
     const cases = [
       ['title', ' '],
+      ['title', '\u200b \u200e'],
       ['title', 'x'.repeat(121)],
       ['xpValue', 0],
       ['xpValue', 51],
@@ -44,6 +45,37 @@ describe('adding and editing', () => {
       dueDay: '2027-01-11',
     });
     expect(await ana.get(path)).toEqual(edited);
+  });
+
+  it('reads a time without seconds', async () => {
+    const { add } = await createChoreFlat(server);
+    expect((await add({ dueAt: '2027-01-05T23:30-02:00' })).dueDay).toBe(
+      '2027-01-06',
+    );
+  });
+
+  it('takes the whole chore back with one field changed', async () => {
+    const { ana, ben, cleo, chore, path } = await createChoreFlat(server);
+    const moved = await ana.patch(path, {
+      ...chore,
+      dueAt: '2027-01-06T10:00:00Z',
+    });
+    expect(moved.dueDay).toBe('2027-01-06');
+    expect(
+      await ana.patch(path, { ...moved, rotation: [cleo.id, ben.id] }),
+    ).toMatchObject({ assigneeId: ben.id, dueDay: '2027-01-06' });
+  });
+
+  it("moves a companion's turn only when the starter is changed", async () => {
+    const { ana, cleo, add, chore, path } = await createChoreFlat(server);
+    const twin = await add({ sameRotationAs: chore.id });
+    const twinsTurn = async () =>
+      (await ana.get(`/chores/${twin.id}`)).assigneeId;
+    const done = await ana.post(`${path}/complete`);
+    await ana.patch(path, { ...done, title: 'Glass' });
+    expect(await twinsTurn()).toBe(ana.id);
+    await ana.patch(path, { ...done, assigneeId: cleo.id });
+    expect(await twinsTurn()).toBe(cleo.id);
   });
 
   it('archives, keeping history and XP', async () => {

@@ -89,13 +89,16 @@ describe('completing', () => {
     });
   });
 
-  it('takes a tap from the future as now', async () => {
-    const { ana, path } = await createChoreFlat(server);
-    const chore = await ana.post(`${path}/complete`, {
-      completedAt: '2030-01-01T00:00:00Z',
-    });
-    expect(chore.dueDay).toBe('2027-01-11');
-  });
+  it.each(['2030-01-01T00:00:00Z', '9999-12-31T23:59:59Z'])(
+    'takes a tap from the future, %s, as now',
+    async (completedAt) => {
+      const { ana, path } = await createChoreFlat(server);
+      const chore = await ana.post(`${path}/complete`, {
+        completedAt,
+      });
+      expect(chore.dueDay).toBe('2027-01-11');
+    },
+  );
 
   it('answers a resent request as it did the first time', async () => {
     const { ana, path, xp } = await createChoreFlat(server);
@@ -181,6 +184,16 @@ it('skips without XP, keeping the person', async () => {
   expect((await ana.get(`${path}/history`)).entries).toMatchObject([
     { kind: 'skipped' },
   ]);
+});
+
+it('stops skipping at the end of the calendar', async () => {
+  const { ana, add } = await createChoreFlat(server);
+  const { id } = await add({ dueAt: '2199-12-20T12:00:00Z' });
+  await ana.post(`/chores/${id}/skip`);
+  expect(await ana.send('POST', `/chores/${id}/skip`)).toMatchObject({
+    status: 409,
+    body: { message: 'A chore cannot be due after 2199' },
+  });
 });
 
 it('swaps: C, B, A, and then A, B, C', async () => {

@@ -1,6 +1,9 @@
 /** A calendar day, `YYYY-MM-DD`. Days order correctly as strings. */
 export type Day = string;
 
+export const FIRST_YEAR = 1970;
+export const LAST_YEAR = 2199;
+
 const MS_PER_DAY = 86_400_000;
 
 // Days have no zone, so UTC arithmetic is exact, and a rota does this thousands of times.

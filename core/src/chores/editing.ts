@@ -11,11 +11,11 @@ function editedTiming(
   edit: ChoreEdit,
   { timeZone }: Household,
 ): Schedule & Pick<Chore, 'dueDay'> {
+  // A client that sends the whole chore back has changed only one of the two.
   const dueDay =
-    edit.dueDay ??
-    (edit.dueAt === undefined
-      ? chore.dueDay
-      : dayAt(new Date(edit.dueAt), timeZone));
+    [edit.dueDay, edit.dueAt && dayAt(new Date(edit.dueAt), timeZone)].find(
+      (day) => day && day !== chore.dueDay,
+    ) ?? chore.dueDay;
   const frequency = edit.frequency ?? chore.frequency;
   const keepsFrequency = frequency === chore.frequency;
   const schedule = scheduleFrom({
@@ -28,6 +28,14 @@ function editedTiming(
   return keepsFrequency && dueDay === chore.dueDay
     ? { ...schedule, dayOfMonth: chore.dayOfMonth, dueDay }
     : { ...schedule, dueDay };
+}
+
+/** Naming whoever already has the turn moves nobody's. */
+export function newStarterOf(
+  chore: Chore,
+  { assigneeId }: ChoreEdit,
+): string | undefined {
+  return assigneeId && assigneeId !== chore.assigneeId ? assigneeId : undefined;
 }
 
 function editedAssignment(
@@ -51,14 +59,15 @@ function editedAssignment(
       sharedRotationId: null,
     };
   }
-  if (assigneeId && !rotation.includes(assigneeId)) {
+  const starterId = newStarterOf(chore, { assigneeId });
+  if (starterId && !rotation.includes(starterId)) {
     throw new RuleError('invalid', 'Whoever starts must be in the rotation', {
       field: 'assigneeId',
     });
   }
   return {
-    ...(assigneeId && assigneeId !== chore.assigneeId
-      ? seatOf(rotation, assigneeId)
+    ...(starterId
+      ? seatOf(rotation, starterId)
       : seatInNewOrder(chore.rotation, chore, rotation)),
     assignment: 'rotation',
     rotation,

@@ -3,6 +3,7 @@ import {
   addMonths,
   dayAt,
   daysBetween,
+  LAST_YEAR,
   nextDueDayAfter,
   startOfDay,
   weekdayOf,
@@ -98,6 +99,9 @@ function finishTurn(
   const completedAt = tappedAt.toISOString();
   const doneDay = dayAt(tappedAt, household.timeZone);
   const next = turnAfter(chore, chore, doneDay, household);
+  if (next !== null && next.dueDay > `${LAST_YEAR}-12-31`) {
+    throw new RuleError('conflict', `A chore cannot be due after ${LAST_YEAR}`);
+  }
   const isDone = kind === 'done';
   return {
     chore: settleChore(

@@ -4,6 +4,7 @@ import {
   frequencyField,
   idField,
   instantField,
+  tapTimeField,
   textField,
   wholeNumberField,
 } from './fields.ts';
@@ -134,7 +135,7 @@ export const turnSchema = turnBody.default({});
 export type TurnInput = z.infer<typeof turnSchema>;
 
 export const completionSchema = turnBody
-  .extend({ completedAt: instantField.optional() })
+  .extend({ completedAt: tapTimeField.optional() })
   .default({});
 export type CompletionInput = z.infer<typeof completionSchema>;
 

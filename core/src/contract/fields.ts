@@ -1,9 +1,14 @@
 import { z } from 'zod';
+import { FIRST_YEAR, LAST_YEAR } from '../calendar/day.ts';
 import { FREQUENCIES } from '../calendar/schedule.ts';
 
 // With the `u` flag the surrogate range matches only unpaired halves, which no database stores.
 // eslint-disable-next-line no-control-regex
 const UNSTORABLE = /[\u0000-\u001f\u007f\ud800-\udfff]/u;
+
+// Spaces of no width, direction marks and fillers, which `trim` keeps.
+const VISIBLE =
+  /[^\s\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\u2800\u3164]/;
 
 /** One trimmed line; `label` begins its messages. Pasted line breaks and tabs become spaces. */
 export function lineField(label: string, maxLength: number): z.ZodString {
@@ -23,7 +28,10 @@ export function lineField(label: string, maxLength: number): z.ZodString {
 
 /** A `lineField` that is not blank. */
 export function textField(label: string, maxLength: number): z.ZodString {
-  return lineField(label, maxLength).min(1, `${label} is required`);
+  const message = `${label} is required`;
+  return lineField(label, maxLength)
+    .min(1, message)
+    .refine((text) => text === '' || VISIBLE.test(text), message);
 }
 
 export function wholeNumberField(
@@ -36,8 +44,8 @@ export function wholeNumberField(
 }
 
 const isInSupportedYears = (text: string): boolean =>
-  text >= '1970' && text < '2200';
-const YEARS_MESSAGE = 'Choose a date between 1970 and 2199';
+  text >= String(FIRST_YEAR) && text < String(LAST_YEAR + 1);
+const YEARS_MESSAGE = `Choose a date between ${FIRST_YEAR} and ${LAST_YEAR}`;
 
 export const idField = z.guid('That is not a valid id').toLowerCase();
 
@@ -45,9 +53,23 @@ export const dayField = z.iso
   .date('Enter a date as YYYY-MM-DD')
   .refine(isInSupportedYears, YEARS_MESSAGE);
 
-export const instantField = z.iso
-  .datetime({ offset: true, error: 'Enter a time like 2027-01-04T09:00:00Z' })
-  .refine(isInSupportedYears, YEARS_MESSAGE);
+const INSTANT_MESSAGE = 'Enter a time like 2027-01-04T09:00:00Z';
+const isoInstant = z
+  .string(INSTANT_MESSAGE)
+  // ISO 8601 lets the seconds be left out, and Java does so when they are zero.
+  .overwrite((text) => text.replace(/(T\d\d:\d\d)(?=[Z+-])/, '$1:00'))
+  .check(z.iso.datetime({ offset: true, error: INSTANT_MESSAGE }));
+
+export const instantField = isoInstant.refine(
+  isInSupportedYears,
+  YEARS_MESSAGE,
+);
+
+/** By a phone's clock, which may be any distance ahead. */
+export const tapTimeField = isoInstant.refine(
+  (text) => Date.parse(text) >= Date.UTC(FIRST_YEAR),
+  YEARS_MESSAGE,
+);
 
 export const frequencyField = z.enum(
   FREQUENCIES,
