@@ -15,7 +15,10 @@ export function useUser(): User | undefined {
 
 /** Asks first when changes would be lost. Works offline. */
 export async function signOut(): Promise<void> {
-  const unsent = openFlat.get()?.client.queue.unanswered().length ?? 0;
+  const queue = openFlat.get()?.client.queue;
+  // Another browser tab may have added some.
+  await queue?.load();
+  const unsent = queue?.unanswered().length ?? 0;
   const isAgreed =
     unsent === 0 ||
     (await confirm({

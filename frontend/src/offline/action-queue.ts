@@ -1,3 +1,4 @@
+import { replaceEqualDeep } from '@tanstack/query-core';
 import type { FlatStorage } from './flat-storage';
 import { createStore, type Store } from './store';
 
@@ -6,6 +7,8 @@ export interface QueuedAction {
   id: string;
   kind: string;
   payload: unknown;
+  /** After every action that was stored when this one was added. */
+  place: number;
   /**
    * `sent`: the server may have it, so it can no longer be taken back.
    * `accepted`: still shown on top, until a sync that began afterwards is stored.
@@ -23,8 +26,8 @@ export class ActionQueue {
     this.storage = storage;
   }
 
-  async load(): Promise<void> {
-    this.actions.set(await this.storage.loadQueue());
+  load(): Promise<void> {
+    return this.inTurn(async () => undefined);
   }
 
   unanswered(): QueuedAction[] {
@@ -38,39 +41,48 @@ export class ActionQueue {
       .map(({ id }) => id);
   }
 
-  async add(action: QueuedAction): Promise<void> {
-    await this.change((actions) => [...actions, action]);
+  add(action: Omit<QueuedAction, 'place' | 'stage'>): Promise<void> {
+    return this.inTurn(async (actions) => {
+      const place = (actions.at(-1)?.place ?? 0) + 1;
+      const added: QueuedAction = { ...action, place, stage: 'waiting' };
+      await this.storage.saveAction(added);
+      this.actions.set([...actions, added]);
+    });
   }
 
-  /** False when the action was taken back first. */
+  /** False when the action was taken back first, or another tab has finished with it. */
   advance(id: string, stage: QueuedAction['stage']): Promise<boolean> {
-    return this.change((actions) =>
-      actions.some((action) => action.id === id)
-        ? actions.map((action) =>
-            action.id === id ? { ...action, stage } : action,
-          )
-        : actions,
-    );
+    return this.inTurn(async (actions) => {
+      const found = actions.find((action) => action.id === id);
+      if (found === undefined) return false;
+      const advanced = { ...found, stage };
+      await this.storage.saveAction(advanced);
+      this.actions.set(
+        actions.map((action) => (action === found ? advanced : action)),
+      );
+      return true;
+    });
   }
 
   /** False when nothing matched. */
   remove(matches: (action: QueuedAction) => boolean): Promise<boolean> {
-    return this.change((actions) =>
-      actions.some(matches)
-        ? actions.filter((action) => !matches(action))
-        : actions,
-    );
+    return this.inTurn(async (actions) => {
+      const ids = actions.filter(matches).map(({ id }) => id);
+      if (ids.length === 0) return false;
+      await this.storage.removeActions(ids);
+      this.actions.set(actions.filter((action) => !matches(action)));
+      return true;
+    });
   }
 
-  private change(
-    edit: (actions: QueuedAction[]) => QueuedAction[],
-  ): Promise<boolean> {
+  /** Starts from what is stored, which another browser tab may have changed. */
+  private inTurn<Result>(
+    change: (actions: QueuedAction[]) => Promise<Result>,
+  ): Promise<Result> {
     const changed = this.lastChange.then(async () => {
-      const edited = edit(this.actions.get());
-      if (edited === this.actions.get()) return false;
-      await this.storage.saveQueue(edited);
-      this.actions.set(edited);
-      return true;
+      const stored = await this.storage.loadQueue();
+      this.actions.set(replaceEqualDeep(this.actions.get(), stored));
+      return change(this.actions.get());
     });
     this.lastChange = changed.catch(() => undefined);
     return changed;

@@ -254,6 +254,57 @@ describe('the queue', () => {
   });
 });
 
+describe('two browser tabs on one storage', () => {
+  let otherTab;
+  const addInOtherTab = (name) =>
+    otherTab.client.enqueue('addItem', { id: randomUUID(), name });
+
+  beforeEach(async () => {
+    await goOffline();
+    otherTab = Object.assign(new Phone(timeline, ben), {
+      storage: phone.storage,
+      isAirplaneMode: true,
+    });
+    await otherTab.open();
+  });
+  afterEach(() => otherTab.kill());
+
+  test('keep both tabs’ changes, even when made at the same instant', async () => {
+    await Promise.all([add('Eggs'), addInOtherTab('Rice')]);
+    await add('Tea');
+    await otherTab.kill();
+    await phone.restart();
+    expect(listOf(phone.view).sort()).toEqual(['Eggs', 'Rice', 'Tea']);
+  });
+
+  test('send what a closed tab left behind', async () => {
+    await add('Eggs');
+    await addInOtherTab('Rice');
+    await otherTab.kill();
+    phone.isAirplaneMode = false;
+    await expectSettledOn(['Eggs', 'Rice']);
+  });
+
+  test('double nothing when both replay', async () => {
+    const eggs = await add('Eggs');
+    await tick(eggs.itemId);
+    const rice = await addInOtherTab('Rice');
+    phone.isAirplaneMode = otherTab.isAirplaneMode = false;
+    await expectSettledOn(['Eggs ✓', 'Rice']);
+    await Promise.all([eggs.answer, rice.answer]);
+    expect(otherTab.view).toEqual(phone.view);
+    expect(await xpOfBen()).toBe(2);
+  });
+
+  test('never send what the other tab took back', async () => {
+    const rice = await addInOtherTab('Rice');
+    await phone.restart();
+    expect(await otherTab.client.unqueue(rice.id)).toBe(true);
+    phone.isAirplaneMode = false;
+    await expectSettledOn([]);
+  });
+});
+
 describe('sync', () => {
   test('takes a weak signal as offline, keeping the list and queueing ticks', async () => {
     const milk = await listedByAna('Milk');

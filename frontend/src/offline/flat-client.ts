@@ -36,7 +36,7 @@ export interface FlatClientOptions {
 
 export interface Enqueued<Answer> {
   id: string;
-  /** The server's answer; null when the action was refused or taken back. */
+  /** The server's answer; null when the action was refused, taken back or sent by another tab. */
   answer: Promise<Answer | null>;
 }
 
@@ -80,8 +80,7 @@ export class FlatClient {
       deliver: ({ id, kind, payload }) =>
         send({ ...this.kindOf(kind).request(payload), idempotencyKey: id }),
       onAccepted: (action, answer) => this.afterAccepted(action, answer),
-      onRefused: ({ id }, error) => {
-        this.settle(id, null);
+      onRefused: (error) => {
         options.onNotice(error.message);
         void this.syncer.sync();
       },
@@ -90,7 +89,10 @@ export class FlatClient {
         if (failedWith(error, 401)) this.endWith(options.onSessionEnded);
       },
     });
-    this.queue.actions.subscribe(() => this.redraw());
+    this.queue.actions.subscribe(() => {
+      this.redraw();
+      this.settleRemoved();
+    });
     this.syncer.snapshot.subscribe(() => this.redraw());
   }
 
@@ -113,19 +115,17 @@ export class FlatClient {
     payload: unknown,
   ): Promise<Enqueued<Answer>> {
     const id = this.options.newId();
+    await this.queue.add({ id, kind, payload });
     const answer = new Promise((resolve) => this.awaited.set(id, resolve));
-    await this.queue.add({ id, kind, payload, stage: 'waiting' });
     void this.replayer.replay();
     return { id, answer: answer as Promise<Answer | null> };
   }
 
   /** False when the server may already have the action. */
-  async unqueue(id: string): Promise<boolean> {
-    const isRemoved = await this.queue.remove(
+  unqueue(id: string): Promise<boolean> {
+    return this.queue.remove(
       (action) => action.id === id && action.stage === 'waiting',
     );
-    if (isRemoved) this.settle(id, null);
-    return isRemoved;
   }
 
   /** Tries the queue now, without waiting out a backoff. */
@@ -142,12 +142,12 @@ export class FlatClient {
     this.options.onSectionsChanged(
       SECTION_NAMES.filter((name) => name in answer),
     );
-    void this.replayer.replay();
     // A full disk costs only the cache, and the next sync tries again.
     await this.storage.saveSnapshot(snapshot).catch(() => undefined);
     await this.queue
       .remove(({ id }) => coveredIds.includes(id))
       .catch(() => undefined);
+    void this.replayer.replay();
   }
 
   private afterAccepted(
@@ -177,6 +177,13 @@ export class FlatClient {
           synced,
         ),
     );
+  }
+
+  private settleRemoved(): void {
+    const queued = new Set(this.queue.actions.get().map(({ id }) => id));
+    for (const id of this.awaited.keys()) {
+      if (!queued.has(id)) this.settle(id, null);
+    }
   }
 
   private settle(id: string, answer: unknown): void {

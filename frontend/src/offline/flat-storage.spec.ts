@@ -73,10 +73,22 @@ test.each([
     const flatStorage = new FlatStorage(storage, scope);
     expect(await flatStorage.loadSnapshot()).toBeNull();
     expect(await flatStorage.loadQueue()).toEqual(
-      STORED[keyOf('queue')].actions,
+      Object.values(STORED).filter((value) => 'stage' in value),
     );
   },
 );
+
+test('a tab that is behind leaves no old section under a newer revision', async () => {
+  const storage = stored();
+  const [ahead, behind] = [0, 1].map(() => new FlatStorage(storage, scope));
+  const first = await ahead.loadSnapshot();
+  const second = { ...first, revision: first.revision + 2, shopping: [] };
+  await ahead.saveSnapshot(second);
+  await behind.saveSnapshot({ ...first, revision: first.revision + 1 });
+  const third = { ...second, revision: first.revision + 3 };
+  await ahead.saveSnapshot(third);
+  expect(await behind.loadSnapshot()).toEqual(third);
+});
 
 test('forgetting a user’s flats leaves other users and servers alone', async () => {
   const storage = stored();

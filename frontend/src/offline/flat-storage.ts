@@ -6,6 +6,9 @@ export interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
   getAllKeys(): Promise<readonly string[]>;
+  multiGet(
+    keys: readonly string[],
+  ): Promise<readonly (readonly [string, string | null])[]>;
   multiRemove(keys: readonly string[]): Promise<void>;
 }
 
@@ -20,8 +23,13 @@ export interface FlatScope extends UserScope {
 
 /** Raise it when a section's shape changes: an older cache is then fetched afresh. */
 const CACHE_FORMAT = 1;
-/** Unsent changes exist nowhere else, so raising this needs code that reads the older format. */
-const QUEUE_FORMAT = 1;
+/** Unsent changes exist nowhere else, so a new format needs a new name and code that still reads this one. */
+const ACTION_ENTRY = 'action-1|';
+
+interface CacheHeader {
+  format: number;
+  revision: number;
+}
 
 function userPrefix({ serverUrl, userId }: UserScope): string {
   return `flat|${serverUrl}|${userId}|`;
@@ -41,7 +49,10 @@ export async function forgetFlats(
   if (keys.length > 0) await storage.multiRemove(keys);
 }
 
-/** One entry per section, because Android cannot read back an entry over about 2 MB. */
+/**
+ * One entry per section, because Android cannot read back an entry over about 2 MB,
+ * and one per queued action, so that browser tabs cannot overwrite each other's.
+ */
 export class FlatStorage {
   private readonly storage: KeyValueStorage;
   private readonly prefix: string;
@@ -57,9 +68,7 @@ export class FlatStorage {
   /** Null when the cache is missing, incomplete, damaged or in another format. */
   async loadSnapshot(): Promise<FlatSnapshot | null> {
     try {
-      const header = await this.read<{ format: number; revision: number }>(
-        'cache',
-      );
+      const header = await this.read<CacheHeader>('cache');
       if (header?.format !== CACHE_FORMAT) return null;
       const sections = await Promise.all(
         SECTION_NAMES.map(async (name) => [name, await this.read(name)]),
@@ -78,6 +87,9 @@ export class FlatStorage {
 
   saveSnapshot(snapshot: FlatSnapshot): Promise<void> {
     return this.inTurn(async () => {
+      const header = await this.read<CacheHeader>('cache').catch(() => null);
+      // Another tab has written since, perhaps older sections than this one knows.
+      if (header?.revision !== this.stored.revision) this.stored = {};
       for (const name of SECTION_NAMES) {
         if (this.stored[name] === snapshot[name]) continue;
         await this.write(name, snapshot[name]);
@@ -94,13 +106,26 @@ export class FlatStorage {
   }
 
   async loadQueue(): Promise<QueuedAction[]> {
-    const queue = await this.read<{ actions: QueuedAction[] }>('queue');
-    return queue?.actions ?? [];
+    const keys = (await this.storage.getAllKeys()).filter((key) =>
+      key.startsWith(this.prefix + ACTION_ENTRY),
+    );
+    if (keys.length === 0) return [];
+    return (await this.storage.multiGet(keys))
+      .flatMap(([, value]): QueuedAction[] =>
+        value === null ? [] : [JSON.parse(value)],
+      )
+      .sort((a, b) => a.place - b.place || (a.id < b.id ? -1 : 1));
   }
 
-  saveQueue(actions: QueuedAction[]): Promise<void> {
+  saveAction(action: QueuedAction): Promise<void> {
+    return this.inTurn(() => this.write(ACTION_ENTRY + action.id, action));
+  }
+
+  removeActions(ids: string[]): Promise<void> {
     return this.inTurn(() =>
-      this.write('queue', { format: QUEUE_FORMAT, actions }),
+      this.storage.multiRemove(
+        ids.map((id) => this.prefix + ACTION_ENTRY + id),
+      ),
     );
   }
 

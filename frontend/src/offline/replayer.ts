@@ -12,7 +12,7 @@ interface ReplayerOptions {
   canSend: () => boolean;
   deliver: (action: QueuedAction) => Promise<unknown>;
   onAccepted: (action: QueuedAction, answer: unknown) => void;
-  onRefused: (action: QueuedAction, error: ApiError) => void;
+  onRefused: (error: ApiError) => void;
   onFailed: (error: unknown) => void;
 }
 
@@ -57,7 +57,7 @@ export class Replayer {
     } catch (error) {
       if (!isRefusal(error)) throw error;
       await queue.remove(({ id }) => id === action.id);
-      onRefused(action, error);
+      onRefused(error);
     }
   }
 
