@@ -16,3 +16,9 @@ export const jsonDocument = customType<{
   dataType: () => 'jsonb',
   toDriver: (value) => (value === null ? null : JSON.stringify(value)),
 });
+
+/** For a document that queries never look into: text is much cheaper than jsonb to store and read whole. */
+export const jsonText = customType<{ data: unknown; driverData: string }>({
+  dataType: () => 'json',
+  toDriver: (value) => JSON.stringify(value),
+});

@@ -2,13 +2,12 @@ import { RuleError } from '@flatmate/core';
 import { Injectable } from '@nestjs/common';
 import { Clock, DAY_MS, instantAfter } from '../clock.ts';
 import { Database, type Db } from '../db/database.ts';
-import { lockFlat } from '../db/queries/flats.ts';
 import { claimKey, findUsedKey } from '../db/queries/idempotency.ts';
-import { listResidents } from '../db/queries/memberships.ts';
 import { Announcer } from '../live/announcer.ts';
 import type { Caller } from './caller.ts';
 import { FlatChange } from './flat-change.ts';
-import { flatIdOf, found, notInFlat } from './refusals.ts';
+import { FlatLocks } from './flat-locks.ts';
+import { flatIdOf, notInFlat } from './refusals.ts';
 
 const KEY_LIFETIME_MS = 90 * DAY_MS;
 
@@ -23,6 +22,8 @@ type Finish<Answer> = (db: Db, answer: Answer) => Promise<void>;
 /** The one way that anything in a flat changes. `apply` must have no effect outside its transaction. */
 @Injectable()
 export class Writer {
+  readonly #locks = new FlatLocks();
+
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
@@ -90,19 +91,14 @@ export class Writer {
     apply: (write: Write) => Promise<Answer>,
     finish?: Finish<Answer>,
   ): Promise<Answer> {
+    const changes: FlatChange[] = [];
     const { answer, announcements } = await this.database.transaction(
       async (db) => {
-        const changes: FlatChange[] = [];
         const openFlat = async (flatId: string): Promise<FlatChange> => {
-          // Sent together and run in order, so the members are read under the lock.
-          const [flat, members] = await Promise.all([
-            lockFlat(db, { flatId }),
-            listResidents(db, { flatId }),
-          ]);
+          const state = await this.#locks.lock(db, flatId);
           const change = new FlatChange({
             db,
-            flat: found(flat, 'flat'),
-            members,
+            ...state,
             now: this.clock.now(),
           });
           changes.push(change);
@@ -116,6 +112,7 @@ export class Writer {
         return { answer, announcements: announcements.flat() };
       },
     );
+    for (const change of changes) this.#locks.rememberCommitted(change);
     for (const announcement of announcements)
       this.announcer.announce(announcement);
     return answer;

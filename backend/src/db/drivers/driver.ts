@@ -11,11 +11,7 @@ export interface Statement {
 
 export type Run = <Row = unknown>(statement: Statement) => Promise<Row[]>;
 
-export const TRANSACTION_MODES = {
-  write: 'read write',
-  snapshot: 'isolation level repeatable read read only',
-};
-export type TransactionMode = keyof typeof TRANSACTION_MODES;
+export type TransactionMode = 'write' | 'snapshot';
 
 export interface Listener {
   onMessage(message: string): void;

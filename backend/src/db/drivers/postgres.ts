@@ -4,11 +4,11 @@ import { rethrowAsFailure } from '../failure.ts';
 import {
   asText,
   TIME_TYPE_IDS,
-  TRANSACTION_MODES,
   type Driver,
   type Run,
   type Statement,
 } from './driver.ts';
+import { transact } from './transaction.ts';
 
 const CHANNEL = 'flatmate';
 const JSON_TYPE_IDS = [114, 3802];
@@ -47,13 +47,12 @@ export function connectToPostgres(url: string): Driver {
   return {
     run: runnerOn(pool),
     async transaction(mode, work) {
-      // Wrapped, because `begin` treats a returned array as queries to run.
-      const { result } = await pool
-        .begin(TRANSACTION_MODES[mode], async (connection) => ({
-          result: await work(runnerOn(connection)),
-        }))
-        .catch(rethrowAsFailure);
-      return result;
+      const connection = await pool.reserve().catch(rethrowAsFailure);
+      try {
+        return await transact(runnerOn(connection), mode, work);
+      } finally {
+        connection.release();
+      }
     },
     async broadcast(message) {
       await pool.notify(CHANNEL, serverId + message).catch(rethrowAsFailure);

@@ -31,6 +31,22 @@ export async function lockFlat(
   return flat;
 }
 
+const lockedRevision = prepared((db) =>
+  db
+    .select({ revision: flats.revision })
+    .from(flats)
+    .where(hasId)
+    .for('no key update'),
+);
+
+export async function lockFlatRevision(
+  db: Db,
+  { flatId }: { flatId: string },
+): Promise<number | undefined> {
+  const [flat] = await lockedRevision(db, { flatId });
+  return flat?.revision;
+}
+
 export async function findFlatIdByCode(
   db: Db,
   { code }: { code: string },

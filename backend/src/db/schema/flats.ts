@@ -11,7 +11,7 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { instant, jsonDocument } from '../columns.ts';
+import { instant, jsonText } from '../columns.ts';
 import { users } from './accounts.ts';
 
 /** A shared home. Every write locks this row, so a flat's changes happen one at a time. */
@@ -28,10 +28,8 @@ export const flats = pgTable(
     createdAt: instant().notNull(),
     revision: bigint({ mode: 'number' }).notNull(),
     /** The revision at which each section last changed. */
-    sectionRevisions: jsonDocument()
-      .$type<Record<SectionName, number>>()
-      .notNull(),
-    ledger: jsonDocument().$type<LedgerState>().notNull(),
+    sectionRevisions: jsonText().$type<Record<SectionName, number>>().notNull(),
+    ledger: jsonText().$type<LedgerState>().notNull(),
     nextMidnightAt: instant().notNull(),
   },
   (table) => [index().on(table.nextMidnightAt)],

@@ -71,7 +71,7 @@ async function liftRevisions(run: Run, now: Date): Promise<void> {
     parameters: [now.getTime()],
   });
   await run({
-    text: 'update flats set section_revisions = (select jsonb_object_agg(value, revision) from json_array_elements_text($1))',
+    text: 'update flats set section_revisions = (select json_object_agg(value, revision) from json_array_elements_text($1))',
     parameters: [JSON.stringify(SECTION_NAMES)],
   });
 }
