@@ -147,8 +147,8 @@ CREATE TABLE "flats" (
 	"admin_id" uuid NOT NULL,
 	"created_at" timestamp with time zone NOT NULL,
 	"revision" bigint NOT NULL,
-	"section_revisions" jsonb NOT NULL,
-	"ledger" jsonb NOT NULL,
+	"section_revisions" json NOT NULL,
+	"ledger" json NOT NULL,
 	"next_midnight_at" timestamp with time zone NOT NULL,
 	CONSTRAINT "flats_inviteCode_unique" UNIQUE("invite_code")
 );
