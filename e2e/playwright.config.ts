@@ -1,14 +1,5 @@
-import { existsSync } from 'node:fs';
-import { delimiter, join } from 'node:path';
 import { defineConfig } from '@playwright/test';
-
-// With neither CHROMIUM_PATH nor a Chromium on the PATH, Playwright uses its own download.
-const chromiumOnPath = (process.env.PATH ?? '')
-  .split(delimiter)
-  .flatMap((folder) =>
-    ['chromium', 'chromium-browser'].map((name) => join(folder, name)),
-  )
-  .find(existsSync);
+import { CHROMIUM_PATH, PHONE } from './support/browser.ts';
 
 export default defineConfig({
   timeout: 120_000,
@@ -17,13 +8,9 @@ export default defineConfig({
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   use: {
-    viewport: { width: 390, height: 844 },
-    locale: 'en-GB',
-    timezoneId: 'Europe/London',
+    ...PHONE,
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
-    launchOptions: {
-      executablePath: process.env.CHROMIUM_PATH ?? chromiumOnPath,
-    },
+    launchOptions: { executablePath: CHROMIUM_PATH },
   },
 });

@@ -6,6 +6,7 @@ import {
   type BrowserContextOptions,
   type Page,
 } from '@playwright/test';
+import { storedSession } from './browser.ts';
 
 type Server = Awaited<ReturnType<typeof startTestServer>>;
 
@@ -22,15 +23,6 @@ interface Fixtures {
   server: Server;
   /** Opens the app in a browser context of its own: signed in as `member`, or freshly installed for null. */
   openDevice: (member: any, options?: DeviceOptions) => Promise<Page>;
-}
-
-async function storedSession(server: Server, member) {
-  const user = await member.get('/me');
-  const localStorage = [
-    { name: 'session-token', value: member.token },
-    { name: 'account', value: JSON.stringify({ serverUrl: server.url, user }) },
-  ];
-  return { cookies: [], origins: [{ origin: server.url, localStorage }] };
 }
 
 export const test = base.extend<Fixtures>({
@@ -62,7 +54,9 @@ export const test = base.extend<Fixtures>({
       const context = await browser.newContext({
         baseURL: `${server.url}/app/`,
         permissions: ['clipboard-read', 'clipboard-write'],
-        storageState: member ? await storedSession(server, member) : undefined,
+        storageState: member
+          ? await storedSession(server.url, member)
+          : undefined,
         ...options,
       });
       contexts.push(context);
