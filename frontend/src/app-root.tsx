@@ -11,12 +11,14 @@ import {
 } from 'react-native-safe-area-context';
 import { queryClient } from './api/query-client';
 import { ToastHost } from './components';
+import { loadIconFont } from './components/icon';
 import { Root } from './navigation/root';
 import { THEMES } from './theme';
 
 const FILL = { flex: 1 };
 
 void preventAutoHideAsync();
+void loadIconFont();
 
 export function App(): ReactNode {
   const { paper } = THEMES[useColorScheme() === 'dark' ? 'dark' : 'light'];

@@ -21,7 +21,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { useSnapshot } from './flat';
+import { useSnapshot, useSnapshotDigest } from './flat';
 import { request } from './request';
 import { useWrite, type Write } from './write';
 
@@ -36,7 +36,7 @@ const selectHomeLife = ({ flat, members }: FlatSnapshot) => ({
 });
 
 export function useHousehold(): Household {
-  const home = useSnapshot(selectHomeLife);
+  const home = useSnapshotDigest(selectHomeLife);
   return useMemo(() => householdOf(home, home.members), [home]);
 }
 

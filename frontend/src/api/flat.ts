@@ -9,8 +9,13 @@ import {
   type SectionName,
   type Sections,
 } from '@flatmate/core';
-import { skipToken, useQuery } from '@tanstack/react-query';
-import { createContext, use, useCallback, useMemo } from 'react';
+import {
+  createContext,
+  use,
+  useCallback,
+  useMemo,
+  useSyncExternalStore,
+} from 'react';
 import type { Connection } from '../offline/syncer';
 import { useClock } from './clock';
 import type { OpenFlat } from './open-flat';
@@ -27,13 +32,27 @@ export function useOpenFlat(): OpenFlat {
 export function useSnapshot<Value>(
   select: (snapshot: FlatSnapshot) => Value,
 ): Value {
-  const { client, queryKey } = useOpenFlat();
-  return useQuery({
-    queryKey,
-    queryFn: skipToken,
-    initialData: () => required(client.view.get()),
-    select,
-  }).data as Value;
+  const { view } = useOpenFlat().client;
+  const read = useMemo(() => {
+    let last: { snapshot: FlatSnapshot; value: Value } | undefined;
+    return () => {
+      const snapshot = required(view.get());
+      if (last?.snapshot !== snapshot)
+        last = { snapshot, value: select(snapshot) };
+      return last.value;
+    };
+  }, [view, select]);
+  return useSyncExternalStore(view.subscribe, read);
+}
+
+/** For a small value that `select` builds anew each time: it stays the same object while it is equal. */
+export function useSnapshotDigest<Value>(
+  select: (snapshot: FlatSnapshot) => Value,
+): Value {
+  const text = useSnapshot(
+    useCallback((snapshot) => JSON.stringify(select(snapshot)), [select]),
+  );
+  return useMemo(() => JSON.parse(text), [text]);
 }
 
 export function useSection<Name extends SectionName>(
@@ -72,16 +91,13 @@ export function useActiveMembers(): Member[] {
 
 /** Gives any member's name, leavers included. Stays the same function until a name changes. */
 export function useNameOf(): (userId: string) => string {
-  const namesAsText = useSnapshot(selectNamesAsText);
-  return useMemo(() => {
-    const names = new Map<string, string>(JSON.parse(namesAsText));
-    return (userId) => names.get(userId) ?? FORMER_FLATMATE;
-  }, [namesAsText]);
+  const names = useSnapshotDigest(selectNames);
+  return useCallback((userId) => names[userId] ?? FORMER_FLATMATE, [names]);
 }
 
-// As text, because members also change with every XP award, which must not redraw each row.
-function selectNamesAsText({ members }: FlatSnapshot): string {
-  return JSON.stringify(
+// Members also change with every XP award, which must not redraw each row.
+function selectNames({ members }: FlatSnapshot): Record<string, string> {
+  return Object.fromEntries(
     members.map(({ userId, displayName }) => [userId, displayName]),
   );
 }

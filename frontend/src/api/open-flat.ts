@@ -26,8 +26,8 @@ export interface OpenFlat {
   client: FlatClient;
   scope: FlatScope;
   token: string;
-  /** Where React Query holds what the screens show. */
-  queryKey: string[];
+  /** Differs each time a flat is opened. */
+  key: string;
   disconnect: () => void;
 }
 
@@ -70,11 +70,6 @@ async function open({ token, user }: Session): Promise<void> {
   if (user.flatId === null) return;
   const scope = { ...userScope, flatId: user.flatId };
   const client = createClient(scope, token);
-  const queryKey = ['snapshot', newId()];
-  queryClient.setQueryDefaults(['snapshot'], { structuralSharing: false });
-  client.view.subscribe(() =>
-    queryClient.setQueryData(queryKey, client.view.get()),
-  );
   client.syncer.connection.subscribe(() => {
     if (!client.syncer.isOnline()) return;
     void queryClient.invalidateQueries({
@@ -83,7 +78,7 @@ async function open({ token, user }: Session): Promise<void> {
   });
   await client.start();
   const disconnect = openLiveChannel(scope.serverUrl, token, client.syncer);
-  openFlat.set({ client, scope, token, queryKey, disconnect });
+  openFlat.set({ client, scope, token, key: newId(), disconnect });
 }
 
 async function close({ client, scope, disconnect }: OpenFlat): Promise<void> {

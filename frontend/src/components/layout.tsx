@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { View, type ViewProps } from 'react-native';
-import { SPACE } from '../theme';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { SPACE, styleFor } from '../theme';
 
 interface StackProps extends ViewProps {
   gap?: number;
@@ -8,7 +8,13 @@ interface StackProps extends ViewProps {
   grow?: boolean;
 }
 
-const GROW = { flex: 1, minWidth: 0 };
+const styles = StyleSheet.create({
+  grow: { flex: 1, minWidth: 0 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  wrap: { flexWrap: 'wrap' },
+  spread: { justifyContent: 'space-between' },
+});
+const spaced = styleFor((gap) => ({ gap }));
 
 export function Column({
   gap = SPACE.page,
@@ -16,7 +22,7 @@ export function Column({
   style,
   ...props
 }: StackProps): ReactNode {
-  return <View {...props} style={[{ gap }, grow && GROW, style]} />;
+  return <View {...props} style={[spaced(gap), grow && styles.grow, style]} />;
 }
 
 interface RowProps extends StackProps {
@@ -29,12 +35,7 @@ export function Row({ wrap, spread, style, ...props }: RowProps): ReactNode {
   return (
     <Column
       {...props}
-      style={[
-        { flexDirection: 'row', alignItems: 'center' },
-        wrap && { flexWrap: 'wrap' },
-        spread && { justifyContent: 'space-between' },
-        style,
-      ]}
+      style={[styles.row, wrap && styles.wrap, spread && styles.spread, style]}
     />
   );
 }

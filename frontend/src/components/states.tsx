@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, View } from 'react-native';
 import { messageOf } from '../api/failure';
-import { makeStyles, RADIUS, SPACE } from '../theme';
+import { makeStyles, RADIUS, SPACE, useColors } from '../theme';
 import { Button } from './button';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
@@ -59,7 +58,11 @@ export function LoadingState({
   const styles = useStyles();
   return (
     <View style={styles.state}>
-      <ActivityIndicator aria-label={label} size={32} />
+      <ActivityIndicator
+        color={useColors().accentText}
+        aria-label={label}
+        size={32}
+      />
     </View>
   );
 }

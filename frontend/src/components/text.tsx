@@ -4,7 +4,7 @@ import {
   StyleSheet,
   type TextProps as NativeTextProps,
 } from 'react-native';
-import { TYPE, useColors, type Colors } from '../theme';
+import { TYPE, useInk, type Colors } from '../theme';
 
 export type Tone = Extract<
   keyof Colors,
@@ -38,14 +38,14 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactNode {
-  const colors = useColors();
+  const ink = useInk();
   return (
     <NativeText
       {...props}
       style={[
         styles.base,
         styles[variant],
-        { color: colors[tone] },
+        ink[tone],
         bold && styles.bold,
         centered && styles.centered,
         tabular && styles.tabular,

@@ -46,6 +46,6 @@ export function Root(): ReactNode {
   return flat === null ? (
     <LoadingState />
   ) : (
-    <FlatStack key={flat.queryKey.join()} flat={flat} />
+    <FlatStack key={flat.key} flat={flat} />
   );
 }

@@ -89,8 +89,15 @@ export class FlatClient {
         if (failedWith(error, 401)) this.endWith(options.onSessionEnded);
       },
     });
+    // An action that only moves on a stage looks the same.
+    let drawnIds = '';
     this.queue.actions.subscribe(() => {
-      this.redraw();
+      const ids = this.queue.actions
+        .get()
+        .map(({ id }) => id)
+        .join();
+      if (ids !== drawnIds) this.redraw();
+      drawnIds = ids;
       this.settleRemoved();
     });
     this.syncer.snapshot.subscribe(() => this.redraw());

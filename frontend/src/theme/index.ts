@@ -1,5 +1,5 @@
 import { DarkTheme, DefaultTheme, type Theme } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type TextStyle } from 'react-native';
 import {
   MD3DarkTheme,
   MD3LightTheme,
@@ -115,6 +115,23 @@ export function makeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   return function useStyles() {
     return useTheme().dark ? dark : light;
   };
+}
+
+/** Each colour as a text style. */
+export const useInk: () => Record<keyof Colors, TextStyle> = makeStyles(
+  (colors) =>
+    Object.fromEntries(
+      Object.entries(colors).map(([name, color]) => [name, { color }]),
+    ) as Record<keyof Colors, TextStyle>,
+);
+
+/** For a size that takes few values. A style written inline would be worked out again for every element. */
+export function styleFor<Style extends TextStyle>(
+  build: (size: number) => Style,
+): (size: number) => Style {
+  const known: Record<number, Style> = {};
+  return (size) =>
+    (known[size] ??= StyleSheet.create({ style: build(size) }).style);
 }
 
 function libraryThemes(

@@ -1,7 +1,7 @@
 import { rotatingChores, type FlatSnapshot } from '@flatmate/core';
 import type { ReactNode } from 'react';
 import { useDismissedJoiners } from '../../api/dismissed-joiners';
-import { useMyId, useNameOf, useSnapshot } from '../../api/flat';
+import { useMyId, useNameOf, useSnapshotDigest } from '../../api/flat';
 import { Button, Card, Row } from '../../components';
 import { useAppNavigation } from '../../navigation/hooks';
 
@@ -23,7 +23,7 @@ export function JoinerPrompt(): ReactNode {
   const myId = useMyId();
   const nameOf = useNameOf();
   const { dismissedIds, dismiss } = useDismissedJoiners();
-  const userId = useSnapshot(selectIdsInNoRotation).find(
+  const userId = useSnapshotDigest(selectIdsInNoRotation).find(
     (id) => dismissedIds?.includes(id) === false,
   );
   if (userId === undefined) return null;
