@@ -1,5 +1,14 @@
-import { answer, button, expect, field, test, text } from './support/index.ts';
-import { card, entriesOf, expectBalances, radio } from './support/money.ts';
+import {
+  answer,
+  button,
+  card,
+  expect,
+  field,
+  radio,
+  test,
+  text,
+} from './support/index.ts';
+import { entriesOf, expectBalances } from './support/money.ts';
 
 test('rent by shares posts on the 1st, waits for review after a departure, and is paused and stopped', async ({
   server,
@@ -38,7 +47,7 @@ test('rent by shares posts on the 1st, waits for review after a departure, and i
   await button(page, 'Save').click();
   await expectBalances(page, { Ben: '−€1,166.37', 'Cleo (left)': '−€372.85' });
 
-  await button(page, '1 recurring bill').click();
+  await button(page, 'Recurring bills').click();
   await card(page, 'Rent').click();
   await answer(page, 'Pause');
   await expect(card(page, 'Rent')).toContainText('paused');

@@ -1,9 +1,11 @@
-import { addChore, heading, openChore, pick } from './support/chores.ts';
+import { addChore, openChore } from './support/chores.ts';
 import {
   answer,
   button,
   expect,
   expectAccessible,
+  heading,
+  radio,
   test,
   text,
 } from './support/index.ts';
@@ -67,7 +69,7 @@ for (const [size, names] of Object.entries(FLATS)) {
     await check('joiner');
     await page.goBack();
     await button(page, 'No thanks').click();
-    await pick(page, 'All');
+    await radio(page, 'All').click();
     await check('all');
     await button(page, 'Away').click();
     await check('away');
@@ -91,7 +93,7 @@ for (const [size, names] of Object.entries(FLATS)) {
     await check('swap');
     await answer(page, 'Close');
     await page.goBack();
-    await pick(page, 'Done');
+    await radio(page, 'Done').click();
     await expect(text(page, /1 day late/)).toBeVisible();
     await check('done');
     await button(page, 'Add chore').click();

@@ -1,11 +1,14 @@
+import { addChore, nextTurns, openChore } from './support/chores.ts';
 import {
-  addChore,
+  button,
+  choose,
+  expect,
+  field,
   heading,
-  nextTurns,
-  openChore,
-  pick,
-} from './support/chores.ts';
-import { button, choose, expect, field, test, text } from './support/index.ts';
+  radio,
+  test,
+  text,
+} from './support/index.ts';
 
 async function centreOf(locator) {
   await locator.scrollIntoViewIfNeeded();
@@ -132,6 +135,7 @@ test('a new chore takes the suggested starter, or goes round with another', asyn
   const page = await openDevice(members[0], { path: 'chores' });
   await button(page, 'Add chore').click();
   await field(page, 'Title').fill('Hall');
+  await expect(button(page, 'Start with Ben')).toBeInViewport();
   await button(page, 'Start with Ben').click();
   await button(page, 'Save').click();
   await button(page, 'Add chore').click();
@@ -139,7 +143,7 @@ test('a new chore takes the suggested starter, or goes round with another', asyn
   await button(page, 'More').click();
   await choose(page, 'Same rotation as', 'Hall');
   await button(page, 'Save').click();
-  await pick(page, 'All');
+  await radio(page, 'All').click();
   await expect(text(page, 'Stairs')).toBeVisible();
   await expect(heading(page, 'Every week → Ben')).toHaveCount(1);
   const [, hall, stairs] = (await members[0].sync()).chores;
@@ -156,7 +160,7 @@ test('an edit does not put back a turn that was done while the form was open', a
 }) => {
   const { members } = await server.createFlat();
   const { id } = await addChore(members);
-  const page = await openDevice(members[0], { path: `chore/${id}` });
+  const page = await openDevice(members[0], { path: `chores/${id}` });
   await button(page, 'Edit chore').click();
   await field(page, 'Title').fill('Glass');
   await members[1].post(`/chores/${id}/complete`);

@@ -1,17 +1,12 @@
-import {
-  addChore,
-  heading,
-  nextTurns,
-  openChore,
-  pick,
-  tick,
-} from './support/chores.ts';
+import { addChore, nextTurns, openChore, tick } from './support/chores.ts';
 import {
   answer,
   button,
   expect,
   field,
+  heading,
   openTab,
+  radio,
   test,
   text,
   toast,
@@ -118,12 +113,12 @@ test('history says who did it, for whom and how late; a turn far ahead asks firs
   await addChore(members, { dueDay: '2027-01-02' });
   await addChore(members, { title: 'Oven', dueDay: '2027-01-11' });
   const page = await openDevice(members[1], { path: 'chores' });
-  await pick(page, 'All');
+  await radio(page, 'All').click();
   await expect(text(page, 'Overdue by 2 days')).toBeVisible();
   await tick(page, 'Oven');
   await answer(page, 'Cancel');
   await tick(page, 'Bins');
-  await pick(page, 'Done');
+  await radio(page, 'Done').click();
   await expect(text(page, 'Ben, for Ana · 2 days late')).toBeVisible();
   await expect(text(page, 'Oven')).toBeHidden();
 });
@@ -146,7 +141,7 @@ test('offline ticks queue, can be undone, and tell who was first', async ({
   await tick(page, 'Bins');
   await expect(text(page, 'Bins')).toBeHidden();
   await tick(page, 'Oven');
-  await pick(page, 'Done');
+  await radio(page, 'Done').click();
   await expect(text(page, 'Bins')).toBeVisible();
   await members[1].post(`/chores/${oven.id}/complete`);
 
@@ -165,7 +160,7 @@ test('a swap gives C, B, A and then the old order', async ({
 }) => {
   const { members } = await server.createFlat();
   const { id } = await addChore(members);
-  const page = await openDevice(members[0], { path: `chore/${id}` });
+  const page = await openDevice(members[0], { path: `chores/${id}` });
   await button(page, 'Swap').click();
   await page.getByRole('dialog').getByRole('radio', { name: 'Cleo' }).click();
   await expect(nextTurns(page)).toHaveText([
@@ -199,7 +194,7 @@ test('going away passes the turn on, and the rota shows it', async ({
   ).toBeVisible();
   await field(page, 'Last day').fill('2027-01-08');
   await answer(page, 'Save');
-  await pick(page, 'All');
+  await radio(page, 'All').click();
   await expect(heading(page, 'Every week → Ben')).toBeVisible();
   await expect(text(page, 'Due tomorrow · away')).toBeVisible();
   await button(page, 'Rota').click();
@@ -284,7 +279,7 @@ test('a due day reads the same on a phone in another zone', async ({
   });
   const { id } = await addChore(members);
   const page = await openDevice(members[0], {
-    path: `chore/${id}`,
+    path: `chores/${id}`,
     timezoneId: 'America/Los_Angeles',
   });
   await expect(text(page, 'Due today · Mon 4 Jan')).toBeVisible();

@@ -1,18 +1,18 @@
 import {
   answer,
   button,
+  card,
   choose,
   expect,
   field,
+  radio,
   test,
   text,
   toast,
 } from './support/index.ts';
 import {
-  card,
   entriesOf,
   expectBalances,
-  radio,
   spend,
   startExpense,
 } from './support/money.ts';
@@ -134,7 +134,7 @@ test('an old bill keeps its payer who has left, and who it was for', async ({
   await expect(page.getByRole('dialog')).toContainText('someone who has left');
   await answer(page, 'Save anyway');
 
-  await expect(toast(page)).toHaveText('Changes saved');
+  await expect(toast(page)).toHaveText(/^“.+” saved: €/);
   expect(await entriesOf(ana)).toMatchObject([
     { payerId: cleo.id, shares: [{ userId: ben.id, shareMinor: 2500 }] },
   ]);

@@ -50,10 +50,10 @@ test('the admin checks a file, matches its people and imports it, once', async (
   await pick(page, ELM_ST);
 
   await expect(button(page, /^Ana Ruiz/)).toContainText(
-    /\+€480\.00is owed.*Ana/,
+    /\+€480\.00to get back.*Ana/,
   );
   await expect(button(page, /^Benny/)).toContainText(
-    /−€300\.00owes.*Not in the flat/,
+    /−€300\.00to pay.*Not in the flat/,
   );
   await expect(
     text(page, 'The file’s own totals agree with its rows'),
@@ -86,7 +86,7 @@ test('a wrong file is refused, and a doubtful one asks how to read it', async ({
   openDevice,
 }) => {
   const [ana] = (await server.createFlat(['Ana'])).members;
-  const page = await openDevice(ana, { path: 'import' });
+  const page = await openDevice(ana, { path: 'expenses/import' });
   await pick(page, Buffer.alloc(10_000_001));
   await expect(toast(page)).toContainText('A file can be at most 10 MB');
   await pick(page, 'Date,Payee,Amount\n2026-01-03,Shop,4.00');
@@ -123,7 +123,7 @@ test('parts of a yen are rounded only when asked', async ({
   openDevice,
 }) => {
   const [ana] = (await server.createFlat(['Ana'], { currency: 'JPY' })).members;
-  const page = await openDevice(ana, { path: 'import' });
+  const page = await openDevice(ana, { path: 'expenses/import' });
   await pick(
     page,
     fileOf('2026-11-01,Ramen,General,1000.00,JPY,666.67,-333.34,-333.33'),
@@ -141,7 +141,7 @@ test('a large import shows its progress, and outlasts the usual timeout', async 
   openDevice,
 }) => {
   const [ana] = (await server.createFlat(['Ana'])).members;
-  const page = await openDevice(ana, { path: 'import' });
+  const page = await openDevice(ana, { path: 'expenses/import' });
   await pick(page, fileOf(...Array(2_000).fill(RENT)));
 
   // Holds the import after its first batch.
@@ -174,7 +174,7 @@ test('the admin hands an imported name to a member, and undoes the import', asyn
 }) => {
   const [ana] = (await server.createFlat(['Ana', 'Benny', 'Danny'])).members;
   await importFile(ana, ELM_ST);
-  const page = await openDevice(ana, { path: 'import' });
+  const page = await openDevice(ana, { path: 'expenses/import' });
   await button(page, 'Undo elm-st.csv').scrollIntoViewIfNeeded();
   await expectAccessible(page, 'import-past');
 
@@ -201,7 +201,7 @@ test('any member exports, and only the admin imports', async ({
 }) => {
   const [ana, benny] = (await server.createFlat(['Ana', 'Benny'])).members;
   await importFile(ana, fileOf(RENT.replace('Rent', '=Café')));
-  const page = await openDevice(benny, { path: 'import' });
+  const page = await openDevice(benny, { path: 'expenses/import' });
   await expect(text(page, 'Only the admin can import. Ask Ana.')).toBeVisible();
   await expect(text(page, 'elm-st.csv')).toBeVisible();
   await expect(
@@ -226,7 +226,7 @@ test('any member exports, and only the admin imports', async ({
 test('twelve long names fit', async ({ server, openDevice }) => {
   const names = [...'ABCDEFGHIJKL'].map((letter) => letter + 'w'.repeat(39));
   const [admin] = (await server.createFlat(names.slice(0, 6))).members;
-  const page = await openDevice(admin, { path: 'import' });
+  const page = await openDevice(admin, { path: 'expenses/import' });
   await pick(
     page,
     `Date,Description,Category,Cost,Currency,${names}\n2026-11-01,Rent,Rent,990000,EUR,990000${',-90000'.repeat(11)}`,

@@ -1,13 +1,15 @@
 import {
   answer,
   button,
+  card,
   expect,
   expectAccessible,
   field,
+  radio,
   test,
   text,
 } from './support/index.ts';
-import { card, radio, spend, startExpense } from './support/money.ts';
+import { spend, startExpense } from './support/money.ts';
 
 const FLATS = {
   usual: { names: ['Ana', 'Ben', 'Cleo', 'Dev'], rentMinor: 145_001 },

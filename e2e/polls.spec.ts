@@ -4,12 +4,12 @@ import {
   expect,
   expectAccessible,
   field,
+  radio,
   test,
   text,
   toast,
 } from './support/index.ts';
 
-const radio = (page, name) => page.getByRole('radio', { name, exact: true });
 const dinner = {
   question: 'Dinner on Friday?',
   options: ['Pizza', 'Curry', 'Soup'],

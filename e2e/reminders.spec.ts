@@ -38,7 +38,7 @@ test('check 10: a reminder notifies every member, and a weekly one moves 7 days 
 
   await server.setTime('2027-01-04T10:01:57Z');
   await Promise.all(
-    devices.map((device) => expect(toast(device)).toContainText('Bins out')),
+    devices.map((device) => expect(toast(device)).toContainText('🔔 Bins out')),
   );
   for (const device of devices)
     await expect(

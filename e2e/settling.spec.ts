@@ -1,13 +1,15 @@
 import {
   answer,
   button,
+  card,
   choose,
   expect,
   field,
+  radio,
   test,
   text,
 } from './support/index.ts';
-import { card, expectBalances, radio, spend } from './support/money.ts';
+import { expectBalances, spend } from './support/money.ts';
 
 const path = 'expenses';
 
@@ -24,8 +26,8 @@ test('check 5: settle up', async ({ server, openDevice }) => {
 
   for (const device of [page, anasPage])
     await expectBalances(device, {
-      Ana: 'settled up €0.00',
-      Ben: 'settled up €0.00',
+      Ana: '€0.00',
+      Ben: '€0.00',
     });
 });
 

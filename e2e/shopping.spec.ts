@@ -207,7 +207,7 @@ test('swiping an item asks to delete it, and does not tick it', async ({
   await expect(async () => {
     await item(page, 'Milk').click();
     expect(await toast(page).textContent({ timeout: 2_000 })).toContain(
-      'Milk bought',
+      '“Milk” bought',
     );
   }).toPass();
 });

@@ -45,7 +45,7 @@ function layoutFaults(page: Page) {
 }
 
 /** Does what a phone's text size setting does, which a browser lacks. Returns what undoes it. */
-export async function doubleTextSize(page: Page) {
+async function doubleTextSize(page: Page) {
   const originals = await page.evaluateHandle(() => {
     const texts = [
       ...document.querySelectorAll<HTMLElement>(

@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { card } from './steps.ts';
 
 /** Weekly, due on the first day of the test clock, rotating through `members`. */
 export const addChore = (members, changes = {}) =>
@@ -13,14 +14,8 @@ export const addChore = (members, changes = {}) =>
 export const tick = (page: Page, title: string) =>
   page.getByRole('checkbox', { name: `Mark ${title} done` }).click();
 
-export const pick = (page: Page, name: string) =>
-  page.getByRole('radio', { name, exact: true }).click();
-
-export const heading = (page: Page, name: string) =>
-  page.getByRole('heading', { name, exact: true });
-
 export const openChore = (page: Page, title: string) =>
-  page.getByRole('button', { name: new RegExp(`^${title}`) }).click();
+  card(page, title).click();
 
 export const nextTurns = (page: Page) =>
   page.getByTestId('next-turn').filter({ visible: true });

@@ -15,13 +15,6 @@ export const spend = (payer, people, changes = {}) =>
 
 export const entriesOf = async (member) => (await member.sync()).ledger.entries;
 
-/** A card, by how its text begins. */
-export const card = (page: Page, start: string) =>
-  page.getByRole('button', { name: new RegExp(`^${start}`) });
-
-export const radio = (page: Page, name: string) =>
-  page.getByRole('radio', { name, exact: true });
-
 export async function startExpense(
   page: Page,
   description: string,

@@ -3,6 +3,16 @@ import type { Page } from '@playwright/test';
 export const button = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true });
 
+/** A card, by how its text begins. */
+export const card = (page: Page, start: string) =>
+  page.getByRole('button', { name: new RegExp(`^${start}`) });
+
+export const radio = (page: Page, name: string) =>
+  page.getByRole('radio', { name, exact: true });
+
+export const heading = (page: Page, name: string) =>
+  page.getByRole('heading', { name, exact: true });
+
 export const field = (page: Page, label: string) =>
   page
     .getByLabel(label, { exact: true })
@@ -36,10 +46,5 @@ export async function choose(
   await page.getByRole('dialog').getByRole('radio', { name: option }).click();
 }
 
-/** What the device stores, except the log of shown notifications, which holds only ids and times. */
 export const storedKeys = (page: Page) =>
-  page.evaluate(() =>
-    Object.keys(localStorage)
-      .filter((key) => key !== 'notification-log')
-      .sort(),
-  );
+  page.evaluate(() => Object.keys(localStorage).sort());

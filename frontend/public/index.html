@@ -16,15 +16,59 @@
       }
       body {
         overflow: hidden;
+        background: var(--page);
       }
       #root {
         display: flex;
         max-width: 640px;
         margin: 0 auto;
       }
+      :root {
+        --page: #ffffff;
+        --desk: #e8f0ff;
+        --name: #2158f0;
+      }
       @media (prefers-color-scheme: dark) {
+        :root {
+          --page: #212121;
+          --desk: #111722;
+          --name: #6ea3ff;
+        }
+      }
+      /* In a desktop window the app is one raised card. */
+      @media (min-width: 720px) and (min-height: 560px) {
         body {
-          background: #212121;
+          display: grid;
+          place-items: center;
+          margin: 0;
+          background: var(--desk);
+        }
+        #root {
+          width: 480px;
+          height: min(100vh - 40px, 960px);
+          overflow: hidden;
+          border-radius: 24px;
+          background: var(--page);
+          box-shadow: 0 8px 40px rgb(0 0 0 / 18%);
+        }
+      }
+      @media (min-width: 900px) and (min-height: 560px) {
+        body::before {
+          content: 'Flatmate';
+          position: fixed;
+          top: 28px;
+          left: 32px;
+          padding-left: 44px;
+          background: url(/app/favicon.ico) left / 32px no-repeat;
+          color: var(--name);
+          font:
+            500 22px/40px -apple-system,
+            BlinkMacSystemFont,
+            'Segoe UI',
+            Roboto,
+            Helvetica,
+            Arial,
+            sans-serif;
         }
       }
     </style>

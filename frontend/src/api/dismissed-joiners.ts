@@ -1,13 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { useMyId } from './flat';
+import { flatPrefix } from '../offline/flat-storage';
+import { useOpenFlat } from './flat';
 
 /** The members whom this user chose, on this phone, not to add to rotations. Undefined until read. */
 export function useDismissedJoiners(): {
   dismissedIds: string[] | undefined;
   dismiss: (userId: string) => void;
 } {
-  const key = `dismissed-joiners:${useMyId()}`;
+  const key = `${flatPrefix(useOpenFlat().scope)}dismissed-joiners`;
   const queryClient = useQueryClient();
   const { data: dismissedIds } = useQuery({
     queryKey: [key],

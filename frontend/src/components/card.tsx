@@ -170,7 +170,7 @@ function checkboxBehaviour({
 }
 
 /** Gives haptic feedback. */
-export function Checkbox(props: CheckboxProps): ReactNode {
+function Checkbox(props: CheckboxProps): ReactNode {
   const styles = useStyles();
   return (
     <Touchable {...checkboxBehaviour(props)} style={styles.checkbox}>

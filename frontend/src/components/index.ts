@@ -23,6 +23,7 @@ export * from './panel';
 export * from './screen';
 export * from './segmented-switch';
 export * from './sheet';
+export * from './shortcut-row';
 export * from './states';
 export * from './swipe-to-delete';
 export * from './text';

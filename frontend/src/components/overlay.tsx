@@ -2,16 +2,19 @@ import {
   useEffect,
   useEffectEvent,
   useId,
+  useRef,
   useState,
   type ReactNode,
 } from 'react';
 import { Animated, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
 import { useStore } from '../api/use-store';
 import { createStore } from '../offline/store';
 import { onDismissKey } from '../platform/dismiss-key';
 import { outOfReach } from '../platform/out-of-reach';
+import { useOverlayFocus } from '../platform/overlay-focus';
 import { makeStyles, RADIUS, raised, SIZE, SPACE } from '../theme';
 
 /** Bottom first. Only the last one can be reached. */
@@ -22,6 +25,8 @@ const useStyles = makeStyles((colors) => ({
   scrim: { backgroundColor: colors.scrim },
   surface: {
     maxHeight: '100%',
+    outlineStyle: 'solid',
+    outlineWidth: 0,
     backgroundColor: colors.overlay,
     ...raised(colors),
   },
@@ -86,8 +91,12 @@ function Layer({
     () => new Animated.Value(placement === 'sheet' ? 60 : 0),
   );
   const close = useEffectEvent(onClose);
+  const surface = useRef<View>(null);
+  useOverlayFocus(surface);
 
   useEffect(() => {
+    // One that is showing would lie over the sheet.
+    Toast.hide();
     openOverlays.set([...openOverlays.get(), id]);
     Animated.timing(arrival, {
       toValue: 0,
@@ -117,6 +126,8 @@ function Layer({
         style={[StyleSheet.absoluteFill, placement !== 'menu' && styles.scrim]}
       />
       <Animated.View
+        ref={surface}
+        tabIndex={-1}
         role="dialog"
         aria-modal
         aria-label={label}

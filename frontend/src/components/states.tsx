@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { messageOf } from '../api/failure';
+import { failedWith } from '../offline/transport';
 import { makeStyles, RADIUS, SPACE, useColors } from '../theme';
 import { Button } from './button';
 import { Icon, type IconName } from './icon';
@@ -74,6 +75,13 @@ export function ErrorState({
   error: unknown;
   onRetry: () => void;
 }): ReactNode {
+  if (failedWith(error, 404))
+    return (
+      <EmptyState
+        icon="link-variant-off"
+        hint="This is not in your flat. Go back to see what is."
+      />
+    );
   return (
     <EmptyState
       icon="cloud-alert-outline"

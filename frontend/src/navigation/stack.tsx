@@ -15,6 +15,7 @@ import { ConfirmHost } from '../components';
 import { OverlayHost } from '../components/overlay';
 import { THEMES } from '../theme';
 import { AppBar } from './app-bar';
+import { stateWithTabBeneath } from './state-from-path';
 import type { Route } from './types';
 
 /** A `Route` of any name. */
@@ -39,6 +40,7 @@ function linkingFor(
 ): LinkingOptions<ParamListBase> {
   return {
     prefixes: [createURL('/')],
+    getStateFromPath: stateWithTabBeneath,
     config: {
       path: Platform.OS === 'web' ? 'app' : undefined,
       initialRouteName: Object.keys(routes)[0],

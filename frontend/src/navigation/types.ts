@@ -4,13 +4,10 @@ import type { ComponentType } from 'react';
 import type { AuthParams } from '../screens/auth/routes';
 import type { ChoresParams } from '../screens/chores/routes';
 import type { ExpensesParams } from '../screens/expenses/routes';
-import type { HomeParams } from '../screens/home/routes';
 import type { ImportParams } from '../screens/import/routes';
 import type { PollsParams } from '../screens/polls/routes';
-import type { ProfileParams } from '../screens/profile/routes';
 import type { RemindersParams } from '../screens/reminders/routes';
 import type { SettingsParams } from '../screens/settings/routes';
-import type { ShoppingParams } from '../screens/shopping/routes';
 
 export type TabName =
   'Home' | 'Chores' | 'Expenses' | 'Shopping' | 'Polls' | 'Profile';
@@ -21,13 +18,10 @@ export type StackParams = {
 } & AuthParams &
   ChoresParams &
   ExpensesParams &
-  HomeParams &
   ImportParams &
   PollsParams &
-  ProfileParams &
   RemindersParams &
-  SettingsParams &
-  ShoppingParams;
+  SettingsParams;
 
 export type ScreenProps<Name extends keyof StackParams> =
   NativeStackScreenProps<StackParams, Name>;

@@ -35,6 +35,11 @@ function userPrefix({ serverUrl, userId }: UserScope): string {
   return `flat|${serverUrl}|${userId}|`;
 }
 
+/** Whatever is stored under it is forgotten with the flat. */
+export function flatPrefix(scope: FlatScope): string {
+  return `${userPrefix(scope)}${scope.flatId}|`;
+}
+
 /** Removes all that is stored for a user, except for the flat they are in now. */
 export async function forgetFlats(
   storage: KeyValueStorage,
@@ -62,7 +67,7 @@ export class FlatStorage {
 
   constructor(storage: KeyValueStorage, scope: FlatScope) {
     this.storage = storage;
-    this.prefix = `${userPrefix(scope)}${scope.flatId}|`;
+    this.prefix = flatPrefix(scope);
   }
 
   /** Null when the cache is missing, incomplete, damaged or in another format. */

@@ -3,6 +3,10 @@ import { FieldFrame } from '../components/form/field-frame';
 import type { MomentInputProps } from '../components/form/moment-fields';
 import { FIELD_INPUT, useColors } from '../theme';
 
+/** What react-native-web gives all other text. */
+const SYSTEM_FONT =
+  '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif';
+
 export function MomentInput({
   mode,
   value,
@@ -34,7 +38,7 @@ export function MomentInput({
           outline: 0,
           background: 'none',
           color: colors.text,
-          fontFamily: 'system-ui, Roboto, Helvetica, Arial, sans-serif',
+          fontFamily: SYSTEM_FONT,
         }}
       />
     </FieldFrame>

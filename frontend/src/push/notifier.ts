@@ -30,7 +30,7 @@ function wasShown(key: string, { log, now, pending }: Situation): boolean {
 
 interface NotifierOptions {
   channel: PushChannel;
-  storage: Pick<KeyValueStorage, 'getItem' | 'setItem'>;
+  storage: Pick<KeyValueStorage, 'getItem' | 'setItem' | 'multiRemove'>;
   /** Shows a message inside the app when the system may not. */
   announce: (title: string) => void;
 }
@@ -84,9 +84,11 @@ export class Notifier {
     });
   }
 
+  /** Also forgets what was shown, so that nothing of the flat stays on the phone. */
   cancelAll(): Promise<void> {
     return this.inTurn(async ({ log, pending }) => {
       for (const key of pending.keys()) await this.cancel(key, log);
+      for (const key of Object.keys(log)) delete log[key];
     });
   }
 
@@ -111,10 +113,12 @@ export class Notifier {
       const recent = Object.entries(log).filter(
         ([, showsAt]) => showsAt > now - REMEMBERED_MS,
       );
-      await storage.setItem(
-        LOG_KEY,
-        JSON.stringify(Object.fromEntries(recent)),
-      );
+      if (recent.length === 0) await storage.multiRemove([LOG_KEY]);
+      else
+        await storage.setItem(
+          LOG_KEY,
+          JSON.stringify(Object.fromEntries(recent)),
+        );
     });
     this.lastChange = changed.catch(() => undefined);
     return changed;

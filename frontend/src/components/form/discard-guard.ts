@@ -1,4 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useUnloadGuard } from '../../platform/unload-guard';
 import { confirm } from '../confirm';
 import type { Submission } from './use-submit';
 
@@ -24,6 +25,7 @@ export async function mayDiscard({
 /** Asks before going back throws away what was typed. `FormScreen` has it built in. */
 export function useDiscardGuard(draft: Draft): void {
   const navigation = useNavigation();
+  useUnloadGuard(draft.isDirty);
   usePreventRemove(draft.isDirty, ({ data }) => {
     void mayDiscard(draft).then((isAllowed) => {
       if (isAllowed) navigation.dispatch(data.action);

@@ -6,13 +6,18 @@ import type { Option } from '../segmented-switch';
 import type { Binding, Labelled } from './field-frame';
 import { SelectField } from './select-field';
 
+/** A name in a list of people: "Ana (you)". */
+export function listedName(name: string, isMe: boolean): string {
+  return isMe ? `${name} (you)` : name;
+}
+
 /** Of the active members, unless others are given. */
 export function useMemberOptions(members?: Member[]): Option<string>[] {
   const active = useActiveMembers();
   const myId = useMyId();
   return (members ?? active).map(({ userId, displayName }) => ({
     value: userId,
-    label: userId === myId ? `${displayName} (you)` : displayName,
+    label: listedName(displayName, userId === myId),
   }));
 }
 

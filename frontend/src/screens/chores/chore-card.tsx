@@ -3,9 +3,10 @@ import { memo, type ReactNode } from 'react';
 import { useToday } from '../../api/flat';
 import { CheckboxCard, type Tone } from '../../components';
 import { useAppNavigation } from '../../navigation/hooks';
+import { joinParts } from '../wording';
 import { useIsLingering } from './just-ticked';
 import { useTurnActions } from './use-chore-actions';
-import { describeDue, joinParts } from './wording';
+import { describeDue } from './wording';
 
 interface TickCardProps {
   chore: Chore;

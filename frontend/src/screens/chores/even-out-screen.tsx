@@ -11,15 +11,14 @@ import { useNameOf, useSection, useToday } from '../../api/flat';
 import {
   Button,
   Card,
-  EmptyState,
   ListScreen,
   Panel,
   PanelHeading,
   PanelSlice,
-  Screen,
   showToast,
 } from '../../components';
 import type { ScreenProps } from '../../navigation/types';
+import { DeadEnd } from '../dead-end';
 import { XpChart } from './xp-chart';
 
 const heaviestOf = (loads: MemberLoad[]): number =>
@@ -47,13 +46,10 @@ export function EvenOutScreen({
 
   if (handovers.length === 0) {
     return (
-      <Screen>
-        <EmptyState
-          icon="scale-balance"
-          hint="Nothing to even out. Moving a next turn would not lighten the weeks ahead."
-          action={{ label: 'Go back', onPress: navigation.goBack }}
-        />
-      </Screen>
+      <DeadEnd
+        icon="scale-balance"
+        hint="Nothing to even out. Moving a next turn would not lighten the weeks ahead."
+      />
     );
   }
   const [was, willBe] = [heaviestOf(before), heaviestOf(after)];

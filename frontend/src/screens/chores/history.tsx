@@ -2,7 +2,8 @@ import { countOf, type Chore, type ChoreCompletion } from '@flatmate/core';
 import { useMemo, type ReactNode } from 'react';
 import { useChoreHistory } from '../../api/chores';
 import { Button, EmptyState, LoadingState, Note, Text } from '../../components';
-import { joinParts, type NameOf } from './wording';
+import { joinParts } from '../wording';
+import { type NameOf } from './wording';
 
 type Known = 'choreId' | 'title' | 'turn' | 'kind' | 'userId' | 'completedAt';
 /** The details are missing from a completion that only the last sync, or the queue, knows of. */

@@ -3,7 +3,8 @@ import type { ReactNode } from 'react';
 import { useHousehold } from '../../api/chores';
 import { useNameOf, useToday } from '../../api/flat';
 import { Card, Row, Text } from '../../components';
-import { holderName, joinParts } from './wording';
+import { joinParts } from '../wording';
+import { holderName } from './wording';
 
 const PREVIEWED_TURNS = 5;
 

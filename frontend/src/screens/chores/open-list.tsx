@@ -19,12 +19,13 @@ import {
   SwipeToDelete,
   type AddAction,
 } from '../../components';
+import { joinParts } from '../wording';
 import { TickCard } from './chore-card';
 import { useListedChores } from './just-ticked';
 import { Shortcuts } from './shortcuts';
 import { StarterChores } from './starter-chores';
 import { useDeleteChore } from './use-chore-actions';
-import { describeDue, holderName, joinParts, type NameOf } from './wording';
+import { describeDue, holderName, type NameOf } from './wording';
 
 interface Place {
   chore: Chore;

@@ -25,7 +25,8 @@ import {
   Text,
 } from '../../components';
 import type { ScreenProps } from '../../navigation/types';
-import { describeSpan, joinParts } from './wording';
+import { joinParts } from '../wording';
+import { describeSpan } from './wording';
 
 const LINES_AT_FIRST = 6;
 const WEEK_NAMES = ['This week', 'Next week'];

@@ -16,7 +16,7 @@ export type ChoresParams = {
 };
 
 export const choresRoutes: Routes<ChoresParams> = {
-  Chore: { screen: ChoreScreen, title: 'Chore', path: 'chore/:choreId' },
+  Chore: { screen: ChoreScreen, title: 'Chore', path: 'chores/:choreId' },
   ChoreEditor: {
     screen: ChoreEditorScreen,
     title: (params) => (params?.choreId ? 'Edit chore' : 'New chore'),

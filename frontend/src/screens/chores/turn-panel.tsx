@@ -4,6 +4,7 @@ import {
   formatDay,
   isAssigneeAway,
   isAwayOn,
+  upcomingTurns,
   type Chore,
 } from '@flatmate/core';
 import { useState, type ReactNode } from 'react';
@@ -19,14 +20,9 @@ import {
   showToast,
   Text,
 } from '../../components';
+import { joinParts } from '../wording';
 import { useTurnActions } from './use-chore-actions';
-import {
-  describeDue,
-  describeOrder,
-  holderName,
-  joinParts,
-  type NameOf,
-} from './wording';
+import { describeDue, describeOrder, holderName, type NameOf } from './wording';
 
 const styles = StyleSheet.create({ action: { flexGrow: 1 } });
 const ACTION = { kind: 'tonal', style: styles.action } as const;
@@ -57,6 +53,20 @@ export function TurnPanel({ chore }: { chore: Chore }): ReactNode {
     (userId) => userId !== assigneeId && !isAwayOn(household, userId, dueDay),
   );
   const lastTurnWasDone = chore.lastCompletion?.turn === turn - 1;
+
+  function describeReturn(userId: string): string {
+    const giver =
+      assigneeId === me.userId
+        ? 'You take'
+        : `${holderName(chore, nameOf)} takes`;
+    const next = upcomingTurns(chore, household, today, {
+      count: chore.rotation.length,
+    }).find((upcoming) => upcoming.assigneeId === userId);
+    return joinParts(
+      `${giver} their next turn`,
+      next && formatDay(next.dueDay, today),
+    );
+  }
 
   async function skipThisTurn(): Promise<void> {
     const saved = await skip.attempt({ id, turn });
@@ -139,7 +149,7 @@ export function TurnPanel({ chore }: { chore: Chore }): ReactNode {
           options={partnerIds.map((userId) => ({
             value: userId,
             label: nameOf(userId),
-            detail: `${assigneeId === me.userId ? 'You take' : `${holderName(chore, nameOf)} takes`} their next turn`,
+            detail: describeReturn(userId),
           }))}
           value={undefined}
           onChange={(userId) => void swapWith(userId)}

@@ -16,8 +16,9 @@ import {
   describeIgnoredTap,
   type ChoreTap,
 } from '../../offline/actions/chores';
+import { deleteAfterAsking } from '../delete-after-asking';
+import { joinParts } from '../wording';
 import { isLingering, linger } from './just-ticked';
-import { joinParts } from './wording';
 
 interface TurnActions {
   complete: (chore: Chore) => Promise<void>;
@@ -102,15 +103,10 @@ export function useTurnActions(): TurnActions {
 /** Asks first, and says whether the chore is gone. */
 export function useDeleteChore(): (chore: Chore) => Promise<boolean> {
   const archive = useArchiveChore();
-  return async ({ id, title }) => {
-    const isDeleted =
-      (await confirm({
-        title: `Delete “${title}”?`,
-        message: 'Its history and the XP that it gave are kept.',
-        confirmLabel: 'Delete',
-        destructive: true,
-      })) && (await archive.attempt(id)) !== null;
-    if (isDeleted) showToast(`“${title}” deleted`);
-    return isDeleted;
-  };
+  return ({ id, title }) =>
+    deleteAfterAsking({
+      name: title,
+      consequence: 'Its history and the XP that it gave are kept.',
+      remove: () => archive.attempt(id),
+    });
 }

@@ -8,6 +8,7 @@ import {
   type Chore,
   type Day,
 } from '@flatmate/core';
+import { countPeople, joinParts } from '../wording';
 
 export type NameOf = (userId: string) => string;
 
@@ -30,21 +31,10 @@ export function describeOrder({ rotation }: Chore, nameOf: NameOf): string {
 }
 
 export function summariseRotation(chore: Chore): string {
-  const { length } = chore.rotation;
-  return joinParts(
-    describeSchedule(chore),
-    `${length} ${length === 1 ? 'person' : 'people'}`,
-  );
+  return joinParts(describeSchedule(chore), countPeople(chore.rotation.length));
 }
 
 export function describeSpan({ from, to }: Absence, today: Day): string {
   const first = formatDay(from, today);
   return from === to ? first : `${first} – ${formatDay(to, today)}`;
-}
-
-/** Leaves out the parts that do not apply. */
-export function joinParts(
-  ...parts: (string | false | null | undefined)[]
-): string {
-  return parts.filter(Boolean).join(' · ');
 }

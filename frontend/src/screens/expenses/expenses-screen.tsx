@@ -1,8 +1,12 @@
-import { countOf } from '@flatmate/core';
 import type { ReactNode } from 'react';
 import { useBillsToReview } from '../../api/bills';
-import { useSection } from '../../api/flat';
-import { Card, Chevron, Chip, Column, EmptyState, Row } from '../../components';
+import {
+  Card,
+  Chevron,
+  Column,
+  EmptyState,
+  ShortcutRow,
+} from '../../components';
 import { useAppNavigation } from '../../navigation/hooks';
 import { SPACE } from '../../theme';
 import { BalancesPanel } from './balances/balances-panel';
@@ -27,35 +31,31 @@ function BillsToReview(): ReactNode {
 
 function Overview({ hasEntries }: { hasEntries: boolean }): ReactNode {
   const navigation = useAppNavigation();
-  const billCount = useSection('bills').length;
   return (
     <Column style={{ marginBottom: SPACE.page }}>
+      <ShortcutRow
+        shortcuts={[
+          hasEntries && {
+            icon: 'magnify',
+            label: 'Search',
+            onPress: () => navigation.navigate('SearchHistory'),
+          },
+          {
+            icon: 'calendar-sync-outline',
+            label: 'Bills',
+            accessibilityLabel: 'Recurring bills',
+            onPress: () => navigation.navigate('Bills'),
+          },
+          {
+            icon: 'swap-vertical',
+            label: 'Import and export',
+            onPress: () => navigation.navigate('ImportExport'),
+          },
+        ]}
+      />
       <BillsToReview />
       {hasEntries && <SummaryPanel />}
       {hasEntries && <BalancesPanel />}
-      <Row wrap gap={8}>
-        {hasEntries && (
-          <Chip
-            icon="magnify"
-            label="Search"
-            onPress={() => navigation.navigate('SearchHistory')}
-          />
-        )}
-        <Chip
-          icon="calendar-sync-outline"
-          label={
-            billCount === 0
-              ? 'Recurring bills'
-              : countOf(billCount, 'recurring bill')
-          }
-          onPress={() => navigation.navigate('Bills')}
-        />
-        <Chip
-          icon="swap-vertical"
-          label="Import and export"
-          onPress={() => navigation.navigate('ImportExport')}
-        />
-      </Row>
     </Column>
   );
 }

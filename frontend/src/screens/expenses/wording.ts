@@ -70,7 +70,8 @@ export function toneOf(netMinor: number): Tone {
   return netMinor > 0 ? 'positive' : 'negative';
 }
 
-export function standingWord(netMinor: number): string {
+/** Goes with a signed net, beside which "owes" would be a double negative. */
+export function netCaption(netMinor: number): string {
   if (netMinor === 0) return 'settled up';
-  return netMinor > 0 ? 'is owed' : 'owes';
+  return netMinor > 0 ? 'to get back' : 'to pay';
 }

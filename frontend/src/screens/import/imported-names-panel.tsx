@@ -17,7 +17,7 @@ import {
   showToast,
 } from '../../components';
 import { FigureRow } from '../expenses/figures';
-import { standingWord, toneOf } from '../expenses/wording';
+import { netCaption, toneOf } from '../expenses/wording';
 
 function HandOverButton({ userId, displayName }: Member): ReactNode {
   const [isChoosing, setChoosing] = useState(false);
@@ -83,7 +83,7 @@ export function ImportedNamesPanel(): ReactNode {
               label={person.displayName}
               amount={net(netMinor)}
               tone={toneOf(netMinor)}
-              caption={standingWord(netMinor)}
+              caption={netCaption(netMinor)}
             />
             {isAdmin && <HandOverButton {...person} />}
           </Card>

@@ -4,7 +4,7 @@ import { useNameOf, useSection } from '../../api/flat';
 import { useMoney } from '../../api/money';
 import { Card, Icon, OptionSheet, Panel, Row, Text } from '../../components';
 import { FigureRow } from '../expenses/figures';
-import { standingWord, toneOf } from '../expenses/wording';
+import { netCaption, toneOf } from '../expenses/wording';
 
 type Matches = (string | null)[];
 
@@ -68,7 +68,7 @@ export function PeoplePanel({
               }
               amount={net(netMinor)}
               tone={toneOf(netMinor)}
-              caption={standingWord(netMinor)}
+              caption={netCaption(netMinor)}
             />
             <Row gap={6}>
               <Icon

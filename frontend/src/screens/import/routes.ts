@@ -11,11 +11,11 @@ export const importRoutes: Routes<ImportParams> = {
   ImportExport: {
     screen: ImportExportScreen,
     title: 'Import and export',
-    path: 'import',
+    path: 'expenses/import',
   },
   ImportPreview: {
     screen: PreviewScreen,
     title: 'Check the file',
-    path: 'import/check',
+    path: 'expenses/import/check',
   },
 };

@@ -1,7 +1,7 @@
 import { countOf, type Poll } from '@flatmate/core';
 import type { ReactNode } from 'react';
 import { Bar, Card, CheckboxCard } from '../../components';
-import { joinParts } from '../chores/wording';
+import { joinParts } from '../wording';
 
 interface OptionCardProps {
   poll: Poll;

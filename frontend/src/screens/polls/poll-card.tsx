@@ -2,7 +2,7 @@ import { listInWords, type Poll } from '@flatmate/core';
 import { memo, type ReactNode } from 'react';
 import { Card, Chevron } from '../../components';
 import { useAppNavigation } from '../../navigation/hooks';
-import { joinParts } from '../chores/wording';
+import { joinParts } from '../wording';
 import { useClosingText } from './use-closing-text';
 
 function describeResult({ options, counts }: Poll): string | null {

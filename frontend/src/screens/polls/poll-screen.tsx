@@ -9,17 +9,10 @@ import {
   useSection,
 } from '../../api/flat';
 import { useClosePoll, useVote } from '../../api/polls';
-import {
-  Button,
-  Column,
-  confirm,
-  EmptyState,
-  Note,
-  Panel,
-  Screen,
-} from '../../components';
+import { Button, Column, confirm, Note, Panel, Screen } from '../../components';
 import type { ScreenProps } from '../../navigation/types';
-import { joinParts } from '../chores/wording';
+import { DeadEnd } from '../dead-end';
+import { countPeople, joinParts } from '../wording';
 import { OptionCard } from './option-card';
 import { useClosingText } from './use-closing-text';
 
@@ -61,7 +54,7 @@ function describeProgress(
       ? `Choose ${multi ? 'any that suit you' : 'one'}. Results show once you have voted.`
       : 'Voting has ended. Results show once you are connected.';
   }
-  const turnout = `${voterCount} ${voterCount === 1 ? 'person' : 'people'} voted.`;
+  const turnout = `${countPeople(voterCount)} voted.`;
   return isOpen
     ? `${turnout} You can change your vote until the poll closes.`
     : `Voting has ended. ${turnout}`;
@@ -134,12 +127,5 @@ function Ballot({ poll }: { poll: Poll }): ReactNode {
 export function PollScreen({ route }: ScreenProps<'Poll'>): ReactNode {
   const poll = useSection('polls').find(({ id }) => id === route.params.pollId);
   if (poll) return <Ballot key={poll.id} poll={poll} />;
-  return (
-    <Screen>
-      <EmptyState
-        icon="vote-outline"
-        hint="This poll is no longer here. Go back to see the current ones."
-      />
-    </Screen>
-  );
+  return <DeadEnd icon="vote-outline" hint="This poll is no longer here." />;
 }

@@ -4,6 +4,7 @@ import {
   Bar,
   Card,
   Column,
+  listedName,
   Panel,
   Row,
   SegmentedSwitch,
@@ -46,7 +47,7 @@ export function Leaderboard(): ReactNode {
                     variant="title"
                     tone={userId === myId ? 'accentText' : 'text'}
                   >
-                    {userId === myId ? `${displayName} (you)` : displayName}
+                    {listedName(displayName, userId === myId)}
                   </Text>
                   <Text tone="muted" style={NAME}>
                     Level {level}

@@ -7,7 +7,7 @@ import {
 import type { ReactNode } from 'react';
 import { useToday } from '../../api/flat';
 import { Card, type CardProps } from '../../components';
-import { joinParts } from '../chores/wording';
+import { joinParts } from '../wording';
 
 export function ReminderCard({
   reminder,

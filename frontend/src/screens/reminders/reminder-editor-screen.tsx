@@ -12,16 +12,16 @@ import {
   dayAndTime,
   DayAndTimeField,
   dayAndTimeSchema,
-  EmptyState,
   FormScreen,
   Note,
-  Screen,
+  showToast,
   TextField,
   useSubmit,
   useZodForm,
 } from '../../components';
 import { useAppNavigation } from '../../navigation/hooks';
 import type { ScreenProps } from '../../navigation/types';
+import { DeadEnd } from '../dead-end';
 
 const REPEAT_OPTIONS = [
   { value: 'none', label: 'Never' },
@@ -70,7 +70,10 @@ function ReminderForm({
         fireAt: keepsTime ? undefined : values.fireAt,
       });
     },
-    () => navigation.goBack(),
+    ({ title }) => {
+      navigation.goBack();
+      showToast(`“${title}” saved`);
+    },
   );
   return (
     <FormScreen submission={submission}>
@@ -104,11 +107,6 @@ export function ReminderEditorScreen({
   if (reminder || reminderId === undefined)
     return <ReminderForm reminder={reminder} />;
   return (
-    <Screen>
-      <EmptyState
-        icon="bell-off-outline"
-        hint="This reminder was deleted. Go back to see the others."
-      />
-    </Screen>
+    <DeadEnd icon="bell-off-outline" hint="This reminder is no longer here." />
   );
 }

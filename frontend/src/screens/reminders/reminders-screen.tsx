@@ -3,7 +3,6 @@ import { memo, type ReactNode } from 'react';
 import { useSection } from '../../api/flat';
 import { useDeleteReminder, useUpcomingReminders } from '../../api/reminders';
 import {
-  confirm,
   EmptyState,
   ListScreen,
   OverflowMenu,
@@ -11,6 +10,7 @@ import {
 } from '../../components';
 import { useAppNavigation } from '../../navigation/hooks';
 import type { ScreenProps } from '../../navigation/types';
+import { deleteAfterAsking } from '../delete-after-asking';
 import { ReminderCard } from './reminder-card';
 
 const ReminderRow = memo(function ReminderRow({
@@ -24,15 +24,12 @@ const ReminderRow = memo(function ReminderRow({
   const edit = (): void =>
     navigation.navigate('ReminderEditor', { reminderId: id });
 
-  async function remove(): Promise<void> {
-    const isSure = await confirm({
-      title: `Delete ${title}?`,
-      message: 'Nobody in the flat will be reminded of it.',
-      confirmLabel: 'Delete',
-      destructive: true,
+  const remove = (): Promise<boolean> =>
+    deleteAfterAsking({
+      name: title,
+      consequence: 'Nobody in the flat will be reminded of it.',
+      remove: () => deletion.attempt(id),
     });
-    if (isSure) await deletion.attempt(id);
-  }
 
   const menu = (
     <OverflowMenu

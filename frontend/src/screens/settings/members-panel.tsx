@@ -6,6 +6,7 @@ import {
   Avatar,
   Card,
   confirm,
+  listedName,
   OverflowMenu,
   Panel,
   showToast,
@@ -71,7 +72,7 @@ export function MembersPanel(): ReactNode {
           <Card
             key={member.userId}
             left={<Avatar name={member.displayName} />}
-            title={isMe ? `${member.displayName} (you)` : member.displayName}
+            title={listedName(member.displayName, isMe)}
             subtitle={member.role === 'admin' ? 'Admin' : undefined}
             action={isAdmin && !isMe && <MemberMenu {...member} />}
           />

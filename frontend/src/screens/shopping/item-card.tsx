@@ -3,12 +3,12 @@ import { memo, type ReactNode } from 'react';
 import type { ShoppingActions } from '../../api/shopping';
 import {
   CheckboxCard,
-  confirm,
   OverflowMenu,
   showToast,
   SwipeToDelete,
 } from '../../components';
-import { joinParts } from '../chores/wording';
+import { deleteAfterAsking } from '../delete-after-asking';
+import { joinParts } from '../wording';
 
 interface ItemCardProps {
   item: ShoppingItem;
@@ -33,26 +33,23 @@ export const ItemCard = memo(function ItemCard({
     if (boughtBy === null) {
       onTick(id);
       if (await actions.tick(id))
-        showToast(`${name} bought`, {
+        showToast(`“${name}” bought`, {
           label: 'Undo',
           onPress: () => void actions.untick(id),
         });
     } else if (mayUntick(item, myId)) {
       await actions.untick(id);
     } else {
-      showToast(`Only ${nameOf(boughtBy)} can untick ${name}.`);
+      showToast(`Only ${nameOf(boughtBy)} can untick “${name}”`);
     }
   }
 
-  async function remove(): Promise<void> {
-    const isSure = await confirm({
-      title: `Delete ${name}?`,
-      message: 'It leaves the list for everyone.',
-      confirmLabel: 'Delete',
-      destructive: true,
+  const remove = (): Promise<boolean> =>
+    deleteAfterAsking({
+      name,
+      consequence: 'It leaves the list for everyone.',
+      remove: () => actions.remove(id),
     });
-    if (isSure) await actions.remove(id);
-  }
 
   const details = joinParts(
     quantity,

@@ -9,10 +9,8 @@ import { useMyId, useNameOf, useSnapshot, useToday } from '../../../api/flat';
 import {
   ChoiceField,
   DayField,
-  EmptyState,
   FormScreen,
   NumberField,
-  Screen,
   showToast,
   TextField,
   useSubmit,
@@ -20,6 +18,7 @@ import {
 } from '../../../components';
 import { useAppNavigation } from '../../../navigation/hooks';
 import type { ScreenProps } from '../../../navigation/types';
+import { DeadEnd } from '../../dead-end';
 import { holderName } from '../wording';
 import {
   choreFormSchema,
@@ -29,6 +28,7 @@ import {
 } from './chore-form';
 import { MoreFields } from './more-fields';
 import { Preview } from './preview';
+import { StarterSuggestion } from './starter-suggestion';
 import { WhoFields } from './who-fields';
 
 const FREQUENCY_OPTIONS = [
@@ -65,7 +65,10 @@ function Editor({ chore }: { chore: Chore | undefined }): ReactNode {
     },
   );
   return (
-    <FormScreen submission={submission}>
+    <FormScreen
+      submission={submission}
+      summary={!chore && <StarterSuggestion form={form} start={start} />}
+    >
       <TextField
         control={control}
         name="title"
@@ -94,7 +97,6 @@ function Editor({ chore }: { chore: Chore | undefined }): ReactNode {
 }
 
 export function ChoreEditorScreen({
-  navigation,
   route,
 }: ScreenProps<'ChoreEditor'>): ReactNode {
   const choreId = route.params?.choreId;
@@ -105,15 +107,7 @@ export function ChoreEditorScreen({
   const [atOpening] = useState(current);
   const chore = current ?? atOpening ?? undefined;
   if (choreId !== undefined && chore === undefined) {
-    return (
-      <Screen>
-        <EmptyState
-          icon="broom"
-          hint="This chore is gone."
-          action={{ label: 'Go back', onPress: navigation.goBack }}
-        />
-      </Screen>
-    );
+    return <DeadEnd icon="broom" hint="This chore is no longer here." />;
   }
   return <Editor chore={chore} />;
 }

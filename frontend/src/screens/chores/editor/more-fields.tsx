@@ -15,10 +15,9 @@ import {
   Row,
   Select,
 } from '../../../components';
+import { INTERVAL_LABELS } from '../../wording';
 import { summariseRotation } from '../wording';
 import { firstChosenDay, setValues, type ChoreForm } from './chore-form';
-
-const PERIODS = { daily: 'days', weekly: 'weeks', monthly: 'months' };
 
 interface MoreFieldsProps {
   form: ChoreForm;
@@ -150,7 +149,7 @@ export function MoreFields({ form, chore }: MoreFieldsProps): ReactNode {
         <NumberField
           control={control}
           name="interval"
-          label={`Every how many ${PERIODS[frequency === 'once' ? 'weekly' : frequency]}`}
+          label={INTERVAL_LABELS[frequency === 'once' ? 'weekly' : frequency]}
         />
       )}
       {frequency === 'weekly' && <WeekdaysField form={form} />}

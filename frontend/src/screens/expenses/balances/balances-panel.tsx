@@ -2,13 +2,23 @@ import type { Balance } from '@flatmate/core';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useActiveMembers, useSection } from '../../../api/flat';
-import { Card, Panel, Row, Text, Touchable } from '../../../components';
+import {
+  Card,
+  listedName,
+  Panel,
+  Row,
+  Text,
+  Touchable,
+} from '../../../components';
 import { useAppNavigation } from '../../../navigation/hooks';
-import { makeStyles, useColors } from '../../../theme';
+import { makeStyles, SPACE, useColors } from '../../../theme';
 import { useFirstRowsFirst } from '../use-first-rows-first';
-import { standingWord, toneOf, useWording, type Wording } from '../wording';
+import { toneOf, useWording, type Wording } from '../wording';
 
 const useStyles = makeStyles((colors) => ({
+  legend: { marginBottom: -SPACE.page },
+  owesKey: { flex: 1, textAlign: 'right' },
+  isOwedKey: { flex: 1 },
   row: { gap: 6 },
   name: { flexGrow: 1, flexBasis: 90 },
   amount: { marginLeft: 'auto', textAlign: 'right' },
@@ -46,6 +56,20 @@ function DivergingBar({ fraction }: { fraction: number }): ReactNode {
   );
 }
 
+function Legend(): ReactNode {
+  const styles = useStyles();
+  return (
+    <Row gap={SPACE.gap} style={styles.legend}>
+      <Text variant="caption" tone="negative" style={styles.owesKey}>
+        ← owes
+      </Text>
+      <Text variant="caption" tone="positive" style={styles.isOwedKey}>
+        is owed →
+      </Text>
+    </Row>
+  );
+}
+
 interface BalanceRowProps extends Balance {
   largestMinor: number;
   hasLeft: boolean;
@@ -63,9 +87,7 @@ const BalanceRow = memo(function BalanceRow({
   const navigation = useAppNavigation();
   const { myId, nameOf, net } = wording;
   const name =
-    nameOf(userId) +
-    (userId === myId ? ' (you)' : '') +
-    (hasLeft ? ' (left)' : '');
+    listedName(nameOf(userId), userId === myId) + (hasLeft ? ' (left)' : '');
   return (
     <Touchable
       testID="balance"
@@ -77,11 +99,13 @@ const BalanceRow = memo(function BalanceRow({
         <Text variant="title" style={styles.name}>
           {name}
         </Text>
-        <Text tone="muted" style={styles.amount}>
-          {standingWord(netMinor)}{' '}
-          <Text variant="title" tabular tone={toneOf(netMinor)}>
-            {net(netMinor)}
-          </Text>
+        <Text
+          variant="title"
+          tabular
+          tone={toneOf(netMinor)}
+          style={styles.amount}
+        >
+          {net(netMinor)}
         </Text>
       </Row>
       <DivergingBar fraction={netMinor / largestMinor} />
@@ -101,6 +125,7 @@ export function BalancesPanel(): ReactNode {
   return (
     <Panel title="Balances" subtitle="Tap one to see how it adds up">
       <Card>
+        <Legend />
         {shown.map((balance) => (
           <BalanceRow
             key={balance.userId}

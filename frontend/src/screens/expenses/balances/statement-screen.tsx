@@ -7,7 +7,7 @@ import type { ScreenProps } from '../../../navigation/types';
 import { SPACE } from '../../../theme';
 import { FigureRow, Rule } from '../figures';
 import { MonthList, pagingOf } from '../history/month-list';
-import { standingWord, toneOf, useWording } from '../wording';
+import { netCaption, toneOf, useWording } from '../wording';
 
 function Totals({ userId, netMinor, totals }: StatementPage): ReactNode {
   const { money, net, nameOf } = useWording();
@@ -31,7 +31,7 @@ function Totals({ userId, netMinor, totals }: StatementPage): ReactNode {
             label="= Balance"
             amount={net(netMinor)}
             tone={toneOf(netMinor)}
-            caption={standingWord(netMinor)}
+            caption={netCaption(netMinor)}
           />
         </Card>
         <Text tone="muted">

@@ -24,16 +24,16 @@ import {
   ChipsField,
   ChoiceField,
   DayField,
-  EmptyState,
   Note,
   NumberField,
-  Screen,
   showToast,
   useSubmit,
   useZodForm,
 } from '../../../components';
 import { useAppNavigation } from '../../../navigation/hooks';
 import type { ScreenProps } from '../../../navigation/types';
+import { DeadEnd } from '../../dead-end';
+import { INTERVAL_LABELS } from '../../wording';
 import { costDraftOf, costFormSchema } from '../form/cost-form';
 import { CostFormScreen } from '../form/cost-form-screen';
 
@@ -48,7 +48,6 @@ const FREQUENCIES = [
   { value: 'weekly', label: 'Weekly' },
   { value: 'monthly', label: 'Monthly' },
 ];
-const PERIODS = { daily: 'days', weekly: 'weeks', monthly: 'months' };
 const WEEKDAYS = WEEKDAY_NAMES.map((label, place) => ({
   value: place + 1,
   label,
@@ -101,7 +100,7 @@ function BillForm({ bill }: { bill?: RecurringBill }): ReactNode {
     useSaveBill(bill?.id).run,
     ({ description }) => {
       navigation.goBack();
-      showToast(`${description} is saved`);
+      showToast(`“${description}” saved`);
     },
   );
   return (
@@ -119,7 +118,7 @@ function BillForm({ bill }: { bill?: RecurringBill }): ReactNode {
       <NumberField
         control={control}
         name="interval"
-        label={`Every how many ${PERIODS[frequency]}`}
+        label={INTERVAL_LABELS[frequency]}
       />
       {frequency === 'weekly' && (
         <ChipsField
@@ -153,11 +152,9 @@ export function BillEditorScreen({
   return billId === undefined || bill ? (
     <BillForm bill={bill} />
   ) : (
-    <Screen>
-      <EmptyState
-        icon="calendar-remove-outline"
-        hint="This bill has been stopped."
-      />
-    </Screen>
+    <DeadEnd
+      icon="calendar-remove-outline"
+      hint="This bill has been stopped."
+    />
   );
 }

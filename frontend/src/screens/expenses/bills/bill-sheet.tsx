@@ -43,21 +43,21 @@ export function BillSheet({
     onClose();
     showToast(
       changed.status === 'paused'
-        ? `${description} is paused`
-        : `${description} is next due ${formatDay(changed.dueDay, today)}`,
+        ? `“${description}” paused`
+        : `“${description}” resumed: next due ${formatDay(changed.dueDay, today)}`,
     );
   }
 
   async function askAndStop(): Promise<void> {
     const isMeant = await confirm({
-      title: `Stop ${description}?`,
+      title: `Stop “${description}”?`,
       message:
         'It will not be posted again. What it has posted stays in the history.',
       confirmLabel: 'Stop bill',
       destructive: true,
     });
     if (isMeant && (await stop.attempt(bill)))
-      showToast(`${description} is stopped`);
+      showToast(`“${description}” stopped`);
   }
 
   return (

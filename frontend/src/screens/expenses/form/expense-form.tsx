@@ -94,11 +94,7 @@ export function ExpenseForm({
     (expense) => save.run({ ...expense, shoppingItemId }),
     (saved) => {
       navigation.goBack();
-      showToast(
-        editing
-          ? 'Changes saved'
-          : `Added ${saved.description}, ${money(saved.amountMinor)}`,
-      );
+      showToast(`“${saved.description}” saved: ${money(saved.amountMinor)}`);
     },
   );
   return (

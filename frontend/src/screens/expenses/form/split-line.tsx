@@ -8,6 +8,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
   CheckMark,
   FieldError,
+  listedName,
   Row,
   Text,
   TextBox,
@@ -72,7 +73,7 @@ export function SplitLine({
         >
           <CheckMark checked={isIncluded} />
           <Text variant="title" tone={isIncluded ? 'text' : 'muted'}>
-            {userId === myId ? `${name} (you)` : name}
+            {listedName(name, userId === myId)}
           </Text>
         </Touchable>
         {isIncluded && splitMethod === 'exact' && (

@@ -4,21 +4,9 @@ import { useStrikeEntry } from '../../../api/expenses';
 import { Button, confirm, Row, showToast, Text } from '../../../components';
 import { useAppNavigation } from '../../../navigation/hooks';
 import { useAuthority, useWording } from '../wording';
+import { struckWordFor } from './entry-card';
 
-const STRIKING = {
-  expense: {
-    verb: 'Delete',
-    title: 'Delete this expense?',
-    marked: 'deleted',
-    done: 'Expense deleted',
-  },
-  settlement: {
-    verb: 'Void',
-    title: 'Void this payment?',
-    marked: 'voided',
-    done: 'Payment voided',
-  },
-};
+const ACTION = { kind: 'tonal', style: { flexGrow: 1 } } as const;
 
 export function EntryActions({ entry }: { entry: Entry }): ReactNode {
   const navigation = useAppNavigation();
@@ -30,20 +18,19 @@ export function EntryActions({ entry }: { entry: Entry }): ReactNode {
     ? mayChangeCost(entry, authority)
     : mayRecordOrVoid(entry, authority);
   const canChange = isAllowed && !entry.deletedAt;
-  const { verb, title, marked, done } = STRIKING[entry.kind];
+  const verb = isExpense ? 'Delete' : 'Void';
 
   async function askAndStrike(): Promise<void> {
-    const message = `It stays in the history, marked as ${marked}, and no longer counts in anyone’s balance.`;
-    if (
-      !(await confirm({
-        title,
-        message,
-        confirmLabel: verb,
-        destructive: true,
-      }))
-    )
-      return;
-    if (await strike.attempt(entry)) showToast(done);
+    const marked = struckWordFor(entry);
+    const name = isExpense ? `“${entry.description}”` : null;
+    const isSure = await confirm({
+      title: `${verb} ${name ?? 'this payment'}?`,
+      message: `It stays in the history, marked as ${marked}, and no longer counts in anyone’s balance.`,
+      confirmLabel: verb,
+      destructive: true,
+    });
+    if (isSure && (await strike.attempt(entry)))
+      showToast(`${name ?? 'Payment'} ${marked}`);
   }
 
   return (
@@ -51,7 +38,8 @@ export function EntryActions({ entry }: { entry: Entry }): ReactNode {
       <Row wrap gap={8}>
         {isExpense && canChange && (
           <Button
-            kind="tonal"
+            {...ACTION}
+            icon="pencil-outline"
             label="Edit"
             onPress={() =>
               navigation.navigate('EditExpense', { entryId: entry.id })
@@ -60,7 +48,8 @@ export function EntryActions({ entry }: { entry: Entry }): ReactNode {
         )}
         {isExpense && (
           <Button
-            kind="tonal"
+            {...ACTION}
+            icon="content-copy"
             label="Duplicate"
             onPress={() =>
               navigation.navigate('AddExpense', { duplicateOf: entry.id })

@@ -8,6 +8,7 @@ import {
 import { memo, type ReactNode } from 'react';
 import { Card, PanelSlice } from '../../../components';
 import { useAppNavigation } from '../../../navigation/hooks';
+import { joinParts } from '../../wording';
 import { FigureRow, type FigureProps } from '../figures';
 import { toneOf, type Wording } from '../wording';
 
@@ -72,7 +73,7 @@ export const EntryCard = memo(function EntryCard({
       <Card onPress={() => navigation.navigate('Entry', { entryId: entry.id })}>
         <FigureRow
           label={titleOf(entry, wording)}
-          detail={facts.filter(Boolean).join(' · ')}
+          detail={joinParts(...facts)}
           struck={entry.deletedAt !== null}
           {...figure}
         />

@@ -13,6 +13,7 @@ import {
   ChoiceField,
   DayField,
   FormScreen,
+  listedName,
   Note,
   Row,
   Select,
@@ -23,7 +24,7 @@ import {
 } from '../../../components';
 import type { ScreenProps } from '../../../navigation/types';
 import { AmountField } from '../form/amount-field';
-import { standingWord, useWording } from '../wording';
+import { useWording } from '../wording';
 import {
   paymentFormSchema,
   prefillFrom,
@@ -86,10 +87,8 @@ export function SettleUpScreen({
 
   const people = balances.map(({ userId, netMinor }) => ({
     value: userId,
-    label: nameOf(userId) + (userId === myId ? ' (you)' : ''),
-    detail:
-      standingWord(netMinor) +
-      (netMinor === 0 ? '' : ` ${money(Math.abs(netMinor))}`),
+    label: listedName(nameOf(userId), userId === myId),
+    detail: wording.position(userId, netMinor),
   }));
   const overall = (userId: string): string =>
     wording.position(userId, balanceOf(balances, userId));

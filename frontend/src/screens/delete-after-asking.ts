@@ -1,0 +1,25 @@
+import { confirm, showToast } from '../components';
+
+interface Deletion {
+  name: string;
+  consequence: string;
+  /** Resolves with something truthy when it worked, and reports its own failure. */
+  remove: () => Promise<unknown>;
+}
+
+/** Says whether the thing is gone. */
+export async function deleteAfterAsking({
+  name,
+  consequence,
+  remove,
+}: Deletion): Promise<boolean> {
+  const isSure = await confirm({
+    title: `Delete “${name}”?`,
+    message: consequence,
+    confirmLabel: 'Delete',
+    destructive: true,
+  });
+  if (!isSure || !(await remove())) return false;
+  showToast(`“${name}” deleted`);
+  return true;
+}
