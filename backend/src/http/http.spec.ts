@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { request } from 'node:http';
 import { json } from 'node:stream/consumers';
 import { describe, expect, it } from 'vitest';
+import { readSettings } from '../settings.ts';
 import { PASSWORD } from '../testing/index.ts';
 import { useServer } from '../testing/use-server.ts';
 
@@ -50,6 +51,10 @@ it('limits requests per user', async () => {
     { status: 429, body: { message: expect.stringContaining('30 a minute') } },
   ]);
   expect((await calm.send('GET', '/me')).status).toBe(200);
+});
+
+it('allows 600 requests a minute unless told otherwise', () => {
+  expect(readSettings({}).rateLimitPerMinute).toBe(600);
 });
 
 describe('without a trusted proxy', () => {

@@ -156,6 +156,7 @@ describe('editing', () => {
 describe('refusing', () => {
   it.each([
     ['title', ' '],
+    ['title', 'x'.repeat(121)],
     ['fireAt', 'tomorrow'],
     ['fireAt', '2027-01-04T09:59:00Z'],
     ['repeat', 'daily'],

@@ -389,3 +389,20 @@ it('reads one large file at a time, and small ones meanwhile', async () => {
   expect(meanwhile).toBe('still waiting');
   expect((await waiting).rows).toEqual(rows);
 });
+
+it('keeps 200 imports in a flat', async () => {
+  const [ana] = await twoPeople();
+  const fileNumber = (count) =>
+    fileOf(
+      `${1980 + count}-11-01,Row ${count},General,${count},EUR,${count},-${count},0`,
+    );
+  for (let count = 1; count <= 200; count += 1) {
+    await importFile(ana, fileNumber(count));
+  }
+  expect(
+    await ana.send('POST', importPath(ana), fileNumber(201)),
+  ).toMatchObject({
+    status: 409,
+    body: { message: 'A flat can keep at most 200 imports' },
+  });
+}, 120_000);

@@ -410,6 +410,15 @@ describe('a file that is refused', () => {
       'tooLarge',
       'at most 50,000 rows',
     ],
+    [
+      'too many payers',
+      [
+        `${HEADING},Dan`,
+        ...Array(33_334).fill('2026-11-01,Tea,General,3,EUR,1,1,1,-3'),
+      ].join('\n'),
+      'tooLarge',
+      'at most 100,000 entries',
+    ],
   ])('has %s', async (_, content, kind, message) => {
     await expect(read(content)).rejects.toMatchObject({
       kind,
