@@ -5,7 +5,7 @@ import {
   type KeyObject,
 } from 'node:crypto';
 import type { Database } from '../db/database.ts';
-import { keepSecret } from '../db/queries/sessions.ts';
+import { keepSecret } from '../db/queries/secrets.ts';
 
 export class SigningKey {
   readonly secret: KeyObject;

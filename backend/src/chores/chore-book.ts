@@ -16,7 +16,7 @@ import {
   recordTurn,
   updateChore,
 } from '../db/queries/chores.ts';
-import type { Resident } from '../db/queries/memberships.ts';
+import { absenceOf, type Resident } from '../db/queries/memberships.ts';
 import type { FlatChange } from '../write/flat-change.ts';
 import { found } from '../write/refusals.ts';
 import { awardXp } from '../xp/awards.ts';
@@ -27,10 +27,10 @@ export function householdFrom(
 ): Household {
   return householdOf(
     flat,
-    residents.map(({ userId, status, awayFrom: from, awayTo: to }) => ({
-      userId,
-      status,
-      away: from !== null && to !== null ? { from, to } : null,
+    residents.map((resident) => ({
+      userId: resident.userId,
+      status: resident.status,
+      away: absenceOf(resident),
     })),
   );
 }

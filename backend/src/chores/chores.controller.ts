@@ -1,17 +1,16 @@
 import {
   choreEditSchema,
-  choreHistoryQuerySchema,
   choreHistorySchema,
   choreSchema,
-  doneListQuerySchema,
   fairnessSchema,
   newChoreSchema,
+  pageQuerySchema,
   type Chore,
   type ChoreEdit,
   type ChoreHistory,
-  type ChoreHistoryQuery,
   type Fairness,
   type NewChore,
+  type PageQuery,
 } from '@flatmate/core';
 import {
   Body,
@@ -50,7 +49,7 @@ export class ChoresController {
   )
   flatHistory(
     @CurrentCaller() caller: Caller,
-    @Query({ schema: doneListQuerySchema }) page: ChoreHistoryQuery,
+    @Query({ schema: pageQuerySchema }) page: PageQuery,
   ): Promise<ChoreHistory> {
     return this.history.ofFlat(caller, page);
   }
@@ -78,7 +77,7 @@ export class ChoresController {
   choreHistory(
     @CurrentCaller() caller: Caller,
     @IdParam() id: string,
-    @Query({ schema: choreHistoryQuerySchema }) page: ChoreHistoryQuery,
+    @Query({ schema: pageQuerySchema }) page: PageQuery,
   ): Promise<ChoreHistory> {
     return this.history.ofChore(caller, id, page);
   }

@@ -2,15 +2,17 @@ import {
   dayAt,
   effortsOf,
   fairnessStarts,
+  instantField,
   startOfDay,
   type Chore,
   type ChoreHistory,
-  type ChoreHistoryQuery,
   type Day,
   type Effort,
   type Fairness,
+  type PageQuery,
 } from '@flatmate/core';
 import { Injectable } from '@nestjs/common';
+import { z } from 'zod';
 import { Clock } from '../clock.ts';
 import { Database } from '../db/database.ts';
 import {
@@ -21,9 +23,19 @@ import {
 import { findChore, listPendingChores } from '../db/queries/chores.ts';
 import { findFlat } from '../db/queries/flats.ts';
 import { listResidents } from '../db/queries/memberships.ts';
+import { numberPart, readCursor, writeCursor } from '../http/cursor.ts';
 import type { Caller } from '../write/caller.ts';
 import { flatIdOf, found } from '../write/refusals.ts';
 import { householdFrom } from './chore-book.ts';
+
+const choreCursor = z.tuple([numberPart]).transform(([turn]) => ({ turn }));
+
+const flatCursor = z
+  .tuple([instantField, numberPart])
+  .transform(([completedAt, position]) => ({
+    completedAt: new Date(completedAt).toISOString(),
+    position,
+  }));
 
 /** What lies outside a sync: older chores, history and its totals. */
 @Injectable()
@@ -43,15 +55,25 @@ export class HistoryService {
   async ofChore(
     caller: Caller,
     choreId: string,
-    { before }: ChoreHistoryQuery,
+    { cursor }: PageQuery,
   ): Promise<ChoreHistory> {
     await this.chore(caller, choreId);
-    return listChoreHistory(this.database.db, { choreId, before });
+    const { entries, next } = await listChoreHistory(this.database.db, {
+      choreId,
+      before: readCursor(cursor, choreCursor),
+    });
+    return { entries, nextCursor: next && writeCursor(next.turn) };
   }
 
-  ofFlat(caller: Caller, { before }: ChoreHistoryQuery): Promise<ChoreHistory> {
-    const flatId = flatIdOf(caller);
-    return listFlatHistory(this.database.db, { flatId, before });
+  async ofFlat(caller: Caller, { cursor }: PageQuery): Promise<ChoreHistory> {
+    const { entries, next } = await listFlatHistory(this.database.db, {
+      flatId: flatIdOf(caller),
+      before: readCursor(cursor, flatCursor),
+    });
+    return {
+      entries,
+      nextCursor: next && writeCursor(next.completedAt, next.position),
+    };
   }
 
   fairness(caller: Caller): Promise<Fairness> {

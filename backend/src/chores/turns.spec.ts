@@ -224,11 +224,11 @@ it('pages history without gaps or repeats', async () => {
   for (let turn = 0; turn < 60; turn += 1) await ana.post(`${path}/skip`);
   for (const list of ['/chores/history', `${path}/history`]) {
     const first = await ana.get(list);
-    const second = await ana.get(`${list}?before=${first.next}`);
+    const second = await ana.get(`${list}?cursor=${first.nextCursor}`);
     expect(
       [...first.entries, ...second.entries].map(({ turn }) => turn),
     ).toEqual(Array.from({ length: 60 }, (_, at) => 59 - at));
-    expect(second.next).toBeNull();
-    expect((await ana.send('GET', `${list}?before=x`)).status).toBe(400);
+    expect(second.nextCursor).toBeNull();
+    expect((await ana.send('GET', `${list}?cursor=x`)).status).toBe(400);
   }
 });

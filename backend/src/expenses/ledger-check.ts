@@ -6,29 +6,9 @@ import {
   type Entry,
 } from '@flatmate/core';
 import type { Db } from '../db/database.ts';
-import type { EntryOwner } from '../db/queries/entries.ts';
+import { entriesByDate } from '../db/queries/entry-batches.ts';
 import { findFlat } from '../db/queries/flats.ts';
-import { listEntries, type Place } from '../db/queries/history.ts';
 import { found } from '../write/refusals.ts';
-
-const BATCH_SIZE = 500;
-
-/** A flat's whole history, latest date first. */
-async function* entryBatches(
-  db: Db,
-  flat: EntryOwner,
-): AsyncGenerator<Entry[]> {
-  let before: Place | null = null;
-  do {
-    const { entries, next } = await listEntries(db, {
-      flat,
-      before,
-      size: BATCH_SIZE,
-    });
-    yield entries;
-    before = next;
-  } while (before);
-}
 
 function isUnevenlyShared(entry: Entry): boolean {
   return (
@@ -46,7 +26,7 @@ export async function checkLedger(
   const flat = found(await findFlat(db, { flatId }), 'flat');
   const problems: string[] = [];
   let records = EMPTY_TALLY;
-  for await (const added of entryBatches(db, flat)) {
+  for await (const added of entriesByDate(db, { flat })) {
     records = tallyEntries({ added }, records);
     for (const { id } of added.filter(isUnevenlyShared)) {
       problems.push(`The shares of expense ${id} do not add up to its amount`);

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+import { paymentBody } from '../testing/samples.ts';
 import { useServer } from '../testing/use-server.ts';
 import {
   expectSoundLedger,
@@ -7,7 +8,6 @@ import {
   historyOf,
   ledgerOf,
   netsOf,
-  paymentBody,
   spend,
 } from './testing/ledger-calls.ts';
 

@@ -3,12 +3,12 @@ import {
   historyPageSchema,
   historyQuerySchema,
   statementPageSchema,
-  statementQuerySchema,
+  pageQuerySchema,
   type EntryDetail,
   type HistoryPage,
   type HistoryQuery,
   type StatementPage,
-  type StatementQuery,
+  type PageQuery,
 } from '@flatmate/core';
 import { Controller, Get, Query } from '@nestjs/common';
 import { Answers, CurrentCaller, IdParam } from '../http/decorators.ts';
@@ -48,7 +48,7 @@ export class LedgerController {
   statement(
     @CurrentCaller() caller: Caller,
     @IdParam('userId') userId: string,
-    @Query({ schema: statementQuerySchema }) { cursor }: StatementQuery,
+    @Query({ schema: pageQuerySchema }) { cursor }: PageQuery,
   ): Promise<StatementPage> {
     return this.ledger.statement(caller, userId, cursor);
   }

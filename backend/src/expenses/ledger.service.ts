@@ -1,5 +1,6 @@
 import {
   addMonths,
+  dayField,
   debtsOf,
   findPerson,
   LEDGER_PAGE_SIZE,
@@ -16,16 +17,29 @@ import {
   type StatementPage,
 } from '@flatmate/core';
 import { Injectable } from '@nestjs/common';
+import { z } from 'zod';
 import { Database, type Db } from '../db/database.ts';
 import { findEntry, listEditRecords } from '../db/queries/entries.ts';
 import { findFlat } from '../db/queries/flats.ts';
 import { listEntries, sumExpensesByMonth } from '../db/queries/history.ts';
 import { listResidents } from '../db/queries/memberships.ts';
 import type { FlatRow } from '../db/schema/flats.ts';
+import { numberPart, readCursor, writeCursor } from '../http/cursor.ts';
 import { SectionRegistry, type FlatView } from '../sync/section-registry.ts';
 import type { Caller } from '../write/caller.ts';
 import { flatIdOf, found } from '../write/refusals.ts';
-import { readCursor, writeCursor } from './cursor.ts';
+
+const historyCursor = z
+  .tuple([dayField, numberPart])
+  .transform(([date, position]) => ({ date, position }));
+
+const statementCursor = z
+  .tuple([dayField, numberPart, numberPart, numberPart])
+  .transform(([date, position, version, closingMinor]) => ({
+    before: { date, position },
+    version,
+    closingMinor,
+  }));
 
 async function historyPage(
   db: Db,
@@ -35,7 +49,7 @@ async function historyPage(
   const { entries, next } = await listEntries(db, {
     flat,
     ...search,
-    before: cursor ? readCursor(cursor) : null,
+    before: readCursor(cursor, historyCursor),
     size: LEDGER_PAGE_SIZE,
   });
   const [latest, earliest] = [entries[0], entries.at(-1)];
@@ -53,7 +67,7 @@ async function historyPage(
     monthTotals: Object.fromEntries(
       entries.map(({ date }) => [monthOf(date), totals[monthOf(date)] ?? 0]),
     ),
-    nextCursor: writeCursor(next),
+    nextCursor: next && writeCursor(next.date, next.position),
   };
 }
 
@@ -113,11 +127,10 @@ export class LedgerService {
       await requirePerson(db, flat, userId);
       const { ledger } = flat;
       const netMinor = netOf(ledger, userId);
-      const before = cursor ? readCursor(cursor) : null;
-      const [version, closingMinor = 0] = before?.figures ?? [
-        ledger.version,
-        netMinor,
-      ];
+      const { before, version, closingMinor } = readCursor(
+        cursor,
+        statementCursor,
+      ) ?? { before: null, version: ledger.version, closingMinor: netMinor };
       if (version !== ledger.version) {
         throw new RuleError(
           'conflict',
@@ -139,9 +152,15 @@ export class LedgerService {
         totals: totalsOf(ledger, userId),
         debts: debtsOf(ledger, userId),
         lines,
-        nextCursor: last
-          ? writeCursor(next, version, last.balanceMinor - last.changeMinor)
-          : null,
+        nextCursor:
+          next && last
+            ? writeCursor(
+                next.date,
+                next.position,
+                version,
+                last.balanceMinor - last.changeMinor,
+              )
+            : null,
       };
     });
   }

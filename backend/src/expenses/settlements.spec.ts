@@ -1,12 +1,7 @@
 import { describe, expect, it } from 'vitest';
+import { paymentBody } from '../testing/samples.ts';
 import { useServer } from '../testing/use-server.ts';
-import {
-  ledgerOf,
-  netsOf,
-  pay,
-  paymentBody,
-  spend,
-} from './testing/ledger-calls.ts';
+import { ledgerOf, netsOf, pay, spend } from './testing/ledger-calls.ts';
 
 const server = useServer();
 

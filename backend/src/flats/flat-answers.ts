@@ -1,28 +1,16 @@
-import { levelOf, startOfMonth, type Flat, type Member } from '@flatmate/core';
-import { listMemberProfiles } from '../db/queries/memberships.ts';
+import {
+  flatSchema,
+  levelOf,
+  startOfMonth,
+  type Flat,
+  type Member,
+} from '@flatmate/core';
+import { absenceOf, listMemberProfiles } from '../db/queries/memberships.ts';
 import type { FlatRow } from '../db/schema/flats.ts';
 import type { FlatView } from '../sync/section-registry.ts';
 
-export function describeFlat({
-  id,
-  name,
-  currency,
-  currencyDecimals,
-  timeZone,
-  inviteCode,
-  adminId,
-  createdAt,
-}: FlatRow): Flat {
-  return {
-    id,
-    name,
-    currency,
-    currencyDecimals,
-    timeZone,
-    inviteCode,
-    adminId,
-    createdAt,
-  };
+export function describeFlat(flat: FlatRow): Flat {
+  return flatSchema.parse(flat);
 }
 
 export async function describeMembers({
@@ -38,9 +26,6 @@ export async function describeMembers({
     ...member,
     role: member.userId === flat.adminId ? 'admin' : 'member',
     level: levelOf(member.xp),
-    away:
-      awayFrom !== null && awayTo !== null
-        ? { from: awayFrom, to: awayTo }
-        : null,
+    away: absenceOf({ awayFrom, awayTo }),
   }));
 }

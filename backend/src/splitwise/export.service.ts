@@ -17,7 +17,7 @@ import { flatIdOf } from '../write/refusals.ts';
 import { pause, readOutset, type Outset } from './long-work.ts';
 
 /** Holds no transaction open, since a slow download would stop the embedded database. */
-export async function* csvPiecesOf(
+async function* csvPiecesOf(
   db: Db,
   { flat, members, today }: Outset,
 ): AsyncGenerator<string> {

@@ -17,7 +17,7 @@ import {
   listEditsNaming,
   replaceEdit,
   replaceEntryPeople,
-} from '../db/queries/entry-batches.ts';
+} from '../db/queries/hand-over.ts';
 import { listEntries, type Place } from '../db/queries/history.ts';
 import { listImports, updateImport } from '../db/queries/imports.ts';
 import type { Caller } from '../write/caller.ts';

@@ -1,16 +1,11 @@
+import { weeklyChore } from './samples.ts';
 import type { TestServer } from './test-server.ts';
 
 /** A flat with a weekly chore that rotates through all its members, due on the test clock's first day. */
 export async function createChoreFlat(server: TestServer, names?, details?) {
   const { flat, members } = await server.createFlat(names, details);
   const [ana, ben, cleo] = members;
-  const rotation = members.map(({ id }) => id);
-  const input = {
-    title: 'Bins',
-    frequency: 'weekly',
-    dueAt: '2027-01-04T10:00:00Z',
-    rotation,
-  };
+  const input = weeklyChore(members);
   const add = (changes = {}) => ana.post('/chores', { ...input, ...changes });
   const chore = await add();
   const path = `/chores/${chore.id}`;

@@ -1,12 +1,14 @@
 import { Temporal } from 'temporal-polyfill';
 import { addDays, type Day } from './day.ts';
+import { rememberByDay } from './remember.ts';
 
 /** A wall-clock time, `HH:MM` or `HH:MM:SS`. */
 export type LocalTime = string;
 
-const MAX_REMEMBERED_DAYS = 20_000;
-// Zone lookups go through Intl and are slow; a flat asks about the same few days all the time.
-const dayStarts = new Map<string, number>();
+const dayStartOf = rememberByDay(
+  (day, timeZone) =>
+    Temporal.PlainDate.from(day).toZonedDateTime(timeZone).epochMilliseconds,
+);
 
 function zoned(instant: Date, timeZone: string): Temporal.ZonedDateTime {
   return Temporal.Instant.fromEpochMilliseconds(
@@ -15,15 +17,7 @@ function zoned(instant: Date, timeZone: string): Temporal.ZonedDateTime {
 }
 
 export function startOfDay(day: Day, timeZone: string): Date {
-  const key = day + timeZone;
-  let start = dayStarts.get(key);
-  if (start === undefined) {
-    if (dayStarts.size >= MAX_REMEMBERED_DAYS) dayStarts.clear();
-    start =
-      Temporal.PlainDate.from(day).toZonedDateTime(timeZone).epochMilliseconds;
-    dayStarts.set(key, start);
-  }
-  return new Date(start);
+  return new Date(dayStartOf(day, timeZone));
 }
 
 export function dayAt(instant: Date, timeZone: string): Day {

@@ -1,5 +1,6 @@
 import { addDays, startOfMonth, type Day } from '../calendar/index.ts';
 import type { Chore, Effort, Fairness } from '../contract/chores.ts';
+import { sumOf } from '../sum.ts';
 import type { Household } from './household.ts';
 import type { RotaWeek } from './rota.ts';
 
@@ -15,9 +16,6 @@ export interface MemberLoad {
   xp: number;
   heaviestWeekXp: number;
 }
-
-const sum = (numbers: number[]): number =>
-  numbers.reduce((total, number) => total + number, 0);
 
 export function fairnessStarts(today: Day): Record<keyof Fairness, Day> {
   return { thisMonth: startOfMonth(today), last90Days: addDays(today, -89) };
@@ -36,8 +34,8 @@ export function effortsOf(
   const assigned = [...totals, ...overdue];
   return [...household.members.keys()].map((userId) => ({
     userId,
-    doneXp: sum(totals.map((row) => (row.userId === userId ? row.xp : 0))),
-    assignedXp: sum(
+    doneXp: sumOf(totals.map((row) => (row.userId === userId ? row.xp : 0))),
+    assignedXp: sumOf(
       assigned.map((row) => (row.assigneeId === userId ? row.xp : 0)),
     ),
   }));
@@ -47,6 +45,6 @@ export function loadsOf(rota: readonly RotaWeek[]): MemberLoad[] {
   return (rota[0]?.shares ?? []).flatMap(({ userId }, position) => {
     if (userId === null) return [];
     const weekly = rota.map(({ shares }) => shares[position]?.xp ?? 0);
-    return { userId, xp: sum(weekly), heaviestWeekXp: Math.max(...weekly) };
+    return { userId, xp: sumOf(weekly), heaviestWeekXp: Math.max(...weekly) };
   });
 }

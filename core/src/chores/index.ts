@@ -7,3 +7,4 @@ export * from './lists.ts';
 export * from './reminder.ts';
 export * from './rota.ts';
 export * from './turns.ts';
+export * from './undo.ts';

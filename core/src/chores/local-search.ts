@@ -14,7 +14,7 @@ const RESTART_BUDGET = 12_000;
 const MAX_RESTARTS = 200;
 const KICK_SIZE = 3;
 
-export function unevennessOf(loads: Loads, extra?: Loads): Unevenness {
+function unevennessOf(loads: Loads, extra?: Loads): Unevenness {
   let peak = 0;
   let spread = 0;
   for (let cell = 0; cell < loads.length; cell += 1) {
@@ -25,7 +25,7 @@ export function unevennessOf(loads: Loads, extra?: Loads): Unevenness {
   return { peak, spread };
 }
 
-export function isMoreEven(a: Unevenness, b: Unevenness): boolean {
+function isMoreEven(a: Unevenness, b: Unevenness): boolean {
   return a.peak < b.peak || (a.peak === b.peak && a.spread < b.spread);
 }
 

@@ -32,7 +32,7 @@ const newPasswordField = passwordField.min(
   `Password needs at least ${LIMITS.passwordMinLength} characters`,
 );
 
-export const displayNameField = textField('Name', LIMITS.nameLength);
+const displayNameField = textField('Name', LIMITS.nameLength);
 
 export const signUpSchema = z.object({
   email: emailField,

@@ -4,7 +4,8 @@ import {
   frequencyField,
   idField,
   instantField,
-  wholeNumberField,
+  intervalField,
+  weekdaysField,
 } from './fields.ts';
 import { costInputSchema, costSchema } from './ledger.ts';
 
@@ -15,11 +16,8 @@ export const BILL_STATUSES = ['active', 'paused', 'review'] as const;
 
 export const newBillSchema = costInputSchema.extend({
   frequency: z.enum(BILL_FREQUENCIES, 'Choose daily, weekly or monthly'),
-  interval: wholeNumberField('The interval', 1, 365).optional(),
-  weekdays: z
-    .array(wholeNumberField('A weekday', 1, 7))
-    .max(7, 'A week has 7 days')
-    .optional(),
+  interval: intervalField.optional(),
+  weekdays: weekdaysField.optional(),
   /** The next day to post on. Days up to today are posted at once. */
   dueDay: dayField,
 });

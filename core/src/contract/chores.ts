@@ -4,18 +4,18 @@ import {
   frequencyField,
   idField,
   instantField,
+  intervalField,
   tapTimeField,
   textField,
+  weekdaysField,
   wholeNumberField,
 } from './fields.ts';
 import { LIMITS } from './limits.ts';
 
 export const DEFAULT_CHORE_XP = 10;
 export const MAX_CHORE_XP = 50;
-export const MAX_CHORE_INTERVAL = 365;
 
 export const ASSIGNMENTS = ['rotation', 'person', 'anyone'] as const;
-export type Assignment = (typeof ASSIGNMENTS)[number];
 
 const swapSchema = z.object({
   giverId: idField,
@@ -67,7 +67,7 @@ export const completionAnswerSchema = choreSchema.extend({
 export type CompletionAnswer = z.infer<typeof completionAnswerSchema>;
 
 /** A finished turn, as history shows it. */
-export const choreCompletionSchema = z.object({
+const choreCompletionSchema = z.object({
   id: idField,
   choreId: idField,
   title: z.string(),
@@ -88,10 +88,8 @@ export const choreFields = {
   title: textField('Title', LIMITS.titleLength),
   xpValue: wholeNumberField('XP', 1, MAX_CHORE_XP),
   frequency: frequencyField,
-  interval: wholeNumberField('The interval', 1, MAX_CHORE_INTERVAL),
-  weekdays: z
-    .array(wholeNumberField('A weekday', 1, 7), 'Weekdays must be a list')
-    .max(7, 'A week has 7 days'),
+  interval: intervalField,
+  weekdays: weekdaysField,
   /** Any instant of the due day, in the flat's time zone. */
   dueAt: instantField,
   /** In place of `dueAt`. */
@@ -185,26 +183,9 @@ export const absenceSchema = z
   });
 export type Absence = z.infer<typeof absenceSchema>;
 
-const PAGE_MESSAGE = 'before must be the “next” of an earlier page';
-
-export const doneListQuerySchema = z.object({
-  before: z
-    .string(PAGE_MESSAGE)
-    .regex(/^(-\d{1,8}|\d{1,13})_\d{1,15}$/, PAGE_MESSAGE)
-    .optional(),
-});
-export const choreHistoryQuerySchema = z.object({
-  before: z
-    .string(PAGE_MESSAGE)
-    .regex(/^\d{1,9}$/, PAGE_MESSAGE)
-    .optional(),
-});
-export type ChoreHistoryQuery = z.infer<typeof choreHistoryQuerySchema>;
-
 export const choreHistorySchema = z.object({
   entries: z.array(choreCompletionSchema),
-  /** Pass as `before` for older entries. */
-  next: z.string().nullable(),
+  nextCursor: z.string().nullable(),
 });
 export type ChoreHistory = z.infer<typeof choreHistorySchema>;
 

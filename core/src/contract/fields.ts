@@ -76,6 +76,18 @@ export const frequencyField = z.enum(
   'Choose once, daily, weekly or monthly',
 );
 
+export const intervalField = wholeNumberField('The interval', 1, 365);
+
+export const weekdaysField = z
+  .array(wholeNumberField('A weekday', 1, 7), 'Weekdays must be a list')
+  .max(7, 'A week has 7 days');
+
+export const pageQuerySchema = z.object({
+  /** The `nextCursor` of the page before. */
+  cursor: z.string().max(100).optional(),
+});
+export type PageQuery = z.infer<typeof pageQuerySchema>;
+
 export const confirmQuerySchema = z.object({
   confirm: z.stringbool('confirm must be true or false').default(false),
 });

@@ -1,10 +1,15 @@
 import { z } from 'zod';
-import { dayField, idField, instantField } from './fields.ts';
+import {
+  confirmQuerySchema,
+  dayField,
+  idField,
+  instantField,
+} from './fields.ts';
 
 export const DATE_ORDERS = ['dmy', 'mdy', 'ymd'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
 
-export const DECIMAL_MARKS = ['point', 'comma'] as const;
+const DECIMAL_MARKS = ['point', 'comma'] as const;
 export type DecimalMark = (typeof DECIMAL_MARKS)[number];
 
 /** In `people`, someone who is not in the flat. */
@@ -28,7 +33,7 @@ export type ImportOptions = z.infer<typeof importOptionsSchema>;
 
 export const importQuerySchema = importOptionsSchema.extend({
   fileName: z.string().optional(),
-  confirm: z.stringbool('confirm must be true or false').default(false),
+  ...confirmQuerySchema.shape,
 });
 export type ImportQuery = z.infer<typeof importQuerySchema>;
 

@@ -4,6 +4,7 @@ import {
   idField,
   instantField,
   lineField,
+  pageQuerySchema,
   textField,
   wholeNumberField,
 } from './fields.ts';
@@ -156,14 +157,11 @@ export const entryDetailSchema = z.object({
 });
 export type EntryDetail = z.infer<typeof entryDetailSchema>;
 
-const cursorField = z.string().max(100).optional();
-
-export const historyQuerySchema = z.object({
+export const historyQuerySchema = pageQuerySchema.extend({
   /** Part of a description, in any letter case. */
   text: lineField('The search', LIMITS.titleLength).optional(),
   /** Only what this person paid, shared or received. */
   userId: idField.optional(),
-  cursor: cursorField,
 });
 export type HistoryQuery = z.infer<typeof historyQuerySchema>;
 
@@ -210,9 +208,6 @@ const statementLineSchema = z.object({
   balanceMinor: z.int(),
 });
 export type StatementLine = z.infer<typeof statementLineSchema>;
-
-export const statementQuerySchema = z.object({ cursor: cursorField });
-export type StatementQuery = z.infer<typeof statementQuerySchema>;
 
 export const statementPageSchema = balanceSchema.extend({
   totals: accountTotalsSchema,

@@ -1,5 +1,5 @@
+import { sumOf } from '../sum.ts';
 import { netOf, type LedgerState } from './ledger-state.ts';
-import { sumOf } from './split.ts';
 import { debtsOf, netsOf, totalsOf, type Tally } from './tally.ts';
 
 function differences(

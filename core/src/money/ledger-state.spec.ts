@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import type { Entry } from '../contract/ledger.ts';
+import { sumOf } from '../sum.ts';
 import { findLedgerMismatches } from './audit.ts';
 import {
   applyTally,
@@ -8,7 +9,6 @@ import {
   EMPTY_LEDGER,
   netOf,
 } from './ledger-state.ts';
-import { sumOf } from './split.ts';
 import { effectOn, statementLines } from './statement.ts';
 import { debtsOf, tallyEntries, totalsOf, type Posting } from './tally.ts';
 import {

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import type { PlannedPayment } from '../contract/ledger.ts';
+import { sumOf } from '../sum.ts';
 import { drawPlan, matchInOrder, payAlongPlan } from './plan.ts';
-import { sumOf } from './split.ts';
 import { balancesOf, JOIN_ORDER, SEEDED } from './testing/fixtures.ts';
 
 const zeroSumNets = (maxPeople: number, size: number) =>

@@ -4,7 +4,7 @@ import type {
   Ledger,
   PlannedPayment,
 } from '../contract/ledger.ts';
-import { sumOf } from './split.ts';
+import { sumOf } from '../sum.ts';
 
 export function balanceOf(balances: Balance[], userId: string): number {
   return balances.find((balance) => balance.userId === userId)?.netMinor ?? 0;

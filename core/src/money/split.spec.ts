@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+import { sumOf } from '../sum.ts';
 import {
   describeUnassigned,
   remaindersOf,
   splitAmount,
-  sumOf,
   unassignedOf,
   type Split,
 } from './split.ts';

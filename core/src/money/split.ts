@@ -5,16 +5,13 @@ import type {
   Share,
 } from '../contract/ledger.ts';
 import { RuleError } from '../rule-error.ts';
+import { sumOf } from '../sum.ts';
 import { formatMoney, type MoneyFormat } from './amount-format.ts';
 
 export type Split = Pick<
   CostInput,
   'amountMinor' | 'splitMethod' | 'participants'
 >;
-
-export function sumOf(amounts: number[]): number {
-  return amounts.reduce((sum, amount) => sum + amount, 0);
-}
 
 function refuse(message: string): never {
   throw new RuleError('invalid', message, { field: 'participants' });

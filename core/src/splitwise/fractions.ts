@@ -1,4 +1,4 @@
-import { sumOf } from '../money/split.ts';
+import { sumOf } from '../sum.ts';
 import type { Row } from './rows.ts';
 
 /** Splitwise counts hundredths in every currency, also in one that has no decimals. */

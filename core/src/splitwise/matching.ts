@@ -1,4 +1,5 @@
 import { NEW_PERSON } from '../contract/imports.ts';
+import { foldText } from '../fold-text.ts';
 import { findPerson, type Person } from '../money/entry-rules.ts';
 import { RuleError } from '../rule-error.ts';
 
@@ -13,12 +14,7 @@ export interface MatchedName {
 }
 
 function fold(name: string): string {
-  return name
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase()
-    .replace(/\s+/g, ' ')
-    .trim();
+  return foldText(name).replace(/\s+/g, ' ').trim();
 }
 
 /** Tells equal names apart: "Sam", "Sam (2)". */

@@ -1,6 +1,6 @@
 import { LIMITS } from '../contract/limits.ts';
 import { formatMoney, formatNet } from '../money/amount-format.ts';
-import { sumOf } from '../money/split.ts';
+import { sumOf } from '../sum.ts';
 import type { Line } from './csv-lines.ts';
 import type { Layout } from './headings.ts';
 import type { Row } from './rows.ts';

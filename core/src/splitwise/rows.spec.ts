@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { sumOf } from '../money/split.ts';
 import { JOIN_ORDER, SEEDED } from '../money/testing/fixtures.ts';
+import { sumOf } from '../sum.ts';
 import { roundRow } from './fractions.ts';
 import { bookingsOf, mostEntriesOf, netsOfRows, rowOf } from './rows.ts';
 

@@ -1,7 +1,7 @@
 import type { Day } from '../calendar/day.ts';
 import type { Expense, Settlement } from '../contract/ledger.ts';
-import { sumOf } from '../money/split.ts';
 import { effectOn } from '../money/statement.ts';
+import { sumOf } from '../sum.ts';
 
 /** One line of a Splitwise file. */
 export interface Row {

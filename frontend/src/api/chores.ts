@@ -67,10 +67,10 @@ export function useChoreHistory(
     queryFn: ({ pageParam }) =>
       request<ChoreHistory>({
         path: choreId ? `/chores/${choreId}/history` : '/chores/history',
-        query: pageParam === '' ? {} : { before: pageParam },
+        query: pageParam === '' ? {} : { cursor: pageParam },
       }),
     initialPageParam: '',
-    getNextPageParam: ({ next }) => next,
+    getNextPageParam: ({ nextCursor }) => nextCursor,
   });
 }
 

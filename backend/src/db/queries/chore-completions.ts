@@ -1,10 +1,19 @@
-import type {
-  ChoreCompletion,
-  ChoreHistory,
-  EffortTotal,
-  UndoPoint,
+import {
+  required,
+  type ChoreCompletion,
+  type EffortTotal,
+  type UndoPoint,
 } from '@flatmate/core';
-import { and, desc, eq, getTableColumns, gte, lt, sql, sum } from 'drizzle-orm';
+import {
+  and,
+  desc,
+  eq,
+  getTableColumns,
+  gte,
+  sql,
+  sum,
+  type SQL,
+} from 'drizzle-orm';
 import type { Db } from '../database.ts';
 import { param, prepared } from '../prepared.ts';
 import { choreCompletions } from '../schema/chores.ts';
@@ -38,58 +47,62 @@ export async function deleteCompletion(
   await db.delete(choreCompletions).where(eq(choreCompletions.id, id));
 }
 
-function pageOf(
-  rows: (ChoreCompletion & { position: number })[],
-  cursorOf: (last: ChoreCompletion & { position: number }) => string,
-): ChoreHistory {
-  const last = rows.length > PAGE_SIZE ? rows[PAGE_SIZE - 1] : undefined;
+type PlacedCompletion = ChoreCompletion & { position: number };
+
+export interface CompletionPage {
+  entries: ChoreCompletion[];
+  /** The last of them, unless no older one follows. */
+  next: PlacedCompletion | null;
+}
+
+async function pageOf(
+  db: Db,
+  condition: SQL | undefined,
+  ...order: SQL[]
+): Promise<CompletionPage> {
+  const rows = await db
+    .select({ ...entryColumns, position })
+    .from(choreCompletions)
+    .where(condition)
+    .orderBy(...order)
+    .limit(PAGE_SIZE + 1);
   return {
     entries: rows.slice(0, PAGE_SIZE).map(({ position, ...entry }) => entry),
-    next: last ? cursorOf(last) : null,
+    next: rows.length > PAGE_SIZE ? required(rows[PAGE_SIZE - 1]) : null,
   };
 }
 
 /** Latest turn first. */
-export async function listChoreHistory(
+export function listChoreHistory(
   db: Db,
-  where: { choreId: string; before: string | undefined },
-): Promise<ChoreHistory> {
-  const rows = await db
-    .select({ ...entryColumns, position })
-    .from(choreCompletions)
-    .where(
-      and(
-        eq(choreId, where.choreId),
-        where.before ? lt(turn, Number(where.before)) : undefined,
-      ),
-    )
-    .orderBy(desc(turn))
-    .limit(PAGE_SIZE + 1);
-  return pageOf(rows, (last) => String(last.turn));
+  {
+    before,
+    ...where
+  }: { choreId: string; before: Pick<PlacedCompletion, 'turn'> | null },
+): Promise<CompletionPage> {
+  const isOlder = before ? sql`${turn} < ${before.turn}::bigint` : undefined;
+  return pageOf(db, and(eq(choreId, where.choreId), isOlder), desc(turn));
 }
 
 /** Latest tap first. */
-export async function listFlatHistory(
+export function listFlatHistory(
   db: Db,
-  where: { flatId: string; before: string | undefined },
-): Promise<ChoreHistory> {
-  const [time, place] = where.before?.split('_').map(Number) ?? [];
-  const rows = await db
-    .select({ ...entryColumns, position })
-    .from(choreCompletions)
-    .where(
-      and(
-        eq(flatId, where.flatId),
-        time === undefined
-          ? undefined
-          : sql`(${completedAt}, ${position}) < (${new Date(time).toISOString()}, ${place})`,
-      ),
-    )
-    .orderBy(desc(completedAt), desc(position))
-    .limit(PAGE_SIZE + 1);
+  {
+    before,
+    ...where
+  }: {
+    flatId: string;
+    before: Pick<PlacedCompletion, 'completedAt' | 'position'> | null;
+  },
+): Promise<CompletionPage> {
+  const isOlder = before
+    ? sql`(${completedAt}, ${position}) < (${before.completedAt}, ${before.position})`
+    : undefined;
   return pageOf(
-    rows,
-    (last) => `${Date.parse(last.completedAt)}_${last.position}`,
+    db,
+    and(eq(flatId, where.flatId), isOlder),
+    desc(completedAt),
+    desc(position),
   );
 }
 

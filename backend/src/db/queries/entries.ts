@@ -12,6 +12,13 @@ export interface EntryOwner {
   ledger: { importIds: string[] };
 }
 
+export function isPublished(
+  { importId }: Pick<Entry, 'importId'>,
+  { ledger }: EntryOwner,
+): boolean {
+  return importId === null || ledger.importIds.includes(importId);
+}
+
 const insertEntry = prepared((db) =>
   db.insert(entries).values(rowParams(entries, 'position')),
 );
@@ -59,9 +66,7 @@ export async function findEntry(
 ): Promise<Entry | undefined> {
   const [row] = await entryById(db, { id });
   if (row?.flatId !== flat.id) return undefined;
-  const isPublished =
-    row.importId === null || flat.ledger.importIds.includes(row.importId);
-  return isPublished ? entryOf(row) : undefined;
+  return isPublished(row, flat) ? entryOf(row) : undefined;
 }
 
 export async function createEditRecord(

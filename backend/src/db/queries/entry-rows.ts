@@ -1,12 +1,5 @@
-import { required, type Entry } from '@flatmate/core';
+import { foldText, required, type Entry } from '@flatmate/core';
 import type { EntryRow } from '../schema/entries.ts';
-
-export function foldForSearch(text: string): string {
-  return text
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
-}
 
 export function rowOf(entry: Entry): Omit<EntryRow, 'position'> {
   if (entry.kind === 'expense') {
@@ -14,7 +7,7 @@ export function rowOf(entry: Entry): Omit<EntryRow, 'position'> {
     return {
       ...expense,
       receiverId: null,
-      searchText: foldForSearch(expense.description),
+      searchText: foldText(expense.description),
     };
   }
   const { kind, fromId, toId, ...settlement } = entry;

@@ -1,4 +1,4 @@
-import type { Day, Entry } from '@flatmate/core';
+import { foldText, type Day, type Entry } from '@flatmate/core';
 import {
   and,
   desc,
@@ -16,7 +16,7 @@ import type { Db } from '../database.ts';
 import { param, prepared } from '../prepared.ts';
 import { entries, type EntryRow } from '../schema/entries.ts';
 import type { EntryOwner } from './entries.ts';
-import { entryOf, foldForSearch } from './entry-rows.ts';
+import { entryOf } from './entry-rows.ts';
 
 /** Where an entry stands in its flat's history. */
 export type Place = Pick<EntryRow, 'date' | 'position'>;
@@ -40,7 +40,7 @@ function filterValues({ flat, text = '', userId }: EntryFilter): object {
   return {
     flatId: flat.id,
     importIds: flat.ledger.importIds,
-    text: foldForSearch(text),
+    text: foldText(text),
     userId: userId ?? null,
     share: JSON.stringify([{ userId }]),
   };

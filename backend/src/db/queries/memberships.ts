@@ -1,4 +1,4 @@
-import type { Day } from '@flatmate/core';
+import type { Absence, Day } from '@flatmate/core';
 import { and, eq, getTableColumns, gte, sql } from 'drizzle-orm';
 import type { Db } from '../database.ts';
 import { param, prepared } from '../prepared.ts';
@@ -16,6 +16,13 @@ export type MemberProfile = MembershipRow & {
   imported: boolean;
   xpThisMonth: number;
 };
+
+export function absenceOf({
+  awayFrom: from,
+  awayTo: to,
+}: Pick<Resident, 'awayFrom' | 'awayTo'>): Absence | null {
+  return from !== null && to !== null ? { from, to } : null;
+}
 
 const inFlat = eq(memberships.flatId, param('flatId'));
 const { userId, joinOrder, status, awayFrom, awayTo } = memberships;

@@ -1,7 +1,7 @@
 import { and, eq, sql } from 'drizzle-orm';
 import type { Db } from '../database.ts';
 import { param, prepared } from '../prepared.ts';
-import { secrets, sessions, type SessionRow } from '../schema/accounts.ts';
+import { sessions, type SessionRow } from '../schema/accounts.ts';
 import { flats, memberships } from '../schema/flats.ts';
 
 export interface SessionState {
@@ -58,17 +58,4 @@ export async function endSessionsOf(
   { userId }: { userId: string },
 ): Promise<void> {
   await db.delete(sessions).where(eq(sessions.userId, userId));
-}
-
-/** Stores `candidate` unless there is a secret already. */
-export async function keepSecret(
-  db: Db,
-  { name, candidate }: { name: string; candidate: string },
-): Promise<string> {
-  await db
-    .insert(secrets)
-    .values({ name, value: candidate })
-    .onConflictDoNothing();
-  const [kept] = await db.select().from(secrets).where(eq(secrets.name, name));
-  return kept?.value ?? candidate;
 }

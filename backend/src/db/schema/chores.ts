@@ -16,16 +16,14 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { instant, jsonDocument } from '../columns.ts';
-import { flats } from './flats.ts';
+import { flatReference } from './flats.ts';
 
 /** A chore and its current turn. Only the due day is kept, so it reads the same after a change of time zone. */
 export const chores = pgTable(
   'chores',
   {
     id: uuid().primaryKey(),
-    flatId: uuid()
-      .notNull()
-      .references(() => flats.id, { onDelete: 'cascade' }),
+    flatId: flatReference(),
     position: bigint({ mode: 'number' }).generatedAlwaysAsIdentity(),
     title: text().notNull(),
     xpValue: integer().notNull(),
@@ -64,9 +62,7 @@ export const choreCompletions = pgTable(
   'chore_completions',
   {
     id: uuid().primaryKey(),
-    flatId: uuid()
-      .notNull()
-      .references(() => flats.id, { onDelete: 'cascade' }),
+    flatId: flatReference(),
     position: bigint({ mode: 'number' }).notNull().generatedAlwaysAsIdentity(),
     choreId: uuid()
       .notNull()

@@ -10,16 +10,14 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { instant, jsonDocument } from '../columns.ts';
-import { flats } from './flats.ts';
+import { flatReference } from './flats.ts';
 
 /** An expense or a settlement. One table with the shares inline makes adding one insert, and history one index. */
 export const entries = pgTable(
   'entries',
   {
     id: uuid().primaryKey(),
-    flatId: uuid()
-      .notNull()
-      .references(() => flats.id, { onDelete: 'cascade' }),
+    flatId: flatReference(),
     date: date().notNull(),
     /** Orders the entries of one day. */
     position: bigint({ mode: 'number' }).generatedAlwaysAsIdentity(),

@@ -1,5 +1,5 @@
 import type { LedgerState, SectionName } from '@flatmate/core';
-import { sql } from 'drizzle-orm';
+import { sql, type NotNull } from 'drizzle-orm';
 import {
   bigint,
   date,
@@ -36,13 +36,18 @@ export const flats = pgTable(
 );
 export type FlatRow = typeof flats.$inferSelect;
 
+/** The flat that a row belongs to, and is erased with. */
+export function flatReference(): NotNull<ReturnType<typeof uuid>> {
+  return uuid()
+    .notNull()
+    .references(() => flats.id, { onDelete: 'cascade' });
+}
+
 /** Who lives or has lived in a flat. A leaver keeps the row, and with it their place and XP. */
 export const memberships = pgTable(
   'memberships',
   {
-    flatId: uuid()
-      .notNull()
-      .references(() => flats.id, { onDelete: 'cascade' }),
+    flatId: flatReference(),
     userId: uuid()
       .notNull()
       .references(() => users.id),

@@ -9,16 +9,14 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { instant, jsonDocument } from '../columns.ts';
-import { flats } from './flats.ts';
+import { flatReference } from './flats.ts';
 
 /** One file brought in. Its entries count only while it is published. */
 export const imports = pgTable(
   'imports',
   {
     id: uuid().primaryKey(),
-    flatId: uuid()
-      .notNull()
-      .references(() => flats.id, { onDelete: 'cascade' }),
+    flatId: flatReference(),
     position: integer().generatedAlwaysAsIdentity(),
     fileName: text().notNull(),
     status: text({ enum: ['staging', 'published', 'discarded'] }).notNull(),

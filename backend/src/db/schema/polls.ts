@@ -10,16 +10,14 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { instant, jsonDocument } from '../columns.ts';
-import { flats } from './flats.ts';
+import { flatReference } from './flats.ts';
 
 /** A question put to the flat. */
 export const polls = pgTable(
   'polls',
   {
     id: uuid().primaryKey(),
-    flatId: uuid()
-      .notNull()
-      .references(() => flats.id, { onDelete: 'cascade' }),
+    flatId: flatReference(),
     position: bigint({ mode: 'number' }).generatedAlwaysAsIdentity(),
     question: text().notNull(),
     options: jsonDocument().$type<Poll['options']>().notNull(),

@@ -2,16 +2,14 @@ import { REPEATS } from '@flatmate/core';
 import { sql } from 'drizzle-orm';
 import { date, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../columns.ts';
-import { flats } from './flats.ts';
+import { flatReference } from './flats.ts';
 
 /** A notification for the whole flat, at its next occurrence. */
 export const reminders = pgTable(
   'reminders',
   {
     id: uuid().primaryKey(),
-    flatId: uuid()
-      .notNull()
-      .references(() => flats.id, { onDelete: 'cascade' }),
+    flatId: flatReference(),
     title: text().notNull(),
     fireAt: instant().notNull(),
     repeat: text({ enum: REPEATS }).notNull(),

@@ -1,16 +1,14 @@
 import { sql } from 'drizzle-orm';
 import { bigint, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../columns.ts';
-import { flats } from './flats.ts';
+import { flatReference } from './flats.ts';
 
 /** Something to buy. It outlives its removal, so that a tick that arrives late still learns what became of it. */
 export const shoppingItems = pgTable(
   'shopping_items',
   {
     id: uuid().primaryKey(),
-    flatId: uuid()
-      .notNull()
-      .references(() => flats.id, { onDelete: 'cascade' }),
+    flatId: flatReference(),
     position: bigint({ mode: 'number' }).generatedAlwaysAsIdentity(),
     name: text().notNull(),
     quantity: text(),

@@ -1,16 +1,14 @@
 import { XP_REASONS } from '@flatmate/core';
 import { date, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../columns.ts';
-import { flats } from './flats.ts';
+import { flatReference } from './flats.ts';
 
 /** One standing award. A membership's XP is the sum of these. */
 export const xpEvents = pgTable(
   'xp_events',
   {
     id: uuid().primaryKey(),
-    flatId: uuid()
-      .notNull()
-      .references(() => flats.id, { onDelete: 'cascade' }),
+    flatId: flatReference(),
     userId: uuid().notNull(),
     amount: integer().notNull(),
     reason: text({ enum: XP_REASONS }).notNull(),
