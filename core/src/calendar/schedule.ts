@@ -81,3 +81,9 @@ export function nextDueDayAfter(
   while (next !== null && next <= day) next = nextDueDay(schedule, next);
   return next;
 }
+
+/** `day`, or the next one that falls on a chosen weekday. */
+export function firstChosenDay(day: Day, weekdays: number[]): Day {
+  const waits = weekdays.map((chosen) => (chosen - weekdayOf(day) + 7) % 7);
+  return waits.length === 0 ? day : addDays(day, Math.min(...waits));
+}

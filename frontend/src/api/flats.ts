@@ -42,13 +42,23 @@ export function useNewInviteCode(): Write<void, Flat> {
   return useWrite(() => ({ method: 'POST', path: `${path}/invite-code` }));
 }
 
-/** Takes the user's id. After leaving, the sync that follows wipes the flat from the phone. */
+interface Departure {
+  userId: string;
+  /** The user has been told of the open balance, so the server need not ask. */
+  isWarned: boolean;
+}
+
+/** After leaving, the sync that follows wipes the flat from the phone. */
 export function useEndMembership(
   verb: 'Leave' | 'Remove',
-): Write<string, unknown> {
+): Write<Departure, unknown> {
   const path = useFlatPath();
   return useWrite(
-    (userId) => ({ method: 'DELETE', path: `${path}/members/${userId}` }),
+    ({ userId, isWarned }) => ({
+      method: 'DELETE',
+      path: `${path}/members/${userId}`,
+      query: isWarned ? { confirm: true } : {},
+    }),
     {
       confirmTitle: `${verb} anyway?`,
       confirmLabel: `${verb} anyway`,

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
 import { makeStyles, RADIUS } from '../theme';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
@@ -11,6 +12,7 @@ interface ChipProps {
   selected?: boolean;
   icon?: IconName;
   disabled?: boolean;
+  style?: StyleProp<ViewStyle>;
 }
 
 const useStyles = makeStyles((colors) => ({
@@ -37,6 +39,7 @@ export function Chip({
   selected = false,
   icon,
   disabled,
+  style,
 }: ChipProps): ReactNode {
   const styles = useStyles();
   const tone = selected ? 'onFill' : 'text';
@@ -46,7 +49,7 @@ export function Chip({
       aria-checked={role === 'button' ? undefined : selected}
       disabled={disabled}
       onPress={() => onPress()}
-      style={[styles.chip, selected && styles.selected]}
+      style={[styles.chip, selected && styles.selected, style]}
     >
       {icon && <Icon name={icon} size={18} tone={tone} />}
       <Text tone={tone}>{label}</Text>

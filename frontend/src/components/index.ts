@@ -4,7 +4,7 @@ export * from './button';
 export * from './card';
 export * from './chip';
 export * from './confirm';
-export * from './form/choice-fields';
+export * from './form/choice-field';
 export * from './form/day-and-time-field';
 export * from './form/discard-guard';
 export * from './form/field-frame';

@@ -3,15 +3,15 @@ import { useUnloadGuard } from '../../platform/unload-guard';
 import { confirm } from '../confirm';
 import type { Submission } from './use-submit';
 
-type Draft = Pick<Submission, 'isDirty' | 'isReleased'>;
+type Draft = Pick<Submission, 'isDirty' | 'isSaved'>;
 
 export async function mayDiscard({
   isDirty,
-  isReleased,
+  isSaved,
 }: Draft): Promise<boolean> {
   return (
     !isDirty ||
-    isReleased() ||
+    isSaved() ||
     confirm({
       title: 'Discard changes?',
       message: 'What you entered has not been saved.',

@@ -21,7 +21,6 @@ export function useMemberOptions(members?: Member[]): Option<string>[] {
   }));
 }
 
-/** Picks one member. For several, give `useMemberOptions()` to a `ChipsField`. */
 export function MemberField<Values extends FieldValues, Output>({
   members,
   ...field

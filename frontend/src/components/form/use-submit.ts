@@ -29,9 +29,8 @@ export interface Submission {
   isUnreachable: boolean;
   clearError: () => void;
   isDirty: boolean;
-  /** Lets the screen close without asking, such as after deleting what it edits. */
-  release: () => void;
-  isReleased: () => boolean;
+  /** Then the screen may close without asking. */
+  isSaved: () => boolean;
 }
 
 /** Validates, saves once, and puts a refusal at the field that it names. What was typed stays. */
@@ -42,7 +41,7 @@ export function useSubmit<Values extends FieldValues, Output, Answer>(
 ): Submission {
   const [failure, setFailure] = useState<unknown>();
   const isBusy = useRef(false);
-  const isReleased = useRef(false);
+  const isSaved = useRef(false);
   const { isSubmitting, isDirty } = form.formState;
 
   function report(error: unknown): void {
@@ -67,7 +66,7 @@ export function useSubmit<Values extends FieldValues, Output, Answer>(
     await form.handleSubmit(async (values) => {
       try {
         const answer = await save(values);
-        isReleased.current = true;
+        isSaved.current = true;
         onSaved?.(answer);
       } catch (error) {
         report(error);
@@ -84,7 +83,6 @@ export function useSubmit<Values extends FieldValues, Output, Answer>(
     isUnreachable: failedWith(failure, 'unreachable'),
     clearError: () => setFailure(undefined),
     isDirty,
-    release: () => void (isReleased.current = true),
-    isReleased: () => isReleased.current,
+    isSaved: () => isSaved.current,
   };
 }

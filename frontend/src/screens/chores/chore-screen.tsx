@@ -19,16 +19,11 @@ import {
 import { useAppBarAction, useAppNavigation } from '../../navigation/hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { tickFeedback } from '../../platform/haptics';
-import {
-  Award,
-  describeDoer,
-  historyKey,
-  useHistory,
-  withLateness,
-} from './history';
+import { Award, describeDoer, withLateness } from './history-entry';
 import { NextTurns } from './next-turns';
 import { TurnPanel } from './turn-panel';
 import { useDeleteChore, useTurnActions } from './use-chore-actions';
+import { historyKey, useHistory } from './use-history';
 
 function ChoreDetail({ chore }: { chore: Chore }): ReactNode {
   const { timeZone } = useFlat();

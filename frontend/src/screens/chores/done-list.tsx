@@ -9,13 +9,8 @@ import {
   type AddAction,
 } from '../../components';
 import { useAppNavigation } from '../../navigation/hooks';
-import {
-  Award,
-  describeDoer,
-  historyKey,
-  useHistory,
-  withLateness,
-} from './history';
+import { Award, describeDoer, withLateness } from './history-entry';
+import { historyKey, useHistory } from './use-history';
 
 export function DoneList({ add }: { add: AddAction }): ReactNode {
   const navigation = useAppNavigation();

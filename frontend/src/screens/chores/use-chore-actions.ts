@@ -87,10 +87,16 @@ export function useTurnActions(): TurnActions {
 
     const xp = snapshot.members.find((each) => each.userId === userId)?.xp ?? 0;
     const level = levelOf(xp + xpAwarded);
+    const next = snapshot.members.find(
+      (each) => each.userId === result.chore.assigneeId,
+    );
     showToast(
       joinParts(
         `“${chore.title}” done`,
         `+${xpAwarded} XP`,
+        next &&
+          next.userId !== chore.assigneeId &&
+          `${next.userId === userId ? 'You’re' : `${next.displayName} is`} next`,
         level > levelOf(xp) && `You reached level ${level}!`,
       ),
       { label: 'Undo', onPress: () => void undo(result.chore) },

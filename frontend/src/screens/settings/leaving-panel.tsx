@@ -10,6 +10,7 @@ import {
   Panel,
   useMemberOptions,
 } from '../../components';
+import { useBalanceWarning } from './use-balance-warning';
 import { useDeleteAccountAfterAsking } from './use-delete-account';
 
 export function LeavingPanel(): ReactNode {
@@ -21,6 +22,7 @@ export function LeavingPanel(): ReactNode {
   );
   const editFlat = useEditFlat();
   const leaving = useEndMembership('Leave');
+  const warning = useBalanceWarning(myId);
   const deleteAccount = useDeleteAccountAfterAsking();
   const [isChoosingAdmin, setChoosingAdmin] = useState(false);
 
@@ -30,15 +32,17 @@ export function LeavingPanel(): ReactNode {
       others.length === 0 ||
       (await confirm({
         title: `Leave ${flat.name}?`,
-        message:
-          'Your turns pass to the next person. If you come back, your balance and XP are still here.',
+        message: `Your turns pass to the next person. If you come back, your history and XP are still here.${warning}`,
         confirmLabel: 'Leave',
         destructive: true,
       }));
     if (!isSure) return;
     if (nextAdminId && !(await editFlat.attempt({ adminId: nextAdminId })))
       return;
-    await leaving.attempt(myId);
+    await leaving.attempt({
+      userId: myId,
+      isWarned: others.length > 0 && warning !== '',
+    });
   }
 
   return (

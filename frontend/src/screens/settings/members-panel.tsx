@@ -11,10 +11,12 @@ import {
   Panel,
   showToast,
 } from '../../components';
+import { useBalanceWarning } from './use-balance-warning';
 
 function MemberMenu({ userId, displayName }: Member): ReactNode {
   const editFlat = useEditFlat();
   const removal = useEndMembership('Remove');
+  const warning = useBalanceWarning(userId);
 
   async function handOver(): Promise<void> {
     const isSure = await confirm({
@@ -30,12 +32,11 @@ function MemberMenu({ userId, displayName }: Member): ReactNode {
   async function remove(): Promise<void> {
     const isSure = await confirm({
       title: `Remove ${displayName}?`,
-      message:
-        'Their turns pass to the next person and the invite code changes. Their history stays.',
+      message: `Their turns pass to the next person and the invite code changes. Their history stays.${warning}`,
       confirmLabel: 'Remove',
       destructive: true,
     });
-    if (isSure && (await removal.attempt(userId)))
+    if (isSure && (await removal.attempt({ userId, isWarned: warning !== '' })))
       showToast(`${displayName} was removed`);
   }
 

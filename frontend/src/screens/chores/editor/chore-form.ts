@@ -1,12 +1,10 @@
 import {
-  addDays,
   ASSIGNMENTS,
   choreFields,
   createChore,
   DEFAULT_CHORE_XP,
   editChore,
   RuleError,
-  weekdayOf,
   type Chore,
   type ChoreEdit,
   type Day,
@@ -144,16 +142,6 @@ export function draftOf(
     if (error instanceof RuleError) return null;
     throw error;
   }
-}
-
-/** `day`, or the next one that falls on a chosen weekday. */
-export function firstChosenDay(day: Day, weekdays: number[]): Day {
-  if (day === '' || weekdays.length === 0) return day;
-  const today = weekdayOf(day);
-  return addDays(
-    day,
-    Math.min(...weekdays.map((each) => (each - today + 7) % 7)),
-  );
 }
 
 export function setValues(form: ChoreForm, values: Partial<ChoreValues>): void {

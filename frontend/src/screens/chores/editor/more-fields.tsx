@@ -1,23 +1,17 @@
 import {
+  firstChosenDay,
   rotatingChores,
   rotationLike,
-  WEEKDAY_NAMES,
   type Chore,
 } from '@flatmate/core';
 import { useState, type ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useNameOf, useSection } from '../../../api/flat';
-import {
-  Button,
-  Chip,
-  FieldGroup,
-  NumberField,
-  Row,
-  Select,
-} from '../../../components';
+import { Button, NumberField, Select } from '../../../components';
+import { WeekdayPicker } from '../../weekday-picker';
 import { INTERVAL_LABELS } from '../../wording';
 import { summariseRotation } from '../wording';
-import { firstChosenDay, setValues, type ChoreForm } from './chore-form';
+import { setValues, type ChoreForm } from './chore-form';
 
 interface MoreFieldsProps {
   form: ChoreForm;
@@ -29,31 +23,20 @@ function WeekdaysField({ form }: { form: ChoreForm }): ReactNode {
   // Measured from the day that was there, so that trying weekdays does not walk the date forward.
   const [lastSnap, setLastSnap] = useState({ from: '', to: '' });
 
-  function toggle(weekday: number): void {
-    const weekdays = chosen.includes(weekday)
-      ? chosen.filter((each) => each !== weekday)
-      : [...chosen, weekday].sort();
+  function choose(weekdays: number[]): void {
     const shown = form.getValues('dueDay');
     const from = shown === lastSnap.to ? lastSnap.from : shown;
-    const dueDay = firstChosenDay(from, weekdays);
+    const dueDay = from && firstChosenDay(from, weekdays);
     setLastSnap({ from, to: dueDay });
     setValues(form, { weekdays, dueDay });
   }
 
   return (
-    <FieldGroup label="On these days" hint="Each day is one turn.">
-      <Row wrap gap={8} role="group" aria-label="On these days">
-        {WEEKDAY_NAMES.map((name, at) => (
-          <Chip
-            key={name}
-            role="checkbox"
-            label={name}
-            selected={chosen.includes(at + 1)}
-            onPress={() => toggle(at + 1)}
-          />
-        ))}
-      </Row>
-    </FieldGroup>
+    <WeekdayPicker
+      chosen={chosen}
+      hint="Each day is one turn."
+      onChange={choose}
+    />
   );
 }
 

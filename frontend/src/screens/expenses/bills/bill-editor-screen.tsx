@@ -6,7 +6,6 @@ import {
   dueDaysUntil,
   newBillSchema,
   timingFrom,
-  WEEKDAY_NAMES,
   type Day,
   type RecurringBill,
 } from '@flatmate/core';
@@ -21,7 +20,6 @@ import {
 } from '../../../api/flat';
 import { useMoney } from '../../../api/money';
 import {
-  ChipsField,
   ChoiceField,
   DayField,
   Note,
@@ -33,6 +31,7 @@ import {
 import { useAppNavigation } from '../../../navigation/hooks';
 import type { ScreenProps } from '../../../navigation/types';
 import { DeadEnd } from '../../dead-end';
+import { WeekdayPicker } from '../../weekday-picker';
 import { INTERVAL_LABELS } from '../../wording';
 import { costDraftOf, costFormSchema } from '../form/cost-form';
 import { CostFormScreen } from '../form/cost-form-screen';
@@ -48,10 +47,6 @@ const FREQUENCIES = [
   { value: 'weekly', label: 'Weekly' },
   { value: 'monthly', label: 'Monthly' },
 ];
-const WEEKDAYS = WEEKDAY_NAMES.map((label, place) => ({
-  value: place + 1,
-  label,
-}));
 const INTROS = {
   active:
     'Changes apply from the next one on. What is already posted stays as it is.',
@@ -121,11 +116,12 @@ function BillForm({ bill }: { bill?: RecurringBill }): ReactNode {
         label={INTERVAL_LABELS[frequency]}
       />
       {frequency === 'weekly' && (
-        <ChipsField
-          control={control}
-          name="weekdays"
-          label="On these days (optional)"
-          options={WEEKDAYS}
+        <WeekdayPicker
+          chosen={weekdays ?? []}
+          hint="Optional. It posts on each one."
+          onChange={(chosen) =>
+            form.setValue('weekdays', chosen, { shouldDirty: true })
+          }
         />
       )}
       <DayField

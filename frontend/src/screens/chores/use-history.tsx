@@ -1,9 +1,7 @@
-import { countOf, type Chore, type ChoreCompletion } from '@flatmate/core';
+import { type Chore, type ChoreCompletion } from '@flatmate/core';
 import { useMemo, type ReactNode } from 'react';
 import { useChoreHistory } from '../../api/chores';
-import { Button, EmptyState, LoadingState, Note, Text } from '../../components';
-import { joinParts } from '../wording';
-import { type NameOf } from './wording';
+import { Button, EmptyState, LoadingState, Note } from '../../components';
 
 type Known = 'choreId' | 'title' | 'turn' | 'kind' | 'userId' | 'completedAt';
 /** The details are missing from a completion that only the last sync, or the queue, knows of. */
@@ -77,33 +75,4 @@ export function useHistory(
     loadMore: () =>
       void (hasNextPage && !isFetching && !isError && fetchNextPage()),
   };
-}
-
-/** "Ben, for Ana", "Skipped by Ben". */
-export function describeDoer(
-  { kind, userId, assigneeId }: HistoryEntry,
-  nameOf: NameOf,
-): string {
-  const doer = `${kind === 'skipped' ? 'Skipped by ' : ''}${nameOf(userId)}`;
-  return assigneeId && assigneeId !== userId
-    ? `${doer}, for ${nameOf(assigneeId)}`
-    : doer;
-}
-
-export function withLateness(
-  text: string,
-  { kind, daysLate }: HistoryEntry,
-): string {
-  return joinParts(
-    text,
-    kind === 'done' && !!daysLate && `${countOf(daysLate, 'day')} late`,
-  );
-}
-
-export function Award({ entry }: { entry: HistoryEntry }): ReactNode {
-  return entry.xpAwarded ? (
-    <Text tone="accentText" bold tabular>
-      +{entry.xpAwarded} XP
-    </Text>
-  ) : null;
 }
