@@ -34,7 +34,7 @@ test('Back from a linked screen leads to its own tab', async ({
 test('a link to something unknown says so', async ({ server, openDevice }) => {
   const { members } = await server.createFlat();
   const page = await openDevice(members[0], { path: 'chores/unknown' });
-  await expect(text(page, /^This is not in your flat/)).toBeVisible();
+  await expect(text(page, /^Nothing here/)).toBeVisible();
   await expect(button(page, 'Try again')).toBeHidden();
 });
 

@@ -137,6 +137,7 @@ test('a new chore takes the suggested starter, or goes round with another', asyn
   await field(page, 'Title').fill('Hall');
   await expect(button(page, 'Start with Ben')).toBeInViewport();
   await button(page, 'Start with Ben').click();
+  await expect(text(page, /^Ben starts/)).toBeVisible();
   await button(page, 'Save').click();
   await button(page, 'Add chore').click();
   await field(page, 'Title').fill('Stairs');

@@ -30,7 +30,7 @@ test('check 3: a weekly chore rotates from A to B', async ({
 
   await openChore(ana, 'Bins');
   await button(ana, 'Mark done').click();
-  await expect(toast(ana)).toContainText('+10 XP');
+  await expect(toast(ana)).toContainText('+10 XP · Ben is next');
   await expect(heading(ben, 'Every week → Ben')).toBeVisible();
   await expect(text(ben, 'Due in 7 days')).toBeVisible();
   expect(await members[0].sync()).toMatchObject({
@@ -95,9 +95,16 @@ test('a double tap does not tick the chore that comes next', async ({
   await addChore(members);
   await addChore(members, { title: 'Hall' });
   const page = await openDevice(members[0], { path: 'chores' });
-  await page
+  const { x, y } = await page
     .getByRole('checkbox', { name: 'Mark Bins done' })
-    .dblclick({ delay: 40 });
+    .boundingBox();
+  // The taps are 200 ms apart on the app's clock, however slow the machine is.
+  await page.clock.pauseAt(server.now().getTime() + 10_000);
+  for (let tap = 0; tap < 2; tap++) {
+    await page.mouse.click(x + 22, y + 22);
+    await page.clock.runFor(200);
+  }
+  await page.clock.resume();
   await expect(text(page, 'Bins')).toBeHidden();
   expect((await members[0].sync()).chores).toMatchObject([
     { turn: 1 },

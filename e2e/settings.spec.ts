@@ -11,6 +11,7 @@ import {
   text,
   toast,
 } from './support/index.ts';
+import { spend } from './support/money.ts';
 
 const flatSetup = (page) => page.getByRole('radio', { name: 'Create flat' });
 
@@ -135,6 +136,26 @@ test('an admin hands over on leaving, and the last member is asked first', async
   await expect(last.getByRole('dialog')).toContainText('last member');
   await answer(last, 'Leave anyway');
   await expect(flatSetup(last)).toBeVisible();
+});
+
+test('leaving with a balance asks once, names it, and hands nothing over on Cancel', async ({
+  server,
+  openDevice,
+}) => {
+  const [ana, ben] = (await server.createFlat(['Ana', 'Ben'])).members;
+  await spend(ben, [ana, ben]);
+  const page = await openDevice(ana, { path: 'settings' });
+  async function startLeaving() {
+    await button(page, 'Leave flat').click();
+    await page.getByRole('radio', { name: 'Ben' }).click();
+    await expect(page.getByRole('dialog')).toContainText('You owe €5.00');
+  }
+  await startLeaving();
+  await answer(page, 'Cancel');
+  expect((await ben.sync()).flat.adminId).toBe(ana.id);
+  await startLeaving();
+  await answer(page, 'Leave');
+  await expect(flatSetup(page)).toBeVisible();
 });
 
 test('the app starts from its cache with no server, and refuses what needs one', async ({

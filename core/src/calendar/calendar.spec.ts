@@ -4,6 +4,7 @@ import { describe, expect, it } from 'vitest';
 import {
   dayAt,
   describeSchedule,
+  firstChosenDay,
   formatDay,
   formatRelativeDay,
   instantAt,
@@ -136,3 +137,15 @@ it('puts days and schedules into words', () => {
     'Every 2 weeks on Mon and Thu',
   );
 });
+
+test.each([
+  [[], '2027-01-06'],
+  [[3, 5], '2027-01-06'],
+  [[1, 4], '2027-01-07'],
+  [[2], '2027-01-12'],
+])(
+  'from Wednesday 6 January, weekdays %j first fall on %s',
+  (weekdays, day) => {
+    expect(firstChosenDay('2027-01-06', weekdays)).toBe(day);
+  },
+);

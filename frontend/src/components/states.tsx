@@ -79,7 +79,7 @@ export function ErrorState({
     return (
       <EmptyState
         icon="link-variant-off"
-        hint="This is not in your flat. Go back to see what is."
+        hint="Nothing here. The link may be wrong."
       />
     );
   return (

@@ -1,4 +1,5 @@
 import {
+  dayOfMonthOf,
   describeSchedule,
   formatDayAndTime,
   reminderScheduleOf,
@@ -8,6 +9,16 @@ import type { ReactNode } from 'react';
 import { useToday } from '../../api/flat';
 import { Card, type CardProps } from '../../components';
 import { joinParts } from '../wording';
+
+const SHORTEST_MONTH = 28;
+
+/** The date beside it already gives the day, unless a short month can move it. */
+function describeRepeat(reminder: Reminder): string {
+  return reminder.repeat === 'monthly' &&
+    dayOfMonthOf(reminder.day) < SHORTEST_MONTH
+    ? 'Every month'
+    : describeSchedule(reminderScheduleOf(reminder));
+}
 
 export function ReminderCard({
   reminder,
@@ -19,7 +30,7 @@ export function ReminderCard({
     status === 'sent'
       ? `Sent ${when}`
       : when.charAt(0).toUpperCase() + when.slice(1),
-    repeat !== 'none' && describeSchedule(reminderScheduleOf(reminder)),
+    repeat !== 'none' && describeRepeat(reminder),
   );
   return (
     <Card

@@ -20,8 +20,11 @@ export function StarterSuggestion({ form, start }: DraftProps): ReactNode {
   const today = useToday();
   const nameOf = useNameOf();
   const draft = useDraft({ form, start });
-  const isLinked =
-    useWatch({ control: form.control, name: 'sameRotationAs' }) !== null;
+  const [chosenId, sameRotationAs] = useWatch({
+    control: form.control,
+    name: ['starterId', 'sameRotationAs'],
+  });
+  const isLinked = sameRotationAs !== null;
   const starterId = useMemo(
     () =>
       !isLinked && draft?.assignment === 'rotation'
@@ -29,7 +32,16 @@ export function StarterSuggestion({ form, start }: DraftProps): ReactNode {
         : null,
     [isLinked, draft, chores, household, today],
   );
-  if (starterId === null || starterId === draft?.assigneeId) return null;
+  if (starterId === null) return null;
+  if (starterId === draft?.assigneeId) {
+    return (
+      chosenId === starterId && (
+        <Text tone="muted" centered aria-live="polite">
+          {nameOf(starterId)} starts, for a more even rota.
+        </Text>
+      )
+    );
+  }
   return (
     <Row>
       <Text tone="muted" style={styles.reason}>

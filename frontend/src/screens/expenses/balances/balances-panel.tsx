@@ -1,4 +1,4 @@
-import type { Balance } from '@flatmate/core';
+import { FORMER_FLATMATE, type Balance } from '@flatmate/core';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useActiveMembers, useSection } from '../../../api/flat';
@@ -87,7 +87,8 @@ const BalanceRow = memo(function BalanceRow({
   const navigation = useAppNavigation();
   const { myId, nameOf, net } = wording;
   const name =
-    listedName(nameOf(userId), userId === myId) + (hasLeft ? ' (left)' : '');
+    listedName(nameOf(userId), userId === myId) +
+    (hasLeft && nameOf(userId) !== FORMER_FLATMATE ? ' (left)' : '');
   return (
     <Touchable
       testID="balance"

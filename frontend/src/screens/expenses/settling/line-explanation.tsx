@@ -36,9 +36,10 @@ export function LineExplanation({ line }: { line: PlannedPayment }): ReactNode {
       </Text>
       {passedOn > 0 && (
         <Text>
-          {money(passedOn)} of this {money(amountMinor)} is owed to others. It
-          goes straight to {object(toId)} and saves them passing it on. Nobody
-          pays more in total.
+          {passedOn === amountMinor ? 'All' : money(passedOn)} of this{' '}
+          {money(amountMinor)} is owed to others. It goes straight to{' '}
+          {object(toId)} and saves them passing it on. Nobody pays more in
+          total.
         </Text>
       )}
       {debts && (
@@ -50,9 +51,9 @@ export function LineExplanation({ line }: { line: PlannedPayment }): ReactNode {
               label={
                 owedMinor > 0
                   ? `${does(fromId, 'owe')} ${object(userId)}`
-                  : `${does(userId, 'owe')} ${object(fromId)}`
+                  : `− ${does(userId, 'owe')} ${object(fromId)}`
               }
-              amount={money(owedMinor)}
+              amount={money(Math.abs(owedMinor))}
             />
           ))}
           <Rule />
