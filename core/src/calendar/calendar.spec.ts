@@ -138,7 +138,7 @@ it('puts days and schedules into words', () => {
   );
 });
 
-test.each([
+it.each([
   [[], '2027-01-06'],
   [[3, 5], '2027-01-06'],
   [[1, 4], '2027-01-07'],
