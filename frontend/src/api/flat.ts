@@ -28,6 +28,16 @@ export function useOpenFlat(): OpenFlat {
   return required(use(OpenFlatContext));
 }
 
+type Subscribe = (listener: () => void) => () => void;
+
+/** Lets a part that is out of sight hear of changes later, so that it does not hold up a tap. */
+export const FlatChangesContext = createContext<Subscribe | null>(null);
+
+export function useFlatChanges(): Subscribe {
+  const { view } = useOpenFlat().client;
+  return use(FlatChangesContext) ?? view.subscribe;
+}
+
 /** The last sync with queued actions on top. Redraws when `select` gives another value. */
 export function useSnapshot<Value>(
   select: (snapshot: FlatSnapshot) => Value,
@@ -42,7 +52,7 @@ export function useSnapshot<Value>(
       return last.value;
     };
   }, [view, select]);
-  return useSyncExternalStore(view.subscribe, read);
+  return useSyncExternalStore(useFlatChanges(), read);
 }
 
 /** For a small value that `select` builds anew each time: it stays the same object while it is equal. */

@@ -19,6 +19,7 @@ export * from './icon';
 export * from './layout';
 export * from './menu';
 export * from './offline-banner';
+export * from './pane';
 export * from './panel';
 export * from './screen';
 export * from './segmented-switch';

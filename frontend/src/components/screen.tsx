@@ -112,6 +112,7 @@ export function ListScreen<Item>({
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
         initialNumToRender={10}
+        maxToRenderPerBatch={5}
         windowSize={5}
         {...list}
         contentContainerStyle={[

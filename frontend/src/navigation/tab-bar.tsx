@@ -1,9 +1,9 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { useEffect, useState, type ReactNode } from 'react';
+import { memo, useEffect, useState, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 import { Icon, Text, Touchable, type IconName } from '../components';
 import { makeStyles, SIZE } from '../theme';
-import { useBadges } from './badges';
+import { useBadges, type Badge } from './badges';
 import type { TabName } from './types';
 
 const ICONS: Record<TabName, [resting: IconName, active: IconName]> = {
@@ -52,23 +52,16 @@ function useIsKeyboardOpen(): boolean {
   return isOpen;
 }
 
-export function TabBar({
-  state,
-  navigation,
-  insets,
-}: BottomTabBarProps): ReactNode {
+interface TabProps extends Partial<Badge> {
+  name: TabName;
+  isActive: boolean;
+  navigation: BottomTabBarProps['navigation'];
+}
+
+const Tab = memo(function Tab({ name, isActive, count = 0, meaning, navigation }: TabProps): ReactNode {
   const styles = useStyles();
-  const badges = useBadges();
-  if (useIsKeyboardOpen()) return null;
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      {state.routes.map((route, index) => {
-        const name = route.name as TabName;
-        const isActive = index === state.index;
-        const { count = 0, meaning } = badges[name] ?? {};
-        return (
           <Touchable
-            key={route.key}
             role="tab"
             aria-selected={isActive}
             aria-label={count > 0 ? `${name}, ${count} ${meaning}` : name}
@@ -107,9 +100,22 @@ export function TabBar({
                 </Text>
               </View>
             )}
-          </Touchable>
-        );
-      })}
-    </View>
-  );
+          </Touchable>);
+});
+
+export function TabBar({
+  state,
+  navigation,
+  insets,
+}: BottomTabBarProps): ReactNode {
+  const styles = useStyles();
+  const badges = useBadges();
+  if (useIsKeyboardOpen()) return null;
+  return (
+    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+{state.routes.map(({ key, name }, index) => (
+<Tab key={key} name={name as TabName} isActive={index === state.index} navigation={navigation} {...badges[name as TabName]} />
+))}
+</View>
+);
 }

@@ -1,8 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useNavigationState } from '@react-navigation/native';
 import { useState, type ComponentType, type ReactNode } from 'react';
 import { signOut } from '../api/account';
 import { useFlat } from '../api/flat';
-import { OverflowMenu } from '../components';
+import { OverflowMenu, Pane } from '../components';
 import { ChoresScreen } from '../screens/chores/chores-screen';
 import { ExpensesScreen } from '../screens/expenses/expenses-screen';
 import { HomeScreen } from '../screens/home/home-screen';
@@ -12,7 +13,6 @@ import { InviteSheet } from '../screens/settings/invite-sheet';
 import { ShoppingScreen } from '../screens/shopping/shopping-screen';
 import { AppBar } from './app-bar';
 import { useAppNavigation } from './hooks';
-import { HiddenUnlessFocused } from './hidden-unless-focused';
 import { TabBar } from './tab-bar';
 import type { TabName, TabParams } from './types';
 
@@ -57,17 +57,32 @@ function FlatAppBar(): ReactNode {
   );
 }
 
+function TabPane({
+  name,
+  children,
+}: {
+  name: TabName;
+  children: ReactNode;
+}): ReactNode {
+  const isShown = useNavigationState(
+    ({ routes, index }) => routes[index]?.name === name,
+  );
+  return (
+    <Pane isShown={isShown} turn={TAB_NAMES.indexOf(name)}>
+      {children}
+    </Pane>
+  );
+}
+
 export function Tabs(): ReactNode {
   return (
     <>
       <FlatAppBar />
       <Tab.Navigator
         tabBar={(props) => <TabBar {...props} />}
-        screenOptions={{ headerShown: false }}
+        screenOptions={{ headerShown: false, lazy: false }}
         screenLayout={({ children, route }) => (
-          <HiddenUnlessFocused routeKey={route.key}>
-            {children}
-          </HiddenUnlessFocused>
+          <TabPane name={route.name}>{children}</TabPane>
         )}
       >
         {TAB_NAMES.map((name) => (

@@ -106,14 +106,16 @@ export function useColors(): Colors {
   return useTheme().dark ? DARK : LIGHT;
 }
 
-/** Builds both themes' styles once, and returns the hook that picks between them. */
+/** Returns the hook that gives the theme's styles, which are built once, when first needed. */
 export function makeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   build: (colors: Colors) => Styles,
 ): () => Styles {
-  const light = StyleSheet.create(build(LIGHT));
-  const dark = StyleSheet.create(build(DARK));
+  let light: Styles | undefined;
+  let dark: Styles | undefined;
   return function useStyles() {
-    return useTheme().dark ? dark : light;
+    return useTheme().dark
+      ? (dark ??= StyleSheet.create(build(DARK)))
+      : (light ??= StyleSheet.create(build(LIGHT)));
   };
 }
 

@@ -1,5 +1,5 @@
-import { useState, type ReactNode } from 'react';
-import { ScreenFrame, SegmentedSwitch } from '../../components';
+import { useMemo, useState, type ReactNode } from 'react';
+import { Pane, ScreenFrame, SegmentedSwitch } from '../../components';
 import { useAppNavigation } from '../../navigation/hooks';
 import { DoneList } from './done-list';
 import { OpenList } from './open-list';
@@ -14,10 +14,19 @@ export function ChoresScreen(): ReactNode {
   const navigation = useAppNavigation();
   const [filter, setFilter] =
     useState<(typeof FILTERS)[number]['value']>('mine');
-  const add = {
-    label: 'Add chore',
-    onPress: () => navigation.navigate('ChoreEditor'),
-  };
+  // The same elements each time, so that switching redraws neither list.
+  const { add, mine, all } = useMemo(() => {
+    const add = {
+      label: 'Add chore',
+      onPress: () => navigation.navigate('ChoreEditor'),
+    };
+    const shared = { add, onShowAll: () => setFilter('all') };
+    return {
+      add,
+      mine: <OpenList {...shared} onlyMine />,
+      all: <OpenList {...shared} onlyMine={false} />,
+    };
+  }, [navigation]);
   // The switch stays outside the lists, so that it keeps the focus when they change.
   return (
     <ScreenFrame
@@ -30,16 +39,9 @@ export function ChoresScreen(): ReactNode {
         />
       }
     >
-      {filter === 'done' ? (
-        <DoneList add={add} />
-      ) : (
-        <OpenList
-          key={filter}
-          add={add}
-          onlyMine={filter === 'mine'}
-          onShowAll={() => setFilter('all')}
-        />
-      )}
+      <Pane isShown={filter === 'mine'} turn={0}>{mine}</Pane>
+      <Pane isShown={filter === 'all'} turn={1}>{all}</Pane>
+      {filter === 'done' && <DoneList add={add} />}
     </ScreenFrame>
   );
 }

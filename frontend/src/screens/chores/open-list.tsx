@@ -128,7 +128,7 @@ export function OpenList({
       add={add}
       gap={0}
       data={places}
-      initialNumToRender={5}
+      initialNumToRender={7}
       windowSize={3}
       keyExtractor={({ chore }) => chore.id}
       renderItem={({ item }) => <ChoreRow {...item} {...shared} />}
