@@ -86,6 +86,15 @@ export function useMe(): Member {
   );
 }
 
+/** Unlike `useMe`, it does not redraw with each XP award. */
+export function useMyAbsence(): Member['away'] {
+  const myId = useMyId();
+  return useSnapshot(
+    ({ members }) =>
+      members.find(({ userId }) => userId === myId)?.away ?? null,
+  );
+}
+
 export function useIsAdmin(): boolean {
   return useFlat().adminId === useMyId();
 }

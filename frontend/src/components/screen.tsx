@@ -113,7 +113,7 @@ export function ListScreen<Item>({
         keyboardShouldPersistTaps="handled"
         initialNumToRender={10}
         maxToRenderPerBatch={5}
-        windowSize={5}
+        windowSize={3}
         {...list}
         contentContainerStyle={[
           styles.content,

@@ -1,6 +1,12 @@
 import { useEffect, type ReactNode } from 'react';
 import { AppState, Platform } from 'react-native';
-import { useFlat, useMe, useSection, useToday } from '../api/flat';
+import {
+  useFlat,
+  useMyAbsence,
+  useMyId,
+  useSection,
+  useToday,
+} from '../api/flat';
 import { useStore } from '../api/use-store';
 import { askPermission, checkPermission, isAllowed } from './permission';
 import { loadPreferences, preferences } from './preferences';
@@ -13,7 +19,8 @@ const SETTLE_MS = 500;
 export function PushMount(): ReactNode {
   const reminders = useSection('reminders');
   const chores = useSection('chores');
-  const { userId, away } = useMe();
+  const userId = useMyId();
+  const away = useMyAbsence();
   const { timeZone } = useFlat();
   const today = useToday();
   const wanted = useStore(preferences);

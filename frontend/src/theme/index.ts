@@ -1,11 +1,11 @@
 import { DarkTheme, DefaultTheme, type Theme } from '@react-navigation/native';
 import { StyleSheet, type TextStyle } from 'react-native';
+import { useTheme, type MD3Theme } from 'react-native-paper';
+// Paper's Babel plugin does not know these two, and would bring in the whole library for them.
 import {
   MD3DarkTheme,
   MD3LightTheme,
-  useTheme,
-  type MD3Theme,
-} from 'react-native-paper';
+} from 'react-native-paper/lib/module/styles/themes';
 
 const LIGHT = {
   page: '#FFFFFF',

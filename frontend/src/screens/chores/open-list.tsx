@@ -129,7 +129,6 @@ export function OpenList({
       gap={0}
       data={places}
       initialNumToRender={7}
-      windowSize={3}
       keyExtractor={({ chore }) => chore.id}
       renderItem={({ item }) => <ChoreRow {...item} {...shared} />}
       ListHeaderComponent={<Shortcuts />}

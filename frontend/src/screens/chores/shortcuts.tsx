@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { useMe, useToday } from '../../api/flat';
+import { useMyAbsence, useToday } from '../../api/flat';
 import { Column, Note, ShortcutRow } from '../../components';
 import { useAppNavigation } from '../../navigation/hooks';
 import { SPACE } from '../../theme';
@@ -11,7 +11,7 @@ import { describeSpan } from './wording';
 export function Shortcuts(): ReactNode {
   const navigation = useAppNavigation();
   const today = useToday();
-  const { away } = useMe();
+  const away = useMyAbsence();
   const [isSettingAway, setSettingAway] = useState(false);
   const absence = away !== null && away.to >= today ? away : null;
   return (

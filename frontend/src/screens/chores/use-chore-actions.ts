@@ -74,7 +74,7 @@ export function useTurnActions(): TurnActions {
       }));
     if (!isMeant) return;
 
-    linger(chore);
+    linger(chore, snapshot.chores);
     const { completedAt, turn, xpAwarded } = result.entry;
     if (
       !(await enqueue('completeChore', {
