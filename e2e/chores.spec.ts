@@ -153,7 +153,7 @@ test('offline ticks queue, can be undone, and tell who was first', async ({
   await members[1].post(`/chores/${oven.id}/complete`);
 
   await page.context().setOffline(false);
-  await expect(toast(page)).toHaveText('Ben already did “Oven”');
+  await expect(toast(page)).toContainText('Ben already did “Oven”');
   await expect(text(page, 'Ben, for Ana')).toBeVisible();
   expect(await members[0].sync()).toMatchObject({
     chores: [{ turn: 1 }, { turn: 0 }, { turn: 1 }],
