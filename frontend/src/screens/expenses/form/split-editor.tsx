@@ -1,5 +1,5 @@
 import type { SplitMethod } from '@flatmate/core';
-import type { ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import {
   Chip,
   Column,
@@ -37,8 +37,16 @@ export function SplitEditor({
   const { splitMethod, rows } = draft;
   const shown = useFirstRowsFirst(rows);
   const isEveryoneIn = rows.every(({ isIncluded }) => isIncluded);
-  const changeRows = (change: (row: SplitRow) => SplitRow): void =>
-    onChange({ ...draft, rows: rows.map(change) });
+  const changeRows = useCallback(
+    (change: (row: SplitRow) => SplitRow) =>
+      onChange({ ...draft, rows: draft.rows.map(change) }),
+    [draft, onChange],
+  );
+  const replaceRow = useCallback(
+    (changed: SplitRow) =>
+      changeRows((row) => (row.userId === changed.userId ? changed : row)),
+    [changeRows],
+  );
   return (
     <Column>
       <FieldGroup label="Split">
@@ -68,9 +76,7 @@ export function SplitEditor({
             shareMinor={preview.shares[row.userId]}
             carriesRemainder={preview.remainderCarriers.includes(row.userId)}
             problem={preview.rowProblems[row.userId]}
-            onChange={(changed) =>
-              changeRows((known) => (known === row ? changed : known))
-            }
+            onChange={replaceRow}
           />
         ))}
       </Column>

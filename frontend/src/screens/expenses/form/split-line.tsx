@@ -3,7 +3,7 @@ import {
   formatAmount,
   type SplitMethod,
 } from '@flatmate/core';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
   CheckMark,
@@ -43,6 +43,34 @@ interface SplitLineProps {
   onChange: (row: SplitRow) => void;
 }
 
+interface PersonProps extends Pick<SplitLineProps, 'row' | 'onChange'> {
+  name: string;
+  fontScale: number;
+}
+
+/** Apart from the share beside it, which changes with every digit of the amount. */
+const Person = memo(function Person({
+  row,
+  name,
+  fontScale,
+  onChange,
+}: PersonProps): ReactNode {
+  const { isIncluded } = row;
+  return (
+    <Touchable
+      role="checkbox"
+      aria-checked={isIncluded}
+      onPress={() => onChange({ ...row, isIncluded: !isIncluded })}
+      style={[styles.person, { flexBasis: 110 * fontScale }]}
+    >
+      <CheckMark checked={isIncluded} />
+      <Text variant="title" tone={isIncluded ? 'text' : 'muted'}>
+        {name}
+      </Text>
+    </Touchable>
+  );
+});
+
 export function SplitLine({
   row,
   splitMethod,
@@ -65,17 +93,10 @@ export function SplitLine({
   return (
     <View testID="split-line">
       <Row wrap gap={8}>
-        <Touchable
-          role="checkbox"
-          aria-checked={isIncluded}
-          onPress={() => onChange({ ...row, isIncluded: !isIncluded })}
-          style={[styles.person, { flexBasis: 110 * fontScale }]}
-        >
-          <CheckMark checked={isIncluded} />
-          <Text variant="title" tone={isIncluded ? 'text' : 'muted'}>
-            {listedName(name, userId === myId)}
-          </Text>
-        </Touchable>
+        <Person
+          {...{ row, fontScale, onChange }}
+          name={listedName(name, userId === myId)}
+        />
         {isIncluded && splitMethod === 'exact' && (
           <View style={[styles.box, { width: 140 * fontScale }]}>
             <TextBox
