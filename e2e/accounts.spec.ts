@@ -5,6 +5,7 @@ import {
   expect,
   expectAccessible,
   field,
+  formError,
   openSettings,
   storedKeys,
   test,
@@ -85,7 +86,7 @@ test('check 12: a full flat refuses a thirteenth member', async ({
   });
   const page = await openDevice(await server.signUp('M'.repeat(40)));
   await join(page, flat.inviteCode);
-  await expect(page.getByRole('alert')).toHaveText('Flat is full');
+  await expect(formError(page)).toHaveText('Flat is full');
   await expect(field(page, 'Invite code')).toHaveValue(flat.inviteCode);
   await expectAccessible(page, 'flat-full');
 
@@ -111,14 +112,12 @@ test('refusals show in the form, which keeps what was typed', async ({
   const ana = await server.signUp('Ana');
   const page = await openDevice(null);
   await signIn(page, 'not an address');
-  await expect(page.getByRole('alert')).toHaveText(
-    'Enter a valid e-mail address',
-  );
+  await expect(formError(page)).toHaveText('Enter a valid e-mail address');
   await signIn(page, ana.email, 'not the password');
-  await expect(page.getByRole('alert')).toHaveText(/Wrong e-mail or password/);
+  await expect(formError(page)).toHaveText(/Wrong e-mail or password/);
 
   await signUp(page, 'Ana again', ana.email);
-  await expect(page.getByRole('alert')).toHaveText(
+  await expect(formError(page)).toHaveText(
     'That e-mail address already has an account',
   );
   await expect(field(page, 'E-mail')).toHaveAttribute('aria-invalid', 'true');
@@ -158,7 +157,7 @@ test('the server address is checked at its field', async ({
   await button(page, 'Use another server').click();
   await field(page, 'Server address').fill('my flat');
   await signIn(page, members[0].email);
-  await expect(page.getByRole('alert')).toHaveText(/Enter an address like/);
+  await expect(formError(page)).toHaveText(/Enter an address like/);
   await field(page, 'Server address').fill(
     `${server.url.replace('http://', '')}/app/`,
   );
@@ -179,9 +178,7 @@ test('a mailed code resets the password and signs other devices out', async ({
   await field(page, 'Code').fill('00000000');
   await field(page, 'New password').fill('a brand new one');
   await button(page, 'Set password').click();
-  await expect(page.getByRole('alert')).toHaveText(
-    'That code is wrong or has expired',
-  );
+  await expect(formError(page)).toHaveText('That code is wrong or has expired');
   await expectAccessible(page, 'reset');
 
   await expect.poll(() => server.mailsTo(ana.email)).toHaveLength(1);

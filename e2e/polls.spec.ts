@@ -4,6 +4,7 @@ import {
   expect,
   expectAccessible,
   field,
+  formError,
   radio,
   test,
   text,
@@ -34,7 +35,7 @@ test('check 9: results are hidden until voting, and voting ends at the closing t
   await field(page, 'Date').fill('2027-01-04');
   await field(page, 'Time').fill('09:00');
   await button(page, 'Create poll').click();
-  await expect(page.getByRole('alert')).toHaveText(
+  await expect(formError(page)).toHaveText(
     'Choose a closing time in the future',
   );
   await expectAccessible(page, 'create-poll');
@@ -95,7 +96,7 @@ test('options can be removed, and their faults show beside them', async ({
   ].entries())
     await field(page, `Option ${index + 1}`).fill(option);
   await button(page, 'Create poll').click();
-  await expect(page.getByRole('alert')).toHaveText([
+  await expect(formError(page)).toHaveText([
     'This option is listed twice',
     'Option is required',
   ]);

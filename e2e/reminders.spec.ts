@@ -4,6 +4,7 @@ import {
   expect,
   expectAccessible,
   field,
+  formError,
   test,
   text,
   toast,
@@ -81,7 +82,7 @@ test('a reminder is edited and deleted', async ({ server, openDevice }) => {
   await button(page, /^Landlord/).click();
   await field(page, 'Date').fill('');
   await button(page, 'Save').click();
-  await expect(page.getByRole('alert')).toHaveText('Choose a date and a time');
+  await expect(formError(page)).toHaveText('Choose a date and a time');
   await field(page, 'Date').fill('2027-02-03');
   await button(page, 'Save').click();
   await expect(button(page, /^Landlord/)).toContainText('Wed 3 Feb at 17:00');

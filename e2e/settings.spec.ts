@@ -4,6 +4,7 @@ import {
   expect,
   expectAccessible,
   field,
+  formError,
   openSettings,
   openTab,
   storedKeys,
@@ -26,7 +27,7 @@ test('the admin renames the flat and changes its zone and currency, live', async
   await button(page, /^Flat name/).click();
   await field(page, 'Flat name').fill(' ');
   await answer(page, 'Save');
-  await expect(page.getByRole('alert')).toHaveText('Flat name is required');
+  await expect(formError(page)).toHaveText('Flat name is required');
   await expectAccessible(page, 'rename');
   await page.keyboard.press('Escape');
   await expectAccessible(page, 'discard');
@@ -67,7 +68,7 @@ test('a save whose answer is lost can be changed and tried again', async ({
   await button(page, /^Ana/).click();
   await field(page, 'Your name').fill('Anna');
   await answer(page, 'Save');
-  await expect(page.getByRole('alert')).toContainText('Can’t reach the server');
+  await expect(formError(page)).toContainText('Can’t reach the server');
   await field(page, 'Your name').fill('Annabel');
   await expect(text(page, 'Offline – changes will sync')).toBeHidden();
   await answer(page, 'Try again');

@@ -4,6 +4,7 @@ import {
   expect,
   expectAccessible,
   field,
+  formError,
   openTab,
   test,
   text,
@@ -159,7 +160,7 @@ test('adding, unticking, deleting and clearing', async ({
   const page = await openDevice(ana, { path: 'shopping' });
   await expectAccessible(page, 'shopping-empty');
   await add(page, 'x'.repeat(121));
-  await expect(page.getByRole('alert')).toHaveText(
+  await expect(formError(page)).toHaveText(
     'Item can be at most 120 characters',
   );
   await field(page, 'Quantity').fill('2 litres');

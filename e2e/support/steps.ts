@@ -24,6 +24,10 @@ export const text = (page: Page, content: string | RegExp) =>
 
 export const toast = (page: Page) => page.getByTestId('toast');
 
+/** An error in a form. A toast is an alert too, and an earlier one may still be showing. */
+export const formError = (page: Page) =>
+  page.getByRole('alert').and(page.locator(':not([data-testid=toast])'));
+
 export const openTab = (page: Page, name: string) =>
   page.getByRole('tab', { name }).click();
 
