@@ -145,10 +145,10 @@ test('an offline tick that loses is told who was first', async ({
   await item(page, 'Milk').click();
   await ben.post(`/shopping/${(await stored(ben))[0].id}/bought`);
   await page.context().setOffline(false);
-  await expect(toast(page)).toContainText('Ben had already bought Milk.');
+  await expect(toast(page)).toContainText('Ben had already bought “Milk”');
   await boughtSection(page).click();
   await item(page, 'Milk').click();
-  await expect(toast(page)).toHaveText('Only Ben can untick Milk.');
+  await expect(toast(page)).toHaveText('Only Ben can untick “Milk”');
   await expect(item(page, 'Milk')).toContainText('Bought by Ben');
 });
 

@@ -65,7 +65,7 @@ export const tickItem: ActionKind<
   notice({ name, boughtBy }, { snapshot, userId }) {
     if (boughtBy === userId) return null;
     const buyer = snapshot.members.find((member) => member.userId === boughtBy);
-    return `${buyer?.displayName ?? FORMER_FLATMATE} had already bought ${name}.`;
+    return `${buyer?.displayName ?? FORMER_FLATMATE} had already bought “${name}”`;
   },
 };
 
