@@ -20,6 +20,7 @@ export default defineConfig(
   tseslint.configs.recommended,
   {
     rules: {
+      curly: ['error', 'multi-line'],
       eqeqeq: 'error',
       '@typescript-eslint/no-unused-vars': [
         'error',

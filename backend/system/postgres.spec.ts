@@ -144,10 +144,11 @@ describe('two servers on one database', () => {
     const firsts = ['02', '03', '04', '05', '06', '07'].map(
       (month) => `2027-${month}-01`,
     );
-    for (const day of firsts)
+    for (const day of firsts) {
       await Promise.all(
         servers.map((server) => server.setTime(`${day}T08:00:00Z`)),
       );
+    }
 
     const { revision, ledger } = await members[0].sync();
     expect(ledger.entries.map(({ date }) => date).reverse()).toEqual(firsts);

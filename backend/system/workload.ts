@@ -64,8 +64,9 @@ export class ExpenseWriter {
 
   async repeatUnanswered() {
     while (this.#unanswered.length > 0) {
-      if (!(await this.writeOne()))
+      if (!(await this.writeOne())) {
         throw new Error(`A repeat failed: ${[...this.statuses]}`);
+      }
     }
   }
 

@@ -96,12 +96,13 @@ async function setUpHome(members: ApiClient[], firstDay: Day): Promise<void> {
       dueDay: firstDay,
     },
   ];
-  for (const [index, chore] of chores.entries())
+  for (const [index, chore] of chores.entries()) {
     await admin.post('/chores', {
       ...chore,
       rotation,
       assigneeId: inTurn(rotation, index + 2),
     });
+  }
   await admin.post('/chores', {
     title: 'Water the plants',
     xpValue: 5,
@@ -145,11 +146,12 @@ async function liveOneDay(
     ).post(`/chores/${chore.id}/complete`);
   }
   if (dayOfMonthOf(day) === 2) {
-    for (const line of ledger.plan)
+    for (const line of ledger.plan) {
       await memberWith(line.fromId).post('/settlements', {
         ...line,
         date: day,
       });
+    }
   }
   if (weekdayOf(day) % 2 === 0) {
     const [description, amountMinor] = inTurn(SPENDING, Math.floor(count / 2));
@@ -186,10 +188,11 @@ async function planAhead(
     options: ['Thursday', 'Friday', 'Sunday'],
     multi: true,
   });
-  for (const [index, voter] of members.slice(1).entries())
+  for (const [index, voter] of members.slice(1).entries()) {
     await voter.put(`/polls/${poll.id}/vote`, {
       optionIds: [poll.options[1 + (index % 2)].id],
     });
+  }
   await ben.post('/reminders', {
     title: 'Recycling goes out',
     fireAt: instantAt(addDays(today, 1), '19:00', timeZone),

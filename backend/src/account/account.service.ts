@@ -11,6 +11,7 @@ import { MembersService } from '../flats/members.service.ts';
 import { Announcer } from '../live/announcer.ts';
 import type { Caller } from '../write/caller.ts';
 import type { FlatChange } from '../write/flat-change.ts';
+import { FlatHooks } from '../write/flat-hooks.ts';
 import { needsConfirmation, sessionEnded } from '../write/refusals.ts';
 import { Writer, type Write } from '../write/writer.ts';
 
@@ -39,6 +40,7 @@ export class AccountService {
     private readonly writer: Writer,
     private readonly members: MembersService,
     private readonly announcer: Announcer,
+    private readonly hooks: FlatHooks,
   ) {}
 
   async read(caller: Caller): Promise<User> {
@@ -82,6 +84,7 @@ export class AccountService {
             await this.members.moveOut(change, userId);
           }
           change.touch('members');
+          await this.hooks.fire('accountDeleted', change, { userId });
           await eraseFlatIfAbandoned(write.db, { flatId: change.flat.id });
         }
       },

@@ -1,6 +1,11 @@
 import { expect, it, vi } from 'vitest';
 import { PASSWORD } from '../testing/index.ts';
-import { dumpText, equalExpense, furnishFlat } from '../testing/samples.ts';
+import {
+  dumpText,
+  equalExpense,
+  furnishFlat,
+  importSample,
+} from '../testing/samples.ts';
 import { useServer } from '../testing/use-server.ts';
 
 const server = useServer();
@@ -18,6 +23,7 @@ it('asks before deleting an account with a balance, then keeps its records namel
   const { members } = await server.createFlat(['Philippa', 'Ben', 'Cleo']);
   const [philippa, ben] = members;
   await philippa.post('/expenses', equalExpense(members));
+  await importSample(members, 'Old tenant');
   const { socket } = await philippa.listen();
 
   expect(await philippa.send('DELETE', '/me')).toMatchObject({
@@ -33,9 +39,10 @@ it('asks before deleting an account with a balance, then keeps its records namel
     { displayName: 'Former flatmate', status: 'left' },
     { role: 'admin' },
     { role: 'member' },
+    { imported: true },
   ]);
   expect(ledger.balances.map(({ netMinor }) => netMinor)).toEqual([
-    666, -333, -333,
+    4666, -333, -333, -4000,
   ]);
   expect(await dumpText(server.database)).not.toMatch(
     new RegExp(`Philippa|${philippa.email}`),

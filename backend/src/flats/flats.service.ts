@@ -16,7 +16,7 @@ import { SectionRegistry } from '../sync/section-registry.ts';
 import { TimedWork } from '../timed-work/timed-work.ts';
 import type { Caller } from '../write/caller.ts';
 import { FlatHooks } from '../write/flat-hooks.ts';
-import { flatIdOf } from '../write/refusals.ts';
+import { flatIdOf, requireAdmin } from '../write/refusals.ts';
 import { Writer } from '../write/writer.ts';
 import { describeFlat, describeMembers } from './flat-answers.ts';
 import { unusedInviteCode } from './invite-code.ts';
@@ -80,18 +80,17 @@ export class FlatsService {
   ): Promise<Flat> {
     return this.writer.inFlat(caller, async (change) => {
       flatIdOf(caller, flatId);
-      change.requireAdmin(caller.userId, "change the flat's settings");
+      requireAdmin(change, caller, "change the flat's settings");
       const { flat } = change;
       if (name !== undefined) await change.updateFlat({ name });
       if (currency !== undefined && currency !== flat.currency) {
-        await this.hooks.fire('currencyChanging', change, { currency });
+        await this.hooks.fire('currencyChanging', change, undefined);
         await change.updateFlat(currencyColumns(currency));
       }
       if (timeZone !== undefined && timeZone !== flat.timeZone) {
-        const previousTimeZone = flat.timeZone;
         await change.updateFlat({ timeZone });
         await beginNewDay(change);
-        await this.hooks.fire('timeZoneChanged', change, { previousTimeZone });
+        await this.hooks.fire('timeZoneChanged', change, undefined);
       }
       if (adminId !== undefined) {
         change.activeMember(adminId, 'adminId');
@@ -105,7 +104,7 @@ export class FlatsService {
   regenerateInviteCode(caller: Caller, flatId: string): Promise<Flat> {
     return this.writer.inFlat(caller, async (change) => {
       flatIdOf(caller, flatId);
-      change.requireAdmin(caller.userId, 'change the invite code');
+      requireAdmin(change, caller, 'change the invite code');
       await change.updateFlat({
         inviteCode: await unusedInviteCode(change.db),
       });

@@ -12,6 +12,7 @@ import {
   flatIdOf,
   needsConfirmation,
   sessionEnded,
+  requireAdmin,
 } from '../write/refusals.ts';
 import { Writer } from '../write/writer.ts';
 import { describeFlat } from './flat-answers.ts';
@@ -57,7 +58,7 @@ export class MembersService {
       if (change.member(userId).status !== 'active') {
         throw new RuleError('missing', 'That person has already left');
       }
-      if (!isLeaving) change.requireAdmin(caller.userId, 'remove a member');
+      if (!isLeaving) requireAdmin(change, caller, 'remove a member');
       const isLast = change.activeMemberIds.length === 1;
       if (userId === change.flat.adminId && !isLast) {
         throw new RuleError(

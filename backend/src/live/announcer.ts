@@ -30,8 +30,9 @@ export class Announcer
   async onModuleInit(): Promise<void> {
     await this.database.driver.listen({
       onMessage: (batch) => {
-        for (const announcement of JSON.parse(batch) as Announcement[])
+        for (const announcement of JSON.parse(batch) as Announcement[]) {
           this.emit('announcement', announcement);
+        }
       },
       onGap: () => this.emit('gap'),
     });

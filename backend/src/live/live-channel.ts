@@ -90,8 +90,9 @@ export class LiveChannel
 
   async #admit(socket: LiveSocket): Promise<void> {
     const session = await this.sessions.verify(socket.handshake.auth['token']);
-    if (socket.data.flatId && socket.data.flatId !== session.flatId)
+    if (socket.data.flatId && socket.data.flatId !== session.flatId) {
       throw new RuleError('forbidden', 'You have left this flat');
+    }
     socket.data = session;
     await socket.join(
       session.flatId === null
@@ -111,7 +112,8 @@ export class LiveChannel
 
   /** Unlike a disconnect, this makes clients connect again, and so be checked and sync. */
   #dropConnections(): void {
-    for (const client of Object.values(this.#server.engine['clients']))
+    for (const client of Object.values(this.#server.engine['clients'])) {
       client.close(true);
+    }
   }
 }

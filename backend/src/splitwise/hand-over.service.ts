@@ -22,7 +22,7 @@ import { listEntries, type Place } from '../db/queries/history.ts';
 import { listImports, updateImport } from '../db/queries/imports.ts';
 import type { Caller } from '../write/caller.ts';
 import type { FlatChange } from '../write/flat-change.ts';
-import { flatIdOf, found } from '../write/refusals.ts';
+import { flatIdOf, found, requireAdmin } from '../write/refusals.ts';
 import { Writer } from '../write/writer.ts';
 import { dropImportedPerson } from './imported-people.ts';
 import { answerOnce, pause, readOutset, withoutKey } from './long-work.ts';
@@ -38,7 +38,7 @@ function heirOf(
 ): Heir {
   change.member(fromId);
   change.member(toId, 'toUserId');
-  change.requireAdmin(caller.userId, 'hand over history');
+  requireAdmin(change, caller, 'hand over history');
   if (fromId === toId) {
     throw new RuleError('invalid', 'Choose someone else', {
       field: 'toUserId',

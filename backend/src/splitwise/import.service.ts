@@ -23,13 +23,16 @@ import {
 import { createUser } from '../db/queries/users.ts';
 import type { Caller } from '../write/caller.ts';
 import type { FlatChange } from '../write/flat-change.ts';
-import { flatIdOf, needsConfirmation } from '../write/refusals.ts';
+import {
+  flatIdOf,
+  needsConfirmation,
+  requireAdmin,
+} from '../write/refusals.ts';
 import { Writer } from '../write/writer.ts';
 import { planImport, type ImportPlan } from './import-plan.ts';
 import {
   answerOnce,
   readOutset,
-  requireAdmin,
   withoutKey,
   type Outset,
 } from './long-work.ts';
@@ -218,7 +221,7 @@ export class ImportService {
         ),
       });
       return await this.writer.inFlat(caller, async (change) => {
-        change.requireAdmin(caller.userId, ACTION);
+        requireAdmin(change, caller, ACTION);
         requireUnchanged(change, outset);
         await publish(change, { importId, newcomers, tally });
         return {

@@ -47,16 +47,6 @@ export async function readOutset(
   };
 }
 
-export function requireAdmin(
-  { flat }: { flat: FlatRow },
-  caller: Caller,
-  action: string,
-): void {
-  if (caller.userId !== flat.adminId) {
-    throw new RuleError('forbidden', `Only the admin can ${action}`);
-  }
-}
-
 /** For the writes that lead up to the one which answers the request, and so claims its idempotency key. */
 export function withoutKey(caller: Caller): Caller {
   return { ...caller, idempotency: null };

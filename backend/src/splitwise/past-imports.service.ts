@@ -18,16 +18,16 @@ import { listImports, updateImport } from '../db/queries/imports.ts';
 import { MOVES_A_LEAVER } from '../expenses/bookkeeping.ts';
 import { TimedWork } from '../timed-work/timed-work.ts';
 import type { Caller } from '../write/caller.ts';
-import { flatIdOf, found, needsConfirmation } from '../write/refusals.ts';
-import { Writer } from '../write/writer.ts';
-import { dropImportedPerson } from './imported-people.ts';
+import { FlatHooks } from '../write/flat-hooks.ts';
 import {
-  answerOnce,
-  pause,
-  readOutset,
+  flatIdOf,
+  found,
+  needsConfirmation,
   requireAdmin,
-  type Outset,
-} from './long-work.ts';
+} from '../write/refusals.ts';
+import { Writer } from '../write/writer.ts';
+import { dropImportedPerson, forgetColumnName } from './imported-people.ts';
+import { answerOnce, pause, readOutset, type Outset } from './long-work.ts';
 import { sweepJob } from './sweeping.ts';
 
 const ACTION = 'undo an import';
@@ -105,7 +105,9 @@ export class PastImportsService {
     private readonly clock: Clock,
     private readonly writer: Writer,
     timedWork: TimedWork,
+    hooks: FlatHooks,
   ) {
+    hooks.on('accountDeleted', forgetColumnName);
     timedWork.add(sweepJob);
   }
 
@@ -162,7 +164,7 @@ export class PastImportsService {
 
     await this.writer.inFlat(caller, async (change) => {
       const { ledger } = change.flat;
-      change.requireAdmin(caller.userId, ACTION);
+      requireAdmin(change, caller, ACTION);
       if (ledger.version !== outset.flat.ledger.version) {
         throw new LedgerMoved();
       }

@@ -37,8 +37,9 @@ export class SyncEncoder {
     acceptsGzip: boolean,
   ): Promise<{ bytes: Buffer; isGzipped: boolean }> {
     const size = body.pieces.reduce((total, { length }) => total + length, 0);
-    if (!acceptsGzip || size < WORTH_COMPRESSING_BYTES)
+    if (!acceptsGzip || size < WORTH_COMPRESSING_BYTES) {
       return { bytes: join(body), isGzipped: false };
+    }
     const key =
       body.flatId +
       hash(

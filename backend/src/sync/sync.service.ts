@@ -55,8 +55,9 @@ export class SyncService {
   ): Promise<SyncBody> {
     const flatId = flatIdOf(caller, namedFlatId);
     const revision = required(caller.flatRevision);
-    if (since === revision)
+    if (since === revision) {
       return { flatId, pieces: [`{"revision":${revision}}`] };
+    }
 
     const flat =
       this.#cached(flatId, revision, since) ??
@@ -115,8 +116,9 @@ export class SyncService {
             ? previous.sections[name]
             : undefined;
         if (kept) sections[name] = kept;
-        else if (wanted.includes(name))
+        else if (wanted.includes(name)) {
           sections[name] = await this.registry.load(name, view);
+        }
       }
       const cached = { revision, sectionRevisions, sections };
       this.#flats.set(flatId, cached);

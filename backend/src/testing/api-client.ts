@@ -78,7 +78,7 @@ export class ApiClient {
       reconnection: false,
       forceNew: true,
     });
-    const live = { socket, changes: [], pushes: [] };
+    const live = { socket, changes: [] as any[], pushes: [] as any[] };
     socket.on('changed', (change) => live.changes.push(change));
     socket.on('push', (message) => live.pushes.push(message));
     await new Promise((resolve, reject) =>
@@ -117,7 +117,7 @@ export async function createFlat(
   details = {},
 ) {
   const members = await Promise.all(names.map((name) => signUp(url, name)));
-  const [admin, ...others] = members;
+  const [admin, ...others] = members as [ApiClient, ...ApiClient[]];
   const flat = await admin.post('/flats', {
     name: 'Elm St',
     currency: 'EUR',

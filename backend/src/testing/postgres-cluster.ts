@@ -19,7 +19,7 @@ export async function freePort() {
 /** A throwaway PostgreSQL server on loopback, from Debian's folder or else from PATH. */
 export async function startPostgres() {
   const programs = existsSync(DEBIAN_VERSIONS)
-    ? join(DEBIAN_VERSIONS, readdirSync(DEBIAN_VERSIONS).sort().at(-1), 'bin')
+    ? join(DEBIAN_VERSIONS, readdirSync(DEBIAN_VERSIONS).sort().at(-1)!, 'bin')
     : '';
   const folder = temporaryFolder();
   // PostgreSQL refuses to run as root.

@@ -99,7 +99,7 @@ export async function furnishFlat(members) {
 /** Every stored row, sorted, one a line. */
 export function dumpText(database, ...leftOutTables) {
   return database.driver.transaction('snapshot', async (run) => {
-    const rows = [];
+    const rows: string[] = [];
     for await (const line of dumpLines(run, new Date(0))) {
       const { table, rows: batch = [] } = JSON.parse(line);
       if (!leftOutTables.includes(table)) {

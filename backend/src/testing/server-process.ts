@@ -47,7 +47,7 @@ export async function spawnServer(settings, command = BUILT_COMMAND) {
       stream.on('data', (chunk) => {
         output += chunk;
         const address = /running at (\S+)\/app\//.exec(output);
-        if (address) resolve(address[1]);
+        if (address) resolve(address[1]!);
       });
     }
     exited.then(() => reject(new Error(output)));

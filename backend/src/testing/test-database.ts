@@ -44,7 +44,7 @@ async function emptyCluster() {
   return new Blob([readFileSync(file)]);
 }
 
-export async function createPostgresDatabase(serverUrl = postgresUrl) {
+export async function createPostgresDatabase(serverUrl = postgresUrl!) {
   const url = new URL(serverUrl);
   const name = `flatmate_test_${randomUUID().replaceAll('-', '')}`;
   const administer = async (text) => {

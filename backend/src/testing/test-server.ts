@@ -16,9 +16,9 @@ export function temporaryFolder() {
 /** The real server on a fresh database. Its clock stands still until it is moved, unless one is passed in. */
 export async function startTestServer({
   now = START_TIME,
-  clock = undefined,
+  clock = undefined as any,
   settings = {},
-  database = undefined,
+  database = undefined as any,
 } = {}) {
   let time = new Date(now);
   const dataDir = temporaryFolder();

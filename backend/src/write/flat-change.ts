@@ -1,5 +1,6 @@
 import {
   dayAt,
+  findPerson,
   RuleError,
   type Day,
   type LedgerState,
@@ -56,28 +57,17 @@ export class FlatChange {
 
   /** Someone who lives or has lived here. `field` is where the request named them. */
   member(userId: string, field?: string): Resident {
-    const member = this.members.find(
-      (candidate) => candidate.userId === userId,
-    );
-    if (!member)
-      throw new RuleError('missing', 'That person is not in this flat', {
-        field,
-      });
-    return member;
+    return findPerson(this.members, userId, field);
   }
 
   activeMember(userId: string, field?: string): Resident {
     const member = this.member(userId, field);
-    if (member.status !== 'active')
+    if (member.status !== 'active') {
       throw new RuleError('invalid', 'That person has left the flat', {
         field,
       });
+    }
     return member;
-  }
-
-  requireAdmin(userId: string, action: string): void {
-    if (userId !== this.flat.adminId)
-      throw new RuleError('forbidden', `Only the admin can ${action}`);
   }
 
   /** Marks sections for phones to fetch again. A write that touches none leaves the revision alone. */
@@ -136,8 +126,9 @@ export class FlatChange {
     if (this.#touched.size === 0) return this.#announcements;
     const { flat } = this;
     flat.revision += 1;
-    for (const section of this.#touched)
+    for (const section of this.#touched) {
       flat.sectionRevisions[section] = flat.revision;
+    }
     await stampFlat(this.db, { flat, withLedger: this.#ledgerChanged });
     return [
       { type: 'changed', flatId: flat.id, revision: flat.revision },

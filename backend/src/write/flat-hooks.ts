@@ -5,9 +5,11 @@ interface FlatEvents {
   /** The member is already marked as left. */
   memberLeft: { userId: string };
   /** The flat already has its new zone. */
-  timeZoneChanged: { previousTimeZone: string };
+  timeZoneChanged: void;
   /** A handler throws to refuse. */
-  currencyChanging: { currency: string };
+  currencyChanging: void;
+  /** Fired in every flat that the user has lived in. */
+  accountDeleted: { userId: string };
   itemExpensed: { itemId: string; expenseId: string };
   expenseDeleted: { expenseId: string };
 }
@@ -24,6 +26,7 @@ export class FlatHooks {
     memberLeft: [],
     timeZoneChanged: [],
     currencyChanging: [],
+    accountDeleted: [],
     itemExpensed: [],
     expenseDeleted: [],
   };

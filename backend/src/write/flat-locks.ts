@@ -31,8 +31,9 @@ export class FlatLocks {
     if (
       known &&
       known.flat.revision === (await lockFlatRevision(db, { flatId }))
-    )
+    ) {
       return copyOf(known);
+    }
     // Sent together and run in order, so the members are read under the lock.
     const [flat, members] = await Promise.all([
       lockFlat(db, { flatId }),

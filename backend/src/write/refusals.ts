@@ -6,8 +6,9 @@ export function found<Record>(
   record: Record | null | undefined,
   noun: string,
 ): Record {
-  if (record === undefined || record === null)
+  if (record === undefined || record === null) {
     throw new RuleError('missing', `That ${noun} was not found`);
+  }
   return record;
 }
 
@@ -27,11 +28,22 @@ export function flatIdOf(
   caller: Caller,
   namedFlatId: string | null = caller.flatId,
 ): string {
-  if (caller.flatId === null || caller.flatId !== namedFlatId)
+  if (caller.flatId === null || caller.flatId !== namedFlatId) {
     throw notInFlat();
+  }
   return caller.flatId;
 }
 
 export function needsConfirmation(message: string): RuleError {
   return new RuleError('conflict', message, { needsConfirmation: true });
+}
+
+export function requireAdmin(
+  { flat }: { flat: { adminId: string } },
+  caller: Caller,
+  action: string,
+): void {
+  if (caller.userId !== flat.adminId) {
+    throw new RuleError('forbidden', `Only the admin can ${action}`);
+  }
 }

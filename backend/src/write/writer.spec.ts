@@ -72,8 +72,9 @@ it('keeps keys per user, and only for successes', async () => {
       )
     ).status,
   ).toBe(404);
-  for (const member of [ana, ben])
+  for (const member of [ana, ben]) {
     await member.send('POST', '/expenses', equalExpense(members), key);
+  }
   expect((await ana.sync()).ledger.entries).toHaveLength(2);
 });
 

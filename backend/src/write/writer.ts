@@ -69,8 +69,9 @@ export class Writer {
           answer: JSON.stringify(answer ?? null),
           expiresAt,
         });
-        if (!claimed)
+        if (!claimed) {
           throw new RuleError('conflict', 'This request was already made');
+        }
       });
     } catch (error) {
       const first =
@@ -113,8 +114,9 @@ export class Writer {
       },
     );
     for (const change of changes) this.#locks.rememberCommitted(change);
-    for (const announcement of announcements)
+    for (const announcement of announcements) {
       this.announcer.announce(announcement);
+    }
     return answer;
   }
 }

@@ -43,11 +43,11 @@ export function mayRecordOrVoid(
   return [fromId, toId, adminId].includes(userId);
 }
 
-export function findPerson(
-  people: Person[],
+export function findPerson<Known extends Person>(
+  people: Known[],
   userId: string,
   field?: string,
-): Person {
+): Known {
   const person = people.find((known) => known.userId === userId);
   if (!person) {
     throw new RuleError('missing', 'That person is not in this flat', {

@@ -37,8 +37,9 @@ export async function openEmbedded(store: EmbeddedStore): Promise<Driver> {
         return await work(running.run);
       } catch (error) {
         // The next turn starts a new engine, which recovers from the write-ahead log.
-        if (error instanceof DatabaseFailure && error.code === CRASHED)
+        if (error instanceof DatabaseFailure && error.code === CRASHED) {
           running = null;
+        }
         throw error;
       }
     });

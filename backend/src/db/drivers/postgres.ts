@@ -59,8 +59,9 @@ export function connectToPostgres(url: string): Driver {
     },
     async listen({ onMessage, onGap }) {
       const receive = (payload: string): void => {
-        if (!payload.startsWith(serverId))
+        if (!payload.startsWith(serverId)) {
           onMessage(payload.slice(serverId.length));
+        }
       };
       await pool.listen(CHANNEL, receive, onGap);
     },
