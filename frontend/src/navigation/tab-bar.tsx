@@ -58,49 +58,56 @@ interface TabProps extends Partial<Badge> {
   navigation: BottomTabBarProps['navigation'];
 }
 
-const Tab = memo(function Tab({ name, isActive, count = 0, meaning, navigation }: TabProps): ReactNode {
+const Tab = memo(function Tab({
+  name,
+  isActive,
+  count = 0,
+  meaning,
+  navigation,
+}: TabProps): ReactNode {
   const styles = useStyles();
   return (
-          <Touchable
-            role="tab"
-            aria-selected={isActive}
-            aria-label={count > 0 ? `${name}, ${count} ${meaning}` : name}
-            accessibilityShowsLargeContentViewer
-            accessibilityLargeContentTitle={name}
-            onPress={() => navigation.navigate(name)}
-            style={styles.tab}
+    <Touchable
+      role="tab"
+      aria-selected={isActive}
+      aria-label={count > 0 ? `${name}, ${count} ${meaning}` : name}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={name}
+      onPress={() => navigation.navigate(name)}
+      style={styles.tab}
+    >
+      <View style={[styles.pill, isActive && styles.activePill]}>
+        <Icon
+          name={ICONS[name][isActive ? 1 : 0]}
+          size={22}
+          tone={isActive ? 'onFill' : 'text'}
+        />
+      </View>
+      {/* Six labels leave no room to grow; a long press enlarges one on iOS. */}
+      <Text
+        variant="caption"
+        numberOfLines={1}
+        allowFontScaling={false}
+        style={styles.label}
+      >
+        {name}
+      </Text>
+      {/* After the label, in the order of the tab's spoken name. */}
+      {count > 0 && (
+        <View style={styles.badge}>
+          <Text
+            variant="caption"
+            tone="onFill"
+            bold
+            centered
+            allowFontScaling={false}
           >
-            <View style={[styles.pill, isActive && styles.activePill]}>
-              <Icon
-                name={ICONS[name][isActive ? 1 : 0]}
-                size={22}
-                tone={isActive ? 'onFill' : 'text'}
-              />
-            </View>
-            {/* Six labels leave no room to grow; a long press enlarges one on iOS. */}
-            <Text
-              variant="caption"
-              numberOfLines={1}
-              allowFontScaling={false}
-              style={styles.label}
-            >
-              {name}
-            </Text>
-            {/* After the label, in the order of the tab's spoken name. */}
-            {count > 0 && (
-              <View style={styles.badge}>
-                <Text
-                  variant="caption"
-                  tone="onFill"
-                  bold
-                  centered
-                  allowFontScaling={false}
-                >
-                  {count > 99 ? '99+' : count}
-                </Text>
-              </View>
-            )}
-          </Touchable>);
+            {count > 99 ? '99+' : count}
+          </Text>
+        </View>
+      )}
+    </Touchable>
+  );
 });
 
 export function TabBar({
@@ -113,9 +120,15 @@ export function TabBar({
   if (useIsKeyboardOpen()) return null;
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-{state.routes.map(({ key, name }, index) => (
-<Tab key={key} name={name as TabName} isActive={index === state.index} navigation={navigation} {...badges[name as TabName]} />
-))}
-</View>
-);
+      {state.routes.map(({ key, name }, index) => (
+        <Tab
+          key={key}
+          name={name as TabName}
+          isActive={index === state.index}
+          navigation={navigation}
+          {...badges[name as TabName]}
+        />
+      ))}
+    </View>
+  );
 }

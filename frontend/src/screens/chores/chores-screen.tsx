@@ -39,8 +39,12 @@ export function ChoresScreen(): ReactNode {
         />
       }
     >
-      <Pane isShown={filter === 'mine'} turn={0}>{mine}</Pane>
-      <Pane isShown={filter === 'all'} turn={1}>{all}</Pane>
+      <Pane isShown={filter === 'mine'} turn={0}>
+        {mine}
+      </Pane>
+      <Pane isShown={filter === 'all'} turn={1}>
+        {all}
+      </Pane>
       {filter === 'done' && <DoneList add={add} />}
     </ScreenFrame>
   );
