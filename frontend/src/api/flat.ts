@@ -47,8 +47,9 @@ export function useSnapshot<Value>(
     let last: { snapshot: FlatSnapshot; value: Value } | undefined;
     return () => {
       const snapshot = required(view.get());
-      if (last?.snapshot !== snapshot)
+      if (last?.snapshot !== snapshot) {
         last = { snapshot, value: select(snapshot) };
+      }
       return last.value;
     };
   }, [view, select]);

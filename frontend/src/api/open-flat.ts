@@ -87,9 +87,9 @@ async function close({ client, scope, disconnect }: OpenFlat): Promise<void> {
   disconnect();
   queryClient.clear();
   // Unsent changes outlive an expired session, and nothing outlives leaving or signing out.
-  if (sessionState.get()?.expiredEmail === undefined)
+  if (sessionState.get()?.expiredEmail === undefined) {
     await forgetFlats(AsyncStorage, scope);
-  else await client.storage.forgetSnapshot();
+  } else await client.storage.forgetSnapshot();
 }
 
 /** Resolves once the open flat is the session's. */
@@ -100,8 +100,9 @@ export const followSession: () => Promise<void> = oneAtATime(async () => {
     flat &&
     flat.token === session?.token &&
     flat.scope.flatId === session.user.flatId
-  )
+  ) {
     return;
+  }
   try {
     if (flat !== null) await close(flat);
     if (session !== null) await open(session);

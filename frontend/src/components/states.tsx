@@ -75,13 +75,14 @@ export function ErrorState({
   error: unknown;
   onRetry: () => void;
 }): ReactNode {
-  if (failedWith(error, 404))
+  if (failedWith(error, 404)) {
     return (
       <EmptyState
         icon="link-variant-off"
         hint="Nothing here. The link may be wrong."
       />
     );
+  }
   return (
     <EmptyState
       icon="cloud-alert-outline"

@@ -39,10 +39,12 @@ export function Root(): ReactNode {
   useEffect(() => void startFromCache().finally(hideSplash), []);
 
   if (state === null) return null;
-  if (state.session === null)
+  if (state.session === null) {
     return <Stack key="signed-out" routes={signedOutRoutes} />;
-  if (state.session.user.flatId === null)
+  }
+  if (state.session.user.flatId === null) {
     return <Stack key="setup" routes={setupRoutes} />;
+  }
   return flat === null ? (
     <LoadingState />
   ) : (

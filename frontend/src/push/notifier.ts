@@ -78,8 +78,9 @@ export class Notifier {
       const { log, now } = situation;
       const { channel, announce } = this.options;
       await this.cancel(key, log);
-      if (!(await channel.scheduleLocal(title, new Date(now), key)))
+      if (!(await channel.scheduleLocal(title, new Date(now), key))) {
         announce(title);
+      }
       log[key] = now;
     });
   }
@@ -114,11 +115,12 @@ export class Notifier {
         ([, showsAt]) => showsAt > now - REMEMBERED_MS,
       );
       if (recent.length === 0) await storage.multiRemove([LOG_KEY]);
-      else
+      else {
         await storage.setItem(
           LOG_KEY,
           JSON.stringify(Object.fromEntries(recent)),
         );
+      }
     });
     this.lastChange = changed.catch(() => undefined);
     return changed;
