@@ -25,8 +25,9 @@ test('rent by shares posts on the 1st, waits for review after a departure, and i
     Ana: '14',
     Ben: '12',
     Cleo: '9',
-  }))
+  })) {
     await field(page, `Shares for ${name}`).fill(weight);
+  }
   await button(page, 'Save').click();
   await expect(card(page, 'Rent')).toContainText(
     'Every month on the 1st€1,450.00next Mon 1 Feb',

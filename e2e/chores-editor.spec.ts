@@ -110,8 +110,9 @@ test('the editor says the schedule in words and previews five turns', async ({
   await button(page, 'Leave Cleo out').click();
   await button(page, 'More').click();
   await field(page, 'Every how many weeks').fill('2');
-  for (const name of ['Thu', 'Mon'])
+  for (const name of ['Thu', 'Mon']) {
     await page.getByRole('checkbox', { name }).click();
+  }
   await expect(heading(page, 'Every 2 weeks on Mon and Thu')).toBeVisible();
   const turns = [
     'AnaMon 4 Jan',

@@ -220,8 +220,9 @@ test('evening out gives three people a room each, once confirmed', async ({
   openDevice,
 }) => {
   const { members } = await server.createFlat();
-  for (const title of ['Bathroom', 'Kitchen', 'Hall'])
+  for (const title of ['Bathroom', 'Kitchen', 'Hall']) {
     await addChore(members, { title });
+  }
   const assignees = async () =>
     new Set(
       (await members[0].sync()).chores.map(({ assigneeId }) => assigneeId),
@@ -245,8 +246,9 @@ test('starter chores are spread out, and a joiner is added only where chosen', a
   const { flat, members } = await server.createFlat();
   const page = await openDevice(members[0], { path: 'chores' });
   await button(page, 'Add 3 chores').click();
-  for (const { name } of members)
+  for (const { name } of members) {
     await expect(heading(page, `Every week → ${name}`)).toBeVisible();
+  }
 
   await (await server.signUp('Dev')).join(flat);
   await button(page, 'Add to rotations').click();

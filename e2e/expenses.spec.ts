@@ -50,8 +50,9 @@ test('check 6: exact split validation', async ({ server, openDevice }) => {
   await startExpense(page, 'Takeaway', '10');
   await radio(page, 'Exact').click();
   const fillShares = async (...shares) => {
-    for (const [place, name] of ['Ana', 'Ben', 'Cleo'].entries())
+    for (const [place, name] of ['Ana', 'Ben', 'Cleo'].entries()) {
       await field(page, `Amount for ${name}`).fill(shares[place]);
+    }
   };
 
   for (const [shares, message] of [
@@ -83,8 +84,9 @@ test('a split by shares is edited, reused, duplicated and deleted', async ({
     Ana: '14',
     Ben: '12',
     Cleo: '9',
-  }))
+  })) {
     await field(page, `Shares for ${name}`).fill(weight);
+  }
   await expect(splitLines(page)).toContainText([
     '€580.01',
     '€497.14',
@@ -239,8 +241,9 @@ test('history scrolls back without end, and is searched by text and person', asy
     description: 'Café deposit',
     date: '2025-03-01',
   });
-  for (let count = 0; count < 110; count++)
+  for (let count = 0; count < 110; count++) {
     await spend(ana, [ben], { date: count < 60 ? '2026-12-01' : '2027-01-02' });
+  }
   const page = await openDevice(ana, { path });
   await expect(text(page, '€500.00 spent')).toBeVisible();
 

@@ -52,8 +52,9 @@ test('Home shows what needs me, and each card leads to its tab', async ({
     ['Rent', 15],
     ['Bin night', 10],
     ['Boiler check', 12],
-  ])
+  ]) {
     await ben.post('/reminders', { title, fireAt: `2027-01-${day}T19:00:00Z` });
+  }
   await ben.post('/polls', { question: 'Get a cat?', options: ['Yes', 'No'] });
   const voted = await ben.post('/polls', {
     question: 'New sofa?',

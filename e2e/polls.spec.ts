@@ -29,8 +29,9 @@ test('check 9: results are hidden until voting, and voting ends at the closing t
   await button(page, 'Create poll').click();
   await field(page, 'Question').fill(dinner.question);
   await button(page, 'Add option').click();
-  for (const [index, option] of dinner.options.entries())
+  for (const [index, option] of dinner.options.entries()) {
     await field(page, `Option ${index + 1}`).fill(option);
+  }
   await page.getByRole('switch', { name: 'Close at a set time' }).click();
   await field(page, 'Date').fill('2027-01-04');
   await field(page, 'Time').fill('09:00');
@@ -83,8 +84,9 @@ test('options can be removed, and their faults show beside them', async ({
   const [ana] = (await server.createFlat(['Ana'])).members;
   const page = await openDevice(ana, { path: 'polls/new' });
   await field(page, 'Question').fill('Paint?');
-  for (let count = 0; count < 4; count++)
+  for (let count = 0; count < 4; count++) {
     await button(page, 'Add option').click();
+  }
   await expect(button(page, 'Add option')).toBeHidden();
   for (const [index, option] of [
     'Red',
@@ -93,8 +95,9 @@ test('options can be removed, and their faults show beside them', async ({
     '',
     'Green',
     'Grey',
-  ].entries())
+  ].entries()) {
     await field(page, `Option ${index + 1}`).fill(option);
+  }
   await button(page, 'Create poll').click();
   await expect(formError(page)).toHaveText([
     'This option is listed twice',
@@ -134,10 +137,11 @@ test('a multiple-choice poll takes several options, and only its creator closes 
   const creator = await openDevice(ben, { path: `polls/${id}` });
   await button(creator, 'Close poll').click();
   await answer(creator, 'Close poll');
-  for (const device of [page, creator])
+  for (const device of [page, creator]) {
     await expect(
       text(device, 'Voting has ended. 1 person voted.'),
     ).toBeVisible();
+  }
 });
 
 test('offline, a vote fails at once and a poll still closes on time', async ({

@@ -29,10 +29,11 @@ test('check 10: a reminder notifies every member, and a weekly one moves 7 days 
   await server.setTime('2027-01-04T10:00:00Z');
   await button(page, 'Save').click();
   const devices = [page, live, polling];
-  for (const device of devices)
+  for (const device of devices) {
     await expect(
       text(device, 'Today at 10:02 · Every week').last(),
     ).toBeVisible();
+  }
   await expect(
     live.getByRole('tab', { name: 'Home, 1 to remember today' }),
   ).toBeVisible();
@@ -41,10 +42,11 @@ test('check 10: a reminder notifies every member, and a weekly one moves 7 days 
   await Promise.all(
     devices.map((device) => expect(toast(device)).toContainText('🔔 Bins out')),
   );
-  for (const device of devices)
+  for (const device of devices) {
     await expect(
       text(device, 'Mon 11 Jan at 10:02 · Every week').last(),
     ).toBeVisible();
+  }
   await expect
     .poll(async () => (await ana.sync()).reminders[0].fireAt)
     .toBe('2027-01-11T10:02:00.000Z');

@@ -24,11 +24,12 @@ test('check 5: settle up', async ({ server, openDevice }) => {
   await expect(radio(page, 'You paid')).toBeChecked();
   await button(page, 'Record payment').click();
 
-  for (const device of [page, anasPage])
+  for (const device of [page, anasPage]) {
     await expectBalances(device, {
       Ana: '€0.00',
       Ben: '€0.00',
     });
+  }
 });
 
 test('Settle up says why it suggests nothing, asks before overpaying, and can be voided', async ({

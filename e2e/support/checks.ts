@@ -35,10 +35,15 @@ function layoutFaults(page: Page) {
       .flatMap((element) => {
         const { width, height, left, right } = element.getBoundingClientRect();
         const name = element.getAttribute('aria-label') ?? element.textContent;
-        if (element.matches(CONTROLS) && Math.min(width, height) < 43.5)
+        if (element.matches(CONTROLS) && Math.min(width, height) < 43.5) {
           return [`"${name}" is ${width} by ${height}`];
-        if ((left < -1 || right > innerWidth + 1) && !scrollsSideways(element))
+        }
+        if (
+          (left < -1 || right > innerWidth + 1) &&
+          !scrollsSideways(element)
+        ) {
           return [`"${name}" runs off the screen`];
+        }
         return [];
       });
   });
@@ -74,8 +79,9 @@ async function doubleTextSize(page: Page) {
   });
   return () =>
     originals.evaluate((texts) => {
-      for (const { element, own } of texts)
+      for (const { element, own } of texts) {
         [element.style.fontSize, element.style.lineHeight] = own;
+      }
     });
 }
 

@@ -61,8 +61,9 @@ export const test = base.extend<Fixtures>({
       });
       contexts.push(context);
       await context.clock.setSystemTime(server.now());
-      if (blockSocket)
+      if (blockSocket) {
         await context.routeWebSocket(/socket\.io/, (socket) => socket.close());
+      }
       context.on('weberror', (crash) =>
         crashes.push(String(crash.error().stack)),
       );

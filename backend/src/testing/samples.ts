@@ -30,7 +30,7 @@ export function weeklyChore(members, changes = {}) {
 
 /** One new row, shared by the admin and someone who is not in the flat. */
 export function splitwiseFile([admin], stranger = 'Imported Ida') {
-  const row = `2026-12-01,Sofa ${randomInt(1e9)},General,80.00,EUR,40.00,-40.00`;
+  const row = `2026-12-01,Sofa,General,${randomInt(80, 1e6)}.00,EUR,40.00,-40.00`;
   return `Date,Description,Category,Cost,Currency,${admin.name},${stranger}\n${row}\n`;
 }
 

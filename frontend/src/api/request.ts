@@ -8,8 +8,9 @@ export async function request<Answer>(call: ApiRequest): Promise<Answer> {
   try {
     return await createSend(currentServerUrl(), token)<Answer>(call);
   } catch (error) {
-    if (token !== undefined && failedWith(error, 401))
+    if (token !== undefined && failedWith(error, 401)) {
       await expireSession(token);
+    }
     throw error;
   }
 }

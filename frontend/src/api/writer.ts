@@ -51,8 +51,9 @@ export function createWriter({
       if ('saved' in error.answer) {
         unfinished.delete(target);
         // An edit simply replaces the earlier one; a second POST would add a second record.
-        if (request.method === 'POST' && !(await askToSaveAnother()))
+        if (request.method === 'POST' && !(await askToSaveAnother())) {
           return error.answer.saved;
+        }
       } else if (error.answer.needsConfirmation && !isConfirmed) {
         if (!(await askToGoOn(error.message))) throw new Declined();
         attempt.confirmed = identity;

@@ -353,13 +353,15 @@ describe('sync', () => {
   test('follows a server whose revision is behind the cache', async () => {
     await phone.kill();
     for (const key of await phone.storage.getAllKeys()) {
-      if (key.endsWith('|cache'))
+      if (key.endsWith('|cache')) {
         await phone.storage.setItem(
           key,
           '{"format":1,"revision":1800000000000}',
         );
-      if (key.endsWith('|shopping'))
+      }
+      if (key.endsWith('|shopping')) {
         await phone.storage.setItem(key, '[{"id":"1","name":"Lost"}]');
+      }
     }
     await phone.open();
     expect(listOf(phone.view)).toEqual(['Lost']);

@@ -32,8 +32,9 @@ export function mergeSync(
     if (snapshot === null) throw new Error('A first sync must be whole');
     // Only a whole answer may lower the revision: the server's data was replaced.
     if (answer.revision < snapshot.revision) return snapshot;
-    if (sent.length === 0 && answer.revision === snapshot.revision)
+    if (sent.length === 0 && answer.revision === snapshot.revision) {
       return snapshot;
+    }
   }
   return {
     ...snapshot,

@@ -9,8 +9,9 @@ function returnFocus(): void {
   const opener = openers.at(-1);
   if (opener === undefined || opener.closest('[inert]')) return;
   openers.pop();
-  if (document.activeElement === document.body)
+  if (document.activeElement === document.body) {
     opener.focus({ preventScroll: true });
+  }
 }
 
 /** Moves the keyboard's focus into an overlay, and back when it closes. */
@@ -20,8 +21,9 @@ export function useOverlayFocus(overlay: RefObject<View | null>): void {
   useEffect(() => {
     const element = overlay.current as unknown as HTMLElement;
     openers.push(opener);
-    if (!element.contains(document.activeElement))
+    if (!element.contains(document.activeElement)) {
       element.focus({ preventScroll: true });
+    }
     return () => void requestAnimationFrame(returnFocus);
   }, [overlay, opener]);
 }

@@ -19,8 +19,9 @@ export async function reschedule(): Promise<void> {
   if (!currentSession()?.user.flatId) return notifier.cancelAll();
   const flat = openFlat.get();
   const snapshot = flat?.client.view.get();
-  if (flat && snapshot)
+  if (flat && snapshot) {
     await notifier.follow({ snapshot, userId: flat.scope.userId, wanted });
+  }
 }
 
 /** The part that needs no screen. Android also unmounts the screens of an app that is merely closed. */

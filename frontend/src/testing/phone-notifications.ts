@@ -40,9 +40,9 @@ export const expoNotifications = {
     async (identifier) => void pending.delete(identifier),
   ),
   scheduleNotificationAsync: jest.fn(async (request) => {
-    if (request.trigger?.type === 'date')
+    if (request.trigger?.type === 'date') {
       pending.set(request.identifier, request);
-    else phone.shown.push(request.content.title);
+    } else phone.shown.push(request.content.title);
     phone.mostPending = Math.max(phone.mostPending, pending.size);
     return request.identifier;
   }),

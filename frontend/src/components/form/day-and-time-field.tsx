@@ -17,8 +17,9 @@ export function dayAndTime(day: Day, time: string): string {
 export function dayAndTimeSchema(timeZone: string): z.ZodType<string, string> {
   return z.string().transform((text, context) => {
     const [day = '', time = ''] = text.split(' ');
-    if (time !== '' && dayField.safeParse(day).success)
+    if (time !== '' && dayField.safeParse(day).success) {
       return instantAt(day, time, timeZone).toISOString();
+    }
     context.addIssue('Choose a date and a time');
     return z.NEVER;
   });

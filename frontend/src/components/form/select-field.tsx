@@ -69,8 +69,9 @@ function OptionList<Value>({
   const shown = options.filter(({ label, detail = '' }) =>
     `${label} ${detail}`.toLowerCase().includes(wanted),
   );
-  if (isSearchable)
+  if (isSearchable) {
     shown.sort((a, b) => Number(b.value === value) - Number(a.value === value));
+  }
   return (
     <>
       {isSearchable && (

@@ -105,8 +105,9 @@ export class Phone {
       const fail = (status) =>
         reject(new ApiError(status, { message: `Failed: ${status}` }));
       if (this.isAirplaneMode) return fail('unreachable');
-      if (request.method)
+      if (request.method) {
         this.writes.push({ ...request, sentAt: this.timeline.time });
+      }
       const {
         arrivals = [10],
         answerDelay = 10,
@@ -119,9 +120,9 @@ export class Phone {
       arrivals.forEach((arrival, copy) =>
         schedule(async () => {
           const [outcome] = await Promise.allSettled([overHttp(request)]);
-          if (outcome.status === 'fulfilled')
+          if (outcome.status === 'fulfilled') {
             this.onAccepted(request, outcome.value);
-          else if (isRefusal(outcome.reason)) this.onRefused(request);
+          } else if (isRefusal(outcome.reason)) this.onRefused(request);
           if (copy > 0 || answerDelay === Infinity) return;
           schedule(() => {
             cancelTimeout();

@@ -75,8 +75,9 @@ export class SimulatedFlat {
     const phone = new Phone(this.timeline, member);
     phone.fateOf = () => {
       this.count('requests');
-      if (this.random() >= this.faultRate)
+      if (this.random() >= this.faultRate) {
         return { arrivals: [5 + this.below(300)] };
+      }
       const fault = this.pick(Object.keys(FAULTS));
       this.count(`requests: ${fault}`);
       return FAULTS[fault];
@@ -102,8 +103,9 @@ export class SimulatedFlat {
     if (this.random() < 0.15) await this.someoneComesOrGoes();
     if (this.random() < 0.05) await this.endSomeonesSession();
     for (const phone of this.phones) {
-      if (this.random() < (phone.isAirplaneMode ? 0.4 : 0.08))
+      if (this.random() < (phone.isAirplaneMode ? 0.4 : 0.08)) {
         phone.isAirplaneMode = !phone.isAirplaneMode;
+      }
       if (phone.hasLeft && phone.storage.entries.size === 0) continue;
       if (this.random() > 0.4) continue;
       await this.open(phone);
@@ -120,8 +122,9 @@ export class SimulatedFlat {
   }
 
   async open(phone) {
-    if (phone.endings.splice(0).includes('session'))
+    if (phone.endings.splice(0).includes('session')) {
       await this.signIn(phone.member);
+    }
     this.count('app starts');
     await phone.open();
   }
@@ -138,8 +141,9 @@ export class SimulatedFlat {
 
   /** For what the simulation does without a phone. */
   async signedIn(member) {
-    if ((await member.send('GET', '/me')).status === 401)
+    if ((await member.send('GET', '/me')).status === 401) {
       await this.signIn(member);
+    }
     return member;
   }
 
@@ -178,8 +182,9 @@ export class SimulatedFlat {
     phone.hasLeft = true;
     this.count('members left or removed');
     // What a leaver had not sent is rightly lost with the flat.
-    for (const intent of this.intents)
+    for (const intent of this.intents) {
       intent.isForfeit ||= intent.phone === phone;
+    }
   }
 
   async tap(phone) {

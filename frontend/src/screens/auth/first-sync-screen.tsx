@@ -7,8 +7,9 @@ import { WelcomeFrame } from './welcome-frame';
 /** Shown only while this phone has no copy of the flat yet. */
 export function FirstSyncScreen(): ReactNode {
   const syncNow = useSyncNow();
-  if (useConnection() !== 'offline')
+  if (useConnection() !== 'offline') {
     return <LoadingState label="Loading your flat" />;
+  }
   return (
     <WelcomeFrame
       title="Can’t reach your flat"

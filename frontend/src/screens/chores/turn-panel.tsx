@@ -70,16 +70,18 @@ export function TurnPanel({ chore }: { chore: Chore }): ReactNode {
 
   async function skipThisTurn(): Promise<void> {
     const saved = await skip.attempt({ id, turn });
-    if (saved)
+    if (saved) {
       showToast(`“${title}” skipped`, {
         label: 'Undo',
         onPress: () => void undo(saved.answer),
       });
+    }
   }
 
   async function swapWith(userId: string): Promise<void> {
-    if (await swap.attempt({ id, turn, userId }))
+    if (await swap.attempt({ id, turn, userId })) {
       showToast(`Swapped: it’s ${nameOf(userId)}’s turn`);
+    }
   }
 
   return (

@@ -82,8 +82,9 @@ export function useTurnActions(): TurnActions {
         turn,
         completedAt,
       }))
-    )
+    ) {
       return;
+    }
 
     const xp = snapshot.members.find((each) => each.userId === userId)?.xp ?? 0;
     const level = levelOf(xp + xpAwarded);

@@ -35,8 +35,9 @@ function HandOverButton({ userId, displayName }: Member): ReactNode {
       message: `${heir}’s balance goes from ${net(before)} to ${net(before + balanceOf(balances, userId))}. The two histories cannot be separated again.`,
       confirmLabel: 'Hand over',
     });
-    if (isSure && (await handing.attempt(heirId)))
+    if (isSure && (await handing.attempt(heirId))) {
       showToast(`${heir} now has ${displayName}’s history`);
+    }
   }
 
   return (

@@ -63,7 +63,7 @@ interface NoPreviewProps {
 function NoPreview({ error, onAnswer, onRetry }: NoPreviewProps): ReactNode {
   if (!error) return <LoadingState label="Reading the file" />;
   const question = SPELLING_QUESTIONS[fieldOf(error) ?? ''];
-  if (question)
+  if (question) {
     return (
       <SpellingQuestion
         {...question}
@@ -71,6 +71,7 @@ function NoPreview({ error, onAnswer, onRetry }: NoPreviewProps): ReactNode {
         onAnswer={onAnswer}
       />
     );
+  }
   return failedWith(error, 400, 409, 413) ? (
     <ChooseFile hint={messageOf(error)} label="Choose another file" />
   ) : (

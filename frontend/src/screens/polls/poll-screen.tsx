@@ -70,8 +70,9 @@ function Ballot({ poll }: { poll: Poll }): ReactNode {
   async function send(optionIds: string[]): Promise<void> {
     const isSaved = await vote.attempt(optionIds);
     // Several ticks are worth keeping for another try; a single choice must not look cast.
-    if (isSaved || !poll.multi)
+    if (isSaved || !poll.multi) {
       setDraft((latest) => (latest === optionIds ? null : latest));
+    }
   }
 
   function choose(optionId: string): void {

@@ -104,8 +104,9 @@ export function ReminderEditorScreen({
   const [reminder] = useState(() =>
     reminders.find(({ id }) => id === reminderId),
   );
-  if (reminder || reminderId === undefined)
+  if (reminder || reminderId === undefined) {
     return <ReminderForm reminder={reminder} />;
+  }
   return (
     <DeadEnd icon="bell-off-outline" hint="This reminder is no longer here." />
   );

@@ -37,8 +37,9 @@ export function LeavingPanel(): ReactNode {
         destructive: true,
       }));
     if (!isSure) return;
-    if (nextAdminId && !(await editFlat.attempt({ adminId: nextAdminId })))
+    if (nextAdminId && !(await editFlat.attempt({ adminId: nextAdminId }))) {
       return;
+    }
     await leaving.attempt({
       userId: myId,
       isWarned: others.length > 0 && warning !== '',

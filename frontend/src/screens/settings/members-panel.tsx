@@ -36,8 +36,12 @@ function MemberMenu({ userId, displayName }: Member): ReactNode {
       confirmLabel: 'Remove',
       destructive: true,
     });
-    if (isSure && (await removal.attempt({ userId, isWarned: warning !== '' })))
+    if (
+      isSure &&
+      (await removal.attempt({ userId, isWarned: warning !== '' }))
+    ) {
       showToast(`${displayName} was removed`);
+    }
   }
 
   return (

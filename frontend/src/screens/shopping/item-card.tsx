@@ -32,11 +32,12 @@ export const ItemCard = memo(function ItemCard({
   async function toggle(): Promise<void> {
     if (boughtBy === null) {
       onTick(id);
-      if (await actions.tick(id))
+      if (await actions.tick(id)) {
         showToast(`“${name}” bought`, {
           label: 'Undo',
           onPress: () => void actions.untick(id),
         });
+      }
     } else if (mayUntick(item, myId)) {
       await actions.untick(id);
     } else {

@@ -114,8 +114,9 @@ export function MoreFields({ form, chore }: MoreFieldsProps): ReactNode {
     !!chore && (chore.interval > 1 || chore.weekdays.length > 0),
   );
   const hasError = errors.interval !== undefined;
-  if (frequency === 'once' && assignment !== 'rotation' && !hasError)
+  if (frequency === 'once' && assignment !== 'rotation' && !hasError) {
     return null;
+  }
   if (!isOpen && !hasError) {
     return (
       <Button

@@ -56,8 +56,9 @@ export function BillSheet({
       confirmLabel: 'Stop bill',
       destructive: true,
     });
-    if (isMeant && (await stop.attempt(bill)))
+    if (isMeant && (await stop.attempt(bill))) {
       showToast(`“${description}” stopped`);
+    }
   }
 
   return (

@@ -29,8 +29,9 @@ export function EntryActions({ entry }: { entry: Entry }): ReactNode {
       confirmLabel: verb,
       destructive: true,
     });
-    if (isSure && (await strike.attempt(entry)))
+    if (isSure && (await strike.attempt(entry))) {
       showToast(`${name ?? 'Payment'} ${marked}`);
+    }
   }
 
   return (

@@ -23,10 +23,11 @@ import { EntryRecord } from './entry-record';
 export function AwaitingEntry({
   detail,
 }: Pick<ReturnType<typeof useEntry>, 'detail'>): ReactNode {
-  if (detail.error)
+  if (detail.error) {
     return (
       <ErrorState error={detail.error} onRetry={() => void detail.refetch()} />
     );
+  }
   return detail.isLoading ? <LoadingState /> : null;
 }
 

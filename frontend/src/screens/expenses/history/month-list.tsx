@@ -25,8 +25,9 @@ export function pagingOf(pages: Pages<unknown>): Paging {
     isLoading: pages.isLoading || pages.isFetchingNextPage,
     error: pages.error,
     loadMore() {
-      if (pages.hasNextPage && !pages.isError)
+      if (pages.hasNextPage && !pages.isError) {
         void pages.fetchNextPage({ cancelRefetch: false });
+      }
     },
     retry: () =>
       void (pages.isFetchNextPageError
@@ -93,8 +94,9 @@ export function MonthList({
   }: {
     item: ListRow;
   }): ReactElement {
-    if (listed)
+    if (listed) {
       return <EntryCard {...listed} {...{ isLast, wording, today }} />;
+    }
     const total = monthTotals?.[month];
     return (
       <PanelSlice first>
