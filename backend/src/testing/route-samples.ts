@@ -276,7 +276,7 @@ export const ROUTES: Record<string, Route> = {
   'POST /flats/{id}/members/{userId}/hand-over': [
     'admin',
     async ({ flat, members }) => {
-      await importSample(members, 'Old name');
+      await importSample(members, randomUUID());
       const { userId } = (await members[0].sync()).members.findLast(
         ({ imported }) => imported,
       );
