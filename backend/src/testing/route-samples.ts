@@ -86,8 +86,8 @@ export const ROUTES: Record<string, Route> = {
   ],
   'POST /auth/login': [
     'anyone',
-    ({ members }) => ({
-      body: { email: members[0].email, password: PASSWORD },
+    async (scene) => ({
+      body: { email: (await newcomer(scene)).email, password: PASSWORD },
     }),
   ],
   'POST /auth/reset': [
