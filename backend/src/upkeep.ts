@@ -1,9 +1,9 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Surroundings } from './app.module.ts';
 import { keepDailyBackup } from './backups/daily-backup.ts';
 import { MINUTE_MS } from './clock.ts';
 import { listTables } from './db/migrate.ts';
 import { checkpoint, deleteExpired, vacuum } from './db/queries/upkeep.ts';
+import { letOthersIn } from './let-others-in.ts';
 import { logFailure } from './log.ts';
 
 const ROUNDS_AN_HOUR = 60;
@@ -25,7 +25,7 @@ export async function tidyUp(
   await keepDailyBackup(database, { dataDir: settings.dataDir, now });
   for (const table of await listTables(database.driver.run)) {
     await vacuum(database.db, { table });
-    await nextTurn();
+    await letOthersIn();
   }
 }
 

@@ -12,9 +12,10 @@ import { Database, type Db } from '../db/database.ts';
 import { entriesByDate } from '../db/queries/entry-batches.ts';
 import { findFlat } from '../db/queries/flats.ts';
 import type { FlatRow } from '../db/schema/flats.ts';
+import { letOthersIn } from '../let-others-in.ts';
 import type { Caller } from '../write/caller.ts';
 import { flatIdOf } from '../write/refusals.ts';
-import { pause, readOutset, type Outset } from './long-work.ts';
+import { readOutset, type Outset } from './long-work.ts';
 
 /** Holds no transaction open, since a slow download would stop the embedded database. */
 async function* csvPiecesOf(
@@ -25,7 +26,7 @@ async function* csvPiecesOf(
   yield writer.heading();
   for await (const entries of entriesByDate(db, { flat })) {
     yield writer.entries(entries.filter(({ deletedAt }) => !deletedAt));
-    await pause();
+    await letOthersIn();
   }
 
   const addsUpTo = (state?: FlatRow): boolean =>

@@ -20,12 +20,13 @@ import {
 } from '../db/queries/hand-over.ts';
 import { listEntries, type Place } from '../db/queries/history.ts';
 import { listImports, updateImport } from '../db/queries/imports.ts';
+import { letOthersIn } from '../let-others-in.ts';
 import type { Caller } from '../write/caller.ts';
 import type { FlatChange } from '../write/flat-change.ts';
 import { flatIdOf, found, requireAdmin } from '../write/refusals.ts';
 import { Writer } from '../write/writer.ts';
 import { dropImportedPerson } from './imported-people.ts';
-import { answerOnce, pause, readOutset, withoutKey } from './long-work.ts';
+import { answerOnce, readOutset, withoutKey } from './long-work.ts';
 
 type Parties = Omit<Heir, 'joinOrder'>;
 
@@ -150,7 +151,7 @@ export class HandOverService {
         before = await this.writer.inFlat(withoutKey(caller), (change) =>
           moveBatch(change, heirOf(change, caller, parties), before),
         );
-        await pause();
+        await letOthersIn();
       } while (before);
 
       await this.writer.inFlat(caller, async (change) => {

@@ -19,7 +19,8 @@ import {
 import type { Db } from '../db/database.ts';
 import { entriesByDate } from '../db/queries/entry-batches.ts';
 import { importedRowsOf } from '../db/queries/imports.ts';
-import { pause, type Outset } from './long-work.ts';
+import { letOthersIn } from '../let-others-in.ts';
+import { type Outset } from './long-work.ts';
 
 export interface ImportPlan {
   preview: ImportPreview;
@@ -38,7 +39,7 @@ async function knownRowsOf(
   for (const { id, people } of imports) {
     for await (const rows of importedRowsOf(db, { importId: id, ...dates })) {
       known.addImported(rows, people);
-      await pause();
+      await letOthersIn();
     }
   }
   const memberIds = members.map(({ userId }) => userId);
@@ -47,7 +48,7 @@ async function knownRowsOf(
       entries.filter(({ deletedAt }) => !deletedAt),
       memberIds,
     );
-    await pause();
+    await letOthersIn();
   }
   return known;
 }
@@ -64,7 +65,7 @@ export async function planImport(
     ...options,
     format,
     today,
-    pause,
+    pause: letOthersIn,
   });
   const userIds =
     options.people === undefined
@@ -81,10 +82,14 @@ export async function planImport(
 
   const dates = datesOf(file.rows);
   const known = await knownRowsOf(db, outset, dates);
-  const { newRows, lookalikeRows } = await known.sift(file.rows, people, pause);
+  const { newRows, lookalikeRows } = await known.sift(
+    file.rows,
+    people,
+    letOthersIn,
+  );
   let added = people.map(() => 0);
   const isInvolved = people.map(() => false);
-  await forEachPaced(newRows, pause, (row) => {
+  await forEachPaced(newRows, letOthersIn, (row) => {
     added = netsOfRows([row], added);
     row.cells.forEach((cell, column) => (isInvolved[column] ||= cell !== 0));
   });

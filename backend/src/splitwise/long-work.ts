@@ -1,6 +1,4 @@
-import { setImmediate } from 'node:timers/promises';
 import { dayAt, RuleError, startOfMonth, type Day } from '@flatmate/core';
-import type { Pause } from '@flatmate/core/splitwise';
 import type { Db } from '../db/database.ts';
 import { findFlat } from '../db/queries/flats.ts';
 import { listImports } from '../db/queries/imports.ts';
@@ -13,9 +11,6 @@ import type { ImportRow } from '../db/schema/imports.ts';
 import type { Caller } from '../write/caller.ts';
 import { found } from '../write/refusals.ts';
 import type { Writer } from '../write/writer.ts';
-
-/** The embedded database never waits for I/O, so other requests get in only if let in. */
-export const pause: Pause = () => setImmediate();
 
 /** A flat as it stood when long work on it began. Nothing is locked, so a write must check what it relies on. */
 export interface Outset {

@@ -16,6 +16,7 @@ import { Database, type Db } from '../db/database.ts';
 import { entriesByDate } from '../db/queries/entry-batches.ts';
 import { listImports, updateImport } from '../db/queries/imports.ts';
 import { MOVES_A_LEAVER } from '../expenses/bookkeeping.ts';
+import { letOthersIn } from '../let-others-in.ts';
 import { TimedWork } from '../timed-work/timed-work.ts';
 import type { Caller } from '../write/caller.ts';
 import { FlatHooks } from '../write/flat-hooks.ts';
@@ -27,7 +28,7 @@ import {
 } from '../write/refusals.ts';
 import { Writer } from '../write/writer.ts';
 import { dropImportedPerson, forgetColumnName } from './imported-people.ts';
-import { answerOnce, pause, readOutset, type Outset } from './long-work.ts';
+import { answerOnce, readOutset, type Outset } from './long-work.ts';
 import { sweepJob } from './sweeping.ts';
 
 const ACTION = 'undo an import';
@@ -65,7 +66,7 @@ async function effectOfUndoing(
         entry.kind === 'expense' ? peopleIn(entry) : [entry.fromId, entry.toId];
       for (const userId of named) stillNamed.add(userId);
     }
-    await pause();
+    await letOthersIn();
   }
   const orphans = members.filter(
     ({ imported, userId }) => imported && !stillNamed.has(userId),

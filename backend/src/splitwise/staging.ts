@@ -12,7 +12,7 @@ import { instantAfter, MINUTE_MS, type Clock } from '../clock.ts';
 import type { Database } from '../db/database.ts';
 import { createEntries } from '../db/queries/entries.ts';
 import { createImportBatch, updateImport } from '../db/queries/imports.ts';
-import { pause } from './long-work.ts';
+import { letOthersIn } from '../let-others-in.ts';
 
 /** An import that has stored nothing for this long belongs to a server that has stopped. */
 const LEASE_MS = MINUTE_MS;
@@ -99,7 +99,7 @@ export async function stage(
       });
     });
     tally = tallyEntries({ added: entries }, tally);
-    await pause();
+    await letOthersIn();
   }
   return tally;
 }

@@ -1,8 +1,8 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { Injectable, type BeforeApplicationShutdown } from '@nestjs/common';
 import { Interval } from '@nestjs/schedule';
 import { Clock } from '../clock.ts';
 import { Database, type Db } from '../db/database.ts';
+import { letOthersIn } from '../let-others-in.ts';
 import { logFailure } from '../log.ts';
 import type { FlatChange } from '../write/flat-change.ts';
 import { Writer } from '../write/writer.ts';
@@ -61,8 +61,7 @@ export class TimedWork implements BeforeApplicationShutdown {
         await this.writer
           .asServer(flatId, (change) => job.run(change))
           .catch(report);
-        // The embedded database never waits for I/O, so requests get in only if let in.
-        await nextTurn();
+        await letOthersIn();
       }
     }
   }

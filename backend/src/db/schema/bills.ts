@@ -1,9 +1,4 @@
-import {
-  BILL_STATUSES,
-  FREQUENCIES,
-  SPLIT_METHODS,
-  type Share,
-} from '@flatmate/core';
+import { BILL_STATUSES, SPLIT_METHODS, type Share } from '@flatmate/core';
 import {
   bigint,
   date,
@@ -14,6 +9,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { instant, jsonDocument } from '../columns.ts';
+import { scheduleColumns } from '../schedule-columns.ts';
 import { flatReference } from './flats.ts';
 
 /** A cost that posts itself as an expense on each due day. */
@@ -28,11 +24,7 @@ export const bills = pgTable(
     payerId: uuid().notNull(),
     splitMethod: text({ enum: SPLIT_METHODS }).notNull(),
     shares: jsonDocument().$type<Share[]>().notNull(),
-    frequency: text({ enum: FREQUENCIES }).notNull(),
-    interval: integer().notNull(),
-    weekdays: jsonDocument().$type<number[]>().notNull(),
-    dayOfMonth: integer(),
-    dueDay: date().notNull(),
+    ...scheduleColumns,
     lastPostedDay: date(),
     status: text({ enum: BILL_STATUSES }).notNull(),
     /** When the due day begins in the flat's zone; null unless the bill is active. */

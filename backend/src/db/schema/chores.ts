@@ -1,9 +1,4 @@
-import {
-  ASSIGNMENTS,
-  FREQUENCIES,
-  type Chore,
-  type UndoPoint,
-} from '@flatmate/core';
+import { ASSIGNMENTS, type Chore, type UndoPoint } from '@flatmate/core';
 import { sql } from 'drizzle-orm';
 import {
   bigint,
@@ -16,6 +11,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { instant, jsonDocument } from '../columns.ts';
+import { scheduleColumns } from '../schedule-columns.ts';
 import { flatReference } from './flats.ts';
 
 /** A chore and its current turn. Only the due day is kept, so it reads the same after a change of time zone. */
@@ -27,11 +23,7 @@ export const chores = pgTable(
     position: bigint({ mode: 'number' }).generatedAlwaysAsIdentity(),
     title: text().notNull(),
     xpValue: integer().notNull(),
-    frequency: text({ enum: FREQUENCIES }).notNull(),
-    interval: integer().notNull(),
-    weekdays: jsonDocument().$type<number[]>().notNull(),
-    dayOfMonth: integer(),
-    dueDay: date().notNull(),
+    ...scheduleColumns,
     assignment: text({ enum: ASSIGNMENTS }).notNull(),
     rotation: jsonDocument().$type<string[]>().notNull(),
     rotationIndex: integer().notNull(),
