@@ -51,6 +51,7 @@ describe('sending', () => {
       kind: 'reminder',
       title: 'Bins out',
       fireAt: SOON,
+      subject: { type: 'reminder', id: reminder.id },
     };
     expect([await toAna(), await toBen(), await toCleo()]).toEqual([
       [message],

@@ -2,6 +2,8 @@ import { z } from 'zod';
 import { dayField, idField, instantField, textField } from './fields.ts';
 import { LIMITS } from './limits.ts';
 
+export * from './notices.ts';
+
 export const REPEATS = ['none', 'weekly', 'monthly'] as const;
 export type Repeat = (typeof REPEATS)[number];
 

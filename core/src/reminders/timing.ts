@@ -158,5 +158,11 @@ export function reminderMessageOf({
   title,
   fireAt,
 }: Reminder): PushMessage {
-  return { key: `reminder:${id}:${fireAt}`, kind: 'reminder', title, fireAt };
+  return {
+    key: `reminder:${id}:${fireAt}`,
+    kind: 'reminder',
+    title,
+    fireAt,
+    subject: { type: 'reminder', id },
+  };
 }

@@ -13,6 +13,8 @@ export interface Preferences extends Record<PushMessage['kind'], boolean> {
 export const preferences: Store<Preferences> = createStore<Preferences>({
   reminder: true,
   chore: true,
+  nudge: true,
+  bill: true,
   hasAsked: false,
 });
 

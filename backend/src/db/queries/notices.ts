@@ -1,0 +1,144 @@
+import type { Notice, PushMessage } from '@flatmate/core';
+import { and, desc, eq, gt, inArray, lt, not, or } from 'drizzle-orm';
+import type { Db } from '../database.ts';
+import { param, prepared } from '../prepared.ts';
+import { notices } from '../schema/notices.ts';
+
+interface Reader {
+  flatId: string;
+  userId: string;
+}
+
+const ofReader = ({ flatId, userId }: Reader) =>
+  and(eq(notices.flatId, flatId), eq(notices.userId, userId));
+
+/** A message takes the place of those still waiting about the same thing, and one already stored is left as it is. */
+export async function storeNotices(
+  db: Db,
+  {
+    flatId,
+    userIds,
+    message,
+    sentAt,
+  }: {
+    flatId: string;
+    userIds: string[];
+    message: PushMessage;
+    sentAt: string;
+  },
+): Promise<void> {
+  if (userIds.length === 0) return;
+  const { key, kind, subject } = message;
+  if (subject) {
+    await db
+      .update(notices)
+      .set({ isSeen: true })
+      .where(
+        and(
+          eq(notices.flatId, flatId),
+          inArray(notices.userId, userIds),
+          eq(notices.kind, kind),
+          eq(notices.subject, subject),
+          not(eq(notices.key, key)),
+          not(notices.isSeen),
+        ),
+      );
+  }
+  await db
+    .insert(notices)
+    .values(userIds.map((userId) => ({ ...message, flatId, userId, sentAt })))
+    .onConflictDoNothing();
+}
+
+export async function hasNotice(
+  db: Db,
+  { key, ...reader }: Reader & { key: string },
+): Promise<boolean> {
+  const rows = await db
+    .select({ key: notices.key })
+    .from(notices)
+    .where(and(ofReader(reader), eq(notices.key, key)));
+  return rows.length > 0;
+}
+
+const unseenNotices = prepared((db) =>
+  db
+    .select({
+      userId: notices.userId,
+      key: notices.key,
+      kind: notices.kind,
+      title: notices.title,
+      fireAt: notices.fireAt,
+      subject: notices.subject,
+      fromId: notices.fromId,
+    })
+    .from(notices)
+    .where(and(eq(notices.flatId, param('flatId')), not(notices.isSeen)))
+    .orderBy(desc(notices.fireAt), notices.key),
+);
+
+/** Newest first. */
+export function listUnseenNotices(
+  db: Db,
+  where: { flatId: string },
+): Promise<(Notice & { userId: string })[]> {
+  return unseenNotices(db, where);
+}
+
+/** Says whether any was still unseen. */
+export async function markNoticesSeen(
+  db: Db,
+  { keys, ...reader }: Reader & { keys: string[] },
+): Promise<boolean> {
+  const marked = await db
+    .update(notices)
+    .set({ isSeen: true })
+    .where(
+      and(ofReader(reader), inArray(notices.key, keys), not(notices.isSeen)),
+    )
+    .returning({ key: notices.key });
+  return marked.length > 0;
+}
+
+export async function deleteNoticesOf(db: Db, reader: Reader): Promise<void> {
+  await db.delete(notices).where(ofReader(reader));
+}
+
+interface Span {
+  earliest: string;
+  latest: string;
+}
+
+const isOutsideSpan = or(
+  lt(notices.sentAt, param('earliest')),
+  gt(notices.sentAt, param('latest')),
+);
+
+const flatsWithNoticesOutside = prepared((db) =>
+  db
+    .selectDistinct({ flatId: notices.flatId })
+    .from(notices)
+    .where(isOutsideSpan),
+);
+
+export async function listFlatIdsWithNoticesOutside(
+  db: Db,
+  span: Span,
+): Promise<string[]> {
+  return (await flatsWithNoticesOutside(db, span)).map(({ flatId }) => flatId);
+}
+
+const deletionOutside = prepared((db) =>
+  db
+    .delete(notices)
+    .where(and(eq(notices.flatId, param('flatId')), isOutsideSpan))
+    .returning({ isSeen: notices.isSeen }),
+);
+
+/** Says whether any of them was still waiting. */
+export async function deleteNoticesOutside(
+  db: Db,
+  where: Span & { flatId: string },
+): Promise<boolean> {
+  return (await deletionOutside(db, where)).some(({ isSeen }) => !isSeen);
+}

@@ -1,0 +1,36 @@
+import { RuleError, type Subject } from '@flatmate/core';
+import { hasNotice } from '../db/queries/notices.ts';
+import type { FlatChange } from '../write/flat-change.ts';
+
+interface Nudge {
+  fromId: string;
+  toId: string;
+  subject: Subject;
+  title: string;
+}
+
+/** One flatmate reminds another of something: at most once in the flat's day, whoever sends it. */
+export async function nudge(
+  change: FlatChange,
+  { fromId, toId, subject, title }: Nudge,
+): Promise<void> {
+  if (toId === fromId) {
+    throw new RuleError('invalid', 'You cannot send a reminder to yourself');
+  }
+  if (change.member(toId).status !== 'active') {
+    throw new RuleError(
+      'conflict',
+      'They do not use the app in this flat. Share a message instead',
+    );
+  }
+  const key = `nudge:${subject.type}:${subject.id}:${change.today}`;
+  const flatId = change.flat.id;
+  if (await hasNotice(change.db, { flatId, userId: toId, key })) {
+    throw new RuleError(
+      'conflict',
+      'They have already been reminded of this today. The limit is once a day',
+    );
+  }
+  const fireAt = change.now.toISOString();
+  change.push([toId], { key, kind: 'nudge', title, fireAt, subject, fromId });
+}
