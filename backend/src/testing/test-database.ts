@@ -1,47 +1,42 @@
+import { execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import {
-  existsSync,
-  mkdirSync,
-  readFileSync,
-  renameSync,
-  writeFileSync,
-} from 'node:fs';
-import { createRequire } from 'node:module';
-import { dirname, join } from 'node:path';
-import { PGlite } from '@electric-sql/pglite';
+import { existsSync, mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
 import { Database } from '@flatmate/backend/db/database';
 import { openEmbedded } from '@flatmate/backend/db/drivers/embedded';
+import {
+  startEngine,
+  unpackEmptyCluster,
+} from '@flatmate/backend/db/drivers/engine';
 import { connectToPostgres } from '@flatmate/backend/db/drivers/postgres';
 import { migrate, readMigrations } from '@flatmate/backend/db/migrate';
+import { EMPTY_CLUSTER_FILE } from '@flatmate/backend/paths';
 
 /** Set it to run the suite on a PostgreSQL server instead of the embedded database. */
 export const postgresUrl = process.env.TEST_DATABASE_URL;
 
-/** Creating a cluster takes seconds; loading a kept one does not. */
-async function emptyCluster() {
-  const packageFile = createRequire(import.meta.url).resolve(
-    '../../../package.json',
+/** Lets a single spec run in a checkout that has not been built. */
+export function buildEmptyCluster() {
+  if (existsSync(EMPTY_CLUSTER_FILE)) return;
+  const script = new URL(
+    '../../../scripts/pack-empty-cluster.js',
+    import.meta.url,
   );
-  const version = JSON.parse(readFileSync(packageFile, 'utf8')).dependencies[
-    '@electric-sql/pglite'
-  ];
-  const file = join(
-    dirname(packageFile),
-    'node_modules/.cache',
-    `empty-pglite-${version}.tar`,
-  );
-  if (!existsSync(file)) {
-    const engine = await PGlite.create();
-    const draft = `${file}.${randomUUID()}`;
-    mkdirSync(dirname(file), { recursive: true });
-    writeFileSync(
-      draft,
-      Buffer.from(await (await engine.dumpDataDir('none')).arrayBuffer()),
-    );
-    renameSync(draft, file);
-    await engine.close();
-  }
-  return new Blob([readFileSync(file)]);
+  execFileSync(process.execPath, [fileURLToPath(script), EMPTY_CLUSTER_FILE]);
+}
+
+/** Unlike the server's own, it never waits for the disk. */
+function scratchStore() {
+  const dataDir = mkdtempSync(join(tmpdir(), 'flatmate-'));
+  buildEmptyCluster();
+  unpackEmptyCluster(dataDir);
+  return {
+    startEngine: () => startEngine({ dataDir }),
+    checkRoom() {},
+    release: () => rmSync(dataDir, { recursive: true }),
+  };
 }
 
 export async function createPostgresDatabase(serverUrl = postgresUrl!) {
@@ -66,14 +61,7 @@ export async function openEmptyDatabase() {
     const database = new Database(connectToPostgres(url));
     return { database, dispose: () => database.driver.close().then(drop) };
   }
-  const database = new Database(
-    await openEmbedded({
-      startEngine: async () =>
-        PGlite.create({ loadDataDir: await emptyCluster() }),
-      checkRoom() {},
-      release() {},
-    }),
-  );
+  const database = new Database(await openEmbedded(scratchStore()));
   return { database, dispose: () => database.driver.close() };
 }
 

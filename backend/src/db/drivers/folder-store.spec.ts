@@ -1,6 +1,6 @@
 import fs from 'node:fs';
 import { afterAll, beforeAll, expect, it, vi } from 'vitest';
-import { temporaryFolder } from '../../testing/index.ts';
+import { buildEmptyCluster, temporaryFolder } from '../../testing/index.ts';
 import { openEmbedded } from './embedded.ts';
 import { folderStore } from './folder-store.ts';
 
@@ -12,6 +12,7 @@ const addRow = () =>
   );
 
 beforeAll(async () => {
+  buildEmptyCluster();
   driver = await openEmbedded(folderStore(dataDir));
   await driver.run({ text: 'create table notes (id serial)' });
 });
