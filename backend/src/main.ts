@@ -22,6 +22,7 @@ Settings, from the environment:
   PORT, HOST             where to listen (3000, 127.0.0.1)
   DATA_DIR               the embedded database, backups and mail files
   DATABASE_URL           use PostgreSQL instead of the embedded database
+  SIGN_UP                open, or invited: an invite code is needed after the first flat
   SMTP_URL, MAIL_FROM    send mail instead of writing it to DATA_DIR/mail
   TRUST_PROXY            addresses of proxies whose X-Forwarded-For is believed
   RATE_LIMIT_PER_MINUTE  requests per user (600)`,

@@ -12,6 +12,8 @@ export abstract class Settings {
   abstract mailFrom: string;
   abstract rateLimitPerMinute: number;
   abstract trustedProxies: string[];
+  /** Under `invited`, once there is a flat, signing up takes an invite code. */
+  abstract signUp: 'open' | 'invited';
   abstract passwordCost: number;
 }
 
@@ -52,6 +54,9 @@ const environmentSchema = z.object({
     .int()
     .positive()
     .default(600),
+  SIGN_UP: z
+    .enum(['open', 'invited'], 'must be open or invited')
+    .default('open'),
   TRUST_PROXY: addressList.default([]),
 });
 
@@ -76,6 +81,7 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
     mailFrom: data.MAIL_FROM,
     rateLimitPerMinute: data.RATE_LIMIT_PER_MINUTE,
     trustedProxies: data.TRUST_PROXY,
+    signUp: data.SIGN_UP,
     passwordCost: PASSWORD_COST,
   };
 }
