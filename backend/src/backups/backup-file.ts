@@ -9,6 +9,7 @@ import type { Database } from '../db/database.ts';
 import {
   DUMP_FORMAT,
   dumpLines,
+  type Dump,
   type DumpBatch,
   type DumpHeader,
 } from '../db/transfer/dump.ts';
@@ -66,9 +67,7 @@ async function* readJsonLines(file: string): AsyncGenerator<unknown> {
   }
 }
 
-export async function readBackup(
-  file: string,
-): Promise<{ header: DumpHeader; batches: AsyncIterable<DumpBatch> }> {
+export async function readBackup(file: string): Promise<Dump> {
   await access(file);
   const lines = readJsonLines(file);
   const header = (await lines.next()).value as DumpHeader | undefined;

@@ -1,9 +1,11 @@
 import type { Database } from '../db/database.ts';
 import {
+  migrate,
   readMigrations,
   readSchemaVersion,
   type Migrations,
 } from '../db/migrate.ts';
+import { resendEverySection } from '../db/resend.ts';
 import { isBeingServed, loadDump } from '../db/transfer/load.ts';
 import { OperatorError } from '../operator-error.ts';
 import { backupPath, readBackup, writeBackup } from './backup-file.ts';
@@ -24,19 +26,17 @@ export async function restoreBackup(
       'Stop every Flatmate server on this database first.',
     );
   }
-  const { header, batches } = await readBackup(file);
+  const dump = await readBackup(file);
   const replaced =
     (await readSchemaVersion(driver.run)) > 0
       ? backupPath(dataDir, 'before-restore', now)
       : null;
   if (replaced !== null) await writeBackup(database, replaced, now);
-  await driver.transaction('write', (run) =>
-    loadDump(run, {
-      schemaVersion: header.schemaVersion,
-      batches,
-      migrations,
-      now,
-    }),
-  );
+  await driver.transaction('write', async (run) => {
+    await loadDump(run, dump, migrations);
+    await migrate(run, migrations);
+    // Phones may have seen revisions that the backup lacks; none has seen one this high.
+    await resendEverySection(run, now.getTime());
+  });
   return replaced;
 }

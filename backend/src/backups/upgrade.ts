@@ -6,6 +6,7 @@ import {
   refuseNewerVersion,
   type Migrations,
 } from '../db/migrate.ts';
+import { resendEverySection } from '../db/resend.ts';
 import { backupPath, writeBackup } from './backup-file.ts';
 
 /** Brings the schema up to date, saving any existing data first. */
@@ -27,5 +28,9 @@ export async function upgradeDatabase(
       now,
     );
   }
-  await database.driver.transaction('write', (run) => migrate(run, migrations));
+  await database.driver.transaction('write', async (run) => {
+    await migrate(run, migrations);
+    // What phones hold has the earlier release's sections and fields.
+    await resendEverySection(run);
+  });
 }

@@ -9,6 +9,7 @@ import { LRUCache } from 'lru-cache';
 import { Clock } from '../clock.ts';
 import { Database } from '../db/database.ts';
 import { findFlat } from '../db/queries/flats.ts';
+import type { FlatRow } from '../db/schema/flats.ts';
 import type { Caller } from '../write/caller.ts';
 import { flatIdOf, found } from '../write/refusals.ts';
 import type { SyncBody } from './sync-encoder.ts';
@@ -16,15 +17,27 @@ import { SectionRegistry, type LoadedSection } from './section-registry.ts';
 
 const CACHE_BYTES = 24_000_000;
 
-/** One flat as of one revision, with the sections that have been asked for. */
-interface CachedFlat {
+interface Stamps {
   revision: number;
   sectionRevisions: Record<SectionName, number>;
+}
+
+/** One flat as of one revision, with the sections that have been asked for. */
+interface CachedFlat extends Stamps {
   sections: Partial<Record<SectionName, LoadedSection>>;
 }
 
+/** A section that is newer than the flat has no stamp until it is first touched, and counts as just changed. */
+function stampsOf({ revision, sectionRevisions }: FlatRow): Stamps {
+  const unstamped = SECTION_NAMES.map((name) => [name, revision]);
+  return {
+    revision,
+    sectionRevisions: { ...Object.fromEntries(unstamped), ...sectionRevisions },
+  };
+}
+
 function changedSince(
-  { revision, sectionRevisions }: Omit<CachedFlat, 'sections'>,
+  { revision, sectionRevisions }: Stamps,
   since: number,
 ): SectionName[] {
   return SECTION_NAMES.filter(
@@ -104,15 +117,15 @@ export class SyncService {
   #read(flatId: string, since: number): Promise<CachedFlat> {
     return this.database.snapshot(async (db) => {
       const flat = found(await findFlat(db, { flatId }), 'flat');
-      const { revision, sectionRevisions } = flat;
+      const stamps = stampsOf(flat);
       const now = this.clock.now();
       const view = { db, flat, now, today: dayAt(now, flat.timeZone) };
       const previous = this.#flats.peek(flatId);
-      const wanted = changedSince(flat, since);
+      const wanted = changedSince(stamps, since);
       const sections: CachedFlat['sections'] = {};
       for (const name of SECTION_NAMES) {
         const kept =
-          previous?.sectionRevisions[name] === sectionRevisions[name]
+          previous?.sectionRevisions[name] === stamps.sectionRevisions[name]
             ? previous.sections[name]
             : undefined;
         if (kept) sections[name] = kept;
@@ -120,7 +133,7 @@ export class SyncService {
           sections[name] = await this.registry.load(name, view);
         }
       }
-      const cached = { revision, sectionRevisions, sections };
+      const cached = { ...stamps, sections };
       this.#flats.set(flatId, cached);
       return cached;
     });

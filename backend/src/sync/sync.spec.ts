@@ -46,3 +46,19 @@ it("stamps what depends on the date at the flat's midnight", async () => {
     expect.arrayContaining(['members', 'chores', 'polls']),
   );
 });
+
+it('sends a section that has no stamp', async () => {
+  const {
+    members: [ana],
+  } = await server.createFlat(['Ana']);
+  await ana.post('/shopping', { name: 'Milk' });
+  await server.database.driver.run({
+    text: "update flats set section_revisions = (section_revisions::jsonb - 'shopping')::json where id = $1",
+    parameters: [ana.flatId],
+  });
+  const whole = await ana.sync();
+  expect(sectionsOf(whole)).toEqual(SECTION_NAMES);
+  expect((await ana.sync(whole.revision - 1)).shopping).toMatchObject([
+    { name: 'Milk' },
+  ]);
+});

@@ -15,6 +15,11 @@ export interface DumpBatch {
   rows: object[];
 }
 
+export interface Dump {
+  header: DumpHeader;
+  batches: AsyncIterable<DumpBatch>;
+}
+
 export const quoted = (name: string): string =>
   `"${name.replaceAll('"', '""')}"`;
 

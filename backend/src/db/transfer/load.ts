@@ -1,4 +1,3 @@
-import { SECTION_NAMES } from '@flatmate/core';
 import type { Run } from '../drivers/driver.ts';
 import {
   listTables,
@@ -8,7 +7,7 @@ import {
   refuseNewerVersion,
   type Migrations,
 } from '../migrate.ts';
-import { quoted, type DumpBatch } from './dump.ts';
+import { quoted, type Dump, type DumpBatch } from './dump.ts';
 
 /** Tables arrive in any order, so references are checked once all rows are in. */
 async function withoutForeignKeys(
@@ -64,18 +63,6 @@ async function advanceSequences(run: Run): Promise<void> {
   }
 }
 
-/** Phones may have seen revisions that the backup lacks; none has seen one this high. */
-async function liftRevisions(run: Run, now: Date): Promise<void> {
-  await run({
-    text: 'update flats set revision = greatest(revision + 1, $1)',
-    parameters: [now.getTime()],
-  });
-  await run({
-    text: 'update flats set section_revisions = (select json_object_agg(value, revision) from json_array_elements_text($1))',
-    parameters: [JSON.stringify(SECTION_NAMES)],
-  });
-}
-
 export async function isBeingServed(run: Run): Promise<boolean> {
   const listeners = await run({
     text: "select from pg_stat_activity where datname = current_database() and application_name = 'flatmate' and query like 'listen %'",
@@ -83,20 +70,11 @@ export async function isBeingServed(run: Run): Promise<boolean> {
   return listeners.length > 0;
 }
 
-/** Replaces everything with a dump made at `schemaVersion`, then migrates it. All in the caller's transaction. */
+/** Replaces everything with a dump, under the schema that it was made with. All in the caller's transaction. */
 export async function loadDump(
   run: Run,
-  {
-    schemaVersion,
-    batches,
-    migrations,
-    now,
-  }: {
-    schemaVersion: number;
-    batches: AsyncIterable<DumpBatch>;
-    migrations: Migrations;
-    now: Date;
-  },
+  { header: { schemaVersion }, batches }: Dump,
+  migrations: Migrations,
 ): Promise<void> {
   refuseNewerVersion('This backup', schemaVersion, migrations);
   await lockSchema(run);
@@ -109,6 +87,4 @@ export async function loadDump(
     for await (const batch of batches) await insertBatch(run, batch);
   });
   await advanceSequences(run);
-  await migrate(run, migrations);
-  await liftRevisions(run, now);
 }
