@@ -91,7 +91,7 @@ export default defineConfig(
     files: ['frontend/src/{screens,components}/**'],
     ignores: tests,
     rules: forbidImports(
-      ['axios', 'socket.io-client', '**/api/http', '**/api/http.ts'],
+      ['axios', 'socket.io-client', '**/offline/http'],
       'Screens reach the server through the hooks in api/.',
     ),
   },

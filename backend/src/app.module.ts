@@ -2,6 +2,7 @@ import { Module, type DynamicModule } from '@nestjs/common';
 import { APP_GUARD } from '@nestjs/core';
 import { ScheduleModule } from '@nestjs/schedule';
 import { AccountModule } from './account/account.module.ts';
+import { ActivityModule } from './activity/activity.module.ts';
 import { AuthModule } from './auth/auth.module.ts';
 import { BillsModule } from './bills/bills.module.ts';
 import { ChoresModule } from './chores/chores.module.ts';
@@ -39,6 +40,7 @@ export interface Surroundings {
     AuthModule,
     AccountModule,
     FlatsModule,
+    ActivityModule,
     SyncModule,
     ChoresModule,
     ExpensesModule,

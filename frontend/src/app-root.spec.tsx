@@ -13,10 +13,10 @@ import {
 } from '@testing-library/react-native';
 import * as SecureStore from 'expo-secure-store';
 import { BackHandler, Linking, Platform } from 'react-native';
-import { signIn } from './api/auth';
-import { followSession, openFlat, startFromCache } from './api/open-flat';
-import { queryClient } from './api/query-client';
-import { currentSession, endSession } from './api/session';
+import { signIn } from './session/auth';
+import { followSession, openFlat, startFromCache } from './session/open-flat';
+import { queryClient } from './session/query-client';
+import { currentSession, endSession } from './session/session';
 import { App } from './app-root';
 import { FLAT_ROUTES } from './navigation/flat-routes';
 

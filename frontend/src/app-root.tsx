@@ -9,7 +9,7 @@ import {
   initialWindowMetrics,
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
-import { queryClient } from './api/query-client';
+import { queryClient } from './session/query-client';
 import { ToastHost } from './components';
 import { loadIconFont } from './components/icon';
 import { Root } from './navigation/root';

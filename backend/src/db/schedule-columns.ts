@@ -7,6 +7,7 @@ export const scheduleColumns = {
   frequency: text({ enum: FREQUENCIES }).notNull(),
   interval: integer().notNull(),
   weekdays: jsonDocument().$type<number[]>().notNull(),
+  weeksOfMonth: jsonDocument().$type<number[]>().notNull(),
   dayOfMonth: integer(),
   dueDay: date().notNull(),
 };

@@ -2,6 +2,7 @@ import {
   dayAt,
   findPerson,
   RuleError,
+  type ActivityEvent,
   type Day,
   type LedgerState,
   type PushMessage,
@@ -20,6 +21,7 @@ import {
 } from '../db/queries/memberships.ts';
 import type { FlatRow } from '../db/schema/flats.ts';
 import type { Announcement } from '../live/announcement.ts';
+import { ActivityRecord } from './activity-record.ts';
 
 /** One locked flat inside a write. `flat` and `members` stay current as long as they are changed through this. */
 export class FlatChange {
@@ -30,6 +32,7 @@ export class FlatChange {
   readonly now: Date;
   readonly #touched = new Set<SectionName>();
   readonly #announcements: Announcement[] = [];
+  readonly #activity: ActivityRecord;
   #ledgerChanged = false;
 
   constructor({
@@ -37,7 +40,11 @@ export class FlatChange {
     flat,
     members,
     now,
-  }: Pick<FlatChange, 'db' | 'flat' | 'members' | 'now'>) {
+    actorId,
+  }: Pick<FlatChange, 'db' | 'flat' | 'members' | 'now'> & {
+    actorId: string | null;
+  }) {
+    this.#activity = new ActivityRecord(actorId);
     this.db = db;
     this.flat = flat;
     this.members = members;
@@ -73,6 +80,11 @@ export class FlatChange {
   /** Marks sections for phones to fetch again. A write that touches none leaves the revision alone. */
   touch(...sections: SectionName[]): void {
     for (const section of sections) this.#touched.add(section);
+  }
+
+  /** Adds to the flat's activity, in the caller's name unless another is given. Null is for a change too small to tell. */
+  record(event: ActivityEvent | null, actorId?: string | null): void {
+    this.#activity.add(event, actorId);
   }
 
   setLedger(ledger: LedgerState): void {
@@ -123,8 +135,13 @@ export class FlatChange {
 
   /** Raises the revision, and returns what to announce after the commit. */
   async finish(): Promise<Announcement[]> {
+    const { db, flat, now } = this;
+    await this.#activity.store(db, {
+      flatId: flat.id,
+      now,
+      touched: this.#touched,
+    });
     if (this.#touched.size === 0) return this.#announcements;
-    const { flat } = this;
     flat.revision += 1;
     for (const section of this.#touched) {
       flat.sectionRevisions[section] = flat.revision;

@@ -48,7 +48,9 @@ export class Writer {
     flatId: string,
     apply: (change: FlatChange) => Promise<Answer>,
   ): Promise<Answer> {
-    return this.#commit(async ({ openFlat }) => apply(await openFlat(flatId)));
+    return this.#commit(null, async ({ openFlat }) =>
+      apply(await openFlat(flatId)),
+    );
   }
 
   /**
@@ -59,9 +61,9 @@ export class Writer {
     { userId, idempotency }: Caller,
     apply: (write: Write) => Promise<Answer>,
   ): Promise<Answer> {
-    if (!idempotency) return this.#commit(apply);
+    if (!idempotency) return this.#commit(userId, apply);
     try {
-      return await this.#commit(apply, async (db, answer) => {
+      return await this.#commit(userId, apply, async (db, answer) => {
         const expiresAt = instantAfter(this.clock.now(), KEY_LIFETIME_MS);
         const claimed = await claimKey(db, {
           userId,
@@ -89,6 +91,7 @@ export class Writer {
   }
 
   async #commit<Answer>(
+    actorId: string | null,
     apply: (write: Write) => Promise<Answer>,
     finish?: Finish<Answer>,
   ): Promise<Answer> {
@@ -100,6 +103,7 @@ export class Writer {
           const change = new FlatChange({
             db,
             ...state,
+            actorId,
             now: this.clock.now(),
           });
           changes.push(change);

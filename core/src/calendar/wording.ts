@@ -1,5 +1,5 @@
 import { dayOfMonthOf, daysBetween, weekdayOf, type Day } from './day.ts';
-import type { Schedule } from './schedule.ts';
+import { LAST_DAY_OF_MONTH, LAST_WEEK, type Schedule } from './schedule.ts';
 
 // The app is in English, and these must read the same on every phone and on the server.
 export const WEEKDAY_NAMES = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
@@ -67,17 +67,30 @@ function ordinal(number: number): string {
   return `${number}${(!isTeen && ['th', 'st', 'nd', 'rd'][number % 10]) || 'th'}`;
 }
 
-/** "Every week", "Every 2 weeks on Mon and Thu", "Every month on the 1st". */
+/** "1st" to "4th", or "last". */
+export function weekOfMonthName(week: number): string {
+  return week === LAST_WEEK ? 'last' : ordinal(week);
+}
+
+/** "Every week", "Every 2 weeks on Mon and Thu", "Every month on the 1st and 3rd Tue". */
 export function describeSchedule({
   frequency,
   interval,
   weekdays,
+  weeksOfMonth,
   dayOfMonth,
 }: Schedule): string {
   if (frequency === 'once') return 'Once';
+  if (frequency === 'needed') return 'When needed';
   const period = PERIOD_NAMES[frequency];
   const every = `Every ${interval === 1 ? period : countOf(interval, period)}`;
+  if (dayOfMonth === LAST_DAY_OF_MONTH) return `${every} on the last day`;
   if (dayOfMonth !== null) return `${every} on the ${ordinal(dayOfMonth)}`;
   if (weekdays.length === 0) return every;
-  return `${every} on ${listInWords(WEEKDAY_NAMES.filter((_, index) => weekdays.includes(index + 1)))}`;
+  const days = listInWords(
+    WEEKDAY_NAMES.filter((_, index) => weekdays.includes(index + 1)),
+  );
+  return weeksOfMonth.length === 0
+    ? `${every} on ${days}`
+    : `${every} on the ${listInWords(weeksOfMonth.map(weekOfMonthName))} ${days}`;
 }

@@ -1,12 +1,10 @@
 import {
-  addDays,
-  addMonths,
   dayAt,
   daysBetween,
   LAST_YEAR,
   nextDueDayAfter,
   startOfDay,
-  weekdayOf,
+  previousDueDay,
   type Day,
 } from '../calendar/index.ts';
 import type { Chore, ChoreCompletion } from '../contract/chores.ts';
@@ -170,20 +168,6 @@ export function skipTurn(
 
 /** Whether the turn is a whole period or more away, so that a tap may be a mistake. */
 export function isFarAhead(chore: Chore, today: Day): boolean {
-  const { dueDay, interval, weekdays, dayOfMonth } = chore;
-  switch (chore.frequency) {
-    case 'once':
-      return false;
-    case 'daily':
-      return today <= addDays(dueDay, -interval);
-    case 'weekly': {
-      const weekday = weekdayOf(dueDay);
-      const previous =
-        weekdays.filter((chosen) => chosen < weekday).at(-1) ??
-        (weekdays.at(-1) ?? weekday) - 7 * interval;
-      return today <= addDays(dueDay, previous - weekday);
-    }
-    case 'monthly':
-      return today <= addMonths(dueDay, -interval, dayOfMonth ?? undefined);
-  }
+  const previous = previousDueDay(chore, chore.dueDay);
+  return previous !== null && today <= previous;
 }

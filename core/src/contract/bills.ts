@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import {
   dayField,
-  frequencyField,
+  scheduleShape,
   idField,
   instantField,
   intervalField,
@@ -29,10 +29,7 @@ export type BillEdit = z.infer<typeof billEditSchema>;
 export const recurringBillSchema = costSchema.extend({
   id: idField,
   flatId: idField,
-  frequency: frequencyField,
-  interval: z.int(),
-  weekdays: z.array(z.int()),
-  dayOfMonth: z.int().nullable(),
+  ...scheduleShape,
   dueDay: dayField,
   lastPostedDay: dayField.nullable(),
   status: z.enum(BILL_STATUSES),

@@ -1,6 +1,11 @@
 import { z } from 'zod';
 import { FIRST_YEAR, LAST_YEAR } from '../calendar/day.ts';
-import { FREQUENCIES } from '../calendar/schedule.ts';
+import {
+  CALENDAR_FREQUENCIES,
+  FREQUENCIES,
+  LAST_DAY_OF_MONTH,
+  WEEKS_OF_MONTH,
+} from '../calendar/schedule.ts';
 
 // With the `u` flag the surrogate range matches only unpaired halves, which no database stores.
 // eslint-disable-next-line no-control-regex
@@ -72,7 +77,7 @@ export const tapTimeField = isoInstant.refine(
 );
 
 export const frequencyField = z.enum(
-  FREQUENCIES,
+  CALENDAR_FREQUENCIES,
   'Choose once, daily, weekly or monthly',
 );
 
@@ -81,6 +86,34 @@ export const intervalField = wholeNumberField('The interval', 1, 365);
 export const weekdaysField = z
   .array(wholeNumberField('A weekday', 1, 7), 'Weekdays must be a list')
   .max(7, 'A week has 7 days');
+
+const WEEK_MESSAGE = 'A week of the month is 1 to 4, or -1 for the last';
+
+/** What a request may add to a frequency. */
+export const scheduleFields = {
+  interval: intervalField.optional(),
+  weekdays: weekdaysField.optional(),
+  /** Monthly, with `weekdays`: 1 to 4, or -1 for the last. */
+  weeksOfMonth: z
+    .array(z.literal(WEEKS_OF_MONTH, WEEK_MESSAGE), 'Weeks must be a list')
+    .max(WEEKS_OF_MONTH.length, WEEK_MESSAGE)
+    .optional(),
+  /** Monthly: 31 is the last day. Null takes the due day's. */
+  dayOfMonth: wholeNumberField(
+    'The day of the month',
+    1,
+    LAST_DAY_OF_MONTH,
+  ).nullish(),
+};
+
+/** A `Schedule` in an answer. */
+export const scheduleShape = {
+  frequency: z.enum(FREQUENCIES),
+  interval: z.int(),
+  weekdays: z.array(z.int()),
+  weeksOfMonth: z.array(z.int()),
+  dayOfMonth: z.int().nullable(),
+};
 
 export const pageQuerySchema = z.object({
   /** The `nextCursor` of the page before. */

@@ -1,4 +1,5 @@
 export * from './accounts.ts';
+export * from './activity.ts';
 export * from './bills.ts';
 export * from './chores.ts';
 export * from './fields.ts';

@@ -2,10 +2,10 @@ import { countOf, type AccountEdit, type User } from '@flatmate/core';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { confirm } from '../components/confirm';
 import { forgetFlats } from '../offline/flat-storage';
-import { followSession, openFlat } from './open-flat';
-import { request } from './request';
-import { endSession, sessionState } from './session';
-import { useStore } from './use-store';
+import { followSession, openFlat } from '../session/open-flat';
+import { request } from '../session/request';
+import { endSession, sessionState } from '../session/session';
+import { useStore } from '../offline/use-store';
 import { useWrite, type Write } from './write';
 
 /** Undefined only for the moment in which a signed-out screen is still mounted. */

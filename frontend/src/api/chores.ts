@@ -22,7 +22,7 @@ import {
 } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useSnapshot, useSnapshotDigest } from './flat';
-import { request } from './request';
+import { request } from '../session/request';
 import { useWrite, type Write } from './write';
 
 // Members change with every XP award; leaving XP out keeps rotas from being worked out again.

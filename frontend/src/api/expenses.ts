@@ -18,7 +18,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useSnapshot } from './flat';
-import { request } from './request';
+import { request } from '../session/request';
 import { useWrite, type Write } from './write';
 
 export type Pages<Page> = UseInfiniteQueryResult<InfiniteData<Page>>;

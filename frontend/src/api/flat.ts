@@ -18,8 +18,8 @@ import {
 } from 'react';
 import type { Connection } from '../offline/syncer';
 import { useClock } from './clock';
-import type { OpenFlat } from './open-flat';
-import { useStore } from './use-store';
+import type { OpenFlat } from '../session/open-flat';
+import { useStore } from '../offline/use-store';
 
 /** Provided once there is a snapshot, so that no hook below has a loading state. */
 export const OpenFlatContext = createContext<OpenFlat | null>(null);

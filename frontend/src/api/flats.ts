@@ -1,8 +1,8 @@
 import type { Flat, FlatEdit, JoinInput, NewFlat } from '@flatmate/core';
 import { failedWith, type ApiRequest } from '../offline/transport';
 import { useOpenFlat } from './flat';
-import { refreshUser } from './open-flat';
-import { currentServerUrl, updateUser } from './session';
+import { refreshUser } from '../session/open-flat';
+import { currentServerUrl, updateUser } from '../session/session';
 import { useWrite, type Write } from './write';
 
 function useMoveIn<Input>(

@@ -17,7 +17,7 @@ import {
 import type { ApiRequest } from '../offline/transport';
 import { shareCsv } from '../platform/files';
 import { useFlat, useToday } from './flat';
-import { request } from './request';
+import { request } from '../session/request';
 import { useWrite, type Write } from './write';
 
 export interface Upload {

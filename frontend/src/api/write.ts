@@ -9,10 +9,10 @@ import {
   type Send,
 } from '../offline/transport';
 import { newId } from '../platform/new-id';
-import { messageOf } from './failure';
-import { openFlat } from './open-flat';
-import { request } from './request';
-import { createWriter, Declined } from './writer';
+import { messageOf } from '../offline/failure';
+import { openFlat } from '../session/open-flat';
+import { request } from '../session/request';
+import { createWriter, Declined } from '../offline/writer';
 
 export interface Write<Input, Answer> {
   /** For forms: rejects, so that `useSubmit` can show the error in place. */

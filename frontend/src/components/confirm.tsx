@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Keyboard, ScrollView, StyleSheet } from 'react-native';
-import { useStore } from '../api/use-store';
+import { useStore } from '../offline/use-store';
 import { createStore } from '../offline/store';
 import { SPACE } from '../theme';
 import { Button } from './button';

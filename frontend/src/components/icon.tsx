@@ -1,7 +1,7 @@
 import Glyphs from '@expo/vector-icons/MaterialCommunityIcons';
 import type { ReactNode } from 'react';
 import { Text, View } from 'react-native';
-import { useStore } from '../api/use-store';
+import { useStore } from '../offline/use-store';
 import { createStore } from '../offline/store';
 import { styleFor, useInk, type Colors } from '../theme';
 

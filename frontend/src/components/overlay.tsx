@@ -10,7 +10,7 @@ import { Animated, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
-import { useStore } from '../api/use-store';
+import { useStore } from '../offline/use-store';
 import { createStore } from '../offline/store';
 import { onDismissKey } from '../platform/dismiss-key';
 import { outOfReach } from '../platform/out-of-reach';

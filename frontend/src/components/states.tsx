@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
-import { messageOf } from '../api/failure';
+import { messageOf } from '../offline/failure';
 import { failedWith } from '../offline/transport';
 import { makeStyles, RADIUS, SPACE, useColors } from '../theme';
 import { Button } from './button';

@@ -1,24 +1,29 @@
-import { choresRoutes } from '../screens/chores/routes';
-import { expensesRoutes } from '../screens/expenses/routes';
-import { importRoutes } from '../screens/import/routes';
-import { pollsRoutes } from '../screens/polls/routes';
-import { remindersRoutes } from '../screens/reminders/routes';
-import { settingsRoutes } from '../screens/settings/routes';
-import { TAB_NAMES, Tabs } from './tabs';
+import { billsRoutes } from './routes/bills';
+import { choresRoutes } from './routes/chores';
+import { expensesRoutes } from './routes/expenses';
+import { importRoutes } from './routes/import';
+import { peopleRoutes } from './routes/people';
+import { pollsRoutes } from './routes/polls';
+import { remindersRoutes } from './routes/reminders';
+import { rotaRoutes } from './routes/rota';
+import { settingsRoutes } from './routes/settings';
+import { TAB_NAMES } from './tabs';
 
 export const FLAT_ROUTES = {
   Tabs: {
-    screen: Tabs,
     title: 'Home',
     path: '',
     screens: Object.fromEntries(
       TAB_NAMES.map((name) => [name, name.toLowerCase()]),
     ),
   },
+  ...billsRoutes,
   ...choresRoutes,
   ...expensesRoutes,
   ...importRoutes,
+  ...peopleRoutes,
   ...pollsRoutes,
   ...remindersRoutes,
+  ...rotaRoutes,
   ...settingsRoutes,
 };

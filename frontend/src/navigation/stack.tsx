@@ -16,19 +16,19 @@ import { OverlayHost } from '../components/overlay';
 import { THEMES } from '../theme';
 import { AppBar } from './app-bar';
 import { stateWithTabBeneath } from './state-from-path';
-import type { Route } from './types';
+import type { Route } from './route';
 
 /** A `Route` of any name. */
 interface AnyRoute extends Pick<Route<never>, 'path' | 'parse'> {
-  screen: unknown;
   title: string | ((params: never) => string);
   /** The paths of a navigator inside it. */
   screens?: Record<string, string>;
 }
 
-interface StackProps {
+interface StackProps<Name extends string> {
   /** The first lies under all others, and draws its own app bar if it has one. */
-  routes: Record<string, AnyRoute>;
+  routes: Record<Name, AnyRoute>;
+  screens: Record<NoInfer<Name>, unknown>;
   /** Mounted beside the screens, with access to navigation. */
   children?: ReactNode;
 }
@@ -36,7 +36,7 @@ interface StackProps {
 const Native = createNativeStackNavigator();
 
 function linkingFor(
-  routes: StackProps['routes'],
+  routes: Record<string, AnyRoute>,
 ): LinkingOptions<ParamListBase> {
   return {
     prefixes: [createURL('/')],
@@ -67,7 +67,11 @@ function StackAppBar({
   );
 }
 
-export function Stack({ routes, children }: StackProps): ReactNode {
+export function Stack<Name extends string>({
+  routes,
+  screens,
+  children,
+}: StackProps<Name>): ReactNode {
   const { dark } = useTheme();
   const linking = useMemo(() => linkingFor(routes), [routes]);
   return (
@@ -83,11 +87,11 @@ export function Stack({ routes, children }: StackProps): ReactNode {
         <Native.Navigator
           screenOptions={{ header: (props) => <StackAppBar {...props} /> }}
         >
-          {Object.entries(routes).map(([name, { screen, title }], index) => (
+          {Object.entries<AnyRoute>(routes).map(([name, { title }], index) => (
             <Native.Screen
               key={name}
               name={name}
-              component={screen as ComponentType}
+              component={screens[name as Name] as ComponentType}
               options={({ route }) => ({
                 headerShown: index > 0,
                 title:

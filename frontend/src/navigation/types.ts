@@ -1,13 +1,16 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { ComponentType } from 'react';
-import type { AuthParams } from '../screens/auth/routes';
-import type { ChoresParams } from '../screens/chores/routes';
-import type { ExpensesParams } from '../screens/expenses/routes';
-import type { ImportParams } from '../screens/import/routes';
-import type { PollsParams } from '../screens/polls/routes';
-import type { RemindersParams } from '../screens/reminders/routes';
-import type { SettingsParams } from '../screens/settings/routes';
+import type { AuthParams } from './routes/auth';
+import type { BillsParams } from './routes/bills';
+import type { ChoresParams } from './routes/chores';
+import type { ExpensesParams } from './routes/expenses';
+import type { ImportParams } from './routes/import';
+import type { PeopleParams } from './routes/people';
+import type { PollsParams } from './routes/polls';
+import type { RemindersParams } from './routes/reminders';
+import type { RotaParams } from './routes/rota';
+import type { SettingsParams } from './routes/settings';
+import type { SetupParams } from './routes/setup';
 
 export type TabName =
   'Home' | 'Chores' | 'Expenses' | 'Shopping' | 'Polls' | 'Profile';
@@ -16,29 +19,19 @@ export type TabParams = Record<TabName, undefined>;
 export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
 } & AuthParams &
+  BillsParams &
   ChoresParams &
   ExpensesParams &
   ImportParams &
+  PeopleParams &
   PollsParams &
   RemindersParams &
-  SettingsParams;
+  RotaParams &
+  SettingsParams &
+  SetupParams;
 
 export type ScreenProps<Name extends keyof StackParams> =
   NativeStackScreenProps<StackParams, Name>;
-
-export interface Route<Name extends keyof StackParams> {
-  screen: ComponentType<ScreenProps<Name>>;
-  title: string | ((params: StackParams[Name]) => string);
-  /** Under /app/, such as `chores/:choreId`. Other params go in the query and come back as text. */
-  path: string;
-  /** Turns a param back from the URL's text: `{ amountMinor: Number }`. */
-  parse?: Record<string, (text: string) => unknown>;
-}
-
-/** A feature's stack screens, by name. */
-export type Routes<Params> = {
-  [Name in keyof Params & keyof StackParams]: Route<Name>;
-};
 
 declare global {
   // eslint-disable-next-line @typescript-eslint/no-namespace

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { expect, test } from 'vitest';
-import { createSend } from '../api/http';
+import { createSend } from './http';
 import { isRefusal } from './transport';
 
 async function failureFrom(respond) {

@@ -1,5 +1,5 @@
-import { request } from '../api/request';
-import { currentSession, updateUser } from '../api/session';
+import { request } from '../session/request';
+import { currentSession, updateUser } from '../session/session';
 import { createStore, type Store } from '../offline/store';
 import { changePreferences } from './preferences';
 import { pushChannel } from './push-channel';

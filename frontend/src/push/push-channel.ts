@@ -11,7 +11,7 @@ import {
   setNotificationHandler,
 } from 'expo-notifications';
 import { Platform } from 'react-native';
-import { onLivePush } from '../api/live-channel';
+import { onLivePush } from '../session/live-channel';
 import { localToken } from './local-token';
 import type { PushChannel } from './types';
 

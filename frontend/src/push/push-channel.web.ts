@@ -1,4 +1,4 @@
-import { onLivePush } from '../api/live-channel';
+import { onLivePush } from '../session/live-channel';
 import { showToast } from '../components/toast';
 import { newId } from '../platform/new-id';
 import { announce } from './announce';

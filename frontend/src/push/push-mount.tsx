@@ -7,7 +7,7 @@ import {
   useSection,
   useToday,
 } from '../api/flat';
-import { useStore } from '../api/use-store';
+import { useStore } from '../offline/use-store';
 import { askPermission, checkPermission, isAllowed } from './permission';
 import { loadPreferences, preferences } from './preferences';
 import { reschedule } from './start';

@@ -2,14 +2,14 @@ import { reminderTimingFrom } from '@flatmate/core';
 import { waitFor } from '@testing-library/react-native';
 import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
-import { beginSession, endSession, updateUser } from '../api/session';
+import { beginSession, endSession, updateUser } from '../session/session';
 import { ApiError } from '../offline/transport';
 import { phone } from '../testing/phone-notifications';
 import { startNotifications } from './start';
 
 const mockSend = jest.fn();
-jest.mock('../api/http', () => ({ createSend: () => mockSend }));
-jest.mock('../api/live-channel', () => ({
+jest.mock('../offline/http', () => ({ createSend: () => mockSend }));
+jest.mock('../session/live-channel', () => ({
   onLivePush: jest.fn(),
   openLiveChannel: () => () => {},
 }));

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { openFlat, syncInBackground } from '../api/open-flat';
-import { currentSession, sessionState } from '../api/session';
+import { openFlat, syncInBackground } from '../session/open-flat';
+import { currentSession, sessionState } from '../session/session';
 import { announce } from './announce';
 import { refreshInBackground } from './background-refresh';
 import { Notifier } from './notifier';

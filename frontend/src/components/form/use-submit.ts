@@ -8,8 +8,8 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import type { z } from 'zod';
-import { fieldOf, messageOf } from '../../api/failure';
-import { Declined } from '../../api/writer';
+import { fieldOf, messageOf } from '../../offline/failure';
+import { Declined } from '../../offline/writer';
 import { failedWith, wentUnanswered } from '../../offline/transport';
 
 export function useZodForm<Values extends FieldValues, Output>(

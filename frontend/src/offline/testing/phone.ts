@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { createSend } from '../../api/http';
+import { createSend } from '../http';
 import { ACTION_KINDS } from '../actions';
 import { FlatClient } from '../flat-client';
 import { forgetFlats } from '../flat-storage';

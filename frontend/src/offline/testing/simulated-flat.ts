@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { PASSWORD } from '@flatmate/backend/testing';
 import { addDays, dayAt } from '@flatmate/core';
-import { createWriter } from '../../api/writer';
+import { createWriter } from '../writer';
 import { isRefusal } from '../transport';
 import { Phone, type Fate } from './phone';
 

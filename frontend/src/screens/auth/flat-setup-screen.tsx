@@ -8,8 +8,8 @@ import { getCalendars, getLocales } from 'expo-localization';
 import { useEffect, useState, type ReactNode } from 'react';
 import { signOut, useUser } from '../../api/account';
 import { useCreateFlat, useJoinFlat } from '../../api/flats';
-import { refreshUser } from '../../api/open-flat';
-import { useStore } from '../../api/use-store';
+import { refreshUser } from '../../session/open-flat';
+import { useStore } from '../../offline/use-store';
 import {
   OverflowMenu,
   SegmentedSwitch,

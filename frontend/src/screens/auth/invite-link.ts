@@ -1,8 +1,8 @@
 import { addEventListener, getInitialURL } from 'expo-linking';
 import { useEffect } from 'react';
 import { Platform } from 'react-native';
-import { startFromCache } from '../../api/open-flat';
-import { currentSession } from '../../api/session';
+import { startFromCache } from '../../session/open-flat';
+import { currentSession } from '../../session/session';
 import { showToast } from '../../components';
 import { createStore, type Store } from '../../offline/store';
 

@@ -4,8 +4,8 @@ import {
   askForResetCode,
   resetPassword,
   serverAddressField,
-} from '../../api/auth';
-import { currentServerUrl } from '../../api/session';
+} from '../../session/auth';
+import { currentServerUrl } from '../../session/session';
 import {
   Button,
   Screen,

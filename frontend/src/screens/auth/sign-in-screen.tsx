@@ -1,9 +1,9 @@
 import { LIMITS, signInSchema, signUpSchema } from '@flatmate/core';
 import { useState, type ReactNode } from 'react';
 import { z } from 'zod';
-import { serverAddressField, signIn, signUp } from '../../api/auth';
-import { currentServerUrl, sessionState } from '../../api/session';
-import { useStore } from '../../api/use-store';
+import { serverAddressField, signIn, signUp } from '../../session/auth';
+import { currentServerUrl, sessionState } from '../../session/session';
+import { useStore } from '../../offline/use-store';
 import {
   Button,
   Column,

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { messageOf } from '../../api/failure';
+import { messageOf } from '../../offline/failure';
 import { useFlat, useIsAdmin, useNameOf } from '../../api/flat';
 import { useExport } from '../../api/imports';
 import {

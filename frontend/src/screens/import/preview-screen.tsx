@@ -4,7 +4,7 @@ import {
   type ImportPreview,
 } from '@flatmate/core';
 import { useEffect, useState, type ReactNode } from 'react';
-import { fieldOf, messageOf } from '../../api/failure';
+import { fieldOf, messageOf } from '../../offline/failure';
 import {
   peopleOption,
   runningImportOf,
@@ -13,7 +13,7 @@ import {
   useImports,
   type Upload,
 } from '../../api/imports';
-import { useStore } from '../../api/use-store';
+import { useStore } from '../../offline/use-store';
 import {
   Button,
   Column,

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useStore } from '../../api/use-store';
+import { useStore } from '../../offline/use-store';
 import { Button, Card, Panel, SwitchRow } from '../../components';
 import { askPermission, isAllowed } from '../../push/permission';
 import { changePreferences, preferences } from '../../push/preferences';

@@ -8,7 +8,7 @@ import { useState, type ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useNameOf, useSection } from '../../../api/flat';
 import { Button, NumberField, Select } from '../../../components';
-import { WeekdayPicker } from '../../weekday-picker';
+import { WeekdayPicker } from '../../schedule/weekday-picker';
 import { INTERVAL_LABELS } from '../../wording';
 import { summariseRotation } from '../wording';
 import { setValues, type ChoreForm } from './chore-form';

@@ -31,7 +31,7 @@ import {
 import { useAppNavigation } from '../../../navigation/hooks';
 import type { ScreenProps } from '../../../navigation/types';
 import { DeadEnd } from '../../dead-end';
-import { WeekdayPicker } from '../../weekday-picker';
+import { WeekdayPicker } from '../../schedule/weekday-picker';
 import { INTERVAL_LABELS } from '../../wording';
 import { costDraftOf, costFormSchema } from '../form/cost-form';
 import { CostFormScreen } from '../form/cost-form-screen';

@@ -7,7 +7,7 @@ import {
 import { useRef } from 'react';
 import { useRecordPayment } from '../../../api/expenses';
 import { useSection } from '../../../api/flat';
-import { Declined } from '../../../api/writer';
+import { Declined } from '../../../offline/writer';
 import { confirm } from '../../../components';
 import { useWording } from '../wording';
 

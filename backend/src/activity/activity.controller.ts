@@ -1,0 +1,25 @@
+import {
+  activityPageSchema,
+  activityQuerySchema,
+  type ActivityPage,
+  type ActivityQuery,
+} from '@flatmate/core';
+import { Controller, Get, Query } from '@nestjs/common';
+import { Answers, CurrentCaller, IdParam } from '../http/decorators.ts';
+import type { Caller } from '../write/caller.ts';
+import { ActivityService } from './activity.service.ts';
+
+@Controller('flats/:id/activity')
+export class ActivityController {
+  constructor(private readonly activity: ActivityService) {}
+
+  @Get()
+  @Answers('Who did what and when, newest first', activityPageSchema)
+  page(
+    @CurrentCaller() caller: Caller,
+    @IdParam() flatId: string,
+    @Query({ schema: activityQuerySchema }) query: ActivityQuery,
+  ): Promise<ActivityPage> {
+    return this.activity.page(caller, flatId, query);
+  }
+}

@@ -1,0 +1,36 @@
+import type { ActivityPage, ActivityQuery } from '@flatmate/core';
+import { Injectable } from '@nestjs/common';
+import { z } from 'zod';
+import { Database } from '../db/database.ts';
+import { listActivity } from '../db/queries/activity.ts';
+import { numberPart, readCursor, writeCursor } from '../http/cursor.ts';
+import type { Caller } from '../write/caller.ts';
+import { flatIdOf } from '../write/refusals.ts';
+
+const PAGE_SIZE = 50;
+const positionCursor = z
+  .tuple([numberPart])
+  .transform(([position]) => position);
+
+@Injectable()
+export class ActivityService {
+  constructor(private readonly database: Database) {}
+
+  async page(
+    caller: Caller,
+    flatId: string,
+    { cursor, choreId }: ActivityQuery,
+  ): Promise<ActivityPage> {
+    const entries = await listActivity(this.database.db, {
+      flatId: flatIdOf(caller, flatId),
+      choreId,
+      before: readCursor(cursor, positionCursor),
+      limit: PAGE_SIZE + 1,
+    });
+    const last = entries.length > PAGE_SIZE && entries[PAGE_SIZE - 1];
+    return {
+      entries: entries.slice(0, PAGE_SIZE),
+      nextCursor: last ? writeCursor(last.position) : null,
+    };
+  }
+}

@@ -1,0 +1,81 @@
+import type { ActivityEntry, ActivityEvent } from '@flatmate/core';
+import { and, desc, eq, lt, or, sql } from 'drizzle-orm';
+import type { Db } from '../database.ts';
+import { prepared, rowParams } from '../prepared.ts';
+import { activity } from '../schema/activity.ts';
+
+const insert = prepared((db) =>
+  db.insert(activity).values(rowParams(activity, 'position')),
+);
+
+export async function addActivity(
+  db: Db,
+  row: {
+    flatId: string;
+    at: string;
+    actorId: string | null;
+    event: ActivityEvent;
+  },
+): Promise<void> {
+  await insert(db, {
+    ...row,
+    choreId: 'choreId' in row.event ? row.event.choreId : null,
+  });
+}
+
+/** Newest first. */
+export async function listActivity(
+  db: Db,
+  {
+    flatId,
+    choreId,
+    before,
+    limit,
+  }: { flatId: string; choreId?: string; before: number | null; limit: number },
+): Promise<ActivityEntry[]> {
+  const { position, at, actorId, event } = activity;
+  const rows = await db
+    .select({ position, at, actorId, event })
+    .from(activity)
+    .where(
+      and(
+        eq(activity.flatId, flatId),
+        choreId === undefined ? undefined : eq(activity.choreId, choreId),
+        before === null ? undefined : lt(position, before),
+      ),
+    )
+    .orderBy(desc(position))
+    .limit(limit);
+  return rows.map(({ event, ...row }) => ({ ...event, ...row }));
+}
+
+/** An id is a UUID wherever an event holds it, so replacing the text finds them all. */
+export async function replacePersonInActivity(
+  db: Db,
+  {
+    flatId,
+    fromId,
+    intoId,
+  }: { flatId: string; fromId: string; intoId: string },
+): Promise<void> {
+  const { actorId, event } = activity;
+  await db
+    .update(activity)
+    .set({
+      actorId: sql`replace(${actorId}::text, ${fromId}, ${intoId})::uuid`,
+      event: sql`replace(${event}::text, ${fromId}, ${intoId})::json`,
+    })
+    .where(
+      and(
+        eq(activity.flatId, flatId),
+        or(eq(actorId, fromId), sql`strpos(${event}::text, ${fromId}) > 0`),
+      ),
+    );
+}
+
+export async function deleteActivityBefore(
+  db: Db,
+  { at }: { at: string },
+): Promise<void> {
+  await db.delete(activity).where(lt(activity.at, at));
+}

@@ -1,0 +1,53 @@
+import { weeklyChore } from '../samples.ts';
+import { chore, made, on, withBody, type Route } from './sample.ts';
+
+export const CHORES_ROUTES: Record<string, Route> = {
+  'POST /chores': [
+    'member',
+    async (scene) => ({
+      body: {
+        title: 'Bins',
+        frequency: 'weekly',
+        dueDay: '2027-01-04',
+        sameRotationAs: (await chore()(scene)).id,
+      },
+    }),
+  ],
+  'GET /chores/history': ['member'],
+  'GET /chores/{id}': ['member', on(chore())],
+  'GET /chores/{id}/history': ['member', on(chore('complete'))],
+  'PATCH /chores/{id}': [
+    'member',
+    on(
+      chore(),
+      withBody(({ members }) => ({
+        rotation: [members[1].id, members[0].id],
+        assigneeId: members[1].id,
+      })),
+    ),
+  ],
+  'DELETE /chores/{id}': ['member', on(chore())],
+  'POST /chores/{id}/complete': ['member', on(chore())],
+  'POST /chores/{id}/skip': ['member', on(chore())],
+  'POST /chores/{id}/undo': ['admin', on(chore('complete'))],
+  'POST /chores/{id}/swap': [
+    'member',
+    on(
+      chore(),
+      withBody(({ members }) => ({ userId: members[2].id })),
+    ),
+  ],
+  'POST /chores/{id}/take': [
+    'member',
+    on(made('/chores', () => weeklyChore([]))),
+  ],
+  'POST /chores/add-to-rotations': [
+    'member',
+    async (scene) => ({
+      body: {
+        userId: scene.members[1].id,
+        choreIds: [(await chore()(scene)).id],
+      },
+    }),
+  ],
+};

@@ -1,0 +1,9 @@
+import type { Sentences } from './sentences.ts';
+
+export interface MoneyEvents {
+  expenseDeleted: { description: string };
+}
+
+export const MONEY_SENTENCES: Sentences<MoneyEvents> = {
+  expenseDeleted: ({ description }) => ({ text: `deleted “${description}”` }),
+};

@@ -1,6 +1,0 @@
-import { useSyncExternalStore } from 'react';
-import type { Store } from '../offline/store';
-
-export function useStore<Value>(store: Store<Value>): Value {
-  return useSyncExternalStore(store.subscribe, store.get);
-}

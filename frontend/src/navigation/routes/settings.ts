@@ -1,0 +1,7 @@
+import type { Routes } from '../route';
+
+export type SettingsParams = { Settings: undefined };
+
+export const settingsRoutes: Routes<SettingsParams> = {
+  Settings: { title: 'Settings', path: 'settings' },
+};

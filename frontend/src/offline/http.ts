@@ -1,0 +1,62 @@
+import { errorAnswerSchema } from '@flatmate/core';
+import axios, { isAxiosError, type AxiosResponse } from 'axios';
+import { ApiError, type ApiRequest, type Send } from './transport';
+
+const TIMEOUT_MS = 15_000;
+
+function unreachable(): ApiError {
+  return new ApiError('unreachable', {
+    message: 'Can’t reach the server. Check your connection.',
+  });
+}
+
+function toApiError(error: unknown): ApiError {
+  if (!isAxiosError(error)) throw error;
+  if (error.code === 'ETIMEDOUT') {
+    return new ApiError('timeout', {
+      message: 'The server took too long to answer.',
+    });
+  }
+  if (error.response === undefined) return unreachable();
+  const { status, data } = error.response;
+  const answer = errorAnswerSchema.safeParse(data);
+  if (answer.success) return new ApiError(status, answer.data);
+  // A proxy's own 404 page must not read as the server's verdict on a change or a membership.
+  return status === 413
+    ? new ApiError(status, { message: 'That is too large to send.' })
+    : unreachable();
+}
+
+/** Public Wi-Fi answers every request with its sign-in page. */
+function isWebPage({ headers }: AxiosResponse): boolean {
+  return String(headers['content-type']).startsWith('text/html');
+}
+
+export function createSend(serverUrl: string, token?: string): Send {
+  const client = axios.create({
+    baseURL: serverUrl,
+    headers: token === undefined ? {} : { Authorization: `Bearer ${token}` },
+    transitional: { clarifyTimeoutError: true },
+  });
+  return async <Answer>(request: ApiRequest): Promise<Answer> => {
+    const response = await client
+      .request<Answer>({
+        method: request.method,
+        url: request.path,
+        params: request.query,
+        data: request.body,
+        timeout: request.timeoutMs ?? TIMEOUT_MS,
+        headers: {
+          'Idempotency-Key': request.idempotencyKey,
+          'Content-Type':
+            request.contentType ??
+            (request.body === undefined ? false : 'application/json'),
+        },
+      })
+      .catch((error: unknown) => {
+        throw toApiError(error);
+      });
+    if (isWebPage(response)) throw unreachable();
+    return response.data;
+  };
+}

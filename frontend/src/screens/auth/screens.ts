@@ -1,0 +1,2 @@
+export { SignInScreen as SignIn } from './sign-in-screen';
+export { ResetScreen as Reset } from './reset-screen';

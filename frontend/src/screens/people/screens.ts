@@ -1,0 +1,1 @@
+export { JoinRotationsScreen as JoinRotations } from '../chores/join-rotations-screen';

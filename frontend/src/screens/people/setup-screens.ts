@@ -1,0 +1,1 @@
+export { FlatSetupScreen as FlatSetup } from '../auth/flat-setup-screen';

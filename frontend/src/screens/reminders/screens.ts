@@ -1,0 +1,2 @@
+export { RemindersScreen as Reminders } from './reminders-screen';
+export { ReminderEditorScreen as ReminderEditor } from './reminder-editor-screen';

@@ -1,0 +1,69 @@
+import type {
+  ResetInput,
+  Session,
+  SignInInput,
+  SignUpInput,
+} from '@flatmate/core';
+import { z } from 'zod';
+import { createSend } from '../offline/http';
+import { beginSession } from './session';
+
+// Addresses in a home network rarely have a certificate; any other name should.
+const HOME_HOST =
+  /^(localhost|\d+(\.\d+){3}|[^./:]+|[^/:]+\.(local|lan|home\.arpa))([:/]|$)/i;
+
+/** Takes an address as people type it, or a pasted link into the app, and gives the API's root. */
+export const serverAddressField = z
+  .string()
+  .trim()
+  .min(1, 'Enter your flat’s server address')
+  .overwrite((text) =>
+    text.includes('://')
+      ? text
+      : `${HOME_HOST.test(text) ? 'http' : 'https'}://${text}`,
+  )
+  .overwrite((url) =>
+    url
+      .replace(/^[^/]*\/\/[^/]*/, (origin) => origin.toLowerCase())
+      .replace(/([^/])\/app(\/.*)?$/, '$1')
+      .replace(/\/+$/, ''),
+  )
+  .regex(
+    /^https?:\/\/[^\s/?#@|]+(\/[^\s?#|]*)?$/,
+    'Enter an address like flat.example.org',
+  );
+
+type AtServer<Input> = Input & { serverUrl: string };
+
+async function startSession(
+  path: string,
+  { serverUrl, ...body }: AtServer<object>,
+): Promise<void> {
+  await beginSession(
+    serverUrl,
+    await createSend(serverUrl)<Session>({ method: 'POST', path, body }),
+  );
+}
+
+export function signIn(input: AtServer<SignInInput>): Promise<void> {
+  return startSession('/auth/login', input);
+}
+
+export function signUp(input: AtServer<SignUpInput>): Promise<void> {
+  return startSession('/auth/signup', input);
+}
+
+export async function askForResetCode({
+  serverUrl,
+  email,
+}: AtServer<ResetInput>): Promise<void> {
+  await createSend(serverUrl)({
+    method: 'POST',
+    path: '/auth/reset',
+    body: { email },
+  });
+}
+
+export function resetPassword(input: AtServer<ResetInput>): Promise<void> {
+  return startSession('/auth/reset', input);
+}
