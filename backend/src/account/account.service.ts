@@ -2,7 +2,6 @@ import { netOf, type AccountEdit, type User } from '@flatmate/core';
 import { Injectable } from '@nestjs/common';
 import { describeUser } from '../auth/user-answer.ts';
 import { Database, type Db } from '../db/database.ts';
-import { eraseFlatIfAbandoned } from '../db/queries/flats.ts';
 import { listMembershipsOf } from '../db/queries/memberships.ts';
 import { endSessionsOf } from '../db/queries/sessions.ts';
 import { eraseAccount, lockAccount, updateUser } from '../db/queries/users.ts';
@@ -54,6 +53,7 @@ export class AccountService {
       if (edit.displayName !== undefined) {
         for (const change of await openFlatsOf(write, user.id)) {
           change.touch('members');
+          change.record({ kind: 'nameChanged' });
         }
       }
       await updateUser(write.db, { userId: user.id, ...edit });
@@ -85,7 +85,8 @@ export class AccountService {
           }
           change.touch('members');
           await this.hooks.fire('accountDeleted', change, { userId });
-          await eraseFlatIfAbandoned(write.db, { flatId: change.flat.id });
+          change.record({ kind: 'accountDeleted' });
+          await change.eraseIfAbandoned();
         }
       },
     );

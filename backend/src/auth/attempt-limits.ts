@@ -11,6 +11,8 @@ const ATTEMPT_LIMITS = {
   'sign-ups from this address': { most: 100, minutes: 60 },
   'reset mails from this address': { most: 100, minutes: 60 },
   'reset mails to this account': { most: 5, minutes: 60 },
+  'confirmation mails': { most: 5, minutes: 60 },
+  'wrong confirmation codes': { most: 10, minutes: 15 },
 };
 
 export interface Attempts {

@@ -1,5 +1,5 @@
 import {
-  changedFields,
+  editedFields,
   costFrom,
   editExpense,
   mayChangeCost,
@@ -103,7 +103,7 @@ export class ExpensesService {
         throw new RuleError('conflict', 'This expense was deleted');
       }
       const version = editExpense(before, edit, booksOf(change));
-      if (changedFields(before, version).length === 0) return before;
+      if (editedFields(before, version).length === 0) return before;
 
       const editedAt = change.now.toISOString();
       const after = { ...before, ...version, editedAt };

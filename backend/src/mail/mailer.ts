@@ -11,6 +11,7 @@ interface Mail {
   to: string;
   subject: string;
   text: string;
+  headers?: Record<string, string>;
 }
 
 @Injectable()

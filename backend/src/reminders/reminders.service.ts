@@ -82,6 +82,7 @@ export class RemindersService {
     hooks: FlatHooks,
     timedWork: TimedWork,
   ) {
+    sections.provide('notices', () => []);
     sections.provide('reminders', ({ db, flat, now }) =>
       listReminders(db, {
         flatId: flat.id,

@@ -10,6 +10,7 @@ import {
 } from '@flatmate/core';
 import type { Db } from '../db/database.ts';
 import {
+  eraseFlatIfAbandoned,
   stampFlat,
   updateFlat,
   type FlatDetails,
@@ -19,6 +20,7 @@ import {
   updateMembership,
   type Resident,
 } from '../db/queries/memberships.ts';
+import { storeNotices } from '../db/queries/notices.ts';
 import type { FlatRow } from '../db/schema/flats.ts';
 import type { Announcement } from '../live/announcement.ts';
 import { ActivityRecord } from './activity-record.ts';
@@ -30,10 +32,14 @@ export class FlatChange {
   /** In join order, leavers included. */
   readonly members: Resident[];
   readonly now: Date;
+  /** Null for timed work. */
+  readonly actorId: string | null;
   readonly #touched = new Set<SectionName>();
   readonly #announcements: Announcement[] = [];
+  readonly #pushes: { userIds: string[]; message: PushMessage }[] = [];
   readonly #activity: ActivityRecord;
   #ledgerChanged = false;
+  #isErased = false;
 
   constructor({
     db,
@@ -41,14 +47,13 @@ export class FlatChange {
     members,
     now,
     actorId,
-  }: Pick<FlatChange, 'db' | 'flat' | 'members' | 'now'> & {
-    actorId: string | null;
-  }) {
+  }: Pick<FlatChange, 'db' | 'flat' | 'members' | 'now' | 'actorId'>) {
     this.#activity = new ActivityRecord(actorId);
     this.db = db;
     this.flat = flat;
     this.members = members;
     this.now = now;
+    this.actorId = actorId;
   }
 
   get today(): Day {
@@ -126,6 +131,8 @@ export class FlatChange {
 
   /** Delivered once the write has committed. */
   push(userIds: string[], message: PushMessage): void {
+    this.#pushes.push({ userIds, message });
+    this.touch('notices');
     this.announce({ type: 'push', userIds, message });
   }
 
@@ -133,9 +140,23 @@ export class FlatChange {
     this.#announcements.push(announcement);
   }
 
+  async eraseIfAbandoned(): Promise<void> {
+    this.#isErased = await eraseFlatIfAbandoned(this.db, {
+      flatId: this.flat.id,
+    });
+  }
+
   /** Raises the revision, and returns what to announce after the commit. */
   async finish(): Promise<Announcement[]> {
+    if (this.#isErased) return this.#announcements;
     const { db, flat, now } = this;
+    for (const push of this.#pushes) {
+      await storeNotices(db, {
+        ...push,
+        flatId: flat.id,
+        sentAt: now.toISOString(),
+      });
+    }
     await this.#activity.store(db, {
       flatId: flat.id,
       now,

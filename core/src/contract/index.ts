@@ -10,5 +10,6 @@ export * from './limits.ts';
 export * from './live.ts';
 export * from './polls.ts';
 export * from './reminders.ts';
+export * from './section-names.ts';
 export * from './shopping.ts';
 export * from './sync.ts';

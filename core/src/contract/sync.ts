@@ -3,8 +3,10 @@ import { recurringBillSchema } from './bills.ts';
 import { choreSchema } from './chores.ts';
 import { flatSchema, memberSchema } from './flats.ts';
 import { ledgerSchema } from './ledger.ts';
+import { noticeSchema } from './notices.ts';
 import { pollSchema } from './polls.ts';
 import { reminderSchema } from './reminders.ts';
+import type { SectionName } from './section-names.ts';
 import { shoppingItemSchema } from './shopping.ts';
 
 const sectionsSchema = z.object({
@@ -16,10 +18,9 @@ const sectionsSchema = z.object({
   shopping: z.array(shoppingItemSchema),
   polls: z.array(pollSchema),
   reminders: z.array(reminderSchema),
-});
+  notices: z.array(noticeSchema),
+} satisfies Record<SectionName, z.ZodType>);
 export type Sections = z.infer<typeof sectionsSchema>;
-export type SectionName = keyof Sections;
-export const SECTION_NAMES: SectionName[] = sectionsSchema.keyof().options;
 
 export const syncQuerySchema = z.object({
   since: z

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import type { Expense } from '../contract/ledger.ts';
 import {
-  changedFields,
+  editedFields,
   costFrom,
   editExpense,
   lastSplitFor,
@@ -71,7 +71,7 @@ describe('an edit', () => {
       { userId: 'A', shareMinor: 52 },
       { userId: 'B', shareMinor: 51 },
     ]);
-    expect(changedFields(before, after)).toEqual(['amountMinor', 'shares']);
+    expect(editedFields(before, after)).toEqual(['amountMinor', 'shares']);
   });
 
   it('concerns a leaver only when their net moves', () => {

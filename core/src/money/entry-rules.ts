@@ -149,7 +149,7 @@ export function editExpense(
   };
 }
 
-export function changedFields(
+export function editedFields(
   before: ExpenseVersion,
   after: ExpenseVersion,
 ): (keyof ExpenseVersion)[] {

@@ -114,7 +114,7 @@ export async function stampFlat(
 export async function eraseFlatIfAbandoned(
   db: Db,
   { flatId }: { flatId: string },
-): Promise<void> {
+): Promise<boolean> {
   const members = await db
     .select({
       id: users.id,
@@ -124,7 +124,7 @@ export async function eraseFlatIfAbandoned(
     .from(memberships)
     .innerJoin(users, eq(users.id, memberships.userId))
     .where(eq(memberships.flatId, flatId));
-  if (members.some(({ hasAccount }) => hasAccount)) return;
+  if (members.some(({ hasAccount }) => hasAccount)) return false;
   await db.delete(flats).where(eq(flats.id, flatId));
   await db.delete(users).where(
     and(
@@ -135,4 +135,5 @@ export async function eraseFlatIfAbandoned(
       ),
     ),
   );
+  return true;
 }

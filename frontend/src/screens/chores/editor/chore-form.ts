@@ -49,7 +49,8 @@ export function startingValues(
   return {
     title: chore?.title ?? '',
     xpValue: chore?.xpValue ?? DEFAULT_CHORE_XP,
-    frequency: chore?.frequency ?? 'weekly',
+    frequency:
+      chore && chore.frequency !== 'needed' ? chore.frequency : 'weekly',
     interval: chore?.interval ?? 1,
     weekdays: chore?.weekdays ?? [],
     dueDay: chore?.dueDay ?? today,

@@ -61,7 +61,7 @@ function RotationFields({ form, chore }: MoreFieldsProps): ReactNode {
     const { frequency, interval, weekdays, dueDay } = model;
     const { rotation: order, assigneeId } = rotationLike(model);
     setValues(form, {
-      frequency,
+      frequency: frequency === 'needed' ? 'once' : frequency,
       interval,
       weekdays,
       dueDay,

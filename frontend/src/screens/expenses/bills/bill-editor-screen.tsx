@@ -80,7 +80,10 @@ function BillForm({ bill }: { bill?: RecurringBill }): ReactNode {
   const people = useActiveMembers();
   const form = useZodForm(costFormSchema(format, SCHEDULE_FIELDS), {
     ...costDraftOf({ like: bill, people, myId: useMyId(), format }),
-    frequency: bill && bill.frequency !== 'once' ? bill.frequency : 'monthly',
+    frequency:
+      bill?.frequency === 'daily' || bill?.frequency === 'weekly'
+        ? bill.frequency
+        : 'monthly',
     interval: bill?.interval ?? 1,
     weekdays: bill?.weekdays ?? [],
     dueDay: bill?.dueDay ?? addMonths(today, 1, 1),

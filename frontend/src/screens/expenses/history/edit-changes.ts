@@ -1,5 +1,5 @@
 import {
-  changedFields,
+  editedFields,
   countOf,
   formatDay,
   type Day,
@@ -52,5 +52,5 @@ export function changesIn(
     ),
     shares: [...sharers].map(shareChange).filter(({ from, to }) => from !== to),
   };
-  return changedFields(before, after).flatMap((field) => changes[field]);
+  return editedFields(before, after).flatMap((field) => changes[field]);
 }
