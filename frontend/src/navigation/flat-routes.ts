@@ -1,3 +1,4 @@
+import { activityRoutes } from './routes/activity';
 import { billsRoutes } from './routes/bills';
 import { choresRoutes } from './routes/chores';
 import { expensesRoutes } from './routes/expenses';
@@ -17,6 +18,7 @@ export const FLAT_ROUTES = {
       TAB_NAMES.map((name) => [name, name.toLowerCase()]),
     ),
   },
+  ...activityRoutes,
   ...billsRoutes,
   ...choresRoutes,
   ...expensesRoutes,

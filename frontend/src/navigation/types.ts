@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ActivityParams } from './routes/activity';
 import type { AuthParams } from './routes/auth';
 import type { BillsParams } from './routes/bills';
 import type { ChoresParams } from './routes/chores';
@@ -18,7 +19,8 @@ export type TabParams = Record<TabName, undefined>;
 
 export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
-} & AuthParams &
+} & ActivityParams &
+  AuthParams &
   BillsParams &
   ChoresParams &
   ExpensesParams &

@@ -1,3 +1,4 @@
+export * from './activity/screens';
 export * from './expenses/bills/screens';
 export * from './chores/screens';
 export * from './expenses/screens';

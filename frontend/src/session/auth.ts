@@ -10,7 +10,7 @@ import { beginSession } from './session';
 
 // Addresses in a home network rarely have a certificate; any other name should.
 const HOME_HOST =
-  /^(localhost|\d+(\.\d+){3}|[^./:]+|[^/:]+\.(local|lan|home\.arpa))([:/]|$)/i;
+  /^(localhost|\d+(\.\d+){3}|[^./:]+|[^/:]+\.(local|lan|home|internal|home\.arpa)|([^/:]+\.)?fritz\.box)([:/]|$)/i;
 
 /** Takes an address as people type it, or a pasted link into the app, and gives the API's root. */
 export const serverAddressField = z

@@ -1,0 +1,1 @@
+export { ActivityScreen as Activity } from './activity-screen';
