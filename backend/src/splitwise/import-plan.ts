@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import {
   LIMITS,
   LISTED_PROBLEMS,
@@ -14,6 +15,7 @@ import {
   readMatches,
   readSplitwiseFile,
   suggestMatches,
+  type MatchedName,
   type Row,
 } from '@flatmate/core/splitwise';
 import type { Db } from '../db/database.ts';
@@ -29,13 +31,19 @@ export interface ImportPlan {
   isInvolved: boolean[];
 }
 
-async function knownRowsOf(
+async function siftRows(
   db: Db,
   { flat, members, imports }: Outset,
-  dates: ImportPreview['dates'],
-): Promise<KnownRows> {
-  const known = new KnownRows();
-  if (!dates) return known;
+  file: { rows: Row[]; people: MatchedName[] },
+): Promise<ReturnType<KnownRows['sift']>> {
+  const dates = datesOf(file.rows);
+  if (!dates || flat.ledger.entryCount === 0) {
+    return { newRows: file.rows, lookalikeRows: 0 };
+  }
+  const known = new KnownRows(file.people, (key) =>
+    createHash('sha256').update(key).digest().toString('latin1', 0, 16),
+  );
+  await forEachPaced(file.rows, letOthersIn, (row) => known.lookFor(row));
   for (const { id, people } of imports) {
     for await (const rows of importedRowsOf(db, { importId: id, ...dates })) {
       known.addImported(rows, people);
@@ -50,7 +58,7 @@ async function knownRowsOf(
     );
     await letOthersIn();
   }
-  return known;
+  return known.sift();
 }
 
 /** Reads the file and holds it against what the flat has. Stores nothing. */
@@ -80,13 +88,10 @@ export async function planImport(
     userId: userIds[column] ?? null,
   }));
 
-  const dates = datesOf(file.rows);
-  const known = await knownRowsOf(db, outset, dates);
-  const { newRows, lookalikeRows } = await known.sift(
-    file.rows,
+  const { newRows, lookalikeRows } = await siftRows(db, outset, {
+    rows: file.rows,
     people,
-    letOthersIn,
-  );
+  });
   let added = people.map(() => 0);
   const isInvolved = people.map(() => false);
   await forEachPaced(newRows, letOthersIn, (row) => {
@@ -122,7 +127,7 @@ export async function planImport(
       leftOut: file.problems.filter(({ kind }) => kind !== 'totals').length,
     },
     lookalikeRows,
-    dates,
+    dates: datesOf(file.rows),
   };
   return { preview, newRows, isInvolved };
 }

@@ -45,7 +45,6 @@ interface Upload<Options> {
 }
 
 const ACTION = 'import a file';
-const LARGE_FILE_BYTES = 1_000_000;
 
 /** What the plan took for granted, checked under the flat's lock. */
 function requireUnchanged({ flat, members }: FlatChange, outset: Outset): void {
@@ -117,8 +116,8 @@ async function publish(
 
 @Injectable()
 export class ImportService {
-  /** A file takes tens of times its size in memory, so large ones take turns. */
-  readonly #largeFiles = pLimit(1);
+  /** A file takes many times its size in memory, and so may the history that it is held against. */
+  readonly #inTurn = pLimit(1);
 
   constructor(
     private readonly database: Database,
@@ -130,21 +129,13 @@ export class ImportService {
     caller: Caller,
     upload: Upload<ImportOptions>,
   ): Promise<ImportPreview> {
-    return (await this.#inTurn(upload, () => this.#plan(caller, upload)))
-      .preview;
+    return (await this.#inTurn(() => this.#plan(caller, upload))).preview;
   }
 
   import(caller: Caller, upload: Upload<ImportQuery>): Promise<ImportResult> {
     return answerOnce(this.writer, caller, () =>
-      this.#inTurn(upload, () => this.#import(caller, upload)),
+      this.#inTurn(() => this.#import(caller, upload)),
     );
-  }
-
-  #inTurn<Result>(
-    { bytes }: Upload<unknown>,
-    work: () => Promise<Result>,
-  ): Promise<Result> {
-    return bytes.length > LARGE_FILE_BYTES ? this.#largeFiles(work) : work();
   }
 
   async #import(

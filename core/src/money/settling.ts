@@ -1,8 +1,10 @@
 import type {
   Balance,
   Debt,
+  Entry,
   Ledger,
   PlannedPayment,
+  Settlement,
 } from '../contract/ledger.ts';
 import { sumOf } from '../sum.ts';
 
@@ -48,6 +50,37 @@ export function overpaymentOf(
     balanceOf(balances, toId),
   );
   return Math.max(0, amountMinor - Math.max(0, owed));
+}
+
+export const SAME_PAYMENT_WITHIN_MS = 3 * 86_400_000;
+
+/** Payer and receiver may each record one payment: the record that someone else made of it lately, if there is one. */
+export function earlierRecordOf(
+  payment: PlannedPayment,
+  entries: Entry[],
+  { userId, now }: { userId: string; now: Date },
+): Settlement | undefined {
+  return entries.find(
+    (entry): entry is Settlement =>
+      entry.kind === 'settlement' &&
+      entry.fromId === payment.fromId &&
+      entry.toId === payment.toId &&
+      entry.amountMinor === payment.amountMinor &&
+      entry.createdBy !== userId &&
+      !entry.deletedAt &&
+      !entry.importId &&
+      now.getTime() - Date.parse(entry.createdAt) <= SAME_PAYMENT_WITHIN_MS,
+  );
+}
+
+/** Someone's lines of the plan, largest first. They all run one way, and add up to that person's net. */
+export function linesOf(
+  plan: PlannedPayment[],
+  userId: string,
+): PlannedPayment[] {
+  return plan
+    .filter(({ fromId, toId }) => fromId === userId || toId === userId)
+    .sort((a, b) => b.amountMinor - a.amountMinor);
 }
 
 export interface OwnLines {

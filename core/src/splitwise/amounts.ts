@@ -2,8 +2,6 @@ import type { DecimalMark } from '../contract/imports.ts';
 import type { MoneyFormat } from '../money/amount-format.ts';
 import { readAmount } from '../money/amount-reading.ts';
 import { RuleError } from '../rule-error.ts';
-import type { Line } from './csv-lines.ts';
-import { forEachPaced, type Pause } from './pacing.ts';
 import { quoted } from './text-cells.ts';
 
 /** The minor units in a cell, or why it holds none. */
@@ -21,38 +19,36 @@ const markOf = (character: string): DecimalMark =>
   character === '.' ? 'point' : 'comma';
 
 /** The other amounts of a file tell how to read "1,234". Where they do not, the file is refused. */
-export async function findDecimalMark(
-  amounts: Pick<Line, 'number' | 'cells'>[],
-  { decimals, delimiter }: { decimals: number; delimiter: string },
-  pause: Pause,
-): Promise<DecimalMark> {
-  const seen = new Set<string>();
-  let doubt: { row: number; cell: string; character: string } | undefined;
-  await forEachPaced(amounts, pause, ({ number, cells }) => {
-    for (const cell of cells) {
-      if (cell.length > LONGEST_AMOUNT) continue;
-      const character = LAST_MARK.exec(cell)?.[1];
-      if (character === undefined) continue;
-      if (TWO_WAYS.test(cell)) doubt ??= { row: number, cell, character };
-      else if (cell.indexOf(character) === cell.lastIndexOf(character)) {
-        seen.add(character);
-      } else seen.add(character === '.' ? ',' : '.');
-    }
-  });
+export class DecimalClues {
+  readonly #seen = new Set<string>();
+  #doubt: { row: number; cell: string; character: string } | undefined;
 
-  const [first = '.'] = seen;
-  if (!doubt || seen.size === 1) return markOf(first);
-  if (seen.size === 0) {
-    if (decimals === 0) return doubt.character === '.' ? 'comma' : 'point';
-    const isAsExported =
-      decimals === 3 && delimiter === ',' && doubt.character === '.';
-    if (isAsExported) return 'point';
+  add(row: number, cell: string): void {
+    if (cell.length > LONGEST_AMOUNT) return;
+    const character = LAST_MARK.exec(cell)?.[1];
+    if (character === undefined) return;
+    if (TWO_WAYS.test(cell)) this.#doubt ??= { row, cell, character };
+    else if (cell.indexOf(character) === cell.lastIndexOf(character)) {
+      this.#seen.add(character);
+    } else this.#seen.add(character === '.' ? ',' : '.');
   }
-  throw new RuleError(
-    'invalid',
-    `Row ${doubt.row}: in ${quoted(doubt.cell)} the ${markOf(doubt.character)} could mark thousands or decimals. Choose how the file writes decimals`,
-    { field: 'decimalMark' },
-  );
+
+  mark(decimals: number, delimiter: string): DecimalMark {
+    const doubt = this.#doubt;
+    const [first = '.'] = this.#seen;
+    if (!doubt || this.#seen.size === 1) return markOf(first);
+    if (this.#seen.size === 0) {
+      if (decimals === 0) return doubt.character === '.' ? 'comma' : 'point';
+      const isAsExported =
+        decimals === 3 && delimiter === ',' && doubt.character === '.';
+      if (isAsExported) return 'point';
+    }
+    throw new RuleError(
+      'invalid',
+      `Row ${doubt.row}: in ${quoted(doubt.cell)} the ${markOf(doubt.character)} could mark thousands or decimals. Choose how the file writes decimals`,
+      { field: 'decimalMark' },
+    );
+  }
 }
 
 export function amountReader(

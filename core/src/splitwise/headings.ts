@@ -1,3 +1,4 @@
+import { RuleError } from '../rule-error.ts';
 import type { Line } from './csv-lines.ts';
 
 const FIELDS = ['date', 'description', 'category', 'cost', 'currency'] as const;
@@ -19,6 +20,16 @@ const KNOWN_HEADINGS: Record<Field, RegExp> = {
 };
 
 export const CURRENCY_CODE = /^[a-z]{3}$/i;
+
+/** Its first headings are Splitwise's too, but its columns mean other things. */
+export function refuseSpliit({ cells }: Line): void {
+  if (cells.some((cell) => /^(is reimbursement|split mode)$/i.test(cell))) {
+    throw new RuleError(
+      'invalid',
+      'This file is in Spliit’s format, which cannot be imported. Only an export from Splitwise or Flatmate can',
+    );
+  }
+}
 
 function layoutAt(heading: Line, places: number[]): Layout | undefined {
   const people = heading.cells.flatMap((cell, place) =>

@@ -410,15 +410,14 @@ describe('a file that is refused', () => {
       'tooLarge',
       'at most 50,000 rows',
     ],
-    [
-      'too many payers',
-      [
-        `${HEADING},Dan`,
-        ...Array(33_334).fill('2026-11-01,Tea,General,3,EUR,1,1,1,-3'),
-      ].join('\n'),
-      'tooLarge',
-      'at most 100,000 entries',
-    ],
+    ...['Cost,Original cost,Original currency,Conversion rate', 'Cost'].map(
+      (amounts) => [
+        `Spliit’s headings, with ${amounts}`,
+        `Date,Description,Category,Currency,${amounts},Is Reimbursement,Split mode,Ana,Ben\n2026-01-03,Tea,General,EUR,2.00`,
+        'invalid',
+        'Spliit’s format',
+      ],
+    ),
   ])('has %s', async (_, content, kind, message) => {
     await expect(read(content)).rejects.toMatchObject({
       kind,

@@ -4,11 +4,10 @@ import { formatNet } from '../money/amount-format.ts';
 import type { Line } from './csv-lines.ts';
 import { hasFractions, roundRow } from './fractions.ts';
 import { CURRENCY_CODE, type Layout } from './headings.ts';
-import { forEachPaced } from './pacing.ts';
 import { readCells, readRow } from './read-row.ts';
-import { mostEntriesOf, netsOfRows, type Row } from './rows.ts';
+import { netsOfRows, type Row } from './rows.ts';
 import { spellingOf, type Reading, type Spelling } from './spelling.ts';
-import { cellAt, readTable, refuseOver } from './table.ts';
+import { cellAt, isTotals, readTable } from './table.ts';
 import { quoted, readTextCell } from './text-cells.ts';
 
 export interface SplitwiseFile {
@@ -24,9 +23,6 @@ export interface SplitwiseFile {
 }
 
 type Fault = Pick<ImportProblem, 'kind' | 'message'>;
-
-/** A row with several payers becomes several entries, so rows alone do not bound an import. */
-const MOST_ENTRIES = 2 * LIMITS.importRows;
 
 function currencyOf(line: Line, layout: Layout): string {
   return cellAt(line, layout.currency)
@@ -101,7 +97,11 @@ export async function readSplitwiseFile(
   const { layout } = table;
   const isOurs = (line: Line): boolean =>
     currencyOf(line, layout) === format.currency;
-  const spelling = await spellingOf(table, table.lines.filter(isOurs), reading);
+  const spelling = await spellingOf(
+    table,
+    (line) => isOurs(line) && !isTotals(line, layout),
+    reading,
+  );
 
   const names = layout.people.map(
     (place) =>
@@ -126,8 +126,19 @@ export async function readSplitwiseFile(
   });
 
   let unroundedNets = file.nets;
-  let entryCount = 0;
-  await forEachPaced(table.lines, pause, (line) => {
+  let totals: Line | undefined;
+  await table.forEachLine((line) => {
+    if (isTotals(line, layout)) {
+      if (!isOurs(line)) return;
+      // Only the last is the file's sum.
+      if (totals) {
+        file.problems.push(
+          problemAt(totals, { kind: 'row', message: 'It has no cost' }),
+        );
+      }
+      totals = line;
+      return;
+    }
     const verdict = judgeLine(line, spelling, reading);
     if ('kind' in verdict) {
       file.problems.push(problemAt(line, verdict));
@@ -136,28 +147,15 @@ export async function readSplitwiseFile(
     const row = roundRow(verdict, spelling.scale);
     unroundedNets = netsOfRows([verdict], unroundedNets);
     file.nets = netsOfRows([row], file.nets);
-    entryCount += mostEntriesOf(row);
     if (row.cells.some(Boolean)) file.rows.push(row);
     else file.rowsWithoutEffect += 1;
   });
-  refuseOver(
-    entryCount,
-    MOST_ENTRIES,
-    'entries, counting one for each payer of a row',
-  );
 
-  const ourTotals = table.totals.filter(isOurs);
-  const last = ourTotals.pop();
-  for (const line of ourTotals) {
-    file.problems.push(
-      problemAt(line, { kind: 'row', message: 'It has no cost' }),
-    );
-  }
-  if (last) {
-    const message = totalsFault(last, spelling, names, unroundedNets);
+  if (totals) {
+    const message = totalsFault(totals, spelling, names, unroundedNets);
     file.totals = message ? 'differ' : 'agree';
     if (message) {
-      file.problems.unshift(problemAt(last, { kind: 'totals', message }));
+      file.problems.unshift(problemAt(totals, { kind: 'totals', message }));
     }
   }
   return file;

@@ -1,7 +1,7 @@
 import type { Day } from '../calendar/day.ts';
 import type { ImportOptions } from '../contract/imports.ts';
 import type { MoneyFormat } from '../money/amount-format.ts';
-import { amountReader, findDecimalMark, type ReadCell } from './amounts.ts';
+import { amountReader, DecimalClues, type ReadCell } from './amounts.ts';
 import type { Line } from './csv-lines.ts';
 import { findDateOrder, readDate } from './dates.ts';
 import { FILE_DECIMALS, scaleFor } from './fractions.ts';
@@ -25,27 +25,25 @@ export interface Spelling {
   readDay: (cell: string) => Day | undefined;
 }
 
-/** Judges by `lines`, and throws where they leave a doubt that `reading` does not settle. */
+/** Judges by the lines that count, and throws where they leave a doubt that `reading` does not settle. */
 export async function spellingOf(
-  { layout, delimiter }: Table,
-  lines: Line[],
+  { layout, delimiter, forEachLine }: Table,
+  counts: (line: Line) => boolean,
   { format, today, pause, dateOrder, decimalMark }: Reading,
 ): Promise<Spelling> {
   const rowByDate = new Map<string, number>();
-  const amounts: Pick<Line, 'number' | 'cells'>[] = [];
+  const clues = new DecimalClues();
   const amountPlaces = [layout.cost, ...layout.people];
-  await forEachPaced(lines, pause, (line) => {
+  await forEachLine((line) => {
+    if (!counts(line)) return;
     const date = cellAt(line, layout.date);
     if (!rowByDate.has(date)) rowByDate.set(date, line.number);
-    amounts.push({
-      number: line.number,
-      cells: amountPlaces.map((place) => cellAt(line, place)),
-    });
+    for (const place of amountPlaces) {
+      clues.add(line.number, cellAt(line, place));
+    }
   });
   const order = dateOrder ?? (await findDateOrder(rowByDate, today, pause));
-  const mark =
-    decimalMark ??
-    (await findDecimalMark(amounts, { ...format, delimiter }, pause));
+  const mark = decimalMark ?? clues.mark(format.decimals, delimiter);
 
   const days = new Map<string, Day | undefined>();
   await forEachPaced([...rowByDate.keys()], pause, (cell) => {

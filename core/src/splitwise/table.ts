@@ -1,16 +1,19 @@
 import { LIMITS } from '../contract/limits.ts';
 import { RuleError } from '../rule-error.ts';
 import { stretchesOf, textOf, type Line } from './csv-lines.ts';
-import { CURRENCY_CODE, layoutOf, type Layout } from './headings.ts';
+import {
+  CURRENCY_CODE,
+  layoutOf,
+  refuseSpliit,
+  type Layout,
+} from './headings.ts';
 import type { Pause } from './pacing.ts';
 
 export interface Table {
   delimiter: string;
   layout: Layout;
-  /** Everything but the headings, the totals and any title. */
-  lines: Line[];
-  /** One for each currency. */
-  totals: Line[];
+  /** All but the headings and any title. Each walk parses the text again, since its cells take many times its size. */
+  forEachLine(visit: (line: Line) => void): Promise<void>;
 }
 
 const DELIMITERS = [',', ';', '\t', '|'];
@@ -25,6 +28,7 @@ function findLayout(text: string): Pick<Table, 'delimiter' | 'layout'> {
   for (const delimiter of DELIMITERS) {
     const [lines = []] = stretchesOf(text, delimiter);
     for (const [index, line] of lines.entries()) {
+      refuseSpliit(line);
       const layout = layoutOf(line, lines[index + 1]);
       if (layout) return { delimiter, layout };
     }
@@ -37,7 +41,7 @@ function findLayout(text: string): Pick<Table, 'delimiter' | 'layout'> {
   );
 }
 
-export function refuseOver(count: number, limit: number, what: string): void {
+function refuseOver(count: number, limit: number, what: string): void {
   if (count > limit) {
     throw new RuleError(
       'tooLarge',
@@ -59,11 +63,21 @@ function isRepeatedHeading(line: Line, layout: Layout): boolean {
   );
 }
 
-/** A column that someone added: words, and never a number. Rows must sum to zero without it. */
-function holdsNotes(place: number, lines: Line[]): boolean {
+function isTitle(line: Line, layout: Layout): boolean {
   return (
-    !lines.some((line) => NUMBER.test(cellAt(line, place))) &&
-    lines.some((line) => WORDS.test(cellAt(line, place)))
+    line.number <= layout.heading.number &&
+    !(
+      CURRENCY_CODE.test(cellAt(line, layout.currency)) &&
+      /\d/.test(cellAt(line, layout.cost))
+    )
+  );
+}
+
+/** There is one for each currency. */
+export function isTotals(line: Line, layout: Layout): boolean {
+  return (
+    CURRENCY_CODE.test(cellAt(line, layout.currency)) &&
+    cellAt(line, layout.category) + cellAt(line, layout.cost) === ''
   );
 }
 
@@ -75,33 +89,39 @@ export async function readTable(
   const { delimiter, layout } = findLayout(text);
   refuseOver(layout.people.length, LIMITS.importPeople, 'people');
 
-  const table: Table = { delimiter, layout, lines: [], totals: [] };
-  for (const stretch of stretchesOf(text, delimiter)) {
-    for (const line of stretch) {
-      const hasCurrency = CURRENCY_CODE.test(cellAt(line, layout.currency));
-      const isTitle =
-        line.number <= layout.heading.number &&
-        !(hasCurrency && /\d/.test(cellAt(line, layout.cost)));
-      if (isTitle) continue;
-      // An open quote swallows the rows after it, so nothing below it can be trusted.
-      if (line.hasBrokenQuotes) {
-        throw new RuleError(
-          'invalid',
-          `Row ${line.number} has a quotation mark that is not closed, or is far too long`,
-        );
+  async function forEachLine(visit: (line: Line) => void): Promise<void> {
+    for (const stretch of stretchesOf(text, delimiter)) {
+      for (const line of stretch) {
+        if (isTitle(line, layout)) continue;
+        // An open quote swallows the rows after it, so nothing below it can be trusted.
+        if (line.hasBrokenQuotes) {
+          throw new RuleError(
+            'invalid',
+            `Row ${line.number} has a quotation mark that is not closed, or is far too long`,
+          );
+        }
+        if (!isRepeatedHeading(line, layout)) visit(line);
       }
-      if (isRepeatedHeading(line, layout)) continue;
-      const isTotals =
-        hasCurrency &&
-        cellAt(line, layout.category) + cellAt(line, layout.cost) === '';
-      (isTotals ? table.totals : table.lines).push(line);
+      await pause();
     }
-    refuseOver(table.lines.length, LIMITS.importRows, 'rows');
-    refuseOver(table.totals.length, LIMITS.importRows, 'rows');
-    await pause();
   }
+
+  const counts = { rows: 0, totals: 0 };
+  const withNumbers = new Set<number>();
+  const withWords = new Set<number>();
+  await forEachLine((line) => {
+    const kind = isTotals(line, layout) ? 'totals' : 'rows';
+    refuseOver((counts[kind] += 1), LIMITS.importRows, 'rows');
+    if (kind === 'totals') return;
+    for (const place of layout.people) {
+      if (withNumbers.has(place)) continue;
+      if (NUMBER.test(cellAt(line, place))) withNumbers.add(place);
+      else if (WORDS.test(cellAt(line, place))) withWords.add(place);
+    }
+  });
+  // A column of words, and never a number, holds someone's notes. Rows must sum to zero without it.
   layout.people = layout.people.filter(
-    (place) => !holdsNotes(place, table.lines),
+    (place) => withNumbers.has(place) || !withWords.has(place),
   );
-  return table;
+  return { delimiter, layout, forEachLine };
 }

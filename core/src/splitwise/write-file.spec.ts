@@ -16,7 +16,7 @@ import {
 import { KnownRows } from './known-rows.ts';
 import { suggestMatches } from './matching.ts';
 import { bookingsOf } from './rows.ts';
-import { noPause, read } from './testing/files.ts';
+import { read } from './testing/files.ts';
 import { SplitwiseWriter } from './write-file.ts';
 
 const peopleNamed = (names) =>
@@ -134,16 +134,16 @@ describe('the export', () => {
           format,
         });
         const matches = suggestMatches(names, people, []);
-        const known = new KnownRows();
+        const known = new KnownRows(
+          names.map((name, column) => ({ name, userId: matches[column] })),
+          (key) => key,
+        );
+        for (const row of rows) known.lookFor(row);
         known.addEntries(
           entries,
           people.map(({ userId }) => userId),
         );
-        const matched = names.map((name, column) => ({
-          name,
-          userId: matches[column],
-        }));
-        expect((await known.sift(rows, matched, noPause)).newRows).toEqual([]);
+        expect(known.sift().newRows).toEqual([]);
       }),
       SEEDED,
     );

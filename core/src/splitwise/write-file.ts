@@ -45,7 +45,7 @@ export class SplitwiseWriter {
         const row = rowOf(entry, this.#userIds);
         this.nets = netsOfRows([row], this.nets);
         const description =
-          entry.kind === 'expense'
+          entry.kind !== 'settlement'
             ? entry.description
             : `${this.#nameOf(entry.fromId)} paid ${this.#nameOf(entry.toId)}`;
         return [

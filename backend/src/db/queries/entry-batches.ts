@@ -1,5 +1,13 @@
 import type { Day, Entry } from '@flatmate/core';
-import { and, eq, lte, sql, type Placeholder } from 'drizzle-orm';
+import {
+  and,
+  eq,
+  gte,
+  isNotNull,
+  lte,
+  sql,
+  type Placeholder,
+} from 'drizzle-orm';
 import type { Db } from '../database.ts';
 import { param, prepared } from '../prepared.ts';
 import { entries } from '../schema/entries.ts';
@@ -48,4 +56,26 @@ export async function* entriesByDate(
     yield rows.filter((row) => isPublished(row, flat)).map(entryOf);
     after = rows[PAGE_SIZE - 1];
   }
+}
+
+const paymentsSince = prepared((db) =>
+  db
+    .select()
+    .from(entries)
+    .where(
+      and(
+        eq(entries.flatId, param('flatId')),
+        isNotNull(entries.receiverId),
+        gte(entries.createdAt, param('since')),
+        eq(entries.amountMinor, param('amountMinor')),
+      ),
+    ),
+);
+
+/** By when they were recorded, whatever their date. */
+export async function listRecentPayments(
+  db: Db,
+  where: { flatId: string; since: string; amountMinor: number },
+): Promise<Entry[]> {
+  return (await paymentsSince(db, where)).map(entryOf);
 }
