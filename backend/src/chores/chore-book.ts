@@ -16,7 +16,7 @@ import {
   recordTurn,
   updateChore,
 } from '../db/queries/chores.ts';
-import { absenceOf, type Resident } from '../db/queries/memberships.ts';
+import type { Resident } from '../db/queries/memberships.ts';
 import type { FlatChange } from '../write/flat-change.ts';
 import { found } from '../write/refusals.ts';
 import { awardXp } from '../xp/awards.ts';
@@ -30,7 +30,7 @@ export function householdFrom(
     residents.map((resident) => ({
       userId: resident.userId,
       status: resident.status,
-      away: absenceOf(resident),
+      away: resident.absences.at(-1) ?? null,
     })),
   );
 }

@@ -1,14 +1,12 @@
 import {
-  absenceSchema,
   choreSchema,
   evenOutSchema,
   rotationJoinSchema,
-  type Absence,
   type Chore,
   type EvenOutInput,
   type RotationJoin,
 } from '@flatmate/core';
-import { Body, Controller, Delete, Post, Put } from '@nestjs/common';
+import { Body, Controller, Post } from '@nestjs/common';
 import { Answers, CurrentCaller } from '../http/decorators.ts';
 import type { Caller } from '../write/caller.ts';
 import { RotaService } from './rota.service.ts';
@@ -16,21 +14,6 @@ import { RotaService } from './rota.service.ts';
 @Controller()
 export class RotaController {
   constructor(private readonly rota: RotaService) {}
-
-  @Put('me/away')
-  @Answers('Set the days that you are away')
-  goAway(
-    @CurrentCaller() caller: Caller,
-    @Body({ schema: absenceSchema }) absence: Absence,
-  ): Promise<void> {
-    return this.rota.setAbsence(caller, absence);
-  }
-
-  @Delete('me/away')
-  @Answers('End your absence')
-  comeBack(@CurrentCaller() caller: Caller): Promise<void> {
-    return this.rota.setAbsence(caller, null);
-  }
 
   @Post('chores/add-to-rotations')
   @Answers('Add a member to the end of chosen rotations', choreSchema.array())

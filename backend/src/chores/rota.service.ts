@@ -4,7 +4,6 @@ import {
   companionsOf,
   dropFromChore,
   handOverTurn,
-  type Absence,
   type Chore,
   type EvenOutInput,
   type RotationJoin,
@@ -28,6 +27,20 @@ async function dropLeaver(
   );
 }
 
+async function followAbsences(
+  change: FlatChange,
+  { userId }: { userId: string },
+): Promise<void> {
+  const book = new ChoreBook(change);
+  for (const chore of await book.listPending()) {
+    const settled = applyAbsences(chore, book.household);
+    // A turn that stays with them still loses, or regains, its reminder.
+    if (settled !== chore || chore.assigneeId === userId) {
+      await book.save(settled);
+    }
+  }
+}
+
 async function moveReminders(change: FlatChange): Promise<void> {
   const book = new ChoreBook(change);
   for (const chore of await book.listPending()) await book.save(chore);
@@ -41,25 +54,8 @@ export class RotaService {
     hooks: FlatHooks,
   ) {
     hooks.on('memberLeft', dropLeaver);
+    hooks.on('presenceChanged', followAbsences);
     hooks.on('timeZoneChanged', moveReminders);
-  }
-
-  setAbsence(caller: Caller, absence: Absence | null): Promise<void> {
-    const { userId } = caller;
-    return this.writer.inFlat(caller, async (change) => {
-      await change.updateMember(userId, {
-        awayFrom: absence?.from ?? null,
-        awayTo: absence?.to ?? null,
-      });
-      const book = new ChoreBook(change);
-      for (const chore of await book.listPending()) {
-        const settled = applyAbsences(chore, book.household);
-        // A turn that stays with them still loses, or regains, its reminder.
-        if (settled !== chore || chore.assigneeId === userId) {
-          await book.save(settled);
-        }
-      }
-    });
   }
 
   addToRotations(

@@ -1,11 +1,12 @@
 import {
   flatSchema,
   levelOf,
+  nextAbsence,
   startOfMonth,
   type Flat,
   type Member,
 } from '@flatmate/core';
-import { absenceOf, listMemberProfiles } from '../db/queries/memberships.ts';
+import { listMemberProfiles } from '../db/queries/memberships.ts';
 import type { FlatRow } from '../db/schema/flats.ts';
 import type { FlatView } from '../sync/section-registry.ts';
 
@@ -22,10 +23,23 @@ export async function describeMembers({
     flatId: flat.id,
     monthStart: startOfMonth(today),
   });
-  return profiles.map(({ joinOrder, awayFrom, awayTo, ...member }) => ({
-    ...member,
-    role: member.userId === flat.adminId ? 'admin' : 'member',
-    level: levelOf(member.xp),
-    away: absenceOf({ awayFrom, awayTo }),
-  }));
+  return profiles.map(
+    ({
+      joinOrder,
+      mergingInto,
+      successorId,
+      removed,
+      leftAt,
+      settledOn,
+      ...member
+    }) => {
+      const away = nextAbsence(member, today);
+      return {
+        ...member,
+        role: member.userId === flat.adminId ? 'admin' : 'member',
+        level: levelOf(member.xp),
+        away: away && { from: away.from, to: away.to },
+      };
+    },
+  );
 }

@@ -1,4 +1,4 @@
-import { LIMITS, netOf, RuleError, type Flat } from '@flatmate/core';
+import { FORMER_FLATMATE, LIMITS, netOf, RuleError, withNewStay, withStayEnded, type Flat } from '@flatmate/core';
 import { Injectable } from '@nestjs/common';
 import { AttemptLimits } from '../auth/attempt-limits.ts';
 import type { Db } from '../db/database.ts';
@@ -27,7 +27,15 @@ export class MembersService {
     private readonly writer: Writer,
     private readonly hooks: FlatHooks,
     private readonly limits: AttemptLimits,
-  ) {}
+  ) {
+    hooks.on('accountDeleted', async (change, { userId }) => {
+      change.followAccount(userId, {
+        displayName: FORMER_FLATMATE,
+        hasAccount: false,
+      });
+      await change.updateMember(userId, { payTo: null, claimedName: null });
+    });
+  }
 
   async join(caller: Caller, code: string): Promise<Flat> {
     // Counted first and forgiven afterwards, so that guesses sent together cannot pass the limit.
@@ -101,8 +109,9 @@ export class MembersService {
       await change.updateFlat({ adminId: userId });
     }
     if (change.members.some((member) => member.userId === userId)) {
-      await change.updateMember(userId, { status: 'active' });
+      await change.updateMember(userId, { status: 'active', stays: withNewStay(change.member(userId).stays, { today: change.today }) });
     } else await change.addMember(userId, 'active');
+    await this.hooks.fire('presenceChanged', change, { userId });
     // The balances list the active members.
     change.touch('ledger');
     change.announce({ type: 'access', userId });
@@ -111,14 +120,14 @@ export class MembersService {
   async moveOut(change: FlatChange, userId: string): Promise<void> {
     await change.updateMember(userId, {
       status: 'left',
-      awayFrom: null,
-      awayTo: null,
+      stays: withStayEnded(change.member(userId).stays, change.today),
     });
-    const [earliest] = change.activeMemberIds;
+    const [earliest] = change.accountHolderIds;
     if (change.flat.adminId === userId && earliest !== undefined) {
       await change.updateFlat({ adminId: earliest });
     }
     await this.hooks.fire('memberLeft', change, { userId });
+    await this.hooks.fire('presenceChanged', change, { userId });
     change.touch('ledger');
     change.announce({ type: 'access', userId });
   }

@@ -69,7 +69,7 @@ async function moveBatch(
   const selfPaymentIds: string[] = [];
   for (const entry of entries) {
     const moved =
-      entry.kind === 'expense'
+      entry.kind !== 'settlement'
         ? handOverCost(entry, heir)
         : handOverPayment(entry, heir);
     if (moved) added.push(moved);

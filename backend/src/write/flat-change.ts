@@ -1,6 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import {
   dayAt,
   findPerson,
+  LIMITS,
   RuleError,
   type ActivityEvent,
   type Day,
@@ -17,10 +19,13 @@ import {
 } from '../db/queries/flats.ts';
 import {
   createMembership,
+  deleteMembership,
   updateMembership,
+  type MemberDetails,
   type Resident,
 } from '../db/queries/memberships.ts';
 import { storeNotices } from '../db/queries/notices.ts';
+import { createUser, deleteNames } from '../db/queries/users.ts';
 import type { FlatRow } from '../db/schema/flats.ts';
 import type { Announcement } from '../live/announcement.ts';
 import { ActivityRecord } from './activity-record.ts';
@@ -67,6 +72,13 @@ export class FlatChange {
       .map(({ userId }) => userId);
   }
 
+  /** The active members who can sign in, in join order. Only they vote, are notified, and can be admin. */
+  get accountHolderIds(): string[] {
+    return this.members
+      .filter(({ status, hasAccount }) => status === 'active' && hasAccount)
+      .map(({ userId }) => userId);
+  }
+
   /** Someone who lives or has lived here. `field` is where the request named them. */
   member(userId: string, field?: string): Resident {
     return findPerson(this.members, userId, field);
@@ -75,7 +87,7 @@ export class FlatChange {
   activeMember(userId: string, field?: string): Resident {
     const member = this.member(userId, field);
     if (member.status !== 'active') {
-      throw new RuleError('invalid', 'That person has left the flat', {
+      throw new RuleError('invalid', `${member.displayName} has left the flat`, {
         field,
       });
     }
@@ -104,29 +116,97 @@ export class FlatChange {
     this.touch('flat');
   }
 
-  async addMember(userId: string, status: Resident['status']): Promise<void> {
-    const joinOrder = (this.members.at(-1)?.joinOrder ?? 0) + 1;
-    const member = { userId, joinOrder, status, awayFrom: null, awayTo: null };
-    await createMembership(this.db, {
-      ...member,
+  /** Refuses when one more active member would be too many. */
+  requireRoom(field?: string): void {
+    if (this.activeMemberIds.length >= LIMITS.activeMembers) {
+      throw new RuleError('conflict', 'Flat is full', { field });
+    }
+  }
+
+  /** Someone who has left has no stays until their last day is given. */
+  async addMember(
+    userId: string,
+    status: Resident['status'],
+    {
+      movedIn = null,
+      nameOnly = status === 'left',
+    }: { movedIn?: Day | null; nameOnly?: boolean } = {},
+  ): Promise<Resident> {
+    if (this.members.length >= LIMITS.peoplePerFlat) {
+      throw new RuleError(
+        'conflict',
+        `A flat can have at most ${LIMITS.peoplePerFlat} people, former ones included`,
+      );
+    }
+    const member = await createMembership(this.db, {
       flatId: this.flat.id,
+      userId,
+      joinOrder: (this.members.at(-1)?.joinOrder ?? 0) + 1,
       joinedAt: this.now.toISOString(),
+      status,
+      nameOnly,
+      stays: status === 'active' ? [{ from: movedIn, to: null }] : [],
+      absences: [],
     });
     this.members.push(member);
-    this.touch('members');
+    // The balances list the active members.
+    this.touch('members', 'ledger');
+    return member;
+  }
+
+  /** Adds a person who has no account. */
+  async addName({
+    userId = randomUUID(),
+    displayName,
+    livesHere,
+    movedIn,
+    imported = false,
+  }: {
+    userId?: string;
+    displayName: string;
+    livesHere: boolean;
+    movedIn?: Day | null;
+    imported?: boolean;
+  }): Promise<Resident> {
+    if (livesHere) this.requireRoom();
+    await createUser(this.db, {
+      id: userId,
+      displayName,
+      imported,
+      createdAt: this.now.toISOString(),
+    });
+    return this.addMember(userId, livesHere ? 'active' : 'left', {
+      movedIn,
+      nameOnly: true,
+    });
   }
 
   async updateMember(
     userId: string,
-    changes: Partial<Pick<Resident, 'status' | 'awayFrom' | 'awayTo'>>,
+    changes: Partial<MemberDetails>,
   ): Promise<void> {
-    await updateMembership(this.db, {
-      flatId: this.flat.id,
-      userId,
-      ...changes,
-    });
+    await updateMembership(this.db, { flatId: this.flat.id, userId }, changes);
+    Object.assign(this.member(userId), changes);
+    this.members.sort((a, b) => a.joinOrder - b.joinOrder);
+    this.touch('members');
+  }
+
+  /** For a change that was stored with the account. */
+  followAccount(
+    userId: string,
+    changes: Partial<Pick<Resident, 'displayName' | 'hasAccount'>>,
+  ): void {
     Object.assign(this.member(userId), changes);
     this.touch('members');
+  }
+
+  /** As if they had never been here, so nothing may refer to them any more. */
+  async dropMember(userId: string): Promise<void> {
+    const member = this.member(userId);
+    await deleteMembership(this.db, { flatId: this.flat.id, userId });
+    if (member.nameOnly) await deleteNames(this.db, { userIds: [userId] });
+    this.members.splice(this.members.indexOf(member), 1);
+    this.touch('members', 'ledger');
   }
 
   /** Delivered once the write has committed. */

@@ -4,6 +4,10 @@ import type { FlatChange } from './flat-change.ts';
 interface FlatEvents {
   /** The member is already marked as left. */
   memberLeft: { userId: string };
+  /** The member already has their new stays or absences. Joining and leaving count too. */
+  presenceChanged: { userId: string };
+  /** A claim, a merge, or a claim taken back. Both are still members; `fromId` is about to go, so nothing may keep it. */
+  personMerged: { fromId: string; intoId: string };
   /** The flat already has its new zone. */
   timeZoneChanged: void;
   /** A handler throws to refuse. */
@@ -11,6 +15,7 @@ interface FlatEvents {
   /** Fired in every flat that the user has lived in. */
   accountDeleted: { userId: string };
   itemExpensed: { itemId: string; expenseId: string };
+  itemsExpensed: { itemIds: string[]; expenseId: string; payerId: string };
   expenseDeleted: { expenseId: string };
 }
 
@@ -24,6 +29,9 @@ type Handler<Name extends keyof FlatEvents> = (
 export class FlatHooks {
   readonly #handlers: { [Name in keyof FlatEvents]: Handler<Name>[] } = {
     memberLeft: [],
+    presenceChanged: [],
+    personMerged: [],
+    itemsExpensed: [],
     timeZoneChanged: [],
     currencyChanging: [],
     accountDeleted: [],

@@ -1,4 +1,5 @@
 import { RuleError } from '@flatmate/core';
+import type { Resident } from '../db/queries/memberships.ts';
 import type { Caller } from './caller.ts';
 
 /** Another flat's record is as unknown as one that never existed. */
@@ -46,4 +47,20 @@ export function requireAdmin(
   if (caller.userId !== flat.adminId) {
     throw new RuleError('forbidden', `Only the admin can ${action}`);
   }
+}
+
+/** Some things only a member says of themselves, or the admin of someone without an account. */
+export function requireOwnSay(
+  { flat }: { flat: { adminId: string } },
+  caller: Caller,
+  { member, what }: { member: Resident; what: string },
+): void {
+  if (member.userId === caller.userId) return;
+  if (member.hasAccount) {
+    throw new RuleError(
+      'forbidden',
+      `Only ${member.displayName} can change their ${what}`,
+    );
+  }
+  requireAdmin({ flat }, caller, `change ${member.displayName}'s ${what}`);
 }

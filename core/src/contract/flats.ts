@@ -1,8 +1,10 @@
 import { z } from 'zod';
 import { readTimeZone } from '../calendar/zone.ts';
 import { findCurrency } from '../money/currency.ts';
-import { dayField, idField, instantField, textField } from './fields.ts';
+import { idField, instantField, textField } from './fields.ts';
 import { LIMITS } from './limits.ts';
+
+export * from './people.ts';
 
 /** No 0, O, 1 or I: they are misread. */
 export const INVITE_CODE_ALPHABET = 'ABCDEFGHJKLMNPQRSTUVWXYZ23456789';
@@ -61,21 +63,3 @@ export const flatSchema = z.object({
   createdAt: instantField,
 });
 export type Flat = z.infer<typeof flatSchema>;
-
-export const memberSchema = z.object({
-  flatId: idField,
-  userId: idField,
-  displayName: z.string(),
-  role: z.enum(['admin', 'member']),
-  status: z.enum(['active', 'left']),
-  joinedAt: instantField,
-  xp: z.int(),
-  level: z.int(),
-  xpThisMonth: z.int(),
-  choresCompleted: z.int(),
-  /** Both days included. */
-  away: z.object({ from: dayField, to: dayField }).nullable(),
-  /** Known only by a name in an imported file; the admin can hand this history to a member. */
-  imported: z.boolean(),
-});
-export type Member = z.infer<typeof memberSchema>;

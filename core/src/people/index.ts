@@ -1,1 +1,3 @@
-export {};
+export * from './names.ts';
+export * from './presence.ts';
+export * from './stays.ts';

@@ -1,8 +1,9 @@
-import { and, eq, inArray, isNotNull, lte, sql } from 'drizzle-orm';
+import { eq, isNotNull, lte, sql } from 'drizzle-orm';
 import type { Db } from '../database.ts';
 import { param, prepared, rawParam } from '../prepared.ts';
 import { users } from '../schema/accounts.ts';
 import { flats, memberships, type FlatRow } from '../schema/flats.ts';
+import { deleteNames } from './users.ts';
 
 export type FlatDetails = Omit<
   FlatRow,
@@ -110,7 +111,7 @@ export async function stampFlat(
   });
 }
 
-/** Erases the flat, its records and its imported names, unless some member still has an account. */
+/** Erases the flat, its records and the names that it added, unless some member still has an account. */
 export async function eraseFlatIfAbandoned(
   db: Db,
   { flatId }: { flatId: string },
@@ -118,7 +119,7 @@ export async function eraseFlatIfAbandoned(
   const members = await db
     .select({
       id: users.id,
-      imported: users.imported,
+      nameOnly: memberships.nameOnly,
       hasAccount: isNotNull(users.email),
     })
     .from(memberships)
@@ -126,14 +127,8 @@ export async function eraseFlatIfAbandoned(
     .where(eq(memberships.flatId, flatId));
   if (members.some(({ hasAccount }) => hasAccount)) return false;
   await db.delete(flats).where(eq(flats.id, flatId));
-  await db.delete(users).where(
-    and(
-      eq(users.imported, true),
-      inArray(
-        users.id,
-        members.map(({ id }) => id),
-      ),
-    ),
-  );
+  await deleteNames(db, {
+    userIds: members.filter(({ nameOnly }) => nameOnly).map(({ id }) => id),
+  });
   return true;
 }

@@ -1,4 +1,4 @@
-import type { Absence, Day } from '@flatmate/core';
+import { required, type Day } from '@flatmate/core';
 import { and, eq, getTableColumns, gte, sql } from 'drizzle-orm';
 import type { Db } from '../database.ts';
 import { param, prepared } from '../prepared.ts';
@@ -6,31 +6,36 @@ import { users } from '../schema/accounts.ts';
 import { memberships, type MembershipRow } from '../schema/flats.ts';
 import { xpEvents } from '../schema/xp.ts';
 
-/** What rules need to know of a member. Every write reads these, so they are kept few. */
-export type Resident = Pick<
+/** The part of a membership that changes only through `FlatChange`. */
+export type MemberDetails = Omit<
   MembershipRow,
-  'userId' | 'joinOrder' | 'status' | 'awayFrom' | 'awayTo'
+  'flatId' | 'userId' | 'joinedAt' | 'xp' | 'choresCompleted'
 >;
-export type MemberProfile = MembershipRow & {
-  displayName: string;
-  imported: boolean;
-  xpThisMonth: number;
-};
 
-export function absenceOf({
-  awayFrom: from,
-  awayTo: to,
-}: Pick<Resident, 'awayFrom' | 'awayTo'>): Absence | null {
-  return from !== null && to !== null ? { from, to } : null;
-}
+/** What rules need to know of a member. */
+export type Resident = MemberDetails & {
+  userId: string;
+  displayName: string;
+  hasAccount: boolean;
+};
+export type MemberProfile = MembershipRow &
+  Resident & { imported: boolean; xpThisMonth: number };
 
 const inFlat = eq(memberships.flatId, param('flatId'));
-const { userId, joinOrder, status, awayFrom, awayTo } = memberships;
+const { flatId, joinedAt, xp, choresCompleted, ...memberColumns } =
+  getTableColumns(memberships);
+const { userId, joinOrder } = memberColumns;
+const residentColumns = {
+  ...memberColumns,
+  displayName: users.displayName,
+  hasAccount: sql<boolean>`${users.email} is not null`,
+};
 
 const residents = prepared((db) =>
   db
-    .select({ userId, joinOrder, status, awayFrom, awayTo })
+    .select(residentColumns)
     .from(memberships)
+    .innerJoin(users, eq(users.id, userId))
     .where(inFlat)
     .orderBy(joinOrder),
 );
@@ -38,9 +43,9 @@ const residents = prepared((db) =>
 /** In join order, leavers included. */
 export function listResidents(
   db: Db,
-  { flatId }: { flatId: string },
+  where: { flatId: string },
 ): Promise<Resident[]> {
-  return residents(db, { flatId });
+  return residents(db, where);
 }
 
 const profiles = prepared((db) => {
@@ -56,8 +61,11 @@ const profiles = prepared((db) => {
     );
   return db
     .select({
-      ...getTableColumns(memberships),
-      displayName: users.displayName,
+      ...residentColumns,
+      flatId,
+      joinedAt,
+      xp,
+      choresCompleted,
       imported: users.imported,
       xpThisMonth: sql`${earnedThisMonth}`.mapWith(Number),
     })
@@ -87,23 +95,32 @@ export function listMembershipsOf(
     .orderBy(memberships.flatId);
 }
 
+type MemberKey = Pick<MembershipRow, 'flatId' | 'userId'>;
+
+const hasKey = (key: MemberKey): ReturnType<typeof and> =>
+  and(eq(flatId, key.flatId), eq(userId, key.userId));
+
 export async function createMembership(
   db: Db,
-  membership: Resident & { flatId: string; joinedAt: string },
-): Promise<void> {
+  membership: typeof memberships.$inferInsert,
+): Promise<Resident> {
   await db.insert(memberships).values(membership);
+  const [resident] = await db
+    .select(residentColumns)
+    .from(memberships)
+    .innerJoin(users, eq(users.id, userId))
+    .where(hasKey(membership));
+  return required(resident);
 }
 
 export async function updateMembership(
   db: Db,
-  {
-    flatId,
-    userId: memberId,
-    ...changes
-  }: { flatId: string; userId: string } & Partial<Resident>,
+  key: MemberKey,
+  changes: Partial<MemberDetails>,
 ): Promise<void> {
-  await db
-    .update(memberships)
-    .set(changes)
-    .where(and(eq(memberships.flatId, flatId), eq(userId, memberId)));
+  await db.update(memberships).set(changes).where(hasKey(key));
+}
+
+export async function deleteMembership(db: Db, key: MemberKey): Promise<void> {
+  await db.delete(memberships).where(hasKey(key));
 }

@@ -1,5 +1,5 @@
 import { FORMER_FLATMATE, type AccountEdit } from '@flatmate/core';
-import { and, eq, isNotNull } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, isNull } from 'drizzle-orm';
 import type { Db } from '../database.ts';
 import {
   idempotencyKeys,
@@ -72,4 +72,14 @@ export async function eraseAccount(
     .where(eq(users.id, userId));
   await db.delete(resetCodes).where(eq(resetCodes.userId, userId));
   await db.delete(idempotencyKeys).where(eq(idempotencyKeys.userId, userId));
+}
+
+/** For people who never had an account. Their memberships must be gone. */
+export async function deleteNames(
+  db: Db,
+  { userIds }: { userIds: string[] },
+): Promise<void> {
+  await db
+    .delete(users)
+    .where(and(inArray(users.id, userIds), isNull(users.email)));
 }

@@ -1,7 +1,8 @@
-import type { LedgerState, SectionName } from '@flatmate/core';
+import type { LedgerState, MemberAbsence, SectionName, Stay } from '@flatmate/core';
 import { sql, type NotNull } from 'drizzle-orm';
 import {
   bigint,
+  boolean,
   date,
   index,
   integer,
@@ -56,8 +57,22 @@ export const memberships = pgTable(
     joinedAt: instant().notNull(),
     xp: integer().notNull().default(0),
     choresCompleted: integer().notNull().default(0),
-    awayFrom: date(),
-    awayTo: date(),
+    /** Has never had an account. */
+    nameOnly: boolean().notNull(),
+    stays: jsonText().$type<Stay[]>().notNull(),
+    absences: jsonText().$type<MemberAbsence[]>().notNull(),
+    payTo: text(),
+    /** Kept until the claimer first changes something; until then the claim can be taken back. */
+    claimedName: text(),
+    /** Set while the entries that name this person are being moved. The row then goes. */
+    mergingInto: uuid(),
+    /** Becomes admin when this member's last day has passed. */
+    successorId: uuid(),
+    /** Their last day was somebody else's decision, so afterwards they only read their statement. */
+    removed: boolean().notNull().default(false),
+    leftAt: instant(),
+    /** The day on which a leaver's balance last reached zero. */
+    settledOn: date(),
   },
   (table) => [
     primaryKey({ columns: [table.flatId, table.userId] }),
@@ -65,6 +80,9 @@ export const memberships = pgTable(
     uniqueIndex('one_flat_at_a_time')
       .on(table.userId)
       .where(sql`status = 'active'`),
+    index('merges_under_way')
+      .on(table.flatId)
+      .where(sql`merging_into is not null`),
   ],
 );
 export type MembershipRow = typeof memberships.$inferSelect;

@@ -10,6 +10,9 @@ import {
   type Route,
 } from './sample.ts';
 
+const DAY_AWAY = { from: FAR_AHEAD, to: FAR_AHEAD };
+const absence = ({ members }) => members[0].post('/absences', DAY_AWAY);
+
 export const PEOPLE_ROUTES: Record<string, Route> = {
   'POST /flats': [
     'account',
@@ -43,10 +46,13 @@ export const PEOPLE_ROUTES: Record<string, Route> = {
       query: { confirm: true },
     })),
   ],
-  'PUT /me/away': [
-    'member',
-    () => ({ body: { from: FAR_AHEAD, to: FAR_AHEAD } }),
+  'POST /absences': ['member', () => ({ body: DAY_AWAY })],
+  'PUT /absences/{id}': [
+    'admin',
+    on(absence, () => ({ body: { ...DAY_AWAY, to: '2190-01-02' } })),
   ],
+  'DELETE /absences/{id}': ['admin', on(absence)],
+  'PUT /me/away': ['member', () => ({ body: DAY_AWAY })],
   'DELETE /me/away': ['member'],
   'POST /flats/{id}/members/{userId}/hand-over': [
     'admin',

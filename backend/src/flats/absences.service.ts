@@ -1,0 +1,119 @@
+import { randomUUID } from 'node:crypto';
+import {
+  editBetween,
+  inDayOrder,
+  LIMITS,
+  nextAbsence,
+  required,
+  RuleError,
+  type AbsenceAnswer,
+  type AbsenceDays,
+  type ActivityEvent,
+  type MemberAbsence,
+  type NewAbsence,
+} from '@flatmate/core';
+import { Injectable } from '@nestjs/common';
+import type { Resident } from '../db/queries/memberships.ts';
+import type { Caller } from '../write/caller.ts';
+import type { FlatChange } from '../write/flat-change.ts';
+import { FlatHooks } from '../write/flat-hooks.ts';
+import { found, requireOwnSay } from '../write/refusals.ts';
+import { Writer } from '../write/writer.ts';
+
+interface Replacement {
+  member: Resident;
+  before: MemberAbsence | null;
+  after: MemberAbsence | null;
+}
+
+function findAbsence(
+  change: FlatChange,
+  caller: Caller,
+  id: string,
+): { member: Resident; before: MemberAbsence } {
+  const isIt = (absence: MemberAbsence): boolean => absence.id === id;
+  const member = found(
+    change.members.find(({ absences }) => absences.some(isIt)),
+    'absence',
+  );
+  requireOwnSay(change, caller, { member, what: 'absences' });
+  return { member, before: found(member.absences.find(isIt), 'absence') };
+}
+
+function eventOf({ member: { userId }, before, after }: Replacement): ActivityEvent {
+  if (before && after) {
+    return { kind: 'absenceEdited', userId, ...editBetween(before, after) };
+  }
+  const { from, to } = required(before ?? after);
+  return { kind: after ? 'absenceAdded' : 'absenceDeleted', userId, from, to };
+}
+
+@Injectable()
+export class AbsencesService {
+  constructor(
+    private readonly writer: Writer,
+    private readonly hooks: FlatHooks,
+  ) {}
+
+  add(
+    caller: Caller,
+    { userId = caller.userId, ...days }: NewAbsence,
+  ): Promise<AbsenceAnswer> {
+    return this.writer.inFlat(caller, async (change) => {
+      const member = change.member(userId, 'userId');
+      requireOwnSay(change, caller, { member, what: 'absences' });
+      const after = { id: randomUUID(), ...days };
+      await this.#replace(change, { member, before: null, after });
+      return { ...after, userId };
+    });
+  }
+
+  edit(caller: Caller, id: string, days: AbsenceDays): Promise<AbsenceAnswer> {
+    return this.writer.inFlat(caller, async (change) => {
+      const { member, before } = findAbsence(change, caller, id);
+      const after = { id, ...days };
+      await this.#replace(change, { member, before, after });
+      return { ...after, userId: member.userId };
+    });
+  }
+
+  remove(caller: Caller, id: string): Promise<void> {
+    return this.writer.inFlat(caller, (change) =>
+      this.#replace(change, {
+        ...findAbsence(change, caller, id),
+        after: null,
+      }),
+    );
+  }
+
+  /** Replaces or removes the caller's current or next absence. */
+  setNext(caller: Caller, days: AbsenceDays | null): Promise<void> {
+    return this.writer.inFlat(caller, (change) => {
+      const member = change.member(caller.userId);
+      const before = nextAbsence(member, change.today);
+      const after = days && { id: before?.id ?? randomUUID(), ...days };
+      return this.#replace(change, { member, before, after });
+    });
+  }
+
+  async #replace(
+    change: FlatChange,
+    replacement: Replacement,
+  ): Promise<void> {
+    const { member, before, after } = replacement;
+    const { userId, absences } = member;
+    if (before?.from === after?.from && before?.to === after?.to) return;
+    if (!before && absences.length >= LIMITS.absences) {
+      throw new RuleError(
+        'conflict',
+        `A member can have at most ${LIMITS.absences} absences. Delete an old one first`,
+      );
+    }
+    const others = absences.filter(({ id }) => id !== before?.id);
+    await change.updateMember(userId, {
+      absences: inDayOrder(after ? [...others, after] : others),
+    });
+    change.record(eventOf(replacement));
+    await this.hooks.fire('presenceChanged', change, { userId });
+  }
+}

@@ -1,0 +1,60 @@
+import type { Day } from '../calendar/day.ts';
+import type { MemberAbsence, Stay } from '../contract/people.ts';
+
+/** When someone lives here, and when they are away. */
+export interface Presence {
+  userId: string;
+  /** Earliest first. They never overlap. */
+  stays: readonly Stay[];
+  /** Earliest first. They may overlap, and reach outside a stay. */
+  absences: readonly MemberAbsence[];
+}
+
+export function livedHereDuring(
+  { stays }: Pick<Presence, 'stays'>,
+  span: { from: Day; to: Day },
+): boolean {
+  return stays.some(
+    ({ from, to }) =>
+      (from === null || from <= span.to) && (to === null || span.from <= to),
+  );
+}
+
+export function livesHereOn(
+  person: Pick<Presence, 'stays'>,
+  day: Day,
+): boolean {
+  return livedHereDuring(person, { from: day, to: day });
+}
+
+export function isAwayOn(
+  { absences }: Pick<Presence, 'absences'>,
+  day: Day,
+): boolean {
+  return absences.some(({ from, to }) => from <= day && day <= to);
+}
+
+export function isHomeOn(person: Omit<Presence, 'userId'>, day: Day): boolean {
+  return livesHereOn(person, day) && !isAwayOn(person, day);
+}
+
+/** The one under way, or else the next to begin. */
+export function nextAbsence(
+  { absences }: Pick<Presence, 'absences'>,
+  today: Day,
+): MemberAbsence | null {
+  return absences.find(({ to }) => to >= today) ?? null;
+}
+
+/** Null while no last day is set, and for a leaver whose last day is unknown. */
+export function lastDayOf({ stays }: Pick<Presence, 'stays'>): Day | null {
+  return stays.at(-1)?.to ?? null;
+}
+
+export function inDayOrder(
+  absences: readonly MemberAbsence[],
+): MemberAbsence[] {
+  return [...absences].sort(
+    (a, b) => a.from.localeCompare(b.from) || a.to.localeCompare(b.to),
+  );
+}
