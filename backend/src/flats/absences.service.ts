@@ -40,7 +40,11 @@ function findAbsence(
   return { member, before: found(member.absences.find(isIt), 'absence') };
 }
 
-function eventOf({ member: { userId }, before, after }: Replacement): ActivityEvent {
+function eventOf({
+  member: { userId },
+  before,
+  after,
+}: Replacement): ActivityEvent {
   if (before && after) {
     return { kind: 'absenceEdited', userId, ...editBetween(before, after) };
   }
@@ -96,10 +100,7 @@ export class AbsencesService {
     });
   }
 
-  async #replace(
-    change: FlatChange,
-    replacement: Replacement,
-  ): Promise<void> {
+  async #replace(change: FlatChange, replacement: Replacement): Promise<void> {
     const { member, before, after } = replacement;
     const { userId, absences } = member;
     if (before?.from === after?.from && before?.to === after?.to) return;

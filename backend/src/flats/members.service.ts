@@ -1,4 +1,12 @@
-import { FORMER_FLATMATE, LIMITS, netOf, RuleError, withNewStay, withStayEnded, type Flat } from '@flatmate/core';
+import {
+  FORMER_FLATMATE,
+  LIMITS,
+  netOf,
+  RuleError,
+  withNewStay,
+  withStayEnded,
+  type Flat,
+} from '@flatmate/core';
 import { Injectable } from '@nestjs/common';
 import { AttemptLimits } from '../auth/attempt-limits.ts';
 import type { Db } from '../db/database.ts';
@@ -109,7 +117,12 @@ export class MembersService {
       await change.updateFlat({ adminId: userId });
     }
     if (change.members.some((member) => member.userId === userId)) {
-      await change.updateMember(userId, { status: 'active', stays: withNewStay(change.member(userId).stays, { today: change.today }) });
+      await change.updateMember(userId, {
+        status: 'active',
+        stays: withNewStay(change.member(userId).stays, {
+          today: change.today,
+        }),
+      });
     } else await change.addMember(userId, 'active');
     await this.hooks.fire('presenceChanged', change, { userId });
     // The balances list the active members.

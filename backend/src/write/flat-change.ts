@@ -87,9 +87,13 @@ export class FlatChange {
   activeMember(userId: string, field?: string): Resident {
     const member = this.member(userId, field);
     if (member.status !== 'active') {
-      throw new RuleError('invalid', `${member.displayName} has left the flat`, {
-        field,
-      });
+      throw new RuleError(
+        'invalid',
+        `${member.displayName} has left the flat`,
+        {
+          field,
+        },
+      );
     }
     return member;
   }

@@ -1,4 +1,9 @@
-import type { LedgerState, MemberAbsence, SectionName, Stay } from '@flatmate/core';
+import type {
+  LedgerState,
+  MemberAbsence,
+  SectionName,
+  Stay,
+} from '@flatmate/core';
 import { sql, type NotNull } from 'drizzle-orm';
 import {
   bigint,
