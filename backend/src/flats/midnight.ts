@@ -1,5 +1,5 @@
 import { addDays, dayAt, startOfDay } from '@flatmate/core';
-import { listFlatIdsPastMidnight } from '../db/queries/flats.ts';
+import { listFlatIdsOnAnotherDay } from '../db/queries/midnight.ts';
 import type { TimedJob } from '../timed-work/timed-work.ts';
 import type { FlatChange } from '../write/flat-change.ts';
 
@@ -17,9 +17,10 @@ export async function beginNewDay(change: FlatChange): Promise<void> {
 
 export const midnightJob: TimedJob = {
   name: 'Beginning a new day',
-  listDueFlatIds: listFlatIdsPastMidnight,
+  listDueFlatIds: listFlatIdsOnAnotherDay,
   async run(change) {
-    if (change.flat.nextMidnightAt <= change.now.toISOString()) {
+    const { nextMidnightAt, timeZone } = change.flat;
+    if (nextMidnightAt !== nextMidnight(change.now, timeZone)) {
       await beginNewDay(change);
     }
   },

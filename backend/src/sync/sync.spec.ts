@@ -62,3 +62,16 @@ it('sends a section that has no stamp', async () => {
     { name: 'Milk' },
   ]);
 });
+
+it("brings the flat's midnight back after a clock that ran ahead", async () => {
+  const {
+    members: [ana],
+  } = await server.createFlat(['Ana']);
+  await server.advance(400 * 86_400_000);
+  await server.setTime('2027-01-04T23:59:00Z');
+  const { revision } = await ana.sync();
+  await server.advance(30_000);
+  expect(await ana.sync(revision)).toEqual({ revision });
+  await server.advance(30_000);
+  expect(sectionsOf(await ana.sync(revision))).toContain('chores');
+});

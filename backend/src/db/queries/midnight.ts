@@ -1,0 +1,26 @@
+import { gt, lte, or, sql } from 'drizzle-orm';
+import type { Db } from '../database.ts';
+import { param, prepared } from '../prepared.ts';
+import { flats } from '../schema/flats.ts';
+
+const endOfLongestDay = sql`${param('now')}::timestamptz + interval '26 hours'`;
+
+const onAnotherDay = prepared((db) =>
+  db
+    .select({ id: flats.id })
+    .from(flats)
+    .where(
+      or(
+        lte(flats.nextMidnightAt, param('now')),
+        gt(flats.nextMidnightAt, endOfLongestDay),
+      ),
+    ),
+);
+
+/** Flats whose midnight has passed, or was set by a clock that ran ahead. */
+export async function listFlatIdsOnAnotherDay(
+  db: Db,
+  { now }: { now: string },
+): Promise<string[]> {
+  return (await onAnotherDay(db, { now })).map(({ id }) => id);
+}
