@@ -1,8 +1,8 @@
 #!/usr/bin/env node
 import { resolve } from 'node:path';
 import { program } from 'commander';
-import { backupPath, writeBackup } from './backups/backup-file.ts';
-import { restoreBackup } from './backups/restore.ts';
+import { writeBackup } from './backups/backup-file.ts';
+import { backupPath } from './backups/backup-folder.ts';
 import { upgradeDatabase } from './backups/upgrade.ts';
 import { explainFailure } from './cli/explain-failure.ts';
 import { withDatabase } from './cli/with-database.ts';
@@ -69,16 +69,23 @@ program
   .command('restore')
   .argument('<file>')
   .description('replace the database with a backup, saving what was there')
-  .action((file: string) =>
-    withDatabase(async ({ database, settings, clock }) => {
-      const replaced = await restoreBackup(database, {
-        file,
-        dataDir: settings.dataDir,
-        now: clock.now(),
-      });
-      console.log(`Restored ${file}`);
-      if (replaced !== null) console.log(`What it replaced is in ${replaced}`);
-    }),
+  .option('--force', 'take it even if its totals differ from its records')
+  .action((file: string, { force }: { force?: boolean }) =>
+    withDatabase(
+      async ({ database, settings, clock }) => {
+        const { restoreBackup } = await import('./backups/restore.ts');
+        const replaced = await restoreBackup(database, {
+          file,
+          force,
+          dataDir: settings.dataDir,
+          now: clock.now(),
+        });
+        console.log(`Restored ${file}`);
+        if (replaced !== null)
+          console.log(`What it replaced is in ${replaced}`);
+      },
+      { isRestoring: true },
+    ),
   );
 
 program
@@ -87,6 +94,19 @@ program
     'recompute balances and XP from the records, and report any difference',
   )
   .action(async () => withDatabase((await import('./cli/check.ts')).check));
+
+// Left to the system, a signal would skip the removal of a half-written backup.
+program.hook('preAction', (_program, command) => {
+  if (command.name() === 'serve') return;
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    process.on(signal, () => {
+      console.error(
+        `Stopped early. Run "flatmate ${command.name()}" again: it is all or nothing.`,
+      );
+      process.exit(1);
+    });
+  }
+});
 
 try {
   await program.parseAsync();

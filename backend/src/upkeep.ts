@@ -1,5 +1,5 @@
 import type { Surroundings } from './app.module.ts';
-import { keepDailyBackup } from './backups/daily-backup.ts';
+import { RoutineBackups } from './backups/routine-backups.ts';
 import { MINUTE_MS } from './clock.ts';
 import { listTables } from './db/migrate.ts';
 import { checkpoint, deleteExpired, vacuum } from './db/queries/upkeep.ts';
@@ -7,42 +7,61 @@ import { letOthersIn } from './let-others-in.ts';
 import { logFailure } from './log.ts';
 
 const ROUNDS_AN_HOUR = 60;
+/** Not the first: a clock that starts out wrong would end every session before it is put right. */
+const THOROUGH_ROUND = 15;
+const LAST_BACKUP_WITHIN_MS = 3_000;
 
 /** One round of housekeeping. A PostgreSQL server checkpoints and vacuums by itself; the embedded one does neither. */
 export async function tidyUp(
   { database, clock, settings }: Surroundings,
   { thoroughly }: { thoroughly: boolean },
 ): Promise<void> {
-  const now = clock.now();
   if (thoroughly) {
     await database.transaction((db) =>
-      deleteExpired(db, { now: now.toISOString() }),
+      deleteExpired(db, { now: clock.now().toISOString() }),
     );
   }
   if (settings.databaseUrl !== undefined) return;
   await checkpoint(database.db);
   if (!thoroughly) return;
-  await keepDailyBackup(database, { dataDir: settings.dataDir, now });
   for (const table of await listTables(database.driver.run)) {
     await vacuum(database.db, { table });
     await letOthersIn();
   }
 }
 
-/** Tidies up every minute, and thoroughly at the start and every hour. Returns how to stop. */
+/** Tidies up every minute, thoroughly every hour, and backs up the embedded database. Returns how to stop. */
 export function startUpkeep(surroundings: Surroundings): () => Promise<void> {
-  let rounds = 0;
+  const { database, clock, settings } = surroundings;
+  const backups =
+    settings.databaseUrl === undefined
+      ? new RoutineBackups(database, settings.dataDir)
+      : null;
+  const outOfTime = new AbortController();
+  const backUp = async (): Promise<void> =>
+    backups?.refresh(clock.now(), outOfTime.signal);
+
   let latest = Promise.resolve();
+  const queue = (name: string, work: () => Promise<void>): void => {
+    latest = latest.then(work).catch((error: unknown) => {
+      if (!outOfTime.signal.aborted) logFailure(name, error);
+    });
+  };
+  let rounds = 0;
   const queueRound = (): void => {
-    const thoroughly = rounds++ % ROUNDS_AN_HOUR === 0;
-    latest = latest
-      .then(() => tidyUp(surroundings, { thoroughly }))
-      .catch((error: unknown) => logFailure('Upkeep', error));
+    const thoroughly = rounds++ % ROUNDS_AN_HOUR === THOROUGH_ROUND;
+    queue('Upkeep', () => tidyUp(surroundings, { thoroughly }));
+    queue('Backing up', async () => {
+      if (backups?.isDue(clock.now())) await backUp();
+    });
   };
   const timer = setInterval(queueRound, MINUTE_MS);
   queueRound();
+
   return () => {
     clearInterval(timer);
+    setTimeout(() => outOfTime.abort(), LAST_BACKUP_WITHIN_MS).unref();
+    queue('Backing up', backUp);
     return latest;
   };
 }

@@ -1,5 +1,6 @@
 import { readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { gunzipSync, gzipSync } from 'node:zlib';
 import { SECTION_NAMES } from '@flatmate/core';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { findProblems } from '../cli/check.ts';
@@ -14,9 +15,11 @@ import {
   startTestServer,
 } from '../testing/index.ts';
 import { useServer } from '../testing/use-server.ts';
-import { backupFolder, writeBackup } from './backup-file.ts';
-import { keepDailyBackup } from './daily-backup.ts';
+import { writeBackup } from './backup-file.ts';
+import { backupFolder, listBackups } from './backup-folder.ts';
 import { restoreBackup } from './restore.ts';
+import { backupOf } from './testing/releases.ts';
+import { upgradeFrom } from './testing/upgraded-server.ts';
 import { upgradeDatabase } from './upgrade.ts';
 
 const server = useServer();
@@ -38,6 +41,15 @@ async function backUpFurnishedFlat() {
   const file = join(server.dataDir, `${crypto.randomUUID()}.gz`);
   await writeBackup(server.database, file, now);
   return { members, file };
+}
+
+const linesOf = (file) =>
+  gunzipSync(readFileSync(file)).toString().trimEnd().split('\n');
+
+function fileOf(lines) {
+  const file = join(server.dataDir, `${crypto.randomUUID()}.gz`);
+  writeFileSync(file, gzipSync(lines.join('\n')));
+  return file;
 }
 
 describe('restoring', () => {
@@ -103,6 +115,68 @@ describe('restoring', () => {
     expect(await dumpText(target.database)).toBe(before);
   });
 
+  it('refuses a backup with any line missing, doubled or mangled', async () => {
+    const { file } = await backUpFurnishedFlat();
+    const lines = linesOf(file);
+    const shopping = lines.findIndex((line) =>
+      line.startsWith('{"table":"shopping_items"'),
+    );
+    const target = await scratch(openTestDatabase);
+    const before = await dumpText(target.database);
+    for (const damaged of [
+      lines.slice(0, 1),
+      lines.slice(0, -1),
+      lines.toSpliced(shopping, 1),
+      lines.toSpliced(shopping, 0, lines[shopping]),
+      lines.with(shopping, 'null'),
+      lines.with(shopping, '{"table":"recipes","rows":[{}]}'),
+    ]) {
+      await expect(
+        restoreBackup(target.database, { ...target, file: fileOf(damaged) }),
+      ).rejects.toThrow(/(damaged|incomplete).*Nothing was changed/);
+    }
+    expect(await dumpText(target.database)).toBe(before);
+    expect(listBackups(target.dataDir)).toEqual([]);
+  });
+
+  it('audits a backup of format 1, which has no row counts', async () => {
+    const lines = linesOf(backupOf('1.0.0'));
+    const without = (table) =>
+      fileOf(lines.filter((line) => !line.includes(`"table":"${table}"`)));
+    const target = await scratch();
+    const restore = (file, force = false) =>
+      restoreBackup(target.database, { ...target, file, force });
+
+    await expect(restore(fileOf(lines.slice(0, 2)))).rejects.toThrow(
+      'whole tables are missing',
+    );
+    await expect(restore(without('users'))).rejects.toThrow(
+      'do not fit together',
+    );
+    await expect(restore(without('xp_events'))).rejects.toThrow(
+      'fails the audit',
+    );
+    expect(await readSchemaVersion(target.database.driver.run)).toBe(0);
+
+    await restore(without('xp_events'), true);
+    expect(await dumpText(target.database)).toContain('Elm St');
+  });
+
+  it('keeps text that looks like the end of a line', async () => {
+    const source = await scratch(openTestDatabase);
+    const value = `${'🧺'.repeat(20_000)}\u2028\r\n`;
+    await source.database.driver.run({
+      text: "insert into secrets values ('note', $1)",
+      parameters: [value],
+    });
+    const file = join(source.dataDir, 'text.gz');
+    await writeBackup(source.database, file, now);
+    await restoreBackup(source.database, { ...source, file });
+    expect(
+      await source.database.driver.run({ text: 'select value from secrets' }),
+    ).toEqual([{ value }]);
+  });
+
   it("migrates an earlier release's backup", async () => {
     const { file } = await backUpFurnishedFlat();
     const target = await scratch();
@@ -141,6 +215,15 @@ describe('upgrading', () => {
     ).rejects.toThrow('This backup comes from a newer Flatmate');
   });
 
+  it('leaves 1.0.0 a backup that it can read', async () => {
+    const { backups } = await upgradeFrom('1.0.0');
+    const [header, ...rest] = linesOf(backups[0].file).map((line) =>
+      JSON.parse(line),
+    );
+    expect(header).toMatchObject({ flatmateBackup: 1, schemaVersion: 1 });
+    expect(rest.filter(({ table }) => !table)).toEqual([]);
+  });
+
   it("leaves another program's database alone", async () => {
     const target = await scratch();
     await target.database.driver.run({ text: 'create table recipes (id int)' });
@@ -148,20 +231,6 @@ describe('upgrading', () => {
       "not Flatmate's",
     );
   });
-});
-
-it('keeps one backup a day for fourteen days', async () => {
-  const { database, dataDir } = await scratch(openTestDatabase);
-  for (let half = 0; half < 40; half++) {
-    await keepDailyBackup(database, {
-      dataDir,
-      now: new Date(Date.UTC(2027, 0, 1, 12 * half)),
-    });
-  }
-  const days = readdirSync(backupFolder(dataDir)).map((name) =>
-    Number(name.match(/2027-01-(\d\d)/)[1]),
-  );
-  expect(days).toEqual(Array.from({ length: 14 }, (_, index) => 7 + index));
 });
 
 it('finds totals that differ from their records', async () => {

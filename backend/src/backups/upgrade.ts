@@ -7,7 +7,8 @@ import {
   type Migrations,
 } from '../db/migrate.ts';
 import { resendEverySection } from '../db/resend.ts';
-import { backupPath, writeBackup } from './backup-file.ts';
+import { writeBackup } from './backup-file.ts';
+import { backupPath } from './backup-folder.ts';
 
 /** Brings the schema up to date, saving any existing data first. */
 export async function upgradeDatabase(
@@ -26,6 +27,8 @@ export async function upgradeDatabase(
       database,
       backupPath(dataDir, 'before-migration', now),
       now,
+      // It is the way back, and the first release reads no other format.
+      { format: version === 1 ? 1 : 2 },
     );
   }
   await database.driver.transaction('write', async (run) => {

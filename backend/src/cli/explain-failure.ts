@@ -1,8 +1,9 @@
-import { databaseFailureOf } from '../db/failure.ts';
+import { databaseFailureOf, DISK_FULL, OUT_OF_MEMORY } from '../db/failure.ts';
 import { OperatorError } from '../operator-error.ts';
 
 const DATABASE_ADVICE: Record<string, string> = {
-  DISK_FULL: 'The disk that holds the data folder is full.',
+  [DISK_FULL]: 'The disk that holds the data folder is full.',
+  [OUT_OF_MEMORY]: 'There is not enough memory for the database.',
   ECONNREFUSED: 'Nothing answers at DATABASE_URL.',
   '28P01': 'PostgreSQL refused the user or password in DATABASE_URL.',
   '3D000': 'The database named in DATABASE_URL does not exist.',

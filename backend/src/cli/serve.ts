@@ -1,28 +1,33 @@
-import { isIPv6 } from 'node:net';
 import type { Surroundings } from '../app.module.ts';
 import { upgradeDatabase } from '../backups/upgrade.ts';
 import { startServer } from '../server.ts';
 import { startUpkeep } from '../upkeep.ts';
+import { bannerOf } from './banner.ts';
+
+/** Docker kills after ten seconds. */
+const STOP_WITHIN_MS = 9_000;
+
+/** Whatever was answered is on disk already, and the rest is rolled back at the next start. */
+function giveUpWaiting(): never {
+  console.error('Stopped without waiting for unfinished work.');
+  process.exit(0);
+}
 
 export async function serve(surroundings: Surroundings): Promise<void> {
   const { settings, database, clock } = surroundings;
   // The handlers stay, since npm passes on a Ctrl-C that the terminal has already sent.
   const stopRequested = new Promise((resolve) =>
     process.on('SIGINT', resolve).on('SIGTERM', resolve),
-  );
+  ).then(() => setTimeout(giveUpWaiting, STOP_WITHIN_MS).unref());
   await upgradeDatabase(database, {
     dataDir: settings.dataDir,
     now: clock.now(),
   });
   const server = await startServer(surroundings);
+  console.log(bannerOf(surroundings, server.port));
   const stopUpkeep = startUpkeep(surroundings);
 
-  const host = isIPv6(settings.host) ? `[${settings.host}]` : settings.host;
-  console.log(`Flatmate is running at http://${host}:${server.port}/app/`);
-  console.log(
-    `Data folder: ${settings.dataDir}${settings.databaseUrl === undefined ? '' : ' (the database is PostgreSQL)'}`,
-  );
-
   await stopRequested;
-  await Promise.all([server.close(), stopUpkeep()]);
+  await server.close();
+  await stopUpkeep();
 }

@@ -59,6 +59,15 @@ export class Database {
     return this.#inTransaction('snapshot', work);
   }
 
+  /** This database as one transaction that is already open sees it. */
+  within(run: Run): Database {
+    return new Database({
+      ...this.driver,
+      run,
+      transaction: (_mode, work) => work(run),
+    });
+  }
+
   #inTransaction<Result>(
     mode: TransactionMode,
     work: (db: Db) => Promise<Result>,

@@ -11,6 +11,7 @@ import {
   temporaryFolder,
 } from '../../testing/index.ts';
 import { readBackup } from '../backup-file.ts';
+import { listBackups } from '../backup-folder.ts';
 import { upgradeDatabase } from '../upgrade.ts';
 import { backupOf, recordOf } from './releases.ts';
 
@@ -51,6 +52,7 @@ export async function upgradeFrom(
   return {
     server,
     sql,
+    backups: listBackups(dataDir),
     /** With the session that the release gave her. */
     ana: await clientWith(recordOf(version).token),
     async signIn(name) {

@@ -1,3 +1,4 @@
+import { required } from '@flatmate/core';
 import { lte, sql } from 'drizzle-orm';
 import type { Db } from '../database.ts';
 import {
@@ -18,6 +19,14 @@ export async function deleteExpired(
   for (const table of [attempts, idempotencyKeys, resetCodes, sessions]) {
     await db.delete(table).where(lte(table.expiresAt, now));
   }
+}
+
+/** Changes whenever a transaction has written something. */
+export async function readWriteCounter(db: Db): Promise<string> {
+  const [row] = await db.execute<{ counter: string }>(
+    sql`select pg_snapshot_xmax(pg_current_snapshot())::text as counter`,
+  );
+  return required(row).counter;
 }
 
 export async function checkpoint(db: Db): Promise<void> {

@@ -88,3 +88,12 @@ export async function loadDump(
   });
   await advanceSequences(run);
 }
+
+/** For a dump without row counts. Every server that ever ran has a signing key, and every flat has members. */
+export async function lacksEssentials(run: Run): Promise<boolean> {
+  const gaps = await run({
+    text: `select where not exists (select from secrets)
+           union all select from flats where id not in (select flat_id from memberships)`,
+  });
+  return gaps.length > 0;
+}
