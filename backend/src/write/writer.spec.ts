@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, it, vi } from 'vitest';
+import { forgetInStoredAnswers } from '../db/queries/stored-answers.ts';
 import { tidyUp } from '../upkeep.ts';
-
 import { equalExpense } from '../testing/samples.ts';
 import { useServer } from '../testing/use-server.ts';
 
@@ -130,4 +130,55 @@ it('stores, announces and logs nothing of a write that fails half way', async ()
   );
   expect(await ana.sync()).toEqual(before);
   expect(changes).toEqual([]);
+});
+
+it('refuses more than a thousand empty writes with keys in a day, but no real one', async () => {
+  const {
+    members: [ana],
+  } = await server.createFlat(['Ana']);
+  const firstKey = freshKey();
+  const saveNothing = (key = freshKey()) => ana.send('PATCH', '/me', {}, key);
+  await saveNothing(firstKey);
+  await server.database.driver.run({
+    text: 'update attempts set count = count + 998 where key like $1',
+    parameters: [`%${ana.id}`],
+  });
+  expect((await saveNothing()).status).toBe(200);
+  expect(await saveNothing()).toMatchObject({
+    status: 429,
+    body: { message: expect.stringContaining('1,000 a day') },
+  });
+  expect((await saveNothing(firstKey)).status).toBe(200);
+  expect(
+    (await ana.send('POST', '/shopping', { name: 'Milk' }, freshKey())).status,
+  ).toBe(201);
+  await server.advance(86_400_000);
+  expect((await saveNothing()).status).toBe(200);
+});
+
+it("forgets a person in their flatmates' stored answers, and nobody else", async () => {
+  const { members } = await server.createFlat(['Ana', 'Zoë "Z" Quill']);
+  const [ana, zoe] = members;
+  const key = freshKey();
+  const file = `Date,Description,Category,Cost,Currency,Ana,Zed\n2026-12-01,Sofa,General,80.00,EUR,40.00,-40.00\n`;
+  const importFile = () =>
+    ana.send(
+      'POST',
+      `/flats/${ana.flatId}/import?people=${ana.id},${zoe.id}`,
+      file,
+      key,
+    );
+  const first = await importFile();
+
+  await forgetInStoredAnswers(server.database.db, {
+    userId: zoe.id,
+    displayName: zoe.name,
+  });
+
+  const [own, forgotten] = first.body.people;
+  expect(forgotten.name).toBe('Zed');
+  expect((await importFile()).body).toEqual({
+    ...first.body,
+    people: [own, { ...forgotten, name: 'Former flatmate' }],
+  });
 });

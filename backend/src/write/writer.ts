@@ -1,23 +1,19 @@
 import { RuleError } from '@flatmate/core';
 import { Injectable } from '@nestjs/common';
-import { Clock, DAY_MS, instantAfter } from '../clock.ts';
+import { Clock } from '../clock.ts';
 import { Database, type Db } from '../db/database.ts';
-import { claimKey, findUsedKey } from '../db/queries/idempotency.ts';
 import { Announcer } from '../live/announcer.ts';
 import type { Caller } from './caller.ts';
 import { FlatChange } from './flat-change.ts';
 import { FlatLocks } from './flat-locks.ts';
+import { answerAgain, countEmptyWrite, storeAnswer } from './idempotency.ts';
 import { flatIdOf, notInFlat } from './refusals.ts';
-
-const KEY_LIFETIME_MS = 90 * DAY_MS;
 
 export interface Write {
   db: Db;
   /** Locks a flat until the write ends. Open several in the order of their ids. */
   openFlat(flatId: string): Promise<FlatChange>;
 }
-
-type Finish<Answer> = (db: Db, answer: Answer) => Promise<void>;
 
 /** The one way that anything in a flat changes. `apply` must have no effect outside its transaction. */
 @Injectable()
@@ -58,43 +54,22 @@ export class Writer {
    * saves a statement: a repeat runs, fails on the key or on the state that the first left, and is rolled back.
    */
   async asUser<Answer>(
-    { userId, idempotency }: Caller,
+    caller: Caller,
     apply: (write: Write) => Promise<Answer>,
   ): Promise<Answer> {
-    if (!idempotency) return this.#commit(userId, apply);
     try {
-      return await this.#commit(userId, apply, async (db, answer) => {
-        const expiresAt = instantAfter(this.clock.now(), KEY_LIFETIME_MS);
-        const claimed = await claimKey(db, {
-          userId,
-          ...idempotency,
-          answer: JSON.stringify(answer ?? null),
-          expiresAt,
-        });
-        if (!claimed) {
-          throw new RuleError('conflict', 'This request was already made');
-        }
-      });
+      return await this.#commit(caller, apply);
     } catch (error) {
-      const first =
-        error instanceof RuleError &&
-        (await findUsedKey(this.database.db, { userId, key: idempotency.key }));
-      if (!first) throw error;
-      const saved = JSON.parse(first.answer) as Answer;
-      if (first.requestHash === idempotency.requestHash) return saved;
-      throw new RuleError(
-        'conflict',
-        'This was already saved, with other details',
-        { saved },
-      );
+      if (!(error instanceof RuleError)) throw error;
+      return answerAgain(this.database.db, caller, error);
     }
   }
 
   async #commit<Answer>(
-    actorId: string | null,
+    caller: Caller | null,
     apply: (write: Write) => Promise<Answer>,
-    finish?: Finish<Answer>,
   ): Promise<Answer> {
+    const keyed = caller?.idempotency ? caller : null;
     const changes: FlatChange[] = [];
     const { answer, announcements } = await this.database.transaction(
       async (db) => {
@@ -103,18 +78,23 @@ export class Writer {
           const change = new FlatChange({
             db,
             ...state,
-            actorId,
+            actorId: caller?.userId ?? null,
             now: this.clock.now(),
           });
           changes.push(change);
           return change;
         };
         const answer = await apply({ db, openFlat });
-        const [, ...announcements] = await Promise.all([
-          finish?.(db, answer),
+        const now = this.clock.now();
+        const [, ...byFlat] = await Promise.all([
+          keyed && storeAnswer(db, keyed, { answer, now }),
           ...changes.map((change) => change.finish()),
         ]);
-        return { answer, announcements: announcements.flat() };
+        const announcements = byFlat.flat();
+        if (keyed && !announcements.some(({ type }) => type === 'changed')) {
+          await countEmptyWrite(db, keyed, now);
+        }
+        return { answer, announcements };
       },
     );
     for (const change of changes) this.#locks.rememberCommitted(change);
