@@ -15,3 +15,7 @@ export function logFailure(doing: string, error: unknown): void {
   );
   logger.error(`${doing} failed: ${cause}${failure?.isTemporary ? '' : calls}`);
 }
+
+export function logWarning(message: string): void {
+  logger.warn(message);
+}

@@ -7,19 +7,24 @@ import {
   type NestFastifyApplication,
 } from '@nestjs/platform-fastify';
 import { AppModule, type Surroundings } from './app.module.ts';
+import { trackConnections } from './http/connections.ts';
 import { ErrorAnswers, Validation } from './http/error-answers.ts';
 import { serveOpenApi } from './http/openapi.ts';
 import { readRequestBodies } from './http/request-bodies.ts';
+import { warnOfUnknownProxy } from './http/unknown-proxy.ts';
+import { takeUploadsInTurns } from './http/uploads.ts';
 import { webApp } from './http/web-app.ts';
 import { TimedWork } from './timed-work/timed-work.ts';
 
 const REQUEST_TIMEOUT_MS = 120_000;
+/** How long requests under way may take once the server is stopping. */
+const GRACE_MS = 4_000;
 
 export interface RunningServer {
   port: number;
   /** Does the timed work that is due, without waiting for its next round. */
   runDueWork(): Promise<void>;
-  /** Finishes what is under way. The database stays open. */
+  /** Finishes what is under way, and cuts off what has stalled. The database stays open. */
   close(): Promise<void>;
 }
 
@@ -32,6 +37,14 @@ export async function startServer(
     requestTimeout: REQUEST_TIMEOUT_MS,
     skipMiddie: true,
   });
+  const fastify = adapter.getInstance();
+  fastify.addHook('onRequest', (_request, reply, done) => {
+    void reply
+      .header('cache-control', 'no-store')
+      .header('x-content-type-options', 'nosniff');
+    done();
+  });
+  warnOfUnknownProxy(fastify);
   const app = await NestFactory.create<NestFastifyApplication>(
     AppModule.within(surroundings),
     adapter,
@@ -41,14 +54,9 @@ export async function startServer(
       logger: ['error', 'warn'],
     },
   );
-  const fastify = adapter.getInstance();
+  const cutConnections = trackConnections(fastify.server);
   readRequestBodies(fastify);
-  fastify.addHook('onRequest', (_request, reply, done) => {
-    void reply
-      .header('cache-control', 'no-store')
-      .header('x-content-type-options', 'nosniff');
-    done();
-  });
+  takeUploadsInTurns(fastify);
   await app.register(compress, {
     encodings: ['gzip'],
     globalDecompression: false,
@@ -70,6 +78,10 @@ export async function startServer(
   return {
     port: (app.getHttpServer().address() as AddressInfo).port,
     runDueWork: () => app.get(TimedWork).runDue(),
-    close: () => app.close(),
+    async close() {
+      const timer = setTimeout(cutConnections, GRACE_MS);
+      await app.close();
+      clearTimeout(timer);
+    },
   };
 }

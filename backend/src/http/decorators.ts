@@ -4,7 +4,6 @@ import {
   createParamDecorator,
   HttpCode,
   Param,
-  SetMetadata,
   type ExecutionContext,
 } from '@nestjs/common';
 import { RouteConfig } from '@nestjs/platform-fastify';
@@ -18,10 +17,11 @@ import {
 import type { FastifyRequest } from 'fastify';
 import type { ZodType } from 'zod';
 
-export const NEEDS_NO_SESSION = Symbol('needs no session');
-
 export function NoSession(): MethodDecorator {
-  return applyDecorators(SetMetadata(NEEDS_NO_SESSION, true), ApiSecurity({}));
+  return applyDecorators(
+    RouteConfig({ needsNoSession: true }),
+    ApiSecurity({}),
+  );
 }
 
 export const CurrentCaller = createParamDecorator(

@@ -12,7 +12,12 @@ import {
   type ExceptionFilter,
 } from '@nestjs/common';
 import type { FastifyReply, FastifyRequest } from 'fastify';
-import { databaseFailureOf } from '../db/failure.ts';
+import {
+  databaseFailureOf,
+  DISK_FULL,
+  MIN_FREE_MB,
+  type DatabaseFailure,
+} from '../db/failure.ts';
 import { logFailure } from '../log.ts';
 
 const STATUS_OF: Record<RuleErrorKind, number> = {
@@ -54,6 +59,12 @@ function frameworkStatusOf(error: unknown): number {
     : 500;
 }
 
+export function describeOutage({ code }: DatabaseFailure): string {
+  return code === DISK_FULL
+    ? `The server has under ${MIN_FREE_MB} MB of disk left, so it can save nothing. Tell whoever runs it`
+    : 'The server cannot use its database just now. Try again shortly';
+}
+
 function answerTo(
   error: unknown,
   request: FastifyRequest,
@@ -76,14 +87,9 @@ function answerTo(
   if (status < 500) return [status, { message: (error as Error).message }];
 
   logFailure(`${request.method} ${request.routeOptions.url}`, error);
-  return databaseFailureOf(error)?.isTemporary
-    ? [
-        503,
-        {
-          message:
-            'The server cannot use its database just now. Try again shortly',
-        },
-      ]
+  const failure = databaseFailureOf(error);
+  return failure?.isTemporary
+    ? [503, { message: describeOutage(failure) }]
     : [500, { message: 'Something went wrong on the server. Try again' }];
 }
 

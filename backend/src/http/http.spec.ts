@@ -1,23 +1,38 @@
 import { once } from 'node:events';
 import { request } from 'node:http';
 import { json } from 'node:stream/consumers';
-import { describe, expect, it } from 'vitest';
+import { Logger } from '@nestjs/common';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { DatabaseFailure, DISK_FULL } from '../db/failure.ts';
+import { VERSION } from '../paths.ts';
 import { readSettings } from '../settings.ts';
-import { PASSWORD } from '../testing/index.ts';
+import { PASSWORD, splitwiseFile, startTestServer } from '../testing/index.ts';
 import { useServer } from '../testing/use-server.ts';
 
+const warnings = vi.spyOn(Logger.prototype, 'warn').mockReturnValue();
 const server = useServer({
   settings: { rateLimitPerMinute: 30, trustedProxies: [] },
 });
 
-/** Sends the headers alone: the refusal must not wait for the body. */
-async function announceBody(user, path, bytes) {
+/** Sends the headers alone. It emits `continue` once the server has seen them. */
+function beginUpload(user, path, bytes) {
   const upload = request(server.url + path, {
     method: 'POST',
-    headers: { authorization: `Bearer ${user.token}`, 'content-length': bytes },
+    agent: false,
+    headers: {
+      authorization: `Bearer ${user.token}`,
+      'content-length': bytes,
+      expect: '100-continue',
+    },
   });
-  upload.flushHeaders();
-  const [response] = await once(upload, 'response');
+  upload.on('error', () => {}).flushHeaders();
+  onTestFinished(() => void upload.destroy());
+  return upload;
+}
+
+/** The refusal must not wait for the body. */
+async function announceBody(user, path, bytes) {
+  const [response] = await once(beginUpload(user, path, bytes), 'response');
   return { status: response.statusCode, body: await json(response) };
 }
 
@@ -40,6 +55,69 @@ it('refuses a body past 100 kB and a file past 10 MB, naming the limit', async (
   expect(
     await announceBody(ana, `/flats/${flat.id}/import/preview`, 10_000_001),
   ).toEqual({ status: 413, body: { message: 'A file can be at most 10 MB' } });
+});
+
+it('refuses a stranger before reading the body', async () => {
+  const preview = `/flats/${crypto.randomUUID()}/import/preview`;
+  expect([
+    (await announceBody(server.stranger, preview, 10_000_000)).status,
+    (await announceBody(server.stranger, '/expenses', 100_000)).status,
+    (await announceBody(server.stranger, '/nowhere', 1_000_000)).status,
+  ]).toEqual([401, 401, 404]);
+});
+
+it('reads two files at a time, and passes on the turn of one that breaks off', async () => {
+  const { flat, members } = await server.createFlat(['Ana']);
+  const [ana] = members;
+  const path = `/flats/${flat.id}/import/preview`;
+  const stalled = [];
+  for (let count = 0; count < 4; count++) {
+    stalled.push(beginUpload(ana, path, 1_000));
+    await once(stalled.at(-1), 'continue');
+    await ana.get('/me');
+  }
+  const answered = vi.fn();
+  const waiting = ana.post(path, splitwiseFile(members)).then(answered);
+  for (let count = 0; count < 10; count++) await ana.get('/me');
+  expect(answered).not.toHaveBeenCalled();
+
+  for (const upload of stalled.slice(1).reverse()) upload.destroy();
+  await waiting;
+  expect(answered.mock.calls).toMatchObject([[{ rows: { new: 1 } }]]);
+});
+
+it('reports its version, and a disk that is nearly full', async () => {
+  expect(await server.stranger.get('/health')).toEqual({ version: VERSION });
+  const { driver } = server.database;
+  const { transaction } = driver;
+  onTestFinished(() => void (driver.transaction = transaction));
+  driver.transaction = () => Promise.reject(new DatabaseFailure(DISK_FULL));
+  expect(await server.stranger.send('GET', '/health')).toMatchObject({
+    status: 503,
+    body: {
+      version: VERSION,
+      message: expect.stringContaining('48 MB of disk'),
+    },
+  });
+});
+
+it('names TRUST_PROXY once, and only for a proxy that is not trusted', async () => {
+  async function warningsWith(trustedProxies) {
+    const proxied = await startTestServer({
+      database: server.database,
+      settings: { trustedProxies },
+    });
+    warnings.mockClear();
+    await proxied.stranger.get('/health');
+    expect(warnings).not.toHaveBeenCalled();
+    await proxied.createFlat();
+    await proxied.close();
+    return warnings.mock.calls.flat();
+  }
+  const advice = [expect.stringContaining('set TRUST_PROXY=127.0.0.1')];
+  expect(await warningsWith([])).toEqual(advice);
+  expect(await warningsWith(['10.0.0.1'])).toEqual(advice);
+  expect(await warningsWith(['127.0.0.1'])).toEqual([]);
 });
 
 it('limits requests per user', async () => {

@@ -4,6 +4,7 @@ import type { Caller } from '../write/caller.ts';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
+    needsNoSession?: boolean;
     takesFile?: boolean;
   }
   interface FastifyRequest {

@@ -1,9 +1,12 @@
-import { Controller, Get, Redirect } from '@nestjs/common';
+import { Controller, Get, Redirect, Res } from '@nestjs/common';
+import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 import { Database } from '../db/database.ts';
+import { databaseFailureOf } from '../db/failure.ts';
 import { ping } from '../db/queries/upkeep.ts';
 import { VERSION } from '../paths.ts';
 import { Answers, NoSession } from './decorators.ts';
+import { describeOutage } from './error-answers.ts';
 
 @Controller()
 export class RootController {
@@ -18,11 +21,20 @@ export class RootController {
   @Get('health')
   @NoSession()
   @Answers(
-    'Succeeds while the database answers',
+    'Succeeds while the database can be written',
     z.object({ version: z.string() }),
   )
-  async health(): Promise<{ version: string }> {
-    await ping(this.database.db);
-    return { version: VERSION };
+  async health(
+    @Res({ passthrough: true }) reply: FastifyReply,
+  ): Promise<{ version: string; message?: string }> {
+    try {
+      await this.database.transaction(ping);
+      return { version: VERSION };
+    } catch (error) {
+      const failure = databaseFailureOf(error);
+      if (!failure) throw error;
+      void reply.status(503);
+      return { version: VERSION, message: describeOutage(failure) };
+    }
   }
 }

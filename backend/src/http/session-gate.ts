@@ -2,15 +2,18 @@ import { hash } from 'node:crypto';
 import { idField, RuleError } from '@flatmate/core';
 import {
   Injectable,
+  NotFoundException,
   type CanActivate,
   type ExecutionContext,
 } from '@nestjs/common';
-import type { FastifyRequest } from 'fastify';
+import { HttpAdapterHost } from '@nestjs/core';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 import { Sessions } from '../auth/sessions.ts';
 import { Settings } from '../settings.ts';
 import type { Caller } from '../write/caller.ts';
-import { NEEDS_NO_SESSION } from './decorators.ts';
+
+const WITHOUT_BODY = ['GET', 'HEAD', 'OPTIONS'];
 
 function idempotencyOf({
   method,
@@ -19,7 +22,7 @@ function idempotencyOf({
   bodyBytes,
 }: FastifyRequest): Caller['idempotency'] {
   const header = headers['idempotency-key'];
-  if (header === undefined || method === 'GET') return null;
+  if (header === undefined) return null;
   const { data: key } = idField.safeParse(header);
   if (key === undefined) {
     throw new RuleError('invalid', 'Idempotency-Key must be a UUID');
@@ -42,25 +45,40 @@ export class SessionGate implements CanActivate {
   constructor(
     private readonly sessions: Sessions,
     settings: Settings,
+    { httpAdapter }: HttpAdapterHost,
   ) {
     this.#requests = new RateLimiterMemory({
       points: settings.rateLimitPerMinute,
       duration: 60,
     });
+    // A guard runs after the body has been read, and only those who are let in may fill the memory.
+    httpAdapter
+      .getInstance<FastifyInstance>()
+      .addHook('onRequest', (request, _reply, done) => {
+        if (WITHOUT_BODY.includes(request.method)) done();
+        else if (request.is404) done(new NotFoundException());
+        else this.#admit(request).then(() => done(), done);
+      });
   }
 
   async canActivate(context: ExecutionContext): Promise<boolean> {
     const request = context.switchToHttp().getRequest<FastifyRequest>();
-    if (Reflect.hasMetadata(NEEDS_NO_SESSION, context.getHandler())) {
+    if (WITHOUT_BODY.includes(request.method)) await this.#admit(request);
+    else if (request.caller)
+      request.caller.idempotency = idempotencyOf(request);
+    return true;
+  }
+
+  async #admit(request: FastifyRequest): Promise<void> {
+    if (request.routeOptions.config.needsNoSession) {
       if (request.method === 'POST') await this.#count(request.ip);
-      return true;
+      return;
     }
     const session = await this.sessions.verify(
       request.headers.authorization?.replace(/^Bearer +/i, ''),
     );
     await this.#count(session.userId);
-    request.caller = { ...session, idempotency: idempotencyOf(request) };
-    return true;
+    request.caller = { ...session, idempotency: null };
   }
 
   async #count(key: string): Promise<void> {

@@ -69,3 +69,18 @@ it('moves a connection into the flat that its user joins', async () => {
     expect(changes).not.toEqual([]);
   }, 10_000);
 });
+
+it('keeps fifty connections for one account, and names the limit to the rest', async () => {
+  const [greedy, other] = [await server.signUp(), await server.signUp()];
+  const tries = await Promise.allSettled(
+    Array.from({ length: 60 }, () => greedy.listen()),
+  );
+  const open = tries.filter((one) => one.status === 'fulfilled');
+  expect(open).toHaveLength(50);
+  expect(
+    tries.find((one) => one.status === 'rejected').reason.message,
+  ).toContain('the limit is 50');
+  await other.listen();
+  open[0].value.socket.close();
+  await vi.waitFor(() => greedy.listen(), 10_000);
+});

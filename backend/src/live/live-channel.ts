@@ -18,6 +18,9 @@ type LiveSocket = Socket<NoEvents, LiveEvents, NoEvents, SessionState>;
 
 /** Clients send nothing but their token. */
 const MAX_INCOMING_BYTES = 4_000;
+const SIGN_IN_WITHIN_MS = 10_000;
+/** On each server, over all of a user's sessions. */
+const CONNECTIONS_PER_USER = 50;
 
 /** Each connection is in the room of its user's id and of its flat's. */
 @Injectable()
@@ -27,6 +30,7 @@ export class LiveChannel
   readonly #server = new Server<NoEvents, LiveEvents, NoEvents, SessionState>({
     transports: ['websocket'],
     serveClient: false,
+    connectTimeout: SIGN_IN_WITHIN_MS,
     maxHttpBufferSize: MAX_INCOMING_BYTES,
   });
 
@@ -41,14 +45,17 @@ export class LiveChannel
     this.#server.use((socket, next) => {
       this.#admit(socket).then(
         () => next(),
-        (error: unknown) =>
+        (error: unknown) => {
           next(
             new Error(
               error instanceof RuleError
                 ? error.message
                 : 'The server is unavailable',
             ),
-          ),
+          );
+          // Once the refusal has been sent, so that one connection is one try.
+          setImmediate(() => socket.conn.close());
+        },
       );
     });
     // A removal between the handshake's check and this moment would have missed the socket.
@@ -92,6 +99,17 @@ export class LiveChannel
     const session = await this.sessions.verify(socket.handshake.auth['token']);
     if (socket.data.flatId && socket.data.flatId !== session.flatId) {
       throw new RuleError('forbidden', 'You have left this flat');
+    }
+    const others = this.#server.sockets.adapter.rooms.get(session.userId);
+    if (
+      others &&
+      !others.has(socket.id) &&
+      others.size >= CONNECTIONS_PER_USER
+    ) {
+      throw new RuleError(
+        'tooFast',
+        `Too many live connections: the limit is ${CONNECTIONS_PER_USER} for one account`,
+      );
     }
     socket.data = session;
     await socket.join(

@@ -11,7 +11,7 @@ export interface SyncBody {
 }
 
 const CACHE_BYTES = 8_000_000;
-const WORTH_COMPRESSING_BYTES = 1_024;
+const WORTH_KEEPING_BYTES = 1_024;
 
 function join({ pieces }: SyncBody): Buffer {
   return Buffer.concat(
@@ -21,15 +21,18 @@ function join({ pieces }: SyncBody): Buffer {
   );
 }
 
-/** Compressing is most of what a sync costs, and a flat's phones all ask for the same answer. */
+async function encoded(body: SyncBody, isGzipped: boolean): Promise<Buffer> {
+  return isGzipped ? promisify(gzip)(join(body), { level: 4 }) : join(body);
+}
+
+/** A flat's phones all ask for the same answer. They share the work of compressing it, and slow readers one copy. */
 @Injectable()
 export class SyncEncoder {
-  readonly #compressed = new LRUCache<string, Buffer, SyncBody>({
+  readonly #answers = new LRUCache<string, Buffer, () => Promise<Buffer>>({
     maxSize: CACHE_BYTES,
     sizeCalculation: ({ buffer }) => buffer.byteLength,
     ignoreFetchAbort: true,
-    fetchMethod: (_key, _stale, { context }) =>
-      promisify(gzip)(join(context), { level: 4 }),
+    fetchMethod: (_key, _stale, { context: encode }) => encode(),
   });
 
   async encode(
@@ -37,18 +40,15 @@ export class SyncEncoder {
     acceptsGzip: boolean,
   ): Promise<{ bytes: Buffer; isGzipped: boolean }> {
     const size = body.pieces.reduce((total, { length }) => total + length, 0);
-    if (!acceptsGzip || size < WORTH_COMPRESSING_BYTES) {
+    if (size < WORTH_KEEPING_BYTES)
       return { bytes: join(body), isGzipped: false };
-    }
-    const key =
-      body.flatId +
-      hash(
-        'sha256',
-        body.pieces.filter((piece) => typeof piece === 'string').join(''),
-      );
+    const texts = body.pieces.filter((piece) => typeof piece === 'string');
+    const key = `${body.flatId} ${acceptsGzip} ${hash('sha256', texts.join(''))}`;
     return {
-      bytes: await this.#compressed.forceFetch(key, { context: body }),
-      isGzipped: true,
+      bytes: await this.#answers.forceFetch(key, {
+        context: () => encoded(body, acceptsGzip),
+      }),
+      isGzipped: acceptsGzip,
     };
   }
 }
