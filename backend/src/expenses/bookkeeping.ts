@@ -1,14 +1,19 @@
 import { randomUUID } from 'node:crypto';
 import {
   changeLedger,
+  entryFrom,
   leaversAffected,
+  peopleIn,
   plainMoneyFormat,
   type Authority,
   type Books,
   type Entry,
   type EntryChange,
   type Expense,
-  type ExpenseVersion,
+  type ExpenseContent,
+  type EntryContent,
+  type EntryOf,
+  type EntryOrigin,
 } from '@flatmate/core';
 import { createEntry, replaceEntry } from '../db/queries/entries.ts';
 import type { FlatChange } from '../write/flat-change.ts';
@@ -23,6 +28,19 @@ export function booksOf({ flat, members }: FlatChange): Books {
 
 export function authorityOf({ flat }: FlatChange, userId: string): Authority {
   return { userId, adminId: flat.adminId };
+}
+
+export function newEntry<Content extends EntryContent>(
+  { flat, now }: FlatChange,
+  content: Content,
+  origin: Pick<EntryOrigin, 'createdBy' | 'billId'>,
+): EntryOf<Content> {
+  return entryFrom(content, {
+    id: randomUUID(),
+    flatId: flat.id,
+    createdAt: now.toISOString(),
+    ...origin,
+  });
 }
 
 export function newEntryFields(
@@ -46,7 +64,7 @@ export function newExpense(
     createdBy,
     billId = null,
     ...version
-  }: ExpenseVersion & { createdBy: string; billId?: string | null },
+  }: Omit<ExpenseContent, 'kind'> & { createdBy: string; billId?: string | null },
 ): Expense {
   return {
     kind: 'expense',
@@ -68,6 +86,26 @@ export function addEntry(change: FlatChange, entry: Entry): Promise<void> {
   return createEntry(change.db, entry);
 }
 
+/** A leaver is not there to see it, so naming one or moving their net asks first. */
+export function confirmLeavers(
+  change: FlatChange,
+  { before, after }: { before?: Entry; after: Entry },
+): void {
+  const removed = before ? [before] : [];
+  const known = removed.flatMap(peopleIn);
+  const isNewlyNamed = (userId: string): boolean =>
+    change.member(userId).status === 'left' && !known.includes(userId);
+  if (peopleIn(after).some(isNewlyNamed)) {
+    throw needsConfirmation('This includes someone who has left the flat.');
+  }
+  if (
+    before &&
+    leaversAffected({ removed, added: [after] }, change.members).length > 0
+  ) {
+    throw needsConfirmation(MOVES_A_LEAVER);
+  }
+}
+
 export async function rewriteEntry(
   change: FlatChange,
   {
@@ -76,11 +114,8 @@ export async function rewriteEntry(
     confirmed,
   }: { before: Entry; after: Entry; confirmed: boolean },
 ): Promise<void> {
-  const entryChange = { removed: [before], added: [after] };
-  if (!confirmed && leaversAffected(entryChange, change.members).length > 0) {
-    throw needsConfirmation(MOVES_A_LEAVER);
-  }
-  moveLedger(change, entryChange);
+  if (!confirmed) confirmLeavers(change, { before, after });
+  moveLedger(change, { removed: [before], added: [after] });
   await replaceEntry(change.db, after);
 }
 

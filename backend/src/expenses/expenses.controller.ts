@@ -27,15 +27,16 @@ export class ExpensesController {
 
   @Post('expenses')
   @Answers(
-    'Add an expense; the server works out the shares',
+    'Add an expense or a refund; the server works out the shares',
     expenseSchema,
     201,
   )
   add(
     @CurrentCaller() caller: Caller,
-    @Body({ schema: newExpenseSchema }) expense: NewExpense,
+    @Body({ schema: newExpenseSchema }) input: NewExpense,
+    @Query({ schema: confirmQuerySchema }) { confirm }: ConfirmQuery,
   ): Promise<Expense> {
-    return this.expenses.add(caller, expense);
+    return this.expenses.add(caller, { input, confirmed: confirm });
   }
 
   @Patch('expenses/:id')

@@ -1,10 +1,12 @@
 import {
-  editedFields,
+  contentOf,
   costFrom,
+  editedFields,
   editExpense,
+  leaversOn,
   mayChangeCost,
   RuleError,
-  versionOf,
+  withContent,
   XP_AWARDS,
   type Expense,
   type ExpenseEdit,
@@ -22,7 +24,8 @@ import {
   addEntry,
   authorityOf,
   booksOf,
-  newExpense,
+  newEntry,
+  confirmLeavers,
   rewriteEntry,
   strikeEntry,
 } from './bookkeeping.ts';
@@ -33,7 +36,7 @@ async function expenseToChange(
   id: string,
 ): Promise<Expense> {
   const entry = await findEntry(change.db, { flat: change.flat, id });
-  const expense = found(entry?.kind === 'expense' ? entry : null, 'expense');
+  const expense = found(entry?.kind === 'settlement' ? null : entry, 'expense');
   if (!mayChangeCost(expense, authorityOf(change, userId))) {
     throw new RuleError(
       'forbidden',
@@ -62,26 +65,28 @@ export class ExpensesService {
     });
   }
 
-  add(caller: Caller, input: NewExpense): Promise<Expense> {
+  add(caller: Caller, { input, confirmed }: { input: NewExpense; confirmed: boolean }): Promise<Expense> {
     const { userId } = caller;
     return this.writer.inFlat(caller, async (change) => {
-      const expense = newExpense(change, {
-        ...costFrom(input, booksOf(change)),
-        date: input.date,
-        createdBy: userId,
-      });
+      const { kind = 'expense', date, shoppingItemId } = input;
+      const books = booksOf(change);
+      const cost = costFrom(input, books, leaversOn(input, books.people));
+      const expense = newEntry(change, { kind, date, ...cost }, { createdBy: userId });
+      if (!confirmed) confirmLeavers(change, { after: expense });
       await Promise.all([
         addEntry(change, expense),
-        awardXp(change, {
+        kind === 'expense' && awardXp(change, {
           userId,
           reason: 'expense',
           amount: XP_AWARDS.expense,
           sourceId: expense.id,
         }),
       ]);
-      if (input.shoppingItemId !== undefined) {
+      const itemIds = new Set(input.shoppingItemIds);
+      if (shoppingItemId) itemIds.add(shoppingItemId);
+      for (const itemId of itemIds) {
         await this.hooks.fire('itemExpensed', change, {
-          itemId: input.shoppingItemId,
+          itemId,
           expenseId: expense.id,
         });
       }
@@ -102,18 +107,18 @@ export class ExpensesService {
       if (before.deletedAt) {
         throw new RuleError('conflict', 'This expense was deleted');
       }
-      const version = editExpense(before, edit, booksOf(change));
-      if (editedFields(before, version).length === 0) return before;
+      const content = editExpense(before, edit, booksOf(change));
+      if (editedFields(contentOf(before), content).length === 0) return before;
 
       const editedAt = change.now.toISOString();
-      const after = { ...before, ...version, editedAt };
+      const after = { ...withContent(before, content), editedAt };
       await rewriteEntry(change, { before, after, confirmed });
       await createEditRecord(change.db, {
         expenseId: id,
         editedBy: caller.userId,
         editedAt,
-        before: versionOf(before),
-        after: version,
+        before: contentOf(before),
+        after: content,
       });
       return after;
     });

@@ -1,6 +1,7 @@
 import {
   EMPTY_TALLY,
   findLedgerMismatches,
+  payersOf,
   sumOf,
   tallyEntries,
   type Entry,
@@ -11,11 +12,11 @@ import { findFlat } from '../db/queries/flats.ts';
 import { found } from '../write/refusals.ts';
 
 function isUnevenlyShared(entry: Entry): boolean {
-  return (
-    entry.kind === 'expense' &&
-    sumOf(entry.shares.map(({ shareMinor }) => shareMinor)) !==
-      entry.amountMinor
-  );
+  if (entry.kind === 'settlement') return false;
+  return [
+    entry.shares.map(({ shareMinor }) => shareMinor),
+    payersOf(entry).map(({ paidMinor }) => paidMinor),
+  ].some((parts) => sumOf(parts) !== entry.amountMinor);
 }
 
 /** Recomputes a flat's stored figures from its entries, and says where they differ. Run it in a snapshot. */
@@ -29,7 +30,7 @@ export async function checkLedger(
   for await (const added of entriesByDate(db, { flat })) {
     records = tallyEntries({ added }, records);
     for (const { id } of added.filter(isUnevenlyShared)) {
-      problems.push(`The shares of expense ${id} do not add up to its amount`);
+      problems.push(`The shares or payers of expense ${id} do not add up to its amount`);
     }
   }
   return [...problems, ...findLedgerMismatches(flat.ledger, records)];

@@ -16,19 +16,27 @@ export type SplitMethod = (typeof SPLIT_METHODS)[number];
 /** Entries in the `ledger` section, and in a page of history or of a statement. */
 export const LEDGER_PAGE_SIZE = 50;
 
-function minorUnitsField(label: string): z.ZodInt {
+/** A weak currency needs far more minor units than the flat's own. */
+export const MOST_ORIGINAL_MINOR = 1_000_000_000_000;
+export const MOST_WEIGHT_DECIMALS = 4;
+
+function minorUnitsField(
+  label: string,
+  most: number = LIMITS.amountMinor,
+): z.ZodInt {
   return z
     .int(`${label} must be a whole number of minor units, such as cents`)
     .max(
-      LIMITS.amountMinor,
-      `${label} can be at most ${LIMITS.amountMinor.toLocaleString('en-US')} minor units`,
+      most,
+      `${label} can be at most ${most.toLocaleString('en-US')} minor units`,
     );
 }
 
-const amountField = minorUnitsField('Amount').min(
-  1,
-  'Amount must be more than 0',
-);
+function positiveField(label: string, most?: number): z.ZodInt {
+  return minorUnitsField(label, most).min(1, `${label} must be more than 0`);
+}
+
+const amountField = positiveField('Amount');
 const splitMethodField = z.enum(SPLIT_METHODS, 'Choose equal, exact or shares');
 
 export const descriptionField = textField('Description', LIMITS.titleLength);
@@ -45,26 +53,102 @@ const participantSchema = z.object({
 });
 export type Participant = z.infer<typeof participantSchema>;
 
-/** What an expense and a recurring bill both say: what for, how much, who pays and who shares it. */
-export const costInputSchema = z.object({
-  description: descriptionField,
-  amountMinor: amountField,
-  payerId: idField,
+const payerSchema = z.object({
+  userId: idField,
+  paidMinor: positiveField('What each payer paid'),
+});
+export type Payer = z.infer<typeof payerSchema>;
+
+export const itemDescriptionField = lineField('An item', LIMITS.titleLength);
+
+const itemSchema = z.object({
+  description: itemDescriptionField.optional(),
+  amountMinor: positiveField('An item’s amount'),
+  userIds: z
+    .array(idField, 'Choose who each item is for')
+    .min(1, 'Choose who each item is for'),
+});
+export type CostItem = z.infer<typeof itemSchema>;
+
+/** Both days are included. */
+const spanSchema = z.object({ from: dayField, to: dayField });
+export type DaySpan = z.infer<typeof spanSchema>;
+
+export const periodCountField = z.enum(
+  ['lived', 'home'],
+  'Count the days "lived" here or the days at "home"',
+);
+const periodSchema = spanSchema.extend({ count: periodCountField });
+export type CostPeriod = z.infer<typeof periodSchema>;
+
+const originalSchema = z.object({
+  currency: z.string('Choose a currency').trim().toUpperCase(),
+  /** In that currency's minor units. */
+  amountMinor: positiveField('The original amount', MOST_ORIGINAL_MINOR),
+});
+export type OriginalAmount = z.infer<typeof originalSchema>;
+
+/** How an amount is divided, whatever it is. */
+export const splitInputSchema = z.object({
   splitMethod: splitMethodField,
   participants: z
     .array(participantSchema, 'Choose who shares this')
     .min(1, 'Choose at least one person'),
+  /** With 1, a weight of 95 is shown as 9.5. */
+  weightDecimals: wholeNumberField(
+    'weightDecimals',
+    0,
+    MOST_WEIGHT_DECIMALS,
+  ).optional(),
+});
+export type SplitInput = z.infer<typeof splitInputSchema>;
+
+/** What an expense and a recurring bill both say: what for, how much, who pays and who shares it. */
+export const costInputSchema = z.object({
+  description: descriptionField,
+  amountMinor: amountField,
+  payerId: idField.optional(),
+  /** In place of `payerId`. */
+  payers: z
+    .array(payerSchema, 'Payers must be a list')
+    .min(1, 'Choose who paid')
+    .optional(),
+  ...splitInputSchema.shape,
+  items: z
+    .array(itemSchema, 'Items must be a list')
+    .max(LIMITS.expenseItems, {
+      error: ({ input }) =>
+        `There can be at most ${LIMITS.expenseItems} items: ${(input as unknown[]).length - LIMITS.expenseItems} too many`,
+    })
+    .optional(),
+  /** In an edit, sending it counts the days afresh, and null removes it. */
+  period: periodSchema.nullish(),
+  /** What it cost in another currency. In an edit, null removes it. */
+  original: originalSchema.nullish(),
 });
 export type CostInput = z.infer<typeof costInputSchema>;
 
+const expenseKindField = z.enum(
+  ['expense', 'refund'],
+  'The kind is "expense" or "refund"',
+);
+
 export const newExpenseSchema = costInputSchema.extend({
+  kind: expenseKindField.optional(),
   date: dayField,
   shoppingItemId: idField.optional(),
+  shoppingItemIds: z
+    .array(idField, 'Shopping items must be a list')
+    .max(
+      LIMITS.shoppingItems,
+      `A flat has at most ${LIMITS.shoppingItems} shopping items`,
+    )
+    .optional(),
 });
 export type NewExpense = z.infer<typeof newExpenseSchema>;
 
-export const expenseEditSchema = newExpenseSchema
-  .omit({ shoppingItemId: true })
+export const expenseEditSchema = costInputSchema
+  .extend({ date: dayField })
   .partial();
 export type ExpenseEdit = z.infer<typeof expenseEditSchema>;
 
@@ -88,19 +172,37 @@ const shareSchema = z.object({
 });
 export type Share = z.infer<typeof shareSchema>;
 
+const sharerSchema = participantSchema.extend({
+  /** The days of the period that were counted for them. */
+  days: z.array(spanSchema).optional(),
+});
+export type Sharer = z.infer<typeof sharerSchema>;
+
+/** A cost's shares, beside all that they were worked out from. People are in join order; what is unused is left out. */
 export const costSchema = z.object({
   description: z.string(),
   amountMinor: z.int(),
+  /** Of several, the one who paid most. */
   payerId: idField,
+  /** When there are two or more. */
+  payers: z.array(payerSchema).optional(),
   splitMethod: splitMethodField,
-  /** In join order. */
+  weightDecimals: z.int().optional(),
+  /** Who shares what the items leave, and for which days. With neither items nor a period, `shares` says it all. */
+  participants: z.array(sharerSchema).optional(),
+  items: z.array(itemSchema).optional(),
+  period: periodSchema.optional(),
+  original: originalSchema.optional(),
   shares: z.array(shareSchema),
 });
 export type Cost = z.infer<typeof costSchema>;
 
-const expenseVersionSchema = costSchema.extend({ date: dayField });
-/** The part of an expense that an edit can change. */
-export type ExpenseVersion = z.infer<typeof expenseVersionSchema>;
+const expenseContentSchema = costSchema.extend({
+  /** A refund is an expense in reverse: its payers received it, and its shares are credited. */
+  kind: expenseKindField,
+  date: dayField,
+});
+export type ExpenseContent = z.infer<typeof expenseContentSchema>;
 
 const entryFields = {
   id: idField,
@@ -113,8 +215,7 @@ const entryFields = {
   importId: idField.nullable(),
 };
 
-export const expenseSchema = expenseVersionSchema.extend({
-  kind: z.literal('expense'),
+export const expenseSchema = expenseContentSchema.extend({
   ...entryFields,
   editedAt: instantField.nullable(),
   /** The recurring bill that posted it. */
@@ -136,17 +237,21 @@ export const settlementSchema = paymentSchema.extend({
 });
 export type Settlement = z.infer<typeof settlementSchema>;
 
-const entrySchema = z.discriminatedUnion('kind', [
+export const entrySchema = z.discriminatedUnion('kind', [
   expenseSchema,
   settlementSchema,
 ]);
 export type Entry = z.infer<typeof entrySchema>;
 
+/** What an entry says, without who recorded it and when. */
+export type EntryContent =
+  ExpenseContent | Omit<Settlement, keyof typeof entryFields>;
+
 const editRecordSchema = z.object({
   editedBy: idField,
   editedAt: instantField,
-  before: expenseVersionSchema,
-  after: expenseVersionSchema,
+  before: expenseContentSchema,
+  after: expenseContentSchema,
 });
 export type EditRecord = z.infer<typeof editRecordSchema>;
 

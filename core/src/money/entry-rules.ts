@@ -1,26 +1,22 @@
-import type { Member } from '../contract/flats.ts';
+import type { Day } from '../calendar/day.ts';
 import type {
-  Cost,
-  CostInput,
+  DaySpan,
   Entry,
+  EntryContent,
   Expense,
-  ExpenseEdit,
-  ExpenseVersion,
-  Participant,
+  ExpenseContent,
   PlannedPayment,
-  SplitMethod,
+  Settlement,
 } from '../contract/ledger.ts';
-import { RuleError } from '../rule-error.ts';
-import type { MoneyFormat } from './amount-format.ts';
-import { splitAmount } from './split.ts';
+import type { Books, Person } from './cost-from.ts';
 import { netsOf, tallyEntries, type EntryChange } from './tally.ts';
 
-export type Person = Pick<Member, 'userId' | 'status'>;
+export { editCost } from './cost-edit.ts';
+export { costFrom, findPerson, type Books, type Person } from './cost-from.ts';
 
-/** Everyone who is or was in the flat, in join order, and how its amounts are written. */
-export interface Books {
-  people: Person[];
-  format: MoneyFormat;
+export function versionOf(cost: Omit<ExpenseContent, 'kind'>): Omit<ExpenseContent, 'kind'> {
+  const { description, amountMinor, payerId, splitMethod, shares, date } = cost;
+  return { description, amountMinor, payerId, splitMethod, shares, date };
 }
 
 /** Who is acting, and who the admin is. */
@@ -43,124 +39,45 @@ export function mayRecordOrVoid(
   return [fromId, toId, adminId].includes(userId);
 }
 
-export function findPerson<Known extends Person>(
-  people: Known[],
-  userId: string,
-  field?: string,
-): Known {
-  const person = people.find((known) => known.userId === userId);
-  if (!person) {
-    throw new RuleError('missing', 'That person is not in this flat', {
-      field,
-    });
-  }
-  return person;
+export type EntryOrigin = Pick<
+  Entry,
+  'id' | 'flatId' | 'createdBy' | 'createdAt'
+> &
+  Partial<Pick<Expense, 'billId' | 'importId'>>;
+
+export type EntryOf<Content extends EntryContent> =
+  Content extends ExpenseContent ? Expense : Settlement;
+
+/** Every entry begins here. */
+export function entryFrom<Content extends EntryContent>(
+  content: Content,
+  { billId = null, importId = null, ...origin }: EntryOrigin,
+): EntryOf<Content> {
+  const { id, flatId, createdBy, createdAt } = origin;
+  const record = { id, flatId, createdBy, createdAt, importId };
+  const entry = { ...content, ...record, deletedAt: null, deletedBy: null };
+  return (
+    content.kind === 'settlement' ? entry : { ...entry, editedAt: null, billId }
+  ) as unknown as EntryOf<Content>;
 }
 
-export function peopleIn({
-  payerId,
-  shares,
-}: Pick<Cost, 'payerId' | 'shares'>): string[] {
-  return [payerId, ...shares.map(({ userId }) => userId)];
-}
-
-function checkPeople(
-  { payerId, participants }: CostInput,
-  people: Person[],
-  allowedLeavers: string[],
-): void {
-  const check = (userId: string, field: string): void => {
-    const { status } = findPerson(people, userId, field);
-    if (status === 'left' && !allowedLeavers.includes(userId)) {
-      throw new RuleError(
-        'invalid',
-        'Someone who has left the flat cannot be included',
-        { field },
-      );
-    }
-  };
-  check(payerId, 'payerId');
-  for (const { userId } of participants) check(userId, 'participants');
-}
-
-/** Checks who is named, and works out the shares. */
-export function costFrom(
-  input: CostInput,
-  { people, format }: Books,
-  allowedLeavers: string[] = [],
-): Cost {
-  checkPeople(input, people, allowedLeavers);
-  const { description, amountMinor, payerId, splitMethod } = input;
-  const joinOrder = people.map(({ userId }) => userId);
-  const shares = splitAmount(input, joinOrder, format);
-  return { description, amountMinor, payerId, splitMethod, shares };
-}
-
-/** What a method reads from the participants, whatever their order. */
-function splitKey(method: SplitMethod, participants: Participant[]): string {
-  const parts = participants.map(
-    ({ userId, shareMinor, weight }) =>
-      `${userId} ${{ equal: 1, exact: shareMinor, shares: weight }[method]}`,
-  );
-  return [method, ...parts.sort()].join();
-}
-
-/** Keeps what the edit does not name. The stored shares stay unless the amount or the split changed. */
-export function editCost(
-  cost: Cost,
-  edit: Partial<CostInput>,
-  books: Books,
-  allowedLeavers: string[],
-): Cost {
-  const {
-    description = cost.description,
-    amountMinor = cost.amountMinor,
-    payerId = cost.payerId,
-    splitMethod = cost.splitMethod,
-    participants = cost.shares,
-  } = edit;
-  const edited = costFrom(
-    { description, amountMinor, payerId, splitMethod, participants },
-    books,
-    allowedLeavers,
-  );
-  const isSameSplit =
-    amountMinor === cost.amountMinor &&
-    splitKey(splitMethod, participants) ===
-      splitKey(cost.splitMethod, cost.shares);
-  return isSameSplit ? { ...edited, shares: cost.shares } : edited;
-}
-
-export function versionOf(expense: ExpenseVersion): ExpenseVersion {
-  const { description, amountMinor, payerId, splitMethod, shares, date } =
-    expense;
-  return { description, amountMinor, payerId, splitMethod, shares, date };
-}
-
-/** Leavers whom the expense already names may stay in it. */
-export function editExpense(
-  expense: Expense,
-  edit: ExpenseEdit,
-  books: Books,
-): ExpenseVersion {
-  return {
-    ...editCost(expense, edit, books, peopleIn(expense)),
-    date: edit.date ?? expense.date,
-  };
-}
-
-export function editedFields(
-  before: ExpenseVersion,
-  after: ExpenseVersion,
-): (keyof ExpenseVersion)[] {
-  const plain = (
-    ['description', 'amountMinor', 'payerId', 'date', 'splitMethod'] as const
-  ).filter((field) => before[field] !== after[field]);
-  const sharesDiffer = (['exact', 'shares'] as const).some(
-    (reading) =>
-      splitKey(reading, before.shares) !== splitKey(reading, after.shares),
-  );
-  return sharesDiffer ? [...plain, 'shares'] : plain;
+/** The leavers whom an expense may name: its date lies in a stay of theirs, or its period overlaps one. */
+export function leaversOn(
+  { date, period }: { date: Day; period?: DaySpan | null },
+  people: Books['people'],
+): string[] {
+  const spans = [{ from: date, to: date }, ...(period ? [period] : [])];
+  return people
+    .filter(
+      ({ status, stays = [] }) =>
+        status === 'left' &&
+        stays.some(({ from, to }) =>
+          spans.some(
+            (span) => (!from || from <= span.to) && (!to || to >= span.from),
+          ),
+        ),
+    )
+    .map(({ userId }) => userId);
 }
 
 /** A leaver is not there to see their net move, so such a change asks first. */

@@ -1,115 +1,113 @@
-import type {
-  Cost,
-  CostInput,
-  Participant,
-  Share,
-} from '../contract/ledger.ts';
-import { RuleError } from '../rule-error.ts';
+import type { Cost, CostItem, Share, Sharer } from '../contract/ledger.ts';
+import { required } from '../rule-error.ts';
 import { sumOf } from '../sum.ts';
-import { formatMoney, type MoneyFormat } from './amount-format.ts';
+import { inJoinOrder } from './cost.ts';
+import { portionsOf } from './period.ts';
 
-export type Split = Pick<
-  CostInput,
-  'amountMinor' | 'splitMethod' | 'participants'
->;
+/** All that shares are worked out from, with every list of people in join order. */
+export type Division = Pick<
+  Cost,
+  'amountMinor' | 'splitMethod' | 'items' | 'period'
+> & { participants: Sharer[] };
 
-function refuse(message: string): never {
-  throw new RuleError('invalid', message, { field: 'participants' });
+/** What one person bears of an item, or of what the items leave. */
+export interface Part {
+  userId: string;
+  flooredMinor: number;
+  /** 1 for those who carry what rounding down left over. */
+  extraMinor: number;
 }
 
-/** Each part rounded down. The largest product, 10^12, is exact, and so is a division without a rest. */
-function flooredParts(amountMinor: number, people: Participant[]): number[] {
-  const totalWeight = sumOf(people.map(({ weight = 1 }) => weight));
-  return people.map(({ weight = 1 }) => {
-    const product = amountMinor * weight;
-    return (product - (product % totalWeight)) / totalWeight;
+/** Each part is rounded down, and the rest goes one each to the first who have a portion at all. */
+function divide(
+  amountMinor: number,
+  userIds: string[],
+  portions: bigint[],
+): Part[] {
+  const whole = portions.reduce((sum, portion) => sum + portion, 0n);
+  const floors = portions.map((portion) =>
+    Number((BigInt(amountMinor) * portion) / whole),
+  );
+  let leftMinor = amountMinor - sumOf(floors);
+  return userIds.map((userId, place) => {
+    const extraMinor = leftMinor > 0 && required(portions[place]) > 0n ? 1 : 0;
+    leftMinor -= extraMinor;
+    return { userId, flooredMinor: required(floors[place]), extraMinor };
   });
 }
 
-function divide(amountMinor: number, people: Participant[]): Share[] {
-  const parts = flooredParts(amountMinor, people);
-  const remainder = amountMinor - sumOf(parts);
-  return people.map((person, place) => ({
-    ...person,
-    shareMinor: (parts[place] ?? 0) + (place < remainder ? 1 : 0),
+export function partsOfItem({ amountMinor, userIds }: CostItem): Part[] {
+  const leftMinor = amountMinor % userIds.length;
+  const flooredMinor = (amountMinor - leftMinor) / userIds.length;
+  return userIds.map((userId, place) => ({
+    userId,
+    flooredMinor,
+    extraMinor: place < leftMinor ? 1 : 0,
   }));
 }
 
-/** Positive when some of the amount is still unassigned, negative when the shares exceed it. */
-export function unassignedOf({
+/** What the items leave to be split by the method. */
+export function restOf({
   amountMinor,
-  participants,
-}: Omit<Split, 'splitMethod'>): number {
-  return (
-    amountMinor - sumOf(participants.map(({ shareMinor = 0 }) => shareMinor))
-  );
+  items = [],
+}: Pick<Cost, 'amountMinor' | 'items'>): number {
+  return amountMinor - sumOf(items.map((item) => item.amountMinor));
 }
 
-/** "€0.01 left" or "€2.00 over". */
-export function describeUnassigned(
-  unassignedMinor: number,
-  format: MoneyFormat,
-): string {
-  return `${formatMoney(Math.abs(unassignedMinor), format)} ${unassignedMinor > 0 ? 'left' : 'over'}`;
-}
-
-/** The shares in join order, which is also who carries the remainder, one minor unit each. */
-export function splitAmount(
-  split: Split,
-  joinOrder: string[],
-  format: MoneyFormat,
-): Share[] {
-  const { amountMinor, splitMethod, participants } = split;
-  if (
-    new Set(participants.map(({ userId }) => userId)).size < participants.length
-  ) {
-    refuse('Nobody can be listed twice');
+export function partsOfRest(division: Division): Part[] {
+  const { splitMethod, participants, period } = division;
+  if (splitMethod === 'exact') {
+    return participants.map(({ userId, shareMinor = 0 }) => ({
+      userId,
+      flooredMinor: shareMinor,
+      extraMinor: 0,
+    }));
   }
-  const people = [...participants].sort(
-    (a, b) => joinOrder.indexOf(a.userId) - joinOrder.indexOf(b.userId),
+  return divide(
+    restOf(division),
+    participants.map(({ userId }) => userId),
+    portionsOf(participants, period),
   );
+}
 
-  switch (splitMethod) {
-    case 'equal':
-      return divide(
-        amountMinor,
-        people.map(({ userId }) => ({ userId })),
-      );
-    case 'shares':
-      return divide(
-        amountMinor,
-        people.map(({ userId, weight }) => ({
-          userId,
-          weight:
-            weight ?? refuse('A split by shares needs a weight for everyone'),
-        })),
-      );
-    case 'exact': {
-      const shares = people.map(({ userId, shareMinor }) => ({
-        userId,
-        shareMinor:
-          shareMinor ?? refuse('An exact split needs an amount for everyone'),
-      }));
-      const unassigned = unassignedOf(split);
-      if (unassigned !== 0) {
-        refuse(
-          `The shares must add up to ${formatMoney(amountMinor, format)}: ${describeUnassigned(unassigned, format)}`,
-        );
-      }
-      return shares;
+function totalsOf(
+  division: Division,
+  amountOf: (part: Part) => number,
+): Map<string, number> {
+  const totals = new Map<string, number>();
+  const { items = [] } = division;
+  for (const parts of [partsOfRest(division), ...items.map(partsOfItem)]) {
+    for (const part of parts) {
+      totals.set(part.userId, (totals.get(part.userId) ?? 0) + amountOf(part));
     }
   }
+  return totals;
 }
 
-/** For each share, the minor unit that it carries beyond its even part: 1 or 0. */
-export function remaindersOf({
-  amountMinor,
-  splitMethod,
-  shares,
-}: Pick<Cost, 'amountMinor' | 'splitMethod' | 'shares'>): number[] {
-  if (splitMethod === 'exact') return shares.map(() => 0);
-  const parts = flooredParts(amountMinor, shares);
-  return shares.map(
-    ({ shareMinor }, place) => shareMinor - (parts[place] ?? 0),
+export function sharesOf(division: Division, joinOrder: string[]): Share[] {
+  const totals = totalsOf(
+    division,
+    ({ flooredMinor, extraMinor }) => flooredMinor + extraMinor,
+  );
+  const shares = [...totals].map(([userId, shareMinor]): Share => {
+    const { weight } =
+      division.participants.find((known) => known.userId === userId) ?? {};
+    return weight ? { userId, shareMinor, weight } : { userId, shareMinor };
+  });
+  return inJoinOrder(shares, joinOrder);
+}
+
+export function divisionOf(cost: Cost): Division {
+  const { amountMinor, splitMethod, items, period } = cost;
+  const participants = cost.participants ?? cost.shares;
+  return { amountMinor, splitMethod, items, period, participants };
+}
+
+/** For each stored share, the minor units that it carries beyond its parts rounded down. */
+export function remaindersOf(cost: Cost): number[] {
+  if (cost.splitMethod === 'exact') return cost.shares.map(() => 0);
+  const floors = totalsOf(divisionOf(cost), (part) => part.flooredMinor);
+  return cost.shares.map(
+    ({ userId, shareMinor }) => shareMinor - (floors.get(userId) ?? 0),
   );
 }

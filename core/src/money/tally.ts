@@ -2,20 +2,14 @@ import type {
   AccountTotals,
   Debt,
   Entry,
-  Expense,
-  Settlement,
+  EntryContent,
 } from '../contract/ledger.ts';
 import { required } from '../rule-error.ts';
+import { payersOf, signOf } from './cost.ts';
+import { debtsIn } from './statement.ts';
 import { remaindersOf } from './split.ts';
 
-/** As much of an entry as balances depend on. */
-export type Posting = { deletedAt?: Entry['deletedAt'] } & (
-  | Pick<
-      Expense,
-      'kind' | 'date' | 'amountMinor' | 'payerId' | 'splitMethod' | 'shares'
-    >
-  | Pick<Settlement, 'kind' | 'date' | 'amountMinor' | 'fromId' | 'toId'>
-);
+type Counted = EntryContent & Partial<Pick<Entry, 'deletedAt'>>;
 
 interface Account extends AccountTotals {
   userId: string;
@@ -28,7 +22,7 @@ export interface Tally {
   /** Deleted entries included. */
   entryCount: number;
   accounts: Account[];
-  /** Spent on expenses, by `YYYY-MM`. */
+  /** Expenses less refunds, by `YYYY-MM`. */
   months: Record<string, number>;
 }
 
@@ -77,12 +71,12 @@ function addSpending(
   if (months[month] === 0) delete months[month];
 }
 
-function post(tally: Tally, entry: Posting, sign: 1 | -1): void {
+function post(tally: Tally, entry: Counted, sign: 1 | -1): void {
   tally.entryCount += sign;
   if (entry.deletedAt) return;
-  const amountMinor = sign * entry.amountMinor;
 
   if (entry.kind === 'settlement') {
+    const amountMinor = sign * entry.amountMinor;
     const sender = accountIn(tally, entry.fromId);
     const receiver = accountIn(tally, entry.toId);
     sender.sentMinor += amountMinor;
@@ -91,16 +85,24 @@ function post(tally: Tally, entry: Posting, sign: 1 | -1): void {
     return;
   }
 
-  const payer = accountIn(tally, entry.payerId);
-  payer.paidMinor += amountMinor;
-  addSpending(tally, monthOf(entry.date), amountMinor);
+  const times = sign * signOf(entry.kind);
+  addSpending(tally, monthOf(entry.date), times * entry.amountMinor);
+  for (const { userId, paidMinor } of payersOf(entry)) {
+    accountIn(tally, userId).paidMinor += times * paidMinor;
+  }
   const remainders = remaindersOf(entry);
   entry.shares.forEach(({ userId, shareMinor }, place) => {
     const account = accountIn(tally, userId);
-    account.sharesMinor += sign * shareMinor;
-    account.remainderMinor += sign * required(remainders[place]);
-    addDebt(account, payer, sign * shareMinor);
+    account.sharesMinor += times * shareMinor;
+    account.remainderMinor += times * required(remainders[place]);
   });
+  for (const { fromId, toId, amountMinor } of debtsIn(entry)) {
+    addDebt(
+      accountIn(tally, fromId),
+      accountIn(tally, toId),
+      times * amountMinor,
+    );
+  }
 }
 
 function copyOf({ entryCount, accounts, months }: Tally): Tally {
@@ -115,8 +117,8 @@ function copyOf({ entryCount, accounts, months }: Tally): Tally {
 }
 
 export interface EntryChange {
-  added?: Posting[];
-  removed?: Posting[];
+  added?: Counted[];
+  removed?: Counted[];
 }
 
 /** An edit or a deletion removes the entry as it was and adds it as it is. */

@@ -68,7 +68,7 @@ export function useEntry(id: string): {
       request<EntryDetail>({
         path: `/ledger/entries/${encodeURIComponent(id)}`,
       }),
-    enabled: !synced || (synced.kind === 'expense' && synced.editedAt !== null),
+    enabled: !synced || (synced.kind !== 'settlement' && synced.editedAt !== null),
   });
   return { entry: synced ?? detail.data?.entry, detail };
 }
@@ -92,6 +92,6 @@ export function useRecordPayment(): Write<NewSettlement, Settlement> {
 export function useStrikeEntry(): Write<Entry, Entry> {
   return useWrite(({ kind, id }) => ({
     method: 'DELETE',
-    path: `/${kind === 'expense' ? 'expenses' : 'settlements'}/${id}`,
+    path: `/${kind !== 'settlement' ? 'expenses' : 'settlements'}/${id}`,
   }));
 }

@@ -1,5 +1,5 @@
 import type { EditRecord, Entry } from '@flatmate/core';
-import { eq, getTableColumns, sql } from 'drizzle-orm';
+import { eq, getTableColumns, inArray, sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { Db } from '../database.ts';
 import { param, prepared, rowParams } from '../prepared.ts';
@@ -50,6 +50,18 @@ export async function createEntries(db: Db, batch: Entry[]): Promise<void> {
 export async function replaceEntry(db: Db, entry: Entry): Promise<void> {
   const { id, flatId, ...values } = rowOf(entry);
   await db.update(entries).set(values).where(eq(entries.id, id));
+}
+
+/** Rewrites stored entries in one statement. The list of ids keeps the planner on the primary key. */
+export async function replaceEntries(db: Db, batch: Entry[]): Promise<void> {
+  const rows = batch.map((entry) => [entry.id, rowOf(entry)]);
+  const byId = JSON.stringify(Object.fromEntries(rows));
+  const ids = batch.map(({ id }) => id);
+  await db.execute(
+    sql`update ${entries} set (${columnNames}) = (
+      select * from jsonb_to_record(${byId}::jsonb -> entries.id::text) as batch(${recordShape})
+    ) where ${inArray(entries.id, ids)}`,
+  );
 }
 
 // By id alone: given the flat too, a planner without statistics may walk the flat's whole history.

@@ -6,8 +6,8 @@ import {
   gte,
   isNull,
   lt,
+  ne,
   sql,
-  sum,
   type Column,
   type Placeholder,
   type SQL,
@@ -42,20 +42,22 @@ function filterValues({ flat, text = '', userId }: EntryFilter): object {
     importIds: flat.ledger.importIds,
     text: foldText(text),
     userId: userId ?? null,
-    share: JSON.stringify([{ userId }]),
+    named: JSON.stringify([{ userId }]),
   };
 }
 
 function matchesFilter(
   row: Record<
-    'importId' | 'searchText' | 'payerId' | 'receiverId' | 'shares',
+    'importId' | 'searchText' | 'payerId' | 'receiverId' | 'shares' | 'extras',
     Column
   >,
 ): SQL {
   const userId = sql`${param('userId')}::uuid`;
+  const named = sql`${param('named')}::jsonb`;
   return sql`(${row.importId} is null or ${row.importId} = any(${param('importIds')}::text::uuid[]))
     and strpos(${row.searchText}, ${param('text')}) > 0
-    and (${userId} is null or ${userId} in (${row.payerId}, ${row.receiverId}) or ${row.shares} @> ${param('share')}::jsonb)`;
+    and (${userId} is null or ${userId} in (${row.payerId}, ${row.receiverId})
+      or ${row.shares} @> ${named} or ${row.extras} -> 'payers' @> ${named})`;
 }
 
 // A planner without fresh statistics expects few rows, and would fetch and sort the whole history. It cannot
@@ -106,15 +108,17 @@ export async function listEntries(
 
 const spendingByMonth = prepared((db) => {
   const month = sql<string>`to_char(${entries.date}, 'YYYY-MM')`;
+  const totalMinor =
+    sql`sum(case ${entries.kind} when 'refund' then -1 else 1 end * ${entries.amountMinor})`.mapWith(Number);
   return db
-    .select({ month, totalMinor: sum(entries.amountMinor).mapWith(Number) })
+    .select({ month, totalMinor })
     .from(entries)
     .where(
       and(
         inFlat,
         gte(entries.date, param('from')),
         lt(entries.date, param('until')),
-        isNull(entries.receiverId),
+        ne(entries.kind, 'settlement'),
         isNull(entries.deletedAt),
         matchesFilter(entries),
       ),
@@ -122,7 +126,7 @@ const spendingByMonth = prepared((db) => {
     .groupBy(month);
 });
 
-/** What the matching expenses come to, by `YYYY-MM`. `until` is not included. */
+/** What the matching expenses come to, less refunds, by `YYYY-MM`. `until` is not included. */
 export async function sumExpensesByMonth(
   db: Db,
   { from, until, ...filter }: EntryFilter & { from: Day; until: Day },

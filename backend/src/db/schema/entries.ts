@@ -1,4 +1,4 @@
-import { SPLIT_METHODS, type EditRecord, type Share } from '@flatmate/core';
+import { SPLIT_METHODS, type Cost, type EditRecord, type Entry, type Share } from '@flatmate/core';
 import { sql } from 'drizzle-orm';
 import {
   bigint,
@@ -12,24 +12,27 @@ import {
 import { instant, jsonDocument } from '../columns.ts';
 import { flatReference } from './flats.ts';
 
-/** An expense or a settlement. One table with the shares inline makes adding one insert, and history one index. */
+/** An expense, a refund or a settlement. One table with the shares inline makes adding one insert, and history one index. */
 export const entries = pgTable(
   'entries',
   {
     id: uuid().primaryKey(),
     flatId: flatReference(),
+    kind: text().$type<Entry['kind']>().notNull(),
     date: date().notNull(),
     /** Orders the entries of one day. */
     position: bigint({ mode: 'number' }).generatedAlwaysAsIdentity(),
     amountMinor: integer().notNull(),
     payerId: uuid().notNull(),
-    /** Set for a settlement, which then has no description, method or shares. */
+    /** Only of a settlement, which has no description, method or shares. */
     receiverId: uuid(),
     description: text(),
-    /** The description without capitals or accents: the database's own folding depends on its locale. */
+    /** What a search looks in, without capitals or accents: the database's own folding depends on its locale. */
     searchText: text().notNull(),
     splitMethod: text({ enum: SPLIT_METHODS }),
     shares: jsonDocument().$type<Share[]>(),
+    /** Every field of a cost that has no column: payers, items, the period and so on. Null for a plain one. */
+    extras: jsonDocument().$type<Partial<Cost>>(),
     createdBy: uuid().notNull(),
     createdAt: instant().notNull(),
     editedAt: instant(),

@@ -1,8 +1,7 @@
-import type { Participant, SplitMethod } from '../../contract/ledger.ts';
+import type { EntryContent, Participant, SplitMethod } from '../../contract/ledger.ts';
 import { plainMoneyFormat } from '../amount-format.ts';
+import { costFrom, type Books } from '../cost-from.ts';
 import { changeLedger, EMPTY_LEDGER } from '../ledger-state.ts';
-import { splitAmount } from '../split.ts';
-import type { Posting } from '../tally.ts';
 
 export const SEEDED = { seed: 2027, numRuns: 300 };
 export const JOIN_ORDER = [...'ABCDEFGHIJKLMNOPQRST'];
@@ -15,10 +14,13 @@ export const KWD = plainMoneyFormat({ currency: 'KWD', currencyDecimals: 3 });
 export const among = (names: string): Participant[] =>
   [...names].map((userId) => ({ userId }));
 
-export function booksOf(active: string, left = '') {
+export function booksOf(active: string, left = '', whereabouts: Record<string, Partial<Books['people'][number]>> = {}): Books {
   const people = [...active, ...left].sort().map((userId) => ({
     userId,
     status: left.includes(userId) ? ('left' as const) : ('active' as const),
+    stays: left.includes(userId) ? [] : [{ from: null, to: null }],
+    absences: [],
+    ...whereabouts[userId],
   }));
   return { people, format: EUR };
 }
@@ -29,24 +31,23 @@ export function expense(
   participants: Participant[],
   splitMethod: SplitMethod = 'equal',
   date = '2027-01-04',
-): Posting {
-  const shares = splitAmount(
-    { amountMinor, splitMethod, participants },
-    JOIN_ORDER,
-    EUR,
+): EntryContent {
+  const cost = costFrom(
+    { description: 'Gas', amountMinor, payerId, splitMethod, participants },
+    booksOf(JOIN_ORDER.join('')),
   );
-  return { kind: 'expense', date, payerId, amountMinor, splitMethod, shares };
+  return { kind: 'expense', date, ...cost };
 }
 
 export function payment(
   fromId: string,
   toId: string,
   amountMinor: number,
-): Posting {
+): EntryContent {
   return { kind: 'settlement', date: '2027-01-04', fromId, toId, amountMinor };
 }
 
-export function ledgerOf(entries: Posting[], start = EMPTY_LEDGER) {
+export function ledgerOf(entries: EntryContent[], start = EMPTY_LEDGER) {
   return entries.reduce(
     (ledger, entry) => changeLedger(ledger, { added: [entry] }, JOIN_ORDER),
     start,

@@ -16,7 +16,7 @@ function WithExpense({
 }): ReactNode {
   const { entry, detail } = useEntry(id);
   const [expense, setExpense] = useState<Expense>();
-  if (!expense && entry?.kind === 'expense') setExpense(entry);
+  if (!expense && entry && entry.kind !== 'settlement') setExpense(entry);
   if (expense) return children(expense);
   return (
     <Screen>

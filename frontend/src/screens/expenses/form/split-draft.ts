@@ -3,8 +3,8 @@ import {
   formatAmount,
   readAmount,
   remaindersOf,
-  splitAmount,
-  unassignedOf,
+  sharesOf,
+  sumOf,
   weightField,
   type Cost,
   type MoneyFormat,
@@ -103,17 +103,16 @@ export function previewSplit(
   if (preview.problem || amountMinor === undefined) return preview;
 
   const split = { amountMinor, splitMethod, participants };
-  const unassigned = splitMethod === 'exact' ? unassignedOf(split) : 0;
+  const unassigned = splitMethod === 'exact' ? amountMinor - sumOf(participants.map(({ shareMinor = 0 }) => shareMinor)) : 0;
   if (unassigned !== 0) {
     return { ...preview, problem: describeUnassigned(unassigned, format) };
   }
 
-  const shares = splitAmount(
+  const shares = sharesOf(
     split,
     rows.map(({ userId }) => userId),
-    format,
   );
-  const remainders = remaindersOf({ ...split, shares });
+  const remainders = remaindersOf({ ...split, shares, description: '', payerId: '' });
   shares.forEach(({ userId, shareMinor }, place) => {
     preview.shares[userId] = shareMinor;
     if (remainders[place]) preview.remainderCarriers.push(userId);

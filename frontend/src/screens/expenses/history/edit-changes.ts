@@ -4,7 +4,7 @@ import {
   formatDay,
   type Day,
   type EditRecord,
-  type ExpenseVersion,
+  type ExpenseContent,
 } from '@flatmate/core';
 import { METHOD_NAMES, type Wording } from '../wording';
 
@@ -22,7 +22,7 @@ export function changesIn(
 ): Change[] {
   const change = (
     label: string,
-    show: (version: ExpenseVersion) => string,
+    show: (version: ExpenseContent) => string,
   ): Change => ({
     label,
     from: show(before),
@@ -41,7 +41,7 @@ export function changesIn(
     [...before.shares, ...after.shares].map(({ userId }) => userId),
   );
 
-  const changes: Record<keyof ExpenseVersion, Change | Change[]> = {
+  const changes: Partial<Record<keyof ExpenseContent, Change | Change[]>> = {
     description: change('Description', ({ description }) => description),
     amountMinor: change('Amount', ({ amountMinor }) => money(amountMinor)),
     payerId: change('Paid by', ({ payerId }) => nameOf(payerId)),
@@ -52,5 +52,5 @@ export function changesIn(
     ),
     shares: [...sharers].map(shareChange).filter(({ from, to }) => from !== to),
   };
-  return editedFields(before, after).flatMap((field) => changes[field]);
+  return editedFields(before, after).flatMap((field) => changes[field] ?? []);
 }

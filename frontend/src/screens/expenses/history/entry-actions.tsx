@@ -13,7 +13,7 @@ export function EntryActions({ entry }: { entry: Entry }): ReactNode {
   const authority = useAuthority();
   const { nameOf } = useWording();
   const strike = useStrikeEntry();
-  const isExpense = entry.kind === 'expense';
+  const isExpense = entry.kind !== 'settlement';
   const isAllowed = isExpense
     ? mayChangeCost(entry, authority)
     : mayRecordOrVoid(entry, authority);

@@ -16,20 +16,20 @@ import { toneOf, type Wording } from '../wording';
 export type ListedEntry = { entry: Entry } & Partial<StatementLine>;
 
 export function titleOf(entry: Entry, { subject, object }: Wording): string {
-  return entry.kind === 'expense'
+  return entry.kind !== 'settlement'
     ? entry.description
     : `${subject(entry.fromId)} paid ${object(entry.toId)}`;
 }
 
 export function struckWordFor({ kind }: Entry): string {
-  return kind === 'expense' ? 'deleted' : 'voided';
+  return kind !== 'settlement' ? 'deleted' : 'voided';
 }
 
 /** The amount, over what it means for me. */
 function historyFigure(entry: Entry, { money, myId }: Wording): FigureProps {
   const amount = money(entry.amountMinor);
   if (entry.deletedAt) return { amount, caption: struckWordFor(entry) };
-  const effect = entry.kind === 'expense' ? effectOn(entry, myId) : 0;
+  const effect = entry.kind !== 'settlement' ? effectOn(entry, myId) : 0;
   if (effect === 0) return { amount };
   const caption = `${effect > 0 ? 'you lent' : 'your share'} ${money(Math.abs(effect))}`;
   return { amount, caption, captionTone: toneOf(effect) };
@@ -52,7 +52,7 @@ export const EntryCard = memo(function EntryCard({
   const navigation = useAppNavigation();
   const { money, net, subject } = wording;
   const isOnStatement = balanceMinor !== undefined;
-  const isExpense = entry.kind === 'expense';
+  const isExpense = entry.kind !== 'settlement';
   const facts = [
     formatDay(entry.date, today),
     isExpense

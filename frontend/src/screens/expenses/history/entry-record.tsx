@@ -32,7 +32,7 @@ export function EntryRecord({
     const moment = new Date(instant);
     return `${formatDay(dayAt(moment, timeZone), today)}, ${timeAt(moment, timeZone).slice(0, 5)}`;
   };
-  const isExpense = entry.kind === 'expense';
+  const isExpense = entry.kind !== 'settlement';
   const origin =
     isExpense && entry.billId
       ? 'Posted by a recurring bill'

@@ -43,7 +43,7 @@ export function EntryScreen({ route }: ScreenProps<'Entry'>): ReactNode {
     );
   }
 
-  const isExpense = entry.kind === 'expense';
+  const isExpense = entry.kind !== 'settlement';
   return (
     <Screen>
       {entry.deletedAt && (

@@ -1,0 +1,117 @@
+import type {
+  Cost,
+  CostInput,
+  Expense,
+  ExpenseContent,
+  ExpenseEdit,
+} from '../contract/ledger.ts';
+import { costFrom, type Books } from './cost-from.ts';
+import { inputOf, peopleIn, withoutUnused } from './cost.ts';
+import { leaversOn } from './entry-rules.ts';
+
+/** Equal for values that say the same, in whatever order their keys were stored. */
+function fingerprint(value: unknown): string | undefined {
+  return JSON.stringify(value, (_, part: unknown) =>
+    part && typeof part === 'object' && !Array.isArray(part)
+      ? Object.fromEntries(
+          Object.entries(part).sort(([a], [b]) => (a < b ? -1 : 1)),
+        )
+      : part,
+  );
+}
+
+/** What the shares depend on, whatever order the people are in. */
+function splitFingerprint(cost: Cost): string | undefined {
+  const { amountMinor, splitMethod, participants, items, period } =
+    inputOf(cost);
+  return fingerprint([
+    amountMinor,
+    splitMethod,
+    participants.map(fingerprint).sort(),
+    items?.map((item) => [item.amountMinor, [...item.userIds].sort()]),
+    period,
+  ]);
+}
+
+/** Keeps what the edit does not name. Naming one payer replaces several. */
+export function mergeCostEdit<Input extends Partial<CostInput>>(
+  input: Input,
+  edit: Partial<CostInput>,
+): Input {
+  const { payerId, payers } = edit.payerId || edit.payers ? edit : input;
+  return withoutUnused({ ...input, ...withoutUnused(edit), payerId, payers });
+}
+
+/** The stored shares stay, unless the amount or the split changed, or the edit names the period. */
+export function editCost(
+  cost: Cost,
+  edit: Partial<CostInput>,
+  books: Books,
+  allowedLeavers: string[],
+): Cost {
+  const stored = inputOf(cost);
+  // Going over to exact without naming amounts fixes the shares as they are.
+  if (edit.splitMethod === 'exact') stored.participants = cost.shares;
+  const input = mergeCostEdit(stored, edit);
+
+  if (edit.period === undefined) {
+    // Without its period, since days that have moved since must neither change nor refuse this edit.
+    const undated = costFrom({ ...input, period: null }, books, allowedLeavers);
+    const { shares, participants, period } = cost;
+    if (splitFingerprint({ ...undated, period }) === splitFingerprint(cost)) {
+      const items = undated.items?.map((item, place) => ({
+        ...item,
+        userIds: cost.items?.[place]?.userIds ?? item.userIds,
+      }));
+      return withoutUnused({ ...undated, shares, participants, period, items });
+    }
+  }
+  return costFrom(input, books, allowedLeavers);
+}
+
+/** Leavers whom the expense already names may stay in it. */
+export function editExpense(
+  expense: ExpenseContent,
+  { date: newDate, ...edit }: ExpenseEdit,
+  books: Books,
+): ExpenseContent {
+  const date = newDate ?? expense.date;
+  const period = edit.period === undefined ? expense.period : edit.period;
+  const allowed = [
+    ...peopleIn(expense),
+    ...leaversOn({ date, period }, books.people),
+  ];
+  return { kind: expense.kind, date, ...editCost(expense, edit, books, allowed) };
+}
+
+export function contentOf(expense: Expense): ExpenseContent {
+  const {
+    id,
+    flatId,
+    createdBy,
+    createdAt,
+    editedAt,
+    deletedAt,
+    deletedBy,
+    billId,
+    importId,
+    ...content
+  } = expense;
+  return content;
+}
+
+export function withContent(expense: Expense, content: ExpenseContent): Expense {
+  const replaced = contentOf(expense);
+  const record = Object.entries(expense).filter(([name]) => !(name in replaced));
+  return { ...Object.fromEntries(record), ...content } as Expense;
+}
+
+export function editedFields(
+  before: ExpenseContent,
+  after: ExpenseContent,
+): (keyof ExpenseContent)[] {
+  const names = Object.keys({ ...before, ...after }) as (keyof ExpenseContent)[];
+  return names.filter(
+    (name) => fingerprint(before[name]) !== fingerprint(after[name]),
+  );
+}

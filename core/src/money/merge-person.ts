@@ -1,0 +1,117 @@
+import type {
+  Cost,
+  CostInput,
+  CostItem,
+  Entry,
+  Participant,
+  Payer,
+} from '../contract/ledger.ts';
+import { LIMITS } from '../contract/limits.ts';
+import { inJoinOrder, payerFields, payersOf, withoutUnused } from './cost.ts';
+
+export interface PersonMerge {
+  fromId: string;
+  intoId: string;
+  /** As it is after the merge. */
+  joinOrder: string[];
+}
+
+function renamed(userId: string, { fromId, intoId }: PersonMerge): string {
+  return userId === fromId ? intoId : userId;
+}
+
+/** The list under the new id, with the two people's lines made one. */
+function united<Named extends { userId: string }>(
+  list: Named[],
+  merge: PersonMerge,
+  unite: (one: Named, other: Named) => Named = (one) => one,
+): Named[] {
+  const byId = new Map<string, Named>();
+  for (const line of list) {
+    const userId = renamed(line.userId, merge);
+    const known = byId.get(userId);
+    byId.set(userId, known ? unite(known, line) : { ...line, userId });
+  }
+  return inJoinOrder([...byId.values()], merge.joinOrder);
+}
+
+function unitedPayers(payers: Payer[], merge: PersonMerge): Payer[] {
+  return united(payers, merge, (one, other) => ({
+    ...one,
+    paidMinor: one.paidMinor + other.paidMinor,
+  }));
+}
+
+/** The order stays, because it says who carried the item's remainder. */
+function renamedItem(item: CostItem, merge: PersonMerge): CostItem {
+  const userIds = item.userIds.map((userId) => renamed(userId, merge));
+  return { ...item, userIds: [...new Set(userIds)] };
+}
+
+/** The same amounts under the new id: nothing is split again. Where both had a share, no method gives their sum, so the split becomes exact. */
+export function mergePersonInCost<Merged extends Cost>(
+  cost: Merged,
+  merge: PersonMerge,
+): Merged {
+  const shares = united(cost.shares, merge, (one, other) => ({
+    ...one,
+    shareMinor: one.shareMinor + other.shareMinor,
+  }));
+  const split: Partial<Cost> =
+    shares.length === cost.shares.length
+      ? {
+          shares,
+          participants: cost.participants && united(cost.participants, merge),
+          items: cost.items?.map((item) => renamedItem(item, merge)),
+        }
+      : {
+          splitMethod: 'exact',
+          shares: shares.map(({ weight, ...share }) => share),
+          weightDecimals: undefined,
+          participants: undefined,
+          items: undefined,
+        };
+  const paid = payerFields(unitedPayers(payersOf(cost), merge));
+  return withoutUnused({ ...cost, ...paid, ...split });
+}
+
+/** A payment between the two would now be to oneself, and is voided. */
+export function mergePerson(
+  entry: Entry,
+  merge: PersonMerge,
+  voiding: { deletedAt: string; deletedBy: string },
+): Entry {
+  if (entry.kind !== 'settlement') return mergePersonInCost(entry, merge);
+  const fromId = renamed(entry.fromId, merge);
+  const toId = renamed(entry.toId, merge);
+  const isVoided = fromId === toId && !entry.deletedAt;
+  return { ...entry, fromId, toId, ...(isVoided && voiding) };
+}
+
+function uniteParticipants(one: Participant, other: Participant): Participant {
+  const sum = (name: 'weight' | 'shareMinor', most: number) =>
+    one[name] === undefined
+      ? undefined
+      : Math.min(most, one[name] + (other[name] ?? 0));
+  return withoutUnused({
+    userId: one.userId,
+    weight: sum('weight', LIMITS.weight),
+    shareMinor: sum('shareMinor', LIMITS.amountMinor),
+  });
+}
+
+/** For what is yet to be split: a recurring bill, or a named split. */
+export function mergePersonInInput<Input extends Partial<CostInput>>(
+  input: Input,
+  merge: PersonMerge,
+): Input {
+  const { payerId, payers, participants, items } = input;
+  return withoutUnused({
+    ...input,
+    payerId: payerId && renamed(payerId, merge),
+    payers: payers && unitedPayers(payers, merge),
+    participants:
+      participants && united(participants, merge, uniteParticipants),
+    items: items?.map((item) => renamedItem(item, merge)),
+  });
+}

@@ -1,0 +1,94 @@
+import { addDays, daysBetween, type Day } from '../calendar/day.ts';
+import type { CostPeriod, DaySpan, Sharer } from '../contract/ledger.ts';
+import { sumOf } from '../sum.ts';
+
+export interface Whereabouts {
+  stays?: { from: Day | null; to: Day | null }[];
+  absences?: DaySpan[];
+}
+
+export function dayCountOf(spans: DaySpan[]): number {
+  return sumOf(spans.map(({ from, to }) => daysBetween(from, to) + 1));
+}
+
+/** The days of a period that count for someone, as the fewest spans. */
+export function countedDays(
+  { stays = [{ from: null, to: null }], absences = [] }: Whereabouts,
+  period: CostPeriod,
+): DaySpan[] {
+  // One spare place at the end closes the last span.
+  const counts = new Uint8Array(dayCountOf([period]) + 1);
+  const length = counts.length - 1;
+  const placeOf = (day: Day, shift: number): number =>
+    Math.max(0, Math.min(length, daysBetween(period.from, day) + shift));
+  for (const { from, to } of stays) {
+    counts.fill(1, from ? placeOf(from, 0) : 0, to ? placeOf(to, 1) : length);
+  }
+  for (const { from, to } of period.count === 'home' ? absences : []) {
+    counts.fill(0, placeOf(from, 0), placeOf(to, 1));
+  }
+
+  const spans: DaySpan[] = [];
+  for (let start = counts.indexOf(1); start !== -1;) {
+    const end = counts.indexOf(0, start);
+    spans.push({
+      from: addDays(period.from, start),
+      to: addDays(period.from, end - 1),
+    });
+    start = counts.indexOf(1, end);
+  }
+  return spans;
+}
+
+/** A run of days on which the same people lived here. */
+export interface Stretch extends DaySpan {
+  sharers: Sharer[];
+}
+
+/** In order, without the days on which nobody lived here. */
+export function stretchesOf(sharers: Sharer[]): Stretch[] {
+  const spans = sharers.flatMap(({ days = [] }) => days);
+  const starts = [
+    ...new Set(spans.flatMap(({ from, to }) => [from, addDays(to, 1)])),
+  ].sort();
+  return starts.flatMap((from, place) => {
+    const next = starts[place + 1];
+    const here = sharers.filter(({ days = [] }) =>
+      days.some((span) => span.from <= from && from <= span.to),
+    );
+    return next && here.length > 0
+      ? [{ from, to: addDays(next, -1), sharers: here }]
+      : [];
+  });
+}
+
+export function weightOf(sharers: Sharer[]): number {
+  return sumOf(sharers.map(({ weight = 1 }) => weight));
+}
+
+/** Whole numbers in proportion to what each should bear. */
+export function portionsOf(sharers: Sharer[], period?: CostPeriod): bigint[] {
+  if (period?.count !== 'lived') {
+    return sharers.map(({ weight = 1, days }) =>
+      BigInt(weight * (days ? dayCountOf(days) : 1)),
+    );
+  }
+  // Each day is divided by the weight living here on it, so all are put over one denominator.
+  const stretches = stretchesOf(sharers).map((stretch) => ({
+    here: stretch.sharers,
+    dayCount: BigInt(dayCountOf([stretch])),
+    weight: BigInt(weightOf(stretch.sharers)),
+  }));
+  const denominator = [
+    ...new Set(stretches.map(({ weight }) => weight)),
+  ].reduce((product, weight) => product * weight, 1n);
+  return sharers.map((sharer) =>
+    stretches
+      .filter(({ here }) => here.includes(sharer))
+      .reduce(
+        (sum, { dayCount, weight }) =>
+          sum + dayCount * BigInt(sharer.weight ?? 1) * (denominator / weight),
+        0n,
+      ),
+  );
+}
