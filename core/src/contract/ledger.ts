@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { MOST_WEIGHT_DECIMALS } from '../money/weights.ts';
 import {
   dayField,
   idField,
@@ -18,7 +19,6 @@ export const LEDGER_PAGE_SIZE = 50;
 
 /** A weak currency needs far more minor units than the flat's own. */
 export const MOST_ORIGINAL_MINOR = 1_000_000_000_000;
-export const MOST_WEIGHT_DECIMALS = 4;
 
 function minorUnitsField(
   label: string,

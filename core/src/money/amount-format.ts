@@ -47,6 +47,20 @@ export function plainMoneyFormat(flat: {
   };
 }
 
+/**
+ * The separators to write amounts with, from those that a phone reports. Where a locale has digits of its own, a
+ * browser's "separator" can be one of them, so only marks that cannot change a number are taken.
+ */
+export function separatorsFrom(
+  decimal: string | null,
+  group: string | null,
+): Pick<MoneyFormat, 'decimalSeparator' | 'groupSeparator'> {
+  const decimalSeparator = decimal === ',' ? ',' : '.';
+  const isSafe = group !== decimalSeparator && /^[.,'’\s]?$/.test(group ?? '');
+  const usual = decimalSeparator === '.' ? ',' : '.';
+  return { decimalSeparator, groupSeparator: isSafe ? (group ?? '') : usual };
+}
+
 export function currencySymbolOf(currency: string): string {
   return SYMBOLS[currency] ?? currency;
 }

@@ -4,120 +4,159 @@ import {
   formatMoney,
   type MoneyFormat,
 } from './amount-format.ts';
-import { findCurrency } from './currency.ts';
+import { calculate, ratioOf, type Ratio } from './arithmetic.ts';
+import { currenciesMarked } from './currency-marks.ts';
+import { readDigits, toPlainText } from './number-reading.ts';
+
+interface Refusal {
+  amountMinor?: undefined;
+  problem: string;
+  /** The other currency that the amount was marked with. */
+  currency?: string;
+}
 
 export type AmountReading =
-  | { amountMinor: number; problem?: undefined }
-  | { amountMinor?: undefined; problem: string };
+  { amountMinor: number; problem?: undefined; currency?: undefined } | Refusal;
 
-// Where 0 lies in the Arabic, Persian, Devanagari, Bengali, Thai, Myanmar and full-width digits.
-const ZEROS = [0x660, 0x6f0, 0x966, 0x9e6, 0xe50, 0x1040, 0xff10];
-const PUNCTUATION: Record<string, string> = {
-  '٫': '.',
-  '．': '.',
-  '，': ',',
-  '٬': "'",
-  '’': "'",
-};
-const DIRECTION_MARKS = /[\u061c\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g;
-
-// Only known marks are dropped: "5k" and "50p" must not be read as 5 and 50.
-const CURRENCY_MARK =
-  /^([a-z]{0,3}[$£¥฿\u20a0-\u20c0＄￡￥￦]|円|元|원|(euros?|fr|ft|kč|kd|kr|lei|r|rm|rp|rs|tl|zł|грн|ден|лв|руб)\.?)$/i;
 // A full stop after letters ends an abbreviation ("Rs.50"); after a symbol it is a decimal point ("$.50").
 const PARTS = /^((?:[^\d.,]*[a-zа-я]\.|[^\d.,]*)) ?([.,]?\d[\d.,' ]*)(.*)$/i;
 /** "12,-" and "12.–" are whole amounts. */
-const DASH_FOR_DECIMALS = /(\d)[.,][-–—]+/;
-/** Threes, or India's twos before a last three. */
-const GROUPED = /^[1-9]\d{0,2}([.,' ])(\d{2,3}\1)*\d{3}$/;
+const DASH_FOR_DECIMALS = /(\d)[.,]-+(?! ?[\d.,(])/g;
+const X_FOR_TIMES = /([\d)] ?)x(?= ?[\d.,(])/gi;
+const SIGN = /([-+*/()])/;
+const LONGEST_SUM = 500;
+const NEGATIVE = { problem: 'An amount cannot be negative' };
 
-function toPlainCharacter(character: string): string {
-  const code = character.charCodeAt(0);
-  const zero = ZEROS.find((start) => code >= start && code <= start + 9);
-  return zero === undefined
-    ? (PUNCTUATION[character] ?? character)
-    : String(code - zero);
-}
-
-/** The whole part and the decimals. The phone's habit decides only "1,234", which can be read both ways. */
-function splitAtDecimalPoint(
-  number: string,
-  groupSeparator: string,
-): [whole: string, fraction: string] {
-  const point = Math.max(number.lastIndexOf('.'), number.lastIndexOf(','));
-  if (point === -1) return [number, ''];
-  const mark = number.charAt(point);
-  const isRepeated = number.indexOf(mark) !== point;
-  if (isRepeated || (mark === groupSeparator && GROUPED.test(number))) {
-    return [number, ''];
-  }
-  return [number.slice(0, point), number.slice(point + 1)];
-}
-
-/** Reads an amount as it is typed or pasted. It never rounds, and it allows zero, as an exact share may be. */
-export function readAmount(text: string, format: MoneyFormat): AmountReading {
-  const { currency, decimals } = format;
-  const unreadable = {
-    problem: `Enter a number such as ${formatAmount(12 * 10 ** decimals, format)}`,
+function unreadable(format: MoneyFormat): Refusal {
+  return {
+    problem: `Enter a number such as ${formatAmount(12 * 10 ** format.decimals, format)}`,
   };
-  const plain = [...text.replace(DIRECTION_MARKS, '')]
-    .map(toPlainCharacter)
-    .join('')
-    .replace(/\s+/g, ' ')
+}
+
+function tooManyDecimals({ currency, decimals }: MoneyFormat): Refusal {
+  return {
+    problem:
+      decimals === 0
+        ? `${currency} has no decimals`
+        : `Use at most ${decimals} decimals`,
+  };
+}
+
+function plainAmountText(text: string): string {
+  return toPlainText(text)
     .replace(DASH_FOR_DECIMALS, '$1')
-    .trim();
+    .replace(X_FOR_TIMES, '$1*');
+}
+
+/** Whether the text is a sum to work out, rather than one number. */
+export function isArithmetic(text: string): boolean {
+  return /\d.*[-+*/].*\d/.test(plainAmountText(text));
+}
+
+function readOperand(text: string, format: MoneyFormat): Ratio | Refusal {
+  const [, before = '', number, after = ''] = PARTS.exec(text) ?? [];
+  if (number === undefined) return unreadable(format);
+  for (const mark of [before.trim(), after.trim()].filter(Boolean)) {
+    const meant = currenciesMarked(mark);
+    if (mark.toUpperCase() === format.currency) continue;
+    if (meant.includes(format.currency)) continue;
+    const [currency] = meant;
+    if (!currency) return unreadable(format);
+    const problem = `This flat counts in ${format.currency}, not ${meant.length > 1 ? mark : currency}`;
+    return { problem, currency };
+  }
+  const digits = readDigits(number.trim(), format.groupSeparator);
+  if (!digits) return unreadable(format);
+  // Three decimals may have been meant as thousands.
+  return digits.fraction.length === 3 && format.decimals < 3
+    ? tooManyDecimals(format)
+    : ratioOf(digits);
+}
+
+function withinLimit(
+  minorUnits: bigint,
+  format: MoneyFormat,
+  mostMinor: number,
+): AmountReading {
+  return minorUnits > BigInt(mostMinor)
+    ? { problem: `The most is ${formatMoney(mostMinor, format)}` }
+    : { amountMinor: Number(minorUnits) };
+}
+
+/** Reads an amount or a sum as it is typed or pasted. It never rounds, and it allows zero, as an exact share may be. */
+export function readAmount(
+  text: string,
+  format: MoneyFormat,
+  mostMinor: number = LIMITS.amountMinor,
+): AmountReading {
+  const plain = plainAmountText(text);
   if (plain === '') return { problem: 'Enter an amount' };
-  if (/^\D*[-−–]/.test(plain)) {
-    return { problem: 'An amount cannot be negative' };
+  if (/^\D*-/.test(plain)) return NEGATIVE;
+  if (plain.length > LONGEST_SUM) {
+    return { problem: `Use at most ${LONGEST_SUM} characters` };
   }
 
-  const [, before = '', number, after = ''] = PARTS.exec(plain) ?? [];
-  if (number === undefined) return unreadable;
-  for (const mark of [before.trim(), after.trim()]) {
-    const code = mark.toUpperCase();
-    if (mark === '' || code === currency || CURRENCY_MARK.test(mark)) continue;
-    return findCurrency(code)
-      ? { problem: `This flat counts in ${currency}, not ${code}` }
-      : unreadable;
+  const isSum = isArithmetic(plain);
+  const tokens: (Ratio | string)[] = [];
+  for (const piece of isSum ? plain.split(SIGN) : [plain]) {
+    const part = piece.trim();
+    if (part === '') continue;
+    const token = isSum && SIGN.test(part) ? part : readOperand(part, format);
+    if (typeof token === 'object' && 'problem' in token) return token;
+    tokens.push(token);
   }
 
-  const [whole, fraction] = splitAtDecimalPoint(
-    number.trim(),
-    format.groupSeparator,
-  );
-  if (
-    !/^\d*$/.test(fraction) ||
-    !(/^\d*$/.test(whole) || GROUPED.test(whole))
-  ) {
-    return unreadable;
+  const result = calculate(tokens);
+  if (!result) return { problem: 'Check the signs and brackets of this sum' };
+  const [numerator, denominator] = result;
+  if (denominator === 0n) return { problem: 'Nothing can be divided by 0' };
+  if (numerator < 0n) return NEGATIVE;
+  const scaled = numerator * BigInt(10 ** format.decimals);
+  if (scaled % denominator === 0n) {
+    return withinLimit(scaled / denominator, format, mostMinor);
   }
-  // Spare zeros change nothing, unless there are three decimals, which may have been meant as thousands.
-  const spare = fraction.slice(decimals);
-  if (spare !== '' && (fraction.length === 3 || /[1-9]/.test(spare))) {
-    return {
-      problem:
-        decimals === 0
-          ? `${currency} has no decimals`
-          : `Use at most ${decimals} decimals`,
-    };
-  }
+  return isSum
+    ? {
+        problem: `This does not come to a whole ${formatMoney(1, format)}, and nothing is rounded`,
+      }
+    : tooManyDecimals(format);
+}
 
-  const amountMinor = Number(
-    whole.replace(/\D/g, '') +
-      fraction.slice(0, decimals).padEnd(decimals, '0'),
-  );
-  return amountMinor > LIMITS.amountMinor
-    ? { problem: `The most is ${formatMoney(LIMITS.amountMinor, format)}` }
-    : { amountMinor };
+function positive(reading: AmountReading): AmountReading {
+  return reading.amountMinor === 0
+    ? { problem: 'Amount must be more than 0' }
+    : reading;
 }
 
 /** For an expense or a payment, which cannot be zero. */
 export function readPositiveAmount(
   text: string,
   format: MoneyFormat,
+  mostMinor?: number,
 ): AmountReading {
-  const reading = readAmount(text, format);
-  return reading.amountMinor === 0
-    ? { problem: 'Amount must be more than 0' }
-    : reading;
+  return positive(readAmount(text, format, mostMinor));
+}
+
+/** The flat's amount for one in another currency, at a typed rate for one of its units, rounded half up. */
+export function convertAtRate(
+  original: { amountMinor: number; decimals: number },
+  rateText: string,
+  format: MoneyFormat,
+): AmountReading {
+  const plain = toPlainText(rateText);
+  const digits = readDigits(plain, '');
+  if (!digits) {
+    return { problem: `Enter a rate such as 0${format.decimalSeparator}85` };
+  }
+  if (readDigits(plain, format.groupSeparator)?.whole !== digits.whole) {
+    return {
+      problem: `Write ${digits.whole}${format.decimalSeparator}${digits.fraction} or ${digits.whole}${digits.fraction}, whichever you mean`,
+    };
+  }
+  const [rate, perUnit] = ratioOf(digits);
+  const numerator =
+    BigInt(original.amountMinor) * rate * BigInt(10 ** format.decimals);
+  const denominator = perUnit * BigInt(10 ** original.decimals);
+  const rounded = (2n * numerator + denominator) / (2n * denominator);
+  return positive(withinLimit(rounded, format, LIMITS.amountMinor));
 }

@@ -4,11 +4,13 @@ import {
   formatAmount,
   formatMoney,
   formatNet,
+  separatorsFrom,
   type MoneyFormat,
 } from './amount-format.ts';
-import { readAmount, readPositiveAmount } from './amount-reading.ts';
-import { CURRENCIES } from './currency.ts';
+import { convertAtRate, readAmount, readPositiveAmount } from './amount-reading.ts';
+import { CURRENCIES, findCurrency } from './currency.ts';
 import { EUR, JPY, KWD, SEEDED } from './testing/fixtures.ts';
+import { formatWeight, readWeights } from './weights.ts';
 
 const LOCALES = [
   'en-US',
@@ -24,18 +26,19 @@ const LOCALES = [
   'ar-EG',
   'fa-IR',
   'bn-BD',
+  'mr-IN',
+  'ne-NP',
+  'my-MM',
 ];
 
+/** With the separators that expo-localization reports in a browser, which in some locales are digits. */
 function on(locale: string, format: MoneyFormat = EUR): MoneyFormat {
-  const parts = new Intl.NumberFormat(locale).formatToParts(1234567.5);
-  const separator = (type: string) =>
-    parts.find((part) => part.type === type)!.value;
-  return {
-    ...format,
-    decimalSeparator: separator('decimal'),
-    groupSeparator: separator('group'),
-  };
+  const group = [...(10000).toLocaleString(locale)].find((mark) => /\D/.test(mark));
+  const decimal = (1.1).toLocaleString(locale).charAt(1);
+  return { ...format, ...separatorsFrom(decimal, group ?? null) };
 }
+
+const inCurrency = (currency: string): MoneyFormat => ({ ...EUR, currency });
 
 describe('reading an amount', () => {
   it.each([
@@ -54,9 +57,7 @@ describe('reading an amount', () => {
     ['1.000.000', 100_000_000],
     ['.5', 50],
     ['0,5', 50],
-    ['$.50', 50],
-    ['Rs.50', 5000],
-    ['12 kr.', 1200],
+    ['€.50', 50],
     ['12,-', 1200],
     ['12.', 1200],
     [' 12\n', 1200],
@@ -101,7 +102,6 @@ describe('reading an amount', () => {
     '50p',
     '50¢',
     '1e3',
-    '12+3',
     '1.2.3',
     '1,23.45',
     '12 5',
@@ -109,7 +109,6 @@ describe('reading an amount', () => {
     '.',
     '(12)',
     '12-',
-    '0x10',
   ])('refuses %j', (text) => {
     expect(readAmount(text, EUR).problem).toBe('Enter a number such as 12.00');
   });
@@ -140,7 +139,117 @@ describe('reading an amount', () => {
   });
 });
 
+describe('a currency mark', () => {
+  it.each([
+    ['$.50', 'CAD', 50],
+    ['Rs.50', 'INR', 5000],
+    ['12 kr.', 'DKK', 1200],
+    ['£5+£7', 'GBP', 1200],
+  ])('in %j passes in a flat that counts in %s', (text, code, amountMinor) => {
+    expect(readAmount(text, inCurrency(code))).toEqual({ amountMinor });
+  });
+
+  it.each([
+    ['€120', 'GBP', 'EUR'],
+    ['120 EUR', 'GBP', 'EUR'],
+    ['£5+€7', 'GBP', 'EUR'],
+    ['$120', 'EUR', 'USD'],
+    ['US$120', 'CAD', 'USD'],
+    ['120 kr', 'EUR', 'SEK'],
+  ])('in %j is never taken as %s, and suggests %s', (text, code, currency) => {
+    expect(readAmount(text, inCurrency(code))).toEqual({
+      problem: expect.stringContaining(`This flat counts in ${code}`),
+      currency,
+    });
+  });
+});
+
+describe('a sum in an amount field', () => {
+  it.each([
+    ['64.20-8.50', 5570],
+    ['3*4,50', 1350],
+    ['3 x 4.50', 1350],
+    ['(10+5)/2', 750],
+    ['2+3×4−1', 1300],
+    ['10/3*3', 1000],
+    ['0.1+0.2', 30],
+    ['12.-3', 900],
+    ['10/(2-4)+6', 100],
+  ])('works out %j as %i on any phone', (text, amountMinor) => {
+    for (const locale of LOCALES) {
+      expect(readAmount(text, on(locale))).toEqual({ amountMinor });
+    }
+  });
+
+  it.each([
+    ['10/3', 'does not come to a whole €0.01'],
+    ['5-8', 'cannot be negative'],
+    ['1/0', 'divided by 0'],
+    ['5/(1/0)', 'divided by 0'],
+    ['(1+2', 'signs and brackets'],
+    ['1++2', 'signs and brackets'],
+    ['2(1+2)', 'signs and brackets'],
+    ['1.500*2', 'at most 2 decimals'],
+    ['999999*2', 'The most is'],
+    [`${'('.repeat(5000)}1+1`, 'at most 500 characters'],
+  ])('refuses %#', (text, problem) => {
+    expect(readAmount(text, EUR).problem).toContain(problem);
+  });
+});
+
+describe('a rate', () => {
+  const convert = (amountMinor: number, decimals: number, rate: string) =>
+    convertAtRate({ amountMinor, decimals }, rate, EUR);
+
+  it('rounds half up, whatever the decimals of the two currencies', () => {
+    expect(convert(12_000, 2, '0,8571').amountMinor).toBe(10_285);
+    expect(convert(100, 2, '1.005').amountMinor).toBe(101);
+    expect(convert(100, 2, '1.00499').amountMinor).toBe(100);
+    expect(convert(15_000, 0, '0.0061').amountMinor).toBe(9150);
+  });
+
+  it('is refused when it can be read two ways, or leaves nothing', () => {
+    expect(convert(100, 2, '1,125').problem).toContain('1.125 or 1125');
+    expect(convert(100, 2, '0').problem).toContain('more than 0');
+    expect(convert(100, 2, 'x').problem).toContain('Enter a rate');
+  });
+});
+
+describe('typed weights', () => {
+  it('are sent as whole numbers and shown as typed', () => {
+    expect(readWeights(['9,5', '12'], EUR)).toEqual({
+      weightDecimals: 1,
+      weights: [{ weight: 95 }, { weight: 120 }],
+    });
+    expect([95, 120, 5].map((weight) => formatWeight(weight, 1, EUR))).toEqual([
+      '9.5',
+      '12',
+      '0.5',
+    ]);
+  });
+
+  it('say what is wrong with each', () => {
+    const { weights } = readWeights(['', '0', '0.25', '101', '0.00001'], EUR);
+    expect(weights.map(({ problem }) => problem)).toEqual([
+      'Enter a number above 0',
+      'Enter a number above 0',
+      undefined,
+      'The most is 100 beside these decimals',
+      'Use at most 4 decimals',
+    ]);
+  });
+});
+
+it('knows each currency once, the Caribbean guilder included', () => {
+  expect(findCurrency('XCG')?.decimals).toBe(2);
+  expect(new Set(CURRENCIES.map(({ code }) => code)).size).toBe(CURRENCIES.length);
+});
+
 describe('formatting an amount', () => {
+  it.each(['ar-EG', 'fa-IR'])('adds no digit in %s', (locale) => {
+    expect(formatAmount(145_050, on(locale))).toBe('1,450.50');
+  });
+
   it('uses the currency and the separators of the phone', () => {
     expect(formatMoney(123_456, EUR)).toBe('€1,234.56');
     expect(formatMoney(123_456, on('de-DE'))).toBe('€1.234,56');

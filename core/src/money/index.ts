@@ -15,3 +15,4 @@ export * from './settling.ts';
 export * from './split.ts';
 export * from './statement.ts';
 export * from './tally.ts';
+export * from './weights.ts';
