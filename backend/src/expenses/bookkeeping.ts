@@ -64,7 +64,10 @@ export function newExpense(
     createdBy,
     billId = null,
     ...version
-  }: Omit<ExpenseContent, 'kind'> & { createdBy: string; billId?: string | null },
+  }: Omit<ExpenseContent, 'kind'> & {
+    createdBy: string;
+    billId?: string | null;
+  },
 ): Expense {
   return {
     kind: 'expense',

@@ -65,22 +65,30 @@ export class ExpensesService {
     });
   }
 
-  add(caller: Caller, { input, confirmed }: { input: NewExpense; confirmed: boolean }): Promise<Expense> {
+  add(
+    caller: Caller,
+    { input, confirmed }: { input: NewExpense; confirmed: boolean },
+  ): Promise<Expense> {
     const { userId } = caller;
     return this.writer.inFlat(caller, async (change) => {
       const { kind = 'expense', date, shoppingItemId } = input;
       const books = booksOf(change);
       const cost = costFrom(input, books, leaversOn(input, books.people));
-      const expense = newEntry(change, { kind, date, ...cost }, { createdBy: userId });
+      const expense = newEntry(
+        change,
+        { kind, date, ...cost },
+        { createdBy: userId },
+      );
       if (!confirmed) confirmLeavers(change, { after: expense });
       await Promise.all([
         addEntry(change, expense),
-        kind === 'expense' && awardXp(change, {
-          userId,
-          reason: 'expense',
-          amount: XP_AWARDS.expense,
-          sourceId: expense.id,
-        }),
+        kind === 'expense' &&
+          awardXp(change, {
+            userId,
+            reason: 'expense',
+            amount: XP_AWARDS.expense,
+            sourceId: expense.id,
+          }),
       ]);
       const itemIds = new Set(input.shoppingItemIds);
       if (shoppingItemId) itemIds.add(shoppingItemId);

@@ -30,7 +30,9 @@ export async function checkLedger(
   for await (const added of entriesByDate(db, { flat })) {
     records = tallyEntries({ added }, records);
     for (const { id } of added.filter(isUnevenlyShared)) {
-      problems.push(`The shares or payers of expense ${id} do not add up to its amount`);
+      problems.push(
+        `The shares or payers of expense ${id} do not add up to its amount`,
+      );
     }
   }
   return [...problems, ...findLedgerMismatches(flat.ledger, records)];

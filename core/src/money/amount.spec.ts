@@ -7,7 +7,11 @@ import {
   separatorsFrom,
   type MoneyFormat,
 } from './amount-format.ts';
-import { convertAtRate, readAmount, readPositiveAmount } from './amount-reading.ts';
+import {
+  convertAtRate,
+  readAmount,
+  readPositiveAmount,
+} from './amount-reading.ts';
 import { CURRENCIES, findCurrency } from './currency.ts';
 import { EUR, JPY, KWD, SEEDED } from './testing/fixtures.ts';
 import { formatWeight, readWeights } from './weights.ts';
@@ -33,7 +37,9 @@ const LOCALES = [
 
 /** With the separators that expo-localization reports in a browser, which in some locales are digits. */
 function on(locale: string, format: MoneyFormat = EUR): MoneyFormat {
-  const group = [...(10000).toLocaleString(locale)].find((mark) => /\D/.test(mark));
+  const group = [...(10000).toLocaleString(locale)].find((mark) =>
+    /\D/.test(mark),
+  );
   const decimal = (1.1).toLocaleString(locale).charAt(1);
   return { ...format, ...separatorsFrom(decimal, group ?? null) };
 }
@@ -242,7 +248,9 @@ describe('typed weights', () => {
 
 it('knows each currency once, the Caribbean guilder included', () => {
   expect(findCurrency('XCG')?.decimals).toBe(2);
-  expect(new Set(CURRENCIES.map(({ code }) => code)).size).toBe(CURRENCIES.length);
+  expect(new Set(CURRENCIES.map(({ code }) => code)).size).toBe(
+    CURRENCIES.length,
+  );
 });
 
 describe('formatting an amount', () => {

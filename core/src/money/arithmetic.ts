@@ -4,7 +4,10 @@ import type { Digits } from './number-reading.ts';
 export type Ratio = [numerator: bigint, denominator: bigint];
 
 export function ratioOf({ whole, fraction }: Digits): Ratio {
-  return [BigInt(whole + fraction), BigInt('1'.padEnd(fraction.length + 1, '0'))];
+  return [
+    BigInt(whole + fraction),
+    BigInt('1'.padEnd(fraction.length + 1, '0')),
+  ];
 }
 
 const OPERATIONS: Record<string, (left: Ratio, right: Ratio) => Ratio> = {

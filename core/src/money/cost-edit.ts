@@ -81,7 +81,11 @@ export function editExpense(
     ...peopleIn(expense),
     ...leaversOn({ date, period }, books.people),
   ];
-  return { kind: expense.kind, date, ...editCost(expense, edit, books, allowed) };
+  return {
+    kind: expense.kind,
+    date,
+    ...editCost(expense, edit, books, allowed),
+  };
 }
 
 export function contentOf(expense: Expense): ExpenseContent {
@@ -100,9 +104,14 @@ export function contentOf(expense: Expense): ExpenseContent {
   return content;
 }
 
-export function withContent(expense: Expense, content: ExpenseContent): Expense {
+export function withContent(
+  expense: Expense,
+  content: ExpenseContent,
+): Expense {
   const replaced = contentOf(expense);
-  const record = Object.entries(expense).filter(([name]) => !(name in replaced));
+  const record = Object.entries(expense).filter(
+    ([name]) => !(name in replaced),
+  );
   return { ...Object.fromEntries(record), ...content } as Expense;
 }
 
@@ -110,7 +119,10 @@ export function editedFields(
   before: ExpenseContent,
   after: ExpenseContent,
 ): (keyof ExpenseContent)[] {
-  const names = Object.keys({ ...before, ...after }) as (keyof ExpenseContent)[];
+  const names = Object.keys({
+    ...before,
+    ...after,
+  }) as (keyof ExpenseContent)[];
   return names.filter(
     (name) => fingerprint(before[name]) !== fingerprint(after[name]),
   );

@@ -14,7 +14,9 @@ import { netsOf, tallyEntries, type EntryChange } from './tally.ts';
 export { editCost } from './cost-edit.ts';
 export { costFrom, findPerson, type Books, type Person } from './cost-from.ts';
 
-export function versionOf(cost: Omit<ExpenseContent, 'kind'>): Omit<ExpenseContent, 'kind'> {
+export function versionOf(
+  cost: Omit<ExpenseContent, 'kind'>,
+): Omit<ExpenseContent, 'kind'> {
   const { description, amountMinor, payerId, splitMethod, shares, date } = cost;
   return { description, amountMinor, payerId, splitMethod, shares, date };
 }
@@ -56,9 +58,9 @@ export function entryFrom<Content extends EntryContent>(
   const { id, flatId, createdBy, createdAt } = origin;
   const record = { id, flatId, createdBy, createdAt, importId };
   const entry = { ...content, ...record, deletedAt: null, deletedBy: null };
-  return (
-    content.kind === 'settlement' ? entry : { ...entry, editedAt: null, billId }
-  ) as unknown as EntryOf<Content>;
+  return (content.kind === 'settlement'
+    ? entry
+    : { ...entry, editedAt: null, billId }) as unknown as EntryOf<Content>;
 }
 
 /** The leavers whom an expense may name: its date lies in a stay of theirs, or its period overlaps one. */

@@ -11,7 +11,10 @@ export function paidBy(cost: Cost, userId: string): number {
   return payersOf(cost).find((paid) => paid.userId === userId)?.paidMinor ?? 0;
 }
 
-export function shareOf({ shares }: Pick<Cost, 'shares'>, userId: string): number {
+export function shareOf(
+  { shares }: Pick<Cost, 'shares'>,
+  userId: string,
+): number {
   return shares.find((share) => share.userId === userId)?.shareMinor ?? 0;
 }
 

@@ -31,7 +31,9 @@ export function readWeights(
 ): WeightsReading {
   const numbers = texts.map((text) => {
     const digits = readDigits(toPlainText(text), format.groupSeparator);
-    return digits && { ...digits, fraction: digits.fraction.replace(/0+$/, '') };
+    return (
+      digits && { ...digits, fraction: digits.fraction.replace(/0+$/, '') }
+    );
   });
   const weightDecimals = Math.max(
     0,

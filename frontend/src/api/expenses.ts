@@ -68,7 +68,8 @@ export function useEntry(id: string): {
       request<EntryDetail>({
         path: `/ledger/entries/${encodeURIComponent(id)}`,
       }),
-    enabled: !synced || (synced.kind !== 'settlement' && synced.editedAt !== null),
+    enabled:
+      !synced || (synced.kind !== 'settlement' && synced.editedAt !== null),
   });
   return { entry: synced ?? detail.data?.entry, detail };
 }

@@ -1,4 +1,9 @@
-import { formatMoney, formatNet, separatorsFrom, type MoneyFormat } from '@flatmate/core';
+import {
+  formatMoney,
+  formatNet,
+  separatorsFrom,
+  type MoneyFormat,
+} from '@flatmate/core';
 import { getLocales } from 'expo-localization';
 import { useMemo } from 'react';
 import { useFlat } from './flat';
@@ -12,7 +17,10 @@ export interface Money {
 }
 
 const [locale] = getLocales();
-const PHONE_SEPARATORS = separatorsFrom(locale.decimalSeparator, locale.digitGroupingSeparator);
+const PHONE_SEPARATORS = separatorsFrom(
+  locale.decimalSeparator,
+  locale.digitGroupingSeparator,
+);
 
 /** Writes amounts in the flat's currency, with this phone's separators. */
 export function useMoney(): Money {

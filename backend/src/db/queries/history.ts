@@ -109,7 +109,9 @@ export async function listEntries(
 const spendingByMonth = prepared((db) => {
   const month = sql<string>`to_char(${entries.date}, 'YYYY-MM')`;
   const totalMinor =
-    sql`sum(case ${entries.kind} when 'refund' then -1 else 1 end * ${entries.amountMinor})`.mapWith(Number);
+    sql`sum(case ${entries.kind} when 'refund' then -1 else 1 end * ${entries.amountMinor})`.mapWith(
+      Number,
+    );
   return db
     .select({ month, totalMinor })
     .from(entries)

@@ -1,7 +1,15 @@
-import { SPLIT_METHODS, type Cost, type EditRecord, type Entry, type Share } from '@flatmate/core';
+import {
+  SPLIT_METHODS,
+  type Cost,
+  type EditRecord,
+  type Entry,
+  type Share,
+  type SplitInput,
+} from '@flatmate/core';
 import { sql } from 'drizzle-orm';
 import {
   bigint,
+  boolean,
   date,
   index,
   integer,
@@ -47,6 +55,15 @@ export const entries = pgTable(
     index()
       .on(table.importId)
       .where(sql`import_id is not null`),
+    index()
+      .on(table.flatId, table.createdAt)
+      .where(sql`receiver_id is not null`),
+    index()
+      .on(table.billId, table.date)
+      .where(sql`bill_id is not null`),
+    index('entries_with_period')
+      .on(table.flatId)
+      .where(sql`extras -> 'period' is not null`),
   ],
 );
 export type EntryRow = typeof entries.$inferSelect;
@@ -67,4 +84,31 @@ export const expenseEdits = pgTable(
     after: jsonDocument().$type<EditRecord['after']>().notNull(),
   },
   (table) => [index().on(table.expenseId, table.position)],
+);
+
+/** A way of splitting that the flat has given a name. Expenses copy it, and never refer to it. */
+export const namedSplits = pgTable(
+  'named_splits',
+  {
+    id: uuid().primaryKey(),
+    flatId: flatReference(),
+    name: text().notNull(),
+    split: jsonDocument().$type<SplitInput>().notNull(),
+  },
+  (table) => [index().on(table.flatId)],
+);
+
+/** An expense whose period would come out differently, now that a stay or an absence has changed. */
+export const resplitOffers = pgTable(
+  'resplit_offers',
+  {
+    expenseId: uuid()
+      .primaryKey()
+      .references(() => entries.id, { onDelete: 'cascade' }),
+    flatId: flatReference(),
+    /** What it would come to. A declined offer is made again only when this changes. */
+    shares: jsonDocument().$type<Share[]>().notNull(),
+    isDeclined: boolean().notNull(),
+  },
+  (table) => [index().on(table.flatId)],
 );

@@ -1,4 +1,8 @@
-import type { EntryContent, Participant, SplitMethod } from '../../contract/ledger.ts';
+import type {
+  EntryContent,
+  Participant,
+  SplitMethod,
+} from '../../contract/ledger.ts';
 import { plainMoneyFormat } from '../amount-format.ts';
 import { costFrom, type Books } from '../cost-from.ts';
 import { changeLedger, EMPTY_LEDGER } from '../ledger-state.ts';
@@ -14,7 +18,11 @@ export const KWD = plainMoneyFormat({ currency: 'KWD', currencyDecimals: 3 });
 export const among = (names: string): Participant[] =>
   [...names].map((userId) => ({ userId }));
 
-export function booksOf(active: string, left = '', whereabouts: Record<string, Partial<Books['people'][number]>> = {}): Books {
+export function booksOf(
+  active: string,
+  left = '',
+  whereabouts: Record<string, Partial<Books['people'][number]>> = {},
+): Books {
   const people = [...active, ...left].sort().map((userId) => ({
     userId,
     status: left.includes(userId) ? ('left' as const) : ('active' as const),

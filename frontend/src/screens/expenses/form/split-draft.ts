@@ -103,7 +103,11 @@ export function previewSplit(
   if (preview.problem || amountMinor === undefined) return preview;
 
   const split = { amountMinor, splitMethod, participants };
-  const unassigned = splitMethod === 'exact' ? amountMinor - sumOf(participants.map(({ shareMinor = 0 }) => shareMinor)) : 0;
+  const unassigned =
+    splitMethod === 'exact'
+      ? amountMinor -
+        sumOf(participants.map(({ shareMinor = 0 }) => shareMinor))
+      : 0;
   if (unassigned !== 0) {
     return { ...preview, problem: describeUnassigned(unassigned, format) };
   }
@@ -112,7 +116,12 @@ export function previewSplit(
     split,
     rows.map(({ userId }) => userId),
   );
-  const remainders = remaindersOf({ ...split, shares, description: '', payerId: '' });
+  const remainders = remaindersOf({
+    ...split,
+    shares,
+    description: '',
+    payerId: '',
+  });
   shares.forEach(({ userId, shareMinor }, place) => {
     preview.shares[userId] = shareMinor;
     if (remainders[place]) preview.remainderCarriers.push(userId);
