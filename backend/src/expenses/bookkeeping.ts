@@ -78,6 +78,21 @@ export function newExpense(
   };
 }
 
+/** What the activity says of an expense. */
+export function expenseEventOf({
+  id,
+  kind,
+  description,
+  amountMinor,
+}: Expense): {
+  entryId: string;
+  description: string;
+  amountMinor: number;
+  isRefund: boolean;
+} {
+  return { entryId: id, description, amountMinor, isRefund: kind === 'refund' };
+}
+
 /** Moves the stored nets, totals and plan. Every change to an entry goes with one of these. */
 export function moveLedger(change: FlatChange, entryChange: EntryChange): void {
   const joinOrder = change.members.map(({ userId }) => userId);

@@ -24,6 +24,7 @@ import {
   addEntry,
   authorityOf,
   booksOf,
+  expenseEventOf,
   newEntry,
   confirmLeavers,
   rewriteEntry,
@@ -98,6 +99,7 @@ export class ExpensesService {
           expenseId: expense.id,
         });
       }
+      change.record({ kind: 'expenseAdded', ...expenseEventOf(expense) });
       return expense;
     });
   }
@@ -128,6 +130,12 @@ export class ExpensesService {
         before: contentOf(before),
         after: content,
       });
+      change.record({
+        kind: 'expenseEdited',
+        entryId: id,
+        before: contentOf(before),
+        after: content,
+      });
       return after;
     });
   }
@@ -146,6 +154,7 @@ export class ExpensesService {
       });
       await revokeXp(change, id);
       await this.hooks.fire('expenseDeleted', change, { expenseId: id });
+      change.record({ kind: 'expenseDeleted', ...expenseEventOf(entry) });
       return deleted;
     });
   }

@@ -2,7 +2,8 @@ import { findCurrency } from './currency.ts';
 
 // The likeliest currency comes first. Only known marks are read: "5k" and "50p" must not pass as 5 and 50.
 const MARKS: Record<string, string> = {
-  '$ ＄': 'USD AUD CAD NZD SGD HKD MXN BRL ARS CLP COP CUP DOP UYU TWD BBD BMD BND BSD BZD CVE FJD GYD JMD KYD LRD MOP NAD NIO SBD SRD TOP TTD WST XCD',
+  '$ ＄':
+    'USD AUD CAD NZD SGD HKD MXN BRL ARS CLP COP CUP DOP UYU TWD BBD BMD BND BSD BZD CVE FJD GYD JMD KYD LRD MOP NAD NIO SBD SRD TOP TTD WST XCD',
   'us$ u$s': 'USD',
   'a$ au$': 'AUD',
   'c$ ca$ can$': 'CAD NIO',
@@ -16,7 +17,7 @@ const MARKS: Record<string, string> = {
   r$: 'BRL',
   '€ euro euros': 'EUR',
   '£ ￡': 'GBP EGP FKP GIP LBP SHP SSP SYP',
-  e£: 'EGP',
+  'e£': 'EGP',
   '¥ ￥': 'JPY CNY',
   '円 jp¥': 'JPY',
   'cn¥': 'CNY',

@@ -2,6 +2,7 @@ export * from './amount-format.ts';
 export * from './amount-reading.ts';
 export * from './audit.ts';
 export * from './bills.ts';
+export * from './changes.ts';
 export * from './cost-edit.ts';
 export * from './cost-from.ts';
 export * from './cost.ts';
