@@ -8,6 +8,7 @@ export * from './cost-from.ts';
 export * from './cost.ts';
 export * from './currency.ts';
 export * from './entry-rules.ts';
+export * from './explain-share.ts';
 export * from './ledger-state.ts';
 export * from './merge-person.ts';
 export * from './period.ts';
