@@ -93,10 +93,11 @@ export class ExpensesService {
       ]);
       const itemIds = new Set(input.shoppingItemIds);
       if (shoppingItemId) itemIds.add(shoppingItemId);
-      for (const itemId of itemIds) {
-        await this.hooks.fire('itemExpensed', change, {
-          itemId,
+      if (itemIds.size > 0) {
+        await this.hooks.fire('itemsExpensed', change, {
+          itemIds: [...itemIds],
           expenseId: expense.id,
+          payerId: expense.payerId,
         });
       }
       change.record({ kind: 'expenseAdded', ...expenseEventOf(expense) });

@@ -94,6 +94,51 @@ async function requirePerson(
   findPerson(await listResidents(db, { flatId: flat.id }), userId);
 }
 
+/** The cursor carries the running balance on, so no page adds up the ones before it. */
+export async function statementPage(
+  db: Db,
+  { flat, userId, cursor }: { flat: FlatRow; userId: string; cursor?: string },
+): Promise<StatementPage> {
+  await requirePerson(db, flat, userId);
+  const { ledger } = flat;
+  const netMinor = netOf(ledger, userId);
+  const { before, version, closingMinor } = readCursor(
+    cursor,
+    statementCursor,
+  ) ?? { before: null, version: ledger.version, closingMinor: netMinor };
+  if (version !== ledger.version) {
+    throw new RuleError(
+      'conflict',
+      'The ledger has changed. Read the statement again from its first page',
+    );
+  }
+
+  const { entries, next } = await listEntries(db, {
+    flat,
+    userId,
+    before,
+    size: LEDGER_PAGE_SIZE,
+  });
+  const lines = statementLines(entries, userId, closingMinor);
+  const last = lines.at(-1);
+  return {
+    userId,
+    netMinor,
+    totals: totalsOf(ledger, userId),
+    debts: debtsOf(ledger, userId),
+    lines,
+    nextCursor:
+      next && last
+        ? writeCursor(
+            next.date,
+            next.position,
+            version,
+            last.balanceMinor - last.changeMinor,
+          )
+        : null,
+  };
+}
+
 @Injectable()
 export class LedgerService {
   constructor(
@@ -117,52 +162,14 @@ export class LedgerService {
     }));
   }
 
-  /** The cursor carries the running balance on, so no page adds up the ones before it. */
   statement(
     caller: Caller,
     userId: string,
     cursor?: string,
   ): Promise<StatementPage> {
-    return this.#read(caller, async (db, flat) => {
-      await requirePerson(db, flat, userId);
-      const { ledger } = flat;
-      const netMinor = netOf(ledger, userId);
-      const { before, version, closingMinor } = readCursor(
-        cursor,
-        statementCursor,
-      ) ?? { before: null, version: ledger.version, closingMinor: netMinor };
-      if (version !== ledger.version) {
-        throw new RuleError(
-          'conflict',
-          'The ledger has changed. Read the statement again from its first page',
-        );
-      }
-
-      const { entries, next } = await listEntries(db, {
-        flat,
-        userId,
-        before,
-        size: LEDGER_PAGE_SIZE,
-      });
-      const lines = statementLines(entries, userId, closingMinor);
-      const last = lines.at(-1);
-      return {
-        userId,
-        netMinor,
-        totals: totalsOf(ledger, userId),
-        debts: debtsOf(ledger, userId),
-        lines,
-        nextCursor:
-          next && last
-            ? writeCursor(
-                next.date,
-                next.position,
-                version,
-                last.balanceMinor - last.changeMinor,
-              )
-            : null,
-      };
-    });
+    return this.#read(caller, (db, flat) =>
+      statementPage(db, { flat, userId, cursor }),
+    );
   }
 
   #read<Answer>(

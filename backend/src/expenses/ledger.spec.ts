@@ -156,7 +156,7 @@ describe('the ledger check', () => {
 
     expect(await mismatchesIn(server, flat.id)).toEqual(
       expect.arrayContaining([
-        `The shares of expense ${stray.id} do not add up to its amount`,
+        `The shares or payers of expense ${stray.id} do not add up to its amount`,
         `The net of ${members[1].id} is stored as -333, but the records give -666`,
       ]),
     );

@@ -12,19 +12,20 @@ import type {
   SplitInput,
 } from '../contract/ledger.ts';
 import { LIMITS } from '../contract/limits.ts';
+import type { Presence } from '../people/index.ts';
 import { RuleError } from '../rule-error.ts';
 import { sumOf } from '../sum.ts';
 import { formatMoney, type MoneyFormat } from './amount-format.ts';
 import { inJoinOrder, payerFields, withoutUnused } from './cost.ts';
 import { findCurrency } from './currency.ts';
-import { countedDays, dayCountOf, type Whereabouts } from './period.ts';
+import { countedDays, dayCountOf } from './period.ts';
 import { restOf, sharesOf } from './split.ts';
 
 export type Person = Pick<Member, 'userId' | 'status'>;
 
 /** Everyone who is or was in the flat, in join order, and how its amounts are written. */
 export interface Books {
-  people: (Person & Whereabouts)[];
+  people: (Person & Presence)[];
   format: MoneyFormat;
 }
 

@@ -8,6 +8,7 @@ import type {
   PlannedPayment,
   Settlement,
 } from '../contract/ledger.ts';
+import { livedHereDuring } from '../people/index.ts';
 import type { Books, Person } from './cost-from.ts';
 import { netsOf, tallyEntries, type EntryChange } from './tally.ts';
 
@@ -71,13 +72,9 @@ export function leaversOn(
   const spans = [{ from: date, to: date }, ...(period ? [period] : [])];
   return people
     .filter(
-      ({ status, stays = [] }) =>
-        status === 'left' &&
-        stays.some(({ from, to }) =>
-          spans.some(
-            (span) => (!from || from <= span.to) && (!to || to >= span.from),
-          ),
-        ),
+      (person) =>
+        person.status === 'left' &&
+        spans.some((span) => livedHereDuring(person, span)),
     )
     .map(({ userId }) => userId);
 }

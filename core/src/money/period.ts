@@ -1,11 +1,7 @@
 import { addDays, daysBetween, type Day } from '../calendar/day.ts';
 import type { CostPeriod, DaySpan, Sharer } from '../contract/ledger.ts';
+import type { Presence } from '../people/index.ts';
 import { sumOf } from '../sum.ts';
-
-export interface Whereabouts {
-  stays?: { from: Day | null; to: Day | null }[];
-  absences?: DaySpan[];
-}
 
 export function dayCountOf(spans: DaySpan[]): number {
   return sumOf(spans.map(({ from, to }) => daysBetween(from, to) + 1));
@@ -13,7 +9,7 @@ export function dayCountOf(spans: DaySpan[]): number {
 
 /** The days of a period that count for someone, as the fewest spans. */
 export function countedDays(
-  { stays = [{ from: null, to: null }], absences = [] }: Whereabouts,
+  { stays, absences }: Presence,
   period: CostPeriod,
 ): DaySpan[] {
   // One spare place at the end closes the last span.
