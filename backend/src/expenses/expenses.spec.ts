@@ -269,17 +269,29 @@ describe('changing an expense', () => {
 });
 
 describe('someone who has left', () => {
-  it('cannot be named in a new expense', async () => {
+  it('is named only for a date or a period that touches their stay, and after a question', async () => {
     const { members } = await server.createFlat();
     const [ana, , cleo] = members;
     await cleo.leave();
+    const later = { date: '2199-01-01' };
+    const period = { from: '2026-12-01', to: '2027-12-01', count: 'lived' };
+    const send = (path, ...body) =>
+      ana.send('POST', path, expenseBody(...body));
 
+    expect((await send('/expenses', ana, members, later)).status).toBe(400);
     expect(
-      (await ana.send('POST', '/expenses', expenseBody(ana, members))).status,
+      (await send('/expenses?confirm=true', cleo, [ana], later)).status,
     ).toBe(400);
-    expect(
-      (await ana.send('POST', '/expenses', expenseBody(cleo, [ana]))).status,
-    ).toBe(400);
+    for (const changes of [{ date: '2026-12-01' }, { ...later, period }]) {
+      expect(await send('/expenses', ana, members, changes)).toMatchObject({
+        status: 409,
+        body: { needsConfirmation: true },
+      });
+      expect(
+        (await send('/expenses?confirm=true', ana, members, changes)).status,
+      ).toBe(201);
+    }
+    expect((await ledgerOf(ana)).entries).toHaveLength(2);
   });
 
   it('stays the payer through an edit, and their net moves only with confirmation', async () => {
