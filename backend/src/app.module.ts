@@ -22,6 +22,7 @@ import { RootController } from './http/root.controller.ts';
 import { SessionGate } from './http/session-gate.ts';
 import { Announcer } from './live/announcer.ts';
 import { LiveChannel } from './live/live-channel.ts';
+import { Mailer } from './mail/mailer.ts';
 import { Settings } from './settings.ts';
 import { SectionRegistry } from './sync/section-registry.ts';
 import { TimedWork } from './timed-work/timed-work.ts';
@@ -64,6 +65,7 @@ export class AppModule {
       Announcer,
       AttemptLimits,
       FlatHooks,
+      Mailer,
       SectionRegistry,
       Sessions,
       TimedWork,

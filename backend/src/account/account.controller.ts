@@ -1,9 +1,11 @@
 import {
   accountEditSchema,
   confirmQuerySchema,
+  deletionOutlookSchema,
   userSchema,
   type AccountEdit,
   type ConfirmQuery,
+  type DeletionOutlook,
   type User,
 } from '@flatmate/core';
 import { Body, Controller, Delete, Get, Patch, Query } from '@nestjs/common';
@@ -28,6 +30,12 @@ export class AccountController {
     @Body({ schema: accountEditSchema }) edit: AccountEdit,
   ): Promise<User> {
     return this.account.edit(caller, edit);
+  }
+
+  @Get('deletion')
+  @Answers('What deleting my account would do', deletionOutlookSchema)
+  outlook(@CurrentCaller() caller: Caller): Promise<DeletionOutlook> {
+    return this.account.outlook(caller);
   }
 
   @Delete()

@@ -1,4 +1,9 @@
-import { netOf, type AccountEdit, type User } from '@flatmate/core';
+import {
+  required,
+  type AccountEdit,
+  type DeletionOutlook,
+  type User,
+} from '@flatmate/core';
 import { Injectable } from '@nestjs/common';
 import { describeUser } from '../auth/user-answer.ts';
 import { Database, type Db } from '../db/database.ts';
@@ -8,11 +13,13 @@ import { eraseAccount, lockAccount, updateUser } from '../db/queries/users.ts';
 import type { UserRow } from '../db/schema/accounts.ts';
 import { MembersService } from '../flats/members.service.ts';
 import { Announcer } from '../live/announcer.ts';
+import { Mailer } from '../mail/mailer.ts';
 import type { Caller } from '../write/caller.ts';
 import type { FlatChange } from '../write/flat-change.ts';
 import { FlatHooks } from '../write/flat-hooks.ts';
 import { needsConfirmation, sessionEnded } from '../write/refusals.ts';
 import { Writer, type Write } from '../write/writer.ts';
+import { deletionOutlook } from './deletion-outlook.ts';
 
 async function accountOf(db: Db, { userId }: Caller): Promise<UserRow> {
   const user = await lockAccount(db, { userId });
@@ -40,6 +47,7 @@ export class AccountService {
     private readonly members: MembersService,
     private readonly announcer: Announcer,
     private readonly hooks: FlatHooks,
+    private readonly mailer: Mailer,
   ) {}
 
   async read(caller: Caller): Promise<User> {
@@ -61,22 +69,26 @@ export class AccountService {
     });
   }
 
+  outlook(caller: Caller): Promise<DeletionOutlook> {
+    return this.writer.asUser(caller, async (write) =>
+      deletionOutlook(await openFlatsOf(write, caller.userId), caller.userId),
+    );
+  }
+
   async delete(caller: Caller, confirmed: boolean): Promise<void> {
     const { userId } = caller;
     // No key is kept: nobody is left to repeat the request.
-    await this.writer.asUser(
+    const email = await this.writer.asUser(
       { ...caller, idempotency: null },
       async (write) => {
-        await accountOf(write.db, caller);
+        const user = await accountOf(write.db, caller);
         const changes = await openFlatsOf(write, userId);
-        const unsettled = changes.find(
-          ({ flat }) => netOf(flat.ledger, userId) !== 0,
+        const { consequences, hasBalance } = await deletionOutlook(
+          changes,
+          userId,
         );
-        if (unsettled && !confirmed) {
-          throw needsConfirmation(
-            `Your balance in ${unsettled.flat.name} is not settled. It will stay there under "Former flatmate"`,
-          );
-        }
+        if (hasBalance && !confirmed)
+          throw needsConfirmation(consequences.join(' '));
         await eraseAccount(write.db, { userId });
         await endSessionsOf(write.db, { userId });
         for (const change of changes) {
@@ -88,8 +100,10 @@ export class AccountService {
           change.record({ kind: 'accountDeleted' });
           await change.eraseIfAbandoned();
         }
+        return required(user.email);
       },
     );
     this.announcer.announce({ type: 'access', userId });
+    await this.mailer.forget(email);
   }
 }

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { expect, it, vi } from 'vitest';
 import { PASSWORD } from '../testing/index.ts';
 import {
@@ -65,4 +66,48 @@ it('erases a flat with the last of its accounts', async () => {
   expect(await dumpText(server.database)).not.toMatch(
     new RegExp(`${flat.id}|Imported Ida`),
   );
+});
+
+it('says what deleting an account would do', async () => {
+  const { members } = await server.createFlat();
+  const [ana, ben, cleo] = members;
+  await ana.post('/expenses', equalExpense([ana, ben], { amountMinor: 3000 }));
+  expect(await ana.get('/me/deletion')).toEqual({
+    hasBalance: true,
+    consequences: [
+      'You are owed €15.00 in Elm St.',
+      'That stays in its balances under “Former flatmate”.',
+      'Ben becomes the admin of Elm St.',
+    ],
+  });
+  expect(await cleo.get('/me/deletion')).toEqual({
+    hasBalance: false,
+    consequences: [],
+  });
+  const [alone] = (await server.createFlat(['Sol'])).members;
+  expect((await alone.get('/me/deletion')).consequences).toEqual([
+    expect.stringContaining('erased too'),
+  ]);
+});
+
+it('leaves a deleted account in no stored answer and no mail file', async () => {
+  const { flat, members } = await server.createFlat(['Ana', 'Quentin']);
+  const [ana, quentin] = members;
+  await ana.send(
+    'PATCH',
+    `/flats/${flat.id}/members/${quentin.id}`,
+    { movedIn: '2026-09-01' },
+    { 'idempotency-key': randomUUID() },
+  );
+  expect(await dumpText(server.database, 'users')).toContain('Quentin');
+  for (const { email } of members)
+    await server.stranger.post('/auth/reset', { email });
+
+  await quentin.delete('/me');
+
+  expect(await dumpText(server.database)).not.toMatch(
+    new RegExp(`Quentin|${quentin.email}`),
+  );
+  expect(server.mailsTo(quentin.email)).toEqual([]);
+  expect(server.mailsTo(ana.email)).toHaveLength(1);
 });

@@ -1,4 +1,4 @@
-import { RuleError } from '@flatmate/core';
+import { countOf, RuleError } from '@flatmate/core';
 import { Injectable } from '@nestjs/common';
 import { Clock, instantAfter, MINUTE_MS } from '../clock.ts';
 import { Database } from '../db/database.ts';
@@ -10,7 +10,11 @@ const ATTEMPT_LIMITS = {
   'wrong invite codes': { most: 10, minutes: 15 },
   'sign-ups from this address': { most: 100, minutes: 60 },
   'reset mails from this address': { most: 100, minutes: 60 },
-  'reset mails to this account': { most: 5, minutes: 60 },
+  'reset mails to this account from here': { most: 3, minutes: 60 },
+  'reset mails to this account': { most: 20, minutes: 60 },
+  'wrong codes for this account from here': { most: 5, minutes: 60 },
+  'wrong codes for this account': { most: 100, minutes: 60 },
+  'changes of address': { most: 10, minutes: 60 },
   'confirmation mails': { most: 5, minutes: 60 },
   'wrong confirmation codes': { most: 10, minutes: 15 },
 };
@@ -35,7 +39,7 @@ export class AttemptLimits {
   of(kind: keyof typeof ATTEMPT_LIMITS, ...who: string[]): Attempts {
     const { most, minutes } = ATTEMPT_LIMITS[kind];
     const key = this.signingKey.digest(kind, ...who);
-    const add = (step: number): Promise<number> => {
+    const add = (step: number): ReturnType<typeof addAttempts> => {
       const now = this.clock.now();
       const window = {
         now: now.toISOString(),
@@ -45,18 +49,21 @@ export class AttemptLimits {
         addAttempts(db, { key, step, ...window }),
       );
     };
-    const allow = (count: number): void => {
-      if (count > most) {
-        throw new RuleError(
-          'tooFast',
-          `Too many ${kind}: the limit is ${most} in ${minutes} minutes`,
-        );
-      }
+    const allow = async (step: number, allowed: number): Promise<void> => {
+      const { count, expiresAt } = await add(step);
+      if (count <= allowed) return;
+      const left = Math.ceil(
+        (Date.parse(expiresAt) - this.clock.now().getTime()) / MINUTE_MS,
+      );
+      throw new RuleError(
+        'tooFast',
+        `Too many ${kind}: the limit is ${most} in ${minutes} minutes. Try again in ${countOf(left, 'minute')}`,
+      );
     };
     return {
-      count: async () => allow(await add(1)),
+      count: () => allow(1, most),
       forgive: async () => void (await add(-1)),
-      check: async () => allow((await add(0)) + 1),
+      check: () => allow(0, most - 1),
     };
   }
 }

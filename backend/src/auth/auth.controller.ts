@@ -1,8 +1,10 @@
 import {
+  resetAnswerSchema,
   resetSchema,
   sessionSchema,
   signInSchema,
   signUpSchema,
+  type ResetAnswer,
   type ResetInput,
   type Session,
   type SignInInput,
@@ -53,18 +55,19 @@ export class AuthController {
   @NoSession()
   @Answers('Mail a reset code, or set a new password with it', sessionSchema)
   @ApiAcceptedResponse({
-    description: 'A code is on its way, if the address has an account',
+    description: 'A code was made, if the address has an account',
+    standardSchema: resetAnswerSchema,
   })
   async reset(
     @Body({ schema: resetSchema }) { email, code, password }: ResetInput,
     @Ip() address: string,
     @Res({ passthrough: true }) reply: FastifyReply,
-  ): Promise<Session | { message: string }> {
+  ): Promise<Session | ResetAnswer> {
     if (code !== undefined && password !== undefined) {
-      return this.resets.setPassword({ email, code, password });
+      return this.resets.setPassword({ email, code, password }, address);
     }
-    await this.resets.requestCode(email, address);
+    const answer = await this.resets.requestCode(email, address);
     void reply.status(202);
-    return { message: 'If that address has an account, a code is on its way' };
+    return answer;
   }
 }

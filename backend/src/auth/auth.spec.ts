@@ -1,3 +1,5 @@
+import { join } from 'node:path';
+import { Logger } from '@nestjs/common';
 import { describe, expect, it, vi } from 'vitest';
 import { ApiClient, PASSWORD } from '../testing/index.ts';
 import { useServer } from '../testing/use-server.ts';
@@ -24,14 +26,15 @@ const signUp = (details, headers?) =>
 const reset = (body, headers?) =>
   server.stranger.send('POST', '/auth/reset', body, headers);
 
-async function mailedCode(user) {
-  await reset({ email: user.email });
+async function mailedCode(user, headers?) {
+  const earlier = server.mailsTo(user.email);
+  await reset({ email: user.email }, headers);
   return vi.waitFor(
     () =>
       server
         .mailsTo(user.email)
-        .at(-1)
-        .match(/code is (\d{8})/)[1],
+        .find((mail) => !earlier.includes(mail))
+        .match(/code is (\w{10})/)[1],
     10_000,
   );
 }
@@ -81,18 +84,27 @@ describe('signing up and in', () => {
     const user = await server.signUp();
     const guesses = await times(15, () => signIn(user.email, 'not the one'));
     expect(guesses.filter(({ status }) => status === 401)).toHaveLength(10);
-    expect((await signIn(user.email, PASSWORD)).status).toBe(429);
+    await server.advance(4 * MINUTE);
+    expect(await signIn(user.email, PASSWORD)).toMatchObject({
+      status: 429,
+      body: { message: expect.stringContaining('Try again in 11 minutes') },
+    });
     expect(
       (await signIn(user.email, PASSWORD, from('2001:db8::7'))).status,
     ).toBe(200);
-    await server.advance(15 * MINUTE);
+    await server.advance(11 * MINUTE);
     expect((await signIn(user.email, PASSWORD)).status).toBe(200);
   });
 
   it('allows a hundred sign-ups an hour from one address', async () => {
-    const answers = await times(101, (index) =>
-      signUp({ email: `bulk${index}@example.com` }, from('2001:db8::8')),
-    );
+    const bulk = (batch, count) =>
+      times(count, (index) =>
+        signUp(
+          { email: `bulk${batch}${index}@example.com` },
+          from('2001:db8::8'),
+        ),
+      );
+    const answers = [...(await bulk('a', 50)), ...(await bulk('b', 51))];
     expect(answers.filter(({ status }) => status !== 201)).toMatchObject([
       { status: 429, body: { message: expect.stringContaining('100') } },
     ]);
@@ -144,7 +156,7 @@ describe('resetting a password', () => {
 
   it.each([
     [4, 200],
-    [5, 401],
+    [5, 429],
   ])(
     'after %i wrong codes, the right one gets %i',
     async (wrongTries, status) => {
@@ -159,29 +171,99 @@ describe('resetting a password', () => {
     },
   );
 
-  it('lets a code expire after fifteen minutes', async () => {
+  it('says that it sends no mail, and lets the code last a day', async () => {
     const user = await server.signUp();
-    const code = await mailedCode(user);
-    await server.advance(15 * MINUTE);
+    expect((await reset({ email: 'who@example.com' })).body).toEqual({
+      isMailed: false,
+      message: expect.stringContaining(
+        'This server sends no mail: ask whoever runs it',
+      ),
+    });
+    const warn = vi.spyOn(Logger, 'warn').mockImplementation(() => {});
+    const other = await server.signUp();
+    const [code, othersCode] = [
+      await mailedCode(user),
+      await mailedCode(other),
+    ];
+    await vi.waitFor(() =>
+      expect(warn.mock.lastCall[0]).toContain(join(server.dataDir, 'mail')),
+    );
+    warn.mockRestore();
+    await server.advance(24 * 60 * MINUTE - 1);
+    expect(
+      (await reset({ email: other.email, code: othersCode, password })).status,
+    ).toBe(200);
+    await server.advance(1);
     expect(await reset({ email: user.email, code, password })).toMatchObject({
       status: 401,
       body: { field: 'code' },
     });
   });
 
-  it('answers alike with and without an account, up to five mails an hour', async () => {
+  it('answers alike with and without an account, up to three mails an hour', async () => {
     const user = await server.signUp();
     const outcomes = async (email) =>
-      (await times(6, () => reset({ email })))
+      (await times(4, () => reset({ email })))
         .map(({ status, body }) => `${status} ${body.message}`)
         .sort();
     const known = await outcomes(user.email);
     expect(known.map((outcome) => outcome.slice(0, 3))).toEqual([
-      ...Array(5).fill('202'),
+      ...Array(3).fill('202'),
       '429',
     ]);
     expect(await outcomes('nobody@example.com')).toEqual(known);
     expect(server.mailsTo('nobody@example.com')).toEqual([]);
+  });
+
+  it('leaves an earlier code valid, in any case and spacing, until one is used', async () => {
+    const user = await server.signUp();
+    const [first, second] = [await mailedCode(user), await mailedCode(user)];
+    const code = `${first.slice(0, 5)} ${first.slice(5).toLowerCase()}`;
+    expect((await reset({ email: user.email, code, password })).status).toBe(
+      200,
+    );
+    expect(
+      (await reset({ email: user.email, code: second, password })).status,
+    ).toBe(401);
+  });
+
+  it('lifts the lock of ten wrong passwords', async () => {
+    const user = await server.signUp();
+    await times(10, () => signIn(user.email, 'not the one'));
+    expect((await signIn(user.email, PASSWORD)).status).toBe(429);
+    await reset(
+      { email: user.email, code: await mailedCode(user), password },
+      from('2001:db8::a'),
+    );
+    expect((await signIn(user.email, password)).status).toBe(200);
+  });
+
+  it('cannot be blocked by someone elsewhere', async () => {
+    const user = await server.signUp();
+    const { email } = user;
+    const earlier = await mailedCode(user);
+    await times(30, () => reset({ email }, from('2001:db8::b')));
+    await times(120, () =>
+      reset({ email, code: 'WRONG', password }, from('2001:db8::b')),
+    );
+    expect((await reset({ email })).status).toBe(202);
+    expect((await reset({ email, code: earlier, password })).status).toBe(200);
+  });
+
+  it('allows one account twenty mails and a hundred wrong codes an hour from all addresses', async () => {
+    const { email } = await server.signUp();
+    const refused = (answers) => answers.filter(({ status }) => status === 429);
+    const anywhere = (index) => from(`2001:db8:${index + 1}::c`);
+    expect(
+      refused(await times(21, (index) => reset({ email }, anywhere(index)))),
+    ).toHaveLength(1);
+    expect(
+      refused(
+        await times(101, (index) =>
+          reset({ email, code: 'WRONG', password }, anywhere(index)),
+        ),
+      ),
+    ).toHaveLength(1);
   });
 
   it('allows a hundred reset mails an hour from one address', async () => {
@@ -189,5 +271,76 @@ describe('resetting a password', () => {
       reset({ email: `lost${index}@example.com` }, from('2001:db8::9')),
     );
     expect(answers.filter(({ status }) => status === 429)).toHaveLength(1);
+  });
+});
+
+describe('changing credentials', () => {
+  const password = 'another horse';
+
+  it('sets a password, and ends every other session', async () => {
+    const phone = await server.signUp();
+    const tablet = new ApiClient(
+      server.url,
+      (await signIn(phone.email, PASSWORD)).body.token,
+    );
+    expect(
+      await phone.send('POST', '/me/password', {
+        current: 'not the one',
+        password,
+      }),
+    ).toMatchObject({ status: 403, body: { field: 'current' } });
+    await tablet.get('/me');
+
+    const { token } = await phone.post('/me/password', {
+      current: PASSWORD,
+      password,
+    });
+    await expect(tablet.get('/me')).rejects.toThrow('401');
+    expect((await new ApiClient(server.url, token).get('/me')).id).toBe(
+      phone.id,
+    );
+    expect((await signIn(phone.email, PASSWORD)).status).toBe(401);
+    expect((await signIn(phone.email, password)).status).toBe(200);
+    // A repeat, after an answer that was lost.
+    await phone.post('/me/password', { current: PASSWORD, password });
+  });
+
+  it('sets an address that is free, and voids codes sent to the old one', async () => {
+    const [user, other] = [await server.signUp(), await server.signUp()];
+    const code = await mailedCode(user);
+    const change = (email, current = PASSWORD) =>
+      user.send('POST', '/me/email', { email, current });
+    const email = `new-${user.email}`;
+    expect(await change(other.email)).toMatchObject({
+      status: 409,
+      body: { field: 'email' },
+    });
+    expect((await change(email, 'not the one')).status).toBe(403);
+    expect((await change(email.toUpperCase())).body.email).toBe(email);
+    expect((await signIn(user.email, PASSWORD)).status).toBe(401);
+    expect((await signIn(email, PASSWORD)).status).toBe(200);
+    expect((await reset({ email, code, password })).status).toBe(401);
+    expect(server.mailsTo(user.email)).toEqual([]);
+  });
+});
+
+describe('on a server for invited people', () => {
+  const closed = useServer({ settings: { signUp: 'invited' } });
+
+  it('lets anyone start the first flat, and then asks for its code', async () => {
+    const { flat } = await closed.createFlat(['Ana']);
+    const join = (inviteCode?) =>
+      closed.stranger.send('POST', '/auth/signup', {
+        email: 'ben@example.com',
+        password: PASSWORD,
+        displayName: 'Ben',
+        inviteCode,
+      });
+    const refusal = { status: 403, body: { field: 'inviteCode' } };
+    expect(await join()).toMatchObject(refusal);
+    expect(await join('000000')).toMatchObject(refusal);
+    expect((await join(flat.inviteCode.toLowerCase())).status).toBe(201);
+    await times(9, () => join('000000'));
+    expect((await join(flat.inviteCode)).status).toBe(429);
   });
 });

@@ -1,26 +1,48 @@
 import { randomInt } from 'node:crypto';
 import { setTimeout as pause } from 'node:timers/promises';
-import { RESET_CODE_LENGTH, RuleError, type Session } from '@flatmate/core';
-import { Injectable } from '@nestjs/common';
-import { Clock, instantAfter, MINUTE_MS } from '../clock.ts';
-import { Database } from '../db/database.ts';
-import { replaceResetCode, tryResetCode } from '../db/queries/reset-codes.ts';
-import { endSessionsOf } from '../db/queries/sessions.ts';
 import {
-  findUserByEmail,
-  lockAccount,
-  updateUser,
-} from '../db/queries/users.ts';
+  INVITE_CODE_ALPHABET,
+  RuleError,
+  type ResetAnswer,
+  type Session,
+} from '@flatmate/core';
+import { Injectable } from '@nestjs/common';
+import { Clock, DAY_MS, instantAfter, MINUTE_MS } from '../clock.ts';
+import { Database, type Db } from '../db/database.ts';
+import { updateCredentials } from '../db/queries/credentials.ts';
+import { addResetCode, hasResetCode } from '../db/queries/reset-codes.ts';
+import { endSessionsOf } from '../db/queries/sessions.ts';
+import { findUserByEmail, lockAccount } from '../db/queries/users.ts';
+import type { UserRow } from '../db/schema/accounts.ts';
 import { Announcer } from '../live/announcer.ts';
 import { Mailer } from '../mail/mailer.ts';
 import { AttemptLimits } from './attempt-limits.ts';
+import { Passwords } from './passwords.ts';
 import { SignInService } from './sign-in.service.ts';
 import { SigningKey } from './signing-key.ts';
 
-const CODE_MINUTES = 15;
-const CODE_TRIES = 5;
+/** Five bits each. */
+const CODE_LENGTH = 10;
+const MAILED = {
+  lifetimeMs: 15 * MINUTE_MS,
+  lifetime: '15 minutes',
+  message:
+    'If that address has an account, a code is on its way. It works for 15 minutes.',
+};
+/** Someone has to fetch it from the server's disk. */
+const FILED = {
+  lifetimeMs: DAY_MS,
+  lifetime: 'a day',
+  message:
+    'This server sends no mail: ask whoever runs it for your code. It works for a day.',
+};
 /** Long enough to hide whether there was an account to store a code for. */
 const ANSWER_AFTER_MS = 150;
+
+const wrongCode = (): RuleError =>
+  new RuleError('unauthenticated', 'That code is wrong or has expired', {
+    field: 'code',
+  });
 
 @Injectable()
 export class ResetService {
@@ -30,75 +52,87 @@ export class ResetService {
     private readonly signingKey: SigningKey,
     private readonly limits: AttemptLimits,
     private readonly mailer: Mailer,
+    private readonly passwords: Passwords,
     private readonly signIn: SignInService,
     private readonly announcer: Announcer,
   ) {}
 
-  async requestCode(email: string, address: string): Promise<void> {
+  async requestCode(email: string, address: string): Promise<ResetAnswer> {
+    // Narrowest first: what one address is refused must not use up the account's allowance.
     await this.limits.of('reset mails from this address', address).count();
+    await this.limits
+      .of('reset mails to this account from here', email, address)
+      .count();
     await this.limits.of('reset mails to this account', email).count();
-    await Promise.all([this.#mailCode(email), pause(ANSWER_AFTER_MS)]);
+    const isMailed = this.mailer.sendsMail;
+    const terms = isMailed ? MAILED : FILED;
+    await Promise.all([this.#mailCode(email, terms), pause(ANSWER_AFTER_MS)]);
+    return { message: terms.message, isMailed };
   }
 
-  async setPassword({
-    email,
-    code,
-    password,
-  }: {
-    email: string;
-    code: string;
-    password: string;
-  }): Promise<Session> {
-    const passwordHash = await this.signIn.hashPassword(password);
-    // A wrong code returns instead of throwing, so that the try it used is committed.
+  async setPassword(
+    {
+      email,
+      code,
+      password,
+    }: { email: string; code: string; password: string },
+    address: string,
+  ): Promise<Session> {
+    const guesses = [
+      this.limits.of('wrong codes for this account from here', email, address),
+      this.limits.of('wrong codes for this account', email),
+    ];
+    // Counted first and forgiven afterwards, so that guesses sent together cannot pass the limit.
+    for (const guess of guesses) await guess.count();
+    await this.#ownerOfCode(this.database.db, email, code);
+    for (const guess of guesses) await guess.forgive();
+    const passwordHash = await this.passwords.hash(password, address);
     const session = await this.database.transaction(async (db) => {
-      const known = await findUserByEmail(db, { email });
-      const user = known && (await lockAccount(db, { userId: known.id }));
-      if (!user) return null;
-      const codeHash = this.signingKey.digest(user.id, code);
-      if (
-        !(await tryResetCode(db, {
-          userId: user.id,
-          codeHash,
-          now: this.clock.now().toISOString(),
-        }))
-      ) {
-        return null;
-      }
-      await updateUser(db, { userId: user.id, passwordHash });
+      // It may have been used while the password was being hashed.
+      const user = await this.#ownerOfCode(db, email, code);
+      await updateCredentials(db, { userId: user.id, passwordHash });
       await endSessionsOf(db, { userId: user.id });
       return this.signIn.startSession(db, user);
     });
-    if (!session) {
-      throw new RuleError(
-        'unauthenticated',
-        'That code is wrong or has expired',
-        { field: 'code' },
-      );
-    }
     this.announcer.announce({ type: 'access', userId: session.user.id });
     return session;
   }
 
-  async #mailCode(email: string): Promise<void> {
-    const user = await findUserByEmail(this.database.db, { email });
-    if (!user) return;
-    const code = String(randomInt(10 ** RESET_CODE_LENGTH)).padStart(
-      RESET_CODE_LENGTH,
-      '0',
-    );
-    await this.database.transaction((db) =>
-      replaceResetCode(db, {
+  async #ownerOfCode(db: Db, email: string, code: string): Promise<UserRow> {
+    const known = await findUserByEmail(db, { email });
+    const user = known && (await lockAccount(db, { userId: known.id }));
+    const isRight =
+      user &&
+      (await hasResetCode(db, {
         userId: user.id,
         codeHash: this.signingKey.digest(user.id, code),
-        triesLeft: CODE_TRIES,
-        expiresAt: instantAfter(this.clock.now(), CODE_MINUTES * MINUTE_MS),
+        now: this.clock.now().toISOString(),
+      }));
+    if (!isRight) throw wrongCode();
+    return user;
+  }
+
+  async #mailCode(
+    email: string,
+    { lifetime, lifetimeMs }: typeof MAILED,
+  ): Promise<void> {
+    const user = await findUserByEmail(this.database.db, { email });
+    if (!user) return;
+    const code = Array.from(
+      { length: CODE_LENGTH },
+      () => INVITE_CODE_ALPHABET[randomInt(INVITE_CODE_ALPHABET.length)],
+    ).join('');
+    await this.database.transaction((db) =>
+      addResetCode(db, {
+        userId: user.id,
+        codeHash: this.signingKey.digest(user.id, code),
+        expiresAt: instantAfter(this.clock.now(), lifetimeMs),
       }),
     );
     this.mailer.send({
       to: email,
       subject: 'Reset your Flatmate password',
-      text: `Your code is ${code}\n\nType it into Flatmate within ${CODE_MINUTES} minutes.\nIf you did not ask for it, your password stays as it is.\n`,
+      text: `Your code is ${code}\n\nType it into Flatmate within ${lifetime}.\nIf you did not ask for it, your password stays as it is.\n`,
     });
   }
 }

@@ -59,15 +59,18 @@ export class Sessions {
 
   /** Returns the session's token. */
   async start(db: Db, userId: string): Promise<string> {
-    const now = this.clock.now();
     const session = {
       id: randomUUID(),
       userId,
-      expiresAt: instantAfter(now, SESSION_LIFETIME_MS),
+      expiresAt: instantAfter(this.clock.now(), SESSION_LIFETIME_MS),
     };
     await createSession(db, session);
+    return this.tokenOf(session.id);
+  }
+
+  tokenOf(sessionId: string): string {
     return this.#tokens.sign(
-      { sid: session.id, iat: inSeconds(now.getTime()) },
+      { sid: sessionId, iat: inSeconds(this.clock.now().getTime()) },
       { expiresIn: inSeconds(SESSION_LIFETIME_MS) },
     );
   }

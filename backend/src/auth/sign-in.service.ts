@@ -6,9 +6,10 @@ import {
   type SignUpInput,
 } from '@flatmate/core';
 import { Injectable } from '@nestjs/common';
-import bcrypt from 'bcrypt';
 import { Clock } from '../clock.ts';
 import { Database, type Db } from '../db/database.ts';
+import { hasAnyFlat } from '../db/queries/credentials.ts';
+import { findFlatIdByCode } from '../db/queries/flats.ts';
 import { endSession } from '../db/queries/sessions.ts';
 import {
   createUser,
@@ -20,12 +21,18 @@ import { Announcer } from '../live/announcer.ts';
 import { Settings } from '../settings.ts';
 import type { Caller } from '../write/caller.ts';
 import { AttemptLimits } from './attempt-limits.ts';
+import { Passwords } from './passwords.ts';
 import { Sessions } from './sessions.ts';
 import { describeUser } from './user-answer.ts';
 
 const wrongPassword = (): RuleError =>
   new RuleError('unauthenticated', 'Wrong e-mail or password', {
     field: 'password',
+  });
+
+export const addressTaken = (): RuleError =>
+  new RuleError('conflict', 'That e-mail address already has an account', {
+    field: 'email',
   });
 
 @Injectable()
@@ -35,16 +42,18 @@ export class SignInService {
     private readonly clock: Clock,
     private readonly settings: Settings,
     private readonly sessions: Sessions,
+    private readonly passwords: Passwords,
     private readonly limits: AttemptLimits,
     private readonly announcer: Announcer,
   ) {}
 
   async signUp(
-    { email, password, displayName }: SignUpInput,
+    { email, password, displayName, inviteCode }: SignUpInput,
     address: string,
   ): Promise<Session> {
     await this.limits.of('sign-ups from this address', address).count();
-    const passwordHash = await this.hashPassword(password);
+    await this.#requireInvite(inviteCode, address);
+    const passwordHash = await this.passwords.hash(password, address);
     return this.database.transaction(async (db) => {
       const user = await createUser(db, {
         id: randomUUID(),
@@ -53,13 +62,7 @@ export class SignInService {
         passwordHash,
         createdAt: this.clock.now().toISOString(),
       });
-      if (!user) {
-        throw new RuleError(
-          'conflict',
-          'That e-mail address already has an account',
-          { field: 'email' },
-        );
-      }
+      if (!user) throw addressTaken();
       return this.startSession(db, user);
     });
   }
@@ -68,20 +71,13 @@ export class SignInService {
     { email, password }: SignInInput,
     address: string,
   ): Promise<Session> {
-    const wrongPasswords = this.limits.of('wrong passwords', email, address);
-    await wrongPasswords.check();
     const user = await findUserByEmail(this.database.db, { email });
-    // An unknown address takes as long as a known one.
-    const isRight = await bcrypt.compare(
+    const isRight = await this.isPasswordOf(
+      { email, passwordHash: user?.passwordHash },
       password,
-      user?.passwordHash ?? (await bcrypt.genSalt(this.settings.passwordCost)),
+      address,
     );
-    if (!user || !isRight) {
-      await wrongPasswords.count();
-      throw wrongPassword();
-    }
-    // Guesses sent together all pass the first check; past the limit, the right one must look like the rest.
-    await wrongPasswords.check();
+    if (!user || !isRight) throw wrongPassword();
     return this.database.transaction(async (db) => {
       const current = await lockAccount(db, { userId: user.id });
       // A reset or a deletion may have come while the password was being compared.
@@ -95,8 +91,27 @@ export class SignInService {
     this.announcer.announce({ type: 'access', userId });
   }
 
-  hashPassword(password: string): Promise<string> {
-    return bcrypt.hash(password, this.settings.passwordCost);
+  /** Wrong ones are counted against the password that stands, so a reset lifts the lock. */
+  async isPasswordOf(
+    { email, passwordHash }: { email: string; passwordHash?: string | null },
+    password: string,
+    address: string,
+  ): Promise<boolean> {
+    const wrongPasswords = this.limits.of(
+      'wrong passwords',
+      email,
+      address,
+      passwordHash ?? '',
+    );
+    await wrongPasswords.check();
+    const isRight = await this.passwords.matches(
+      password,
+      passwordHash,
+      address,
+    );
+    // Guesses sent together all pass the first check; past the limit, the right one must look like the rest.
+    await (isRight ? wrongPasswords.check() : wrongPasswords.count());
+    return isRight;
   }
 
   async startSession(db: Db, user: UserRow): Promise<Session> {
@@ -104,5 +119,24 @@ export class SignInService {
       token: await this.sessions.start(db, user.id),
       user: await describeUser(db, user),
     };
+  }
+
+  async #requireInvite(
+    code: string | undefined,
+    address: string,
+  ): Promise<void> {
+    const { db } = this.database;
+    if (this.settings.signUp === 'open' || !(await hasAnyFlat(db))) return;
+    const refusal = (message: string): RuleError =>
+      new RuleError('forbidden', message, { field: 'inviteCode' });
+    if (!code)
+      throw refusal(
+        'This server is for invited people. Enter your flat’s invite code',
+      );
+    const wrongCodes = this.limits.of('wrong invite codes', address);
+    await wrongCodes.count();
+    if ((await findFlatIdByCode(db, { code })) === undefined)
+      throw refusal('No flat has that invite code');
+    await wrongCodes.forgive();
   }
 }

@@ -1,9 +1,8 @@
 import { z } from 'zod';
-import { idField, instantField, textField } from './fields.ts';
+import { idField, instantField, lineField, textField } from './fields.ts';
 import { LIMITS } from './limits.ts';
 
 export const FORMER_FLATMATE = 'Former flatmate';
-export const RESET_CODE_LENGTH = 8;
 
 const emailField = textField('E-mail', LIMITS.emailLength)
   .overwrite((text) => text.replace(/\s/g, '').toLowerCase())
@@ -34,10 +33,15 @@ const newPasswordField = passwordField.min(
 
 const displayNameField = textField('Name', LIMITS.nameLength);
 
+const asCode = (typed: string): string =>
+  typed.replace(/[\s-]/g, '').toUpperCase();
+
 export const signUpSchema = z.object({
   email: emailField,
   password: newPasswordField,
   displayName: displayNameField,
+  /** Needed only where the server takes invited people alone. */
+  inviteCode: lineField('Invite code', 40).overwrite(asCode).optional(),
 });
 export type SignUpInput = z.infer<typeof signUpSchema>;
 
@@ -51,9 +55,7 @@ export type SignInInput = z.infer<typeof signInSchema>;
 export const resetSchema = z
   .object({
     email: emailField,
-    code: textField('Code', 20)
-      .overwrite((text) => text.replace(/\s/g, ''))
-      .optional(),
+    code: textField('Code', 40).overwrite(asCode).optional(),
     password: newPasswordField.optional(),
   })
   .refine(
@@ -71,6 +73,32 @@ export const resetSchema = z
     },
   );
 export type ResetInput = z.infer<typeof resetSchema>;
+
+export const resetAnswerSchema = z.object({
+  message: z.string(),
+  /** False when whoever runs the server has to pass the code on. */
+  isMailed: z.boolean(),
+});
+export type ResetAnswer = z.infer<typeof resetAnswerSchema>;
+
+export const passwordChangeSchema = z.object({
+  current: passwordField,
+  password: newPasswordField,
+});
+export type PasswordChange = z.infer<typeof passwordChangeSchema>;
+
+export const emailChangeSchema = z.object({
+  current: passwordField,
+  email: emailField,
+});
+export type EmailChange = z.infer<typeof emailChangeSchema>;
+
+export const deletionOutlookSchema = z.object({
+  /** Sentences on open balances, the next admin, and flats that would be erased. */
+  consequences: z.array(z.string()),
+  hasBalance: z.boolean(),
+});
+export type DeletionOutlook = z.infer<typeof deletionOutlookSchema>;
 
 export const accountEditSchema = z.object({
   displayName: displayNameField.optional(),

@@ -1,10 +1,18 @@
-import { countOf, type AccountEdit, type User } from '@flatmate/core';
+import {
+  countOf,
+  type AccountEdit,
+  type DeletionOutlook,
+  type EmailChange,
+  type PasswordChange,
+  type Session,
+  type User,
+} from '@flatmate/core';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { confirm } from '../components/confirm';
 import { forgetFlats } from '../offline/flat-storage';
 import { followSession, openFlat } from '../session/open-flat';
 import { request } from '../session/request';
-import { endSession, sessionState } from '../session/session';
+import { endSession, sessionState, updateUser } from '../session/session';
 import { useStore } from '../offline/use-store';
 import { useWrite, type Write } from './write';
 
@@ -36,15 +44,42 @@ export function useEditAccount(): Write<AccountEdit, User> {
   return useWrite((body) => ({ method: 'PATCH', path: '/me', body }));
 }
 
-export function useDeleteAccount(): () => Promise<void> {
-  const deletion = useWrite(() => ({ method: 'DELETE', path: '/me' }), {
-    confirmTitle: 'Delete anyway?',
-    confirmLabel: 'Delete anyway',
-    syncsAfter: false,
-  });
-  return async () => {
+export function useChangePassword(): Write<PasswordChange, Session> {
+  return useWrite((body) => ({ method: 'POST', path: '/me/password', body }));
+}
+
+export function useChangeEmail(): (change: EmailChange) => Promise<void> {
+  const { run } = useWrite<EmailChange, User>((body) => ({
+    method: 'POST',
+    path: '/me/email',
+    body,
+  }));
+  return async (change) => updateUser({ email: (await run(change)).email });
+}
+
+export function readDeletionOutlook(): Promise<DeletionOutlook> {
+  return request({ path: '/me/deletion' });
+}
+
+/** The server asks again only about a balance that has not been agreed to. */
+export function useDeleteAccount(): (
+  isBalanceAgreed: boolean,
+) => Promise<void> {
+  const deletion = useWrite(
+    (isBalanceAgreed: boolean) => ({
+      method: 'DELETE',
+      path: '/me',
+      query: { confirm: String(isBalanceAgreed) },
+    }),
+    {
+      confirmTitle: 'Delete anyway?',
+      confirmLabel: 'Delete anyway',
+      syncsAfter: false,
+    },
+  );
+  return async (isBalanceAgreed) => {
     const scope = openFlat.get()?.scope;
-    if (!(await deletion.attempt())) return;
+    if (!(await deletion.attempt(isBalanceAgreed))) return;
     await endSession();
     // A sync may have met the ended session first, which keeps the queue.
     await followSession();

@@ -1,4 +1,5 @@
 import type {
+  ResetAnswer,
   ResetInput,
   Session,
   SignInInput,
@@ -53,11 +54,11 @@ export function signUp(input: AtServer<SignUpInput>): Promise<void> {
   return startSession('/auth/signup', input);
 }
 
-export async function askForResetCode({
+export function askForResetCode({
   serverUrl,
   email,
-}: AtServer<ResetInput>): Promise<void> {
-  await createSend(serverUrl)({
+}: AtServer<ResetInput>): Promise<ResetAnswer> {
+  return createSend(serverUrl)({
     method: 'POST',
     path: '/auth/reset',
     body: { email },

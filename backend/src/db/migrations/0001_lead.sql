@@ -13,4 +13,8 @@ CREATE TABLE "activity" (
 );
 --> statement-breakpoint
 ALTER TABLE "activity" ADD CONSTRAINT "activity_flat_id_flats_id_fk" FOREIGN KEY ("flat_id") REFERENCES "public"."flats"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-CREATE INDEX "activity_chore_id_position_index" ON "activity" USING btree ("chore_id","position") WHERE chore_id is not null;
+CREATE INDEX "activity_chore_id_position_index" ON "activity" USING btree ("chore_id","position") WHERE chore_id is not null;--> statement-breakpoint
+DELETE FROM "reset_codes" WHERE "tries_left" <= 0;--> statement-breakpoint
+ALTER TABLE "reset_codes" DROP COLUMN "tries_left";--> statement-breakpoint
+ALTER TABLE "reset_codes" DROP CONSTRAINT "reset_codes_pkey";--> statement-breakpoint
+ALTER TABLE "reset_codes" ADD CONSTRAINT "reset_codes_user_id_code_hash_pk" PRIMARY KEY("user_id","code_hash");

@@ -12,7 +12,7 @@ export async function addAttempts(
     now,
     expiresAt,
   }: { key: string; step: number; now: string; expiresAt: string },
-): Promise<number> {
+): Promise<{ count: number; expiresAt: string }> {
   const count = Math.max(step, 0);
   const startsAgain = sql`${lte(attempts.expiresAt, now)} or ${attempts.count} = 0`;
   const [counted] = await db
@@ -26,5 +26,5 @@ export async function addAttempts(
       },
     })
     .returning();
-  return required(counted).count;
+  return required(counted);
 }

@@ -1,34 +1,31 @@
-import { and, eq, gt, sql } from 'drizzle-orm';
+import { and, eq, gt } from 'drizzle-orm';
 import type { Db } from '../database.ts';
 import { resetCodes, type ResetCodeRow } from '../schema/accounts.ts';
 
-export async function replaceResetCode(
-  db: Db,
-  code: ResetCodeRow,
-): Promise<void> {
-  await db
-    .insert(resetCodes)
-    .values(code)
-    .onConflictDoUpdate({ target: resetCodes.userId, set: code });
+export async function addResetCode(db: Db, code: ResetCodeRow): Promise<void> {
+  await db.insert(resetCodes).values(code);
 }
 
-/** Uses up one try, and the code itself when it is right. */
-export async function tryResetCode(
+export async function hasResetCode(
   db: Db,
   { userId, codeHash, now }: { userId: string; codeHash: string; now: string },
 ): Promise<boolean> {
-  const [tried] = await db
-    .update(resetCodes)
-    .set({
-      triesLeft: sql`case when ${eq(resetCodes.codeHash, codeHash)} then 0 else ${resetCodes.triesLeft} - 1 end`,
-    })
+  const codes = await db
+    .select()
+    .from(resetCodes)
     .where(
       and(
         eq(resetCodes.userId, userId),
-        gt(resetCodes.triesLeft, 0),
+        eq(resetCodes.codeHash, codeHash),
         gt(resetCodes.expiresAt, now),
       ),
-    )
-    .returning();
-  return tried?.codeHash === codeHash;
+    );
+  return codes.length > 0;
+}
+
+export async function deleteResetCodes(
+  db: Db,
+  { userId }: { userId: string },
+): Promise<void> {
+  await db.delete(resetCodes).where(eq(resetCodes.userId, userId));
 }

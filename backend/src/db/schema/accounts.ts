@@ -35,15 +35,18 @@ export const sessions = pgTable(
 );
 export type SessionRow = typeof sessions.$inferSelect;
 
-/** The one password reset that an account has under way. */
-export const resetCodes = pgTable('reset_codes', {
-  userId: uuid()
-    .primaryKey()
-    .references(() => users.id),
-  codeHash: text().notNull(),
-  triesLeft: integer().notNull(),
-  expiresAt: instant().notNull(),
-});
+/** The password resets that are under way. Anyone can ask for one, so a new code leaves the others valid. */
+export const resetCodes = pgTable(
+  'reset_codes',
+  {
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    codeHash: text().notNull(),
+    expiresAt: instant().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.codeHash] })],
+);
 export type ResetCodeRow = typeof resetCodes.$inferSelect;
 
 /** Counts of guesses and sign-ups, kept here so that all servers share them. */

@@ -36,6 +36,21 @@ export const ACCOUNTS_ROUTES: Record<string, Route> = {
       body: { displayName: 'New name' },
     }),
   ],
+  'POST /me/password': [
+    'account',
+    async (scene) => ({
+      as: await newcomer(scene),
+      body: { current: PASSWORD, password: 'another horse' },
+    }),
+  ],
+  'POST /me/email': [
+    'account',
+    async (scene) => ({
+      as: await newcomer(scene),
+      body: { current: PASSWORD, email: `${randomUUID()}@example.com` },
+    }),
+  ],
+  'GET /me/deletion': ['account'],
   'DELETE /me': [
     'account',
     async ({ url }) => ({

@@ -25,18 +25,26 @@ interface StepProps {
 }
 
 function AddressStep({
-  onSent,
+  onNext,
   ...known
-}: StepProps & { onSent: (email: string) => void }): ReactNode {
+}: StepProps & {
+  onNext: (email: string, message: string) => void;
+}): ReactNode {
   const form = useZodForm(resetForm, known);
-  const submission = useSubmit(form, askForResetCode, () =>
-    onSent(form.getValues('email').trim()),
+  const next = (message: string): void =>
+    onNext(form.getValues('email').trim(), message);
+  const submission = useSubmit(form, askForResetCode, ({ message }) =>
+    next(message),
   );
+
+  async function enterCode(): Promise<void> {
+    if (await form.trigger('email', { shouldFocus: true }))
+      next('Enter the code that you were given.');
+  }
+
   return (
     <Screen roomy>
-      <Text variant="title">
-        We’ll e-mail you a code to set a new password with.
-      </Text>
+      <Text variant="title">Ask for a code to set a new password with.</Text>
       <TextField
         control={form.control}
         name="email"
@@ -44,27 +52,28 @@ function AddressStep({
         onSubmitEditing={submission.submit}
       />
       <SubmitButton submission={submission} submitLabel="Send code" />
+      <Button kind="text" label="I already have a code" onPress={enterCode} />
     </Screen>
   );
 }
 
 function CodeStep({
+  message,
   onStartOver,
   ...known
-}: StepProps & { onStartOver: () => void }): ReactNode {
+}: StepProps & { message: string; onStartOver: () => void }): ReactNode {
   const form = useZodForm(resetForm, { ...known, code: '', password: '' });
   const submission = useSubmit(form, resetPassword);
   return (
     <Screen roomy>
-      <Text variant="title">
-        If {known.email} has an account, a code is on its way. It works for 15
-        minutes.
-      </Text>
+      <Text variant="title">{message}</Text>
       <TextField
         control={form.control}
         name="code"
         label="Code"
-        inputMode="numeric"
+        hint={`For ${known.email}`}
+        autoCapitalize="characters"
+        autoCorrect={false}
         autoComplete="one-time-code"
       />
       <TextField
@@ -86,16 +95,20 @@ export function ResetScreen(): ReactNode {
   const [known, setKnown] = useState(
     typedAtSignIn.get() ?? { email: '', serverUrl: currentServerUrl() },
   );
-  const [isSent, setSent] = useState(false);
-  return isSent ? (
-    <CodeStep {...known} onStartOver={() => setSent(false)} />
-  ) : (
+  const [message, setMessage] = useState<string | null>(null);
+  return message === null ? (
     <AddressStep
       {...known}
-      onSent={(email) => {
+      onNext={(email, said) => {
         setKnown({ ...known, email });
-        setSent(true);
+        setMessage(said);
       }}
+    />
+  ) : (
+    <CodeStep
+      {...known}
+      message={message}
+      onStartOver={() => setMessage(null)}
     />
   );
 }

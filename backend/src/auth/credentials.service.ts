@@ -1,0 +1,129 @@
+import {
+  required,
+  RuleError,
+  type EmailChange,
+  type PasswordChange,
+  type Session,
+  type User,
+} from '@flatmate/core';
+import { Injectable } from '@nestjs/common';
+import { Database, type Db } from '../db/database.ts';
+import { databaseFailureOf } from '../db/failure.ts';
+import {
+  endOtherSessions,
+  updateCredentials,
+} from '../db/queries/credentials.ts';
+import { lockAccount } from '../db/queries/users.ts';
+import type { UserRow } from '../db/schema/accounts.ts';
+import { Announcer } from '../live/announcer.ts';
+import { Mailer } from '../mail/mailer.ts';
+import type { Caller } from '../write/caller.ts';
+import { sessionEnded } from '../write/refusals.ts';
+import { AttemptLimits } from './attempt-limits.ts';
+import { Passwords } from './passwords.ts';
+import { Sessions } from './sessions.ts';
+import { addressTaken, SignInService } from './sign-in.service.ts';
+import { describeUser } from './user-answer.ts';
+
+const UNIQUE_VIOLATION = '23505';
+
+// Not 401, which tells an app that its session has ended.
+const wrongCurrent = (): RuleError =>
+  new RuleError('forbidden', 'That is not your current password', {
+    field: 'current',
+  });
+
+/**
+ * These keep no idempotency key, whose hash of the request would be a quick way to guess the password.
+ * A repeat of either is harmless, and succeeds.
+ */
+@Injectable()
+export class CredentialsService {
+  constructor(
+    private readonly database: Database,
+    private readonly passwords: Passwords,
+    private readonly signIn: SignInService,
+    private readonly sessions: Sessions,
+    private readonly limits: AttemptLimits,
+    private readonly mailer: Mailer,
+    private readonly announcer: Announcer,
+  ) {}
+
+  async changePassword(
+    caller: Caller,
+    { current, password }: PasswordChange,
+    address: string,
+  ): Promise<Session> {
+    const user = await this.#accountProvedBy(
+      caller,
+      [current, password],
+      address,
+    );
+    const passwordHash = await this.passwords.hash(password, address);
+    const answer = await this.#change(user, async (db) => {
+      await updateCredentials(db, { userId: user.id, passwordHash });
+      await endOtherSessions(db, caller);
+      return {
+        token: this.sessions.tokenOf(caller.sessionId),
+        user: await describeUser(db, user),
+      };
+    });
+    this.announcer.announce({ type: 'access', userId: user.id });
+    return answer;
+  }
+
+  async changeEmail(
+    caller: Caller,
+    { current, email }: EmailChange,
+    address: string,
+  ): Promise<User> {
+    const user = await this.#accountProvedBy(caller, [current], address);
+    const oldEmail = required(user.email);
+    if (email === oldEmail) return describeUser(this.database.db, user);
+    await this.limits.of('changes of address', user.id).count();
+    const answer = await this.#change(user, async (db) => {
+      await updateCredentials(db, { userId: user.id, email });
+      return describeUser(db, { ...user, email });
+    }).catch((error: unknown) => {
+      throw databaseFailureOf(error)?.code === UNIQUE_VIOLATION
+        ? addressTaken()
+        : error;
+    });
+    await this.mailer.forget(oldEmail);
+    if (this.mailer.sendsMail) {
+      this.mailer.send({
+        to: oldEmail,
+        subject: 'Your Flatmate address was changed',
+        text: `Your Flatmate account now signs in as ${email}.\nIf that was not you, tell whoever runs your flat's server.\n`,
+      });
+    }
+    return answer;
+  }
+
+  async #accountProvedBy(
+    { userId }: Caller,
+    candidates: string[],
+    address: string,
+  ): Promise<UserRow> {
+    const user = await lockAccount(this.database.db, { userId });
+    if (!user) throw sessionEnded();
+    const account = { ...user, email: required(user.email) };
+    for (const password of candidates) {
+      if (await this.signIn.isPasswordOf(account, password, address))
+        return user;
+    }
+    throw wrongCurrent();
+  }
+
+  #change<Answer>(
+    user: UserRow,
+    apply: (db: Db) => Promise<Answer>,
+  ): Promise<Answer> {
+    return this.database.transaction(async (db) => {
+      const current = await lockAccount(db, { userId: user.id });
+      // A reset or a deletion may have come while the password was being compared.
+      if (current?.passwordHash !== user.passwordHash) throw wrongCurrent();
+      return apply(db);
+    });
+  }
+}
