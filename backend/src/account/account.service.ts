@@ -60,7 +60,7 @@ export class AccountService {
       const user = await accountOf(write.db, caller);
       if (edit.displayName !== undefined) {
         for (const change of await openFlatsOf(write, user.id)) {
-          change.touch('members');
+          change.followAccount(user.id, { displayName: edit.displayName });
           change.record({ kind: 'nameChanged' });
         }
       }
@@ -83,10 +83,7 @@ export class AccountService {
       async (write) => {
         const user = await accountOf(write.db, caller);
         const changes = await openFlatsOf(write, userId);
-        const { consequences, hasBalance } = await deletionOutlook(
-          changes,
-          userId,
-        );
+        const { consequences, hasBalance } = deletionOutlook(changes, userId);
         if (hasBalance && !confirmed)
           throw needsConfirmation(consequences.join(' '));
         await eraseAccount(write.db, { userId });

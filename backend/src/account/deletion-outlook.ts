@@ -5,7 +5,6 @@ import {
   plainMoneyFormat,
   type DeletionOutlook,
 } from '@flatmate/core';
-import { listMemberProfiles } from '../db/queries/memberships.ts';
 import type { FlatChange } from '../write/flat-change.ts';
 
 function balanceIn({ flat }: FlatChange, userId: string): string[] {
@@ -17,8 +16,8 @@ function balanceIn({ flat }: FlatChange, userId: string): string[] {
   ];
 }
 
-async function futureOf(change: FlatChange, userId: string): Promise<string[]> {
-  const { db, flat, members, accountHolderIds } = change;
+function futureOf(change: FlatChange, userId: string): string[] {
+  const { flat, members, accountHolderIds } = change;
   if (
     !members.some((member) => member.hasAccount && member.userId !== userId)
   ) {
@@ -26,35 +25,30 @@ async function futureOf(change: FlatChange, userId: string): Promise<string[]> {
       `Nobody else in ${flat.name} has an account, so the flat and all its records are erased too.`,
     ];
   }
-  const sentences = balanceIn(change, userId).map(
-    () => `That stays in its balances under “${FORMER_FLATMATE}”.`,
-  );
+  const sentences =
+    netOf(flat.ledger, userId) === 0
+      ? []
+      : [`That stays in its balances under “${FORMER_FLATMATE}”.`];
   const successorId =
     flat.adminId === userId && accountHolderIds.find((id) => id !== userId);
-  if (!successorId) return sentences;
-  const successor = (await listMemberProfiles(db, { flatId: flat.id })).find(
-    (member) => member.userId === successorId,
-  );
-  return [
-    ...sentences,
-    `${successor?.displayName} becomes the admin of ${flat.name}.`,
-  ];
+  return successorId
+    ? [
+        ...sentences,
+        `${change.member(successorId).displayName} becomes the admin of ${flat.name}.`,
+      ]
+    : sentences;
 }
 
 /** What deleting an account would do to the flats that it has lived in. */
-export async function deletionOutlook(
+export function deletionOutlook(
   changes: FlatChange[],
   userId: string,
-): Promise<DeletionOutlook> {
-  const consequences: string[] = [];
-  for (const change of changes) {
-    consequences.push(
-      ...balanceIn(change, userId),
-      ...(await futureOf(change, userId)),
-    );
-  }
+): DeletionOutlook {
   return {
-    consequences,
+    consequences: changes.flatMap((change) => [
+      ...balanceIn(change, userId),
+      ...futureOf(change, userId),
+    ]),
     hasBalance: changes.some(({ flat }) => netOf(flat.ledger, userId) !== 0),
   };
 }

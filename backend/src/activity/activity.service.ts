@@ -2,9 +2,13 @@ import type { ActivityPage, ActivityQuery } from '@flatmate/core';
 import { Injectable } from '@nestjs/common';
 import { z } from 'zod';
 import { Database } from '../db/database.ts';
-import { listActivity } from '../db/queries/activity.ts';
+import {
+  listActivity,
+  replacePersonInActivity,
+} from '../db/queries/activity.ts';
 import { numberPart, readCursor, writeCursor } from '../http/cursor.ts';
 import type { Caller } from '../write/caller.ts';
+import { FlatHooks } from '../write/flat-hooks.ts';
 import { flatIdOf } from '../write/refusals.ts';
 
 const PAGE_SIZE = 50;
@@ -14,7 +18,14 @@ const positionCursor = z
 
 @Injectable()
 export class ActivityService {
-  constructor(private readonly database: Database) {}
+  constructor(
+    private readonly database: Database,
+    hooks: FlatHooks,
+  ) {
+    hooks.on('personMerged', ({ db, flat }, { fromId, intoId }) =>
+      replacePersonInActivity(db, { flatId: flat.id, fromId, intoId }),
+    );
+  }
 
   async page(
     caller: Caller,

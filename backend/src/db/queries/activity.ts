@@ -73,9 +73,11 @@ export async function replacePersonInActivity(
     );
 }
 
-export async function deleteActivityBefore(
+export async function deleteOldActivity(
   db: Db,
-  { at }: { at: string },
+  { now }: { now: string },
 ): Promise<void> {
-  await db.delete(activity).where(lt(activity.at, at));
+  await db
+    .delete(activity)
+    .where(lt(activity.at, sql`${now}::timestamptz - interval '2 years'`));
 }
