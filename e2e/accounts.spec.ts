@@ -1,4 +1,4 @@
-import { PASSWORD } from '@flatmate/backend/testing';
+import { equalExpense, PASSWORD } from '@flatmate/backend/testing';
 import {
   answer,
   button,
@@ -175,6 +175,12 @@ test('a mailed code resets the password and signs other devices out', async ({
   await field(page, 'E-mail').fill(ana.email);
   await button(page, 'Forgot your password?').click();
   await button(page, 'Send code').click();
+  await expect(
+    text(page, /This server sends no mail: ask whoever runs it/),
+  ).toBeVisible();
+  await page.reload();
+  await field(page, 'E-mail').fill(ana.email);
+  await button(page, 'I already have a code').click();
   await field(page, 'Code').fill('00000000');
   await field(page, 'New password').fill('a brand new one');
   await button(page, 'Set password').click();
@@ -187,7 +193,7 @@ test('a mailed code resets the password and signs other devices out', async ({
     .split(/\r?\n\r?\n/)
     .slice(1)
     .join('\n');
-  await field(page, 'Code').fill(/\b\d{4} ?\d{4}\b/.exec(body)[0]);
+  await field(page, 'Code').fill(/code is (\w+)/.exec(body)[1]);
   await button(page, 'Set password').click();
   await expect(homeOfElmSt(page)).toBeVisible();
 
@@ -208,4 +214,51 @@ test('deleting the account signs out and leaves nothing on the phone', async ({
   await expect(text(page, /Your session has ended/)).toBeHidden();
   await expect.poll(() => storedKeys(page)).toEqual(['account']);
   expect((await ana.sync()).members[1].displayName).toBe('Former flatmate');
+});
+
+test('a double tap on Delete account opens one question, which names what follows', async ({
+  server,
+  openDevice,
+}) => {
+  const { members } = await server.createFlat(['Ana', 'Ben']);
+  await members[0].post(
+    '/expenses',
+    equalExpense(members, { amountMinor: 3000 }),
+  );
+  const page = await openDevice(members[0], { path: 'settings' });
+  await button(page, 'Delete account').dblclick();
+  await expect(page.getByRole('dialog')).toContainText(
+    'You are owed €15.00 in Elm St',
+  );
+  await expect(page.getByRole('dialog')).toContainText('Ben becomes the admin');
+  await expectAccessible(page, 'delete-account');
+  await members[0].get('/me');
+  await answer(page, 'Delete account');
+  await expect(button(page, 'Sign in')).toBeVisible();
+});
+
+test('the password and the address change in Settings', async ({
+  server,
+  openDevice,
+}) => {
+  const [ana] = (await server.createFlat(['Ana'])).members;
+  const page = await openDevice(ana, { path: 'settings' });
+  await button(page, 'Change password').click();
+  await field(page, 'Current password').fill('not the one');
+  await field(page, 'New password').fill('a brand new one');
+  await answer(page, 'Save');
+  await expect(formError(page)).toHaveText('That is not your current password');
+  await expectAccessible(page, 'change-password');
+  await field(page, 'Current password').fill(PASSWORD);
+  await answer(page, 'Save');
+
+  await button(page, 'Change e-mail address').click();
+  await field(page, 'New e-mail address').fill('ana@example.org');
+  await field(page, 'Current password').fill('a brand new one');
+  await answer(page, 'Save');
+  await expect(text(page, 'ana@example.org')).toBeVisible();
+  await server.stranger.post('/auth/login', {
+    email: 'ana@example.org',
+    password: 'a brand new one',
+  });
 });

@@ -9,6 +9,7 @@ import { describeUser } from '../auth/user-answer.ts';
 import { Database, type Db } from '../db/database.ts';
 import { listMembershipsOf } from '../db/queries/memberships.ts';
 import { endSessionsOf } from '../db/queries/sessions.ts';
+import { forgetInStoredAnswers } from '../db/queries/stored-answers.ts';
 import { eraseAccount, lockAccount, updateUser } from '../db/queries/users.ts';
 import type { UserRow } from '../db/schema/accounts.ts';
 import { MembersService } from '../flats/members.service.ts';
@@ -86,6 +87,10 @@ export class AccountService {
         const { consequences, hasBalance } = deletionOutlook(changes, userId);
         if (hasBalance && !confirmed)
           throw needsConfirmation(consequences.join(' '));
+        await forgetInStoredAnswers(write.db, {
+          userId,
+          displayName: user.displayName,
+        });
         await eraseAccount(write.db, { userId });
         await endSessionsOf(write.db, { userId });
         for (const change of changes) {

@@ -20,13 +20,14 @@ async function allPages(member, path, cursorName, cursorOf) {
 }
 
 /** From what the phones sent, with none of the app's money code. */
-function netsFrom(writes, joinOrder) {
+function netsFrom(writes, joinOrder, claims) {
+  const now = (userId) => claims.get(userId) ?? userId;
   const nets = Object.fromEntries(joinOrder.map((userId) => [userId, 0]));
   for (const { body } of writes) {
-    nets[body.payerId ?? body.fromId] += body.amountMinor;
+    nets[now(body.payerId ?? body.fromId)] += body.amountMinor;
     const sharing = (body.participants ?? [{ userId: body.toId }])
       .map(({ userId, weight }) => ({
-        userId,
+        userId: now(userId),
         weight: body.splitMethod === 'shares' ? weight : 1,
       }))
       .sort(
@@ -102,6 +103,7 @@ test(
     const nets = netsFrom(
       payments,
       members.map(({ userId }) => userId),
+      flat.claims,
     );
     expect(sum(ledger.balances.map(({ netMinor }) => netMinor))).toBe(0);
     const completions = accepted.filter(
@@ -119,7 +121,13 @@ test(
     expect(sum(chores.map(({ turn }) => turn))).toBe(completions.length);
     // Recomputes the nets from the records, and each member's XP from its events.
     expect((await findProblems(server.database)).problems).toEqual([]);
-    expect(Math.min(payments.length, completions.length)).toBeGreaterThan(0);
+    expect(
+      Math.min(
+        payments.length,
+        completions.length,
+        flat.counts['names claimed'],
+      ),
+    ).toBeGreaterThan(0);
 
     if (process.env.SIMULATED_DAYS) {
       console.table({

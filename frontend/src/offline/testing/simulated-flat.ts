@@ -28,6 +28,8 @@ export class SimulatedFlat {
   refusedKeys = new Set();
   /** Every queued action and every save of a form, with how its phone saw it end. */
   intents = [];
+  /** Flatmates who were added by name, and the account that each became. */
+  claims = new Map<string, string | null>();
 
   constructor(
     private server,
@@ -47,12 +49,12 @@ export class SimulatedFlat {
   }
 
   async moveIn() {
-    const names = [...'ABCDEFGHIJKL'];
+    const names = [...'ABCDEFGHIJK'];
     const { members } = await this.server.createFlat(names, {
       timeZone: TIME_ZONE,
     });
     this.phones = members.map((member) => this.phoneFor(member));
-    const ids = members.map(({ id }) => id);
+    const ids = [...members.map(({ id }) => id), await this.addByName()];
     for (const [index, frequency] of [
       'daily',
       'daily',
@@ -101,6 +103,8 @@ export class SimulatedFlat {
     const dayEnd = this.timeline.time + 24 * 60 * MINUTE;
     await this.server.runDueWork();
     if (this.random() < 0.15) await this.someoneComesOrGoes();
+    if (this.random() < 0.2) await this.someoneClaimsAName();
+    if (this.random() < 0.2) await this.someoneGoesAway();
     if (this.random() < 0.05) await this.endSomeonesSession();
     for (const phone of this.phones) {
       if (this.random() < (phone.isAirplaneMode ? 0.4 : 0.08)) {
@@ -152,6 +156,53 @@ export class SimulatedFlat {
     this.count('sessions ended');
   }
 
+  async addByName() {
+    const { userId } = await this.admin.post(
+      `/flats/${this.admin.flatId}/members`,
+      { displayName: 'By name' },
+    );
+    this.claims.set(userId, null);
+    this.count('members added by name');
+    return userId;
+  }
+
+  /** While expenses that name them may still be on their way. */
+  async someoneClaimsAName() {
+    const [as] = [...this.claims].find(([, account]) => account === null) ?? [];
+    if (as === undefined) return;
+    const { flat } = await (await this.signedIn(this.admin)).sync();
+    const member = await this.server.signUp('Claimer');
+    member.flatId = (
+      await member.post('/flats/join', { code: flat.inviteCode, as })
+    ).id;
+    this.claims.set(as, member.id);
+    this.phones.push(this.phoneFor(member));
+    this.count('names claimed');
+  }
+
+  async someoneGoesAway() {
+    const { member } = this.pick(this.phones.filter(({ hasLeft }) => !hasLeft));
+    const from = addDays(this.today(), this.below(10) - 3);
+    await (
+      await this.signedIn(member)
+    ).post('/absences', { from, to: addDays(from, this.below(14)) });
+    this.count('absences');
+  }
+
+  /** In the place of `phone`'s owner: they themselves, someone new, or someone known only by name. */
+  async someoneMovesIn(phone, flat) {
+    const who = this.pick(['returning', 'new', 'by name']);
+    if (who !== 'returning') this.phones.splice(this.phones.indexOf(phone), 1);
+    if (who === 'by name') return this.addByName();
+    if (who === 'new')
+      this.phones.push(this.phoneFor(await this.server.signUp('New')));
+    const arriving = who === 'new' ? this.phones.at(-1) : phone;
+    await (await this.signedIn(arriving.member)).join(flat);
+    arriving.hasLeft = false;
+    this.count('members joined or returned');
+    return arriving.member.id;
+  }
+
   async someoneComesOrGoes() {
     const admin = await this.signedIn(this.admin);
     const phone =
@@ -159,21 +210,12 @@ export class SimulatedFlat {
       this.pick(this.phones.slice(1));
     const { flat, chores } = await admin.sync();
     if (phone.hasLeft) {
-      const returning =
-        this.random() < 0.5
-          ? phone
-          : this.phoneFor(await this.server.signUp('New'));
-      this.phones[this.phones.indexOf(phone)] = returning;
-      await (await this.signedIn(returning.member)).join(flat);
-      returning.hasLeft = false;
-      const choreIds = chores
-        .filter(({ assignment }) => assignment === 'rotation')
-        .map(({ id }) => id);
-      await admin.post('/chores/add-to-rotations', {
-        userId: returning.member.id,
-        choreIds,
+      return admin.post('/chores/add-to-rotations', {
+        userId: await this.someoneMovesIn(phone, flat),
+        choreIds: chores
+          .filter(({ assignment }) => assignment === 'rotation')
+          .map(({ id }) => id),
       });
-      return this.count('members joined or returned');
     }
     const by = this.random() < 0.5 ? admin : await this.signedIn(phone.member);
     await by.delete(
