@@ -1,7 +1,7 @@
 import { join } from 'node:path';
 import { Logger } from '@nestjs/common';
 import { describe, expect, it, vi } from 'vitest';
-import { ApiClient, PASSWORD } from '../testing/index.ts';
+import { ApiClient, PASSWORD, START_TIME } from '../testing/index.ts';
 import { useServer } from '../testing/use-server.ts';
 
 const server = useServer();
@@ -93,6 +93,14 @@ describe('signing up and in', () => {
       (await signIn(user.email, PASSWORD, from('2001:db8::7'))).status,
     ).toBe(200);
     await server.advance(11 * MINUTE);
+    expect((await signIn(user.email, PASSWORD)).status).toBe(200);
+  });
+
+  it('forgets a lock that was set while the clock ran ahead', async () => {
+    const user = await server.signUp();
+    await server.advance(400 * 24 * 60 * MINUTE);
+    await times(10, () => signIn(user.email, 'not the one'));
+    await server.setTime(START_TIME);
     expect((await signIn(user.email, PASSWORD)).status).toBe(200);
   });
 

@@ -14,7 +14,8 @@ export async function addAttempts(
   }: { key: string; step: number; now: string; expiresAt: string },
 ): Promise<{ count: number; expiresAt: string }> {
   const count = Math.max(step, 0);
-  const startsAgain = sql`${lte(attempts.expiresAt, now)} or ${attempts.count} = 0`;
+  // A window that lies a day beyond a new one was opened by a clock that ran ahead.
+  const startsAgain = sql`${lte(attempts.expiresAt, now)} or ${attempts.expiresAt} > ${expiresAt}::timestamptz + interval '1 day' or ${attempts.count} = 0`;
   const [counted] = await db
     .insert(attempts)
     .values({ key, count, expiresAt })
