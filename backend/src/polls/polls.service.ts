@@ -17,22 +17,38 @@ import { DAY_MS, instantAfter } from '../clock.ts';
 import {
   closeOverduePolls,
   closePoll,
-  countOpenPolls,
+  countPolls,
   createPoll,
   findPoll,
   listFlatIdsWithOverduePolls,
   listPolls,
+  movePollsToPerson,
+  removeVotesFromOpenPolls,
   replaceVotes,
 } from '../db/queries/polls.ts';
+import { hasEarnedFrom } from '../db/queries/xp.ts';
 import { SectionRegistry } from '../sync/section-registry.ts';
 import { TimedWork } from '../timed-work/timed-work.ts';
 import type { Caller } from '../write/caller.ts';
 import type { FlatChange } from '../write/flat-change.ts';
+import { FlatHooks } from '../write/flat-hooks.ts';
 import { found } from '../write/refusals.ts';
 import { Writer } from '../write/writer.ts';
 import { awardXp } from '../xp/awards.ts';
 
-const CLOSED_POLLS_SHOWN_MS = 30 * DAY_MS;
+const CLOSED_POLLS_SHOWN_DAYS = 30;
+/** Within those days: every sync of the polls carries them. */
+const MOST_CLOSED_POLLS = 100;
+
+function shownPollsOf({ flat, now }: Pick<FlatChange, 'flat' | 'now'>): {
+  flatId: string;
+  closedSince: string;
+} {
+  return {
+    flatId: flat.id,
+    closedSince: instantAfter(now, -CLOSED_POLLS_SHOWN_DAYS * DAY_MS),
+  };
+}
 
 async function requirePoll(
   { db, flat }: FlatChange,
@@ -46,26 +62,58 @@ async function closeOverdue(change: FlatChange): Promise<void> {
   if (await closeOverduePolls(change.db, where)) change.touch('polls');
 }
 
+async function requireRoomForPoll(change: FlatChange): Promise<void> {
+  await closeOverdue(change);
+  const { open, closed } = await countPolls(change.db, shownPollsOf(change));
+  if (open >= LIMITS.openPolls) {
+    throw new RuleError(
+      'conflict',
+      `A flat can have at most ${LIMITS.openPolls} open polls. Close one first`,
+    );
+  }
+  if (closed >= MOST_CLOSED_POLLS) {
+    throw new RuleError(
+      'conflict',
+      `This flat has closed ${MOST_CLOSED_POLLS} polls in ${CLOSED_POLLS_SHOWN_DAYS} days, which is the limit. Try again another day`,
+    );
+  }
+}
+
+/** A poll that has closed keeps its result. */
+async function withdrawVotes(
+  change: FlatChange,
+  userId: string,
+): Promise<void> {
+  await closeOverdue(change);
+  await removeVotesFromOpenPolls(change.db, { flatId: change.flat.id, userId });
+  change.touch('polls');
+}
+
 @Injectable()
 export class PollsService {
   constructor(
     private readonly writer: Writer,
     sections: SectionRegistry,
     timedWork: TimedWork,
+    hooks: FlatHooks,
   ) {
     sections.providePerReader(
       'polls',
-      ({ db, flat, now }) =>
-        listPolls(db, {
-          flatId: flat.id,
-          closedSince: instantAfter(now, -CLOSED_POLLS_SHOWN_MS),
-        }),
+      (view) => listPolls(view.db, shownPollsOf(view)),
       (polls, reader) => polls.map((poll) => pollSeenBy(poll, reader)),
     );
     timedWork.add({
       name: 'Closing polls',
       listDueFlatIds: listFlatIdsWithOverduePolls,
       run: closeOverdue,
+    });
+    hooks.on('memberLeft', (change, { userId }) =>
+      withdrawVotes(change, userId),
+    );
+    hooks.on('personMerged', async (change, people) => {
+      await movePollsToPerson(change.db, { flatId: change.flat.id, ...people });
+      // Only a claim that is taken back can have voted, and a name without an account does not vote.
+      await withdrawVotes(change, people.fromId);
     });
   }
 
@@ -76,13 +124,7 @@ export class PollsService {
     return this.writer.inFlat(caller, async (change) => {
       const { db, flat, now } = change;
       if (closesAt) checkClosingTime(closesAt, now);
-      await closeOverdue(change);
-      if ((await countOpenPolls(db, { flatId: flat.id })) >= LIMITS.openPolls) {
-        throw new RuleError(
-          'conflict',
-          `A flat can have at most ${LIMITS.openPolls} open polls. Close one first`,
-        );
-      }
+      await requireRoomForPoll(change);
       const poll = {
         id: randomUUID(),
         flatId: flat.id,
@@ -105,7 +147,7 @@ export class PollsService {
       const poll = await requirePoll(change, id);
       checkVote(poll, optionIds, change.now);
       await replaceVotes(change.db, { pollId: id, userId, optionIds });
-      if (!poll.votes.some((vote) => vote.userId === userId)) {
+      if (!(await hasEarnedFrom(change.db, { userId, sourceId: id }))) {
         await awardXp(change, {
           userId,
           reason: 'poll',

@@ -54,6 +54,44 @@ describe('creating', () => {
     await close(ana, last);
     expect((await ask(ana)).status).toBe('open');
   });
+
+  it('stops at 100 polls closed in 30 days', async () => {
+    for (let count = 0; count < 100; count++) {
+      const member = [ana, ben][count % 2];
+      await close(member, await ask(member));
+    }
+    expect(await ana.send('POST', '/polls', dinner)).toMatchObject({
+      status: 409,
+      body: { message: expect.stringContaining('100 polls in 30 days') },
+    });
+    await server.setTime('2027-02-04T12:00:00Z');
+    expect((await ask(ana)).status).toBe('open');
+  });
+});
+
+describe('a leaver', () => {
+  it('takes their vote out of open polls, and not out of closed ones', async () => {
+    const [closed, open] = [await ask(ana), await ask(ana)];
+    for (const poll of [closed, open]) {
+      await vote(ana, poll, 0);
+      await vote(ben, poll, 1);
+    }
+    await close(ana, closed);
+    await ben.leave();
+    expect((await ana.sync()).polls.map(tally)).toEqual([
+      [1, 0, 0],
+      [1, 1, 0],
+    ]);
+  });
+
+  it('earns no second XP by coming back and voting again', async () => {
+    const poll = await ask(ana);
+    await vote(ben, poll, 1);
+    await ben.leave();
+    await ben.join((await ana.sync()).flat);
+    expect((await vote(ben, poll, 2)).status).toBe(200);
+    expect((await ben.sync()).members[1].xp).toBe(1);
+  });
 });
 
 describe('voting', () => {

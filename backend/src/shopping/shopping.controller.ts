@@ -1,12 +1,16 @@
 import {
   clearBoughtSchema,
+  itemEditSchema,
   newItemSchema,
+  purchaseSchema,
+  type ItemEdit,
+  type Purchase,
   shoppingItemSchema,
   type ClearBought,
   type NewItem,
   type ShoppingItem,
 } from '@flatmate/core';
-import { Body, Controller, Delete, Post } from '@nestjs/common';
+import { Body, Controller, Delete, Patch, Post } from '@nestjs/common';
 import { Answers, CurrentCaller, IdParam } from '../http/decorators.ts';
 import type { Caller } from '../write/caller.ts';
 import { ShoppingService } from './shopping.service.ts';
@@ -28,9 +32,19 @@ export class ShoppingController {
   @Answers('Clear those of the listed items that are bought')
   clearBought(
     @CurrentCaller() caller: Caller,
-    @Body({ schema: clearBoughtSchema }) { itemIds }: ClearBought,
+    @Body({ schema: clearBoughtSchema }) seen: ClearBought,
   ): Promise<void> {
-    return this.shopping.clearBought(caller, itemIds);
+    return this.shopping.clearBought(caller, seen);
+  }
+
+  @Patch(':id')
+  @Answers('Change an item’s name or quantity', shoppingItemSchema)
+  edit(
+    @CurrentCaller() caller: Caller,
+    @IdParam() id: string,
+    @Body({ schema: itemEditSchema }) edit: ItemEdit,
+  ): Promise<ShoppingItem> {
+    return this.shopping.edit(caller, id, edit);
   }
 
   @Post(':id/bought')
@@ -38,8 +52,9 @@ export class ShoppingController {
   tick(
     @CurrentCaller() caller: Caller,
     @IdParam() id: string,
+    @Body({ schema: purchaseSchema }) purchase: Purchase,
   ): Promise<ShoppingItem> {
-    return this.shopping.tick(caller, id);
+    return this.shopping.tick(caller, id, purchase);
   }
 
   @Delete(':id/bought')

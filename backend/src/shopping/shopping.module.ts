@@ -1,6 +1,11 @@
 import { Module } from '@nestjs/common';
+import { XpModule } from '../xp/xp.module.ts';
 import { ShoppingController } from './shopping.controller.ts';
 import { ShoppingService } from './shopping.service.ts';
 
-@Module({ controllers: [ShoppingController], providers: [ShoppingService] })
+@Module({
+  imports: [XpModule],
+  controllers: [ShoppingController],
+  providers: [ShoppingService],
+})
 export class ShoppingModule {}

@@ -1,13 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import {
+  editedItem,
   itemFrom,
   LIMITS,
   mayTick,
   mayUntick,
   required,
   RuleError,
-  XP_AWARDS,
+  tapTimeOf,
+  type ClearBought,
+  type ItemEdit,
   type NewItem,
+  type Purchase,
   type ShoppingItem,
 } from '@flatmate/core';
 import { Injectable } from '@nestjs/common';
@@ -16,12 +20,13 @@ import {
   countKnownItems,
   createItem,
   findItem,
-  linkExpense,
+  listEarlierNames,
   listItems,
+  moveItemsToPerson,
   removeBoughtItems,
   removeItem,
+  saveItemDetails,
   savePurchase,
-  unlinkExpense,
   type StoredItem,
 } from '../db/queries/shopping.ts';
 import { SectionRegistry } from '../sync/section-registry.ts';
@@ -30,7 +35,8 @@ import type { FlatChange } from '../write/flat-change.ts';
 import { FlatHooks } from '../write/flat-hooks.ts';
 import { found } from '../write/refusals.ts';
 import { Writer } from '../write/writer.ts';
-import { awardXp, revokeXp } from '../xp/awards.ts';
+import { revokeXp } from '../xp/awards.ts';
+import { buyItem, followExpenses } from './purchases.ts';
 
 async function requireItem(
   { db, flat }: FlatChange,
@@ -55,23 +61,13 @@ export class ShoppingService {
     sections.provide('shopping', ({ db, flat }) =>
       listItems(db, { flatId: flat.id }),
     );
-    hooks.on('itemExpensed', async (change, { itemId, expenseId }) => {
-      const { item } = await requireItem(change, itemId);
-      if (item.expenseId !== null) {
-        throw new RuleError(
-          'conflict',
-          `“${item.name}” has already been turned into an expense`,
-        );
-      }
-      await linkExpense(change.db, { id: itemId, expenseId });
+    sections.provide('earlierItems', ({ db, flat }) =>
+      listEarlierNames(db, { flatId: flat.id }),
+    );
+    followExpenses(hooks);
+    hooks.on('personMerged', async (change, people) => {
+      await moveItemsToPerson(change.db, { flatId: change.flat.id, ...people });
       change.touch('shopping');
-    });
-    hooks.on('expenseDeleted', async (change, { expenseId }) => {
-      if (
-        await unlinkExpense(change.db, { flatId: change.flat.id, expenseId })
-      ) {
-        change.touch('shopping');
-      }
     });
   }
 
@@ -98,27 +94,31 @@ export class ShoppingService {
     });
   }
 
-  tick(caller: Caller, id: string): Promise<ShoppingItem> {
+  edit(caller: Caller, id: string, edit: ItemEdit): Promise<ShoppingItem> {
+    return this.writer.inFlat(caller, async (change) => {
+      const stored = await requireItem(change, id);
+      requireOnList(stored);
+      const item = editedItem(stored.item, edit);
+      if (item === stored.item) return item;
+      await saveItemDetails(change.db, item);
+      change.touch('shopping');
+      return item;
+    });
+  }
+
+  tick(
+    caller: Caller,
+    id: string,
+    { boughtAt }: Purchase,
+  ): Promise<ShoppingItem> {
     return this.writer.inFlat(caller, async (change) => {
       const stored = await requireItem(change, id);
       if (!mayTick(stored.item)) return stored.item;
       requireOnList(stored);
-      const { userId } = caller;
-      const purchaseId = randomUUID();
-      const item = {
-        ...stored.item,
-        boughtBy: userId,
-        boughtAt: change.now.toISOString(),
-      };
-      await savePurchase(change.db, { ...item, purchaseId });
-      await awardXp(change, {
-        userId,
-        reason: 'shopping',
-        amount: XP_AWARDS.shopping,
-        sourceId: purchaseId,
+      return buyItem(change, stored.item, {
+        userId: caller.userId,
+        at: tapTimeOf(boughtAt, change.now),
       });
-      change.touch('shopping');
-      return item;
     });
   }
 
@@ -143,7 +143,7 @@ export class ShoppingService {
 
   remove(caller: Caller, id: string): Promise<void> {
     return this.writer.inFlat(caller, async (change) => {
-      const { removedAt } = await requireItem(change, id);
+      const { item, removedAt } = await requireItem(change, id);
       if (removedAt !== null) return;
       await removeItem(change.db, {
         flatId: change.flat.id,
@@ -151,10 +151,14 @@ export class ShoppingService {
         now: change.now.toISOString(),
       });
       change.touch('shopping');
+      if (item.boughtBy !== null) change.touch('earlierItems');
     });
   }
 
-  clearBought(caller: Caller, itemIds: string[]): Promise<void> {
+  clearBought(
+    caller: Caller,
+    { itemIds, boughtBy }: ClearBought,
+  ): Promise<void> {
     return this.writer.inFlat(caller, async (change) => {
       const where = { flatId: change.flat.id, ids: [...new Set(itemIds)] };
       if ((await countKnownItems(change.db, where)) < where.ids.length) {
@@ -162,9 +166,10 @@ export class ShoppingService {
       }
       await removeBoughtItems(change.db, {
         ...where,
+        boughtBy: boughtBy ?? null,
         now: change.now.toISOString(),
       });
-      change.touch('shopping');
+      change.touch('shopping', 'earlierItems');
     });
   }
 }

@@ -94,6 +94,30 @@ describe('adding', () => {
   });
 });
 
+describe('editing', () => {
+  it('changes only what is sent', async () => {
+    const milk = await ana.post('/shopping', { name: 'Milk', quantity: '1 l' });
+    await ben.patch(`/shopping/${milk.id}`, { quantity: '2 l' });
+    await ana.patch(`/shopping/${milk.id}`, { name: 'Oat milk' });
+    expect(await listOf(ben)).toEqual([
+      { ...milk, name: 'Oat milk', quantity: '2 l' },
+    ]);
+    expect(
+      await ana.patch(`/shopping/${milk.id}`, { quantity: null }),
+    ).toMatchObject({ name: 'Oat milk', quantity: null });
+  });
+
+  it('refuses a blank name, and an item that has left the list', async () => {
+    const path = `/shopping/${(await add(ana)).id}`;
+    expect(await ana.send('PATCH', path, { name: ' ' })).toMatchObject({
+      status: 400,
+      body: { field: 'name' },
+    });
+    await ben.delete(path);
+    expect((await ana.send('PATCH', path, { name: 'Tea' })).status).toBe(404);
+  });
+});
+
 describe('ticking', () => {
   it('tells the flat who bought it', async () => {
     const milk = await add(ana);
@@ -180,6 +204,19 @@ describe('the daily XP cap', () => {
     expect(await xpOf(ana)).toBe(22);
   });
 
+  it('counts a tick on the day of its tap, and a tap in the future as now', async () => {
+    for (let count = 0; count < 10; count++) await buy(ana);
+    const tickAt = async (boughtAt) =>
+      ana.post(`/shopping/${(await add(ana)).id}/bought`, { boughtAt });
+    const yesterday = '2027-01-03T10:00:00.000Z';
+    expect((await tickAt(yesterday)).boughtAt).toBe(yesterday);
+    expect(await xpOf(ana)).toBe(22);
+    expect((await tickAt('2031-01-01T00:00:00Z')).boughtAt).toBe(
+      server.now().toISOString(),
+    );
+    expect(await xpOf(ana)).toBe(22);
+  });
+
   it('is shared with expenses: at 18, an expense gives 2', async () => {
     for (let count = 0; count < 9; count++) await buy(ana);
     const { body: expense } = await spend(ana);
@@ -214,6 +251,27 @@ describe('clearing', () => {
     ]);
     expect(await xpOf(ana)).toBe(4);
   });
+
+  it('keeps an item that someone else turns out to have bought', async () => {
+    const milk = await buy(ben);
+    const eggs = await buy(ana, 'Eggs');
+    await tick(ana, milk);
+    await ana.post('/shopping/clear', {
+      itemIds: [milk.id, eggs.id],
+      boughtBy: ana.id,
+    });
+    expect(await listOf(ana)).toEqual([milk]);
+  });
+
+  it('remembers what was bought, the most frequent first, and no deleted typo', async () => {
+    const bought = [];
+    for (const name of ['milk', 'Milk', 'Eggs'])
+      bought.push(await buy(ana, name));
+    await ana.delete(`/shopping/${(await add(ana, 'Mlik')).id}`);
+    const { revision } = await ben.sync();
+    await ana.post('/shopping/clear', { itemIds: bought.map(({ id }) => id) });
+    expect((await ben.sync(revision)).earlierItems).toEqual(['Milk', 'Eggs']);
+  });
 });
 
 describe('turning an item into an expense', () => {
@@ -225,6 +283,12 @@ describe('turning an item into an expense', () => {
     expect((await ben.sync()).ledger.entries).toHaveLength(1);
     await ana.delete(`/expenses/${expense.id}`);
     expect(await listOf(ben)).toMatchObject([{ expenseId: null }]);
+  });
+
+  it('ticks an unticked item for the payer', async () => {
+    await spend(ben, await add(ana));
+    expect(await listOf(ana)).toMatchObject([{ boughtBy: ben.id }]);
+    expect(await xpOf(ben)).toBe(7);
   });
 
   it('still saves when the item was cleared while the form was open', async () => {
@@ -242,6 +306,7 @@ it("neither shows nor changes another flat's item", async () => {
     ['POST', '/shopping', { id: milk.id, name: 'Mine now' }],
     ['POST', `/shopping/${milk.id}/bought`, {}],
     ['DELETE', `/shopping/${milk.id}/bought`],
+    ['PATCH', `/shopping/${milk.id}`, { name: 'Mine now' }],
     ['DELETE', `/shopping/${milk.id}`],
     ['POST', '/shopping/clear', { itemIds: [milk.id] }],
   ]) {

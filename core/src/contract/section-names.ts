@@ -6,6 +6,7 @@ export const SECTION_NAMES = [
   'ledger',
   'bills',
   'shopping',
+  'earlierItems',
   'polls',
   'reminders',
   'notices',

@@ -1,5 +1,11 @@
 import { z } from 'zod';
-import { idField, instantField, lineField, textField } from './fields.ts';
+import {
+  idField,
+  instantField,
+  lineField,
+  tapTimeField,
+  textField,
+} from './fields.ts';
 import { LIMITS } from './limits.ts';
 
 export const newItemSchema = z.object({
@@ -10,6 +16,15 @@ export const newItemSchema = z.object({
 });
 export type NewItem = z.infer<typeof newItemSchema>;
 
+export const itemEditSchema = newItemSchema.omit({ id: true }).partial();
+export type ItemEdit = z.infer<typeof itemEditSchema>;
+
+export const purchaseSchema = z.object({
+  /** The tap, which decides the day of its XP. One in the future is taken as now. */
+  boughtAt: tapTimeField.optional(),
+});
+export type Purchase = z.infer<typeof purchaseSchema>;
+
 export const clearBoughtSchema = z.object({
   /** What the member could see, so that a tick made meanwhile is not cleared unseen. */
   itemIds: z
@@ -18,6 +33,8 @@ export const clearBoughtSchema = z.object({
       LIMITS.shoppingItems,
       `At most ${LIMITS.shoppingItems} items can be cleared at once`,
     ),
+  /** Who the member saw as their buyer; an item that someone else bought stays. */
+  boughtBy: idField.optional(),
 });
 export type ClearBought = z.infer<typeof clearBoughtSchema>;
 

@@ -16,6 +16,8 @@ const sectionsSchema = z.object({
   ledger: ledgerSchema,
   bills: z.array(recurringBillSchema),
   shopping: z.array(shoppingItemSchema),
+  /** Names that were bought and cleared, the most frequent first. */
+  earlierItems: z.array(z.string()),
   polls: z.array(pollSchema),
   reminders: z.array(reminderSchema),
   notices: z.array(noticeSchema),

@@ -1,1 +1,2 @@
+export * from './adding.ts';
 export * from './purchases.ts';

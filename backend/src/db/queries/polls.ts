@@ -6,6 +6,7 @@ import {
   eq,
   getTableColumns,
   gte,
+  inArray,
   isNull,
   lte,
   or,
@@ -26,15 +27,13 @@ const withVotes = {
 
 const inFlat = eq(polls.flatId, param('flatId'));
 const isUnclosed = isNull(polls.closedAt);
+const isRecent = and(
+  inFlat,
+  or(isUnclosed, gte(polls.closedAt, param('closedSince'))),
+);
 
 const recentPolls = prepared((db) =>
-  db
-    .select(withVotes)
-    .from(polls)
-    .where(
-      and(inFlat, or(isUnclosed, gte(polls.closedAt, param('closedSince')))),
-    )
-    .orderBy(desc(position)),
+  db.select(withVotes).from(polls).where(isRecent).orderBy(desc(position)),
 );
 
 /** Newest first. */
@@ -60,15 +59,19 @@ export async function findPoll(
   return poll;
 }
 
-export async function countOpenPolls(
-  db: Db,
-  { flatId }: { flatId: string },
-): Promise<number> {
-  const [row] = await db
-    .select({ total: count() })
+const pollCounts = prepared((db) =>
+  db
+    .select({ all: count(), closed: count(polls.closedAt) })
     .from(polls)
-    .where(and(eq(polls.flatId, flatId), isUnclosed));
-  return row?.total ?? 0;
+    .where(isRecent),
+);
+
+export async function countPolls(
+  db: Db,
+  where: { flatId: string; closedSince: string },
+): Promise<{ open: number; closed: number }> {
+  const [{ all, closed } = { all: 0, closed: 0 }] = await pollCounts(db, where);
+  return { open: all - closed, closed };
 }
 
 export async function createPoll(
@@ -92,6 +95,33 @@ export async function replaceVotes(
   await db
     .insert(votes)
     .values(optionIds.map((optionId) => ({ pollId, userId, optionId })));
+}
+
+export async function removeVotesFromOpenPolls(
+  db: Db,
+  { flatId, userId }: { flatId: string; userId: string },
+): Promise<void> {
+  const openPolls = db
+    .select({ id: polls.id })
+    .from(polls)
+    .where(and(eq(polls.flatId, flatId), isUnclosed));
+  await db
+    .delete(votes)
+    .where(and(eq(votes.userId, userId), inArray(votes.pollId, openPolls)));
+}
+
+export async function movePollsToPerson(
+  db: Db,
+  {
+    flatId,
+    fromId,
+    intoId,
+  }: { flatId: string; fromId: string; intoId: string },
+): Promise<void> {
+  await db
+    .update(polls)
+    .set({ createdBy: intoId })
+    .where(and(eq(polls.flatId, flatId), eq(polls.createdBy, fromId)));
 }
 
 export async function closePoll(

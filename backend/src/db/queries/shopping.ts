@@ -2,8 +2,10 @@ import type { ShoppingItem } from '@flatmate/core';
 import {
   and,
   count,
+  desc,
   eq,
   getTableColumns,
+  inArray,
   isNotNull,
   isNull,
   sql,
@@ -29,6 +31,35 @@ export function listItems(
   where: { flatId: string },
 ): Promise<ShoppingItem[]> {
   return itemsOnList(db, where);
+}
+
+const PURCHASES_REMEMBERED = 1_000;
+const NAMES_SUGGESTED = 150;
+
+const earlierNames = prepared((db) => {
+  const latest = db
+    .select({ name: shoppingItems.name, position })
+    .from(shoppingItems)
+    .where(and(inFlat, isNotNull(removedAt), isNotNull(shoppingItems.boughtBy)))
+    .orderBy(desc(position))
+    .limit(PURCHASES_REMEMBERED)
+    .as('latest');
+  return db
+    .select({
+      name: sql<string>`(array_agg(${latest.name} order by ${latest.position} desc))[1]`,
+    })
+    .from(latest)
+    .groupBy(sql`lower(${latest.name})`)
+    .orderBy(desc(count()), sql`max(${latest.position}) desc`)
+    .limit(NAMES_SUGGESTED);
+});
+
+/** What was bought and cleared, the most often bought first, as it was last spelled. */
+export async function listEarlierNames(
+  db: Db,
+  where: { flatId: string },
+): Promise<string[]> {
+  return (await earlierNames(db, where)).map(({ name }) => name);
 }
 
 const listLength = prepared((db) =>
@@ -66,6 +97,19 @@ export async function findItem(
   return stored;
 }
 
+export function findItems(
+  db: Db,
+  { flatId, ids }: { flatId: string; ids: string[] },
+): Promise<ShoppingItem[]> {
+  return db
+    .select(itemColumns)
+    .from(shoppingItems)
+    .where(
+      and(eq(shoppingItems.flatId, flatId), inArray(shoppingItems.id, ids)),
+    )
+    .orderBy(position);
+}
+
 const insertItem = prepared((db) =>
   db
     .insert(shoppingItems)
@@ -77,6 +121,16 @@ const insertItem = prepared((db) =>
 /** False when the id is taken. */
 export async function createItem(db: Db, item: ShoppingItem): Promise<boolean> {
   return (await insertItem(db, item)).length > 0;
+}
+
+export async function saveItemDetails(
+  db: Db,
+  { id, name, quantity }: ShoppingItem,
+): Promise<void> {
+  await db
+    .update(shoppingItems)
+    .set({ name, quantity })
+    .where(eq(shoppingItems.id, id));
 }
 
 const updatePurchase = prepared((db) =>
@@ -99,12 +153,12 @@ export async function savePurchase(
 
 export async function linkExpense(
   db: Db,
-  { id, expenseId }: { id: string; expenseId: string },
+  { ids, expenseId }: { ids: string[]; expenseId: string },
 ): Promise<void> {
   await db
     .update(shoppingItems)
     .set({ expenseId })
-    .where(eq(shoppingItems.id, id));
+    .where(inArray(shoppingItems.id, ids));
 }
 
 const unlink = prepared((db) =>
@@ -157,12 +211,45 @@ const markBoughtRemoved = prepared((db) =>
   db
     .update(shoppingItems)
     .set({ removedAt: rawParam('now') })
-    .where(and(onList, isAmongIds, isNotNull(shoppingItems.boughtBy))),
+    .where(
+      and(
+        onList,
+        isAmongIds,
+        sql`${shoppingItems.boughtBy} = coalesce(${param('boughtBy')}::uuid, ${shoppingItems.boughtBy})`,
+      ),
+    ),
 );
 
+/** With no `boughtBy`, whoever bought them. */
 export async function removeBoughtItems(
   db: Db,
-  values: { flatId: string; ids: string[]; now: string },
+  values: {
+    flatId: string;
+    ids: string[];
+    boughtBy: string | null;
+    now: string;
+  },
 ): Promise<void> {
   await markBoughtRemoved(db, values);
+}
+
+export async function moveItemsToPerson(
+  db: Db,
+  {
+    flatId,
+    fromId,
+    intoId,
+  }: { flatId: string; fromId: string; intoId: string },
+): Promise<void> {
+  for (const column of ['addedBy', 'boughtBy'] as const) {
+    await db
+      .update(shoppingItems)
+      .set({ [column]: intoId })
+      .where(
+        and(
+          eq(shoppingItems.flatId, flatId),
+          eq(shoppingItems[column], fromId),
+        ),
+      );
+  }
 }

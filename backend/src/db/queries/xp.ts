@@ -1,5 +1,5 @@
-import { CAPPED_XP_REASONS, type Day } from '@flatmate/core';
-import { and, eq, inArray, sql, sum } from 'drizzle-orm';
+import { CAPPED_XP_REASONS, required, type Day } from '@flatmate/core';
+import { and, count, eq, inArray, sql, sum, type SQL } from 'drizzle-orm';
 import type { Db } from '../database.ts';
 import { param, prepared, rowParams, type Preparable } from '../prepared.ts';
 import { memberships } from '../schema/flats.ts';
@@ -71,6 +71,48 @@ export async function deleteXpEvent(
   where: { flatId: string; sourceId: string },
 ): Promise<void> {
   await deleteEvent(db, where);
+}
+
+export async function hasEarnedFrom(
+  db: Db,
+  { userId, sourceId }: { userId: string; sourceId: string },
+): Promise<boolean> {
+  const events = await db
+    .select({ id: xpEvents.id })
+    .from(xpEvents)
+    .where(and(eq(xpEvents.sourceId, sourceId), eq(xpEvents.userId, userId)));
+  return events.length > 0;
+}
+
+/** Moves the events, and counts both members' totals afresh. */
+export async function moveXpToPerson(
+  db: Db,
+  {
+    flatId,
+    fromId,
+    intoId,
+  }: { flatId: string; fromId: string; intoId: string },
+): Promise<void> {
+  const eventsOf = (userId: string): SQL | undefined =>
+    and(eq(xpEvents.flatId, flatId), eq(xpEvents.userId, userId));
+  await db.update(xpEvents).set({ userId: intoId }).where(eventsOf(fromId));
+  for (const userId of [fromId, intoId]) {
+    const [totals] = await db
+      .select({
+        xp: sql`coalesce(sum(${xpEvents.amount}), 0)`.mapWith(Number),
+        choresCompleted: count(
+          sql`nullif(${xpEvents.reason} = 'chore', false)`,
+        ),
+      })
+      .from(xpEvents)
+      .where(eventsOf(userId));
+    await db
+      .update(memberships)
+      .set(required(totals))
+      .where(
+        and(eq(memberships.flatId, flatId), eq(memberships.userId, userId)),
+      );
+  }
 }
 
 /** Members whose stored XP differs from the sum of their events. */

@@ -25,6 +25,9 @@ export const shoppingItems = pgTable(
     index('shopping_list')
       .on(table.flatId, table.position)
       .where(sql`removed_at is null`),
+    index('shopping_history')
+      .on(table.flatId, table.position)
+      .where(sql`removed_at is not null and bought_by is not null`),
   ],
 );
 export type ShoppingItemRow = typeof shoppingItems.$inferSelect;

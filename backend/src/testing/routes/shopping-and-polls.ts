@@ -10,6 +10,13 @@ export const SHOPPING_AND_POLLS_ROUTES: Record<string, Route> = {
   ],
   'POST /shopping/{id}/bought': ['member', on(item())],
   'DELETE /shopping/{id}/bought': ['admin', on(item('bought'))],
+  'PATCH /shopping/{id}': [
+    'member',
+    on(
+      item(),
+      withBody(() => ({ name: 'Oat milk', quantity: '2 l' })),
+    ),
+  ],
   'DELETE /shopping/{id}': ['member', on(item())],
   'POST /polls': ['member', withBody(poll)],
   'PUT /polls/{id}/vote': [
