@@ -1,5 +1,5 @@
 import { closerOf, isPollOpen, type Poll } from '@flatmate/core';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useClock } from '../../api/clock';
 import {
   useActiveMembers,
@@ -8,12 +8,13 @@ import {
   useNameOf,
   useSection,
 } from '../../api/flat';
-import { useClosePoll, useVote } from '../../api/polls';
+import { useClosePoll } from '../../api/polls';
 import { Button, Column, confirm, Note, Panel, Screen } from '../../components';
 import type { ScreenProps } from '../../navigation/types';
 import { DeadEnd } from '../dead-end';
 import { countPeople, joinParts } from '../wording';
 import { OptionCard } from './option-card';
+import { useBallot } from './use-ballot';
 import { useClosingText } from './use-closing-text';
 
 function CloseButton({ poll }: { poll: Poll }): ReactNode {
@@ -63,31 +64,10 @@ function describeProgress(
 function Ballot({ poll }: { poll: Poll }): ReactNode {
   const nameOf = useNameOf();
   const isOpen = useClock((now) => isPollOpen(poll, now));
-  const vote = useVote(poll.id);
-  const [draft, setDraft] = useState<string[] | null>(null);
-  const chosen = (isOpen && draft) || poll.myOptionIds;
-
-  async function send(optionIds: string[]): Promise<void> {
-    const isSaved = await vote.attempt(optionIds);
-    // Several ticks are worth keeping for another try; a single choice must not look cast.
-    if (isSaved || !poll.multi) {
-      setDraft((latest) => (latest === optionIds ? null : latest));
-    }
-  }
-
-  function choose(optionId: string): void {
-    if (poll.multi) {
-      setDraft(
-        chosen.includes(optionId)
-          ? chosen.filter((id) => id !== optionId)
-          : [...chosen, optionId],
-      );
-    } else if (!vote.isPending) {
-      const optionIds = [optionId];
-      setDraft(optionIds);
-      void send(optionIds);
-    }
-  }
+  const { chosen, choose, hasUnsentChoices, send, isSending } = useBallot(
+    poll,
+    isOpen,
+  );
 
   const details = joinParts(
     `Asked by ${nameOf(poll.createdBy)}`,
@@ -96,9 +76,9 @@ function Ballot({ poll }: { poll: Poll }): ReactNode {
   const voteButton = isOpen && poll.multi && (
     <Button
       label={poll.myOptionIds.length > 0 ? 'Change vote' : 'Vote'}
-      disabled={!draft?.length}
-      loading={vote.isPending}
-      onPress={() => void send(chosen)}
+      disabled={!hasUnsentChoices || chosen.length === 0}
+      loading={isSending}
+      onPress={send}
     />
   );
   return (
