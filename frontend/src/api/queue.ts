@@ -1,7 +1,10 @@
-import { useMemo } from 'react';
+import { countOf } from '@flatmate/core';
+import { useMemo, useSyncExternalStore } from 'react';
 import { showError } from '../components/toast';
 import type { ActionName, AnswerOf, PayloadOf } from '../offline/actions';
 import type { Enqueued } from '../offline/flat-client';
+import { OUTDATED_SERVER_MESSAGE } from '../offline/server-version';
+import { useStore } from '../offline/use-store';
 import { useOpenFlat } from './flat';
 
 export interface Queue {
@@ -29,5 +32,32 @@ export function useQueue(): Queue {
       unqueue: (id) => client.unqueue(id),
     }),
     [client],
+  );
+}
+
+/** What stands between this phone and the server, in words for a banner. */
+export function useSyncTrouble(): string | null {
+  const { obstacle, held } = useOpenFlat().client;
+  const heldCount = useSyncExternalStore(
+    held.subscribe,
+    () => held.get().length,
+  );
+  switch (useStore(obstacle)) {
+    case 'offline':
+      return 'Offline – changes will sync';
+    case 'outdated':
+      return OUTDATED_SERVER_MESSAGE;
+    case 'failing':
+      return `Server trouble – ${countOf(heldCount, 'change')} not sent yet`;
+    case null:
+      return null;
+  }
+}
+
+/** Whether a change to this row is held up. One that is simply on its way is not. */
+export function useIsUnsent(id: string): boolean {
+  const { held } = useOpenFlat().client;
+  return useSyncExternalStore(held.subscribe, () =>
+    held.get().some(({ rowId }) => rowId === id),
   );
 }

@@ -12,6 +12,8 @@ import { newId } from '../platform/new-id';
 import { messageOf } from '../offline/failure';
 import { openFlat } from '../session/open-flat';
 import { request } from '../session/request';
+import { serverVersionOf } from '../session/server-version';
+import { currentServerUrl } from '../session/session';
 import { createWriter, Declined } from '../offline/writer';
 
 export interface Write<Input, Answer> {
@@ -46,6 +48,7 @@ async function writeOnline<Answer>(
     throw new ApiError('unreachable', { message: OFFLINE_MESSAGE });
   }
   try {
+    await serverVersionOf(currentServerUrl()).requireCurrent();
     const answer = await send<Answer>(call);
     if (syncsAfter) await client?.syncer.sync();
     return answer;

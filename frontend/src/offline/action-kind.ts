@@ -3,8 +3,9 @@ import type { ApiRequest } from './transport';
 
 /** A write that can wait for a connection. Its payload is stored as JSON. */
 export interface ActionKind<Payload, Answer = unknown> {
-  /** Must give the same request every time: retries share an idempotency key. */
   request(payload: Payload): ApiRequest;
+  /** The row to mark while the action cannot be sent. */
+  rowId?(payload: Payload): string;
   /**
    * Shows the action on top of the last sync, keeping untouched rows as they are.
    * The snapshot may already hold the action's effect, and then must come back unchanged.

@@ -16,14 +16,24 @@ export interface QueuedAction {
   stage: 'waiting' | 'sent' | 'accepted';
 }
 
+interface QueueOptions {
+  storage: FlatStorage;
+  isKnown: (kind: string) => boolean;
+  /** Called once for each action. It stays stored, for the release that wrote it. */
+  onUnknown: () => void;
+}
+
 /** The ordered list of actions. Every change is stored before anyone sees it. */
 export class ActionQueue {
   readonly actions: Store<QueuedAction[]> = createStore<QueuedAction[]>([]);
   private readonly storage: FlatStorage;
+  private readonly options: QueueOptions;
+  private readonly unknownIds = new Set<string>();
   private lastChange: Promise<unknown> = Promise.resolve();
 
-  constructor(storage: FlatStorage) {
-    this.storage = storage;
+  constructor(options: QueueOptions) {
+    this.options = options;
+    this.storage = options.storage;
   }
 
   load(): Promise<void> {
@@ -75,12 +85,22 @@ export class ActionQueue {
     });
   }
 
+  private knownAmong(stored: QueuedAction[]): QueuedAction[] {
+    const { isKnown, onUnknown } = this.options;
+    for (const { id, kind } of stored) {
+      if (isKnown(kind) || this.unknownIds.has(id)) continue;
+      this.unknownIds.add(id);
+      onUnknown();
+    }
+    return stored.filter(({ kind }) => isKnown(kind));
+  }
+
   /** Starts from what is stored, which another browser tab may have changed. */
   private inTurn<Result>(
     change: (actions: QueuedAction[]) => Promise<Result>,
   ): Promise<Result> {
     const changed = this.lastChange.then(async () => {
-      const stored = await this.storage.loadQueue();
+      const stored = this.knownAmong(await this.storage.loadQueue());
       this.actions.set(replaceEqualDeep(this.actions.get(), stored));
       return change(this.actions.get());
     });

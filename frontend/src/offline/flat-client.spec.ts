@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { PASSWORD, startTestServer } from '@flatmate/backend/testing';
+import { clearingsOf } from '@flatmate/core';
 import {
   afterAll,
   afterEach,
@@ -9,6 +10,7 @@ import {
   expect,
   test,
 } from 'vitest';
+import { flatPrefix } from './flat-storage';
 import { Phone } from './testing/phone';
 import { Timeline } from './testing/timeline';
 
@@ -162,6 +164,80 @@ describe('the queue', () => {
     expect(await refused.answer).toBeNull();
   });
 
+  test('marks what is unsent while the server answers 5xx, and nothing that is on its way', async () => {
+    const milk = await listedByAna('Milk');
+    const marked = () => phone.client.held.get().map(({ rowId }) => rowId);
+    nextWritesMeet({ arrivals: [500] }, { failure: 503 });
+    await tick(milk.id);
+    await timeline.pass(100);
+    expect(marked()).toEqual([]);
+    await phone.client.enqueue('editItem', { id: milk.id, name: 'Oat milk' });
+    await timeline.pass(900);
+    expect([phone.client.obstacle.get(), marked()]).toEqual([
+      'failing',
+      [milk.id],
+    ]);
+    await expectSettledOn(['Oat milk ✓']);
+    expect([phone.client.obstacle.get(), marked()]).toEqual([null, []]);
+  });
+
+  test('keeps the very same list when a sync confirms a tick', async () => {
+    const milk = await listedByAna('Milk');
+    await tick(milk.id);
+    const { shopping } = phone.view;
+    await expectSettledOn(['Milk ✓']);
+    expect(phone.view.shopping).toBe(shopping);
+  });
+
+  test('clears offline without removing what someone else turns out to have bought', async () => {
+    const [milk, tea] = [await listedByAna('Milk'), await listedByAna('Tea')];
+    await goOffline();
+    await tick(milk.id);
+    await tick(tea.id);
+    for (const seen of clearingsOf(phone.view.shopping)) {
+      await phone.client.enqueue('clearBought', seen);
+    }
+    await ana.post(`/shopping/${milk.id}/bought`);
+    phone.isAirplaneMode = false;
+    await expectSettledOn(['Milk ✓']);
+  });
+
+  test.each([
+    [
+      'of an unknown kind',
+      '{"id":"x","kind":"feedCat","place":1,"stage":"waiting"}',
+    ],
+    ['that is damaged', '{"id":'],
+  ])(
+    'reports an action %s once, keeps it, and goes on',
+    async (_name, stored) => {
+      const key = `${flatPrefix(phone.scope)}action-1|x`;
+      await phone.storage.setItem(key, stored);
+      await phone.restart();
+      await add('Eggs');
+      await expectSettledOn(['Eggs']);
+      expect(phone.notices).toEqual([
+        expect.stringContaining('cannot be read'),
+      ]);
+      expect(await phone.storage.getItem(key)).toBe(stored);
+    },
+  );
+
+  test('takes a tick that 1.0 had sent, in its own words, as done', async () => {
+    const milk = await listedByAna('Milk');
+    await goOffline();
+    const { id } = await tick(milk.id);
+    await ben.send(
+      'POST',
+      `/shopping/${milk.id}/bought`,
+      {},
+      { 'idempotency-key': id },
+    );
+    phone.isAirplaneMode = false;
+    await expectSettledOn(['Milk ✓']);
+    expect(phone.notices).toEqual([]);
+  });
+
   test('tells who was first when a tick loses', async () => {
     const milk = await listedByAna('Milk');
     await goOffline();
@@ -252,6 +328,54 @@ describe('the queue', () => {
     expect(phone.endings).toEqual(['membership']);
     expect(phone.writes).toEqual([]);
   });
+});
+
+describe('versions', () => {
+  async function meetServer(version) {
+    await goOffline();
+    phone.serverVersion = version;
+    phone.isAirplaneMode = false;
+    await timeline.pass(4 * SECOND);
+  }
+
+  test('the server is asked once', async () => {
+    const paths = [];
+    phone.onAccepted = ({ path }) => paths.push(path);
+    await phone.restart();
+    await add('Eggs');
+    await expectSettledOn(['Eggs']);
+    expect(paths.filter((path) => path === '/health')).toHaveLength(1);
+  });
+
+  test('an older server is read from, and is sent the queue only once it is updated', async () => {
+    await meetServer('1.0.0');
+    await add('Eggs');
+    await listedByAna('Milk');
+    expect(listOf(phone.view)).toEqual(['Milk', 'Eggs']);
+    expect([phone.client.obstacle.get(), phone.writes]).toEqual([
+      'outdated',
+      [],
+    ]);
+
+    phone.serverVersion = null;
+    await expectSettledOn(['Milk', 'Eggs']);
+    expect(phone.client.obstacle.get()).toBeNull();
+  });
+
+  test.each([
+    ['1.1.0', '1.1.4', []],
+    ['1.1.10', '1.1.9', ['Reload for 1.1.10']],
+    ['1.10.0', '1.9.3', ['Reload for 1.10.0']],
+  ])(
+    'server %s takes writes from app %s',
+    async (version, appVersion, notices) => {
+      Object.assign(phone, { appVersion, serverVersion: version });
+      await phone.restart();
+      await add('Eggs');
+      await expectSettledOn(['Eggs']);
+      expect(phone.notices).toEqual(notices);
+    },
+  );
 });
 
 describe('two browser tabs on one storage', () => {
@@ -356,7 +480,10 @@ describe('sync', () => {
       if (key.endsWith('|cache')) {
         await phone.storage.setItem(
           key,
-          '{"format":1,"revision":1800000000000}',
+          JSON.stringify({
+            ...JSON.parse(await phone.storage.getItem(key)),
+            revision: 1_800_000_000_000,
+          }),
         );
       }
       if (key.endsWith('|shopping')) {

@@ -5,24 +5,35 @@ import {
   type SectionName,
   type SyncAnswer,
 } from '@flatmate/core';
+import { replaceEqualDeep } from '@tanstack/query-core';
 import type { ActionKind } from './action-kind';
 import { ActionQueue, type QueuedAction } from './action-queue';
 import {
   FlatStorage,
+  type Cache,
   type FlatScope,
   type KeyValueStorage,
 } from './flat-storage';
+import { sharingUnchanged } from './merge-sync';
 import { Replayer } from './replayer';
 import type { Schedule } from './schedule';
+import type { ServerVersion } from './server-version';
 import { createStore, type Store } from './store';
 import { Syncer } from './syncer';
 import { failedWith, wentUnanswered, type Send } from './transport';
+
+const UNKNOWN_ACTION_MESSAGE =
+  'A waiting change cannot be read by this version of the app. Update the app to send it.';
+
+/** Why changes are not reaching the server. */
+export type Obstacle = 'offline' | 'outdated' | 'failing';
 
 export interface FlatClientOptions {
   scope: FlatScope;
   kinds: Record<string, ActionKind<unknown>>;
   storage: KeyValueStorage;
   send: Send;
+  server: ServerVersion;
   schedule: Schedule;
   newId: () => string;
   /** An action did not count, because it was refused or someone else was first. */
@@ -40,12 +51,22 @@ export interface Enqueued<Answer> {
   answer: Promise<Answer | null>;
 }
 
+interface HeldAction {
+  id: string;
+  rowId: string | undefined;
+}
+
 /** One member's copy of one flat: the last sync, with their queued actions on top. */
 export class FlatClient {
   /** What screens show. Null until there is a cache or a first sync. */
   readonly view: Store<FlatSnapshot | null> = createStore<FlatSnapshot | null>(
     null,
   );
+  readonly obstacle: Store<Obstacle | null> = createStore<Obstacle | null>(
+    null,
+  );
+  /** The actions that an obstacle holds back, each with the row that it changes. */
+  readonly held: Store<HeldAction[]> = createStore<HeldAction[]>([]);
   readonly storage: FlatStorage;
   readonly queue: ActionQueue;
   readonly syncer: Syncer;
@@ -54,18 +75,22 @@ export class FlatClient {
   private readonly awaited = new Map<string, (answer: unknown) => void>();
 
   constructor(options: FlatClientOptions) {
-    const { scope, send, schedule } = options;
+    const { scope, send, server, schedule } = options;
     this.options = options;
     this.storage = new FlatStorage(options.storage, scope);
-    this.queue = new ActionQueue(this.storage);
+    this.queue = new ActionQueue({
+      storage: this.storage,
+      isKnown: (kind) => Object.hasOwn(options.kinds, kind),
+      onUnknown: () => options.onNotice(UNKNOWN_ACTION_MESSAGE),
+    });
     this.syncer = new Syncer({
       flatId: scope.flatId,
       send,
+      server,
       schedule,
       onBegin: () => {
         const coveredIds = this.queue.acceptedIds();
-        return (snapshot, answer) =>
-          this.afterSync(snapshot, answer, coveredIds);
+        return (cache, answer) => this.afterSync(cache, answer, coveredIds);
       },
       onFailed: (error) => {
         if (failedWith(error, 404)) this.endWith(options.onRemoved);
@@ -75,8 +100,8 @@ export class FlatClient {
     this.replayer = new Replayer({
       queue: this.queue,
       schedule,
-      // Nothing is sent blind: a sync first proves the connection and the membership.
-      canSend: () => this.syncer.isOnline(),
+      // Nothing is sent blind: a sync first proves the connection, the version and the membership.
+      canSend: () => this.syncer.isOnline() && !server.isOutdated.get(),
       deliver: ({ id, kind, payload }) =>
         send({ ...this.kindOf(kind).request(payload), idempotencyKey: id }),
       onAccepted: (action, answer) => this.afterAccepted(action, answer),
@@ -99,14 +124,18 @@ export class FlatClient {
       if (ids !== drawnIds) this.redraw();
       drawnIds = ids;
       this.settleRemoved();
+      this.noteObstacle();
     });
     this.syncer.snapshot.subscribe(() => this.redraw());
+    this.syncer.connection.subscribe(() => this.noteObstacle());
+    this.replayer.isFailing.subscribe(() => this.noteObstacle());
   }
 
   /** Resolves once the cache is shown; the first sync goes on behind it. */
   async start(): Promise<void> {
     await this.queue.load();
-    this.syncer.snapshot.set(await this.storage.loadSnapshot());
+    const cache = await this.storage.loadCache();
+    if (cache !== null) this.syncer.startFrom(cache);
     void this.syncer.sync();
   }
 
@@ -142,15 +171,16 @@ export class FlatClient {
   }
 
   private async afterSync(
-    snapshot: FlatSnapshot,
+    cache: Cache,
     answer: SyncAnswer,
     coveredIds: string[],
   ): Promise<void> {
+    this.noteObstacle();
     this.options.onSectionsChanged(
       SECTION_NAMES.filter((name) => name in answer),
     );
     // A full disk costs only the cache, and the next sync tries again.
-    await this.storage.saveSnapshot(snapshot).catch(() => undefined);
+    await this.storage.saveCache(cache).catch(() => undefined);
     await this.queue
       .remove(({ id }) => coveredIds.includes(id))
       .catch(() => undefined);
@@ -175,15 +205,33 @@ export class FlatClient {
     const synced = this.syncer.snapshot.get();
     if (synced === null) return;
     const { userId } = this.options.scope;
-    this.view.set(
-      this.queue.actions
-        .get()
-        .reduce(
-          (snapshot, { kind, payload }) =>
-            this.kindOf(kind).apply(snapshot, payload, userId),
-          synced,
-        ),
+    const drawn = this.queue.actions
+      .get()
+      .reduce(
+        (snapshot, { kind, payload }) =>
+          this.kindOf(kind).apply(snapshot, payload, userId),
+        synced,
+      );
+    // So that a sync which only confirms an action changes no row.
+    this.view.set(sharingUnchanged(this.view.get(), drawn));
+  }
+
+  private findObstacle(): Obstacle | null {
+    if (this.syncer.connection.get() === 'offline') return 'offline';
+    if (this.options.server.isOutdated.get()) return 'outdated';
+    const isFailing = this.replayer.isFailing.get();
+    return isFailing && this.queue.unanswered().length > 0 ? 'failing' : null;
+  }
+
+  private noteObstacle(): void {
+    this.obstacle.set(this.findObstacle());
+    const held = (this.obstacle.get() ? this.queue.unanswered() : []).map(
+      ({ id, kind, payload }) => ({
+        id,
+        rowId: this.kindOf(kind).rowId?.(payload),
+      }),
     );
+    this.held.set(replaceEqualDeep(this.held.get(), held));
   }
 
   private settleRemoved(): void {

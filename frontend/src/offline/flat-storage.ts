@@ -1,5 +1,6 @@
 import { SECTION_NAMES, type FlatSnapshot } from '@flatmate/core';
 import type { QueuedAction } from './action-queue';
+import { FIRST_RELEASE, upgradeSections } from './upgrade-sections';
 
 /** The part of AsyncStorage that is used. */
 export interface KeyValueStorage {
@@ -21,14 +22,34 @@ export interface FlatScope extends UserScope {
   flatId: string;
 }
 
-/** Raise it when a section's shape changes: an older cache is then fetched afresh. */
-const CACHE_FORMAT = 1;
+/** Raise it when a section's shape changes, and teach `upgradeSections` the older one. */
+const CACHE_FORMAT = 2;
 /** Unsent changes exist nowhere else, so a new format needs a new name and code that still reads this one. */
 const ACTION_ENTRY = 'action-1|';
 
 interface CacheHeader {
   format: number;
   revision: number;
+  /** Format 1 has none. */
+  serverVersion?: string;
+}
+
+/** A snapshot, and the version of the server that sent it. */
+export interface Cache {
+  snapshot: FlatSnapshot;
+  serverVersion: string;
+}
+
+/** A damaged entry has no kind, so it counts among the unknown. */
+function readAction(key: string, value: string): QueuedAction {
+  try {
+    const action: QueuedAction = JSON.parse(value);
+    if (action.id) return action;
+  } catch {
+    // Falls through.
+  }
+  const id = key.slice(key.lastIndexOf('|') + 1);
+  return { id, kind: '', payload: null, place: 0, stage: 'waiting' };
 }
 
 function userPrefix({ serverUrl, userId }: UserScope): string {
@@ -70,27 +91,29 @@ export class FlatStorage {
     this.prefix = flatPrefix(scope);
   }
 
-  /** Null when the cache is missing, incomplete, damaged or in another format. */
-  async loadSnapshot(): Promise<FlatSnapshot | null> {
+  /** Null when the cache is missing, incomplete, damaged or from a later release. */
+  async loadCache(): Promise<Cache | null> {
     try {
       const header = await this.read<CacheHeader>('cache');
-      if (header?.format !== CACHE_FORMAT) return null;
+      if (!header || !(header.format <= CACHE_FORMAT)) return null;
+      const { revision, serverVersion = FIRST_RELEASE } = header;
       const sections = await Promise.all(
         SECTION_NAMES.map(async (name) => [name, await this.read(name)]),
       );
-      if (sections.some(([, section]) => section === null)) return null;
-      const snapshot: FlatSnapshot = {
-        ...Object.fromEntries(sections),
-        revision: header.revision,
+      const stored: FlatSnapshot = {
+        ...Object.fromEntries(sections.filter(([, section]) => section)),
+        revision,
       };
-      this.stored = { ...snapshot };
-      return snapshot;
+      const snapshot = upgradeSections(stored, serverVersion);
+      if (SECTION_NAMES.some((name) => !snapshot[name])) return null;
+      this.stored = stored;
+      return { snapshot, serverVersion };
     } catch {
       return null;
     }
   }
 
-  saveSnapshot(snapshot: FlatSnapshot): Promise<void> {
+  saveCache({ snapshot, serverVersion }: Cache): Promise<void> {
     return this.inTurn(async () => {
       const header = await this.read<CacheHeader>('cache').catch(() => null);
       // Another tab has written since, perhaps older sections than this one knows.
@@ -100,13 +123,19 @@ export class FlatStorage {
         await this.write(name, snapshot[name]);
         this.stored = { ...this.stored, [name]: snapshot[name] };
       }
-      if (this.stored.revision === snapshot.revision) return;
+      const { revision } = snapshot;
       // Last, so that after a crash the next sync asks again for what was not stored.
-      await this.write('cache', {
-        format: CACHE_FORMAT,
-        revision: snapshot.revision,
-      });
-      this.stored.revision = snapshot.revision;
+      if (
+        header?.revision !== revision ||
+        header.serverVersion !== serverVersion
+      ) {
+        await this.write('cache', {
+          format: CACHE_FORMAT,
+          revision,
+          serverVersion,
+        });
+      }
+      this.stored = { ...this.stored, revision };
     });
   }
 
@@ -116,8 +145,8 @@ export class FlatStorage {
     );
     if (keys.length === 0) return [];
     return (await this.storage.multiGet(keys))
-      .flatMap(([, value]): QueuedAction[] =>
-        value === null ? [] : [JSON.parse(value)],
+      .flatMap(([key, value]) =>
+        value === null ? [] : [readAction(key, value)],
       )
       .sort((a, b) => a.place - b.place || (a.id < b.id ? -1 : 1));
   }

@@ -1,4 +1,4 @@
-import { errorAnswerSchema } from '@flatmate/core';
+import type { ErrorAnswer } from '@flatmate/core';
 import axios, { isAxiosError, type AxiosResponse } from 'axios';
 import { ApiError, type ApiRequest, type Send } from './transport';
 
@@ -10,6 +10,10 @@ function unreachable(): ApiError {
   });
 }
 
+function isErrorAnswer(body: unknown): body is ErrorAnswer {
+  return typeof (body as Partial<ErrorAnswer> | null)?.message === 'string';
+}
+
 function toApiError(error: unknown): ApiError {
   if (!isAxiosError(error)) throw error;
   if (error.code === 'ETIMEDOUT') {
@@ -19,8 +23,7 @@ function toApiError(error: unknown): ApiError {
   }
   if (error.response === undefined) return unreachable();
   const { status, data } = error.response;
-  const answer = errorAnswerSchema.safeParse(data);
-  if (answer.success) return new ApiError(status, answer.data);
+  if (isErrorAnswer(data)) return new ApiError(status, data);
   // A proxy's own 404 page must not read as the server's verdict on a change or a membership.
   return status === 413
     ? new ApiError(status, { message: 'That is too large to send.' })

@@ -22,25 +22,31 @@ function keepUnchanged(before: unknown, after: unknown): unknown {
   return isSame ? before : rows;
 }
 
+/** `after`, in which each section and row that equals one of `before` is that very object. */
+export function sharingUnchanged(
+  before: FlatSnapshot | null,
+  after: FlatSnapshot,
+): FlatSnapshot {
+  if (before === null) return after;
+  const changed = SECTION_NAMES.filter((name) => before[name] !== after[name]);
+  if (changed.length === 0 && before.revision === after.revision) return before;
+  return {
+    ...after,
+    ...Object.fromEntries(
+      changed.map((name) => [name, keepUnchanged(before[name], after[name])]),
+    ),
+  };
+}
+
 /** Sections are replaced whole; whatever is equal keeps its identity. */
 export function mergeSync(
   snapshot: FlatSnapshot | null,
   answer: SyncAnswer,
 ): FlatSnapshot {
-  const sent = SECTION_NAMES.filter((name) => answer[name] !== undefined);
-  if (sent.length < SECTION_NAMES.length) {
+  if (SECTION_NAMES.some((name) => answer[name] === undefined)) {
     if (snapshot === null) throw new Error('A first sync must be whole');
     // Only a whole answer may lower the revision: the server's data was replaced.
     if (answer.revision < snapshot.revision) return snapshot;
-    if (sent.length === 0 && answer.revision === snapshot.revision) {
-      return snapshot;
-    }
   }
-  return {
-    ...snapshot,
-    ...Object.fromEntries(
-      sent.map((name) => [name, keepUnchanged(snapshot?.[name], answer[name])]),
-    ),
-    revision: answer.revision,
-  } as FlatSnapshot;
+  return sharingUnchanged(snapshot, { ...snapshot, ...answer } as FlatSnapshot);
 }

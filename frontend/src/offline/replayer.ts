@@ -1,7 +1,8 @@
 import type { ActionQueue, QueuedAction } from './action-queue';
 import { oneAtATime } from './one-at-a-time';
 import type { Schedule } from './schedule';
-import { isRefusal, type ApiError } from './transport';
+import { createStore, type Store } from './store';
+import { failedWith, isRefusal, type ApiError } from './transport';
 
 const FIRST_RETRY_MS = 1_000;
 const LONGEST_RETRY_MS = 60_000;
@@ -16,8 +17,17 @@ interface ReplayerOptions {
   onFailed: (error: unknown) => void;
 }
 
+/** The key is the action's own, so what was saved under it is this action, as an earlier release worded it. */
+function firstAnswerOf(error: unknown): unknown {
+  if (failedWith(error, 409) && 'saved' in error.answer)
+    return error.answer.saved;
+  throw error;
+}
+
 /** Sends the queue in order. An action that gets no verdict holds back those behind it. */
 export class Replayer {
+  /** The latest try got no verdict. */
+  readonly isFailing: Store<boolean> = createStore(false);
   private readonly options: ReplayerOptions;
   private failures = 0;
   private cancelRetry: (() => void) | null = null;
@@ -32,12 +42,14 @@ export class Replayer {
     try {
       while (canSend() && this.cancelRetry === null) {
         const [action] = queue.unanswered();
-        if (action === undefined) return;
-        await this.send(action);
+        if (action !== undefined) await this.send(action);
         this.failures = 0;
+        this.isFailing.set(false);
+        if (action === undefined) return;
       }
     } catch (error) {
       this.retryLater();
+      this.isFailing.set(true);
       onFailed(error);
     }
   });
@@ -51,7 +63,7 @@ export class Replayer {
     const { queue, deliver, onAccepted, onRefused } = this.options;
     if (!(await queue.advance(action.id, 'sent'))) return;
     try {
-      const answer = await deliver(action);
+      const answer = await deliver(action).catch(firstAnswerOf);
       await queue.advance(action.id, 'accepted');
       onAccepted(action, answer);
     } catch (error) {

@@ -1,9 +1,12 @@
 import type { FlatSnapshot, SyncAnswer } from '@flatmate/core';
+import type { Cache } from './flat-storage';
 import { mergeSync } from './merge-sync';
 import { oneAtATime } from './one-at-a-time';
 import type { Schedule } from './schedule';
+import type { ServerVersion } from './server-version';
 import { createStore, type Store } from './store';
 import { failedWith, type Send } from './transport';
+import { upgradeSections } from './upgrade-sections';
 
 export const POLL_INTERVAL_MS = 3_000;
 
@@ -13,9 +16,10 @@ export type Connection = 'connecting' | 'live' | 'polling' | 'offline';
 interface SyncerOptions {
   flatId: string;
   send: Send;
+  server: ServerVersion;
   schedule: Schedule;
   /** Called as a sync begins; what it returns is called with that sync's result. */
-  onBegin: () => (snapshot: FlatSnapshot, answer: SyncAnswer) => Promise<void>;
+  onBegin: () => (cache: Cache, answer: SyncAnswer) => Promise<void>;
   onFailed: (error: unknown) => void;
 }
 
@@ -26,6 +30,7 @@ export class Syncer {
   readonly connection: Store<Connection> =
     createStore<Connection>('connecting');
   private readonly options: SyncerOptions;
+  private syncedVersion: string | null = null;
   private isLive = false;
   private isStopped = false;
   private cancelPoll: (() => void) | null = null;
@@ -34,27 +39,44 @@ export class Syncer {
     this.options = options;
   }
 
+  startFrom({ snapshot, serverVersion }: Cache): void {
+    this.syncedVersion = serverVersion;
+    this.snapshot.set(snapshot);
+  }
+
   /** Resolves after a sync that began after the call, also when that one failed. */
   readonly sync: () => Promise<void> = oneAtATime(async () => {
     if (this.isStopped) return;
-    const { flatId, send, onBegin, onFailed } = this.options;
+    const { flatId, send, server, onBegin, onFailed } = this.options;
     this.cancelPoll?.();
     const onSynced = onBegin();
     try {
-      const answer = await send<SyncAnswer>({
-        path: `/flats/${flatId}/sync`,
-        query: { since: this.snapshot.get()?.revision },
-      });
+      const serverVersion = await server.check();
+      // An update can reshape a section without changing its revision.
+      const since =
+        serverVersion === this.syncedVersion
+          ? this.snapshot.get()?.revision
+          : undefined;
+      const answer = upgradeSections(
+        await send<SyncAnswer>({
+          path: `/flats/${flatId}/sync`,
+          query: { since },
+        }),
+        serverVersion,
+      );
       if (this.isStopped) return;
-      const snapshot = mergeSync(this.snapshot.get(), answer);
-      this.snapshot.set(snapshot);
+      const cache = {
+        snapshot: mergeSync(this.snapshot.get(), answer),
+        serverVersion,
+      };
+      this.startFrom(cache);
       this.connection.set(this.isLive ? 'live' : 'polling');
       if (!this.isLive) this.pollLater();
-      await onSynced(snapshot, answer);
+      await onSynced(cache, answer);
     } catch (error) {
       if (this.isStopped) return;
-      if (!failedWith(error, 401, 404, 429)) this.connection.set('offline');
-      this.pollLater();
+      if (failedWith(error, 401, 404, 429)) this.pollLater();
+      else this.noteOffline();
       onFailed(error);
     }
   });
@@ -69,6 +91,7 @@ export class Syncer {
   setLive(isLive: boolean): void {
     if (this.isLive === isLive) return;
     this.isLive = isLive;
+    if (!isLive) this.options.server.forget();
     void this.sync();
   }
 
@@ -78,6 +101,7 @@ export class Syncer {
 
   /** Only a sync that gets through ends this. */
   noteOffline(): void {
+    this.options.server.forget();
     this.connection.set('offline');
     this.pollLater();
   }

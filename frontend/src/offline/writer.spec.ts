@@ -1,3 +1,4 @@
+import { expect, test, vi } from 'vitest';
 import { ApiError } from './transport';
 import { createWriter, Declined } from './writer';
 
@@ -16,7 +17,7 @@ const changedRent = { ...rent, body: { amountMinor: 200 } };
 function writerMeeting(outcomes, { agrees = true } = {}) {
   const sent = [];
   let keyCount = 0;
-  const ask = jest.fn(async () => agrees);
+  const ask = vi.fn(async () => agrees);
   const write = createWriter({
     newId: () => `key ${++keyCount}`,
     askToGoOn: ask,

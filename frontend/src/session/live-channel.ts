@@ -20,7 +20,10 @@ export function openLiveChannel(
   token: string,
   syncer: Syncer,
 ): () => void {
-  const socket: Socket<LiveEvents> = io(serverUrl, {
+  // socket.io would take the address's path for a namespace.
+  const origin = serverUrl.split('/', 3).join('/');
+  const socket: Socket<LiveEvents> = io(origin, {
+    path: `${serverUrl.slice(origin.length)}/socket.io`,
     transports: ['websocket'],
     auth: { token },
     forceNew: true,

@@ -13,6 +13,7 @@ import { openLiveChannel } from './live-channel';
 import { queryClient } from './query-client';
 import { reportFromQueue } from './queue-report';
 import { request } from './request';
+import { serverVersionOf } from './server-version';
 import {
   currentServerUrl,
   currentSession,
@@ -49,6 +50,7 @@ function createClient(scope: FlatScope, token: string): FlatClient {
     kinds: ACTION_KINDS,
     storage: AsyncStorage,
     send: createSend(scope.serverUrl, token),
+    server: serverVersionOf(scope.serverUrl),
     schedule: scheduleInRealTime,
     newId,
     onNotice: reportFromQueue,

@@ -4,6 +4,7 @@ import {
   addItem,
   clearBought,
   deleteItem,
+  editItem,
   tickItem,
   untickItem,
 } from './shopping';
@@ -12,6 +13,7 @@ import {
 export const ACTION_KINDS = {
   completeChore,
   addItem,
+  editItem,
   tickItem,
   untickItem,
   deleteItem,

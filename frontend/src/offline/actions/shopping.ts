@@ -1,5 +1,8 @@
 import {
+  editedItem,
   FORMER_FLATMATE,
+  type ClearBought,
+  type ItemEdit,
   itemFrom,
   mayTick,
   mayUntick,
@@ -8,6 +11,8 @@ import {
   type ShoppingItem,
 } from '@flatmate/core';
 import type { ActionKind } from '../action-kind';
+
+const rowId = ({ id }: { id: string }): string => id;
 
 /** `edit` returns the item itself to leave it alone. */
 function withItem(
@@ -38,6 +43,7 @@ function withoutItems(
 
 export const addItem: ActionKind<NewItem & { id: string }, ShoppingItem> = {
   request: (body) => ({ method: 'POST', path: '/shopping', body }),
+  rowId,
   apply(snapshot, input, userId) {
     if (snapshot.shopping.some(({ id }) => id === input.id)) return snapshot;
     const item = itemFrom(input, {
@@ -49,15 +55,27 @@ export const addItem: ActionKind<NewItem & { id: string }, ShoppingItem> = {
   },
 };
 
+export const editItem: ActionKind<ItemEdit & { id: string }, ShoppingItem> = {
+  request: ({ id, ...body }) => ({
+    method: 'PATCH',
+    path: `/shopping/${id}`,
+    body,
+  }),
+  rowId,
+  apply: (snapshot, { id, ...edit }) =>
+    withItem(snapshot, id, (item) => editedItem(item, edit)),
+};
+
 export const tickItem: ActionKind<
   { id: string; tappedAt: string },
   ShoppingItem
 > = {
-  request: ({ id }) => ({
+  request: ({ id, tappedAt }) => ({
     method: 'POST',
     path: `/shopping/${id}/bought`,
-    body: {},
+    body: { boughtAt: tappedAt },
   }),
+  rowId,
   apply: (snapshot, { id, tappedAt }, userId) =>
     withItem(snapshot, id, (item) =>
       mayTick(item) ? { ...item, boughtBy: userId, boughtAt: tappedAt } : item,
@@ -71,6 +89,7 @@ export const tickItem: ActionKind<
 
 export const untickItem: ActionKind<{ id: string }, ShoppingItem> = {
   request: ({ id }) => ({ method: 'DELETE', path: `/shopping/${id}/bought` }),
+  rowId,
   apply: (snapshot, { id }, userId) =>
     withItem(snapshot, id, (item) =>
       mayUntick(item, userId)
@@ -85,13 +104,16 @@ export const deleteItem: ActionKind<{ id: string }> = {
   apply: (snapshot, { id }) => withoutItems(snapshot, (item) => item.id === id),
 };
 
-export const clearBought: ActionKind<{ itemIds: string[] }> = {
+export const clearBought: ActionKind<ClearBought> = {
   request: (body) => ({ method: 'POST', path: '/shopping/clear', body }),
-  apply(snapshot, { itemIds }) {
+  apply(snapshot, { itemIds, boughtBy: seenBuyer }) {
     const seen = new Set(itemIds);
     return withoutItems(
       snapshot,
-      ({ id, boughtBy }) => boughtBy !== null && seen.has(id),
+      ({ id, boughtBy }) =>
+        boughtBy !== null &&
+        boughtBy === (seenBuyer ?? boughtBy) &&
+        seen.has(id),
     );
   },
 };

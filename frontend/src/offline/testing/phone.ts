@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { createSend } from '../http';
+import { expo } from '../../../app.json';
 import { ACTION_KINDS } from '../actions';
 import { FlatClient } from '../flat-client';
 import { forgetFlats } from '../flat-storage';
+import { ServerVersion } from '../server-version';
 import { ApiError, isRefusal } from '../transport';
 import { MemoryStorage } from './memory-storage';
 
@@ -25,6 +27,9 @@ export class Phone {
   storage = new MemoryStorage();
   client: FlatClient | null = null;
   isAirplaneMode = false;
+  appVersion = expo.version;
+  /** What /health says, in place of the server's own. */
+  serverVersion = null;
   fateOf = (_request): Fate => ({});
   /** Called for each request that the server accepted, repeats included. */
   onAccepted = (_request, _answer) => {};
@@ -56,6 +61,14 @@ export class Phone {
       kinds: ACTION_KINDS,
       storage: this.storage,
       send: this.send,
+      server: new ServerVersion({
+        send: async (request) => {
+          const { version } = await this.send(request);
+          return { version: this.serverVersion ?? version };
+        },
+        appVersion: this.appVersion,
+        onNewer: (version) => this.notices.push(`Reload for ${version}`),
+      }),
       schedule: this.timeline.schedule,
       newId: randomUUID,
       onNotice: (message) => this.notices.push(message),
