@@ -18,20 +18,44 @@ class PositionalFormat extends RealFormat {
   }
 }
 
-function nineInAuckland({ withSetup }) {
+/** Its zone database is from 2021. */
+class OldFormat extends RealFormat {
+  constructor(locales, options) {
+    if (/kyiv|coyhaique|punta_arenas/i.test(options?.timeZone)) {
+      throw new RangeError('Incorrect timeZone information provided');
+    }
+    super(locales, options);
+  }
+}
+
+function nineIn(timeZone, { format, withSetup = true }) {
   jest.resetModules();
-  Intl.DateTimeFormat = PositionalFormat;
+  Intl.DateTimeFormat = format;
   try {
     if (withSetup) require('./calendar-setup');
-    return require('@flatmate/core').instantAt(
-      '2027-01-04',
-      '09:00',
-      'Pacific/Auckland',
-    );
+    return require('@flatmate/core').instantAt('2027-01-04', '09:00', timeZone);
   } finally {
     Intl.DateTimeFormat = RealFormat;
   }
 }
+
+const nineInAuckland = ({ withSetup }) =>
+  nineIn('Pacific/Auckland', { format: PositionalFormat, withSetup });
+
+test('a zone that the phone lacks is read by its older name', () => {
+  expect(nineIn('Europe/Kyiv', { format: OldFormat }).toISOString()).toBe(
+    '2027-01-04T07:00:00.000Z',
+  );
+});
+
+(globalThis.Temporal ? test.skip : test)(
+  'with no older name, the phone’s own zone stands in',
+  () => {
+    expect(nineIn('America/Coyhaique', { format: OldFormat })).toEqual(
+      new Date(2027, 0, 4, 9),
+    );
+  },
+);
 
 test('zones work where date parts are named by position', () => {
   expect(nineInAuckland({ withSetup: true }).toISOString()).toBe(

@@ -2,14 +2,9 @@ import type { DocumentPickerAsset } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
-export async function bytesOf({
-  uri,
-}: DocumentPickerAsset): Promise<ArrayBuffer> {
-  // The picker's copy in the cache, not the user's own file.
-  const copy = new File(uri);
-  const bytes = await copy.arrayBuffer();
-  copy.delete();
-  return bytes;
+/** On Android this is the user's own file, so it is never deleted. */
+export function bytesOf({ uri }: DocumentPickerAsset): Promise<ArrayBuffer> {
+  return new File(uri).arrayBuffer();
 }
 
 export async function shareCsv(name: string, content: string): Promise<void> {
