@@ -54,6 +54,8 @@ export const test = base.extend<Fixtures>({
       const context = await browser.newContext({
         baseURL: `${server.url}/app/`,
         permissions: ['clipboard-read', 'clipboard-write'],
+        // Storing the app's files costs every device time; the tests of installing allow it.
+        serviceWorkers: 'block',
         storageState: member
           ? await storedSession(server.url, member)
           : undefined,
