@@ -1,6 +1,12 @@
 import { Module } from '@nestjs/common';
+import { CalendarFeedModule } from '../calendar-feed/calendar-feed.module.ts';
+import { NoticesModule } from '../notices/notices.module.ts';
 import { RemindersController } from './reminders.controller.ts';
 import { RemindersService } from './reminders.service.ts';
 
-@Module({ controllers: [RemindersController], providers: [RemindersService] })
+@Module({
+  imports: [NoticesModule, CalendarFeedModule],
+  controllers: [RemindersController],
+  providers: [RemindersService],
+})
 export class RemindersModule {}

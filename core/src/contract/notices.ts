@@ -26,3 +26,29 @@ export const noticesSeenSchema = z.object({
     .max(MOST_KEYS, `At most ${MOST_KEYS} notices can be marked at once`),
 });
 export type NoticesSeen = z.infer<typeof noticesSeenSchema>;
+
+export const mailChoiceSchema = z.object({
+  isOn: z.boolean('isOn must be true or false'),
+  /** Turning mail on for an unconfirmed address mails a code, and is then repeated with it. */
+  code: lineField('The code', 20).optional(),
+  /** How you reach this server, for the links in your mails. By default, as this request did. */
+  serverUrl: lineField('The server’s address', 200)
+    .pipe(z.url({ protocol: /^https?$/, error: 'That is not a web address' }))
+    .optional(),
+});
+export type MailChoice = z.infer<typeof mailChoiceSchema>;
+
+export const mailStatusSchema = z.object({
+  /** False on a server that sends no mail. */
+  isAvailable: z.boolean(),
+  isConfirmed: z.boolean(),
+  isOn: z.boolean(),
+});
+export type MailStatus = z.infer<typeof mailStatusSchema>;
+
+export const calendarFeedSchema = z.object({
+  url: z.string().nullable(),
+  /** The end of `url`, for a client that knows the server's address better than a server behind a proxy does. */
+  path: z.string().nullable(),
+});
+export type CalendarFeed = z.infer<typeof calendarFeedSchema>;

@@ -1,1 +1,3 @@
 export * from './timing.ts';
+export * from './notices.ts';
+export * from './agenda.ts';

@@ -1,0 +1,79 @@
+import { randomUUID } from 'node:crypto';
+import { agendaOf, required } from '@flatmate/core';
+import { Injectable } from '@nestjs/common';
+import { householdFrom } from '../chores/chore-book.ts';
+import { Clock } from '../clock.ts';
+import { Database } from '../db/database.ts';
+import { listBills } from '../db/queries/bills.ts';
+import {
+  deleteFeed,
+  findFeedBySecret,
+  findFeedOf,
+  replaceFeed,
+} from '../db/queries/calendar-feeds.ts';
+import { listPendingChores } from '../db/queries/chores.ts';
+import { findFlat } from '../db/queries/flats.ts';
+import { listResidents } from '../db/queries/memberships.ts';
+import { listPendingReminders } from '../db/queries/reminders.ts';
+import type { Caller } from '../write/caller.ts';
+import type { FlatChange } from '../write/flat-change.ts';
+import { FlatHooks } from '../write/flat-hooks.ts';
+import { flatIdOf, found } from '../write/refusals.ts';
+import { Writer } from '../write/writer.ts';
+import { writeCalendar } from './write-calendar.ts';
+
+function endFeed({ db, flat }: FlatChange, userId: string): Promise<void> {
+  return deleteFeed(db, { flatId: flat.id, userId });
+}
+
+@Injectable()
+export class CalendarFeedService {
+  constructor(
+    private readonly database: Database,
+    private readonly writer: Writer,
+    private readonly clock: Clock,
+    hooks: FlatHooks,
+  ) {
+    hooks.on('memberLeft', (change, { userId }) => endFeed(change, userId));
+  }
+
+  async secretOf(caller: Caller): Promise<string | null> {
+    const owner = { flatId: flatIdOf(caller), userId: caller.userId };
+    return (await findFeedOf(this.database.db, owner))?.secret ?? null;
+  }
+
+  replaceSecret(caller: Caller): Promise<string> {
+    return this.writer.inFlat(caller, async ({ db, flat }) => {
+      const secret = randomUUID();
+      await replaceFeed(db, { flatId: flat.id, userId: caller.userId, secret });
+      return secret;
+    });
+  }
+
+  end(caller: Caller): Promise<void> {
+    return this.writer.inFlat(caller, (change) =>
+      endFeed(change, caller.userId),
+    );
+  }
+
+  async calendar(secret: string): Promise<string> {
+    const now = this.clock.now();
+    const sources = await this.database.snapshot(async (db) => {
+      const { flatId, userId } = found(
+        await findFeedBySecret(db, { secret }),
+        'calendar',
+      );
+      const flat = required(await findFlat(db, { flatId }));
+      const { timeZone } = flat;
+      return {
+        flat,
+        userId,
+        household: householdFrom(flat, await listResidents(db, { flatId })),
+        chores: await listPendingChores(db, { flatId, timeZone }),
+        reminders: await listPendingReminders(db, { flatId }),
+        bills: await listBills(db, { flatId }),
+      };
+    });
+    return writeCalendar(sources.flat, agendaOf(sources, now), now);
+  }
+}

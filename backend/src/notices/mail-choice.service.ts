@@ -1,0 +1,122 @@
+import {
+  required,
+  RuleError,
+  type MailChoice,
+  type MailStatus,
+} from '@flatmate/core';
+import { Injectable } from '@nestjs/common';
+import { AttemptLimits } from '../auth/attempt-limits.ts';
+import { Database } from '../db/database.ts';
+import {
+  deleteConfirmedAddress,
+  findAddress,
+  saveConfirmedAddress,
+  stopMails,
+} from '../db/queries/notice-mails.ts';
+import { Mailer } from '../mail/mailer.ts';
+import { Settings } from '../settings.ts';
+import type { Caller } from '../write/caller.ts';
+import { FlatHooks } from '../write/flat-hooks.ts';
+import { flatIdOf } from '../write/refusals.ts';
+import { Writer } from '../write/writer.ts';
+import { MailTokens } from './mail-tokens.ts';
+
+/** Whether a member's notices are mailed too, and the proof that the address is theirs. */
+@Injectable()
+export class MailChoiceService {
+  constructor(
+    private readonly database: Database,
+    private readonly writer: Writer,
+    private readonly settings: Settings,
+    private readonly mailer: Mailer,
+    private readonly tokens: MailTokens,
+    private readonly limits: AttemptLimits,
+    hooks: FlatHooks,
+  ) {
+    hooks.on('accountDeleted', ({ db }, { userId }) =>
+      deleteConfirmedAddress(db, { userId }),
+    );
+  }
+
+  async read(caller: Caller): Promise<MailStatus> {
+    const { confirmed } = await this.#addressOf(caller);
+    return this.#status(confirmed !== null, confirmed?.wantsMail ?? false);
+  }
+
+  async choose(
+    caller: Caller,
+    { isOn, code, serverUrl }: MailChoice & { serverUrl: string },
+  ): Promise<MailStatus> {
+    const { userId } = caller;
+    const { address, confirmed } = await this.#addressOf(caller);
+    if (!isOn) {
+      return this.writer.inFlat(caller, async ({ db }) => {
+        await stopMails(db, { userId });
+        return this.#status(confirmed !== null, false);
+      });
+    }
+    if (this.settings.smtpUrl === undefined) {
+      throw new RuleError(
+        'conflict',
+        'This server sends no mail: ask whoever runs it',
+      );
+    }
+    if (confirmed === null) {
+      if (code === undefined) return this.#mailCode(userId, address);
+      await this.#checkCode(userId, address, code);
+    }
+    return this.writer.inFlat(caller, async ({ db }) => {
+      await saveConfirmedAddress(db, {
+        userId,
+        address,
+        wantsMail: true,
+        serverUrl: serverUrl.replace(/\/+$/, ''),
+      });
+      return this.#status(true, true);
+    });
+  }
+
+  /** For the link in a mail, which needs no session. */
+  stop(userId: string): Promise<void> {
+    return this.database.transaction((db) => stopMails(db, { userId }));
+  }
+
+  #status(isConfirmed: boolean, wantsMail: boolean): MailStatus {
+    const isAvailable = this.settings.smtpUrl !== undefined;
+    return { isAvailable, isConfirmed, isOn: isAvailable && wantsMail };
+  }
+
+  async #addressOf(caller: Caller) {
+    flatIdOf(caller);
+    const { address, confirmed } = required(
+      await findAddress(this.database.db, caller),
+    );
+    return { address: required(address), confirmed };
+  }
+
+  // No link and none of the sender's text: until it is confirmed, the address may be a stranger's.
+  async #mailCode(userId: string, address: string): Promise<MailStatus> {
+    await this.limits.of('confirmation mails', userId).count();
+    const [code] = this.tokens.confirmationCodes(userId, address);
+    this.mailer.send({
+      to: address,
+      subject: 'Confirm your address for Flatmate',
+      text: `Your code is ${code}\n\nType it into Flatmate within an hour, to get your reminders by mail.\nIf you did not ask for it, you need not do anything.\n`,
+    });
+    return this.#status(false, false);
+  }
+
+  async #checkCode(
+    userId: string,
+    address: string,
+    code: string,
+  ): Promise<void> {
+    await this.limits.of('wrong confirmation codes', userId).count();
+    const codes = this.tokens.confirmationCodes(userId, address);
+    if (!codes.includes(code.replace(/\s/g, ''))) {
+      throw new RuleError('invalid', 'That code is wrong or has expired', {
+        field: 'code',
+      });
+    }
+  }
+}

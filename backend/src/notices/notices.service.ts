@@ -1,0 +1,81 @@
+import type { Notice, NoticesSeen } from '@flatmate/core';
+import { Injectable } from '@nestjs/common';
+import { DAY_MS, HOUR_MS, instantAfter } from '../clock.ts';
+import {
+  deleteNoticesOf,
+  deleteNoticesOutside,
+  listFlatIdsWithNoticesOutside,
+  listUnseenNotices,
+  markNoticesSeen,
+} from '../db/queries/notices.ts';
+import { SectionRegistry, type FlatView } from '../sync/section-registry.ts';
+import { TimedWork } from '../timed-work/timed-work.ts';
+import type { Caller } from '../write/caller.ts';
+import type { FlatChange } from '../write/flat-change.ts';
+import { FlatHooks } from '../write/flat-hooks.ts';
+import { Writer } from '../write/writer.ts';
+
+const KEPT_MS = 60 * DAY_MS;
+const MOST_SHOWN = 50;
+
+/** One sent later than this came from a wrong clock, and would keep the real occurrence from being stored. */
+function spanKeptAt(now: Date): { earliest: string; latest: string } {
+  return {
+    earliest: instantAfter(now, -KEPT_MS),
+    latest: instantAfter(now, HOUR_MS),
+  };
+}
+
+async function readByMember({
+  db,
+  flat,
+}: FlatView): Promise<Record<string, Notice[]>> {
+  const byMember: Record<string, Notice[]> = {};
+  const unseen = await listUnseenNotices(db, { flatId: flat.id });
+  for (const { userId, ...notice } of unseen) {
+    const theirs = (byMember[userId] ??= []);
+    if (theirs.length < MOST_SHOWN) theirs.push(notice);
+  }
+  return byMember;
+}
+
+async function forget(change: FlatChange, userId: string): Promise<void> {
+  await deleteNoticesOf(change.db, { flatId: change.flat.id, userId });
+  change.touch('notices');
+}
+
+/** `FlatChange.push` stores the notices; this shows them until they are seen, and clears them away. */
+@Injectable()
+export class NoticesService {
+  constructor(
+    private readonly writer: Writer,
+    sections: SectionRegistry,
+    hooks: FlatHooks,
+    timedWork: TimedWork,
+  ) {
+    sections.providePerReader(
+      'notices',
+      readByMember,
+      (byMember, { userId }) => byMember[userId] ?? [],
+    );
+    hooks.on('memberLeft', (change, { userId }) => forget(change, userId));
+    timedWork.add({
+      name: 'Clearing old notices',
+      listDueFlatIds: (db, { now }) =>
+        listFlatIdsWithNoticesOutside(db, spanKeptAt(new Date(now))),
+      async run(change) {
+        const where = { flatId: change.flat.id, ...spanKeptAt(change.now) };
+        if (await deleteNoticesOutside(change.db, where)) {
+          change.touch('notices');
+        }
+      },
+    });
+  }
+
+  markSeen(caller: Caller, { keys }: NoticesSeen): Promise<void> {
+    return this.writer.inFlat(caller, async (change) => {
+      const where = { flatId: change.flat.id, userId: caller.userId, keys };
+      if (await markNoticesSeen(change.db, where)) change.touch('notices');
+    });
+  }
+}
