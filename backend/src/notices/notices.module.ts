@@ -9,6 +9,12 @@ import { StopMailsController } from './stop-mails.controller.ts';
 
 @Module({
   controllers: [NoticesController, StopMailsController],
-  providers: [NoticesService, MailChoiceService, MailTokens, MailChannel, Mailer],
+  providers: [
+    NoticesService,
+    MailChoiceService,
+    MailTokens,
+    MailChannel,
+    Mailer,
+  ],
 })
 export class NoticesModule {}

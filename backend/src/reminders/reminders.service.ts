@@ -3,7 +3,11 @@ import {
   afterSending,
   editReminder,
   inTimeZone,
+  latestDue,
   LIMITS,
+  reminderEdited,
+  reminderSet,
+  rolledBack,
   reminderMessageOf,
   reminderTimingFrom,
   RuleError,
@@ -13,11 +17,13 @@ import {
   type ReminderEdit,
 } from '@flatmate/core';
 import { Injectable } from '@nestjs/common';
-import { DAY_MS, instantAfter } from '../clock.ts';
+import { DAY_MS, HOUR_MS, instantAfter } from '../clock.ts';
 import {
   deleteReminder,
   findReminder,
   listFlatIdsWithDueReminders,
+  listFlatIdsWithRemindersSentAfter,
+  listRemindersSentAfter,
   listPendingReminders,
   listReminders,
   saveReminder,
@@ -66,11 +72,26 @@ async function sendDue(change: FlatChange): Promise<void> {
   const lastSentAt = change.now.toISOString();
   for (const reminder of await pendingIn(change)) {
     if (reminder.fireAt > lastSentAt) break;
-    change.push(change.activeMemberIds, reminderMessageOf(reminder));
+    change.push(
+      change.activeMemberIds,
+      reminderMessageOf(latestDue(reminder, clockOf(change))),
+    );
     await save(change, {
       ...afterSending(reminder, clockOf(change)),
       lastSentAt,
     });
+  }
+}
+
+/** Servers' clocks differ by less than an hour, unless one was wrong. */
+function latestPossibleAt(now: Date): { after: string } {
+  return { after: instantAfter(now, HOUR_MS) };
+}
+
+async function takeBackEarlySending(change: FlatChange): Promise<void> {
+  const where = { flatId: change.flat.id, ...latestPossibleAt(change.now) };
+  for (const reminder of await listRemindersSentAfter(change.db, where)) {
+    await save(change, rolledBack(reminder, clockOf(change)));
   }
 }
 
@@ -82,7 +103,6 @@ export class RemindersService {
     hooks: FlatHooks,
     timedWork: TimedWork,
   ) {
-    sections.provide('notices', () => []);
     sections.provide('reminders', ({ db, flat, now }) =>
       listReminders(db, {
         flatId: flat.id,
@@ -95,6 +115,12 @@ export class RemindersService {
       }
     });
     timedWork.add({
+      name: 'Bringing reminders back from a wrong clock',
+      listDueFlatIds: (db, { now }) =>
+        listFlatIdsWithRemindersSentAfter(db, latestPossibleAt(new Date(now))),
+      run: takeBackEarlySending,
+    });
+    timedWork.add({
       name: 'Sending reminders',
       listDueFlatIds: listFlatIdsWithDueReminders,
       run: sendDue,
@@ -105,6 +131,7 @@ export class RemindersService {
     return this.writer.inFlat(caller, async (change) => {
       const timing = reminderTimingFrom(input, clockOf(change));
       await requireRoom(change);
+      change.record(reminderSet({ ...timing, title: input.title }));
       return save(change, {
         id: randomUUID(),
         flatId: change.flat.id,
@@ -124,13 +151,16 @@ export class RemindersService {
       if (reminder.status === 'sent' && edited.status === 'pending') {
         await requireRoom(change);
       }
+      change.record(reminderEdited(reminder, edited));
       return save(change, edited);
     });
   }
 
   remove(caller: Caller, id: string): Promise<void> {
     return this.writer.inFlat(caller, async (change) => {
-      await deleteReminder(change.db, await requireReminder(change, id));
+      const reminder = await requireReminder(change, id);
+      await deleteReminder(change.db, reminder);
+      change.record({ kind: 'reminderDeleted', title: reminder.title });
       change.touch('reminders');
     });
   }

@@ -1,5 +1,6 @@
 import { reminderSchema } from '@flatmate/core';
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
+import { upgradeFrom } from '../backups/testing/upgraded-server.ts';
 import { useServer } from '../testing/use-server.ts';
 
 const server = useServer();
@@ -83,7 +84,9 @@ describe('sending', () => {
     const pushes = await listen(ana);
     await server.setTime('2027-01-27T08:00:00Z');
     await server.advance(5_000);
-    expect(await pushes()).toHaveLength(1);
+    expect(await pushes()).toMatchObject([
+      { fireAt: '2027-01-25T10:02:00.000Z' },
+    ]);
     expect((await stored()).fireAt).toBe('2027-02-01T10:02:00.000Z');
   });
 
@@ -96,7 +99,105 @@ describe('sending', () => {
   });
 });
 
+describe('schedules', () => {
+  it.each([
+    [
+      { repeat: 'monthly', weekdays: [2], weeksOfMonth: [1, 3] },
+      '2027-03-02',
+      ['03-02', '03-16', '04-06', '04-20'],
+    ],
+    [
+      { repeat: 'monthly', weekdays: [5], weeksOfMonth: [-1] },
+      '2027-01-29',
+      ['01-29', '02-26', '03-26', '04-30'],
+    ],
+    [
+      { repeat: 'monthly', dayOfMonth: 31 },
+      '2027-02-28',
+      ['02-28', '03-31', '04-30'],
+    ],
+    [
+      { repeat: 'weekly', weekdays: [1, 4] },
+      '2027-01-06',
+      ['01-07', '01-11', '01-14'],
+    ],
+    [{ repeat: 'weekly', interval: 2 }, '2027-01-06', ['01-06', '01-20']],
+    [{ repeat: 'daily', interval: 3 }, '2027-01-06', ['01-06', '01-09']],
+  ])('%j from %s', async (schedule, firstDay, days) => {
+    await remind({ ...schedule, fireAt: `${firstDay}T19:00:00Z` });
+    for (const day of days) {
+      const reminder = await stored();
+      expect([reminder.day, reminder.time]).toEqual([
+        `2027-${day}`,
+        '19:00:00.000',
+      ]);
+      await server.setTime(reminder.fireAt);
+    }
+  });
+
+  it("keeps a 1.0.0 reminder's timing", async () => {
+    const upgraded = await upgradeFrom('1.0.0');
+    const [reminder] = (await upgraded.ana.sync()).reminders;
+    expect(reminderSchema.strict().parse(reminder)).toMatchObject({
+      interval: 1,
+      weekdays: [],
+      weeksOfMonth: [],
+      firstDay: reminder.day,
+    });
+  });
+});
+
+describe('a start with the clock 400 days ahead', () => {
+  it.each([
+    ['none', '2027-01-20T19:00:00.000Z'],
+    ['weekly', '2027-01-06T19:00:00.000Z'],
+    ['weekly', '2027-03-03T19:00:00.000Z'],
+    ['monthly', '2027-01-31T09:00:00.000Z'],
+  ])('is taken back: %s at %s', async (repeat, fireAt) => {
+    const reminder = await remind({ repeat, fireAt });
+    await server.advance(400 * 86_400_000);
+    expect((await stored()).lastSentAt).not.toBeNull();
+
+    await server.setTime('2027-01-04T10:05:00Z');
+    expect(await ana.sync()).toMatchObject({
+      reminders: [reminder],
+      notices: [],
+    });
+    await server.setTime(fireAt);
+    expect((await ana.sync()).notices).toMatchObject([{ fireAt }]);
+  });
+
+  it('does not send again what was sent in time', async () => {
+    await remind();
+    await server.setTime(SOON);
+    await server.advance(400 * 86_400_000);
+    await server.setTime('2027-01-05T10:00:00Z');
+    expect((await stored()).fireAt).toBe('2027-01-11T10:02:00.000Z');
+  });
+});
+
 describe('editing', () => {
+  it.each([{ time: '18:30' }, { fireAt: '2027-02-28T18:30:00Z' }])(
+    'keeps the 31st when only the time changes in February: %j',
+    async (edit) => {
+      const { id } = await remind({
+        fireAt: '2027-01-31T09:00:00Z',
+        repeat: 'monthly',
+      });
+      await server.setTime('2027-02-01T00:00:00Z');
+      await ben.patch(`/reminders/${id}`, edit);
+      await server.setTime('2027-03-01T00:00:00Z');
+      expect((await stored()).fireAt).toBe('2027-03-31T17:30:00.000Z');
+    },
+  );
+
+  it("keeps one person's new day when another changes the time", async () => {
+    const { id } = await remind();
+    await ana.patch(`/reminders/${id}`, { day: '2027-01-08' });
+    await ben.patch(`/reminders/${id}`, { time: '07:15' });
+    expect((await stored()).fireAt).toBe('2027-01-08T07:15:00.000Z');
+  });
+
   it('keeps the 31st when only the title changes in February', async () => {
     const { id } = await remind({
       fireAt: '2027-01-31T09:00:00Z',
@@ -160,7 +261,9 @@ describe('refusing', () => {
     ['title', 'x'.repeat(121)],
     ['fireAt', 'tomorrow'],
     ['fireAt', '2027-01-04T09:59:00Z'],
-    ['repeat', 'daily'],
+    ['repeat', 'yearly'],
+    ['interval', 0],
+    ['dayOfMonth', 32],
   ])('a bad %s: %s', async (field, value) => {
     expect(
       await ana.send('POST', '/reminders', {

@@ -1,16 +1,24 @@
 import { z } from 'zod';
-import { dayField, idField, instantField, textField } from './fields.ts';
+import {
+  dayField,
+  idField,
+  instantField,
+  scheduleFields,
+  scheduleShape,
+  textField,
+} from './fields.ts';
 import { LIMITS } from './limits.ts';
 
 export * from './notices.ts';
 
-export const REPEATS = ['none', 'weekly', 'monthly'] as const;
+export const REPEATS = ['none', 'daily', 'weekly', 'monthly'] as const;
 export type Repeat = (typeof REPEATS)[number];
 
 const reminderFields = z.object({
   title: textField('Title', LIMITS.titleLength),
   fireAt: instantField,
-  repeat: z.enum(REPEATS, 'Choose none, weekly or monthly'),
+  repeat: z.enum(REPEATS, 'Choose none, daily, weekly or monthly'),
+  ...scheduleFields,
 });
 
 export const newReminderSchema = reminderFields.extend({
@@ -18,7 +26,13 @@ export const newReminderSchema = reminderFields.extend({
 });
 export type NewReminder = z.infer<typeof newReminderSchema>;
 
-export const reminderEditSchema = reminderFields.partial();
+export const reminderEditSchema = reminderFields.partial().extend({
+  /** One half of `fireAt`, on the flat's clock. The other half stays as it is. */
+  day: dayField.optional(),
+  time: z.iso
+    .time({ precision: -1, error: 'Enter a time as HH:MM' })
+    .optional(),
+});
 export type ReminderEdit = z.infer<typeof reminderEditSchema>;
 
 export const reminderSchema = z.object({
@@ -30,8 +44,12 @@ export const reminderSchema = z.object({
   /** `day` and `time` are `fireAt` as it was chosen on the flat's clock. They outlast clock changes. */
   day: dayField,
   time: z.string(),
-  /** Monthly only, so that the 31st returns after February. */
-  dayOfMonth: z.int().nullable(),
+  interval: scheduleShape.interval,
+  weekdays: scheduleShape.weekdays,
+  weeksOfMonth: scheduleShape.weeksOfMonth,
+  dayOfMonth: scheduleShape.dayOfMonth,
+  /** Where this timing began, if that is known. */
+  firstDay: dayField.nullable(),
   /** Only a reminder that does not repeat becomes `sent`. */
   status: z.enum(['pending', 'sent']),
   createdBy: idField,

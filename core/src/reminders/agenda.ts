@@ -4,14 +4,14 @@ import {
   instantAt,
   nextDueDay,
   type Day,
-  type Schedule,
+  type Timetable,
 } from '../calendar/index.ts';
 import type { Household } from '../chores/household.ts';
 import { upcomingTurns } from '../chores/rota.ts';
 import type { RecurringBill } from '../contract/bills.ts';
 import type { Chore } from '../contract/chores.ts';
 import type { Reminder } from '../contract/reminders.ts';
-import { reminderScheduleOf } from './timing.ts';
+import { reminderTimetableOf } from './timing.ts';
 
 const DAYS_AHEAD = 92;
 const MOST_EVENTS = 1_000;
@@ -38,10 +38,10 @@ export interface AgendaSources {
 type Entry = Pick<AgendaEvent, 'id' | 'title' | 'day'> & { time?: string };
 
 /** The first one always, so that a yearly bill is in the calendar all year. */
-function daysUntil(schedule: Schedule, first: Day, until: Day): Day[] {
-  const days = [first];
-  let day = nextDueDay(schedule, first);
-  for (; day !== null && day <= until; day = nextDueDay(schedule, day)) {
+function daysUntil(timetable: Timetable, until: Day): Day[] {
+  const days = [timetable.dueDay];
+  let day = nextDueDay(timetable, timetable.dueDay);
+  for (; day !== null && day <= until; day = nextDueDay(timetable, day)) {
     days.push(day);
   }
   return days;
@@ -68,19 +68,17 @@ export function agendaOf(
         })),
     ),
     ...reminders.flatMap((reminder) =>
-      daysUntil(reminderScheduleOf(reminder), reminder.day, until).map(
-        (day) => ({
-          id: `reminder-${reminder.id}-${day}`,
-          title: reminder.title,
-          day,
-          time: reminder.time,
-        }),
-      ),
+      daysUntil(reminderTimetableOf(reminder), until).map((day) => ({
+        id: `reminder-${reminder.id}-${day}`,
+        title: reminder.title,
+        day,
+        time: reminder.time,
+      })),
     ),
     ...bills
       .filter(({ status }) => status === 'active')
       .flatMap((bill) =>
-        daysUntil(bill, bill.dueDay, until).map((day) => ({
+        daysUntil(bill, until).map((day) => ({
           id: `bill-${bill.id}-${day}`,
           title: `Bill due: ${bill.description}`,
           day,

@@ -3,17 +3,34 @@ import {
   dayAt,
   instantAt,
   nextDueDayAfter,
-  scheduleFrom,
+  previousDueDay,
+  scheduleOf,
   timeAt,
-  type Schedule,
+  timetableFrom,
+  type Frequency,
+  type Timetable,
 } from '../calendar/index.ts';
+import { changedFields } from '../changed-fields.ts';
 import type { PushMessage } from '../contract/live.ts';
-import type { Reminder, ReminderEdit, Repeat } from '../contract/reminders.ts';
-import { RuleError } from '../rule-error.ts';
+import type {
+  NewReminder,
+  Reminder,
+  ReminderEdit,
+  Repeat,
+} from '../contract/reminders.ts';
+import { required, RuleError } from '../rule-error.ts';
 
 export type ReminderTiming = Pick<
   Reminder,
-  'fireAt' | 'repeat' | 'day' | 'time' | 'dayOfMonth'
+  | 'fireAt'
+  | 'repeat'
+  | 'day'
+  | 'time'
+  | 'interval'
+  | 'weekdays'
+  | 'weeksOfMonth'
+  | 'dayOfMonth'
+  | 'firstDay'
 >;
 
 export interface FlatClock {
@@ -24,38 +41,68 @@ export interface FlatClock {
 /** Pickers choose whole minutes, so the current minute still counts as the future. */
 const GRACE_MS = 60_000;
 
-export function reminderScheduleOf({
-  repeat,
-  day,
-  dayOfMonth,
-}: Pick<Reminder, 'repeat' | 'day' | 'dayOfMonth'>): Schedule {
-  const schedule = scheduleFrom({
-    firstDay: day,
-    frequency: repeat === 'none' ? 'once' : repeat,
-  });
-  return { ...schedule, dayOfMonth: dayOfMonth ?? schedule.dayOfMonth };
+export function frequencyOf(repeat: Repeat): Frequency {
+  return repeat === 'none' ? 'once' : repeat;
 }
 
-export function reminderTimingFrom(
-  { fireAt, repeat }: { fireAt: string; repeat: Repeat },
-  { now, timeZone }: FlatClock,
+export function reminderTimetableOf(reminder: ReminderTiming): Timetable {
+  const frequency = frequencyOf(reminder.repeat);
+  return { ...scheduleOf({ ...reminder, frequency }), dueDay: reminder.day };
+}
+
+function clockTimeOf(instant: Date, timeZone: string): string {
+  return timeAt(instant, timeZone) + instant.toISOString().slice(19, 23);
+}
+
+/** A new timing, or `previous` with an edit applied. It begins on the first day that fits its schedule. */
+function timingFrom(
+  { fireAt, day, time, ...edit }: ReminderEdit,
+  timeZone: string,
+  previous?: ReminderTiming,
 ): ReminderTiming {
-  const instant = new Date(fireAt);
-  if (instant.getTime() <= now.getTime() - GRACE_MS) {
+  const instant = new Date(fireAt ?? required(previous).fireAt);
+  const isUnmoved = instant.toISOString() === previous?.fireAt;
+  const chosen = isUnmoved
+    ? previous
+    : { day: dayAt(instant, timeZone), time: clockTimeOf(instant, timeZone) };
+  const repeat = edit.repeat ?? previous?.repeat ?? 'none';
+  const { interval, weekdays, weeksOfMonth, dayOfMonth, dueDay } =
+    timetableFrom(
+      { ...edit, frequency: frequencyOf(repeat), dueDay: day ?? chosen.day },
+      previous && reminderTimetableOf(previous),
+    );
+  const timing = {
+    fireAt: instant.toISOString(),
+    repeat,
+    interval,
+    weekdays,
+    weeksOfMonth,
+    dayOfMonth,
+    day: dueDay,
+    time: time === undefined ? chosen.time : `${time}:00.000`,
+    firstDay: dueDay,
+  };
+  // In an hour that a clock change repeats, only the instant says which of the two was meant.
+  return timing.day === chosen.day && timing.time === chosen.time
+    ? timing
+    : inTimeZone(timing, timeZone);
+}
+
+function checkIsAhead({ fireAt }: ReminderTiming, now: Date): void {
+  if (Date.parse(fireAt) <= now.getTime() - GRACE_MS) {
     throw new RuleError('invalid', 'Choose a time in the future', {
       field: 'fireAt',
     });
   }
-  const day = dayAt(instant, timeZone);
-  const milliseconds = instant.toISOString().slice(19, 23);
-  return {
-    fireAt: instant.toISOString(),
-    repeat,
-    day,
-    time: timeAt(instant, timeZone) + milliseconds,
-    dayOfMonth: reminderScheduleOf({ repeat, day, dayOfMonth: null })
-      .dayOfMonth,
-  };
+}
+
+export function reminderTimingFrom(
+  input: Omit<NewReminder, 'title'>,
+  { now, timeZone }: FlatClock,
+): ReminderTiming {
+  const timing = timingFrom(input, timeZone);
+  checkIsAhead(timing, now);
+  return timing;
 }
 
 /** The same day and time, read on the clocks of `timeZone`. */
@@ -73,7 +120,7 @@ export function rolledForward(
   { now, timeZone }: FlatClock,
 ): Reminder | null {
   const yesterday = addDays(dayAt(now, timeZone), -1);
-  const schedule = reminderScheduleOf(reminder);
+  const schedule = reminderTimetableOf(reminder);
   const day = nextDueDayAfter(schedule, reminder.day, yesterday);
   if (day === null) return null;
   const next = inTimeZone({ ...reminder, day }, timeZone);
@@ -86,28 +133,54 @@ export function afterSending(reminder: Reminder, clock: FlatClock): Reminder {
   return rolledForward(reminder, clock) ?? { ...reminder, status: 'sent' };
 }
 
+function occurrenceBefore(
+  reminder: Reminder,
+  timeZone: string,
+): Reminder | null {
+  const day = previousDueDay(reminderTimetableOf(reminder), reminder.day);
+  return day === null || day < (reminder.firstDay ?? day)
+    ? null
+    : inTimeZone({ ...reminder, day }, timeZone);
+}
+
+/** Of the occurrences missed during downtime, only the last is still news. */
+export function latestDue(reminder: Reminder, clock: FlatClock): Reminder {
+  const next = rolledForward(reminder, clock);
+  const latest = next && occurrenceBefore(next, clock.timeZone);
+  return latest && latest.day > reminder.day ? latest : reminder;
+}
+
+/** Undoes what a clock that ran ahead sent too early. */
+export function rolledBack(
+  reminder: Reminder,
+  { now, timeZone }: FlatClock,
+): Reminder {
+  let next = reminder;
+  for (;;) {
+    const earlier = occurrenceBefore(next, timeZone);
+    if (earlier === null || new Date(earlier.fireAt) <= now) break;
+    next = earlier;
+  }
+  return { ...next, status: 'pending', lastSentAt: null };
+}
+
 export function editReminder(
   reminder: Reminder,
   edit: ReminderEdit,
   clock: FlatClock,
 ): Reminder {
-  const {
-    title = reminder.title,
-    fireAt = reminder.fireAt,
-    repeat = reminder.repeat,
-  } = edit;
-  // Timing it afresh would turn "on the 31st" into "on the 28th" during February.
-  const keepsTiming =
-    repeat === reminder.repeat &&
-    Date.parse(fireAt) === Date.parse(reminder.fireAt);
-  if (keepsTiming) return { ...reminder, title };
+  const titled = { ...reminder, title: edit.title ?? reminder.title };
+  const { firstDay, ...timing } = timingFrom(edit, clock.timeZone, reminder);
+  const changes = changedFields<typeof timing>(reminder, timing);
+  if (Object.keys(changes).length === 0) return titled;
 
   const edited: Reminder = {
-    ...reminder,
-    title,
-    ...reminderTimingFrom({ fireAt, repeat }, clock),
+    ...titled,
+    ...timing,
+    firstDay,
     status: 'pending',
   };
+  checkIsAhead(edited, clock.now);
   const wasJustSent =
     reminder.lastSentAt !== null && edited.fireAt <= reminder.lastSentAt;
   return wasJustSent ? afterSending(edited, clock) : edited;

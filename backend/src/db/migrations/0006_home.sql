@@ -32,4 +32,15 @@ ALTER TABLE "notices" ADD CONSTRAINT "notices_flat_id_flats_id_fk" FOREIGN KEY (
 ALTER TABLE "confirmed_addresses" ADD CONSTRAINT "confirmed_addresses_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "calendar_feeds" ADD CONSTRAINT "calendar_feeds_flat_id_flats_id_fk" FOREIGN KEY ("flat_id") REFERENCES "public"."flats"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "notices_user_id_index" ON "notices" USING btree ("user_id");--> statement-breakpoint
-CREATE INDEX "notices_sent_at_index" ON "notices" USING btree ("sent_at");
+CREATE INDEX "notices_sent_at_index" ON "notices" USING btree ("sent_at");--> statement-breakpoint
+ALTER TABLE "reminders"
+	ADD COLUMN "interval" integer DEFAULT 1 NOT NULL,
+	ADD COLUMN "weekdays" jsonb DEFAULT '[]' NOT NULL,
+	ADD COLUMN "weeks_of_month" jsonb DEFAULT '[]' NOT NULL,
+	ADD COLUMN "first_day" date;--> statement-breakpoint
+ALTER TABLE "reminders"
+	ALTER COLUMN "interval" DROP DEFAULT,
+	ALTER COLUMN "weekdays" DROP DEFAULT,
+	ALTER COLUMN "weeks_of_month" DROP DEFAULT;--> statement-breakpoint
+UPDATE "reminders" SET "first_day" = "day" WHERE "last_sent_at" IS NULL;--> statement-breakpoint
+CREATE INDEX "reminders_last_sent_at_index" ON "reminders" USING btree ("last_sent_at");

@@ -17,6 +17,18 @@ export const REMINDERS_AND_ROTA_ROUTES: Record<string, Route> = {
       },
     }),
   ],
+  'POST /notices/seen': ['member', () => ({ body: { keys: ['a key'] } })],
+  'GET /me/mail': ['member'],
+  'PUT /me/mail': ['member', () => ({ body: { isOn: false } })],
+  'GET /me/calendar': ['member'],
+  'POST /me/calendar': ['member'],
+  'DELETE /me/calendar': ['member'],
+  'GET /calendar/{id}/flatmate.ics': [
+    'anyone',
+    async ({ members }) => ({
+      id: (await members[0].post('/me/calendar')).path.split('/')[2],
+    }),
+  ],
   'POST /reminders': ['member', withBody(reminder)],
   'PATCH /reminders/{id}': [
     'member',

@@ -1,8 +1,7 @@
 import {
-  dayOfMonthOf,
   describeSchedule,
   formatDayAndTime,
-  reminderScheduleOf,
+  reminderTimetableOf,
   type Reminder,
 } from '@flatmate/core';
 import type { ReactNode } from 'react';
@@ -14,10 +13,13 @@ const SHORTEST_MONTH = 28;
 
 /** The date beside it already gives the day, unless a short month can move it. */
 function describeRepeat(reminder: Reminder): string {
-  return reminder.repeat === 'monthly' &&
-    dayOfMonthOf(reminder.day) < SHORTEST_MONTH
-    ? 'Every month'
-    : describeSchedule(reminderScheduleOf(reminder));
+  const timetable = reminderTimetableOf(reminder);
+  const { dayOfMonth } = timetable;
+  return describeSchedule(
+    dayOfMonth !== null && dayOfMonth < SHORTEST_MONTH
+      ? { ...timetable, dayOfMonth: null }
+      : timetable,
+  );
 }
 
 export function ReminderCard({
