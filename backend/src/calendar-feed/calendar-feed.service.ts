@@ -35,6 +35,7 @@ export class CalendarFeedService {
     hooks: FlatHooks,
   ) {
     hooks.on('memberLeft', (change, { userId }) => endFeed(change, userId));
+    hooks.on('personMerged', (change, { fromId }) => endFeed(change, fromId));
   }
 
   async secretOf(caller: Caller): Promise<string | null> {

@@ -14,7 +14,6 @@ import {
   stopMails,
 } from '../db/queries/notice-mails.ts';
 import { Mailer } from '../mail/mailer.ts';
-import { Settings } from '../settings.ts';
 import type { Caller } from '../write/caller.ts';
 import { FlatHooks } from '../write/flat-hooks.ts';
 import { flatIdOf } from '../write/refusals.ts';
@@ -27,7 +26,6 @@ export class MailChoiceService {
   constructor(
     private readonly database: Database,
     private readonly writer: Writer,
-    private readonly settings: Settings,
     private readonly mailer: Mailer,
     private readonly tokens: MailTokens,
     private readonly limits: AttemptLimits,
@@ -35,6 +33,10 @@ export class MailChoiceService {
   ) {
     hooks.on('accountDeleted', ({ db }, { userId }) =>
       deleteConfirmedAddress(db, { userId }),
+    );
+    // Someone whose claim is taken back is left in no flat that could hear of their account's deletion.
+    hooks.on('personMerged', ({ db }, { fromId }) =>
+      deleteConfirmedAddress(db, { userId: fromId }),
     );
   }
 
@@ -55,7 +57,7 @@ export class MailChoiceService {
         return this.#status(confirmed !== null, false);
       });
     }
-    if (this.settings.smtpUrl === undefined) {
+    if (!this.mailer.sendsMail) {
       throw new RuleError(
         'conflict',
         'This server sends no mail: ask whoever runs it',
@@ -82,7 +84,7 @@ export class MailChoiceService {
   }
 
   #status(isConfirmed: boolean, wantsMail: boolean): MailStatus {
-    const isAvailable = this.settings.smtpUrl !== undefined;
+    const isAvailable = this.mailer.sendsMail;
     return { isAvailable, isConfirmed, isOn: isAvailable && wantsMail };
   }
 

@@ -1,5 +1,4 @@
 import { Module } from '@nestjs/common';
-import { Mailer } from '../mail/mailer.ts';
 import { MailChannel } from '../push/mail-channel.ts';
 import { MailChoiceService } from './mail-choice.service.ts';
 import { MailTokens } from './mail-tokens.ts';
@@ -9,12 +8,6 @@ import { StopMailsController } from './stop-mails.controller.ts';
 
 @Module({
   controllers: [NoticesController, StopMailsController],
-  providers: [
-    NoticesService,
-    MailChoiceService,
-    MailTokens,
-    MailChannel,
-    Mailer,
-  ],
+  providers: [NoticesService, MailChoiceService, MailTokens, MailChannel],
 })
 export class NoticesModule {}

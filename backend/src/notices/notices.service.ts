@@ -7,6 +7,7 @@ import {
   listFlatIdsWithNoticesOutside,
   listUnseenNotices,
   markNoticesSeen,
+  moveNoticesFrom,
 } from '../db/queries/notices.ts';
 import { SectionRegistry, type FlatView } from '../sync/section-registry.ts';
 import { TimedWork } from '../timed-work/timed-work.ts';
@@ -59,6 +60,11 @@ export class NoticesService {
       (byMember, { userId }) => byMember[userId] ?? [],
     );
     hooks.on('memberLeft', (change, { userId }) => forget(change, userId));
+    hooks.on('personMerged', async (change, merge) => {
+      await moveNoticesFrom(change.db, { flatId: change.flat.id, ...merge });
+      // What was sent to a name without an account was never for a reader.
+      await forget(change, merge.fromId);
+    });
     timedWork.add({
       name: 'Clearing old notices',
       listDueFlatIds: (db, { now }) =>

@@ -17,7 +17,7 @@ export async function nudge(
   if (toId === fromId) {
     throw new RuleError('invalid', 'You cannot send a reminder to yourself');
   }
-  if (change.member(toId).status !== 'active') {
+  if (!change.accountHolderIds.includes(toId)) {
     throw new RuleError(
       'conflict',
       'They do not use the app in this flat. Share a message instead',

@@ -10,7 +10,6 @@ import { Announcer } from '../live/announcer.ts';
 import { logFailure } from '../log.ts';
 import { Mailer } from '../mail/mailer.ts';
 import { MailTokens } from '../notices/mail-tokens.ts';
-import { Settings } from '../settings.ts';
 import type { PushChannel } from './push-channel.ts';
 
 /** Every server hears each message, and the claim on its stored notice lets one of them mail it. */
@@ -21,7 +20,6 @@ export class MailChannel
   #sending: Promise<void> = Promise.resolve();
 
   constructor(
-    private readonly settings: Settings,
     private readonly database: Database,
     private readonly announcer: Announcer,
     private readonly mailer: Mailer,
@@ -29,7 +27,7 @@ export class MailChannel
   ) {}
 
   onModuleInit(): void {
-    if (this.settings.smtpUrl === undefined) return;
+    if (!this.mailer.sendsMail) return;
     this.announcer.on('announcement', (announcement) => {
       if (announcement.type !== 'push') return;
       this.send(announcement.userIds, announcement.message);

@@ -26,6 +26,7 @@ import {
   listRemindersSentAfter,
   listPendingReminders,
   listReminders,
+  moveReminders,
   saveReminder,
 } from '../db/queries/reminders.ts';
 import { SectionRegistry } from '../sync/section-registry.ts';
@@ -73,7 +74,7 @@ async function sendDue(change: FlatChange): Promise<void> {
   for (const reminder of await pendingIn(change)) {
     if (reminder.fireAt > lastSentAt) break;
     change.push(
-      change.activeMemberIds,
+      change.accountHolderIds,
       reminderMessageOf(latestDue(reminder, clockOf(change))),
     );
     await save(change, {
@@ -109,6 +110,10 @@ export class RemindersService {
         sentSince: instantAfter(now, -SENT_REMINDERS_SHOWN_MS),
       }),
     );
+    hooks.on('personMerged', async (change, merge) => {
+      await moveReminders(change.db, { flatId: change.flat.id, ...merge });
+      change.touch('reminders');
+    });
     hooks.on('timeZoneChanged', async (change) => {
       for (const reminder of await pendingIn(change)) {
         await save(change, inTimeZone(reminder, change.flat.timeZone));

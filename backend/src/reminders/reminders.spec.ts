@@ -1,6 +1,7 @@
 import { reminderSchema } from '@flatmate/core';
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import { upgradeFrom } from '../backups/testing/upgraded-server.ts';
+import { findReminder } from '../db/queries/reminders.ts';
 import { useServer } from '../testing/use-server.ts';
 
 const server = useServer();
@@ -156,7 +157,8 @@ describe('a start with the clock 400 days ahead', () => {
   ])('is taken back: %s at %s', async (repeat, fireAt) => {
     const reminder = await remind({ repeat, fireAt });
     await server.advance(400 * 86_400_000);
-    expect((await stored()).lastSentAt).not.toBeNull();
+    const sent = await findReminder(server.database.db, reminder);
+    expect(sent.lastSentAt).toMatch(/^2028/);
 
     await server.setTime('2027-01-04T10:05:00Z');
     expect(await ana.sync()).toMatchObject({

@@ -1,11 +1,11 @@
 import type { Notice } from '../contract/notices.ts';
 import type { FlatSnapshot } from '../contract/sync.ts';
 
-type Surroundings = Pick<FlatSnapshot, 'chores' | 'bills' | 'ledger'>;
+type Surroundings = Pick<FlatSnapshot, 'chores' | 'ledger'>;
 
 function stillMatters(
   { subject }: Notice,
-  { chores, bills, ledger }: Surroundings,
+  { chores, ledger }: Surroundings,
   userId: string,
 ): boolean {
   switch (subject?.type) {
@@ -18,7 +18,8 @@ function stillMatters(
           (assigneeId ?? userId) === userId,
       );
     case 'bill':
-      return bills.some(({ id }) => id === subject.id);
+      // It has a card of its own, which stays until it is answered.
+      return false;
     case 'debt':
       return ledger.plan.some(({ fromId }) => fromId === userId);
     default:

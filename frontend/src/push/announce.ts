@@ -1,6 +1,13 @@
-import { hideToast, showToast } from '../components/toast';
+import { showToast } from '../components/toast';
+import { tapped } from './tapped';
+import type { ScheduledMessage } from './types';
 
-/** A notification inside the app, for where the system shows none. */
-export function announce(title: string): void {
-  showToast(`🔔 ${title}`, { label: 'OK', onPress: hideToast });
+/** A notification inside the app, for where the system shows none. Several at once open Home, where they wait. */
+export function announce(...messages: ScheduledMessage[]): void {
+  const titles = messages.map(({ title }) => title).join(' · ');
+  const only = messages.length === 1 ? messages[0] : undefined;
+  showToast(`🔔 ${titles}`, {
+    label: 'Open',
+    onPress: () => tapped.set(only ?? {}),
+  });
 }

@@ -9,6 +9,7 @@ import { Platform } from 'react-native';
 import { phone } from '../testing/phone-notifications';
 import { Notifier } from './notifier';
 import { pushChannel } from './push-channel';
+import { tapped } from './tapped';
 
 const NOW = '2027-01-04T10:00:00.000Z';
 const SOON = '2027-01-04T10:02:00.000Z';
@@ -38,7 +39,15 @@ const follow = ({ reminders = [], chores = [], away = null, wanted = {} }) =>
   notifier.follow({
     snapshot: {
       flat: { timeZone },
-      members: [{ userId: 'ana', status: 'active', away }],
+      members: [
+        {
+          userId: 'ana',
+          status: 'active',
+          away,
+          stays: [{ from: null, to: null }],
+          absences: away ? [away] : [],
+        },
+      ],
       reminders,
       chores,
     },
@@ -71,6 +80,40 @@ describe('register', () => {
     expect(system.setNotificationChannelAsync).toHaveBeenCalledTimes(
       Platform.OS === 'android' ? 1 : 0,
     );
+  });
+});
+
+describe('where the channel is rejected, as in Expo Go', () => {
+  it('still asks and schedules', async () => {
+    const creation = jest.mocked(system.setNotificationChannelAsync);
+    creation.mockRejectedValue(new Error('Call has been rejected'));
+    Object.assign(phone, { isAllowed: false, grantsWhenAsked: true });
+    expect(await pushChannel.register()).toMatch(/^local-/);
+    await follow({ reminders: [reminder('Rent')] });
+    expect(phone.scheduled()).toEqual([['Rent', SOON]]);
+    creation.mockResolvedValue(null);
+  });
+});
+
+describe('tapping', () => {
+  it('passes on the subject, whether or not it launched the app', async () => {
+    await follow({ reminders: [reminder('Rent'), reminder('Gas')] });
+    phone.tap('Rent');
+    pushChannel.listenForTaps();
+    expect(tapped.get().subject).toEqual({ type: 'reminder', id: 'Rent' });
+    expect(system.getLastNotificationResponse()).toBeNull();
+    phone.tap('Gas');
+    expect(tapped.get()).toMatchObject({ key: `reminder:Gas:${SOON}` });
+  });
+});
+
+describe('a server whose clock ran ahead', () => {
+  it('does not use up the real occurrence', async () => {
+    const rent = reminder('Rent', '2027-02-01T09:00:00.000Z');
+    await notifier.receive(reminderMessageOf(rent));
+    await follow({ reminders: [rent] });
+    expect(phone.shown).toEqual([]);
+    expect(phone.scheduled()).toEqual([['Rent', rent.fireAt]]);
   });
 });
 
@@ -204,6 +247,6 @@ describe('an occurrence shows once', () => {
     expect(phone.scheduled()).toEqual([]);
     fire();
     await Promise.all([receive(), receive()]);
-    expect(announce.mock.calls).toEqual([['Bins']]);
+    expect(announce.mock.calls).toMatchObject([[{ title: 'Bins' }]]);
   });
 });

@@ -15,6 +15,9 @@ const LATEST_DELIVERY_MS = HOUR_MS;
 /** A server that was down sends what it missed when it returns. */
 const REMEMBERED_MS = 40 * 24 * HOUR_MS;
 
+/** What a server sends this far ahead of its time must not use up the real occurrence. */
+const WRONG_CLOCK_MS = 24 * HOUR_MS;
+
 /** By key, the time in milliseconds at which each occurrence shows or showed on this device. */
 type Log = Record<string, number>;
 
@@ -32,7 +35,7 @@ interface NotifierOptions {
   channel: PushChannel;
   storage: Pick<KeyValueStorage, 'getItem' | 'setItem' | 'multiRemove'>;
   /** Shows a message inside the app when the system may not. */
-  announce: (title: string) => void;
+  announce: (message: PushMessage) => void;
 }
 
 /** Shows each occurrence once, although it is both scheduled ahead and sent by the server. */
@@ -48,7 +51,6 @@ export class Notifier {
   follow(input: PlanInput): Promise<void> {
     return this.inTurn(async (situation) => {
       const { log, now, pending } = situation;
-      const { channel } = this.options;
       // These are gone from the plan only because their time has come, here or on the server's clock.
       const underWay = [...pending.values()].filter((message) => {
         const lateness = now - Date.parse(message.fireAt);
@@ -63,25 +65,34 @@ export class Notifier {
       for (const key of pending.keys()) {
         if (!kept.has(key)) await this.cancel(key, log);
       }
-      for (const { key, title, fireAt } of plan) {
+      for (const message of plan) {
+        const { key, title, fireAt } = message;
         const scheduled = pending.get(key);
         if (scheduled?.title === title && scheduled.fireAt === fireAt) continue;
-        if (!(await channel.scheduleLocal(title, new Date(fireAt), key))) break;
+        if (!(await this.schedule(message, Date.parse(fireAt)))) break;
         log[key] = Date.parse(fireAt);
       }
     });
   }
 
-  receive({ key, title }: PushMessage): Promise<void> {
+  receive(message: PushMessage): Promise<void> {
     return this.inTurn(async (situation) => {
-      if (wasShown(key, situation)) return;
+      const { key, fireAt } = message;
       const { log, now } = situation;
-      const { channel, announce } = this.options;
+      const isTooEarly = Date.parse(fireAt) > now + WRONG_CLOCK_MS;
+      if (isTooEarly || wasShown(key, situation)) return;
       await this.cancel(key, log);
-      if (!(await channel.scheduleLocal(title, new Date(now), key))) {
-        announce(title);
-      }
+      if (!(await this.schedule(message, now))) this.options.announce(message);
       log[key] = now;
+    });
+  }
+
+  /** Android decides how exact an alarm is when it is set, so a new permission reaches only those set again. */
+  setAgain(): Promise<void> {
+    return this.inTurn(async ({ pending }) => {
+      for (const message of pending.values()) {
+        await this.schedule(message, Date.parse(message.fireAt));
+      }
     });
   }
 
@@ -91,6 +102,14 @@ export class Notifier {
       for (const key of pending.keys()) await this.cancel(key, log);
       for (const key of Object.keys(log)) delete log[key];
     });
+  }
+
+  private schedule(
+    { title, key, subject }: ScheduledMessage,
+    time: number,
+  ): Promise<boolean> {
+    const { channel } = this.options;
+    return channel.scheduleLocal(title, new Date(time), key, subject);
   }
 
   private async cancel(key: string, log: Log): Promise<void> {

@@ -1,21 +1,32 @@
+import type { Subject } from '@flatmate/core';
+import Constants, { ExecutionEnvironment } from 'expo-constants';
+import { ActivityAction, startActivityAsync } from 'expo-intent-launcher';
 import { openSettings } from 'expo-linking';
 import {
+  addNotificationResponseReceivedListener,
   AndroidImportance,
   cancelScheduledNotificationAsync,
+  clearLastNotificationResponse,
   getAllScheduledNotificationsAsync,
+  getLastNotificationResponse,
   getPermissionsAsync,
   requestPermissionsAsync,
   SchedulableTriggerInputTypes,
   scheduleNotificationAsync,
   setNotificationChannelAsync,
   setNotificationHandler,
+  type NotificationRequest,
+  type NotificationResponse,
 } from 'expo-notifications';
 import { Platform } from 'react-native';
 import { onLivePush } from '../session/live-channel';
 import { localToken } from './local-token';
-import type { PushChannel } from './types';
+import { tapped } from './tapped';
+import type { PushChannel, ScheduledMessage } from './types';
 
 const ANDROID_CHANNEL = 'reminders';
+/** Android 12, from which an app needs leave to set exact alarms. */
+const EXACT_ALARMS_API_LEVEL = 31;
 /** iOS refuses a date that has passed by the time it reads it. */
 const SHORTEST_WAIT_MS = 1_000;
 
@@ -31,10 +42,40 @@ setNotificationHandler({
 
 async function createAndroidChannel(): Promise<void> {
   if (Platform.OS !== 'android') return;
+  // Expo Go rejects this. A notification whose channel is missing goes to the library's fallback channel.
   await setNotificationChannelAsync(ANDROID_CHANNEL, {
     name: 'Reminders',
     importance: AndroidImportance.HIGH,
-  });
+  }).catch(() => null);
+}
+
+async function openExactAlarmSettings(): Promise<void> {
+  // Under Expo Go the alarms are Expo Go's, and the setting opens on the list of apps.
+  const ownPackage =
+    Constants.executionEnvironment !== ExecutionEnvironment.StoreClient &&
+    Constants.expoConfig?.android?.package;
+  await startActivityAsync(
+    ActivityAction.REQUEST_SCHEDULE_EXACT_ALARM,
+    ownPackage ? { data: `package:${ownPackage}` } : {},
+  ).catch(openSettings);
+}
+
+function messageOf({
+  identifier,
+  content,
+}: NotificationRequest): ScheduledMessage {
+  return {
+    key: identifier,
+    title: content.title ?? '',
+    fireAt: String(content.data?.['fireAt']),
+    subject: content.data?.['subject'] as Subject | undefined,
+  };
+}
+
+function passOnTap(response: NotificationResponse | null): void {
+  if (response === null) return;
+  tapped.set(messageOf(response.notification.request));
+  clearLastNotificationResponse();
 }
 
 async function isAllowed(): Promise<boolean> {
@@ -44,6 +85,10 @@ async function isAllowed(): Promise<boolean> {
 export const pushChannel: PushChannel = {
   isAllowed,
   openSettings,
+  openExactTimeSettings:
+    Platform.OS === 'android' && Platform.Version >= EXACT_ALARMS_API_LEVEL
+      ? openExactAlarmSettings
+      : undefined,
   onReceive: onLivePush,
   cancel: cancelScheduledNotificationAsync,
 
@@ -55,7 +100,7 @@ export const pushChannel: PushChannel = {
     return (await requestPermissionsAsync()).granted ? localToken() : null;
   },
 
-  async scheduleLocal(title, fireAt, key) {
+  async scheduleLocal(title, fireAt, key, subject) {
     if (!(await isAllowed())) return false;
     await createAndroidChannel();
     const isDue = fireAt.getTime() < Date.now() + SHORTEST_WAIT_MS;
@@ -63,7 +108,11 @@ export const pushChannel: PushChannel = {
       Platform.OS === 'android' ? { channelId: ANDROID_CHANNEL } : null;
     await scheduleNotificationAsync({
       identifier: key,
-      content: { title, sound: true, data: { fireAt: fireAt.toISOString() } },
+      content: {
+        title,
+        sound: true,
+        data: { fireAt: fireAt.toISOString(), ...(subject && { subject }) },
+      },
       trigger: isDue
         ? atOnce
         : {
@@ -76,12 +125,11 @@ export const pushChannel: PushChannel = {
   },
 
   async listScheduled() {
-    return (await getAllScheduledNotificationsAsync()).map(
-      ({ identifier, content }) => ({
-        key: identifier,
-        title: content.title ?? '',
-        fireAt: String(content.data?.['fireAt']),
-      }),
-    );
+    return (await getAllScheduledNotificationsAsync()).map(messageOf);
+  },
+
+  listenForTaps() {
+    passOnTap(getLastNotificationResponse());
+    addNotificationResponseReceivedListener(passOnTap);
   },
 };

@@ -3,6 +3,7 @@ import { showToast } from '../components/toast';
 import { newId } from '../platform/new-id';
 import { announce } from './announce';
 import { localToken } from './local-token';
+import { tapped, type Tap } from './tapped';
 import type { PushChannel, ScheduledMessage } from './types';
 
 // Looking at the clock survives a sleeping laptop, and waits longer than the 25 days that a timer can.
@@ -18,15 +19,30 @@ function isAllowed(): boolean {
   return hasNotifications && Notification.permission === 'granted';
 }
 
+async function showInSystem(message: ScheduledMessage): Promise<void> {
+  const { key, title } = message;
+  try {
+    new Notification(title, { tag: key }).onclick = () => {
+      window.focus();
+      tapped.set(message);
+    };
+  } catch {
+    // Browsers on Android throw, and notify only through a service worker.
+    const worker = await navigator.serviceWorker?.getRegistration();
+    await worker?.showNotification(title, { tag: key, data: message });
+  }
+}
+
 function showDue(): void {
   const due = [...scheduled.values()].filter(
     ({ fireAt }) => Date.parse(fireAt) <= Date.now(),
   );
   if (due.length === 0) return;
   for (const { key } of due) scheduled.delete(key);
-  announce(due.map(({ title }) => title).join(' · '));
+  announce(...due);
   if (!document.hidden || !isAllowed()) return;
-  for (const { key, title } of due) new Notification(title, { tag: key });
+  // Whatever the system refuses still waits on Home.
+  for (const message of due) void showInSystem(message).catch(() => undefined);
 }
 
 setInterval(showDue, CHECK_EVERY_MS);
@@ -46,8 +62,16 @@ export const pushChannel: PushChannel = {
     showToast('Allow notifications in your browser’s settings for this site.');
   },
 
-  async scheduleLocal(title, fireAt, key = newId()) {
-    scheduled.set(key, { key, title, fireAt: fireAt.toISOString() });
+  async scheduleLocal(title, fireAt, key = newId(), subject) {
+    scheduled.set(key, { key, title, fireAt: fireAt.toISOString(), subject });
     return true;
+  },
+
+  listenForTaps() {
+    navigator.serviceWorker?.addEventListener(
+      'message',
+      ({ data }: MessageEvent<{ tappedNotice?: Tap } | null>) =>
+        data?.tappedNotice && tapped.set(data.tappedNotice),
+    );
   },
 };

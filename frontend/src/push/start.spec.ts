@@ -33,6 +33,7 @@ const sync = {
   shopping: [],
   polls: [],
   reminders: [rent],
+  notices: [],
 };
 const runTask = () => (defineTask as any).mock.calls[0][1]();
 

@@ -24,9 +24,15 @@ export async function reschedule(): Promise<void> {
   }
 }
 
+export async function allowExactTimes(): Promise<void> {
+  await pushChannel.openExactTimeSettings?.();
+  await notifier.setAgain();
+}
+
 /** The part that needs no screen. Android also unmounts the screens of an app that is merely closed. */
 export function startNotifications(): void {
   sessionState.subscribe(() => void reschedule());
+  pushChannel.listenForTaps();
   pushChannel.onReceive((message) => {
     void loadPreferences().then((wanted) =>
       wanted[message.kind] ? notifier.receive(message) : undefined,

@@ -1,6 +1,9 @@
-import type { PushMessage } from '@flatmate/core';
+import type { PushMessage, Subject } from '@flatmate/core';
 
-export type ScheduledMessage = Omit<PushMessage, 'kind'>;
+export type ScheduledMessage = Pick<
+  PushMessage,
+  'key' | 'title' | 'fireAt' | 'subject'
+>;
 
 /** How this device shows notifications. A push vendor would be another implementation. */
 export interface PushChannel {
@@ -9,11 +12,20 @@ export interface PushChannel {
   isAllowed(): Promise<boolean>;
   /** Leads to where a refused permission can be given after all. */
   openSettings(): Promise<void>;
+  /** Only where the system delays notifications unless the user says otherwise. Resolves on coming back. */
+  openExactTimeSettings?(): Promise<void>;
   /** What the server sends while the app runs. Returns what unsubscribes. */
   onReceive(handler: (message: PushMessage) => void): () => void;
   /** Replaces what was scheduled under `key`; a time that has come shows at once. False when it is not allowed. */
-  scheduleLocal(title: string, fireAt: Date, key?: string): Promise<boolean>;
+  scheduleLocal(
+    title: string,
+    fireAt: Date,
+    key?: string,
+    subject?: Subject,
+  ): Promise<boolean>;
   /** What has not been shown yet. */
   listScheduled(): Promise<ScheduledMessage[]>;
   cancel(key: string): Promise<void>;
+  /** Passes taps on notifications to `tapped` from now on, starting with one that launched the app. */
+  listenForTaps(): void;
 }

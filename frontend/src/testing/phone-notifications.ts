@@ -1,10 +1,15 @@
 const pending = new Map();
+const tapListeners = new Set<any>();
+const requests = new Map();
+let lastResponse = null;
 const soonestFirst = () =>
   [...pending.values()].sort((a, b) => a.trigger.date - b.trigger.date);
 
 /** Stands in for the system's notification centre. */
 export const phone = {
   isAllowed: true,
+  /** What the user answers to the system's prompt. */
+  grantsWhenAsked: false,
   shown: [],
   mostPending: 0,
   scheduled: () =>
@@ -20,9 +25,19 @@ export const phone = {
       phone.shown.push(content.title);
     }
   },
+  tap(title) {
+    lastResponse = { notification: { request: requests.get(title) } };
+    for (const listener of tapListeners) listener(lastResponse);
+  },
   reset() {
     pending.clear();
-    Object.assign(phone, { isAllowed: true, shown: [], mostPending: 0 });
+    lastResponse = null;
+    Object.assign(phone, {
+      isAllowed: true,
+      grantsWhenAsked: false,
+      shown: [],
+      mostPending: 0,
+    });
   },
 };
 
@@ -34,12 +49,22 @@ export const expoNotifications = {
   setNotificationHandler: jest.fn(),
   setNotificationChannelAsync: jest.fn(async () => null),
   getPermissionsAsync: permission,
-  requestPermissionsAsync: jest.fn(permission),
+  requestPermissionsAsync: jest.fn(() => {
+    phone.isAllowed ||= phone.grantsWhenAsked;
+    return permission();
+  }),
+  getLastNotificationResponse: () => lastResponse,
+  clearLastNotificationResponse: () => void (lastResponse = null),
+  addNotificationResponseReceivedListener(listener) {
+    tapListeners.add(listener);
+    return { remove: () => tapListeners.delete(listener) };
+  },
   getAllScheduledNotificationsAsync: async () => [...pending.values()],
   cancelScheduledNotificationAsync: jest.fn(
     async (identifier) => void pending.delete(identifier),
   ),
   scheduleNotificationAsync: jest.fn(async (request) => {
+    requests.set(request.content.title, request);
     if (request.trigger?.type === 'date') {
       pending.set(request.identifier, request);
     } else phone.shown.push(request.content.title);

@@ -104,6 +104,21 @@ export async function deleteNoticesOf(db: Db, reader: Reader): Promise<void> {
   await db.delete(notices).where(ofReader(reader));
 }
 
+/** Puts what one person sent in another's name. */
+export async function moveNoticesFrom(
+  db: Db,
+  {
+    flatId,
+    fromId,
+    intoId,
+  }: { flatId: string; fromId: string; intoId: string },
+): Promise<void> {
+  await db
+    .update(notices)
+    .set({ fromId: intoId })
+    .where(and(eq(notices.flatId, flatId), eq(notices.fromId, fromId)));
+}
+
 interface Span {
   earliest: string;
   latest: string;

@@ -1,16 +1,30 @@
-import type { ReactNode } from 'react';
+import { NOTICE_KINDS, type NoticeKind } from '@flatmate/core';
+import { useState, type ReactNode } from 'react';
+import { Button, Card, Chevron, Panel, SwitchRow } from '../../components';
 import { useStore } from '../../offline/use-store';
-import { Button, Card, Panel, SwitchRow } from '../../components';
 import { askPermission, isAllowed } from '../../push/permission';
 import { changePreferences, preferences } from '../../push/preferences';
 import { pushChannel } from '../../push/push-channel';
+import { allowExactTimes } from '../../push/start';
+import { CalendarSheet } from './calendar-sheet';
+import { MailSwitch } from './mail-switch';
 
-export function NotificationSettings(): ReactNode {
-  const { reminder, chore, hasAsked } = useStore(preferences);
-  const isBlocked = useStore(isAllowed) === false;
+const SWITCHES: Record<NoticeKind, { label: string; hint: string }> = {
+  reminder: {
+    label: 'Flat reminders',
+    hint: 'Rent day, bin night and the like',
+  },
+  chore: { label: 'My chores', hint: 'At 09:00 on the day one is due' },
+  nudge: { label: 'Nudges', hint: 'When a flatmate reminds me' },
+  bill: { label: 'Bills', hint: 'When one needs its amount from me' },
+};
+
+export function DeviceSettings(): ReactNode {
+  const wanted = useStore(preferences);
+  const allowed = useStore(isAllowed);
   return (
     <Panel title="Notifications" subtitle="On this device">
-      {isBlocked && (
+      {allowed === false && (
         <Card
           icon="bell-off-outline"
           title="Notifications are off"
@@ -20,25 +34,56 @@ export function NotificationSettings(): ReactNode {
             kind="tonal"
             label="Enable notifications"
             onPress={() =>
-              void (hasAsked ? pushChannel.openSettings() : askPermission())
+              void (wanted.hasAsked
+                ? pushChannel.openSettings()
+                : askPermission())
             }
           />
         </Card>
       )}
       <Card>
-        <SwitchRow
-          label="Flat reminders"
-          hint="Rent day, bin night and the like"
-          value={reminder}
-          onChange={(isOn) => void changePreferences({ reminder: isOn })}
-        />
-        <SwitchRow
-          label="My chores"
-          hint="At 09:00 on the day one is due"
-          value={chore}
-          onChange={(isOn) => void changePreferences({ chore: isOn })}
-        />
+        {NOTICE_KINDS.map((kind) => (
+          <SwitchRow
+            key={kind}
+            {...SWITCHES[kind]}
+            value={wanted[kind]}
+            onChange={(isOn) => void changePreferences({ [kind]: isOn })}
+          />
+        ))}
       </Card>
+      {allowed && pushChannel.openExactTimeSettings && (
+        <Card
+          icon="alarm"
+          title="Arrive on time"
+          subtitle="Android can hold a reminder back for an hour unless you allow “Alarms & reminders”."
+          right={<Chevron />}
+          onPress={() => void allowExactTimes()}
+        />
+      )}
     </Panel>
+  );
+}
+
+export function NotificationSettings(): ReactNode {
+  const [showsCalendar, setShowsCalendar] = useState(false);
+  return (
+    <>
+      <DeviceSettings />
+      <Panel title="When the app is closed">
+        <Card>
+          <MailSwitch />
+        </Card>
+        <Card
+          icon="calendar-plus"
+          title="Add to your calendar"
+          subtitle="Your turns, reminders and bills"
+          right={<Chevron />}
+          onPress={() => setShowsCalendar(true)}
+        />
+      </Panel>
+      {showsCalendar && (
+        <CalendarSheet onClose={() => setShowsCalendar(false)} />
+      )}
+    </>
   );
 }

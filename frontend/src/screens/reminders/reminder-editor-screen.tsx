@@ -1,19 +1,24 @@
 import {
-  dayAt,
+  dayField,
+  frequencyOf,
+  intervalField,
   newReminderSchema,
-  timeAt,
+  reminderTimetableOf,
+  timetableFrom,
   type Reminder,
 } from '@flatmate/core';
-import { useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
+import { useFormState, useWatch, type UseFormReturn } from 'react-hook-form';
+import type { z } from 'zod';
 import { useFlat, useSection } from '../../api/flat';
 import { useCreateReminder, useEditReminder } from '../../api/reminders';
 import {
-  ChoiceField,
-  dayAndTime,
   DayAndTimeField,
   dayAndTimeSchema,
+  FieldGroup,
   FormScreen,
   Note,
+  SegmentedSwitch,
   showToast,
   TextField,
   useSubmit,
@@ -22,19 +27,73 @@ import {
 import { useAppNavigation } from '../../navigation/hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { DeadEnd } from '../dead-end';
+import { ScheduleDetails } from '../schedule/schedule-details';
+import { SchedulePreview } from '../schedule/schedule-preview';
+import {
+  blankValues,
+  editFrom,
+  UNREFINED,
+  valuesOf,
+  type ReminderValues,
+} from './reminder-form';
 
 const REPEAT_OPTIONS = [
   { value: 'none', label: 'Never' },
+  { value: 'daily', label: 'Daily' },
   { value: 'weekly', label: 'Weekly' },
   { value: 'monthly', label: 'Monthly' },
-];
-const HOUR_MS = 3_600_000;
+] as const;
 
-function nextFullHour(timeZone: string): string {
-  const inAnHour = new Date(Date.now() + HOUR_MS);
-  return dayAndTime(
-    dayAt(inAnHour, timeZone),
-    `${timeAt(inAnHour, timeZone).slice(0, 2)}:00`,
+interface RepeatFieldsProps {
+  form: UseFormReturn<ReminderValues, unknown, ReminderValues>;
+  reminder: Reminder | undefined;
+}
+
+function RepeatFields({ form, reminder }: RepeatFieldsProps): ReactNode {
+  const values = useWatch({ control: form.control }) as ReminderValues;
+  const { errors } = useFormState({ control: form.control, name: 'interval' });
+  const [dueDay = ''] = values.fireAt.split(' ');
+  const timing = { frequency: frequencyOf(values.repeat), dueDay };
+  const isComplete =
+    dayField.safeParse(dueDay).success &&
+    intervalField.safeParse(values.interval).success;
+
+  function change(changes: Partial<ReminderValues>): void {
+    for (const [name, value] of Object.entries(changes)) {
+      form.setValue(name as keyof ReminderValues, value, { shouldDirty: true });
+    }
+    form.clearErrors('interval');
+  }
+
+  const preview = (): ReactNode => {
+    const edit = reminder ? editFrom(valuesOf(reminder), values) : values;
+    const previous = reminder && reminderTimetableOf(reminder);
+    return (
+      <SchedulePreview
+        timetable={timetableFrom({ ...edit, ...timing }, previous)}
+      />
+    );
+  };
+
+  return (
+    <>
+      <FieldGroup label="Repeat">
+        <SegmentedSwitch
+          label="Repeat"
+          options={REPEAT_OPTIONS}
+          value={values.repeat}
+          onChange={(repeat) =>
+            repeat !== values.repeat && change({ repeat, ...UNREFINED })
+          }
+        />
+      </FieldGroup>
+      <ScheduleDetails
+        value={{ ...values, ...timing }}
+        intervalError={errors.interval?.message}
+        onChange={change}
+      />
+      {isComplete && preview()}
+    </>
   );
 }
 
@@ -47,29 +106,26 @@ function ReminderForm({
   const { timeZone } = useFlat();
   const creation = useCreateReminder();
   const editing = useEditReminder();
-  const form = useZodForm(
-    newReminderSchema.extend({ fireAt: dayAndTimeSchema(timeZone) }),
-    {
-      title: reminder?.title ?? '',
-      fireAt: reminder
-        ? dayAndTime(reminder.day, reminder.time)
-        : nextFullHour(timeZone),
-      repeat: reminder?.repeat ?? 'none',
-    },
+  const [opened] = useState(() =>
+    reminder ? valuesOf(reminder) : blankValues(timeZone),
   );
+  const schema = useMemo(
+    () =>
+      newReminderSchema.extend({
+        fireAt: dayAndTimeSchema(timeZone),
+      }) as z.ZodType<ReminderValues, ReminderValues>,
+    [timeZone],
+  );
+  const form = useZodForm(schema, opened);
   const submission = useSubmit(
     form,
-    (values) => {
-      if (!reminder) return creation.run(values);
-      // An untouched time is left out: the reminder may have rolled forward while it was being edited.
-      const keepsTime =
-        form.getValues('fireAt') === form.formState.defaultValues?.fireAt;
-      return editing.run({
-        ...values,
-        id: reminder.id,
-        fireAt: keepsTime ? undefined : values.fireAt,
-      });
-    },
+    (values) =>
+      reminder
+        ? editing.run({
+            id: reminder.id,
+            ...editFrom(opened, form.getValues()),
+          })
+        : creation.run(values),
     ({ title }) => {
       navigation.goBack();
       showToast(`“${title}” saved`);
@@ -84,12 +140,7 @@ function ReminderForm({
         autoFocus={!reminder}
       />
       <DayAndTimeField control={form.control} name="fireAt" />
-      <ChoiceField
-        control={form.control}
-        name="repeat"
-        label="Repeat"
-        options={REPEAT_OPTIONS}
-      />
+      <RepeatFields form={form} reminder={reminder} />
       <Note text="Everyone in the flat is notified." />
     </FormScreen>
   );
