@@ -1,4 +1,4 @@
-import { afterAll, beforeAll, expect, it } from 'vitest';
+import { beforeAll, expect, it } from 'vitest';
 import {
   documentedRoutes,
   dumpText,
@@ -11,11 +11,6 @@ const server = useServer();
 let operations;
 beforeAll(
   async () => void (operations = await documentedRoutes(server.stranger)),
-);
-
-const sent = { damaged: 0, odd: 0 };
-afterAll(() =>
-  console.log(`${sent.damaged} damaged and ${sent.odd} odd requests`),
 );
 
 // As JSON text, since some cannot be stringified.
@@ -136,7 +131,6 @@ it.each(Object.keys(ROUTES))('%s', async (route) => {
       [Math.floor(answer.status / 100), typeof answer.body.message],
       describe(request, answer),
     ).toEqual([4, 'string']);
-    sent.damaged += 1;
   }
   expect(await dumpText(server.database, 'attempts')).toBe(before);
 
@@ -152,7 +146,6 @@ it.each(Object.keys(ROUTES))('%s', async (route) => {
   ]) {
     const answer = await as.send(method, request.path, request.body);
     expect(answer.status, describe(request, answer)).toBeLessThan(500);
-    sent.odd += 1;
   }
   await server.runDueWork();
   expect((await scene.members[1].sync()).flat.id).toBe(scene.flat.id);

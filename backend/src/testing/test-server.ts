@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { startServer } from '@flatmate/backend/server';
 import { readSettings } from '@flatmate/backend/settings';
+import { Logger } from '@nestjs/common';
 import { ApiClient, createFlat, signUp } from './api-client.ts';
 import { openTestDatabase } from './test-database.ts';
 
@@ -40,6 +41,8 @@ export async function startTestServer({
       ...settings,
     },
   });
+  // Warnings are advice for whoever runs a real server.
+  Logger.overrideLogger(['error']);
   const url = `http://127.0.0.1:${server.port}`;
 
   /** Moves the clock, and does the timed work that is then due. */

@@ -30,7 +30,7 @@ export async function countEmptyWrite(
   { userId }: Caller,
   now: Date,
 ): Promise<void> {
-  const count = await addAttempts(db, {
+  const { count } = await addAttempts(db, {
     key: `empty writes ${userId}`,
     step: 1,
     now: now.toISOString(),

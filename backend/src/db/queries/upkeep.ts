@@ -7,6 +7,7 @@ import {
   resetCodes,
   sessions,
 } from '../schema/accounts.ts';
+import { deleteOldActivity } from './activity.ts';
 
 export async function ping(db: Db): Promise<void> {
   await db.execute(sql`select 1`);
@@ -19,6 +20,7 @@ export async function deleteExpired(
   for (const table of [attempts, idempotencyKeys, resetCodes, sessions]) {
     await db.delete(table).where(lte(table.expiresAt, now));
   }
+  await deleteOldActivity(db, { now });
 }
 
 /** Changes whenever a transaction has written something. */
