@@ -1,6 +1,4 @@
 import type { Subject } from '@flatmate/core';
-import Constants, { ExecutionEnvironment } from 'expo-constants';
-import { ActivityAction, startActivityAsync } from 'expo-intent-launcher';
 import { openSettings } from 'expo-linking';
 import {
   addNotificationResponseReceivedListener,
@@ -18,13 +16,14 @@ import {
   type NotificationRequest,
   type NotificationResponse,
 } from 'expo-notifications';
-import { Platform } from 'react-native';
+import { AppState, Linking, Platform } from 'react-native';
 import { onLivePush } from '../session/live-channel';
 import { localToken } from './local-token';
 import { tapped } from './tapped';
 import type { PushChannel, ScheduledMessage } from './types';
 
 const ANDROID_CHANNEL = 'reminders';
+const EXACT_ALARM_SETTINGS = 'android.settings.REQUEST_SCHEDULE_EXACT_ALARM';
 /** Android 12, from which an app needs leave to set exact alarms. */
 const EXACT_ALARMS_API_LEVEL = 31;
 /** iOS refuses a date that has passed by the time it reads it. */
@@ -50,14 +49,14 @@ async function createAndroidChannel(): Promise<void> {
 }
 
 async function openExactAlarmSettings(): Promise<void> {
-  // Under Expo Go the alarms are Expo Go's, and the setting opens on the list of apps.
-  const ownPackage =
-    Constants.executionEnvironment !== ExecutionEnvironment.StoreClient &&
-    Constants.expoConfig?.android?.package;
-  await startActivityAsync(
-    ActivityAction.REQUEST_SCHEDULE_EXACT_ALARM,
-    ownPackage ? { data: `package:${ownPackage}` } : {},
-  ).catch(openSettings);
+  await Linking.sendIntent(EXACT_ALARM_SETTINGS).catch(openSettings);
+  await new Promise<void>((resolve) => {
+    const watch = AppState.addEventListener('change', (state) => {
+      if (state !== 'active') return;
+      watch.remove();
+      resolve();
+    });
+  });
 }
 
 function messageOf({
