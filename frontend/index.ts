@@ -2,7 +2,9 @@ import './src/platform/calendar-setup';
 import './src/platform/zod-setup';
 import { registerRootComponent } from 'expo';
 import { App } from './src/app-root';
+import { keepAppOnDevice } from './src/platform/app-updates';
 import { startNotifications } from './src/push/start';
 
+keepAppOnDevice();
 startNotifications();
 registerRootComponent(App);

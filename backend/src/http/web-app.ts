@@ -1,8 +1,10 @@
-import { extname } from 'node:path';
+import { extname, join, sep } from 'node:path';
 import helmet from '@fastify/helmet';
 import staticFiles from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 import { WEB_APP_DIR } from '../paths.ts';
+
+const HASHED_FILES = join(WEB_APP_DIR, 'assets', sep);
 
 /** Serves the app's web build. Register it under /app. */
 export async function webApp(fastify: FastifyInstance): Promise<void> {
@@ -18,11 +20,10 @@ export async function webApp(fastify: FastifyInstance): Promise<void> {
   });
   await fastify.register(staticFiles, {
     root: WEB_APP_DIR,
-    // Expo exports fonts under the package manager's dot-folder.
-    dotfiles: 'allow',
+    preCompressed: true,
     cacheControl: false,
     setHeaders: (reply, path) => {
-      const isNamedByContent = /[.-][0-9a-f]{32}\b/.test(path);
+      const isNamedByContent = path.startsWith(HASHED_FILES);
       void reply.header(
         'cache-control',
         isNamedByContent ? 'public, max-age=31536000, immutable' : 'no-cache',

@@ -1,5 +1,6 @@
 import {
   dayAt,
+  distinctNames,
   FORMER_FLATMATE,
   required,
   type Day,
@@ -9,13 +10,16 @@ import {
   type SectionName,
   type Sections,
 } from '@flatmate/core';
+import { replaceEqualDeep } from '@tanstack/query-core';
 import {
   createContext,
   use,
   useCallback,
   useMemo,
+  useRef,
   useSyncExternalStore,
 } from 'react';
+import type { Store } from '../offline/store';
 import type { Connection } from '../offline/syncer';
 import { useClock } from './clock';
 import type { OpenFlat } from '../session/open-flat';
@@ -28,42 +32,54 @@ export function useOpenFlat(): OpenFlat {
   return required(use(OpenFlatContext));
 }
 
-type Subscribe = (listener: () => void) => () => void;
+/** Where a screen reads the flat from. */
+export type FlatView = Pick<Store<FlatSnapshot | null>, 'get' | 'subscribe'>;
 
-/** Lets a part that is out of sight hear of changes later, so that it does not hold up a tap. */
-export const FlatChangesContext = createContext<Subscribe | null>(null);
+/** Each screen has its own, which stands still while the screen is covered. */
+export const FlatViewContext = createContext<FlatView | null>(null);
 
-export function useFlatChanges(): Subscribe {
+export function useFlatView(): FlatView {
   const { view } = useOpenFlat().client;
-  return use(FlatChangesContext) ?? view.subscribe;
+  return use(FlatViewContext) ?? view;
+}
+
+export function useFlatChanges(): FlatView['subscribe'] {
+  return useFlatView().subscribe;
+}
+
+export type Select<Value> = (snapshot: FlatSnapshot) => Value;
+
+/** Runs `select` once for each snapshot. With `isDigest`, whatever is equal to the last value keeps its identity. */
+export function useSelection<Value>(
+  view: FlatView,
+  select: Select<Value>,
+  isDigest: boolean,
+): Value {
+  const last = useRef<{
+    snapshot: FlatSnapshot;
+    select: Select<Value>;
+    value: Value;
+  }>(undefined);
+  return useSyncExternalStore(view.subscribe, () => {
+    const snapshot = required(view.get());
+    const known = last.current;
+    if (known?.snapshot === snapshot && known.select === select)
+      return known.value;
+    const fresh = select(snapshot);
+    const value = isDigest ? replaceEqualDeep(known?.value, fresh) : fresh;
+    last.current = { snapshot, select, value };
+    return value;
+  });
 }
 
 /** The last sync with queued actions on top. Redraws when `select` gives another value. */
-export function useSnapshot<Value>(
-  select: (snapshot: FlatSnapshot) => Value,
-): Value {
-  const { view } = useOpenFlat().client;
-  const read = useMemo(() => {
-    let last: { snapshot: FlatSnapshot; value: Value } | undefined;
-    return () => {
-      const snapshot = required(view.get());
-      if (last?.snapshot !== snapshot) {
-        last = { snapshot, value: select(snapshot) };
-      }
-      return last.value;
-    };
-  }, [view, select]);
-  return useSyncExternalStore(useFlatChanges(), read);
+export function useSnapshot<Value>(select: Select<Value>): Value {
+  return useSelection(useFlatView(), select, false);
 }
 
-/** For a small value that `select` builds anew each time: it stays the same object while it is equal. */
-export function useSnapshotDigest<Value>(
-  select: (snapshot: FlatSnapshot) => Value,
-): Value {
-  const text = useSnapshot(
-    useCallback((snapshot) => JSON.stringify(select(snapshot)), [select]),
-  );
-  return useMemo(() => JSON.parse(text), [text]);
+/** For plain data that `select` builds anew each time: it stays the same object while it is equal. */
+export function useSnapshotDigest<Value>(select: Select<Value>): Value {
+  return useSelection(useFlatView(), select, true);
 }
 
 export function useSection<Name extends SectionName>(
@@ -117,9 +133,7 @@ export function useNameOf(): (userId: string) => string {
 
 // Members also change with every XP award, which must not redraw each row.
 function selectNames({ members }: FlatSnapshot): Record<string, string> {
-  return Object.fromEntries(
-    members.map(({ userId, displayName }) => [userId, displayName]),
-  );
+  return Object.fromEntries(distinctNames(members));
 }
 
 /** In the flat's zone; it changes at the flat's midnight. */

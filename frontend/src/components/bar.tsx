@@ -6,6 +6,8 @@ interface BarProps {
   /** From 0 to 1. */
   fraction: number;
   tone?: 'accent' | 'positive' | 'negative' | 'outline';
+  /** Instead of a tone: a member's colour. */
+  color?: string;
   height?: number;
 }
 
@@ -13,6 +15,7 @@ interface BarProps {
 export function Bar({
   fraction,
   tone = 'accent',
+  color,
   height = 8,
 }: BarProps): ReactNode {
   const colors = useColors();
@@ -21,7 +24,10 @@ export function Bar({
   return (
     <View aria-hidden style={[shape, { backgroundColor: colors.line }]}>
       <View
-        style={[shape, { width: `${percent}%`, backgroundColor: colors[tone] }]}
+        style={[
+          shape,
+          { width: `${percent}%`, backgroundColor: color ?? colors[tone] },
+        ]}
       />
     </View>
   );

@@ -4,12 +4,12 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import { makeStyles, RADIUS, raised, SIZE, SPACE, useColors } from '../theme';
+import { makeStyles, RADIUS, SIZE, SPACE, useColors } from '../theme';
 import { Icon, type IconName } from './icon';
 import { Text, type Tone } from './text';
 import { Touchable } from './touchable';
 
-interface ButtonProps {
+export interface ButtonProps {
   label: string;
   onPress: () => void;
   kind?: 'filled' | 'tonal' | 'text';
@@ -37,17 +37,6 @@ const useStyles = makeStyles((colors) => ({
   text: { paddingHorizontal: SPACE.page },
   danger: { backgroundColor: colors.dangerFill },
   icon: { alignItems: 'center', borderRadius: SIZE.target / 2 },
-  add: {
-    position: 'absolute',
-    right: SPACE.inset,
-    bottom: SPACE.inset,
-    width: SIZE.addButton,
-    height: SIZE.addButton,
-    alignItems: 'center',
-    borderRadius: 16,
-    backgroundColor: colors.accent,
-    ...raised(colors),
-  },
 }));
 
 export function Button({
@@ -118,21 +107,6 @@ export function IconButton({
       style={styles.icon}
     >
       <Icon name={icon} tone={tone} />
-    </Touchable>
-  );
-}
-
-export interface AddAction {
-  label: string;
-  onPress: () => void;
-}
-
-/** Screens get it through their `add` prop, which also keeps content clear of it. */
-export function AddButton({ label, onPress }: AddAction): ReactNode {
-  const styles = useStyles();
-  return (
-    <Touchable aria-label={label} onPress={() => onPress()} style={styles.add}>
-      <Icon name="plus" tone="onFill" />
     </Touchable>
   );
 }

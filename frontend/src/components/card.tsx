@@ -11,6 +11,10 @@ export interface CardProps {
   title?: string;
   subtitle?: string;
   subtitleTone?: Tone;
+  /** Cuts a longer second line short. */
+  subtitleLines?: number;
+  /** Less padding, for a list that should show many. */
+  dense?: boolean;
   /** Greys and strikes the title: bought, deleted. */
   struck?: boolean;
   icon?: IconName;
@@ -43,6 +47,7 @@ const useStyles = makeStyles((colors) => ({
     paddingVertical: 12,
     borderRadius: RADIUS.card,
   },
+  dense: { minHeight: 52, paddingVertical: 6 },
   action: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -58,6 +63,7 @@ function CardContent({
   title,
   subtitle,
   subtitleTone = 'muted',
+  subtitleLines,
   struck,
   icon,
   left,
@@ -79,7 +85,11 @@ function CardContent({
             >
               {title}
             </Text>
-            {subtitle ? <Text tone={subtitleTone}>{subtitle}</Text> : null}
+            {subtitle ? (
+              <Text tone={subtitleTone} numberOfLines={subtitleLines}>
+                {subtitle}
+              </Text>
+            ) : null}
           </Column>
           {right ? <View style={styles.right}>{right}</View> : null}
         </Row>
@@ -96,18 +106,19 @@ export function Card({
   ...content
 }: CardProps): ReactNode {
   const styles = useStyles();
+  const body = [styles.body, content.dense && styles.dense];
   return (
     <View style={styles.card}>
       {onPress ? (
         <Touchable
           aria-label={accessibilityLabel}
           onPress={() => onPress()}
-          style={styles.body}
+          style={body}
         >
           <CardContent {...content} />
         </Touchable>
       ) : (
-        <View style={styles.body}>
+        <View style={body}>
           <CardContent {...content} />
         </View>
       )}
@@ -222,7 +233,7 @@ export function CheckboxCard({
       <Touchable
         {...checkboxBehaviour(checkbox)}
         accessibilityHint={card.subtitle}
-        style={styles.body}
+        style={[styles.body, card.dense && styles.dense]}
       >
         <CardContent {...card} right={right} />
       </Touchable>

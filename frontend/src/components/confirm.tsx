@@ -1,41 +1,17 @@
 import type { ReactNode } from 'react';
-import { Keyboard, ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Dialog } from 'react-native-paper';
+import { answer, asked } from '../feedback/confirm';
 import { useStore } from '../offline/use-store';
-import { createStore } from '../offline/store';
-import { SPACE } from '../theme';
+import { TYPE } from '../theme';
 import { Button } from './button';
-import { Row } from './layout';
 import { AS_TALL_AS_CONTENT, Overlay } from './overlay';
 import { Text } from './text';
 
-export interface Question {
-  title: string;
-  message?: string;
-  /** The verb: "Delete", "Leave". */
-  confirmLabel: string;
-  cancelLabel?: string;
-  destructive?: boolean;
-}
-
-const asked = createStore<
-  (Question & { resolve: (isYes: boolean) => void }) | null
->(null);
-
-/** A newer question answers an open one with no, so a double tap acts once. */
-export function confirm(question: Question): Promise<boolean> {
-  Keyboard.dismiss();
-  asked.get()?.resolve(false);
-  return new Promise((resolve) => asked.set({ ...question, resolve }));
-}
-
-function answer(isYes: boolean): void {
-  asked.get()?.resolve(isYes);
-  asked.set(null);
-}
+export { confirm, type Question } from '../feedback/confirm';
 
 const styles = StyleSheet.create({
-  content: { gap: SPACE.inset, padding: 24, paddingBottom: SPACE.inset },
-  buttons: { justifyContent: 'flex-end' },
+  buttons: { flexWrap: 'wrap', rowGap: 8 },
 });
 
 export function ConfirmHost(): ReactNode {
@@ -50,19 +26,18 @@ export function ConfirmHost(): ReactNode {
   } = question;
   return (
     <Overlay label={title} placement="dialog" onClose={() => answer(false)}>
-      <ScrollView
-        style={AS_TALL_AS_CONTENT}
-        contentContainerStyle={styles.content}
-      >
-        <Text variant="heading" role="heading" aria-level={2}>
+      <ScrollView style={AS_TALL_AS_CONTENT}>
+        <Dialog.Title aria-level={2} style={TYPE.heading}>
           {title}
-        </Text>
+        </Dialog.Title>
         {message !== undefined && (
-          <Text variant="title" tone="muted">
-            {message}
-          </Text>
+          <Dialog.Content>
+            <Text variant="title" tone="muted">
+              {message}
+            </Text>
+          </Dialog.Content>
         )}
-        <Row wrap style={styles.buttons}>
+        <Dialog.Actions style={styles.buttons}>
           <Button
             kind="text"
             label={cancelLabel}
@@ -73,7 +48,7 @@ export function ConfirmHost(): ReactNode {
             destructive={destructive}
             onPress={() => answer(true)}
           />
-        </Row>
+        </Dialog.Actions>
       </ScrollView>
     </Overlay>
   );

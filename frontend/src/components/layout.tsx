@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { SPACE, styleFor } from '../theme';
+import { SPACE, spaced } from '../theme';
 
 interface StackProps extends ViewProps {
   gap?: number;
@@ -14,7 +14,6 @@ const styles = StyleSheet.create({
   wrap: { flexWrap: 'wrap' },
   spread: { justifyContent: 'space-between' },
 });
-const spaced = styleFor((gap) => ({ gap }));
 
 export function Column({
   gap = SPACE.page,

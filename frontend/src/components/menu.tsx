@@ -1,12 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { SPACE } from '../theme';
+import { List } from 'react-native-paper';
+import { SPACE, useInk } from '../theme';
 import { IconButton } from './button';
 import { Icon, type IconName } from './icon';
 import { AS_TALL_AS_CONTENT, Overlay } from './overlay';
 import { Sheet } from './sheet';
-import { Text } from './text';
-import { Touchable } from './touchable';
 
 export interface MenuItem {
   label: string;
@@ -26,14 +25,7 @@ interface OverflowMenuProps {
 
 const styles = StyleSheet.create({
   list: { paddingVertical: 8 },
-  item: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'flex-start',
-    gap: SPACE.inset,
-    minHeight: 50,
-    paddingHorizontal: SPACE.gap,
-  },
+  item: { paddingLeft: SPACE.gap },
 });
 
 export function OverflowMenu({
@@ -42,6 +34,7 @@ export function OverflowMenu({
   items,
 }: OverflowMenuProps): ReactNode {
   const [isOpen, setOpen] = useState(false);
+  const ink = useInk();
   const close = (): void => setOpen(false);
   const list = isOpen && (
     <ScrollView
@@ -52,22 +45,24 @@ export function OverflowMenu({
       {items
         .filter((item) => item !== false)
         .map((item) => (
-          <Touchable
+          <List.Item
             key={item.label}
+            role="button"
+            title={item.label}
+            titleNumberOfLines={0}
+            titleStyle={ink[item.destructive ? 'negative' : 'text']}
             style={styles.item}
+            left={() => (
+              <Icon
+                name={item.icon}
+                tone={item.destructive ? 'negative' : 'muted'}
+              />
+            )}
             onPress={() => {
               close();
               item.onPress();
             }}
-          >
-            <Icon
-              name={item.icon}
-              tone={item.destructive ? 'negative' : 'muted'}
-            />
-            <Text variant="title" tone={item.destructive ? 'negative' : 'text'}>
-              {item.label}
-            </Text>
-          </Touchable>
+          />
         ))}
     </ScrollView>
   );

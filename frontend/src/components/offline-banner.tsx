@@ -1,9 +1,11 @@
 import { use, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { OpenFlatContext, useConnection } from '../api/flat';
+import { OpenFlatContext } from '../api/flat';
+import { useSyncTrouble } from '../api/queue';
 import { makeStyles, SPACE } from '../theme';
 import { Icon } from './icon';
 import { Text } from './text';
+import { useAnnouncement } from './use-announcement';
 
 const useStyles = makeStyles((colors) => ({
   banner: {
@@ -19,6 +21,7 @@ const useStyles = makeStyles((colors) => ({
 
 export function OfflineBanner({ text }: { text: string }): ReactNode {
   const styles = useStyles();
+  useAnnouncement(text);
   return (
     <View role="status" aria-live="polite" style={styles.banner}>
       <Icon name="cloud-off-outline" size={18} tone="muted" />
@@ -27,15 +30,12 @@ export function OfflineBanner({ text }: { text: string }): ReactNode {
   );
 }
 
-function BannerWhileOffline(): ReactNode {
-  return (
-    useConnection() === 'offline' && (
-      <OfflineBanner text="Offline – changes will sync" />
-    )
-  );
+function BannerWhileInTrouble(): ReactNode {
+  const trouble = useSyncTrouble();
+  return trouble !== null && <OfflineBanner text={trouble} />;
 }
 
 /** Shows nothing outside a flat, where there is nothing to sync. */
 export function ConnectionBanner(): ReactNode {
-  return use(OpenFlatContext) && <BannerWhileOffline />;
+  return use(OpenFlatContext) && <BannerWhileInTrouble />;
 }

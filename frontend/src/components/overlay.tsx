@@ -2,6 +2,7 @@ import {
   useEffect,
   useEffectEvent,
   useId,
+  useLayoutEffect,
   useRef,
   useState,
   type ReactNode,
@@ -9,16 +10,18 @@ import {
 import { Animated, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast from 'react-native-toast-message';
+import { hideToast } from '../feedback/toast';
 import { useStore } from '../offline/use-store';
 import { createStore } from '../offline/store';
 import { onDismissKey } from '../platform/dismiss-key';
 import { outOfReach } from '../platform/out-of-reach';
 import { useOverlayFocus } from '../platform/overlay-focus';
 import { makeStyles, RADIUS, raised, SIZE, SPACE } from '../theme';
+import { guardLastTap } from './tap-guard';
 
 /** Bottom first. Only the last one can be reached. */
 const openOverlays = createStore<string[]>([]);
+openOverlays.subscribe(guardLastTap);
 
 const useStyles = makeStyles((colors) => ({
   fill: { flex: 1 },
@@ -47,20 +50,21 @@ const useStyles = makeStyles((colors) => ({
     minWidth: 200,
     maxWidth: '90%',
     borderRadius: RADIUS.panel,
+    backgroundColor: colors.card,
   },
 }));
 
 /** For a scroll view in an overlay, which on a phone would otherwise stretch it to full height. */
 export const AS_TALL_AS_CONTENT = { flexGrow: 0 };
 
-export function isOverlayOpen(): boolean {
-  return openOverlays.get().length > 0;
+export function useIsOverlayOpen(): boolean {
+  return useStore(openOverlays).length > 0;
 }
 
 /** Wraps the screens, so that an open overlay takes them out of reach. */
 export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
-  const isCovered = useStore(openOverlays).length > 0;
+  const isCovered = useIsOverlayOpen();
   return (
     <Portal.Host>
       <View {...outOfReach(isCovered)} style={styles.fill}>
@@ -94,9 +98,9 @@ function Layer({
   const surface = useRef<View>(null);
   useOverlayFocus(surface);
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     // One that is showing would lie over the sheet.
-    Toast.hide();
+    hideToast();
     openOverlays.set([...openOverlays.get(), id]);
     Animated.timing(arrival, {
       toValue: 0,

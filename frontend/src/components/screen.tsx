@@ -1,16 +1,16 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use, type ReactNode, type Ref } from 'react';
-import { FlatList, ScrollView, View, type FlatListProps } from 'react-native';
+import { FlatList, View, type FlatListProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { makeStyles, SIZE, SPACE } from '../theme';
-import { AddButton, type AddAction } from './button';
+import { makeStyles, SPACE, spaced } from '../theme';
+import { Dock, type DockProps } from './dock';
+import { FormScroll } from './form/first-error';
 
-interface FrameProps {
+interface FrameProps extends DockProps {
   /** Stays put above the content: a segmented switch, a quick-add field. */
   header?: ReactNode;
   /** Stays put below it, and above the keyboard: the main button. */
   footer?: ReactNode;
-  add?: AddAction;
 }
 
 const useStyles = makeStyles((colors) => ({
@@ -34,7 +34,6 @@ const useStyles = makeStyles((colors) => ({
     paddingHorizontal: SPACE.form,
     paddingVertical: SPACE.gap,
   },
-  clearOfAddButton: { paddingBottom: SIZE.addButton + 2 * SPACE.inset },
 }));
 
 /** A screen whose content brings its own scrolling. */
@@ -42,6 +41,7 @@ export function ScreenFrame({
   header,
   footer,
   add,
+  links,
   children,
 }: FrameProps & { children: ReactNode }): ReactNode {
   const styles = useStyles();
@@ -59,10 +59,8 @@ export function ScreenFrame({
       ]}
     >
       {header ? <View style={styles.header}>{header}</View> : null}
-      <View style={styles.body}>
-        {children}
-        {add && <AddButton {...add} />}
-      </View>
+      <View style={styles.body}>{children}</View>
+      {(add ?? links) && <Dock add={add} links={links} />}
       {footer ? <View style={styles.footer}>{footer}</View> : null}
     </View>
   );
@@ -78,17 +76,11 @@ export function Screen({ roomy, children, ...frame }: ScreenProps): ReactNode {
   const styles = useStyles();
   return (
     <ScreenFrame {...frame}>
-      <ScrollView
-        tabIndex={0}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[
-          styles.content,
-          roomy && styles.form,
-          frame.add && styles.clearOfAddButton,
-        ]}
+      <FormScroll
+        contentContainerStyle={[styles.content, roomy && styles.form]}
       >
         {children}
-      </ScrollView>
+      </FormScroll>
     </ScreenFrame>
   );
 }
@@ -98,6 +90,7 @@ export function ListScreen<Item>({
   header,
   footer,
   add,
+  links,
   gap = SPACE.page,
   ...list
 }: FrameProps &
@@ -107,7 +100,7 @@ export function ListScreen<Item>({
   }): ReactNode {
   const styles = useStyles();
   return (
-    <ScreenFrame header={header} footer={footer} add={add}>
+    <ScreenFrame header={header} footer={footer} add={add} links={links}>
       <FlatList
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
@@ -115,11 +108,7 @@ export function ListScreen<Item>({
         maxToRenderPerBatch={5}
         windowSize={3}
         {...list}
-        contentContainerStyle={[
-          styles.content,
-          { gap },
-          add && styles.clearOfAddButton,
-        ]}
+        contentContainerStyle={[styles.content, spaced(gap)]}
       />
     </ScreenFrame>
   );

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { SPACE } from '../theme';
 import { IconButton } from './button';
+import { FormScroll } from './form/first-error';
 import { Row } from './layout';
 import { AS_TALL_AS_CONTENT, Overlay } from './overlay';
 import { Text } from './text';
@@ -42,14 +43,12 @@ export function Sheet({
         <IconButton icon="close" label="Close" tone="muted" onPress={onClose} />
       </Row>
       {scrolls ? (
-        <ScrollView
+        <FormScroll
           style={AS_TALL_AS_CONTENT}
-          tabIndex={0}
-          keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
         >
           {children}
-        </ScrollView>
+        </FormScroll>
       ) : (
         children
       )}

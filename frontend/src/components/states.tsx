@@ -6,6 +6,7 @@ import { makeStyles, RADIUS, SPACE, useColors } from '../theme';
 import { Button } from './button';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
+import { useAnnouncement } from './use-announcement';
 
 const useStyles = makeStyles((colors) => ({
   state: {
@@ -75,18 +76,16 @@ export function ErrorState({
   error: unknown;
   onRetry: () => void;
 }): ReactNode {
-  if (failedWith(error, 404)) {
-    return (
-      <EmptyState
-        icon="link-variant-off"
-        hint="Nothing here. The link may be wrong."
-      />
-    );
-  }
+  const isUnknown = failedWith(error, 404);
+  const hint = isUnknown
+    ? 'Nothing here. The link may be wrong.'
+    : messageOf(error);
+  useAnnouncement(hint);
+  if (isUnknown) return <EmptyState icon="link-variant-off" hint={hint} />;
   return (
     <EmptyState
       icon="cloud-alert-outline"
-      hint={messageOf(error)}
+      hint={hint}
       action={{ label: 'Try again', onPress: onRetry }}
     />
   );
@@ -101,6 +100,7 @@ export function Note({
   isError?: boolean;
 }): ReactNode {
   const styles = useStyles();
+  useAnnouncement(isError ? text : undefined);
   const tone = isError ? 'negative' : 'muted';
   return (
     <View

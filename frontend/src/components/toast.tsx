@@ -1,50 +1,23 @@
-import type { ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { hideToast, toast, type ToastContent } from '../feedback/toast';
+import { useStore } from '../offline/use-store';
 import { makeStyles, RADIUS, raised, SIZE, SPACE } from '../theme';
 import { Icon } from './icon';
-import { isOverlayOpen } from './overlay';
+import { useIsOverlayOpen } from './overlay';
 import { Text } from './text';
+import { guardLastTap } from './tap-guard';
 import { Touchable } from './touchable';
 
-interface ToastAction {
-  label: string;
-  onPress: () => void;
-}
+export { hideToast, showError, showToast } from '../feedback/toast';
 
-interface ToastContent {
-  message: string;
-  isError?: boolean;
-  action?: ToastAction;
-}
-
-function show(content: ToastContent): void {
-  AccessibilityInfo.announceForAccessibility(content.message);
-  Toast.show({
-    type: 'plain',
-    // Sheets lie at the bottom.
-    position: isOverlayOpen() ? 'top' : 'bottom',
-    visibilityTime: content.action || content.isError ? 7_000 : 3_500,
-    props: content,
-  });
-}
-
-/** Replaces any toast that is showing. */
-export function showToast(message: string, action?: ToastAction): void {
-  show({ message, action });
-}
-
-export function showError(message: string): void {
-  show({ message, isError: true });
-}
-
-export function hideToast(): void {
-  Toast.hide();
-}
+const CLEAR_OF_CONTROLS = SIZE.tabBar + SIZE.dock + SPACE.page;
 
 const useStyles = makeStyles((colors) => ({
   toast: {
+    position: 'absolute',
+    alignSelf: 'center',
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.page,
@@ -61,13 +34,19 @@ const useStyles = makeStyles((colors) => ({
 
 function ToastBody({ message, isError, action }: ToastContent): ReactNode {
   const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  // Sheets lie at the bottom.
+  const place = useIsOverlayOpen()
+    ? { top: top + SIZE.appBar }
+    : { bottom: bottom + CLEAR_OF_CONTROLS };
   return (
-    <View role="alert" testID="toast" style={styles.toast}>
+    <View role="alert" testID="toast" style={[styles.toast, place]}>
       {isError && <Icon name="alert-circle-outline" size={20} tone="onToast" />}
       <Text style={styles.message}>{message}</Text>
       {action && (
         <Touchable
           onPress={() => {
+            guardLastTap();
             hideToast();
             action.onPress();
           }}
@@ -81,23 +60,11 @@ function ToastBody({ message, isError, action }: ToastContent): ReactNode {
   );
 }
 
-const CONFIG: ToastConfig = {
-  plain: ({ isVisible, props }) => isVisible && <ToastBody {...props} />,
-};
-const CLEAR_OF_CONTROLS =
-  SIZE.tabBar + SIZE.addButton + SPACE.inset + SPACE.page;
-
 export function ToastHost(): ReactNode {
-  const { top, bottom } = useSafeAreaInsets();
-  return (
-    <Toast
-      config={CONFIG}
-      type="plain"
-      topOffset={top + SIZE.appBar}
-      bottomOffset={bottom + CLEAR_OF_CONTROLS}
-      // The whole app already makes room for the keyboard.
-      avoidKeyboard={false}
-      animationConfig={{ type: 'timing', duration: 150 }}
-    />
-  );
+  const content = useStore(toast);
+  useEffect(() => {
+    // It may have appeared under the finger, with its Undo.
+    if (content?.action) guardLastTap();
+  }, [content]);
+  return content && <ToastBody {...content} />;
 }

@@ -15,6 +15,8 @@ import { ConfirmHost } from '../components';
 import { OverlayHost } from '../components/overlay';
 import { THEMES } from '../theme';
 import { AppBar } from './app-bar';
+import { backOnlyOnce } from './back-only-once';
+import { screenLayout } from './screen-layout';
 import { stateWithTabBeneath } from './state-from-path';
 import type { Route } from './route';
 
@@ -85,6 +87,8 @@ export function Stack<Name extends string>({
     >
       <OverlayHost>
         <Native.Navigator
+          UNSTABLE_router={backOnlyOnce}
+          screenLayout={screenLayout}
           screenOptions={{ header: (props) => <StackAppBar {...props} /> }}
         >
           {Object.entries<AnyRoute>(routes).map(([name, { title }], index) => (

@@ -1,6 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { memo, useEffect, useState, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
+import { Badge as Count } from 'react-native-paper';
 import { Icon, Text, Touchable, type IconName } from '../components';
 import { makeStyles, SIZE } from '../theme';
 import { useBadges, type Badge } from './badges';
@@ -16,7 +17,7 @@ const ICONS: Record<TabName, [resting: IconName, active: IconName]> = {
 };
 
 const useStyles = makeStyles((colors) => ({
-  bar: { flexDirection: 'row', backgroundColor: colors.bar },
+  bar: { flexDirection: 'row', backgroundColor: colors.tabBar },
   tab: { flex: 1, minHeight: SIZE.tabBar, alignItems: 'center', gap: 4 },
   pill: {
     width: 50,
@@ -32,10 +33,9 @@ const useStyles = makeStyles((colors) => ({
     top: 4,
     left: '50%',
     marginLeft: 6,
-    minWidth: 18,
-    padding: 1,
-    paddingHorizontal: 4,
-    borderRadius: 9,
+    color: colors.onFill,
+    fontSize: 12,
+    fontWeight: '600',
     backgroundColor: colors.dangerFill,
   },
 }));
@@ -94,17 +94,9 @@ const Tab = memo(function Tab({
       </Text>
       {/* After the label, in the order of the tab's spoken name. */}
       {count > 0 && (
-        <View style={styles.badge}>
-          <Text
-            variant="caption"
-            tone="onFill"
-            bold
-            centered
-            allowFontScaling={false}
-          >
-            {count > 99 ? '99+' : count}
-          </Text>
-        </View>
+        <Count size={18} allowFontScaling={false} style={styles.badge}>
+          {count > 99 ? '99+' : count}
+        </Count>
       )}
     </Touchable>
   );

@@ -1,4 +1,3 @@
-import { config } from 'zod';
-
 // Hermes compiles generated code slowly, and the web build's security policy forbids it.
-config({ jitless: true });
+// zod reads its settings from here, which spares the launch from importing it.
+Object.assign(globalThis, { __zod_globalConfig: { jitless: true } });

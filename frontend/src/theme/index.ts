@@ -11,7 +11,8 @@ const LIGHT = {
   page: '#FFFFFF',
   card: '#FFFFFF',
   panel: '#F5F5F5',
-  /** The tab bar, fields and the segmented switch. */
+  tabBar: '#F5F5F5',
+  /** Fields, chips and the segmented switch. */
   bar: '#F5F5F5',
   /** Sheets, dialogs and menus. */
   overlay: '#FFFFFF',
@@ -40,17 +41,18 @@ export type Colors = typeof LIGHT;
 const DARK: Colors = {
   ...LIGHT,
   page: '#212121',
-  card: '#212121',
+  card: '#2C2C2C',
   panel: '#181818',
-  bar: '#303030',
+  tabBar: '#303030',
+  bar: '#383838',
   overlay: '#262626',
   text: '#FFFFFF',
   muted: '#BDBDBD',
   accentText: '#6EA3FF',
-  accentWash: '#222E45',
+  accentWash: '#263654',
   positive: '#7BD88F',
   negative: '#FF8A80',
-  line: '#424242',
+  line: '#4A4A4A',
   outline: '#9E9E9E',
   toast: '#EEEEEE',
   onToast: '#1B1B1B',
@@ -58,6 +60,17 @@ const DARK: Colors = {
   scrim: 'rgba(0, 0, 0, 0.65)',
   shadow: 'rgba(0, 0, 0, 0.55)',
 };
+
+/** One for each of a full flat's members. The page's colour is readable on all of them. */
+// prettier-ignore
+const MEMBER_COLORS = {
+  light: ['#2962FF', '#B4500A', '#00796B', '#8E24AA', '#C2185B', '#5D6B00', '#6D4C41', '#00708F', '#4527A0', '#8A6500', '#546E7A', '#1B1B3A'],
+  dark: ['#8AB4FF', '#FFB074', '#5FD4C4', '#DDA0F0', '#FF9EC1', '#C5D65C', '#CDB0A4', '#6FD0F0', '#B3A0FF', '#F2CF5B', '#B0C4CE', '#ECECFF'],
+};
+
+export function useMemberColors(): string[] {
+  return MEMBER_COLORS[useTheme().dark ? 'dark' : 'light'];
+}
 
 export const SPACE = {
   tight: 4,
@@ -77,7 +90,8 @@ export const SIZE = {
   target: 44,
   appBar: 56,
   tabBar: 66,
-  addButton: 56,
+  addButton: 48,
+  dock: 60,
 } as const;
 
 export const TYPE = {
@@ -135,6 +149,10 @@ export function styleFor<Style extends TextStyle>(
   return (size) =>
     (known[size] ??= StyleSheet.create({ style: build(size) }).style);
 }
+
+export const spaced: (gap: number) => { gap: number } = styleFor((gap) => ({
+  gap,
+}));
 
 function libraryThemes(
   colors: Colors,

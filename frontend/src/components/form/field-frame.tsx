@@ -6,6 +6,8 @@ import { Icon, type IconName } from '../icon';
 import { Column } from '../layout';
 import { Text } from '../text';
 import { Touchable } from '../touchable';
+import { useAnnouncement } from '../use-announcement';
+import { useErrorMark } from './first-error';
 
 /** What ties a `…Field` to its form. Each has a plain twin that takes `value` and `onChange`. */
 export interface Binding<Values extends FieldValues, Output> {
@@ -46,12 +48,20 @@ const useStyles = makeStyles((colors) => ({
   },
 }));
 
+function ShownError({ error }: { error: string }): ReactNode {
+  useAnnouncement(error);
+  return (
+    <View ref={useErrorMark()} collapsable={false}>
+      <Text role="alert" aria-live="polite" tone="negative">
+        {error}
+      </Text>
+    </View>
+  );
+}
+
+/** It is read out, and a failed save scrolls to the first one. */
 export function FieldError({ error }: { error?: string }): ReactNode {
-  return error ? (
-    <Text role="alert" aria-live="polite" tone="negative">
-      {error}
-    </Text>
-  ) : null;
+  return error ? <ShownError error={error} /> : null;
 }
 
 interface FieldGroupProps extends Labelled {

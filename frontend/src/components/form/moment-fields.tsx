@@ -1,25 +1,10 @@
-import { formatDay, type Day } from '@flatmate/core';
+import { formatDay } from '@flatmate/core';
 import type { ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useToday } from '../../api/flat';
-import { MomentInput } from '../../platform/moment-input';
 import type { Binding, Labelled } from './field-frame';
-
-interface DayProps extends Labelled {
-  min?: Day;
-  max?: Day;
-}
-
-interface Controlled {
-  /** `YYYY-MM-DD` or `HH:MM`; empty when there is none. */
-  value: string;
-  onChange: (value: string) => void;
-}
-
-export interface MomentInputProps extends DayProps, Controlled {
-  mode: 'date' | 'time';
-  valueInWords: string | undefined;
-}
+import { MomentInput } from './moment-input';
+import type { Controlled, DayProps } from './moment-props';
 
 export function DayPicker(props: DayProps & Controlled): ReactNode {
   const today = useToday();

@@ -11,6 +11,7 @@ import type { z } from 'zod';
 import { fieldOf, messageOf } from '../../offline/failure';
 import { Declined } from '../../offline/writer';
 import { failedWith, wentUnanswered } from '../../offline/transport';
+import { revealFirstError } from './first-error';
 
 export function useZodForm<Values extends FieldValues, Output>(
   schema: z.ZodType<Output, Values>,
@@ -73,6 +74,7 @@ export function useSubmit<Values extends FieldValues, Output, Answer>(
       }
     })();
     isBusy.current = false;
+    revealFirstError();
   }
 
   return {

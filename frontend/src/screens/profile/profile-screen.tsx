@@ -19,12 +19,12 @@ import { Leaderboard } from './leaderboard';
 const HOW_TO_EARN = `A chore earns its own XP, an expense ${XP_AWARDS.expense}, buying an item ${XP_AWARDS.shopping} and a vote ${XP_AWARDS.poll}. Expenses and shopping earn up to ${DAILY_XP_CAP} a day.`;
 
 function Standing(): ReactNode {
-  const { displayName, level, xp, choresCompleted } = useMe();
+  const { userId, displayName, level, xp, choresCompleted } = useMe();
   const [levelStart, nextLevelStart] = [xpAtLevel(level), xpAtLevel(level + 1)];
   return (
     <Panel>
       <Row gap={14}>
-        <Avatar name={displayName} size={56} />
+        <Avatar userId={userId} name={displayName} size={56} />
         <Column gap={2} grow>
           <Text variant="heading" role="heading" aria-level={2}>
             {displayName}

@@ -1,15 +1,9 @@
 import type { ReactNode } from 'react';
-import { AccessibilityInfo, Pressable, View } from 'react-native';
-import DraggableFlatList from 'react-native-draggable-flatlist';
+import { AccessibilityInfo, View } from 'react-native';
 import { useActiveMembers, useNameOf } from '../../../api/flat';
 import { Chip, Icon, IconButton, Row, Text } from '../../../components';
-import { LETS_PAGE_SCROLL } from '../../../platform/lets-page-scroll';
+import { DragList } from '../../../platform/drag-list';
 import { makeStyles, RADIUS, raised, SIZE } from '../../../theme';
-
-// Only the handles drag, so that the form still scrolls from anywhere else on the list.
-const HANDLE_COLUMN = { left: 0, width: SIZE.target };
-// The new order counts only once the row has settled, so it settles at once.
-const QUICK_SPRING = { stiffness: 2_000, damping: 40, overshootClamping: true };
 
 const useStyles = makeStyles((colors) => ({
   slot: { paddingVertical: 3 },
@@ -18,7 +12,6 @@ const useStyles = makeStyles((colors) => ({
   handle: {
     width: SIZE.target,
     minHeight: 48,
-    alignSelf: 'stretch',
     alignItems: 'center',
     justifyContent: 'center',
   },
@@ -53,30 +46,21 @@ export function RotationOrder({
 
   return (
     <>
-      <DraggableFlatList
-        data={order}
-        keyExtractor={(userId) => userId}
-        scrollEnabled={false}
-        initialNumToRender={order.length}
-        animationConfig={QUICK_SPRING}
-        dragHitSlop={HANDLE_COLUMN}
-        onDragEnd={({ data }) => onChange(data)}
-        renderItem={({ item: userId, drag, isActive }) => {
+      <DragList
+        ids={order}
+        handleWidth={SIZE.target}
+        onMove={moveTo}
+        renderRow={({ id: userId, place, isLifted, asHandle }) => {
           const name = nameOf(userId);
-          const place = order.indexOf(userId);
           return (
             <View style={styles.slot}>
-              <Row gap={0} style={[styles.row, isActive && styles.lifted]}>
-                <Pressable
-                  aria-hidden
-                  tabIndex={-1}
-                  testID={`drag ${name}`}
-                  onPressIn={drag}
-                  style={styles.handle}
-                >
-                  <Icon name="drag" tone="muted" />
-                </Pressable>
-                <Row grow wrap gap={0} style={LETS_PAGE_SCROLL}>
+              <Row gap={0} style={[styles.row, isLifted && styles.lifted]}>
+                {asHandle(
+                  <View testID={`drag ${name}`} style={styles.handle}>
+                    <Icon name="drag" tone="muted" />
+                  </View>,
+                )}
+                <Row grow wrap gap={0}>
                   <Text variant="title" style={styles.name}>
                     {place + 1}. {name}
                   </Text>

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
-import { FieldFrame } from '../components/form/field-frame';
-import type { MomentInputProps } from '../components/form/moment-fields';
-import { FIELD_INPUT, useColors } from '../theme';
+import { FieldFrame } from './field-frame';
+import type { MomentInputProps } from './moment-props';
+import { FIELD_INPUT, useColors } from '../../theme';
 
 /** What react-native-web gives all other text. */
 const SYSTEM_FONT =

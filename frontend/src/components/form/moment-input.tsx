@@ -3,10 +3,10 @@ import DateTimePicker, {
 } from '@react-native-community/datetimepicker';
 import { useState, type ReactNode } from 'react';
 import { Keyboard, Platform } from 'react-native';
-import { Button } from '../components/button';
-import { PickerFrame } from '../components/form/field-frame';
-import type { MomentInputProps } from '../components/form/moment-fields';
-import { Sheet } from '../components/sheet';
+import { Button } from '../button';
+import { PickerFrame } from './field-frame';
+import type { MomentInputProps } from './moment-props';
+import { Sheet } from '../sheet';
 
 const twoDigits = (number: number): string => String(number).padStart(2, '0');
 

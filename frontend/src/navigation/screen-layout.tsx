@@ -1,0 +1,72 @@
+import { useIsFocused, useNavigationState } from '@react-navigation/native';
+import {
+  use,
+  useLayoutEffect,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { FlatViewContext, OpenFlatContext } from '../api/flat';
+import { guardLastTap } from '../components/tap-guard';
+import { createStore } from '../offline/store';
+import { CrashBoundary } from './crash-boundary';
+
+interface Content {
+  children: ReactNode;
+}
+
+const styles = StyleSheet.create({
+  tab: { flex: 1 },
+  // A browser stacks the tabs on each other. Unlike `display: none`, this keeps their layout.
+  hidden: Platform.OS === 'web' ? ({ visibility: 'hidden' } as object) : {},
+});
+
+/** A covered screen keeps the flat as it last saw it, so that no tap pays for redrawing it. */
+function FrozenWhileCovered({ children }: Content): ReactNode {
+  const live = use(OpenFlatContext)?.client.view;
+  const isShown = useIsFocused();
+  const [view] = useState(() => createStore(live?.get() ?? null));
+  useLayoutEffect(() => {
+    if (!live || !isShown) return;
+    const follow = (): void => view.set(live.get() ?? view.get());
+    follow();
+    return live.subscribe(follow);
+  }, [live, isShown, view]);
+  return (
+    <FlatViewContext value={view}>
+      <CrashBoundary>{children}</CrashBoundary>
+    </FlatViewContext>
+  );
+}
+
+function StackScreen({ children }: Content): ReactNode {
+  // Its opening and its closing both put other controls under the finger.
+  useLayoutEffect(() => {
+    guardLastTap();
+    return guardLastTap;
+  }, []);
+  return <FrozenWhileCovered>{children}</FrozenWhileCovered>;
+}
+
+function TabScreen({ name, children }: Content & { name: string }): ReactNode {
+  const isChosen = useNavigationState(
+    ({ routes, index }) => routes[index]?.name === name,
+  );
+  return (
+    <View style={[styles.tab, !isChosen && styles.hidden]}>
+      <FrozenWhileCovered>{children}</FrozenWhileCovered>
+    </View>
+  );
+}
+
+export function screenLayout({ children }: Content): ReactElement {
+  return <StackScreen>{children}</StackScreen>;
+}
+
+export function tabLayout({
+  route,
+  children,
+}: Content & { route: { name: string } }): ReactElement {
+  return <TabScreen name={route.name}>{children}</TabScreen>;
+}

@@ -1,0 +1,50 @@
+import { join } from 'node:path';
+import { defineConfig } from 'vite';
+import { iconsInUse } from './web-build/icons-in-use.mts';
+import { page } from './web-build/page.mts';
+import { precompress } from './web-build/precompress.mts';
+
+const EXTENSIONS = ['.tsx', '.ts', '.mjs', '.js', '.jsx'];
+
+// Metro bundles the phones and serves development. It keeps unused code, which a link cannot afford.
+export default defineConfig({
+  base: '/app/',
+  logLevel: 'warn',
+  plugins: [iconsInUse(), page(), precompress()],
+  define: {
+    __DEV__: 'false',
+    global: 'globalThis',
+    'process.env.EXPO_OS': '"web"',
+    'process.env': '{}',
+  },
+  resolve: {
+    alias: {
+      'react-native': 'react-native-web',
+      // Paper's icons, which would bring the font.
+      '@expo/vector-icons/MaterialCommunityIcons': join(
+        import.meta.dirname,
+        'src/platform/glyph.web.tsx',
+      ),
+    },
+    extensions: [...EXTENSIONS.map((end) => `.web${end}`), ...EXTENSIONS],
+    dedupe: ['react-native-web'],
+  },
+  build: {
+    target: ['chrome100', 'safari15.4', 'firefox100'],
+    assetsInlineLimit: 0,
+    reportCompressedSize: false,
+    chunkSizeWarningLimit: Infinity,
+    modulePreload: false,
+    rolldownOptions: {
+      input: { launch: 'index.ts' },
+      // Expo's sources import some types as if they were values.
+      shimMissingExports: true,
+      checks: {
+        shimmedExport: false,
+        moduleLevelDirective: false,
+        eval: false,
+      },
+      moduleTypes: { '.js': 'jsx' },
+    },
+  },
+});
