@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { agendaOf, required } from '@flatmate/core';
+import { agendaOf, dayAt, required } from '@flatmate/core';
 import { Injectable } from '@nestjs/common';
-import { householdFrom } from '../chores/chore-book.ts';
+import { readChores } from '../chores/chore-book.ts';
 import { Clock } from '../clock.ts';
 import { Database } from '../db/database.ts';
 import { listBills } from '../db/queries/bills.ts';
@@ -11,9 +11,7 @@ import {
   findFeedOf,
   replaceFeed,
 } from '../db/queries/calendar-feeds.ts';
-import { listPendingChores } from '../db/queries/chores.ts';
 import { findFlat } from '../db/queries/flats.ts';
-import { listResidents } from '../db/queries/memberships.ts';
 import { listPendingReminders } from '../db/queries/reminders.ts';
 import type { Caller } from '../write/caller.ts';
 import type { FlatChange } from '../write/flat-change.ts';
@@ -65,12 +63,10 @@ export class CalendarFeedService {
         'calendar',
       );
       const flat = required(await findFlat(db, { flatId }));
-      const { timeZone } = flat;
       return {
         flat,
         userId,
-        household: householdFrom(flat, await listResidents(db, { flatId })),
-        chores: await listPendingChores(db, { flatId, timeZone }),
+        ...(await readChores(db, flat, dayAt(now, flat.timeZone))),
         reminders: await listPendingReminders(db, { flatId }),
         bills: await listBills(db, { flatId }),
       };

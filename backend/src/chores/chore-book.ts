@@ -1,13 +1,19 @@
 import { randomUUID } from 'node:crypto';
 import {
+  choreEditedEvent,
   choreReminderOf,
   householdOf,
+  keepInStep,
   LIMITS,
   RuleError,
+  settleChore,
+  type Actor,
   type Chore,
+  type Day,
   type FinishedTurn,
   type Household,
 } from '@flatmate/core';
+import type { Db } from '../db/database.ts';
 import {
   countPendingChores,
   findChore,
@@ -16,23 +22,29 @@ import {
   recordTurn,
   updateChore,
 } from '../db/queries/chores.ts';
-import type { Resident } from '../db/queries/memberships.ts';
+import { listResidents } from '../db/queries/memberships.ts';
 import type { FlatChange } from '../write/flat-change.ts';
 import { found } from '../write/refusals.ts';
 import { awardXp } from '../xp/awards.ts';
 
-export function householdFrom(
-  flat: { timeZone: string },
-  residents: Resident[],
-): Household {
-  return householdOf(
-    flat,
-    residents.map((resident) => ({
-      userId: resident.userId,
-      status: resident.status,
-      away: resident.absences.at(-1) ?? null,
-    })),
-  );
+/** Open chores with whose turn each is today, for reading outside a write. */
+export async function readChores(
+  db: Db,
+  flat: { id: string; timeZone: string },
+  today: Day,
+  list: (where: ChoreBook['where']) => Promise<Chore[]> = (where) =>
+    listPendingChores(db, where),
+): Promise<{ chores: Chore[]; household: Household }> {
+  const where = { flatId: flat.id, timeZone: flat.timeZone };
+  const [residents, stored] = await Promise.all([
+    listResidents(db, where),
+    list(where),
+  ]);
+  const household = householdOf(flat, residents, today);
+  return {
+    chores: stored.map((chore) => settleChore(chore, household)),
+    household,
+  };
 }
 
 /** A flat's chores inside one write. Saving through it keeps reminders and sync in step. */
@@ -43,19 +55,22 @@ export class ChoreBook {
 
   constructor(change: FlatChange) {
     this.change = change;
-    this.household = householdFrom(change.flat, change.members);
+    this.household = householdOf(change.flat, change.members, change.today);
     this.where = { flatId: change.flat.id, timeZone: change.flat.timeZone };
   }
 
-  async get(id: string): Promise<Chore> {
-    return found(
-      await findChore(this.change.db, { ...this.where, id }),
-      'chore',
-    );
+  actorOf({ userId }: { userId: string }): Actor {
+    return { userId, isAdmin: userId === this.change.flat.adminId };
   }
 
-  listPending(): Promise<Chore[]> {
-    return listPendingChores(this.change.db, this.where);
+  async get(id: string): Promise<Chore> {
+    const stored = await findChore(this.change.db, { ...this.where, id });
+    return settleChore(found(stored, 'chore'), this.household);
+  }
+
+  async listPending(): Promise<Chore[]> {
+    const stored = await listPendingChores(this.change.db, this.where);
+    return stored.map((chore) => settleChore(chore, this.household));
   }
 
   async requireRoom(): Promise<void> {
@@ -79,19 +94,38 @@ export class ChoreBook {
     return chore;
   }
 
-  /** Applies a rule to each chore, and saves those that it changed. */
-  async revise(
-    chores: Chore[],
-    rule: (chore: Chore) => Chore,
+  /** Saves each of `after` that is not the chore at its position in `before`. */
+  async saveChanged(before: Chore[], after: Chore[]): Promise<Chore[]> {
+    const changed = after.filter((chore, at) => chore !== before[at]);
+    for (const chore of changed) await this.save(chore);
+    return changed;
+  }
+
+  /** After a change to a chore's order or place, moves those that go round with it. */
+  async bringAlong(
+    companions: Chore[],
+    moved: { before: Chore; after: Chore },
   ): Promise<Chore[]> {
-    const revised = chores.map(rule).filter((each, at) => each !== chores[at]);
-    for (const chore of revised) await this.save(chore);
-    return revised;
+    const saved = await this.saveChanged(
+      companions,
+      companions.map((other) => keepInStep(other, moved, this.household)),
+    );
+    for (const other of companions) {
+      const after = saved.find(({ id }) => id === other.id);
+      if (after) this.change.record(choreEditedEvent(other, after));
+    }
+    return saved;
   }
 
   async record(finished: FinishedTurn): Promise<Chore> {
     const { chore, entry } = finished;
     const id = randomUUID();
+    const { choreId, title, userId, assigneeId, isCover } = entry;
+    this.change.record(
+      entry.kind === 'done'
+        ? { kind: 'turnDone', choreId, title, userId, assigneeId, isCover }
+        : { kind: 'turnSkipped', choreId, title },
+    );
     await Promise.all([
       recordTurn(this.change.db, { id, ...finished, ...this.#saving(chore) }),
       awardXp(this.change, {

@@ -1,4 +1,4 @@
-import { choreReminderOf } from '@flatmate/core';
+import { choreReminderOf, settleChore } from '@flatmate/core';
 import {
   listChoresToRemind,
   listFlatIdsToRemind,
@@ -14,7 +14,10 @@ export const choreReminderJob: TimedJob = {
     const { where, household } = new ChoreBook(change);
     const due = { ...where, now: change.now.toISOString() };
     for (const chore of await listChoresToRemind(change.db, due)) {
-      const reminder = choreReminderOf(chore, household);
+      const reminder = choreReminderOf(
+        settleChore(chore, household),
+        household,
+      );
       // After long downtime "today" would be untrue, and the chore shows as overdue anyway.
       if (reminder && chore.dueDay === change.today) {
         change.push([reminder.userId], reminder.message);

@@ -2,6 +2,7 @@ import { Module } from '@nestjs/common';
 import { ChoresController } from './chores.controller.ts';
 import { ChoresService } from './chores.service.ts';
 import { HistoryService } from './history.service.ts';
+import { PeopleFollower } from './people-follower.ts';
 import { RotaController } from './rota.controller.ts';
 import { RotaService } from './rota.service.ts';
 import { TurnsController } from './turns.controller.ts';
@@ -9,6 +10,12 @@ import { TurnsService } from './turns.service.ts';
 
 @Module({
   controllers: [ChoresController, TurnsController, RotaController],
-  providers: [ChoresService, TurnsService, RotaService, HistoryService],
+  providers: [
+    ChoresService,
+    TurnsService,
+    RotaService,
+    PeopleFollower,
+    HistoryService,
+  ],
 })
 export class ChoresModule {}

@@ -2,12 +2,10 @@ import { randomUUID } from 'node:crypto';
 import {
   addDays,
   archiveChore,
-  changeChore,
+  choreEditedEvent,
   companionsOf,
   createChore,
   editChore,
-  newStarterOf,
-  rotationLike,
   startOfDay,
   type Chore,
   type ChoreEdit,
@@ -19,25 +17,22 @@ import { SectionRegistry } from '../sync/section-registry.ts';
 import { TimedWork } from '../timed-work/timed-work.ts';
 import type { Caller } from '../write/caller.ts';
 import { Writer } from '../write/writer.ts';
-import { ChoreBook } from './chore-book.ts';
+import { ChoreBook, readChores } from './chore-book.ts';
 import { choreReminderJob } from './chore-reminders.ts';
 
 const DAYS_DONE_CHORES_SYNC = 30;
 
-/** Makes a chore by `build`, in step with the one that `sameRotationAs` names. */
-async function buildInStep(
+/** The chore that `sameRotationAs` names, which from now on has companions. */
+async function modelOf(
   book: ChoreBook,
-  sameRotationAs: string | null | undefined,
-  build: (rotation?: ReturnType<typeof rotationLike>) => Chore,
-): Promise<Chore> {
-  if (!sameRotationAs) return build();
-  const model = await book.get(sameRotationAs);
-  const chore = build(rotationLike(model));
+  id: string,
+): Promise<Chore & { sharedRotationId: string }> {
+  const model = await book.get(id);
   const sharedRotationId = model.sharedRotationId ?? randomUUID();
   if (model.sharedRotationId === null) {
     await book.save({ ...model, sharedRotationId });
   }
-  return changeChore(chore, { sharedRotationId }, book.household);
+  return { ...model, sharedRotationId };
 }
 
 @Injectable()
@@ -47,16 +42,15 @@ export class ChoresService {
     sections: SectionRegistry,
     timedWork: TimedWork,
   ) {
-    sections.provide('chores', ({ db, flat: { id, timeZone }, today }) => {
+    sections.provide('chores', async ({ db, flat, today }) => {
       const since = startOfDay(
         addDays(today, -DAYS_DONE_CHORES_SYNC),
-        timeZone,
+        flat.timeZone,
+      ).toISOString();
+      const { chores } = await readChores(db, flat, today, (where) =>
+        listVisibleChores(db, { ...where, since }),
       );
-      return listVisibleChores(db, {
-        flatId: id,
-        timeZone,
-        since: since.toISOString(),
-      });
+      return chores;
     });
     timedWork.add(choreReminderJob);
   }
@@ -69,39 +63,49 @@ export class ChoresService {
         flatId: change.flat.id,
         createdBy: caller.userId,
       };
-      return book.add(
-        await buildInStep(book, input.sameRotationAs, (rotation) =>
-          createChore({ ...input, ...rotation }, identity, book.household),
-        ),
-      );
+      const { sameRotationAs } = input;
+      const model = sameRotationAs ? await modelOf(book, sameRotationAs) : null;
+      const chore = createChore(input, identity, book.household, model);
+      change.record({
+        kind: 'choreAdded',
+        choreId: chore.id,
+        title: chore.title,
+      });
+      return book.add(chore);
     });
   }
 
   edit(caller: Caller, id: string, edit: ChoreEdit): Promise<Chore> {
     return this.writer.inFlat(caller, async (change) => {
       const book = new ChoreBook(change);
-      const chore = await book.get(id);
-      const edited = await buildInStep(book, edit.sameRotationAs, (rotation) =>
-        editChore(chore, { ...edit, ...rotation }, book.household),
-      );
-      if (edited === chore) return chore;
+      const before = await book.get(id);
+      const { sameRotationAs } = edit;
+      const model =
+        sameRotationAs && sameRotationAs !== id
+          ? await modelOf(book, sameRotationAs)
+          : null;
+      const after = editChore(before, edit, book.household, model);
+      if (after === before) return before;
 
-      const { rotation, sameRotationAs } = edit;
-      const assigneeId = newStarterOf(chore, edit);
-      if (rotation && !sameRotationAs && edited.sharedRotationId !== null) {
-        await book.revise(
-          companionsOf(edited, await book.listPending()),
-          (other) => editChore(other, { rotation, assigneeId }, book.household),
-        );
+      change.record(choreEditedEvent(before, after));
+      const hasMoved =
+        after.rotationIndex !== before.rotationIndex ||
+        after.rotation.join() !== before.rotation.join();
+      if (hasMoved && after.sharedRotationId === before.sharedRotationId) {
+        const companions = companionsOf(after, await book.listPending());
+        await book.bringAlong(companions, { before, after });
       }
-      return book.save(edited);
+      return book.save(after);
     });
   }
 
   archive(caller: Caller, id: string): Promise<Chore> {
     return this.writer.inFlat(caller, async (change) => {
       const book = new ChoreBook(change);
-      return book.save(archiveChore(await book.get(id)));
+      const chore = await book.get(id);
+      if (chore.status === 'archived') return chore;
+      change.record({ kind: 'choreDeleted', choreId: id, title: chore.title });
+      return book.save(archiveChore(chore));
     });
   }
 }

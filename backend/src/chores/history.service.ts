@@ -3,6 +3,7 @@ import {
   effortsOf,
   fairnessStarts,
   instantField,
+  required,
   startOfDay,
   type Chore,
   type ChoreHistory,
@@ -20,13 +21,12 @@ import {
   listFlatHistory,
   sumEfforts,
 } from '../db/queries/chore-completions.ts';
-import { findChore, listPendingChores } from '../db/queries/chores.ts';
+import { findChore } from '../db/queries/chores.ts';
 import { findFlat } from '../db/queries/flats.ts';
-import { listResidents } from '../db/queries/memberships.ts';
 import { numberPart, readCursor, writeCursor } from '../http/cursor.ts';
 import type { Caller } from '../write/caller.ts';
 import { flatIdOf, found } from '../write/refusals.ts';
-import { householdFrom } from './chore-book.ts';
+import { readChores } from './chore-book.ts';
 
 const choreCursor = z.tuple([numberPart]).transform(([turn]) => ({ turn }));
 
@@ -48,8 +48,12 @@ export class HistoryService {
   async chore(caller: Caller, id: string): Promise<Chore> {
     const { db } = this.database;
     const flatId = flatIdOf(caller);
-    const { timeZone } = found(await findFlat(db, { flatId }), 'flat');
-    return found(await findChore(db, { flatId, timeZone, id }), 'chore');
+    const flat = found(await findFlat(db, { flatId }), 'flat');
+    const today = dayAt(this.clock.now(), flat.timeZone);
+    const { chores } = await readChores(db, flat, today, async (where) => [
+      found(await findChore(db, { ...where, id }), 'chore'),
+    ]);
+    return required(chores[0]);
   }
 
   async ofChore(
@@ -81,16 +85,12 @@ export class HistoryService {
     return this.database.snapshot(async (db) => {
       const flat = found(await findFlat(db, { flatId }), 'flat');
       const { timeZone } = flat;
-      const household = householdFrom(
-        flat,
-        await listResidents(db, { flatId }),
-      );
-      const chores = await listPendingChores(db, { flatId, timeZone });
       const today = dayAt(this.clock.now(), timeZone);
+      const { chores, household } = await readChores(db, flat, today);
       const effortsFrom = async (day: Day): Promise<Effort[]> => {
         const since = startOfDay(day, timeZone).toISOString();
         const totals = await sumEfforts(db, { flatId, since });
-        return effortsOf(totals, chores, household, today);
+        return effortsOf(totals, chores, household);
       };
       const starts = fairnessStarts(today);
       return {

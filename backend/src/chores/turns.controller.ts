@@ -2,12 +2,16 @@ import {
   choreSchema,
   completionAnswerSchema,
   completionSchema,
+  forgivingSchema,
+  stepTickSchema,
   swapInputSchema,
   turnSchema,
   undoSchema,
   type Chore,
   type CompletionAnswer,
   type CompletionInput,
+  type Forgiving,
+  type StepTick,
   type SwapInput,
   type TurnInput,
   type UndoInput,
@@ -55,7 +59,10 @@ export class TurnsController {
   }
 
   @Post('swap')
-  @Answers('Trade the current turn for another member’s next one', choreSchema)
+  @Answers(
+    'Give the current turn to another member, who is then owed one',
+    choreSchema,
+  )
   swap(
     @CurrentCaller() caller: Caller,
     @IdParam() id: string,
@@ -72,5 +79,61 @@ export class TurnsController {
     @Body({ schema: turnSchema }) input: TurnInput,
   ): Promise<Chore> {
     return this.turns.take(caller, id, input);
+  }
+
+  @Post('give-back')
+  @Answers('Take back a swap, or give back a turn that was taken', choreSchema)
+  giveBack(
+    @CurrentCaller() caller: Caller,
+    @IdParam() id: string,
+    @Body({ schema: turnSchema }) input: TurnInput,
+  ): Promise<Chore> {
+    return this.turns.giveBack(caller, id, input);
+  }
+
+  @Post('forgive')
+  @Answers('Let someone off one turn that they owe', choreSchema)
+  forgive(
+    @CurrentCaller() caller: Caller,
+    @IdParam() id: string,
+    @Body({ schema: forgivingSchema }) input: Forgiving,
+  ): Promise<Chore> {
+    return this.turns.forgive(caller, id, input);
+  }
+
+  @Post('needed')
+  @Answers(
+    'Say that a chore which is done when needed needs doing',
+    choreSchema,
+  )
+  markNeeded(
+    @CurrentCaller() caller: Caller,
+    @IdParam() id: string,
+    @Body({ schema: turnSchema }) input: TurnInput,
+  ): Promise<Chore> {
+    return this.turns.markNeeded(caller, id, input);
+  }
+
+  @Post('remind')
+  @Answers(
+    'Remind whoever holds an overdue turn, at most once a day',
+    choreSchema,
+  )
+  remind(
+    @CurrentCaller() caller: Caller,
+    @IdParam() id: string,
+    @Body({ schema: turnSchema }) input: TurnInput,
+  ): Promise<Chore> {
+    return this.turns.remind(caller, id, input);
+  }
+
+  @Post('check')
+  @Answers('Tick or untick a step of the check-list', choreSchema)
+  tickStep(
+    @CurrentCaller() caller: Caller,
+    @IdParam() id: string,
+    @Body({ schema: stepTickSchema }) input: StepTick,
+  ): Promise<Chore> {
+    return this.turns.tickStep(caller, id, input);
   }
 }

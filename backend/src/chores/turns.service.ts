@@ -1,14 +1,23 @@
 import {
   completeTurn,
+  forgiveTurn,
+  giveTurnBack,
+  holderToRemind,
+  markNeeded,
+  needsDoingMessageOf,
   required,
   skipTurn,
   swapTurn,
   takeTurn,
   tapTimeOf,
+  tickStep,
   undoTurn,
+  type ActivityEvent,
   type Chore,
   type CompletionAnswer,
   type CompletionInput,
+  type Forgiving,
+  type StepTick,
   type SwapInput,
   type TurnInput,
   type UndoInput,
@@ -18,10 +27,25 @@ import {
   deleteCompletion,
   findCompletion,
 } from '../db/queries/chore-completions.ts';
+import { nudge } from '../notices/nudge.ts';
 import type { Caller } from '../write/caller.ts';
 import { Writer } from '../write/writer.ts';
 import { revokeXp } from '../xp/awards.ts';
 import { ChoreBook } from './chore-book.ts';
+
+const about = ({ id, title }: Chore) => ({ choreId: id, title });
+
+/** A repeat that changes nothing is neither saved nor told. */
+function saveIfChanged(
+  book: ChoreBook,
+  before: Chore,
+  after: Chore,
+  event: ActivityEvent | null,
+): Promise<Chore> | Chore {
+  if (after === before) return before;
+  book.change.record(event);
+  return book.save(after);
+}
 
 @Injectable()
 export class TurnsService {
@@ -30,12 +54,12 @@ export class TurnsService {
   complete(
     caller: Caller,
     id: string,
-    { turn, completedAt }: CompletionInput,
+    { completedAt, ...input }: CompletionInput,
   ): Promise<CompletionAnswer> {
     return this.#onChore(caller, id, async (chore, book) => {
       const { db, now } = book.change;
       const tappedAt = tapTimeOf(completedAt, now);
-      const tap = { userId: caller.userId, tappedAt, turn };
+      const tap = { userId: caller.userId, tappedAt, ...input };
       const result = completeTurn(chore, tap, book.household);
       if (result.outcome === 'counted') {
         const { outcome, ...finished } = result;
@@ -63,7 +87,6 @@ export class TurnsService {
   undo(caller: Caller, id: string, input: UndoInput): Promise<Chore> {
     return this.#onChore(caller, id, async (chore, book) => {
       const { change } = book;
-      const { userId } = caller;
       const last = await findCompletion(change.db, {
         choreId: id,
         turn: chore.turn - 1,
@@ -71,33 +94,115 @@ export class TurnsService {
       const undone = undoTurn(
         chore,
         last?.undoPoint,
-        { userId, isAdmin: userId === change.flat.adminId, ...input },
+        { ...book.actorOf(caller), ...input },
         book.household,
       );
       if (chore.status === 'done') await book.requireRoom();
       await deleteCompletion(change.db, required(last));
       await revokeXp(change, required(last).id);
+      change.record({
+        kind: 'turnUndone',
+        ...about(chore),
+        was: required(last).kind,
+      });
       return book.save(undone);
     });
   }
 
   swap(caller: Caller, id: string, input: SwapInput): Promise<Chore> {
-    return this.#onChore(caller, id, (chore, book) =>
-      book.save(swapTurn(chore, input, book.household)),
-    );
+    return this.#onChore(caller, id, (chore, book) => {
+      const swapped = swapTurn(chore, input, book.household);
+      return saveIfChanged(book, chore, swapped, {
+        kind: 'turnSwapped',
+        ...about(chore),
+        giverId: required(chore.assigneeId),
+        takerId: input.userId,
+      });
+    });
   }
 
   take(caller: Caller, id: string, { turn }: TurnInput): Promise<Chore> {
     const { userId } = caller;
     return this.#onChore(caller, id, (chore, book) =>
-      book.save(takeTurn(chore, { userId, turn }, book.household)),
+      saveIfChanged(
+        book,
+        chore,
+        takeTurn(chore, { userId, turn }, book.household),
+        { kind: 'turnTaken', ...about(chore) },
+      ),
+    );
+  }
+
+  giveBack(caller: Caller, id: string, { turn }: TurnInput): Promise<Chore> {
+    return this.#onChore(caller, id, (chore, book) =>
+      saveIfChanged(
+        book,
+        chore,
+        giveTurnBack(chore, { ...book.actorOf(caller), turn }, book.household),
+        {
+          kind: chore.isTaken ? 'turnGivenBack' : 'swapTakenBack',
+          ...about(chore),
+        },
+      ),
+    );
+  }
+
+  forgive(caller: Caller, id: string, input: Forgiving): Promise<Chore> {
+    return this.#onChore(caller, id, (chore, book) =>
+      saveIfChanged(
+        book,
+        chore,
+        forgiveTurn(chore, input, book.actorOf(caller), book.household),
+        { kind: 'turnForgiven', ...about(chore), userId: input.userId },
+      ),
+    );
+  }
+
+  markNeeded(caller: Caller, id: string, { turn }: TurnInput): Promise<Chore> {
+    return this.#onChore(caller, id, (chore, book) => {
+      const { change } = book;
+      const needed = markNeeded(chore, turn, book.household);
+      if (needed !== chore) {
+        change.push(
+          change.accountHolderIds.filter(
+            (userId) =>
+              userId === needed.assigneeId ||
+              (needed.assigneeId === null && userId !== caller.userId),
+          ),
+          needsDoingMessageOf(needed, change.now),
+        );
+      }
+      return saveIfChanged(book, chore, needed, {
+        kind: 'choreNeeded',
+        ...about(chore),
+      });
+    });
+  }
+
+  remind(caller: Caller, id: string, { turn }: TurnInput): Promise<Chore> {
+    return this.#onChore(caller, id, async (chore, { change }) => {
+      const userId = holderToRemind(chore, turn, change.today);
+      await nudge(change, {
+        fromId: caller.userId,
+        toId: userId,
+        subject: { type: 'chore', id, turn: chore.turn },
+        title: `Still to do: ${chore.title}`,
+      });
+      change.record({ kind: 'turnReminded', ...about(chore), userId });
+      return chore;
+    });
+  }
+
+  tickStep(caller: Caller, id: string, tick: StepTick): Promise<Chore> {
+    return this.#onChore(caller, id, (chore, book) =>
+      saveIfChanged(book, chore, tickStep(chore, tick), null),
     );
   }
 
   #onChore<Answer>(
     caller: Caller,
     id: string,
-    apply: (chore: Chore, book: ChoreBook) => Promise<Answer>,
+    apply: (chore: Chore, book: ChoreBook) => Promise<Answer> | Answer,
   ): Promise<Answer> {
     return this.writer.inFlat(caller, async (change) => {
       const book = new ChoreBook(change);

@@ -142,7 +142,7 @@ describe('undoing', () => {
     expect(await xp()).toEqual([0, 10, 0]);
   });
 
-  it('is for whoever tapped or the admin, once, until the chore changes', async () => {
+  it('is for whoever tapped or the admin, once, until its schedule changes', async () => {
     const { ana, ben, cleo, path } = await createChoreFlat(server);
     const undo = async (user) =>
       (await user.send('POST', `${path}/undo`)).status;
@@ -153,7 +153,10 @@ describe('undoing', () => {
       403, 200, 409,
     ]);
     await ben.post(`${path}/skip`);
-    await cleo.patch(path, { title: 'Glass' });
+    await cleo.patch(path, { title: 'Glass', notes: 'Rinse', xpValue: 5 });
+    expect(await undo(ben)).toBe(200);
+    await ben.post(`${path}/skip`);
+    await cleo.patch(path, { interval: 2 });
     expect(await undo(ben)).toBe(409);
   });
 
@@ -196,7 +199,7 @@ it('stops skipping at the end of the calendar', async () => {
   });
 });
 
-it('swaps: C, B, A, and then A, B, C', async () => {
+it('swaps: C, then B, A, A, B, C', async () => {
   const { ana, ben, cleo, path } = await createChoreFlat(server);
   const order = [
     (await ana.post(`${path}/swap`, { userId: cleo.id })).assigneeId,
@@ -211,11 +214,14 @@ it('swaps: C, B, A, and then A, B, C', async () => {
   expect(order).toEqual([cleo, ben, ana, ana, ben, cleo].map(({ id }) => id));
 });
 
-it('lets one person take a turn that nobody has', async () => {
+it('lets one person take a turn that nobody has, and give it back', async () => {
   const { ben, cleo, add } = await createChoreFlat(server);
   const path = `/chores/${(await add({ rotation: undefined })).id}`;
   expect((await ben.post(`${path}/take`)).assigneeId).toBe(ben.id);
   expect((await cleo.send('POST', `${path}/take`)).status).toBe(409);
+  expect((await cleo.send('POST', `${path}/give-back`)).status).toBe(403);
+  expect((await ben.post(`${path}/give-back`)).assigneeId).toBeNull();
+  await cleo.post(`${path}/take`);
   expect((await ben.post(`${path}/complete`)).assigneeId).toBeNull();
 });
 

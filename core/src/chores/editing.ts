@@ -1,148 +1,127 @@
-import { dayAt, scheduleFrom, type Schedule } from '../calendar/index.ts';
+import { dequal } from 'dequal/lite';
 import type { Chore, ChoreEdit, NewChore } from '../contract/chores.ts';
 import { RuleError } from '../rule-error.ts';
-import { changeChore } from './handovers.ts';
+import { checkedTextsOf, stepsReading } from './checklist.ts';
 import { checkLivesHere, type Household } from './household.ts';
-import { EMPTY_SEAT, seatInNewOrder, seatOf } from './rotation.ts';
-import { checkCurrentTurn } from './turns.ts';
+import { goRoundWith } from './in-step.ts';
+import { inheritedBy, NO_ROTATION, reorder, startWith } from './order.ts';
+import { changeChore, checkCurrentTurn } from './settling.ts';
+import { editedTiming, NO_TIMING } from './timing.ts';
 
-function editedTiming(
-  chore: Chore,
-  edit: ChoreEdit,
-  { timeZone }: Household,
-): Schedule & Pick<Chore, 'dueDay'> {
-  // A client that sends the whole chore back has changed only one of the two.
-  const dueDay =
-    [edit.dueDay, edit.dueAt && dayAt(new Date(edit.dueAt), timeZone)].find(
-      (day) => day && day !== chore.dueDay,
-    ) ?? chore.dueDay;
-  const frequency = edit.frequency ?? chore.frequency;
-  const keepsFrequency = frequency === chore.frequency;
-  const schedule = scheduleFrom({
-    firstDay: dueDay,
-    frequency,
-    interval: edit.interval ?? (keepsFrequency ? chore.interval : 1),
-    weekdays: edit.weekdays ?? chore.weekdays,
-  });
-  // A chore for the 31st that is edited in February is still for the 31st.
-  return keepsFrequency && dueDay === chore.dueDay
-    ? { ...schedule, dayOfMonth: chore.dayOfMonth, dueDay }
-    : { ...schedule, dueDay };
-}
-
-/** Naming whoever already has the turn moves nobody's. */
-export function newStarterOf(
-  chore: Chore,
-  { assigneeId }: ChoreEdit,
-): string | undefined {
-  return assigneeId && assigneeId !== chore.assigneeId ? assigneeId : undefined;
-}
-
-function editedAssignment(
+function reassign(
   chore: Chore,
   { rotation, assigneeId }: ChoreEdit,
+  /** Whoever had the turn before this edit: naming them moves nobody's. */
+  holderId: string | null,
   household: Household,
-): Partial<Chore> {
-  if (rotation === undefined && assigneeId === undefined) return {};
+): Chore {
+  if (rotation === undefined && assigneeId === undefined) return chore;
   for (const userId of rotation ?? []) {
     checkLivesHere(household, userId, 'rotation');
   }
   if (assigneeId) checkLivesHere(household, assigneeId, 'assigneeId');
 
   if (rotation === undefined || rotation.length === 0) {
-    const personId = assigneeId === undefined ? chore.assigneeId : assigneeId;
-    return {
-      ...EMPTY_SEAT,
-      assignment: personId === null ? 'anyone' : 'person',
-      assigneeId: personId,
-      rotation: [],
-      sharedRotationId: null,
-    };
+    const personId = assigneeId === undefined ? holderId : assigneeId;
+    // A client that sends the whole chore back names whoever has taken this turn.
+    if (rotation && chore.isTaken && personId === holderId) return chore;
+    const heirIds = personId && personId !== chore.ownerId ? [personId] : [];
+    return changeChore(
+      chore,
+      {
+        ...NO_ROTATION,
+        assignment: personId === null ? 'anyone' : 'person',
+        assigneeId: personId,
+        isTaken: false,
+        inheritedOn: inheritedBy(heirIds, chore, household),
+      },
+      household,
+    );
   }
-  const starterId = newStarterOf(chore, { assigneeId });
-  if (starterId && !rotation.includes(starterId)) {
+  const ordered = reorder(chore, rotation, household);
+  if (!assigneeId || assigneeId === holderId) return ordered;
+  if (!rotation.includes(assigneeId)) {
     throw new RuleError('invalid', 'Whoever starts must be in the rotation', {
       field: 'assigneeId',
     });
   }
-  return {
-    ...(starterId
-      ? seatOf(rotation, starterId)
-      : seatInNewOrder(chore.rotation, chore, rotation)),
-    assignment: 'rotation',
-    rotation,
-  };
+  return startWith(ordered, assigneeId, household);
 }
 
-/** Returns the same object when the edit changes nothing. */
+/** A chore that goes round with others. */
+type Model = Chore & { sharedRotationId: string };
+
+/** Due with a chore for the 31st on 28 February, it is for the 31st too. */
+function onModelsDate(edited: Chore, edit: ChoreEdit, model: Model): Chore {
+  const isDueWithIt =
+    edited.dueDay === model.dueDay &&
+    edited.dayOfMonth !== null &&
+    model.dayOfMonth !== null;
+  return isDueWithIt && !edit.dayOfMonth
+    ? { ...edited, dayOfMonth: model.dayOfMonth }
+    : edited;
+}
+
+/** `model` is the chore that `sameRotationAs` names. Returns the same object when the edit changes nothing. */
 export function editChore(
   chore: Chore,
   edit: ChoreEdit,
   household: Household,
+  model: Model | null = null,
 ): Chore {
   checkCurrentTurn(chore);
-  return changeChore(
+  const checklist = edit.checklist ?? chore.checklist;
+  const described = changeChore(
     chore,
     {
       title: edit.title ?? chore.title,
       xpValue: edit.xpValue ?? chore.xpValue,
+      notes: edit.notes ?? chore.notes,
+      checklist,
+      ...(!dequal(checklist, chore.checklist) && {
+        checkedSteps: stepsReading(checkedTextsOf(chore), checklist),
+      }),
       ...editedTiming(chore, edit, household),
-      ...editedAssignment(chore, edit, household),
       ...(edit.sameRotationAs === null && { sharedRotationId: null }),
     },
     household,
   );
+  return model === null || model.sharedRotationId === chore.sharedRotationId
+    ? reassign(described, edit, chore.assigneeId, household)
+    : goRoundWith(onModelsDate(described, edit, model), model, household);
 }
 
 export function createChore(
   input: NewChore,
   identity: Pick<Chore, 'id' | 'flatId' | 'createdBy'>,
   household: Household,
+  model: Model | null = null,
 ): Chore {
   const blank: Chore = {
     ...identity,
     title: input.title,
     xpValue: input.xpValue,
-    ...scheduleFrom({ firstDay: '', frequency: 'once' }),
-    dueAt: '',
-    dueDay: '',
+    notes: '',
+    checklist: [],
+    checkedSteps: [],
+    ...NO_TIMING,
+    dueAt: null,
     assignment: 'anyone',
-    rotation: [],
-    ...EMPTY_SEAT,
-    sharedRotationId: null,
+    ...NO_ROTATION,
+    ownerId: null,
+    assigneeId: null,
+    isTaken: false,
+    inheritedOn: {},
     turn: 0,
     status: 'pending',
     lastCompletion: null,
     undoBy: null,
   };
-  return editChore(blank, input, household);
+  const chore = editChore(blank, input, household, model);
+  // A new chore that is already overdue has been inherited from nobody.
+  return changeChore(chore, { inheritedOn: {} }, household);
 }
 
 export function archiveChore(chore: Chore): Chore {
   return { ...chore, status: 'archived', undoBy: null };
-}
-
-/** The edit that puts a chore in step with `model`. A swap is that chore's own affair. */
-export function rotationLike(model: Chore): {
-  rotation: string[];
-  assigneeId: string;
-} {
-  const assigneeId = model.rotation[model.rotationIndex];
-  if (model.status !== 'pending' || assigneeId === undefined) {
-    throw new RuleError('invalid', `“${model.title}” does not rotate`, {
-      field: 'sameRotationAs',
-    });
-  }
-  return { rotation: model.rotation, assigneeId };
-}
-
-/** The other chores that go round with `chore`. */
-export function companionsOf(chore: Chore, chores: readonly Chore[]): Chore[] {
-  if (chore.sharedRotationId === null) return [];
-  return chores.filter(
-    ({ id, status, sharedRotationId }) =>
-      id !== chore.id &&
-      status === 'pending' &&
-      sharedRotationId === chore.sharedRotationId,
-  );
 }

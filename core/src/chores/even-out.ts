@@ -2,15 +2,16 @@ import type { Day } from '../calendar/index.ts';
 import type { Chore, Handover } from '../contract/chores.ts';
 import { required } from '../rule-error.ts';
 import { loadsOf, type MemberLoad } from './fairness.ts';
-import { isAwayOn, type Household } from './household.ts';
+import { peopleOn, upcomingDays } from './forecast.ts';
+import { dayToBeHome, isHome, type Household } from './household.ts';
 import {
   addLoads,
   mostEvenOption,
   searchEvenPicks,
   type Loads,
 } from './local-search.ts';
-import { rotaOf, rotaSpanFrom, upcomingTurns } from './rota.ts';
-import { seatAfter, seatOf } from './rotation.ts';
+import { startWith } from './order.ts';
+import { rotaOf, rotaSpanFrom } from './rota.ts';
 
 /** With no lighter peak, a smaller gain in spread than this is not worth moving turns for. */
 const WORTHWHILE_SPREAD = 0.98;
@@ -28,52 +29,45 @@ interface Scales {
   weighStarters: (chores: readonly Chore[], starterIds: string[]) => Loads[];
 }
 
-function scalesFor(household: Household, today: Day): Scales {
-  const { lastDay, weekCount, weekOf } = rotaSpanFrom(today);
+function scalesFor(household: Household): Scales {
+  const { lastDay, weekCount, weekOf } = rotaSpanFrom(household.today);
   const firstCells = new Map<string | null, number>(
     [...household.members.keys()].map((id, row) => [id, row * weekCount]),
   );
   const blank = (): Loads => new Int32Array(firstCells.size * weekCount);
-  const turnsOf = (chore: Chore) =>
-    upcomingTurns(chore, household, today, { until: lastDay }).map(
-      ({ dueDay, assigneeId }) => ({
-        dueDay,
-        assigneeId,
-        week: weekOf(dueDay),
-      }),
-    );
-  const add = (loads: Loads, id: string | null, week: number, xp: number) => {
-    const first = firstCells.get(id);
-    if (first === undefined) return;
-    loads[first + week] = (loads[first + week] ?? 0) + xp;
+  const datesOf = (chore: Chore) => {
+    const days = upcomingDays(chore, household, { until: lastDay });
+    return { chore, days, weeks: days.map(weekOf) };
+  };
+  const weighDated = (dated: ReturnType<typeof datesOf>[]): Loads => {
+    const loads = blank();
+    for (const { chore, days, weeks } of dated) {
+      peopleOn(chore, days, household).forEach(({ assigneeId }, at) => {
+        const first = firstCells.get(assigneeId);
+        if (first === undefined) return;
+        const cell = first + required(weeks[at]);
+        loads[cell] = (loads[cell] ?? 0) + chore.xpValue;
+      });
+    }
+    return loads;
   };
 
   return {
-    weigh(chores) {
-      const loads = blank();
-      for (const chore of chores) {
-        for (const { assigneeId, week } of turnsOf(chore)) {
-          add(loads, assigneeId, week, chore.xpValue);
-        }
-      }
-      return loads;
-    },
+    weigh: (chores) => weighDated(chores.map(datesOf)),
     weighStarters(chores, starterIds) {
       // The days are the same whoever starts, so they are worked out once.
-      const dated = chores.map((chore) => ({ chore, turns: turnsOf(chore) }));
-      return starterIds.map((starterId) => {
-        const loads = blank();
-        for (const { chore, turns } of dated) {
-          let seat = seatOf(chore.rotation, starterId);
-          turns.forEach(({ dueDay, week }, index) => {
-            if (index > 0) {
-              seat = seatAfter(chore.rotation, seat, dueDay, household);
-            }
-            add(loads, seat.assigneeId, week, chore.xpValue);
-          });
-        }
-        return loads;
-      });
+      const dated = chores.map(datesOf);
+      return starterIds.map((starterId) =>
+        weighDated(
+          dated.map(({ chore, ...dates }) => ({
+            ...dates,
+            chore: {
+              ...chore,
+              rotationIndex: chore.rotation.indexOf(starterId),
+            },
+          })),
+        ),
+      );
     },
   };
 }
@@ -86,17 +80,20 @@ function startersOf(chores: readonly Chore[], household: Household): string[] {
     chores.every(
       (chore) =>
         chore.rotation.includes(userId) &&
-        !isAwayOn(household, userId, chore.dueDay),
+        isHome(household, userId, dayToBeHome(chore.dueDay, household)),
     );
   return [required(assigneeId), ...rotation.filter(canStart)];
 }
 
-/** An overdue turn stays with whoever let it slip, and a swap is a promise already made. */
+/** An overdue turn stays with whoever let it slip, and a swap or a debt is a promise already made. */
 export function canHandOver(chore: Chore, today: Day): boolean {
   return (
     chore.status === 'pending' &&
     chore.rotation.length > 1 &&
     chore.swap === null &&
+    Object.keys(chore.turnBalances).length === 0 &&
+    chore.passesOn === 'turn' &&
+    chore.dueDay !== null &&
     chore.dueDay >= today
   );
 }
@@ -115,13 +112,12 @@ function bundlesOf(chores: readonly Chore[]): Chore[][] {
 export function proposeEvenOut(
   chores: readonly Chore[],
   household: Household,
-  today: Day,
 ): EvenOutProposal {
-  const scales = scalesFor(household, today);
+  const scales = scalesFor(household);
   const fixed = scales.weigh([]);
   const movable: { bundle: Chore[]; starterIds: string[] }[] = [];
   for (const bundle of bundlesOf(chores)) {
-    if (bundle.every((chore) => canHandOver(chore, today))) {
+    if (bundle.every((chore) => canHandOver(chore, household.today))) {
       movable.push({ bundle, starterIds: startersOf(bundle, household) });
     } else {
       addLoads(fixed, scales.weigh(bundle));
@@ -148,12 +144,12 @@ export function proposeEvenOut(
   const takers = new Map(handovers.map(({ choreId, toId }) => [choreId, toId]));
   const evened = chores.map((chore) => {
     const toId = takers.get(chore.id);
-    return toId ? { ...chore, ...seatOf(chore.rotation, toId) } : chore;
+    return toId ? startWith(chore, toId, household) : chore;
   });
   return {
     handovers,
-    before: loadsOf(rotaOf(chores, household, today)),
-    after: loadsOf(rotaOf(evened, household, today)),
+    before: loadsOf(rotaOf(chores, household)),
+    after: loadsOf(rotaOf(evened, household)),
   };
 }
 
@@ -162,9 +158,8 @@ export function suggestStarter(
   chore: Chore,
   others: readonly Chore[],
   household: Household,
-  today: Day,
 ): string {
-  const scales = scalesFor(household, today);
+  const scales = scalesFor(household);
   const starterIds = startersOf([chore], household);
   const options = scales.weighStarters([chore], starterIds);
   return required(starterIds[mostEvenOption(scales.weigh(others), options, 0)]);

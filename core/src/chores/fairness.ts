@@ -2,6 +2,7 @@ import { addDays, startOfMonth, type Day } from '../calendar/index.ts';
 import type { Chore, Effort, Fairness } from '../contract/chores.ts';
 import { sumOf } from '../sum.ts';
 import type { Household } from './household.ts';
+import { overdueChores } from './lists.ts';
 import type { RotaWeek } from './rota.ts';
 
 /** XP of completed turns: `userId` did them and they were `assigneeId`'s. */
@@ -26,11 +27,10 @@ export function effortsOf(
   totals: readonly EffortTotal[],
   chores: readonly Chore[],
   household: Household,
-  today: Day,
 ): Effort[] {
-  const overdue = chores
-    .filter(({ status, dueDay }) => status === 'pending' && dueDay < today)
-    .map(({ assigneeId, xpValue }) => ({ assigneeId, xp: xpValue }));
+  const overdue = overdueChores(chores, household.today).map(
+    ({ assigneeId, xpValue }) => ({ assigneeId, xp: xpValue }),
+  );
   const assigned = [...totals, ...overdue];
   return [...household.members.keys()].map((userId) => ({
     userId,

@@ -1,43 +1,71 @@
-import type { Day } from '../calendar/index.ts';
-import type { Absence, Chore } from '../contract/chores.ts';
+import { addDays, type Day } from '../calendar/index.ts';
 import type { Member } from '../contract/flats.ts';
+import { isHomeOn, type Presence } from '../people/index.ts';
 import { RuleError } from '../rule-error.ts';
+
+type Flatmate = Presence & Pick<Member, 'hasAccount'>;
 
 /** What the chore rules need to know of a flat. */
 export interface Household {
   timeZone: string;
-  /** Active members in join order, each with their absence. */
-  members: ReadonlyMap<string, Absence | null>;
+  today: Day;
+  /** Active members in join order. */
+  members: ReadonlyMap<string, Flatmate>;
+}
+
+export interface Actor {
+  userId: string;
+  isAdmin: boolean;
 }
 
 export function householdOf(
   { timeZone }: { timeZone: string },
-  members: readonly Pick<Member, 'userId' | 'status' | 'away'>[],
+  members: readonly (Flatmate & Pick<Member, 'status'>)[],
+  today: Day,
 ): Household {
   return {
     timeZone,
+    today,
     members: new Map(
       members
         .filter(({ status }) => status === 'active')
-        .map(({ userId, away }) => [userId, away]),
+        .map((member) => [member.userId, member]),
     ),
   };
 }
 
-export function isAwayOn(
-  household: Household,
-  userId: string | null,
+/** Someone who has yet to move in, or will have moved out, is no more at home than someone on a trip. */
+export function isHome(
+  { members }: Household,
+  userId: string,
   day: Day,
 ): boolean {
-  const absence = userId === null ? null : household.members.get(userId);
-  return !!absence && absence.from <= day && day <= absence.to;
+  const member = members.get(userId);
+  return !!member && isHomeOn(member, day);
 }
 
-export function isAssigneeAway(
-  { assigneeId, dueDay }: Pick<Chore, 'assigneeId' | 'dueDay'>,
+/** The first day from `day` on that they are home; null if there is none. */
+export function firstDayHome(
   household: Household,
-): boolean {
-  return isAwayOn(household, assigneeId, dueDay);
+  userId: string,
+  day: Day,
+): Day | null {
+  if (isHome(household, userId, day)) return day;
+  const { stays = [], absences = [] } = household.members.get(userId) ?? {};
+  const returns = [
+    ...stays.map(({ from }) => from ?? day),
+    ...absences.filter(({ to }) => to >= day).map(({ to }) => addDays(to, 1)),
+  ];
+  return (
+    returns
+      .sort()
+      .find((back) => back > day && isHome(household, userId, back)) ?? null
+  );
+}
+
+/** `day`, or today if that is later or there is none. */
+export function dayToBeHome(day: Day | null, { today }: Household): Day {
+  return day !== null && day > today ? day : today;
 }
 
 export function checkLivesHere(

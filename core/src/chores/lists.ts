@@ -1,6 +1,13 @@
-import type { Day } from '../calendar/index.ts';
+import { addDays, type Day } from '../calendar/index.ts';
 import type { Chore } from '../contract/chores.ts';
-import { byDueDay } from './rota.ts';
+
+type Dated = Pick<Chore, 'dueDay'>;
+
+/** Those without a due day come last. */
+export function byDueDay({ dueDay: a }: Dated, { dueDay: b }: Dated): number {
+  if (a === null || b === null) return Number(a === null) - Number(b === null);
+  return a < b ? -1 : Number(a > b);
+}
 
 /** Open turns that are this member's or nobody's, soonest first. */
 export function choresFor(chores: readonly Chore[], userId: string): Chore[] {
@@ -18,7 +25,18 @@ export function choresDueFor(
   userId: string,
   today: Day,
 ): Chore[] {
-  return choresFor(chores, userId).filter(({ dueDay }) => dueDay <= today);
+  return choresFor(chores, userId).filter(
+    ({ dueDay }) => dueDay !== null && dueDay <= today,
+  );
+}
+
+export function isOverdue({ status, dueDay }: Chore, today: Day): boolean {
+  return status === 'pending' && dueDay !== null && dueDay < today;
+}
+
+/** Everybody's, the oldest first. */
+export function overdueChores(chores: readonly Chore[], today: Day): Chore[] {
+  return chores.filter((chore) => isOverdue(chore, today)).sort(byDueDay);
 }
 
 export function rotatingChores(chores: readonly Chore[]): Chore[] {
@@ -26,4 +44,19 @@ export function rotatingChores(chores: readonly Chore[]): Chore[] {
     ({ status, assignment }) =>
       status === 'pending' && assignment === 'rotation',
   );
+}
+
+export const DUE_GROUPS = [
+  'overdue',
+  'today',
+  'soon',
+  'needed',
+  'later',
+] as const;
+export type DueGroup = (typeof DUE_GROUPS)[number];
+
+export function dueGroupOf({ dueDay }: Dated, today: Day): DueGroup {
+  if (dueDay === null) return 'needed';
+  if (dueDay <= today) return dueDay < today ? 'overdue' : 'today';
+  return dueDay <= addDays(today, 7) ? 'soon' : 'later';
 }

@@ -1,8 +1,11 @@
-import { instantAt } from '../calendar/index.ts';
+import { formatDay, instantAt, type Day } from '../calendar/index.ts';
 import { rememberByDay } from '../calendar/remember.ts';
 import type { Chore } from '../contract/chores.ts';
 import type { PushMessage } from '../contract/live.ts';
-import { isAssigneeAway, type Household } from './household.ts';
+import { RuleError } from '../rule-error.ts';
+import type { Household } from './household.ts';
+import { isOverdue } from './lists.ts';
+import { checkCurrentTurn, isAssigneeAway } from './settling.ts';
 
 const REMINDER_TIME = '09:00';
 
@@ -16,7 +19,11 @@ export function choreReminderOf(
   household: Household,
 ): { userId: string; message: PushMessage } | null {
   const { id, turn, dueDay, assigneeId, status, title } = chore;
-  if (status !== 'pending' || assigneeId === null) return null;
+  if (status !== 'pending' || assigneeId === null || dueDay === null) {
+    return null;
+  }
+  // Whoever holds a chore that is done when needed is told as soon as it is.
+  if (chore.frequency === 'needed') return null;
   if (isAssigneeAway(chore, household)) return null;
   return {
     userId: assigneeId,
@@ -25,6 +32,45 @@ export function choreReminderOf(
       kind: 'chore',
       title: `Your turn today: ${title}`,
       fireAt: morningOf(dueDay, household.timeZone),
+      subject: { type: 'chore', id, turn },
     },
   };
+}
+
+export function needsDoingMessageOf(
+  { id, turn, title }: Chore,
+  now: Date,
+): PushMessage {
+  return {
+    key: `chore:${id}:${turn}:needed`,
+    kind: 'chore',
+    title: `It needs doing: ${title}`,
+    fireAt: now.toISOString(),
+    subject: { type: 'chore', id, turn },
+  };
+}
+
+/** Who is to be reminded of an overdue turn. */
+export function holderToRemind(
+  chore: Chore,
+  turn: number | undefined,
+  today: Day,
+): string {
+  checkCurrentTurn(chore, turn);
+  if (!isOverdue(chore, today)) {
+    throw new RuleError('conflict', `“${chore.title}” is not overdue`);
+  }
+  if (chore.assigneeId === null) {
+    throw new RuleError('conflict', `Nobody has the turn of “${chore.title}”`);
+  }
+  return chore.assigneeId;
+}
+
+/** For the share sheet. */
+export function reminderTextOf(
+  { title, dueDay }: Chore,
+  holderName: string,
+  today: Day,
+): string {
+  return `Hi ${holderName}, it’s your turn for “${title}”. It was due on ${formatDay(dueDay ?? today, today)}. Thanks!`;
 }

@@ -11,12 +11,12 @@ import {
   suggestStarter,
   swapTurn,
 } from './index.ts';
-import { ABC, choreOf, done, flatOf } from './testing/scenes.ts';
+import { ABC, choreOf, done, flatOf, on } from './testing/scenes.ts';
 
 const MONDAY = '2027-01-04';
 
-function evenedOut(chores: Chore[], flat = ABC, today = MONDAY) {
-  const { handovers } = proposeEvenOut(chores, flat, today);
+function evenedOut(chores: Chore[], flat = ABC) {
+  const { handovers } = proposeEvenOut(chores, flat);
   return chores.map((chore) => {
     const handover = handovers.find(({ choreId }) => choreId === chore.id);
     return handover ? handOverTurn(chore, handover, flat) : chore;
@@ -32,7 +32,7 @@ describe('the rota', () => {
       dueDay: '2027-01-07',
     });
     const anyone = choreOf({ rotation: [], frequency: 'once' });
-    const rota = rotaOf([choreOf(), own, anyone], flat, '2027-01-06');
+    const rota = rotaOf([choreOf(), own, anyone], on('2027-01-06', flat));
 
     expect(rota.map(({ from, to }) => `${from} ${to}`)).toEqual([
       '2027-01-06 2027-01-10',
@@ -66,7 +66,7 @@ describe('fairness', () => {
       choreOf({ assigneeId: 'C' }),
       choreOf({ dueDay: '2027-01-05' }),
     ];
-    expect(effortsOf(totals, chores, ABC, '2027-01-05')).toEqual([
+    expect(effortsOf(totals, chores, on('2027-01-05'))).toEqual([
       { userId: 'A', doneXp: 5, assignedXp: 20 },
       { userId: 'B', doneXp: 30, assignedXp: 10 },
       { userId: 'C', doneXp: 0, assignedXp: 10 },
@@ -77,9 +77,9 @@ describe('fairness', () => {
 describe('evening out', () => {
   it('gives three people one of three rooms each, every week', () => {
     const rooms = [choreOf(), choreOf(), choreOf()];
-    expect(proposeEvenOut(rooms, ABC, MONDAY).handovers).toHaveLength(2);
+    expect(proposeEvenOut(rooms, ABC).handovers).toHaveLength(2);
     const evened = evenedOut(rooms);
-    for (const { shares } of rotaOf(evened, ABC, MONDAY)) {
+    for (const { shares } of rotaOf(evened, ABC)) {
       expect(shares.map(({ turns }) => turns.length)).toEqual([1, 1, 1, 0]);
     }
     expect(evened.map(({ rotation }) => rotation.join(''))).toEqual([
@@ -87,7 +87,7 @@ describe('evening out', () => {
       'ABC',
       'ABC',
     ]);
-    expect(proposeEvenOut(evened, ABC, MONDAY).handovers).toEqual([]);
+    expect(proposeEvenOut(evened, ABC).handovers).toEqual([]);
   });
 
   it('moves chores that go round together as one', () => {
@@ -104,7 +104,7 @@ describe('evening out', () => {
     const overdue = () => choreOf({ dueDay: '2027-01-03' });
     const swapped = () => swapTurn(choreOf(), { userId: 'C' }, ABC);
     const chores = [overdue(), overdue(), swapped(), swapped()];
-    expect(proposeEvenOut(chores, ABC, MONDAY).handovers).toEqual([]);
+    expect(proposeEvenOut(chores, ABC).handovers).toEqual([]);
   });
 
   it('refuses a proposal that the chore has outrun', () => {
@@ -117,8 +117,8 @@ describe('evening out', () => {
 
   it('suggests the starter who is free', () => {
     const others = [choreOf(), choreOf({ assigneeId: 'B' })];
-    expect(suggestStarter(choreOf(), others, ABC, MONDAY)).toBe('C');
-    expect(suggestStarter(choreOf(), [], ABC, MONDAY)).toBe('A');
+    expect(suggestStarter(choreOf(), others, ABC)).toBe('C');
+    expect(suggestStarter(choreOf(), [], ABC)).toBe('A');
   });
 
   it('is never worse, and its “after” is the rota that follows', () => {
@@ -141,11 +141,9 @@ describe('evening out', () => {
             B: { from: MONDAY, to: addDays(MONDAY, daysAway) },
           });
           const chores = inputs.map((each) => choreOf(each, flat));
-          const { before, after } = proposeEvenOut(chores, flat, MONDAY);
+          const { before, after } = proposeEvenOut(chores, flat);
           expect(heaviest(after)).toBeLessThanOrEqual(heaviest(before));
-          expect(
-            loadsOf(rotaOf(evenedOut(chores, flat), flat, MONDAY)),
-          ).toEqual(after);
+          expect(loadsOf(rotaOf(evenedOut(chores, flat), flat))).toEqual(after);
         },
       ),
       { seed: 7, numRuns: 150 },

@@ -5,20 +5,11 @@ import {
   type Day,
 } from '../calendar/index.ts';
 import type { Chore } from '../contract/chores.ts';
-import { isAssigneeAway, type Household } from './household.ts';
-import type { Seat } from './rotation.ts';
-import { turnAfter } from './turns.ts';
+import { upcomingTurns, type UpcomingTurn } from './forecast.ts';
+import type { Household } from './household.ts';
+import { byDueDay } from './lists.ts';
 
 const ROTA_DAYS = 28;
-
-export interface UpcomingTurn {
-  chore: Chore;
-  turn: number;
-  dueDay: Day;
-  assigneeId: string | null;
-  isOverdue: boolean;
-  isAway: boolean;
-}
 
 /** One person's part of a week; `userId` is null for turns that nobody has. */
 export interface RotaShare {
@@ -32,34 +23,6 @@ export interface RotaWeek {
   to: Day;
   /** Every member in join order, then nobody. */
   shares: RotaShare[];
-}
-
-/** What will happen if each turn is done on its day, and an overdue one today. */
-export function upcomingTurns(
-  chore: Chore,
-  household: Household,
-  today: Day,
-  { count = Infinity, until }: { count?: number; until?: Day },
-): UpcomingTurn[] {
-  const turns: UpcomingTurn[] = [];
-  let current: (Seat & { dueDay: Day }) | null =
-    chore.status === 'pending' ? chore : null;
-  while (current !== null && turns.length < count) {
-    const { dueDay, assigneeId }: Pick<Chore, 'dueDay' | 'assigneeId'> =
-      current;
-    if (until !== undefined && dueDay > until) break;
-    const isOverdue: boolean = dueDay < today;
-    turns.push({
-      chore,
-      turn: chore.turn + turns.length,
-      dueDay,
-      assigneeId,
-      isOverdue,
-      isAway: isAssigneeAway(current, household),
-    });
-    current = turnAfter(chore, current, isOverdue ? today : dueDay, household);
-  }
-  return turns;
 }
 
 export interface RotaSpan {
@@ -81,8 +44,8 @@ export function rotaSpanFrom(today: Day): RotaSpan {
 export function rotaOf(
   chores: readonly Chore[],
   household: Household,
-  today: Day,
 ): RotaWeek[] {
+  const { today } = household;
   const { lastDay, weekCount, weekOf } = rotaSpanFrom(today);
   const userIds = [...household.members.keys(), null];
   const weeks = Array.from({ length: weekCount }, (_, index): RotaWeek => {
@@ -95,7 +58,7 @@ export function rotaOf(
   });
 
   for (const chore of chores) {
-    const turns = upcomingTurns(chore, household, today, { until: lastDay });
+    const turns = upcomingTurns(chore, household, { until: lastDay });
     for (const turn of turns) {
       const share = weeks[weekOf(turn.dueDay)]?.shares.at(
         userIds.indexOf(turn.assigneeId),
@@ -109,8 +72,4 @@ export function rotaOf(
     share.turns.sort(byDueDay);
   }
   return weeks;
-}
-
-export function byDueDay(a: { dueDay: Day }, b: { dueDay: Day }): number {
-  return a.dueDay < b.dueDay ? -1 : Number(a.dueDay > b.dueDay);
 }

@@ -1,120 +1,141 @@
-import type { Day } from '../calendar/index.ts';
+import {
+  addDays,
+  addMonths,
+  startOfMonth,
+  startOfWeek,
+  type Day,
+} from '../calendar/index.ts';
 import type { Chore } from '../contract/chores.ts';
-import { isAwayOn, type Household } from './household.ts';
+import { required } from '../rule-error.ts';
+import { creditTurn } from './balances.ts';
+import {
+  dayToBeHome,
+  firstDayHome,
+  isHome,
+  type Household,
+} from './household.ts';
 
-/** Where a rotation stands. */
-export type Seat = Pick<Chore, 'rotationIndex' | 'assigneeId' | 'swap'>;
-type Order = readonly string[];
+/** All that decides whose turn it is, besides who is home. */
+export type Rotation = Pick<
+  Chore,
+  | 'rotation'
+  | 'rotationIndex'
+  | 'turnBalances'
+  | 'swap'
+  | 'inheritedOn'
+  | 'dueDay'
+  | 'passesOn'
+>;
 
-export const EMPTY_SEAT: Seat = {
-  rotationIndex: 0,
-  assigneeId: null,
-  swap: null,
-};
-
-export function seatOf(order: Order, userId: string): Seat {
-  return {
-    rotationIndex: order.indexOf(userId),
-    assigneeId: userId,
-    swap: null,
-  };
+export interface Seat {
+  /** The place that the rotation has reached, once those who are away are passed over. */
+  place: number;
+  /** Whose turn it is: they owe one if somebody else does it. */
+  ownerId: string;
+  /** Who is to do it. */
+  holderId: string;
 }
 
-/** One place on. A swap's giver sits in the taker's place, and leaving that place ends the swap. */
-function nextSeat(order: Order, { rotationIndex, swap }: Seat): Seat {
-  const nextIndex = (rotationIndex + 1) % order.length;
-  const ownerId = order[nextIndex] ?? null;
-  if (swap === null || order[rotationIndex] === swap.takerId) {
-    return { rotationIndex: nextIndex, assigneeId: ownerId, swap: null };
+/** The whole order, beginning at `place`. */
+export function orderFrom(order: readonly string[], place: number): string[] {
+  return [...order.slice(place), ...order.slice(0, place)];
+}
+
+/** The day from which the turn is this member's: its due day, unless they inherited it later. */
+export function turnDayFor(
+  { dueDay, inheritedOn }: Pick<Chore, 'inheritedOn'> & { dueDay: Day },
+  userId: string | null,
+): Day {
+  const inherited = userId === null ? undefined : inheritedOn[userId];
+  return inherited !== undefined && inherited > dueDay ? inherited : dueDay;
+}
+
+/** The first and last day of the stretch that one place lasts for. */
+function stintAround(day: Day, passesOn: Chore['passesOn']): [Day, Day] {
+  if (passesOn === 'turn') return [day, day];
+  if (passesOn === 'month') {
+    return [startOfMonth(day), addMonths(day, 0, 31)];
   }
-  return {
-    rotationIndex: nextIndex,
-    assigneeId: ownerId === swap.takerId ? swap.giverId : ownerId,
-    swap: { ...swap, stage: 'owed' },
-  };
+  const monday = startOfWeek(day);
+  return [monday, addDays(monday, 6)];
 }
 
-/** The first seat from `seat` on whose holder is home on `day`; failing that, the first one back. */
-export function firstSeatAtHome(
-  order: Order,
-  seat: Seat,
-  day: Day,
+/** The first of `order` who is home at some time in their stretch; failing that, the first one back. */
+function firstHome(
+  order: readonly string[],
+  stretchOf: (userId: string) => [Day, Day],
   household: Household,
-): Seat {
-  const lastDayAway = ({ assigneeId }: Seat): Day =>
-    household.members.get(assigneeId ?? '')?.to ?? day;
-  let firstBack = seat;
-  let candidate = seat;
-  // An open swap can keep its taker out of a whole round, so look at two.
-  for (let step = 0; step < 2 * order.length; step += 1) {
-    if (!isAwayOn(household, candidate.assigneeId, day)) return candidate;
-    if (lastDayAway(candidate) < lastDayAway(firstBack)) firstBack = candidate;
-    candidate = nextSeat(order, candidate);
+): string {
+  let firstBack = { userId: required(order[0]), day: null as Day | null };
+  for (const userId of order) {
+    const [from, to] = stretchOf(userId);
+    const day = firstDayHome(household, userId, from);
+    if (day === null) continue;
+    if (day <= to) return userId;
+    if (firstBack.day === null || day < firstBack.day) {
+      firstBack = { userId, day };
+    }
   }
-  return firstBack;
+  return firstBack.userId;
 }
 
-/** Who has the turn after `seat`, when that turn is due on `day`. */
-export function seatAfter(
-  order: Order,
-  seat: Seat,
-  day: Day,
+function holderOf(
+  { rotation, turnBalances, swap, dueDay }: Rotation,
+  ownerId: string,
   household: Household,
-): Seat {
-  return firstSeatAtHome(order, nextSeat(order, seat), day, household);
+): string {
+  const day = dayToBeHome(dueDay, household);
+  const isIn = (userId: string): boolean => isHome(household, userId, day);
+  const balanceOf = (userId: string): number => turnBalances[userId] ?? 0;
+  if (swap !== null && isIn(swap.takerId)) return swap.takerId;
+  if (balanceOf(ownerId) <= 0 && isIn(ownerId)) return ownerId;
+
+  const atHome = orderFrom(rotation, rotation.indexOf(ownerId)).filter(isIn);
+  const mostOwed = Math.min(...atHome.map(balanceOf));
+  const debtorId =
+    balanceOf(ownerId) > 0 && mostOwed < 0
+      ? atHome.find((userId) => balanceOf(userId) === mostOwed)
+      : undefined;
+  return debtorId ?? atHome[0] ?? ownerId;
 }
 
-/** The seat in the order that remains once `userId` is out of it. */
-export function seatWithout(order: Order, seat: Seat, userId: string): Seat {
-  const remaining = order.filter((id) => id !== userId);
-  if (remaining.length === 0) return EMPTY_SEAT;
+/** The one rule for whose turn it is. It is worked out when read, so an absence or a swap that is cancelled needs no repair. */
+export function seatOf(state: Rotation, household: Household): Seat {
+  const { rotation, rotationIndex, inheritedOn, passesOn } = state;
+  const turn = { dueDay: state.dueDay ?? household.today, inheritedOn };
+  const firstFrom = (place: number, stint: Chore['passesOn']): string =>
+    firstHome(
+      orderFrom(rotation, place),
+      (userId) => stintAround(turnDayFor(turn, userId), stint),
+      household,
+    );
 
-  const ownerId = order[seat.rotationIndex] ?? userId;
-  const cancelsSwap =
-    seat.swap?.giverId === userId || seat.swap?.takerId === userId;
-  const standing = cancelsSwap ? seatOf(order, ownerId) : seat;
-  const { rotationIndex, assigneeId, swap } =
-    ownerId === userId ? nextSeat(order, standing) : standing;
+  const place = rotation.indexOf(firstFrom(rotationIndex, passesOn));
+  // Within somebody's week or month, a day that they are away costs them nothing.
+  const ownerId =
+    passesOn === 'turn' ? required(rotation[place]) : firstFrom(place, 'turn');
+  return { place, ownerId, holderId: holderOf(state, ownerId, household) };
+}
+
+/** The rotation at its next turn, due on `dueDay`. `creditedId` is null when this one was skipped. */
+export function rotationAfter(
+  state: Rotation,
+  { place, ownerId }: Seat,
+  creditedId: string | null,
+  dueDay: Day | null,
+): Rotation {
+  const { rotation, rotationIndex, turnBalances, passesOn } = state;
+  const passes =
+    passesOn === 'turn' || state.dueDay === null || dueDay === null
+      ? creditedId !== null
+      : dueDay > stintAround(state.dueDay, passesOn)[1];
   return {
-    rotationIndex: remaining.indexOf(order[rotationIndex] ?? ''),
-    assigneeId,
-    swap,
+    rotation,
+    passesOn,
+    dueDay,
+    rotationIndex: passes ? (place + 1) % rotation.length : rotationIndex,
+    turnBalances: creditTurn(turnBalances, creditedId ?? ownerId, ownerId),
+    swap: creditedId === null ? state.swap : null,
+    inheritedOn: {},
   };
-}
-
-/** The seat in an edited order: the assignee stays, or else the next in line who is still in it. */
-export function seatInNewOrder(
-  oldOrder: Order,
-  seat: Seat,
-  newOrder: Order,
-): Seat {
-  const stays = (id: string | null): id is string =>
-    id !== null && newOrder.includes(id);
-  const isReordered =
-    oldOrder.filter(stays).join() !==
-    newOrder.filter((id) => oldOrder.includes(id)).join();
-  const keepsSwap =
-    seat.swap !== null &&
-    !isReordered &&
-    stays(seat.swap.giverId) &&
-    stays(seat.swap.takerId);
-  if (!keepsSwap && stays(seat.assigneeId)) {
-    return seatOf(newOrder, seat.assigneeId);
-  }
-
-  let order = oldOrder;
-  let standing = seat;
-  for (const removedId of oldOrder.filter((id) => !newOrder.includes(id))) {
-    standing = seatWithout(order, standing, removedId);
-    order = order.filter((id) => id !== removedId);
-  }
-  const ownerId = order[standing.rotationIndex];
-  if (ownerId === undefined) return seatOf(newOrder, newOrder[0] ?? '');
-  return keepsSwap
-    ? {
-        rotationIndex: newOrder.indexOf(ownerId),
-        assigneeId: standing.assigneeId,
-        swap: standing.swap,
-      }
-    : seatOf(newOrder, ownerId);
 }

@@ -1,19 +1,28 @@
 import { describe, expect, it } from 'vitest';
 import {
-  applyAbsences,
   archiveChore,
   choreReminderOf,
   completeTurn,
   dropFromChore,
   editChore,
   isFarAhead,
+  markNeeded,
   skipTurn,
   swapTurn,
   takeTurn,
   tapTimeOf,
+  tickStep,
   undoTurn,
 } from './index.ts';
-import { ABC, choreOf, done, flatOf, play, tapOn } from './testing/scenes.ts';
+import {
+  ABC,
+  choreOf,
+  done,
+  flatOf,
+  on,
+  play,
+  tapOn,
+} from './testing/scenes.ts';
 
 const daysOf = (chores) => chores.map(({ dueDay }) => dueDay);
 
@@ -107,6 +116,86 @@ describe('scheduling', () => {
   ] as const)('knows when %j is a whole period away', (input, far, near) => {
     expect(isFarAhead(choreOf(input as object), far)).toBe(true);
     expect(isFarAhead(choreOf(input as object), near)).toBe(false);
+  });
+});
+
+describe('finer schedules', () => {
+  it.each([
+    ['2027-01-06', '2027-01-27'],
+    ['2026-12-15', '2027-01-05'],
+  ])('every 3 weeks from the day done, done %s: due %s', (day, next) => {
+    const chore = choreOf({
+      interval: 3,
+      repeatFrom: 'done',
+      dueDay: '2026-12-18',
+    });
+    expect(done(chore, day).chore.dueDay).toBe(next);
+  });
+
+  it('counts months from the day done, whatever date it began on', () => {
+    const chore = choreOf({ frequency: 'monthly', repeatFrom: 'done' });
+    expect(done(chore, '2027-01-20').chore.dueDay).toBe('2027-02-20');
+  });
+
+  it.each([
+    [{ weekdays: [2], weeksOfMonth: [1, 3] }, '03-02 03-16 04-06 04-20'],
+    [{ weekdays: [5], weeksOfMonth: [-1] }, '01-29 02-26 03-26 04-30'],
+    [{ dayOfMonth: 31 }, '02-28 03-31 04-30 05-31'],
+  ])('monthly with %j falls on %s', (schedule, days) => {
+    const expected = days.split(' ').map((day) => `2027-${day}`);
+    const chore = choreOf({
+      frequency: 'monthly',
+      ...schedule,
+      dueDay: expected[0],
+    });
+    expect(daysOf(play(chore, 4))).toEqual(expected);
+  });
+
+  it('starts Mon and Thu on Thursday when saved with a Wednesday', () => {
+    const edit = { weekdays: [1, 4], dueDay: '2027-01-06' };
+    expect(choreOf(edit).dueDay).toBe('2027-01-07');
+    expect(editChore(choreOf(), edit, ABC).dueDay).toBe('2027-01-07');
+  });
+
+  it('has no due day until it needs doing, and can be done twice in a day', () => {
+    const chore = choreOf({ frequency: 'needed', dueDay: undefined });
+    expect(chore).toMatchObject({ dueDay: null, dueAt: null, assigneeId: 'A' });
+    const needed = markNeeded(chore, 0, on('2027-01-06'));
+    expect(needed.dueDay).toBe('2027-01-06');
+    expect(markNeeded(needed, 0, on('2027-01-08'))).toBe(needed);
+
+    const first = done(needed, '2027-01-07');
+    expect(first.entry.daysLate).toBe(1);
+    const tappedAt = new Date('2027-01-07T18:00:00Z');
+    expect(
+      completeTurn(first.chore, { userId: 'B', tappedAt }, ABC),
+    ).toMatchObject({
+      chore: { dueDay: null, assigneeId: 'C', status: 'pending' },
+      entry: { daysLate: 0 },
+    });
+    expect(() => markNeeded(choreOf(), 0, ABC)).toThrow('due days of its own');
+  });
+});
+
+describe('the check-list', () => {
+  const chore = choreOf({ checklist: ['Sink', 'Floor', 'Sink'] });
+
+  it('keeps ticks with their text through an edit', () => {
+    const ticked = tickStep(chore, { step: 1, checked: true });
+    const edited = editChore(ticked, { checklist: ['Floor', 'Bath'] }, ABC);
+    expect(edited.checkedSteps).toEqual([0]);
+    const late = { step: 1, text: 'Floor', checked: false };
+    expect(tickStep(edited, late).checkedSteps).toEqual([]);
+    expect(() => tickStep(edited, { ...late, text: 'Sink' })).toThrow(
+      'not on the check-list',
+    );
+  });
+
+  it('clears with a skip, and ignores a tick for a turn that is over', () => {
+    const ticked = tickStep(chore, { step: 2, checked: true });
+    const next = skipTurn(ticked, tapOn('2027-01-04'), ABC).chore;
+    expect(next.checkedSteps).toEqual([]);
+    expect(tickStep(next, { turn: 0, step: 0, checked: true })).toBe(next);
   });
 });
 
@@ -214,17 +303,36 @@ describe('undoing', () => {
     );
   });
 
-  const bAway = flatOf('ABC', { B: { from: '2027-01-11', to: '2027-01-11' } });
   it.each([
-    ['an edit', (chore) => editChore(chore, { title: 'Glass' }, ABC)],
+    ['a new schedule', (chore) => editChore(chore, { interval: 2 }, ABC)],
+    ['a new order', (chore) => editChore(chore, { rotation: [...'CBA'] }, ABC)],
     ['a swap', (chore) => swapTurn(chore, { userId: 'C' }, ABC)],
     ['a departure', (chore) => dropFromChore(chore, 'C', flatOf('AB'))],
-    ['an absence', (chore) => applyAbsences(chore, bAway)],
   ])('is refused after %s', (_, change) => {
     const { chore, undoPoint } = done(choreOf());
     expect(() => undoTurn(change(chore), undoPoint, by('A'), ABC)).toThrow(
       'no longer',
     );
+  });
+
+  it('restores balances and ticks, through an edit of the title, notes, XP and check-list', () => {
+    const start = tickStep(choreOf({ checklist: ['Sink', 'Floor'] }), {
+      step: 1,
+      checked: true,
+    });
+    const { chore, undoPoint } = done(start, undefined, 'B', ABC, {
+      cover: true,
+    });
+    expect(chore.checkedSteps).toEqual([]);
+    const edit = {
+      title: 'Glass',
+      notes: 'Rinse',
+      xpValue: 5,
+      checklist: ['Floor'],
+    };
+    expect(
+      undoTurn(editChore(chore, edit, ABC), undoPoint, by('B'), ABC),
+    ).toEqual({ ...start, ...edit, checkedSteps: [0] });
   });
 
   it('survives a save that changed nothing', () => {

@@ -1,21 +1,17 @@
-import {
-  dayAt,
-  daysBetween,
-  LAST_YEAR,
-  nextDueDayAfter,
-  startOfDay,
-  previousDueDay,
-  type Day,
-} from '../calendar/index.ts';
+import { dayAt, daysBetween, LAST_YEAR } from '../calendar/index.ts';
 import type { Chore, ChoreCompletion } from '../contract/chores.ts';
 import { RuleError } from '../rule-error.ts';
-import type { Household } from './household.ts';
+import { checkLivesHere, type Household } from './household.ts';
+import { rotationAfter, seatOf } from './rotation.ts';
 import {
-  EMPTY_SEAT,
-  firstSeatAtHome,
-  seatAfter,
-  type Seat,
-} from './rotation.ts';
+  changeChore,
+  checkCurrentTurn,
+  checkNotArchived,
+  lateAfter,
+  settleChore,
+} from './settling.ts';
+import { dueDayAfter } from './timing.ts';
+import { undoPointOf, type UndoPoint } from './undo.ts';
 
 const REPEAT_TAP_MS = 60_000;
 
@@ -24,10 +20,9 @@ export interface Tap {
   tappedAt: Date;
   /** The turn that the person saw; the current one if left out. */
   turn?: number | undefined;
+  cover?: boolean | undefined;
+  doneBy?: string | undefined;
 }
-
-/** What a completion or skip changes, kept so that undo is exact. */
-export type UndoPoint = Seat & Pick<Chore, 'dueDay' | 'lastCompletion'>;
 
 export interface FinishedTurn {
   chore: Chore;
@@ -40,77 +35,58 @@ export type TapOutcome =
   | { outcome: 'pastTurn'; turn: number }
   | { outcome: 'justDone'; byUserId: string };
 
-/** The one step that both a real completion and the rota's forecast take. Null after a one-off. */
-export function turnAfter(
-  chore: Chore,
-  current: Seat & { dueDay: Day },
-  doneDay: Day,
-  household: Household,
-): (Seat & { dueDay: Day }) | null {
-  const dueDay = nextDueDayAfter(chore, current.dueDay, doneDay);
-  if (dueDay === null) return null;
-  const { rotationIndex, assigneeId, swap } =
-    chore.assignment === 'rotation'
-      ? seatAfter(chore.rotation, current, dueDay, household)
-      : chore.assignment === 'anyone'
-        ? EMPTY_SEAT
-        : current;
-  return { rotationIndex, assigneeId, swap, dueDay };
-}
-
-/** Brings what follows from the due day into line with it: `dueAt`, and who is home for the turn. */
-export function settleChore(chore: Chore, household: Household): Chore {
-  const { rotation, dueDay, status } = chore;
-  return {
-    ...chore,
-    ...(status === 'pending' &&
-      firstSeatAtHome(rotation, chore, dueDay, household)),
-    dueAt: startOfDay(dueDay, household.timeZone).toISOString(),
-  };
-}
-
-export function checkNotArchived(chore: Chore): void {
-  if (chore.status === 'archived') {
-    throw new RuleError('missing', `“${chore.title}” has been deleted`);
-  }
-}
-
-export function checkCurrentTurn(chore: Chore, turn = chore.turn): void {
-  checkNotArchived(chore);
-  if (chore.status === 'done') {
-    throw new RuleError('conflict', `“${chore.title}” is already finished`);
-  }
-  if (turn !== chore.turn) {
-    const when = turn < chore.turn ? 'is already over' : 'has not come yet';
-    throw new RuleError('conflict', `That turn of “${chore.title}” ${when}`);
-  }
-}
-
 function finishTurn(
-  chore: Chore,
+  current: Chore,
   kind: ChoreCompletion['kind'],
-  { userId, tappedAt }: Tap,
+  { userId: tapperId, tappedAt, cover, doneBy }: Tap,
   household: Household,
 ): FinishedTurn {
-  const { turn, dueDay, rotationIndex, assigneeId, swap, lastCompletion } =
-    chore;
-  const completedAt = tappedAt.toISOString();
   const doneDay = dayAt(tappedAt, household.timeZone);
-  const next = turnAfter(chore, chore, doneDay, household);
-  if (next !== null && next.dueDay > `${LAST_YEAR}-12-31`) {
+  // A tick that waited for signal is for whoever held the turn when it was made.
+  const thatDay = { ...household, today: doneDay };
+  const chore = settleChore(current, thatDay);
+  const { turn, assigneeId, assignment } = chore;
+  const userId = doneBy ?? tapperId;
+  const isDone = kind === 'done';
+  const isLast = chore.frequency === 'once';
+  const dueDay = isLast ? chore.dueDay : dueDayAfter(chore, doneDay);
+  if (dueDay !== null && dueDay > `${LAST_YEAR}-12-31`) {
     throw new RuleError('conflict', `A chore cannot be due after ${LAST_YEAR}`);
   }
-  const isDone = kind === 'done';
+
+  const isCover =
+    cover === true &&
+    !isLast &&
+    userId !== assigneeId &&
+    chore.rotation.includes(userId);
+  const creditedId = isCover ? userId : assigneeId;
+  const passedOn: Partial<Chore> = isLast
+    ? { status: 'done' }
+    : assignment === 'rotation'
+      ? rotationAfter(
+          chore,
+          seatOf(chore, thatDay),
+          isDone ? creditedId : null,
+          dueDay,
+        )
+      : isDone && assignment === 'anyone'
+        ? { assigneeId: null }
+        : {};
+  const completedAt = tappedAt.toISOString();
   return {
     chore: settleChore(
       {
         ...chore,
-        ...(isDone && next),
-        dueDay: next?.dueDay ?? dueDay,
-        status: next === null ? 'done' : 'pending',
+        ...passedOn,
+        ...(isDone && {
+          isTaken: false,
+          lastCompletion: { userId, turn, completedAt },
+        }),
+        dueDay,
+        inheritedOn: {},
+        checkedSteps: [],
         turn: turn + 1,
-        lastCompletion: isDone ? { userId, turn, completedAt } : lastCompletion,
-        undoBy: userId,
+        undoBy: tapperId,
       },
       household,
     ),
@@ -121,12 +97,13 @@ function finishTurn(
       kind,
       userId,
       assigneeId,
-      dueDay,
+      isCover,
+      dueDay: chore.dueDay ?? doneDay,
       completedAt,
-      daysLate: Math.max(0, daysBetween(dueDay, doneDay)),
+      daysLate: Math.max(0, daysBetween(lateAfter(chore) ?? doneDay, doneDay)),
       xpAwarded: isDone ? chore.xpValue : 0,
     },
-    undoPoint: { dueDay, rotationIndex, assigneeId, swap, lastCompletion },
+    undoPoint: undoPointOf(chore),
   };
 }
 
@@ -136,12 +113,24 @@ export function tapTimeOf(completedAt: string | undefined, now: Date): Date {
   return tappedAt < now ? tappedAt : now;
 }
 
+function checkDoneBy(doneBy: string, household: Household): void {
+  checkLivesHere(household, doneBy, 'doneBy');
+  if (household.members.get(doneBy)?.hasAccount) {
+    throw new RuleError(
+      'invalid',
+      'That person has an account, so they tick their own chores',
+      { field: 'doneBy' },
+    );
+  }
+}
+
 export function completeTurn(
   chore: Chore,
   tap: Tap,
   household: Household,
 ): TapOutcome {
   checkNotArchived(chore);
+  if (tap.doneBy !== undefined) checkDoneBy(tap.doneBy, household);
   const turn = tap.turn ?? chore.turn - (chore.status === 'done' ? 1 : 0);
   if (turn < chore.turn) return { outcome: 'pastTurn', turn };
   checkCurrentTurn(chore, turn);
@@ -159,15 +148,29 @@ export function completeTurn(
 
 export function skipTurn(
   chore: Chore,
-  tap: Tap,
+  tap: Pick<Tap, 'userId' | 'tappedAt' | 'turn'>,
   household: Household,
 ): FinishedTurn {
   checkCurrentTurn(chore, tap.turn);
   return finishTurn(chore, 'skipped', tap, household);
 }
 
-/** Whether the turn is a whole period or more away, so that a tap may be a mistake. */
-export function isFarAhead(chore: Chore, today: Day): boolean {
-  const previous = previousDueDay(chore, chore.dueDay);
-  return previous !== null && today <= previous;
+/** Returns the same object when somebody has said so already. */
+export function markNeeded(
+  chore: Chore,
+  turn: number | undefined,
+  household: Household,
+): Chore {
+  checkCurrentTurn(chore, turn);
+  if (chore.frequency !== 'needed') {
+    throw new RuleError(
+      'conflict',
+      `“${chore.title}” has due days of its own, and is not done when needed`,
+    );
+  }
+  return changeChore(
+    chore,
+    { dueDay: chore.dueDay ?? household.today },
+    household,
+  );
 }

@@ -1,17 +1,39 @@
-import { startOfDay } from '../calendar/index.ts';
 import type { Chore, UndoInput } from '../contract/chores.ts';
 import { RuleError } from '../rule-error.ts';
-import type { Household } from './household.ts';
-import { checkNotArchived, type UndoPoint } from './turns.ts';
+import { checkedTextsOf, stepsReading } from './checklist.ts';
+import type { Actor, Household } from './household.ts';
+import { checkNotArchived, settleChore } from './settling.ts';
 
-interface Undoer {
-  userId: string;
-  isAdmin: boolean;
+/** What a completion or skip changes, kept so that undo is exact. */
+export type UndoPoint = Pick<
+  Chore,
+  | 'dueDay'
+  | 'rotationIndex'
+  | 'turnBalances'
+  | 'assigneeId'
+  | 'swap'
+  | 'isTaken'
+  | 'inheritedOn'
+  | 'lastCompletion'
+> & { checkedTexts: string[] };
+
+export function undoPointOf(chore: Chore): UndoPoint {
+  return {
+    dueDay: chore.dueDay,
+    rotationIndex: chore.rotationIndex,
+    turnBalances: chore.turnBalances,
+    assigneeId: chore.assigneeId,
+    swap: chore.swap,
+    isTaken: chore.isTaken,
+    inheritedOn: chore.inheritedOn,
+    lastCompletion: chore.lastCompletion,
+    checkedTexts: checkedTextsOf(chore),
+  };
 }
 
 export function canUndoTurn(
   { undoBy }: Chore,
-  { userId, isAdmin }: Undoer,
+  { userId, isAdmin }: Actor,
 ): boolean {
   return undoBy !== null && (isAdmin || undoBy === userId);
 }
@@ -20,7 +42,7 @@ export function canUndoTurn(
 export function undoTurn(
   chore: Chore,
   point: UndoPoint | undefined,
-  { turn = chore.turn - 1, tappedBy, ...undoer }: Undoer & UndoInput,
+  { turn = chore.turn - 1, tappedBy, ...undoer }: Actor & UndoInput,
   household: Household,
 ): Chore {
   checkNotArchived(chore);
@@ -47,12 +69,16 @@ export function undoTurn(
       'Only whoever tapped, or the admin, can undo this',
     );
   }
-  return {
-    ...chore,
-    ...point,
-    dueAt: startOfDay(point.dueDay, household.timeZone).toISOString(),
-    turn,
-    status: 'pending',
-    undoBy: null,
-  };
+  const { checkedTexts, ...standing } = point;
+  return settleChore(
+    {
+      ...chore,
+      ...standing,
+      checkedSteps: stepsReading(checkedTexts, chore.checklist),
+      turn,
+      status: 'pending',
+      undoBy: null,
+    },
+    household,
+  );
 }

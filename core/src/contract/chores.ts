@@ -1,14 +1,14 @@
 import { z } from 'zod';
+import { FREQUENCIES } from '../calendar/schedule.ts';
 import {
   dayField,
-  frequencyField,
   idField,
   instantField,
-  intervalField,
+  lineField,
+  scheduleFields,
   scheduleShape,
   tapTimeField,
   textField,
-  weekdaysField,
   wholeNumberField,
 } from './fields.ts';
 import { LIMITS } from './limits.ts';
@@ -18,30 +18,52 @@ export const MAX_CHORE_XP = 50;
 
 export const ASSIGNMENTS = ['rotation', 'person', 'anyone'] as const;
 
+export const REPEATS_FROM = ['due', 'done'] as const;
+export const PASSES_ON = ['turn', 'week', 'month'] as const;
+
 const swapSchema = z.object({
   giverId: idField,
   takerId: idField,
-  /** `given` during the turn that was handed over, then `owed` until the giver has returned it. */
-  stage: z.enum(['given', 'owed']),
+  /** A swap lasts for one turn; what is owed afterwards is in `turnBalances`. */
+  stage: z.literal('given'),
 });
 export type Swap = z.infer<typeof swapSchema>;
+
+/** Turns that each member is owed, or owes if negative. They sum to zero, and zeros are left out. */
+const turnBalancesSchema = z.record(z.string(), z.int());
+export type TurnBalances = z.infer<typeof turnBalancesSchema>;
 
 export const choreSchema = z.object({
   id: idField,
   flatId: idField,
   title: z.string(),
   xpValue: z.int(),
+  notes: z.string(),
+  checklist: z.array(z.string()),
+  /** Positions in `checklist` that are ticked in this turn. */
+  checkedSteps: z.array(z.int()),
   ...scheduleShape,
-  dueAt: instantField,
-  dueDay: dayField,
+  repeatFrom: z.enum(REPEATS_FROM),
+  passesOn: z.enum(PASSES_ON),
+  /** Both are null while a chore that is done when needed does not need doing. */
+  dueAt: instantField.nullable(),
+  dueDay: dayField.nullable(),
   assignment: z.enum(ASSIGNMENTS),
   rotation: z.array(idField),
-  /** Whose place in the order the turn is at. During a swap the assignee is someone else. */
+  /** The place in the order. An absence, a swap or a debt gives the turn to someone else without moving it. */
   rotationIndex: z.int(),
+  turnBalances: turnBalancesSchema,
   /** The same on chores that go round together. */
   sharedRotationId: idField.nullable(),
+  /** Whose turn it is: they owe one if somebody else is credited with it. */
+  ownerId: idField.nullable(),
+  /** Who holds the turn, and is to do it. */
   assigneeId: idField.nullable(),
   swap: swapSchema.nullable(),
+  /** The assignee took a turn that nobody had, and can give it back. */
+  isTaken: z.boolean(),
+  /** The day from which an overdue turn counts as each member's, where that is not its due day. */
+  inheritedOn: z.record(z.string(), dayField),
   turn: z.int(),
   status: z.enum(['pending', 'done', 'archived']),
   lastCompletion: z
@@ -71,10 +93,12 @@ const choreCompletionSchema = z.object({
   title: z.string(),
   turn: z.int(),
   kind: z.enum(['done', 'skipped']),
-  /** Who tapped. */
+  /** Who did it, and got the XP. */
   userId: idField,
   /** Whose turn it was. */
   assigneeId: idField.nullable(),
+  /** They were credited with the turn, where a favour credits whoever held it. */
+  isCover: z.boolean(),
   dueDay: dayField,
   completedAt: instantField,
   daysLate: z.int(),
@@ -82,16 +106,46 @@ const choreCompletionSchema = z.object({
 });
 export type ChoreCompletion = z.infer<typeof choreCompletionSchema>;
 
+const storableLine = lineField('Notes', Infinity);
+
+/** Unlike other text, notes keep their line breaks. */
+const notesField = z
+  .string('Notes must be text')
+  .overwrite((text) => text.replace(/\r\n?/g, '\n').trim())
+  .refine(
+    (text) => [...text].length <= LIMITS.notesLength,
+    `Notes can be at most ${LIMITS.notesLength.toLocaleString('en')} characters`,
+  )
+  .refine(
+    (text) => storableLine.safeParse(text).success,
+    'The notes contain a character that cannot be saved',
+  )
+  .meta({ maxLength: LIMITS.notesLength });
+
 export const choreFields = {
   title: textField('Title', LIMITS.titleLength),
   xpValue: wholeNumberField('XP', 1, MAX_CHORE_XP),
-  frequency: frequencyField,
-  interval: intervalField,
-  weekdays: weekdaysField,
+  notes: notesField,
+  checklist: z
+    .array(
+      textField('A step', LIMITS.titleLength),
+      'The check-list must be a list',
+    )
+    .max(
+      LIMITS.checklistSteps,
+      `A check-list has at most ${LIMITS.checklistSteps} steps`,
+    ),
+  frequency: z.enum(
+    FREQUENCIES,
+    'Choose once, daily, weekly, monthly or needed',
+  ),
+  ...scheduleFields,
+  repeatFrom: z.enum(REPEATS_FROM, 'A chore repeats from due or done'),
+  passesOn: z.enum(PASSES_ON, 'A chore passes on each turn, week or month'),
   /** Any instant of the due day, in the flat's time zone. */
-  dueAt: instantField,
+  dueAt: instantField.nullable(),
   /** In place of `dueAt`. */
-  dueDay: dayField,
+  dueDay: dayField.nullable(),
   rotation: z
     .array(idField, 'The rotation must be a list of members')
     .max(
@@ -117,10 +171,14 @@ export const newChoreSchema = choreEditSchema
     xpValue: choreFields.xpValue.default(DEFAULT_CHORE_XP),
     frequency: choreFields.frequency,
   })
-  .refine(({ dueAt, dueDay }) => (dueAt ?? dueDay) !== undefined, {
-    path: ['dueAt'],
-    message: 'A due date is required',
-  });
+  .refine(
+    ({ frequency, dueAt, dueDay }) =>
+      frequency === 'needed' || !!(dueAt ?? dueDay),
+    {
+      path: ['dueAt'],
+      message: 'A due date is required',
+    },
+  );
 export type NewChore = z.infer<typeof newChoreSchema>;
 
 const TURN_MESSAGE = 'The turn must be a whole number from 0';
@@ -131,7 +189,13 @@ export const turnSchema = turnBody.default({});
 export type TurnInput = z.infer<typeof turnSchema>;
 
 export const completionSchema = turnBody
-  .extend({ completedAt: tapTimeField.optional() })
+  .extend({
+    completedAt: tapTimeField.optional(),
+    /** Whoever did it is credited with the turn, if they are in the order. */
+    cover: z.boolean('cover must be true or false').optional(),
+    /** The member without an account who did it. */
+    doneBy: idField.optional(),
+  })
   .default({});
 export type CompletionInput = z.infer<typeof completionSchema>;
 
@@ -145,6 +209,23 @@ export type UndoInput = z.infer<typeof undoSchema>;
 
 export const swapInputSchema = turnBody.extend({ userId: idField });
 export type SwapInput = z.infer<typeof swapInputSchema>;
+
+export const forgivingSchema = z.object({
+  /** Who is let off a turn. */
+  userId: idField,
+  /** Who is owed it: the caller, unless the admin speaks for someone without an account. */
+  owedId: idField.optional(),
+});
+export type Forgiving = z.infer<typeof forgivingSchema>;
+
+export const stepTickSchema = turnBody.extend({
+  /** Its position in the check-list, from 0. */
+  step: wholeNumberField('The step', 0, LIMITS.checklistSteps - 1),
+  /** What it read when it was ticked, in case the list has been edited since. */
+  text: textField('The step', LIMITS.titleLength).optional(),
+  checked: z.boolean('checked must be true or false'),
+});
+export type StepTick = z.infer<typeof stepTickSchema>;
 
 const CHORE_LIST_MESSAGE = `Choose from 1 to ${LIMITS.chores} chores`;
 

@@ -7,7 +7,7 @@ import {
   type Timetable,
 } from '../calendar/index.ts';
 import type { Household } from '../chores/household.ts';
-import { upcomingTurns } from '../chores/rota.ts';
+import { upcomingTurns } from '../chores/forecast.ts';
 import type { RecurringBill } from '../contract/bills.ts';
 import type { Chore } from '../contract/chores.ts';
 import type { Reminder } from '../contract/reminders.ts';
@@ -57,8 +57,8 @@ export function agendaOf(
   const until = addDays(today, DAYS_AHEAD);
   const entries: Entry[] = [
     ...chores.flatMap((chore) =>
-      upcomingTurns(chore, household, today, {
-        until: chore.dueDay > until ? chore.dueDay : until,
+      upcomingTurns(chore, household, {
+        until: chore.dueDay && chore.dueDay > until ? chore.dueDay : until,
       })
         .filter(({ assigneeId, isAway }) => assigneeId === userId && !isAway)
         .map(({ turn, dueDay }) => ({

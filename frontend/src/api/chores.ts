@@ -1,17 +1,18 @@
 import {
   householdOf,
+  settleChore,
   type Absence,
+  type Actor,
   type Chore,
   type ChoreEdit,
   type ChoreHistory,
   type EvenOutInput,
   type Fairness,
   type FlatSnapshot,
+  type Forgiving,
   type Household,
   type NewChore,
   type RotationJoin,
-  type SwapInput,
-  type UndoInput,
 } from '@flatmate/core';
 import {
   useInfiniteQuery,
@@ -21,23 +22,36 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { useSnapshot, useSnapshotDigest } from './flat';
+import {
+  useIsAdmin,
+  useMyId,
+  useSnapshot,
+  useSnapshotDigest,
+  useToday,
+} from './flat';
 import { request } from '../session/request';
 import { useWrite, type Write } from './write';
 
 // Members change with every XP award; leaving XP out keeps rotas from being worked out again.
 const selectHomeLife = ({ flat, members }: FlatSnapshot) => ({
   timeZone: flat.timeZone,
-  members: members.map(({ userId, status, away }) => ({
+  members: members.map(({ userId, status, hasAccount, stays, absences }) => ({
     userId,
     status,
-    away,
+    hasAccount,
+    stays,
+    absences,
   })),
 });
 
 export function useHousehold(): Household {
   const home = useSnapshotDigest(selectHomeLife);
-  return useMemo(() => householdOf(home, home.members), [home]);
+  const today = useToday();
+  return useMemo(() => householdOf(home, home.members, today), [home, today]);
+}
+
+export function useActor(): Actor {
+  return { userId: useMyId(), isAdmin: useIsAdmin() };
 }
 
 /** From the last sync, or from the server when it is too old for that or was deleted. */
@@ -55,7 +69,13 @@ export function useChore(choreId: string): {
       request<Chore>({ path: `/chores/${encodeURIComponent(choreId)}` }),
     enabled: synced === null,
   });
-  return { chore: synced ?? data, error, retry: () => void refetch() };
+  const household = useHousehold();
+  // Whose turn it is can change at midnight, with no signal to say so.
+  const chore = useMemo(() => {
+    const known = synced ?? data;
+    return known && settleChore(known, household);
+  }, [synced, data, household]);
+  return { chore, error, retry: () => void refetch() };
 }
 
 /** Of one chore, or of the whole flat. */
@@ -97,19 +117,28 @@ export function useArchiveChore(): Write<string, Chore> {
   return useWrite((id) => ({ method: 'DELETE', path: `/chores/${id}` }));
 }
 
-interface TurnInputs {
-  skip: object;
-  take: object;
-  swap: SwapInput;
-  undo: UndoInput;
+export interface TurnCall {
+  verb: 'skip' | 'undo' | 'swap' | 'take' | 'give-back' | 'needed' | 'remind';
+  id: string;
+  turn: number;
+  /** Who takes a swap. */
+  userId?: string;
+  /** Whose tap an undo is for. */
+  tappedBy?: string;
 }
 
-export function useTurnWrite<Verb extends keyof TurnInputs>(
-  verb: Verb,
-): Write<{ id: string; turn: number } & TurnInputs[Verb], Chore> {
-  return useWrite(({ id, ...body }) => ({
+export function useTurnWrite(): Write<TurnCall, Chore> {
+  return useWrite(({ verb, id, ...body }) => ({
     method: 'POST',
     path: `/chores/${id}/${verb}`,
+    body,
+  }));
+}
+
+export function useForgiveTurn(): Write<{ id: string } & Forgiving, Chore> {
+  return useWrite(({ id, ...body }) => ({
+    method: 'POST',
+    path: `/chores/${id}/forgive`,
     body,
   }));
 }

@@ -1,6 +1,7 @@
 import {
   bySoonest,
   choreReminderOf,
+  dayAt,
   householdOf,
   nextOccurrences,
   reminderMessageOf,
@@ -24,7 +25,7 @@ export function planNotifications(
   { snapshot: { flat, members, chores, reminders }, userId, wanted }: PlanInput,
   now: Date,
 ): PushMessage[] {
-  const household = householdOf(flat, members);
+  const household = householdOf(flat, members, dayAt(now, flat.timeZone));
   const myChores = chores
     .filter(({ assigneeId }) => assigneeId === userId)
     .flatMap((chore) => choreReminderOf(chore, household)?.message ?? []);

@@ -47,6 +47,30 @@ export async function deleteCompletion(
   await db.delete(choreCompletions).where(eq(choreCompletions.id, id));
 }
 
+export async function updateUndoPoint(
+  db: Db,
+  { id, ...changes }: { id: string; undoPoint: UndoPoint },
+): Promise<void> {
+  await db
+    .update(choreCompletions)
+    .set(changes)
+    .where(eq(choreCompletions.id, id));
+}
+
+export async function moveCompletions(
+  db: Db,
+  where: { flatId: string; fromId: string; intoId: string },
+): Promise<void> {
+  for (const name of ['userId', 'assigneeId'] as const) {
+    await db
+      .update(choreCompletions)
+      .set({ [name]: where.intoId })
+      .where(
+        and(eq(flatId, where.flatId), eq(entryColumns[name], where.fromId)),
+      );
+  }
+}
+
 type PlacedCompletion = ChoreCompletion & { position: number };
 
 export interface CompletionPage {

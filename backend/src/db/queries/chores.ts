@@ -33,6 +33,7 @@ const hasId = eq(chores.id, param('id'));
 const isPending = sql`${chores.status} = 'pending'`;
 const isDone = sql`${chores.status} = 'done'`;
 
+/** Chores as they were last written. `settleChore` says whose turn it is now. */
 function choresWhere<Values>(
   condition: SQL | undefined,
 ): (db: Db, where: InFlat & Values) => Promise<Chore[]> {
@@ -46,7 +47,7 @@ function choresWhere<Values>(
   return async (db, where) =>
     (await query(db, where)).map((row) => ({
       ...row,
-      dueAt: startOfDay(row.dueDay, where.timeZone).toISOString(),
+      dueAt: row.dueDay && startOfDay(row.dueDay, where.timeZone).toISOString(),
     }));
 }
 
@@ -59,6 +60,14 @@ export async function findChore(
   const [chore] = await choresById(db, where);
   return chore;
 }
+
+/** Whatever their status, those that hold this id anywhere, and those whose last turn can be undone. */
+export const listChoresNaming = choresWhere<{ userId: string }>(
+  or(
+    isNotNull(chores.undoBy),
+    sql`strpos(${chores}::text, ${param('userId')}) > 0`,
+  ),
+);
 
 export const listPendingChores = choresWhere(isPending);
 
@@ -140,8 +149,9 @@ const fireAt = sql`${param('fireAt')}::timestamptz`;
 
 /** What finishing a turn changes. */
 const turnChanges = {
-  ...setFromParams('dueDay', 'rotationIndex', 'assigneeId', 'swap', 'turn'),
-  ...setFromParams('status', 'lastCompletion', 'undoBy'),
+  ...setFromParams('dueDay', 'rotationIndex', 'turnBalances', 'inheritedOn'),
+  ...setFromParams('ownerId', 'assigneeId', 'swap', 'isTaken', 'checkedSteps'),
+  ...setFromParams('turn', 'status', 'lastCompletion', 'undoBy'),
   // A change after 09:00 neither sends a late reminder nor loses one that is about to go.
   remindAt: sql`case
     when ${remindedDay} is distinct from ${param('dueDay')}::date
@@ -149,14 +159,12 @@ const turnChanges = {
     then ${fireAt} end`,
 };
 
-function turnValues(chore: Chore, reminder: ReminderTime): object {
-  return {
-    ...chore,
-    ...reminder,
-    swap: chore.swap && JSON.stringify(chore.swap),
-    lastCompletion:
-      chore.lastCompletion && JSON.stringify(chore.lastCompletion),
-  };
+function valuesOf(chore: Chore, reminder: ReminderTime): object {
+  const values: Record<string, unknown> = { ...reminder };
+  for (const [name, value] of Object.entries(chore)) {
+    values[name] = value instanceof Object ? JSON.stringify(value) : value;
+  }
+  return values;
 }
 
 const update = prepared((db) =>
@@ -164,8 +172,9 @@ const update = prepared((db) =>
     .update(chores)
     .set({
       ...turnChanges,
-      ...setFromParams('title', 'xpValue'),
-      ...setFromParams('frequency', 'interval', 'weekdays', 'dayOfMonth'),
+      ...setFromParams('title', 'xpValue', 'notes', 'checklist', 'createdBy'),
+      ...setFromParams('frequency', 'interval', 'weekdays', 'weeksOfMonth'),
+      ...setFromParams('dayOfMonth', 'repeatFrom', 'passesOn'),
       ...setFromParams('assignment', 'rotation', 'sharedRotationId'),
     })
     .where(hasId),
@@ -175,11 +184,7 @@ export async function updateChore(
   db: Db,
   { chore, ...reminder }: { chore: Chore } & ReminderTime,
 ): Promise<void> {
-  await update(db, {
-    ...turnValues(chore, reminder),
-    weekdays: JSON.stringify(chore.weekdays),
-    rotation: JSON.stringify(chore.rotation),
-  });
+  await update(db, valuesOf(chore, reminder));
 }
 
 const finish = prepared((db) => {
@@ -209,7 +214,7 @@ export async function recordTurn(
 ): Promise<void> {
   const row = { ...entry, id, flatId: chore.flatId, undoPoint };
   await finish(db, {
-    ...turnValues(chore, reminder),
+    ...valuesOf(chore, reminder),
     finishedAt: chore.status === 'done' ? entry.completedAt : null,
     ...Object.fromEntries(
       Object.entries(row).map(([name, value]) => [`entry.${name}`, value]),

@@ -1,7 +1,14 @@
-import { ASSIGNMENTS, type Chore, type UndoPoint } from '@flatmate/core';
+import {
+  ASSIGNMENTS,
+  PASSES_ON,
+  REPEATS_FROM,
+  type Chore,
+  type UndoPoint,
+} from '@flatmate/core';
 import { sql } from 'drizzle-orm';
 import {
   bigint,
+  boolean,
   date,
   index,
   integer,
@@ -23,12 +30,23 @@ export const chores = pgTable(
     position: bigint({ mode: 'number' }).generatedAlwaysAsIdentity(),
     title: text().notNull(),
     xpValue: integer().notNull(),
+    notes: text().notNull(),
+    checklist: jsonDocument().$type<string[]>().notNull(),
+    checkedSteps: jsonDocument().$type<number[]>().notNull(),
     ...scheduleColumns,
+    dueDay: date(),
+    repeatFrom: text({ enum: REPEATS_FROM }).notNull(),
+    passesOn: text({ enum: PASSES_ON }).notNull(),
     assignment: text({ enum: ASSIGNMENTS }).notNull(),
     rotation: jsonDocument().$type<string[]>().notNull(),
     rotationIndex: integer().notNull(),
+    turnBalances: jsonDocument().$type<Chore['turnBalances']>().notNull(),
     sharedRotationId: uuid(),
+    /** In a rotation these two are as of the last write; reading works them out again. */
+    ownerId: uuid(),
     assigneeId: uuid(),
+    isTaken: boolean().notNull(),
+    inheritedOn: jsonDocument().$type<Chore['inheritedOn']>().notNull(),
     swap: jsonDocument().$type<Chore['swap']>(),
     turn: integer().notNull(),
     status: text({ enum: ['pending', 'done', 'archived'] }).notNull(),
@@ -64,6 +82,7 @@ export const choreCompletions = pgTable(
     kind: text({ enum: ['done', 'skipped'] }).notNull(),
     userId: uuid().notNull(),
     assigneeId: uuid(),
+    isCover: boolean().notNull(),
     dueDay: date().notNull(),
     completedAt: instant().notNull(),
     daysLate: integer().notNull(),

@@ -1,6 +1,12 @@
 import { weeklyChore } from '../samples.ts';
 import { chore, made, on, withBody, type Route } from './sample.ts';
 
+const choreWith = (fields) =>
+  made('/chores', ({ members }) => ({
+    ...weeklyChore([members[2]]),
+    ...fields,
+  }));
+
 export const CHORES_ROUTES: Record<string, Route> = {
   'POST /chores': [
     'member',
@@ -40,6 +46,38 @@ export const CHORES_ROUTES: Record<string, Route> = {
   'POST /chores/{id}/take': [
     'member',
     on(made('/chores', () => weeklyChore([]))),
+  ],
+  'POST /chores/{id}/give-back': [
+    'admin',
+    async (scene) => {
+      const { id } = await chore()(scene);
+      const [admin, , taker] = scene.members;
+      await admin.post(`/chores/${id}/swap`, { userId: taker.id });
+      return { id };
+    },
+  ],
+  'POST /chores/{id}/forgive': [
+    'admin',
+    async ({ members: [admin, , debtor] }) => {
+      const { id } = await admin.post('/chores', weeklyChore([debtor, admin]));
+      await admin.post(`/chores/${id}/complete`, { cover: true });
+      return { id, body: { userId: debtor.id } };
+    },
+  ],
+  'POST /chores/{id}/needed': [
+    'member',
+    on(choreWith({ frequency: 'needed' })),
+  ],
+  'POST /chores/{id}/remind': [
+    'member',
+    on(choreWith({ dueAt: '2020-01-01T12:00:00Z' })),
+  ],
+  'POST /chores/{id}/check': [
+    'member',
+    on(
+      choreWith({ checklist: ['Sink'] }),
+      withBody(() => ({ step: 0, text: 'Sink', checked: true })),
+    ),
   ],
   'POST /chores/add-to-rotations': [
     'member',

@@ -1,22 +1,38 @@
 import { instantAt } from '../../calendar/index.ts';
-import type { Absence, Chore, NewChore } from '../../contract/index.ts';
+import type { Chore, NewChore } from '../../contract/index.ts';
 import {
   completeTurn,
   createChore,
   type FinishedTurn,
   type Household,
+  type Tap,
 } from '../index.ts';
 
+type Trip = { from: string; to: string };
+
+/** On Monday 2027-01-04, unless told otherwise. A name in lower case has no account. */
 export function flatOf(
   names: string,
-  away: Record<string, Absence> = {},
+  away: Record<string, Trip | Trip[]> = {},
   timeZone = 'Europe/London',
 ): Household {
+  const memberOf = (userId: string) => ({
+    userId,
+    hasAccount: userId === userId.toUpperCase(),
+    stays: [{ from: null, to: null }],
+    absences: [away[userId] ?? []].flat().map((trip) => ({ id: '', ...trip })),
+  });
   return {
     timeZone,
-    members: new Map([...names].map((name) => [name, away[name] ?? null])),
+    today: '2027-01-04',
+    members: new Map([...names].map((name) => [name, memberOf(name)])),
   };
 }
+
+export const on = (today: string, flat = ABC): Household => ({
+  ...flat,
+  today,
+});
 
 export const ABC = flatOf('ABC');
 
@@ -44,11 +60,13 @@ export function tapOn(day: string, userId = 'A', flat = ABC) {
 
 export function done(
   chore: Chore,
-  day = chore.dueDay,
+  day = chore.dueDay ?? ABC.today,
   userId = chore.assigneeId ?? 'A',
   flat = ABC,
+  how: Pick<Tap, 'cover' | 'doneBy'> = {},
 ): FinishedTurn {
-  const result = completeTurn(chore, tapOn(day, userId, flat), flat);
+  const tap = { ...tapOn(day, userId, flat), ...how };
+  const result = completeTurn(chore, tap, on(day, flat));
   if (result.outcome !== 'counted') throw new Error(result.outcome);
   return result;
 }

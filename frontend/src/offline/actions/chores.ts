@@ -1,11 +1,14 @@
 import {
   completeTurn,
+  dayAt,
   FORMER_FLATMATE,
   householdOf,
   levelOf,
+  tickStep as tickStepOf,
   type CompletionAnswer,
   type FlatSnapshot,
   type IgnoredTap,
+  type StepTick,
 } from '@flatmate/core';
 import type { ActionKind } from '../action-kind';
 
@@ -13,6 +16,8 @@ export interface ChoreTap {
   choreId: string;
   turn: number;
   completedAt: string;
+  cover?: boolean;
+  doneBy?: string;
 }
 
 const IGNORED_VERBS: Record<IgnoredTap['reason'], string> = {
@@ -40,23 +45,31 @@ export const completeChore: ActionKind<ChoreTap, CompletionAnswer> = {
     body,
   }),
 
-  apply(snapshot, { choreId, turn, completedAt }, userId) {
+  rowId: ({ choreId }) => choreId,
+
+  apply(snapshot, { choreId, completedAt, ...tap }, userId) {
     const { flat, chores, members } = snapshot;
     const chore = chores.find(({ id }) => id === choreId);
-    if (chore?.turn !== turn || chore.status !== 'pending') return snapshot;
-    const result = completeTurn(
-      chore,
-      { userId, turn, tappedAt: new Date(completedAt) },
-      householdOf(flat, members),
+    if (chore?.turn !== tap.turn || chore.status !== 'pending') return snapshot;
+    const tappedAt = new Date(completedAt);
+    const household = householdOf(
+      flat,
+      members,
+      dayAt(tappedAt, flat.timeZone),
     );
+    // They have left or claimed their name since, and the server will say so.
+    if (tap.doneBy && household.members.get(tap.doneBy)?.hasAccount !== false) {
+      return snapshot;
+    }
+    const result = completeTurn(chore, { ...tap, userId, tappedAt }, household);
     if (result.outcome !== 'counted') return snapshot;
 
-    const { xpAwarded } = result.entry;
+    const { xpAwarded, userId: doerId } = result.entry;
     return {
       ...snapshot,
       chores: chores.map((each) => (each === chore ? result.chore : each)),
       members: members.map((member) =>
-        member.userId === userId
+        member.userId === doerId
           ? {
               ...member,
               xp: member.xp + xpAwarded,
@@ -71,4 +84,30 @@ export const completeChore: ActionKind<ChoreTap, CompletionAnswer> = {
 
   notice: ({ title, ignored }, { snapshot, userId }) =>
     ignored ? describeIgnoredTap(title, ignored, snapshot, userId) : null,
+};
+
+export const tickStep: ActionKind<
+  { choreId: string; turn: number; text: string } & StepTick
+> = {
+  request: ({ choreId, ...body }) => ({
+    method: 'POST',
+    path: `/chores/${choreId}/check`,
+    body,
+  }),
+
+  rowId: ({ choreId }) => choreId,
+
+  apply(snapshot, { choreId, ...tick }) {
+    const { chores } = snapshot;
+    const chore = chores.find(({ id }) => id === choreId);
+    const isOpen = chore?.turn === tick.turn && chore.status === 'pending';
+    if (!isOpen || !chore.checklist.includes(tick.text)) return snapshot;
+    const ticked = tickStepOf(chore, tick);
+    return ticked === chore
+      ? snapshot
+      : {
+          ...snapshot,
+          chores: chores.map((each) => (each === chore ? ticked : each)),
+        };
+  },
 };

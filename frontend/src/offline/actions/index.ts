@@ -1,5 +1,6 @@
 import type { ActionKind } from '../action-kind';
-import { completeChore } from './chores';
+import { completeChore, tickStep } from './chores';
+import { seeNotices } from './notices';
 import {
   addItem,
   clearBought,
@@ -12,12 +13,14 @@ import {
 /** Phones store these names and their payloads, so later releases must keep reading them. */
 export const ACTION_KINDS = {
   completeChore,
+  tickStep,
   addItem,
   editItem,
   tickItem,
   untickItem,
   deleteItem,
   clearBought,
+  seeNotices,
 } satisfies Record<string, ActionKind<unknown>>;
 
 type Kinds = typeof ACTION_KINDS;

@@ -1,11 +1,11 @@
-import type { Chore } from '@flatmate/core';
+import { isOverdue, type Chore } from '@flatmate/core';
 import { memo, type ReactNode } from 'react';
 import { useToday } from '../../api/flat';
 import { CheckboxCard, type Tone } from '../../components';
 import { useAppNavigation } from '../../navigation/hooks';
 import { joinParts } from '../wording';
 import { useIsLingering } from './just-ticked';
-import { useTurnActions } from './use-chore-actions';
+import { useTicking } from './use-ticking';
 import { describeDue } from './wording';
 
 interface TickCardProps {
@@ -17,18 +17,21 @@ interface TickCardProps {
 /** The checkbox marks the chore done; the rest of the card opens it. */
 export function TickCard({ chore, ...text }: TickCardProps): ReactNode {
   const navigation = useAppNavigation();
-  const { complete } = useTurnActions();
+  const { tick, question } = useTicking();
   const isTicked = useIsLingering(chore);
   return (
-    <CheckboxCard
-      {...text}
-      title={chore.title}
-      checked={isTicked}
-      struck={isTicked}
-      checkboxLabel={`Mark ${chore.title} done`}
-      onToggle={() => void complete(chore)}
-      onPress={() => navigation.navigate('Chore', { choreId: chore.id })}
-    />
+    <>
+      <CheckboxCard
+        {...text}
+        title={chore.title}
+        checked={isTicked}
+        struck={isTicked}
+        checkboxLabel={`Mark ${chore.title} done`}
+        onToggle={() => tick(chore)}
+        onPress={() => navigation.navigate('Chore', { choreId: chore.id })}
+      />
+      {question}
+    </>
   );
 }
 
@@ -47,7 +50,7 @@ export const ChoreCard = memo(function ChoreCard({
         `${chore.xpValue} XP`,
         chore.assigneeId === null && 'for anyone',
       )}
-      subtitleTone={chore.dueDay < today ? 'negative' : 'muted'}
+      subtitleTone={isOverdue(chore, today) ? 'negative' : 'muted'}
     />
   );
 });

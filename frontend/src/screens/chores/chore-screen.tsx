@@ -19,17 +19,20 @@ import {
 import { useAppBarAction, useAppNavigation } from '../../navigation/hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { tickFeedback } from '../../platform/haptics';
+import { ChoreActivity } from '../activity/chore-activity';
+import { ChecklistPanel } from './checklist-panel';
 import { Award, describeDoer, withLateness } from './history-entry';
 import { NextTurns } from './next-turns';
-import { TurnPanel } from './turn-panel';
-import { useDeleteChore, useTurnActions } from './use-chore-actions';
+import { TurnPanel } from './turn/turn-panel';
+import { useDeleteChore } from './use-chore-actions';
 import { historyKey, useHistory } from './use-history';
+import { useTicking } from './use-ticking';
 
 function ChoreDetail({ chore }: { chore: Chore }): ReactNode {
   const { timeZone } = useFlat();
   const today = useToday();
   const nameOf = useNameOf();
-  const { complete } = useTurnActions();
+  const { tick, question } = useTicking();
   const { entries, footer, loadMore } = useHistory(
     useMemo(() => [chore], [chore]),
     chore.id,
@@ -38,7 +41,7 @@ function ChoreDetail({ chore }: { chore: Chore }): ReactNode {
 
   function markDone(): void {
     tickFeedback();
-    void complete(chore);
+    tick(chore);
   }
 
   return (
@@ -53,11 +56,14 @@ function ChoreDetail({ chore }: { chore: Chore }): ReactNode {
       ListHeaderComponent={
         <Column>
           <TurnPanel chore={chore} />
+          <ChecklistPanel chore={chore} />
           {isOpen && chore.frequency !== 'once' && (
             <Panel title="Next turns">
               <NextTurns chore={chore} />
             </Panel>
           )}
+          <ChoreActivity choreId={chore.id} />
+          {question}
           <PanelSlice first last={entries.length === 0}>
             <PanelHeading
               title="History"

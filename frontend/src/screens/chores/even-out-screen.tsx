@@ -33,8 +33,8 @@ export function EvenOutScreen({
   const nameOf = useNameOf();
   const evenOut = useEvenOut();
   const { handovers, before, after } = useMemo(
-    () => proposeEvenOut(chores, household, today),
-    [chores, household, today],
+    () => proposeEvenOut(chores, household),
+    [chores, household],
   );
   const turns = countOf(handovers.length, 'turn');
 
@@ -85,7 +85,7 @@ export function EvenOutScreen({
           <PanelSlice last={index === handovers.length - 1}>
             <Card
               title={title}
-              subtitle={`${nameOf(toId)} instead of ${nameOf(fromId)} · ${formatDay(dueDay, today)}`}
+              subtitle={`${nameOf(toId)} instead of ${nameOf(fromId)} · ${formatDay(dueDay ?? today, today)}`}
             />
           </PanelSlice>
         );

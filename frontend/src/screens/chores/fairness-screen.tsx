@@ -58,10 +58,9 @@ function PastEffort({ period }: { period: keyof Fairness }): ReactNode {
 function LoadAhead(): ReactNode {
   const chores = useSection('chores');
   const household = useHousehold();
-  const today = useToday();
   const loads = useMemo(
-    () => loadsOf(rotaOf(chores, household, today)),
-    [chores, household, today],
+    () => loadsOf(rotaOf(chores, household)),
+    [chores, household],
   );
   return (
     <Panel

@@ -7,12 +7,12 @@ import type { NameOf } from './wording';
 
 /** "Ben, for Ana", "Skipped by Ben". */
 export function describeDoer(
-  { kind, userId, assigneeId }: HistoryEntry,
+  { kind, userId, assigneeId, isCover }: HistoryEntry,
   nameOf: NameOf,
 ): string {
   const doer = `${kind === 'skipped' ? 'Skipped by ' : ''}${nameOf(userId)}`;
   return assigneeId && assigneeId !== userId
-    ? `${doer}, for ${nameOf(assigneeId)}`
+    ? `${doer}, ${isCover ? 'covering ' : ''}for ${nameOf(assigneeId)}`
     : doer;
 }
 

@@ -1,7 +1,12 @@
-import { formatDay, upcomingTurns, type Chore } from '@flatmate/core';
+import {
+  formatDay,
+  isAssigneeAway,
+  nextTurnsOf,
+  type Chore,
+} from '@flatmate/core';
 import type { ReactNode } from 'react';
 import { useHousehold } from '../../api/chores';
-import { useNameOf, useToday } from '../../api/flat';
+import { useNameOf } from '../../api/flat';
 import { Card, Row, Text } from '../../components';
 import { joinParts } from '../wording';
 import { holderName } from './wording';
@@ -9,26 +14,32 @@ import { holderName } from './wording';
 const PREVIEWED_TURNS = 5;
 
 export function NextTurns({ chore }: { chore: Chore }): ReactNode {
-  const today = useToday();
+  const household = useHousehold();
   const nameOf = useNameOf();
-  const turns = upcomingTurns(chore, useHousehold(), today, {
-    count: PREVIEWED_TURNS,
-  });
+  const { today } = household;
   return (
     <Card>
-      {turns.map(({ turn, dueDay, assigneeId, isOverdue, isAway }) => (
-        <Row key={turn} spread wrap gap={2} testID="next-turn">
-          <Text variant="title">
-            {joinParts(
-              holderName({ ...chore, assigneeId }, nameOf),
-              isAway && 'away',
-            )}
-          </Text>
-          <Text tone={isOverdue ? 'negative' : 'muted'}>
-            {joinParts(formatDay(dueDay, today), isOverdue && 'overdue')}
-          </Text>
-        </Row>
-      ))}
+      {nextTurnsOf(chore, household, PREVIEWED_TURNS).map((turn, at) => {
+        const { dueDay, assigneeId, ownerId } = turn;
+        const isOverdue = dueDay !== null && dueDay < today;
+        return (
+          <Row key={at} spread wrap gap={2} testID="next-turn">
+            <Text variant="title">
+              {joinParts(
+                holderName({ ...chore, assigneeId }, nameOf),
+                ownerId !== assigneeId && ownerId && `for ${nameOf(ownerId)}`,
+                isAssigneeAway(turn, household) && 'away',
+              )}
+            </Text>
+            <Text tone={isOverdue ? 'negative' : 'muted'}>
+              {joinParts(
+                dueDay ? formatDay(dueDay, today) : 'When needed',
+                isOverdue && 'overdue',
+              )}
+            </Text>
+          </Row>
+        );
+      })}
     </Card>
   );
 }

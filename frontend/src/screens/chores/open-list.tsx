@@ -3,7 +3,7 @@ import {
   choresFor,
   describeSchedule,
   isAssigneeAway,
-  turnAfter,
+  isOverdue,
   type Chore,
   type Day,
   type Household,
@@ -66,9 +66,6 @@ const ChoreRow = memo(function ChoreRow({
   nameOf,
 }: RowProps): ReactNode {
   const deleteChore = useDeleteChore();
-  const nextId =
-    chore.rotation.length > 1 &&
-    turnAfter(chore, chore, today, household)?.assigneeId;
   return (
     <PanelSlice first={first} last={last}>
       {first && (
@@ -79,19 +76,11 @@ const ChoreRow = memo(function ChoreRow({
             describeDue(chore.dueDay, today),
             isAssigneeAway(chore, household) && 'away',
           )}
-          subtitleTone={chore.dueDay < today ? 'negative' : 'muted'}
+          subtitleTone={isOverdue(chore, today) ? 'negative' : 'muted'}
         />
       )}
       <SwipeToDelete onDelete={() => deleteChore(chore)}>
-        <TickCard
-          chore={chore}
-          subtitle={joinParts(
-            `${chore.xpValue} XP`,
-            chore.swap?.stage === 'given' &&
-              `swapped with ${nameOf(chore.swap.giverId)}`,
-            nextId && `then ${nameOf(nextId)}`,
-          )}
-        />
+        <TickCard chore={chore} subtitle={joinParts(`${chore.xpValue} XP`)} />
       </SwipeToDelete>
     </PanelSlice>
   );

@@ -3,7 +3,7 @@ import {
   rotaOf,
   WEEKDAY_NAMES,
   weekdayOf,
-  type Absence,
+  type MemberAbsence,
   type Day,
   type Household,
   type RotaShare,
@@ -35,7 +35,7 @@ interface RotaRow {
   week: RotaWeek;
   weekIndex: number;
   share: RotaShare;
-  absence: Absence | null;
+  absence: MemberAbsence | null;
   first: boolean;
   last: boolean;
 }
@@ -45,9 +45,10 @@ function rowsOf(rota: RotaWeek[], household: Household): RotaRow[] {
   return rota.flatMap((week, weekIndex) =>
     week.shares
       .map((share) => {
-        const away = household.members.get(share.userId ?? '');
-        const overlaps = away && away.from <= week.to && away.to >= week.from;
-        return { week, weekIndex, share, absence: overlaps ? away : null };
+        const away = household.members
+          .get(share.userId ?? '')
+          ?.absences.find(({ from, to }) => from <= week.to && to >= week.from);
+        return { week, weekIndex, share, absence: away ?? null };
       })
       .filter(({ share, absence }) => share.turns.length > 0 || absence)
       .map((row, at, { length }) => ({
@@ -122,8 +123,8 @@ export function RotaScreen({ navigation }: ScreenProps<'Rota'>): ReactNode {
   const today = useToday();
   const nameOf = useNameOf();
   const rows = useMemo(
-    () => rowsOf(rotaOf(chores, household, today), household),
-    [chores, household, today],
+    () => rowsOf(rotaOf(chores, household), household),
+    [chores, household],
   );
   return (
     <ListScreen

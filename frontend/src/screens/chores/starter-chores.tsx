@@ -35,7 +35,7 @@ export function StarterChores({ onAdded }: { onAdded: () => void }): ReactNode {
         rotation: [...household.members.keys()],
       };
       const draft = createChore(input, DRAFT_IDENTITY, household);
-      const assigneeId = suggestStarter(draft, added, household, today);
+      const assigneeId = suggestStarter(draft, added, household);
       const saved = await create.attempt({ ...input, assigneeId });
       if (saved === null) return;
       added.push(saved.answer);

@@ -1,18 +1,19 @@
 import {
   countOf,
   daysBetween,
-  describeSchedule,
+  describeTiming,
   formatDay,
   formatRelativeDay,
-  type Absence,
   type Chore,
   type Day,
+  type TurnDebt,
 } from '@flatmate/core';
 import { countPeople, joinParts } from '../wording';
 
 export type NameOf = (userId: string) => string;
 
-export function describeDue(dueDay: Day, today: Day): string {
+export function describeDue(dueDay: Day | null, today: Day): string {
+  if (dueDay === null) return 'When needed';
   return dueDay < today
     ? `Overdue by ${countOf(daysBetween(dueDay, today), 'day')}`
     : `Due ${formatRelativeDay(dueDay, today)}`;
@@ -26,15 +27,41 @@ export function holderName(
   return assignment === 'anyone' ? 'Anyone' : 'Unassigned';
 }
 
+/** "Your turn", "Ben’s turn", "For anyone". */
+export function describeHolder(
+  { assigneeId, assignment }: Chore,
+  myId: string,
+  nameOf: NameOf,
+): string {
+  if (assigneeId === null) {
+    return assignment === 'anyone' ? 'For anyone' : 'Unassigned';
+  }
+  return assigneeId === myId ? 'Your turn' : `${nameOf(assigneeId)}’s turn`;
+}
+
+/** "Ana owes you 2 turns". */
+export function describeDebt(
+  { fromId, toId, turns }: TurnDebt,
+  myId: string,
+  nameOf: NameOf,
+): string {
+  const debtor = fromId === myId ? 'You owe' : `${nameOf(fromId)} owes`;
+  const owed = toId === myId ? 'you' : nameOf(toId);
+  return `${debtor} ${owed} ${turns === 1 ? 'a turn' : `${turns} turns`}`;
+}
+
 export function describeOrder({ rotation }: Chore, nameOf: NameOf): string {
   return rotation.map(nameOf).join(' → ');
 }
 
 export function summariseRotation(chore: Chore): string {
-  return joinParts(describeSchedule(chore), countPeople(chore.rotation.length));
+  return joinParts(describeTiming(chore), countPeople(chore.rotation.length));
 }
 
-export function describeSpan({ from, to }: Absence, today: Day): string {
+export function describeSpan(
+  { from, to }: { from: Day; to: Day },
+  today: Day,
+): string {
   const first = formatDay(from, today);
   return from === to ? first : `${first} – ${formatDay(to, today)}`;
 }

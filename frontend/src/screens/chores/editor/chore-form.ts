@@ -1,9 +1,14 @@
 import {
   ASSIGNMENTS,
+  changedFields,
   choreFields,
   createChore,
+  dayField,
   DEFAULT_CHORE_XP,
   editChore,
+  frequencyField,
+  intervalField,
+  LAST_DAY_OF_MONTH,
   RuleError,
   type Chore,
   type ChoreEdit,
@@ -16,16 +21,51 @@ import { z } from 'zod';
 
 export const DRAFT_IDENTITY = { id: 'draft', flatId: '', createdBy: '' };
 
-const { dueAt, assigneeId, ...fields } = choreFields;
+const stepsOf = (lines: string): string[] =>
+  lines
+    .split('\n')
+    .map((line) => line.trim())
+    .filter(Boolean);
+
+function reportIssue(
+  { error }: z.ZodSafeParseResult<unknown>,
+  context: z.RefinementCtx,
+  path: string[] = [],
+): void {
+  const message = error?.issues[0]?.message;
+  if (message) context.addIssue({ code: 'custom', message, path });
+}
+
+const { dueAt, assigneeId, checklist, ...fields } = choreFields;
 
 export const choreFormSchema = z
   .object({
     ...fields,
+    /** One step on each line. */
+    checklist: z
+      .string()
+      .superRefine((lines, context) =>
+        reportIssue(checklist.safeParse(stepsOf(lines)), context),
+      ),
+    isWhenNeeded: z.boolean(),
+    frequency: frequencyField,
+    dueDay: z.string(),
+    interval: z.int(),
+    weekdays: z.array(z.int()),
+    weeksOfMonth: z.array(z.int()),
+    dayOfMonth: z.int().nullable(),
     assignment: z.enum(ASSIGNMENTS),
     /** Null only on a chore that a leaver left behind. */
     personId: assigneeId,
     /** Null leaves it to the order: its first person, or whoever has the turn already. */
     starterId: assigneeId,
+  })
+  .superRefine(({ isWhenNeeded, frequency, dueDay, interval }, context) => {
+    // A hidden field's mistake would stop the save with nowhere to show.
+    if (isWhenNeeded) return;
+    reportIssue(dayField.safeParse(dueDay), context, ['dueDay']);
+    if (frequency === 'once') return;
+    reportIssue(intervalField.safeParse(interval), context, ['interval']);
   })
   .refine(
     ({ assignment, rotation }) =>
@@ -38,22 +78,33 @@ export const choreFormSchema = z
 export type ChoreValues = z.infer<typeof choreFormSchema>;
 export type ChoreForm = UseFormReturn<ChoreValues, unknown, ChoreValues>;
 
+/** The form's timing for a chore, or for a new weekly one. */
+export function timingValues(chore: Chore | undefined, today: Day) {
+  const { frequency = 'weekly', dayOfMonth } = chore ?? {};
+  return {
+    isWhenNeeded: frequency === 'needed',
+    frequency: frequency === 'needed' ? 'weekly' : frequency,
+    dueDay: chore?.dueDay ?? today,
+    interval: chore?.interval ?? 1,
+    weekdays: chore?.weekdays ?? [],
+    weeksOfMonth: chore?.weeksOfMonth ?? [],
+    dayOfMonth: dayOfMonth === LAST_DAY_OF_MONTH ? dayOfMonth : null,
+    repeatFrom: chore?.repeatFrom ?? 'due',
+    passesOn: chore?.passesOn ?? 'turn',
+  } satisfies Partial<ChoreValues>;
+}
+
 export function startingValues(
   chore: Chore | undefined,
-  {
-    household,
-    today,
-    myId,
-  }: { household: Household; today: Day; myId: string },
+  household: Household,
+  myId: string,
 ): ChoreValues {
   return {
     title: chore?.title ?? '',
     xpValue: chore?.xpValue ?? DEFAULT_CHORE_XP,
-    frequency:
-      chore && chore.frequency !== 'needed' ? chore.frequency : 'weekly',
-    interval: chore?.interval ?? 1,
-    weekdays: chore?.weekdays ?? [],
-    dueDay: chore?.dueDay ?? today,
+    notes: chore?.notes ?? '',
+    checklist: chore?.checklist.join('\n') ?? '',
+    ...timingValues(chore, household.today),
     assignment: chore?.assignment ?? 'rotation',
     rotation: chore?.rotation.length
       ? chore.rotation
@@ -85,59 +136,90 @@ function whoOf({
     : { rotation };
 }
 
-const linkOf = ({ assignment, sameRotationAs }: ChoreValues): string | null =>
-  assignment === 'rotation' ? sameRotationAs : null;
-
-export function newChoreOf(values: ChoreValues): NewChore {
-  const { title, xpValue, frequency, interval, weekdays, dueDay } = values;
+function timingOf(values: ChoreValues): ChoreEdit & Pick<Chore, 'frequency'> {
+  if (values.isWhenNeeded) return { frequency: 'needed' };
+  const { frequency, dueDay, interval, weekdays, weeksOfMonth } = values;
+  const { dayOfMonth, repeatFrom, passesOn } = values;
+  if (frequency === 'once') return { frequency, dueDay };
   return {
-    title,
-    xpValue,
-    frequency,
-    interval,
-    weekdays,
-    dueDay,
-    ...whoOf(values),
-    sameRotationAs: linkOf(values),
+    ...{ frequency, dueDay, interval, weekdays, weeksOfMonth },
+    ...{ dayOfMonth, repeatFrom, passesOn },
   };
 }
 
-const differs = (a: unknown, b: unknown): boolean =>
-  JSON.stringify(a) !== JSON.stringify(b);
-
-/** Only what was changed, so that a turn done while the form was open is not put back. */
-export function editOf(values: ChoreValues, start: ChoreValues): ChoreEdit {
-  const { title, xpValue, frequency, interval, weekdays, dueDay } = values;
-  const schedule = { frequency, interval, weekdays };
+function detailsOf(values: ChoreValues): Omit<NewChore, 'frequency'> {
+  const { title, xpValue, notes, assignment, sameRotationAs } = values;
   return {
-    ...(title !== start.title && { title }),
-    ...(xpValue !== start.xpValue && { xpValue }),
-    ...(dueDay !== start.dueDay && { dueDay }),
-    ...(differs(
-      [frequency, interval, weekdays],
-      [start.frequency, start.interval, start.weekdays],
-    ) && schedule),
-    ...(differs(whoOf(values), whoOf(start)) && whoOf(values)),
-    ...(linkOf(values) !== linkOf(start) && { sameRotationAs: linkOf(values) }),
+    title,
+    xpValue,
+    notes,
+    checklist: stepsOf(values.checklist),
+    sameRotationAs: assignment === 'rotation' ? sameRotationAs : null,
   };
+}
+
+export function newChoreOf(values: ChoreValues): NewChore {
+  return { ...detailsOf(values), ...timingOf(values), ...whoOf(values) };
+}
+
+function whoEditOf(
+  values: ChoreValues,
+  start: ChoreValues,
+  chore: Chore,
+): ChoreEdit {
+  const who = whoOf(values);
+  const changed = changedFields(whoOf(start), who);
+  if (Object.keys(changed).length === 0) return {};
+  // A new starter needs an order beside them, and an untouched one is sent as it is by now.
+  const isOnlyStarter = values.assignment === 'rotation' && !changed.rotation;
+  return isOnlyStarter ? { ...who, rotation: chore.rotation } : who;
+}
+
+/** Only what was changed, so that what others did to `chore` while the form was open is not put back. */
+export function editOf(
+  values: ChoreValues,
+  start: ChoreValues,
+  chore: Chore,
+): ChoreEdit {
+  const timing = changedFields(timingOf(start), timingOf(values));
+  const { dueDay, ...schedule } = timingOf(values);
+  return {
+    ...changedFields(detailsOf(start), detailsOf(values)),
+    // A new frequency starts its schedule afresh, and a new due day its day of the month.
+    ...(timing.frequency && schedule),
+    ...(timing.dueDay && { dayOfMonth: values.dayOfMonth }),
+    ...(start.isWhenNeeded && { dueDay }),
+    ...timing,
+    ...whoEditOf(values, start, chore),
+  };
+}
+
+interface DraftInput {
+  start: ChoreValues;
+  chore: Chore | undefined;
+  /** The chore that it is newly to go round with. */
+  model: Chore | undefined;
+  household: Household;
 }
 
 /** The chore as saving would leave it; null while its timing or people are not valid. */
 export function draftOf(
   typed: ChoreValues,
-  start: ChoreValues,
-  chore: Chore | undefined,
-  household: Household,
+  { start, chore, model, household }: DraftInput,
 ): Chore | null {
   const { data: values } = choreFormSchema.safeParse({
     ...typed,
     title: 'Draft',
   });
   if (values === undefined) return null;
+  const linked = model && {
+    ...model,
+    sharedRotationId: model.sharedRotationId ?? model.id,
+  };
   try {
     return chore
-      ? editChore(chore, editOf(values, start), household)
-      : createChore(newChoreOf(values), DRAFT_IDENTITY, household);
+      ? editChore(chore, editOf(values, start, chore), household, linked)
+      : createChore(newChoreOf(values), DRAFT_IDENTITY, household, linked);
   } catch (error) {
     // Someone left, or the chore was finished, while the form was open. Saving will say so.
     if (error instanceof RuleError) return null;

@@ -5,10 +5,8 @@ import {
   useEditChore,
   useHousehold,
 } from '../../../api/chores';
-import { useMyId, useNameOf, useSnapshot, useToday } from '../../../api/flat';
+import { useMyId, useNameOf, useSnapshot } from '../../../api/flat';
 import {
-  ChoiceField,
-  DayField,
   FormScreen,
   NumberField,
   showToast,
@@ -27,26 +25,18 @@ import {
   startingValues,
 } from './chore-form';
 import { MoreFields } from './more-fields';
+import { NotesFields } from './notes-fields';
 import { Preview } from './preview';
 import { StarterSuggestion } from './starter-suggestion';
+import { WhenFields } from './when-fields';
 import { WhoFields } from './who-fields';
-
-const FREQUENCY_OPTIONS = [
-  { value: 'once', label: 'Once' },
-  { value: 'daily', label: 'Daily' },
-  { value: 'weekly', label: 'Weekly' },
-  { value: 'monthly', label: 'Monthly' },
-];
 
 function Editor({ chore }: { chore: Chore | undefined }): ReactNode {
   const navigation = useAppNavigation();
   const nameOf = useNameOf();
-  const context = {
-    household: useHousehold(),
-    today: useToday(),
-    myId: useMyId(),
-  };
-  const [start] = useState(() => startingValues(chore, context));
+  const household = useHousehold();
+  const myId = useMyId();
+  const [start] = useState(() => startingValues(chore, household, myId));
   const create = useCreateChore();
   const edit = useEditChore();
   const form = useZodForm(choreFormSchema, start);
@@ -55,12 +45,12 @@ function Editor({ chore }: { chore: Chore | undefined }): ReactNode {
     form,
     (values) =>
       chore
-        ? edit.run({ id: chore.id, ...editOf(values, start) })
+        ? edit.run({ id: chore.id, ...editOf(values, start, chore) })
         : create.run(newChoreOf(values)),
     (saved) => {
       navigation.goBack();
       showToast(
-        `“${saved.title}” saved: ${holderName(saved, nameOf)}, ${formatDay(saved.dueDay, context.today)}`,
+        `“${saved.title}” saved: ${holderName(saved, nameOf)}, ${saved.dueDay ? formatDay(saved.dueDay, household.today) : 'when needed'}`,
       );
     },
   );
@@ -82,15 +72,10 @@ function Editor({ chore }: { chore: Chore | undefined }): ReactNode {
         label="XP"
         hint={`From 1 to ${MAX_CHORE_XP}: how much work it is.`}
       />
-      <ChoiceField
-        control={control}
-        name="frequency"
-        label="How often"
-        options={FREQUENCY_OPTIONS}
-      />
-      <DayField control={control} name="dueDay" label="Due date" />
+      <WhenFields form={form} />
       <WhoFields form={form} chore={chore} />
       <MoreFields form={form} chore={chore} />
+      <NotesFields form={form} />
       <Preview form={form} start={start} chore={chore} />
     </FormScreen>
   );

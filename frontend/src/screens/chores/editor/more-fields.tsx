@@ -1,47 +1,79 @@
-import {
-  firstChosenDay,
-  rotatingChores,
-  rotationLike,
-  type Chore,
-} from '@flatmate/core';
+import { LAST_DAY_OF_MONTH, rotatingChores, type Chore } from '@flatmate/core';
 import { useState, type ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
-import { useNameOf, useSection } from '../../../api/flat';
-import { Button, NumberField, Select } from '../../../components';
-import { WeekdayPicker } from '../../schedule/weekday-picker';
-import { INTERVAL_LABELS } from '../../wording';
+import { useNameOf, useSection, useToday } from '../../../api/flat';
+import { Button, ChoiceField, Select } from '../../../components';
+import { ScheduleDetails } from '../../schedule/schedule-details';
 import { summariseRotation } from '../wording';
-import { setValues, type ChoreForm } from './chore-form';
+import {
+  setValues,
+  timingValues,
+  type ChoreForm,
+  type ChoreValues,
+} from './chore-form';
+
+const REPEAT_OPTIONS = [
+  { value: 'due', label: 'The due day' },
+  { value: 'done', label: 'The day done' },
+];
+const PASSING_OPTIONS = [
+  { value: 'turn', label: 'Turn' },
+  { value: 'week', label: 'Week' },
+  { value: 'month', label: 'Month' },
+];
 
 interface MoreFieldsProps {
   form: ChoreForm;
   chore: Chore | undefined;
 }
 
-function WeekdaysField({ form }: { form: ChoreForm }): ReactNode {
-  const chosen = useWatch({ control: form.control, name: 'weekdays' });
-  // Measured from the day that was there, so that trying weekdays does not walk the date forward.
-  const [lastSnap, setLastSnap] = useState({ from: '', to: '' });
-
-  function choose(weekdays: number[]): void {
-    const shown = form.getValues('dueDay');
-    const from = shown === lastSnap.to ? lastSnap.from : shown;
-    const dueDay = from && firstChosenDay(from, weekdays);
-    setLastSnap({ from, to: dueDay });
-    setValues(form, { weekdays, dueDay });
-  }
-
+function RepeatFields({ form }: { form: ChoreForm }): ReactNode {
+  const { control } = form;
+  const values = useWatch({
+    control,
+    compute: ({ title, notes, checklist, ...rest }: ChoreValues) => rest,
+  });
+  const { errors } = useFormState({ control, name: 'interval' });
+  const hasChosenDays =
+    values.frequency === 'monthly'
+      ? values.weeksOfMonth.length > 0 || values.dayOfMonth !== null
+      : values.frequency === 'weekly' && values.weekdays.length > 0;
   return (
-    <WeekdayPicker
-      chosen={chosen}
-      hint="Each day is one turn."
-      onChange={choose}
-    />
+    <>
+      <ScheduleDetails
+        value={values}
+        intervalError={errors.interval?.message}
+        onChange={({ frequency, ...changes }) =>
+          // Chosen days are counted by the calendar.
+          setValues(form, {
+            ...changes,
+            ...(!('interval' in changes) && { repeatFrom: 'due' }),
+          })
+        }
+      />
+      {(!hasChosenDays || values.repeatFrom === 'done') && (
+        <ChoiceField
+          control={control}
+          name="repeatFrom"
+          label="Count the next turn from"
+          options={REPEAT_OPTIONS}
+        />
+      )}
+      {values.assignment === 'rotation' && (
+        <ChoiceField
+          control={control}
+          name="passesOn"
+          label="Pass it on each"
+          options={PASSING_OPTIONS}
+        />
+      )}
+    </>
   );
 }
 
 function RotationFields({ form, chore }: MoreFieldsProps): ReactNode {
   const nameOf = useNameOf();
+  const today = useToday();
   const [rotation, starterId, sameRotationAs] = useWatch({
     control: form.control,
     name: ['rotation', 'starterId', 'sameRotationAs'],
@@ -58,15 +90,10 @@ function RotationFields({ form, chore }: MoreFieldsProps): ReactNode {
   function follow(modelId: string | null): void {
     const model = models.find(({ id }) => id === modelId);
     if (model === undefined) return setValues(form, { sameRotationAs: null });
-    const { frequency, interval, weekdays, dueDay } = model;
-    const { rotation: order, assigneeId } = rotationLike(model);
     setValues(form, {
-      frequency: frequency === 'needed' ? 'once' : frequency,
-      interval,
-      weekdays,
-      dueDay,
-      rotation: order,
-      starterId: assigneeId,
+      ...timingValues(model, today),
+      rotation: model.rotation,
+      starterId: model.ownerId,
       sameRotationAs: model.id,
     });
   }
@@ -103,21 +130,25 @@ function RotationFields({ form, chore }: MoreFieldsProps): ReactNode {
   );
 }
 
-export function MoreFields({ form, chore }: MoreFieldsProps): ReactNode {
-  const { control } = form;
-  const [frequency, assignment] = useWatch({
-    control,
-    name: ['frequency', 'assignment'],
-  });
-  const { errors } = useFormState({ control, name: 'interval' });
-  const [isOpen, setOpen] = useState(
-    !!chore && (chore.interval > 1 || chore.weekdays.length > 0),
+function isRefined(chore: Chore): boolean {
+  return (
+    chore.interval > 1 ||
+    chore.weekdays.length > 0 ||
+    chore.dayOfMonth === LAST_DAY_OF_MONTH ||
+    chore.repeatFrom !== 'due' ||
+    chore.passesOn !== 'turn'
   );
-  const hasError = errors.interval !== undefined;
-  if (frequency === 'once' && assignment !== 'rotation' && !hasError) {
-    return null;
-  }
-  if (!isOpen && !hasError) {
+}
+
+export function MoreFields({ form, chore }: MoreFieldsProps): ReactNode {
+  const [frequency, isWhenNeeded, assignment] = useWatch({
+    control: form.control,
+    name: ['frequency', 'isWhenNeeded', 'assignment'],
+  });
+  const [isOpen, setOpen] = useState(!!chore && isRefined(chore));
+  const repeats = frequency !== 'once' && !isWhenNeeded;
+  if (!repeats && assignment !== 'rotation') return null;
+  if (!isOpen) {
     return (
       <Button
         kind="text"
@@ -129,14 +160,7 @@ export function MoreFields({ form, chore }: MoreFieldsProps): ReactNode {
   }
   return (
     <>
-      {(frequency !== 'once' || hasError) && (
-        <NumberField
-          control={control}
-          name="interval"
-          label={INTERVAL_LABELS[frequency === 'once' ? 'weekly' : frequency]}
-        />
-      )}
-      {frequency === 'weekly' && <WeekdaysField form={form} />}
+      {repeats && <RepeatFields form={form} />}
       {assignment === 'rotation' && (
         <RotationFields form={form} chore={chore} />
       )}

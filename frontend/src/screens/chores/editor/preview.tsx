@@ -1,4 +1,4 @@
-import { describeSchedule } from '@flatmate/core';
+import { describeTiming } from '@flatmate/core';
 import type { ReactNode } from 'react';
 import { Panel } from '../../../components';
 import { NextTurns } from '../next-turns';
@@ -10,7 +10,7 @@ export function Preview(props: DraftProps): ReactNode {
   if (draft === null) return null;
   return (
     <Panel
-      title={describeSchedule(draft)}
+      title={describeTiming(draft)}
       subtitle={draft.frequency === 'once' ? undefined : 'The next five turns'}
     >
       <NextTurns chore={draft} />

@@ -3,7 +3,7 @@ import { useMemo, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { useHousehold } from '../../../api/chores';
-import { useNameOf, useSection, useToday } from '../../../api/flat';
+import { useNameOf, useSection } from '../../../api/flat';
 import { Button, Row, Text } from '../../../components';
 import { setValues } from './chore-form';
 import { useDraft, type DraftProps } from './use-draft';
@@ -17,7 +17,6 @@ const styles = StyleSheet.create({
 export function StarterSuggestion({ form, start }: DraftProps): ReactNode {
   const chores = useSection('chores');
   const household = useHousehold();
-  const today = useToday();
   const nameOf = useNameOf();
   const draft = useDraft({ form, start });
   const [chosenId, sameRotationAs] = useWatch({
@@ -28,9 +27,9 @@ export function StarterSuggestion({ form, start }: DraftProps): ReactNode {
   const starterId = useMemo(
     () =>
       !isLinked && draft?.assignment === 'rotation'
-        ? suggestStarter(draft, chores, household, today)
+        ? suggestStarter(draft, chores, household)
         : null,
-    [isLinked, draft, chores, household, today],
+    [isLinked, draft, chores, household],
   );
   if (starterId === null) return null;
   if (starterId === draft?.assigneeId) {

@@ -2,6 +2,7 @@ import type { Chore } from '@flatmate/core';
 import { useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useHousehold } from '../../../api/chores';
+import { useSnapshot } from '../../../api/flat';
 import { draftOf, type ChoreForm, type ChoreValues } from './chore-form';
 
 export interface DraftProps {
@@ -14,13 +15,22 @@ export interface DraftProps {
 /** The chore as saving would leave it. */
 export function useDraft({ form, start, chore }: DraftProps): Chore | null {
   const household = useHousehold();
-  // Without the title, so that typing it does not weigh the whole rota again at each key.
+  // Without the text, so that typing it does not weigh the whole rota again at each key.
   const values = useWatch({
     control: form.control,
-    compute: (all: ChoreValues) => ({ ...all, title: '' }),
+    compute: (all: ChoreValues) => ({
+      ...all,
+      title: '',
+      notes: '',
+      checklist: '',
+    }),
   });
+  const { sameRotationAs } = values;
+  const model = useSnapshot(({ chores }) =>
+    chores.find(({ id }) => id === sameRotationAs && id !== chore?.id),
+  );
   return useMemo(
-    () => draftOf(values, start, chore, household),
-    [values, start, chore, household],
+    () => draftOf(values, { start, chore, model, household }),
+    [values, start, chore, model, household],
   );
 }

@@ -1,0 +1,117 @@
+import type { Chore, Handover } from '../contract/chores.ts';
+import { RuleError } from '../rule-error.ts';
+import { checkLivesHere, type Household } from './household.ts';
+import { moveToPlace, reorder, startWith } from './order.ts';
+import { changeChore } from './settling.ts';
+
+/** The other chores that go round with `chore`. */
+export function companionsOf(chore: Chore, chores: readonly Chore[]): Chore[] {
+  if (chore.sharedRotationId === null) return [];
+  return chores.filter(
+    ({ id, status, sharedRotationId }) =>
+      id !== chore.id &&
+      status === 'pending' &&
+      sharedRotationId === chore.sharedRotationId,
+  );
+}
+
+/** Positive when `a` is due first. */
+function leadOf(a: Chore, b: Chore): number {
+  if (a.dueDay === null || b.dueDay === null || a.dueDay === b.dueDay) return 0;
+  return a.dueDay < b.dueDay ? 1 : -1;
+}
+
+/** Of two chores, the one that is due first will move on from its owner’s place. */
+function placeBeside(chore: Chore, other: Chore): number {
+  return leadOf(chore, other) >= 0 && chore.passesOn === 'turn'
+    ? chore.rotation.indexOf(chore.ownerId ?? '')
+    : chore.rotationIndex;
+}
+
+/** Follows a change to the order or place of a chore that `companion` goes round with, staying as many places from it. */
+export function keepInStep(
+  companion: Chore,
+  { before, after }: { before: Chore; after: Chore },
+  household: Household,
+  /** The companion in its new order, where that is no plain edit. */
+  reordered: Chore = reorder(companion, after.rotation, household),
+): Chore {
+  if (after.assignment !== 'rotation') return reordered;
+  const lead = leadOf(before, companion) || 1;
+  const { length } = before.rotation;
+  const distance =
+    placeBeside(companion, before) - placeBeside(before, companion);
+  // A chore that is due later is ahead, also where the order has wrapped round.
+  const placesAhead = lead * ((lead * distance + length) % length);
+  const anchor = { ...after, dueDay: before.dueDay };
+  const place = placeBeside(anchor, companion) + placesAhead;
+  const isInStep =
+    (place - placeBeside(reordered, anchor)) % after.rotation.length === 0;
+  return isInStep ? reordered : moveToPlace(reordered, place, household);
+}
+
+/** Applies a change of people to every chore. Of those that go round together, the one due first leads. */
+export function reviseInStep(
+  chores: readonly Chore[],
+  rule: (chore: Chore) => Chore,
+  household: Household,
+): Chore[] {
+  return chores.map((chore) => {
+    const leader = companionsOf(chore, chores).reduce(
+      (first, other) => (leadOf(other, first) > 0 ? other : first),
+      chore,
+    );
+    const revised = rule(chore);
+    return leader === chore || revised === chore || chore.status !== 'pending'
+      ? revised
+      : keepInStep(
+          chore,
+          { before: leader, after: rule(leader) },
+          household,
+          revised,
+        );
+  });
+}
+
+/** Puts `chore` in the order and at the place of `model`. A swap or a debt is each chore's own affair. */
+export function goRoundWith(
+  chore: Chore,
+  model: Chore & { sharedRotationId: string },
+  household: Household,
+): Chore {
+  const { rotation, rotationIndex, sharedRotationId } = model;
+  if (model.status !== 'pending' || model.assignment !== 'rotation') {
+    throw new RuleError('invalid', `“${model.title}” does not rotate`, {
+      field: 'sameRotationAs',
+    });
+  }
+  const ordered = reorder(chore, rotation, household);
+  return changeChore(
+    moveToPlace(ordered, rotationIndex, household),
+    { sharedRotationId },
+    household,
+  );
+}
+
+/** One line of an accepted proposal to even out the rota. */
+export function handOverTurn(
+  chore: Chore,
+  { turn, fromId, toId }: Handover,
+  household: Household,
+): Chore {
+  checkLivesHere(household, toId, 'toId');
+  const isAsProposed =
+    chore.status === 'pending' &&
+    chore.turn === turn &&
+    chore.assigneeId === fromId &&
+    chore.swap === null &&
+    chore.rotation.includes(toId);
+  const moved = isAsProposed ? startWith(chore, toId, household) : null;
+  if (moved?.assigneeId !== toId) {
+    throw new RuleError(
+      'conflict',
+      `“${chore.title}” has changed since this was proposed. Look at the new proposal.`,
+    );
+  }
+  return moved;
+}

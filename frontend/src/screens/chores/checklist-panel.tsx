@@ -1,0 +1,48 @@
+import type { Chore } from '@flatmate/core';
+import type { ReactNode } from 'react';
+import { useQueue } from '../../api/queue';
+import { Card, CheckboxCard, Panel, Text } from '../../components';
+
+/** What the sheet on the fridge used to say. */
+export function ChecklistPanel({ chore }: { chore: Chore }): ReactNode {
+  const { id: choreId, turn, notes, checklist, checkedSteps, status } = chore;
+  const { enqueue } = useQueue();
+  if (notes === '' && checklist.length === 0) return null;
+  return (
+    <Panel
+      title={checklist.length > 0 ? 'Check-list' : 'Notes'}
+      subtitle={
+        checklist.length > 0 && status === 'pending'
+          ? `${checkedSteps.length} of ${checklist.length} done this turn`
+          : undefined
+      }
+    >
+      {notes !== '' && (
+        <Card>
+          <Text selectable>{notes}</Text>
+        </Card>
+      )}
+      {checklist.map((text, step) => {
+        const checked = checkedSteps.includes(step);
+        return (
+          <CheckboxCard
+            key={step}
+            title={text}
+            checked={checked}
+            struck={checked}
+            disabled={status !== 'pending'}
+            onToggle={() =>
+              void enqueue('tickStep', {
+                choreId,
+                turn,
+                step,
+                text,
+                checked: !checked,
+              })
+            }
+          />
+        );
+      })}
+    </Panel>
+  );
+}
