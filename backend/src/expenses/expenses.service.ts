@@ -30,8 +30,9 @@ import {
   rewriteEntry,
   strikeEntry,
 } from './bookkeeping.ts';
+import { reconsiderOffer } from './resplit-offers.ts';
 
-async function expenseToChange(
+export async function expenseToChange(
   change: FlatChange,
   { userId }: Caller,
   id: string,
@@ -124,6 +125,7 @@ export class ExpensesService {
       const editedAt = change.now.toISOString();
       const after = { ...withContent(before, content), editedAt };
       await rewriteEntry(change, { before, after, confirmed });
+      if (before.period) await reconsiderOffer(change, after);
       await createEditRecord(change.db, {
         expenseId: id,
         editedBy: caller.userId,
@@ -153,6 +155,7 @@ export class ExpensesService {
         userId: caller.userId,
         confirmed,
       });
+      if (entry.period) await reconsiderOffer(change, deleted);
       await revokeXp(change, id);
       await this.hooks.fire('expenseDeleted', change, { expenseId: id });
       change.record({ kind: 'expenseDeleted', ...expenseEventOf(entry) });

@@ -23,6 +23,8 @@ import { findEntry, listEditRecords } from '../db/queries/entries.ts';
 import { findFlat } from '../db/queries/flats.ts';
 import { listEntries, sumExpensesByMonth } from '../db/queries/history.ts';
 import { listResidents } from '../db/queries/memberships.ts';
+import { listNamedSplits } from '../db/queries/named-splits.ts';
+import { countOpenOffers } from '../db/queries/resplit-offers.ts';
 import type { FlatRow } from '../db/schema/flats.ts';
 import { numberPart, readCursor, writeCursor } from '../http/cursor.ts';
 import { SectionRegistry, type FlatView } from '../sync/section-registry.ts';
@@ -72,9 +74,12 @@ async function historyPage(
 }
 
 async function ledgerSection({ db, flat }: FlatView): Promise<Ledger> {
-  const [members, page] = await Promise.all([
-    listResidents(db, { flatId: flat.id }),
+  const flatId = flat.id;
+  const [members, page, splits, resplits] = await Promise.all([
+    listResidents(db, { flatId }),
     historyPage(db, flat, {}),
+    listNamedSplits(db, { flatId }),
+    countOpenOffers(db, { flatId }),
   ]);
   const { ledger } = flat;
   const balances = members
@@ -83,7 +88,13 @@ async function ledgerSection({ db, flat }: FlatView): Promise<Ledger> {
         status === 'active' || netOf(ledger, userId) !== 0,
     )
     .map(({ userId }) => ({ userId, netMinor: netOf(ledger, userId) }));
-  return { balances, plan: ledger.plan, ...page };
+  return {
+    balances,
+    plan: ledger.plan,
+    ...page,
+    ...(splits.length > 0 && { splits }),
+    ...(resplits.length > 0 && { resplits }),
+  };
 }
 
 async function requirePerson(

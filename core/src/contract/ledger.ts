@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { MOST_WEIGHT_DECIMALS } from '../money/weights.ts';
 import {
   dayField,
@@ -263,7 +263,7 @@ export const entryDetailSchema = z.object({
 export type EntryDetail = z.infer<typeof entryDetailSchema>;
 
 export const historyQuerySchema = pageQuerySchema.extend({
-  /** Part of a description, in any letter case. */
+  /** Part of a description or an item's, in any letter case. */
   text: lineField('The search', LIMITS.titleLength).optional(),
   /** Only what this person paid, shared or received. */
   userId: idField.optional(),
@@ -273,7 +273,7 @@ export type HistoryQuery = z.infer<typeof historyQuerySchema>;
 export const historyPageSchema = z.object({
   /** Latest date first. */
   entries: z.array(entrySchema),
-  /** By `YYYY-MM`, for the months on this page: the whole month's expenses, or all that match a search. */
+  /** By `YYYY-MM`, for the months on this page: the whole month's expenses less its refunds, or all that match a search. */
   monthTotals: z.record(z.string(), z.int()),
   nextCursor: z.string().nullable(),
 });
@@ -282,10 +282,44 @@ export type HistoryPage = z.infer<typeof historyPageSchema>;
 const balanceSchema = z.object({ userId: idField, netMinor: z.int() });
 export type Balance = z.infer<typeof balanceSchema>;
 
+export const splitNameField = textField('Name', LIMITS.nameLength);
+
+export const newNamedSplitSchema = splitInputSchema.extend({
+  name: splitNameField,
+});
+export type NewNamedSplit = z.infer<typeof newNamedSplitSchema>;
+
+export const namedSplitEditSchema = newNamedSplitSchema.partial();
+export type NamedSplitEdit = z.infer<typeof namedSplitEditSchema>;
+
+export const namedSplitSchema = newNamedSplitSchema.extend({ id: idField });
+export type NamedSplit = z.infer<typeof namedSplitSchema>;
+
+const resplitOfferSchema = z.object({
+  expense: expenseSchema,
+  /** What it would come to by today's stays and absences. */
+  shares: z.array(shareSchema),
+  /** Send this to `PATCH /expenses/{id}` to apply it. */
+  edit: expenseEditSchema,
+});
+export type ResplitOffer = z.infer<typeof resplitOfferSchema>;
+
+export const resplitListSchema = z.object({
+  /** Latest date first, a page's worth at most. */
+  offers: z.array(resplitOfferSchema),
+});
+export type ResplitList = z.infer<typeof resplitListSchema>;
+
 export const ledgerSchema = historyPageSchema.extend({
   /** In join order: active members, and leavers whose net is not zero. */
   balances: z.array(balanceSchema),
   plan: z.array(paymentSchema),
+  /** The named splits, by name; left out when there are none. */
+  splits: z.array(namedSplitSchema).optional(),
+  /** How many of each person's expenses are offered for re-splitting; left out when none is. */
+  resplits: z
+    .array(z.object({ createdBy: idField, count: z.int() }))
+    .optional(),
 });
 export type Ledger = z.infer<typeof ledgerSchema>;
 

@@ -47,6 +47,14 @@ export function plainMoneyFormat(flat: {
   };
 }
 
+/** For an amount in another currency, with the same separators. */
+export function inCurrency(
+  format: MoneyFormat,
+  { code, decimals }: { code: string; decimals: number },
+): MoneyFormat {
+  return { ...format, currency: code, decimals };
+}
+
 /**
  * The separators to write amounts with, from those that a phone reports. Where a locale has digits of its own, a
  * browser's "separator" can be one of them, so only marks that cannot change a number are taken.

@@ -179,10 +179,14 @@ function weightDecimalsFrom({
 }
 
 /** Checks a way of splitting that has no amount yet. */
-export function splitFrom(input: SplitInput, books: Books): SplitInput {
+export function splitFrom(
+  input: SplitInput,
+  books: Books,
+  allowedLeavers: string[] = [],
+): SplitInput {
   return withoutUnused({
     splitMethod: input.splitMethod,
-    participants: participantsFrom(input, settingOf(books, [])),
+    participants: participantsFrom(input, settingOf(books, allowedLeavers)),
     weightDecimals: weightDecimalsFrom(input),
   });
 }

@@ -1,4 +1,4 @@
-import type { Day } from '../calendar/day.ts';
+import { addMonths, type Day } from '../calendar/day.ts';
 import type {
   DaySpan,
   Entry,
@@ -77,6 +77,11 @@ export function leaversOn(
         spans.some((span) => livedHereDuring(person, span)),
     )
     .map(({ userId }) => userId);
+}
+
+/** So far from today that the year or the month is probably mistyped. */
+export function isFarOff(date: Day, today: Day): boolean {
+  return date > addMonths(today, 2) || date <= addMonths(today, -12);
 }
 
 /** A leaver is not there to see their net move, so such a change asks first. */

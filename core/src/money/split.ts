@@ -1,4 +1,10 @@
-import type { Cost, CostItem, Share, Sharer } from '../contract/ledger.ts';
+import type {
+  Cost,
+  CostItem,
+  Participant,
+  Share,
+  Sharer,
+} from '../contract/ledger.ts';
 import { required } from '../rule-error.ts';
 import { sumOf } from '../sum.ts';
 import { inJoinOrder } from './cost.ts';
@@ -44,6 +50,25 @@ export function partsOfItem({ amountMinor, userIds }: CostItem): Part[] {
     flooredMinor,
     extraMinor: place < leftMinor ? 1 : 0,
   }));
+}
+
+/** Exact shares, with what is still unassigned split equally among those who have none yet, or else among all. */
+export function withRestSpread(
+  amountMinor: number,
+  shares: Participant[],
+): Participant[] {
+  const restMinor =
+    amountMinor - sumOf(shares.map(({ shareMinor = 0 }) => shareMinor));
+  const blank = shares.filter(({ shareMinor }) => shareMinor === undefined);
+  const parts = partsOfItem({
+    amountMinor: restMinor,
+    userIds: (blank.length > 0 ? blank : shares).map(({ userId }) => userId),
+  });
+  return shares.map(({ userId, shareMinor = 0 }) => {
+    const { flooredMinor = 0, extraMinor = 0 } =
+      parts.find((part) => part.userId === userId) ?? {};
+    return { userId, shareMinor: shareMinor + flooredMinor + extraMinor };
+  });
 }
 
 /** What the items leave to be split by the method. */

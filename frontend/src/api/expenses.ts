@@ -2,10 +2,14 @@ import type {
   Entry,
   EntryDetail,
   Expense,
+  ExpenseEdit,
   HistoryPage,
   HistoryQuery,
+  NamedSplit,
   NewExpense,
+  NewNamedSplit,
   NewSettlement,
+  ResplitList,
   Settlement,
   StatementPage,
 } from '@flatmate/core';
@@ -74,15 +78,64 @@ export function useEntry(id: string): {
   return { entry: synced ?? detail.data?.entry, detail };
 }
 
-/** Adds an expense, or edits the one with this id. */
-export function useSaveExpense(id?: string): Write<NewExpense, Expense> {
+const SAVE_ANYWAY = { confirmLabel: 'Save anyway' };
+
+export function useAddExpense(): Write<NewExpense, Expense> {
+  return useWrite((body) => ({ method: 'POST', path: '/expenses', body }), {
+    confirmTitle: 'Save this expense?',
+    ...SAVE_ANYWAY,
+  });
+}
+
+export function useEditExpense(): Write<
+  { id: string; edit: ExpenseEdit },
+  Expense
+> {
   return useWrite(
-    (body) =>
-      id === undefined
-        ? { method: 'POST', path: '/expenses', body }
-        : { method: 'PATCH', path: `/expenses/${id}`, body },
-    { confirmTitle: 'Save this change?', confirmLabel: 'Save anyway' },
+    ({ id, edit }) => ({
+      method: 'PATCH',
+      path: `/expenses/${id}`,
+      body: edit,
+    }),
+    {
+      confirmTitle: 'Save this change?',
+      ...SAVE_ANYWAY,
+    },
   );
+}
+
+export function useNamedSplits(): NamedSplit[] {
+  return useSnapshot(({ ledger }) => ledger.splits) ?? [];
+}
+
+/** Adds a named split, or replaces the one with this id. */
+export function useSaveNamedSplit(): Write<
+  NewNamedSplit & { id?: string },
+  NamedSplit
+> {
+  return useWrite(({ id, ...body }) =>
+    id === undefined
+      ? { method: 'POST', path: '/splits', body }
+      : { method: 'PATCH', path: `/splits/${id}`, body },
+  );
+}
+
+export function useDeleteNamedSplit(): Write<string, NamedSplit> {
+  return useWrite((id) => ({ method: 'DELETE', path: `/splits/${id}` }));
+}
+
+export function useResplitOffers(): UseQueryResult<ResplitList> {
+  return useQuery({
+    queryKey: ['ledger', 'resplits'],
+    queryFn: () => request<ResplitList>({ path: '/ledger/resplits' }),
+  });
+}
+
+export function useDeclineResplit(): Write<string, Expense> {
+  return useWrite((id) => ({
+    method: 'DELETE',
+    path: `/ledger/resplits/${id}`,
+  }));
 }
 
 export function useRecordPayment(): Write<NewSettlement, Settlement> {
@@ -93,6 +146,6 @@ export function useRecordPayment(): Write<NewSettlement, Settlement> {
 export function useStrikeEntry(): Write<Entry, Entry> {
   return useWrite(({ kind, id }) => ({
     method: 'DELETE',
-    path: `/${kind !== 'settlement' ? 'expenses' : 'settlements'}/${id}`,
+    path: `/${kind === 'settlement' ? 'settlements' : 'expenses'}/${id}`,
   }));
 }

@@ -1,4 +1,34 @@
-import { cost, expense, item, on, withBody, type Route } from './sample.ts';
+import { randomUUID } from 'node:crypto';
+import {
+  cost,
+  expense,
+  item,
+  made,
+  on,
+  withBody,
+  type Route,
+} from './sample.ts';
+
+const split = ({ members }) => ({
+  name: `By room ${randomUUID().slice(0, 8)}`,
+  splitMethod: 'shares',
+  participants: members.map(({ id }, place) => ({
+    userId: id,
+    weight: 95 + place,
+  })),
+  weightDecimals: 1,
+});
+
+/** A flat holds only 20, so the earlier samples' splits go first. */
+async function withoutSplits({ members: [admin] }) {
+  for (const { id } of (await admin.sync()).ledger.splits ?? [])
+    await admin.delete(`/splits/${id}`);
+}
+
+async function namedSplit(scene) {
+  await withoutSplits(scene);
+  return made('/splits', split)(scene);
+}
 
 export const EXPENSES_ROUTES: Record<string, Route> = {
   'POST /expenses': [
@@ -7,6 +37,17 @@ export const EXPENSES_ROUTES: Record<string, Route> = {
       body: {
         ...cost(scene),
         shoppingItemId: (await item('bought')(scene)).id,
+        shoppingItemIds: [(await item('bought')(scene)).id],
+        kind: 'expense',
+        items: [
+          {
+            description: 'Wine',
+            amountMinor: 100,
+            userIds: [scene.members[1].id],
+          },
+        ],
+        period: { from: '2027-01-01', to: '2027-01-31', count: 'home' },
+        original: { currency: 'CHF', amountMinor: 950 },
       },
     }),
   ],
@@ -18,6 +59,17 @@ export const EXPENSES_ROUTES: Record<string, Route> = {
     ),
   ],
   'DELETE /expenses/{id}': ['admin', on(expense)],
+  'POST /splits': [
+    'member',
+    async (scene) => {
+      await withoutSplits(scene);
+      return { body: split(scene) };
+    },
+  ],
+  'PATCH /splits/{id}': ['member', on(namedSplit, withBody(split))],
+  'DELETE /splits/{id}': ['member', on(namedSplit)],
+  'GET /ledger/resplits': ['member'],
+  'DELETE /ledger/resplits/{id}': ['admin', on(expense)],
   'GET /ledger/entries': [
     'member',
     ({ members }) => ({ query: { text: 'gro', userId: members[0].id } }),

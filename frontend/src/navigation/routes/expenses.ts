@@ -2,11 +2,18 @@ import type { Routes } from '../route';
 
 export type ExpensesParams = {
   AddExpense:
-    | { description?: string; shoppingItemId?: string; duplicateOf?: string }
+    | {
+        description?: string;
+        payerId?: string;
+        shoppingItemIds?: string[];
+        shoppingItemId?: string;
+        duplicateOf?: string;
+      }
     | undefined;
   EditExpense: { entryId: string };
   Entry: { entryId: string };
   SearchHistory: undefined;
+  Resplit: undefined;
 };
 
 export const expensesRoutes: Routes<ExpensesParams> = {
@@ -25,5 +32,9 @@ export const expensesRoutes: Routes<ExpensesParams> = {
   SearchHistory: {
     title: 'Search history',
     path: 'expenses/search',
+  },
+  Resplit: {
+    title: 'Re-split',
+    path: 'expenses/resplit',
   },
 };

@@ -1,14 +1,10 @@
-import { listInWords, type Authority, type SplitMethod } from '@flatmate/core';
+import type { Authority } from '@flatmate/core';
 import { useMemo } from 'react';
 import { useFlat, useMyId, useNameOf } from '../../api/flat';
 import { useMoney, type Money } from '../../api/money';
 import type { Tone } from '../../components';
 
-export const METHOD_NAMES: Record<SplitMethod, string> = {
-  equal: 'equally',
-  exact: 'by exact amounts',
-  shares: 'by shares',
-};
+export { METHOD_NAMES } from '@flatmate/core';
 
 export interface Wording extends Money {
   myId: string;
@@ -23,8 +19,6 @@ export interface Wording extends Money {
   standing: (userId: string, netMinor: number) => string;
   /** "You are owed €6.66", "Ben is settled up". */
   position: (userId: string, netMinor: number) => string;
-  /** Who carries the remainder, and why. */
-  remainder: (carrierIds: string[]) => string;
 }
 
 /** Money and people, put into words for the person holding the phone. */
@@ -55,8 +49,6 @@ export function useWording(): Wording {
       position: (userId, netMinor) =>
         standing(userId, netMinor) +
         (netMinor === 0 ? '' : ` ${money(Math.abs(netMinor))}`),
-      remainder: (carrierIds) =>
-        `This doesn’t divide evenly. The ${money(carrierIds.length)} left over is carried by ${listInWords(carrierIds.map(object))}, who joined the flat first.`,
     };
   }, [amounts, myId, nameOf]);
 }

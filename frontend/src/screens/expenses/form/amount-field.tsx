@@ -1,38 +1,103 @@
-import { currencySymbolOf, readPositiveAmount } from '@flatmate/core';
-import type { ReactNode } from 'react';
+import {
+  currencySymbolOf,
+  isArithmetic,
+  readPositiveAmount,
+} from '@flatmate/core';
+import { useRef, useState, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
+import type { TextInput } from 'react-native';
 import { useMoney } from '../../../api/money';
-import { TextBox, type Binding } from '../../../components';
+import {
+  Button,
+  Column,
+  IconButton,
+  Row,
+  TextBox,
+  type Binding,
+} from '../../../components';
 
 /** Thousands and decimals are easily confused, so such an amount is spelled out as it was read. */
 const COULD_BE_THOUSANDS = /^[^.,]*[.,]\d{3}\D*$/;
+/** A phone's number pad has none of these. */
+const SIGNS = { '+': 'Plus', '−': 'Minus', '×': 'Times', '÷': 'Divided by' };
+const KEY_STYLE = { flexGrow: 1 };
 
-export function AmountField<Values extends FieldValues, Output>(
-  binding: Binding<Values, Output>,
-): ReactNode {
-  const { field, fieldState } = useController(binding);
+interface AmountFieldProps {
+  label?: string;
+  hint?: string;
+  onTyped?: () => void;
+}
+
+export function AmountField<Values extends FieldValues, Output>({
+  control,
+  name,
+  label = 'Amount',
+  hint,
+  onTyped,
+}: Binding<Values, Output> & AmountFieldProps): ReactNode {
+  const { field, fieldState } = useController({ control, name });
   const { format, money } = useMoney();
+  const input = useRef<TextInput | null>(null);
+  const [hasKeys, setHasKeys] = useState(false);
   const text: string = field.value;
-  const { amountMinor, problem } = readPositiveAmount(text, format);
+  const { amountMinor, problem, currency } = readPositiveAmount(text, format);
+  const isSpelledOut = isArithmetic(text) || COULD_BE_THOUSANDS.test(text);
+  const isWorthSaying =
+    currency || (fieldState.isTouched && !hasKeys && text !== '');
+
+  function type(typed: string): void {
+    field.onChange(typed);
+    onTyped?.();
+  }
+
   return (
-    <TextBox
-      ref={field.ref}
-      label="Amount"
-      prefix={currencySymbolOf(format.currency)}
-      inputMode={format.decimals === 0 ? 'numeric' : 'decimal'}
-      autoCorrect={false}
-      value={text}
-      onChangeText={field.onChange}
-      onBlur={field.onBlur}
-      hint={
-        amountMinor !== undefined && COULD_BE_THOUSANDS.test(text)
-          ? `Read as ${money(amountMinor)}`
-          : undefined
-      }
-      error={
-        fieldState.error?.message ??
-        (fieldState.isTouched && text !== '' ? problem : undefined)
-      }
-    />
+    <Column gap={6}>
+      <TextBox
+        ref={(box) => {
+          field.ref(box);
+          input.current = box;
+        }}
+        label={label}
+        prefix={currencySymbolOf(format.currency)}
+        inputMode="decimal"
+        autoCorrect={false}
+        value={text}
+        onChangeText={type}
+        onBlur={field.onBlur}
+        hint={
+          amountMinor !== undefined && isSpelledOut
+            ? `Read as ${money(amountMinor)}`
+            : hint
+        }
+        error={
+          fieldState.error?.message ?? (isWorthSaying ? problem : undefined)
+        }
+        right={
+          <IconButton
+            icon="calculator-variant-outline"
+            label={hasKeys ? 'Hide the sum keys' : 'Show the sum keys'}
+            tone={hasKeys ? 'accentText' : 'muted'}
+            onPress={() => setHasKeys(!hasKeys)}
+          />
+        }
+      />
+      {hasKeys && (
+        <Row gap={6}>
+          {Object.entries(SIGNS).map(([sign, spoken]) => (
+            <Button
+              key={sign}
+              kind="tonal"
+              label={sign}
+              accessibilityLabel={spoken}
+              style={KEY_STYLE}
+              onPress={() => {
+                type(text + sign);
+                input.current?.focus();
+              }}
+            />
+          ))}
+        </Row>
+      )}
+    </Column>
   );
 }

@@ -1,22 +1,13 @@
 import {
   descriptionField,
-  formatAmount,
   readPositiveAmount,
-  type Cost,
   type CostInput,
-  type Member,
   type MoneyFormat,
 } from '@flatmate/core';
-import { z } from 'zod';
-import { previewSplit, splitDraftOf, type SplitDraft } from './split-draft';
+import * as z from 'zod';
+import { readCost, type CostDraft, type OpenCostInput } from './cost-draft';
 
-/** The fields that the expense form and the bill form share, as typed. */
-export interface CostDraft {
-  description: string;
-  amount: string;
-  payerId: string;
-  split: SplitDraft;
-}
+export { changedCost, costDraftOf, type CostDraft } from './cost-draft';
 
 export function amountText(format: MoneyFormat): z.ZodType<number, string> {
   return z.string().transform((text, context) => {
@@ -26,45 +17,41 @@ export function amountText(format: MoneyFormat): z.ZodType<number, string> {
   });
 }
 
+/** The form shows the other parts' problems as they are typed, and keeps Save disabled meanwhile. */
+function costSchema(
+  format: MoneyFormat,
+  isAmountOptional: boolean,
+): z.ZodType<OpenCostInput, CostDraft> {
+  return z.custom<CostDraft>().transform((draft, context) => {
+    const description = descriptionField.safeParse(draft.description);
+    const problems = {
+      description: description.error?.issues[0]?.message,
+      amount:
+        !(isAmountOptional && draft.amount.trim() === '') &&
+        readPositiveAmount(draft.amount, format).problem,
+      payerId: !draft.payers && draft.payerId === '' && 'Choose who paid',
+    };
+    for (const [name, message] of Object.entries(problems)) {
+      if (message) context.addIssue({ code: 'custom', path: [name], message });
+    }
+    return readCost(draft, format).input;
+  });
+}
+
 /** The shared fields and a form's own, giving what the server takes. */
 export function costFormSchema<Own extends object, OwnDraft>(
   format: MoneyFormat,
   ownFields: z.ZodType<Own, OwnDraft>,
 ): z.ZodType<CostInput & Own, CostDraft & OwnDraft> {
-  return z
-    .object({
-      description: descriptionField,
-      amount: amountText(format),
-      payerId: z.string().min(1, 'Choose who paid'),
-      split: z.custom<SplitDraft>(),
-    })
-    .transform(({ amount, split, ...rest }) => ({
-      ...rest,
-      amountMinor: amount,
-      splitMethod: split.splitMethod,
-      participants: previewSplit(split, amount, format).participants,
-    }))
-    .and(ownFields);
+  return (costSchema(format, false) as z.ZodType<CostInput, CostDraft>).and(
+    ownFields,
+  );
 }
 
-/** Blank, or filled from an earlier cost as far as these people were in it. */
-export function costDraftOf({
-  like,
-  people,
-  myId,
-  format,
-}: {
-  like: Cost | undefined;
-  people: Member[];
-  myId: string;
-  format: MoneyFormat;
-}): CostDraft {
-  const userIds = people.map(({ userId }) => userId);
-  const payerId = like?.payerId ?? myId;
-  return {
-    description: like?.description ?? '',
-    amount: like ? formatAmount(like.amountMinor, format) : '',
-    payerId: userIds.includes(payerId) ? payerId : '',
-    split: splitDraftOf(userIds, format, like),
-  };
+/** The same, where a blank amount gives null. */
+export function openCostFormSchema<Own extends object, OwnDraft>(
+  format: MoneyFormat,
+  ownFields: z.ZodType<Own, OwnDraft>,
+): z.ZodType<OpenCostInput & Own, CostDraft & OwnDraft> {
+  return costSchema(format, true).and(ownFields);
 }

@@ -1,6 +1,7 @@
 import type { Expense } from '@flatmate/core';
 import { useState, type ReactNode } from 'react';
 import { useEntry } from '../../../api/expenses';
+import { useSnapshot } from '../../../api/flat';
 import { EmptyState, Screen } from '../../../components';
 import type { ScreenProps } from '../../../navigation/types';
 import { AwaitingEntry } from '../history/entry-screen';
@@ -35,9 +36,22 @@ function WithExpense({
 export function AddExpenseScreen({
   route,
 }: ScreenProps<'AddExpense'>): ReactNode {
-  const { duplicateOf, description, shoppingItemId } = route.params ?? {};
+  const { duplicateOf, description, payerId, ...params } = route.params ?? {};
+  // After a reload, the address gives the list as one text.
+  const shoppingItemIds = (params.shoppingItemIds ?? params.shoppingItemId)
+    ?.toString()
+    .split(',');
+  const buyerId = useSnapshot(
+    ({ shopping }) =>
+      shopping.find(
+        ({ id, boughtBy }) => boughtBy && shoppingItemIds?.includes(id),
+      )?.boughtBy ?? undefined,
+  );
   return duplicateOf === undefined ? (
-    <ExpenseForm {...{ description, shoppingItemId }} />
+    <ExpenseForm
+      {...{ description, shoppingItemIds }}
+      payerId={payerId ?? buyerId}
+    />
   ) : (
     <WithExpense id={duplicateOf}>
       {(expense) => <ExpenseForm copying={expense} />}

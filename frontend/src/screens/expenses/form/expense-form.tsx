@@ -1,59 +1,54 @@
 import {
+  changedFields,
+  costFrom,
   dayField,
-  formatAmount,
-  lastSplitFor,
+  editExpense,
+  leaversOn,
   peopleIn,
+  type CostInput,
+  type CostPeriod,
+  type Day,
   type Expense,
+  type ExpenseEdit,
+  type Member,
 } from '@flatmate/core';
-import type { ReactNode } from 'react';
-import { useWatch, type UseFormReturn } from 'react-hook-form';
-import { z } from 'zod';
-import { useSaveExpense } from '../../../api/expenses';
+import { useMemo, useState, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import * as z from 'zod';
+import { useAddExpense, useEditExpense } from '../../../api/expenses';
 import { useMyId, useSection, useToday } from '../../../api/flat';
 import { useMoney } from '../../../api/money';
 import {
-  Chip,
   DayField,
   showToast,
+  Text,
   useSubmit,
   useZodForm,
 } from '../../../components';
 import { useAppNavigation } from '../../../navigation/hooks';
-import { costDraftOf, costFormSchema, type CostDraft } from './cost-form';
-import { CostFormScreen } from './cost-form-screen';
-import { splitDraftOf } from './split-draft';
+import { changedCost, costDraftOf } from './cost-draft';
+import { costFormSchema } from './cost-form';
+import { CostFormScreen, type Occasion } from './cost-form-screen';
+import { confirmFarOffDay } from './far-off-day';
+import { FormPart } from './form-part';
+import type { MoreOption } from './more-row';
+import { monthsAround, PeriodPart, typedPeriodProblem } from './period-part';
 
-const OWN_FIELDS = z.object({ date: dayField });
-type ExpenseDraft = CostDraft & z.input<typeof OWN_FIELDS>;
+const OWN_FIELDS = z.object({
+  kind: z.enum(['expense', 'refund']),
+  date: dayField,
+  period: z.custom<CostPeriod | null>(),
+});
+const DIRTY = { shouldDirty: true };
 
-function SameSplitChip<Output>({
-  form,
-}: {
-  form: UseFormReturn<ExpenseDraft, unknown, Output>;
-}): ReactNode {
-  const { format } = useMoney();
-  const description = useWatch({ control: form.control, name: 'description' });
-  const last = lastSplitFor(useSection('ledger').entries, {
-    userId: useMyId(),
-    description,
-  });
-  if (!last) return null;
+interface Timing {
+  date: Day;
+  period: CostPeriod | null;
+}
 
-  const reuse = (): void => {
-    const { split, amount } = form.getValues();
-    const userIds = split.rows.map(({ userId }) => userId);
-    form.setValue('split', splitDraftOf(userIds, format, last), {
-      shouldDirty: true,
-    });
-    // Exact shares mean nothing without the amount that they add up to.
-    if (last.splitMethod === 'exact' && amount === '') {
-      form.setValue('amount', formatAmount(last.amountMinor, format), {
-        shouldValidate: true,
-      });
-    }
-  };
-  return (
-    <Chip icon="history" label="Same split as last time" onPress={reuse} />
+function whoCanBeNamed(members: Member[], leaverIds: string[]): Member[] {
+  return members.filter(
+    ({ userId, status }) => status === 'active' || leaverIds.includes(userId),
   );
 }
 
@@ -61,48 +56,140 @@ export interface ExpenseFormProps {
   editing?: Expense;
   copying?: Expense;
   description?: string;
-  shoppingItemId?: string;
+  payerId?: string;
+  shoppingItemIds?: string[];
 }
 
 export function ExpenseForm({
   editing,
   copying,
   description,
-  shoppingItemId,
+  payerId,
+  shoppingItemIds,
 }: ExpenseFormProps): ReactNode {
   const navigation = useAppNavigation();
   const { format, money } = useMoney();
   const today = useToday();
-  const people = useSection('members').filter(
-    ({ userId, status }) =>
-      status === 'active' || (editing && peopleIn(editing).includes(userId)),
+  const members = useSection('members');
+  const myId = useMyId();
+  const alreadyNamed = editing ? peopleIn(editing) : [];
+  const [opened] = useState(() => {
+    const like = editing ?? copying;
+    const draft = costDraftOf({
+      like,
+      people: members,
+      nameableIds: whoCanBeNamed(members, alreadyNamed).map(
+        ({ userId }) => userId,
+      ),
+      myId: payerId ?? myId,
+      format,
+    });
+    return {
+      ...draft,
+      description: description ?? draft.description,
+      kind: like?.kind ?? 'expense',
+      date: editing?.date ?? today,
+      period: like?.period ?? null,
+    };
+  });
+  const form = useZodForm(
+    useMemo(() => costFormSchema(format, OWN_FIELDS), [format]),
+    opened,
   );
-  const draft = costDraftOf({
-    like: editing ?? copying,
-    people,
-    myId: useMyId(),
-    format,
+  const { control, setValue } = form;
+  const [kind, typedDate, typedPeriod] = useWatch({
+    control,
+    name: ['kind', 'date', 'period'],
   });
-  const form = useZodForm(costFormSchema(format, OWN_FIELDS), {
-    ...draft,
-    description: description ?? draft.description,
-    date: editing?.date ?? today,
-  });
-  const save = useSaveExpense(editing?.id);
+  const date = dayField.safeParse(typedDate).data;
+  const problem = typedPeriod && typedPeriodProblem(typedPeriod);
+  const timing = {
+    date: date ?? opened.date,
+    period: problem ? null : typedPeriod,
+  };
+  const leaverIds = [...alreadyNamed, ...leaversOn(timing, members)];
+
+  function editOf(input: CostInput & Timing): ExpenseEdit {
+    const timingOf = ({ date, period }: Timing): Timing => ({ date, period });
+    return {
+      ...changedCost(opened, input, format),
+      ...changedFields(timingOf(opened), timingOf(input)),
+    };
+  }
+
+  const add = useAddExpense();
+  const edit = useEditExpense();
   const submission = useSubmit(
     form,
-    (expense) => save.run({ ...expense, shoppingItemId }),
+    async (input) => {
+      if (input.date !== opened.date) await confirmFarOffDay(input.date, today);
+      return editing
+        ? edit.run({ id: editing.id, edit: editOf(input) })
+        : add.run({ ...input, shoppingItemIds });
+    },
     (saved) => {
       navigation.goBack();
       showToast(`“${saved.description}” saved: ${money(saved.amountMinor)}`);
     },
   );
+
+  const occasion: Occasion = {
+    date,
+    period: timing.period ?? undefined,
+    problem,
+    isRefund: kind === 'refund',
+    isNew: !editing,
+    costOf: (input, books) =>
+      editing
+        ? editExpense(editing, editOf({ ...input, ...timing }), books)
+        : costFrom({ ...input, ...timing }, books, leaverIds),
+  };
+  const moreOptions: (MoreOption | false)[] = [
+    !typedPeriod && {
+      label: 'Period',
+      hint: 'Split by the days that each of you lived here, or was at home',
+      icon: 'calendar-range',
+      onChoose: () =>
+        setValue(
+          'period',
+          { ...monthsAround(timing.date), count: 'lived' },
+          DIRTY,
+        ),
+    },
+    !editing &&
+      !shoppingItemIds &&
+      kind === 'expense' && {
+        label: 'Refund',
+        hint: 'Money that came back, to be shared out',
+        icon: 'cash-refund',
+        onChoose: () => setValue('kind', 'refund', DIRTY),
+      },
+  ];
+
   return (
     <CostFormScreen
-      {...{ form, submission, people }}
+      {...{ form, submission, occasion }}
+      people={whoCanBeNamed(members, leaverIds)}
       placeholder="Groceries"
-      splitShortcut={!editing && <SameSplitChip form={form} />}
-      dayField={<DayField control={form.control} name="date" label="Date" />}
-    />
+      dayField={<DayField control={control} name="date" label="Date" />}
+      moreOptions={moreOptions.filter((option) => option !== false)}
+    >
+      {!editing && kind === 'refund' && (
+        <FormPart
+          title="Refund"
+          onRemove={() => setValue('kind', 'expense', DIRTY)}
+        >
+          <Text tone="muted">
+            Whoever received it owes the others their shares of it.
+          </Text>
+        </FormPart>
+      )}
+      {typedPeriod && (
+        <PeriodPart
+          period={typedPeriod}
+          onChange={(period) => setValue('period', period, DIRTY)}
+        />
+      )}
+    </CostFormScreen>
   );
 }

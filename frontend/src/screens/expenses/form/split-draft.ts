@@ -1,14 +1,12 @@
 import {
-  describeUnassigned,
   formatAmount,
+  formatWeight,
   readAmount,
-  remaindersOf,
-  sharesOf,
-  sumOf,
-  weightField,
-  type Cost,
+  readWeights,
+  withRestSpread,
   type MoneyFormat,
   type Participant,
+  type SplitInput,
   type SplitMethod,
 } from '@flatmate/core';
 
@@ -26,105 +24,96 @@ export interface SplitDraft {
   rows: SplitRow[];
 }
 
-/** Everyone equally, or the split of an earlier cost as far as these people were in it. */
+/** Who has a line, and which of them can be ticked. */
+export interface Roster {
+  userIds: string[];
+  nameableIds: string[];
+}
+
+/** Everyone equally, or an earlier split as far as its people can still be named. */
 export function splitDraftOf(
-  userIds: string[],
+  { userIds, nameableIds }: Roster,
   format: MoneyFormat,
-  like?: Pick<Cost, 'splitMethod' | 'shares'>,
+  like?: SplitInput,
 ): SplitDraft {
+  const {
+    splitMethod = 'equal',
+    participants = [],
+    weightDecimals = 0,
+  } = like ?? {};
   return {
-    splitMethod: like?.splitMethod ?? 'equal',
+    splitMethod,
     rows: userIds.map((userId) => {
-      const share = like?.shares.find((known) => known.userId === userId);
+      const known = participants.find((person) => person.userId === userId);
+      const { shareMinor, weight } = known ?? {};
       return {
         userId,
-        isIncluded: !like || share !== undefined,
+        isIncluded:
+          nameableIds.includes(userId) &&
+          (participants.length === 0 || known !== undefined),
         exact:
-          share && like?.splitMethod === 'exact'
-            ? formatAmount(share.shareMinor, format)
+          splitMethod === 'exact' && shareMinor !== undefined
+            ? formatAmount(shareMinor, format)
             : '',
-        weight: String(share?.weight ?? 1),
+        weight: weight ? formatWeight(weight, weightDecimals, format) : '1',
       };
     }),
   };
 }
 
-function readRow(
-  { userId, exact, weight }: SplitRow,
-  splitMethod: SplitMethod,
+export interface SplitReading {
+  split: Required<SplitInput>;
+  /** By person. */
+  problems: Record<string, string>;
+}
+
+export function readSplit(
+  { splitMethod, rows }: SplitDraft,
   format: MoneyFormat,
-): { participant: Participant; problem?: string } {
-  if (splitMethod === 'equal') return { participant: { userId } };
-  if (splitMethod === 'exact') {
+): SplitReading {
+  const included = rows.filter(({ isIncluded }) => isIncluded);
+  const { weights, weightDecimals } = readWeights(
+    splitMethod === 'shares' ? included.map(({ weight }) => weight) : [],
+    format,
+  );
+  const problems: SplitReading['problems'] = {};
+  const participants = included.map(({ userId, exact }, place): Participant => {
+    if (splitMethod === 'equal') return { userId };
+    if (splitMethod === 'shares') {
+      const { weight, problem } = weights[place] ?? {};
+      if (problem) problems[userId] = problem;
+      return { userId, weight };
+    }
     const { amountMinor, problem } = readAmount(exact.trim() || '0', format);
-    return { participant: { userId, shareMinor: amountMinor }, problem };
-  }
-  const { data, error } = weightField.safeParse(
-    /^\s*\d+\s*$/.test(weight) ? Number(weight) : null,
+    if (problem) problems[userId] = problem;
+    return { userId, shareMinor: amountMinor };
+  });
+  return { split: { splitMethod, participants, weightDecimals }, problems };
+}
+
+/** "Split the rest equally", for an exact split that does not reach the amount yet. */
+export function spreadRest(
+  draft: SplitDraft,
+  amountMinor: number,
+  format: MoneyFormat,
+): SplitDraft {
+  const shares = withRestSpread(
+    amountMinor,
+    draft.rows
+      .filter(({ isIncluded }) => isIncluded)
+      .map(({ userId, exact }) => ({
+        userId,
+        shareMinor: readAmount(exact, format).amountMinor,
+      })),
   );
   return {
-    participant: { userId, weight: data },
-    problem: error?.issues[0]?.message,
+    ...draft,
+    rows: draft.rows.map((row) => {
+      const { shareMinor } =
+        shares.find(({ userId }) => userId === row.userId) ?? {};
+      return shareMinor === undefined
+        ? row
+        : { ...row, exact: formatAmount(shareMinor, format) };
+    }),
   };
-}
-
-export interface SplitPreview {
-  participants: Participant[];
-  rowProblems: Record<string, string>;
-  /** Why the split cannot be saved as it is. */
-  problem: string | null;
-  /** Empty until there is an amount and the split is sound. */
-  shares: Record<string, number>;
-  remainderCarriers: string[];
-}
-
-export function previewSplit(
-  { splitMethod, rows }: SplitDraft,
-  amountMinor: number | undefined,
-  format: MoneyFormat,
-): SplitPreview {
-  const preview: SplitPreview = {
-    participants: [],
-    rowProblems: {},
-    problem: null,
-    shares: {},
-    remainderCarriers: [],
-  };
-  const { participants } = preview;
-  for (const row of rows.filter(({ isIncluded }) => isIncluded)) {
-    const { participant, problem } = readRow(row, splitMethod, format);
-    participants.push(participant);
-    if (problem) {
-      preview.rowProblems[row.userId] = problem;
-      preview.problem = 'Check the marked share';
-    }
-  }
-  if (participants.length === 0) preview.problem = 'Choose at least one person';
-  if (preview.problem || amountMinor === undefined) return preview;
-
-  const split = { amountMinor, splitMethod, participants };
-  const unassigned =
-    splitMethod === 'exact'
-      ? amountMinor -
-        sumOf(participants.map(({ shareMinor = 0 }) => shareMinor))
-      : 0;
-  if (unassigned !== 0) {
-    return { ...preview, problem: describeUnassigned(unassigned, format) };
-  }
-
-  const shares = sharesOf(
-    split,
-    rows.map(({ userId }) => userId),
-  );
-  const remainders = remaindersOf({
-    ...split,
-    shares,
-    description: '',
-    payerId: '',
-  });
-  shares.forEach(({ userId, shareMinor }, place) => {
-    preview.shares[userId] = shareMinor;
-    if (remainders[place]) preview.remainderCarriers.push(userId);
-  });
-  return preview;
 }

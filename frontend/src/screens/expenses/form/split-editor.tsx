@@ -1,5 +1,16 @@
-import type { SplitMethod } from '@flatmate/core';
-import { useCallback, type ReactNode } from 'react';
+import {
+  countedDays,
+  formatDay,
+  isAwayOn,
+  livesHereOn,
+  type Cost,
+  type CostPeriod,
+  type Day,
+  type Member,
+  type SplitMethod,
+} from '@flatmate/core';
+import { useCallback, useMemo, type ReactNode } from 'react';
+import { useSection, useToday } from '../../../api/flat';
 import {
   Chip,
   Column,
@@ -9,9 +20,9 @@ import {
   Text,
   type Option,
 } from '../../../components';
-import { useFirstRowsFirst } from '../use-first-rows-first';
+import { writtenShares } from '../shares-list';
 import { useWording } from '../wording';
-import type { SplitDraft, SplitPreview, SplitRow } from './split-draft';
+import type { SplitDraft, SplitRow } from './split-draft';
 import { SplitLine } from './split-line';
 
 const METHODS: Option<SplitMethod>[] = [
@@ -20,36 +31,103 @@ const METHODS: Option<SplitMethod>[] = [
   { value: 'shares', label: 'Shares' },
 ];
 
+/** Why someone might not share a cost of that day. Under a period, the timeline tells of days away and moves in. */
+function markOf(
+  member: Member,
+  date: Day | undefined,
+  today: Day,
+): string | undefined {
+  if (member.status === 'left') return 'has left the flat';
+  if (date === undefined) return undefined;
+  if (livesHereOn(member, date))
+    return isAwayOn(member, date) ? 'away on this date' : undefined;
+  const moveIn = member.stays.find(({ from }) => from && from > date)?.from;
+  if (!moveIn) return 'moved out by this date';
+  return `${moveIn > today ? 'moves' : 'moved'} in on ${formatDay(moveIn, today)}`;
+}
+
 interface SplitEditorProps {
   draft: SplitDraft;
-  preview: SplitPreview;
+  /** Who can be ticked. Anyone else has a line only while they are. */
+  people: Member[];
+  cost: Cost | undefined;
+  problems: Record<string, string>;
+  date: Day | undefined;
+  period: CostPeriod | undefined;
   onChange: (draft: SplitDraft) => void;
-  shortcut?: ReactNode;
+  /** Chips above the lines. */
+  shortcuts: ReactNode;
 }
 
 export function SplitEditor({
   draft,
-  preview,
+  people,
+  cost,
+  problems,
+  date,
+  period,
   onChange,
-  shortcut,
+  shortcuts,
 }: SplitEditorProps): ReactNode {
   const wording = useWording();
-  const { splitMethod, rows } = draft;
-  const shown = useFirstRowsFirst(rows);
+  const today = useToday();
+  const members = useSection('members');
+  const { splitMethod } = draft;
+  const rows = draft.rows.filter(
+    ({ userId, isIncluded }) =>
+      isIncluded || people.some((person) => person.userId === userId),
+  );
   const isEveryoneIn = rows.every(({ isIncluded }) => isIncluded);
-  const changeRows = useCallback(
-    (change: (row: SplitRow) => SplitRow) =>
-      onChange({ ...draft, rows: draft.rows.map(change) }),
+  const replaceRows = useCallback(
+    (...changed: SplitRow[]) =>
+      onChange({
+        ...draft,
+        rows: draft.rows.map(
+          (row) => changed.find(({ userId }) => userId === row.userId) ?? row,
+        ),
+      }),
     [draft, onChange],
   );
-  const replaceRow = useCallback(
-    (changed: SplitRow) =>
-      changeRows((row) => (row.userId === changed.userId ? changed : row)),
-    [changeRows],
+  const daysToday = useMemo(
+    () =>
+      period &&
+      new Map(
+        members.map((member) => [member.userId, countedDays(member, period)]),
+      ),
+    [members, period],
   );
+  const { shares, footnote } = writtenShares(cost, wording);
+
+  function lineOf(row: SplitRow): ReactNode {
+    const { userId } = row;
+    const member = members.find((known) => known.userId === userId);
+    // An edit that leaves the split alone keeps the days that were counted then.
+    const days =
+      cost?.participants?.find((sharer) => sharer.userId === userId)?.days ??
+      daysToday?.get(userId);
+    return (
+      <SplitLine
+        key={userId}
+        {...{ row, splitMethod, wording }}
+        mark={member && markOf(member, period ? undefined : date, today)}
+        share={shares[userId]}
+        timeline={period && days && { period, days }}
+        problem={problems[userId]}
+        onChange={replaceRows}
+      />
+    );
+  }
+
   return (
     <Column>
-      <FieldGroup label="Split">
+      <FieldGroup
+        label="Split"
+        hint={
+          period && splitMethod === 'exact'
+            ? 'Exact amounts take no account of the days.'
+            : undefined
+        }
+      >
         <SegmentedSwitch
           label="Split"
           options={METHODS}
@@ -58,31 +136,22 @@ export function SplitEditor({
         />
       </FieldGroup>
       <Row wrap gap={8}>
-        {shortcut}
+        {shortcuts}
         {rows.length > 3 && (
           <Chip
             label={isEveryoneIn ? 'Untick all' : 'Tick all'}
             onPress={() =>
-              changeRows((row) => ({ ...row, isIncluded: !isEveryoneIn }))
+              replaceRows(
+                ...rows.map((row) => ({ ...row, isIncluded: !isEveryoneIn })),
+              )
             }
           />
         )}
       </Row>
       <Column gap={4} role="group" aria-label="Who shares it">
-        {shown.map((row) => (
-          <SplitLine
-            key={row.userId}
-            {...{ row, splitMethod, wording }}
-            shareMinor={preview.shares[row.userId]}
-            carriesRemainder={preview.remainderCarriers.includes(row.userId)}
-            problem={preview.rowProblems[row.userId]}
-            onChange={replaceRow}
-          />
-        ))}
+        {rows.map(lineOf)}
       </Column>
-      {preview.remainderCarriers.length > 0 && (
-        <Text tone="muted">{wording.remainder(preview.remainderCarriers)}</Text>
-      )}
+      {footnote !== undefined && <Text tone="muted">{footnote}</Text>}
     </Column>
   );
 }

@@ -1,21 +1,18 @@
-import {
-  currencySymbolOf,
-  formatAmount,
-  type SplitMethod,
-} from '@flatmate/core';
+import type { CostPeriod, DaySpan, SplitMethod } from '@flatmate/core';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
   CheckMark,
+  Column,
   FieldError,
   listedName,
   Row,
   Text,
-  TextBox,
   Touchable,
 } from '../../../components';
-import { Figure } from '../figures';
+import { DaysBar } from '../days-bar';
 import type { Wording } from '../wording';
+import { LineBox } from './line-box';
 import type { SplitRow } from './split-draft';
 
 const styles = StyleSheet.create({
@@ -28,34 +25,26 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     minHeight: 50,
   },
-  box: { maxWidth: '100%', marginLeft: 'auto' },
-  share: { minWidth: 88, maxWidth: '100%', marginLeft: 'auto' },
-  input: { textAlign: 'right', fontVariant: ['tabular-nums'] },
+  share: { minWidth: 88, marginLeft: 'auto', textAlign: 'right' },
 });
 
-interface SplitLineProps {
+interface PersonProps {
   row: SplitRow;
-  splitMethod: SplitMethod;
-  shareMinor: number | undefined;
-  carriesRemainder: boolean;
-  problem: string | undefined;
-  wording: Wording;
-  onChange: (row: SplitRow) => void;
-}
-
-interface PersonProps extends Pick<SplitLineProps, 'row' | 'onChange'> {
   name: string;
-  fontScale: number;
+  /** "away", "moves in Wed 21 Apr". */
+  mark: string | undefined;
+  onChange: (row: SplitRow) => void;
 }
 
 /** Apart from the share beside it, which changes with every digit of the amount. */
 const Person = memo(function Person({
   row,
   name,
-  fontScale,
+  mark,
   onChange,
 }: PersonProps): ReactNode {
   const { isIncluded } = row;
+  const { fontScale } = useWindowDimensions();
   return (
     <Touchable
       role="checkbox"
@@ -64,76 +53,74 @@ const Person = memo(function Person({
       style={[styles.person, { flexBasis: 110 * fontScale }]}
     >
       <CheckMark checked={isIncluded} />
-      <Text variant="title" tone={isIncluded ? 'text' : 'muted'}>
-        {name}
-      </Text>
+      <Column gap={0} grow>
+        <Text variant="title" tone={isIncluded ? 'text' : 'muted'}>
+          {name}
+        </Text>
+        {mark !== undefined && (
+          <Text variant="caption" tone="accentText">
+            {mark}
+          </Text>
+        )}
+      </Column>
     </Touchable>
   );
 });
 
+interface SplitLineProps extends Omit<PersonProps, 'name'> {
+  splitMethod: SplitMethod;
+  /** As it is written. */
+  share: string | undefined;
+  timeline: { period: CostPeriod; days: DaySpan[] } | undefined;
+  problem: string | undefined;
+  wording: Wording;
+}
+
 export function SplitLine({
   row,
+  mark,
   splitMethod,
-  shareMinor,
-  carriesRemainder,
+  share,
+  timeline,
   problem,
-  wording,
+  wording: { format, myId, nameOf },
   onChange,
 }: SplitLineProps): ReactNode {
   const { userId, isIncluded } = row;
-  const { format, money, myId, nameOf } = wording;
   const name = nameOf(userId);
-  // Widths grow with the text, so that large text wraps the line instead of breaking words.
-  const { fontScale } = useWindowDimensions();
-  const box = {
-    hideLabel: true,
-    'aria-invalid': problem !== undefined,
-    style: styles.input,
-  };
+  const isInvalid = problem !== undefined;
   return (
     <View testID="split-line">
       <Row wrap gap={8}>
         <Person
-          {...{ row, fontScale, onChange }}
+          {...{ row, mark, onChange }}
           name={listedName(name, userId === myId)}
         />
         {isIncluded && splitMethod === 'exact' && (
-          <View style={[styles.box, { width: 140 * fontScale }]}>
-            <TextBox
-              {...box}
-              label={`Amount for ${name}`}
-              prefix={currencySymbolOf(format.currency)}
-              placeholder={formatAmount(0, format)}
-              inputMode="decimal"
-              value={row.exact}
-              onChangeText={(exact) => onChange({ ...row, exact })}
-            />
-          </View>
+          <LineBox
+            {...{ format, isInvalid }}
+            label={`Amount for ${name}`}
+            value={row.exact}
+            onChange={(exact) => onChange({ ...row, exact })}
+          />
         )}
         {isIncluded && splitMethod === 'shares' && (
-          <View style={[styles.box, { width: 72 * fontScale }]}>
-            <TextBox
-              {...box}
-              label={`Shares for ${name}`}
-              inputMode="numeric"
-              selectTextOnFocus
-              value={row.weight}
-              onChangeText={(weight) => onChange({ ...row, weight })}
-            />
-          </View>
+          <LineBox
+            isInvalid={isInvalid}
+            label={`Shares for ${name}`}
+            value={row.weight}
+            onChange={(weight) => onChange({ ...row, weight })}
+          />
         )}
-        {isIncluded && splitMethod !== 'exact' && (
-          <View style={styles.share}>
-            {shareMinor !== undefined && (
-              <Figure
-                amount={money(shareMinor)}
-                caption={carriesRemainder ? `includes ${money(1)}` : undefined}
-                captionTone="accentText"
-              />
-            )}
-          </View>
+        {splitMethod !== 'exact' && (isIncluded || share !== undefined) && (
+          <Text variant="title" tabular style={styles.share}>
+            {share}
+          </Text>
         )}
       </Row>
+      {timeline && (
+        <DaysBar {...timeline} userId={userId} isMuted={!isIncluded} />
+      )}
       <FieldError error={problem} />
     </View>
   );

@@ -1,14 +1,18 @@
 import {
   effectOn,
   formatDay,
+  listInWords,
+  paidBy,
+  payersOf,
   type Day,
   type Entry,
+  type Expense,
   type StatementLine,
 } from '@flatmate/core';
 import { memo, type ReactNode } from 'react';
 import { Card, PanelSlice } from '../../../components';
 import { useAppNavigation } from '../../../navigation/hooks';
-import { joinParts } from '../../wording';
+import { countPeople, joinParts } from '../../wording';
 import { FigureRow, type FigureProps } from '../figures';
 import { toneOf, type Wording } from '../wording';
 
@@ -25,13 +29,34 @@ export function struckWordFor({ kind }: Entry): string {
   return kind !== 'settlement' ? 'deleted' : 'voided';
 }
 
+/** "Ana paid", "You and Ben paid", "Refund to you". */
+function whoPaid(expense: Expense, { subject, object }: Wording): string {
+  const payerIds = payersOf(expense).map(({ userId }) => userId);
+  const isRefund = expense.kind === 'refund';
+  const names =
+    payerIds.length > 2
+      ? countPeople(payerIds.length)
+      : listInWords(
+          payerIds.map((userId, place) =>
+            (isRefund || place > 0 ? object : subject)(userId),
+          ),
+        );
+  return isRefund ? `Refund to ${names}` : `${names} paid`;
+}
+
 /** The amount, over what it means for me. */
 function historyFigure(entry: Entry, { money, myId }: Wording): FigureProps {
-  const amount = money(entry.amountMinor);
+  const amount = money(
+    entry.kind === 'refund' ? -entry.amountMinor : entry.amountMinor,
+  );
   if (entry.deletedAt) return { amount, caption: struckWordFor(entry) };
-  const effect = entry.kind !== 'settlement' ? effectOn(entry, myId) : 0;
-  if (effect === 0) return { amount };
-  const caption = `${effect > 0 ? 'you lent' : 'your share'} ${money(Math.abs(effect))}`;
+  const effect = effectOn(entry, myId);
+  if (entry.kind === 'settlement' || effect === 0) return { amount };
+  const [gained, lost] =
+    entry.kind === 'refund'
+      ? ['you get back', 'you pass on']
+      : ['you lent', paidBy(entry, myId) > 0 ? 'you owe' : 'your share'];
+  const caption = `${effect > 0 ? gained : lost} ${money(Math.abs(effect))}`;
   return { amount, caption, captionTone: toneOf(effect) };
 }
 
@@ -50,14 +75,15 @@ export const EntryCard = memo(function EntryCard({
   today,
 }: EntryCardProps): ReactNode {
   const navigation = useAppNavigation();
-  const { money, net, subject } = wording;
+  const { money, net } = wording;
   const isOnStatement = balanceMinor !== undefined;
   const isExpense = entry.kind !== 'settlement';
   const facts = [
     formatDay(entry.date, today),
     isExpense
-      ? `${subject(entry.payerId)} paid${isOnStatement ? ` ${money(entry.amountMinor)}` : ''}`
+      ? `${whoPaid(entry, wording)}${isOnStatement ? ` ${money(entry.amountMinor)}` : ''}`
       : 'Payment',
+    isExpense && entry.original && `from ${entry.original.currency}`,
     ...(isOnStatement
       ? [entry.deletedAt && struckWordFor(entry)]
       : [

@@ -1,5 +1,6 @@
 import {
   dayAt,
+  describeChanges,
   formatDay,
   timeAt,
   type EditRecord,
@@ -8,8 +9,8 @@ import {
 import type { ReactNode } from 'react';
 import { useFlat, useToday } from '../../../api/flat';
 import { Card, Panel, Text } from '../../../components';
+import { useCostWords } from '../cost-words';
 import { useWording } from '../wording';
-import { changesIn } from './edit-changes';
 
 interface EntryRecordProps {
   entry: Entry;
@@ -24,8 +25,8 @@ export function EntryRecord({
   edits,
   children,
 }: EntryRecordProps): ReactNode {
-  const wording = useWording();
-  const { object } = wording;
+  const { object } = useWording();
+  const words = useCostWords();
   const { timeZone } = useFlat();
   const today = useToday();
   const when = (instant: string): string => {
@@ -51,10 +52,9 @@ export function EntryRecord({
           title={`Edited by ${object(edit.editedBy)}`}
           subtitle={when(edit.editedAt)}
         >
-          {changesIn(edit, wording, today).map(({ label, from, to }, place) => (
+          {describeChanges(edit, words).map((change, place) => (
             <Text key={place} tabular>
-              <Text tone="muted">{label}: </Text>
-              {from} → {to}
+              {change}
             </Text>
           ))}
         </Card>

@@ -1,4 +1,11 @@
-import { formatDay } from '@flatmate/core';
+import {
+  describePeriod,
+  formatDay,
+  listInWords,
+  METHOD_NAMES,
+  type Entry,
+  type Expense,
+} from '@flatmate/core';
 import type { ReactNode } from 'react';
 import { useEntry } from '../../../api/expenses';
 import { useToday } from '../../../api/flat';
@@ -13,9 +20,10 @@ import {
   Text,
 } from '../../../components';
 import type { ScreenProps } from '../../../navigation/types';
+import { useCostWords } from '../cost-words';
 import { Headline } from '../figures';
-import { SharesList } from '../shares-list';
-import { METHOD_NAMES, useWording } from '../wording';
+import { ItemRow, SharesList } from '../shares-list';
+import { useWording, type Wording } from '../wording';
 import { EntryActions } from './entry-actions';
 import { struckWordFor, titleOf } from './entry-card';
 import { EntryRecord } from './entry-record';
@@ -31,10 +39,45 @@ export function AwaitingEntry({
   return detail.isLoading ? <LoadingState /> : null;
 }
 
+function whoAndWhat(entry: Entry, { object, money }: Wording): string {
+  if (entry.kind === 'settlement') return 'Payment';
+  const names = entry.payers?.map(
+    ({ userId, paidMinor }) => `${object(userId)} (${money(paidMinor)})`,
+  ) ?? [object(entry.payerId)];
+  return `${entry.kind === 'refund' ? 'Refund received' : 'Paid'} by ${listInWords(names)}`;
+}
+
+function SplitPanels({ expense }: { expense: Expense }): ReactNode {
+  const words = useCostWords();
+  const { kind, items, period, splitMethod } = expense;
+  return (
+    <>
+      {items && (
+        <Panel title="Items">
+          <Card>
+            {items.map((item, place) => (
+              <ItemRow key={place} {...{ item, place }} />
+            ))}
+          </Card>
+        </Panel>
+      )}
+      <Panel
+        title={`${kind === 'refund' ? 'Credited' : 'Split'} ${METHOD_NAMES[splitMethod]}${items ? ', after the items' : ''}`}
+        subtitle={period && describePeriod(period, words)}
+      >
+        <Card>
+          <SharesList cost={expense} />
+        </Card>
+      </Panel>
+    </>
+  );
+}
+
 export function EntryScreen({ route }: ScreenProps<'Entry'>): ReactNode {
   const { entry, detail } = useEntry(route.params.entryId);
   const wording = useWording();
   const today = useToday();
+  const words = useCostWords();
   if (!entry) {
     return (
       <Screen>
@@ -60,20 +103,18 @@ export function EntryScreen({ route }: ScreenProps<'Entry'>): ReactNode {
             amount={wording.money(entry.amountMinor)}
             tone={entry.deletedAt ? 'muted' : 'text'}
           />
+          {isExpense && entry.original && (
+            <Text tone="muted" tabular>
+              Originally {words.original(entry.original)}
+            </Text>
+          )}
           <Text tone="muted">
-            {isExpense ? `Paid by ${wording.object(entry.payerId)}` : 'Payment'}{' '}
-            on {formatDay(entry.date, today)}
+            {whoAndWhat(entry, wording)} on {formatDay(entry.date, today)}
           </Text>
         </Column>
         <EntryActions entry={entry} />
       </Panel>
-      {isExpense && (
-        <Panel title={`Split ${METHOD_NAMES[entry.splitMethod]}`}>
-          <Card>
-            <SharesList cost={entry} />
-          </Card>
-        </Panel>
-      )}
+      {isExpense && <SplitPanels expense={entry} />}
       <EntryRecord entry={entry} edits={detail.data?.edits ?? []}>
         <AwaitingEntry detail={detail} />
       </EntryRecord>

@@ -35,8 +35,8 @@ export function SearchScreen(): ReactNode {
       header={
         <>
           <TextBox
-            label="Search descriptions"
-            placeholder="Search descriptions"
+            label="Search descriptions and items"
+            placeholder="Search descriptions and items"
             hideLabel
             autoFocus
             autoCorrect={false}

@@ -1,0 +1,10 @@
+import { Module } from '@nestjs/common';
+import { NamedSplitsService } from './named-splits.service.ts';
+import { ResplitsService } from './resplits.service.ts';
+import { SplitsController } from './splits.controller.ts';
+
+@Module({
+  controllers: [SplitsController],
+  providers: [NamedSplitsService, ResplitsService],
+})
+export class SplitsModule {}

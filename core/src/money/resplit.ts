@@ -1,0 +1,56 @@
+import type { Expense, ResplitOffer } from '../contract/ledger.ts';
+import { RuleError } from '../rule-error.ts';
+import { editExpense } from './cost-edit.ts';
+import type { Books } from './cost-from.ts';
+import { inputOf } from './cost.ts';
+import { countedDays } from './period.ts';
+import { shareOf } from './statement.ts';
+
+/** What each person's share would gain or lose, for those whose share moves. */
+export function shareDifferences({
+  expense,
+  shares,
+}: Omit<ResplitOffer, 'edit'>): { userId: string; changeMinor: number }[] {
+  return shares
+    .map(({ userId, shareMinor }) => ({
+      userId,
+      changeMinor: shareMinor - shareOf(expense, userId),
+    }))
+    .filter(({ changeMinor }) => changeMinor !== 0);
+}
+
+/**
+ * The edit that would count an expense's days afresh, or null when no share would move. One that a bill posted for
+ * everyone who lives here also takes in whoever has since turned out to have days in it.
+ */
+export function resplitOf(
+  expense: Expense,
+  books: Books,
+  { isForEveryone = false } = {},
+): ResplitOffer | null {
+  const { period, splitMethod, deletedAt } = expense;
+  if (!period || splitMethod === 'exact' || deletedAt) return null;
+  const { participants } = inputOf(expense);
+  const newcomers = books.people
+    .filter(
+      (person) =>
+        isForEveryone &&
+        splitMethod === 'equal' &&
+        participants.every(({ userId }) => userId !== person.userId) &&
+        countedDays(person, period).length > 0,
+    )
+    .map(({ userId }) => ({ userId }));
+  const edit =
+    newcomers.length > 0
+      ? { period, participants: [...participants, ...newcomers] }
+      : { period };
+  try {
+    const { shares } = editExpense(expense, edit, books);
+    const offer = { expense, shares, edit };
+    return shareDifferences(offer).length > 0 ? offer : null;
+  } catch (error) {
+    // Nobody has a day in it any more, so there is nothing to offer.
+    if (error instanceof RuleError) return null;
+    throw error;
+  }
+}

@@ -1,0 +1,60 @@
+import { formatAmount, readAmount } from '@flatmate/core';
+import type { ReactNode } from 'react';
+import { useWatch, type UseFormReturn } from 'react-hook-form';
+import { useMoney } from '../../../api/money';
+import { Button } from '../../../components';
+import { AmountField } from './amount-field';
+import { readForeign, type CostDraft, type ForeignDraft } from './cost-draft';
+import { ForeignPart } from './foreign-part';
+
+/** The flat's amount, under the amount in another currency that it may come from. */
+export function AmountFields({
+  form,
+  hint,
+}: {
+  form: UseFormReturn<CostDraft>;
+  hint?: string;
+}): ReactNode {
+  const { control, setValue, clearErrors } = form;
+  const { format } = useMoney();
+  const [amount, foreign] = useWatch({ control, name: ['amount', 'foreign'] });
+  const { currency } = readAmount(amount, format);
+
+  function setAmount(text: string): void {
+    setValue('amount', text, { shouldDirty: true });
+    clearErrors('amount');
+  }
+
+  function changeForeign(changed: ForeignDraft | null): void {
+    setValue('foreign', changed, { shouldDirty: true });
+    // With a rate, the amount follows it; and it must not outlive the rate that it came from.
+    if (!changed || !(changed.rate || foreign?.rate)) return;
+    const { amountMinor } = readForeign(changed, format).converted ?? {};
+    setAmount(amountMinor ? formatAmount(amountMinor, format) : '');
+  }
+
+  return (
+    <>
+      {foreign && <ForeignPart foreign={foreign} onChange={changeForeign} />}
+      <AmountField
+        {...{ control, hint }}
+        name="amount"
+        label={foreign ? `Amount in ${format.currency}` : undefined}
+        onTyped={() =>
+          foreign?.rate && setValue('foreign', { ...foreign, rate: '' })
+        }
+      />
+      {currency !== undefined && (
+        <Button
+          kind="tonal"
+          icon="swap-horizontal"
+          label="Enter it in another currency"
+          onPress={() => {
+            changeForeign({ currency, amount, rate: '' });
+            setAmount('');
+          }}
+        />
+      )}
+    </>
+  );
+}

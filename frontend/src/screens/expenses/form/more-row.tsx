@@ -1,0 +1,65 @@
+import { useState, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
+import {
+  Card,
+  Chevron,
+  Column,
+  Row,
+  Sheet,
+  Text,
+  Touchable,
+  type IconName,
+} from '../../../components';
+
+export interface MoreOption {
+  label: string;
+  hint: string;
+  icon: IconName;
+  onChoose: () => void;
+}
+
+/** All that the everyday expense does without. */
+export function MoreRow({ options }: { options: MoreOption[] }): ReactNode {
+  const [isOpen, setOpen] = useState(false);
+  return (
+    <>
+      <Touchable
+        aria-label="More"
+        onPress={() => {
+          Keyboard.dismiss();
+          setOpen(true);
+        }}
+      >
+        <Row>
+          <Text variant="title" tone="accentText">
+            More
+          </Text>
+          <Column grow>
+            <Text tone="muted" numberOfLines={1}>
+              {options.map(({ label }) => label.toLowerCase()).join(', ')}
+            </Text>
+          </Column>
+          <Chevron />
+        </Row>
+      </Touchable>
+      {isOpen && (
+        <Sheet title="More" onClose={() => setOpen(false)}>
+          <Column>
+            {options.map(({ label, hint, icon, onChoose }) => (
+              <Card
+                key={label}
+                icon={icon}
+                title={label}
+                subtitle={hint}
+                onPress={() => {
+                  setOpen(false);
+                  onChoose();
+                }}
+              />
+            ))}
+          </Column>
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,103 @@
+import {
+  addDays,
+  addMonths,
+  countOf,
+  dayCountOf,
+  dayField,
+  periodProblem,
+  type CostPeriod,
+  type Day,
+  type DaySpan,
+} from '@flatmate/core';
+import type { ReactNode } from 'react';
+import { useToday } from '../../../api/flat';
+import {
+  Chip,
+  DayPicker,
+  FieldGroup,
+  Row,
+  SegmentedSwitch,
+  type Option,
+} from '../../../components';
+import { FormPart } from './form-part';
+import { Pair } from './pair';
+
+const COUNTS: Option<CostPeriod['count']>[] = [
+  { value: 'lived', label: 'Days lived here' },
+  { value: 'home', label: 'Days at home' },
+];
+const COUNT_HINTS = {
+  lived: 'For a fixed cost, such as rent. Trips away make no difference.',
+  home: 'For a metered cost, such as gas. Days away are not counted.',
+};
+/** Whole months, counted from this one. */
+const SHORTCUTS = [
+  ['This month', 0, 1],
+  ['Last month', -1, 0],
+  ['Last 3 months', -3, 0],
+] as const;
+
+export function monthsAround(day: Day, first = 0, until = 1): DaySpan {
+  return {
+    from: addMonths(day, first, 1),
+    to: addDays(addMonths(day, until, 1), -1),
+  };
+}
+
+/** A browser's date field can be blank, or hold a year that is half typed. */
+export function typedPeriodProblem(period: CostPeriod): string | null {
+  return [period.from, period.to].every(
+    (day) => dayField.safeParse(day).success,
+  )
+    ? periodProblem(period)
+    : 'Enter the period’s first and last day';
+}
+
+interface PeriodPartProps {
+  period: CostPeriod;
+  onChange: (period: CostPeriod | null) => void;
+}
+
+export function PeriodPart({ period, onChange }: PeriodPartProps): ReactNode {
+  const today = useToday();
+  const change = (changes: Partial<CostPeriod>): void =>
+    onChange({ ...period, ...changes });
+  return (
+    <FormPart title="Period" onRemove={() => onChange(null)}>
+      <Row wrap gap={8}>
+        {SHORTCUTS.map(([label, first, until]) => (
+          <Chip
+            key={label}
+            label={label}
+            onPress={() => change(monthsAround(today, first, until))}
+          />
+        ))}
+      </Row>
+      <Pair>
+        <DayPicker
+          label="First day"
+          value={period.from}
+          onChange={(from) => change({ from })}
+        />
+        <DayPicker
+          label="Last day"
+          value={period.to}
+          hint={
+            typedPeriodProblem(period)
+              ? undefined
+              : countOf(dayCountOf([period]), 'day')
+          }
+          onChange={(to) => change({ to })}
+        />
+      </Pair>
+      <FieldGroup label="Count" hideLabel hint={COUNT_HINTS[period.count]}>
+        <SegmentedSwitch
+          label="Count"
+          options={COUNTS}
+          value={period.count}
+          onChange={(count) => change({ count })}
+        />
+      </FieldGroup>
+    </FormPart>
+  );
+}
