@@ -44,9 +44,6 @@ it(
       code: 0,
       output: expect.stringContaining('Checked 1 flat'),
     });
-    console.log(
-      `${KILLS} kills, ${writer.acknowledged.length} acknowledged writes, each stored once`,
-    );
   },
 );
 

@@ -30,8 +30,13 @@ it('answers 503 while the disk is full, and recovers by itself', async ({
   await writing;
   expect(writer.statuses).toEqual(new Set([201, 503]));
   expect((await members[1].sync()).flat.name).toBe('Elm St');
+  expect(await members[1].send('GET', '/health')).toMatchObject({
+    status: 503,
+    body: { message: expect.stringContaining('under 48 MB of disk') },
+  });
 
   rmSync(filler);
+  await members[1].get('/health');
   await writer.repeatUnanswered();
   expect(await writer.stored()).toEqual(writer.acknowledged.sort());
 });

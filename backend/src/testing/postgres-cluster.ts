@@ -1,4 +1,4 @@
-import { execFile, execFileSync } from 'node:child_process';
+import { execFile, execFileSync, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
 import { chownSync, existsSync, readdirSync, rmSync } from 'node:fs';
 import { createServer, type AddressInfo } from 'node:net';
@@ -7,6 +7,13 @@ import { promisify } from 'node:util';
 import { temporaryFolder } from './test-server.ts';
 
 const DEBIAN_VERSIONS = '/usr/lib/postgresql';
+
+const programs = existsSync(DEBIAN_VERSIONS)
+  ? join(DEBIAN_VERSIONS, readdirSync(DEBIAN_VERSIONS).sort().at(-1)!, 'bin')
+  : '';
+
+export const hasPostgres = () =>
+  spawnSync(join(programs, 'initdb'), ['--version']).status === 0;
 
 export async function freePort() {
   const listener = createServer().listen(0, '127.0.0.1');
@@ -18,9 +25,6 @@ export async function freePort() {
 
 /** A throwaway PostgreSQL server on loopback, from Debian's folder or else from PATH. */
 export async function startPostgres() {
-  const programs = existsSync(DEBIAN_VERSIONS)
-    ? join(DEBIAN_VERSIONS, readdirSync(DEBIAN_VERSIONS).sort().at(-1)!, 'bin')
-    : '';
   const folder = temporaryFolder();
   // PostgreSQL refuses to run as root.
   const idOf = (flag) => Number(execFileSync('id', [flag, 'postgres']));

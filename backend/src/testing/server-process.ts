@@ -34,13 +34,17 @@ export function runFlatmate(
   });
 }
 
-/** Starts the `flatmate` command, and waits until it prints its address. */
-export async function spawnServer(settings, command = BUILT_COMMAND) {
-  const child = spawn(process.execPath, [command], {
+export function launchFlatmate(args, settings, command = BUILT_COMMAND) {
+  return spawn(process.execPath, [command, ...args], {
     env: environmentWith(settings),
     stdio: ['ignore', 'pipe', 'pipe'],
   });
-  const exited = once(child, 'exit');
+}
+
+/** Starts the `flatmate` command, and waits until it prints its address. */
+export async function spawnServer(settings, command = BUILT_COMMAND) {
+  const child = launchFlatmate([], settings, command);
+  const exited = once(child, 'close');
   let output = '';
   const url = await new Promise<string>((resolve, reject) => {
     for (const stream of [child.stdout, child.stderr]) {
