@@ -95,7 +95,12 @@ export const scheduleFields = {
   weekdays: weekdaysField.optional(),
   /** Monthly, with `weekdays`: 1 to 4, or -1 for the last. */
   weeksOfMonth: z
-    .array(z.literal(WEEKS_OF_MONTH, WEEK_MESSAGE), 'Weeks must be a list')
+    .array(
+      z
+        .int(WEEK_MESSAGE)
+        .refine((week) => WEEKS_OF_MONTH.includes(week), WEEK_MESSAGE),
+      'Weeks must be a list',
+    )
     .max(WEEKS_OF_MONTH.length, WEEK_MESSAGE)
     .optional(),
   /** Monthly: 31 is the last day. Null takes the due day's. */

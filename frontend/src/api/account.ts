@@ -8,7 +8,7 @@ import {
   type User,
 } from '@flatmate/core';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { confirm } from '../components/confirm';
+import { confirm } from '../feedback/confirm';
 import { forgetFlats } from '../offline/flat-storage';
 import { followSession, openFlat } from '../session/open-flat';
 import { request } from '../session/request';

@@ -66,7 +66,9 @@ test(
       } else {
         expect(phone.client.queue.actions.get()).toEqual([]);
         expect(phone.view).toEqual(await phone.member.sync());
-        expect(await phone.client.storage.loadSnapshot()).toEqual(phone.view);
+        expect((await phone.client.storage.loadCache()).snapshot).toEqual(
+          phone.view,
+        );
       }
     }
 
