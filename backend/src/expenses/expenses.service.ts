@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import {
   contentOf,
   costFrom,
@@ -8,7 +9,9 @@ import {
   RuleError,
   withContent,
   XP_AWARDS,
+  type CostItem,
   type Expense,
+  type ExpenseContent,
   type ExpenseEdit,
   type NewExpense,
 } from '@flatmate/core';
@@ -46,6 +49,16 @@ export async function expenseToChange(
     );
   }
   return expense;
+}
+
+/** One side of an edit for the activity, without the days and the items that both sides have. */
+function briefly(
+  { participants, items, ...content }: ExpenseContent,
+  other: ExpenseContent,
+): ExpenseContent {
+  const isKept = (item: CostItem): boolean =>
+    other.items?.some((known) => isDeepStrictEqual(known, item)) ?? false;
+  return { ...content, items: items?.filter((item) => !isKept(item)) };
 }
 
 @Injectable()
@@ -136,8 +149,8 @@ export class ExpensesService {
       change.record({
         kind: 'expenseEdited',
         entryId: id,
-        before: contentOf(before),
-        after: content,
+        before: briefly(contentOf(before), content),
+        after: briefly(content, before),
       });
       return after;
     });

@@ -2,6 +2,7 @@ import {
   formatMoney,
   formatNet,
   separatorsFrom,
+  type Flat,
   type MoneyFormat,
 } from '@flatmate/core';
 import { getLocales } from 'expo-localization';
@@ -22,15 +23,23 @@ const PHONE_SEPARATORS = separatorsFrom(
   locale.digitGroupingSeparator,
 );
 
-/** Writes amounts in the flat's currency, with this phone's separators. */
+/** Writes amounts in a flat's currency, with this phone's separators. */
+export function moneyIn({
+  currency,
+  currencyDecimals,
+}: Pick<Flat, 'currency' | 'currencyDecimals'>): Money {
+  const format = { currency, decimals: currencyDecimals, ...PHONE_SEPARATORS };
+  return {
+    format,
+    money: (amountMinor) => formatMoney(amountMinor, format),
+    net: (netMinor) => formatNet(netMinor, format),
+  };
+}
+
 export function useMoney(): Money {
-  const { currency, currencyDecimals: decimals } = useFlat();
-  return useMemo(() => {
-    const format = { currency, decimals, ...PHONE_SEPARATORS };
-    return {
-      format,
-      money: (amountMinor) => formatMoney(amountMinor, format),
-      net: (netMinor) => formatNet(netMinor, format),
-    };
-  }, [currency, decimals]);
+  const { currency, currencyDecimals } = useFlat();
+  return useMemo(
+    () => moneyIn({ currency, currencyDecimals }),
+    [currency, currencyDecimals],
+  );
 }

@@ -85,6 +85,18 @@ const pageOfEntries = prepared((db) => {
     .limit(param('limit'));
 });
 
+/** Fifty receipts of a hundred items each would be more than a phone can store. */
+const MOST_EXTRAS_LENGTH = 400_000;
+
+function countThatFits(rows: EntryRow[], size: number): number {
+  let length = 0;
+  const over = rows.findIndex(
+    ({ extras }) =>
+      extras && (length += JSON.stringify(extras).length) > MOST_EXTRAS_LENGTH,
+  );
+  return over === -1 ? size : Math.min(size, over + 1);
+}
+
 /** Latest date first, deleted entries included, unpublished imports left out. */
 export async function listEntries(
   db: Db,
@@ -99,9 +111,10 @@ export async function listEntries(
     ...(before ?? AFTER_EVERYTHING),
     limit: size + 1,
   });
-  const last = rows.length > size ? rows[size - 1] : undefined;
+  const count = countThatFits(rows, size);
+  const last = rows.length > count ? rows[count - 1] : undefined;
   return {
-    entries: rows.slice(0, size).map(entryOf),
+    entries: rows.slice(0, count).map(entryOf),
     next: last ? { date: last.date, position: last.position } : null,
   };
 }
