@@ -1,0 +1,93 @@
+import {
+  dayAt,
+  formatDayAndTime,
+  timeAt,
+  type Notice,
+  type NoticeKind,
+} from '@flatmate/core';
+import { useState, type ReactNode } from 'react';
+import { useFlat, useNameOf, useToday } from '../../api/flat';
+import { useSeeNotices, useWaitingNotices } from '../../api/notices';
+import {
+  Button,
+  Card,
+  IconButton,
+  Panel,
+  type IconName,
+} from '../../components';
+import { useOpenNotice } from './use-open-notice';
+
+const SHOWN_AT_FIRST = 3;
+const ICONS: Record<NoticeKind, IconName> = {
+  reminder: 'bell-ring-outline',
+  chore: 'broom',
+  nudge: 'hand-wave-outline',
+  bill: 'receipt-text-outline',
+};
+
+function NoticeCard({ notice }: { notice: Notice }): ReactNode {
+  const { key, kind, title, fireAt, fromId } = notice;
+  const { timeZone } = useFlat();
+  const nameOf = useNameOf();
+  const open = useOpenNotice();
+  const see = useSeeNotices();
+  const instant = new Date(fireAt);
+  const when = formatDayAndTime(
+    dayAt(instant, timeZone),
+    timeAt(instant, timeZone),
+    useToday(),
+  );
+  return (
+    <Card
+      dense
+      icon={ICONS[kind]}
+      title={title}
+      subtitle={fromId ? `From ${nameOf(fromId)}, ${when}` : `Sent ${when}`}
+      onPress={() => open(notice)}
+      action={
+        <IconButton
+          icon="close"
+          tone="muted"
+          label={`Dismiss ${title}`}
+          onPress={() => see([key])}
+        />
+      }
+    />
+  );
+}
+
+/** What was sent to the member, whether or not a notification reached them. */
+export function NoticesPanel(): ReactNode {
+  const notices = useWaitingNotices();
+  const see = useSeeNotices();
+  const [showsAll, setShowsAll] = useState(false);
+  if (notices.length === 0) return null;
+  const shown = showsAll ? notices : notices.slice(0, SHOWN_AT_FIRST);
+  const hasMore = shown.length < notices.length;
+  return (
+    <Panel
+      title="New for you"
+      action={
+        hasMore ? (
+          <Button
+            kind="text"
+            label={`Show all ${notices.length}`}
+            onPress={() => setShowsAll(true)}
+          />
+        ) : (
+          notices.length > 1 && (
+            <Button
+              kind="text"
+              label="Dismiss all"
+              onPress={() => see(notices.map(({ key }) => key))}
+            />
+          )
+        )
+      }
+    >
+      {shown.map((notice) => (
+        <NoticeCard key={notice.key} notice={notice} />
+      ))}
+    </Panel>
+  );
+}

@@ -1,0 +1,37 @@
+import { useCallback } from 'react';
+import { useMyId } from '../../api/flat';
+import { useSeeNotices } from '../../api/notices';
+import { useAppNavigation, useOpenTab } from '../../navigation/hooks';
+import type { Subject } from '@flatmate/core';
+
+/** Marks a notice as seen, and goes to what it is about. */
+export function useOpenNotice(): (notice: {
+  key?: string;
+  subject?: Subject | null;
+}) => void {
+  const navigation = useAppNavigation();
+  const openTab = useOpenTab();
+  const see = useSeeNotices();
+  const myId = useMyId();
+  return useCallback(
+    ({ key, subject }) => {
+      if (key !== undefined) see([key]);
+      switch (subject?.type) {
+        case 'reminder':
+          return navigation.navigate('Reminders');
+        case 'chore':
+          return navigation.navigate('Chore', { choreId: subject.id });
+        case 'bill':
+          return navigation.navigate('BillAmount', { billId: subject.id });
+        case 'debt':
+          return navigation.navigate('SettleUp', {
+            fromId: myId,
+            toId: subject.id,
+          });
+        default:
+          return openTab('Home');
+      }
+    },
+    [navigation, openTab, see, myId],
+  );
+}
