@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { idField, instantField, lineField } from './fields.ts';
 import { NOTICE_KINDS, type Subject } from './live.ts';
 

@@ -1,4 +1,4 @@
-import { showToast } from '../components/toast';
+import { showToast } from '../feedback/toast';
 import { tapped } from './tapped';
 import type { ScheduledMessage } from './types';
 

@@ -1,5 +1,5 @@
 import { onLivePush } from '../session/live-channel';
-import { showToast } from '../components/toast';
+import { showToast } from '../feedback/toast';
 import { newId } from '../platform/new-id';
 import { announce } from './announce';
 import { localToken } from './local-token';

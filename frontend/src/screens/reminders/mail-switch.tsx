@@ -1,6 +1,6 @@
 import { textField } from '@flatmate/core';
 import { useState, type ReactNode } from 'react';
-import { z } from 'zod';
+import * as z from 'zod';
 import { useChooseMail, useMailStatus } from '../../api/notice-channels';
 import {
   Button,

@@ -9,7 +9,7 @@ import {
 } from '@flatmate/core';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useFormState, useWatch, type UseFormReturn } from 'react-hook-form';
-import type { z } from 'zod';
+import type * as z from 'zod';
 import { useFlat, useSection } from '../../api/flat';
 import { useCreateReminder, useEditReminder } from '../../api/reminders';
 import {
