@@ -2,13 +2,11 @@ import {
   choreEditSchema,
   choreHistorySchema,
   choreSchema,
-  fairnessSchema,
   newChoreSchema,
   pageQuerySchema,
   type Chore,
   type ChoreEdit,
   type ChoreHistory,
-  type Fairness,
   type NewChore,
   type PageQuery,
 } from '@flatmate/core';
@@ -52,15 +50,6 @@ export class ChoresController {
     @Query({ schema: pageQuerySchema }) page: PageQuery,
   ): Promise<ChoreHistory> {
     return this.history.ofFlat(caller, page);
-  }
-
-  @Get('fairness')
-  @Answers(
-    'Compare each member’s XP done with their XP assigned',
-    fairnessSchema,
-  )
-  fairness(@CurrentCaller() caller: Caller): Promise<Fairness> {
-    return this.history.fairness(caller);
   }
 
   @Get(':id')

@@ -1,6 +1,8 @@
 import { Module } from '@nestjs/common';
 import { ChoresController } from './chores.controller.ts';
 import { ChoresService } from './chores.service.ts';
+import { FairnessController } from './fairness.controller.ts';
+import { FairnessService } from './fairness.service.ts';
 import { HistoryService } from './history.service.ts';
 import { PeopleFollower } from './people-follower.ts';
 import { RotaController } from './rota.controller.ts';
@@ -9,13 +11,19 @@ import { TurnsController } from './turns.controller.ts';
 import { TurnsService } from './turns.service.ts';
 
 @Module({
-  controllers: [ChoresController, TurnsController, RotaController],
+  controllers: [
+    ChoresController,
+    TurnsController,
+    RotaController,
+    FairnessController,
+  ],
   providers: [
     ChoresService,
     TurnsService,
     RotaService,
     PeopleFollower,
     HistoryService,
+    FairnessService,
   ],
 })
 export class ChoresModule {}

@@ -1,15 +1,9 @@
 import {
   dayAt,
-  effortsOf,
-  fairnessStarts,
   instantField,
   required,
-  startOfDay,
   type Chore,
   type ChoreHistory,
-  type Day,
-  type Effort,
-  type Fairness,
   type PageQuery,
 } from '@flatmate/core';
 import { Injectable } from '@nestjs/common';
@@ -19,7 +13,6 @@ import { Database } from '../db/database.ts';
 import {
   listChoreHistory,
   listFlatHistory,
-  sumEfforts,
 } from '../db/queries/chore-completions.ts';
 import { findChore } from '../db/queries/chores.ts';
 import { findFlat } from '../db/queries/flats.ts';
@@ -37,7 +30,7 @@ const flatCursor = z
     position,
   }));
 
-/** What lies outside a sync: older chores, history and its totals. */
+/** What lies outside a sync: older chores and history. */
 @Injectable()
 export class HistoryService {
   constructor(
@@ -78,25 +71,5 @@ export class HistoryService {
       entries,
       nextCursor: next && writeCursor(next.completedAt, next.position),
     };
-  }
-
-  fairness(caller: Caller): Promise<Fairness> {
-    const flatId = flatIdOf(caller);
-    return this.database.snapshot(async (db) => {
-      const flat = found(await findFlat(db, { flatId }), 'flat');
-      const { timeZone } = flat;
-      const today = dayAt(this.clock.now(), timeZone);
-      const { chores, household } = await readChores(db, flat, today);
-      const effortsFrom = async (day: Day): Promise<Effort[]> => {
-        const since = startOfDay(day, timeZone).toISOString();
-        const totals = await sumEfforts(db, { flatId, since });
-        return effortsOf(totals, chores, household);
-      };
-      const starts = fairnessStarts(today);
-      return {
-        thisMonth: await effortsFrom(starts.thisMonth),
-        last90Days: await effortsFrom(starts.last90Days),
-      };
-    });
   }
 }

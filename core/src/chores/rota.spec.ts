@@ -3,7 +3,6 @@ import { describe, expect, it } from 'vitest';
 import { addDays } from '../calendar/index.ts';
 import type { Chore } from '../contract/index.ts';
 import {
-  effortsOf,
   handOverTurn,
   loadsOf,
   proposeEvenOut,
@@ -51,25 +50,6 @@ describe('the rota', () => {
       { userId: 'A', xp: 20, heaviestWeekXp: 10 },
       { userId: 'B', xp: 20, heaviestWeekXp: 10 },
       { userId: 'C', xp: 50, heaviestWeekXp: 20 },
-    ]);
-  });
-});
-
-describe('fairness', () => {
-  it('sets XP done against XP assigned, overdue turns included', () => {
-    const totals = [
-      { userId: 'B', assigneeId: 'A', xp: 20 },
-      { userId: 'B', assigneeId: 'B', xp: 10 },
-      { userId: 'A', assigneeId: null, xp: 5 },
-    ];
-    const chores = [
-      choreOf({ assigneeId: 'C' }),
-      choreOf({ dueDay: '2027-01-05' }),
-    ];
-    expect(effortsOf(totals, chores, on('2027-01-05'))).toEqual([
-      { userId: 'A', doneXp: 5, assignedXp: 20 },
-      { userId: 'B', doneXp: 30, assignedXp: 10 },
-      { userId: 'C', doneXp: 0, assignedXp: 10 },
     ]);
   });
 });

@@ -272,6 +272,9 @@ const effortSchema = z.object({
   userId: idField,
   doneXp: z.int(),
   assignedXp: z.int(),
+  daysHome: z.int(),
+  /** All the XP done, shared out by days at home. */
+  fairXp: z.int(),
 });
 export type Effort = z.infer<typeof effortSchema>;
 

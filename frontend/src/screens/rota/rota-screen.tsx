@@ -31,7 +31,9 @@ function CellSheet({ name, cell, onClose }: CellSheetProps): ReactNode {
   const { week, lines, xp, away } = cell;
   return (
     <Sheet title={`${name}, ${describeWeek(week)}`} onClose={onClose}>
-      <Text tone="muted">{joinParts(xp > 0 ? `${xp} XP` : 'No turns', away)}</Text>
+      <Text tone="muted">
+        {joinParts(xp > 0 ? `${xp} XP` : 'No turns', away)}
+      </Text>
       {lines.map(({ choreId, title, days, isOverdue }) => (
         <Card
           key={choreId}

@@ -1,3 +1,3 @@
-export { RotaScreen as Rota } from '../chores/rota-screen';
-export { FairnessScreen as Fairness } from '../chores/fairness-screen';
-export { EvenOutScreen as EvenOut } from '../chores/even-out-screen';
+export { RotaScreen as Rota } from './rota-screen';
+export { FairnessScreen as Fairness } from './fairness-screen';
+export { EvenOutScreen as EvenOut } from './even-out-screen';

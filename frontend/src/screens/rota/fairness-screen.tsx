@@ -1,7 +1,15 @@
-import { loadsOf, rotaOf, type Effort, type Fairness } from '@flatmate/core';
+import {
+  countOf,
+  leadOver,
+  listInWords,
+  loadsOf,
+  rotaOf,
+  type Effort,
+  type Fairness,
+} from '@flatmate/core';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useFairness, useHousehold } from '../../api/chores';
-import { useSection, useToday } from '../../api/flat';
+import { useNameOf, useSection, useToday } from '../../api/flat';
 import {
   Button,
   ErrorState,
@@ -19,15 +27,33 @@ const PERIODS = [
   { value: 'ahead', label: 'Next 4 weeks' },
 ] as const;
 
-function describeGap({ doneXp, assignedXp }: Effort): string | undefined {
-  const gap = doneXp - assignedXp;
-  if (gap === 0) return doneXp > 0 ? 'Even' : undefined;
-  return `${Math.abs(gap)} XP ${gap > 0 ? 'extra' : 'short'}`;
+function describeLead(effort: Effort): string {
+  const lead = leadOver(effort);
+  if (lead === 0) return 'Even';
+  return `${Math.abs(lead)} XP ${lead > 0 ? 'ahead' : 'behind'}`;
+}
+
+/** `efforts` come furthest behind first. */
+function summarise(
+  efforts: Effort[],
+  nameOf: (userId: string) => string,
+): string {
+  const most = Math.min(0, ...efforts.map(leadOver));
+  if (most === 0) {
+    return efforts.some(({ doneXp }) => doneXp > 0)
+      ? 'Everyone has done their share'
+      : 'No chores done yet';
+  }
+  const names = efforts
+    .filter((effort) => leadOver(effort) === most)
+    .map(({ userId }) => nameOf(userId));
+  return `${listInWords(names)} ${names.length > 1 ? 'are' : 'is'} furthest behind`;
 }
 
 function PastEffort({ period }: { period: keyof Fairness }): ReactNode {
   const { data, error, refetch } = useFairness();
   const { members } = useHousehold();
+  const nameOf = useNameOf();
   if (data === undefined) {
     return error ? (
       <ErrorState error={error} onRetry={() => void refetch()} />
@@ -38,16 +64,17 @@ function PastEffort({ period }: { period: keyof Fairness }): ReactNode {
   const efforts = data[period].filter(({ userId }) => members.has(userId));
   return (
     <Panel
-      title="Done against assigned"
-      subtitle="Assigned is a person’s own turns, whoever did them, and their overdue ones."
+      title={summarise(efforts, nameOf)}
+      subtitle="A fair share is all the XP done, shared out by days at home."
     >
       <XpChart
         rows={efforts.map((effort) => ({
           userId: effort.userId,
-          remark: describeGap(effort),
+          subtitle: `${countOf(effort.daysHome, 'day')} at home`,
+          remark: describeLead(effort),
           bars: [
             { label: 'Done', xp: effort.doneXp },
-            { label: 'Assigned', xp: effort.assignedXp, faint: true },
+            { label: 'Fair share', xp: effort.fairXp, faint: true },
           ],
         }))}
       />

@@ -3,38 +3,39 @@ import {
   formatDay,
   proposeEvenOut,
   required,
+  type Effort,
   type MemberLoad,
 } from '@flatmate/core';
 import { useMemo, type ReactNode } from 'react';
-import { useEvenOut, useHousehold } from '../../api/chores';
+import { useEvenOut, useFairness, useHousehold } from '../../api/chores';
 import { useNameOf, useSection, useToday } from '../../api/flat';
 import {
   Button,
   Card,
   ListScreen,
+  LoadingState,
   Panel,
   PanelHeading,
   PanelSlice,
   showToast,
 } from '../../components';
-import type { ScreenProps } from '../../navigation/types';
+import { useAppNavigation } from '../../navigation/hooks';
 import { DeadEnd } from '../dead-end';
 import { XpChart } from './xp-chart';
 
 const heaviestOf = (loads: MemberLoad[]): number =>
   Math.max(...loads.map(({ heaviestWeekXp }) => heaviestWeekXp));
 
-export function EvenOutScreen({
-  navigation,
-}: ScreenProps<'EvenOut'>): ReactNode {
+function Proposal({ efforts }: { efforts: Effort[] | undefined }): ReactNode {
+  const navigation = useAppNavigation();
   const chores = useSection('chores');
   const household = useHousehold();
   const today = useToday();
   const nameOf = useNameOf();
   const evenOut = useEvenOut();
   const { handovers, before, after } = useMemo(
-    () => proposeEvenOut(chores, household),
-    [chores, household],
+    () => proposeEvenOut(chores, household, efforts),
+    [chores, household, efforts],
   );
   const turns = countOf(handovers.length, 'turn');
 
@@ -108,4 +109,11 @@ export function EvenOutScreen({
       }
     />
   );
+}
+
+export function EvenOutScreen(): ReactNode {
+  const { data, isPending, failureCount } = useFairness();
+  // Who is behind only breaks ties, so a proposal does not wait for a server that cannot be reached.
+  if (isPending && failureCount === 0) return <LoadingState />;
+  return <Proposal efforts={data?.last90Days} />;
 }
