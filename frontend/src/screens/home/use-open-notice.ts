@@ -22,7 +22,7 @@ export function useOpenNotice(): (notice: {
         case 'chore':
           return navigation.navigate('Chore', { choreId: subject.id });
         case 'bill':
-          return navigation.navigate('BillAmount', { billId: subject.id });
+          return navigation.navigate('Bills');
         case 'debt':
           return navigation.navigate('SettleUp', {
             fromId: myId,
