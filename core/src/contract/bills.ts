@@ -37,3 +37,6 @@ export const recurringBillSchema = costSchema.extend({
   createdAt: instantField,
 });
 export type RecurringBill = z.infer<typeof recurringBillSchema>;
+
+export const debtReminderSchema = z.object({ userId: idField });
+export type DebtReminder = z.infer<typeof debtReminderSchema>;

@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import {
   explainLine,
   overpaymentOf,
-  ownLines,
+  linesOf,
   passedOnIn,
   suggestSettlement,
 } from './settling.ts';
@@ -56,10 +56,8 @@ it('explains why A pays B 110 when A owes B 100 and C 10, and C owes B 100', () 
   const fromA = { fromId: 'A', toId: 'B', amountMinor: 110 };
   const fromC = { fromId: 'C', toId: 'B', amountMinor: 90 };
 
-  expect(ownLines(ledger.plan, 'B')).toEqual({
-    owesYou: [fromA, fromC],
-    youOwe: [],
-  });
+  expect(linesOf([...ledger.plan].reverse(), 'B')).toEqual([fromA, fromC]);
+  expect(linesOf(ledger.plan, 'C')).toEqual([fromC]);
   expect(
     explainLine(
       { balances: balancesOf([-110, 200, -90]), plan: ledger.plan },

@@ -83,18 +83,6 @@ export function linesOf(
     .sort((a, b) => b.amountMinor - a.amountMinor);
 }
 
-export interface OwnLines {
-  owesYou: PlannedPayment[];
-  youOwe: PlannedPayment[];
-}
-
-export function ownLines(plan: PlannedPayment[], userId: string): OwnLines {
-  return {
-    owesYou: plan.filter(({ toId }) => toId === userId),
-    youOwe: plan.filter(({ fromId }) => fromId === userId),
-  };
-}
-
 export interface LineExplanation {
   /** What the sender owes the flat as a whole. */
   owesMinor: number;

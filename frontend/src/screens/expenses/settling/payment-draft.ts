@@ -51,6 +51,17 @@ export function prefillFrom(
   };
 }
 
+/** The form for a line of the plan, seen from my side of it if I am in it; without one, blank. */
+export function draftOf(
+  line: PlannedPayment | undefined,
+  myId: string,
+  format: MoneyFormat,
+): Omit<PaymentDraft, 'date'> {
+  const partyId = line && line.toId !== myId ? line.fromId : myId;
+  const otherId = (line?.fromId === partyId ? line.toId : line?.fromId) ?? '';
+  return { partyId, otherId, ...prefillFrom(line, partyId, format) };
+}
+
 export function whyNothingIsSuggested(
   balances: Balance[],
   { partyId, otherId }: Pick<PaymentDraft, 'partyId' | 'otherId'>,

@@ -1,13 +1,12 @@
-import { countOf, ownLines } from '@flatmate/core';
+import { countOf, linesOf } from '@flatmate/core';
 import type { ReactNode } from 'react';
 import { useMyId, useSection } from '../../../api/flat';
 import { EmptyState, Note, Panel, Screen } from '../../../components';
-import { PlanLineCard } from './plan-line-card';
+import { PlanLines } from './plan-lines';
 
 export function PlanScreen(): ReactNode {
   const { plan } = useSection('ledger');
-  const { owesYou, youOwe } = ownLines(plan, useMyId());
-  const mine = [...youOwe, ...owesYou];
+  const mine = linesOf(plan, useMyId());
   const groups = [
     { title: 'Yours', subtitle: 'Tap one to record it', lines: mine },
     {
@@ -31,9 +30,7 @@ export function PlanScreen(): ReactNode {
         .filter(({ lines }) => lines.length > 0)
         .map(({ lines, ...heading }) => (
           <Panel key={heading.title} {...heading}>
-            {lines.map((line) => (
-              <PlanLineCard key={line.fromId + line.toId} line={line} />
-            ))}
+            <PlanLines lines={lines} />
           </Panel>
         ))}
     </Screen>

@@ -1,11 +1,11 @@
 import {
   balanceOf,
   findLine,
-  ownLines,
+  linesOf,
   suggestSettlement,
   type PlannedPayment,
 } from '@flatmate/core';
-import type { ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useIsAdmin, useSection, useToday } from '../../../api/flat';
 import {
@@ -25,7 +25,10 @@ import {
 import type { ScreenProps } from '../../../navigation/types';
 import { AmountField } from '../form/amount-field';
 import { useWording } from '../wording';
+import { LineChoice } from './line-choice';
+import { PayTo } from './pay-to';
 import {
+  draftOf,
   paymentFormSchema,
   prefillFrom,
   whyNothingIsSuggested,
@@ -41,26 +44,23 @@ export function SettleUpScreen({
   const wording = useWording();
   const { myId, format, money, nameOf, subject, object } = wording;
 
-  const tapped = route.params && findLine(plan, route.params);
-  const { youOwe, owesYou } = ownLines(plan, myId);
-  const start = tapped ?? youOwe[0] ?? owesYou[0];
-  const firstId = start && start.toId !== myId ? start.fromId : myId;
-  const secondId =
-    (start?.fromId === firstId ? start.toId : start?.fromId) ?? '';
-  const form = useZodForm(paymentFormSchema(format), {
-    partyId: firstId,
-    otherId: secondId,
-    ...prefillFrom(
-      tapped ?? suggestSettlement(balances, firstId, secondId).payment,
-      firstId,
-      format,
-    ),
+  // As they were when the form opened, so that the choices do not move under a finger.
+  const [myLines] = useState(() => linesOf(plan, myId));
+  const [start] = useState(
+    () => (route.params && findLine(plan, route.params)) ?? myLines[0],
+  );
+  const [chosenLine, setChosenLine] = useState(
+    myLines.length > 1 ? myLines.find((line) => line === start) : undefined,
+  );
+  const schema = useMemo(() => paymentFormSchema(format), [format]);
+  const form = useZodForm(schema, {
+    ...draftOf(start, myId, format),
     date: useToday(),
   });
   const { control, formState } = form;
-  const [partyId, otherId] = useWatch({
+  const [partyId, otherId, isPartyPaying] = useWatch({
     control,
-    name: ['partyId', 'otherId'],
+    name: ['partyId', 'otherId', 'isPartyPaying'],
   });
 
   const submission = useSubmit(
@@ -85,6 +85,12 @@ export function SettleUpScreen({
     });
   }
 
+  function chooseLine(line: PlannedPayment | undefined): void {
+    setChosenLine(line);
+    form.reset({ ...form.getValues(), ...draftOf(line, myId, format) });
+  }
+
+  const receiverId = isPartyPaying ? otherId : partyId;
   const people = balances.map(({ userId, netMinor }) => ({
     value: userId,
     label: listedName(nameOf(userId), userId === myId),
@@ -101,16 +107,19 @@ export function SettleUpScreen({
 
   return (
     <FormScreen submission={submission} submitLabel="Record payment">
-      <Select
+      {myLines.length > 1 && (
+        <LineChoice lines={myLines} chosen={chosenLine} onChoose={chooseLine} />
+      )}
+      {!chosenLine && <Select
         label="Settle with"
         options={people.filter(({ value }) => value !== partyId)}
         value={otherId}
         onChange={(chosen) => fill(partyId, chosen)}
         hint={otherId ? `${overall(partyId)}. ${overall(otherId)}.` : undefined}
         error={formState.errors.otherId?.message}
-      />
+      />}
       {whyNothing ? <Note text={whyNothing} /> : null}
-      {otherId !== '' && (
+      {!chosenLine && otherId !== '' && (
         <ChoiceField
           control={control}
           name="isPartyPaying"
@@ -122,7 +131,7 @@ export function SettleUpScreen({
         />
       )}
       <AmountField control={control} name="amount" />
-      {planned && planned.amountMinor !== suggested?.amountMinor && (
+      {!chosenLine && planned && planned.amountMinor !== suggested?.amountMinor && (
         <Row>
           <Chip
             icon="format-list-checks"
@@ -131,8 +140,9 @@ export function SettleUpScreen({
           />
         </Row>
       )}
+      {receiverId !== myId && <PayTo userId={receiverId} />}
       <DayField control={control} name="date" label="Date" />
-      {isAdmin && people.length > 2 && (
+      {!chosenLine && isAdmin && people.length > 2 && (
         <Select
           label="On behalf of"
           hint="As the admin, you can record a payment between two others."

@@ -1,11 +1,12 @@
 import {
   balanceOf,
+  earlierRecordOf,
   overpaymentOf,
   type NewSettlement,
   type Settlement,
 } from '@flatmate/core';
 import { useRef } from 'react';
-import { useRecordPayment } from '../../../api/expenses';
+import { useRecordPayment } from '../../../api/settling';
 import { useSection } from '../../../api/flat';
 import { Declined } from '../../../offline/writer';
 import { confirm } from '../../../components';
@@ -15,15 +16,17 @@ import { useWording } from '../wording';
 export function useConfirmedPayment(): (
   payment: NewSettlement,
 ) => Promise<Settlement> {
-  const { balances } = useSection('ledger');
-  const { money, position } = useWording();
+  const { balances, entries } = useSection('ledger');
+  const { myId, money, position } = useWording();
   const record = useRecordPayment();
   // A retry is not asked about: the balances may already include its first try.
   const lastSent = useRef('');
 
   return async (payment) => {
     const overMinor = overpaymentOf(balances, payment);
-    if (overMinor > 0 && lastSent.current !== JSON.stringify(payment)) {
+    // The server's question about a second record explains that excess better.
+    const isRecorded = earlierRecordOf(payment, entries, { userId: myId, now: new Date() });
+    if (overMinor > 0 && !isRecorded && lastSent.current !== JSON.stringify(payment)) {
       const { fromId, toId, amountMinor } = payment;
       const sender = position(
         fromId,

@@ -1,0 +1,12 @@
+import { setStringAsync } from 'expo-clipboard';
+import { showToast } from '../components/toast';
+
+export async function shareText(text: string): Promise<void> {
+  if (navigator.share) {
+    // It rejects when the user closes the share sheet.
+    await navigator.share({ text }).catch(() => undefined);
+  } else {
+    await setStringAsync(text);
+    showToast('Copied. Paste it into a message');
+  }
+}

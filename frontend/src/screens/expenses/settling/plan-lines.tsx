@@ -1,0 +1,89 @@
+import { mayRecordOrVoid, type PlannedPayment } from '@flatmate/core';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import {
+  Card,
+  Column,
+  IconButton,
+  Row,
+  Sheet,
+  Text,
+  Touchable,
+} from '../../../components';
+import { useAppNavigation } from '../../../navigation/hooks';
+import { useAuthority, useWording } from '../wording';
+import { LineExplanation } from './line-explanation';
+import { RemindSheet } from './remind-sheet';
+
+const styles = StyleSheet.create({
+  lines: { marginVertical: -8, marginRight: -10 },
+  line: { flex: 1 },
+  label: { flexShrink: 1 },
+});
+
+/** A tap pre-fills Settle up for those who may record the payment, and explains it to the others. */
+function PlanLine({ line }: { line: PlannedPayment }): ReactNode {
+  const navigation = useAppNavigation();
+  const authority = useAuthority();
+  const { myId, money, does, object, nameOf } = useWording();
+  const [sheet, setSheet] = useState<'why' | 'remind'>();
+  const close = (): void => setSheet(undefined);
+  const { fromId, toId, amountMinor } = line;
+  const question = `Why ${fromId === myId ? 'do I' : `does ${nameOf(fromId)}`} pay ${toId === myId ? 'me' : nameOf(toId)}?`;
+  const tone = ({ [fromId]: 'negative', [toId]: 'positive' } as const)[myId];
+  return (
+    <Row gap={0}>
+      <Touchable
+        style={styles.line}
+        onPress={() =>
+          mayRecordOrVoid(line, authority)
+            ? navigation.navigate('SettleUp', { fromId, toId })
+            : setSheet('why')
+        }
+      >
+        <Row wrap spread gap={4}>
+          <Text variant="title" style={styles.label}>
+            {does(fromId, 'owe')} {object(toId)}
+          </Text>
+          <Text variant="title" tabular tone={tone}>
+            {money(amountMinor)}
+          </Text>
+        </Row>
+      </Touchable>
+      {toId === myId && (
+        <IconButton
+          icon="bell-outline"
+          tone="accentText"
+          label={`Remind ${nameOf(fromId)}`}
+          onPress={() => setSheet('remind')}
+        />
+      )}
+      <IconButton
+        icon="help-circle-outline"
+        tone="accentText"
+        label={question}
+        onPress={() => setSheet('why')}
+      />
+      {sheet === 'remind' && <RemindSheet line={line} onClose={close} />}
+      {sheet === 'why' && (
+        <Sheet title={question} onClose={close}>
+          <LineExplanation line={line} />
+        </Sheet>
+      )}
+    </Row>
+  );
+}
+
+export function PlanLines({ lines }: { lines: PlannedPayment[] }): ReactNode {
+  return (
+    lines.length > 0 && (
+      <Card>
+        <Column gap={0} style={styles.lines}>
+          {lines.map((line) => (
+            <PlanLine key={line.fromId + line.toId} line={line} />
+          ))}
+        </Column>
+      </Card>
+    )
+  );
+}
