@@ -1,12 +1,18 @@
 import {
+  billAnswerSchema,
   billEditSchema,
+  billJoiningSchema,
+  confirmQuerySchema,
   newBillSchema,
   recurringBillSchema,
+  type BillAnswer,
   type BillEdit,
+  type BillJoining,
+  type ConfirmQuery,
   type NewBill,
   type RecurringBill,
 } from '@flatmate/core';
-import { Body, Controller, Delete, Patch, Post } from '@nestjs/common';
+import { Body, Controller, Delete, Patch, Post, Query } from '@nestjs/common';
 import { Answers, CurrentCaller, IdParam } from '../http/decorators.ts';
 import type { Caller } from '../write/caller.ts';
 import { BillsService } from './bills.service.ts';
@@ -33,8 +39,28 @@ export class BillsController {
     @CurrentCaller() caller: Caller,
     @IdParam() id: string,
     @Body({ schema: billEditSchema }) edit: BillEdit,
+    @Query({ schema: confirmQuerySchema }) { confirm }: ConfirmQuery,
   ): Promise<RecurringBill> {
-    return this.bills.edit(caller, id, edit);
+    return this.bills.edit(caller, { id, edit, confirmed: confirm });
+  }
+
+  @Post('join')
+  @Answers('Let someone share these bills, from their next due day on')
+  join(
+    @CurrentCaller() caller: Caller,
+    @Body({ schema: billJoiningSchema }) joining: BillJoining,
+  ): Promise<void> {
+    return this.bills.join(caller, joining);
+  }
+
+  @Post(':id/amount')
+  @Answers('Give the amount that a bill asks for', recurringBillSchema)
+  answer(
+    @CurrentCaller() caller: Caller,
+    @IdParam() id: string,
+    @Body({ schema: billAnswerSchema }) answer: BillAnswer,
+  ): Promise<RecurringBill> {
+    return this.bills.answer(caller, id, answer);
   }
 
   @Post(':id/pause')

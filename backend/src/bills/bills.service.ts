@@ -1,53 +1,61 @@
 import { randomUUID } from 'node:crypto';
 import {
+  addToBill,
+  answerBill,
+  billFactsOf,
   billFrom,
+  doublePostingWarning,
+  editBetween,
   editBill,
   LIMITS,
+  mayAnswerBill,
   mayChangeCost,
   pauseBill,
   resumeBill,
   RuleError,
+  type BillAnswer,
   type BillEdit,
-  type BillTerms,
+  type BillJoining,
   type NewBill,
   type RecurringBill,
 } from '@flatmate/core';
 import { Injectable } from '@nestjs/common';
-import { deleteBill, listBills } from '../db/queries/bills.ts';
+import { deleteBill, listBills, listPostedDays } from '../db/queries/bills.ts';
 import { authorityOf, booksOf } from '../expenses/bookkeeping.ts';
 import { SectionRegistry } from '../sync/section-registry.ts';
 import { TimedWork } from '../timed-work/timed-work.ts';
 import type { Caller } from '../write/caller.ts';
 import type { FlatChange } from '../write/flat-change.ts';
 import { FlatHooks } from '../write/flat-hooks.ts';
-import { found } from '../write/refusals.ts';
+import { found, needsConfirmation } from '../write/refusals.ts';
 import { Writer } from '../write/writer.ts';
+import { followTheFlat } from './following.ts';
 import {
   billsIn,
-  holdBillsForReview,
-  postAndStore,
-  postDueDays,
+  bringUpToDate,
   postingJob,
+  saveAndPost,
+  storeProgress,
 } from './posting.ts';
 
-/** A day that has come is posted on the old terms first, even if the timed work has not reached it. */
-async function billToChange(
-  change: FlatChange,
-  { userId }: Caller,
-  id: string,
-): Promise<RecurringBill> {
-  const bills = await billsIn(change);
-  const bill = found(
+function billAmong(bills: RecurringBill[], id: string): RecurringBill {
+  return found(
     bills.find((known) => known.id === id),
     'bill',
   );
+}
+
+function requireRightTo(
+  change: FlatChange,
+  { userId }: Caller,
+  bill: RecurringBill,
+): void {
   if (!mayChangeCost(bill, authorityOf(change, userId))) {
     throw new RuleError(
       'forbidden',
       'Only whoever added a bill, or the admin, can change it',
     );
   }
-  return postDueDays(change, bill);
 }
 
 @Injectable()
@@ -62,23 +70,7 @@ export class BillsService {
       listBills(db, { flatId: flat.id }),
     );
     timedWork.add(postingJob);
-    hooks.on('memberLeft', holdBillsForReview);
-    hooks.on('timeZoneChanged', async (change) => {
-      for (const bill of await billsIn(change)) {
-        await postAndStore(change, bill);
-      }
-    });
-    hooks.on('currencyChanging', async (change) => {
-      if ((await billsIn(change)).length > 0) {
-        throw new RuleError(
-          'conflict',
-          'The currency cannot change while there are recurring bills',
-          {
-            field: 'currency',
-          },
-        );
-      }
-    });
+    followTheFlat(hooks);
   }
 
   create(caller: Caller, input: NewBill): Promise<RecurringBill> {
@@ -89,47 +81,113 @@ export class BillsService {
           `A flat can have at most ${LIMITS.recurringBills} recurring bills`,
         );
       }
-      return postAndStore(change, {
+      const { description, amountMinor } = input;
+      const { today } = change;
+      change.record({ kind: 'billAdded', description, amountMinor });
+      return saveAndPost(change, {
         id: randomUUID(),
         flatId: change.flat.id,
-        ...billFrom(input, booksOf(change), change.today),
+        ...billFrom(input, { books: booksOf(change), today, postedDays: [] }),
         createdBy: caller.userId,
         createdAt: change.now.toISOString(),
       });
     });
   }
 
-  edit(caller: Caller, id: string, edit: BillEdit): Promise<RecurringBill> {
-    return this.#revise(caller, id, (bill, change) =>
-      editBill(bill, edit, booksOf(change), change.today),
-    );
+  edit(
+    caller: Caller,
+    { id, edit, confirmed }: { id: string; edit: BillEdit; confirmed: boolean },
+  ): Promise<RecurringBill> {
+    return this.#change(caller, id, async (before, change) => {
+      const setting = {
+        books: booksOf(change),
+        today: change.today,
+        postedDays: await listPostedDays(change.db, before),
+      };
+      const after = editBill(before, edit, setting);
+      const warning =
+        !confirmed && doublePostingWarning(before, after, setting);
+      if (warning) throw needsConfirmation(warning);
+      change.record({
+        kind: before.review ? 'billReviewed' : 'billEdited',
+        description: after.description,
+        ...editBetween(billFactsOf(before), billFactsOf(after)),
+      });
+      return saveAndPost(change, after);
+    });
   }
 
   pause(caller: Caller, id: string): Promise<RecurringBill> {
-    return this.#revise(caller, id, pauseBill);
+    return this.#change(caller, id, (bill, change) => {
+      change.record({ kind: 'billPaused', description: bill.description });
+      return saveAndPost(change, pauseBill(bill));
+    });
   }
 
   resume(caller: Caller, id: string): Promise<RecurringBill> {
-    return this.#revise(caller, id, (bill, { today }) =>
-      resumeBill(bill, today),
-    );
+    return this.#change(caller, id, (bill, change) => {
+      change.record({ kind: 'billResumed', description: bill.description });
+      return saveAndPost(change, resumeBill(bill, change.today));
+    });
   }
 
   stop(caller: Caller, id: string): Promise<void> {
-    return this.writer.inFlat(caller, async (change) => {
-      await deleteBill(change.db, await billToChange(change, caller, id));
+    return this.#change(caller, id, async (bill, change) => {
+      change.record({ kind: 'billStopped', description: bill.description });
+      await deleteBill(change.db, bill);
       change.touch('bills');
     });
   }
 
-  #revise(
+  answer(
     caller: Caller,
     id: string,
-    revise: (bill: BillTerms, change: FlatChange) => BillTerms,
+    answer: BillAnswer,
   ): Promise<RecurringBill> {
     return this.writer.inFlat(caller, async (change) => {
-      const bill = await billToChange(change, caller, id);
-      return postAndStore(change, { ...bill, ...revise(bill, change) });
+      const bill = billAmong(await billsIn(change), id);
+      if (!mayAnswerBill(bill, authorityOf(change, caller.userId))) {
+        throw new RuleError(
+          'forbidden',
+          'Only a bill’s payer, whoever added it or the admin can give its amount',
+        );
+      }
+      const { description } = bill;
+      change.record({ kind: 'billAnswered', description, ...answer });
+      const setting = { books: booksOf(change), today: change.today };
+      const progress = answerBill(bill, answer, setting);
+      return bringUpToDate(change, await storeProgress(change, progress));
+    });
+  }
+
+  /** Anyone may add themselves, since that costs nobody else anything. */
+  join(caller: Caller, { userId, billIds }: BillJoining): Promise<void> {
+    return this.writer.inFlat(caller, async (change) => {
+      change.activeMember(userId, 'userId');
+      const bills = await billsIn(change);
+      for (const id of new Set(billIds)) {
+        const stored = billAmong(bills, id);
+        if (userId !== caller.userId) requireRightTo(change, caller, stored);
+        const before = await bringUpToDate(change, stored);
+        const bill = addToBill(before, userId, booksOf(change));
+        if (bill === before) continue;
+        const { description } = bill;
+        change.record({ kind: 'billJoined', description, userId });
+        await storeProgress(change, { bill, expenses: [] });
+      }
+    });
+  }
+
+  /** A day that has come is posted on the old terms first, even if the timed work has not reached it. */
+  #change<Answer>(
+    caller: Caller,
+    id: string,
+    apply: (bill: RecurringBill, change: FlatChange) => Promise<Answer>,
+  ): Promise<Answer> {
+    return this.writer.inFlat(caller, async (change) => {
+      const bill = billAmong(await billsIn(change), id);
+      requireRightTo(change, caller, bill);
+      return apply(await bringUpToDate(change, bill), change);
     });
   }
 }

@@ -3,36 +3,21 @@ import { describe, expect, it } from 'vitest';
 import {
   among,
   expectSoundLedger,
-  expenseBody,
   historyOf,
   netsOf,
   sharesOf,
 } from '../expenses/testing/ledger-calls.ts';
 import { startTestServer } from '../testing/test-server.ts';
 import { useServer } from '../testing/use-server.ts';
+import {
+  billOf,
+  postedDays,
+  rentBody,
+  rentFlatsOn,
+} from './testing/bill-calls.ts';
 
 const server = useServer();
-
-const rentBody = (payer, people, changes = {}) =>
-  expenseBody(payer, people, {
-    description: 'Rent',
-    amountMinor: 90_000,
-    frequency: 'monthly',
-    dueDay: '2027-02-01',
-    ...changes,
-  });
-const postedDays = async (member) =>
-  (await historyOf(member)).map(({ date }) => date).reverse();
-const billOf = async (member) => (await member.sync()).bills[0];
-
-async function flatWithRent(changes = {}, details = {}) {
-  const { flat, members } = await server.createFlat(undefined, details);
-  const bill = await members[1].post(
-    '/bills',
-    rentBody(members[0], members, changes),
-  );
-  return { flat, members, path: `/bills/${bill.id}` };
-}
+const flatWithRent = rentFlatsOn(server);
 
 describe('a recurring bill', () => {
   it('posts rent by shares when the 1st begins in the flat, and earns no XP', async () => {
@@ -66,20 +51,112 @@ describe('a recurring bill', () => {
     expect(profiles[0].xp).toBe(0);
   });
 
-  it('catches up on a year of downtime exactly once, with two servers', async () => {
+  it('catches up on five weeks of downtime exactly once, with two servers', async () => {
     const second = await startTestServer({ database: server.database });
-    const { flat, members } = await flatWithRent();
+    const { flat, members } = await flatWithRent({ frequency: 'weekly' });
 
     await Promise.all(
-      [server, second].map(({ setTime }) => setTime('2028-01-02T12:00:00Z')),
+      [server, second].map(({ setTime }) => setTime('2027-03-08T12:00:00Z')),
     );
     await second.close();
-    await server.setTime('2027-01-04T10:00:00Z');
 
-    const days = await postedDays(members[0]);
-    expect(days.map((day) => day.slice(8))).toEqual(Array(12).fill('01'));
-    expect(new Set(days).size).toBe(12);
+    expect(await postedDays(members[0])).toEqual(
+      ['02-01', '02-08', '02-15', '02-22', '03-01', '03-08'].map(
+        (day) => `2027-${day}`,
+      ),
+    );
     await expectSoundLedger(server, flat.id);
+  });
+
+  it('posts nothing for a clock that is 400 days ahead, and goes on after its review', async () => {
+    const { members, path } = await flatWithRent();
+    const [ana] = members;
+    await server.setTime('2028-02-08T10:00:00Z');
+    await server.setTime('2027-01-04T11:00:00Z');
+    expect(await billOf(ana)).toMatchObject({
+      status: 'review',
+      review: { reason: 'behind' },
+      dueDay: '2027-02-01',
+    });
+
+    await ana.patch(path, {});
+    expect(await postedDays(ana)).toEqual([]);
+    await server.setTime('2027-02-01T00:00:00Z');
+    expect(await postedDays(ana)).toEqual(['2027-02-01']);
+  });
+
+  it('posts a long downtime once it is reviewed', async () => {
+    const { members, path } = await flatWithRent();
+    await server.setTime('2027-03-09T12:00:00Z');
+    expect(await postedDays(members[0])).toEqual([]);
+    await members[0].patch(path, {});
+    expect(await postedDays(members[0])).toEqual(['2027-02-01', '2027-03-01']);
+  });
+
+  it('goes back to a day whose expense is deleted, and passes over those that stand', async () => {
+    const { members, path } = await flatWithRent({ dueDay: '2026-11-01' });
+    const [ana] = members;
+    const [, , november] = await historyOf(ana);
+    await ana.delete(`/expenses/${november.id}`);
+
+    expect(await ana.patch(path, { dueDay: '2026-11-01' })).toMatchObject({
+      dueDay: '2027-02-01',
+    });
+    expect(await netsOf(ana)).toEqual([180_000, -90_000, -90_000]);
+  });
+
+  it('asks before it is moved into a month that is posted', async () => {
+    await server.setTime('2027-07-03T10:00:00Z');
+    const { members, path } = await flatWithRent({ dueDay: '2027-07-01' });
+    const [ana] = members;
+
+    expect(
+      (await ana.send('PATCH', path, { dueDay: '2027-07-05' })).body,
+    ).toEqual({
+      needsConfirmation: true,
+      message:
+        'July 2027 is already posted, on Thu 1 Jul. This posts it again on Mon 5 Jul.',
+    });
+    expect((await billOf(ana)).dueDay).toBe('2027-08-01');
+    await ana.patch(path, { dueDay: '2027-08-05' });
+    await ana.patch(`${path}?confirm=true`, { dueDay: '2027-07-02' });
+    expect(await postedDays(ana)).toEqual(['2027-07-01', '2027-07-02']);
+  });
+
+  it('stays paused through a review', async () => {
+    const { members, path } = await flatWithRent({
+      amountMinor: 8000,
+      frequency: 'weekly',
+      dueDay: '2027-01-05',
+    });
+    const [ana, ben, cleo] = members;
+    await ben.post(`${path}/pause`);
+    await cleo.leave();
+    await server.setTime('2027-02-04T10:00:00Z');
+
+    expect(
+      await ben.patch(path, { participants: among([ana, ben]) }),
+    ).toMatchObject({ status: 'paused', review: null });
+    expect((await ben.post(`${path}/resume`)).dueDay).toBe('2027-02-09');
+    expect(await postedDays(ana)).toEqual([]);
+  });
+
+  it('cannot fill the books by being back-dated and stopped in a loop', async () => {
+    const [ana] = (await server.createFlat(['Ana'])).members;
+    const body = rentBody(ana, [ana], {
+      frequency: 'daily',
+      dueDay: '2026-01-05',
+    });
+    for (let round = 0; round < 5; round++) {
+      await ana.delete(`/bills/${(await ana.post('/bills', body)).id}`);
+    }
+    expect(await ana.send('POST', '/bills', body)).toMatchObject({
+      status: 409,
+      body: {
+        message: expect.stringContaining('at most 2,000 expenses in a day'),
+      },
+    });
+    expect((await ana.sync()).bills).toEqual([]);
   });
 
   it('posts at once for a start in the past', async () => {

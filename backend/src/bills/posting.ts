@@ -1,82 +1,155 @@
 import {
+  asksForAmount,
+  catchUp,
+  catchUpUnasked,
   dueDaysUntil,
-  holdForReview,
-  peopleIn,
-  versionOf,
+  RuleError,
+  startOfDay,
+  sumOf,
+  wakingDayOf,
+  whoIsAsked,
+  type BillProgress,
+  type BillSetting,
   type RecurringBill,
 } from '@flatmate/core';
+import { DAY_MS, instantAfter } from '../clock.ts';
 import {
+  countPostedSince,
   listBills,
+  listDueBills,
   listFlatIdsWithDueBills,
+  listPostedDays,
   saveBill,
 } from '../db/queries/bills.ts';
 import { createEntries } from '../db/queries/entries.ts';
-import { moveLedger, newExpense } from '../expenses/bookkeeping.ts';
+import { booksOf, moveLedger, newEntry } from '../expenses/bookkeeping.ts';
 import type { TimedJob } from '../timed-work/timed-work.ts';
 import type { FlatChange } from '../write/flat-change.ts';
+
+/** One small request can post a year of a daily bill, so a flat's bills are limited in what they post. */
+const MOST_POSTED_A_DAY = 2_000;
+const STORED_AT_ONCE = 50;
 
 export function billsIn({ db, flat }: FlatChange): Promise<RecurringBill[]> {
   return listBills(db, { flatId: flat.id });
 }
 
-function isDue(
-  { status, dueDay }: RecurringBill,
-  { today }: FlatChange,
-): boolean {
-  return status === 'active' && dueDay <= today;
-}
-
-/** Posts an expense for each day that has come, and returns the bill moved past them, not yet stored. */
-export async function postDueDays(
+/** Only a bill that was moved back can meet one of its own expenses. */
+async function settingOf(
   change: FlatChange,
   bill: RecurringBill,
-): Promise<RecurringBill> {
-  if (!isDue(bill, change)) return bill;
-  const { days, dueDay } = dueDaysUntil(bill, change.today);
-  const added = days.map((date) =>
-    newExpense(change, {
-      ...versionOf({ ...bill, date }),
-      createdBy: bill.createdBy,
-      billId: bill.id,
-    }),
-  );
-  moveLedger(change, { added });
-  await createEntries(change.db, added);
-  return { ...bill, dueDay, lastPostedDay: days.at(-1) ?? null };
+): Promise<BillSetting> {
+  const { dueDay, lastPostedDay } = bill;
+  const isBack = lastPostedDay !== null && dueDay <= lastPostedDay;
+  const days = isBack ? await listPostedDays(change.db, bill) : [];
+  return {
+    books: booksOf(change),
+    today: change.today,
+    postedDays: days.filter((day) => isBack && day <= lastPostedDay),
+  };
+}
+
+export async function storeBill(
+  { db, flat, today }: FlatChange,
+  bill: RecurringBill,
+): Promise<void> {
+  const day = wakingDayOf(bill, today);
+  const postAt = day && startOfDay(day, flat.timeZone).toISOString();
+  await saveBill(db, { bill, postAt });
 }
 
 /** The expenses and the bill's new due day commit together under the flat's lock, so each day is posted once. */
-export async function postAndStore(
+export async function storeProgress(
   change: FlatChange,
-  unposted: RecurringBill,
+  { bill, expenses }: BillProgress<RecurringBill>,
 ): Promise<RecurringBill> {
-  const bill = await postDueDays(change, unposted);
-  await saveBill(change.db, { bill, timeZone: change.flat.timeZone });
+  const { id: billId, createdBy, description } = bill;
+  const added = expenses.map((expense) =>
+    newEntry(change, expense, { createdBy, billId }),
+  );
+  if (added.length > 0) {
+    moveLedger(change, { added });
+    const amountMinor = sumOf(added.map((entry) => entry.amountMinor));
+    const count = added.length;
+    change.record(
+      { kind: 'billPosted', description, count, amountMinor },
+      null,
+    );
+  }
+  for (let start = 0; start < added.length; start += STORED_AT_ONCE) {
+    await createEntries(change.db, added.slice(start, start + STORED_AT_ONCE));
+  }
+  await storeBill(change, bill);
   change.touch('bills');
   return bill;
+}
+
+async function requireRoom(
+  { db, flat, now }: FlatChange,
+  count: number,
+): Promise<void> {
+  if (count <= 1) return;
+  const since = instantAfter(now, -DAY_MS);
+  const posted = await countPostedSince(db, { flatId: flat.id, since });
+  if (posted + count > MOST_POSTED_A_DAY) {
+    throw new RuleError(
+      'conflict',
+      `A flat’s bills can post at most ${MOST_POSTED_A_DAY.toLocaleString('en-US')} expenses in a day. Start this one later, or try again tomorrow`,
+    );
+  }
+}
+
+/** For a member's own save, which posts however much is due, or is refused. */
+export async function saveAndPost(
+  change: FlatChange,
+  bill: RecurringBill,
+): Promise<RecurringBill> {
+  const progress = catchUp(bill, await settingOf(change, bill));
+  if (progress.obstacle) throw progress.obstacle.error;
+  await requireRoom(change, progress.expenses.length);
+  return storeProgress(change, progress);
+}
+
+export function recordHold(
+  change: FlatChange,
+  { description, review }: RecurringBill,
+): void {
+  if (!review) return;
+  change.record({ kind: 'billHeld', description, reason: review.reason }, null);
+}
+
+/** Posts the days that have come on the terms as they stand, as the timed work would. */
+export async function bringUpToDate(
+  change: FlatChange,
+  bill: RecurringBill,
+): Promise<RecurringBill> {
+  const progress = catchUpUnasked(bill, await settingOf(change, bill));
+  if (progress.bill === bill) return bill;
+  recordHold(change, progress.bill);
+  return storeProgress(change, progress);
+}
+
+function askForAmount(change: FlatChange, bill: RecurringBill): void {
+  const { flat, members, today, now } = change;
+  const day = dueDaysUntil(bill, today).days.at(-1);
+  change.push([whoIsAsked(bill, members, flat.adminId)], {
+    key: `bill:${bill.id}:${day}`,
+    kind: 'bill',
+    title: `How much is “${bill.description}” this time?`,
+    fireAt: now.toISOString(),
+    subject: { type: 'bill', id: bill.id },
+  });
 }
 
 export const postingJob: TimedJob = {
   name: 'Posting recurring bills',
   listDueFlatIds: listFlatIdsWithDueBills,
   async run(change) {
-    for (const bill of await billsIn(change)) {
-      if (isDue(bill, change)) await postAndStore(change, bill);
+    const where = { flatId: change.flat.id, now: change.now.toISOString() };
+    for (const due of await listDueBills(change.db, where)) {
+      const bill = await bringUpToDate(change, due);
+      if (asksForAmount(bill, change.today)) askForAmount(change, bill);
+      if (bill === due) await storeBill(change, bill);
     }
   },
 };
-
-export async function holdBillsForReview(
-  change: FlatChange,
-  { userId }: { userId: string },
-): Promise<void> {
-  for (const bill of await billsIn(change)) {
-    if (!peopleIn(bill).includes(userId)) continue;
-    // What fell due while they still lived here is theirs to share.
-    const upToDate = await postDueDays(change, bill);
-    await postAndStore(change, {
-      ...upToDate,
-      ...holdForReview(upToDate, change.today),
-    });
-  }
-}

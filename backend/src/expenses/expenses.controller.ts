@@ -3,27 +3,19 @@ import {
   expenseEditSchema,
   expenseSchema,
   newExpenseSchema,
-  newSettlementSchema,
-  settlementSchema,
   type ConfirmQuery,
   type Expense,
   type ExpenseEdit,
   type NewExpense,
-  type NewSettlement,
-  type Settlement,
 } from '@flatmate/core';
 import { Body, Controller, Delete, Patch, Post, Query } from '@nestjs/common';
 import { Answers, CurrentCaller, IdParam } from '../http/decorators.ts';
 import type { Caller } from '../write/caller.ts';
 import { ExpensesService } from './expenses.service.ts';
-import { SettlementsService } from './settlements.service.ts';
 
 @Controller()
 export class ExpensesController {
-  constructor(
-    private readonly expenses: ExpensesService,
-    private readonly settlements: SettlementsService,
-  ) {}
+  constructor(private readonly expenses: ExpensesService) {}
 
   @Post('expenses')
   @Answers(
@@ -58,24 +50,5 @@ export class ExpensesController {
     @Query({ schema: confirmQuerySchema }) { confirm }: ConfirmQuery,
   ): Promise<Expense> {
     return this.expenses.delete(caller, { id, confirmed: confirm });
-  }
-
-  @Post('settlements')
-  @Answers('Record a payment between two people', settlementSchema, 201)
-  record(
-    @CurrentCaller() caller: Caller,
-    @Body({ schema: newSettlementSchema }) payment: NewSettlement,
-  ): Promise<Settlement> {
-    return this.settlements.record(caller, payment);
-  }
-
-  @Delete('settlements/:id')
-  @Answers('Void a payment', settlementSchema)
-  void(
-    @CurrentCaller() caller: Caller,
-    @IdParam() id: string,
-    @Query({ schema: confirmQuerySchema }) { confirm }: ConfirmQuery,
-  ): Promise<Settlement> {
-    return this.settlements.void(caller, { id, confirmed: confirm });
   }
 }

@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { DAY_MS } from '../clock.ts';
 import { paymentBody } from '../testing/samples.ts';
 import { useServer } from '../testing/use-server.ts';
 import { ledgerOf, netsOf, pay, spend } from './testing/ledger-calls.ts';
@@ -84,5 +85,84 @@ describe('a settlement', () => {
       expect((await ledgerOf(a)).plan).toEqual(plan);
     }
     expect(await netsOf(a)).toEqual(Array(9).fill(0));
+  });
+});
+
+describe('a payment that payer and receiver each record', () => {
+  async function owing() {
+    const [ana, ben] = (await server.createFlat(['Ana', 'Ben'])).members;
+    await spend(ana, [ben], { amountMinor: 1600 });
+    const record = (member, query = '') =>
+      member.send('POST', `/settlements${query}`, paymentBody(ben, ana, 1600));
+    return { ana, ben, record };
+  }
+
+  it('counts once when they do so at once', async () => {
+    const { ana, ben, record } = await owing();
+    const answers = await Promise.all([record(ana), record(ben)]);
+    expect(answers.map(({ status }) => status).sort()).toEqual([201, 409]);
+    expect(await netsOf(ana)).toEqual([0, 0]);
+  });
+
+  it('is asked about for three days, naming who recorded it', async () => {
+    const { ana, ben, record } = await owing();
+    await record(ben);
+    await server.advance(DAY_MS);
+    expect((await record(ana)).body).toEqual({
+      needsConfirmation: true,
+      message: expect.stringContaining(
+        'Ben already recorded this payment of €16.00 yesterday',
+      ),
+    });
+    expect(await netsOf(ana)).toEqual([0, 0]);
+    await server.advance(2 * DAY_MS + 1);
+    expect((await record(ana)).status).toBe(201);
+  });
+
+  it('goes through once confirmed, after a void, and for another amount', async () => {
+    const { ana, ben, record } = await owing();
+    await ben.delete(`/settlements/${(await record(ben)).body.id}`);
+    expect((await record(ana)).status).toBe(201);
+    expect((await record(ben, '?confirm=true')).status).toBe(201);
+    await pay(ben, ana, 1599);
+    expect(await netsOf(ana)).toEqual([-3199, 3199]);
+  });
+});
+
+describe('someone without an account', () => {
+  it('has their payments recorded by the other party or the admin', async () => {
+    const { flat, members } = await server.createFlat();
+    const [ana, ben, cleo] = members;
+    const { userId } = await ana.post(`/flats/${flat.id}/members`, {
+      displayName: 'Dan',
+    });
+    const dan = { id: userId };
+    await pay(dan, ben, 100, ben);
+    await pay(ben, dan, 30, ana);
+    expect(
+      (await cleo.send('POST', '/settlements', paymentBody(dan, ben, 5)))
+        .status,
+    ).toBe(403);
+    expect(await netsOf(ana)).toEqual([0, -70, 0, 70]);
+  });
+});
+
+describe('reminding a debtor', () => {
+  it('sends the amount once a day, and only along a line of the plan', async () => {
+    const [ana, ben, cleo] = (await server.createFlat()).members;
+    await spend(ana, [ben], { amountMinor: 1254 });
+    const remind = async (from, { id }) =>
+      (await from.send('POST', '/settlements/remind', { userId: id })).status;
+
+    expect([await remind(cleo, ben), await remind(ben, ana)]).toEqual([
+      409, 409,
+    ]);
+    expect(await remind(ana, ben)).toBeLessThan(300);
+    expect((await ben.sync()).notices).toMatchObject([
+      { title: 'Please settle up: €12.54', fromId: ana.id },
+    ]);
+    expect(await remind(ana, ben)).toBe(409);
+    await server.advance(DAY_MS);
+    expect(await remind(ana, ben)).toBeLessThan(300);
   });
 });

@@ -1,7 +1,8 @@
-import { createHash } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 import {
   LIMITS,
   LISTED_PROBLEMS,
+  NEW_RESIDENT,
   plainMoneyFormat,
   RuleError,
   type ImportOptions,
@@ -15,6 +16,7 @@ import {
   readMatches,
   readSplitwiseFile,
   suggestMatches,
+  tidyText,
   type MatchedName,
   type Row,
 } from '@flatmate/core/splitwise';
@@ -24,11 +26,18 @@ import { importedRowsOf } from '../db/queries/imports.ts';
 import { letOthersIn } from '../let-others-in.ts';
 import { type Outset } from './long-work.ts';
 
+export interface Newcomer {
+  column: number;
+  userId: string;
+  displayName: string;
+  livesHere: boolean;
+}
+
 export interface ImportPlan {
   preview: ImportPreview;
   newRows: Row[];
-  /** For each person, whether any new row moves their balance. */
-  isInvolved: boolean[];
+  /** The unmatched people who live here, or whose balance a new row moves. */
+  newcomers: Newcomer[];
 }
 
 async function siftRows(
@@ -99,16 +108,30 @@ export async function planImport(
     row.cells.forEach((cell, column) => (isInvolved[column] ||= cell !== 0));
   });
 
-  const newcomers = people.filter(
-    ({ userId }, column) => !userId && isInvolved[column],
-  );
+  const choices = options.people?.split(',') ?? [];
+  const newcomers = people.flatMap(({ name, userId }, column) => {
+    const livesHere = choices[column] === NEW_RESIDENT;
+    if (userId || !(livesHere || isInvolved[column])) return [];
+    const displayName = tidyText(name, LIMITS.nameLength);
+    return [{ column, userId: randomUUID(), displayName, livesHere }];
+  });
+  const residentCount =
+    members.filter(({ status }) => status === 'active').length +
+    newcomers.filter(({ livesHere }) => livesHere).length;
+  if (residentCount > LIMITS.activeMembers) {
+    throw new RuleError(
+      'conflict',
+      `Flat is full: at most ${LIMITS.activeMembers} people can live here, and this makes ${residentCount}`,
+      { field: 'people' },
+    );
+  }
   if (
     members.filter(({ imported }) => imported).length + newcomers.length >
     LIMITS.importPeople
   ) {
     throw new RuleError(
       'conflict',
-      `A flat can keep at most ${LIMITS.importPeople} imported names. Hand some to members first`,
+      `A flat can keep at most ${LIMITS.importPeople} imported names. Merge some into members first`,
     );
   }
 
@@ -129,5 +152,5 @@ export async function planImport(
     lookalikeRows,
     dates: datesOf(file.rows),
   };
-  return { preview, newRows, isInvolved };
+  return { preview, newRows, newcomers };
 }

@@ -9,7 +9,7 @@ import {
   type ImportResult,
   type Tally,
 } from '@flatmate/core';
-import { tidyText, type MatchedName } from '@flatmate/core/splitwise';
+import { tidyText } from '@flatmate/core/splitwise';
 import { Injectable } from '@nestjs/common';
 import pLimit from 'p-limit';
 import { Clock } from '../clock.ts';
@@ -20,7 +20,6 @@ import {
   listImports,
   updateImport,
 } from '../db/queries/imports.ts';
-import { createUser } from '../db/queries/users.ts';
 import type { Caller } from '../write/caller.ts';
 import type { FlatChange } from '../write/flat-change.ts';
 import {
@@ -29,7 +28,7 @@ import {
   requireAdmin,
 } from '../write/refusals.ts';
 import { Writer } from '../write/writer.ts';
-import { planImport, type ImportPlan } from './import-plan.ts';
+import { planImport, type ImportPlan, type Newcomer } from './import-plan.ts';
 import {
   answerOnce,
   readOutset,
@@ -56,7 +55,7 @@ function requireUnchanged({ flat, members }: FlatChange, outset: Outset): void {
   }
   const memberIds = members.map(({ userId }) => userId);
   if (outset.members.some(({ userId }) => !memberIds.includes(userId))) {
-    throw interrupted('An imported name was handed over meanwhile');
+    throw interrupted('A name was claimed or merged meanwhile');
   }
 }
 
@@ -87,9 +86,9 @@ async function publish(
     importId,
     newcomers,
     tally,
-  }: { importId: string; newcomers: MatchedName[]; tally: Tally },
+  }: { importId: string; newcomers: Newcomer[]; tally: Tally },
 ): Promise<void> {
-  const { db, flat, now } = change;
+  const { db, flat } = change;
   const isHeld = await updateImport(db, {
     id: importId,
     from: 'staging',
@@ -97,15 +96,8 @@ async function publish(
     expiresAt: null,
   });
   if (!isHeld) throw interrupted('The import stalled');
-  for (const { name, userId } of newcomers) {
-    if (userId === null) continue;
-    await createUser(db, {
-      id: userId,
-      displayName: tidyText(name, LIMITS.nameLength),
-      imported: true,
-      createdAt: now.toISOString(),
-    });
-    await change.addMember(userId, 'left');
+  for (const { column, ...newcomer } of newcomers) {
+    await change.addName({ ...newcomer, imported: true });
   }
   const joinOrder = change.members.map(({ userId }) => userId);
   change.setLedger({
@@ -168,7 +160,7 @@ export class ImportService {
 
   async #add(
     caller: Caller,
-    { outset, preview, newRows, isInvolved }: ImportPlan & { outset: Outset },
+    { outset, preview, newRows, newcomers }: ImportPlan & { outset: Outset },
     fileName = '',
   ): Promise<ImportResult> {
     const { problems, ...summary } = preview;
@@ -180,11 +172,11 @@ export class ImportService {
     };
     const people = preview.people.map(({ name, userId }, column) => ({
       name,
-      userId: userId ?? (isInvolved[column] ? randomUUID() : null),
+      userId:
+        userId ??
+        newcomers.find((added) => added.column === column)?.userId ??
+        null,
     }));
-    const newcomers = people.filter(
-      (_, column) => !preview.people[column]?.userId,
-    );
 
     await this.writer.inFlat(withoutKey(caller), async (change) => {
       await requireRoom(change);
@@ -208,13 +200,14 @@ export class ImportService {
         rows: newRows,
         userIds: people.map(({ userId }) => userId ?? ''),
         joinOrder: [...outset.members, ...newcomers].map(
-          ({ userId }) => userId ?? '',
+          ({ userId }) => userId,
         ),
       });
       return await this.writer.inFlat(caller, async (change) => {
         requireAdmin(change, caller, ACTION);
         requireUnchanged(change, outset);
         await publish(change, { importId, newcomers, tally });
+        change.record({ kind: 'importAdded', rowCount: newRows.length });
         return {
           ...summary,
           people: summary.people.map((person, column) => ({

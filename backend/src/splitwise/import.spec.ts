@@ -7,9 +7,12 @@ import {
   historyOf,
   spend,
 } from '../expenses/testing/ledger-calls.ts';
+import { ApiClient } from '../testing/api-client.ts';
+import { startTestServer } from '../testing/test-server.ts';
 import { useServer } from '../testing/use-server.ts';
 import {
   beforeTransaction,
+  exportOf,
   fileFor,
   fileOf,
   importFile,
@@ -24,6 +27,7 @@ import {
   SOFA,
   storedEntryCount,
   TEA,
+  undoPath,
 } from './testing/import-calls.ts';
 
 const server = useServer();
@@ -97,8 +101,14 @@ describe('importing', () => {
         toId: ana.id,
         amountMinor: 12000,
       },
-      { description: 'Sofa', payerId: dan, amountMinor: 12500 },
-      { description: 'Sofa', payerId: ana.id, amountMinor: 17500 },
+      {
+        description: 'Sofa',
+        amountMinor: 30000,
+        payers: [
+          { userId: ana.id, paidMinor: 17500 },
+          { userId: dan, paidMinor: 12500 },
+        ],
+      },
       {
         description: 'Rent',
         date: '2026-11-01',
@@ -115,6 +125,48 @@ describe('importing', () => {
       { fileName: 'elm.csv', status: 'published', rowCount: 3 },
     ]);
     await expectSoundLedger(server, ana.flatId);
+  });
+
+  it('reads a negative cost as a refund, which lowers the month', async () => {
+    const [ana] = await twoPeople();
+    const refund = '2026-11-09,Deposit,General,-90.00,EUR,-60.00,30.00,30.00';
+    await importFile(ana, fileOf(RENT, refund));
+    const { ledger } = await ana.sync();
+    expect(ledger.entries[0]).toMatchObject({
+      kind: 'refund',
+      payerId: ana.id,
+      amountMinor: 9000,
+    });
+    expect(ledger.monthTotals).toEqual({ '2026-11': 81000 });
+    expect(await netsByName(ana)).toEqual({
+      Ana: 54000,
+      Ben: -27000,
+      Dan: -27000,
+    });
+    expect((await importFile(ana, await exportOf(ana))).rows).toMatchObject({
+      new: 0,
+      known: 2,
+    });
+  });
+
+  it('adds someone who lives here as a member without an account, while there is room', async () => {
+    const [ana, ben] = await twoPeople();
+    const people = (count) =>
+      [ana.id, ben.id, ...Array(count).fill('resident')].join();
+    const crowd = fileFor(`Ana,Ben,${[...'CDEFGHIJKLM']}`, RENT);
+    expect(
+      await ana.send('POST', importPath(ana, { people: people(11) }), crowd),
+    ).toMatchObject({
+      status: 409,
+      body: { message: expect.stringContaining('Flat is full') },
+    });
+    expect(await storedEntryCount(server, ana.flatId)).toBe(0);
+
+    const result = await importFile(ana, FILE, { people: people(1) });
+    const dan = { displayName: 'Dan', status: 'active', hasAccount: false };
+    expect((await ana.sync()).members[2]).toMatchObject(dan);
+    await ana.delete(undoPath(ana, result));
+    expect((await ana.sync()).members[2]).toMatchObject(dan);
   });
 
   it('follows the matches that it is given, and adds nobody who has no amounts', async () => {
@@ -367,7 +419,14 @@ describe('while an import is staged', () => {
       stored.push(await storedEntryCount(server, ana.flatId));
       await server.advance(2 * MINUTE_MS);
       stored.push(await storedEntryCount(server, ana.flatId));
-      await importFile(ana, FILE);
+      const next = await startTestServer({ database: server.database });
+      await importFile(
+        Object.assign(new ApiClient(next.url, ana.token), {
+          flatId: ana.flatId,
+        }),
+        FILE,
+      );
+      await next.close();
     });
     expect(stored[0]).toBeGreaterThan(0);
     expect(stored[1]).toBe(0);
@@ -376,16 +435,14 @@ describe('while an import is staged', () => {
   });
 });
 
-it('reads one large file at a time, and small ones meanwhile', async () => {
+it('reads one file at a time, however small', async () => {
   const [[ana], [neighbour]] = [await twoPeople(), await twoPeople()];
-  const largeFile = FILE + `\n${' '.repeat(1_000)}`.repeat(1_000);
   let waiting, meanwhile;
   beforeTransaction(server, 2, async () => {
-    waiting = neighbour.post(previewPath(neighbour), largeFile);
-    await neighbour.post(previewPath(neighbour), FILE);
+    waiting = neighbour.post(previewPath(neighbour), FILE);
     meanwhile = await Promise.race([waiting, sleep(500, 'still waiting')]);
   });
-  const { rows } = await importFile(ana, largeFile);
+  const { rows } = await importFile(ana, FILE);
   expect(meanwhile).toBe('still waiting');
   expect((await waiting).rows).toEqual(rows);
 });

@@ -1,33 +1,44 @@
 import { FORMER_FLATMATE } from '@flatmate/core';
-import {
-  deleteImportedPerson,
-  listImports,
-  updateImport,
-} from '../db/queries/imports.ts';
+import { listImports, updateImport } from '../db/queries/imports.ts';
+import type { ImportRow } from '../db/schema/imports.ts';
 import type { FlatChange } from '../write/flat-change.ts';
 
-/** Removes an imported name that has no history left. */
-export async function dropImportedPerson(
-  change: FlatChange,
-  userId: string,
+async function rewriteImports(
+  { db, flat }: FlatChange,
+  rewrite: (
+    past: ImportRow,
+  ) => Partial<Pick<ImportRow, 'people' | 'createdBy'>>,
 ): Promise<void> {
-  const person = change.member(userId);
-  await deleteImportedPerson(change.db, { flatId: change.flat.id, userId });
-  change.members.splice(change.members.indexOf(person), 1);
-  change.touch('members', 'ledger');
+  for (const past of await listImports(db, { flatId: flat.id })) {
+    await updateImport(db, {
+      id: past.id,
+      from: past.status,
+      ...rewrite(past),
+    });
+  }
 }
 
 /** An import remembers what its file called each person, and a deleted account leaves no name behind. */
-export async function forgetColumnName(
-  { db, flat }: FlatChange,
+export function forgetColumnName(
+  change: FlatChange,
   { userId }: { userId: string },
 ): Promise<void> {
-  for (const { id, status, people } of await listImports(db, {
-    flatId: flat.id,
-  })) {
-    const renamed = people.map((person) =>
+  return rewriteImports(change, ({ people }) => ({
+    people: people.map((person) =>
       person.userId === userId ? { ...person, name: FORMER_FLATMATE } : person,
-    );
-    await updateImport(db, { id, from: status, people: renamed });
-  }
+    ),
+  }));
+}
+
+/** So that a later file matches the column to whoever that name now is. */
+export function followMerge(
+  change: FlatChange,
+  { fromId, intoId }: { fromId: string; intoId: string },
+): Promise<void> {
+  return rewriteImports(change, ({ people, createdBy }) => ({
+    people: people.map((person) =>
+      person.userId === fromId ? { ...person, userId: intoId } : person,
+    ),
+    createdBy: createdBy === fromId ? intoId : createdBy,
+  }));
 }

@@ -3,12 +3,14 @@ import {
   EMPTY_TALLY,
   importSchema,
   listInWords,
+  netOf,
   netsOf,
   peopleIn,
   RuleError,
   tallyEntries,
   type ImportList,
   type Tally,
+  type UndoPreview,
 } from '@flatmate/core';
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../clock.ts';
@@ -27,17 +29,28 @@ import {
   requireAdmin,
 } from '../write/refusals.ts';
 import { Writer } from '../write/writer.ts';
-import { dropImportedPerson, forgetColumnName } from './imported-people.ts';
+import { followMerge, forgetColumnName } from './imported-people.ts';
 import { answerOnce, readOutset, type Outset } from './long-work.ts';
 import { sweepJob } from './sweeping.ts';
 
 const ACTION = 'undo an import';
 const UNDO_TRIES = 3;
 
-interface Undoing {
+interface PastImport {
   flatId: string;
   importId: string;
+}
+
+interface Undoing extends PastImport {
   confirmed: boolean;
+}
+
+interface UndoEffect {
+  outset: Outset;
+  rowCount: number;
+  tally: Tally;
+  orphanIds: string[];
+  warnings: string[];
 }
 
 class LedgerMoved extends Error {}
@@ -47,7 +60,7 @@ async function effectOfUndoing(
   db: Db,
   { flat, members, imports }: Outset,
   importId: string,
-): Promise<{ tally: Tally; orphanIds: string[] }> {
+): Promise<Pick<UndoEffect, 'tally' | 'orphanIds'>> {
   let tally = EMPTY_TALLY;
   const stillNamed = new Set(
     imports.flatMap(({ id, people }) =>
@@ -62,14 +75,14 @@ async function effectOfUndoing(
     for (const entry of entries.filter(
       (other) => other.importId !== importId,
     )) {
-      const named =
-        entry.kind === 'expense' ? peopleIn(entry) : [entry.fromId, entry.toId];
-      for (const userId of named) stillNamed.add(userId);
+      for (const userId of peopleIn(entry)) stillNamed.add(userId);
     }
     await letOthersIn();
   }
+  // A name with a stay may have turns and bills too.
   const orphans = members.filter(
-    ({ imported, userId }) => imported && !stillNamed.has(userId),
+    ({ imported, nameOnly, stays, userId }) =>
+      imported && nameOnly && stays.length === 0 && !stillNamed.has(userId),
   );
   return { tally, orphanIds: orphans.map(({ userId }) => userId) };
 }
@@ -89,8 +102,8 @@ function warningsFor(
     .map(({ fileName }) => `“${fileName}”`);
   const moved = netsOf(tally);
   const movesLeaver = members.some(
-    ({ userId, status, imported }) =>
-      status === 'left' && !imported && userId in moved,
+    ({ userId, status, nameOnly }) =>
+      status === 'left' && !nameOnly && userId in moved,
   );
   return [
     laterFiles.length > 0 &&
@@ -109,6 +122,7 @@ export class PastImportsService {
     hooks: FlatHooks,
   ) {
     hooks.on('accountDeleted', forgetColumnName);
+    hooks.on('personMerged', followMerge);
     timedWork.add(sweepJob);
   }
 
@@ -139,26 +153,46 @@ export class PastImportsService {
     });
   }
 
-  /** Adds up outside the lock, which is then held only briefly, however large the import. */
-  async #tryUndo(
+  async previewUndo(caller: Caller, past: PastImport): Promise<UndoPreview> {
+    const { outset, tally, warnings } = await this.#addUp(caller, past);
+    const moved = netsOf(tally);
+    const balances = outset.members.flatMap(({ userId }) => {
+      const netMinor = netOf(outset.flat.ledger, userId);
+      const change = moved[userId];
+      return change
+        ? [{ userId, netMinor, afterMinor: netMinor + change }]
+        : [];
+    });
+    return { balances, warnings };
+  }
+
+  /** Outside the lock, which is then held only briefly, however large the import. */
+  async #addUp(
     caller: Caller,
-    { flatId, importId, confirmed }: Undoing,
-  ): Promise<void> {
+    { flatId, importId }: PastImport,
+  ): Promise<UndoEffect> {
     const outset = await this.database.snapshot((db) =>
       readOutset(db, flatIdOf(caller, flatId), this.clock.now()),
     );
-    found(
+    const { rowCount } = found(
       outset.imports.find(({ id }) => id === importId),
       'import',
     );
     requireAdmin(outset, caller, ACTION);
-    const { tally, orphanIds } = await effectOfUndoing(
-      this.database.db,
-      outset,
-      importId,
-    );
+    const effect = await effectOfUndoing(this.database.db, outset, importId);
+    const warnings = warningsFor(outset, importId, effect.tally);
+    return { outset, rowCount, warnings, ...effect };
+  }
 
-    const warnings = warningsFor(outset, importId, tally);
+  async #tryUndo(
+    caller: Caller,
+    { confirmed, ...past }: Undoing,
+  ): Promise<void> {
+    const { importId } = past;
+    const { outset, rowCount, tally, orphanIds, warnings } = await this.#addUp(
+      caller,
+      past,
+    );
     if (warnings.length > 0 && !confirmed) {
       throw needsConfirmation(warnings.join(' '));
     }
@@ -175,7 +209,8 @@ export class PastImportsService {
         status: 'discarded',
         expiresAt: change.now.toISOString(),
       });
-      for (const userId of orphanIds) await dropImportedPerson(change, userId);
+      change.record({ kind: 'importUndone', rowCount });
+      for (const userId of orphanIds) await change.dropMember(userId);
       change.setLedger({
         ...applyTally(
           ledger,

@@ -1,18 +1,18 @@
 import {
   confirmQuerySchema,
-  historyHandOverSchema,
   importListSchema,
   importOptionsSchema,
   importPreviewSchema,
   importQuerySchema,
   importResultSchema,
+  undoPreviewSchema,
   type ConfirmQuery,
-  type HistoryHandOver,
   type ImportList,
   type ImportOptions,
   type ImportPreview,
   type ImportQuery,
   type ImportResult,
+  type UndoPreview,
 } from '@flatmate/core';
 import {
   Body,
@@ -34,7 +34,6 @@ import {
 } from '../http/decorators.ts';
 import type { Caller } from '../write/caller.ts';
 import { ExportService } from './export.service.ts';
-import { HandOverService } from './hand-over.service.ts';
 import { ImportService } from './import.service.ts';
 import { PastImportsService } from './past-imports.service.ts';
 
@@ -43,7 +42,6 @@ export class SplitwiseController {
   constructor(
     private readonly importer: ImportService,
     private readonly pastImports: PastImportsService,
-    private readonly handOvers: HandOverService,
     private readonly exporter: ExportService,
   ) {}
 
@@ -83,6 +81,16 @@ export class SplitwiseController {
     return this.pastImports.list(caller, flatId);
   }
 
+  @Get('imports/:importId/undo')
+  @Answers('See what undoing an import would do', undoPreviewSchema)
+  previewUndo(
+    @CurrentCaller() caller: Caller,
+    @IdParam() flatId: string,
+    @IdParam('importId') importId: string,
+  ): Promise<UndoPreview> {
+    return this.pastImports.previewUndo(caller, { flatId, importId });
+  }
+
   @Delete('imports/:importId')
   @Answers('Undo an import')
   undo(
@@ -96,17 +104,6 @@ export class SplitwiseController {
       importId,
       confirmed: confirm,
     });
-  }
-
-  @Post('members/:userId/hand-over')
-  @Answers("Hand an imported name's history to a member")
-  handOver(
-    @CurrentCaller() caller: Caller,
-    @IdParam() flatId: string,
-    @IdParam('userId') fromId: string,
-    @Body({ schema: historyHandOverSchema }) { toUserId }: HistoryHandOver,
-  ): Promise<void> {
-    return this.handOvers.handOver(caller, { flatId, fromId, toId: toUserId });
   }
 
   @Get('export')

@@ -1,13 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import {
   EMPTY_TALLY,
+  entryFrom,
+  peopleIn,
   required,
   RuleError,
   tallyEntries,
   type Entry,
   type Tally,
 } from '@flatmate/core';
-import { bookingsOf, datesOf, type Row } from '@flatmate/core/splitwise';
+import { contentOfRow, datesOf, type Row } from '@flatmate/core/splitwise';
 import { instantAfter, MINUTE_MS, type Clock } from '../clock.ts';
 import type { Database } from '../db/database.ts';
 import { createEntries } from '../db/queries/entries.ts';
@@ -47,24 +49,13 @@ function* batchesOf({
   joinOrder,
   ...origin
 }: Staging): Generator<{ start: number; end: number; entries: Entry[] }> {
-  const untouched = {
-    deletedAt: null,
-    deletedBy: null,
-    editedAt: null,
-    billId: null,
-  };
   for (let start = 0, end = 0; start < rows.length; start = end) {
     const entries: Entry[] = [];
     for (let weight = 0; weight < BATCH_WEIGHT && end < rows.length; end += 1) {
-      weight += 1;
-      for (const booking of bookingsOf(
-        required(rows[end]),
-        userIds,
-        joinOrder,
-      )) {
-        entries.push({ id: randomUUID(), ...booking, ...origin, ...untouched });
-        weight += 2 + (booking.kind === 'expense' ? booking.shares.length : 0);
-      }
+      const content = contentOfRow(required(rows[end]), userIds, joinOrder);
+      weight += 3 + (content ? peopleIn(content).length : 0);
+      if (content)
+        entries.push(entryFrom(content, { id: randomUUID(), ...origin }));
     }
     yield { start, end, entries };
   }

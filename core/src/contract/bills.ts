@@ -1,42 +1,98 @@
 import { z } from 'zod';
 import {
   dayField,
-  scheduleShape,
   idField,
   instantField,
-  intervalField,
-  weekdaysField,
+  scheduleFields,
+  scheduleShape,
 } from './fields.ts';
-import { costInputSchema, costSchema } from './ledger.ts';
+import { costInputSchema, costSchema, periodCountField } from './ledger.ts';
+import { LIMITS } from './limits.ts';
 
 const BILL_FREQUENCIES = ['daily', 'weekly', 'monthly'] as const;
 
-/** `review` is a pause that began when the payer, or someone included, left. */
-export const BILL_STATUSES = ['active', 'paused', 'review'] as const;
+/** A bill in `review` posts nothing until it is saved again. */
+export const BILL_STATUSES = ['active', 'paused', 'review', 'ended'] as const;
 
-export const newBillSchema = costInputSchema.extend({
+const { amountMinor, participants, splitMethod } = costInputSchema.shape;
+
+/** Each expense is for the period that ends before its due day, or the one that begins on it. */
+const coversSchema = z.object({
+  side: z.enum(['before', 'after'], 'A bill covers the period before or after'),
+  count: periodCountField,
+});
+export type BillCover = z.infer<typeof coversSchema>;
+
+export const newBillSchema = costInputSchema.omit({ period: true }).extend({
+  /** Null asks the payer on each due day. */
+  amountMinor: amountMinor.nullable(),
+  splitMethod: splitMethod.optional(),
+  participants: participants.optional(),
+  /** In place of `participants`: equally among whoever lives here each time. */
+  everyone: z.boolean('everyone is true or false').optional(),
+  covers: coversSchema.nullish(),
   frequency: z.enum(BILL_FREQUENCIES, 'Choose daily, weekly or monthly'),
-  interval: intervalField.optional(),
-  weekdays: weekdaysField.optional(),
+  ...scheduleFields,
   /** The next day to post on. Days up to today are posted at once. */
   dueDay: dayField,
+  /** Nothing falls due after it. */
+  endDay: dayField.nullish(),
 });
 export type NewBill = z.infer<typeof newBillSchema>;
 
 export const billEditSchema = newBillSchema.partial();
 export type BillEdit = z.infer<typeof billEditSchema>;
 
-export const recurringBillSchema = costSchema.extend({
+export const billCostSchema = costSchema.omit({ period: true }).extend({
+  amountMinor: z.int().nullable(),
+});
+/** Its `shares` take no account of days, are zero without an amount, and are empty for everyone who lives here. */
+export type BillCost = z.infer<typeof billCostSchema>;
+
+const reviewSchema = z.object({
+  /** Someone on it has left; it fell too far behind; or nobody could share it. */
+  reason: z.enum(['left', 'behind', 'nobody']),
+  /** Then it is paused again after the review. */
+  wasPaused: z.boolean(),
+});
+export type BillReview = z.infer<typeof reviewSchema>;
+
+export const recurringBillSchema = billCostSchema.extend({
   id: idField,
   flatId: idField,
+  everyone: z.boolean(),
+  covers: coversSchema.nullable(),
   ...scheduleShape,
+  /** Without an amount, the oldest day that has not been answered. */
   dueDay: dayField,
+  endDay: dayField.nullable(),
+  /** The latest day that it has ever posted. */
   lastPostedDay: dayField.nullable(),
   status: z.enum(BILL_STATUSES),
+  review: reviewSchema.nullable(),
   createdBy: idField,
   createdAt: instantField,
 });
 export type RecurringBill = z.infer<typeof recurringBillSchema>;
+
+export const billAnswerSchema = z.object({
+  /** The day that was asked about, so that two answers cannot settle two days. */
+  dueDay: dayField,
+  /** Null when there was nothing to pay. */
+  amountMinor: amountMinor.nullable(),
+});
+export type BillAnswer = z.infer<typeof billAnswerSchema>;
+
+export const billJoiningSchema = z.object({
+  userId: idField,
+  billIds: z
+    .array(idField, 'Choose the bills')
+    .max(
+      LIMITS.recurringBills,
+      `A flat has at most ${LIMITS.recurringBills} recurring bills`,
+    ),
+});
+export type BillJoining = z.infer<typeof billJoiningSchema>;
 
 export const debtReminderSchema = z.object({ userId: idField });
 export type DebtReminder = z.infer<typeof debtReminderSchema>;

@@ -12,8 +12,9 @@ export type DateOrder = (typeof DATE_ORDERS)[number];
 const DECIMAL_MARKS = ['point', 'comma'] as const;
 export type DecimalMark = (typeof DECIMAL_MARKS)[number];
 
-/** In `people`, someone who is not in the flat. */
+/** In `people`, a new name for someone who has left, and for someone who lives here. */
 export const NEW_PERSON = 'new';
+export const NEW_RESIDENT = 'resident';
 
 /** A preview names this many left-out rows, and counts the rest. */
 export const LISTED_PROBLEMS = 1_000;
@@ -26,7 +27,7 @@ export const importOptionsSchema = z.object({
   decimalMark: z.enum(DECIMAL_MARKS, 'Choose point or comma').optional(),
   /** For a currency without decimals: rounds rows that have some, which are otherwise left out. */
   fractions: z.literal('round', 'fractions can only be round').optional(),
-  /** For each person in the file a member's id or `new`, joined by commas. Without it they are matched by name. */
+  /** For each person in the file a member's id, `resident` or `new`, joined by commas. Without it they are matched by name. */
   people: z.string().toLowerCase().optional(),
 });
 export type ImportOptions = z.infer<typeof importOptionsSchema>;
@@ -53,7 +54,7 @@ const filePersonSchema = z.object({
   netMinor: z.int(),
   /** The part of that net which the flat does not have yet. */
   addedMinor: z.int(),
-  /** Null for someone who would become a former member. */
+  /** Null for someone who would be added by name. */
   userId: idField.nullable(),
 });
 export type FilePerson = z.infer<typeof filePersonSchema>;
@@ -95,6 +96,16 @@ export const importListSchema = z.object({
 });
 export type ImportList = z.infer<typeof importListSchema>;
 
+export const undoPreviewSchema = z.object({
+  /** In join order, for everyone whose net would move. */
+  balances: z.array(
+    z.object({ userId: idField, netMinor: z.int(), afterMinor: z.int() }),
+  ),
+  /** With any, the undo needs confirming. */
+  warnings: z.array(z.string()),
+});
+export type UndoPreview = z.infer<typeof undoPreviewSchema>;
+
 export const importResultSchema = importPreviewSchema
   .omit({ problems: true })
   .extend({
@@ -102,9 +113,6 @@ export const importResultSchema = importPreviewSchema
     importId: idField.nullable(),
   });
 export type ImportResult = z.infer<typeof importResultSchema>;
-
-export const historyHandOverSchema = z.object({ toUserId: idField });
-export type HistoryHandOver = z.infer<typeof historyHandOverSchema>;
 
 export function exportFileNameOf(day: string): string {
   return `flatmate-${day}.csv`;

@@ -4,6 +4,7 @@ import {
   billFrom,
   dueDaysUntil,
   editBill,
+  periodOf,
   pauseBill,
   resumeBill,
 } from './bills.ts';
@@ -11,6 +12,7 @@ import { among, booksOf } from './testing/fixtures.ts';
 
 const TODAY = '2027-01-04';
 const books = booksOf('ABC');
+const setting = { books, today: TODAY, postedDays: [] };
 const rent = (changes: Partial<NewBill> = {}) =>
   billFrom(
     {
@@ -23,8 +25,7 @@ const rent = (changes: Partial<NewBill> = {}) =>
       dueDay: '2027-02-01',
       ...changes,
     },
-    books,
-    TODAY,
+    setting,
   );
 
 describe('a recurring bill', () => {
@@ -42,8 +43,7 @@ describe('a recurring bill', () => {
     const edited = editBill(
       inFebruary,
       { amountMinor: 2000, dueDay: '2027-02-28' },
-      books,
-      '2027-02-10',
+      { ...setting, today: '2027-02-10' },
     );
     expect(dueDaysUntil(edited, '2027-04-30').days).toEqual([
       '2027-02-28',
@@ -65,6 +65,26 @@ describe('a recurring bill', () => {
     ]);
   });
 
+  it.each([
+    [{ dueDay: '2027-01-31' }, 'after', '2027-01-31', '2027-02-27'],
+    [{ dueDay: '2027-03-31' }, 'before', '2027-02-28', '2027-03-30'],
+    [
+      { dueDay: '2027-04-01', interval: 3 },
+      'before',
+      '2027-01-01',
+      '2027-03-31',
+    ],
+    [
+      { dueDay: '2027-01-11', frequency: 'weekly' },
+      'after',
+      '2027-01-11',
+      '2027-01-17',
+    ],
+  ] as const)('%j covers the period %s it', (timing, side, from, to) => {
+    const bill = rent({ ...timing, covers: { side, count: 'lived' } });
+    expect(periodOf(bill, bill.dueDay)).toEqual({ from, to, count: 'lived' });
+  });
+
   it('skips the days of a pause', () => {
     expect(resumeBill(pauseBill(rent()), '2027-04-02')).toMatchObject({
       status: 'active',
@@ -78,18 +98,22 @@ describe('a recurring bill', () => {
   it('cannot go back to a day that is posted, or start more than a year ago', () => {
     const posted = { ...rent(), lastPostedDay: '2027-01-01' };
     expect(() =>
-      editBill(posted, { dueDay: '2027-01-01' }, books, TODAY),
+      editBill(
+        posted,
+        { dueDay: '2027-01-01' },
+        { ...setting, postedDays: ['2027-01-01'] },
+      ),
     ).toThrow('already posted');
     expect(() => rent({ dueDay: '2026-01-03' })).toThrow('at most a year ago');
   });
 
   it('leaves review only through an edit that names no leaver', () => {
     const inReview = { ...rent(), status: 'review' as const };
-    const withoutC = booksOf('AB', 'C');
+    const withoutC = { ...setting, books: booksOf('AB', 'C') };
     expect(() => resumeBill(inReview, TODAY)).toThrow('Review');
-    expect(() => editBill(inReview, {}, withoutC, TODAY)).toThrow('has left');
+    expect(() => editBill(inReview, {}, withoutC)).toThrow('has left');
     expect(
-      editBill(inReview, { participants: among('AB') }, withoutC, TODAY).status,
+      editBill(inReview, { participants: among('AB') }, withoutC).status,
     ).toBe('active');
   });
 });

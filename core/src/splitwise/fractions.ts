@@ -32,6 +32,7 @@ export function roundRow(row: Row, scale: number): Row {
   const lentMinor = sumOf(cells.filter((cell) => cell > 0));
   const costMinor = row.isPayment
     ? lentMinor
-    : Math.max(Math.round(row.costMinor / scale), lentMinor);
+    : Math.sign(row.costMinor) *
+      Math.max(Math.round(Math.abs(row.costMinor) / scale), lentMinor);
   return { ...row, costMinor, cells };
 }

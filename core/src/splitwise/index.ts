@@ -1,4 +1,3 @@
-export * from './hand-over.ts';
 export * from './known-rows.ts';
 export * from './matching.ts';
 export * from './pacing.ts';

@@ -1,6 +1,7 @@
+import type { EntryContent } from '../contract/ledger.ts';
 import { LIMITS } from '../contract/limits.ts';
 import { nameKeysOf, type MatchedName } from './matching.ts';
-import { effectsOf, rowOf, type Row, type Booking } from './rows.ts';
+import { effectsOf, rowOf, type Row } from './rows.ts';
 import { tidyText } from './text-cells.ts';
 
 /** How many of something the flat has, so that two identical rows are two. */
@@ -92,7 +93,7 @@ export class KnownRows {
     }
   }
 
-  addEntries(entries: Booking[], memberIds: string[]): void {
+  addEntries(entries: EntryContent[], memberIds: string[]): void {
     for (const entry of entries) {
       const row = rowOf(entry, memberIds);
       row.description = tidyText(row.description, LIMITS.titleLength);

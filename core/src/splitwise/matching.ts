@@ -1,6 +1,6 @@
-import { NEW_PERSON } from '../contract/imports.ts';
+import { NEW_PERSON, NEW_RESIDENT } from '../contract/imports.ts';
 import { foldText } from '../fold-text.ts';
-import { findPerson, type Person } from '../money/entry-rules.ts';
+import { findPerson, type Person } from '../money/cost-from.ts';
 import { RuleError } from '../rule-error.ts';
 
 export interface NamedPerson extends Person {
@@ -92,11 +92,13 @@ export function readMatches(
   if (choices.length !== names.length) {
     throw new RuleError(
       'invalid',
-      `The file has ${names.length} people. Give a member's id or “${NEW_PERSON}” for each`,
+      `The file has ${names.length} people. Give a member's id, “${NEW_RESIDENT}” or “${NEW_PERSON}” for each`,
       { field: 'people' },
     );
   }
   return choices.map((choice) =>
-    choice === NEW_PERSON ? null : findPerson(members, choice, 'people').userId,
+    choice === NEW_PERSON || choice === NEW_RESIDENT
+      ? null
+      : findPerson(members, choice, 'people').userId,
   );
 }

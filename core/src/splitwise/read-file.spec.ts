@@ -195,8 +195,8 @@ describe('reading a Splitwise file', () => {
       'Its amounts add up to −€0.01, not to zero',
     ],
     [
-      '2026-01-03,Taxi,General,-9.00,EUR,6.00,-3.00,-3.00',
-      'Its cost is negative',
+      '2026-01-03,Taxi,General,-5.00,EUR,-6.00,3.00,3.00',
+      'It moves €6.00 between people but costs €5.00',
     ],
     [
       '2026-01-03,Taxi,General,9.00,EUR,6.00,-3.00,#REF!',

@@ -41,12 +41,12 @@ export function readRow(line: Line, spelling: Spelling): Row | string {
   const cells = readCells(line, spelling);
   if (typeof cells === 'string') return cells;
 
-  if (costMinor < 0) return 'Its cost is negative';
-  if (costMinor > mostMinor) {
+  const amountMinor = Math.abs(costMinor);
+  if (amountMinor > mostMinor) {
     return `It costs more than the limit of ${formatMoney(mostMinor, format)}`;
   }
   if (
-    costMinor > 0 &&
+    amountMinor > 0 &&
     layout.people.every((place) => cellAt(line, place) === '')
   ) {
     return 'It does not say who paid or who owes';
@@ -55,15 +55,17 @@ export function readRow(line: Line, spelling: Spelling): Row | string {
   if (sumOf(cells) !== 0) {
     return `Its amounts add up to ${formatNet(sumOf(cells), format)}, not to zero`;
   }
-  if (lentMinor > costMinor) {
-    return `It moves ${formatMoney(lentMinor, format)} between people but costs ${formatMoney(costMinor, format)}`;
+  if (lentMinor > amountMinor) {
+    return `It moves ${formatMoney(lentMinor, format)} between people but costs ${formatMoney(amountMinor, format)}`;
   }
 
   return {
     date,
     description: descriptionOf(line, layout),
     isPayment:
-      lentMinor === costMinor && PAYMENT.test(cellAt(line, layout.category)),
+      lentMinor === costMinor &&
+      cells.filter(Boolean).length === 2 &&
+      PAYMENT.test(cellAt(line, layout.category)),
     costMinor,
     cells,
   };

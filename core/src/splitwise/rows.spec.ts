@@ -1,9 +1,11 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { JOIN_ORDER, SEEDED } from '../money/testing/fixtures.ts';
+import { costFrom } from '../money/cost-from.ts';
+import { inputOf } from '../money/cost.ts';
+import { booksOf, JOIN_ORDER, SEEDED } from '../money/testing/fixtures.ts';
 import { sumOf } from '../sum.ts';
 import { roundRow } from './fractions.ts';
-import { bookingsOf, mostEntriesOf, netsOfRows, rowOf } from './rows.ts';
+import { contentOfRow, rowOf } from './rows.ts';
 
 const row = (costMinor, cells, isPayment = false) => ({
   date: '2026-01-03',
@@ -18,80 +20,80 @@ const shares = (byUser) =>
     shareMinor,
   }));
 
-describe('turning a row into entries', () => {
+describe('turning a row into an entry', () => {
+  const contentOf = (source, people = 'ABC') =>
+    contentOfRow(source, [...people]);
+
   it('keeps the spare cent where the file put it', () => {
-    expect(bookingsOf(row(1000, [-333, 667, -334]), [...'ABC'])).toMatchObject([
-      {
-        payerId: 'B',
-        amountMinor: 1000,
-        splitMethod: 'exact',
-        shares: shares({ A: 333, B: 333, C: 334 }),
-      },
-    ]);
+    expect(contentOf(row(1000, [-333, 667, -334]))).toMatchObject({
+      payerId: 'B',
+      amountMinor: 1000,
+      splitMethod: 'exact',
+      shares: shares({ A: 333, B: 333, C: 334 }),
+    });
   });
 
-  it('makes one expense for each payer, which together cost what the row does', () => {
-    expect(bookingsOf(row(3001, [700, 300, -1000]), [...'ABC'])).toMatchObject([
-      { payerId: 'A', amountMinor: 1701, shares: shares({ A: 1001, C: 700 }) },
-      { payerId: 'B', amountMinor: 1300, shares: shares({ B: 1000, C: 300 }) },
-    ]);
+  it('gives several payers the rest of the cost evenly', () => {
+    expect(contentOf(row(3001, [700, 300, -1000]))).toMatchObject({
+      amountMinor: 3001,
+      payers: [
+        { userId: 'A', paidMinor: 1701 },
+        { userId: 'B', paidMinor: 1300 },
+      ],
+      shares: shares({ A: 1001, B: 1000, C: 1000 }),
+    });
   });
 
-  it('makes one settlement for each receiver', () => {
-    expect(
-      bookingsOf(row(900, [-600, 900, -300], true), [...'ABC']),
-    ).toMatchObject([
-      { kind: 'settlement', fromId: 'B', toId: 'A', amountMinor: 600 },
-      { kind: 'settlement', fromId: 'B', toId: 'C', amountMinor: 300 },
-    ]);
+  it('makes a refund of a negative cost', () => {
+    expect(contentOf(row(-1000, [-666, 333, 333]))).toMatchObject({
+      kind: 'refund',
+      payerId: 'A',
+      amountMinor: 1000,
+      shares: shares({ A: 334, B: 333, C: 333 }),
+    });
+  });
+
+  it('makes a settlement of a payment', () => {
+    expect(contentOf(row(900, [-900, 900, 0], true))).toMatchObject({
+      kind: 'settlement',
+      fromId: 'B',
+      toId: 'A',
+      amountMinor: 900,
+    });
   });
 
   it('adds up two columns that are one person', () => {
-    expect(bookingsOf(row(900, [600, -300, -300]), [...'ABA'])).toMatchObject([
-      { payerId: 'A', amountMinor: 900, shares: shares({ A: 600, B: 300 }) },
-    ]);
-    expect(bookingsOf(row(900, [900, 0, -900], true), [...'ABA'])).toEqual([]);
+    expect(contentOf(row(900, [600, -300, -300]), 'ABA')).toMatchObject({
+      payerId: 'A',
+      amountMinor: 900,
+      shares: shares({ A: 600, B: 300 }),
+    });
+    expect(contentOf(row(900, [900, 0, -900], true), 'ABA')).toBeUndefined();
   });
 
-  it('moves every net by exactly its cell, with valid entries', () => {
+  it('gives the row back, and is what a member could have entered', () => {
     const someCells = fc.array(fc.integer({ min: -5000, max: 5000 }), {
       minLength: 1,
       maxLength: 11,
     });
+    const books = booksOf(JOIN_ORDER.join(''));
     fc.assert(
       fc.property(
         someCells,
         fc.nat(5000),
-        fc.boolean(),
-        (some, restMinor, isPayment) => {
+        fc.constantFrom(1, -1),
+        (some, restMinor, sign) => {
           const cells = [...some, 0 - sumOf(some)];
           const userIds = JOIN_ORDER.slice(0, cells.length);
           const lentMinor = sumOf(cells.filter((cell) => cell > 0));
           fc.pre(lentMinor > 0);
-          const source = row(
-            lentMinor + (isPayment ? 0 : restMinor),
-            cells,
-            isPayment,
-          );
-          const bookings = bookingsOf(source, userIds);
+          const source = row(sign * (lentMinor + restMinor), cells);
+          const content: any = contentOfRow(source, userIds);
 
-          const rows = bookings.map((booking) => rowOf(booking, userIds));
-          expect(
-            netsOfRows(
-              rows,
-              cells.map(() => 0),
-            ),
-          ).toEqual(cells);
-          expect(sumOf(bookings.map(({ amountMinor }) => amountMinor))).toBe(
-            source.costMinor,
+          expect(JSON.stringify(rowOf(content, userIds))).toBe(
+            JSON.stringify(source),
           );
-          expect(bookings.length).toBeLessThanOrEqual(mostEntriesOf(source));
-          for (const booking of bookings) {
-            if (booking.kind === 'settlement') continue;
-            const amounts = booking.shares.map(({ shareMinor }) => shareMinor);
-            expect(Math.min(...amounts)).toBeGreaterThan(0);
-            expect(sumOf(amounts)).toBe(booking.amountMinor);
-          }
+          expect(content).toMatchObject(costFrom(inputOf(content), books));
         },
       ),
       SEEDED,

@@ -1,5 +1,11 @@
 import type { Day } from '../calendar/day.ts';
-import type { Expense, Settlement } from '../contract/ledger.ts';
+import type { EntryContent } from '../contract/ledger.ts';
+import {
+  inJoinOrder,
+  payerFields,
+  signOf,
+  withoutUnused,
+} from '../money/cost.ts';
 import { effectOn } from '../money/statement.ts';
 import { sumOf } from '../sum.ts';
 
@@ -8,24 +14,11 @@ export interface Row {
   date: Day;
   description: string;
   isPayment: boolean;
+  /** Negative for a refund. */
   costMinor: number;
   /** For each person, what they paid minus their share. These sum to zero. */
   cells: number[];
 }
-
-/** What a ledger entry says, without who made it and when. */
-export type Booking =
-  | Pick<
-      Expense,
-      | 'kind'
-      | 'date'
-      | 'description'
-      | 'amountMinor'
-      | 'payerId'
-      | 'splitMethod'
-      | 'shares'
-    >
-  | Pick<Settlement, 'kind' | 'date' | 'amountMinor' | 'fromId' | 'toId'>;
 
 /** The cells that are not zero, by person. Columns that belong to one person are added up. */
 export function effectsOf(
@@ -41,76 +34,70 @@ export function effectsOf(
 }
 
 /**
- * Entries with exactly the row's effect on every net. The file does not say who owes which of several payers,
- * so debts fill the payers in column order, and the payers share the rest of the cost evenly.
+ * The entry with exactly the row's effect on every net, if it has any. The file does not say what several payers
+ * paid for themselves, so they share the rest of the cost evenly.
  */
-export function bookingsOf(
+export function contentOfRow(
   row: Row,
   userIds: string[],
   joinOrder: string[] = userIds,
-): Booking[] {
+): EntryContent | undefined {
   const { date, description } = row;
-  const effects = effectsOf(row, userIds);
-  const payers = effects.filter(([, effect]) => effect > 0);
-  const debts = effects
-    .filter(([, effect]) => effect < 0)
-    .map(([userId, effect]) => ({ userId, leftMinor: -effect }));
-  const restMinor = row.costMinor - sumOf(payers.map(([, lent]) => lent));
+  const kind = row.costMinor < 0 ? 'refund' : 'expense';
+  const amountMinor = Math.abs(row.costMinor);
+  const people = inJoinOrder(
+    effectsOf(row, userIds).map(([userId, effect]) => ({
+      userId,
+      lentMinor: effect * signOf(kind),
+    })),
+    joinOrder,
+  );
+  const lenders = people.filter(({ lentMinor }) => lentMinor > 0);
+  const [lender] = lenders;
+  const borrower = people.find(({ lentMinor }) => lentMinor < 0);
+  if (!lender || !borrower) return undefined;
+  if (row.isPayment && people.length === 2) {
+    return {
+      kind: 'settlement',
+      date,
+      fromId: lender.userId,
+      toId: borrower.userId,
+      amountMinor: lender.lentMinor,
+    };
+  }
 
-  return payers.flatMap(([payerId, lentMinor], place): Booking[] => {
-    let openMinor = lentMinor;
-    const shares = debts.flatMap((debt) => {
-      const shareMinor = Math.min(debt.leftMinor, openMinor);
-      debt.leftMinor -= shareMinor;
-      openMinor -= shareMinor;
-      return shareMinor > 0 ? [{ userId: debt.userId, shareMinor }] : [];
-    });
-    if (row.isPayment) {
-      return shares.map(({ userId, shareMinor }) => ({
-        kind: 'settlement',
-        date,
-        fromId: payerId,
-        toId: userId,
-        amountMinor: shareMinor,
-      }));
-    }
-
-    const spare = restMinor % payers.length;
-    const ownMinor =
-      (restMinor - spare) / payers.length + (place < spare ? 1 : 0);
-    if (ownMinor > 0) shares.push({ userId: payerId, shareMinor: ownMinor });
-    shares.sort(
-      (a, b) => joinOrder.indexOf(a.userId) - joinOrder.indexOf(b.userId),
-    );
-    return [
-      {
-        kind: 'expense',
-        date,
-        description,
-        amountMinor: lentMinor + ownMinor,
-        payerId,
-        splitMethod: 'exact',
-        shares,
-      },
-    ];
+  const restMinor = amountMinor - sumOf(lenders.map((each) => each.lentMinor));
+  const ownPartOf = (person: (typeof people)[number]): number =>
+    Math.ceil((restMinor - lenders.indexOf(person)) / lenders.length);
+  const payers = lenders.map((person) => ({
+    userId: person.userId,
+    paidMinor: person.lentMinor + ownPartOf(person),
+  }));
+  const shares = people
+    .map((person) => ({
+      userId: person.userId,
+      shareMinor: person.lentMinor > 0 ? ownPartOf(person) : -person.lentMinor,
+    }))
+    .filter(({ shareMinor }) => shareMinor > 0);
+  return withoutUnused<EntryContent>({
+    kind,
+    date,
+    description,
+    amountMinor,
+    ...payerFields(payers),
+    splitMethod: 'exact',
+    shares,
   });
 }
 
-/** The most entries that `bookingsOf` makes of a row. */
-export function mostEntriesOf({ isPayment, cells }: Row): number {
-  return isPayment
-    ? Math.max(cells.filter(Boolean).length - 1, 0)
-    : cells.filter((cell) => cell > 0).length;
-}
-
-export function rowOf(booking: Booking, userIds: string[]): Row {
-  const isPayment = booking.kind === 'settlement';
+export function rowOf(entry: EntryContent, userIds: string[]): Row {
+  const isPayment = entry.kind === 'settlement';
   return {
-    date: booking.date,
-    description: isPayment ? '' : booking.description,
+    date: entry.date,
+    description: isPayment ? '' : entry.description,
     isPayment,
-    costMinor: booking.amountMinor,
-    cells: userIds.map((userId) => effectOn(booking, userId)),
+    costMinor: entry.amountMinor * (isPayment ? 1 : signOf(entry.kind)),
+    cells: userIds.map((userId) => effectOn(entry, userId)),
   };
 }
 

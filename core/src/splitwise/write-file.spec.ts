@@ -2,9 +2,11 @@ import fc from 'fast-check';
 import Papa from 'papaparse';
 import { describe, expect, it } from 'vitest';
 import { textField } from '../contract/fields.ts';
+import { costFrom } from '../money/cost-from.ts';
 import { netsOf, tallyEntries } from '../money/tally.ts';
 import {
   among,
+  booksOf,
   EUR,
   expense,
   JOIN_ORDER,
@@ -15,7 +17,7 @@ import {
 } from '../money/testing/fixtures.ts';
 import { KnownRows } from './known-rows.ts';
 import { suggestMatches } from './matching.ts';
-import { bookingsOf } from './rows.ts';
+import { contentOfRow } from './rows.ts';
 import { read } from './testing/files.ts';
 import { SplitwiseWriter } from './write-file.ts';
 
@@ -72,16 +74,41 @@ const ledgers = fc
     );
     const entry = fc.oneof(
       fc
-        .tuple(
-          fc.constantFrom(...ids),
-          amount,
-          fc.subarray(ids, { minLength: 1 }),
-          textOf(120),
-        )
-        .map(([payer, amountMinor, people, description]) => ({
-          ...expense(payer, amountMinor, among(people.join(''))),
-          description,
-        })),
+        .record({
+          kind: fc.constantFrom('expense' as const, 'refund' as const),
+          description: textOf(120),
+          amountMinor: amount,
+          payerIds: fc.subarray(ids, { minLength: 1, maxLength: 2 }),
+          sharerIds: fc.subarray(ids, { minLength: 1 }),
+          itemIds: fc.subarray(ids),
+          count: fc.constantFrom(undefined, 'lived' as const, 'home' as const),
+        })
+        .map(({ kind, payerIds, sharerIds, itemIds, count, ...cost }) => {
+          const part = Math.floor(cost.amountMinor / 3);
+          const paid =
+            part > 0 && payerIds.length > 1
+              ? [part, cost.amountMinor - part]
+              : [cost.amountMinor];
+          const input = {
+            ...cost,
+            payers: paid.map((paidMinor, place) => ({
+              userId: payerIds[place],
+              paidMinor,
+            })),
+            splitMethod: 'equal' as const,
+            participants: among(sharerIds.join('')),
+            items:
+              part > 0 && itemIds.length > 0
+                ? [{ amountMinor: part, userIds: itemIds }]
+                : [],
+            period: count && { from: '2026-12-01', to: '2026-12-31', count },
+          };
+          const books = booksOf(ids.join(''), '', {
+            A: { stays: [{ from: '2026-12-20', to: null }] },
+            B: { absences: [{ from: '2026-12-03', to: '2026-12-09' }] },
+          });
+          return { kind, date: '2027-01-04', ...costFrom(input, books) };
+        }),
       fc
         .tuple(fc.shuffledSubarray(ids, { minLength: 2, maxLength: 2 }), amount)
         .map(([[from, to], amountMinor]) => payment(from, to, amountMinor)),
@@ -117,7 +144,9 @@ describe('the export', () => {
       fc.asyncProperty(ledgers, async ({ people, entries, format }) => {
         const file = await read(write(people, entries, format), { format });
         const userIds = people.map(({ userId }) => userId);
-        const added = file.rows.flatMap((row) => bookingsOf(row, userIds));
+        const added = file.rows.flatMap(
+          (row) => contentOfRow(row, userIds) ?? [],
+        );
         expect(file).toMatchObject({ problems: [], totals: 'agree' });
         expect(netsOf(tallyEntries({ added }))).toEqual(
           netsOf(tallyEntries({ added: entries })),

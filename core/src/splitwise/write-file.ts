@@ -1,8 +1,9 @@
 import Papa from 'papaparse';
 import type { Day } from '../calendar/day.ts';
+import type { EntryContent } from '../contract/ledger.ts';
 import { formatAmount, type MoneyFormat } from '../money/amount-format.ts';
 import { distinctNames, type NamedPerson } from './matching.ts';
-import { netsOfRows, rowOf, type Booking } from './rows.ts';
+import { netsOfRows, rowOf } from './rows.ts';
 import { guardFormula } from './text-cells.ts';
 
 /** Without it Excel does not read the file as UTF-8. */
@@ -39,7 +40,7 @@ export class SplitwiseWriter {
     );
   }
 
-  entries(entries: Booking[]): string {
+  entries(entries: EntryContent[]): string {
     return csvOf(
       entries.map((entry) => {
         const row = rowOf(entry, this.#userIds);

@@ -1,26 +1,57 @@
 import {
-  billsToReview,
+  billsWaitingFor,
+  type BillAnswer,
+  type BillEdit,
+  type BillJoining,
+  type FlatSnapshot,
   type NewBill,
   type RecurringBill,
 } from '@flatmate/core';
-import { useFlat, useMyId, useSection } from './flat';
+import { useCallback } from 'react';
+import { useMyId, useSnapshotDigest, useToday } from './flat';
 import { useWrite, type Write } from './write';
 
-/** The bills that wait for me, because someone on them has left. */
+/** The bills that wait for me: for my review, or for an amount. */
 export function useBillsToReview(): RecurringBill[] {
-  return billsToReview(useSection('bills'), {
-    userId: useMyId(),
-    adminId: useFlat().adminId,
-  });
+  const userId = useMyId();
+  const today = useToday();
+  return useSnapshotDigest(
+    useCallback(
+      (snapshot: FlatSnapshot) =>
+        billsWaitingFor(
+          { userId, adminId: snapshot.flat.adminId },
+          snapshot,
+          today,
+        ),
+      [userId, today],
+    ),
+  );
 }
 
-/** Adds a bill, or edits the one with this id. */
-export function useSaveBill(id?: string): Write<NewBill, RecurringBill> {
-  return useWrite((body) =>
-    id === undefined
-      ? { method: 'POST', path: '/bills', body }
-      : { method: 'PATCH', path: `/bills/${id}`, body },
+export function useSaveBill(): Write<NewBill, RecurringBill> {
+  return useWrite((body) => ({ method: 'POST', path: '/bills', body }));
+}
+
+export function useEditBill(): Write<
+  { id: string; edit: BillEdit },
+  RecurringBill
+> {
+  return useWrite(
+    ({ id, edit }) => ({ method: 'PATCH', path: `/bills/${id}`, body: edit }),
+    { confirmTitle: 'Post it twice?', confirmLabel: 'Save anyway' },
   );
+}
+
+export function useAnswerBill(id: string): Write<BillAnswer, RecurringBill> {
+  return useWrite((body) => ({
+    method: 'POST',
+    path: `/bills/${id}/amount`,
+    body,
+  }));
+}
+
+export function useJoinBills(): Write<BillJoining, void> {
+  return useWrite((body) => ({ method: 'POST', path: '/bills/join', body }));
 }
 
 export function usePauseOrResumeBill(): Write<RecurringBill, RecurringBill> {

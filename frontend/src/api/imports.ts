@@ -1,11 +1,11 @@
 import {
   exportFileNameOf,
-  NEW_PERSON,
   type Import,
   type ImportList,
   type ImportOptions,
   type ImportPreview,
   type ImportResult,
+  type UndoPreview,
 } from '@flatmate/core';
 import {
   keepPreviousData,
@@ -30,10 +30,6 @@ export interface Upload {
 const LONG_TIMEOUT_MS = 5 * 60_000;
 const PROGRESS_EVERY_MS = 500;
 const BYTE_ORDER_MARK = '\ufeff';
-
-export function peopleOption(userIds: (string | null)[]): string {
-  return userIds.map((userId) => userId ?? NEW_PERSON).join();
-}
 
 function sending(
   { bytes }: Upload,
@@ -98,26 +94,31 @@ export function useImports(isStarting = false): UseQueryResult<Import[]> {
   });
 }
 
-export function useUndoImport(): Write<string, void> {
+export function useUndoPreview(importId: string): UseQueryResult<UndoPreview> {
+  const { id } = useFlat();
+  return useQuery({
+    queryKey: ['ledger', 'import-undo', importId],
+    queryFn: () =>
+      request<UndoPreview>({
+        path: `/flats/${id}/imports/${importId}/undo`,
+        timeoutMs: LONG_TIMEOUT_MS,
+      }),
+    gcTime: 0,
+  });
+}
+
+/** Takes the preview that was shown, whose warnings need not be asked again. */
+export function useUndoImport(importId: string): Write<UndoPreview, void> {
   const { id } = useFlat();
   return useWrite(
-    (importId) => ({
+    ({ warnings }) => ({
       method: 'DELETE',
       path: `/flats/${id}/imports/${importId}`,
+      query: { confirm: warnings.length > 0 ? 'true' : undefined },
       timeoutMs: LONG_TIMEOUT_MS,
     }),
     { confirmTitle: 'Undo it anyway?', confirmLabel: 'Undo import' },
   );
-}
-
-export function useHandOverHistory(userId: string): Write<string, void> {
-  const { id } = useFlat();
-  return useWrite((toUserId) => ({
-    method: 'POST',
-    path: `/flats/${id}/members/${userId}/hand-over`,
-    body: { toUserId },
-    timeoutMs: LONG_TIMEOUT_MS,
-  }));
 }
 
 /** Fetches the ledger and passes it to the share sheet, or downloads it. */

@@ -3,9 +3,7 @@ import type { Row } from '@flatmate/core/splitwise';
 import { and, desc, eq, gt, gte, lte, sql } from 'drizzle-orm';
 import type { Db } from '../database.ts';
 import { param, prepared } from '../prepared.ts';
-import { users } from '../schema/accounts.ts';
 import { entries } from '../schema/entries.ts';
-import { memberships } from '../schema/flats.ts';
 import { importBatches, imports, type ImportRow } from '../schema/imports.ts';
 
 export async function createImport(
@@ -35,7 +33,10 @@ export async function updateImport(
     from,
     ...changes
   }: { id: string; from: ImportRow['status'] } & Partial<
-    Pick<ImportRow, 'status' | 'stagedRows' | 'expiresAt' | 'people'>
+    Pick<
+      ImportRow,
+      'status' | 'stagedRows' | 'expiresAt' | 'people' | 'createdBy'
+    >
   >,
 ): Promise<boolean> {
   const updated = await db
@@ -121,17 +122,4 @@ export async function sweepImport(
     .returning({ id: entries.id });
   if (length < limit) await db.delete(imports).where(eq(imports.id, id));
   return length;
-}
-
-/** Nothing that anyone sees may refer to them any more. */
-export async function deleteImportedPerson(
-  db: Db,
-  { flatId, userId }: { flatId: string; userId: string },
-): Promise<void> {
-  await db
-    .delete(memberships)
-    .where(and(eq(memberships.flatId, flatId), eq(memberships.userId, userId)));
-  await db
-    .delete(users)
-    .where(and(eq(users.id, userId), eq(users.imported, true)));
 }

@@ -1,9 +1,14 @@
-import { BILL_STATUSES, SPLIT_METHODS, type Share } from '@flatmate/core';
+import {
+  BILL_STATUSES,
+  type BillCost,
+  type BillCover,
+  type BillReview,
+} from '@flatmate/core';
 import {
   bigint,
+  boolean,
   date,
   index,
-  integer,
   pgTable,
   text,
   uuid,
@@ -19,15 +24,15 @@ export const bills = pgTable(
     id: uuid().primaryKey(),
     flatId: flatReference(),
     position: bigint({ mode: 'number' }).generatedAlwaysAsIdentity(),
-    description: text().notNull(),
-    amountMinor: integer().notNull(),
-    payerId: uuid().notNull(),
-    splitMethod: text({ enum: SPLIT_METHODS }).notNull(),
-    shares: jsonDocument().$type<Share[]>().notNull(),
+    cost: jsonDocument().$type<BillCost>().notNull(),
+    everyone: boolean().notNull(),
+    covers: jsonDocument().$type<BillCover>(),
     ...scheduleColumns,
+    endDay: date(),
     lastPostedDay: date(),
     status: text({ enum: BILL_STATUSES }).notNull(),
-    /** When the due day begins in the flat's zone; null unless the bill is active. */
+    review: jsonDocument().$type<BillReview>(),
+    /** When it next posts, or asks for an amount. */
     postAt: instant(),
     createdBy: uuid().notNull(),
     createdAt: instant().notNull(),

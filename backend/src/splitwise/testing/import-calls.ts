@@ -27,8 +27,6 @@ export const importsOf = async (member) =>
   (await member.get(`/flats/${member.flatId}/imports`)).imports;
 export const undoPath = (member, { importId }) =>
   `/flats/${member.flatId}/imports/${importId}`;
-export const handOverPath = (member, userId) =>
-  `/flats/${member.flatId}/members/${userId}/hand-over`;
 export const exportOf = (member) =>
   member.get(`/flats/${member.flatId}/export`);
 

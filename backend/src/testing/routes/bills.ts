@@ -1,4 +1,5 @@
-import { importSample, splitwiseFile } from '../samples.ts';
+import { createFlat } from '../api-client.ts';
+import { equalExpense, importSample, splitwiseFile } from '../samples.ts';
 import {
   bill,
   cost,
@@ -10,9 +11,42 @@ import {
   type Route,
 } from './sample.ts';
 
+const pastImport = async ({ flat, members }) => ({
+  id: flat.id,
+  importId: (await importSample(members)).importId,
+});
+
 export const BILLS_ROUTES: Record<string, Route> = {
   'POST /settlements': ['admin', withBody(payment)],
   'DELETE /settlements/{id}': ['admin', on(made('/settlements', payment))],
+  'POST /settlements/remind': [
+    'member',
+    async ({ url }) => {
+      // A debtor is reminded once a day, so each sample has a flat of its own.
+      const [creditor, debtor] = (await createFlat(url, ['Ana', 'Ben']))
+        .members;
+      await creditor.post('/expenses', equalExpense([creditor, debtor]));
+      return { as: creditor, body: { userId: debtor.id } };
+    },
+  ],
+  'POST /bills/join': [
+    'admin',
+    async ({ members }) => {
+      const { id } = await made('/bills', bill)({ members: [members[0]] });
+      return { body: { userId: members[2].id, billIds: [id] } };
+    },
+  ],
+  'POST /bills/{id}/amount': [
+    'admin',
+    on(
+      made('/bills', (scene) => ({
+        ...bill(scene),
+        amountMinor: null,
+        dueDay: scene.flat.createdAt.slice(0, 10),
+      })),
+      withBody((_, { dueDay }) => ({ dueDay, amountMinor: 4200 })),
+    ),
+  ],
   'POST /bills': ['member', withBody(bill)],
   'PATCH /bills/{id}': ['admin', on(made('/bills', bill), withBody(cost))],
   'POST /bills/{id}/pause': ['admin', on(made('/bills', bill))],
@@ -33,12 +67,7 @@ export const BILLS_ROUTES: Record<string, Route> = {
     })),
   ],
   'GET /flats/{id}/imports': ['member', on(theFlat)],
-  'DELETE /flats/{id}/imports/{importId}': [
-    'admin',
-    async ({ flat, members }) => ({
-      id: flat.id,
-      importId: (await importSample(members)).importId,
-    }),
-  ],
+  'GET /flats/{id}/imports/{importId}/undo': ['admin', pastImport],
+  'DELETE /flats/{id}/imports/{importId}': ['admin', pastImport],
   'GET /flats/{id}/export': ['member', on(theFlat)],
 };

@@ -6,6 +6,7 @@ export type BillsParams = {
   /** A line of the plan, to pre-fill. */
   SettleUp: { fromId: string; toId: string } | undefined;
   Bills: undefined;
+  BillAmount: { billId: string };
   BillEditor: { billId?: string } | undefined;
 };
 
@@ -25,6 +26,10 @@ export const billsRoutes: Routes<BillsParams> = {
   Bills: {
     title: 'Recurring bills',
     path: 'expenses/bills',
+  },
+  BillAmount: {
+    title: 'Bill amount',
+    path: 'expenses/bills/:billId/amount',
   },
   BillEditor: {
     title: (params) => (params?.billId ? 'Edit bill' : 'New bill'),

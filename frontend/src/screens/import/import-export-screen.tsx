@@ -13,7 +13,6 @@ import {
 } from '../../components';
 import { useAppNavigation } from '../../navigation/hooks';
 import { chooseFile } from './chosen-file';
-import { ImportedNamesPanel } from './imported-names-panel';
 import { PastImportsPanel } from './past-imports-panel';
 
 function ImportPanel(): ReactNode {
@@ -79,7 +78,6 @@ export function ImportExportScreen(): ReactNode {
     <Screen>
       <ImportPanel />
       <ExportPanel />
-      <ImportedNamesPanel />
       <PastImportsPanel />
     </Screen>
   );

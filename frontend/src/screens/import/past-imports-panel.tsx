@@ -1,39 +1,24 @@
 import { countOf, dayAt, formatDay, type Import } from '@flatmate/core';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useFlat, useIsAdmin, useNameOf, useToday } from '../../api/flat';
-import { useImports, useUndoImport } from '../../api/imports';
-import {
-  Button,
-  Card,
-  confirm,
-  ErrorState,
-  Panel,
-  showToast,
-} from '../../components';
+import { useImports } from '../../api/imports';
+import { Button, Card, ErrorState, Panel } from '../../components';
 import { ImportProgress } from './import-progress';
+import { UndoSheet } from './undo-sheet';
 
-function UndoButton({ id, fileName, rowCount }: Import): ReactNode {
-  const undoing = useUndoImport();
-
-  async function undo(): Promise<void> {
-    const isSure = await confirm({
-      title: 'Undo this import?',
-      message: `This takes ${countOf(rowCount, 'row')} out of the history and the balances, with any edits made to them. Everything else stays.`,
-      confirmLabel: 'Undo import',
-      destructive: true,
-    });
-    if (isSure && (await undoing.attempt(id))) showToast('Import undone');
-  }
-
+function UndoButton(past: Import): ReactNode {
+  const [isOpen, setOpen] = useState(false);
   return (
-    <Button
-      kind="text"
-      destructive
-      label="Undo"
-      accessibilityLabel={`Undo ${fileName}`}
-      loading={undoing.isPending}
-      onPress={undo}
-    />
+    <>
+      <Button
+        kind="text"
+        destructive
+        label="Undo"
+        accessibilityLabel={`Undo ${past.fileName}`}
+        onPress={() => setOpen(true)}
+      />
+      {isOpen && <UndoSheet past={past} onClose={() => setOpen(false)} />}
+    </>
   );
 }
 

@@ -1,26 +1,31 @@
-import { NEW_PERSON, type FilePerson, type Member } from '@flatmate/core';
+import { type FilePerson, type Member } from '@flatmate/core';
 import { useState, type ReactNode } from 'react';
 import { useNameOf, useSection } from '../../api/flat';
 import { useMoney } from '../../api/money';
-import { Card, Icon, OptionSheet, Panel, Row, Text } from '../../components';
+import {
+  Card,
+  Icon,
+  OptionSheet,
+  Panel,
+  Row,
+  SegmentedSwitch,
+  Text,
+  Touchable,
+} from '../../components';
 import { FigureRow } from '../expenses/figures';
 import { netCaption, toneOf } from '../expenses/wording';
-
-type Matches = (string | null)[];
+import { isMember, NEW_NAMES, type Match } from './matches';
 
 interface PeoplePanelProps {
   people: FilePerson[];
-  /** For each person, a member's id or null. */
-  matches: Matches;
+  matches: Match[];
   /** Without it the matches cannot be changed. */
-  onChange?: (matches: Matches) => void;
+  onChange?: (matches: Match[]) => void;
 }
 
-const NOT_HERE = 'Not in the flat';
-
-function standingOf({ status, imported }: Member): string | undefined {
-  if (imported) return 'From an earlier import';
-  return status === 'left' ? 'Has left' : undefined;
+function standingOf({ status, hasAccount }: Member): string | undefined {
+  if (status === 'left') return 'Has left';
+  return hasAccount ? undefined : 'Has no account';
 }
 
 export function PeoplePanel({
@@ -34,31 +39,28 @@ export function PeoplePanel({
   const { net } = useMoney();
 
   const othersMatchedTo = (
-    userId: string | null,
+    userId: Match,
     column: number,
   ): string | undefined => {
     const names = people.filter(
       (_, other) =>
-        other !== column && userId !== null && matches[other] === userId,
+        other !== column && isMember(userId) && matches[other] === userId,
     );
     return names.length > 0
       ? `Also matched to ${names.map(({ name }) => name).join(', ')}`
       : undefined;
   };
 
+  const setMatch = (column: number, match: Match): void =>
+    onChange?.(matches.map((old, place) => (place === column ? match : old)));
+
   return (
-    <Panel
-      title="Who is who"
-      subtitle="Balances in the file. Tap to change a match."
-    >
+    <Panel title="Who is who" subtitle="With each one’s balance in the file">
       {people.map(({ name, netMinor, addedMinor }, column) => {
         const userId = matches[column] ?? null;
         const clash = othersMatchedTo(userId, column);
         return (
-          <Card
-            key={column}
-            onPress={onChange && (() => setOpenColumn(column))}
-          >
+          <Card key={column}>
             <FigureRow
               label={name}
               detail={
@@ -70,17 +72,35 @@ export function PeoplePanel({
               tone={toneOf(netMinor)}
               caption={netCaption(netMinor)}
             />
-            <Row gap={6}>
-              <Icon
-                name={userId ? 'account-check-outline' : 'account-off-outline'}
-                size={20}
-                tone="accentText"
+            {!isMember(userId) && (
+              <SegmentedSwitch
+                label={`Does ${name} live here?`}
+                options={NEW_NAMES}
+                value={userId ?? ''}
+                onChange={(match) => setMatch(column, match)}
               />
-              <Text tone="accentText" bold>
-                {userId ? nameOf(userId) : NOT_HERE}
-              </Text>
-              <Icon name="menu-down" size={20} tone="accentText" />
-            </Row>
+            )}
+            <Touchable
+              aria-label={`Who is ${name}: ${isMember(userId) ? nameOf(userId) : 'a new name'}`}
+              disabled={!onChange}
+              onPress={() => setOpenColumn(column)}
+            >
+              <Row gap={6}>
+                <Icon
+                  name={
+                    isMember(userId)
+                      ? 'account-check-outline'
+                      : 'account-search-outline'
+                  }
+                  size={20}
+                  tone="accentText"
+                />
+                <Text tone="accentText" bold style={{ flexShrink: 1 }}>
+                  {isMember(userId) ? nameOf(userId) : 'Match to a member'}
+                </Text>
+                <Icon name="menu-down" size={20} tone="accentText" />
+              </Row>
+            </Touchable>
             {clash && (
               <Text tone="negative">
                 {clash}. Their balances will be added together.
@@ -95,27 +115,15 @@ export function PeoplePanel({
           options={[
             ...members.map((member) => ({
               value: member.userId,
-              label: member.displayName,
+              label: nameOf(member.userId),
               detail:
                 othersMatchedTo(member.userId, openColumn) ??
                 standingOf(member),
             })),
-            {
-              value: NEW_PERSON,
-              label: NOT_HERE,
-              detail:
-                'Kept as a former member. If they join, you can hand them their history.',
-            },
+            ...NEW_NAMES,
           ]}
-          value={matches[openColumn] ?? NEW_PERSON}
-          onChange={(choice) => {
-            const userId = choice === NEW_PERSON ? null : choice;
-            onChange?.(
-              matches.map((match, column) =>
-                column === openColumn ? userId : match,
-              ),
-            );
-          }}
+          value={matches[openColumn] ?? undefined}
+          onChange={(match) => setMatch(openColumn, match)}
           onClose={() => setOpenColumn(null)}
         />
       )}

@@ -1,12 +1,7 @@
-import {
-  countOf,
-  type ImportOptions,
-  type ImportPreview,
-} from '@flatmate/core';
+import { countOf, type ImportOptions } from '@flatmate/core';
 import { useEffect, useState, type ReactNode } from 'react';
 import { fieldOf, messageOf } from '../../offline/failure';
 import {
-  peopleOption,
   runningImportOf,
   useImportFile,
   useImportPreview,
@@ -23,6 +18,7 @@ import {
   LoadingState,
   Screen,
   showToast,
+  Text,
 } from '../../components';
 import { useAppNavigation, useOpenTab } from '../../navigation/hooks';
 import { failedWith } from '../../offline/transport';
@@ -30,6 +26,7 @@ import { SPACE } from '../../theme';
 import { chooseFile, chosenFile } from './chosen-file';
 import { ImportProgress } from './import-progress';
 import { LeftOutRow } from './left-out-row';
+import { isMember, peopleOption, type Match } from './matches';
 import { PeoplePanel } from './people-panel';
 import { SPELLING_QUESTIONS, SpellingQuestion } from './spelling-question';
 import { SummaryPanel } from './summary-panel';
@@ -83,7 +80,7 @@ function FileCheck({ file }: { file: Upload }): ReactNode {
   const navigation = useAppNavigation();
   const openTab = useOpenTab();
   const [spelling, setSpelling] = useState<ImportOptions>({});
-  const [chosenMatches, setChosenMatches] = useState<(string | null)[]>();
+  const [chosenMatches, setChosenMatches] = useState<Match[]>();
   const {
     data: preview,
     error,
@@ -91,7 +88,12 @@ function FileCheck({ file }: { file: Upload }): ReactNode {
     refetch,
   } = useImportPreview(file, {
     ...spelling,
-    people: chosenMatches && peopleOption(chosenMatches),
+    // Whether a new name lives here changes nothing in the preview, and each preview uploads the file.
+    people:
+      chosenMatches &&
+      peopleOption(
+        chosenMatches.map((match) => (isMember(match) ? match : null)),
+      ),
   });
   const importing = useImportFile(file);
 
@@ -107,10 +109,13 @@ function FileCheck({ file }: { file: Upload }): ReactNode {
     );
   }
 
-  async function add({ people }: ImportPreview): Promise<void> {
+  const matches = chosenMatches ?? preview.people.map(({ userId }) => userId);
+  const unanswered = preview.people.find((_, column) => !matches[column]);
+
+  async function add(): Promise<void> {
     const done = await importing.attempt({
       ...spelling,
-      people: peopleOption(people.map(({ userId }) => userId)),
+      people: peopleOption(matches),
     });
     // The flat may have changed, or the import may have gone through after all.
     if (!done) return void refetch();
@@ -141,9 +146,7 @@ function FileCheck({ file }: { file: Upload }): ReactNode {
           />
           <PeoplePanel
             people={preview.people}
-            matches={
-              chosenMatches ?? preview.people.map(({ userId }) => userId)
-            }
+            matches={matches}
             onChange={importing.isPending ? undefined : setChosenMatches}
           />
         </Column>
@@ -162,16 +165,23 @@ function FileCheck({ file }: { file: Upload }): ReactNode {
         importing.isPending ? (
           <RunningImport />
         ) : (
-          <Button
-            label={
-              hasNewRows
-                ? `Import ${countOf(preview.rows.new, 'row')}`
-                : 'Nothing new to import'
-            }
-            loading={isFetching}
-            disabled={!hasNewRows}
-            onPress={() => add(preview)}
-          />
+          <>
+            {hasNewRows && unanswered && (
+              <Text centered tone="muted">
+                First say whether {unanswered.name} lives here.
+              </Text>
+            )}
+            <Button
+              label={
+                hasNewRows
+                  ? `Import ${countOf(preview.rows.new, 'row')}`
+                  : 'Nothing new to import'
+              }
+              loading={isFetching}
+              disabled={!hasNewRows || unanswered !== undefined}
+              onPress={add}
+            />
+          </>
         )
       }
     />

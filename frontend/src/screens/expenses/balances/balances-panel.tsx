@@ -56,7 +56,7 @@ export function BalancesPanel(): ReactNode {
                 onPress={() => navigation.navigate('Statement', { userId })}
                 style={styles.tile}
               >
-                <Avatar name={name} size={32} />
+                <Avatar userId={userId} name={name} size={32} />
                 <Column gap={0} style={styles.words}>
                   <Text>
                     {listedName(name, userId === myId)}

@@ -5,13 +5,13 @@ import {
   dueDayProblem,
   dueDaysUntil,
   newBillSchema,
-  timingFrom,
+  timetableFrom,
   type Day,
   type RecurringBill,
 } from '@flatmate/core';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useSaveBill } from '../../../api/bills';
+import { useEditBill, useSaveBill } from '../../../api/bills';
 import {
   useActiveMembers,
   useMyId,
@@ -33,7 +33,8 @@ import type { ScreenProps } from '../../../navigation/types';
 import { DeadEnd } from '../../dead-end';
 import { WeekdayPicker } from '../../schedule/weekday-picker';
 import { INTERVAL_LABELS } from '../../wording';
-import { costDraftOf, costFormSchema } from '../form/cost-form';
+import { costDraftOf } from '../form/cost-draft';
+import { costFormSchema } from '../form/cost-form';
 import { CostFormScreen } from '../form/cost-form-screen';
 
 const SCHEDULE_FIELDS = newBillSchema.pick({
@@ -51,6 +52,7 @@ const INTROS = {
   active:
     'Changes apply from the next one on. What is already posted stays as it is.',
   paused: 'This bill stays paused until you resume it.',
+  ended: 'This bill has ended.',
   review:
     'Someone on this bill has left. Check who pays and shares it, then save to start it again.',
 };
@@ -64,10 +66,9 @@ function describeTiming(
   const { data } = SCHEDULE_FIELDS.safeParse(fields);
   if (!data) return undefined;
   const problem =
-    data.dueDay !== bill?.dueDay &&
-    dueDayProblem(data.dueDay, bill?.lastPostedDay ?? null, today);
+    data.dueDay !== bill?.dueDay && dueDayProblem(data.dueDay, [], today);
   if (problem) return problem;
-  const timing = timingFrom(data, bill);
+  const timing = { ...timetableFrom(data, bill), endDay: bill?.endDay ?? null };
   const overdue =
     bill?.status === 'paused' ? 0 : dueDaysUntil(timing, today).days.length;
   return `${describeSchedule(timing)}.${overdue > 0 ? ` Saving posts ${countOf(overdue, 'expense')} now.` : ''}`;
@@ -79,7 +80,12 @@ function BillForm({ bill }: { bill?: RecurringBill }): ReactNode {
   const today = useToday();
   const people = useActiveMembers();
   const form = useZodForm(costFormSchema(format, SCHEDULE_FIELDS), {
-    ...costDraftOf({ like: bill, people, myId: useMyId(), format }),
+    ...costDraftOf({
+      like: bill && { ...bill, amountMinor: bill.amountMinor ?? 0 },
+      people,
+      myId: useMyId(),
+      format,
+    }),
     frequency:
       bill?.frequency === 'daily' || bill?.frequency === 'weekly'
         ? bill.frequency
@@ -93,9 +99,11 @@ function BillForm({ bill }: { bill?: RecurringBill }): ReactNode {
     control,
     name: ['frequency', 'interval', 'weekdays', 'dueDay'],
   });
+  const adding = useSaveBill();
+  const editing = useEditBill();
   const submission = useSubmit(
     form,
-    useSaveBill(bill?.id).run,
+    (edit) => (bill ? editing.run({ id: bill.id, edit }) : adding.run(edit)),
     ({ description }) => {
       navigation.goBack();
       showToast(`“${description}” saved`);

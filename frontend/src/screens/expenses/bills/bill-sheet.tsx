@@ -1,7 +1,12 @@
 import {
+  asksForAmount,
+  describeCover,
   describeSchedule,
   formatDay,
+  listInWords,
+  mayAnswerBill,
   mayChangeCost,
+  REVIEW_CAUSES,
   type RecurringBill,
 } from '@flatmate/core';
 import type { ReactNode } from 'react';
@@ -9,30 +14,47 @@ import { usePauseOrResumeBill, useStopBill } from '../../../api/bills';
 import { useToday } from '../../../api/flat';
 import {
   Button,
-  Column,
   confirm,
   Row,
   Sheet,
   showToast,
   Text,
 } from '../../../components';
-import { SharesList } from '../shares-list';
 import { METHOD_NAMES, useAuthority, useWording } from '../wording';
+import { BillPreview } from './bill-preview';
+import { sharersOf } from './bill-words';
 
 interface BillSheetProps {
   bill: RecurringBill;
-  onEdit: () => void;
+  onOpen: (screen: 'BillEditor' | 'BillAmount') => void;
   onClose: () => void;
+}
+
+function Terms({ bill }: { bill: RecurringBill }): ReactNode {
+  const wording = useWording();
+  const today = useToday();
+  const { covers, endDay, review } = bill;
+  const payerIds = bill.payers?.map(({ userId }) => userId) ?? [bill.payerId];
+  const sentences = [
+    describeSchedule(bill) +
+      (endDay ? `, until ${formatDay(endDay, today)}` : ''),
+    `Paid by ${listInWords(payerIds.map(wording.object))}, and split ${METHOD_NAMES[bill.splitMethod]} among ${sharersOf(bill, wording)}`,
+    covers && `It covers ${describeCover(covers)}`,
+    bill.amountMinor === null && 'It asks for the amount each time',
+    review && `${REVIEW_CAUSES[review.reason]}, so it waits for a review`,
+  ];
+  return <Text tone="muted">{sentences.filter(Boolean).join('. ')}.</Text>;
 }
 
 export function BillSheet({
   bill,
-  onEdit,
+  onOpen,
   onClose,
 }: BillSheetProps): ReactNode {
-  const { nameOf, object } = useWording();
+  const { nameOf } = useWording();
   const today = useToday();
-  const mayChange = mayChangeCost(bill, useAuthority());
+  const authority = useAuthority();
+  const mayChange = mayChangeCost(bill, authority);
   const pauseOrResume = usePauseOrResumeBill();
   const stop = useStopBill();
   const { description, status } = bill;
@@ -41,10 +63,11 @@ export function BillSheet({
     const changed = (await pauseOrResume.attempt(bill))?.answer;
     if (!changed) return;
     onClose();
+    const hasPosted = changed.lastPostedDay !== bill.lastPostedDay;
     showToast(
-      changed.status === 'paused'
-        ? `“${description}” paused`
-        : `“${description}” resumed: next due ${formatDay(changed.dueDay, today)}`,
+      changed.status === 'active'
+        ? `“${description}” resumed${hasPosted ? ' and posted' : ''}: next due ${formatDay(changed.dueDay, today)}`
+        : `“${description}” ${changed.status}`,
     );
   }
 
@@ -63,23 +86,18 @@ export function BillSheet({
 
   return (
     <Sheet title={description} onClose={onClose}>
-      <Text tone="muted">
-        {describeSchedule(bill)}, paid by {object(bill.payerId)} and split{' '}
-        {METHOD_NAMES[bill.splitMethod]}.
-        {status === 'review' &&
-          ' It is paused, because someone on it has left.'}
-      </Text>
+      <Terms bill={bill} />
+      {asksForAmount(bill, today) && mayAnswerBill(bill, authority) && (
+        <Button label="Give the amount" onPress={() => onOpen('BillAmount')} />
+      )}
       {mayChange ? (
         <Row wrap gap={8}>
           <Button
             kind="tonal"
             label={status === 'review' ? 'Review' : 'Edit'}
-            onPress={() => {
-              onClose();
-              onEdit();
-            }}
+            onPress={() => onOpen('BillEditor')}
           />
-          {status !== 'review' && (
+          {(status === 'active' || status === 'paused') && (
             <Button
               kind="tonal"
               label={status === 'active' ? 'Pause' : 'Resume'}
@@ -101,9 +119,9 @@ export function BillSheet({
           it.
         </Text>
       )}
-      <Column>
-        <SharesList cost={bill} />
-      </Column>
+      {bill.amountMinor !== null && status !== 'ended' && (
+        <BillPreview bill={bill} amountMinor={bill.amountMinor} />
+      )}
     </Sheet>
   );
 }

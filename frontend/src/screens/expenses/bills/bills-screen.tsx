@@ -1,29 +1,17 @@
-import {
-  describeSchedule,
-  formatDay,
-  type Day,
-  type RecurringBill,
-} from '@flatmate/core';
+import { asksForAmount, describeSchedule } from '@flatmate/core';
 import { useState, type ReactNode } from 'react';
 import { useSection, useToday } from '../../../api/flat';
-import { useMoney } from '../../../api/money';
-import { Card, EmptyState, ListScreen } from '../../../components';
+import { Card, EmptyState, ListScreen, Text } from '../../../components';
 import type { ScreenProps } from '../../../navigation/types';
 import { FigureRow } from '../figures';
+import { useWording } from '../wording';
 import { BillSheet } from './bill-sheet';
-
-function statusOf({ status, dueDay }: RecurringBill, today: Day): string {
-  return {
-    active: `next ${formatDay(dueDay, today)}`,
-    paused: 'paused',
-    review: 'needs review',
-  }[status];
-}
+import { sharersOf, standingOf } from './bill-words';
 
 export function BillsScreen({ navigation }: ScreenProps<'Bills'>): ReactNode {
   const bills = useSection('bills');
   const today = useToday();
-  const { money } = useMoney();
+  const wording = useWording();
   const [openId, setOpenId] = useState<string>();
   const open = bills.find(({ id }) => id === openId);
   return (
@@ -45,10 +33,17 @@ export function BillsScreen({ navigation }: ScreenProps<'Bills'>): ReactNode {
             <FigureRow
               label={bill.description}
               detail={describeSchedule(bill)}
-              amount={money(bill.amountMinor)}
-              caption={statusOf(bill, today)}
-              captionTone={bill.status === 'review' ? 'negative' : 'muted'}
+              amount={
+                bill.amountMinor === null
+                  ? 'Varies'
+                  : wording.money(bill.amountMinor)
+              }
+              caption={standingOf(bill, today)}
+              captionTone={
+                bill.review || asksForAmount(bill, today) ? 'negative' : 'muted'
+              }
             />
+            <Text tone="muted">Shared by {sharersOf(bill, wording)}</Text>
           </Card>
         )}
       />
@@ -56,7 +51,10 @@ export function BillsScreen({ navigation }: ScreenProps<'Bills'>): ReactNode {
         <BillSheet
           bill={open}
           onClose={() => setOpenId(undefined)}
-          onEdit={() => navigation.navigate('BillEditor', { billId: open.id })}
+          onOpen={(screen) => {
+            setOpenId(undefined);
+            navigation.navigate(screen, { billId: open.id });
+          }}
         />
       )}
     </>

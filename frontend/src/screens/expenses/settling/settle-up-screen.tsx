@@ -110,14 +110,18 @@ export function SettleUpScreen({
       {myLines.length > 1 && (
         <LineChoice lines={myLines} chosen={chosenLine} onChoose={chooseLine} />
       )}
-      {!chosenLine && <Select
-        label="Settle with"
-        options={people.filter(({ value }) => value !== partyId)}
-        value={otherId}
-        onChange={(chosen) => fill(partyId, chosen)}
-        hint={otherId ? `${overall(partyId)}. ${overall(otherId)}.` : undefined}
-        error={formState.errors.otherId?.message}
-      />}
+      {!chosenLine && (
+        <Select
+          label="Settle with"
+          options={people.filter(({ value }) => value !== partyId)}
+          value={otherId}
+          onChange={(chosen) => fill(partyId, chosen)}
+          hint={
+            otherId ? `${overall(partyId)}. ${overall(otherId)}.` : undefined
+          }
+          error={formState.errors.otherId?.message}
+        />
+      )}
       {whyNothing ? <Note text={whyNothing} /> : null}
       {!chosenLine && otherId !== '' && (
         <ChoiceField
@@ -131,15 +135,17 @@ export function SettleUpScreen({
         />
       )}
       <AmountField control={control} name="amount" />
-      {!chosenLine && planned && planned.amountMinor !== suggested?.amountMinor && (
-        <Row>
-          <Chip
-            icon="format-list-checks"
-            label={`In the plan: ${money(planned.amountMinor)}`}
-            onPress={() => fill(partyId, otherId, planned)}
-          />
-        </Row>
-      )}
+      {!chosenLine &&
+        planned &&
+        planned.amountMinor !== suggested?.amountMinor && (
+          <Row>
+            <Chip
+              icon="format-list-checks"
+              label={`In the plan: ${money(planned.amountMinor)}`}
+              onPress={() => fill(partyId, otherId, planned)}
+            />
+          </Row>
+        )}
       {receiverId !== myId && <PayTo userId={receiverId} />}
       <DayField control={control} name="date" label="Date" />
       {!chosenLine && isAdmin && people.length > 2 && (

@@ -25,8 +25,15 @@ export function useConfirmedPayment(): (
   return async (payment) => {
     const overMinor = overpaymentOf(balances, payment);
     // The server's question about a second record explains that excess better.
-    const isRecorded = earlierRecordOf(payment, entries, { userId: myId, now: new Date() });
-    if (overMinor > 0 && !isRecorded && lastSent.current !== JSON.stringify(payment)) {
+    const isRecorded = earlierRecordOf(payment, entries, {
+      userId: myId,
+      now: new Date(),
+    });
+    if (
+      overMinor > 0 &&
+      !isRecorded &&
+      lastSent.current !== JSON.stringify(payment)
+    ) {
       const { fromId, toId, amountMinor } = payment;
       const sender = position(
         fromId,

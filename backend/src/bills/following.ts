@@ -1,0 +1,56 @@
+import {
+  holdForReview,
+  mergePersonInBill,
+  peopleOnBill,
+  RuleError,
+} from '@flatmate/core';
+import { booksOf } from '../expenses/bookkeeping.ts';
+import type { FlatHooks } from '../write/flat-hooks.ts';
+import {
+  billsIn,
+  bringUpToDate,
+  recordHold,
+  storeBill,
+  storeProgress,
+} from './posting.ts';
+
+/** What bills do when their flat changes. */
+export function followTheFlat(hooks: FlatHooks): void {
+  hooks.on('memberLeft', async (change, { userId }) => {
+    for (const stored of await billsIn(change)) {
+      if (!peopleOnBill(stored).includes(userId)) continue;
+      // What fell due while they still lived here is theirs to share.
+      const before = await bringUpToDate(change, stored);
+      const bill = holdForReview(before, 'left');
+      if (!before.review) recordHold(change, bill);
+      await storeProgress(change, { bill, expenses: [] });
+    }
+  });
+
+  hooks.on('personMerged', async (change, people) => {
+    const merge = {
+      ...people,
+      joinOrder: change.members.map(({ userId }) => userId),
+    };
+    for (const bill of await billsIn(change)) {
+      await storeBill(change, mergePersonInBill(bill, merge, booksOf(change)));
+      change.touch('bills');
+    }
+  });
+
+  hooks.on('timeZoneChanged', async (change) => {
+    for (const bill of await billsIn(change)) {
+      await storeBill(change, await bringUpToDate(change, bill));
+    }
+  });
+
+  hooks.on('currencyChanging', async (change) => {
+    if ((await billsIn(change)).length > 0) {
+      throw new RuleError(
+        'conflict',
+        'The currency cannot change while there are recurring bills',
+        { field: 'currency' },
+      );
+    }
+  });
+}

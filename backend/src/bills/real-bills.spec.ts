@@ -1,0 +1,299 @@
+import { describe, expect, it } from 'vitest';
+import { upgradeFrom } from '../backups/testing/upgraded-server.ts';
+import {
+  among,
+  expectSoundLedger,
+  historyOf,
+  netsOf,
+  sharesOf,
+} from '../expenses/testing/ledger-calls.ts';
+import { signUp } from '../testing/api-client.ts';
+import { useServer } from '../testing/use-server.ts';
+import {
+  billOf,
+  postedDays,
+  rentBody,
+  rentFlatsOn,
+} from './testing/bill-calls.ts';
+
+const server = useServer();
+const flatWithRent = rentFlatsOn(server);
+
+const EVERYONE = { everyone: true, participants: undefined };
+const latestOf = async (member) => (await historyOf(member))[0];
+const memberPath = (flat, { id }) => `/flats/${flat.id}/members/${id}`;
+async function addName(admin, displayName, movedIn?) {
+  const added = await admin.post(`/flats/${admin.flatId}/members`, {
+    displayName,
+    movedIn,
+  });
+  return { id: added.userId };
+}
+
+describe('a bill for everyone who lives here', () => {
+  it('follows moves in and out without review', async () => {
+    const { flat, members } = await flatWithRent(EVERYONE);
+    const [ana, ben, cleo] = members;
+    await cleo.leave();
+    const dan = await addName(ana, 'Dan', '2027-02-10');
+
+    await server.setTime('2027-02-01T00:00:00Z');
+    expect((await latestOf(ana)).shares).toMatchObject(among([ana, ben]));
+    await server.setTime('2027-03-01T00:00:00Z');
+    expect((await latestOf(ana)).shares).toMatchObject(among([ana, ben, dan]));
+    await expectSoundLedger(server, flat.id);
+  });
+
+  it('is pro rata for the month that begins', async () => {
+    await server.setTime('2027-03-20T10:00:00Z');
+    const { flat, members } = await flatWithRent({
+      ...EVERYONE,
+      covers: { side: 'after', count: 'lived' },
+      dueDay: '2027-04-01',
+    });
+    const [ana, , cleo] = members;
+    await ana.patch(memberPath(flat, cleo), { movedIn: '2027-04-21' });
+    await server.setTime('2027-04-01T10:00:00Z');
+
+    const rent = await latestOf(ana);
+    expect(rent.period).toEqual({
+      from: '2027-04-01',
+      to: '2027-04-30',
+      count: 'lived',
+    });
+    expect(sharesOf(rent)).toEqual([40_000, 40_000, 10_000]);
+  });
+
+  it('charges a leaver for their days in the month before', async () => {
+    await server.setTime('2027-04-10T10:00:00Z');
+    const { members } = await flatWithRent({
+      ...EVERYONE,
+      covers: { side: 'before', count: 'lived' },
+      dueDay: '2027-05-01',
+    });
+    await members[2].leave();
+    await server.setTime('2027-05-01T10:00:00Z');
+    expect(await netsOf(members[0])).toEqual([50_000, -40_000, -10_000]);
+  });
+
+  it('waits for review when its payer leaves, or nobody was at home', async () => {
+    const { members } = await flatWithRent({
+      ...EVERYONE,
+      covers: { side: 'before', count: 'home' },
+    });
+    const [ana, , cleo] = members;
+    await ana.post('/bills', rentBody(cleo, [], EVERYONE));
+    for (const member of members) {
+      await member.post('/absences', { from: '2027-01-01', to: '2027-01-31' });
+    }
+    await cleo.leave();
+    await server.setTime('2027-02-01T00:00:00Z');
+    expect((await ana.sync()).bills.map(({ review }) => review.reason)).toEqual(
+      ['nobody', 'left'],
+    );
+    expect(await postedDays(ana)).toEqual([]);
+  });
+});
+
+describe('a bill that names its people', () => {
+  it('posts several payers, items, weights and another currency as an expense has them', async () => {
+    const { members } = await server.createFlat();
+    const [ana, ben, cleo] = members;
+    const cost = {
+      payerId: undefined,
+      payers: [
+        { userId: ana.id, paidMinor: 30_000 },
+        { userId: ben.id, paidMinor: 60_000 },
+      ],
+      items: [{ description: 'Garage', amountMinor: 5000, userIds: [cleo.id] }],
+      original: { currency: 'USD', amountMinor: 99_000 },
+      splitMethod: 'shares',
+      weightDecimals: 1,
+      participants: [
+        { userId: ana.id, weight: 95 },
+        { userId: ben.id, weight: 120 },
+      ],
+    };
+    const body = rentBody(ana, [], { ...cost, date: '2027-01-04' });
+    const { id, billId, createdAt, ...byHand } = await ana.post(
+      '/expenses',
+      body,
+    );
+    const bill = await ana.post('/bills', { ...body, dueDay: '2027-01-04' });
+    expect(await latestOf(ana)).toMatchObject({ ...byHand, billId: bill.id });
+
+    await ana.patch(`/bills/${bill.id}`, { description: 'Flat' });
+    const { payerId, ...kept } = cost;
+    expect(await billOf(ana)).toMatchObject(kept);
+    await ana.patch(`/bills/${bill.id}`, {
+      payerId: ana.id,
+      items: [],
+      original: null,
+    });
+    for (const name of ['payers', 'items', 'original']) {
+      expect(await billOf(ana)).not.toHaveProperty(name);
+    }
+  });
+
+  it('does not charge someone for the day after their last', async () => {
+    const { flat, members } = await flatWithRent();
+    const [ana, , cleo] = members;
+    await cleo.patch(memberPath(flat, cleo), { movedOut: '2027-01-31' });
+    await server.setTime('2027-02-01T00:00:00Z');
+    expect((await billOf(ana)).status).toBe('review');
+    expect(await postedDays(ana)).toEqual([]);
+  });
+
+  it('takes a newcomer from its next day on, with the average weight', async () => {
+    const { flat, members, bill } = await flatWithRent({
+      dueDay: '2027-01-01',
+    });
+    const [ana, ben, cleo] = members;
+    const byRoom = await ana.post(
+      '/bills',
+      rentBody(ana, [], {
+        splitMethod: 'shares',
+        participants: [
+          { userId: ana.id, weight: 14 },
+          { userId: ben.id, weight: 10 },
+        ],
+      }),
+    );
+    const dan = await signUp(server.url, 'Dan');
+    await dan.join(flat);
+    const joining = { userId: dan.id, billIds: [bill.id, byRoom.id] };
+
+    expect((await cleo.send('POST', '/bills/join', joining)).status).toBe(403);
+    await dan.post('/bills/join', joining);
+    await ana.post('/bills/join', joining);
+    expect((await ana.sync()).bills.map(sharesOf)).toEqual([
+      [22_500, 22_500, 22_500, 22_500],
+      [35_000, 25_000, 30_000],
+    ]);
+    expect(await netsOf(dan)).toEqual([60_000, -30_000, -30_000, 0]);
+  });
+
+  it('follows a name to the account that claims it', async () => {
+    const { flat, members } = await server.createFlat(['Ana']);
+    const [ana] = members;
+    const name = await addName(ana, 'Dan');
+    await ana.post('/bills', rentBody(name, [ana, name]));
+    const dan = await signUp(server.url, 'Dan');
+    await dan.post('/flats/join', { code: flat.inviteCode, as: name.id });
+
+    await server.setTime('2027-02-01T00:00:00Z');
+    expect(await latestOf(ana)).toMatchObject({
+      payerId: dan.id,
+      shares: among([ana, dan]),
+    });
+  });
+
+  it.each([
+    [{ everyone: true, splitMethod: 'shares' }, 'splitMethod'],
+    [{ participants: undefined }, 'participants'],
+    [
+      { amountMinor: null, original: { currency: 'USD', amountMinor: 5 } },
+      'amountMinor',
+    ],
+    [{ interval: 48, covers: { side: 'after', count: 'lived' } }, 'covers'],
+    [{ endDay: '2027-01-31' }, 'endDay'],
+  ])('refuses %j', async (changes, field) => {
+    const [ana] = (await server.createFlat(['Ana'])).members;
+    expect(
+      await ana.send('POST', '/bills', rentBody(ana, [ana], changes)),
+    ).toMatchObject({ status: 400, body: { field } });
+    expect(await billOf(ana)).toBeUndefined();
+  });
+});
+
+describe('a bill without an amount', () => {
+  const GAS = { description: 'Gas', amountMinor: null };
+
+  it('asks its payer on each due day, and posts only what it is told', async () => {
+    const { members, path } = await flatWithRent(GAS);
+    const [ana, , cleo] = members;
+    const { pushes, socket } = await ana.listen();
+    for (const day of ['02-01', '02-02', '03-01', '04-01']) {
+      await server.setTime(`2027-${day}T00:00:00Z`);
+    }
+    await expect
+      .poll(() => pushes.map(({ title }) => title))
+      .toEqual(Array(3).fill('How much is “Gas” this time?'));
+    socket.close();
+    expect(await postedDays(ana)).toEqual([]);
+
+    const tell = async (member, dueDay, amountMinor) =>
+      (await member.send('POST', `${path}/amount`, { dueDay, amountMinor }))
+        .status;
+    expect(await tell(cleo, '2027-02-01', 3000)).toBe(403);
+    expect(await tell(ana, '2027-02-01', 3000)).toBe(200);
+    expect(await tell(ana, '2027-02-01', 3000)).toBe(409);
+    expect(await tell(ana, '2027-03-01', null)).toBe(200);
+    expect(await tell(ana, '2027-04-01', 600)).toBe(200);
+    expect(await tell(ana, '2027-05-01', 600)).toBe(409);
+    expect(await postedDays(ana)).toEqual(['2027-02-01', '2027-04-01']);
+    expect(await netsOf(ana)).toEqual([2400, -1200, -1200]);
+    expect((await billOf(ana)).amountMinor).toBeNull();
+  });
+});
+
+describe('a bill’s calendar', () => {
+  it('ends, and goes on when the end is moved', async () => {
+    const { members, path } = await flatWithRent({
+      dueDay: '2026-11-01',
+      endDay: '2026-12-15',
+    });
+    const [ana, , cleo] = members;
+    expect((await billOf(ana)).status).toBe('ended');
+    expect((await ana.send('POST', `${path}/resume`, {})).status).toBe(409);
+    expect((await ana.patch(path, { endDay: '2027-01-01' })).status).toBe(
+      'ended',
+    );
+    await cleo.leave();
+    await server.setTime('2027-02-01T00:00:00Z');
+    expect((await billOf(ana)).status).toBe('ended');
+    expect(await postedDays(ana)).toEqual([
+      '2026-11-01',
+      '2026-12-01',
+      '2027-01-01',
+    ]);
+  });
+
+  it('can be the last Friday of the month', async () => {
+    const { members } = await flatWithRent({
+      weekdays: [5],
+      weeksOfMonth: [-1],
+      dueDay: '2026-10-01',
+    });
+    expect(await postedDays(members[0])).toEqual([
+      '2026-10-30',
+      '2026-11-27',
+      '2026-12-25',
+    ]);
+  });
+});
+
+it('opens a 1.0.0 bill that waits for review, and posts it once saved', async () => {
+  const { ana } = await upgradeFrom('1.0.0', {
+    prepare: (sql) =>
+      sql(
+        `update bills set status = 'review', post_at = null, due_day = '2027-01-02', last_posted_day = null`,
+      ),
+  });
+  const bill = await billOf(ana);
+  expect(bill).toMatchObject({
+    everyone: false,
+    review: { reason: 'left', wasPaused: false },
+  });
+
+  await ana.patch(`/bills/${bill.id}`, { participants: among([ana]) });
+  expect(
+    (await historyOf(ana)).filter(({ date }) => date === '2027-01-02'),
+  ).toMatchObject([
+    {
+      billId: bill.id,
+      description: bill.description,
+      amountMinor: bill.amountMinor,
+    },
+  ]);
+});

@@ -1,0 +1,34 @@
+import { formatDay, REVIEW_CAUSES } from '@flatmate/core';
+import type { ReactNode } from 'react';
+import { useBillsToReview } from '../../../api/bills';
+import { useToday } from '../../../api/flat';
+import { Card, Chevron } from '../../../components';
+import { useAppNavigation } from '../../../navigation/hooks';
+
+/** A card for each bill that posts nothing until I act. */
+export function BillsWaiting(): ReactNode {
+  const navigation = useAppNavigation();
+  const today = useToday();
+  return useBillsToReview().map(({ id, description, dueDay, review }) =>
+    review ? (
+      <Card
+        key={id}
+        icon="alert-circle-outline"
+        title={`Review “${description}”`}
+        subtitle={REVIEW_CAUSES[review.reason]}
+        subtitleTone="negative"
+        right={<Chevron />}
+        onPress={() => navigation.navigate('BillEditor', { billId: id })}
+      />
+    ) : (
+      <Card
+        key={id}
+        icon="receipt-text-outline"
+        title={`How much is “${description}”?`}
+        subtitle={`Due ${formatDay(dueDay, today)}`}
+        right={<Chevron />}
+        onPress={() => navigation.navigate('BillAmount', { billId: id })}
+      />
+    ),
+  );
+}
