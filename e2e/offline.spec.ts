@@ -1,4 +1,5 @@
 import { PASSWORD } from '@flatmate/backend/testing';
+import STORED_BY_1_0 from '../frontend/src/offline/testing/stored-by-1.0.json' with { type: 'json' };
 import {
   answer,
   button,
@@ -73,4 +74,47 @@ test('every tick that did not count is reported', async ({
   await expect(toast(page)).toContainText(
     /“Milk” is no longer on the list\s+Ana .*Tea/,
   );
+});
+
+test('what 1.0 stored opens on every tab with no network', async ({
+  server,
+  openDevice,
+}) => {
+  const [, oldUrl, id, flatId] = Object.keys(STORED_BY_1_0)[0].split('|');
+  const user = { id, flatId, email: 'ana@example.com', displayName: 'Ana' };
+  const page = await openDevice(null, { blockSocket: true });
+  await page.route(
+    (url) => !url.pathname.startsWith('/app'),
+    (route) => route.abort(),
+  );
+  await page.evaluate(
+    (json) => {
+      for (const [key, value] of Object.entries(JSON.parse(json))) {
+        localStorage.setItem(key, JSON.stringify(value));
+      }
+      localStorage.setItem('session-token', 'unused');
+    },
+    JSON.stringify({
+      ...STORED_BY_1_0,
+      account: { serverUrl: oldUrl, user },
+    }).replaceAll(oldUrl, server.url),
+  );
+  await page.goto('');
+  await expect(text(page, /Bin night/)).toBeVisible();
+  for (const [path, content] of [
+    ['chores/5c23c48d-4b1e-4a06-8a7e-feeec5a87807', /Ben/],
+    ['expenses', /Pizza/],
+    ['shopping', /Eggs · Bought by Ana/],
+    ['polls', /New sofa/],
+    ['profile', /Cleo/],
+    ['reminders', /Bin night/],
+    ['settings', /Cleo/],
+  ]) {
+    await page.goto(path);
+    await expect(text(page, content).first()).toBeVisible();
+  }
+  const queued = (await storedKeys(page)).filter((key) =>
+    key.includes('|action-1|'),
+  );
+  expect(queued).toHaveLength(6);
 });

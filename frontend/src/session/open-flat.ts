@@ -88,6 +88,9 @@ async function close({ client, scope, disconnect }: OpenFlat): Promise<void> {
   await client.stop();
   disconnect();
   queryClient.clear();
+  // Only the token is new, as after a change of password.
+  const user = currentSession()?.user;
+  if (user?.id === scope.userId && user.flatId === scope.flatId) return;
   // Unsent changes outlive an expired session, and nothing outlives leaving or signing out.
   if (sessionState.get()?.expiredEmail === undefined) {
     await forgetFlats(AsyncStorage, scope);
