@@ -166,3 +166,48 @@ test('offline, a vote fails at once and a poll still closes on time', async ({
   await page.context().setOffline(false);
   await expect(text(page, 'Voting has ended. 0 people voted.')).toBeVisible();
 });
+
+test('on a slow connection the last tapped option is the vote', async ({
+  server,
+  openDevice,
+}) => {
+  const [ana] = (await server.createFlat(['Ana'])).members;
+  const { id, options } = await ana.post('/polls', dinner);
+  const page = await openDevice(ana, { path: `polls/${id}` });
+  let letThrough;
+  const gate = new Promise((resolve) => (letThrough = resolve));
+  await page.route(/\/vote$/, (route) => gate.then(() => route.continue()));
+  for (const option of ['Pizza', 'Soup', 'Curry'])
+    await radio(page, option).click();
+  await expect(radio(page, 'Curry')).toBeChecked();
+  await button(page, 'Back').click();
+  letThrough();
+  await expect
+    .poll(async () => (await ana.sync()).polls[0].myOptionIds)
+    .toEqual([options[1].id]);
+});
+
+test('leaving with unsent choices asks, and a long summary is cut', async ({
+  server,
+  openDevice,
+}) => {
+  const [ana] = (await server.createFlat(['Ana'])).members;
+  const options = ['Pizza', 'Curry'].map((dish) =>
+    `${dish} from the place on the corner `.repeat(3).trim(),
+  );
+  await ana.post('/polls', { ...dinner, options, multi: true });
+  const page = await openDevice(ana, { path: 'polls' });
+  await button(page, /^Dinner/).click();
+  for (const name of options)
+    await page.getByRole('checkbox', { name }).click();
+  await button(page, 'Back').click();
+  await answer(page, 'Keep editing');
+  await button(page, 'Vote').click();
+  await expect(button(page, 'Change vote')).toBeDisabled();
+  await button(page, 'Back').click();
+  const lines = await text(page, /^You voted/).evaluate(
+    (summary) =>
+      summary.clientHeight / parseFloat(getComputedStyle(summary).lineHeight),
+  );
+  expect(lines).toBeCloseTo(2);
+});

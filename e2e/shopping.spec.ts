@@ -53,9 +53,8 @@ for (const blockSocket of [false, true]) {
     const [ana, ben] = await flatNeeding(server, 'Milk', 'Eggs');
     const page = await openDevice(ana, { path: 'shopping', blockSocket });
     const other = await openDevice(ben, { path: 'shopping', blockSocket });
-    await expect(
-      text(other, blockSocket ? /^Updating every/ : /^Live/),
-    ).toBeVisible();
+    const notLive = text(other, /^No live updates/);
+    await expect(notLive).toBeVisible({ visible: blockSocket });
 
     await item(page, 'Milk').click();
     await expect(boughtSection(other)).toContainText('Milk · Bought by Ana');
@@ -116,7 +115,7 @@ test('on a weak signal the list stays and ticks queue', async ({
 }) => {
   const [ana] = await flatNeeding(server, 'Milk', 'Eggs', 'Tea');
   const page = await openDevice(ana, { path: 'shopping' });
-  await expect(text(page, /^Live/)).toBeVisible();
+  await expect(item(page, 'Milk')).toBeVisible();
   let hasSignal = false;
   await page.route(/\/(sync|bought)/, (route) => hasSignal && route.continue());
   await item(page, 'Milk').click();
@@ -221,5 +220,140 @@ test('an item becomes an expense', async ({ server, openDevice }) => {
   await expect(field(page, 'Description')).toHaveValue('Milk');
   await field(page, 'Amount').fill('1.20');
   await button(page, /^Save/).click();
-  await expect(item(page, 'Milk')).toContainText('Added to expenses');
+  await boughtSection(page).click();
+  await expect(item(page, 'Milk')).toContainText(
+    'Bought by Ana · Added to expenses',
+  );
+});
+
+test('a double tap buys an item once', async ({ server, openDevice }) => {
+  const [ana] = await flatNeeding(server, 'Eggs', 'Milk');
+  const page = await openDevice(ana, { path: 'shopping' });
+  await item(page, 'Milk').dblclick({ delay: 60 });
+  await expect(boughtSection(page)).toContainText('Bought (1)');
+  await expect
+    .poll(() => stored(ana))
+    .toMatchObject([{ boughtBy: null }, { boughtBy: ana.id }]);
+});
+
+test('pasting, repeating and picking an earlier item', async ({
+  server,
+  openDevice,
+}) => {
+  const [ana, ben] = await flatNeeding(server, 'Oat milk', 'Mince');
+  const [oatMilk] = await stored(ana);
+  await ben.post(`/shopping/${oatMilk.id}/bought`);
+  await ben.post('/shopping/clear', { itemIds: [oatMilk.id] });
+  const page = await openDevice(ana, { path: 'shopping' });
+
+  await add(page, 'MINCE');
+  await expect(toast(page)).toContainText('“MINCE” is already on the list');
+  await page.evaluate(() =>
+    navigator.clipboard.writeText('- Eggs\n- mince\n\n- Tea\n'),
+  );
+  await page.keyboard.press('ControlOrMeta+V');
+  await expect(toast(page)).toContainText(
+    '2 items added. “mince” is already on the list',
+  );
+
+  await field(page, 'New item').fill('mi');
+  const suggestions = page
+    .getByRole('group', { name: 'Bought before' })
+    .getByRole('button');
+  await expect(suggestions).toHaveCount(1);
+  await expectAccessible(page, 'shopping-suggestions');
+  await suggestions.click();
+  await expect(field(page, 'New item')).toHaveValue('');
+  await expect
+    .poll(async () => (await stored(ana)).map(({ name }) => name))
+    .toEqual(['Mince', 'Eggs', 'Tea', 'Oat milk']);
+});
+
+test('an edit keeps what a flatmate changed meanwhile', async ({
+  server,
+  openDevice,
+}) => {
+  const [ana, ben] = await flatNeeding(server, 'Milk');
+  const page = await openDevice(ana, { path: 'shopping' });
+  await button(page, 'More for Milk').click();
+  await answer(page, 'Edit');
+  await page
+    .getByRole('dialog')
+    .getByLabel('Item', { exact: true })
+    .fill('Oat milk');
+  await ben.patch(`/shopping/${(await stored(ben))[0].id}`, {
+    quantity: '2 l',
+  });
+  await expectAccessible(page, 'shopping-edit');
+  await answer(page, 'Save');
+  await expect(item(page, 'Oat milk')).toContainText('2 l');
+  await expect
+    .poll(() => stored(ana))
+    .toMatchObject([{ name: 'Oat milk', quantity: '2 l' }]);
+});
+
+test('“Log this shop” makes one expense of my ticks, paid by me', async ({
+  server,
+  openDevice,
+}) => {
+  const [ana, ben] = await flatNeeding(server, 'Wine', 'Milk', 'Eggs', 'Tea');
+  await ana.post(`/shopping/${(await stored(ana))[0].id}/bought`);
+  const page = await openDevice(ben, { path: 'shopping' });
+  await item(page, 'Milk').click();
+  await item(page, 'Eggs').click();
+  await expect(button(page, 'Log this shop (2)')).toBeVisible();
+  await expectAccessible(page, 'shopping-log');
+  await button(page, 'Log this shop (2)').click();
+  await expect(field(page, 'Description')).toHaveValue('Milk, Eggs');
+  await field(page, 'Amount').fill('4.20');
+  await button(page, /^Save/).click();
+  await expect(item(page, 'Tea')).toBeVisible();
+  await expect(button(page, /^Log this shop/)).toBeHidden();
+  const { ledger, shopping } = await ana.sync();
+  expect(ledger.entries).toMatchObject([{ payerId: ben.id, amountMinor: 420 }]);
+  const { id } = ledger.entries[0];
+  expect(shopping.map(({ expenseId }) => expenseId)).toEqual([
+    null,
+    id,
+    id,
+    null,
+  ]);
+});
+
+test('an item that a flatmate bought is paid by them', async ({
+  server,
+  openDevice,
+}) => {
+  const [ana, ben] = await flatNeeding(server, 'Milk');
+  await ana.post(`/shopping/${(await stored(ana))[0].id}/bought`);
+  const page = await openDevice(ben, { path: 'shopping' });
+  await boughtSection(page).click();
+  await button(page, 'More for Milk').click();
+  await answer(page, 'Turn into an expense');
+  await field(page, 'Amount').fill('1.20');
+  await button(page, /^Save/).click();
+  await expect
+    .poll(async () => (await ana.sync()).ledger.entries)
+    .toMatchObject([{ payerId: ana.id }]);
+});
+
+test('a tick is marked while the server answers 5xx', async ({
+  server,
+  openDevice,
+}) => {
+  const [ana] = await flatNeeding(server, 'Milk');
+  const page = await openDevice(ana, { path: 'shopping' });
+  await page.route(/\/bought$/, (route) =>
+    route.fulfill({ status: 503, json: { message: 'The disk is full' } }),
+  );
+  await item(page, 'Milk').click();
+  await boughtSection(page).click();
+  await expect(
+    text(page, 'Server trouble – 1 change not sent yet'),
+  ).toBeVisible();
+  await expect(item(page, 'Milk')).toContainText('Not sent yet');
+  await expectAccessible(page, 'shopping-unsent');
+  await page.unrouteAll();
+  await expect(text(page, /not sent yet/i)).toHaveCount(0, { timeout: 70_000 });
+  expect(await stored(ana)).toMatchObject([{ boughtBy: ana.id }]);
 });

@@ -38,6 +38,7 @@ export const PollCard = memo(function PollCard({
     <Card
       title={poll.question}
       subtitle={details}
+      subtitleLines={2}
       subtitleTone={
         isOpen && poll.myOptionIds.length === 0 ? 'accentText' : 'muted'
       }

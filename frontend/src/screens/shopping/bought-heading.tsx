@@ -1,6 +1,7 @@
-import { countOf, type ShoppingItem } from '@flatmate/core';
+import { countOf, required } from '@flatmate/core';
 import type { ReactNode } from 'react';
-import { useNameOf } from '../../api/flat';
+import { useNameOf, useOpenFlat } from '../../api/flat';
+import { useRow } from '../../api/rows';
 import { useShoppingActions } from '../../api/shopping';
 import {
   Button,
@@ -14,7 +15,7 @@ import {
 
 interface BoughtHeadingProps {
   /** Latest first. */
-  bought: ShoppingItem[];
+  boughtIds: string[];
   isOpen: boolean;
   onToggle: () => void;
 }
@@ -23,21 +24,25 @@ const GROW = { flex: 1 };
 
 /** While collapsed it names the latest purchase, so that a flatmate's tick is seen as it happens. */
 export function BoughtHeading({
-  bought,
+  boughtIds,
   isOpen,
   onToggle,
 }: BoughtHeadingProps): ReactNode {
   const nameOf = useNameOf();
   const actions = useShoppingActions();
-  const [latest] = bought;
+  const { view } = useOpenFlat().client;
+  const latest = useRow('shopping', required(boughtIds[0]));
 
   async function clear(): Promise<void> {
+    const bought = required(view.get()).shopping.filter(({ id }) =>
+      boughtIds.includes(id),
+    );
     const isSure = await confirm({
       title: `Clear ${countOf(bought.length, 'bought item')}?`,
       message: 'This clears the section for everyone. XP and expenses stay.',
       confirmLabel: 'Clear',
     });
-    if (isSure) await actions.clear(bought.map(({ id }) => id));
+    if (isSure) await actions.clear(bought);
   }
 
   return (
@@ -46,7 +51,7 @@ export function BoughtHeading({
         <Row>
           <Icon name={isOpen ? 'chevron-down' : 'chevron-right'} tone="muted" />
           <Column gap={2} grow>
-            <Text variant="heading">Bought ({bought.length})</Text>
+            <Text variant="heading">Bought ({boughtIds.length})</Text>
             {!isOpen && latest?.boughtBy && (
               <Text tone="muted" numberOfLines={2}>
                 {latest.name} · Bought by {nameOf(latest.boughtBy)}

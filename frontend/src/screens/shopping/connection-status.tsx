@@ -1,27 +1,29 @@
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useConnection } from '../../api/flat';
 import { Icon, Row, Text } from '../../components';
 
-const STATUSES = {
-  connecting: { icon: 'dots-horizontal', text: 'Connecting…' },
-  live: { icon: 'link-variant', text: 'Live updates' },
-  polling: { icon: 'sync', text: 'Updating every few seconds' },
-  offline: { icon: 'link-variant-off', text: 'Not connected' },
-} as const;
+// Every launch polls for a moment, until the live channel opens.
+const GRACE_MS = 2_000;
 
-export function ConnectionStatus(): ReactNode {
-  const connection = useConnection();
-  const { icon, text } = STATUSES[connection];
+function PollingNote(): ReactNode {
+  const [isLasting, setLasting] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setLasting(true), GRACE_MS);
+    return () => clearTimeout(timer);
+  }, []);
   return (
-    <Row gap={6}>
-      <Icon
-        name={icon}
-        size={16}
-        tone={connection === 'live' ? 'accentText' : 'muted'}
-      />
-      <Text variant="caption" tone="muted">
-        {text}
-      </Text>
-    </Row>
+    isLasting && (
+      <Row gap={6}>
+        <Icon name="sync" size={16} tone="muted" />
+        <Text variant="caption" tone="muted">
+          No live updates: checking every few seconds
+        </Text>
+      </Row>
+    )
   );
+}
+
+/** Says nothing while the list is live; being offline has its banner. */
+export function ConnectionStatus(): ReactNode {
+  return useConnection() === 'polling' && <PollingNote />;
 }

@@ -1,6 +1,9 @@
 import { mayUntick, type ShoppingItem } from '@flatmate/core';
-import { memo, type ReactNode } from 'react';
-import type { ShoppingActions } from '../../api/shopping';
+import { memo, useState, type ReactNode } from 'react';
+import { useMyId, useNameOf } from '../../api/flat';
+import { useIsUnsent } from '../../api/queue';
+import { releaseTickHold, useRow, useTickHold } from '../../api/rows';
+import { useShoppingActions } from '../../api/shopping';
 import {
   CheckboxCard,
   OverflowMenu,
@@ -10,40 +13,40 @@ import {
 import { deleteAfterAsking } from '../delete-after-asking';
 import { joinParts } from '../wording';
 
-interface ItemCardProps {
-  item: ShoppingItem;
-  myId: string;
-  nameOf: (userId: string) => string;
-  actions: ShoppingActions;
-  onTick: (id: string) => void;
-  onExpense: (item: ShoppingItem) => void;
+export interface ItemHandlers {
+  onEdit: (item: ShoppingItem) => void;
+  onExpense: (items: ShoppingItem[]) => void;
 }
 
 export const ItemCard = memo(function ItemCard({
-  item,
-  myId,
-  nameOf,
-  actions,
-  onTick,
+  id,
+  onEdit,
   onExpense,
-}: ItemCardProps): ReactNode {
-  const { id, name, quantity, boughtBy, expenseId } = item;
+}: ItemHandlers & { id: string }): ReactNode {
+  const item = useRow('shopping', id);
+  const isUnsent = useIsUnsent(id);
+  const myId = useMyId();
+  const nameOf = useNameOf();
+  const actions = useShoppingActions();
+  const hold = useTickHold();
+  if (item === undefined) return null;
+  const { name, quantity, boughtBy, expenseId } = item;
 
-  async function toggle(): Promise<void> {
-    if (boughtBy === null) {
-      onTick(id);
-      if (await actions.tick(id)) {
-        showToast(`“${name}” bought`, {
-          label: 'Undo',
-          onPress: () => void actions.untick(id),
-        });
-      }
-    } else if (mayUntick(item, myId)) {
-      await actions.untick(id);
-    } else {
-      showToast(`Only ${nameOf(boughtBy)} can untick “${name}”`);
-    }
+  function undo(): void {
+    releaseTickHold();
+    void actions.untick(id);
   }
+
+  const toggle = async (): Promise<void> => {
+    if (boughtBy !== null && !mayUntick(item, myId)) {
+      return showToast(`Only ${nameOf(boughtBy)} can untick “${name}”`);
+    }
+    if (!hold(id)) return;
+    if (boughtBy !== null) await actions.untick(id);
+    else if (await actions.tick(id)) {
+      showToast(`“${name}” bought`, { label: 'Undo', onPress: undo });
+    }
+  };
 
   const remove = (): Promise<boolean> =>
     deleteAfterAsking({
@@ -56,16 +59,18 @@ export const ItemCard = memo(function ItemCard({
     quantity,
     boughtBy && `Bought by ${nameOf(boughtBy)}`,
     expenseId && 'Added to expenses',
+    isUnsent && 'Not sent yet',
   );
   const menu = (
     <OverflowMenu
       label={`More for ${name}`}
       title={name}
       items={[
+        { label: 'Edit', icon: 'pencil-outline', onPress: () => onEdit(item) },
         expenseId === null && {
           label: 'Turn into an expense',
           icon: 'wallet-plus-outline',
-          onPress: () => onExpense(item),
+          onPress: () => onExpense([item]),
         },
         {
           label: 'Delete',

@@ -1,7 +1,6 @@
-import { newItemSchema } from '@flatmate/core';
+import { namesInLines } from '@flatmate/core';
 import { useRef, useState, type ReactNode, type RefObject } from 'react';
 import { View, type TextInput } from 'react-native';
-import { useShoppingActions } from '../../api/shopping';
 import {
   Column,
   FieldError,
@@ -10,9 +9,13 @@ import {
   TextBox,
   Touchable,
 } from '../../components';
+import { messageOf } from '../../offline/failure';
+import { takesPastedLines } from '../../platform/pasted-lines';
 import { makeStyles, RADIUS } from '../../theme';
+import { Suggestions } from './suggestions';
+import { itemsIn, useAddItems, type ItemDraft } from './use-add-items';
 
-const BLANK = { name: '', quantity: '' };
+const BLANK: ItemDraft = { name: '', quantity: '' };
 
 const useStyles = makeStyles((colors) => ({
   name: { flex: 2 },
@@ -34,44 +37,57 @@ interface QuickAddProps {
 /** Keeps the keyboard open, so that a whole list can be typed in one go. */
 export function QuickAdd({ nameField, onAdded }: QuickAddProps): ReactNode {
   const styles = useStyles();
-  const { add } = useShoppingActions();
+  const addItems = useAddItems();
   const [draft, setDraft] = useState(BLANK);
   const [error, setError] = useState<string>();
-  const submitted = useRef<typeof draft>(null);
+  const submitted = useRef<ItemDraft>(null);
 
-  async function submit(): Promise<void> {
+  async function submit(typed = draft): Promise<void> {
     nameField.current?.focus();
-    if (draft === BLANK || draft === submitted.current) return;
-    const item = newItemSchema.safeParse(draft);
-    setError(item.error?.issues[0]?.message);
-    if (!item.success) return;
-    // Emptied before it is stored, or the next item's first letters would be wiped.
-    submitted.current = draft;
-    setDraft(BLANK);
-    if (await add(item.data)) onAdded();
-    else setDraft({ ...draft });
+    if (typed === BLANK || typed === submitted.current) return;
+    try {
+      const items = itemsIn(typed);
+      // Emptied before it is stored, or the next item's first letters would be wiped.
+      submitted.current = typed;
+      edit(BLANK);
+      if (await addItems(items)) onAdded();
+      else setDraft({ ...typed });
+    } catch (problem) {
+      setDraft(typed);
+      setError(messageOf(problem));
+    }
   }
 
-  const field = (name: keyof typeof draft) => ({
+  function edit(typed: ItemDraft): void {
+    setError(undefined);
+    setDraft(typed);
+  }
+
+  function typeName(text: string): void {
+    const isPastedList =
+      namesInLines(text).length > 1 && !draft.name.includes('\n');
+    if (isPastedList) void submit({ ...draft, name: text });
+    else edit({ ...draft, name: text });
+  }
+
+  const submitsOnEnter = {
     hideLabel: true,
-    value: draft[name],
     enterKeyHint: 'done' as const,
     submitBehavior: 'submit' as const,
     // The web build knows only this older spelling of `submitBehavior`.
     blurOnSubmit: false,
     onSubmitEditing: () => void submit(),
-    onChangeText(text: string) {
-      setError(undefined);
-      setDraft((typed) => ({ ...typed, [name]: text }));
-    },
-  });
+  };
 
   return (
     <Column gap={6}>
       <Row gap={8}>
         <View style={styles.name}>
           <TextBox
-            {...field('name')}
+            {...submitsOnEnter}
+            {...takesPastedLines(() => void submit())}
+            value={draft.name}
+            onChangeText={typeName}
             ref={nameField}
             label="New item"
             placeholder="New item"
@@ -79,7 +95,9 @@ export function QuickAdd({ nameField, onAdded }: QuickAddProps): ReactNode {
         </View>
         <View style={styles.quantity}>
           <TextBox
-            {...field('quantity')}
+            {...submitsOnEnter}
+            value={draft.quantity}
+            onChangeText={(quantity) => edit({ ...draft, quantity })}
             label="Quantity"
             placeholder="Qty"
             autoCapitalize="none"
@@ -94,6 +112,10 @@ export function QuickAdd({ nameField, onAdded }: QuickAddProps): ReactNode {
         </Touchable>
       </Row>
       <FieldError error={error} />
+      <Suggestions
+        typed={draft.name}
+        onPick={(name) => void submit({ ...draft, name })}
+      />
     </Column>
   );
 }

@@ -1,6 +1,5 @@
 import type { ShoppingItem } from '@flatmate/core';
 import {
-  useCallback,
   useMemo,
   useRef,
   useState,
@@ -13,53 +12,33 @@ import {
   type ListRenderItemInfo,
   type TextInput,
 } from 'react-native';
-import { useMyId, useNameOf } from '../../api/flat';
-import { useShoppingActions } from '../../api/shopping';
+import { releaseTickHold } from '../../api/rows';
 import { EmptyState, ListScreen, PanelSlice } from '../../components';
-import { useAppNavigation } from '../../navigation/hooks';
 import { SPACE } from '../../theme';
 import { BoughtHeading } from './bought-heading';
 import { ConnectionStatus } from './connection-status';
+import { EditItemSheet } from './edit-item-sheet';
 import { ItemCard } from './item-card';
 import { QuickAdd } from './quick-add';
+import { useExpensing } from './use-expensing';
 import { useShoppingList } from './use-shopping-list';
 
 const BOUGHT_HEADING = 'bought-heading';
-type ListRow = ShoppingItem | typeof BOUGHT_HEADING;
-
 const SPACED = { paddingBottom: SPACE.page };
 
-function keyOf(row: ListRow): string {
-  return row === BOUGHT_HEADING ? row : row.id;
-}
+const keyOf = (id: string): string => id;
 
 export function ShoppingScreen(): ReactNode {
-  const navigation = useAppNavigation();
-  const { toBuy, bought, holdInPlace } = useShoppingList();
+  const { toBuyIds, boughtIds } = useShoppingList();
+  const { expense, shopSize, logShop } = useExpensing();
   const [showsBought, setShowsBought] = useState(false);
-  const list = useRef<FlatList<ListRow>>(null);
+  const [edited, setEdited] = useState<ShoppingItem | null>(null);
+  const list = useRef<FlatList<string>>(null);
   const nameField = useRef<TextInput>(null);
-  const shared = {
-    myId: useMyId(),
-    nameOf: useNameOf(),
-    actions: useShoppingActions(),
-    onTick: holdInPlace,
-    onExpense: useCallback(
-      ({ id, name }: ShoppingItem) =>
-        navigation.navigate('AddExpense', {
-          description: name,
-          shoppingItemId: id,
-        }),
-      [navigation],
-    ),
-  };
-  const rows = useMemo(
-    (): ListRow[] =>
-      bought.length === 0
-        ? toBuy
-        : [...toBuy, BOUGHT_HEADING, ...(showsBought ? bought : [])],
-    [toBuy, bought, showsBought],
-  );
+  const rows =
+    boughtIds.length === 0
+      ? toBuyIds
+      : [...toBuyIds, BOUGHT_HEADING, ...(showsBought ? boughtIds : [])];
 
   const header = useMemo(
     () => (
@@ -67,7 +46,10 @@ export function ShoppingScreen(): ReactNode {
         <ConnectionStatus />
         <QuickAdd
           nameField={nameField}
-          onAdded={() => list.current?.scrollToOffset({ offset: 0 })}
+          onAdded={() => {
+            releaseTickHold();
+            list.current?.scrollToOffset({ offset: 0 });
+          }}
         />
       </>
     ),
@@ -75,25 +57,25 @@ export function ShoppingScreen(): ReactNode {
   );
 
   function drawRow({
-    item: row,
+    item: id,
     index,
-  }: ListRenderItemInfo<ListRow>): ReactElement {
-    if (row === BOUGHT_HEADING) {
+  }: ListRenderItemInfo<string>): ReactElement {
+    if (id === BOUGHT_HEADING) {
       return (
         <PanelSlice first last={!showsBought}>
           <BoughtHeading
-            bought={bought}
+            boughtIds={boughtIds}
             isOpen={showsBought}
             onToggle={() => setShowsBought(!showsBought)}
           />
         </PanelSlice>
       );
     }
-    const card = <ItemCard item={row} {...shared} />;
-    return index < toBuy.length ? (
+    const card = <ItemCard id={id} onEdit={setEdited} onExpense={expense} />;
+    return index < toBuyIds.length ? (
       <View style={SPACED}>{card}</View>
     ) : (
-      <PanelSlice last={row === bought.at(-1)}>{card}</PanelSlice>
+      <PanelSlice last={id === boughtIds.at(-1)}>{card}</PanelSlice>
     );
   }
 
@@ -108,18 +90,34 @@ export function ShoppingScreen(): ReactNode {
     />
   );
   return (
-    <ListScreen
-      ref={list}
-      gap={0}
-      windowSize={3}
-      header={header}
-      data={rows}
-      keyExtractor={keyOf}
-      renderItem={drawRow}
-      ListHeaderComponent={
-        toBuy.length === 0 && bought.length > 0 ? nothingToBuy : null
-      }
-      ListEmptyComponent={nothingToBuy}
-    />
+    <>
+      <ListScreen
+        ref={list}
+        gap={0}
+        windowSize={3}
+        header={header}
+        links={
+          shopSize > 0
+            ? [
+                {
+                  label: `Log this shop (${shopSize})`,
+                  icon: 'wallet-plus-outline',
+                  onPress: logShop,
+                },
+              ]
+            : undefined
+        }
+        data={rows}
+        keyExtractor={keyOf}
+        renderItem={drawRow}
+        ListHeaderComponent={
+          toBuyIds.length === 0 && boughtIds.length > 0 ? nothingToBuy : null
+        }
+        ListEmptyComponent={nothingToBuy}
+      />
+      {edited && (
+        <EditItemSheet item={edited} onClose={() => setEdited(null)} />
+      )}
+    </>
   );
 }

@@ -1,16 +1,11 @@
-import type { ShoppingItem } from '@flatmate/core';
-import { useCallback, useMemo, useRef, useState } from 'react';
-import { useSection } from '../../api/flat';
-
-const LINGER_MS = 800;
+import type { FlatSnapshot, ShoppingItem } from '@flatmate/core';
+import { useListed } from '../../api/rows';
 
 interface ShoppingList {
   /** Newest first, so that an added item appears under the field that added it. */
-  toBuy: ShoppingItem[];
+  toBuyIds: string[];
   /** Latest purchase first. */
-  bought: ShoppingItem[];
-  /** Keeps a ticked item in `toBuy` until the taps pause, so that no row moves under a thumb. */
-  holdInPlace: (id: string) => void;
+  boughtIds: string[];
 }
 
 function byLatestPurchase(a: ShoppingItem, b: ShoppingItem): number {
@@ -18,29 +13,19 @@ function byLatestPurchase(a: ShoppingItem, b: ShoppingItem): number {
   return String(a.boughtAt) < String(b.boughtAt) ? 1 : -1;
 }
 
-export function useShoppingList(): ShoppingList {
-  const items = useSection('shopping');
-  // Added to in place: the tick that follows redraws the list, and once is enough.
-  const held = useRef(new Set<string>());
-  const [heldIds, setHeldIds] = useState(held.current);
-  const release = useRef<ReturnType<typeof setTimeout>>(undefined);
-  const holdInPlace = useCallback((id: string) => {
-    held.current.add(id);
-    clearTimeout(release.current);
-    release.current = setTimeout(() => {
-      held.current = new Set();
-      setHeldIds(held.current);
-    }, LINGER_MS);
-  }, []);
+function selectList({ shopping }: FlatSnapshot): ShoppingList {
+  const newestFirst = [...shopping].reverse();
+  return {
+    toBuyIds: newestFirst
+      .filter(({ boughtBy }) => !boughtBy)
+      .map(({ id }) => id),
+    boughtIds: newestFirst
+      .filter(({ boughtBy }) => boughtBy)
+      .sort(byLatestPurchase)
+      .map(({ id }) => id),
+  };
+}
 
-  return useMemo(() => {
-    const newestFirst = [...items].reverse();
-    const isPutAway = ({ id, boughtBy }: ShoppingItem): boolean =>
-      boughtBy !== null && !heldIds.has(id);
-    return {
-      toBuy: newestFirst.filter((item) => !isPutAway(item)),
-      bought: newestFirst.filter(isPutAway).sort(byLatestPurchase),
-      holdInPlace,
-    };
-  }, [items, heldIds, holdInPlace]);
+export function useShoppingList(): ShoppingList {
+  return useListed(selectList);
 }

@@ -1,0 +1,6 @@
+import type { TextInputProps } from 'react-native';
+
+/** A one-line field would join pasted lines. With `submitBehavior`, Enter still submits. */
+export function takesPastedLines(_onEnter: () => void): TextInputProps {
+  return { multiline: true, numberOfLines: 1 };
+}

@@ -1,0 +1,15 @@
+import type { TextInputProps } from 'react-native';
+
+/** A one-line field would join pasted lines, and a text area has no submit key of its own. */
+export function takesPastedLines(onEnter: () => void): TextInputProps {
+  return {
+    multiline: true,
+    numberOfLines: 1,
+    onKeyPress(event) {
+      const { key, isComposing } = event.nativeEvent as KeyboardEvent;
+      if (key !== 'Enter' || isComposing) return;
+      event.preventDefault();
+      onEnter();
+    },
+  };
+}
