@@ -18,6 +18,7 @@
       media="(prefers-color-scheme: dark)"
     />
     <link rel="manifest" href="/app/manifest.webmanifest" />
+    <link rel="icon" href="/app/icons/192.png" />
     <link rel="apple-touch-icon" href="/app/icons/apple.png" />
     <title>Flatmate</title>
     <style>
@@ -71,7 +72,7 @@
           top: 28px;
           left: 32px;
           padding-left: 44px;
-          background: url(/app/favicon.ico) left / 32px no-repeat;
+          background: url(/app/icons/192.png) left / 32px no-repeat;
           color: var(--name);
           font:
             500 22px/40px -apple-system,

@@ -5,9 +5,9 @@ const { warnings } = await generateSW({
   globDirectory: 'dist',
   globPatterns: ['**/*'],
   // Whoever installs the app has the browser fetch these once.
-  globIgnores: ['**/*.{br,gz,map}', 'icons/**'],
+  globIgnores: ['**/*.{br,gz,map}', 'icons/{512,maskable,apple}.png'],
   // Workbox would skip a large file, and leave a blank page offline.
-  maximumFileSizeToCacheInBytes: Infinity,
+  maximumFileSizeToCacheInBytes: Number.MAX_SAFE_INTEGER,
   // Named by their content, so the copies that the page has just fetched will do.
   dontCacheBustURLsMatching: /^assets\//,
   navigateFallback: 'index.html',

@@ -1,6 +1,6 @@
 import { countOf } from '@flatmate/core';
 import { useMemo, useSyncExternalStore } from 'react';
-import { showError } from '../components/toast';
+import { showError } from '../feedback/toast';
 import type { ActionName, AnswerOf, PayloadOf } from '../offline/actions';
 import type { Enqueued } from '../offline/flat-client';
 import { OUTDATED_SERVER_MESSAGE } from '../offline/server-version';

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useCallback, useState } from 'react';
-import { confirm } from '../components/confirm';
-import { showError } from '../components/toast';
+import { confirm } from '../feedback/confirm';
+import { showError } from '../feedback/toast';
 import {
   ApiError,
   wentUnanswered,

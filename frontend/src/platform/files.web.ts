@@ -1,6 +1,6 @@
 import { required } from '@flatmate/core';
 import type { DocumentPickerAsset } from 'expo-document-picker';
-import { showToast } from '../components/toast';
+import { showToast } from '../feedback/toast';
 
 const DOWNLOAD_START_MS = 60_000;
 

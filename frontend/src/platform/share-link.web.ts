@@ -1,5 +1,5 @@
 import { setStringAsync } from 'expo-clipboard';
-import { showToast } from '../components/toast';
+import { showToast } from '../feedback/toast';
 
 export async function shareLink(text: string, url: string): Promise<void> {
   if (navigator.share) {

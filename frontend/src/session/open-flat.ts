@@ -1,6 +1,6 @@
 import type { FlatSnapshot, Session, User } from '@flatmate/core';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { showError, showToast } from '../components/toast';
+import { showError, showToast } from '../feedback/toast';
 import { ACTION_KINDS } from '../offline/actions';
 import { FlatClient } from '../offline/flat-client';
 import { forgetFlats, type FlatScope } from '../offline/flat-storage';

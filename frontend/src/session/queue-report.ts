@@ -1,4 +1,4 @@
-import { showError } from '../components/toast';
+import { showError } from '../feedback/toast';
 
 const BURST_MS = 3_000;
 const MOST_LINES = 4;
