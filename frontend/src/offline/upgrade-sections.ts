@@ -37,7 +37,7 @@ function memberFields({
 function upgradeChore(chore: Chore): Chore {
   const { swap, assignment, assigneeId, rotation, rotationIndex, status } =
     chore;
-  const isOwed = swap !== null && 'stage' in swap && swap.stage === 'owed';
+  const isOwed = swap !== null && swap.stage !== 'given';
   const lacking: Partial<Chore> = {
     weeksOfMonth: [],
     notes: '',
@@ -54,7 +54,7 @@ function upgradeChore(chore: Chore): Chore {
   return { ...lacking, ...chore, swap: isOwed ? null : swap };
 }
 
-function billFields({ status }: RecurringBill): Partial<RecurringBill> {
+function billFields({ status }: RecurringBill): object {
   return {
     weeksOfMonth: [],
     everyone: false,

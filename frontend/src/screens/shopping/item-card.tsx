@@ -1,5 +1,5 @@
 import { mayUntick, type ShoppingItem } from '@flatmate/core';
-import { memo, useState, type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useMyId, useNameOf } from '../../api/flat';
 import { useIsUnsent } from '../../api/queue';
 import { releaseTickHold, useRow, useTickHold } from '../../api/rows';
