@@ -96,8 +96,9 @@ test('with no network the app reloads, opens every tab and a form, and queues a 
   await page.reload();
   await expect(text(page, 'Offline – changes will sync')).toBeVisible();
   await expect(button(page, /^Bought \(1\)/)).toBeVisible();
-  for (const tab of ['Home', 'Chores', 'Expenses', 'Profile', 'Polls'])
+  for (const tab of ['Home', 'Chores', 'Expenses', 'Profile', 'Polls']) {
     await openTab(page, tab);
+  }
   await button(page, 'Create poll').click();
   await expect(field(page, 'Question')).toBeVisible();
 

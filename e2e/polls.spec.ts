@@ -177,8 +177,9 @@ test('on a slow connection the last tapped option is the vote', async ({
   let letThrough;
   const gate = new Promise((resolve) => (letThrough = resolve));
   await page.route(/\/vote$/, (route) => gate.then(() => route.continue()));
-  for (const option of ['Pizza', 'Soup', 'Curry'])
+  for (const option of ['Pizza', 'Soup', 'Curry']) {
     await radio(page, option).click();
+  }
   await expect(radio(page, 'Curry')).toBeChecked();
   await button(page, 'Back').click();
   letThrough();
@@ -198,8 +199,9 @@ test('leaving with unsent choices asks, and a long summary is cut', async ({
   await ana.post('/polls', { ...dinner, options, multi: true });
   const page = await openDevice(ana, { path: 'polls' });
   await button(page, /^Dinner/).click();
-  for (const name of options)
+  for (const name of options) {
     await page.getByRole('checkbox', { name }).click();
+  }
   await button(page, 'Back').click();
   await answer(page, 'Keep editing');
   await button(page, 'Vote').click();

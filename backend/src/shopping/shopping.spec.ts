@@ -265,8 +265,9 @@ describe('clearing', () => {
 
   it('remembers what was bought, the most frequent first, and no deleted typo', async () => {
     const bought = [];
-    for (const name of ['milk', 'Milk', 'Eggs'])
+    for (const name of ['milk', 'Milk', 'Eggs']) {
       bought.push(await buy(ana, name));
+    }
     await ana.delete(`/shopping/${(await add(ana, 'Mlik')).id}`);
     const { revision } = await ben.sync();
     await ana.post('/shopping/clear', { itemIds: bought.map(({ id }) => id) });

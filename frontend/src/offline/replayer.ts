@@ -19,8 +19,9 @@ interface ReplayerOptions {
 
 /** The key is the action's own, so what was saved under it is this action, as an earlier release worded it. */
 function firstAnswerOf(error: unknown): unknown {
-  if (failedWith(error, 409) && 'saved' in error.answer)
+  if (failedWith(error, 409) && 'saved' in error.answer) {
     return error.answer.saved;
+  }
   throw error;
 }
 
