@@ -30,13 +30,11 @@ test('check 4: equal split with remainder', async ({ server, openDevice }) => {
 
   await startExpense(page, 'Groceries', '10.00');
   await expect(splitLines(page)).toContainText([
-    /Ana \(you\)€3.34includes €0.01$/,
+    /Ana \(you\)\* €3.34$/,
     /Ben€3.33$/,
     /Cleo€3.33$/,
   ]);
-  await expect(
-    text(page, /The €0.01 left over is carried by you/),
-  ).toBeVisible();
+  await expect(text(page, /^\* Rounding down leaves €0.01/)).toBeVisible();
   await button(page, 'Save').click();
 
   await expectBalances(page, { Ana: '+€6.66', Ben: '−€3.33', Cleo: '−€3.33' });
@@ -254,7 +252,7 @@ test('history scrolls back without end, and is searched by text and person', asy
   }).toPass({ intervals: [50], timeout: 60_000 });
 
   await page.goto('expenses/search');
-  await field(page, 'Search descriptions').fill('CAFE');
+  await field(page, 'Search descriptions and items').fill('CAFE');
   await expect(text(page, '€10.00 in matching expenses')).toBeVisible();
   await expect(card(page, 'Groceries')).toHaveCount(0);
   await choose(page, 'Involving', 'Ben');

@@ -4,7 +4,7 @@ import { required } from '../rule-error.ts';
 import { sumOf } from '../sum.ts';
 import type { CostWords } from './changes.ts';
 import { dayCountOf, stretchesOf, weightOf } from './period.ts';
-import { divisionOf, partsOfItem, partsOfRest, restOf } from './split.ts';
+import { divisionOf, evenPartOf, partsOfRest, restOf } from './split.ts';
 import { formatWeight } from './weights.ts';
 
 /** Beyond these, a sentence gives the items' sum. */
@@ -67,16 +67,15 @@ function itemPhrases(
   userId: string,
   { money }: CostWords,
 ): string[] {
-  const own = (cost.items ?? []).flatMap((item, place) => {
-    const part = partsOfItem(item).find((known) => known.userId === userId);
-    return part ? [{ ...item, ...part, place }] : [];
-  });
+  const own = (cost.items ?? [])
+    .map((item, place) => ({ item, place, flooredMinor: evenPartOf(item) }))
+    .filter(({ item }) => item.userIds.includes(userId));
   if (own.length > MOST_ITEMS_NAMED) {
     const totalMinor = sumOf(own.map(({ flooredMinor }) => flooredMinor));
     return [`${money(totalMinor)} for ${own.length} items`];
   }
   return own.map(
-    ({ amountMinor, userIds, flooredMinor, description, place }) => {
+    ({ item: { amountMinor, userIds, description }, place, flooredMinor }) => {
       const steps =
         userIds.length > 1
           ? `${money(amountMinor)} ÷ ${userIds.length} = `

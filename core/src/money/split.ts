@@ -42,9 +42,15 @@ function divide(
   });
 }
 
-export function partsOfItem({ amountMinor, userIds }: CostItem): Part[] {
+/** What each of an item's people bears of it, rounded down. */
+export function evenPartOf({ amountMinor, userIds }: CostItem): number {
+  return (amountMinor - (amountMinor % userIds.length)) / userIds.length;
+}
+
+function partsOfItem(item: CostItem): Part[] {
+  const { amountMinor, userIds } = item;
+  const flooredMinor = evenPartOf(item);
   const leftMinor = amountMinor % userIds.length;
-  const flooredMinor = (amountMinor - leftMinor) / userIds.length;
   return userIds.map((userId, place) => ({
     userId,
     flooredMinor,
