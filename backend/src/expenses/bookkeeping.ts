@@ -10,7 +10,6 @@ import {
   type Entry,
   type EntryChange,
   type Expense,
-  type ExpenseContent,
   type EntryContent,
   type EntryOf,
   type EntryOrigin,
@@ -41,41 +40,6 @@ export function newEntry<Content extends EntryContent>(
     createdAt: now.toISOString(),
     ...origin,
   });
-}
-
-export function newEntryFields(
-  { flat, now }: FlatChange,
-  createdBy: string,
-): Omit<Entry, 'kind' | 'date' | 'amountMinor'> {
-  return {
-    id: randomUUID(),
-    flatId: flat.id,
-    createdBy,
-    createdAt: now.toISOString(),
-    deletedAt: null,
-    deletedBy: null,
-    importId: null,
-  };
-}
-
-export function newExpense(
-  change: FlatChange,
-  {
-    createdBy,
-    billId = null,
-    ...version
-  }: Omit<ExpenseContent, 'kind'> & {
-    createdBy: string;
-    billId?: string | null;
-  },
-): Expense {
-  return {
-    kind: 'expense',
-    ...newEntryFields(change, createdBy),
-    ...version,
-    editedAt: null,
-    billId,
-  };
 }
 
 /** What the activity says of an expense. */

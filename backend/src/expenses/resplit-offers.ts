@@ -34,8 +34,7 @@ export async function resplitterOf(
   return (expense) =>
     resplitOf(expense, books, {
       isForEveryone: bills.some(
-        (bill) =>
-          'everyone' in bill && bill.everyone && bill.id === expense.billId,
+        ({ id, everyone }) => everyone && id === expense.billId,
       ),
     });
 }

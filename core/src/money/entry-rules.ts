@@ -12,16 +12,6 @@ import { livedHereDuring } from '../people/index.ts';
 import type { Books, Person } from './cost-from.ts';
 import { netsOf, tallyEntries, type EntryChange } from './tally.ts';
 
-export { editCost } from './cost-edit.ts';
-export { costFrom, findPerson, type Books, type Person } from './cost-from.ts';
-
-export function versionOf(
-  cost: Omit<ExpenseContent, 'kind'>,
-): Omit<ExpenseContent, 'kind'> {
-  const { description, amountMinor, payerId, splitMethod, shares, date } = cost;
-  return { description, amountMinor, payerId, splitMethod, shares, date };
-}
-
 /** Who is acting, and who the admin is. */
 export interface Authority {
   userId: string;

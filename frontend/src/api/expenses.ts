@@ -8,9 +8,7 @@ import type {
   NamedSplit,
   NewExpense,
   NewNamedSplit,
-  NewSettlement,
   ResplitList,
-  Settlement,
   StatementPage,
 } from '@flatmate/core';
 import {
@@ -136,10 +134,6 @@ export function useDeclineResplit(): Write<string, Expense> {
     method: 'DELETE',
     path: `/ledger/resplits/${id}`,
   }));
-}
-
-export function useRecordPayment(): Write<NewSettlement, Settlement> {
-  return useWrite((body) => ({ method: 'POST', path: '/settlements', body }));
 }
 
 /** Deletes an expense or voids a payment. */

@@ -1,5 +1,10 @@
 import { formatMonth, monthOf } from '@flatmate/core';
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import {
+  useMemo,
+  type ComponentProps,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import type { Pages } from '../../../api/expenses';
 import { useToday } from '../../../api/flat';
 import {
@@ -50,6 +55,7 @@ interface MonthListProps extends EntryListing {
   empty: ReactElement;
   header?: ReactNode;
   add?: AddAction;
+  links?: ComponentProps<typeof ListScreen>['links'];
 }
 
 type ListRow = {
