@@ -4,6 +4,9 @@ import {
   card,
   choose,
   expect,
+  expectAccessible,
+  heading,
+  toast,
   field,
   radio,
   test,
@@ -136,4 +139,103 @@ test('a statement shows how a balance adds up', async ({
   );
   await expect(card(page, 'Soap')).toContainText('−€0.34balance +€6.32');
   await expect(card(page, 'Groceries')).toContainText('+€6.66balance +€6.66');
+});
+
+test('with several debts, Settle up offers each with its own amount and how to pay it', async ({
+  server,
+  openDevice,
+}) => {
+  const { flat, members } = await server.createFlat();
+  const [ana, ben, cleo] = members;
+  await spend(ana, [cleo], { amountMinor: 1254 });
+  await spend(ben, [cleo], { amountMinor: 3211 });
+  await ana.patch(`/flats/${flat.id}/members/${ana.id}`, {
+    payTo: 'DE89 3704 0044 0532 0130 00',
+  });
+  const page = await openDevice(cleo, { path });
+
+  await button(page, 'Settle up').click();
+  await expect(radio(page, 'You owe Ben €32.11')).toBeChecked();
+  await expect(field(page, 'Amount')).toHaveValue('32.11');
+  await radio(page, 'Someone else').click();
+  await choose(page, 'Settle with', /^Ben/);
+  await expect(field(page, 'Amount')).toHaveValue('32.11');
+
+  await radio(page, 'You owe Ana €12.54').click();
+  await expect(field(page, 'Amount')).toHaveValue('12.54');
+  await expectAccessible(page, 'settle-lines');
+  await button(page, 'Copy how to pay Ana').click();
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(
+    'DE89 3704 0044 0532 0130 00',
+  );
+  await button(page, 'Record payment').click();
+  await expectBalances(page, { Ana: '€0.00', Cleo: '−€32.11' });
+});
+
+test('the second person to record a payment is told who already did', async ({
+  server,
+  openDevice,
+}) => {
+  const [ana, ben] = (await server.createFlat(['Ana', 'Ben'])).members;
+  await spend(ana, [ben], { amountMinor: 1600 });
+  const pages = [
+    await openDevice(ana, { path }),
+    await openDevice(ben, { path }),
+  ];
+  for (const page of pages) await button(page, 'Settle up').click();
+  const [anas, bens] = pages;
+
+  await button(bens, 'Record payment').click();
+  await expectBalances(bens, { Ben: '€0.00' });
+  await expect(text(anas, /^You are settled up/).first()).toBeVisible();
+  await button(anas, 'Record payment').click();
+  await expect(anas.getByRole('dialog')).toContainText(
+    'Ben already recorded this payment of €16.00 today',
+  );
+  await answer(anas, 'Cancel');
+  expect((await ana.sync()).ledger.plan).toEqual([]);
+});
+
+test('a flat of five sees every debt, largest first, and its history within reach', async ({
+  server,
+  openDevice,
+}) => {
+  const { flat, members } = await server.createFlat([
+    'Ana',
+    'Ben',
+    'Cleo',
+    'Dev',
+    'Eve',
+  ]);
+  const [ana, ben, ...others] = members;
+  for (const [place, member] of [ben, ...others].entries()) {
+    await spend(ana, [member], { amountMinor: 1254 * (place + 1) });
+  }
+  await ana.patch(`/flats/${flat.id}/members/${ana.id}`, {
+    payTo: 'paypal.me/ana',
+  });
+  const page = await openDevice(ana, { path });
+
+  await expect(page.getByRole('button', { name: / owes you/ })).toHaveText([
+    /^Eve/,
+    /^Dev/,
+    /^Cleo/,
+    /^Ben/,
+  ]);
+  expect((await heading(page, 'January 2027').boundingBox()).y).toBeLessThan(
+    844,
+  );
+  await expectAccessible(page, 'expenses-five');
+
+  await button(page, 'Remind Ben').click();
+  await expectAccessible(page, 'remind');
+  await answer(page, 'Share this message');
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(
+    'Hi Ben, could you send me €12.54 for Elm St? Pay to: paypal.me/ana',
+  );
+  await answer(page, 'Send a notice');
+  await expect(toast(page)).toHaveText('Ben has been reminded');
+  await expect(
+    text(await openDevice(ben), 'Please settle up: €12.54').first(),
+  ).toBeVisible();
 });

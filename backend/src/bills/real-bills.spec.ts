@@ -277,7 +277,7 @@ it('opens a 1.0.0 bill that waits for review, and posts it once saved', async ()
   const { ana } = await upgradeFrom('1.0.0', {
     prepare: (sql) =>
       sql(
-        `update bills set status = 'review', post_at = null, due_day = '2027-01-02', last_posted_day = null`,
+        `update bills set status = 'review', post_at = null, due_day = '2027-01-02', day_of_month = 2, last_posted_day = null`,
       ),
   });
   const bill = await billOf(ana);

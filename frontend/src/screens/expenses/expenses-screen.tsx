@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Column, EmptyState, ShortcutRow } from '../../components';
+import { Column, EmptyState } from '../../components';
 import { useAppNavigation } from '../../navigation/hooks';
 import { SPACE } from '../../theme';
 import { BalancesPanel } from './balances/balances-panel';
@@ -7,6 +7,7 @@ import { SummaryPanel } from './balances/summary-panel';
 import { BillsWaiting } from './bills/bills-waiting';
 import { MonthList } from './history/month-list';
 import { useRecentHistory } from './history/use-recent-history';
+import { ResplitPrompt } from './resplit/resplit-prompt';
 
 export function ExpensesScreen(): ReactNode {
   const navigation = useAppNavigation();
@@ -19,29 +20,23 @@ export function ExpensesScreen(): ReactNode {
         label: 'Add expense',
         onPress: () => navigation.navigate('AddExpense'),
       }}
+      links={[
+        {
+          icon: 'calendar-sync-outline',
+          label: 'Bills',
+          accessibilityLabel: 'Recurring bills',
+          onPress: () => navigation.navigate('Bills'),
+        },
+        hasEntries && {
+          icon: 'magnify',
+          label: 'Search',
+          onPress: () => navigation.navigate('SearchHistory'),
+        },
+      ]}
       intro={
         <Column style={{ marginBottom: SPACE.page }}>
-          <ShortcutRow
-            shortcuts={[
-              {
-                icon: 'calendar-sync-outline',
-                label: 'Bills',
-                accessibilityLabel: 'Recurring bills',
-                onPress: () => navigation.navigate('Bills'),
-              },
-              hasEntries && {
-                icon: 'magnify',
-                label: 'Search',
-                onPress: () => navigation.navigate('SearchHistory'),
-              },
-              {
-                icon: 'swap-vertical',
-                label: 'Import and export',
-                onPress: () => navigation.navigate('ImportExport'),
-              },
-            ]}
-          />
           <BillsWaiting />
+          <ResplitPrompt />
           {hasEntries && <SummaryPanel />}
           {hasEntries && <BalancesPanel />}
         </Column>

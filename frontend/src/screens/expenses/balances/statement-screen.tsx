@@ -13,7 +13,10 @@ function Totals({ userId, netMinor, totals }: StatementPage): ReactNode {
   const { money, net, nameOf } = useWording();
   return (
     <View testID="statement-totals" style={{ marginBottom: SPACE.page }}>
-      <Panel title={nameOf(userId)} subtitle="Everything since the first entry">
+      <Panel
+        title={nameOf(userId)}
+        subtitle="All expenses, less refunds, and payments"
+      >
         <Card>
           <FigureRow
             label="Paid for expenses"

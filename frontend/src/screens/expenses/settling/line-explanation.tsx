@@ -44,7 +44,9 @@ export function LineExplanation({ line }: { line: PlannedPayment }): ReactNode {
       )}
       {debts && (
         <Column>
-          <Text tone="muted">If every expense were paid back on its own:</Text>
+          <Text tone="muted">
+            If each expense and refund were settled on its own:
+          </Text>
           {debts.map(({ userId, owedMinor }) => (
             <FigureRow
               key={userId}

@@ -7,7 +7,7 @@ import {
   type NewSettlement,
   type PlannedPayment,
 } from '@flatmate/core';
-import { z } from 'zod';
+import * as z from 'zod';
 import { amountText } from '../form/cost-form';
 import type { Wording } from '../wording';
 

@@ -7,9 +7,10 @@ import {
 } from '@flatmate/core';
 import { useRef } from 'react';
 import { useRecordPayment } from '../../../api/settling';
-import { useSection } from '../../../api/flat';
+import { useSection, useToday } from '../../../api/flat';
 import { Declined } from '../../../offline/writer';
 import { confirm } from '../../../components';
+import { confirmFarOffDay } from '../form/far-off-day';
 import { useWording } from '../wording';
 
 /** Records a payment, asking first when it is more than is owed. */
@@ -18,22 +19,21 @@ export function useConfirmedPayment(): (
 ) => Promise<Settlement> {
   const { balances, entries } = useSection('ledger');
   const { myId, money, position } = useWording();
+  const today = useToday();
   const record = useRecordPayment();
   // A retry is not asked about: the balances may already include its first try.
   const lastSent = useRef('');
 
   return async (payment) => {
+    const isRetry = lastSent.current === JSON.stringify(payment);
+    if (!isRetry) await confirmFarOffDay(payment.date, today);
     const overMinor = overpaymentOf(balances, payment);
     // The server's question about a second record explains that excess better.
     const isRecorded = earlierRecordOf(payment, entries, {
       userId: myId,
       now: new Date(),
     });
-    if (
-      overMinor > 0 &&
-      !isRecorded &&
-      lastSent.current !== JSON.stringify(payment)
-    ) {
+    if (overMinor > 0 && !isRecorded && !isRetry) {
       const { fromId, toId, amountMinor } = payment;
       const sender = position(
         fromId,

@@ -1,0 +1,116 @@
+import {
+  changedFields,
+  LAST_DAY_OF_MONTH,
+  newBillSchema,
+  type BillCover,
+  type BillEdit,
+  type Day,
+  type Member,
+  type MoneyFormat,
+  type NewBill,
+  type RecurringBill,
+} from '@flatmate/core';
+import * as z from 'zod';
+import {
+  changedCost,
+  costDraftOf,
+  type CostDraft,
+  type OpenCostInput,
+} from '../form/cost-draft';
+
+export const BILL_FIELDS = newBillSchema
+  .pick({
+    frequency: true,
+    interval: true,
+    weekdays: true,
+    weeksOfMonth: true,
+    dueDay: true,
+    endDay: true,
+    everyone: true,
+  })
+  .required()
+  .extend({
+    dayOfMonth: z.int().nullable(),
+    covers: z.custom<BillCover | null>(),
+  });
+export type BillFields = z.infer<typeof BILL_FIELDS>;
+export type BillDraft = CostDraft & BillFields;
+type BillOutput = OpenCostInput & BillFields;
+
+export function billFieldsOf(
+  bill: RecurringBill | undefined,
+  firstDay: Day,
+): BillFields {
+  const { frequency, dayOfMonth } = bill ?? {};
+  return {
+    frequency:
+      frequency === 'daily' || frequency === 'weekly' ? frequency : 'monthly',
+    interval: bill?.interval ?? 1,
+    weekdays: bill?.weekdays ?? [],
+    weeksOfMonth: bill?.weeksOfMonth ?? [],
+    dayOfMonth: dayOfMonth === LAST_DAY_OF_MONTH ? dayOfMonth : null,
+    dueDay: bill?.dueDay ?? firstDay,
+    endDay: bill?.endDay ?? null,
+    everyone: bill?.everyone ?? false,
+    covers: bill?.covers ?? null,
+  };
+}
+
+/** The bill's cost without those who have left, which is what a review saves unless more is changed. */
+export function costAmong(
+  people: Member[],
+  bill: RecurringBill | undefined,
+  reader: { myId: string; format: MoneyFormat },
+): CostDraft {
+  const isHere = (id: string): boolean =>
+    people.some(({ userId }) => userId === id);
+  const like = bill && {
+    ...bill,
+    payers: bill.payers?.filter(({ userId }) => isHere(userId)),
+    items: bill.items
+      ?.map((item) => ({ ...item, userIds: item.userIds.filter(isHere) }))
+      .filter(({ userIds }) => userIds.length > 0),
+  };
+  return costDraftOf({ like, people, ...reader });
+}
+
+export function newBillOf(output: BillOutput): NewBill {
+  const { splitMethod, participants, weightDecimals, ...unsplit } = output;
+  return output.everyone ? unsplit : output;
+}
+
+/** A new day or frequency resets what refines it, so that goes along as the form shows it. */
+export function changedBillFields(
+  opened: BillFields,
+  fields: BillFields,
+): BillEdit {
+  const { interval, weekdays, weeksOfMonth, dayOfMonth } = fields;
+  const { frequency, dueDay, endDay, everyone, covers } = fields;
+  const refinements = { interval, weekdays, weeksOfMonth, dayOfMonth };
+  const changed = changedFields<BillFields>(opened, {
+    ...refinements,
+    ...{ frequency, dueDay, endDay, everyone, covers },
+  });
+  return changed.dueDay || changed.frequency
+    ? { ...changed, ...refinements }
+    : changed;
+}
+
+export function billEditOf(
+  stored: BillDraft,
+  output: BillOutput,
+  format: MoneyFormat,
+): BillEdit {
+  const { splitMethod, participants, weightDecimals } = output;
+  const edit = {
+    ...changedCost(stored, output, format),
+    ...changedBillFields(stored, output),
+  };
+  if (output.everyone) {
+    const unsplit = { splitMethod: undefined, participants: undefined };
+    return { ...edit, ...unsplit, weightDecimals: undefined };
+  }
+  return stored.everyone
+    ? { ...edit, splitMethod, participants, weightDecimals }
+    : edit;
+}
