@@ -27,6 +27,7 @@ export function ChecklistPanel({ chore }: { chore: Chore }): ReactNode {
         return (
           <CheckboxCard
             key={step}
+            dense
             title={text}
             checked={checked}
             struck={checked}

@@ -1,56 +1,104 @@
-import { isOverdue, type Chore } from '@flatmate/core';
+import {
+  formatDay,
+  isAssigneeAway,
+  isOverdue,
+  settleChore,
+  type Chore,
+  type Day,
+} from '@flatmate/core';
 import { memo, type ReactNode } from 'react';
-import { useToday } from '../../api/flat';
-import { CheckboxCard, type Tone } from '../../components';
+import { useHousehold, useTurnWrite } from '../../api/chores';
+import { useMyId, useNameOf } from '../../api/flat';
+import { useIsUnsent } from '../../api/queue';
+import { useJustTicked, useRow } from '../../api/rows';
+import { Button, CheckboxCard, showToast } from '../../components';
 import { useAppNavigation } from '../../navigation/hooks';
 import { joinParts } from '../wording';
-import { useIsLingering } from './just-ticked';
 import { useTicking } from './use-ticking';
-import { describeDue } from './wording';
+import { describeDue, describeHolder } from './wording';
 
-interface TickCardProps {
-  chore: Chore;
-  subtitle: string;
-  subtitleTone?: Tone;
+/** What the heading above a card says already. */
+export type Under = 'nothing' | 'when' | 'whenAndWho';
+
+function describeWhen(chore: Chore, under: Under, today: Day): string | null {
+  const { dueDay } = chore;
+  if (under === 'whenAndWho') return null;
+  if (under === 'nothing' || isOverdue(chore, today)) {
+    return describeDue(dueDay, today);
+  }
+  return dueDay === null || dueDay === today ? null : formatDay(dueDay, today);
 }
 
-/** The checkbox marks the chore done; the rest of the card opens it. */
-export function TickCard({ chore, ...text }: TickCardProps): ReactNode {
-  const navigation = useAppNavigation();
-  const { tick, question } = useTicking();
-  const isTicked = useIsLingering(chore);
+function NeedsDoingButton({ id, turn, title }: Chore): ReactNode {
+  const write = useTurnWrite();
+  async function say(): Promise<void> {
+    if (await write.attempt({ verb: 'needed', id, turn })) {
+      showToast(`“${title}” is due today`);
+    }
+  }
   return (
-    <>
-      <CheckboxCard
-        {...text}
-        title={chore.title}
-        checked={isTicked}
-        struck={isTicked}
-        checkboxLabel={`Mark ${chore.title} done`}
-        onToggle={() => tick(chore)}
-        onPress={() => navigation.navigate('Chore', { choreId: chore.id })}
-      />
-      {question}
-    </>
+    <Button
+      kind="text"
+      label="It needs doing"
+      accessibilityLabel={`${title}: it needs doing`}
+      loading={write.isPending}
+      onPress={() => void say()}
+    />
   );
 }
 
-/** For use outside the Chores tab, where no panel says when the chore is due. */
+/** The checkbox marks the chore done; the rest of the card opens it. It reads its own row, so a tick redraws nothing else. */
 export const ChoreCard = memo(function ChoreCard({
-  chore,
+  chore: listed,
+  id = listed?.id ?? '',
+  under = 'nothing',
 }: {
-  chore: Chore;
+  chore?: Chore;
+  id?: string;
+  under?: Under;
 }): ReactNode {
-  const today = useToday();
+  const navigation = useAppNavigation();
+  const household = useHousehold();
+  const nameOf = useNameOf();
+  const myId = useMyId();
+  const isUnsent = useIsUnsent(id);
+  const ticked = useJustTicked('chores', id);
+  const row = useRow('chores', id);
+  const { tick, question } = useTicking(id);
+  const shown = ticked ?? row;
+  if (shown === undefined) return null;
+
+  const chore = settleChore(shown, household);
+  const { title, checklist, checkedSteps, assigneeId, ownerId } = chore;
+  const { today } = household;
+  const namesHolder =
+    under === 'when' || (under === 'nothing' && assigneeId !== myId);
   return (
-    <TickCard
-      chore={chore}
-      subtitle={joinParts(
-        describeDue(chore.dueDay, today),
-        `${chore.xpValue} XP`,
-        chore.assigneeId === null && 'for anyone',
-      )}
-      subtitleTone={isOverdue(chore, today) ? 'negative' : 'muted'}
-    />
+    <>
+      <CheckboxCard
+        dense
+        title={title}
+        subtitle={joinParts(
+          isUnsent && 'Not sent yet',
+          describeWhen(chore, under, today),
+          namesHolder && describeHolder(chore, myId, nameOf),
+          ownerId !== assigneeId &&
+            ownerId &&
+            `for ${ownerId === myId ? 'you' : nameOf(ownerId)}`,
+          isAssigneeAway(chore, household) && 'away',
+          checkedSteps.length > 0 &&
+            `${checkedSteps.length} of ${checklist.length} steps`,
+          `${chore.xpValue} XP`,
+        )}
+        subtitleTone={isOverdue(chore, today) ? 'negative' : 'muted'}
+        action={chore.dueDay === null && <NeedsDoingButton {...chore} />}
+        checked={ticked !== undefined}
+        struck={ticked !== undefined}
+        checkboxLabel={`Mark ${title} done`}
+        onToggle={() => tick(chore)}
+        onPress={() => navigation.navigate('Chore', { choreId: id })}
+      />
+      {question}
+    </>
   );
 });

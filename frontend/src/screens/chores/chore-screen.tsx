@@ -32,7 +32,7 @@ function ChoreDetail({ chore }: { chore: Chore }): ReactNode {
   const { timeZone } = useFlat();
   const today = useToday();
   const nameOf = useNameOf();
-  const { tick, question } = useTicking();
+  const { tick, question } = useTicking(chore.id);
   const { entries, footer, loadMore } = useHistory(
     useMemo(() => [chore], [chore]),
     chore.id,

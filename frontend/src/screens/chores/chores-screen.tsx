@@ -1,6 +1,9 @@
-import { useMemo, useState, type ReactNode } from 'react';
-import { Pane, ScreenFrame, SegmentedSwitch } from '../../components';
+import { useState, type ReactNode } from 'react';
+import { useMyAbsence } from '../../api/flat';
+import { releaseTickHold } from '../../api/rows';
+import { ScreenFrame, SegmentedSwitch } from '../../components';
 import { useAppNavigation } from '../../navigation/hooks';
+import { AwaySheet } from './away-sheet';
 import { DoneList } from './done-list';
 import { OpenList } from './open-list';
 
@@ -10,23 +13,17 @@ const FILTERS = [
   { value: 'done', label: 'Done' },
 ] as const;
 
+const LINKS = [
+  { icon: 'calendar-month-outline', label: 'Rota', route: 'Rota' },
+  { icon: 'scale-balance', label: 'Fairness', route: 'Fairness' },
+] as const;
+
 export function ChoresScreen(): ReactNode {
   const navigation = useAppNavigation();
   const [filter, setFilter] =
     useState<(typeof FILTERS)[number]['value']>('mine');
-  // The same elements each time, so that switching redraws neither list.
-  const { add, mine, all } = useMemo(() => {
-    const add = {
-      label: 'Add chore',
-      onPress: () => navigation.navigate('ChoreEditor'),
-    };
-    const shared = { add, onShowAll: () => setFilter('all') };
-    return {
-      add,
-      mine: <OpenList {...shared} onlyMine />,
-      all: <OpenList {...shared} onlyMine={false} />,
-    };
-  }, [navigation]);
+  const [isAway, setAway] = useState(false);
+  const absence = useMyAbsence();
   // The switch stays outside the lists, so that it keeps the focus when they change.
   return (
     <ScreenFrame
@@ -35,17 +32,38 @@ export function ChoresScreen(): ReactNode {
           label="Which chores"
           options={FILTERS}
           value={filter}
-          onChange={setFilter}
+          onChange={(chosen) => {
+            releaseTickHold();
+            setFilter(chosen);
+          }}
         />
       }
+      links={[
+        ...LINKS.map(({ route, ...link }) => ({
+          ...link,
+          onPress: () => navigation.navigate(route),
+        })),
+        {
+          icon: 'bag-suitcase-outline',
+          label: 'Away',
+          onPress: () => setAway(true),
+        },
+      ]}
+      add={{
+        label: 'Add chore',
+        onPress: () => navigation.navigate('ChoreEditor'),
+      }}
     >
-      <Pane isShown={filter === 'mine'} turn={0}>
-        {mine}
-      </Pane>
-      <Pane isShown={filter === 'all'} turn={1}>
-        {all}
-      </Pane>
-      {filter === 'done' && <DoneList add={add} />}
+      {filter === 'done' ? (
+        <DoneList />
+      ) : (
+        <OpenList
+          key={filter}
+          onlyMine={filter === 'mine'}
+          onShowAll={() => setFilter('all')}
+        />
+      )}
+      {isAway && <AwaySheet absence={absence} onClose={() => setAway(false)} />}
     </ScreenFrame>
   );
 }

@@ -1,18 +1,12 @@
 import { dayAt, formatDay, type Day } from '@flatmate/core';
 import type { ReactNode } from 'react';
 import { useFlat, useNameOf, useSection, useToday } from '../../api/flat';
-import {
-  Card,
-  ListScreen,
-  PanelHeading,
-  PanelSlice,
-  type AddAction,
-} from '../../components';
+import { Card, ListScreen, PanelHeading, PanelSlice } from '../../components';
 import { useAppNavigation } from '../../navigation/hooks';
 import { Award, describeDoer, withLateness } from './history-entry';
 import { historyKey, useHistory } from './use-history';
 
-export function DoneList({ add }: { add: AddAction }): ReactNode {
+export function DoneList(): ReactNode {
   const navigation = useAppNavigation();
   const { timeZone } = useFlat();
   const today = useToday();
@@ -24,7 +18,6 @@ export function DoneList({ add }: { add: AddAction }): ReactNode {
   };
   return (
     <ListScreen
-      add={add}
       gap={0}
       data={entries}
       keyExtractor={historyKey}
@@ -42,6 +35,7 @@ export function DoneList({ add }: { add: AddAction }): ReactNode {
               />
             )}
             <Card
+              dense
               title={item.title}
               subtitle={withLateness(describeDoer(item, nameOf), item)}
               right={<Award entry={item} />}

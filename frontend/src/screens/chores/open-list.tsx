@@ -1,135 +1,78 @@
-import {
-  byDueDay,
-  choresFor,
-  describeSchedule,
-  isAssigneeAway,
-  isOverdue,
-  type Chore,
-  type Day,
-  type Household,
-} from '@flatmate/core';
-import { memo, useMemo, type ReactNode } from 'react';
+import { settleChore, type FlatSnapshot } from '@flatmate/core';
+import { memo, useCallback, type ReactNode } from 'react';
 import { useHousehold } from '../../api/chores';
-import { useMyId, useNameOf, useToday } from '../../api/flat';
+import { useMyId, useNameOf } from '../../api/flat';
+import { useListed } from '../../api/rows';
 import {
   EmptyState,
   ListScreen,
   PanelHeading,
   PanelSlice,
   SwipeToDelete,
-  type AddAction,
 } from '../../components';
-import { joinParts } from '../wording';
-import { TickCard } from './chore-card';
-import { useListedChores } from './just-ticked';
-import { Shortcuts } from './shortcuts';
+import { ChoreCard } from './chore-card';
+import { placeInPanels, type Placed } from './panels';
 import { StarterChores } from './starter-chores';
 import { useDeleteChore } from './use-chore-actions';
-import { describeDue, holderName, type NameOf } from './wording';
-
-interface Place {
-  chore: Chore;
-  first: boolean;
-  last: boolean;
-}
-
-/** Chores with the same schedule, person and due day share a panel. */
-function placeInPanels(chores: Chore[]): Place[] {
-  const panels = new Map<string, Chore[]>();
-  for (const chore of chores) {
-    const key = `${chore.dueDay} ${holderName(chore, String)} ${describeSchedule(chore)}`;
-    const panel = panels.get(key) ?? [];
-    panels.set(key, panel);
-    panel.push(chore);
-  }
-  return [...panels.values()].flatMap((panel) =>
-    panel.map((chore, at) => ({
-      chore,
-      first: at === 0,
-      last: at === panel.length - 1,
-    })),
-  );
-}
-
-interface RowProps extends Place {
-  today: Day;
-  household: Household;
-  nameOf: NameOf;
-}
 
 const ChoreRow = memo(function ChoreRow({
-  chore,
-  first,
-  last,
-  today,
-  household,
-  nameOf,
-}: RowProps): ReactNode {
+  id,
+  title,
+  heading,
+  isLast,
+  isTogether,
+}: Placed): ReactNode {
   const deleteChore = useDeleteChore();
   return (
-    <PanelSlice first={first} last={last}>
-      {first && (
-        <PanelHeading
-          title={describeSchedule(chore)}
-          highlight={holderName(chore, nameOf)}
-          subtitle={joinParts(
-            describeDue(chore.dueDay, today),
-            isAssigneeAway(chore, household) && 'away',
-          )}
-          subtitleTone={isOverdue(chore, today) ? 'negative' : 'muted'}
-        />
-      )}
-      <SwipeToDelete onDelete={() => deleteChore(chore)}>
-        <TickCard chore={chore} subtitle={joinParts(`${chore.xpValue} XP`)} />
+    <PanelSlice first={heading !== null} last={isLast}>
+      {heading && <PanelHeading {...heading} />}
+      <SwipeToDelete onDelete={() => deleteChore({ id, title })}>
+        <ChoreCard id={id} under={isTogether ? 'whenAndWho' : 'when'} />
       </SwipeToDelete>
     </PanelSlice>
   );
 });
 
+const keyOf = ({ id }: Placed): string => id;
+const drawRow = ({ item }: { item: Placed }) => <ChoreRow {...item} />;
+
 interface OpenListProps {
-  add: AddAction;
   onlyMine: boolean;
   onShowAll: () => void;
 }
 
-export function OpenList({
-  onlyMine,
-  onShowAll,
-  add,
-}: OpenListProps): ReactNode {
-  const chores = useListedChores();
+export function OpenList({ onlyMine, onShowAll }: OpenListProps): ReactNode {
   const myId = useMyId();
-  const shared = {
-    today: useToday(),
-    household: useHousehold(),
-    nameOf: useNameOf(),
-  };
-  const open = useMemo(
-    () => chores.filter(({ status }) => status === 'pending').sort(byDueDay),
-    [chores],
-  );
-  const places = useMemo(
-    () => placeInPanels(onlyMine ? choresFor(open, myId) : open),
-    [open, onlyMine, myId],
+  const household = useHousehold();
+  const nameOf = useNameOf();
+  const { rows, hasAny } = useListed(
+    useCallback(
+      ({ chores }: FlatSnapshot) => ({
+        rows: placeInPanels(
+          chores.map((chore) => settleChore(chore, household)),
+          { onlyFor: onlyMine ? myId : null, today: household.today, nameOf },
+        ),
+        hasAny: chores.some(({ status }) => status === 'pending'),
+      }),
+      [household, onlyMine, myId, nameOf],
+    ),
   );
   return (
     <ListScreen
-      add={add}
       gap={0}
-      data={places}
-      initialNumToRender={7}
-      keyExtractor={({ chore }) => chore.id}
-      renderItem={({ item }) => <ChoreRow {...item} {...shared} />}
-      ListHeaderComponent={<Shortcuts />}
+      data={rows}
+      initialNumToRender={8}
+      keyExtractor={keyOf}
+      renderItem={drawRow}
       ListEmptyComponent={
-        open.length === 0 ? (
-          <StarterChores onAdded={onShowAll} />
-        ) : (
+        hasAny ? (
           <EmptyState
             icon="check-all"
             hint="Nothing is yours right now."
             action={{ label: 'See all chores', onPress: onShowAll }}
           />
+        ) : (
+          <StarterChores onAdded={onShowAll} />
         )
       }
     />

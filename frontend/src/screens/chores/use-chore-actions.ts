@@ -2,6 +2,7 @@ import type { Chore } from '@flatmate/core';
 import { useArchiveChore, useTurnWrite } from '../../api/chores';
 import { useOpenFlat } from '../../api/flat';
 import { useQueue } from '../../api/queue';
+import { releaseTickHold } from '../../api/rows';
 import { showToast } from '../../components';
 import type { ChoreTap } from '../../offline/actions/chores';
 import { deleteAfterAsking } from '../delete-after-asking';
@@ -12,6 +13,7 @@ export function useUndoTurn(): (chore: Chore) => Promise<void> {
   const { unqueue } = useQueue();
   const write = useTurnWrite();
   return async ({ id, title, turn: nextTurn, undoBy }) => {
+    releaseTickHold();
     const turn = nextTurn - 1;
     const queued = client.queue.unanswered().find(({ kind, payload }) => {
       const tap = payload as ChoreTap;
@@ -28,7 +30,9 @@ export function useUndoTurn(): (chore: Chore) => Promise<void> {
 }
 
 /** Asks first, and says whether the chore is gone. */
-export function useDeleteChore(): (chore: Chore) => Promise<boolean> {
+export function useDeleteChore(): (
+  chore: Pick<Chore, 'id' | 'title'>,
+) => Promise<boolean> {
   const archive = useArchiveChore();
   return ({ id, title }) =>
     deleteAfterAsking({

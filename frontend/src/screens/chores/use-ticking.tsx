@@ -14,10 +14,10 @@ import {
 import { useState, type ReactNode } from 'react';
 import { useNameOf, useOpenFlat } from '../../api/flat';
 import { useQueue } from '../../api/queue';
+import { useJustTicked, useTickHold } from '../../api/rows';
 import { confirm, showToast } from '../../components';
 import { describeIgnoredTap } from '../../offline/actions/chores';
 import { joinParts } from '../wording';
-import { isLingering, linger } from './just-ticked';
 import {
   CoverSheet,
   type CoverQuestion,
@@ -48,7 +48,7 @@ function describeTick(
 }
 
 /** Reads the flat when it acts, so that the many cards that use it need not watch the flat. Draw `question`. */
-export function useTicking(): {
+export function useTicking(id: string): {
   tick: (chore: Chore) => void;
   question: ReactNode;
 } {
@@ -57,6 +57,8 @@ export function useTicking(): {
   const { enqueue } = useQueue();
   const nameOf = useNameOf();
   const undo = useUndoTurn();
+  const hold = useTickHold();
+  const isJustTicked = useJustTicked('chores', id) !== undefined;
   const [asked, setAsked] = useState<CoverQuestion>();
 
   /** What a tap now would do; null, after saying why, if nothing. */
@@ -85,9 +87,8 @@ export function useTicking(): {
 
   async function finish(chore: Chore, credit: Credit): Promise<void> {
     const rehearsed = rehearse(chore, credit);
-    if (rehearsed === null) return;
+    if (rehearsed === null || !hold(id)) return;
     const { result, snapshot } = rehearsed;
-    linger(chore, snapshot.chores);
     const { choreId, turn, completedAt } = result.entry;
     const tap = { choreId, turn, completedAt, ...credit };
     if (!(await enqueue('completeChore', tap))) return;
@@ -98,7 +99,7 @@ export function useTicking(): {
   }
 
   async function tick(chore: Chore): Promise<void> {
-    if (isLingering(chore)) return;
+    if (isJustTicked) return;
     const rehearsed = rehearse(chore, { cover: true });
     if (rehearsed === null) return;
     const { members, today } = rehearsed.household;

@@ -15,9 +15,10 @@ import {
   type Day,
   type Household,
   type NewChore,
+  type Timing,
 } from '@flatmate/core';
 import type { UseFormReturn } from 'react-hook-form';
-import { z } from 'zod';
+import * as z from 'zod';
 
 export const DRAFT_IDENTITY = { id: 'draft', flatId: '', createdBy: '' };
 
@@ -79,7 +80,11 @@ export type ChoreValues = z.infer<typeof choreFormSchema>;
 export type ChoreForm = UseFormReturn<ChoreValues, unknown, ChoreValues>;
 
 /** The form's timing for a chore, or for a new weekly one. */
-export function timingValues(chore: Chore | undefined, today: Day) {
+export function timingValues(
+  chore: Chore | undefined,
+  today: Day,
+): Omit<Timing, 'frequency' | 'dueDay'> &
+  Pick<ChoreValues, 'isWhenNeeded' | 'frequency' | 'dueDay'> {
   const { frequency = 'weekly', dayOfMonth } = chore ?? {};
   return {
     isWhenNeeded: frequency === 'needed',
@@ -91,7 +96,7 @@ export function timingValues(chore: Chore | undefined, today: Day) {
     dayOfMonth: dayOfMonth === LAST_DAY_OF_MONTH ? dayOfMonth : null,
     repeatFrom: chore?.repeatFrom ?? 'due',
     passesOn: chore?.passesOn ?? 'turn',
-  } satisfies Partial<ChoreValues>;
+  };
 }
 
 export function startingValues(

@@ -5,7 +5,7 @@ import {
   isSwapped,
   type Chore,
 } from '@flatmate/core';
-import { useState, type ComponentProps, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import {
   useActor,
@@ -14,7 +14,7 @@ import {
   type TurnCall,
 } from '../../../api/chores';
 import { useNameOf } from '../../../api/flat';
-import { Button, Row, showToast } from '../../../components';
+import { Button, Row, showToast, type ButtonProps } from '../../../components';
 import { useUndoTurn } from '../use-chore-actions';
 import { RemindSheet, swapPartnersOf, SwapSheet } from './turn-sheets';
 
@@ -65,59 +65,58 @@ export function TurnButtons({ chore }: { chore: Chore }): ReactNode {
     isOverdue(chore, household.today) &&
     assigneeId !== null &&
     assigneeId !== me.userId;
-  const buttons: ((ComponentProps<typeof Button> & { verb: Verb }) | false)[] =
-    [
-      isOpen &&
-        dueDay === null && {
-          verb: 'needed',
-          icon: 'bell-ring-outline',
-          label: 'It needs doing',
-          onPress: () => void send('needed', `“${title}” is due today`),
-        },
-      canRemind && {
-        verb: 'remind',
-        icon: 'bell-outline',
-        label: 'Remind',
-        onPress: () => setSheet('remind'),
+  const buttons: ((ButtonProps & { verb: Verb }) | false)[] = [
+    isOpen &&
+      dueDay === null && {
+        verb: 'needed',
+        icon: 'bell-ring-outline',
+        label: 'It needs doing',
+        onPress: () => void send('needed', `“${title}” is due today`),
       },
-      isOpen &&
-        assigneeId === null && {
-          verb: 'take',
-          icon: 'hand-back-right-outline',
-          label: 'Take it',
-          onPress: () =>
-            void send('take', `“${title}” is yours`, { onUndo: giveBack }),
-        },
-      isOpen &&
-        dueDay !== null && {
-          verb: 'skip',
-          icon: 'debug-step-over',
-          label: 'Skip',
-          onPress: () =>
-            void send('skip', `“${title}” skipped`, { onUndo: undo }),
-        },
-      canSwap && {
-        verb: 'swap',
-        icon: 'swap-horizontal',
-        label: 'Swap',
-        onPress: () => setSheet('swap'),
+    canRemind && {
+      verb: 'remind',
+      icon: 'bell-outline',
+      label: 'Remind',
+      onPress: () => setSheet('remind'),
+    },
+    isOpen &&
+      assigneeId === null && {
+        verb: 'take',
+        icon: 'hand-back-right-outline',
+        label: 'Take it',
+        onPress: () =>
+          void send('take', `“${title}” is yours`, { onUndo: giveBack }),
       },
-      canGiveBack(chore, me) && {
-        verb: 'give-back',
-        icon: 'arrow-u-left-top',
-        label: chore.isTaken ? 'Give it back' : 'Take the swap back',
-        onPress: () => void giveBack(),
+    isOpen &&
+      dueDay !== null && {
+        verb: 'skip',
+        icon: 'debug-step-over',
+        label: 'Skip',
+        onPress: () =>
+          void send('skip', `“${title}” skipped`, { onUndo: undo }),
       },
-      canUndoTurn(chore, me) && {
-        verb: 'undo',
-        icon: 'undo',
-        label:
-          chore.lastCompletion?.turn === turn - 1
-            ? 'Undo last tick'
-            : 'Undo skip',
-        onPress: () => void undo(chore),
-      },
-    ];
+    canSwap && {
+      verb: 'swap',
+      icon: 'swap-horizontal',
+      label: 'Swap',
+      onPress: () => setSheet('swap'),
+    },
+    canGiveBack(chore, me) && {
+      verb: 'give-back',
+      icon: 'arrow-u-left-top',
+      label: chore.isTaken ? 'Give it back' : 'Take the swap back',
+      onPress: () => void giveBack(),
+    },
+    canUndoTurn(chore, me) && {
+      verb: 'undo',
+      icon: 'undo',
+      label:
+        chore.lastCompletion?.turn === turn - 1
+          ? 'Undo last tick'
+          : 'Undo skip',
+      onPress: () => void undo(chore),
+    },
+  ];
   const close = (): void => setSheet(undefined);
 
   return (

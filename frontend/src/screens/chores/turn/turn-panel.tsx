@@ -66,7 +66,11 @@ export function TurnPanel({ chore }: { chore: Chore }): ReactNode {
     >
       {status === 'pending' ? (
         <Card
-          left={assigneeId && <Avatar name={nameOf(assigneeId)} />}
+          left={
+            assigneeId && (
+              <Avatar userId={assigneeId} name={nameOf(assigneeId)} />
+            )
+          }
           title={describeHolder(chore, myId, nameOf)}
           subtitle={joinParts(
             dueDay ? describeDue(dueDay, today) : 'Not needed yet',
