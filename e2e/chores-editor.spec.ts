@@ -1,6 +1,7 @@
 import { addChore, nextTurns, openChore } from './support/chores.ts';
 import {
   button,
+  card,
   choose,
   expect,
   field,
@@ -169,4 +170,66 @@ test('an edit does not put back a turn that was done while the form was open', a
   await button(page, 'Save').click();
   await expect(text(page, 'Glass')).toBeVisible();
   await expect(nextTurns(page).first()).toHaveText('BenMon 11 Jan');
+});
+
+test('the finer schedules are said back, and saved as shown', async ({
+  server,
+  openDevice,
+}) => {
+  const { members } = await server.createFlat();
+  const page = await openDevice(members[0], { path: 'chores' });
+  const box = (name) => page.getByRole('checkbox', { name, exact: true });
+  await button(page, 'Add chore').click();
+  await field(page, 'Title').fill('Oven');
+  await button(page, 'More').click();
+  await field(page, 'Every how many weeks').fill('3');
+  await radio(page, 'The day done').click();
+  await expect(
+    heading(page, 'Every 3 weeks from the day it is done'),
+  ).toBeVisible();
+
+  await field(page, 'Every how many weeks').fill('1');
+  await radio(page, 'The due day').click();
+  await radio(page, 'Daily').click();
+  await radio(page, 'Week').click();
+  await expect(heading(page, 'Every day, passing on each week')).toBeVisible();
+  await expect(nextTurns(page)).toHaveText(Array(5).fill(/^Ana/));
+
+  await radio(page, 'Turn').click();
+  await radio(page, 'Monthly').click();
+  await radio(page, 'A weekday').click();
+  for (const name of [/^(3rd|third)$/i, 'Tue', 'Mon']) await box(name).click();
+  await expect(nextTurns(page)).toHaveText([
+    /5 Jan/,
+    /19 Jan/,
+    /2 Feb/,
+    /16 Feb/,
+    /2 Mar/,
+  ]);
+  await button(page, 'Save').click();
+  await expect(card(page, 'Oven')).toContainText('Tue 5 Jan');
+  expect((await members[0].sync()).chores).toMatchObject([
+    { weekdays: [2], weeksOfMonth: [1, 3] },
+  ]);
+});
+
+test('a chore linked in February to one on the 31st is for the 31st', async ({
+  server,
+  openDevice,
+}) => {
+  const { members } = await server.createFlat();
+  const { id } = await addChore(members, {
+    frequency: 'monthly',
+    dueDay: '2027-01-31',
+  });
+  await members[0].post(`/chores/${id}/complete`);
+  const page = await openDevice(members[0], { path: 'chores/editor' });
+  await field(page, 'Title').fill('Oven');
+  await button(page, 'More').click();
+  await choose(page, 'Same rotation as', 'Bins');
+  await expect(nextTurns(page).nth(1)).toHaveText('CleoWed 31 Mar');
+  await button(page, 'Save').click();
+  await expect
+    .poll(async () => (await members[0].sync()).chores[1])
+    .toMatchObject({ dueDay: '2027-02-28', dayOfMonth: 31 });
 });

@@ -19,3 +19,10 @@ export const openChore = (page: Page, title: string) =>
 
 export const nextTurns = (page: Page) =>
   page.getByTestId('next-turn').filter({ visible: true });
+
+/** Picks an answer of the sheet in front, by how its text begins. */
+export const chooseAction = (page: Page, start: string) =>
+  page
+    .getByRole('dialog')
+    .getByRole('button', { name: new RegExp(`^${start}`) })
+    .click();
