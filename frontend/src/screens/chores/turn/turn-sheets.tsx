@@ -11,7 +11,8 @@ import {
 import type { ReactNode } from 'react';
 import { useHousehold } from '../../../api/chores';
 import { useMyId, useNameOf } from '../../../api/flat';
-import { Share } from 'react-native';
+
+import { shareText } from '../../../platform/share-text';
 import { ActionSheet } from './action-sheet';
 
 interface TurnSheetProps {
@@ -88,7 +89,7 @@ export function RemindSheet({
           icon: 'share-variant-outline',
           title: 'Share a message',
           subtitle: message,
-          onPress: () => void Share.share({ message }),
+          onPress: () => void shareText(message),
         },
       ]}
       onClose={onClose}
