@@ -22,7 +22,7 @@ const netsOf = async (member) =>
 const APRIL = { from: '2027-04-01', to: '2027-04-30' };
 
 async function more(page, option) {
-  await button(page, 'More').click();
+  await card(page, 'More').click();
   await page
     .getByRole('dialog')
     .getByRole('button', { name: new RegExp(`^${option}`) })
@@ -58,7 +58,7 @@ test('a receipt with personal items, paid by two, is explained to a flatmate', a
   await page.keyboard.type('5,80');
   await expect(text(page, 'Read as €64.20')).toBeVisible();
   await expectAccessible(page, 'splitting-sum');
-  await button(page, 'More').click();
+  await card(page, 'More').click();
   await expectAccessible(page, 'splitting-more');
   await card(page, 'Items').click();
 

@@ -24,7 +24,6 @@ export function MoreRow({ options }: { options: MoreOption[] }): ReactNode {
   return (
     <>
       <Touchable
-        aria-label="More"
         onPress={() => {
           Keyboard.dismiss();
           setOpen(true);
