@@ -59,3 +59,88 @@ export const memberSchema = z.object({
   payTo: z.string().nullable(),
 });
 export type Member = z.infer<typeof memberSchema>;
+
+const displayNameField = textField('Name', LIMITS.nameLength);
+/** Null is "from the start". */
+export const movedInField = dayField.nullable().optional();
+
+export const newMemberSchema = z.object({
+  displayName: displayNameField,
+  movedIn: movedInField,
+});
+export type NewMember = z.infer<typeof newMemberSchema>;
+
+export const memberEditSchema = z.object({
+  /** Only of someone who has never had an account. */
+  displayName: displayNameField.optional(),
+  movedIn: movedInField,
+  /** Today or earlier ends the membership at once. Null cancels a last day that is still to come. */
+  movedOut: dayField.nullable().optional(),
+  payTo: lineField('How to pay', LIMITS.payToLength).nullable().optional(),
+});
+export type MemberEdit = z.infer<typeof memberEditSchema>;
+
+export const moveBackSchema = z.object({ movedIn: dayField.optional() });
+export type MoveBack = z.infer<typeof moveBackSchema>;
+
+export const departureQuerySchema = confirmQuerySchema.extend({
+  /** The last day; today unless given. */
+  movedOut: dayField.optional(),
+  /** Who becomes admin when the admin goes. */
+  successorId: idField.optional(),
+});
+export type DepartureQuery = z.infer<typeof departureQuerySchema>;
+
+export const nameMergeSchema = z.object({ toUserId: idField });
+export type NameMerge = z.infer<typeof nameMergeSchema>;
+
+export const inviteSchema = z.object({
+  flatName: z.string(),
+  unclaimed: z.array(z.object({ userId: idField, displayName: z.string() })),
+});
+export type Invite = z.infer<typeof inviteSchema>;
+
+export const formerFlatSchema = z.object({
+  flatId: idField,
+  name: z.string(),
+  netMinor: z.int(),
+});
+export type FormerFlat = z.infer<typeof formerFlatSchema>;
+
+/** An entry as far as it concerns one person. */
+const ownLineSchema = z.object({
+  id: idField,
+  date: dayField,
+  description: z.string(),
+  amountMinor: z.int(),
+  changeMinor: z.int(),
+  balanceMinor: z.int(),
+  isDeleted: z.boolean(),
+  mayVoid: z.boolean(),
+});
+export type OwnLine = z.infer<typeof ownLineSchema>;
+
+const ownDebtSchema = z.object({
+  fromId: idField,
+  toId: idField,
+  amountMinor: z.int(),
+  /** Of the other person. */
+  displayName: z.string(),
+  /** Only of someone whom the leaver owes. */
+  payTo: z.string().nullable(),
+});
+export type OwnDebt = z.infer<typeof ownDebtSchema>;
+
+export const formerStatementSchema = formerFlatSchema.extend({
+  currency: z.string(),
+  currencyDecimals: z.int(),
+  today: dayField,
+  /** False for someone who was removed. */
+  mayPay: z.boolean(),
+  /** The leaver's own lines of the payment plan. */
+  debts: z.array(ownDebtSchema),
+  /** Latest first. */
+  lines: z.array(ownLineSchema),
+  nextCursor: z.string().nullable(),
+});
+export type FormerStatement = z.infer<typeof formerStatementSchema>;

@@ -1,3 +1,5 @@
+export * from './invites.ts';
+export * from './leavers.ts';
 export * from './names.ts';
 export * from './presence.ts';
 export * from './stays.ts';

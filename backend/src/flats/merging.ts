@@ -1,0 +1,82 @@
+import {
+  applyTally,
+  mergePerson,
+  mergePersonInCost,
+  RuleError,
+  tallyEntries,
+  type PersonMerge,
+} from '@flatmate/core';
+import { replaceEntries } from '../db/queries/entries.ts';
+import { listEntries, type Place } from '../db/queries/history.ts';
+import { listEditsNaming, replaceEdit } from '../db/queries/merges.ts';
+import type { FlatChange } from '../write/flat-change.ts';
+
+const BATCH_SIZE = 500;
+
+/** Where the next batch begins; null is the top of the history. */
+export interface Progress {
+  before: Place | null;
+}
+
+export function requireNotMerging(change: FlatChange, userId: string): void {
+  const isMerging = change.members.some(
+    (member) =>
+      member.mergingInto !== null &&
+      (member.userId === userId || member.mergingInto === userId),
+  );
+  if (isMerging) {
+    throw new RuleError(
+      'conflict',
+      `The history of ${change.member(userId).displayName} is still being moved. Try again in a moment`,
+    );
+  }
+}
+
+async function retire(change: FlatChange, merge: PersonMerge): Promise<void> {
+  const { db, flat } = change;
+  const edits = await listEditsNaming(db, {
+    flatId: flat.id,
+    userId: merge.fromId,
+  });
+  for (const { position, before, after } of edits) {
+    await replaceEdit(db, {
+      position,
+      before: mergePersonInCost(before, merge),
+      after: mergePersonInCost(after, merge),
+    });
+  }
+  await change.dropMember(merge.fromId);
+}
+
+/** Moves some of a merged person's entries together with their part of the nets. Null once the person is gone. */
+export async function moveBatch(
+  change: FlatChange,
+  fromId: string,
+  { before }: Progress = { before: null },
+): Promise<Progress | null> {
+  const { db, flat, members, now, actorId } = change;
+  const intoId = members.find(({ userId }) => userId === fromId)?.mergingInto;
+  if (!intoId) return null;
+
+  const joinOrder = members.map(({ userId }) => userId);
+  const merge = { fromId, intoId, joinOrder };
+  const voiding = {
+    deletedAt: now.toISOString(),
+    deletedBy: actorId ?? flat.adminId,
+  };
+  const { entries, next } = await listEntries(db, {
+    flat,
+    userId: fromId,
+    before,
+    size: BATCH_SIZE,
+  });
+  const added = entries.map((entry) => mergePerson(entry, merge, voiding));
+  if (added.length > 0) await replaceEntries(db, added);
+  const tally = tallyEntries({ removed: entries, added });
+  change.setLedger(applyTally(flat.ledger, tally, joinOrder));
+
+  // The last look starts from the top, for whatever was recorded under the name meanwhile.
+  if (next || before) return { before: next };
+  await retire(change, merge);
+  return null;
+}

@@ -1,0 +1,36 @@
+import { daysBetween, type Day } from '../calendar/day.ts';
+import type { StatementLine } from '../contract/ledger.ts';
+import type { OwnLine } from '../contract/people.ts';
+
+export const DAYS_SEEN_AFTER_SETTLING = 30;
+
+/** Whether a leaver still sees their own statement. */
+export function seesFormerFlat(
+  { netMinor, settledOn }: { netMinor: number; settledOn: Day | null },
+  today: Day,
+): boolean {
+  return (
+    netMinor !== 0 ||
+    (settledOn !== null &&
+      daysBetween(settledOn, today) <= DAYS_SEEN_AFTER_SETTLING)
+  );
+}
+
+/** A statement's line without anybody else's share. */
+export function ownLineOf(
+  { entry, changeMinor, balanceMinor }: StatementLine,
+  nameOf: (userId: string) => string,
+): Omit<OwnLine, 'mayVoid'> {
+  return {
+    id: entry.id,
+    date: entry.date,
+    description:
+      entry.kind === 'settlement'
+        ? `${nameOf(entry.fromId)} paid ${nameOf(entry.toId)}`
+        : entry.description,
+    amountMinor: entry.amountMinor,
+    changeMinor,
+    balanceMinor,
+    isDeleted: entry.deletedAt !== null,
+  };
+}
