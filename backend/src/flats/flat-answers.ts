@@ -1,4 +1,5 @@
 import {
+  findPerson,
   flatSchema,
   levelOf,
   nextAbsence,
@@ -18,7 +19,7 @@ export async function describeMembers({
   db,
   flat,
   today,
-}: FlatView): Promise<Member[]> {
+}: Pick<FlatView, 'db' | 'flat' | 'today'>): Promise<Member[]> {
   const profiles = await listMemberProfiles(db, {
     flatId: flat.id,
     monthStart: startOfMonth(today),
@@ -26,6 +27,7 @@ export async function describeMembers({
   return profiles.map(
     ({
       joinOrder,
+      claimedId,
       mergingInto,
       successorId,
       removed,
@@ -42,4 +44,11 @@ export async function describeMembers({
       };
     },
   );
+}
+
+export async function describeMember(
+  view: Pick<FlatView, 'db' | 'flat' | 'today'>,
+  userId: string,
+): Promise<Member> {
+  return findPerson(await describeMembers(view), userId);
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import {
+  editBetween,
   EMPTY_LEDGER,
   findCurrency,
   required,
@@ -20,7 +21,8 @@ import { flatIdOf, requireAdmin } from '../write/refusals.ts';
 import { Writer } from '../write/writer.ts';
 import { describeFlat, describeMembers } from './flat-answers.ts';
 import { unusedInviteCode } from './invite-code.ts';
-import { MembersService } from './members.service.ts';
+import { LeavingService } from './leaving.service.ts';
+import { MembersService, requireFreeToMoveIn } from './members.service.ts';
 import { beginNewDay, midnightJob, nextMidnight } from './midnight.ts';
 
 function currencyColumns(
@@ -32,6 +34,15 @@ function currencyColumns(
   };
 }
 
+function settingsOf({
+  name,
+  currency,
+  timeZone,
+  adminId,
+}: FlatRow): Required<FlatEdit> {
+  return { name, currency, timeZone, adminId };
+}
+
 @Injectable()
 export class FlatsService {
   constructor(
@@ -39,17 +50,24 @@ export class FlatsService {
     private readonly clock: Clock,
     private readonly hooks: FlatHooks,
     private readonly members: MembersService,
+    private readonly leaving: LeavingService,
     sections: SectionRegistry,
     timedWork: TimedWork,
   ) {
     sections.provide('flat', ({ flat }) => describeFlat(flat));
     sections.provide('members', describeMembers);
-    timedWork.add(midnightJob);
+    timedWork.add({
+      ...midnightJob,
+      async run(change) {
+        await midnightJob.run(change);
+        await leaving.endPastStays(change);
+      },
+    });
   }
 
   create(caller: Caller, { name, currency, timeZone }: NewFlat): Promise<Flat> {
     return this.writer.asUser(caller, async ({ db, openFlat }) => {
-      await this.members.requireNoFlat(db, caller.userId);
+      await requireFreeToMoveIn(db, { userId: caller.userId });
       const now = this.clock.now();
       const id = randomUUID();
       await createFlat(db, {
@@ -69,6 +87,7 @@ export class FlatsService {
       });
       const change = await openFlat(id);
       await this.members.moveIn(change, caller.userId);
+      change.record({ kind: 'flatCreated' });
       return describeFlat(change.flat);
     });
   }
@@ -82,6 +101,7 @@ export class FlatsService {
       flatIdOf(caller, flatId);
       requireAdmin(change, caller, "change the flat's settings");
       const { flat } = change;
+      const before = settingsOf(flat);
       if (name !== undefined) await change.updateFlat({ name });
       if (currency !== undefined && currency !== flat.currency) {
         await this.hooks.fire('currencyChanging', change, undefined);
@@ -93,10 +113,15 @@ export class FlatsService {
         await this.hooks.fire('timeZoneChanged', change, undefined);
       }
       if (adminId !== undefined) {
-        change.activeMember(adminId, 'adminId');
+        change.accountHolder(adminId, 'adminId');
         await change.updateFlat({ adminId });
         change.touch('members');
       }
+      const edit = editBetween(before, settingsOf(flat));
+      const isChanged = Object.keys(edit.after).length > 0;
+      change.record(isChanged ? { kind: 'flatEdited', ...edit } : null);
+      // In the new zone, somebody's last day may be over.
+      if (edit.after.timeZone) await this.leaving.endPastStays(change);
       return describeFlat(flat);
     });
   }
@@ -108,6 +133,7 @@ export class FlatsService {
       await change.updateFlat({
         inviteCode: await unusedInviteCode(change.db),
       });
+      change.record({ kind: 'inviteCodeChanged' });
       return describeFlat(change.flat);
     });
   }

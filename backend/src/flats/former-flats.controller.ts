@@ -22,7 +22,10 @@ export class FormerFlatsController {
   constructor(private readonly formerFlats: FormerFlatsService) {}
 
   @Get()
-  @Answers('List the flats that you left with a balance', formerFlatSchema.array())
+  @Answers(
+    'List the flats that you left with a balance',
+    formerFlatSchema.array(),
+  )
   list(@CurrentCaller() caller: Caller): Promise<FormerFlat[]> {
     return this.formerFlats.list(caller);
   }
@@ -48,7 +51,11 @@ export class FormerFlatsController {
     @Body({ schema: newSettlementSchema }) payment: NewSettlement,
     @Query({ schema: confirmQuerySchema }) { confirm }: ConfirmQuery,
   ): Promise<Settlement> {
-    return this.formerFlats.pay(caller, { flatId, confirmed: confirm }, payment);
+    return this.formerFlats.pay(
+      caller,
+      { flatId, confirmed: confirm },
+      payment,
+    );
   }
 
   @Delete(':id/settlements/:settlementId')

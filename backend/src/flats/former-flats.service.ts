@@ -26,7 +26,7 @@ import {
 } from '../db/queries/memberships.ts';
 import type { FlatRow, MembershipRow } from '../db/schema/flats.ts';
 import { statementPage } from '../expenses/ledger.service.ts';
-import { recordPayment, voidPayment } from '../expenses/settlements.service.ts';
+import { recordPayment, voidPayment } from '../expenses/settlements.ts';
 import type { Caller } from '../write/caller.ts';
 import type { FlatChange } from '../write/flat-change.ts';
 import { found } from '../write/refusals.ts';
@@ -139,7 +139,10 @@ export class FormerFlatsService {
       change.member(payment.fromId, 'fromId');
       change.member(payment.toId, 'toId');
       if (!isParty(userId, payment)) {
-        throw new RuleError('forbidden', 'You can only record your own payments');
+        throw new RuleError(
+          'forbidden',
+          'You can only record your own payments',
+        );
       }
       return recordPayment(change, { payment, confirmed });
     });
@@ -151,7 +154,8 @@ export class FormerFlatsService {
   ): Promise<Settlement> {
     return this.#write(caller, flatId, async (change, leaver) => {
       const entry = await findEntry(change.db, { flat: change.flat, id });
-      const isOwn = entry?.kind === 'settlement' && isParty(leaver.userId, entry);
+      const isOwn =
+        entry?.kind === 'settlement' && isParty(leaver.userId, entry);
       const settlement = found(isOwn ? entry : null, 'payment');
       if (!mayVoid(leaver, settlement)) {
         throw new RuleError(

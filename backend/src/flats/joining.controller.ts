@@ -16,7 +16,10 @@ export class JoiningController {
   constructor(private readonly joining: JoiningService) {}
 
   @Get('invites/:code')
-  @Answers("See an invite's flat, and the names that can be claimed", inviteSchema)
+  @Answers(
+    "See an invite's flat, and the names that can be claimed",
+    inviteSchema,
+  )
   read(
     @CurrentCaller() caller: Caller,
     @Param('code') text: string,
@@ -27,7 +30,10 @@ export class JoiningController {
   }
 
   @Post('flats/join')
-  @Answers('Join a flat with its invite code, perhaps as one of its names', flatSchema)
+  @Answers(
+    'Join a flat with its invite code, perhaps as one of its names',
+    flatSchema,
+  )
   join(
     @CurrentCaller() caller: Caller,
     @Body({ schema: joinSchema }) input: JoinInput,

@@ -89,7 +89,10 @@ export class LeavingService {
       flatIdOf(caller, flatId);
       const member = change.member(userId);
       if (member.status !== 'active') {
-        throw new RuleError('missing', `${member.displayName} has already left`);
+        throw new RuleError(
+          'missing',
+          `${member.displayName} has already left`,
+        );
       }
       if (userId !== caller.userId) {
         requireAdmin(change, caller, 'remove a member');

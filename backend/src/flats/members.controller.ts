@@ -48,7 +48,11 @@ export class MembersController {
     @Body({ schema: memberEditSchema }) edit: MemberEdit,
     @Query({ schema: confirmQuerySchema }) { confirm }: ConfirmQuery,
   ): Promise<Member> {
-    return this.people.edit(caller, { flatId, userId, confirmed: confirm }, edit);
+    return this.people.edit(
+      caller,
+      { flatId, userId, confirmed: confirm },
+      edit,
+    );
   }
 
   @Delete(':userId')

@@ -126,7 +126,8 @@ export class MergesService {
       joinedAt: from.joinedAt < into.joinedAt ? from.joinedAt : into.joinedAt,
       stays: uniteStays(from.stays, into.stays),
       absences: inDayOrder([...from.absences, ...into.absences]),
-      payTo: into.payTo ?? (into.hasAccount || into.nameOnly ? from.payTo : null),
+      payTo:
+        into.payTo ?? (into.hasAccount || into.nameOnly ? from.payTo : null),
     });
     await change.updateMember(fromId, {
       status: 'left',

@@ -1,7 +1,8 @@
-import { afterAll, expect, it } from 'vitest';
+import { expect, it } from 'vitest';
 import {
   documentedRoutes,
   dumpText,
+  equalExpense,
   ROUTES,
   sampleRequest,
 } from '../testing/index.ts';
@@ -20,23 +21,19 @@ const COMPARED_IDS = {
   'PUT /polls/{id}/vote': { 1: 400 },
 };
 
-let refusals = 0;
-afterAll(() =>
-  console.log(
-    `${Object.keys(ROUTES).length} routes, ${refusals} refusals checked`,
-  ),
-);
-
 async function scene() {
   const { flat, members } = await server.createFlat([
     'Admin',
     'Member',
     'Third',
     'Leaver',
+    'Debtor',
   ]);
-  const leaver = members.pop();
+  const [leaver, debtor] = members.splice(3);
+  await members[0].post('/expenses', equalExpense([members[0], debtor]));
   await leaver.leave();
-  return { url: server.url, flat, members, leaver };
+  await debtor.leave();
+  return { url: server.url, flat, members, leaver, debtor };
 }
 
 async function rowsOf({ flat }) {
@@ -61,7 +58,6 @@ async function expectOutcome(who, answering, expected) {
   expect(outcome(answer), `${who}: ${JSON.stringify(answer.body)}`).toBe(
     expected,
   );
-  if (expected !== 'done') refusals += 1;
   return answer;
 }
 
@@ -85,6 +81,10 @@ it.each(Object.entries(ROUTES))('%s', async (route, [audience]) => {
 
   await expectOutcome('stranger', send(server.stranger, request), 401);
   if (audience === 'account') {
+    // One that names a record is for that record's person alone.
+    for (const other of request.path.match(UUID) ? [admin, home.debtor] : []) {
+      await expectOutcome(other.name, send(other, request), 404);
+    }
     return void (await expectOutcome(
       'its user',
       send(request.as ?? home.leaver, request),
@@ -98,6 +98,7 @@ it.each(Object.entries(ROUTES))('%s', async (route, [audience]) => {
   const before = await rowsOf(home);
 
   await expectOutcome('leaver', send(home.leaver, request), 404);
+  await expectOutcome('leaver with a balance', send(home.debtor, request), 404);
   const { body } = await expectOutcome(
     'neighbour',
     send(neighbour, request),

@@ -29,6 +29,7 @@ import { createUser, deleteNames } from '../db/queries/users.ts';
 import type { FlatRow } from '../db/schema/flats.ts';
 import type { Announcement } from '../live/announcement.ts';
 import { ActivityRecord } from './activity-record.ts';
+import { MembersUpkeep } from './members-upkeep.ts';
 
 /** One locked flat inside a write. `flat` and `members` stay current as long as they are changed through this. */
 export class FlatChange {
@@ -43,6 +44,7 @@ export class FlatChange {
   readonly #announcements: Announcement[] = [];
   readonly #pushes: { userIds: string[]; message: PushMessage }[] = [];
   readonly #activity: ActivityRecord;
+  readonly #upkeep: MembersUpkeep;
   #ledgerChanged = false;
   #isErased = false;
 
@@ -54,6 +56,7 @@ export class FlatChange {
     actorId,
   }: Pick<FlatChange, 'db' | 'flat' | 'members' | 'now' | 'actorId'>) {
     this.#activity = new ActivityRecord(actorId);
+    this.#upkeep = new MembersUpkeep({ members, flat }, actorId);
     this.db = db;
     this.flat = flat;
     this.members = members;
@@ -87,13 +90,17 @@ export class FlatChange {
   activeMember(userId: string, field?: string): Resident {
     const member = this.member(userId, field);
     if (member.status !== 'active') {
-      throw new RuleError(
-        'invalid',
-        `${member.displayName} has left the flat`,
-        {
-          field,
-        },
-      );
+      const message = `${member.displayName} has left the flat`;
+      throw new RuleError('invalid', message, { field });
+    }
+    return member;
+  }
+
+  accountHolder(userId: string, field?: string): Resident {
+    const member = this.activeMember(userId, field);
+    if (!member.hasAccount) {
+      const message = `${member.displayName} has no account yet`;
+      throw new RuleError('invalid', message, { field });
     }
     return member;
   }
@@ -133,7 +140,7 @@ export class FlatChange {
     status: Resident['status'],
     {
       movedIn = null,
-      nameOnly = status === 'left',
+      nameOnly = false,
     }: { movedIn?: Day | null; nameOnly?: boolean } = {},
   ): Promise<Resident> {
     if (this.members.length >= LIMITS.peoplePerFlat) {
@@ -247,6 +254,9 @@ export class FlatChange {
       touched: this.#touched,
     });
     if (this.#touched.size === 0) return this.#announcements;
+    for (const update of this.#upkeep.updatesAfter(this, this.#touched)) {
+      await this.updateMember(...update);
+    }
     flat.revision += 1;
     for (const section of this.#touched) {
       flat.sectionRevisions[section] = flat.revision;

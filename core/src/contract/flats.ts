@@ -1,8 +1,10 @@
 import { z } from 'zod';
 import { readTimeZone } from '../calendar/zone.ts';
 import { findCurrency } from '../money/currency.ts';
+import { readInviteCode } from '../people/invites.ts';
 import { idField, instantField, textField } from './fields.ts';
 import { LIMITS } from './limits.ts';
+import { movedInField } from './people.ts';
 
 export * from './people.ts';
 
@@ -44,11 +46,14 @@ export type FlatEdit = z.infer<typeof flatEditSchema>;
 export const joinSchema = z.object({
   code: z
     .string('Invite code is required')
-    .overwrite((text) => text.replace(/\s/g, '').toUpperCase())
+    .overwrite(readInviteCode)
     .regex(
       new RegExp(`^[A-Z0-9]{${INVITE_CODE_LENGTH}}$`),
       `An invite code has ${INVITE_CODE_LENGTH} letters or digits`,
     ),
+  /** The unclaimed name that the joiner is. */
+  as: idField.optional(),
+  movedIn: movedInField,
 });
 export type JoinInput = z.infer<typeof joinSchema>;
 

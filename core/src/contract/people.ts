@@ -1,5 +1,13 @@
 import { z } from 'zod';
-import { dayField, idField, instantField } from './fields.ts';
+import {
+  confirmQuerySchema,
+  dayField,
+  idField,
+  instantField,
+  lineField,
+  textField,
+} from './fields.ts';
+import { LIMITS } from './limits.ts';
 
 /** Both days included. No first day means "from the start", and no last day "still here". */
 const staySchema = z.object({

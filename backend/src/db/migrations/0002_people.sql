@@ -3,6 +3,7 @@ ALTER TABLE "memberships"
 	ADD COLUMN "stays" json,
 	ADD COLUMN "absences" json,
 	ADD COLUMN "pay_to" text,
+	ADD COLUMN "claimed_id" uuid,
 	ADD COLUMN "claimed_name" text,
 	ADD COLUMN "merging_into" uuid,
 	ADD COLUMN "successor_id" uuid,

@@ -1,4 +1,4 @@
-import { eq, isNotNull, lte, sql } from 'drizzle-orm';
+import { eq, isNotNull, sql } from 'drizzle-orm';
 import type { Db } from '../database.ts';
 import { param, prepared, rawParam } from '../prepared.ts';
 import { users } from '../schema/accounts.ts';
@@ -61,20 +61,6 @@ export async function findFlatIdByCode(
 
 export async function listFlatIds(db: Db): Promise<string[]> {
   return (await db.select({ id: flats.id }).from(flats)).map(({ id }) => id);
-}
-
-const pastMidnight = prepared((db) =>
-  db
-    .select({ id: flats.id })
-    .from(flats)
-    .where(lte(flats.nextMidnightAt, param('now'))),
-);
-
-export async function listFlatIdsPastMidnight(
-  db: Db,
-  { now }: { now: string },
-): Promise<string[]> {
-  return (await pastMidnight(db, { now })).map(({ id }) => id);
 }
 
 export async function createFlat(db: Db, flat: FlatRow): Promise<void> {

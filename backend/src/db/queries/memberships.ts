@@ -9,7 +9,7 @@ import { xpEvents } from '../schema/xp.ts';
 /** The part of a membership that changes only through `FlatChange`. */
 export type MemberDetails = Omit<
   MembershipRow,
-  'flatId' | 'userId' | 'joinedAt' | 'xp' | 'choresCompleted'
+  'flatId' | 'userId' | 'xp' | 'choresCompleted'
 >;
 
 /** What rules need to know of a member. */
@@ -22,7 +22,7 @@ export type MemberProfile = MembershipRow &
   Resident & { imported: boolean; xpThisMonth: number };
 
 const inFlat = eq(memberships.flatId, param('flatId'));
-const { flatId, joinedAt, xp, choresCompleted, ...memberColumns } =
+const { flatId, xp, choresCompleted, ...memberColumns } =
   getTableColumns(memberships);
 const { userId, joinOrder } = memberColumns;
 const residentColumns = {
@@ -63,7 +63,6 @@ const profiles = prepared((db) => {
     .select({
       ...residentColumns,
       flatId,
-      joinedAt,
       xp,
       choresCompleted,
       imported: users.imported,

@@ -67,6 +67,8 @@ export const memberships = pgTable(
     stays: jsonText().$type<Stay[]>().notNull(),
     absences: jsonText().$type<MemberAbsence[]>().notNull(),
     payTo: text(),
+    /** The id of the name that they claimed. */
+    claimedId: uuid(),
     /** Kept until the claimer first changes something; until then the claim can be taken back. */
     claimedName: text(),
     /** Set while the entries that name this person are being moved. The row then goes. */
