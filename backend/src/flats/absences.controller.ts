@@ -1,12 +1,14 @@
 import {
   absenceAnswerSchema,
   absenceDaysSchema,
+  absenceEditSchema,
   newAbsenceSchema,
   type AbsenceAnswer,
   type AbsenceDays,
+  type AbsenceEdit,
   type NewAbsence,
 } from '@flatmate/core';
-import { Body, Controller, Delete, Post, Put } from '@nestjs/common';
+import { Body, Controller, Delete, Patch, Post, Put } from '@nestjs/common';
 import { Answers, CurrentCaller, IdParam } from '../http/decorators.ts';
 import type { Caller } from '../write/caller.ts';
 import { AbsencesService } from './absences.service.ts';
@@ -24,14 +26,14 @@ export class AbsencesController {
     return this.absences.add(caller, absence);
   }
 
-  @Put('absences/:id')
+  @Patch('absences/:id')
   @Answers("Change an absence's days", absenceAnswerSchema)
   edit(
     @CurrentCaller() caller: Caller,
     @IdParam() id: string,
-    @Body({ schema: absenceDaysSchema }) days: AbsenceDays,
+    @Body({ schema: absenceEditSchema }) edit: AbsenceEdit,
   ): Promise<AbsenceAnswer> {
-    return this.absences.edit(caller, id, days);
+    return this.absences.edit(caller, id, edit);
   }
 
   @Delete('absences/:id')

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import {
   editBetween,
+  ENDS_BEFORE_IT_BEGINS,
   inDayOrder,
   LIMITS,
   nextAbsence,
@@ -8,6 +9,7 @@ import {
   RuleError,
   type AbsenceAnswer,
   type AbsenceDays,
+  type AbsenceEdit,
   type ActivityEvent,
   type MemberAbsence,
   type NewAbsence,
@@ -72,10 +74,14 @@ export class AbsencesService {
     });
   }
 
-  edit(caller: Caller, id: string, days: AbsenceDays): Promise<AbsenceAnswer> {
+  edit(caller: Caller, id: string, edit: AbsenceEdit): Promise<AbsenceAnswer> {
     return this.writer.inFlat(caller, async (change) => {
       const { member, before } = findAbsence(change, caller, id);
-      const after = { id, ...days };
+      const after = { ...before, ...edit };
+      if (after.to < after.from) {
+        const field = edit.to ? 'to' : 'from';
+        throw new RuleError('invalid', ENDS_BEFORE_IT_BEGINS, { field });
+      }
       await this.#replace(change, { member, before, after });
       return { ...after, userId: member.userId };
     });

@@ -56,6 +56,12 @@ function leaverIn(
   return found(member && isOpenTo(member, flat, now) ? member : null, 'flat');
 }
 
+function describeFormerFlat(flat: FlatRow, userId: string): FormerFlat {
+  const { id, name, currency, currencyDecimals, ledger } = flat;
+  const netMinor = netOf(ledger, userId);
+  return { flatId: id, name, netMinor, currency, currencyDecimals };
+}
+
 const isParty = (userId: string, { fromId, toId }: NewSettlement): boolean =>
   userId === fromId || userId === toId;
 
@@ -85,8 +91,7 @@ export class FormerFlatsService {
         const { flatId, status } = membership;
         const flat = status === 'left' && (await findFlat(db, { flatId }));
         if (!flat || !isOpenTo(membership, flat, this.clock.now())) continue;
-        const netMinor = netOf(flat.ledger, userId);
-        formerFlats.push({ flatId, name: flat.name, netMinor });
+        formerFlats.push(describeFormerFlat(flat, userId));
       }
       return formerFlats;
     });
@@ -106,11 +111,7 @@ export class FormerFlatsService {
       const names = distinctNames(members);
       const nameOf = (id: string): string => names.get(id) ?? FORMER_FLATMATE;
       return {
-        flatId,
-        name: flat.name,
-        netMinor: page.netMinor,
-        currency: flat.currency,
-        currencyDecimals: flat.currencyDecimals,
+        ...describeFormerFlat(flat, userId),
         today: dayAt(now, flat.timeZone),
         mayPay: !leaver.removed,
         debts: linesOf(flat.ledger.plan, userId).map((line) => {

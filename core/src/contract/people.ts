@@ -19,9 +19,11 @@ export type Stay = z.infer<typeof staySchema>;
 /** Both days included. */
 const daysSchema = z.object({ from: dayField, to: dayField });
 
+export const ENDS_BEFORE_IT_BEGINS = 'The last day cannot be before the first';
+
 export const absenceDaysSchema = daysSchema.refine(
   ({ from, to }) => from <= to,
-  { path: ['to'], message: 'The last day cannot be before the first' },
+  { path: ['to'], message: ENDS_BEFORE_IT_BEGINS },
 );
 export type AbsenceDays = z.infer<typeof absenceDaysSchema>;
 
@@ -30,6 +32,9 @@ export const newAbsenceSchema = absenceDaysSchema.safeExtend({
   userId: idField.optional(),
 });
 export type NewAbsence = z.infer<typeof newAbsenceSchema>;
+
+export const absenceEditSchema = daysSchema.partial();
+export type AbsenceEdit = z.infer<typeof absenceEditSchema>;
 
 const memberAbsenceSchema = daysSchema.extend({ id: idField });
 export type MemberAbsence = z.infer<typeof memberAbsenceSchema>;
@@ -112,6 +117,8 @@ export const formerFlatSchema = z.object({
   flatId: idField,
   name: z.string(),
   netMinor: z.int(),
+  currency: z.string(),
+  currencyDecimals: z.int(),
 });
 export type FormerFlat = z.infer<typeof formerFlatSchema>;
 
@@ -140,8 +147,6 @@ const ownDebtSchema = z.object({
 export type OwnDebt = z.infer<typeof ownDebtSchema>;
 
 export const formerStatementSchema = formerFlatSchema.extend({
-  currency: z.string(),
-  currencyDecimals: z.int(),
   today: dayField,
   /** False for someone who was removed. */
   mayPay: z.boolean(),

@@ -1,7 +1,10 @@
-import type { Flat, FlatEdit, JoinInput, NewFlat } from '@flatmate/core';
+import type { Flat, FlatEdit, Invite, JoinInput, NewFlat } from '@flatmate/core';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { failedWith, type ApiRequest } from '../offline/transport';
 import { useOpenFlat } from './flat';
 import { refreshUser } from '../session/open-flat';
+import { queryClient } from '../session/query-client';
+import { request } from '../session/request';
 import { currentServerUrl, updateUser } from '../session/session';
 import { useWrite, type Write } from './write';
 
@@ -24,11 +27,26 @@ export function useCreateFlat(): (flat: NewFlat) => Promise<void> {
   return useMoveIn((body) => ({ method: 'POST', path: '/flats', body }));
 }
 
+const inviteQuery = (code: string) => ({
+  queryKey: ['invite', code],
+  queryFn: () => request<Invite>({ path: `/invites/${code}` }),
+  // Each miss counts as a wrong code.
+  retry: false,
+});
+
+export function readInvite(code: string): Promise<Invite> {
+  return queryClient.fetchQuery({ ...inviteQuery(code), staleTime: 0 });
+}
+
+export function useInvite(code: string): UseQueryResult<Invite> {
+  return useQuery(inviteQuery(code));
+}
+
 export function useJoinFlat(): (invite: JoinInput) => Promise<void> {
   return useMoveIn((body) => ({ method: 'POST', path: '/flats/join', body }));
 }
 
-function useFlatPath(): string {
+export function useFlatPath(): string {
   return `/flats/${useOpenFlat().scope.flatId}`;
 }
 
@@ -40,30 +58,6 @@ export function useEditFlat(): Write<FlatEdit, Flat> {
 export function useNewInviteCode(): Write<void, Flat> {
   const path = useFlatPath();
   return useWrite(() => ({ method: 'POST', path: `${path}/invite-code` }));
-}
-
-interface Departure {
-  userId: string;
-  /** The user has been told of the open balance, so the server need not ask. */
-  isWarned: boolean;
-}
-
-/** After leaving, the sync that follows wipes the flat from the phone. */
-export function useEndMembership(
-  verb: 'Leave' | 'Remove',
-): Write<Departure, unknown> {
-  const path = useFlatPath();
-  return useWrite(
-    ({ userId, isWarned }) => ({
-      method: 'DELETE',
-      path: `${path}/members/${userId}`,
-      query: isWarned ? { confirm: true } : {},
-    }),
-    {
-      confirmTitle: `${verb} anyway?`,
-      confirmLabel: `${verb} anyway`,
-    },
-  );
 }
 
 export function inviteLinkFor(code: string): string {

@@ -86,7 +86,7 @@ export const PEOPLE_ROUTES: Record<string, Route> = {
     })),
   ],
   'POST /absences': ['member', () => ({ body: DAY_AWAY })],
-  'PUT /absences/{id}': [
+  'PATCH /absences/{id}': [
     'admin',
     on(absence, () => ({ body: { ...DAY_AWAY, to: '2190-01-02' } })),
   ],

@@ -1,1 +1,2 @@
-export { FlatSetupScreen as FlatSetup } from '../auth/flat-setup-screen';
+export { FlatSetupScreen as FlatSetup } from './arriving/flat-setup-screen';
+export { FormerFlatScreen as FormerFlat } from './leaving/former-flat-screen';

@@ -1,14 +1,14 @@
-import { findCurrency, type FlatEdit } from '@flatmate/core';
+import { findCurrency, newFlatSchema, type FlatEdit } from '@flatmate/core';
 import { useState, type ReactNode } from 'react';
 import { useFlat, useIsAdmin, useSnapshot } from '../../api/flat';
 import { useEditFlat } from '../../api/flats';
 import { Card, Chevron, OptionSheet, Panel, showToast } from '../../components';
-import { FlatNameSheet } from './name-sheets';
 import {
   CURRENCY_OPTIONS,
   timeZoneLabel,
   timeZoneOptions,
 } from './region-options';
+import { TextSheet } from './text-sheet';
 
 type Setting = 'name' | 'timeZone' | 'currency';
 
@@ -49,7 +49,16 @@ export function FlatPanel(): ReactNode {
         subtitle={`${currency} – ${findCurrency(currency)?.name}${hasEntries ? '\nFixed now that expenses are recorded' : ''}`}
         {...(hasEntries ? {} : opens('currency'))}
       />
-      {editing === 'name' && <FlatNameSheet onClose={close} />}
+      {editing === 'name' && (
+        <TextSheet
+          title="Rename the flat"
+          label="Flat name"
+          value={name}
+          rule={newFlatSchema.shape.name}
+          onSave={(text) => editFlat.run({ name: text })}
+          onClose={close}
+        />
+      )}
       {editing === 'timeZone' && (
         <OptionSheet
           title="Time zone"

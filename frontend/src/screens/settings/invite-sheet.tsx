@@ -13,16 +13,20 @@ import {
   showToast,
   Text,
 } from '../../components';
-import { shareLink } from '../../platform/share-link';
+import { shareText } from '../../platform/share-text';
+import { QrCode } from './qr-code';
 
 const SPACED_OUT = { letterSpacing: 4 };
 const HALF = { flexGrow: 1 };
 
 /** The code, with the ways to pass it on. */
-export function InviteCode(): ReactNode {
+export function InviteCode({ withQr }: { withQr?: boolean }): ReactNode {
   const { name, inviteCode } = useFlat();
   const isAdmin = useIsAdmin();
-  const isFull = useActiveMembers().length >= LIMITS.activeMembers;
+  const members = useActiveMembers();
+  const unclaimed = members.filter(({ nameOnly }) => nameOnly);
+  const isFull = members.length >= LIMITS.activeMembers;
+  const link = inviteLinkFor(inviteCode);
   const newCode = useNewInviteCode();
 
   async function copy(): Promise<void> {
@@ -41,6 +45,7 @@ export function InviteCode(): ReactNode {
 
   return (
     <Column>
+      {withQr && <QrCode text={link} label={`QR code that joins ${name}`} />}
       <Text
         variant="display"
         centered
@@ -52,7 +57,7 @@ export function InviteCode(): ReactNode {
       </Text>
       {isFull && (
         <Note
-          text={`The flat is full: it holds ${LIMITS.activeMembers} members.`}
+          text={`The flat is full: it holds ${LIMITS.activeMembers} members.${unclaimed.length > 0 ? ' Those added by name can still sign up.' : ''}`}
         />
       )}
       <Row wrap>
@@ -68,9 +73,8 @@ export function InviteCode(): ReactNode {
           icon="share-variant-outline"
           label="Share link"
           onPress={() =>
-            shareLink(
-              `Join ${name} on Flatmate with the code ${inviteCode}.`,
-              inviteLinkFor(inviteCode),
+            shareText(
+              `Join ${name} on Flatmate, for our chores, bills and shopping${unclaimed.length > 0 ? '. Sign up and pick your name' : ''}. The code is ${inviteCode}.\n${link}`,
             )
           }
           style={HALF}
@@ -93,9 +97,9 @@ export function InviteSheet({ onClose }: { onClose: () => void }): ReactNode {
   return (
     <Sheet title="Invite a flatmate" onClose={onClose}>
       <Text tone="muted">
-        They sign up, choose Join flat and enter this code.
+        They scan this or open the link, and sign up. Join flat takes the code too.
       </Text>
-      <InviteCode />
+      <InviteCode withQr />
     </Sheet>
   );
 }

@@ -1,88 +1,67 @@
-import { countOf, type Member } from '@flatmate/core';
-import type { ReactNode } from 'react';
-import { useActiveMembers, useIsAdmin, useMyId } from '../../api/flat';
-import { useEditFlat, useEndMembership } from '../../api/flats';
+import { countOf, LIMITS, type Member } from '@flatmate/core';
+import { useState, type ReactNode } from 'react';
+import {
+  useIsAdmin,
+  useMyId,
+  useNameOf,
+  useSection,
+  useToday,
+} from '../../api/flat';
 import {
   Avatar,
+  Button,
   Card,
-  confirm,
+  Chevron,
   listedName,
-  OverflowMenu,
   Panel,
-  showToast,
 } from '../../components';
-import { useBalanceWarning } from './use-balance-warning';
+import { useAppNavigation } from '../../navigation/hooks';
+import { AddNameSheet } from '../people/arriving/add-name-sheet';
+import { describeStanding } from '../people/wording';
 
-function MemberMenu({ userId, displayName }: Member): ReactNode {
-  const editFlat = useEditFlat();
-  const removal = useEndMembership('Remove');
-  const warning = useBalanceWarning(userId);
-
-  async function handOver(): Promise<void> {
-    const isSure = await confirm({
-      title: `Make ${displayName} the admin?`,
-      message: 'A flat has one admin, so you become an ordinary member.',
-      confirmLabel: 'Hand over',
-    });
-    if (isSure && (await editFlat.attempt({ adminId: userId }))) {
-      showToast(`${displayName} is now the admin`);
-    }
-  }
-
-  async function remove(): Promise<void> {
-    const isSure = await confirm({
-      title: `Remove ${displayName}?`,
-      message: `Their turns pass to the next person and the invite code changes. Their history stays.${warning}`,
-      confirmLabel: 'Remove',
-      destructive: true,
-    });
-    if (
-      isSure &&
-      (await removal.attempt({ userId, isWarned: warning !== '' }))
-    ) {
-      showToast(`${displayName} was removed`);
-    }
-  }
-
+function MemberCard({ member }: { member: Member }): ReactNode {
+  const { userId } = member;
+  const navigation = useAppNavigation();
+  const name = useNameOf()(userId);
   return (
-    <OverflowMenu
-      label={`More for ${displayName}`}
-      title={displayName}
-      items={[
-        {
-          label: 'Make admin',
-          icon: 'shield-account-outline',
-          onPress: handOver,
-        },
-        {
-          label: 'Remove from flat',
-          icon: 'account-remove-outline',
-          destructive: true,
-          onPress: remove,
-        },
-      ]}
+    <Card
+      left={<Avatar userId={userId} name={name} />}
+      title={listedName(name, userId === useMyId())}
+      subtitle={describeStanding(member, useToday()) || undefined}
+      right={<Chevron />}
+      onPress={() => navigation.navigate('Member', { userId })}
     />
   );
 }
 
 export function MembersPanel(): ReactNode {
-  const members = useActiveMembers();
-  const myId = useMyId();
+  const members = useSection('members');
   const isAdmin = useIsAdmin();
+  const [isAdding, setAdding] = useState(false);
+  const [showsLeavers, setShowsLeavers] = useState(false);
+  const active = members.filter(({ status }) => status === 'active');
+  const leavers = members.filter(({ status }) => status === 'left');
   return (
-    <Panel title="Members" subtitle={countOf(members.length, 'member')}>
-      {members.map((member) => {
-        const isMe = member.userId === myId;
-        return (
-          <Card
-            key={member.userId}
-            left={<Avatar name={member.displayName} />}
-            title={listedName(member.displayName, isMe)}
-            subtitle={member.role === 'admin' ? 'Admin' : undefined}
-            action={isAdmin && !isMe && <MemberMenu {...member} />}
-          />
-        );
-      })}
+    <Panel title="Members" subtitle={countOf(active.length, 'member')}>
+      {[...active, ...(showsLeavers ? leavers : [])].map((member) => (
+        <MemberCard key={member.userId} member={member} />
+      ))}
+      {isAdmin && active.length < LIMITS.activeMembers && (
+        <Button
+          kind="tonal"
+          icon="account-plus-outline"
+          label="Add a flatmate by name"
+          onPress={() => setAdding(true)}
+        />
+      )}
+      {leavers.length > 0 && !showsLeavers && (
+        <Button
+          kind="text"
+          label={`Show ${leavers.length} who moved out`}
+          onPress={() => setShowsLeavers(true)}
+        />
+      )}
+      {isAdding && <AddNameSheet onClose={() => setAdding(false)} />}
     </Panel>
   );
 }

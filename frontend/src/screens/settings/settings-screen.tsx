@@ -1,32 +1,51 @@
+import { newMemberSchema } from '@flatmate/core';
 import { useState, type ReactNode } from 'react';
-import { useUser } from '../../api/account';
+import { useEditAccount, useUser } from '../../api/account';
 import { useMe } from '../../api/flat';
 import { Avatar, Card, Chevron, Panel, Screen } from '../../components';
+import { useAppNavigation } from '../../navigation/hooks';
+import { AccountRows } from '../account/account-rows';
+import { FormerFlatsPanel } from '../people/leaving/former-flats-panel';
+import { PayToRow } from '../people/member/pay-to-row';
 import { NotificationSettings } from '../reminders/notification-settings';
 import { FlatPanel } from './flat-panel';
 import { InviteCode } from './invite-sheet';
 import { LeavingPanel } from './leaving-panel';
 import { MembersPanel } from './members-panel';
-import { DisplayNameSheet } from './name-sheets';
+import { TextSheet } from './text-sheet';
 
 function AccountPanel(): ReactNode {
-  const { displayName } = useMe();
+  const me = useMe();
+  const { userId, displayName } = me;
+  const editAccount = useEditAccount();
   const [isRenaming, setRenaming] = useState(false);
   return (
     <Panel title="You">
       <Card
-        left={<Avatar name={displayName} />}
+        left={<Avatar userId={userId} name={displayName} />}
         title={displayName}
         subtitle={useUser()?.email}
         right={<Chevron />}
         onPress={() => setRenaming(true)}
       />
-      {isRenaming && <DisplayNameSheet onClose={() => setRenaming(false)} />}
+      <PayToRow member={me} />
+      <AccountRows />
+      {isRenaming && (
+        <TextSheet
+          title="Change your name"
+          label="Your name"
+          value={displayName}
+          rule={newMemberSchema.shape.displayName}
+          onSave={(text) => editAccount.run({ displayName: text })}
+          onClose={() => setRenaming(false)}
+        />
+      )}
     </Panel>
   );
 }
 
 export function SettingsScreen(): ReactNode {
+  const navigation = useAppNavigation();
   return (
     <Screen>
       <AccountPanel />
@@ -38,6 +57,16 @@ export function SettingsScreen(): ReactNode {
       <MembersPanel />
       <NotificationSettings />
       <FlatPanel />
+      <Panel>
+        <Card
+          icon="file-swap-outline"
+          title="Import and export"
+          subtitle="Bring in a Splitwise file, or take the books out"
+          right={<Chevron />}
+          onPress={() => navigation.navigate('ImportExport')}
+        />
+      </Panel>
+      <FormerFlatsPanel />
       <LeavingPanel />
     </Screen>
   );

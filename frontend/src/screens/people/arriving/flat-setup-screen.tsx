@@ -2,14 +2,13 @@ import {
   findCurrency,
   joinSchema,
   newFlatSchema,
-  readTimeZone,
 } from '@flatmate/core';
-import { getCalendars, getLocales } from 'expo-localization';
+import { getLocales } from 'expo-localization';
 import { useEffect, useState, type ReactNode } from 'react';
-import { signOut, useUser } from '../../api/account';
-import { useCreateFlat, useJoinFlat } from '../../api/flats';
-import { refreshUser } from '../../session/open-flat';
-import { useStore } from '../../offline/use-store';
+import { signOut, useUser } from '../../../api/account';
+import { readInvite, useCreateFlat } from '../../../api/flats';
+import { refreshUser } from '../../../session/open-flat';
+import { useStore } from '../../../offline/use-store';
 import {
   OverflowMenu,
   SegmentedSwitch,
@@ -18,15 +17,18 @@ import {
   TextField,
   useSubmit,
   useZodForm,
-} from '../../components';
+} from '../../../components';
 import {
   currencyOfRegion,
   CURRENCY_OPTIONS,
   timeZoneOptions,
-} from '../settings/region-options';
-import { useDeleteAccountAfterAsking } from '../settings/use-delete-account';
-import { pendingInvite } from './invite-link';
-import { WelcomeFrame } from './welcome-frame';
+} from '../../settings/region-options';
+import { useDeleteAccountAfterAsking } from '../../settings/use-delete-account';
+import { pendingInvite, setPendingInvite } from '../../auth/invite-link';
+import { WelcomeFrame } from '../../auth/welcome-frame';
+import { FormerFlatsPanel } from '../leaving/former-flats-panel';
+import { Arrival } from './arrival';
+import { phoneTimeZone } from './first-day-field';
 
 const MODES = [
   { value: false, label: 'Create flat' },
@@ -38,28 +40,22 @@ function phoneDefaults(): { currency: string; timeZone: string } {
   return {
     currency:
       findCurrency(currencyCode ?? currencyOfRegion(regionCode))?.code ?? 'EUR',
-    timeZone: readTimeZone(getCalendars()[0].timeZone ?? '') ?? 'UTC',
+    timeZone: phoneTimeZone(),
   };
 }
 
-export function FlatSetupScreen(): ReactNode {
-  const invite = useStore(pendingInvite);
+function CreateOrJoin(): ReactNode {
   const [isJoining, setJoining] = useState(false);
   const [defaults] = useState(phoneDefaults);
   const deleteAccount = useDeleteAccountAfterAsking();
-  const forgetInvite = (): void => pendingInvite.set(null);
   const createForm = useZodForm(newFlatSchema, { name: '', ...defaults });
-  const creating = useSubmit(createForm, useCreateFlat(), forgetInvite);
+  const creating = useSubmit(createForm, useCreateFlat());
   const joinForm = useZodForm(joinSchema, { code: '' });
-  const joining = useSubmit(joinForm, useJoinFlat(), forgetInvite);
+  const joining = useSubmit(joinForm, async ({ code }) => {
+    await readInvite(code);
+    setPendingInvite(code);
+  });
   const submission = isJoining ? joining : creating;
-
-  useEffect(() => void refreshUser(), []);
-  useEffect(() => {
-    if (invite === null) return;
-    joinForm.reset({ code: invite });
-    setJoining(true);
-  }, [invite, joinForm]);
 
   return (
     <WelcomeFrame
@@ -92,7 +88,7 @@ export function FlatSetupScreen(): ReactNode {
           control={joinForm.control}
           name="code"
           label="Invite code"
-          hint="Six letters or digits, from a flatmate’s Settings"
+          hint="Six letters or digits from a flatmate, or their whole link"
           autoCapitalize="characters"
           autoCorrect={false}
           onSubmitEditing={joining.submit}
@@ -124,6 +120,13 @@ export function FlatSetupScreen(): ReactNode {
         submission={submission}
         submitLabel={isJoining ? 'Join flat' : 'Create flat'}
       />
+      <FormerFlatsPanel />
     </WelcomeFrame>
   );
+}
+
+export function FlatSetupScreen(): ReactNode {
+  const code = useStore(pendingInvite);
+  useEffect(() => void refreshUser(), []);
+  return code === null ? <CreateOrJoin /> : <Arrival key={code} code={code} />;
 }

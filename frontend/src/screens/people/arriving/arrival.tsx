@@ -1,0 +1,118 @@
+import { foldText, joinSchema, type Invite } from '@flatmate/core';
+import { useState, type ReactNode } from 'react';
+import { useUser } from '../../../api/account';
+import { useInvite, useJoinFlat } from '../../../api/flats';
+import {
+  Button,
+  CheckboxCard,
+  Column,
+  ErrorState,
+  LoadingState,
+  Note,
+  SubmitButton,
+  useSubmit,
+  useZodForm,
+} from '../../../components';
+import { failedWith } from '../../../offline/transport';
+import { setPendingInvite } from '../../auth/invite-link';
+import { WelcomeFrame } from '../../auth/welcome-frame';
+import { FirstDayField } from './first-day-field';
+
+const NEW = { userId: 'new', displayName: 'I’m new' };
+
+function AnotherCode({ label }: { label: string }): ReactNode {
+  return <Button kind="text" label={label} onPress={() => setPendingInvite(null)} />;
+}
+
+function WhichOne({
+  code,
+  invite: { flatName, unclaimed },
+  refresh,
+}: {
+  code: string;
+  invite: Invite;
+  refresh: () => unknown;
+}): ReactNode {
+  const myName = foldText(useUser()?.displayName ?? '');
+  const join = useJoinFlat();
+  const [pickedId, pick] = useState(
+    unclaimed.find(({ displayName }) => foldText(displayName) === myName)?.userId,
+  );
+  const answers = [...unclaimed, NEW];
+  const picked =
+    unclaimed.length === 0 ? NEW : answers.find(({ userId }) => userId === pickedId);
+  const form = useZodForm(joinSchema, { code, movedIn: null });
+  const submission = useSubmit(form, async ({ movedIn }) => {
+    try {
+      await join(picked === NEW ? { code, movedIn } : { code, as: picked?.userId });
+    } catch (error) {
+      // Somebody else may have picked the name meanwhile.
+      if (failedWith(error, 409)) refresh();
+      throw error;
+    }
+  });
+
+  return (
+    <WelcomeFrame
+      title={`Join ${flatName}`}
+      subtitle={
+        unclaimed.length > 0
+          ? 'Which one are you? That name’s chores and balance become yours.'
+          : 'One question, so that bills are split fairly.'
+      }
+      isOffline={submission.isUnreachable}
+    >
+      {unclaimed.length > 0 && (
+        <Column role="radiogroup" aria-label="Which one are you?">
+          {answers.map((answer) => (
+            <CheckboxCard
+              key={answer.userId}
+              role="radio"
+              title={answer.displayName}
+              checked={answer === picked}
+              onToggle={() => {
+                pick(answer.userId);
+                form.reset();
+              }}
+            />
+          ))}
+        </Column>
+      )}
+      {picked === NEW && (
+        <FirstDayField
+          control={form.control}
+          name="movedIn"
+          label="When do you move in?"
+          alreadyLabel="I already live here"
+        />
+      )}
+      <Column>
+        <SubmitButton
+          submission={submission}
+          submitDisabled={!picked}
+          submitLabel={picked && picked !== NEW ? `Join as ${picked.displayName}` : 'Join'}
+        />
+        <AnotherCode label="This is not my flat" />
+      </Column>
+    </WelcomeFrame>
+  );
+}
+
+/** What an invite leads to, once there is an account. */
+export function Arrival({ code }: { code: string }): ReactNode {
+  const { data, error, refetch } = useInvite(code);
+  const refresh = (): void => void refetch();
+  if (data) return <WhichOne code={code} invite={data} refresh={refresh} />;
+  return (
+    <WelcomeFrame title="Join a flat" subtitle={`Invite code ${code}`}>
+      {error === null ? (
+        <LoadingState />
+      ) : failedWith(error, 404) ? (
+        <Note isError text="No flat has this code. It may have been replaced: ask a flatmate for the new one." />
+      ) : (
+        <ErrorState error={error} onRetry={refresh} />
+      )}
+      <AnotherCode label="Enter another code" />
+    </WelcomeFrame>
+  );
+}

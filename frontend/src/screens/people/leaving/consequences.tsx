@@ -1,0 +1,108 @@
+import {
+  balanceOf,
+  linesOf,
+  ownLineOf,
+  peopleOnBill,
+  type Member,
+} from '@flatmate/core';
+import type { ReactNode } from 'react';
+import { useStatement } from '../../../api/expenses';
+import { useFlat, useSection } from '../../../api/flat';
+import { Button, Card, Column, Panel, Text } from '../../../components';
+import { useAppNavigation } from '../../../navigation/hooks';
+import { shareText } from '../../../platform/share-text';
+import { Figure } from '../../expenses/figures';
+import { PayTo } from '../../expenses/settling/pay-to';
+import { useWording } from '../../expenses/wording';
+import { statementText, useReadAhead } from './sharing';
+
+/** Who pays whom to settle up, and the statement to take along. */
+export function FinalBalance({ member: { userId } }: { member: Member }): ReactNode {
+  const navigation = useAppNavigation();
+  const wording = useWording();
+  const { nameOf, position, does, object, money } = wording;
+  const flat = useFlat();
+  const members = useSection('members');
+  const { balances, plan } = useSection('ledger');
+  const statement = useStatement(userId);
+  const isReading = useReadAhead(statement);
+  const netMinor = balanceOf(balances, userId);
+  const debts = linesOf(plan, userId).map((line) => {
+    const otherId = line.fromId === userId ? line.toId : line.fromId;
+    const payTo = members.find((other) => other.userId === otherId)?.payTo ?? null;
+    return { ...line, displayName: nameOf(otherId), payTo };
+  });
+
+  function share(): void {
+    const lines = (statement.data?.pages ?? [])
+      .flatMap((page) => page.lines)
+      .map((line) => ownLineOf(line, nameOf));
+    const heading = `Statement for ${nameOf(userId)} at ${flat.name}`;
+    void shareText(statementText({ heading, userId, netMinor, debts, lines }, wording));
+  }
+
+  return (
+    <Panel title="Balance" subtitle={position(userId, netMinor)}>
+      {debts.map(({ fromId, toId, amountMinor }) => (
+        <Column key={fromId + toId}>
+          <Card
+            title={`${does(fromId, 'owe')} ${object(toId)}`}
+            subtitle="Tap to record the payment"
+            right={<Figure amount={money(amountMinor)} />}
+            onPress={() => navigation.navigate('SettleUp', { fromId, toId })}
+          />
+          {fromId === userId && <PayTo userId={toId} />}
+        </Column>
+      ))}
+      <Button
+        kind="tonal"
+        icon="share-variant-outline"
+        label={statement.isError ? 'Load the statement again' : 'Share the statement'}
+        loading={isReading}
+        onPress={statement.isError ? () => void statement.refetch() : share}
+      />
+    </Panel>
+  );
+}
+
+function Affected({ title, groups }: { title: string; groups: [string, string[]][] }): ReactNode {
+  const listed = groups.filter(([, names]) => names.length > 0);
+  if (listed.length === 0) return null;
+  return (
+    <Panel title={title}>
+      {listed.map(([outcome, names]) => (
+        <Card key={outcome} title={names.join(', ')}>
+          <Text tone="muted">{outcome}</Text>
+        </Card>
+      ))}
+    </Panel>
+  );
+}
+
+/** The bills and chores that change when someone goes. */
+export function WhatChanges({ member: { userId } }: { member: Member }): ReactNode {
+  const bills = useSection('bills').filter(({ status }) => status !== 'ended');
+  const chores = useSection('chores').filter(({ status }) => status === 'pending');
+  const naming = bills.filter((bill) => peopleOnBill(bill).includes(userId));
+  const following = bills.filter((bill) => bill.everyone && !naming.includes(bill));
+  const rotating = chores.filter(({ rotation }) => rotation.includes(userId));
+  const own = chores.filter((chore) => chore.assigneeId === userId && !rotating.includes(chore));
+  return (
+    <>
+      <Affected
+        title="Bills"
+        groups={[
+          ['Put on hold until the admin, or whoever made it, reviews who pays and shares', naming.map((bill) => bill.description)],
+          ['Shared by everyone who lives here, so it follows the last day', following.map((bill) => bill.description)],
+        ]}
+      />
+      <Affected
+        title="Chores"
+        groups={[
+          ['Turns pass to the next person in the order', rotating.map((chore) => chore.title)],
+          ['Left for anyone to take', own.map((chore) => chore.title)],
+        ]}
+      />
+    </>
+  );
+}

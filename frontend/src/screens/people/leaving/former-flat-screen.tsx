@@ -1,0 +1,123 @@
+import { DAYS_SEEN_AFTER_SETTLING, formatDay, type FormerStatement, type OwnLine } from '@flatmate/core';
+import type { ReactNode } from 'react';
+import { useUser } from '../../../api/account';
+import { refreshFormerFlats, useFormerStatement, useVoidFormerPayment } from '../../../api/former-flats';
+import { moneyIn } from '../../../api/money';
+import {
+  Button,
+  Card,
+  Column,
+  confirm,
+  ErrorState,
+  IconButton,
+  ListScreen,
+  LoadingState,
+  Note,
+  Panel,
+  Screen,
+  showToast,
+  Text,
+} from '../../../components';
+import type { ScreenProps } from '../../../navigation/types';
+import { shareText } from '../../../platform/share-text';
+import { FigureRow, Headline } from '../../expenses/figures';
+import { netCaption, toneOf } from '../../expenses/wording';
+import { joinParts } from '../../wording';
+import { OwnDebtCard } from './own-debt-card';
+import { statementText, useReadAhead } from './sharing';
+
+function LineCard({ flat, line }: { flat: FormerStatement; line: OwnLine }): ReactNode {
+  const { id, date, description, amountMinor, changeMinor, balanceMinor, isDeleted } = line;
+  const { money, net } = moneyIn(flat);
+  const voiding = useVoidFormerPayment(flat.flatId);
+
+  async function voidPayment(): Promise<void> {
+    const isSure = await confirm({
+      title: `Void “${description}”?`,
+      message: `The ${money(amountMinor)} then counts as not paid.`,
+      confirmLabel: 'Void',
+      destructive: true,
+    });
+    if (!isSure || !(await voiding.attempt(id))) return;
+    showToast('Payment voided');
+    await refreshFormerFlats();
+  }
+
+  return (
+    <Card
+      action={
+        line.mayVoid && (
+          <IconButton icon="trash-can-outline" label={`Void ${description}`} onPress={voidPayment} />
+        )
+      }
+    >
+      <FigureRow
+        label={description}
+        detail={joinParts(formatDay(date, flat.today), isDeleted ? 'deleted' : money(amountMinor))}
+        struck={isDeleted}
+        amount={isDeleted ? money(amountMinor) : net(changeMinor)}
+        caption={isDeleted ? undefined : `balance ${net(balanceMinor)}`}
+      />
+    </Card>
+  );
+}
+
+export function FormerFlatScreen({ route }: ScreenProps<'FormerFlat'>): ReactNode {
+  const user = useUser();
+  const statement = useFormerStatement(route.params.flatId);
+  const isReading = useReadAhead(statement);
+  const pages = statement.data?.pages ?? [];
+  const [flat] = pages;
+  if (!flat || !user || statement.isError) {
+    return (
+      <Screen>
+        {statement.error ? (
+          <ErrorState error={statement.error} onRetry={() => void statement.refetch()} />
+        ) : (
+          <LoadingState />
+        )}
+      </Screen>
+    );
+  }
+
+  const { name, netMinor, debts, mayPay } = flat;
+  const amounts = moneyIn(flat);
+  const lines = pages.flatMap((page) => page.lines);
+  const heading = `Statement for ${user.displayName} at ${name}`;
+  const share = (): Promise<void> =>
+    shareText(statementText({ heading, userId: user.id, netMinor, debts, lines }, amounts));
+  return (
+    <ListScreen
+      data={lines}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => <LineCard flat={flat} line={item} />}
+      initialNumToRender={8}
+      onEndReached={() => statement.hasNextPage && !isReading && void statement.fetchNextPage()}
+      ListHeaderComponent={
+        <Column>
+          <Panel title={name}>
+            <Card>
+              <Headline amount={amounts.net(netMinor)} tone={toneOf(netMinor)} />
+              <Text tone="muted">
+                {netMinor === 0
+                  ? `Settled up. This statement stays for ${DAYS_SEEN_AFTER_SETTLING} days.`
+                  : netCaption(netMinor)}
+              </Text>
+            </Card>
+            {debts.map((debt) => (
+              <OwnDebtCard key={debt.fromId + debt.toId} flat={flat} debt={debt} />
+            ))}
+            {!mayPay && debts.length > 0 && <Note text="Someone in the flat records your payments." />}
+            <Button
+              kind="tonal"
+              icon="share-variant-outline"
+              label="Share the statement"
+              loading={isReading}
+              onPress={share}
+            />
+          </Panel>
+        </Column>
+      }
+    />
+  );
+}
