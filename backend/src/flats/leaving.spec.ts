@@ -166,7 +166,13 @@ describe('a leaver with a balance', () => {
     expect((await ben.send('GET', path)).status).toBe(404);
     await ben.leave();
     expect(await ben.get('/me/former-flats')).toEqual([
-      { flatId: flat.id, name: 'Elm St', netMinor: -400, currency: 'EUR', currencyDecimals: 2 },
+      {
+        flatId: flat.id,
+        name: 'Elm St',
+        netMinor: -400,
+        currency: 'EUR',
+        currencyDecimals: 2,
+      },
     ]);
     const statement = await ben.get(path);
     expect(formerStatementSchema.strict().parse(statement)).toMatchObject({

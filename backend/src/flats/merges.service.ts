@@ -58,7 +58,7 @@ export class MergesService {
           ({ userId, mergingInto }) =>
             mergingInto !== null && !this.#underWay.has(userId),
         );
-        if (stalled) await moveBatch(change, stalled.userId);
+        if (stalled) await this.#moveSome(change, stalled.userId);
       },
     });
   }
@@ -138,8 +138,7 @@ export class MergesService {
       mergingInto: intoId,
     });
     await this.hooks.fire('personMerged', change, { fromId, intoId });
-    await this.hooks.fire('presenceChanged', change, { userId: intoId });
-    await moveBatch(change, fromId);
+    await this.#moveSome(change, fromId);
   }
 
   async finish(flatId: string, fromId: string): Promise<void> {
@@ -150,11 +149,27 @@ export class MergesService {
         const place: Progress = progress;
         await letOthersIn();
         progress = await this.writer.asServer(flatId, (change) =>
-          moveBatch(change, fromId, place),
+          this.#moveSome(change, fromId, place),
         );
       }
     } finally {
       this.#underWay.delete(fromId);
     }
+  }
+
+  async #moveSome(
+    change: FlatChange,
+    fromId: string,
+    progress: Progress = { before: null },
+  ): Promise<Progress | null> {
+    const intoId = change.members.find(
+      ({ userId }) => userId === fromId,
+    )?.mergingInto;
+    if (!intoId) return null;
+    const next = await moveBatch(change, { fromId, intoId }, progress);
+    // Last, because what follows a stay is worked out from the entries.
+    if (!next)
+      await this.hooks.fire('presenceChanged', change, { userId: intoId });
+    return next;
   }
 }

@@ -51,13 +51,10 @@ async function retire(change: FlatChange, merge: PersonMerge): Promise<void> {
 /** Moves some of a merged person's entries together with their part of the nets. Null once the person is gone. */
 export async function moveBatch(
   change: FlatChange,
-  fromId: string,
-  { before }: Progress = { before: null },
+  { fromId, intoId }: Omit<PersonMerge, 'joinOrder'>,
+  { before }: Progress,
 ): Promise<Progress | null> {
   const { db, flat, members, now, actorId } = change;
-  const intoId = members.find(({ userId }) => userId === fromId)?.mergingInto;
-  if (!intoId) return null;
-
   const joinOrder = members.map(({ userId }) => userId);
   const merge = { fromId, intoId, joinOrder };
   const voiding = {

@@ -152,7 +152,9 @@ describe('absences', () => {
     });
     const { body } = await add(ana, dan);
     expect(body).toEqual({ id: expect.any(String), userId: dan.id, ...next });
-    await expect(ana.patch(`/absences/${body.id}`, { to: past.to })).rejects.toThrow('before the first');
+    await expect(
+      ana.patch(`/absences/${body.id}`, { to: past.to }),
+    ).rejects.toThrow('before the first');
     await ana.patch(`/absences/${body.id}`, later);
     expect((await memberOf(ben, dan)).absences).toEqual([
       { id: body.id, ...later },

@@ -1,4 +1,10 @@
-import type { Flat, FlatEdit, Invite, JoinInput, NewFlat } from '@flatmate/core';
+import type {
+  Flat,
+  FlatEdit,
+  Invite,
+  JoinInput,
+  NewFlat,
+} from '@flatmate/core';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { failedWith, type ApiRequest } from '../offline/transport';
 import { useOpenFlat } from './flat';

@@ -47,7 +47,9 @@ export function refreshFormerFlats(): Promise<void> {
   return queryClient.invalidateQueries({ queryKey: [KEY] });
 }
 
-export function useFormerPayment(flatId: string): Write<NewSettlement, unknown> {
+export function useFormerPayment(
+  flatId: string,
+): Write<NewSettlement, unknown> {
   const path = `${pathOf(flatId)}/settlements`;
   return useWrite((body) => ({ method: 'POST', path, body }), {
     confirmTitle: 'Record it again?',

@@ -64,7 +64,11 @@ export function useAddAbsence(): Write<NewAbsence, AbsenceAnswer> {
 }
 
 export function useEditAbsence(id: string): Write<AbsenceEdit, AbsenceAnswer> {
-  return useWrite((body) => ({ method: 'PATCH', path: `/absences/${id}`, body }));
+  return useWrite((body) => ({
+    method: 'PATCH',
+    path: `/absences/${id}`,
+    body,
+  }));
 }
 
 export function useDeleteAbsence(id: string): Write<void, unknown> {

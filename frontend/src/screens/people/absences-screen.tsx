@@ -9,8 +9,17 @@ import {
   type MemberAbsence,
 } from '@flatmate/core';
 import { useState, type ReactNode } from 'react';
-import { useActiveMembers, useIsAdmin, useMyId, useToday } from '../../api/flat';
-import { useAddAbsence, useDeleteAbsence, useEditAbsence } from '../../api/people';
+import {
+  useActiveMembers,
+  useIsAdmin,
+  useMyId,
+  useToday,
+} from '../../api/flat';
+import {
+  useAddAbsence,
+  useDeleteAbsence,
+  useEditAbsence,
+} from '../../api/people';
 import {
   Card,
   confirm,
@@ -30,6 +39,7 @@ import {
 import { useAppNavigation } from '../../navigation/hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { describeSpan } from '../chores/wording';
+import { ResplitPrompt } from '../expenses/resplit/resplit-prompt';
 import { joinParts } from '../wording';
 import { WithMember } from './with-member';
 
@@ -86,7 +96,10 @@ function AbsenceCard({
       <Card
         icon="bag-suitcase-outline"
         title={span}
-        subtitle={joinParts(countOf(daysBetween(from, to) + 1, 'day'), isUnderWay && 'away now')}
+        subtitle={joinParts(
+          countOf(daysBetween(from, to) + 1, 'day'),
+          isUnderWay && 'away now',
+        )}
         onPress={mayChange ? open : undefined}
         action={
           mayChange && (
@@ -100,7 +113,11 @@ function AbsenceCard({
                     icon: 'home-import-outline',
                     onPress: comeBack,
                   },
-                { label: 'Change the days', icon: 'pencil-outline', onPress: open },
+                {
+                  label: 'Change the days',
+                  icon: 'pencil-outline',
+                  onPress: open,
+                },
                 {
                   label: from >= today ? 'Not going' : 'Delete',
                   icon: 'trash-can-outline',
@@ -154,10 +171,15 @@ function Absences({ member }: { member: Member }): ReactNode {
           onChange={(chosen) => navigation.setParams({ userId: chosen })}
         />
       )}
+      <ResplitPrompt />
       {absences.length === 0 && (
         <EmptyState
           icon="bag-suitcase-outline"
-          hint={mayChange ? 'No days away yet. Add a trip, coming or past.' : 'No days away.'}
+          hint={
+            mayChange
+              ? 'No days away yet. Add a trip, coming or past.'
+              : 'No days away.'
+          }
         />
       )}
       {Object.entries(groups).map(
@@ -165,13 +187,18 @@ function Absences({ member }: { member: Member }): ReactNode {
           listed.length > 0 && (
             <Panel key={title} title={title}>
               {listed.map((absence) => (
-                <AbsenceCard key={absence.id} absence={absence} mayChange={mayChange} />
+                <AbsenceCard
+                  key={absence.id}
+                  absence={absence}
+                  mayChange={mayChange}
+                />
               ))}
             </Panel>
           ),
       )}
       <Text tone="muted" centered>
-        Turns on these days pass to someone who is home, and bills split by days at home leave them out.
+        Turns on these days pass to someone who is home, and bills split by days
+        at home leave them out.
       </Text>
       {isAdding && (
         <AbsenceSheet

@@ -34,7 +34,11 @@ function FirstEveningCard(): ReactNode {
           label="Set up the flat"
           onPress={() => navigation.navigate('FirstEvening')}
         />
-        <Button kind="text" label="No thanks" onPress={() => setProgress('done')} />
+        <Button
+          kind="text"
+          label="No thanks"
+          onPress={() => setProgress('done')}
+        />
       </Row>
     </Card>
   );
@@ -58,7 +62,9 @@ function NewcomerCard(): ReactNode {
         return { key: arrivalKey(member), userId, places };
       }),
   );
-  const waiting = newcomers.filter(({ key }) => welcomed?.includes(key) === false);
+  const waiting = newcomers.filter(
+    ({ key }) => welcomed?.includes(key) === false,
+  );
 
   // Once someone is in everything, a later rotation without them was meant that way.
   useEffect(() => {
@@ -74,7 +80,11 @@ function NewcomerCard(): ReactNode {
   return (
     <Card
       icon="account-plus-outline"
-      title={userId === viewerId ? 'Welcome to the flat' : `${nameOf(userId)} is new here`}
+      title={
+        userId === viewerId
+          ? 'Welcome to the flat'
+          : `${nameOf(userId)} is new here`
+      }
       subtitle={`Not yet in ${places}`}
     >
       <Row wrap>

@@ -22,7 +22,9 @@ export function describeStanding(member: Member, today: Day): string {
   return joinParts(
     role === 'admin' && 'Admin',
     nameOnly && 'No account',
-    claimedName !== null && claimedName !== displayName && `Joined as ${claimedName}`,
+    claimedName !== null &&
+      claimedName !== displayName &&
+      `Joined as ${claimedName}`,
     from && from > today && `Moves in ${formatDay(from, today)}`,
     status === 'active'
       ? to && `Last day ${formatDay(to, today)}`

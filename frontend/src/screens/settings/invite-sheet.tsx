@@ -97,7 +97,8 @@ export function InviteSheet({ onClose }: { onClose: () => void }): ReactNode {
   return (
     <Sheet title="Invite a flatmate" onClose={onClose}>
       <Text tone="muted">
-        They scan this or open the link, and sign up. Join flat takes the code too.
+        They scan this or open the link, and sign up. Join flat takes the code
+        too.
       </Text>
       <InviteCode withQr />
     </Sheet>

@@ -21,13 +21,24 @@ const styles = StyleSheet.create({
 function runsOf(rows: boolean[][]): { x: number; y: number; length: number }[] {
   return rows.flatMap((row, y) =>
     row.flatMap((isDark, x) =>
-      isDark && !row[x - 1] ? [{ x, y, length: row.indexOf(false, x) - x }] : [],
+      isDark && !row[x - 1]
+        ? [{ x, y, length: row.indexOf(false, x) - x }]
+        : [],
     ),
   );
 }
 
-export function QrCode({ text, label }: { text: string; label: string }): ReactNode {
-  const { size, data } = useMemo(() => encode(text, { border: QUIET_ZONE }), [text]);
+export function QrCode({
+  text,
+  label,
+}: {
+  text: string;
+  label: string;
+}): ReactNode {
+  const { size, data } = useMemo(
+    () => encode(text, { border: QUIET_ZONE }),
+    [text],
+  );
   // Whole points, so that no seam shows between rows.
   const unit = Math.floor(MOST_WIDTH / size);
   return (
@@ -42,7 +53,12 @@ export function QrCode({ text, label }: { text: string; label: string }): ReactN
           key={`${x} ${y}`}
           style={[
             styles.ink,
-            { left: x * unit, top: y * unit, width: length * unit, height: unit },
+            {
+              left: x * unit,
+              top: y * unit,
+              width: length * unit,
+              height: unit,
+            },
           ]}
         />
       ))}

@@ -26,7 +26,8 @@ export function TextSheet({
   const form = useZodForm(schema, { text: value });
   const submission = useSubmit(
     form,
-    async ({ text }) => text !== form.formState.defaultValues?.text && onSave(text),
+    async ({ text }) =>
+      text !== form.formState.defaultValues?.text && onSave(text),
     onClose,
   );
   return (

@@ -2,7 +2,13 @@ import { newMemberSchema, placesFor } from '@flatmate/core';
 import type { ReactNode } from 'react';
 import { useMyId, useSnapshot } from '../../../api/flat';
 import { useAddName } from '../../../api/people';
-import { FormSheet, showToast, TextField, useSubmit, useZodForm } from '../../../components';
+import {
+  FormSheet,
+  showToast,
+  TextField,
+  useSubmit,
+  useZodForm,
+} from '../../../components';
 import { useAppNavigation } from '../../../navigation/hooks';
 import { FirstDayField } from './first-day-field';
 
@@ -14,13 +20,22 @@ export function AddNameSheet({ onClose }: { onClose: () => void }): ReactNode {
     return chores.length + bills.length > 0;
   });
   const form = useZodForm(newMemberSchema, { displayName: '', movedIn: null });
-  const submission = useSubmit(form, useAddName().run, ({ userId, displayName }) => {
-    onClose();
-    if (hasPlaces) navigation.navigate('Newcomer', { userId });
-    else showToast(`${displayName} added`);
-  });
+  const submission = useSubmit(
+    form,
+    useAddName().run,
+    ({ userId, displayName }) => {
+      onClose();
+      if (hasPlaces) navigation.navigate('Newcomer', { userId });
+      else showToast(`${displayName} added`);
+    },
+  );
   return (
-    <FormSheet title="Add a flatmate" submission={submission} submitLabel="Add" onClose={onClose}>
+    <FormSheet
+      title="Add a flatmate"
+      submission={submission}
+      submitLabel="Add"
+      onClose={onClose}
+    >
       <TextField
         control={form.control}
         name="displayName"

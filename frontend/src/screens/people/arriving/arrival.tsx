@@ -21,7 +21,9 @@ import { FirstDayField } from './first-day-field';
 const NEW = { userId: 'new', displayName: 'I’m new' };
 
 function AnotherCode({ label }: { label: string }): ReactNode {
-  return <Button kind="text" label={label} onPress={() => setPendingInvite(null)} />;
+  return (
+    <Button kind="text" label={label} onPress={() => setPendingInvite(null)} />
+  );
 }
 
 function WhichOne({
@@ -36,15 +38,20 @@ function WhichOne({
   const myName = foldText(useUser()?.displayName ?? '');
   const join = useJoinFlat();
   const [pickedId, pick] = useState(
-    unclaimed.find(({ displayName }) => foldText(displayName) === myName)?.userId,
+    unclaimed.find(({ displayName }) => foldText(displayName) === myName)
+      ?.userId,
   );
   const answers = [...unclaimed, NEW];
   const picked =
-    unclaimed.length === 0 ? NEW : answers.find(({ userId }) => userId === pickedId);
+    unclaimed.length === 0
+      ? NEW
+      : answers.find(({ userId }) => userId === pickedId);
   const form = useZodForm(joinSchema, { code, movedIn: null });
   const submission = useSubmit(form, async ({ movedIn }) => {
     try {
-      await join(picked === NEW ? { code, movedIn } : { code, as: picked?.userId });
+      await join(
+        picked === NEW ? { code, movedIn } : { code, as: picked?.userId },
+      );
     } catch (error) {
       // Somebody else may have picked the name meanwhile.
       if (failedWith(error, 409)) refresh();
@@ -90,7 +97,9 @@ function WhichOne({
         <SubmitButton
           submission={submission}
           submitDisabled={!picked}
-          submitLabel={picked && picked !== NEW ? `Join as ${picked.displayName}` : 'Join'}
+          submitLabel={
+            picked && picked !== NEW ? `Join as ${picked.displayName}` : 'Join'
+          }
         />
         <AnotherCode label="This is not my flat" />
       </Column>
@@ -108,7 +117,10 @@ export function Arrival({ code }: { code: string }): ReactNode {
       {error === null ? (
         <LoadingState />
       ) : failedWith(error, 404) ? (
-        <Note isError text="No flat has this code. It may have been replaced: ask a flatmate for the new one." />
+        <Note
+          isError
+          text="No flat has this code. It may have been replaced: ask a flatmate for the new one."
+        />
       ) : (
         <ErrorState error={error} onRetry={refresh} />
       )}

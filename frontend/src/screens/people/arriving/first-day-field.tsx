@@ -1,8 +1,19 @@
-import { dayAt, dayField, formatDay, readTimeZone, type Day } from '@flatmate/core';
+import {
+  dayAt,
+  dayField,
+  formatDay,
+  readTimeZone,
+  type Day,
+} from '@flatmate/core';
 import { getCalendars } from 'expo-localization';
 import type { ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-import { Column, FieldGroup, SegmentedSwitch, type Binding } from '../../../components';
+import {
+  Column,
+  FieldGroup,
+  SegmentedSwitch,
+  type Binding,
+} from '../../../components';
 import { MomentInput } from '../../../components/form/moment-input';
 
 export function phoneTimeZone(): string {
@@ -45,7 +56,9 @@ export function FirstDayField<Values extends FieldValues, Output>({
           hint="Rent and bills that go by days count from it."
           error={error}
           value={day}
-          valueInWords={dayField.safeParse(day).success ? formatDay(day, today) : undefined}
+          valueInWords={
+            dayField.safeParse(day).success ? formatDay(day, today) : undefined
+          }
           onChange={field.onChange}
         />
       )}

@@ -1,8 +1,4 @@
-import {
-  findCurrency,
-  joinSchema,
-  newFlatSchema,
-} from '@flatmate/core';
+import { findCurrency, joinSchema, newFlatSchema } from '@flatmate/core';
 import { getLocales } from 'expo-localization';
 import { useEffect, useState, type ReactNode } from 'react';
 import { signOut, useUser } from '../../../api/account';

@@ -62,17 +62,26 @@ function Newcomer({ member }: { member: Member }): ReactNode {
   }
 
   async function save(): Promise<void> {
-    if (billIds.length > 0 && !(await billing.attempt({ userId, billIds }))) return;
-    if (choreIds.length > 0 && !(await rotations.attempt({ userId, choreIds }))) return;
+    if (billIds.length > 0 && !(await billing.attempt({ userId, billIds })))
+      return;
+    if (choreIds.length > 0 && !(await rotations.attempt({ userId, choreIds })))
+      return;
     // A bill by exact amounts keeps the offer on Home until it is edited or declined.
     if (exact.length === 0) setWelcomed([...welcomed, arrivalKey(member)]);
     navigation.goBack();
     if (places) showToast(`${subject(userId)} joined ${places}`);
   }
 
-  if (chores.length + bills.length === 0 && !rotations.isPending && !billing.isPending) {
+  if (
+    chores.length + bills.length === 0 &&
+    !rotations.isPending &&
+    !billing.isPending
+  ) {
     return (
-      <DeadEnd icon="check-all" hint={`There is no rotation or bill left to add ${object(userId)} to.`} />
+      <DeadEnd
+        icon="check-all"
+        hint={`There is no rotation or bill left to add ${object(userId)} to.`}
+      />
     );
   }
   return (
@@ -86,7 +95,10 @@ function Newcomer({ member }: { member: Member }): ReactNode {
       }
     >
       {bills.length > 0 && (
-        <Panel title="Bills" subtitle={`${does(userId, 'share')} these from their next due day.`}>
+        <Panel
+          title="Bills"
+          subtitle={`${does(userId, 'share')} these from their next due day.`}
+        >
           {bills.map((bill) =>
             exact.includes(bill) ? (
               <Card
@@ -94,7 +106,9 @@ function Newcomer({ member }: { member: Member }): ReactNode {
                 title={bill.description}
                 subtitle="Split by exact amounts: open it to set them"
                 right={<Chevron />}
-                onPress={() => navigation.navigate('BillEditor', { billId: bill.id })}
+                onPress={() =>
+                  navigation.navigate('BillEditor', { billId: bill.id })
+                }
               />
             ) : (
               <CheckboxCard
@@ -113,7 +127,9 @@ function Newcomer({ member }: { member: Member }): ReactNode {
         </Panel>
       )}
       {forEveryone.length > 0 && (
-        <Note text={`Shared already, by everyone who lives here: ${listInWords(forEveryone)}.`} />
+        <Note
+          text={`Shared already, by everyone who lives here: ${listInWords(forEveryone)}.`}
+        />
       )}
       {chores.length > 0 && (
         <Panel

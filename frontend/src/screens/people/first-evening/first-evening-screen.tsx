@@ -26,7 +26,9 @@ function InviteStep({ number, onNext }: StepProps): ReactNode {
 const STEPS = [PeopleStep, ChoresStep, RentStep, InviteStep];
 
 /** Each step saves as it ends, so leaving halfway loses nothing. */
-export function FirstEveningScreen({ navigation }: ScreenProps<'FirstEvening'>): ReactNode {
+export function FirstEveningScreen({
+  navigation,
+}: ScreenProps<'FirstEvening'>): ReactNode {
   const [, setProgress] = useFirstEvening();
   const [index, setIndex] = useState(0);
   const isAdmin = useIsAdmin();

@@ -29,9 +29,14 @@ export function PeopleStep({ number, onNext }: StepProps): ReactNode {
   /** The list with what is typed on it, or null when that is refused. */
   function list(): string[] | null {
     if (typed.trim() === '') return names;
-    const { data, error: refusal } = newMemberSchema.shape.displayName.safeParse(typed);
+    const { data, error: refusal } =
+      newMemberSchema.shape.displayName.safeParse(typed);
     const isFull = members.length + names.length >= LIMITS.activeMembers;
-    setError(isFull ? `A flat holds ${LIMITS.activeMembers} members` : refusal?.issues[0]?.message);
+    setError(
+      isFull
+        ? `A flat holds ${LIMITS.activeMembers} members`
+        : refusal?.issues[0]?.message,
+    );
     if (isFull || data === undefined) return null;
     setNames([...names, data]);
     setTyped('');
@@ -54,7 +59,9 @@ export function PeopleStep({ number, onNext }: StepProps): ReactNode {
       number={number}
       title="Who lives here?"
       subtitle="First names are enough. They can sign up later, or never."
-      footer={<Button label="Next" loading={isSaving} onPress={() => void save()} />}
+      footer={
+        <Button label="Next" loading={isSaving} onPress={() => void save()} />
+      }
     >
       <TextBox
         label="Flatmate’s name"
@@ -69,7 +76,14 @@ export function PeopleStep({ number, onNext }: StepProps): ReactNode {
         returnKeyType="next"
         onChangeText={setTyped}
         onSubmitEditing={list}
-        right={<IconButton icon="plus" tone="accentText" label="Add name" onPress={list} />}
+        right={
+          <IconButton
+            icon="plus"
+            tone="accentText"
+            label="Add name"
+            onPress={list}
+          />
+        }
       />
       <Column>
         {members.map(({ userId }) => (

@@ -1,22 +1,22 @@
-import { addMonths, dayField, listInWords, readPositiveAmount, type MoneyFormat } from '@flatmate/core';
+import { addMonths, dayField, listInWords } from '@flatmate/core';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import * as z from 'zod';
 import { useSaveBill } from '../../../api/bills';
 import { useMyId, useSection, useToday } from '../../../api/flat';
 import { useMoney } from '../../../api/money';
-import { Button, DayField, MemberField, Note, SubmitButton, useSubmit, useZodForm } from '../../../components';
+import {
+  Button,
+  DayField,
+  MemberField,
+  Note,
+  SubmitButton,
+  useSubmit,
+  useZodForm,
+} from '../../../components';
 import { AmountField } from '../../expenses/form/amount-field';
+import { amountSchema } from '../../expenses/form/cost-form';
 import { Step, type StepProps } from './step';
-
-export function positiveAmountField(format: MoneyFormat): z.ZodType<number, string> {
-  return z.string().transform((text, context) => {
-    const { amountMinor, problem } = readPositiveAmount(text, format);
-    if (amountMinor !== undefined) return amountMinor;
-    context.addIssue(problem);
-    return z.NEVER;
-  });
-}
 
 export function RentStep({ number, onNext }: StepProps): ReactNode {
   const today = useToday();
@@ -24,7 +24,11 @@ export function RentStep({ number, onNext }: StepProps): ReactNode {
   const bills = useSection('bills');
   const saving = useSaveBill();
   const form = useZodForm(
-    z.object({ amount: positiveAmountField(format), payerId: z.string(), dueDay: dayField }),
+    z.object({
+      amount: amountSchema(format),
+      payerId: z.string(),
+      dueDay: dayField,
+    }),
     { amount: '', payerId: useMyId(), dueDay: addMonths(today, 1, 1) },
   );
   const { control } = form;
@@ -61,12 +65,20 @@ export function RentStep({ number, onNext }: StepProps): ReactNode {
         <Note text={`The flat already has ${listInWords(existing)}.`} />
       )}
       <AmountField control={control} name="amount" />
-      <MemberField control={control} name="payerId" label="Who pays the landlord" />
+      <MemberField
+        control={control}
+        name="payerId"
+        label="Who pays the landlord"
+      />
       <DayField
         control={control}
         name="dueDay"
         label="Next due"
-        hint={dueDay !== '' && dueDay <= today ? 'Every month due by today is added at once.' : undefined}
+        hint={
+          dueDay !== '' && dueDay <= today
+            ? 'Every month due by today is added at once.'
+            : undefined
+        }
       />
     </Step>
   );

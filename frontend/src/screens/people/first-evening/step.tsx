@@ -19,7 +19,13 @@ interface FrameProps {
   children: ReactNode;
 }
 
-export function Step({ number, title, subtitle, footer, children }: FrameProps): ReactNode {
+export function Step({
+  number,
+  title,
+  subtitle,
+  footer,
+  children,
+}: FrameProps): ReactNode {
   return (
     <Screen footer={footer}>
       <Column gap={SPACE.gap} style={INSET}>

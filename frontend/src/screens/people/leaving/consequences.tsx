@@ -17,7 +17,11 @@ import { useWording } from '../../expenses/wording';
 import { statementText, useReadAhead } from './sharing';
 
 /** Who pays whom to settle up, and the statement to take along. */
-export function FinalBalance({ member: { userId } }: { member: Member }): ReactNode {
+export function FinalBalance({
+  member: { userId },
+}: {
+  member: Member;
+}): ReactNode {
   const navigation = useAppNavigation();
   const wording = useWording();
   const { nameOf, position, does, object, money } = wording;
@@ -29,7 +33,8 @@ export function FinalBalance({ member: { userId } }: { member: Member }): ReactN
   const netMinor = balanceOf(balances, userId);
   const debts = linesOf(plan, userId).map((line) => {
     const otherId = line.fromId === userId ? line.toId : line.fromId;
-    const payTo = members.find((other) => other.userId === otherId)?.payTo ?? null;
+    const payTo =
+      members.find((other) => other.userId === otherId)?.payTo ?? null;
     return { ...line, displayName: nameOf(otherId), payTo };
   });
 
@@ -38,7 +43,9 @@ export function FinalBalance({ member: { userId } }: { member: Member }): ReactN
       .flatMap((page) => page.lines)
       .map((line) => ownLineOf(line, nameOf));
     const heading = `Statement for ${nameOf(userId)} at ${flat.name}`;
-    void shareText(statementText({ heading, userId, netMinor, debts, lines }, wording));
+    void shareText(
+      statementText({ heading, userId, netMinor, debts, lines }, wording),
+    );
   }
 
   return (
@@ -57,7 +64,9 @@ export function FinalBalance({ member: { userId } }: { member: Member }): ReactN
       <Button
         kind="tonal"
         icon="share-variant-outline"
-        label={statement.isError ? 'Load the statement again' : 'Share the statement'}
+        label={
+          statement.isError ? 'Load the statement again' : 'Share the statement'
+        }
         loading={isReading}
         onPress={statement.isError ? () => void statement.refetch() : share}
       />
@@ -65,7 +74,13 @@ export function FinalBalance({ member: { userId } }: { member: Member }): ReactN
   );
 }
 
-function Affected({ title, groups }: { title: string; groups: [string, string[]][] }): ReactNode {
+function Affected({
+  title,
+  groups,
+}: {
+  title: string;
+  groups: [string, string[]][];
+}): ReactNode {
   const listed = groups.filter(([, names]) => names.length > 0);
   if (listed.length === 0) return null;
   return (
@@ -80,26 +95,45 @@ function Affected({ title, groups }: { title: string; groups: [string, string[]]
 }
 
 /** The bills and chores that change when someone goes. */
-export function WhatChanges({ member: { userId } }: { member: Member }): ReactNode {
+export function WhatChanges({
+  member: { userId },
+}: {
+  member: Member;
+}): ReactNode {
   const bills = useSection('bills').filter(({ status }) => status !== 'ended');
-  const chores = useSection('chores').filter(({ status }) => status === 'pending');
+  const chores = useSection('chores').filter(
+    ({ status }) => status === 'pending',
+  );
   const naming = bills.filter((bill) => peopleOnBill(bill).includes(userId));
-  const following = bills.filter((bill) => bill.everyone && !naming.includes(bill));
+  const following = bills.filter(
+    (bill) => bill.everyone && !naming.includes(bill),
+  );
   const rotating = chores.filter(({ rotation }) => rotation.includes(userId));
-  const own = chores.filter((chore) => chore.assigneeId === userId && !rotating.includes(chore));
+  const own = chores.filter(
+    (chore) => chore.assigneeId === userId && !rotating.includes(chore),
+  );
   return (
     <>
       <Affected
         title="Bills"
         groups={[
-          ['Put on hold until the admin, or whoever made it, reviews who pays and shares', naming.map((bill) => bill.description)],
-          ['Shared by everyone who lives here, so it follows the last day', following.map((bill) => bill.description)],
+          [
+            'Put on hold until the admin, or whoever made it, reviews who pays and shares',
+            naming.map((bill) => bill.description),
+          ],
+          [
+            'Shared by everyone who lives here, so it follows the last day',
+            following.map((bill) => bill.description),
+          ],
         ]}
       />
       <Affected
         title="Chores"
         groups={[
-          ['Turns pass to the next person in the order', rotating.map((chore) => chore.title)],
+          [
+            'Turns pass to the next person in the order',
+            rotating.map((chore) => chore.title),
+          ],
           ['Left for anyone to take', own.map((chore) => chore.title)],
         ]}
       />

@@ -1,7 +1,16 @@
-import { DAYS_SEEN_AFTER_SETTLING, formatDay, type FormerStatement, type OwnLine } from '@flatmate/core';
+import {
+  DAYS_SEEN_AFTER_SETTLING,
+  formatDay,
+  type FormerStatement,
+  type OwnLine,
+} from '@flatmate/core';
 import type { ReactNode } from 'react';
 import { useUser } from '../../../api/account';
-import { refreshFormerFlats, useFormerStatement, useVoidFormerPayment } from '../../../api/former-flats';
+import {
+  refreshFormerFlats,
+  useFormerStatement,
+  useVoidFormerPayment,
+} from '../../../api/former-flats';
 import { moneyIn } from '../../../api/money';
 import {
   Button,
@@ -26,8 +35,22 @@ import { joinParts } from '../../wording';
 import { OwnDebtCard } from './own-debt-card';
 import { statementText, useReadAhead } from './sharing';
 
-function LineCard({ flat, line }: { flat: FormerStatement; line: OwnLine }): ReactNode {
-  const { id, date, description, amountMinor, changeMinor, balanceMinor, isDeleted } = line;
+function LineCard({
+  flat,
+  line,
+}: {
+  flat: FormerStatement;
+  line: OwnLine;
+}): ReactNode {
+  const {
+    id,
+    date,
+    description,
+    amountMinor,
+    changeMinor,
+    balanceMinor,
+    isDeleted,
+  } = line;
   const { money, net } = moneyIn(flat);
   const voiding = useVoidFormerPayment(flat.flatId);
 
@@ -47,13 +70,20 @@ function LineCard({ flat, line }: { flat: FormerStatement; line: OwnLine }): Rea
     <Card
       action={
         line.mayVoid && (
-          <IconButton icon="trash-can-outline" label={`Void ${description}`} onPress={voidPayment} />
+          <IconButton
+            icon="trash-can-outline"
+            label={`Void ${description}`}
+            onPress={voidPayment}
+          />
         )
       }
     >
       <FigureRow
         label={description}
-        detail={joinParts(formatDay(date, flat.today), isDeleted ? 'deleted' : money(amountMinor))}
+        detail={joinParts(
+          formatDay(date, flat.today),
+          isDeleted ? 'deleted' : money(amountMinor),
+        )}
         struck={isDeleted}
         amount={isDeleted ? money(amountMinor) : net(changeMinor)}
         caption={isDeleted ? undefined : `balance ${net(balanceMinor)}`}
@@ -62,7 +92,9 @@ function LineCard({ flat, line }: { flat: FormerStatement; line: OwnLine }): Rea
   );
 }
 
-export function FormerFlatScreen({ route }: ScreenProps<'FormerFlat'>): ReactNode {
+export function FormerFlatScreen({
+  route,
+}: ScreenProps<'FormerFlat'>): ReactNode {
   const user = useUser();
   const statement = useFormerStatement(route.params.flatId);
   const isReading = useReadAhead(statement);
@@ -72,7 +104,10 @@ export function FormerFlatScreen({ route }: ScreenProps<'FormerFlat'>): ReactNod
     return (
       <Screen>
         {statement.error ? (
-          <ErrorState error={statement.error} onRetry={() => void statement.refetch()} />
+          <ErrorState
+            error={statement.error}
+            onRetry={() => void statement.refetch()}
+          />
         ) : (
           <LoadingState />
         )}
@@ -85,19 +120,29 @@ export function FormerFlatScreen({ route }: ScreenProps<'FormerFlat'>): ReactNod
   const lines = pages.flatMap((page) => page.lines);
   const heading = `Statement for ${user.displayName} at ${name}`;
   const share = (): Promise<void> =>
-    shareText(statementText({ heading, userId: user.id, netMinor, debts, lines }, amounts));
+    shareText(
+      statementText(
+        { heading, userId: user.id, netMinor, debts, lines },
+        amounts,
+      ),
+    );
   return (
     <ListScreen
       data={lines}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <LineCard flat={flat} line={item} />}
       initialNumToRender={8}
-      onEndReached={() => statement.hasNextPage && !isReading && void statement.fetchNextPage()}
+      onEndReached={() =>
+        statement.hasNextPage && !isReading && void statement.fetchNextPage()
+      }
       ListHeaderComponent={
         <Column>
           <Panel title={name}>
             <Card>
-              <Headline amount={amounts.net(netMinor)} tone={toneOf(netMinor)} />
+              <Headline
+                amount={amounts.net(netMinor)}
+                tone={toneOf(netMinor)}
+              />
               <Text tone="muted">
                 {netMinor === 0
                   ? `Settled up. This statement stays for ${DAYS_SEEN_AFTER_SETTLING} days.`
@@ -105,9 +150,15 @@ export function FormerFlatScreen({ route }: ScreenProps<'FormerFlat'>): ReactNod
               </Text>
             </Card>
             {debts.map((debt) => (
-              <OwnDebtCard key={debt.fromId + debt.toId} flat={flat} debt={debt} />
+              <OwnDebtCard
+                key={debt.fromId + debt.toId}
+                flat={flat}
+                debt={debt}
+              />
             ))}
-            {!mayPay && debts.length > 0 && <Note text="Someone in the flat records your payments." />}
+            {!mayPay && debts.length > 0 && (
+              <Note text="Someone in the flat records your payments." />
+            )}
             <Button
               kind="tonal"
               icon="share-variant-outline"

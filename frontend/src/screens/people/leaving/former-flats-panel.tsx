@@ -23,7 +23,9 @@ export function FormerFlatsPanel(): ReactNode {
               caption={netCaption(flat.netMinor)}
             />
           }
-          onPress={() => navigation.navigate('FormerFlat', { flatId: flat.flatId })}
+          onPress={() =>
+            navigation.navigate('FormerFlat', { flatId: flat.flatId })
+          }
         />
       ))}
     </Panel>

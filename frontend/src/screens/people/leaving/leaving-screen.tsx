@@ -1,8 +1,21 @@
-import { balanceOf, dayField, formatDay, lastDayOf, type Member } from '@flatmate/core';
+import {
+  balanceOf,
+  dayField,
+  formatDay,
+  lastDayOf,
+  type Member,
+} from '@flatmate/core';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import * as z from 'zod';
-import { useActiveMembers, useFlat, useIsAdmin, useMyId, useSnapshot, useToday } from '../../../api/flat';
+import {
+  useActiveMembers,
+  useFlat,
+  useIsAdmin,
+  useMyId,
+  useSnapshot,
+  useToday,
+} from '../../../api/flat';
 import { useEditMember, useMoveOut } from '../../../api/people';
 import {
   Button,
@@ -35,7 +48,9 @@ const leavingAsAdmin = leaving.extend({
 function useWarning({ userId, hasAccount }: Member, isLast: boolean): string {
   const { myId, position } = useWording();
   const { inviteCode } = useFlat();
-  const netMinor = useSnapshot(({ ledger }) => balanceOf(ledger.balances, userId));
+  const netMinor = useSnapshot(({ ledger }) =>
+    balanceOf(ledger.balances, userId),
+  );
   const isMe = userId === myId;
   return [
     netMinor !== 0 &&
@@ -56,7 +71,9 @@ function LeavingForm({ member }: { member: Member }): ReactNode {
   const flat = useFlat();
   const { myId, nameOf } = useWording();
   const isMe = userId === myId;
-  const heirs = useActiveMembers().filter((other) => other.hasAccount && other.userId !== userId);
+  const heirs = useActiveMembers().filter(
+    (other) => other.hasAccount && other.userId !== userId,
+  );
   const needsSuccessor = role === 'admin' && heirs.length > 0;
   const warning = useWarning(member, heirs.length === 0);
   const moveOut = useMoveOut(userId);
@@ -73,7 +90,12 @@ function LeavingForm({ member }: { member: Member }): ReactNode {
   const submission = useSubmit(form, async ({ movedOut, successorId }) => {
     const isSure =
       isLater ||
-      (await confirm({ title: `${question}?`, message: warning, confirmLabel: verb, destructive: true }));
+      (await confirm({
+        title: `${question}?`,
+        message: warning,
+        confirmLabel: verb,
+        destructive: true,
+      }));
     if (!isSure) throw new Declined();
     await moveOut.run({
       movedOut: movedOut === today ? undefined : movedOut,
@@ -82,7 +104,11 @@ function LeavingForm({ member }: { member: Member }): ReactNode {
     // Leaving now closes the whole flat, this screen with it.
     if (isMe && !isLater) return;
     navigation.goBack();
-    showToast(isLater ? `Last day set: ${formatDay(movedOut, today)}` : `${nameOf(userId)} has moved out`);
+    showToast(
+      isLater
+        ? `Last day set: ${formatDay(movedOut, today)}`
+        : `${nameOf(userId)} has moved out`,
+    );
   });
 
   async function stay(): Promise<void> {
@@ -93,7 +119,12 @@ function LeavingForm({ member }: { member: Member }): ReactNode {
 
   return (
     <Screen
-      footer={<SubmitButton submission={submission} submitLabel={isLater ? 'Set the last day' : question} />}
+      footer={
+        <SubmitButton
+          submission={submission}
+          submitLabel={isLater ? 'Set the last day' : question}
+        />
+      }
     >
       <Column gap={SPACE.gap} style={FIELDS}>
         <DayField
@@ -107,10 +138,20 @@ function LeavingForm({ member }: { member: Member }): ReactNode {
           }
         />
         {needsSuccessor && (
-          <MemberField control={form.control} name="successorId" label="Next admin" members={heirs} />
+          <MemberField
+            control={form.control}
+            name="successorId"
+            label="Next admin"
+            members={heirs}
+          />
         )}
         {plannedDay !== null && (
-          <Button kind="tonal" label="Stay after all" loading={edit.isPending} onPress={() => void stay()} />
+          <Button
+            kind="tonal"
+            label="Stay after all"
+            loading={edit.isPending}
+            onPress={() => void stay()}
+          />
         )}
       </Column>
       <FinalBalance member={member} />
@@ -122,7 +163,12 @@ function LeavingForm({ member }: { member: Member }): ReactNode {
 function Leaving({ member }: { member: Member }): ReactNode {
   const mayDecide = useIsAdmin();
   if (member.userId !== useMyId() && !mayDecide) {
-    return <DeadEnd icon="lock-outline" hint="Only the admin can move someone else out." />;
+    return (
+      <DeadEnd
+        icon="lock-outline"
+        hint="Only the admin can move someone else out."
+      />
+    );
   }
   return member.status === 'active' ? (
     <LeavingForm member={member} />

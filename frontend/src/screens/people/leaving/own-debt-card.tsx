@@ -1,8 +1,6 @@
 import {
   currencySymbolOf,
   formatAmount,
-  readPositiveAmount,
-  required,
   type FormerStatement,
   type OwnDebt,
 } from '@flatmate/core';
@@ -10,7 +8,10 @@ import { setStringAsync } from 'expo-clipboard';
 import { useState, type ReactNode } from 'react';
 import * as z from 'zod';
 import { useUser } from '../../../api/account';
-import { refreshFormerFlats, useFormerPayment } from '../../../api/former-flats';
+import {
+  refreshFormerFlats,
+  useFormerPayment,
+} from '../../../api/former-flats';
 import { moneyIn } from '../../../api/money';
 import {
   Button,
@@ -26,6 +27,7 @@ import {
 } from '../../../components';
 import { Declined } from '../../../offline/writer';
 import { FigureRow } from '../../expenses/figures';
+import { amountSchema } from '../../expenses/form/cost-form';
 
 interface DebtProps {
   flat: FormerStatement;
@@ -40,16 +42,12 @@ function PaymentSheet({
 }: DebtProps & { title: string; onClose: () => void }): ReactNode {
   const { format, money } = moneyIn(flat);
   const payment = useFormerPayment(flat.flatId);
-  const amount = z.string().transform((text, context) => {
-    const { amountMinor, problem } = readPositiveAmount(text, format);
-    if (problem !== undefined) context.addIssue(problem);
-    return amountMinor;
+  const form = useZodForm(z.object({ amount: amountSchema(format) }), {
+    amount: formatAmount(owedMinor, format),
   });
-  const form = useZodForm(z.object({ amount }), { amount: formatAmount(owedMinor, format) });
   const submission = useSubmit(
     form,
-    async (values) => {
-      const amountMinor = required(values.amount);
+    async ({ amount: amountMinor }) => {
       const isSure =
         amountMinor <= owedMinor ||
         (await confirm({
@@ -65,7 +63,12 @@ function PaymentSheet({
     onClose,
   );
   return (
-    <FormSheet title={title} submission={submission} submitLabel="Record payment" onClose={onClose}>
+    <FormSheet
+      title={title}
+      submission={submission}
+      submitLabel="Record payment"
+      onClose={onClose}
+    >
       <TextField
         control={form.control}
         name="amount"
@@ -107,11 +110,20 @@ export function OwnDebtCard({ flat, debt }: DebtProps): ReactNode {
             kind="text"
             label="Copy"
             accessibilityLabel={`Copy how to pay ${displayName}`}
-            onPress={() => void setStringAsync(payTo).then(() => showToast('Copied'))}
+            onPress={() =>
+              void setStringAsync(payTo).then(() => showToast('Copied'))
+            }
           />
         )}
       </Row>
-      {isPaying && <PaymentSheet flat={flat} debt={debt} title={paid} onClose={() => setPaying(false)} />}
+      {isPaying && (
+        <PaymentSheet
+          flat={flat}
+          debt={debt}
+          title={paid}
+          onClose={() => setPaying(false)}
+        />
+      )}
     </Card>
   );
 }

@@ -1,5 +1,8 @@
 import type { OwnDebt, OwnLine } from '@flatmate/core';
-import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
+import type {
+  InfiniteData,
+  UseInfiniteQueryResult,
+} from '@tanstack/react-query';
 import { useEffect } from 'react';
 import type { Money } from '../../../api/money';
 import { netCaption } from '../../expenses/wording';
@@ -14,7 +17,8 @@ export function useReadAhead({
   isError,
   fetchNextPage,
 }: UseInfiniteQueryResult<InfiniteData<unknown>>): boolean {
-  const wantsMore = hasNextPage && !isError && (data?.pages.length ?? 0) < PAGES_TO_SHARE;
+  const wantsMore =
+    hasNextPage && !isError && (data?.pages.length ?? 0) < PAGES_TO_SHARE;
   useEffect(() => {
     if (wantsMore && !isFetching) void fetchNextPage();
   }, [wantsMore, isFetching, fetchNextPage]);
@@ -50,7 +54,10 @@ export function statementText(
     ...lines
       .filter(({ isDeleted }) => !isDeleted)
       .reverse()
-      .map(({ date, description, changeMinor }) => `${date} ${description}: ${net(changeMinor)}`),
+      .map(
+        ({ date, description, changeMinor }) =>
+          `${date} ${description}: ${net(changeMinor)}`,
+      ),
   ]
     .join('\n')
     .trimEnd();

@@ -55,10 +55,20 @@ export function AdminPanel({ member }: { member: Member }): ReactNode {
           onPress={takeClaimBack}
         />
       )}
-      {hasAccount && <Card icon="shield-account-outline" title="Make admin" onPress={makeAdmin} />}
+      {hasAccount && (
+        <Card
+          icon="shield-account-outline"
+          title="Make admin"
+          onPress={makeAdmin}
+        />
+      )}
       {nameOnly && (
         <>
-          <Card icon="pencil-outline" title="Rename" onPress={() => setSheet('rename')} />
+          <Card
+            icon="pencil-outline"
+            title="Rename"
+            onPress={() => setSheet('rename')}
+          />
           <MergeRow member={member} />
         </>
       )}
@@ -69,7 +79,11 @@ export function AdminPanel({ member }: { member: Member }): ReactNode {
           onPress={() => navigation.navigate('Leaving', { userId })}
         />
       ) : (
-        <Card icon="home-import-outline" title="Move back in" onPress={() => setSheet('move back')} />
+        <Card
+          icon="home-import-outline"
+          title="Move back in"
+          onPress={() => setSheet('move back')}
+        />
       )}
       {sheet === 'rename' && (
         <TextSheet
@@ -81,7 +95,9 @@ export function AdminPanel({ member }: { member: Member }): ReactNode {
           onClose={close}
         />
       )}
-      {sheet === 'move back' && <MoveBackSheet member={member} onClose={close} />}
+      {sheet === 'move back' && (
+        <MoveBackSheet member={member} onClose={close} />
+      )}
     </Panel>
   );
 }

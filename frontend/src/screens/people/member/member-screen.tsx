@@ -1,11 +1,21 @@
 import { balanceOf, nextAbsence, placesFor, type Member } from '@flatmate/core';
 import { useState, type ReactNode } from 'react';
 import { useIsAdmin, useSnapshot, useToday } from '../../../api/flat';
-import { Avatar, Card, Chevron, Column, listedName, Panel, Screen, Text } from '../../../components';
+import {
+  Avatar,
+  Card,
+  Chevron,
+  Column,
+  listedName,
+  Panel,
+  Screen,
+  Text,
+} from '../../../components';
 import { useAppNavigation } from '../../../navigation/hooks';
 import type { ScreenProps } from '../../../navigation/types';
 import { SPACE } from '../../../theme';
 import { describeSpan } from '../../chores/wording';
+import { ResplitPrompt } from '../../expenses/resplit/resplit-prompt';
 import { PayTo } from '../../expenses/settling/pay-to';
 import { useWording } from '../../expenses/wording';
 import { WithMember } from '../with-member';
@@ -22,7 +32,9 @@ function MemberDetails({ member }: { member: Member }): ReactNode {
   const today = useToday();
   const isAdmin = useIsAdmin();
   const { myId, nameOf, position } = useWording();
-  const netMinor = useSnapshot(({ ledger }) => balanceOf(ledger.balances, userId));
+  const netMinor = useSnapshot(({ ledger }) =>
+    balanceOf(ledger.balances, userId),
+  );
   const places = useSnapshot((snapshot) => {
     const { chores, bills } = placesFor(snapshot, { userId, viewerId: myId });
     return countPlaces(chores.length, bills.length);
@@ -31,7 +43,10 @@ function MemberDetails({ member }: { member: Member }): ReactNode {
   const isMe = userId === myId;
   const away = nextAbsence(member, today);
   const standing = describeStanding(member, today);
-  const leadsTo = (onPress: () => void): object => ({ right: <Chevron />, onPress });
+  const leadsTo = (onPress: () => void): object => ({
+    right: <Chevron />,
+    onPress,
+  });
 
   return (
     <Screen>
@@ -46,6 +61,7 @@ function MemberDetails({ member }: { member: Member }): ReactNode {
           </Text>
         )}
       </Column>
+      <ResplitPrompt />
       <Panel>
         <Card
           icon="home-clock-outline"
@@ -68,7 +84,11 @@ function MemberDetails({ member }: { member: Member }): ReactNode {
           subtitle={position(userId, netMinor)}
           {...leadsTo(() => navigation.navigate('Statement', { userId }))}
         />
-        {isMe || (isAdmin && nameOnly) ? <PayToRow member={member} /> : <PayTo userId={userId} />}
+        {isMe || (isAdmin && nameOnly) ? (
+          <PayToRow member={member} />
+        ) : (
+          <PayTo userId={userId} />
+        )}
         {status === 'active' && places !== '' && (
           <Card
             icon="account-plus-outline"
@@ -86,7 +106,9 @@ function MemberDetails({ member }: { member: Member }): ReactNode {
         )}
       </Panel>
       {isAdmin && !isMe && <AdminPanel member={member} />}
-      {isEditingStay && <StaySheet member={member} onClose={() => setEditingStay(false)} />}
+      {isEditingStay && (
+        <StaySheet member={member} onClose={() => setEditingStay(false)} />
+      )}
     </Screen>
   );
 }

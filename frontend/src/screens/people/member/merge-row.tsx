@@ -2,7 +2,13 @@ import { balanceOf, uniteStays, type Member } from '@flatmate/core';
 import { useState, type ReactNode } from 'react';
 import { useSection, useToday } from '../../../api/flat';
 import { useMergeName } from '../../../api/people';
-import { Card, confirm, OptionSheet, showToast, useMemberOptions } from '../../../components';
+import {
+  Card,
+  confirm,
+  OptionSheet,
+  showToast,
+  useMemberOptions,
+} from '../../../components';
 import { useAppNavigation } from '../../../navigation/hooks';
 import { useWording } from '../../expenses/wording';
 import { describeStay } from '../wording';
@@ -15,7 +21,8 @@ export function MergeRow({ member }: { member: Member }): ReactNode {
   const { balances } = useSection('ledger');
   const candidates = useSection('members').filter(
     ({ userId, status }) =>
-      userId !== member.userId && (status === 'active' || member.status === 'left'),
+      userId !== member.userId &&
+      (status === 'active' || member.status === 'left'),
   );
   const options = useMemberOptions(candidates);
   const merging = useMergeName(member.userId);
@@ -27,7 +34,9 @@ export function MergeRow({ member }: { member: Member }): ReactNode {
     if (!into) return;
     const before = balanceOf(balances, intoId);
     const after = before + balanceOf(balances, member.userId);
-    const stays = uniteStays(member.stays, into.stays).map((stay) => describeStay(stay, today));
+    const stays = uniteStays(member.stays, into.stays).map((stay) =>
+      describeStay(stay, today),
+    );
     const isSure = await confirm({
       title: `Merge ${name} into ${nameOf(intoId)}?`,
       message: [

@@ -8,7 +8,11 @@ import { TextSheet } from '../../settings/text-sheet';
 const RULE = memberEditSchema.shape.payTo.unwrap().unwrap();
 
 /** For whoever may change it. */
-export function PayToRow({ member: { userId, payTo } }: { member: Member }): ReactNode {
+export function PayToRow({
+  member: { userId, payTo },
+}: {
+  member: Member;
+}): ReactNode {
   const edit = useEditMember(userId);
   const title = `How to pay ${useWording().object(userId)}`;
   const [isEditing, setEditing] = useState(false);

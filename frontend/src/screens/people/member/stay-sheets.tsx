@@ -3,7 +3,12 @@ import { useState, type ReactNode } from 'react';
 import * as z from 'zod';
 import { useToday } from '../../../api/flat';
 import { useEditMember, useMoveBack } from '../../../api/people';
-import { DayField, FormSheet, useSubmit, useZodForm } from '../../../components';
+import {
+  DayField,
+  FormSheet,
+  useSubmit,
+  useZodForm,
+} from '../../../components';
 import { FirstDayField } from '../arriving/first-day-field';
 
 interface StaySheetProps {
@@ -11,7 +16,10 @@ interface StaySheetProps {
   onClose: () => void;
 }
 
-const livingHere = z.object({ movedIn: dayField.nullable(), movedOut: z.string() });
+const livingHere = z.object({
+  movedIn: dayField.nullable(),
+  movedOut: z.string(),
+});
 const movedAway = livingHere.extend({ movedOut: dayField });
 const movingBack = z.object({ movedIn: dayField });
 
@@ -25,16 +33,31 @@ export function StaySheet({ member, onClose }: StaySheetProps): ReactNode {
     movedOut: member.stays.at(-1)?.to ?? '',
   });
   const form = useZodForm(hasLeft ? movedAway : livingHere, opened);
-  const submission = useSubmit(form, (dates) => edit.run(changedFields(opened, dates)), onClose);
+  const submission = useSubmit(
+    form,
+    (dates) => edit.run(changedFields(opened, dates)),
+    onClose,
+  );
   return (
-    <FormSheet title="Days lived here" submission={submission} onClose={onClose}>
+    <FormSheet
+      title="Days lived here"
+      submission={submission}
+      onClose={onClose}
+    >
       <FirstDayField
         control={form.control}
         name="movedIn"
         label="Moved in"
         alreadyLabel="From the start"
       />
-      {hasLeft && <DayField control={form.control} name="movedOut" label="Last day" max={today} />}
+      {hasLeft && (
+        <DayField
+          control={form.control}
+          name="movedOut"
+          label="Last day"
+          max={today}
+        />
+      )}
     </FormSheet>
   );
 }
@@ -43,7 +66,12 @@ export function MoveBackSheet({ member, onClose }: StaySheetProps): ReactNode {
   const form = useZodForm(movingBack, { movedIn: useToday() });
   const submission = useSubmit(form, useMoveBack(member.userId).run, onClose);
   return (
-    <FormSheet title="Move back in" submission={submission} submitLabel="Move in" onClose={onClose}>
+    <FormSheet
+      title="Move back in"
+      submission={submission}
+      submitLabel="Move in"
+      onClose={onClose}
+    >
       <DayField control={form.control} name="movedIn" label="First day" />
     </FormSheet>
   );
