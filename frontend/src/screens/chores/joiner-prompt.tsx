@@ -36,7 +36,7 @@ export function JoinerPrompt(): ReactNode {
         <Button
           kind="tonal"
           label="Add to rotations"
-          onPress={() => navigation.navigate('JoinRotations', { userId })}
+          onPress={() => navigation.navigate('Newcomer', { userId })}
         />
         <Button kind="text" label="No thanks" onPress={() => dismiss(userId)} />
       </Row>

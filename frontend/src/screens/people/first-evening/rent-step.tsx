@@ -15,7 +15,7 @@ import {
   useZodForm,
 } from '../../../components';
 import { AmountField } from '../../expenses/form/amount-field';
-import { amountSchema } from '../../expenses/form/cost-form';
+import { amountText } from '../../expenses/form/cost-form';
 import { Step, type StepProps } from './step';
 
 export function RentStep({ number, onNext }: StepProps): ReactNode {
@@ -25,7 +25,7 @@ export function RentStep({ number, onNext }: StepProps): ReactNode {
   const saving = useSaveBill();
   const form = useZodForm(
     z.object({
-      amount: amountSchema(format),
+      amount: amountText(format),
       payerId: z.string(),
       dueDay: dayField,
     }),

@@ -27,7 +27,7 @@ import {
 } from '../../../components';
 import { Declined } from '../../../offline/writer';
 import { FigureRow } from '../../expenses/figures';
-import { amountSchema } from '../../expenses/form/cost-form';
+import { amountText } from '../../expenses/form/cost-form';
 
 interface DebtProps {
   flat: FormerStatement;
@@ -42,7 +42,7 @@ function PaymentSheet({
 }: DebtProps & { title: string; onClose: () => void }): ReactNode {
   const { format, money } = moneyIn(flat);
   const payment = useFormerPayment(flat.flatId);
-  const form = useZodForm(z.object({ amount: amountSchema(format) }), {
+  const form = useZodForm(z.object({ amount: amountText(format) }), {
     amount: formatAmount(owedMinor, format),
   });
   const submission = useSubmit(
