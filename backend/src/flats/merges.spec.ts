@@ -74,9 +74,13 @@ async function lifeOf(asker, person) {
   return JSON.parse(JSON.stringify(life).replaceAll(person.id, 'them'));
 }
 
+/** The tables that still hold the id. A turn that can no longer be undone keeps an undo point that nothing reads. */
 async function rowsNaming({ id }) {
-  const rows = (await dumpText(server.database)).split('\n');
-  return rows.filter((row) => row.includes(id)).map((row) => row.split(' ')[0]);
+  return (await dumpText(server.database)).split('\n').flatMap((line) => {
+    const [table] = line.split(' ');
+    const { undo_point, ...row } = JSON.parse(line.slice(table.length));
+    return JSON.stringify(row).includes(id) ? [table] : [];
+  });
 }
 
 async function withImported(file) {
