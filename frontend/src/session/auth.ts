@@ -5,7 +5,7 @@ import type {
   SignInInput,
   SignUpInput,
 } from '@flatmate/core';
-import { z } from 'zod';
+import * as z from 'zod';
 import { createSend } from '../offline/http';
 import { beginSession } from './session';
 

@@ -1,6 +1,12 @@
-import { LIMITS, signInSchema, signUpSchema } from '@flatmate/core';
+import {
+  codeInInviteLink,
+  LIMITS,
+  signInSchema,
+  signUpSchema,
+} from '@flatmate/core';
 import { useState, type ReactNode } from 'react';
-import { z } from 'zod';
+import * as z from 'zod';
+import { fieldOf } from '../../offline/failure';
 import { serverAddressField, signIn, signUp } from '../../session/auth';
 import { currentServerUrl, sessionState } from '../../session/session';
 import { useStore } from '../../offline/use-store';
@@ -16,7 +22,7 @@ import {
 } from '../../components';
 import type { ScreenProps } from '../../navigation/types';
 import { EMAIL_INPUT, PASSWORD_INPUT, typedAtSignIn } from './credentials';
-import { pendingInvite } from './invite-link';
+import { pendingInvite, rememberInvite, setPendingInvite } from './invite-link';
 import { WelcomeFrame } from './welcome-frame';
 
 const MODES = [
@@ -28,8 +34,12 @@ const atServer = { serverUrl: serverAddressField };
 const signInForm = signInSchema.extend({
   ...atServer,
   displayName: z.string(),
+  inviteCode: z.string(),
 });
-const signUpForm = signUpSchema.extend(atServer);
+const signUpForm = signUpSchema.extend({
+  ...atServer,
+  inviteCode: z.string().trim(),
+});
 
 /** Sign in and Sign up share their fields, so switching keeps what was typed. */
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
@@ -40,15 +50,34 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
   const [isEditingServer, setEditingServer] = useState(
     currentServerUrl() === '',
   );
+  const [needsInvite, setNeedsInvite] = useState(false);
   const form = useZodForm(isNew ? signUpForm : signInForm, {
     displayName: '',
     email: expiredEmail ?? '',
     password: '',
+    inviteCode: '',
     serverUrl: currentServerUrl(),
   });
   const { control } = form;
-  const submission = useSubmit(form, ({ displayName, ...credentials }) =>
-    isNew ? signUp({ ...credentials, displayName }) : signIn(credentials),
+  const submission = useSubmit(
+    form,
+    async ({ displayName, inviteCode, ...credentials }) => {
+      setMode(isNew);
+      rememberInvite(form.getValues('serverUrl'));
+      if (!isNew) return signIn(credentials);
+      if (inviteCode !== '')
+        setPendingInvite(codeInInviteLink(inviteCode) ?? inviteCode);
+      try {
+        await signUp({
+          ...credentials,
+          displayName,
+          inviteCode: pendingInvite.get() ?? undefined,
+        });
+      } catch (error) {
+        if (fieldOf(error) === 'inviteCode') setNeedsInvite(true);
+        throw error;
+      }
+    },
   );
 
   async function openReset(): Promise<void> {
@@ -108,6 +137,16 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
         autoComplete={isNew ? 'new-password' : 'current-password'}
         onSubmitEditing={submission.submit}
       />
+      {isNew && needsInvite && (
+        <TextField
+          control={control}
+          name="inviteCode"
+          label="Invite code"
+          autoCapitalize="characters"
+          autoCorrect={false}
+          onSubmitEditing={submission.submit}
+        />
+      )}
       {isEditingServer && (
         <TextField
           control={control}
