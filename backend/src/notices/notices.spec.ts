@@ -45,8 +45,8 @@ it('shows only the latest occurrence of a reminder', async () => {
   ]);
 });
 
-it('tells only the holder of a turn', async () => {
-  await ana.post('/chores', {
+it('tells only the holder of a turn, and lets the notice lapse with the turn', async () => {
+  const chore = await ana.post('/chores', {
     ...weeklyChore([ana, ben]),
     dueAt: '2027-01-05T12:00:00Z',
   });
@@ -55,6 +55,9 @@ it('tells only the holder of a turn', async () => {
     waitingNotices(await member.sync(), member.id);
   expect(await waiting(ana)).toMatchObject([{ kind: 'chore' }]);
   expect(await waiting(ben)).toEqual([]);
+
+  await ben.post(`/chores/${chore.id}/complete`);
+  expect(await waiting(ana)).toEqual([]);
 });
 
 it('shows the newest fifty, then the rest', async () => {

@@ -16,7 +16,7 @@ export interface PushMessage {
   /** It is stored, so it names nobody: a deleted account's name must not outlive it. */
   title: string;
   fireAt: string;
-  subject?: Subject;
+  subject: Subject;
   /** Who sent a nudge. */
   fromId?: string;
 }

@@ -15,7 +15,7 @@ export const noticeSchema = z.object({
   kind: z.enum(NOTICE_KINDS),
   title: z.string(),
   fireAt: instantField,
-  subject: subjectSchema.nullable(),
+  subject: subjectSchema,
   fromId: idField.nullable(),
 });
 export type Notice = z.infer<typeof noticeSchema>;

@@ -8,7 +8,7 @@ function stillMatters(
   { chores, ledger }: Surroundings,
   userId: string,
 ): boolean {
-  switch (subject?.type) {
+  switch (subject.type) {
     case 'chore':
       return chores.some(
         ({ id, turn, status, assigneeId }) =>
@@ -22,7 +22,7 @@ function stillMatters(
       return false;
     case 'debt':
       return ledger.plan.some(({ fromId }) => fromId === userId);
-    default:
+    case 'reminder':
       return true;
   }
 }

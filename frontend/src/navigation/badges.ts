@@ -1,6 +1,7 @@
 import { choresDueFor } from '@flatmate/core';
 import { useBillsToReview } from '../api/bills';
-import { useMyId, useSection, useToday } from '../api/flat';
+import { useMyId, useSnapshot, useToday } from '../api/flat';
+import { useWaitingNotices } from '../api/notices';
 import { usePollsAwaitingVote } from '../api/polls';
 import { useUpcomingReminders } from '../api/reminders';
 import type { TabName } from './types';
@@ -15,13 +16,19 @@ export interface Badge {
 export function useBadges(): Partial<Record<TabName, Badge>> {
   const myId = useMyId();
   const today = useToday();
-  const dueChores = choresDueFor(useSection('chores'), myId, today);
+  const dueChores = useSnapshot(
+    ({ chores }) => choresDueFor(chores, myId, today).length,
+  );
+  const notices = useWaitingNotices().length;
   const todaysReminders = useUpcomingReminders().filter(
     ({ day }) => day === today,
   );
   return {
-    Home: { count: todaysReminders.length, meaning: 'to remember today' },
-    Chores: { count: dueChores.length, meaning: 'due' },
+    Home:
+      notices > 0
+        ? { count: notices, meaning: 'new' }
+        : { count: todaysReminders.length, meaning: 'to remember today' },
+    Chores: { count: dueChores, meaning: 'due' },
     Expenses: { count: useBillsToReview().length, meaning: 'to review' },
     Polls: {
       count: usePollsAwaitingVote().length,

@@ -1,12 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
 import { AppState, Platform } from 'react-native';
-import {
-  useFlat,
-  useMyAbsence,
-  useMyId,
-  useSection,
-  useToday,
-} from '../api/flat';
+import { useMyId, useOpenFlat, useSnapshot, useToday } from '../api/flat';
 import { useStore } from '../offline/use-store';
 import { askPermission, checkPermission, isAllowed } from './permission';
 import { loadPreferences, preferences } from './preferences';
@@ -17,19 +11,30 @@ const SETTLE_MS = 500;
 
 /** Mounted while a member has their flat open. It keeps the phone's schedule in step with the flat. */
 export function PushMount(): ReactNode {
-  const reminders = useSection('reminders');
-  const chores = useSection('chores');
+  const { view } = useOpenFlat().client;
   const userId = useMyId();
-  const away = useMyAbsence();
-  const { timeZone } = useFlat();
   const today = useToday();
   const wanted = useStore(preferences);
   const allowed = useStore(isAllowed);
 
   useEffect(() => {
-    const timer = setTimeout(() => void reschedule(), SETTLE_MS);
-    return () => clearTimeout(timer);
-  }, [reminders, chores, away, timeZone, today, wanted, allowed]);
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    let followed: unknown[] = [];
+    function follow(): void {
+      const { flat, members, chores, reminders } = view.get() ?? {};
+      const sections = [flat, members, chores, reminders];
+      if (sections.every((section, at) => section === followed[at])) return;
+      followed = sections;
+      clearTimeout(timer);
+      timer = setTimeout(() => void reschedule(), SETTLE_MS);
+    }
+    follow();
+    const unsubscribe = view.subscribe(follow);
+    return () => {
+      unsubscribe();
+      clearTimeout(timer);
+    };
+  }, [view, today, wanted, allowed]);
 
   // The user may be coming back from the system's settings.
   useEffect(() => {
@@ -41,9 +46,11 @@ export function PushMount(): ReactNode {
   }, []);
 
   // Asked when there is first something to notify of. Browsers prompt only after a tap, so there Settings asks.
-  const hasCause =
-    reminders.length > 0 ||
-    chores.some(({ assigneeId }) => assigneeId === userId);
+  const hasCause = useSnapshot(
+    ({ reminders, chores }) =>
+      reminders.length > 0 ||
+      chores.some(({ assigneeId }) => assigneeId === userId),
+  );
   useEffect(() => {
     if (!hasCause || Platform.OS === 'web') return;
     void loadPreferences().then(({ hasAsked }) =>

@@ -1,9 +1,9 @@
 import type { PushMessage, Subject } from '@flatmate/core';
 
-export type ScheduledMessage = Pick<
-  PushMessage,
-  'key' | 'title' | 'fireAt' | 'subject'
->;
+export type ScheduledMessage = Pick<PushMessage, 'key' | 'title' | 'fireAt'> & {
+  /** Missing from what an earlier release scheduled. */
+  subject?: Subject;
+};
 
 /** How this device shows notifications. A push vendor would be another implementation. */
 export interface PushChannel {

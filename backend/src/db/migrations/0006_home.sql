@@ -5,7 +5,7 @@ CREATE TABLE "notices" (
 	"kind" text NOT NULL,
 	"title" text NOT NULL,
 	"fire_at" timestamp with time zone NOT NULL,
-	"subject" jsonb,
+	"subject" jsonb NOT NULL,
 	"from_id" uuid,
 	"sent_at" timestamp with time zone NOT NULL,
 	"is_seen" boolean DEFAULT false NOT NULL,

@@ -29,21 +29,19 @@ export async function storeNotices(
 ): Promise<void> {
   if (userIds.length === 0) return;
   const { key, kind, subject } = message;
-  if (subject) {
-    await db
-      .update(notices)
-      .set({ isSeen: true })
-      .where(
-        and(
-          eq(notices.flatId, flatId),
-          inArray(notices.userId, userIds),
-          eq(notices.kind, kind),
-          eq(notices.subject, subject),
-          not(eq(notices.key, key)),
-          not(notices.isSeen),
-        ),
-      );
-  }
+  await db
+    .update(notices)
+    .set({ isSeen: true })
+    .where(
+      and(
+        eq(notices.flatId, flatId),
+        inArray(notices.userId, userIds),
+        eq(notices.kind, kind),
+        eq(notices.subject, subject),
+        not(eq(notices.key, key)),
+        not(notices.isSeen),
+      ),
+    );
   await db
     .insert(notices)
     .values(userIds.map((userId) => ({ ...message, flatId, userId, sentAt })))

@@ -21,7 +21,7 @@ export const notices = pgTable(
     kind: text({ enum: NOTICE_KINDS }).notNull(),
     title: text().notNull(),
     fireAt: instant().notNull(),
-    subject: jsonDocument().$type<Subject>(),
+    subject: jsonDocument().$type<Subject>().notNull(),
     fromId: uuid(),
     sentAt: instant().notNull(),
     isSeen: boolean().notNull().default(false),

@@ -1,13 +1,48 @@
 import type { ReactNode } from 'react';
 import {
   Button,
-  Card,
   Chevron,
+  Icon,
   Panel,
   Row,
   Text,
+  Touchable,
   type IconName,
 } from '../../components';
+import { makeStyles, RADIUS, SPACE } from '../../theme';
+
+const useStyles = makeStyles((colors) => ({
+  line: {
+    paddingHorizontal: SPACE.inset,
+    borderRadius: RADIUS.panel,
+    backgroundColor: colors.panel,
+  },
+  hint: { flex: 1 },
+}));
+
+interface EmptyLineProps {
+  icon: IconName;
+  hint: string;
+}
+
+function EmptyLine({
+  icon,
+  hint,
+  onOpen,
+}: EmptyLineProps & { onOpen: () => void }): ReactNode {
+  const styles = useStyles();
+  return (
+    <Touchable onPress={() => onOpen()} style={styles.line}>
+      <Row>
+        <Icon name={icon} size={20} tone="muted" />
+        <Text tone="muted" style={styles.hint}>
+          {hint}
+        </Text>
+        <Chevron />
+      </Row>
+    </Touchable>
+  );
+}
 
 interface HomePanelProps<Item> {
   title: string;
@@ -18,7 +53,8 @@ interface HomePanelProps<Item> {
   /** Completes the link’s spoken name: "See all chores". */
   noun: string;
   onOpen: () => void;
-  empty: { icon: IconName; title: string; subtitle: string };
+  /** The line that an empty panel shrinks to. Without one it disappears. */
+  empty?: EmptyLineProps;
 }
 
 export function HomePanel<Item>({
@@ -30,6 +66,9 @@ export function HomePanel<Item>({
   onOpen,
   empty,
 }: HomePanelProps<Item>): ReactNode {
+  if (items.length === 0) {
+    return empty && <EmptyLine {...empty} onOpen={onOpen} />;
+  }
   const label = items.length > limit ? `See all ${items.length}` : 'See all';
   return (
     <Panel>
@@ -46,9 +85,6 @@ export function HomePanel<Item>({
         />
       </Row>
       {items.slice(0, limit).map(draw)}
-      {items.length === 0 && (
-        <Card {...empty} right={<Chevron />} onPress={onOpen} />
-      )}
     </Panel>
   );
 }

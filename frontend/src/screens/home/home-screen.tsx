@@ -1,18 +1,22 @@
-import { choresDueFor, formatDay } from '@flatmate/core';
+import { choresDueFor, formatDay, overdueChores } from '@flatmate/core';
 import type { ReactNode } from 'react';
 import { useMyId, useNameOf, useToday } from '../../api/flat';
 import { usePollsAwaitingVote } from '../../api/polls';
 import { useUpcomingReminders } from '../../api/reminders';
-import { Row, Screen, Text } from '../../components';
+import { useListed } from '../../api/rows';
+import { Button, Row, Screen, Text } from '../../components';
 import { useAppNavigation, useOpenTab } from '../../navigation/hooks';
 import { SPACE } from '../../theme';
+import { ActivityLine } from '../activity/activity-line';
 import { ChoreCard } from '../chores/chore-card';
-import { useListedChores } from '../chores/just-ticked';
+import { ResplitPrompt } from '../expenses/resplit/resplit-prompt';
+import { InstallOffer } from '../install/install-offer';
 import { PollCard } from '../polls/poll-card';
 import { ReminderCard } from '../reminders/reminder-card';
 import { GlanceTiles } from './glance-tiles';
 import { HomePanel } from './home-panel';
 import { InvitePrompt } from './invite-prompt';
+import { NoticesPanel } from './notices-panel';
 
 const GREETING = { paddingHorizontal: SPACE.tight };
 
@@ -32,22 +36,40 @@ function Greeting(): ReactNode {
   );
 }
 
-function ChoresPanel(): ReactNode {
+const drawChore = (id: string): ReactNode => <ChoreCard key={id} id={id} />;
+
+function ChoresPanels(): ReactNode {
   const openTab = useOpenTab();
+  const myId = useMyId();
+  const today = useToday();
+  const { mine, others } = useListed(({ chores }) => {
+    const mine = choresDueFor(chores, myId, today).map(({ id }) => id);
+    const overdue = overdueChores(chores, today).map(({ id }) => id);
+    return { mine, others: overdue.filter((id) => !mine.includes(id)) };
+  });
   return (
-    <HomePanel
-      title="Today’s chores"
-      noun="chores"
-      items={choresDueFor(useListedChores(), useMyId(), useToday())}
-      limit={5}
-      draw={(chore) => <ChoreCard key={chore.id} chore={chore} />}
-      onOpen={() => openTab('Chores')}
-      empty={{
-        icon: 'check-circle-outline',
-        title: 'Nothing due today',
-        subtitle: 'Add a chore or see what’s next',
-      }}
-    />
+    <>
+      <HomePanel
+        title="Today’s chores"
+        noun="chores"
+        items={mine}
+        limit={5}
+        draw={drawChore}
+        onOpen={() => openTab('Chores')}
+        empty={{
+          icon: 'check-circle-outline',
+          hint: 'Nothing due for you today',
+        }}
+      />
+      <HomePanel
+        title="Overdue in the flat"
+        noun="overdue chores"
+        items={others}
+        limit={3}
+        draw={drawChore}
+        onOpen={() => openTab('Chores')}
+      />
+    </>
   );
 }
 
@@ -66,8 +88,7 @@ function RemindersPanel(): ReactNode {
       onOpen={open}
       empty={{
         icon: 'bell-plus-outline',
-        title: 'Nothing coming up',
-        subtitle: 'Add rent day or bin night',
+        hint: 'No reminders coming up',
       }}
     />
   );
@@ -85,22 +106,32 @@ function PollsPanel(): ReactNode {
       onOpen={() => openTab('Polls')}
       empty={{
         icon: 'vote-outline',
-        title: 'Nothing to vote on',
-        subtitle: 'Ask the flat a question',
+        hint: 'No polls to vote in',
       }}
     />
   );
 }
 
 export function HomeScreen(): ReactNode {
+  const navigation = useAppNavigation();
   return (
     <Screen>
       <Greeting />
       <InvitePrompt />
       <GlanceTiles />
-      <ChoresPanel />
+      <Button
+        kind="tonal"
+        icon="plus"
+        label="Add expense"
+        onPress={() => navigation.navigate('AddExpense')}
+      />
+      <NoticesPanel />
+      <ResplitPrompt />
+      <ChoresPanels />
       <RemindersPanel />
       <PollsPanel />
+      <ActivityLine />
+      <InstallOffer />
     </Screen>
   );
 }

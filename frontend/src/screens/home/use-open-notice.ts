@@ -2,13 +2,10 @@ import { useCallback } from 'react';
 import { useMyId } from '../../api/flat';
 import { useSeeNotices } from '../../api/notices';
 import { useAppNavigation, useOpenTab } from '../../navigation/hooks';
-import type { Subject } from '@flatmate/core';
+import type { Tap } from '../../push/tapped';
 
 /** Marks a notice as seen, and goes to what it is about. */
-export function useOpenNotice(): (notice: {
-  key?: string;
-  subject?: Subject | null;
-}) => void {
+export function useOpenNotice(): (notice: Tap) => void {
   const navigation = useAppNavigation();
   const openTab = useOpenTab();
   const see = useSeeNotices();

@@ -19,7 +19,7 @@ const SWITCHES: Record<NoticeKind, { label: string; hint: string }> = {
   bill: { label: 'Bills', hint: 'When one needs its amount from me' },
 };
 
-export function DeviceSettings(): ReactNode {
+function DeviceSettings(): ReactNode {
   const wanted = useStore(preferences);
   const allowed = useStore(isAllowed);
   return (

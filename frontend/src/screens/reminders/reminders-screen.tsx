@@ -1,5 +1,5 @@
 import type { Reminder } from '@flatmate/core';
-import { memo, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useSection } from '../../api/flat';
 import { useDeleteReminder, useUpcomingReminders } from '../../api/reminders';
 import {
@@ -11,6 +11,7 @@ import {
 import { useAppNavigation } from '../../navigation/hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { deleteAfterAsking } from '../delete-after-asking';
+import { CalendarSheet } from './calendar-sheet';
 import { ReminderCard } from './reminder-card';
 
 const ReminderRow = memo(function ReminderRow({
@@ -59,20 +60,33 @@ export function RemindersScreen({
   const upcoming = useUpcomingReminders();
   const upcomingIds = new Set(upcoming.map(({ id }) => id));
   const past = useSection('reminders').filter(({ id }) => !upcomingIds.has(id));
+  const [showsCalendar, setShowsCalendar] = useState(false);
   return (
-    <ListScreen
-      add={{
-        label: 'Add reminder',
-        onPress: () => navigation.navigate('ReminderEditor'),
-      }}
-      data={[...upcoming, ...past.reverse()]}
-      renderItem={({ item }) => <ReminderRow reminder={item} />}
-      ListEmptyComponent={
-        <EmptyState
-          icon="bell-outline"
-          hint="No reminders yet. Add rent day or bin night."
-        />
-      }
-    />
+    <>
+      <ListScreen
+        links={[
+          {
+            label: 'Add to your calendar',
+            icon: 'calendar-plus',
+            onPress: () => setShowsCalendar(true),
+          },
+        ]}
+        add={{
+          label: 'Add reminder',
+          onPress: () => navigation.navigate('ReminderEditor'),
+        }}
+        data={[...upcoming, ...past.reverse()]}
+        renderItem={({ item }) => <ReminderRow reminder={item} />}
+        ListEmptyComponent={
+          <EmptyState
+            icon="bell-outline"
+            hint="No reminders yet. Add rent day or bin night."
+          />
+        }
+      />
+      {showsCalendar && (
+        <CalendarSheet onClose={() => setShowsCalendar(false)} />
+      )}
+    </>
   );
 }
