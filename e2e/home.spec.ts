@@ -2,9 +2,11 @@ import {
   button,
   expect,
   expectAccessible,
+  heading,
   openTab,
   test,
   text,
+  toast,
 } from './support/index.ts';
 import { spend } from './support/money.ts';
 
@@ -90,6 +92,83 @@ test('Home shows what needs me, and each card leads to its tab', async ({
   await button(page, 'See all 4 reminders').click();
   await expect(button(page, /^Party/)).toBeVisible();
   await expect(button(await openDevice(ben), 'You owe €3.33')).toBeVisible();
+});
+
+test('Home adds an expense in one tap, and shows what others have let slip', async ({
+  server,
+  openDevice,
+}) => {
+  const [ana, ben] = (await server.createFlat()).members;
+  await addChore(ben, 'Hoover', '2027-01-01');
+  await addChore(ben, 'Oven', '2027-01-04');
+  const page = await openDevice(ana);
+  await expect(heading(page, 'Overdue in the flat')).toBeVisible();
+  await expect(button(page, /^Hoover/)).toContainText('Ben');
+  await expect(text(page, 'Oven')).toBeHidden();
+  const line = await button(page, 'Nothing due for you today').boundingBox();
+  expect(line.height).toBeLessThan(50);
+  await expectAccessible(page, 'home-overdue');
+  await button(page, 'Add expense').click();
+  await expect(page).toHaveURL(/expenses\/new/);
+});
+
+test('what came while the app was closed waits on Home until it is seen', async ({
+  server,
+  openDevice,
+}) => {
+  const { members } = await server.createFlat();
+  const [ana, ben] = members;
+  const bath = await addChore(ana, 'Bathroom', '2027-01-02');
+  await addChore(ana, 'Bins', '2027-01-05');
+  await spend(ben, members, { amountMinor: 3000 });
+  await ben.post('/reminders', {
+    title: 'Rent',
+    fireAt: '2027-01-04T19:00:00Z',
+  });
+  await server.setTime('2027-01-05T09:30:00Z');
+  await ben.post(`/chores/${bath.id}/remind`);
+  await ben.post('/settlements/remind', { userId: ana.id });
+
+  const page = await openDevice(ana);
+  const badge = (name) => page.getByRole('tab', { name, exact: true });
+  await expect(badge('Home, 4 new')).toBeVisible();
+  await expectAccessible(page, 'home-notices');
+  await button(page, 'Show all 4').click();
+  await expect(button(page, /^Rent/)).toContainText('Sent yesterday at 19:00');
+
+  await button(page, /Bathroom From Ben/).click();
+  await expect(page).toHaveURL(new RegExp(bath.id));
+  await button(page, 'Back').click();
+  await button(page, /10\.00 From Ben/).click();
+  await expect(page).toHaveURL(/settle/);
+  await button(page, 'Back').click();
+  await page.getByRole('checkbox', { name: 'Mark Bins done' }).click();
+  await expect(badge('Home, 1 new')).toBeVisible();
+
+  await page.context().setOffline(true);
+  await button(page, 'Dismiss Rent').click();
+  await expect(heading(page, 'New for you')).toBeHidden();
+  await page.context().setOffline(false);
+  await expect
+    .poll(async () => (await ana.sync()).notices.map(({ title }) => title))
+    .not.toContain('Rent');
+  await expect(button(await openDevice(ben), /^Rent/)).toBeVisible();
+});
+
+test('a nudge that comes while the app is open leads to its chore', async ({
+  server,
+  openDevice,
+}) => {
+  const [ana, ben] = (await server.createFlat()).members;
+  const { id } = await addChore(ana, 'Bathroom', '2027-01-02');
+  const page = await openDevice(ana);
+  await ben.post('/shopping', { name: 'Milk' });
+  await openTab(page, 'Shopping');
+  await text(page, 'Milk').waitFor();
+  await ben.post(`/chores/${id}/remind`);
+  await toast(page).getByRole('button', { name: 'Open' }).click();
+  await expect(page).toHaveURL(new RegExp(id));
+  await expect.poll(async () => (await ana.sync()).notices).toEqual([]);
 });
 
 test('Profile shows my level, and ranks the flat by month and for all time', async ({

@@ -5,6 +5,7 @@ import {
   expectAccessible,
   field,
   formError,
+  radio,
   test,
   text,
   toast,
@@ -18,7 +19,7 @@ test('check 10: a reminder notifies every member, and a weekly one moves 7 days 
   const page = await openDevice(ana);
   const live = await openDevice(ben, { timezoneId: 'Pacific/Auckland' });
   const polling = await openDevice(cleo, { blockSocket: true });
-  await button(page, 'See all reminders').click();
+  await button(page, 'No reminders coming up').click();
   await expectAccessible(page, 'reminders-empty');
   await button(page, 'Add reminder').click();
   await field(page, 'Title').fill('Bins out');
@@ -78,7 +79,7 @@ test('a reminder is edited and deleted', async ({ server, openDevice }) => {
   await field(page, 'Title').fill('Pay rent');
   await button(page, 'Save').click();
   await expect(button(page, /^Pay rent/)).toContainText(
-    'Sun 28 Feb at 09:00 · Every month on the 31st',
+    'Sun 28 Feb at 09:00 · Every month on the last day',
   );
 
   await button(page, /^Landlord/).click();
@@ -143,4 +144,120 @@ test('without permission, Settings leads to enabling notifications', async ({
     .poll(async () => (await ana.get('/me')).pushToken)
     .toMatch(/^local-/);
   await expect(button(page, 'Enable notifications')).toBeHidden();
+});
+
+test('an edit sends only what was changed, and the 31st outlasts February', async ({
+  server,
+  openDevice,
+}) => {
+  const [ana, ben] = (await server.createFlat(['Ana', 'Ben'])).members;
+  const { id } = await ana.post('/reminders', {
+    title: 'Rent',
+    fireAt: '2027-01-31T09:00:00Z',
+    repeat: 'monthly',
+  });
+  await server.setTime('2027-02-01T10:00:00Z');
+  const page = await openDevice(ana, {
+    path: `reminders/edit?reminderId=${id}`,
+  });
+  await field(page, 'Time').fill('18:30');
+  await expect(text(page, /Sun 28 Feb, Wed 31 Mar, Fri 30 Apr/)).toBeVisible();
+  await ben.patch(`/reminders/${id}`, { title: 'Rent, to the new account' });
+  const saving = page.waitForRequest((request) => request.method() === 'PATCH');
+  await button(page, 'Save').click();
+  expect((await saving).postDataJSON()).toEqual({ time: '18:30' });
+  await expect(toast(page)).toContainText('saved');
+  await server.setTime('2027-03-01T10:00:00Z');
+  expect((await ana.sync()).reminders).toMatchObject([
+    { title: 'Rent, to the new account', fireAt: '2027-03-31T17:30:00.000Z' },
+  ]);
+});
+
+test('a reminder repeats on the first and third Tuesday', async ({
+  server,
+  openDevice,
+}) => {
+  const [ana] = (await server.createFlat(['Ana'])).members;
+  const page = await openDevice(ana, { path: 'reminders' });
+  await button(page, 'Add reminder').click();
+  await field(page, 'Title').fill('Recycling');
+  await field(page, 'Date').fill('2027-03-02');
+  await radio(page, 'Monthly').click();
+  await radio(page, 'A weekday').click();
+  await page.getByRole('checkbox', { name: '3rd' }).click();
+  await expect(text(page, /Tue 2 Mar, Tue 16 Mar, Tue 6 Apr/)).toBeVisible();
+  await expectAccessible(page, 'reminder-schedule');
+
+  await field(page, 'Every how many months').fill('');
+  await button(page, 'Save').click();
+  await expect(formError(page)).toContainText('from 1 to 365');
+  await field(page, 'Every how many months').fill('1');
+  await button(page, 'Save').click();
+  await expect(button(page, /^Recycling/)).toContainText(
+    'Every month on the 1st and 3rd Tue',
+  );
+});
+
+test('the calendar’s address is made, copied and replaced', async ({
+  server,
+  openDevice,
+}) => {
+  const [ana] = (await server.createFlat(['Ana'])).members;
+  await ana.post('/reminders', {
+    title: 'Rent',
+    fireAt: '2027-01-31T09:00:00Z',
+  });
+  const page = await openDevice(ana, { path: 'reminders' });
+  await button(page, 'Add to your calendar').click();
+  await answer(page, 'Make my calendar address');
+  await answer(page, 'Copy address');
+  const url = await page.evaluate(() => navigator.clipboard.readText());
+  expect(await (await fetch(url)).text()).toContain('SUMMARY:Rent');
+  await expectAccessible(page, 'calendar');
+
+  await answer(page, 'Make a new address');
+  await answer(page, 'New address');
+  await expect(page.getByTestId('calendar-address')).not.toHaveText(url);
+  expect((await fetch(url)).status).toBe(404);
+});
+
+test('a browser that cannot construct notifications uses its service worker', async ({
+  server,
+  openDevice,
+}) => {
+  const [ana] = (await server.createFlat(['Ana'])).members;
+  await ana.post('/reminders', {
+    title: 'Rent',
+    fireAt: '2027-01-04T19:00:00Z',
+  });
+  const page = await openDevice(ana, { serviceWorkers: 'allow' });
+  await page.evaluate(async () => {
+    await navigator.serviceWorker.ready;
+    const phone = window as any;
+    phone.Notification = class {
+      static permission = 'granted';
+      constructor() {
+        throw new TypeError('Illegal constructor');
+      }
+    };
+    Object.defineProperty(document, 'hidden', { value: true });
+    ServiceWorkerRegistration.prototype.showNotification = async (
+      title,
+      { data },
+    ) => void (phone.shown = { title, data });
+  });
+  await server.setTime('2027-01-04T19:00:00Z');
+  await expect
+    .poll(() => page.evaluate(() => (window as any).shown?.title))
+    .toBe('Rent');
+
+  await page.evaluate(() =>
+    navigator.serviceWorker.dispatchEvent(
+      new MessageEvent('message', {
+        data: { tappedNotice: (window as any).shown.data },
+      }),
+    ),
+  );
+  await expect(page).toHaveURL(/reminders$/);
+  await expect.poll(async () => (await ana.sync()).notices).toEqual([]);
 });

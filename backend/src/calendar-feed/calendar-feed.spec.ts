@@ -70,6 +70,20 @@ it('keeps a reminder’s local time and its text, and lists bills that are not p
   ]);
 });
 
+it('lists a bill only until its end', async () => {
+  await ana.post('/bills', {
+    ...equalExpense([ana, ben]),
+    frequency: 'monthly',
+    dueDay: '2027-02-01',
+    endDay: '2027-03-15',
+  });
+  const { events } = await read(await subscribe(ana));
+  expect(events.map(({ start }) => start)).toEqual([
+    '2027-02-01',
+    '2027-03-01',
+  ]);
+});
+
 it('keeps each event’s id through edits, ticks and passing time', async () => {
   const chore = await ana.post('/chores', weeklyChore([ana, ben]));
   const reminder = await ana.post('/reminders', {

@@ -78,7 +78,10 @@ export function agendaOf(
     ...bills
       .filter(({ status }) => status === 'active')
       .flatMap((bill) =>
-        daysUntil(bill, until).map((day) => ({
+        daysUntil(
+          bill,
+          bill.endDay && bill.endDay < until ? bill.endDay : until,
+        ).map((day) => ({
           id: `bill-${bill.id}-${day}`,
           title: `Bill due: ${bill.description}`,
           day,

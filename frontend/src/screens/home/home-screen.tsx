@@ -9,6 +9,7 @@ import { useAppNavigation, useOpenTab } from '../../navigation/hooks';
 import { SPACE } from '../../theme';
 import { ActivityLine } from '../activity/activity-line';
 import { ChoreCard } from '../chores/chore-card';
+import { BillsWaiting } from '../expenses/bills/bills-waiting';
 import { ResplitPrompt } from '../expenses/resplit/resplit-prompt';
 import { InstallOffer } from '../install/install-offer';
 import { PollCard } from '../polls/poll-card';
@@ -126,6 +127,7 @@ export function HomeScreen(): ReactNode {
         onPress={() => navigation.navigate('AddExpense')}
       />
       <NoticesPanel />
+      <BillsWaiting />
       <ResplitPrompt />
       <ChoresPanels />
       <RemindersPanel />

@@ -19,7 +19,7 @@ export function useOpenNotice(): (notice: Tap) => void {
         case 'chore':
           return navigation.navigate('Chore', { choreId: subject.id });
         case 'bill':
-          return navigation.navigate('Bills');
+          return navigation.navigate('BillAmount', { billId: subject.id });
         case 'debt':
           return navigation.navigate('SettleUp', {
             fromId: myId,

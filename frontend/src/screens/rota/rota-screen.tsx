@@ -12,8 +12,9 @@ import {
 } from '../../components';
 import { useAppNavigation } from '../../navigation/hooks';
 import { printPage } from '../../platform/print';
+import { shareText } from '../../platform/share-text';
 import { joinParts } from '../wording';
-import { rotaAsPage } from './fridge-copy';
+import { rotaAsPage, rotaAsText } from './fridge-copy';
 import { describeWeek, gridOf, type Cell } from './grid';
 import { GridRow, WeekHeadings } from './grid-row';
 
@@ -89,6 +90,11 @@ export function RotaScreen(): ReactNode {
         keyExtractor={({ userId }) => userId ?? 'anyone'}
         header={<WeekHeadings weeks={grid.weeks} />}
         links={[
+          {
+            label: 'Share',
+            icon: 'share-variant-outline',
+            onPress: () => void shareText(rotaAsText(named)),
+          },
           {
             label: 'Print',
             icon: 'printer-outline',

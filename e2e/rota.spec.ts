@@ -1,0 +1,101 @@
+import {
+  button,
+  expect,
+  expectAccessible,
+  heading,
+  radio,
+  test,
+  text,
+  toast,
+} from './support/index.ts';
+
+const FIVE = ['Ana', 'Ben', 'Cleo', 'Dev', 'Emily-Rose'];
+
+const addChore = (members, title, details = {}) =>
+  members[0].post('/chores', {
+    title,
+    frequency: 'weekly',
+    dueDay: '2027-01-05',
+    rotation: members.map(({ id }) => id),
+    ...details,
+  });
+
+test('five people’s four weeks fit one screen, and can be shared and printed', async ({
+  server,
+  openDevice,
+}) => {
+  const { members } = await server.createFlat(FIVE);
+  const titles = ['Bathroom', 'Kitchen', 'Hoover the stairs', 'Recycling'];
+  for (const [at, title] of [...titles, '<b>Fridge</b>'].entries()) {
+    await addChore(members, title, { assigneeId: members[at].id });
+  }
+  await addChore(members, 'Dishes', { frequency: 'daily' });
+  await addChore(members, 'Bins', { weekdays: [1, 4], dueDay: '2026-12-31' });
+  await members[2].post('/absences', { from: '2027-01-11', to: '2027-01-19' });
+
+  const page = await openDevice(members[1], { path: 'chores/rota' });
+  await expect(button(page, /^Emily-Rose, 25–31 Jan/)).toBeInViewport({
+    ratio: 1,
+  });
+  await expect(button(page, 'Cleo, 11–17 Jan: Away')).toBeVisible();
+  await expectAccessible(page, 'rota');
+
+  await button(page, 'Share').click();
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toMatch(
+    /^Rota for Elm St\n\n4–10 Jan\nAna: Bins \(overdue\); Bathroom \(Tue\)/,
+  );
+  await button(page, 'Print').click();
+  const printed = page.frameLocator('iframe');
+  await expect(printed.locator('tbody th')).toHaveText(FIVE);
+  await expect(printed.locator('table')).toContainText('<b>Fridge</b>');
+
+  await button(page, /^Ana, 4–10 Jan/).click();
+  await expectAccessible(page, 'rota-cell');
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: 'Bathroom' })
+    .click();
+  await expect(page).toHaveURL(/chores\/[\da-f-]{36}/);
+});
+
+test('Fairness names who is behind, and Even out gives them the extra turn', async ({
+  server,
+  openDevice,
+}) => {
+  const { members } = await server.createFlat();
+  const [ana, ben, cleo] = members;
+  for (const [member, xpValue] of [
+    [ana, 50],
+    [ana, 40],
+    [ben, 30],
+  ]) {
+    const { id } = await addChore([member], 'Oven', {
+      frequency: 'once',
+      xpValue,
+    });
+    await member.post(`/chores/${id}/complete`);
+  }
+  await addChore(members, 'Bathroom', { xpValue: 30 });
+  await addChore(members, 'Bins');
+
+  const page = await openDevice(ben, { path: 'chores/fairness' });
+  await expect(heading(page, 'Cleo is furthest behind')).toBeVisible();
+  await expect(text(page, /XP (ahead|behind)$/)).toHaveText([
+    '40 XP behind',
+    '10 XP behind',
+    '50 XP ahead',
+  ]);
+  await expectAccessible(page, 'fairness');
+  await radio(page, 'Next 4 weeks').click();
+  await expectAccessible(page, 'fairness-ahead');
+
+  await button(page, 'Even out').click();
+  await expect(text(page, /^Cleo instead of Ana/)).toBeVisible();
+  await expectAccessible(page, 'even-out');
+  await button(page, 'Move 2 turns').click();
+  await expect(toast(page)).toContainText('Rota evened out');
+  const { chores } = await ana.sync();
+  expect(chores.find(({ title }) => title === 'Bathroom').assigneeId).toBe(
+    cleo.id,
+  );
+});
