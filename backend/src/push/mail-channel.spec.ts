@@ -1,34 +1,20 @@
-import { once } from 'node:events';
-import { text } from 'node:stream/consumers';
-import { sql } from 'drizzle-orm';
-import { SMTPServer } from 'smtp-server';
 import { expect, it, onTestFinished, vi } from 'vitest';
-import { dumpText, startTestServer } from '../testing/index.ts';
+import {
+  dumpText,
+  openInbox,
+  PASSWORD,
+  startTestServer,
+} from '../testing/index.ts';
 
 const EVENING = '2027-01-04T19:00:00Z';
 const NEXT_WEEK = '2027-01-11T19:00:00Z';
-const unfolded = (mail) => mail.replaceAll('=\r\n', '');
 
 async function scene() {
-  const inbox = [];
-  const smtp = new SMTPServer({
-    disabledCommands: ['STARTTLS', 'AUTH'],
-    disableReverseLookup: true,
-    async onData(stream, { envelope }, done) {
-      const content = unfolded(await text(stream));
-      inbox.push({ to: envelope.rcptTo[0].address, content });
-      done();
-    },
-  });
-  await once(smtp.listen(0, '127.0.0.1'), 'listening');
-  const settings = {
-    smtpUrl: `smtp://127.0.0.1:${smtp.server.address().port}`,
-  };
+  const { smtpUrl, mailsTo, close } = await openInbox();
+  const settings = { smtpUrl };
   const server = await startTestServer({ settings });
-  onTestFinished(() => server.close().then(() => smtp.close()));
+  onTestFinished(() => server.close().then(close));
   const [ana, ben, cleo] = (await server.createFlat()).members;
-  const mailsTo = ({ email }) =>
-    inbox.filter(({ to }) => to === email).map(({ content }) => content);
   const nthMailTo = (member, count) =>
     vi.waitFor(() => {
       expect(mailsTo(member)).toHaveLength(count);
@@ -112,9 +98,7 @@ it('counts a changed address as unconfirmed', async () => {
   await optIn(ana);
   await optIn(ben);
   const moved = { email: 'moved@example.com' };
-  await server.database.db.execute(
-    sql`update users set email = ${moved.email} where id = ${ana.id}`,
-  );
+  await ana.post('/me/email', { email: moved.email, password: PASSWORD });
   expect(await ana.get('/me/mail')).toMatchObject({
     isConfirmed: false,
     isOn: false,

@@ -5,3 +5,4 @@ export * from './postgres-cluster.ts';
 export * from './samples.ts';
 export * from './server-process.ts';
 export * from './route-samples.ts';
+export * from './inbox.ts';
