@@ -98,7 +98,7 @@ it('counts a changed address as unconfirmed', async () => {
   await optIn(ana);
   await optIn(ben);
   const moved = { email: 'moved@example.com' };
-  await ana.post('/me/email', { email: moved.email, password: PASSWORD });
+  await ana.post('/me/email', { ...moved, current: PASSWORD });
   expect(await ana.get('/me/mail')).toMatchObject({
     isConfirmed: false,
     isOn: false,
