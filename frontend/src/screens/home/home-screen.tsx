@@ -12,11 +12,11 @@ import { ChoreCard } from '../chores/chore-card';
 import { BillsWaiting } from '../expenses/bills/bills-waiting';
 import { ResplitPrompt } from '../expenses/resplit/resplit-prompt';
 import { InstallOffer } from '../install/install-offer';
+import { PeopleCards } from '../people/home-cards';
 import { PollCard } from '../polls/poll-card';
 import { ReminderCard } from '../reminders/reminder-card';
 import { GlanceTiles } from './glance-tiles';
 import { HomePanel } from './home-panel';
-import { InvitePrompt } from './invite-prompt';
 import { NoticesPanel } from './notices-panel';
 
 const GREETING = { paddingHorizontal: SPACE.tight };
@@ -118,7 +118,7 @@ export function HomeScreen(): ReactNode {
   return (
     <Screen>
       <Greeting />
-      <InvitePrompt />
+      <PeopleCards />
       <GlanceTiles />
       <Button
         kind="tonal"

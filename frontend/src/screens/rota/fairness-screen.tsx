@@ -9,7 +9,7 @@ import {
 } from '@flatmate/core';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useFairness, useHousehold } from '../../api/chores';
-import { useNameOf, useSection, useToday } from '../../api/flat';
+import { useNameOf, useSection } from '../../api/flat';
 import {
   Button,
   ErrorState,

@@ -1,1 +1,0 @@
-export { PeopleCards as InvitePrompt } from '../people/home-cards';
