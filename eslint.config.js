@@ -1,6 +1,8 @@
 import js from '@eslint/js';
+import { createNodeResolver, importX } from 'eslint-plugin-import-x';
 import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
 import tseslint from 'typescript-eslint';
 
 const tests = [
@@ -13,6 +15,39 @@ const tests = [
 const forbidImports = (group, message) => ({
   'no-restricted-imports': ['error', { patterns: [{ group, message }] }],
 });
+
+/** The app's folders, top first. None may import from one above it. */
+const APP_LAYERS = [
+  ['screens', 'navigation'],
+  ['components'],
+  ['push'],
+  ['api'],
+  ['session'],
+  ['platform'],
+  ['feedback', 'theme'],
+  ['offline'],
+];
+/** What lies beneath the screens. The rest of navigation/ mounts them. */
+const NAVIGATION_FOR_SCREENS = ['hooks.ts', 'types.ts', 'route.ts', 'routes'];
+
+const inApp = (path) => `frontend/src/${path}`;
+const appBorders = [
+  ...APP_LAYERS.slice(1).map((layer, above) => ({
+    target: layer.map(inApp),
+    from: APP_LAYERS.slice(0, above + 1)
+      .flat()
+      .map(inApp),
+  })),
+  {
+    target: inApp('screens'),
+    from: inApp('navigation'),
+    except: NAVIGATION_FOR_SCREENS,
+  },
+  {
+    target: NAVIGATION_FOR_SCREENS.map((path) => inApp(`navigation/${path}`)),
+    from: inApp('screens'),
+  },
+].map((zone) => ({ ...zone, message: 'Imports run one way: see APP_LAYERS.' }));
 
 export default defineConfig(
   globalIgnores(['**/dist/', '**/dist-native/', '**/.expo/', '**/.wireit/']),
@@ -94,6 +129,33 @@ export default defineConfig(
       ['axios', 'socket.io-client', '**/offline/http'],
       'Screens reach the server through the hooks in api/.',
     ),
+  },
+  {
+    files: ['frontend/src/**/*.{ts,tsx}'],
+    ignores: tests,
+    plugins: { 'import-x': importX },
+    settings: {
+      'import-x/extensions': ['.ts', '.tsx'],
+      'import-x/parsers': { '@typescript-eslint/parser': ['.ts', '.tsx'] },
+      'import-x/resolver-next': [
+        createNodeResolver({ extensions: ['.ts', '.tsx'] }),
+      ],
+    },
+    rules: {
+      'import-x/no-cycle': ['error', { ignoreExternal: true }],
+      'import-x/no-restricted-paths': [
+        'error',
+        { basePath: import.meta.dirname, zones: appBorders },
+      ],
+    },
+  },
+  {
+    files: ['frontend/scripts/**', 'scripts/*.js'],
+    languageOptions: { globals: globals.node },
+  },
+  {
+    files: ['frontend/public/*.js'],
+    languageOptions: { globals: globals.serviceworker },
   },
   {
     files: ['frontend/*.js'],

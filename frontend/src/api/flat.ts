@@ -63,8 +63,9 @@ export function useSelection<Value>(
   return useSyncExternalStore(view.subscribe, () => {
     const snapshot = required(view.get());
     const known = last.current;
-    if (known?.snapshot === snapshot && known.select === select)
+    if (known?.snapshot === snapshot && known.select === select) {
       return known.value;
+    }
     const fresh = select(snapshot);
     const value = isDigest ? replaceEqualDeep(known?.value, fresh) : fresh;
     last.current = { snapshot, select, value };

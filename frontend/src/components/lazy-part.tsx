@@ -24,8 +24,9 @@ export function lazyPart<Props extends object>(
 ): ComponentType<Props> {
   const part = createStore<ComponentType<Props> | 'failed' | null>(null);
   function load(): void {
-    if (part.get() === null)
+    if (part.get() === null) {
       importPart().then(part.set, () => part.set('failed'));
+    }
   }
   loaders.push(load);
 

@@ -13,6 +13,7 @@ import { lazyPart, LoadingState, preloadParts } from '../components';
 import { PushMount } from '../push/push-mount';
 import { FirstSyncScreen } from '../screens/auth/first-sync-screen';
 import { useInviteLinks } from '../screens/auth/invite-link';
+import { TappedNotices } from '../screens/home/tapped-notices';
 import { FLAT_ROUTES } from './flat-routes';
 import { loadRest } from './load-rest';
 import { signedOutRoutes } from './routes/auth';
@@ -48,6 +49,7 @@ function FlatStack({ flat }: { flat: OpenFlat }): ReactNode {
       {hasSnapshot ? (
         <Stack routes={FLAT_ROUTES} screens={flatScreens}>
           <PushMount />
+          <TappedNotices />
         </Stack>
       ) : (
         <FirstSyncScreen />

@@ -1,0 +1,138 @@
+import { addChore } from './support/chores.ts';
+import {
+  answer,
+  button,
+  expect,
+  expectAccessible,
+  field,
+  formError,
+  heading,
+  openTab,
+  test,
+  text,
+} from './support/index.ts';
+
+/** As a hasty thumb does it: twice on one spot, whatever lies there by then. */
+async function doubleTap(control) {
+  await control.tap({ trial: true });
+  const { x, y, width, height } = await control.boundingBox();
+  const page = control.page();
+  const spot = [x + width / 2, y + height / 2];
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 1_000);
+  await page.touchscreen.tap(...spot);
+  await page.clock.runFor(150);
+  await page.touchscreen.tap(...spot);
+  await page.clock.resume();
+}
+
+test('a double tap on Back goes back once', async ({ server, openDevice }) => {
+  const { members } = await server.createFlat();
+  const { id } = await addChore(members);
+  const page = await openDevice(members[0], {
+    path: `chores/${id}`,
+    hasTouch: true,
+  });
+  await button(page, 'Edit chore').tap();
+  await doubleTap(button(page, 'Back'));
+  await expect(page.getByTestId('tap-guard')).toBeHidden();
+  await expect(button(page, 'Edit chore')).toBeVisible();
+});
+
+test('a double tap neither answers nor dismisses the dialog that it opens', async ({
+  server,
+  openDevice,
+}) => {
+  const { members } = await server.createFlat();
+  const page = await openDevice(members[0], {
+    path: 'chores/editor',
+    hasTouch: true,
+  });
+  await field(page, 'Title').fill('Bins');
+  await doubleTap(button(page, 'Back'));
+  await expect(page.getByTestId('tap-guard')).toBeHidden();
+  await answer(page, 'Keep editing');
+  await expect(field(page, 'Title')).toHaveValue('Bins');
+});
+
+test('the add button lies clear of the list', async ({
+  server,
+  openDevice,
+}) => {
+  const { members } = await server.createFlat();
+  for (let row = 1; row <= 15; row++)
+    await addChore(members, { title: `Chore ${row}` });
+  const page = await openDevice(members[0], { path: 'chores' });
+  const list = page
+    .locator('div[tabindex="0"]:not([role])')
+    .filter({ has: page.getByRole('checkbox') });
+  const { y, height } = await list.boundingBox();
+  expect(
+    (await button(page, 'Add chore').boundingBox()).y,
+  ).toBeGreaterThanOrEqual(y + height);
+});
+
+test('a failed save scrolls to the first error, above or below', async ({
+  server,
+  openDevice,
+}) => {
+  const { members } = await server.createFlat();
+  const page = await openDevice(members[0], {
+    path: 'polls/new',
+    viewport: { width: 390, height: 480 },
+  });
+  await page.getByRole('switch', { name: /clos/i }).click();
+  await field(page, 'Date').fill('2020-01-01');
+  await button(page, 'Create poll').click();
+  await expect(formError(page).first()).toContainText(/question/i);
+  await expect(formError(page).first()).toBeInViewport({ ratio: 1 });
+
+  await field(page, 'Option 2').fill('Curry');
+  await field(page, 'Option 1').fill('Pizza');
+  await field(page, 'Question').fill('Dinner?');
+  await button(page, 'Create poll').click();
+  await expect(formError(page)).toHaveCount(1);
+  await expect(formError(page)).toBeInViewport({ ratio: 1 });
+});
+
+test('a covered tab shows what changed once it is back', async ({
+  server,
+  openDevice,
+}) => {
+  const [ana, ben] = (await server.createFlat()).members;
+  const page = await openDevice(ana, { path: 'shopping' });
+  await field(page, 'New item').waitFor();
+  await openTab(page, 'Profile');
+  await ben.post('/shopping', { name: 'Milk' });
+  await ben.patch('/me', { displayName: 'Benedict' });
+  await expect(text(page, 'Benedict')).toBeVisible();
+  await openTab(page, 'Shopping');
+  await expect(text(page, 'Milk')).toBeVisible();
+});
+
+test('a crash offers another try and signing out', async ({
+  server,
+  openDevice,
+}) => {
+  const { members } = await server.createFlat();
+  const page = await openDevice(members[0]);
+  // Breaks the drawing of the navigator, which lists its routes.
+  await page.addInitScript(() => {
+    const entries = Object.entries;
+    Object.entries = (object) => {
+      if (!('Tabs' in object) || sessionStorage.mended) return entries(object);
+      throw new Error('A crash that the test asked for');
+    };
+  });
+  const apology = text(page, /^Something went wrong in the app/);
+  await page.reload();
+  await expect(apology).toBeVisible();
+  await expectAccessible(page, 'crash');
+  await page.evaluate(() => (sessionStorage.mended = 'yes'));
+  await button(page, 'Try again').click();
+  await expect(heading(page, 'Elm St')).toBeVisible();
+
+  await page.evaluate(() => sessionStorage.clear());
+  await page.reload();
+  await button(page, 'Sign out').click();
+  await expect(field(page, 'E-mail')).toBeVisible();
+});
