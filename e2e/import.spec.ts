@@ -74,7 +74,7 @@ test('the admin checks a file, matches its people and imports it, once', async (
     text(page, 'It is in CHF, and this flat counts in EUR'),
   ).toBeVisible();
   await expectAccessible(page, 'import-preview');
-  await button(page, 'Who is Benny: a new name').click();
+  await button(page, 'Who is Benny: Match to a member').click();
   await expectAccessible(page, 'import-match');
   const checkedAgain = page.waitForResponse(/import\/preview/);
   await page.getByRole('radio', { name: 'Ben' }).click();

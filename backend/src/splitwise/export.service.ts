@@ -17,6 +17,9 @@ import type { Caller } from '../write/caller.ts';
 import { flatIdOf } from '../write/refusals.ts';
 import { readOutset, type Outset } from './long-work.ts';
 
+/** Each holds a page of entries for as long as its download lasts. */
+const MOST_AT_ONCE = 3;
+
 /** Holds no transaction open, since a slow download would stop the embedded database. */
 async function* csvPiecesOf(
   db: Db,
@@ -50,6 +53,8 @@ async function* csvPiecesOf(
 
 @Injectable()
 export class ExportService {
+  readonly #downloaderIds: string[] = [];
+
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
@@ -62,11 +67,18 @@ export class ExportService {
     const outset = await this.database.snapshot((db) =>
       readOutset(db, flatIdOf(caller, flatId), this.clock.now()),
     );
-    return {
-      fileName: exportFileNameOf(outset.today),
-      content: Readable.from(csvPiecesOf(this.database.db, outset), {
-        objectMode: false,
-      }),
-    };
+    const { userId } = caller;
+    const running = this.#downloaderIds;
+    if (running.filter((id) => id === userId).length >= MOST_AT_ONCE) {
+      throw new RuleError(
+        'tooFast',
+        `Too many exports at once: the limit is ${MOST_AT_ONCE}`,
+      );
+    }
+    running.push(userId);
+    const content = Readable.from(csvPiecesOf(this.database.db, outset), {
+      objectMode: false,
+    }).once('close', () => running.splice(running.indexOf(userId), 1));
+    return { fileName: exportFileNameOf(outset.today), content };
   }
 }

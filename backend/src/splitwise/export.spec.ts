@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { describe, expect, it } from 'vitest';
 import { Database } from '../db/database.ts';
 import {
@@ -90,6 +91,34 @@ describe('the export', () => {
       status: 409,
       body: { needsConfirmation: true },
     });
+  });
+
+  it('runs three at a time for one member, and frees those that end or are dropped', async () => {
+    const [ana] = (await server.createFlat(['Ana', 'Ben'])).members;
+    await importFile(ana, longFile(3_000));
+    const url = `${server.url}/flats/${ana.flatId}/export`;
+    const headers = { authorization: `Bearer ${ana.token}` };
+    const statusesOf = async (count) => {
+      const answers = await Promise.all(
+        Array.from({ length: count }, () => fetch(url, { headers })),
+      );
+      await Promise.all(answers.map((answer) => answer.text()));
+      return answers.map(({ status }) => status);
+    };
+    expect(await statusesOf(10)).toContain(429);
+
+    const dropping = new AbortController();
+    const dropped = Promise.allSettled(
+      Array.from({ length: 6 }, () =>
+        fetch(url, { headers, signal: dropping.signal }),
+      ),
+    );
+    await sleep(10);
+    dropping.abort();
+    await dropped;
+    await expect
+      .poll(() => statusesOf(3), { timeout: 20_000 })
+      .toEqual([200, 200, 200]);
   });
 
   it('breaks off rather than give a file that matches no moment', async () => {

@@ -59,6 +59,7 @@ export function PeoplePanel({
       {people.map(({ name, netMinor, addedMinor }, column) => {
         const userId = matches[column] ?? null;
         const clash = othersMatchedTo(userId, column);
+        const matched = isMember(userId) ? nameOf(userId) : 'Match to a member';
         return (
           <Card key={column}>
             <FigureRow
@@ -81,7 +82,7 @@ export function PeoplePanel({
               />
             )}
             <Touchable
-              aria-label={`Who is ${name}: ${isMember(userId) ? nameOf(userId) : 'a new name'}`}
+              aria-label={`Who is ${name}: ${matched}`}
               disabled={!onChange}
               onPress={() => setOpenColumn(column)}
             >
@@ -96,7 +97,7 @@ export function PeoplePanel({
                   tone="accentText"
                 />
                 <Text tone="accentText" bold style={{ flexShrink: 1 }}>
-                  {isMember(userId) ? nameOf(userId) : 'Match to a member'}
+                  {matched}
                 </Text>
                 <Icon name="menu-down" size={20} tone="accentText" />
               </Row>
