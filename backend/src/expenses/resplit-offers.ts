@@ -7,7 +7,6 @@ import {
   type Expense,
   type Presence,
   type ResplitOffer,
-  type Share,
 } from '@flatmate/core';
 import type { Db } from '../db/database.ts';
 import { listBills } from '../db/queries/bills.ts';
@@ -39,21 +38,16 @@ export async function resplitterOf(
     });
 }
 
-const amountsOf = (shares: Share[]): number[] =>
-  shares.map(({ shareMinor }) => shareMinor);
-
 async function storeOffers(
   change: FlatChange,
   resplit: Resplitter,
   batch: { expense: Expense; stored: StoredOffer | null }[],
 ): Promise<void> {
   const offers = batch.flatMap(({ expense, stored }) => {
-    const shares = resplit(expense)?.shares;
+    const shares = resplit(expense)?.shares.map(({ shareMinor }) => shareMinor);
     if (!shares) return [];
-    // By amounts alone, so that a claimed name does not bring a declined offer back.
     const isDeclined =
-      !!stored?.isDeclined &&
-      isDeepStrictEqual(amountsOf(stored.shares), amountsOf(shares));
+      !!stored?.isDeclined && isDeepStrictEqual(stored.shares, shares);
     return [{ expenseId: expense.id, shares, isDeclined }];
   });
   await replaceOffers(change.db, {
@@ -78,7 +72,7 @@ function hasOtherDays(
 /** Offers the expenses that this person's new days would change, and withdraws the offers that no longer hold. */
 export async function reviewOffers(
   change: FlatChange,
-  { userId, goneId }: { userId: string; goneId?: string },
+  { userId }: { userId: string },
 ): Promise<void> {
   const { db, flat } = change;
   const person = change.member(userId);
@@ -86,10 +80,7 @@ export async function reviewOffers(
     ({ expense, stored }) => stored !== null || hasOtherDays(expense, person),
   );
   if (touched.length === 0) return;
-  const resplit = await resplitterOf(db, flat.id, {
-    ...booksOf(change),
-    people: change.members.filter((member) => member.userId !== goneId),
-  });
+  const resplit = await resplitterOf(db, flat.id, booksOf(change));
   for (let start = 0; start < touched.length; start += BATCH_SIZE) {
     if (start > 0) await letOthersIn();
     await storeOffers(

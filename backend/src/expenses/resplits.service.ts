@@ -28,9 +28,6 @@ export class ResplitsService {
     hooks: FlatHooks,
   ) {
     hooks.on('presenceChanged', reviewOffers);
-    hooks.on('personMerged', (change, { fromId, intoId }) =>
-      reviewOffers(change, { userId: intoId, goneId: fromId }),
-    );
   }
 
   list(caller: Caller): Promise<ResplitList> {

@@ -1,5 +1,6 @@
 import { LIMITS, resplitListSchema } from '@flatmate/core';
 import { describe, expect, it } from 'vitest';
+import { addName, claim } from '../flats/testing/people-calls.ts';
 import { signUp } from '../testing/api-client.ts';
 import { useServer } from '../testing/use-server.ts';
 import {
@@ -13,21 +14,8 @@ import {
 
 const server = useServer();
 
-async function claim(flat, userId) {
-  const newcomer = await signUp(server.url, 'Dev');
-  newcomer.flatId = (
-    await newcomer.post('/flats/join', { code: flat.inviteCode, as: userId })
-  ).id;
-  return newcomer;
-}
-const addName = async (admin, details = {}) => ({
-  id: (
-    await admin.post(`/flats/${admin.flatId}/members`, {
-      displayName: 'Dev',
-      ...details,
-    })
-  ).userId,
-});
+const claimAs = async (flat, name) =>
+  claim(await signUp(server.url, 'Dev'), flat, name);
 
 describe('named splits', () => {
   const byRoom = (people, name = 'By room') => ({
@@ -82,9 +70,9 @@ describe('named splits', () => {
   it('follow a name that is claimed', async () => {
     const { flat, members } = await server.createFlat();
     const [ana] = members;
-    const name = await addName(ana);
+    const name = await addName(ana, 'Dev');
     await ana.post('/splits', byRoom([ana, name]));
-    const dev = await claim(flat, name.id);
+    const dev = await claimAs(flat, name);
     expect((await ledgerOf(ana)).splits).toMatchObject([byRoom([ana, dev])]);
   });
 });
@@ -197,8 +185,8 @@ describe('a changed stay or absence', () => {
       frequency: 'monthly',
       dueDay: '2027-01-01',
     });
-    const name = await addName(ana, { movedIn: '2027-01-22' });
-    const dev = await claim(flat, name.id);
+    const name = await addName(ana, 'Dev', '2027-01-22');
+    const dev = await claimAs(flat, name);
 
     const [offer] = await offersOf(ana);
     const { shares } = await ana.patch(

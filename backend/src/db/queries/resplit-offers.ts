@@ -1,4 +1,4 @@
-import { LEDGER_PAGE_SIZE, type Expense, type Share } from '@flatmate/core';
+import { LEDGER_PAGE_SIZE, type Expense } from '@flatmate/core';
 import { and, count, desc, eq, inArray, isNull, sql } from 'drizzle-orm';
 import type { Db } from '../database.ts';
 import { param, prepared } from '../prepared.ts';
@@ -7,7 +7,7 @@ import { entryOf } from './entry-rows.ts';
 
 export interface StoredOffer {
   expenseId: string;
-  shares: Share[];
+  shares: number[];
   isDeclined: boolean;
 }
 

@@ -106,8 +106,8 @@ export const resplitOffers = pgTable(
       .primaryKey()
       .references(() => entries.id, { onDelete: 'cascade' }),
     flatId: flatReference(),
-    /** What it would come to. A declined offer is made again only when this changes. */
-    shares: jsonDocument().$type<Share[]>().notNull(),
+    /** The amounts that it would come to. A declined offer is made again only when they change. */
+    shares: jsonDocument().$type<number[]>().notNull(),
     isDeclined: boolean().notNull(),
   },
   (table) => [index().on(table.flatId)],
