@@ -1,10 +1,29 @@
 import { addDays, daysBetween, type Day } from '../calendar/day.ts';
 import type { CostPeriod, DaySpan, Sharer } from '../contract/ledger.ts';
+import { LIMITS } from '../contract/limits.ts';
 import type { Presence } from '../people/index.ts';
 import { sumOf } from '../sum.ts';
 
+const EPOCH = '1970-01-01';
+
+/** Reading and writing days is most of a preview's work, and each keystroke meets the same ones again. */
+function remembering<Key, Value>(
+  compute: (key: Key) => Value,
+): (key: Key) => Value {
+  const known = new Map<Key, Value>();
+  return (key) => {
+    if (known.size > 4 * LIMITS.periodDays) known.clear();
+    const value = known.get(key) ?? compute(key);
+    known.set(key, value);
+    return value;
+  };
+}
+
+const numberOf = remembering((day: Day) => daysBetween(EPOCH, day));
+const dayNumbered = remembering((number: number) => addDays(EPOCH, number));
+
 export function dayCountOf(spans: DaySpan[]): number {
-  return sumOf(spans.map(({ from, to }) => daysBetween(from, to) + 1));
+  return sumOf(spans.map(({ from, to }) => numberOf(to) - numberOf(from) + 1));
 }
 
 /** The days of a period that count for someone, as the fewest spans. */
@@ -15,8 +34,9 @@ export function countedDays(
   // One spare place at the end closes the last span.
   const counts = new Uint8Array(dayCountOf([period]) + 1);
   const length = counts.length - 1;
+  const first = numberOf(period.from);
   const placeOf = (day: Day, shift: number): number =>
-    Math.max(0, Math.min(length, daysBetween(period.from, day) + shift));
+    Math.max(0, Math.min(length, numberOf(day) - first + shift));
   for (const { from, to } of stays) {
     counts.fill(1, from ? placeOf(from, 0) : 0, to ? placeOf(to, 1) : length);
   }
@@ -28,8 +48,8 @@ export function countedDays(
   for (let start = counts.indexOf(1); start !== -1;) {
     const end = counts.indexOf(0, start);
     spans.push({
-      from: addDays(period.from, start),
-      to: addDays(period.from, end - 1),
+      from: dayNumbered(first + start),
+      to: dayNumbered(first + end - 1),
     });
     start = counts.indexOf(1, end);
   }
