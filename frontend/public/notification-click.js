@@ -1,3 +1,4 @@
+/* global self */
 // Part of the service worker, through which alone Chrome on Android shows notifications.
 self.addEventListener('notificationclick', (event) => {
   event.notification.close();

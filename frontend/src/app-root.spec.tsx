@@ -11,14 +11,20 @@ import {
   screen,
   waitFor,
 } from '@testing-library/react-native';
+import { getDocumentAsync } from 'expo-document-picker';
+import * as Notifications from 'expo-notifications';
 import * as SecureStore from 'expo-secure-store';
-import { BackHandler, Linking, Platform } from 'react-native';
+import { shareAsync } from 'expo-sharing';
+import { BackHandler, Linking, Platform, Share } from 'react-native';
 import { signIn } from './session/auth';
 import { followSession, openFlat, startFromCache } from './session/open-flat';
 import { queryClient } from './session/query-client';
 import { currentSession, endSession } from './session/session';
 import { App } from './app-root';
 import { FLAT_ROUTES } from './navigation/flat-routes';
+import { changePreferences } from './push/preferences';
+import { disk } from './testing/phone-files';
+import { phone } from './testing/phone-notifications';
 
 // React Native's own networking does not run under Jest.
 jest.mock('axios', () =>
@@ -81,6 +87,19 @@ const type = (label, text) =>
   fireEvent.changeText(screen.getByLabelText(label), text);
 const pressBack = () =>
   act(async () => void backHandlers.findLast((handler) => handler()));
+
+async function pick(field, moment) {
+  const openOnAndroid = jest
+    .spyOn(DateTimePickerAndroid, 'open')
+    .mockImplementation(() => {});
+  await press('button', field);
+  const picker =
+    Platform.OS === 'android'
+      ? openOnAndroid.mock.lastCall[0]
+      : screen.UNSAFE_getByType(DateTimePicker).props;
+  await act(async () => picker.onValueChange({}, moment));
+  if (Platform.OS === 'ios') await press('button', 'Done');
+}
 
 function launch(path = '') {
   Linking.getInitialURL.mockResolvedValue(`flatmate://${path}`);
@@ -174,20 +193,82 @@ describe('in a flat', () => {
     await screen.findByRole('tab', { name: 'Home' }, PATIENTLY);
   });
 
-  test('the system’s date picker sets the day that it shows', async () => {
-    const openOnAndroid = jest
-      .spyOn(DateTimePickerAndroid, 'open')
-      .mockImplementation(() => {});
-    launch('expenses/new');
-    await press('button', /^Date/);
-    const picker =
-      Platform.OS === 'android'
-        ? openOnAndroid.mock.calls[0][0]
-        : screen.UNSAFE_getByType(DateTimePicker).props;
-    await act(async () =>
-      picker.onValueChange({}, new Date(2021, 7, 1, 23, 30)),
+  test('the system’s pickers set the day and time that they show', async () => {
+    launch('reminders/edit');
+    await pick(/^Date/, new Date(2041, 7, 1, 23, 30));
+    await screen.findByRole('button', { name: 'Date: Thu 1 Aug 2041' });
+    await pick(/^Time/, new Date(2000, 0, 1, 7, 5));
+    await screen.findByRole('button', { name: /^Time: 0?7:05/ });
+  });
+
+  test('a flatmate:// link opens its screen in an app that is running', async () => {
+    Linking.addEventListener.mockClear();
+    launch();
+    await find('Bin night');
+    await act(async () => {
+      for (const [, listener] of Linking.addEventListener.mock.calls) {
+        listener({ url: `flatmate://polls/${flat.ids.pollId}` });
+      }
+    });
+    await screen.findByRole('radio', { name: 'Yes' }, PATIENTLY);
+  });
+
+  test('the share sheet gets the invite link', async () => {
+    const share = jest.spyOn(Share, 'share').mockResolvedValue({});
+    launch('settings');
+    await press('button', 'Share link');
+    const { inviteCode } = openFlat.get().client.view.get().flat;
+    expect(share.mock.calls[0][0].message).toContain(
+      `${flat.serverUrl}/app/join/${inviteCode}`,
     );
-    if (Platform.OS === 'ios') await press('button', 'Done');
-    await screen.findByRole('button', { name: 'Date: Sun 1 Aug 2021' });
+  });
+
+  test('an export goes to the share sheet, and comes back through the file picker', async () => {
+    launch(FLAT_ROUTES.ImportExport.path);
+    await press('button', 'Export CSV');
+    await waitFor(() => expect(shareAsync).toHaveBeenCalled(), PATIENTLY);
+    const csv = disk.get(shareAsync.mock.calls[0][0]);
+    expect(csv).toContain('Pizza');
+
+    const uri = 'content://downloads/7';
+    disk.set(uri, await new Blob([csv]).arrayBuffer());
+    getDocumentAsync.mockResolvedValue({
+      assets: [{ uri, name: 'elm-st.csv' }],
+    });
+    await press('button', 'Choose file');
+    await find(/elm-st\.csv/);
+    await find(/Cleo/);
+    expect(disk.has(uri)).toBe(true);
+  });
+
+  test('notifications are asked for once, and a refusal leaves a way to the settings', async () => {
+    phone.isAllowed = false;
+    await changePreferences({ hasAsked: false });
+    Notifications.requestPermissionsAsync.mockClear();
+    launch();
+    await waitFor(
+      () => expect(Notifications.requestPermissionsAsync).toHaveBeenCalled(),
+      PATIENTLY,
+    );
+
+    screen.unmount();
+    launch('settings');
+    await screen.findByRole('button', { name: /notifications/i }, PATIENTLY);
+    expect(Notifications.requestPermissionsAsync).toHaveBeenCalledTimes(1);
+    phone.reset();
+  });
+
+  test('a new token for the same user keeps unsent changes', async () => {
+    const { client } = openFlat.get();
+    const action = { id: 'unsent', kind: 'deleteItem', payload: { id: 'x' } };
+    await client.storage.saveAction({ ...action, place: 1, stage: 'waiting' });
+    await signIn({
+      serverUrl: flat.serverUrl,
+      email: flat.email,
+      password: flat.password,
+    });
+    await followSession();
+    expect(openFlat.get().client).not.toBe(client);
+    expect(openFlat.get().client.queue.actions.get()).toMatchObject([action]);
   });
 });

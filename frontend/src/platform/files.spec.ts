@@ -1,27 +1,11 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
+import { disk } from '../testing/phone-files';
 import { pickFile } from './file-picker';
 import { shareCsv } from './files';
 
-const mockDisk = new Map();
-jest.mock('expo-file-system', () => ({
-  Paths: { cache: 'file:///cache' },
-  File: function (...parts) {
-    const uri = parts.join('/');
-    return {
-      uri,
-      arrayBuffer: async () => mockDisk.get(uri),
-      delete: () => mockDisk.delete(uri),
-      write: (content) => mockDisk.set(uri, content),
-      create({ overwrite = false } = {}) {
-        if (mockDisk.has(uri) && !overwrite) throw new Error('It exists');
-      },
-    };
-  },
-}));
-
-beforeEach(() => mockDisk.clear());
+beforeEach(() => disk.clear());
 
 test('a picked file is read where Expo Go can reach it, and is not deleted', async () => {
   const bytes = new ArrayBuffer(3);
@@ -32,7 +16,7 @@ test('a picked file is read where Expo Go can reach it, and is not deleted', asy
     },
     ios: { original: 'file:///inbox/7', copy: 'file:///cache/copy' },
   }[Platform.OS];
-  mockDisk.set(Platform.OS === 'android' ? uris.original : uris.copy, bytes);
+  disk.set(Platform.OS === 'android' ? uris.original : uris.copy, bytes);
   jest
     .mocked(getDocumentAsync)
     .mockImplementation(async ({ copyToCacheDirectory = true }) => ({
@@ -45,7 +29,7 @@ test('a picked file is read where Expo Go can reach it, and is not deleted', asy
       ],
     }));
   expect(await (await pickFile())?.read()).toBe(bytes);
-  expect(mockDisk.size).toBe(1);
+  expect(disk.size).toBe(1);
 });
 
 test('closing the picker picks nothing', async () => {
@@ -59,5 +43,5 @@ test('a second export on one day shares the newer content', async () => {
   await shareCsv('flat.csv', 'old');
   await shareCsv('flat.csv', 'new');
   const [uri, options] = jest.mocked(shareAsync).mock.calls[1];
-  expect([mockDisk.get(uri), options?.mimeType]).toEqual(['new', 'text/csv']);
+  expect([disk.get(uri), options?.mimeType]).toEqual(['new', 'text/csv']);
 });

@@ -44,3 +44,4 @@ jest.mock('expo-background-task', () => ({
 }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-file-system', () => require('./phone-files').expoFileSystem);
