@@ -7,6 +7,7 @@ function project(platform) {
   );
   return {
     ...preset,
+    displayName: platform,
     testMatch: ['<rootDir>/src/**/*.spec.{ts,tsx}'],
     // These run under Vitest, against the real backend.
     testPathIgnorePatterns: ['<rootDir>/src/offline/'],
