@@ -33,7 +33,7 @@ const expense = await ana.post('/expenses', {
   amountMinor: 1000,
   date: today,
 });
-await ana.post('/bills', {
+const bill = await ana.post('/bills', {
   ...cost,
   description: 'Rent',
   amountMinor: 145_000,
@@ -57,7 +57,9 @@ process.send({
   serverUrl: server.url,
   email: ana.email,
   password: PASSWORD,
+  inviteCode: flat.inviteCode,
   ids: {
+    billId: bill.id,
     choreId: chore.id,
     entryId: expense.id,
     pollId: poll.id,

@@ -45,3 +45,4 @@ jest.mock('expo-background-task', () => ({
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-file-system', () => require('./phone-files').expoFileSystem);
+jest.mock('expo-print', () => ({ printAsync: jest.fn() }));
