@@ -104,7 +104,7 @@ test('a chore that is done when needed waits until someone says so', async ({
   await expect(heading(ana, 'When needed')).toBeVisible();
 
   await radio(ben, 'All').click();
-  await button(ben, 'Dishwasher: it needs doing').click();
+  await button(ben, 'It needs doing: Dishwasher').click();
   await expect(heading(ana, 'Today')).toBeVisible();
   await tick(ana, 'Dishwasher');
   await expect(card(ben, 'Dishwasher')).toContainText('Your turn');

@@ -254,14 +254,6 @@ export const evenOutSchema = z.object({
 });
 export type EvenOutInput = z.infer<typeof evenOutSchema>;
 
-export const absenceSchema = z
-  .object({ from: dayField, to: dayField })
-  .refine(({ from, to }) => from <= to, {
-    path: ['to'],
-    message: 'The last day cannot be before the first',
-  });
-export type Absence = z.infer<typeof absenceSchema>;
-
 export const choreHistorySchema = z.object({
   entries: z.array(choreCompletionSchema),
   nextCursor: z.string().nullable(),

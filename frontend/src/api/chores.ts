@@ -1,7 +1,6 @@
 import {
   householdOf,
   settleChore,
-  type Absence,
   type Actor,
   type Chore,
   type ChoreEdit,
@@ -141,15 +140,6 @@ export function useForgiveTurn(): Write<{ id: string } & Forgiving, Chore> {
     path: `/chores/${id}/forgive`,
     body,
   }));
-}
-
-/** Null ends the absence. */
-export function useSetAbsence(): Write<Absence | null, unknown> {
-  return useWrite((body) =>
-    body
-      ? { method: 'PUT', path: '/me/away', body }
-      : { method: 'DELETE', path: '/me/away' },
-  );
 }
 
 export function useAddToRotations(): Write<RotationJoin, Chore[]> {

@@ -40,7 +40,7 @@ function NeedsDoingButton({ id, turn, title }: Chore): ReactNode {
     <Button
       kind="text"
       label="It needs doing"
-      accessibilityLabel={`${title}: it needs doing`}
+      accessibilityLabel={`It needs doing: ${title}`}
       loading={write.isPending}
       onPress={() => void say()}
     />
@@ -49,12 +49,10 @@ function NeedsDoingButton({ id, turn, title }: Chore): ReactNode {
 
 /** The checkbox marks the chore done; the rest of the card opens it. It reads its own row, so a tick redraws nothing else. */
 export const ChoreCard = memo(function ChoreCard({
-  chore: listed,
-  id = listed?.id ?? '',
+  id,
   under = 'nothing',
 }: {
-  chore?: Chore;
-  id?: string;
+  id: string;
   under?: Under;
 }): ReactNode {
   const navigation = useAppNavigation();
@@ -87,7 +85,7 @@ export const ChoreCard = memo(function ChoreCard({
             `for ${ownerId === myId ? 'you' : nameOf(ownerId)}`,
           isAssigneeAway(chore, household) && 'away',
           checkedSteps.length > 0 &&
-            `${checkedSteps.length} of ${checklist.length} steps`,
+            `${checkedSteps.length}/${checklist.length} steps`,
           `${chore.xpValue} XP`,
         )}
         subtitleTone={isOverdue(chore, today) ? 'negative' : 'muted'}

@@ -1,9 +1,7 @@
 import { useState, type ReactNode } from 'react';
-import { useMyAbsence } from '../../api/flat';
 import { releaseTickHold } from '../../api/rows';
 import { ScreenFrame, SegmentedSwitch } from '../../components';
 import { useAppNavigation } from '../../navigation/hooks';
-import { AwaySheet } from './away-sheet';
 import { DoneList } from './done-list';
 import { OpenList } from './open-list';
 
@@ -16,14 +14,13 @@ const FILTERS = [
 const LINKS = [
   { icon: 'calendar-month-outline', label: 'Rota', route: 'Rota' },
   { icon: 'scale-balance', label: 'Fairness', route: 'Fairness' },
+  { icon: 'bag-suitcase-outline', label: 'Away', route: 'Absences' },
 ] as const;
 
 export function ChoresScreen(): ReactNode {
   const navigation = useAppNavigation();
   const [filter, setFilter] =
     useState<(typeof FILTERS)[number]['value']>('mine');
-  const [isAway, setAway] = useState(false);
-  const absence = useMyAbsence();
   // The switch stays outside the lists, so that it keeps the focus when they change.
   return (
     <ScreenFrame
@@ -38,17 +35,10 @@ export function ChoresScreen(): ReactNode {
           }}
         />
       }
-      links={[
-        ...LINKS.map(({ route, ...link }) => ({
-          ...link,
-          onPress: () => navigation.navigate(route),
-        })),
-        {
-          icon: 'bag-suitcase-outline',
-          label: 'Away',
-          onPress: () => setAway(true),
-        },
-      ]}
+      links={LINKS.map(({ route, ...link }) => ({
+        ...link,
+        onPress: () => navigation.navigate(route),
+      }))}
       add={{
         label: 'Add chore',
         onPress: () => navigation.navigate('ChoreEditor'),
@@ -63,7 +53,6 @@ export function ChoresScreen(): ReactNode {
           onShowAll={() => setFilter('all')}
         />
       )}
-      {isAway && <AwaySheet absence={absence} onClose={() => setAway(false)} />}
     </ScreenFrame>
   );
 }

@@ -1,5 +1,6 @@
 import { settleChore, type FlatSnapshot } from '@flatmate/core';
 import { memo, useCallback, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useHousehold } from '../../api/chores';
 import { useMyId, useNameOf } from '../../api/flat';
 import { useListed } from '../../api/rows';
@@ -9,11 +10,15 @@ import {
   PanelHeading,
   PanelSlice,
   SwipeToDelete,
+  Text,
 } from '../../components';
 import { ChoreCard } from './chore-card';
 import { placeInPanels, type Placed } from './panels';
 import { StarterChores } from './starter-chores';
 import { useDeleteChore } from './use-chore-actions';
+
+// Smaller than a chore's name, which is what the eye should find.
+const styles = StyleSheet.create({ when: { marginVertical: -3 } });
 
 const ChoreRow = memo(function ChoreRow({
   id,
@@ -25,7 +30,20 @@ const ChoreRow = memo(function ChoreRow({
   const deleteChore = useDeleteChore();
   return (
     <PanelSlice first={heading !== null} last={isLast}>
-      {heading && <PanelHeading {...heading} />}
+      {heading && isTogether && (
+        <PanelHeading {...heading} subtitleTone={heading.tone} />
+      )}
+      {heading && !isTogether && (
+        <Text
+          bold
+          tone={heading.tone}
+          role="heading"
+          aria-level={2}
+          style={styles.when}
+        >
+          {heading.title}
+        </Text>
+      )}
       <SwipeToDelete onDelete={() => deleteChore({ id, title })}>
         <ChoreCard id={id} under={isTogether ? 'whenAndWho' : 'when'} />
       </SwipeToDelete>

@@ -23,7 +23,7 @@ interface Heading {
   /** Who has chores that go round together. */
   highlight?: string;
   subtitle?: string;
-  subtitleTone?: 'negative' | 'muted';
+  tone: 'negative' | 'muted';
 }
 
 /** Plain data, so that a list of them stays the same while it is equal. */
@@ -71,19 +71,20 @@ export function placeInPanels(
     : chores.filter(({ status }) => status === 'pending').sort(byDueDay);
   return DUE_GROUPS.flatMap((group) => {
     const due = open.filter((chore) => dueGroupOf(chore, today) === group);
+    const tone = group === 'overdue' ? 'negative' : 'muted';
     const sets = setsIn(due);
     const together = new Set(sets.flat());
     return [
       ...placed(
         due.filter((chore) => !together.has(chore)),
-        { title: GROUP_TITLES[group] },
+        { title: GROUP_TITLES[group], tone },
       ),
       ...sets.flatMap((set) =>
         placed(set, {
           title: describeTiming(set[0]),
           highlight: holderName(set[0], nameOf),
           subtitle: describeDue(set[0].dueDay, today),
-          subtitleTone: group === 'overdue' ? 'negative' : 'muted',
+          tone,
         }),
       ),
     ];

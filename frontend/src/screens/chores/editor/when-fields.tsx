@@ -28,7 +28,7 @@ export function WhenFields({ form }: { form: ChoreForm }): ReactNode {
       )}
       <SwitchRow
         label="Only when needed"
-        hint="No due day until someone says that it needs doing."
+        hint="No due day until someone asks."
         value={field.value}
         onChange={field.onChange}
       />
