@@ -4,6 +4,7 @@ export * from './changed-fields.ts';
 export * from './chores/index.ts';
 export * from './contract/index.ts';
 export * from './fold-text.ts';
+export * from './former-flatmate.ts';
 export * from './money/index.ts';
 export * from './people/index.ts';
 export * from './polls/index.ts';

@@ -2,8 +2,6 @@ import { z } from 'zod';
 import { idField, instantField, lineField, textField } from './fields.ts';
 import { LIMITS } from './limits.ts';
 
-export const FORMER_FLATMATE = 'Former flatmate';
-
 const emailField = textField('E-mail', LIMITS.emailLength)
   .overwrite((text) => text.replace(/\s/g, '').toLowerCase())
   .regex(
