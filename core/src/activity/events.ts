@@ -52,7 +52,10 @@ export function describeActivity(
 ): ActivitySentence {
   // A newer server may know more kinds.
   const sentenceOf = SENTENCES[entry.kind] ?? SENTENCES.changed;
-  const { text, details } = sentenceOf(entry as never, words);
+  const { text, details } = sentenceOf(entry as never, {
+    ...words,
+    actorId: entry.actorId,
+  });
   const actor = entry.actorId === null ? 'Flatmate' : words.name(entry.actorId);
   return { text: `${actor} ${text}`, details };
 }

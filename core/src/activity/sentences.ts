@@ -18,7 +18,7 @@ export interface ActivitySentence {
 export type Sentences<Events> = {
   [Kind in keyof Events]: (
     event: Events[Kind],
-    words: ActivityWords,
+    words: ActivityWords & { actorId: string | null },
   ) => ActivitySentence;
 };
 

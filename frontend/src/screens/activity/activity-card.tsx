@@ -19,6 +19,11 @@ export function ActivityCard({
   const { text, details = [] } = useSentence()(entry);
   const { timeZone } = useFlat();
   const at = new Date(entry.at);
+  const when = formatDayAndTime(
+    dayAt(at, timeZone),
+    timeAt(at, timeZone),
+    useToday(),
+  );
   return (
     <Card>
       <Column gap={2}>
