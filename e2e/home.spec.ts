@@ -21,15 +21,14 @@ const addChore = (member, title, day, details = {}) =>
 const standings = (page) =>
   page.getByRole('list', { name: 'Leaderboard' }).getByRole('listitem');
 
-test('a new flat’s Home leads to inviting a flatmate', async ({
+test('a new flat’s Home offers setting up, until someone joins', async ({
   server,
   openDevice,
 }) => {
   const { flat, members } = await server.createFlat(['Ana']);
   const page = await openDevice(members[0]);
   await expectAccessible(page, 'home-empty');
-  await button(page, 'Invite your flatmates').click();
-  await expect(page.getByTestId('invite-code')).toHaveText(flat.inviteCode);
+  await expect(button(page, 'Set up the flat')).toBeVisible();
   await (await server.signUp('Ben')).join(flat);
   await expect(text(page, 'It’s just you so far')).toBeHidden();
 });

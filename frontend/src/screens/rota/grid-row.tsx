@@ -1,8 +1,15 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Avatar, Column, Row, Text, Touchable } from '../../components';
+import {
+  Avatar,
+  Column,
+  Row,
+  Text,
+  Touchable,
+  type Tone,
+} from '../../components';
 import { makeStyles, RADIUS, SPACE } from '../../theme';
-import { describeCell, describeWeek, type Cell, type Week } from './grid';
+import { describeWeek, type Cell, type Week } from './grid';
 
 /** Five people with this many still fit a usual phone. */
 const MOST_LINES = 5;
@@ -35,36 +42,55 @@ export function WeekHeadings({ weeks }: { weeks: Week[] }): ReactNode {
   );
 }
 
-function CellLines({ cell: { lines, away } }: { cell: Cell }): ReactNode {
-  const room = MOST_LINES - (away ? 1 : 0);
-  const shown = lines.length > room ? lines.slice(0, room - 1) : lines;
-  // With few chores a title may take a second line.
-  const linesEach = lines.length * 2 <= room ? 2 : 1;
+interface Entry {
+  text: string;
+  tone: Tone;
+}
+
+/** As much as a cell has room for. */
+function entriesOf({ lines, away }: Cell): Entry[] {
+  const entries = lines.map(({ title, count, isOverdue }): Entry => ({
+    text: `${isOverdue ? 'Late: ' : ''}${count > 1 ? `${count}× ` : ''}${title}`,
+    tone: isOverdue ? 'negative' : 'text',
+  }));
+  if (away !== null) {
+    const text = away === 'Away' ? away : 'Partly away';
+    entries.unshift({ text, tone: 'muted' });
+  }
+  if (entries.length <= MOST_LINES) return entries;
+  const left = entries.splice(MOST_LINES - 1).length;
+  return [...entries, { text: `+${left} more`, tone: 'muted' }];
+}
+
+interface GridCellProps {
+  name: string;
+  cell: Cell;
+  isThisWeek: boolean;
+  onPress: () => void;
+}
+
+function GridCell({
+  name,
+  cell,
+  isThisWeek,
+  onPress,
+}: GridCellProps): ReactNode {
+  const styles = useStyles();
+  const entries = entriesOf(cell);
+  const linesEach = entries.length * 2 <= MOST_LINES ? 2 : 1;
+  const spoken = entries.map(({ text }) => text).join(', ') || 'no turns';
   return (
-    <>
-      {away && (
-        <Text variant="caption" tone="muted" numberOfLines={1}>
-          {away === 'Away' ? away : 'Partly away'}
-        </Text>
-      )}
-      {shown.map(({ choreId, title, count, isOverdue }) => (
-        <Text
-          key={choreId}
-          variant="caption"
-          tone={isOverdue ? 'negative' : 'text'}
-          numberOfLines={linesEach}
-        >
-          {isOverdue ? '! ' : ''}
-          {count > 1 ? `${count}× ` : ''}
-          {title}
+    <Touchable
+      aria-label={`${name}, ${describeWeek(cell.week)}: ${spoken}`}
+      onPress={onPress}
+      style={[styles.column, styles.cell, isThisWeek && styles.thisWeek]}
+    >
+      {entries.map(({ text, tone }, at) => (
+        <Text key={at} variant="caption" tone={tone} numberOfLines={linesEach}>
+          {text}{' '}
         </Text>
       ))}
-      {shown.length < lines.length && (
-        <Text variant="caption" tone="muted" numberOfLines={1}>
-          +{lines.length - shown.length} more
-        </Text>
-      )}
-    </>
+    </Touchable>
   );
 }
 
@@ -93,14 +119,13 @@ export function GridRow({
       </Row>
       <Row gap={GAP} style={styles.cells}>
         {cells.map((cell, at) => (
-          <Touchable
+          <GridCell
             key={cell.week.from}
-            aria-label={`${name}, ${describeWeek(cell.week)}: ${describeCell(cell).join('; ') || 'no turns'}`}
+            name={name}
+            cell={cell}
+            isThisWeek={at === 0}
             onPress={() => onOpen(at)}
-            style={[styles.column, styles.cell, at === 0 && styles.thisWeek]}
-          >
-            <CellLines cell={cell} />
-          </Touchable>
+          />
         ))}
       </Row>
     </Column>
