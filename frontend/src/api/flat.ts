@@ -43,10 +43,6 @@ export function useFlatView(): FlatView {
   return use(FlatViewContext) ?? view;
 }
 
-export function useFlatChanges(): FlatView['subscribe'] {
-  return useFlatView().subscribe;
-}
-
 export type Select<Value> = (snapshot: FlatSnapshot) => Value;
 
 /** Runs `select` once for each snapshot. With `isDigest`, whatever is equal to the last value keeps its identity. */

@@ -1,7 +1,7 @@
 import type { Member } from '@flatmate/core';
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { useActiveMembers, useMyId } from '../../api/flat';
+import { useActiveMembers, useMyId, useNameOf } from '../../api/flat';
 import type { Option } from '../segmented-switch';
 import type { Binding, Labelled } from './field-frame';
 import { SelectField } from './select-field';
@@ -15,9 +15,10 @@ export function listedName(name: string, isMe: boolean): string {
 export function useMemberOptions(members?: Member[]): Option<string>[] {
   const active = useActiveMembers();
   const myId = useMyId();
-  return (members ?? active).map(({ userId, displayName }) => ({
+  const nameOf = useNameOf();
+  return (members ?? active).map(({ userId }) => ({
     value: userId,
-    label: listedName(displayName, userId === myId),
+    label: listedName(nameOf(userId), userId === myId),
   }));
 }
 

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { useActiveMembers, useMyId } from '../../api/flat';
+import { useActiveMembers, useMyId, useNameOf } from '../../api/flat';
 import {
   Bar,
   Card,
@@ -9,6 +9,7 @@ import {
   Row,
   SegmentedSwitch,
   Text,
+  useMemberColor,
 } from '../../components';
 
 const PERIODS = [
@@ -19,10 +20,15 @@ const PERIODS = [
 const RANK = { minWidth: 20, flexShrink: 0 };
 const NAME = { flexGrow: 1 };
 
+function MemberBar({ userId, fraction }: { userId: string; fraction: number }): ReactNode {
+  return <Bar fraction={fraction} height={6} color={useMemberColor(userId)} />;
+}
+
 /** Members with the same XP share a place. */
 export function Leaderboard(): ReactNode {
   const [period, setPeriod] = useState<'xpThisMonth' | 'xp'>('xpThisMonth');
   const myId = useMyId();
+  const nameOf = useNameOf();
   const ranked = [...useActiveMembers()].sort((a, b) => b[period] - a[period]);
   const scores = ranked.map((member) => member[period]);
   const best = Math.max(...scores, 1);
@@ -36,7 +42,7 @@ export function Leaderboard(): ReactNode {
           onChange={setPeriod}
         />
         <Column role="list" aria-label="Leaderboard" gap={16}>
-          {ranked.map(({ userId, displayName, level, [period]: score }) => (
+          {ranked.map(({ userId, level, [period]: score }) => (
             <Row key={userId} role="listitem" gap={12}>
               <Text variant="title" tone="muted" tabular centered style={RANK}>
                 {scores.indexOf(score) + 1}
@@ -47,7 +53,7 @@ export function Leaderboard(): ReactNode {
                     variant="title"
                     tone={userId === myId ? 'accentText' : 'text'}
                   >
-                    {listedName(displayName, userId === myId)}
+                    {listedName(nameOf(userId), userId === myId)}
                   </Text>
                   <Text tone="muted" style={NAME}>
                     Level {level}
@@ -56,7 +62,7 @@ export function Leaderboard(): ReactNode {
                     {score} XP
                   </Text>
                 </Row>
-                <Bar fraction={score / best} height={6} />
+                <MemberBar userId={userId} fraction={score / best} />
               </Column>
             </Row>
           ))}

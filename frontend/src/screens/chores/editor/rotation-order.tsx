@@ -94,11 +94,11 @@ export function RotationOrder({
       />
       {leftOut.length > 0 && (
         <Row wrap gap={8}>
-          {leftOut.map(({ userId, displayName }) => (
+          {leftOut.map(({ userId }) => (
             <Chip
               key={userId}
               icon="plus"
-              label={`Add ${displayName}`}
+              label={`Add ${nameOf(userId)}`}
               onPress={() => moveTo(userId, order.length)}
             />
           ))}
