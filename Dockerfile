@@ -10,7 +10,7 @@ RUN npm install --global /tmp/flatmate-*.tgz \
   && npm cache clean --force \
   && install --directory --owner=node --mode=700 /data
 USER node
-ENV HOST=0.0.0.0 DATA_DIR=/data
+ENV HOST=0.0.0.0 DATA_DIR=/data NODE_OPTIONS=--max-semi-space-size=8
 VOLUME /data
 EXPOSE 3000
 CMD ["flatmate"]
