@@ -19,6 +19,8 @@ import { TimedWork } from './timed-work/timed-work.ts';
 const REQUEST_TIMEOUT_MS = 120_000;
 /** How long requests under way may take once the server is stopping. */
 const GRACE_MS = 4_000;
+/** Each one costs memory, even if it never signs in. The embedded database is for small machines. */
+const EMBEDDED_CONNECTIONS = 4_000;
 
 export interface RunningServer {
   port: number;
@@ -31,7 +33,7 @@ export interface RunningServer {
 export async function startServer(
   surroundings: Surroundings,
 ): Promise<RunningServer> {
-  const { port, host, trustedProxies } = surroundings.settings;
+  const { port, host, trustedProxies, databaseUrl } = surroundings.settings;
   const adapter = new FastifyAdapter({
     trustProxy: trustedProxies.length > 0 && trustedProxies,
     requestTimeout: REQUEST_TIMEOUT_MS,
@@ -54,6 +56,8 @@ export async function startServer(
       logger: ['error', 'warn'],
     },
   );
+  if (databaseUrl === undefined)
+    fastify.server.maxConnections = EMBEDDED_CONNECTIONS;
   const cutConnections = trackConnections(fastify.server);
   readRequestBodies(fastify);
   takeUploadsInTurns(fastify);

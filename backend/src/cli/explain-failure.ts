@@ -19,8 +19,11 @@ export function explainFailure(error: unknown): string | null {
       `The database could not be used (error ${failure.code}).`
     );
   }
-  if (!(error instanceof Error && 'syscall' in error)) return null;
-  return 'code' in error && error.code === 'EADDRINUSE'
-    ? `${error.message}. Set PORT to another port.`
-    : error.message;
+  if (!(error instanceof Error && 'code' in error)) return null;
+  if (error.code === 'ADDON_NOT_FOUND') {
+    return 'The embedded database cannot lock its folder on this platform. Use a 64-bit system with glibc, or set DATABASE_URL.';
+  }
+  if (error.code === 'EADDRINUSE')
+    return `${error.message}. Set PORT to another port.`;
+  return 'syscall' in error ? error.message : null;
 }

@@ -71,7 +71,7 @@ export class SessionGate implements CanActivate {
 
   async #admit(request: FastifyRequest): Promise<void> {
     if (request.routeOptions.config.needsNoSession) {
-      if (request.method === 'POST') await this.#count(request.ip);
+      if (request.routeOptions.url !== '/health') await this.#count(request.ip);
       return;
     }
     const session = await this.sessions.verify(
