@@ -6,3 +6,4 @@ export * from './samples.ts';
 export * from './server-process.ts';
 export * from './route-samples.ts';
 export * from './inbox.ts';
+export * from './route-walk.ts';
