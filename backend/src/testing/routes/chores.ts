@@ -61,7 +61,7 @@ export const CHORES_ROUTES: Record<string, Route> = {
     async ({ members: [admin, , debtor] }) => {
       const { id } = await admin.post('/chores', weeklyChore([debtor, admin]));
       await admin.post(`/chores/${id}/complete`, { cover: true });
-      return { id, body: { userId: debtor.id } };
+      return { id, body: { userId: debtor.id, owedId: admin.id } };
     },
   ],
   'POST /chores/{id}/needed': [

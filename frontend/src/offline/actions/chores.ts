@@ -1,6 +1,7 @@
 import {
   completeTurn,
   dayAt,
+  distinctNames,
   FORMER_FLATMATE,
   householdOf,
   levelOf,
@@ -32,9 +33,7 @@ export function describeIgnoredTap(
   { members }: FlatSnapshot,
   myId: string,
 ): string {
-  const name =
-    members.find(({ userId }) => userId === byUserId)?.displayName ??
-    FORMER_FLATMATE;
+  const name = distinctNames(members).get(byUserId) ?? FORMER_FLATMATE;
   return `${byUserId === myId ? 'You' : name} ${IGNORED_VERBS[reason]} “${title}”`;
 }
 

@@ -1,5 +1,5 @@
 import { dayAt, formatDay, type Chore } from '@flatmate/core';
-import { useMemo, type ReactNode } from 'react';
+import { memo, useMemo, type ReactNode } from 'react';
 import { useChore } from '../../api/chores';
 import { useFlat, useNameOf, useToday } from '../../api/flat';
 import {
@@ -28,6 +28,26 @@ import { useDeleteChore } from './use-chore-actions';
 import { historyKey, useHistory } from './use-history';
 import { useTicking } from './use-ticking';
 
+/** Apart from the history, so that loading that does not draw this again. */
+const Overview = memo(function Overview({
+  chore,
+}: {
+  chore: Chore;
+}): ReactNode {
+  return (
+    <>
+      <TurnPanel chore={chore} />
+      <ChecklistPanel chore={chore} />
+      {chore.status === 'pending' && chore.frequency !== 'once' && (
+        <Panel title="Next turns">
+          <NextTurns chore={chore} />
+        </Panel>
+      )}
+      <ChoreActivity choreId={chore.id} />
+    </>
+  );
+});
+
 function ChoreDetail({ chore }: { chore: Chore }): ReactNode {
   const { timeZone } = useFlat();
   const today = useToday();
@@ -55,14 +75,7 @@ function ChoreDetail({ chore }: { chore: Chore }): ReactNode {
       }
       ListHeaderComponent={
         <Column>
-          <TurnPanel chore={chore} />
-          <ChecklistPanel chore={chore} />
-          {isOpen && chore.frequency !== 'once' && (
-            <Panel title="Next turns">
-              <NextTurns chore={chore} />
-            </Panel>
-          )}
-          <ChoreActivity choreId={chore.id} />
+          <Overview chore={chore} />
           {question}
           <PanelSlice first last={entries.length === 0}>
             <PanelHeading
