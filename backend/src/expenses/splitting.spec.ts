@@ -211,8 +211,9 @@ it('ends a page early rather than send megabytes of items', async () => {
   const { members } = await server.createFlat();
   const [ana] = members;
   const items = Array(100).fill(item(1, members, 'x'.repeat(120)));
-  for (let count = 0; count < 18; count += 1)
+  for (let count = 0; count < 18; count += 1) {
     await spend(ana, members, { items });
+  }
 
   expect(JSON.stringify(await ledgerOf(ana)).length).toBeLessThan(450_000);
   expect(new Set((await historyOf(ana)).map(({ id }) => id)).size).toBe(18);

@@ -90,21 +90,20 @@ export function portionsOf(sharers: Sharer[], period?: CostPeriod): bigint[] {
     );
   }
   // Each day is divided by the weight living here on it, so all are put over one denominator.
-  const stretches = stretchesOf(sharers).map((stretch) => ({
-    here: stretch.sharers,
-    dayCount: BigInt(dayCountOf([stretch])),
-    weight: BigInt(weightOf(stretch.sharers)),
-  }));
+  const stretches = stretchesOf(sharers);
   const denominator = [
-    ...new Set(stretches.map(({ weight }) => weight)),
-  ].reduce((product, weight) => product * weight, 1n);
-  return sharers.map((sharer) =>
-    stretches
-      .filter(({ here }) => here.includes(sharer))
-      .reduce(
-        (sum, { dayCount, weight }) =>
-          sum + dayCount * BigInt(sharer.weight ?? 1) * (denominator / weight),
-        0n,
-      ),
+    ...new Set(stretches.map((stretch) => weightOf(stretch.sharers))),
+  ].reduce((product, weight) => product * BigInt(weight), 1n);
+  const perWeight = new Map<Sharer, bigint>();
+  for (const stretch of stretches) {
+    const part =
+      (BigInt(dayCountOf([stretch])) * denominator) /
+      BigInt(weightOf(stretch.sharers));
+    for (const sharer of stretch.sharers) {
+      perWeight.set(sharer, (perWeight.get(sharer) ?? 0n) + part);
+    }
+  }
+  return sharers.map(
+    (sharer) => (perWeight.get(sharer) ?? 0n) * BigInt(sharer.weight ?? 1),
   );
 }

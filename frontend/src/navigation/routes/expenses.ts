@@ -6,7 +6,6 @@ export type ExpensesParams = {
         description?: string;
         payerId?: string;
         shoppingItemIds?: string[];
-        shoppingItemId?: string;
         duplicateOf?: string;
       }
     | undefined;

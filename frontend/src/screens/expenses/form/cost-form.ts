@@ -7,8 +7,6 @@ import {
 import * as z from 'zod';
 import { readCost, type CostDraft, type OpenCostInput } from './cost-draft';
 
-export { changedCost, costDraftOf, type CostDraft } from './cost-draft';
-
 export function amountText(format: MoneyFormat): z.ZodType<number, string> {
   return z.string().transform((text, context) => {
     const { amountMinor, problem } = readPositiveAmount(text, format);

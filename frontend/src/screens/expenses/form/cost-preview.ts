@@ -24,8 +24,9 @@ export function previewCost(
 ): CostPreview {
   const { amountMinor, splitMethod, participants, items = [] } = input;
   // An empty payer is pointed out at its own field, on saving.
-  if (problem || amountMinor === null || input.payerId === '')
+  if (problem || amountMinor === null || input.payerId === '') {
     return { problem };
+  }
   if (splitMethod === 'exact' && items.length === 0) {
     const unassignedMinor =
       amountMinor - sumOf(participants.map(({ shareMinor = 0 }) => shareMinor));

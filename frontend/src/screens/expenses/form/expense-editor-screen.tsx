@@ -38,9 +38,7 @@ export function AddExpenseScreen({
 }: ScreenProps<'AddExpense'>): ReactNode {
   const { duplicateOf, description, payerId, ...params } = route.params ?? {};
   // After a reload, the address gives the list as one text.
-  const shoppingItemIds = (params.shoppingItemIds ?? params.shoppingItemId)
-    ?.toString()
-    .split(',');
+  const shoppingItemIds = params.shoppingItemIds?.toString().split(',');
   const buyerId = useSnapshot(
     ({ shopping }) =>
       shopping.find(

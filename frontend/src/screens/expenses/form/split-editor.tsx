@@ -39,8 +39,9 @@ function markOf(
 ): string | undefined {
   if (member.status === 'left') return 'has left the flat';
   if (date === undefined) return undefined;
-  if (livesHereOn(member, date))
+  if (livesHereOn(member, date)) {
     return isAwayOn(member, date) ? 'away on this date' : undefined;
+  }
   const moveIn = member.stays.find(({ from }) => from && from > date)?.from;
   if (!moveIn) return 'moved out by this date';
   return `${moveIn > today ? 'moves' : 'moved'} in on ${formatDay(moveIn, today)}`;

@@ -1,4 +1,5 @@
 import {
+  countOf,
   effectOn,
   formatDay,
   listInWords,
@@ -83,6 +84,8 @@ export const EntryCard = memo(function EntryCard({
     isExpense
       ? `${whoPaid(entry, wording)}${isOnStatement ? ` ${money(entry.amountMinor)}` : ''}`
       : 'Payment',
+    isExpense && entry.period && 'by days',
+    isExpense && entry.items && countOf(entry.items.length, 'item'),
     isExpense && entry.original && `from ${entry.original.currency}`,
     ...(isOnStatement
       ? [entry.deletedAt && struckWordFor(entry)]
