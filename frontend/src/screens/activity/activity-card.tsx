@@ -32,12 +32,9 @@ export function ActivityCard({
           <Text key={detail}>{detail}</Text>
         ))}
         <Text tone="muted" bold={isNew}>
-          {isNew && 'New · '}
-          {formatDayAndTime(
-            dayAt(at, timeZone),
-            timeAt(at, timeZone),
-            useToday(),
-          )}
+          {isNew
+            ? `New · ${when}`
+            : when.charAt(0).toUpperCase() + when.slice(1)}
         </Text>
       </Column>
     </Card>
