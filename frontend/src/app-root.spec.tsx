@@ -80,6 +80,7 @@ afterAll(async () => {
   await endSession();
   await followSession();
   server.disconnect();
+  await once(server, 'exit');
 });
 
 const find = (text) => screen.findAllByText(text, {}, PATIENTLY);

@@ -5,6 +5,7 @@ import { FlatStorage, forgetFlats } from './flat-storage';
 import { MemoryStorage } from './testing/memory-storage';
 import { Phone } from './testing/phone';
 import STORED from './testing/stored-by-1.0.json';
+import STORED_BY_1_1 from './testing/stored-by-1.1.json';
 import { Timeline } from './testing/timeline';
 
 // What a phone with each release holds. Never edit them: add a file for each new format.
@@ -26,33 +27,46 @@ const scope = scopeOf(STORED);
 const { serverUrl, userId, flatId } = scope;
 const keyOf = (name) => `flat|${serverUrl}|${userId}|${flatId}|${name}`;
 
-test.each([['1.0', STORED]])(
-  'a %s cache opens whole, in today’s shapes',
-  async (_release, entries) => {
-    const { snapshot } = await new FlatStorage(
-      storageWith(entries),
-      scopeOf(entries),
-    ).loadCache();
-    expect(
-      syncAnswerSchema.required().safeParse(snapshot).error,
-    ).toBeUndefined();
-    for (const [key, section] of Object.entries(entries)) {
-      const name = key.split('|')[4];
-      if (name !== 'cache' && name !== 'action-1') {
-        expect(snapshot[name]).toMatchObject(section);
-      }
+test.each([
+  ['1.0', STORED],
+  ['1.1', STORED_BY_1_1],
+])('a %s cache opens whole, in today’s shapes', async (_release, entries) => {
+  const { snapshot } = await new FlatStorage(
+    storageWith(entries),
+    scopeOf(entries),
+  ).loadCache();
+  expect(syncAnswerSchema.required().safeParse(snapshot).error).toBeUndefined();
+  for (const [key, section] of Object.entries(entries)) {
+    const name = key.split('|')[4];
+    if (name !== 'cache' && name !== 'action-1') {
+      expect(snapshot[name]).toMatchObject(section);
     }
-  },
-);
+  }
+});
+
+async function offlinePhoneWith(entries) {
+  const { serverUrl: url, userId: id, flatId } = scopeOf(entries);
+  const phone = new Phone(new Timeline(), { url, id, flatId });
+  Object.assign(phone, { storage: storageWith(entries), isAirplaneMode: true });
+  await phone.open();
+  return phone;
+}
+
+test('a 1.1 queue still shows', async () => {
+  const { view, notices, member } = await offlinePhoneWith(STORED_BY_1_1);
+  expect(view.shopping.map(({ name, boughtBy }) => [name, boughtBy])).toEqual([
+    ['Oat milk', null],
+    ['Tea', null],
+    ['Eggs', member.id],
+  ]);
+  expect(view.chores).toMatchObject([
+    { turn: 1, turnBalances: { [member.id]: 1 } },
+  ]);
+  expect([view.notices, notices]).toEqual([[], []]);
+});
 
 test('a 1.0 queue still shows, and is sent', async () => {
-  const phone = new Phone(new Timeline(), {
-    url: serverUrl,
-    id: userId,
-    flatId,
-  });
-  Object.assign(phone, { storage: stored(), isAirplaneMode: true });
-  await phone.open();
+  const phone = await offlinePhoneWith(STORED);
   const { shopping, chores } = phone.view;
   expect(shopping.map(({ name, boughtBy }) => [name, boughtBy])).toEqual([
     ['Milk', null],

@@ -54,7 +54,7 @@ function upgradeChore(chore: Chore): Chore {
   return { ...lacking, ...chore, swap: isOwed ? null : swap };
 }
 
-function billFields({ status }: RecurringBill): object {
+function billFields({ status }: RecurringBill): Partial<RecurringBill> {
   return {
     weeksOfMonth: [],
     everyone: false,

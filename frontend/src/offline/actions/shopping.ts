@@ -1,4 +1,5 @@
 import {
+  distinctNames,
   editedItem,
   FORMER_FLATMATE,
   type ClearBought,
@@ -82,8 +83,8 @@ export const tickItem: ActionKind<
     ),
   notice({ name, boughtBy }, { snapshot, userId }) {
     if (boughtBy === userId) return null;
-    const buyer = snapshot.members.find((member) => member.userId === boughtBy);
-    return `${buyer?.displayName ?? FORMER_FLATMATE} had already bought “${name}”`;
+    const buyer = boughtBy && distinctNames(snapshot.members).get(boughtBy);
+    return `${buyer ?? FORMER_FLATMATE} had already bought “${name}”`;
   },
 };
 
