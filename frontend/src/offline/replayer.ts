@@ -2,7 +2,12 @@ import type { ActionQueue, QueuedAction } from './action-queue';
 import { oneAtATime } from './one-at-a-time';
 import type { Schedule } from './schedule';
 import { createStore, type Store } from './store';
-import { failedWith, isRefusal, type ApiError } from './transport';
+import {
+  failedWith,
+  isRefusal,
+  wentUnanswered,
+  type ApiError,
+} from './transport';
 
 const FIRST_RETRY_MS = 1_000;
 const LONGEST_RETRY_MS = 60_000;
@@ -27,7 +32,7 @@ function firstAnswerOf(error: unknown): unknown {
 
 /** Sends the queue in order. An action that gets no verdict holds back those behind it. */
 export class Replayer {
-  /** The latest try got no verdict. */
+  /** The latest try reached the server, but got no verdict. */
   readonly isFailing: Store<boolean> = createStore(false);
   private readonly options: ReplayerOptions;
   private failures = 0;
@@ -50,7 +55,7 @@ export class Replayer {
       }
     } catch (error) {
       this.retryLater();
-      this.isFailing.set(true);
+      this.isFailing.set(!wentUnanswered(error));
       onFailed(error);
     }
   });
