@@ -25,7 +25,7 @@ const addBill = (payer, changes) =>
   });
 
 async function addMore(page, option) {
-  await button(page, 'More').click();
+  await card(page, 'More').click();
   await page
     .getByRole('dialog')
     .getByRole('button', { name: new RegExp(`^${option}`) })

@@ -99,14 +99,15 @@ async function requireRoom(
   }
 }
 
-/** For a member's own save, which posts however much is due, or is refused. */
+/** For a member's own save, which posts however much is due. It is refused if even the first day cannot be. */
 export async function saveAndPost(
   change: FlatChange,
   bill: RecurringBill,
 ): Promise<RecurringBill> {
   const progress = catchUp(bill, await settingOf(change, bill));
-  if (progress.obstacle) throw progress.obstacle.error;
-  await requireRoom(change, progress.expenses.length);
+  const { obstacle, expenses } = progress;
+  if (obstacle && expenses.length === 0) throw obstacle;
+  await requireRoom(change, expenses.length);
   return storeProgress(change, progress);
 }
 

@@ -144,6 +144,27 @@ describe('a bill that names its people', () => {
     expect(await postedDays(ana)).toEqual([]);
   });
 
+  it('keeps a leaver through its review for the period that they lived in, and no longer', async () => {
+    await server.setTime('2027-04-10T10:00:00Z');
+    const { members, path } = await flatWithRent({
+      covers: { side: 'before', count: 'lived' },
+      dueDay: '2027-05-01',
+    });
+    const [ana, , cleo] = members;
+    await cleo.leave();
+    await server.setTime('2027-06-02T10:00:00Z');
+
+    expect((await ana.send('PATCH', path, { payerId: cleo.id })).status).toBe(
+      400,
+    );
+    expect(await ana.patch(path, {})).toMatchObject({
+      status: 'review',
+      dueDay: '2027-06-01',
+    });
+    expect(await netsOf(ana)).toEqual([50_000, -40_000, -10_000]);
+    expect((await ana.send('PATCH', path, {})).status).toBe(400);
+  });
+
   it('takes a newcomer from its next day on, with the average weight', async () => {
     const { flat, members, bill } = await flatWithRent({
       dueDay: '2027-01-01',

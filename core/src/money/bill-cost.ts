@@ -10,7 +10,7 @@ import type {
 import { LIMITS } from '../contract/limits.ts';
 import { RuleError } from '../rule-error.ts';
 import { periodOf } from './bill-timing.ts';
-import { costFrom, type Books } from './cost-from.ts';
+import { costFrom, findPerson, type Books } from './cost-from.ts';
 import { inputOf, withoutUnused } from './cost.ts';
 import { countedDays } from './period.ts';
 
@@ -35,8 +35,29 @@ export function peopleOnBill(cost: BillCost): string[] {
   ];
 }
 
+/**
+ * Whether a payer has left by the next due day, or a sharer before any day that it is for. It goes by the last day
+ * and not by the status, which follows only at midnight: rent on the 1st must not race that.
+ */
+export function namesSomeoneGone(
+  bill: BillCost & Sharing & Timetable,
+  { people }: Books,
+): boolean {
+  const isGoneBy = (day: Day) => (userId: string) => {
+    const { status, stays = [] } = findPerson(people, userId);
+    const lastDay = stays.at(-1)?.to;
+    return lastDay ? lastDay < day : status === 'left';
+  };
+  const { payerId, payers = [], dueDay } = bill;
+  const payerIds = [payerId, ...payers.map(({ userId }) => userId)];
+  return (
+    payerIds.some(isGoneBy(dueDay)) ||
+    peopleOnBill(bill).some(isGoneBy(periodOf(bill, dueDay)?.from ?? dueDay))
+  );
+}
+
 /** In join order: whoever lives here on a day of the period, or without one, on the date. */
-export function residentsFor(
+function residentsFor(
   { date, period }: { date: Day; period?: CostPeriod },
   people: Books['people'],
 ): Participant[] {

@@ -1,8 +1,8 @@
 import { daysBetween, type Day } from '../calendar/day.ts';
-import type { BillAnswer, BillReview } from '../contract/bills.ts';
+import type { BillAnswer } from '../contract/bills.ts';
 import type { ExpenseContent } from '../contract/ledger.ts';
 import { RuleError } from '../rule-error.ts';
-import { expenseOfBill, peopleOnBill } from './bill-cost.ts';
+import { expenseOfBill, namesSomeoneGone } from './bill-cost.ts';
 import {
   dayAfterDue,
   dueDaysUntil,
@@ -14,13 +14,12 @@ import {
   type BillSetting,
   type BillTerms,
 } from './bill-terms.ts';
-import { findPerson, type Books } from './cost-from.ts';
 
 export interface BillProgress<Bill> {
   bill: Bill;
   expenses: ExpenseContent[];
-  /** Why the bill's due day could not be posted. */
-  obstacle?: { reason: BillReview['reason']; error: RuleError };
+  /** Why the bill's due day could not be posted, so that it now waits for review. */
+  obstacle?: RuleError;
 }
 
 export function isDue({ status, dueDay }: BillTerms, today: Day): boolean {
@@ -37,15 +36,6 @@ export function wakingDayOf(bill: BillTerms, today: Day): Day | null {
   if (!asksForAmount(bill, today)) return bill.dueDay;
   const { dueDay } = dueDaysUntil(bill, today);
   return dueDay <= (bill.endDay ?? dueDay) ? dueDay : null;
-}
-
-/** By the last day and not the status, which follows only at midnight: rent on the 1st must not race it. */
-function namesSomeoneGoneBy(bill: BillTerms, day: Day, books: Books): boolean {
-  return peopleOnBill(bill).some((userId) => {
-    const { status, stays = [] } = findPerson(books.people, userId);
-    const lastDay = stays.at(-1)?.to;
-    return lastDay ? lastDay < day : status === 'left';
-  });
 }
 
 function advance<Bill extends BillTerms>(bill: Bill, hasPosted: boolean): Bill {
@@ -72,22 +62,25 @@ export function catchUp<Bill extends BillTerms>(
       continue;
     }
     if (amountMinor === null) break;
-    if (namesSomeoneGoneBy(bill, date, books)) {
-      const error = new RuleError('invalid', 'Someone on this bill has left');
-      return { bill, expenses, obstacle: { reason: 'left', error } };
+    if (namesSomeoneGone(bill, books)) {
+      const obstacle = new RuleError(
+        'invalid',
+        'Someone on this bill has left',
+      );
+      return { bill: holdForReview(bill, 'left'), expenses, obstacle };
     }
     try {
       expenses.push(expenseOfBill(bill, { date, amountMinor }, books));
     } catch (error) {
       if (!(error instanceof RuleError)) throw error;
-      return { bill, expenses, obstacle: { reason: 'nobody', error } };
+      return { bill: holdForReview(bill, 'nobody'), expenses, obstacle: error };
     }
     bill = advance(bill, true);
   }
   return { bill, expenses };
 }
 
-/** With nobody there to ask, whatever is doubtful waits for the bill's review. */
+/** With nobody there to ask, a long gap waits for the bill's review. */
 export function catchUpUnasked<Bill extends BillTerms>(
   unposted: Bill,
   setting: BillSetting,
@@ -100,11 +93,7 @@ export function catchUpUnasked<Bill extends BillTerms>(
   ) {
     return { bill: holdForReview(unposted, 'behind'), expenses: [] };
   }
-  const { bill, expenses, obstacle } = catchUp(unposted, setting);
-  return {
-    bill: obstacle ? holdForReview(bill, obstacle.reason) : bill,
-    expenses,
-  };
+  return catchUp(unposted, setting);
 }
 
 export function answerBill<Bill extends BillTerms>(

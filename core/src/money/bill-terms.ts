@@ -12,6 +12,7 @@ import { sumOf } from '../sum.ts';
 import {
   billCostFrom,
   billInputOf,
+  namesSomeoneGone,
   peopleOnBill,
   type BillCostInput,
 } from './bill-cost.ts';
@@ -62,6 +63,10 @@ function checkTiming(
   const period = periodOf(bill, bill.dueDay);
   const tooLong = period && periodProblem(period);
   if (tooLong) refuse('covers', tooLong);
+}
+
+export function staysPaused({ status, review }: Partial<BillTerms>): boolean {
+  return review?.wasPaused ?? status === 'paused';
 }
 
 export function endIfOver<Bill extends BillTerms>(bill: Bill): Bill {
@@ -116,19 +121,29 @@ export function editBill<Bill extends BillTerms>(
     endDay = bill.endDay,
   } = edit;
   const sharing = { everyone, covers };
-  const isPaused = bill.status === 'paused' || bill.review?.wasPaused;
   const edited: Bill = {
     ...withCost(
       bill,
-      billCostFrom(editedCostInput(bill, edit), sharing, setting.books),
+      billCostFrom(
+        editedCostInput(bill, edit),
+        sharing,
+        setting.books,
+        peopleOnBill(bill),
+      ),
     ),
     ...timetableFrom({ ...edit, frequency, dueDay }, bill),
     ...sharing,
     endDay,
-    status: isPaused ? 'paused' : 'active',
+    status: staysPaused(bill) ? 'paused' : 'active',
     review: null,
   };
   checkTiming(edited, edited.dueDay !== bill.dueDay, setting);
+  if (bill.status === 'review' && namesSomeoneGone(edited, setting.books)) {
+    refuse(
+      'participants',
+      'Someone who has left the flat can stay on a bill only for days on which they lived here',
+    );
+  }
   return endIfOver(edited);
 }
 
@@ -163,7 +178,7 @@ export function holdForReview<Bill extends BillTerms>(
   reason: BillReview['reason'],
 ): Bill {
   if (bill.status === 'ended') return bill;
-  const wasPaused = bill.review?.wasPaused ?? bill.status === 'paused';
+  const wasPaused = staysPaused(bill);
   return { ...bill, status: 'review', review: { reason, wasPaused } };
 }
 

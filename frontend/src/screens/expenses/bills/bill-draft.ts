@@ -1,7 +1,11 @@
 import {
   changedFields,
   LAST_DAY_OF_MONTH,
+  leaversOn,
   newBillSchema,
+  peopleOnBill,
+  periodOf,
+  staysPaused,
   type BillCover,
   type BillEdit,
   type Day,
@@ -56,7 +60,22 @@ export function billFieldsOf(
   };
 }
 
-/** The bill's cost without those who have left, which is what a review saves unless more is changed. */
+/** Those who live here, and leavers on the bill who lived here on a day that it is next for. */
+export function whoCanShare(members: Member[], bill?: RecurringBill): Member[] {
+  // A paused bill skips its past days.
+  const leaverIds =
+    bill && !staysPaused(bill)
+      ? leaversOn(
+          { date: bill.dueDay, period: periodOf(bill, bill.dueDay) },
+          members,
+        ).filter((id) => peopleOnBill(bill).includes(id))
+      : [];
+  return members.filter(
+    ({ userId, status }) => status === 'active' || leaverIds.includes(userId),
+  );
+}
+
+/** The bill's cost without anyone else, which is what a review saves unless more is changed. No leaver pays. */
 export function costAmong(
   people: Member[],
   bill: RecurringBill | undefined,
@@ -64,9 +83,12 @@ export function costAmong(
 ): CostDraft {
   const isHere = (id: string): boolean =>
     people.some(({ userId }) => userId === id);
+  const canPay = (id: string): boolean =>
+    people.some(({ userId, status }) => userId === id && status === 'active');
   const like = bill && {
     ...bill,
-    payers: bill.payers?.filter(({ userId }) => isHere(userId)),
+    payerId: canPay(bill.payerId) ? bill.payerId : '',
+    payers: bill.payers?.filter(({ userId }) => canPay(userId)),
     items: bill.items
       ?.map((item) => ({ ...item, userIds: item.userIds.filter(isHere) }))
       .filter(({ userIds }) => userIds.length > 0),

@@ -7,12 +7,7 @@ import {
 import { useMemo, useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useEditBill, useSaveBill } from '../../../api/bills';
-import {
-  useActiveMembers,
-  useMyId,
-  useSection,
-  useToday,
-} from '../../../api/flat';
+import { useMyId, useSection, useToday } from '../../../api/flat';
 import { useMoney } from '../../../api/money';
 import {
   ChoiceField,
@@ -39,6 +34,7 @@ import {
   changedBillFields,
   costAmong,
   newBillOf,
+  whoCanShare,
   type BillDraft,
   type BillFields,
 } from './bill-draft';
@@ -77,7 +73,7 @@ export function BillForm({ bill }: { bill?: RecurringBill }): ReactNode {
   const today = useToday();
   const reader = { myId: useMyId(), format };
   const members = useSection('members');
-  const people = useActiveMembers();
+  const people = useMemo(() => whoCanShare(members, bill), [members, bill]);
   const current = useSection('bills').find(({ id }) => id === bill?.id);
   const [{ opened, stored }] = useState(() => {
     const fields = billFieldsOf(bill, addMonths(today, 1, 1));
@@ -131,7 +127,12 @@ export function BillForm({ bill }: { bill?: RecurringBill }): ReactNode {
     problem: outlook?.problem ?? null,
     isRefund: false,
     isNew: false,
-    costOf: (input, books) => costFrom({ ...input, period }, books),
+    costOf: (input, books) =>
+      costFrom(
+        { ...input, period },
+        books,
+        people.map(({ userId }) => userId),
+      ),
   };
   const moreOptions: (MoreOption | false)[] = [
     !draft.covers && {

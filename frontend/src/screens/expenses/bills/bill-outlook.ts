@@ -4,6 +4,7 @@ import {
   dueDaysUntil,
   formatDay,
   periodOf,
+  staysPaused,
   timetableFrom,
   type BillEdit,
   type CostPeriod,
@@ -34,7 +35,6 @@ export function outlookOf(
   const problem = edit.dueDay ? dueDayProblem(dueDay, [], today) : null;
   if (problem) return { timetable, problem };
 
-  const isPaused = bill.status === 'paused' || bill.review?.wasPaused;
   const { days } = dueDaysUntil({ ...timetable, endDay }, today);
   const [first] = days;
   // Days whose expenses still stand are passed over, and only the server knows which do.
@@ -43,7 +43,7 @@ export function outlookOf(
     endDay !== null &&
       endDay < timetable.dueDay &&
       'It ends before it is next due.',
-    isPaused && 'It stays paused, so nothing is posted.',
+    staysPaused(bill) && 'It stays paused, so nothing is posted.',
     !hasAmount && 'With no amount, it asks for one on each due day.',
     first !== undefined &&
       `Saving posts ${atMost}${countOf(days.length, 'expense')} now, ${days.length > 1 ? 'from' : 'for'} ${formatDay(first, today)}.`,

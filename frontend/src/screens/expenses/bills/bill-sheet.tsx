@@ -6,6 +6,7 @@ import {
   listInWords,
   mayAnswerBill,
   mayChangeCost,
+  METHOD_NAMES,
   REVIEW_CAUSES,
   type RecurringBill,
 } from '@flatmate/core';
@@ -20,7 +21,7 @@ import {
   showToast,
   Text,
 } from '../../../components';
-import { METHOD_NAMES, useAuthority, useWording } from '../wording';
+import { useAuthority, useWording } from '../wording';
 import { BillPreview } from './bill-preview';
 import { sharersOf } from './bill-words';
 
