@@ -54,8 +54,9 @@ function* batchesOf({
     for (let weight = 0; weight < BATCH_WEIGHT && end < rows.length; end += 1) {
       const content = contentOfRow(required(rows[end]), userIds, joinOrder);
       weight += 3 + (content ? peopleIn(content).length : 0);
-      if (content)
+      if (content) {
         entries.push(entryFrom(content, { id: randomUUID(), ...origin }));
+      }
     }
     yield { start, end, entries };
   }
