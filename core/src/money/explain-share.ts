@@ -46,15 +46,20 @@ function workingsOf(
 
   const stretches = stretchesOf(participants);
   const livedInDays = countOf(dayCountOf(stretches), 'day');
+  const divisions = stretches.map((stretch) => {
+    const { sharers } = stretch;
+    const people = `${sharers.length} ${sharers.length === 1 ? 'person' : 'people'}`;
+    return {
+      sharers,
+      days: countOf(dayCountOf([stretch]), 'day'),
+      among: isWeighted ? `${weight(weightOf(sharers))} shares` : people,
+    };
+  });
   return (sharer) => {
-    const terms = stretches
+    const times = isWeighted ? ` × ${weight(sharer.weight)}` : '';
+    const terms = divisions
       .filter(({ sharers }) => sharers.includes(sharer))
-      .map(({ sharers, ...span }) => {
-        const days = countOf(dayCountOf([span]), 'day');
-        return isWeighted
-          ? `${days} × ${weight(sharer.weight)} ÷ ${weight(weightOf(sharers))} shares`
-          : `${days} ÷ ${sharers.length} ${sharers.length === 1 ? 'person' : 'people'}`;
-      });
+      .map(({ days, among }) => `${days}${times} ÷ ${among}`);
     return {
       basis: `Lived here ${ofAll(sharer)}`,
       steps: `÷ ${livedInDays} × (${terms.join(' + ')})`,

@@ -2,6 +2,7 @@ import { addDays, daysBetween, type Day } from '../calendar/day.ts';
 import type { CostPeriod, DaySpan, Sharer } from '../contract/ledger.ts';
 import { LIMITS } from '../contract/limits.ts';
 import type { Presence } from '../people/index.ts';
+import { required } from '../rule-error.ts';
 import { sumOf } from '../sum.ts';
 
 const EPOCH = '1970-01-01';
@@ -63,18 +64,24 @@ export interface Stretch extends DaySpan {
 
 /** In order, without the days on which nobody lived here. */
 export function stretchesOf(sharers: Sharer[]): Stretch[] {
-  const spans = sharers.flatMap(({ days = [] }) => days);
-  const starts = [
-    ...new Set(spans.flatMap(({ from, to }) => [from, addDays(to, 1)])),
-  ].sort();
-  return starts.flatMap((from, place) => {
-    const next = starts[place + 1];
-    const here = sharers.filter(({ days = [] }) =>
-      days.some((span) => span.from <= from && from <= span.to),
-    );
-    return next && here.length > 0
-      ? [{ from, to: addDays(next, -1), sharers: here }]
-      : [];
+  const spans = sharers.flatMap((sharer) =>
+    (sharer.days ?? []).map(({ from, to }) => ({
+      sharer,
+      start: numberOf(from),
+      end: numberOf(to) + 1,
+    })),
+  );
+  const turns = [
+    ...new Set(spans.flatMap(({ start, end }) => [start, end])),
+  ].sort((a, b) => a - b);
+  return turns.flatMap((turn, place) => {
+    const here = spans.filter(({ start, end }) => start <= turn && turn < end);
+    if (here.length === 0) return [];
+    return {
+      from: dayNumbered(turn),
+      to: dayNumbered(required(turns[place + 1]) - 1),
+      sharers: here.map(({ sharer }) => sharer),
+    };
   });
 }
 
