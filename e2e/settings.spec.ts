@@ -65,7 +65,7 @@ test('a save whose answer is lost can be changed and tried again', async ({
     (route) => route.fetch().then(() => route.abort()),
     { times: 1 },
   );
-  await button(page, /^Ana/).click();
+  await button(page, /^Ana .*@/).click();
   await field(page, 'Your name').fill('Anna');
   await answer(page, 'Save');
   await expect(formError(page)).toContainText('Can’t reach the server');
