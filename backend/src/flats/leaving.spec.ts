@@ -1,7 +1,12 @@
 import { formerStatementSchema } from '@flatmate/core';
 import { describe, expect, it } from 'vitest';
 import { netsOf, pay, spend } from '../expenses/testing/ledger-calls.ts';
-import { dumpText, paymentBody, weeklyChore } from '../testing/samples.ts';
+import {
+  dumpText,
+  equalExpense,
+  paymentBody,
+  weeklyChore,
+} from '../testing/samples.ts';
 import { useServer } from '../testing/use-server.ts';
 import {
   activeNames,
@@ -47,6 +52,42 @@ describe('a last day', () => {
       stays: [{ from: null, to: '2027-01-06' }],
     });
     expect((await ana.sync()).chores[0].rotation).toEqual([cleo.id, ana.id]);
+  });
+
+  it('in the future is over before the next day’s bills are posted', async () => {
+    const { ana, ben, cleo } = await three();
+    const monthly = { frequency: 'monthly', dueDay: '2027-02-01' };
+    await ana.post('/bills', equalExpense([ana, ben, cleo], monthly));
+    await ana.post(
+      '/bills',
+      equalExpense([ana], {
+        ...monthly,
+        everyone: true,
+        participants: undefined,
+      }),
+    );
+    await ben.patch(memberPath(ben, ben), { movedOut: '2027-01-31' });
+    await server.setTime('2027-02-01T00:00:00Z');
+    expect(await netsOf(ana)).toEqual([500, -500]);
+    expect((await ana.sync()).bills).toMatchObject([
+      { status: 'review' },
+      { status: 'active' },
+    ]);
+  });
+
+  it('takes their vote out of open polls', async () => {
+    const { ana, ben } = await three();
+    const poll = await ana.post('/polls', {
+      question: 'Paint?',
+      options: ['Yes', 'No'],
+      multi: false,
+    });
+    const optionIds = [poll.options[0].id];
+    for (const voter of [ana, ben])
+      await voter.put(`/polls/${poll.id}/vote`, { optionIds });
+    await ben.patch(memberPath(ben, ben), { movedOut: '2027-01-05' });
+    await server.setTime('2027-01-06T00:00:00Z');
+    expect((await ana.sync()).polls[0].counts[optionIds[0]]).toBe(1);
   });
 
   it('can be cancelled until it has passed', async () => {

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { RuleError } from '@flatmate/core';
 import { describe, expect, it } from 'vitest';
 import {
@@ -145,6 +146,47 @@ describe('claiming a name', () => {
     expect(await lifeOf(ana, danny)).toEqual(before);
     expect(await activeNames(danny)).toEqual(['Ana', 'Danny', 'Ben']);
     // Only the claim itself remembers the name's id.
+    expect(await rowsNaming(dan)).toEqual(['memberships']);
+    await expectSoundLedger(server, flat.id);
+  });
+
+  it('gives a repeated request the first answer', async () => {
+    const { flat, dan } = await livedIn();
+    const [user, key] = [
+      await server.signUp(),
+      { 'idempotency-key': randomUUID() },
+    ];
+    const send = () =>
+      user.send(
+        'POST',
+        '/flats/join',
+        { code: flat.inviteCode, as: dan.id },
+        key,
+      );
+    const answers = [await send(), await send()];
+    expect(answers).toMatchObject(
+      Array(2).fill({ status: 200, body: { id: flat.id } }),
+    );
+  });
+
+  it('moves payers, items and periods without changing a share', async () => {
+    const { flat, ana, ben, dan } = await livedIn();
+    await spend(ana, [ana, ben], {
+      payerId: undefined,
+      payers: [
+        { userId: ana.id, paidMinor: 900 },
+        { userId: dan.id, paidMinor: 100 },
+      ],
+    });
+    await spend(ana, [ana, ben], {
+      items: [{ amountMinor: 5, userIds: [dan.id, ben.id] }],
+    });
+    await spend(ana, [ana, dan, ben], {
+      period: { from: '2026-08-01', to: '2026-09-30', count: 'lived' },
+    });
+    const before = await lifeOf(ana, dan);
+    const danny = await claim(await server.signUp('Danny'), flat, dan);
+    expect(await lifeOf(ana, danny)).toEqual(before);
     expect(await rowsNaming(dan)).toEqual(['memberships']);
     await expectSoundLedger(server, flat.id);
   });

@@ -17,6 +17,7 @@ import { shareText } from '../../platform/share-text';
 import { QrCode } from './qr-code';
 
 const SPACED_OUT = { letterSpacing: 4 };
+const THIS_COMPUTER_ONLY = /^https?:\/\/(localhost|127\.[\d.]+|\[::1\])[:/]/;
 const HALF = { flexGrow: 1 };
 
 /** The code, with the ways to pass it on. */
@@ -55,6 +56,9 @@ export function InviteCode({ withQr }: { withQr?: boolean }): ReactNode {
       >
         {inviteCode}
       </Text>
+      {withQr && THIS_COMPUTER_ONLY.test(link) && (
+        <Note text="This link works only on this computer. To invite a phone, open Flatmate at the server’s address on your network." />
+      )}
       {isFull && (
         <Note
           text={`The flat is full: it holds ${LIMITS.activeMembers} members.${unclaimed.length > 0 ? ' Those added by name can still sign up.' : ''}`}

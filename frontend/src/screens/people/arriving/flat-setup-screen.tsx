@@ -73,6 +73,7 @@ function CreateOrJoin(): ReactNode {
         />
       }
     >
+      <FormerFlatsPanel />
       <SegmentedSwitch
         label="Create or join"
         options={MODES}
@@ -116,7 +117,6 @@ function CreateOrJoin(): ReactNode {
         submission={submission}
         submitLabel={isJoining ? 'Join flat' : 'Create flat'}
       />
-      <FormerFlatsPanel />
     </WelcomeFrame>
   );
 }

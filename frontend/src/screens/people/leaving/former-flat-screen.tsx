@@ -15,7 +15,6 @@ import { moneyIn } from '../../../api/money';
 import {
   Button,
   Card,
-  Column,
   confirm,
   ErrorState,
   IconButton,
@@ -136,38 +135,33 @@ export function FormerFlatScreen({
         statement.hasNextPage && !isReading && void statement.fetchNextPage()
       }
       ListHeaderComponent={
-        <Column>
-          <Panel title={name}>
-            <Card>
-              <Headline
-                amount={amounts.net(netMinor)}
-                tone={toneOf(netMinor)}
-              />
-              <Text tone="muted">
-                {netMinor === 0
-                  ? `Settled up. This statement stays for ${DAYS_SEEN_AFTER_SETTLING} days.`
-                  : netCaption(netMinor)}
-              </Text>
-            </Card>
-            {debts.map((debt) => (
-              <OwnDebtCard
-                key={debt.fromId + debt.toId}
-                flat={flat}
-                debt={debt}
-              />
-            ))}
-            {!mayPay && debts.length > 0 && (
-              <Note text="Someone in the flat records your payments." />
-            )}
-            <Button
-              kind="tonal"
-              icon="share-variant-outline"
-              label="Share the statement"
-              loading={isReading}
-              onPress={share}
+        <Panel title={name}>
+          <Card>
+            <Headline amount={amounts.net(netMinor)} tone={toneOf(netMinor)} />
+            <Text tone="muted">
+              {netMinor === 0
+                ? `Settled up. This statement stays for ${DAYS_SEEN_AFTER_SETTLING} days.`
+                : netCaption(netMinor)}
+            </Text>
+          </Card>
+          {debts.map((debt) => (
+            <OwnDebtCard
+              key={debt.fromId + debt.toId}
+              flat={flat}
+              debt={debt}
             />
-          </Panel>
-        </Column>
+          ))}
+          {!mayPay && debts.length > 0 && (
+            <Note text="Someone in the flat records your payments." />
+          )}
+          <Button
+            kind="tonal"
+            icon="share-variant-outline"
+            label="Share the statement"
+            loading={isReading}
+            onPress={share}
+          />
+        </Panel>
       }
     />
   );
