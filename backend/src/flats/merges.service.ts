@@ -9,7 +9,12 @@ import type { FlatChange } from '../write/flat-change.ts';
 import { FlatHooks } from '../write/flat-hooks.ts';
 import { flatIdOf, requireAdmin } from '../write/refusals.ts';
 import { Writer } from '../write/writer.ts';
-import { moveBatch, requireNotMerging, type Progress } from './merging.ts';
+import {
+  moveBatch,
+  renameAtOnce,
+  requireNotMerging,
+  type Progress,
+} from './merging.ts';
 
 interface Pair {
   from: Resident;
@@ -80,7 +85,7 @@ export class MergesService {
       requireMergeable({ from, into });
       // Two histories cannot be told apart again.
       await change.updateMember(intoId, { claimedName: null });
-      await this.begin(change, { from, into });
+      await this.begin(change, { from, into, isNew: false });
       change.record({ kind: 'nameMerged', userId: intoId });
     });
     await this.finish(flatId, fromId);
@@ -107,15 +112,18 @@ export class MergesService {
         displayName: claimedName,
         livesHere: false,
       });
-      await this.begin(change, { from, into });
+      await this.begin(change, { from, into, isNew: true });
       change.record({ kind: 'claimTakenBack', userId: claimedId });
       change.announce({ type: 'access', userId });
     });
     await this.finish(flatId, userId);
   }
 
-  /** Call `finish` once the write has committed. */
-  async begin(change: FlatChange, { from, into }: Pair): Promise<void> {
+  /** `isNew` when `into` has only just been added to the flat. Call `finish` once the write has committed. */
+  async begin(
+    change: FlatChange,
+    { from, into, isNew }: Pair & { isNew: boolean },
+  ): Promise<void> {
     const [fromId, intoId] = [from.userId, into.userId];
     requireNotMerging(change, fromId);
     requireNotMerging(change, intoId);
@@ -138,7 +146,9 @@ export class MergesService {
       mergingInto: intoId,
     });
     await this.hooks.fire('personMerged', change, { fromId, intoId });
-    await this.#moveSome(change, fromId);
+    if (isNew && (await renameAtOnce(change, { fromId, intoId }))) {
+      await this.hooks.fire('presenceChanged', change, { userId: intoId });
+    } else await this.#moveSome(change, fromId);
   }
 
   async finish(flatId: string, fromId: string): Promise<void> {

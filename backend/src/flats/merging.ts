@@ -8,10 +8,16 @@ import {
 } from '@flatmate/core';
 import { replaceEntries } from '../db/queries/entries.ts';
 import { listEntries, type Place } from '../db/queries/history.ts';
-import { listEditsNaming, replaceEdit } from '../db/queries/merges.ts';
+import {
+  listEditsNaming,
+  renameInEntries,
+  replaceEdit,
+} from '../db/queries/merges.ts';
 import type { FlatChange } from '../write/flat-change.ts';
 
 const BATCH_SIZE = 500;
+/** More entries than this would hold up the database for too long in one statement. */
+const MOST_RENAMED_AT_ONCE = 25_000;
 
 /** Where the next batch begins; null is the top of the history. */
 export interface Progress {
@@ -46,6 +52,23 @@ async function retire(change: FlatChange, merge: PersonMerge): Promise<void> {
     });
   }
   await change.dropMember(merge.fromId);
+}
+
+/** Into someone with no history, only the id changes: that is quick, and leaves the payment plan as it is. False when the flat's history is too long. */
+export async function renameAtOnce(
+  change: FlatChange,
+  ids: Omit<PersonMerge, 'joinOrder'>,
+): Promise<boolean> {
+  const { db, flat, members } = change;
+  if (flat.ledger.entryCount > MOST_RENAMED_AT_ONCE) return false;
+  await renameInEntries(db, { flatId: flat.id, ...ids });
+  const ledger = JSON.stringify(flat.ledger).replaceAll(ids.fromId, ids.intoId);
+  change.setLedger({ ...JSON.parse(ledger), version: flat.ledger.version + 1 });
+  await retire(change, {
+    ...ids,
+    joinOrder: members.map(({ userId }) => userId),
+  });
+  return true;
 }
 
 /** Moves some of a merged person's entries together with their part of the nets. Null once the person is gone. */

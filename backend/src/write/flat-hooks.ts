@@ -14,7 +14,6 @@ interface FlatEvents {
   currencyChanging: void;
   /** Fired in every flat that the user has lived in. */
   accountDeleted: { userId: string };
-  itemExpensed: { itemId: string; expenseId: string };
   itemsExpensed: { itemIds: string[]; expenseId: string; payerId: string };
   expenseDeleted: { expenseId: string };
 }
@@ -35,7 +34,6 @@ export class FlatHooks {
     timeZoneChanged: [],
     currencyChanging: [],
     accountDeleted: [],
-    itemExpensed: [],
     expenseDeleted: [],
   };
 

@@ -37,6 +37,16 @@ export interface PeopleEvents {
 
 const asItIs = (text: string): string => text;
 
+/** Chooses between the words for oneself and those for somebody else. */
+function about(
+  { userId }: About,
+  { actorId, name }: ActivityWords,
+  own: string,
+  other: (name: string) => string,
+): string {
+  return userId === actorId ? own : other(name(userId));
+}
+
 function span({ from, to }: AbsenceDays, { day }: ActivityWords): string {
   return from === to ? day(from) : `${day(from)} to ${day(to)}`;
 }
@@ -71,15 +81,28 @@ export const PEOPLE_SENTENCES: Sentences<PeopleEvents> = {
   claimTakenBack: ({ userId }, { name }) => ({
     text: `took back a wrong claim of ${name(userId)}`,
   }),
-  stayEdited: (event, { name, day }) => ({
-    text: `changed when ${name(event.userId)} lives here`,
+  stayEdited: (event, words) => ({
+    text: about(
+      event,
+      words,
+      'changed their moving dates',
+      (name) => `changed ${name}’s moving dates`,
+    ),
     details: describeEdit<Stay>(event, {
-      from: ['First day', (from) => (from ? day(from) : 'from the start')],
-      to: ['Last day', (to) => (to ? day(to) : 'none')],
+      from: [
+        'First day',
+        (from) => (from ? words.day(from) : 'from the start'),
+      ],
+      to: ['Last day', (to) => (to ? words.day(to) : 'none')],
     }),
   }),
-  payToChanged: ({ userId }, { name }) => ({
-    text: `changed how to pay ${name(userId)}`,
+  payToChanged: (event, words) => ({
+    text: about(
+      event,
+      words,
+      'changed their payment details',
+      (name) => `changed ${name}’s payment details`,
+    ),
   }),
   memberLeft: ({ lastDay }, { day }) => ({
     text: 'left the flat',
@@ -90,18 +113,33 @@ export const PEOPLE_SENTENCES: Sentences<PeopleEvents> = {
     details: [`Last day: ${day(lastDay)}`],
   }),
   absenceAdded: (event, words) => ({
-    text: `marked ${words.name(event.userId)} as away`,
+    text: about(
+      event,
+      words,
+      'added days away',
+      (name) => `added days away for ${name}`,
+    ),
     details: [span(event, words)],
   }),
-  absenceEdited: (event, { name, day }) => ({
-    text: `changed when ${name(event.userId)} is away`,
+  absenceEdited: (event, words) => ({
+    text: about(
+      event,
+      words,
+      'changed their days away',
+      (name) => `changed ${name}’s days away`,
+    ),
     details: describeEdit<AbsenceDays>(event, {
-      from: ['First day', day],
-      to: ['Last day', day],
+      from: ['First day', words.day],
+      to: ['Last day', words.day],
     }),
   }),
   absenceDeleted: (event, words) => ({
-    text: `deleted an absence of ${words.name(event.userId)}`,
+    text: about(
+      event,
+      words,
+      'deleted days away',
+      (name) => `deleted days away for ${name}`,
+    ),
     details: [span(event, words)],
   }),
 };
