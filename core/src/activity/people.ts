@@ -40,7 +40,7 @@ const asItIs = (text: string): string => text;
 /** Chooses between the words for oneself and those for somebody else. */
 function about(
   { userId }: About,
-  { actorId, name }: ActivityWords,
+  { actorId, name }: ActivityWords & { actorId: string | null },
   own: string,
   other: (name: string) => string,
 ): string {
