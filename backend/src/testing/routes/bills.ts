@@ -16,19 +16,28 @@ const pastImport = async ({ flat, members }) => ({
   importId: (await importSample(members)).importId,
 });
 
+/** A debtor is reminded once a day, so a flat that has been sampled before gives way to a new one. */
+async function unremindedDebtor({ url, members: known }) {
+  const { ledger } = await known[0].sync();
+  const isUsed = ledger.entries.length > 3;
+  const members = isUsed ? (await createFlat(url)).members : known;
+  const userId = members[2].id;
+  for (const creditor of members.slice(0, 2)) {
+    await creditor.post(
+      '/expenses',
+      equalExpense([creditor], {
+        amountMinor: 10_000,
+        participants: [{ userId }],
+      }),
+    );
+  }
+  return { as: members[0], body: { userId } };
+}
+
 export const BILLS_ROUTES: Record<string, Route> = {
   'POST /settlements': ['admin', withBody(payment)],
   'DELETE /settlements/{id}': ['admin', on(made('/settlements', payment))],
-  'POST /settlements/remind': [
-    'member',
-    async ({ url }) => {
-      // A debtor is reminded once a day, so each sample has a flat of its own.
-      const [creditor, debtor] = (await createFlat(url, ['Ana', 'Ben']))
-        .members;
-      await creditor.post('/expenses', equalExpense([creditor, debtor]));
-      return { as: creditor, body: { userId: debtor.id } };
-    },
-  ],
+  'POST /settlements/remind': ['member', unremindedDebtor],
   'POST /bills/join': [
     'admin',
     async ({ members }) => {
