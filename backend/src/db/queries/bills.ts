@@ -99,14 +99,3 @@ export async function countPostedSince(
     );
   return row?.count ?? 0;
 }
-
-export async function listEveryoneBillIds(
-  db: Db,
-  { flatId }: { flatId: string },
-): Promise<string[]> {
-  const rows = await db
-    .select({ id: bills.id })
-    .from(bills)
-    .where(and(eq(bills.flatId, flatId), eq(bills.everyone, true)));
-  return rows.map(({ id }) => id);
-}

@@ -17,7 +17,7 @@ import { RemindSheet } from './remind-sheet';
 
 const styles = StyleSheet.create({
   lines: { marginVertical: -8, marginRight: -10 },
-  line: { flex: 1 },
+  line: { flex: 1, paddingVertical: 8 },
   label: { flexShrink: 1 },
 });
 
