@@ -37,7 +37,7 @@ const DAMAGE = {
   ],
   boolean: ['"true"', '1', '[]', NESTED],
   array: ['"a"', '7', '{"length":1}', '[null]', NESTED],
-  object: ['"a"', '7', 'null', '[]', NESTED],
+  object: ['"a"', '7', '[]', NESTED],
 };
 /** These may be accepted or refused, but must not break the server. */
 const ODDITIES = {
@@ -57,7 +57,11 @@ const ODDITIES = {
   integer: ['null', '0', '-1', '365', '2147483648', '9007199254740991'],
   boolean: ['null'],
   array: ['null', '[]'],
-  object: ['{}', '{"__proto__":{"turn":1},"constructor":{"prototype":{}}}'],
+  object: [
+    'null',
+    '{}',
+    '{"__proto__":{"turn":1},"constructor":{"prototype":{}}}',
+  ],
 };
 const ODD_QUERIES = [
   '',

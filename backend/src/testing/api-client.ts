@@ -126,5 +126,6 @@ export async function createFlat(
   });
   admin.flatId = flat.id;
   for (const member of others) await member.join(flat);
-  return { flat, members };
+  // Typed for the usual three, so that they can be taken apart.
+  return { flat, members: members as [ApiClient, ApiClient, ApiClient] };
 }
