@@ -80,10 +80,10 @@ test('Fairness names who is behind, and Even out gives them the extra turn', asy
 
   const page = await openDevice(ben, { path: 'chores/fairness' });
   await expect(heading(page, 'Cleo is furthest behind')).toBeVisible();
-  await expect(text(page, /XP (ahead|behind)$/)).toHaveText([
-    '40 XP behind',
-    '10 XP behind',
-    '50 XP ahead',
+  await expect(text(page, /XP (ahead|behind)/)).toHaveText([
+    '40 XP behind · 1 day at home',
+    '10 XP behind · 1 day at home',
+    '50 XP ahead · 1 day at home',
   ]);
   await expectAccessible(page, 'fairness');
   await radio(page, 'Next 4 weeks').click();

@@ -44,6 +44,24 @@ function EmptyLine({
   );
 }
 
+/** Unlike a panel's own heading, this wraps, so that large text does not break the title. */
+export function WrappingHeading({
+  title,
+  children,
+}: {
+  title: string;
+  children: ReactNode;
+}): ReactNode {
+  return (
+    <Row wrap spread gap={0}>
+      <Text variant="heading" role="heading" aria-level={2}>
+        {title}
+      </Text>
+      {children}
+    </Row>
+  );
+}
+
 interface HomePanelProps<Item> {
   title: string;
   items: Item[];
@@ -72,18 +90,14 @@ export function HomePanel<Item>({
   const label = items.length > limit ? `See all ${items.length}` : 'See all';
   return (
     <Panel>
-      {/* Unlike a panel's own heading, this wraps, so that large text does not break the title. */}
-      <Row wrap spread gap={0}>
-        <Text variant="heading" role="heading" aria-level={2}>
-          {title}
-        </Text>
+      <WrappingHeading title={title}>
         <Button
           kind="text"
           label={label}
           accessibilityLabel={`${label} ${noun}`}
           onPress={onOpen}
         />
-      </Row>
+      </WrappingHeading>
       {items.slice(0, limit).map(draw)}
     </Panel>
   );

@@ -15,6 +15,7 @@ import {
   Panel,
   type IconName,
 } from '../../components';
+import { WrappingHeading } from './home-panel';
 import { useOpenNotice } from './use-open-notice';
 
 const SHOWN_AT_FIRST = 3;
@@ -65,26 +66,23 @@ export function NoticesPanel(): ReactNode {
   const shown = showsAll ? notices : notices.slice(0, SHOWN_AT_FIRST);
   const hasMore = shown.length < notices.length;
   return (
-    <Panel
-      title="New for you"
-      action={
-        hasMore ? (
+    <Panel>
+      <WrappingHeading title="New for you">
+        {hasMore && (
           <Button
             kind="text"
             label={`Show all ${notices.length}`}
             onPress={() => setShowsAll(true)}
           />
-        ) : (
-          notices.length > 1 && (
-            <Button
-              kind="text"
-              label="Dismiss all"
-              onPress={() => see(notices.map(({ key }) => key))}
-            />
-          )
-        )
-      }
-    >
+        )}
+        {!hasMore && notices.length > 1 && (
+          <Button
+            kind="text"
+            label="Dismiss all"
+            onPress={() => see(notices.map(({ key }) => key))}
+          />
+        )}
+      </WrappingHeading>
       {shown.map((notice) => (
         <NoticeCard key={notice.key} notice={notice} />
       ))}

@@ -70,8 +70,7 @@ function PastEffort({ period }: { period: keyof Fairness }): ReactNode {
       <XpChart
         rows={efforts.map((effort) => ({
           userId: effort.userId,
-          subtitle: `${countOf(effort.daysHome, 'day')} at home`,
-          remark: describeLead(effort),
+          subtitle: `${describeLead(effort)} · ${countOf(effort.daysHome, 'day')} at home`,
           bars: [
             { label: 'Done', xp: effort.doneXp },
             { label: 'Fair share', xp: effort.fairXp, faint: true },

@@ -14,6 +14,8 @@ import { describeWeek, type Cell, type Week } from './grid';
 /** Five people with this many still fit a usual phone. */
 const MOST_LINES = 5;
 const GAP = 3;
+/** Any larger and a cell holds no word. Its sheet has the text at full size. */
+const LARGEST_TEXT = 1.3;
 
 const useStyles = makeStyles((colors) => ({
   cells: { alignItems: 'stretch' },
@@ -23,6 +25,12 @@ const useStyles = makeStyles((colors) => ({
     paddingVertical: SPACE.tight,
     borderRadius: RADIUS.panel,
     backgroundColor: colors.panel,
+  },
+  below: {
+    marginTop: 2,
+    paddingTop: 2,
+    borderTopWidth: 1,
+    borderTopColor: colors.line,
   },
   thisWeek: { backgroundColor: colors.accentWash },
 }));
@@ -86,7 +94,14 @@ function GridCell({
       style={[styles.column, styles.cell, isThisWeek && styles.thisWeek]}
     >
       {entries.map(({ text, tone }, at) => (
-        <Text key={at} variant="caption" tone={tone} numberOfLines={linesEach}>
+        <Text
+          key={at}
+          variant="caption"
+          tone={tone}
+          numberOfLines={linesEach}
+          maxFontSizeMultiplier={LARGEST_TEXT}
+          style={at > 0 && styles.below}
+        >
           {text}{' '}
         </Text>
       ))}

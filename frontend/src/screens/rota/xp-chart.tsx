@@ -13,7 +13,6 @@ import {
 export interface XpChartRow {
   userId: string;
   subtitle?: string;
-  remark?: string;
   /** A faint bar is what the other is compared with. */
   bars: { label: string; xp: number; faint?: boolean }[];
 }
@@ -24,7 +23,6 @@ const FIGURE = { minWidth: 56, textAlign: 'right' } as const;
 function MemberBars({
   userId,
   subtitle,
-  remark,
   bars,
   longest,
 }: XpChartRow & { longest: number }): ReactNode {
@@ -35,7 +33,6 @@ function MemberBars({
       left={<Avatar userId={userId} name={name} size={28} />}
       title={name}
       subtitle={subtitle}
-      right={remark && <Text bold>{remark}</Text>}
     >
       <Column gap={2}>
         {bars.map(({ label, xp, faint }) => (
