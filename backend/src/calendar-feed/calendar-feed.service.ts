@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { agendaOf, dayAt, required } from '@flatmate/core';
+import { agendaOf, dayAt } from '@flatmate/core';
 import { Injectable } from '@nestjs/common';
+import { LRUCache } from 'lru-cache';
 import { readChores } from '../chores/chore-book.ts';
 import { Clock } from '../clock.ts';
 import { Database } from '../db/database.ts';
@@ -10,6 +11,7 @@ import {
   findFeedBySecret,
   findFeedOf,
   replaceFeed,
+  type FeedOwner,
 } from '../db/queries/calendar-feeds.ts';
 import { findFlat } from '../db/queries/flats.ts';
 import { listPendingReminders } from '../db/queries/reminders.ts';
@@ -20,12 +22,22 @@ import { flatIdOf, found } from '../write/refusals.ts';
 import { Writer } from '../write/writer.ts';
 import { writeCalendar } from './write-calendar.ts';
 
+const CACHE_CHARACTERS = 2_000_000;
+
 function endFeed({ db, flat }: FlatChange, userId: string): Promise<void> {
   return deleteFeed(db, { flatId: flat.id, userId });
 }
 
 @Injectable()
 export class CalendarFeedService {
+  /** Writing one is slow in a large flat, and calendar apps ask again and again. The revision also rises at midnight. */
+  readonly #written = new LRUCache<string, string, FeedOwner>({
+    maxSize: CACHE_CHARACTERS,
+    sizeCalculation: ({ length }) => length,
+    ignoreFetchAbort: true,
+    fetchMethod: (_key, _stale, { context }) => this.#write(context),
+  });
+
   constructor(
     private readonly database: Database,
     private readonly writer: Writer,
@@ -56,13 +68,16 @@ export class CalendarFeedService {
   }
 
   async calendar(secret: string): Promise<string> {
+    const { db } = this.database;
+    const feed = found(await findFeedBySecret(db, { secret }), 'calendar');
+    const { revision } = found(await findFlat(db, feed), 'calendar');
+    return this.#written.forceFetch(`${secret} ${revision}`, { context: feed });
+  }
+
+  async #write({ flatId, userId }: FeedOwner): Promise<string> {
     const now = this.clock.now();
     const sources = await this.database.snapshot(async (db) => {
-      const { flatId, userId } = found(
-        await findFeedBySecret(db, { secret }),
-        'calendar',
-      );
-      const flat = required(await findFlat(db, { flatId }));
+      const flat = found(await findFlat(db, { flatId }), 'calendar');
       return {
         flat,
         userId,

@@ -3,14 +3,14 @@ import type { Db } from '../database.ts';
 import { calendarFeeds } from '../schema/notices.ts';
 
 type Feed = typeof calendarFeeds.$inferSelect;
-type Owner = Pick<Feed, 'flatId' | 'userId'>;
+export type FeedOwner = Pick<Feed, 'flatId' | 'userId'>;
 
-const ofOwner = ({ flatId, userId }: Owner) =>
+const ofOwner = ({ flatId, userId }: FeedOwner) =>
   and(eq(calendarFeeds.flatId, flatId), eq(calendarFeeds.userId, userId));
 
 export async function findFeedOf(
   db: Db,
-  owner: Owner,
+  owner: FeedOwner,
 ): Promise<Feed | undefined> {
   const [feed] = await db.select().from(calendarFeeds).where(ofOwner(owner));
   return feed;
@@ -32,6 +32,6 @@ export async function replaceFeed(db: Db, feed: Feed): Promise<void> {
   await db.insert(calendarFeeds).values(feed);
 }
 
-export async function deleteFeed(db: Db, owner: Owner): Promise<void> {
+export async function deleteFeed(db: Db, owner: FeedOwner): Promise<void> {
   await db.delete(calendarFeeds).where(ofOwner(owner));
 }
