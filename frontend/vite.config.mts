@@ -19,6 +19,8 @@ export default defineConfig({
   },
   resolve: {
     alias: {
+      // Metro's loader of split bundles. Its `eval` would keep the minifier from shortening any name.
+      './async-require': join(import.meta.dirname, 'web-build/nothing.mts'),
       'react-native': 'react-native-web',
       // Paper's icons, which would bring the font.
       '@expo/vector-icons/MaterialCommunityIcons': join(

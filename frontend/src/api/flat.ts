@@ -100,15 +100,6 @@ export function useMe(): Member {
   );
 }
 
-/** Unlike `useMe`, it does not redraw with each XP award. */
-export function useMyAbsence(): Member['away'] {
-  const myId = useMyId();
-  return useSnapshot(
-    ({ members }) =>
-      members.find(({ userId }) => userId === myId)?.away ?? null,
-  );
-}
-
 export function useIsAdmin(): boolean {
   return useFlat().adminId === useMyId();
 }
@@ -128,9 +119,14 @@ export function useNameOf(): (userId: string) => string {
   return useCallback((userId) => names[userId] ?? FORMER_FLATMATE, [names]);
 }
 
-// Members also change with every XP award, which must not redraw each row.
+const namesByMembers = new WeakMap<Member[], Record<string, string>>();
+
+// Every row asks, and members change with every XP award.
 function selectNames({ members }: FlatSnapshot): Record<string, string> {
-  return Object.fromEntries(distinctNames(members));
+  const names =
+    namesByMembers.get(members) ?? Object.fromEntries(distinctNames(members));
+  namesByMembers.set(members, names);
+  return names;
 }
 
 /** In the flat's zone; it changes at the flat's midnight. */

@@ -27,13 +27,18 @@ function heldOn(view: FlatView): Hold | undefined {
   return held?.view === view ? held : undefined;
 }
 
+const indexes = new WeakMap<object, Map<string, object>>();
+
 function findRow<Name extends ListName>(
   snapshot: FlatSnapshot | null | undefined,
   name: Name,
   id: string,
 ): RowOf<Name> | undefined {
-  const rows: RowOf<Name>[] | undefined = snapshot?.[name];
-  return rows?.find((row) => row.id === id);
+  if (!snapshot) return undefined;
+  const rows: { id: string }[] = snapshot[name];
+  const index = indexes.get(rows) ?? new Map(rows.map((row) => [row.id, row]));
+  indexes.set(rows, index);
+  return index.get(id) as RowOf<Name> | undefined;
 }
 
 function useSubscribe(view: FlatView): FlatView['subscribe'] {

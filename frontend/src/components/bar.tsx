@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Box } from '../platform/elements';
 import { useColors } from '../theme';
 
 interface BarProps {
@@ -22,13 +22,13 @@ export function Bar({
   const shape = { height, borderRadius: height / 2 };
   const percent = Math.min(Math.max(fraction || 0, 0), 1) * 100;
   return (
-    <View aria-hidden style={[shape, { backgroundColor: colors.line }]}>
-      <View
+    <Box aria-hidden style={[shape, { backgroundColor: colors.line }]}>
+      <Box
         style={[
           shape,
           { width: `${percent}%`, backgroundColor: color ?? colors[tone] },
         ]}
       />
-    </View>
+    </Box>
   );
 }

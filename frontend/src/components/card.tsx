@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { tickFeedback } from '../platform/haptics';
+import { Box } from '../platform/elements';
 import { makeStyles, RADIUS, raised, SPACE } from '../theme';
 import { Icon, type IconName } from './icon';
 import { Column, Row } from './layout';
@@ -91,7 +91,7 @@ function CardContent({
               </Text>
             ) : null}
           </Column>
-          {right ? <View style={styles.right}>{right}</View> : null}
+          {right ? <Box style={styles.right}>{right}</Box> : null}
         </Row>
       )}
       {children}
@@ -108,7 +108,7 @@ export function Card({
   const styles = useStyles();
   const body = [styles.body, content.dense && styles.dense];
   return (
-    <View style={styles.card}>
+    <Box style={styles.card}>
       {onPress ? (
         <Touchable
           aria-label={accessibilityLabel}
@@ -118,12 +118,12 @@ export function Card({
           <CardContent {...content} />
         </Touchable>
       ) : (
-        <View style={body}>
+        <Box style={body}>
           <CardContent {...content} />
-        </View>
+        </Box>
       )}
-      {action ? <View style={styles.action}>{action}</View> : null}
-    </View>
+      {action ? <Box style={styles.action}>{action}</Box> : null}
+    </Box>
   );
 }
 
@@ -229,7 +229,7 @@ export function CheckboxCard({
     </Row>
   );
   return (
-    <View style={styles.card}>
+    <Box style={styles.card}>
       <Touchable
         {...checkboxBehaviour(checkbox)}
         accessibilityHint={card.subtitle}
@@ -237,7 +237,7 @@ export function CheckboxCard({
       >
         <CardContent {...card} right={right} />
       </Touchable>
-      {card.action ? <View style={styles.action}>{card.action}</View> : null}
-    </View>
+      {card.action ? <Box style={styles.action}>{card.action}</Box> : null}
+    </Box>
   );
 }

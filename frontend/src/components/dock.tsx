@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { FAB } from 'react-native-paper';
-import { makeStyles, RADIUS, SIZE, SPACE, useColors } from '../theme';
+import { Box } from '../platform/elements';
+import { makeStyles, RADIUS, SIZE, SPACE, STILL, useColors } from '../theme';
 import { Button, type ButtonProps } from './button';
 
 export interface AddAction {
@@ -34,17 +34,18 @@ export function Dock({ add, links = [] }: DockProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
   return (
-    <View style={styles.dock}>
-      <View style={styles.links}>
+    <Box style={styles.dock}>
+      <Box style={styles.links}>
         {links.map(
           (link) => link && <Button key={link.label} {...link} kind="text" />,
         )}
-      </View>
+      </Box>
       {add && (
         <FAB
           icon="plus"
           mode="flat"
           animated={false}
+          theme={STILL}
           customSize={SIZE.addButton}
           color={colors.onFill}
           accessibilityLabel={add.label}
@@ -52,6 +53,6 @@ export function Dock({ add, links = [] }: DockProps): ReactNode {
           style={styles.add}
         />
       )}
-    </View>
+    </Box>
   );
 }

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box, type BoxProps } from '../platform/elements';
 import { SPACE, spaced } from '../theme';
 
-interface StackProps extends ViewProps {
+interface StackProps extends BoxProps {
   gap?: number;
   /** Takes the room that its siblings leave. */
   grow?: boolean;
@@ -21,7 +22,7 @@ export function Column({
   style,
   ...props
 }: StackProps): ReactNode {
-  return <View {...props} style={[spaced(gap), grow && styles.grow, style]} />;
+  return <Box {...props} style={[spaced(gap), grow && styles.grow, style]} />;
 }
 
 interface RowProps extends StackProps {
@@ -30,11 +31,25 @@ interface RowProps extends StackProps {
   spread?: boolean;
 }
 
-export function Row({ wrap, spread, style, ...props }: RowProps): ReactNode {
+export function Row({
+  gap = SPACE.page,
+  grow,
+  wrap,
+  spread,
+  style,
+  ...props
+}: RowProps): ReactNode {
   return (
-    <Column
+    <Box
       {...props}
-      style={[styles.row, wrap && styles.wrap, spread && styles.spread, style]}
+      style={[
+        styles.row,
+        spaced(gap),
+        grow && styles.grow,
+        wrap && styles.wrap,
+        spread && styles.spread,
+        style,
+      ]}
     />
   );
 }

@@ -1,7 +1,7 @@
 import { use, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { OpenFlatContext } from '../api/flat';
 import { useSyncTrouble } from '../api/queue';
+import { Box } from '../platform/elements';
 import { makeStyles, SPACE } from '../theme';
 import { Icon } from './icon';
 import { Text } from './text';
@@ -23,10 +23,10 @@ export function OfflineBanner({ text }: { text: string }): ReactNode {
   const styles = useStyles();
   useAnnouncement(text);
   return (
-    <View role="status" aria-live="polite" style={styles.banner}>
+    <Box role="status" aria-live="polite" style={styles.banner}>
       <Icon name="cloud-off-outline" size={18} tone="muted" />
       <Text>{text}</Text>
-    </View>
+    </Box>
   );
 }
 

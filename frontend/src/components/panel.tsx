@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Box } from '../platform/elements';
 import { makeStyles, RADIUS, SPACE } from '../theme';
 import { Column, Row } from './layout';
 import { Text, type Tone } from './text';
@@ -69,10 +69,10 @@ export function Panel({
 }: Partial<PanelHeadingProps> & { children?: ReactNode }): ReactNode {
   const styles = useStyles();
   return (
-    <View style={[styles.slice, styles.first, styles.last]}>
+    <Box style={[styles.slice, styles.first, styles.last]}>
       {title !== undefined && <PanelHeading title={title} {...heading} />}
       {children}
-    </View>
+    </Box>
   );
 }
 
@@ -90,7 +90,7 @@ export function PanelSlice({
 }: PanelSliceProps): ReactNode {
   const styles = useStyles();
   return (
-    <View
+    <Box
       style={[
         styles.slice,
         first && styles.first,
@@ -98,6 +98,6 @@ export function PanelSlice({
       ]}
     >
       {children}
-    </View>
+    </Box>
   );
 }

@@ -1,7 +1,8 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { use, type ReactNode, type Ref } from 'react';
-import { FlatList, View, type FlatListProps } from 'react-native';
+import { use, type ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Box } from '../platform/elements';
+import { LongList, type LongListProps } from '../platform/long-list';
 import { makeStyles, SPACE, spaced } from '../theme';
 import { Dock, type DockProps } from './dock';
 import { FormScroll } from './form/first-error';
@@ -48,7 +49,7 @@ export function ScreenFrame({
   const { bottom, left, right } = useSafeAreaInsets();
   const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
   return (
-    <View
+    <Box
       style={[
         styles.frame,
         {
@@ -58,11 +59,11 @@ export function ScreenFrame({
         },
       ]}
     >
-      {header ? <View style={styles.header}>{header}</View> : null}
-      <View style={styles.body}>{children}</View>
+      {header ? <Box style={styles.header}>{header}</Box> : null}
+      <Box style={styles.body}>{children}</Box>
       {(add ?? links) && <Dock add={add} links={links} />}
-      {footer ? <View style={styles.footer}>{footer}</View> : null}
-    </View>
+      {footer ? <Box style={styles.footer}>{footer}</Box> : null}
+    </Box>
   );
 }
 
@@ -85,7 +86,7 @@ export function Screen({ roomy, children, ...frame }: ScreenProps): ReactNode {
   );
 }
 
-/** A screen that is one virtualised list. */
+/** A screen that is one list, of which only the part in view is drawn. */
 export function ListScreen<Item>({
   header,
   footer,
@@ -93,20 +94,11 @@ export function ListScreen<Item>({
   links,
   gap = SPACE.page,
   ...list
-}: FrameProps &
-  FlatListProps<Item> & {
-    gap?: number;
-    ref?: Ref<FlatList<Item>>;
-  }): ReactNode {
+}: FrameProps & LongListProps<Item> & { gap?: number }): ReactNode {
   const styles = useStyles();
   return (
     <ScreenFrame header={header} footer={footer} add={add} links={links}>
-      <FlatList
-        tabIndex={0}
-        keyboardShouldPersistTaps="handled"
-        initialNumToRender={10}
-        maxToRenderPerBatch={5}
-        windowSize={3}
+      <LongList
         {...list}
         contentContainerStyle={[styles.content, spaced(gap)]}
       />

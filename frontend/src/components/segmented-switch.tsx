@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Box } from '../platform/elements';
 import { makeStyles, RADIUS } from '../theme';
 import { Text } from './text';
 import { Touchable } from './touchable';
@@ -46,7 +46,7 @@ export function SegmentedSwitch<Value extends string | number | boolean>({
   // Equal parts while the words fit; with large text they wrap rather than clip.
   const minWidth = `${Math.floor(85 / options.length)}%` as const;
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
+    <Box role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {
         const isChosen = option.value === value;
         return (
@@ -63,6 +63,6 @@ export function SegmentedSwitch<Value extends string | number | boolean>({
           </Touchable>
         );
       })}
-    </View>
+    </Box>
   );
 }

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 import { messageOf } from '../offline/failure';
 import { failedWith } from '../offline/transport';
+import { Box } from '../platform/elements';
 import { makeStyles, RADIUS, SPACE, useColors } from '../theme';
 import { Button } from './button';
 import { Icon, type IconName } from './icon';
@@ -40,15 +41,15 @@ interface EmptyStateProps {
 export function EmptyState({ icon, hint, action }: EmptyStateProps): ReactNode {
   const styles = useStyles();
   return (
-    <View style={styles.state}>
-      <View style={styles.badge}>
+    <Box style={styles.state}>
+      <Box style={styles.badge}>
         <Icon name={icon} size={36} tone="accentText" />
-      </View>
+      </Box>
       <Text variant="title" tone="muted" centered>
         {hint}
       </Text>
       {action && <Button kind="tonal" {...action} />}
-    </View>
+    </Box>
   );
 }
 
@@ -59,13 +60,13 @@ export function LoadingState({
 }): ReactNode {
   const styles = useStyles();
   return (
-    <View style={styles.state}>
+    <Box style={styles.state}>
       <ActivityIndicator
         color={useColors().accentText}
         aria-label={label}
         size={32}
       />
-    </View>
+    </Box>
   );
 }
 
@@ -103,7 +104,7 @@ export function Note({
   useAnnouncement(isError ? text : undefined);
   const tone = isError ? 'negative' : 'muted';
   return (
-    <View
+    <Box
       role={isError ? 'alert' : undefined}
       aria-live="polite"
       style={styles.note}
@@ -114,6 +115,6 @@ export function Note({
         tone={tone}
       />
       <Text tone={tone}>{text}</Text>
-    </View>
+    </Box>
   );
 }

@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { Animated, PanResponder, Platform, View } from 'react-native';
+import { PanResponder, Platform, View } from 'react-native';
+import { Box } from '../platform/elements';
 import { makeStyles, RADIUS, SPACE } from '../theme';
 import { Icon } from './icon';
 import { IsSwipedContext } from './touchable';
@@ -36,51 +37,39 @@ export function SwipeToDelete({
   children,
 }: SwipeToDeleteProps): ReactNode {
   const styles = useStyles();
-  const [isOpen, setOpen] = useState(false);
+  const [offset, setOffset] = useState(0);
   const isSwiped = useRef(false);
   const latestOnDelete = useRef(onDelete);
   useEffect(() => void (latestOnDelete.current = onDelete));
 
-  const [{ offset, panHandlers }] = useState(() => {
-    const offset = new Animated.Value(0);
-    function markSwiped(value: boolean): void {
-      isSwiped.current = value;
-      setOpen(value);
-    }
-    function close(): void {
-      Animated.timing(offset, {
-        toValue: 0,
-        duration: 150,
-        useNativeDriver: false,
-      }).start(({ finished }) => finished && markSwiped(false));
-    }
+  const [{ panHandlers }] = useState(() => {
     async function release(distance: number): Promise<void> {
       if (distance >= DELETE_DISTANCE) await latestOnDelete.current();
-      close();
+      setOffset(0);
+      setTimeout(() => (isSwiped.current = false));
     }
-    const { panHandlers } = PanResponder.create({
+    return PanResponder.create({
       onMoveShouldSetPanResponder: (_, { dx, dy }) =>
         -dx > Math.max(START_DISTANCE, 2 * Math.abs(dy)),
-      onPanResponderGrant: () => markSwiped(true),
+      onPanResponderGrant: () => void (isSwiped.current = true),
       onPanResponderMove: (_, { dx }) =>
-        offset.setValue(Math.max(-OPEN_WIDTH, Math.min(dx, 0))),
+        setOffset(Math.max(-OPEN_WIDTH, Math.min(dx, 0))),
       onPanResponderTerminationRequest: () => false,
       onPanResponderRelease: (_, { dx }) => void release(-dx),
-      onPanResponderTerminate: close,
+      onPanResponderTerminate: () => void release(0),
     });
-    return { offset, panHandlers };
   });
 
   return (
     <View {...panHandlers} style={styles.row}>
-      {isOpen && (
-        <View style={styles.behind}>
+      {offset < 0 && (
+        <Box style={styles.behind}>
           <Icon name="trash-can-outline" tone="onFill" />
-        </View>
+        </Box>
       )}
-      <Animated.View style={isOpen && { transform: [{ translateX: offset }] }}>
+      <Box style={offset < 0 ? { left: offset } : undefined}>
         <IsSwipedContext value={isSwiped}>{children}</IsSwipedContext>
-      </Animated.View>
+      </Box>
     </View>
   );
 }

@@ -1,9 +1,6 @@
 import type { ReactNode } from 'react';
-import {
-  Text as NativeText,
-  StyleSheet,
-  type TextProps as NativeTextProps,
-} from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Words, type WordsProps } from '../platform/elements';
 import { TYPE, useInk, type Colors } from '../theme';
 
 export type Tone = Extract<
@@ -11,7 +8,7 @@ export type Tone = Extract<
   'text' | 'muted' | 'accentText' | 'positive' | 'negative' | 'onFill'
 >;
 
-export interface TextProps extends NativeTextProps {
+export interface TextProps extends WordsProps {
   /** display 30, heading 20, title 16, body 14, caption 12. Repeat it on nested text. */
   variant?: keyof typeof TYPE;
   tone?: Tone;
@@ -40,7 +37,7 @@ export function Text({
 }: TextProps): ReactNode {
   const ink = useInk();
   return (
-    <NativeText
+    <Words
       {...props}
       style={[
         styles.base,

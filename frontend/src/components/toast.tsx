@@ -1,8 +1,8 @@
 import { useEffect, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { hideToast, toast, type ToastContent } from '../feedback/toast';
 import { useStore } from '../offline/use-store';
+import { Box } from '../platform/elements';
 import { makeStyles, RADIUS, raised, SIZE, SPACE } from '../theme';
 import { Icon } from './icon';
 import { useIsOverlayOpen } from './overlay';
@@ -40,7 +40,7 @@ function ToastBody({ message, isError, action }: ToastContent): ReactNode {
     ? { top: top + SIZE.appBar }
     : { bottom: bottom + CLEAR_OF_CONTROLS };
   return (
-    <View role="alert" testID="toast" style={[styles.toast, place]}>
+    <Box role="alert" testID="toast" style={[styles.toast, place]}>
       {isError && <Icon name="alert-circle-outline" size={20} tone="onToast" />}
       <Text style={styles.message}>{message}</Text>
       {action && (
@@ -56,7 +56,7 @@ function ToastBody({ message, isError, action }: ToastContent): ReactNode {
           </Text>
         </Touchable>
       )}
-    </View>
+    </Box>
   );
 }
 

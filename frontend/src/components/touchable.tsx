@@ -1,20 +1,7 @@
 import { createContext, use, type ReactNode } from 'react';
-import {
-  Pressable,
-  StyleSheet,
-  type PressableProps,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Press, type PressProps } from '../platform/elements';
 import { SIZE } from '../theme';
-
-export interface TouchableProps extends Omit<
-  PressableProps,
-  'style' | 'children'
-> {
-  style?: StyleProp<ViewStyle>;
-  children?: ReactNode;
-}
 
 const styles = StyleSheet.create({
   target: {
@@ -22,7 +9,6 @@ const styles = StyleSheet.create({
     minHeight: SIZE.target,
     justifyContent: 'center',
   },
-  pressed: { opacity: 0.6 },
   disabled: { opacity: 0.45 },
 });
 
@@ -30,25 +16,16 @@ const styles = StyleSheet.create({
 export const IsSwipedContext = createContext({ current: false });
 
 /** Anything tappable: at least 44 points, and it shows the press. A button unless `role` says otherwise. */
-export function Touchable({
-  style,
-  onPress,
-  ...props
-}: TouchableProps): ReactNode {
+export function Touchable({ style, onPress, ...props }: PressProps): ReactNode {
   const isSwiped = use(IsSwipedContext);
   return (
-    <Pressable
+    <Press
       role="button"
       {...props}
-      onPress={(event) => {
-        if (!isSwiped.current) onPress?.(event);
+      onPress={() => {
+        if (!isSwiped.current) onPress?.();
       }}
-      style={({ pressed }) => [
-        styles.target,
-        style,
-        pressed && styles.pressed,
-        props.disabled && styles.disabled,
-      ]}
+      style={[styles.target, style, props.disabled && styles.disabled]}
     />
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ConnectionBanner, IconButton, Text } from '../components';
+import { Box } from '../platform/elements';
 import { makeStyles, SIZE, SPACE } from '../theme';
 
 interface AppBarProps {
@@ -26,13 +26,13 @@ export function AppBar({ title, onBack, action }: AppBarProps): ReactNode {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   return (
-    <View style={[styles.ground, { paddingTop: top }]}>
-      <View style={styles.bar}>
-        <View style={styles.side}>
+    <Box style={[styles.ground, { paddingTop: top }]}>
+      <Box style={styles.bar}>
+        <Box style={styles.side}>
           {onBack && (
             <IconButton icon="arrow-left" label="Back" onPress={onBack} />
           )}
-        </View>
+        </Box>
         <Text
           variant="heading"
           role="heading"
@@ -43,9 +43,9 @@ export function AppBar({ title, onBack, action }: AppBarProps): ReactNode {
         >
           {title}
         </Text>
-        <View style={styles.side}>{action}</View>
-      </View>
+        <Box style={styles.side}>{action}</Box>
+      </Box>
       <ConnectionBanner />
-    </View>
+    </Box>
   );
 }

@@ -1,9 +1,10 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { memo, useEffect, useState, type ReactNode } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard } from 'react-native';
 import { Badge as Count } from 'react-native-paper';
 import { Icon, Text, Touchable, type IconName } from '../components';
-import { makeStyles, SIZE } from '../theme';
+import { Box } from '../platform/elements';
+import { makeStyles, SIZE, STILL } from '../theme';
 import { useBadges, type Badge } from './badges';
 import type { TabName } from './types';
 
@@ -76,13 +77,13 @@ const Tab = memo(function Tab({
       onPress={() => navigation.navigate(name)}
       style={styles.tab}
     >
-      <View style={[styles.pill, isActive && styles.activePill]}>
+      <Box style={[styles.pill, isActive && styles.activePill]}>
         <Icon
           name={ICONS[name][isActive ? 1 : 0]}
           size={22}
           tone={isActive ? 'onFill' : 'text'}
         />
-      </View>
+      </Box>
       {/* Six labels leave no room to grow; a long press enlarges one on iOS. */}
       <Text
         variant="caption"
@@ -94,7 +95,12 @@ const Tab = memo(function Tab({
       </Text>
       {/* After the label, in the order of the tab's spoken name. */}
       {count > 0 && (
-        <Count size={18} allowFontScaling={false} style={styles.badge}>
+        <Count
+          theme={STILL}
+          size={18}
+          allowFontScaling={false}
+          style={styles.badge}
+        >
           {count > 99 ? '99+' : count}
         </Count>
       )}
@@ -111,7 +117,7 @@ export function TabBar({
   const badges = useBadges();
   if (useIsKeyboardOpen()) return null;
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <Box role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {state.routes.map(({ key, name }, index) => (
         <Tab
           key={key}
@@ -121,6 +127,6 @@ export function TabBar({
           {...badges[name as TabName]}
         />
       ))}
-    </View>
+    </Box>
   );
 }

@@ -187,6 +187,9 @@ function libraryThemes(
   };
 }
 
+/** For a Paper component that would animate in script each time that it is drawn. */
+export const STILL = { animation: { scale: 0 } };
+
 export const THEMES = {
   light: libraryThemes(LIGHT, MD3LightTheme, DefaultTheme),
   dark: libraryThemes(DARK, MD3DarkTheme, DarkTheme),

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Control, FieldPath, FieldValues } from 'react-hook-form';
+import { Box } from '../../platform/elements';
 import { FIELD_INPUT, makeStyles, RADIUS } from '../../theme';
 import { Icon, type IconName } from '../icon';
 import { Column } from '../layout';
@@ -103,7 +104,7 @@ export function FieldFrame({ children, ...group }: FieldGroupProps): ReactNode {
   const styles = useStyles();
   return (
     <FieldGroup {...group}>
-      <View
+      <Box
         style={[
           styles.box,
           group.isFocused && styles.focused,
@@ -111,7 +112,7 @@ export function FieldFrame({ children, ...group }: FieldGroupProps): ReactNode {
         ]}
       >
         {children}
-      </View>
+      </Box>
     </FieldGroup>
   );
 }

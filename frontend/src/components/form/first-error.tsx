@@ -12,8 +12,10 @@ import { ScrollView, type ScrollViewProps, type View } from 'react-native';
 const ROOM_ABOVE = 130;
 
 interface Form {
-  scroll: RefObject<ScrollView | null>;
-  content: RefObject<View | null>;
+  /** React Native's types lack the method that both platforms have. */
+  scroll: RefObject<
+    (ScrollView & { getInnerViewRef?: () => View | null }) | null
+  >;
   errors: Set<RefObject<View | null>>;
 }
 
@@ -25,7 +27,6 @@ const forms: Form[] = [];
 export function FormScroll(props: ScrollViewProps): ReactNode {
   const { current: form } = useRef<Form>({
     scroll: { current: null },
-    content: { current: null },
     errors: new Set(),
   });
   useEffect(() => {
@@ -36,7 +37,6 @@ export function FormScroll(props: ScrollViewProps): ReactNode {
     <FormContext value={form}>
       <ScrollView
         ref={form.scroll}
-        innerViewRef={form.content as RefObject<View>}
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
         {...props}
@@ -58,7 +58,7 @@ export function useErrorMark(): RefObject<View | null> {
 
 function scrollToFirstError(): void {
   const form = forms.findLast(({ errors }) => errors.size > 0);
-  const content = form?.content.current;
+  const content = form?.scroll.current?.getInnerViewRef?.();
   if (!form || !content) return;
   let first = Infinity;
   for (const { current: error } of form.errors) {

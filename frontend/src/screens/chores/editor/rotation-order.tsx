@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { memo, useCallback, useEffect, useRef, type ReactNode } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { useActiveMembers, useNameOf } from '../../../api/flat';
 import { Chip, Icon, IconButton, Row, Text } from '../../../components';
 import { DragList } from '../../../platform/drag-list';
+import { Box } from '../../../platform/elements';
 import { makeStyles, RADIUS, raised, SIZE } from '../../../theme';
 
 const useStyles = makeStyles((colors) => ({
@@ -24,7 +25,7 @@ interface RotationOrderProps {
   onChange: (order: string[]) => void;
 }
 
-export function RotationOrder({
+const Places = memo(function Places({
   order,
   onChange,
 }: RotationOrderProps): ReactNode {
@@ -53,12 +54,12 @@ export function RotationOrder({
         renderRow={({ id: userId, place, isLifted, asHandle }) => {
           const name = nameOf(userId);
           return (
-            <View style={styles.slot}>
+            <Box style={styles.slot}>
               <Row gap={0} style={[styles.row, isLifted && styles.lifted]}>
                 {asHandle(
-                  <View testID={`drag ${name}`} style={styles.handle}>
+                  <Box testID={`drag ${name}`} style={styles.handle}>
                     <Icon name="drag" tone="muted" />
-                  </View>,
+                  </Box>,
                 )}
                 <Row grow wrap gap={0}>
                   <Text variant="title" style={styles.name}>
@@ -88,7 +89,7 @@ export function RotationOrder({
                   </Row>
                 </Row>
               </Row>
-            </View>
+            </Box>
           );
         }}
       />
@@ -106,4 +107,18 @@ export function RotationOrder({
       )}
     </>
   );
+});
+
+/** The form redraws with every key, and a dozen rows of buttons need not. */
+export function RotationOrder({
+  order,
+  onChange,
+}: RotationOrderProps): ReactNode {
+  const latest = useRef(onChange);
+  useEffect(() => void (latest.current = onChange));
+  const change = useCallback(
+    (changed: string[]) => latest.current(changed),
+    [],
+  );
+  return <Places order={order} onChange={change} />;
 }
