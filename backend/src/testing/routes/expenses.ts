@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { LIMITS } from '@flatmate/core';
 import {
   cost,
   expense,
@@ -19,14 +20,15 @@ const split = ({ members }) => ({
   weightDecimals: 1,
 });
 
-/** A flat holds only 20, so the earlier samples' splits go first. */
-async function withoutSplits({ members: [admin] }) {
-  for (const { id } of (await admin.sync()).ledger.splits ?? [])
-    await admin.delete(`/splits/${id}`);
+/** A flat holds only so many, so a full one is emptied first. */
+async function makeRoomForSplit({ members: [admin] }) {
+  const { splits = [] } = (await admin.sync()).ledger;
+  if (splits.length < LIMITS.namedSplits) return;
+  for (const { id } of splits) await admin.delete(`/splits/${id}`);
 }
 
 async function namedSplit(scene) {
-  await withoutSplits(scene);
+  await makeRoomForSplit(scene);
   return made('/splits', split)(scene);
 }
 
@@ -62,7 +64,7 @@ export const EXPENSES_ROUTES: Record<string, Route> = {
   'POST /splits': [
     'member',
     async (scene) => {
-      await withoutSplits(scene);
+      await makeRoomForSplit(scene);
       return { body: split(scene) };
     },
   ],

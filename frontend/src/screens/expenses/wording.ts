@@ -4,8 +4,6 @@ import { useFlat, useMyId, useNameOf } from '../../api/flat';
 import { useMoney, type Money } from '../../api/money';
 import type { Tone } from '../../components';
 
-export { METHOD_NAMES } from '@flatmate/core';
-
 export interface Wording extends Money {
   myId: string;
   nameOf: (userId: string) => string;
