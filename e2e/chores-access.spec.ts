@@ -94,7 +94,7 @@ for (const [size, names] of Object.entries(FLATS)) {
     await answer(page, 'Close');
     await page.goBack();
     await radio(page, 'Done').click();
-    await expect(text(page, /1 day late/)).toBeVisible();
+    await expect(text(page, /covering for .* 1 day late/)).toBeVisible();
     await check('done');
     await button(page, 'Add chore').click();
     await check('editor');

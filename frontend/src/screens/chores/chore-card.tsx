@@ -7,6 +7,7 @@ import {
   type Day,
 } from '@flatmate/core';
 import { memo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useHousehold, useTurnWrite } from '../../api/chores';
 import { useMyId, useNameOf } from '../../api/flat';
 import { useIsUnsent } from '../../api/queue';
@@ -19,6 +20,9 @@ import { describeDue, describeHolder } from './wording';
 
 /** What the heading above a card says already. */
 export type Under = 'nothing' | 'when' | 'whenAndWho';
+
+// With large text it wraps, and leaves room for the chore's name.
+const styles = StyleSheet.create({ needsDoing: { maxWidth: 116 } });
 
 function describeWhen(chore: Chore, under: Under, today: Day): string | null {
   const { dueDay } = chore;
@@ -42,6 +46,7 @@ function NeedsDoingButton({ id, turn, title }: Chore): ReactNode {
       label="It needs doing"
       accessibilityLabel={`It needs doing: ${title}`}
       loading={write.isPending}
+      style={styles.needsDoing}
       onPress={() => void say()}
     />
   );
