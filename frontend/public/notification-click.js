@@ -1,4 +1,3 @@
-/* global self */
 // Part of the service worker, through which alone Chrome on Android shows notifications.
 self.addEventListener('notificationclick', (event) => {
   event.notification.close();
