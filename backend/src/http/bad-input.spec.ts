@@ -119,7 +119,7 @@ it.each(Object.keys(ROUTES))('%s', async (route) => {
       ? ['{"cut', '\u0000', Buffer.from([0x22, 0xff, 0x22])]
       : []),
   ].map((text) => ({ path, body: text }));
-  if (route.includes('{')) {
+  if (/[0-9a-f-]{36}/.test(path)) {
     damaged.push(
       ...['7', '%00', '%ff', "'"].map((id) => ({
         path: path.replace(/[0-9a-f-]{36}/, id),
