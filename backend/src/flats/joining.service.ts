@@ -127,7 +127,7 @@ export class JoiningService {
       claimedName: known ? null : name.displayName,
       removed: false,
     });
-    await this.merges.begin(change, { from: name, into, isNew: !known });
+    await this.merges.begin(change, { from: name, into });
     await this.members.followMove(change, userId);
   }
 

@@ -9,12 +9,7 @@ import type { FlatChange } from '../write/flat-change.ts';
 import { FlatHooks } from '../write/flat-hooks.ts';
 import { flatIdOf, requireAdmin } from '../write/refusals.ts';
 import { Writer } from '../write/writer.ts';
-import {
-  moveBatch,
-  renameAtOnce,
-  requireNotMerging,
-  type Progress,
-} from './merging.ts';
+import { moveHistory, requireNotMerging, type Progress } from './merging.ts';
 
 interface Pair {
   from: Resident;
@@ -85,7 +80,7 @@ export class MergesService {
       requireMergeable({ from, into });
       // Two histories cannot be told apart again.
       await change.updateMember(intoId, { claimedName: null });
-      await this.begin(change, { from, into, isNew: false });
+      await this.begin(change, { from, into });
       change.record({ kind: 'nameMerged', userId: intoId });
     });
     await this.finish(flatId, fromId);
@@ -112,18 +107,15 @@ export class MergesService {
         displayName: claimedName,
         livesHere: false,
       });
-      await this.begin(change, { from, into, isNew: true });
+      await this.begin(change, { from, into });
       change.record({ kind: 'claimTakenBack', userId: claimedId });
       change.announce({ type: 'access', userId });
     });
     await this.finish(flatId, userId);
   }
 
-  /** `isNew` when `into` has only just been added to the flat. Call `finish` once the write has committed. */
-  async begin(
-    change: FlatChange,
-    { from, into, isNew }: Pair & { isNew: boolean },
-  ): Promise<void> {
+  /** Call `finish` once the write has committed. */
+  async begin(change: FlatChange, { from, into }: Pair): Promise<void> {
     const [fromId, intoId] = [from.userId, into.userId];
     requireNotMerging(change, fromId);
     requireNotMerging(change, intoId);
@@ -146,9 +138,7 @@ export class MergesService {
       mergingInto: intoId,
     });
     await this.hooks.fire('personMerged', change, { fromId, intoId });
-    if (isNew && (await renameAtOnce(change, { fromId, intoId }))) {
-      await this.hooks.fire('presenceChanged', change, { userId: intoId });
-    } else await this.#moveSome(change, fromId);
+    await this.#moveSome(change, fromId);
   }
 
   async finish(flatId: string, fromId: string): Promise<void> {
@@ -176,7 +166,7 @@ export class MergesService {
       ({ userId }) => userId === fromId,
     )?.mergingInto;
     if (!intoId) return null;
-    const next = await moveBatch(change, { fromId, intoId }, progress);
+    const next = await moveHistory(change, { fromId, intoId }, progress);
     // Last, because what follows a stay is worked out from the entries.
     if (!next)
       await this.hooks.fire('presenceChanged', change, { userId: intoId });

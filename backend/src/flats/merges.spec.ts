@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { RuleError } from '@flatmate/core';
+import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import {
   expectSoundLedger,
@@ -317,6 +317,45 @@ describe('merging a name into a member', () => {
     await expectSoundLedger(server, flat.id);
   });
 
+  it('gives books that match the records, whoever shared what', async () => {
+    const people = fc.subarray([0, 1, 2, 3], { minLength: 1 });
+    const spending = fc.array(
+      fc.tuple(fc.nat(3), fc.nat(3), people, fc.integer({ min: 10, max: 999 })),
+      { minLength: 6, maxLength: 10 },
+    );
+    for (const [index, expenses] of fc
+      .sample(spending, { seed: 13, numRuns: 6 })
+      .entries()) {
+      const { flat, ana, ben, dan } = await livedIn();
+      const all = [ana, dan, ben, await addName(ana, 'Eve')];
+      for (const [first, second, sharers, amountMinor] of expenses) {
+        const payers = [
+          { userId: all[first].id, paidMinor: amountMinor - 7 },
+          { userId: all[second].id, paidMinor: 7 },
+        ];
+        await spend(
+          ana,
+          sharers.map((at) => all[at]),
+          {
+            amountMinor,
+            ...(first === second
+              ? { payerId: all[first].id }
+              : { payerId: undefined, payers }),
+          },
+        );
+      }
+      // Into an earlier member, and into a later one.
+      const into = index % 2 === 0 ? ana : ben;
+      const { Dan, ...nets } = await netsByName(ana);
+      await merge(ana, dan, into);
+      expect(await netsByName(ana)).toEqual({
+        ...nets,
+        [into.name]: nets[into.name] + Dan,
+      });
+      await expectSoundLedger(server, flat.id);
+    }
+  });
+
   it('keeps the books right between batches, and takes along what is recorded meanwhile', async () => {
     const { flat, ana, ben, dan } = await withImported(longFile());
     beforeTransaction(server, 3, async () => {
@@ -330,13 +369,16 @@ describe('merging a name into a member', () => {
 
   it('is finished by the server after an interruption', async () => {
     const { flat, ana, ben, dan } = await withImported(longFile());
-    beforeTransaction(server, 2, async () => {
-      throw new RuleError('conflict', 'Interrupted');
+    // As a merge stands when the server stops after its first write.
+    await server.database.driver.run({
+      text: `with stamped as (update flats set revision = revision + 1 where id = $1)
+             update memberships set merging_into = $2 where user_id = $3`,
+      parameters: [flat.id, ben.id, dan.id],
     });
-    expect((await merge(ana, dan, ben)).body.message).toBe('Interrupted');
-    await expectSoundLedger(server, flat.id);
-    await server.runDueWork();
-    await server.runDueWork();
+    for (let batch = 0; batch < 3; batch++) {
+      await server.runDueWork();
+      await expectSoundLedger(server, flat.id);
+    }
     expect(await netsByName(ana)).toEqual({ Ana: -120000, Ben: 120000 });
     expect(await memberOf(ana, dan)).toBeUndefined();
   });

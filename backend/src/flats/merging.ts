@@ -2,14 +2,17 @@ import {
   applyTally,
   mergePerson,
   mergePersonInCost,
+  renameInLedger,
   RuleError,
   tallyEntries,
+  type Entry,
   type PersonMerge,
 } from '@flatmate/core';
-import { replaceEntries } from '../db/queries/entries.ts';
+import { isPublished, replaceEntries } from '../db/queries/entries.ts';
 import { listEntries, type Place } from '../db/queries/history.ts';
 import {
   listEditsNaming,
+  listEntriesNamingBoth,
   renameInEntries,
   replaceEdit,
 } from '../db/queries/merges.ts';
@@ -54,49 +57,68 @@ async function retire(change: FlatChange, merge: PersonMerge): Promise<void> {
   await change.dropMember(merge.fromId);
 }
 
-/** Into someone with no history, only the id changes: that is quick, and leaves the payment plan as it is. False when the flat's history is too long. */
-export async function renameAtOnce(
+/** Rewrites these entries, and moves their part of the nets with them. */
+async function moveEntries(
   change: FlatChange,
-  ids: Omit<PersonMerge, 'joinOrder'>,
-): Promise<boolean> {
-  const { db, flat, members } = change;
-  if (flat.ledger.entryCount > MOST_RENAMED_AT_ONCE) return false;
-  await renameInEntries(db, { flatId: flat.id, ...ids });
-  const ledger = JSON.stringify(flat.ledger).replaceAll(ids.fromId, ids.intoId);
-  change.setLedger({ ...JSON.parse(ledger), version: flat.ledger.version + 1 });
-  await retire(change, {
-    ...ids,
-    joinOrder: members.map(({ userId }) => userId),
-  });
-  return true;
-}
-
-/** Moves some of a merged person's entries together with their part of the nets. Null once the person is gone. */
-export async function moveBatch(
-  change: FlatChange,
-  { fromId, intoId }: Omit<PersonMerge, 'joinOrder'>,
-  { before }: Progress,
-): Promise<Progress | null> {
-  const { db, flat, members, now, actorId } = change;
-  const joinOrder = members.map(({ userId }) => userId);
-  const merge = { fromId, intoId, joinOrder };
+  merge: PersonMerge,
+  entries: Entry[],
+): Promise<void> {
+  if (entries.length === 0) return;
+  const { db, flat, now, actorId } = change;
   const voiding = {
     deletedAt: now.toISOString(),
     deletedBy: actorId ?? flat.adminId,
   };
-  const { entries, next } = await listEntries(db, {
-    flat,
-    userId: fromId,
-    before,
-    size: BATCH_SIZE,
-  });
   const added = entries.map((entry) => mergePerson(entry, merge, voiding));
-  if (added.length > 0) await replaceEntries(db, added);
+  await replaceEntries(db, added);
   const tally = tallyEntries({ removed: entries, added });
-  change.setLedger(applyTally(flat.ledger, tally, joinOrder));
+  change.setLedger(applyTally(flat.ledger, tally, merge.joinOrder));
+}
 
-  // The last look starts from the top, for whatever was recorded under the name meanwhile.
-  if (next || before) return { before: next };
+/** In an entry that names only one of the two, just an id changes, which the database does quickly by itself. */
+async function moveAtOnce(
+  change: FlatChange,
+  merge: PersonMerge,
+): Promise<boolean> {
+  const { db, flat } = change;
+  if (flat.ledger.entryCount > MOST_RENAMED_AT_ONCE) return false;
+  const pair = { flatId: flat.id, ...merge };
+  const shared = await listEntriesNamingBoth(db, {
+    ...pair,
+    limit: BATCH_SIZE,
+  });
+  if (shared.length === BATCH_SIZE) return false;
+  await moveEntries(
+    change,
+    merge,
+    shared.filter((entry) => isPublished(entry, flat)),
+  );
+  await renameInEntries(db, pair);
+  change.setLedger(renameInLedger(flat.ledger, merge));
+  return true;
+}
+
+/** Moves a merged person's entries: all, or if that would take long, a batch. Null once the person is gone. */
+export async function moveHistory(
+  change: FlatChange,
+  ids: Omit<PersonMerge, 'joinOrder'>,
+  { before }: Progress,
+): Promise<Progress | null> {
+  const { db, flat, members } = change;
+  const merge = { ...ids, joinOrder: members.map(({ userId }) => userId) };
+  if (before || !(await moveAtOnce(change, merge))) {
+    const { entries, next } = await listEntries(db, {
+      flat,
+      userId: merge.fromId,
+      before,
+      size: BATCH_SIZE,
+    });
+    await moveEntries(change, merge, entries);
+    // The last look starts from the top, for whatever was recorded under the name meanwhile.
+    if (next || before) return { before: next };
+    // Work that began before the merge, such as an import, must see that the ledger has changed.
+    change.setLedger(renameInLedger(flat.ledger, merge));
+  }
   await retire(change, merge);
   return null;
 }

@@ -1,5 +1,6 @@
 export * from './invites.ts';
 export * from './leavers.ts';
+export * from './merged-ledger.ts';
 export * from './names.ts';
 export * from './newcomers.ts';
 export * from './presence.ts';

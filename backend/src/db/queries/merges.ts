@@ -1,9 +1,10 @@
-import type { EditRecord } from '@flatmate/core';
+import type { EditRecord, Entry } from '@flatmate/core';
 import { and, eq, isNotNull, sql, type Column, type SQL } from 'drizzle-orm';
 import type { Db } from '../database.ts';
 import { prepared } from '../prepared.ts';
 import { entries, expenseEdits } from '../schema/entries.ts';
 import { memberships } from '../schema/flats.ts';
+import { entryOf } from './entry-rows.ts';
 
 const merging = prepared((db) =>
   db
@@ -16,16 +17,38 @@ export async function listFlatIdsMerging(db: Db): Promise<string[]> {
   return (await merging(db, {})).map(({ flatId }) => flatId);
 }
 
-/** For someone whom no entry names yet, so that nothing needs adding up. */
+interface Pair {
+  flatId: string;
+  fromId: string;
+  intoId: string;
+}
+
+const { payerId, receiverId, shares, extras } = entries;
+
+function names(userId: string): SQL {
+  return sql`(${userId}::uuid in (${payerId}, ${receiverId})
+    or ${shares} @> ${JSON.stringify([{ userId }])}::jsonb
+    or strpos(${extras}::text, ${userId}) > 0)`;
+}
+
+/** Those of unpublished imports included. */
+export async function listEntriesNamingBoth(
+  db: Db,
+  { flatId, fromId, intoId, limit }: Pair & { limit: number },
+): Promise<Entry[]> {
+  const rows = await db
+    .select()
+    .from(entries)
+    .where(and(eq(entries.flatId, flatId), names(intoId), names(fromId)))
+    .limit(limit);
+  return rows.map(entryOf);
+}
+
+/** No entry may name both, because nothing is added up. */
 export async function renameInEntries(
   db: Db,
-  {
-    flatId,
-    fromId,
-    intoId,
-  }: { flatId: string; fromId: string; intoId: string },
+  { flatId, fromId, intoId }: Pair,
 ): Promise<void> {
-  const { payerId, receiverId, shares, extras } = entries;
   const renamed = (column: Column): SQL =>
     sql`replace(${column}::text, ${fromId}, ${intoId})::${sql.raw(column.getSQLType())}`;
   await db
@@ -36,14 +59,7 @@ export async function renameInEntries(
       shares: renamed(shares),
       extras: renamed(extras),
     })
-    .where(
-      and(
-        eq(entries.flatId, flatId),
-        sql`(${fromId}::uuid in (${payerId}, ${receiverId})
-          or ${shares} @> ${JSON.stringify([{ userId: fromId }])}::jsonb
-          or strpos(${extras}::text, ${fromId}) > 0)`,
-      ),
-    );
+    .where(and(eq(entries.flatId, flatId), names(fromId)));
 }
 
 type StoredEdit = Pick<EditRecord, 'before' | 'after'> & { position: number };
