@@ -119,6 +119,7 @@ it.each(Object.entries(ROUTES))('%s', async (route, [audience]) => {
   }
   expect(await rowsOf(home)).toEqual(before);
 
+  await expectOutcome('admin', send(admin, request), 'done');
   if (audience === 'member') {
     await expectOutcome(
       'member',
@@ -126,5 +127,4 @@ it.each(Object.entries(ROUTES))('%s', async (route, [audience]) => {
       'done',
     );
   }
-  await expectOutcome('admin', send(admin, request), 'done');
 });
