@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import {
   addToBill,
   answerBill,
+  backlogWarning,
   billFactsOf,
   billFrom,
   doublePostingWarning,
@@ -106,8 +107,9 @@ export class BillsService {
       };
       const after = editBill(before, edit, setting);
       const warning =
-        !confirmed && doublePostingWarning(before, after, setting);
-      if (warning) throw needsConfirmation(warning);
+        doublePostingWarning(before, after, setting) ??
+        backlogWarning(before, after, setting);
+      if (warning && !confirmed) throw needsConfirmation(warning);
       change.record({
         kind: before.review ? 'billReviewed' : 'billEdited',
         description: after.description,

@@ -256,6 +256,22 @@ describe('a bill without an amount', () => {
     expect(await netsOf(ana)).toEqual([2400, -1200, -1200]);
     expect((await billOf(ana)).amountMinor).toBeNull();
   });
+
+  it('charges a leaver for a day that was open when they left, and for no later one', async () => {
+    const { members, path } = await flatWithRent(GAS);
+    const [ana, , cleo] = members;
+    const tell = (dueDay) =>
+      ana.send('POST', `${path}/amount`, { dueDay, amountMinor: 3000 });
+    await server.setTime('2027-02-05T10:00:00Z');
+    await cleo.leave();
+    await ana.patch(path, {});
+    await tell('2027-02-01');
+
+    await server.setTime('2027-03-01T10:00:00Z');
+    expect((await tell('2027-03-01')).status).toBe(409);
+    expect((await billOf(ana)).review.reason).toBe('left');
+    expect(await netsOf(ana)).toEqual([2000, -1000, -1000]);
+  });
 });
 
 describe('a bill’s calendar', () => {
@@ -294,7 +310,7 @@ describe('a bill’s calendar', () => {
   });
 });
 
-it('opens a 1.0.0 bill that waits for review, and posts it once saved', async () => {
+it('opens a 1.0.0 bill that waits for review, and asks before posting days that may have been paused', async () => {
   const { ana } = await upgradeFrom('1.0.0', {
     prepare: (sql) =>
       sql(
@@ -304,10 +320,17 @@ it('opens a 1.0.0 bill that waits for review, and posts it once saved', async ()
   const bill = await billOf(ana);
   expect(bill).toMatchObject({
     everyone: false,
-    review: { reason: 'left', wasPaused: false },
+    review: { reason: 'left', wasPaused: null },
   });
+  const path = `/bills/${bill.id}`;
+  const review = { participants: among([ana]) };
 
-  await ana.patch(`/bills/${bill.id}`, { participants: among([ana]) });
+  expect((await ana.send('PATCH', path, review)).body).toEqual({
+    needsConfirmation: true,
+    message: expect.stringContaining('posts 1 expense, from Sat 2 Jan'),
+  });
+  expect(await billOf(ana)).toEqual(bill);
+  await ana.patch(`${path}?confirm=true`, review);
   expect(
     (await historyOf(ana)).filter(({ date }) => date === '2027-01-02'),
   ).toMatchObject([

@@ -52,8 +52,8 @@ export type BillCost = z.infer<typeof billCostSchema>;
 const reviewSchema = z.object({
   /** Someone on it has left; it fell too far behind; or nobody could share it. */
   reason: z.enum(['left', 'behind', 'nobody']),
-  /** Then it is paused again after the review. */
-  wasPaused: z.boolean(),
+  /** Then it is paused again after the review. Null when 1.0.0 held it, which did not keep that. */
+  wasPaused: z.boolean().nullable(),
 });
 export type BillReview = z.infer<typeof reviewSchema>;
 

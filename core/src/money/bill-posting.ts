@@ -1,4 +1,5 @@
 import { daysBetween, type Day } from '../calendar/day.ts';
+import { countOf, formatDay } from '../calendar/wording.ts';
 import type { BillAnswer } from '../contract/bills.ts';
 import type { ExpenseContent } from '../contract/ledger.ts';
 import { RuleError } from '../rule-error.ts';
@@ -61,7 +62,6 @@ export function catchUp<Bill extends BillTerms>(
       bill = advance(bill, false);
       continue;
     }
-    if (amountMinor === null) break;
     if (namesSomeoneGone(bill, books)) {
       const obstacle = new RuleError(
         'invalid',
@@ -69,6 +69,7 @@ export function catchUp<Bill extends BillTerms>(
       );
       return { bill: holdForReview(bill, 'left'), expenses, obstacle };
     }
+    if (amountMinor === null) break;
     try {
       expenses.push(expenseOfBill(bill, { date, amountMinor }, books));
     } catch (error) {
@@ -94,6 +95,20 @@ export function catchUpUnasked<Bill extends BillTerms>(
     return { bill: holdForReview(unposted, 'behind'), expenses: [] };
   }
   return catchUp(unposted, setting);
+}
+
+/** What to ask before a review posts days that may have fallen in a pause. */
+export function backlogWarning(
+  before: BillTerms,
+  after: BillTerms,
+  setting: BillSetting,
+): string | null {
+  if (before.review?.wasPaused !== null) return null;
+  const { expenses } = catchUp(after, setting);
+  const [first] = expenses;
+  return first
+    ? `This posts ${countOf(expenses.length, 'expense')}, from ${formatDay(first.date, setting.today)}. If the bill was paused then, cancel and choose a later next day.`
+    : null;
 }
 
 export function answerBill<Bill extends BillTerms>(

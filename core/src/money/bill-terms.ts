@@ -178,7 +178,7 @@ export function holdForReview<Bill extends BillTerms>(
   reason: BillReview['reason'],
 ): Bill {
   if (bill.status === 'ended') return bill;
-  const wasPaused = staysPaused(bill);
+  const { wasPaused = bill.status === 'paused' } = bill.review ?? {};
   return { ...bill, status: 'review', review: { reason, wasPaused } };
 }
 

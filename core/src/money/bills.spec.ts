@@ -4,6 +4,7 @@ import {
   billFrom,
   dueDaysUntil,
   editBill,
+  holdForReview,
   periodOf,
   pauseBill,
   resumeBill,
@@ -106,6 +107,15 @@ describe('a recurring bill', () => {
     ).toThrow('already posted');
     expect(() => rent({ dueDay: '2026-01-03' })).toThrow('at most a year ago');
   });
+
+  it.each([true, false, null])(
+    'keeps what it knows of a pause (%s) when a second person leaves',
+    (wasPaused) => {
+      const review = { reason: 'left' as const, wasPaused };
+      const held = { ...rent(), status: 'review' as const, review };
+      expect(holdForReview(held, 'left').review).toEqual(review);
+    },
+  );
 
   it('leaves review only through an edit that names no leaver', () => {
     const inReview = { ...rent(), status: 'review' as const };

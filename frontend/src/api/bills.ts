@@ -38,7 +38,7 @@ export function useEditBill(): Write<
 > {
   return useWrite(
     ({ id, edit }) => ({ method: 'PATCH', path: `/bills/${id}`, body: edit }),
-    { confirmTitle: 'Post it twice?', confirmLabel: 'Save anyway' },
+    { confirmTitle: 'Save this bill?', confirmLabel: 'Save anyway' },
   );
 }
 

@@ -5,7 +5,7 @@ ALTER TABLE "bills" ADD COLUMN "end_day" date;--> statement-breakpoint
 ALTER TABLE "bills" ADD COLUMN "review" jsonb;--> statement-breakpoint
 UPDATE "bills" SET
 	"cost" = jsonb_build_object('description', "description", 'amountMinor', "amount_minor", 'payerId', "payer_id", 'splitMethod', "split_method", 'shares', "shares"),
-	"review" = CASE WHEN "status" = 'review' THEN '{"reason":"left","wasPaused":false}'::jsonb END;--> statement-breakpoint
+	"review" = CASE WHEN "status" = 'review' THEN '{"reason":"left","wasPaused":null}'::jsonb END;--> statement-breakpoint
 ALTER TABLE "bills"
 	ALTER COLUMN "cost" SET NOT NULL,
 	ALTER COLUMN "everyone" DROP DEFAULT,
