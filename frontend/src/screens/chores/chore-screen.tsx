@@ -68,6 +68,7 @@ function ChoreDetail({ chore }: { chore: Chore }): ReactNode {
     <ListScreen
       gap={0}
       data={entries}
+      initialNumToRender={4}
       keyExtractor={historyKey}
       onEndReached={loadMore}
       footer={
