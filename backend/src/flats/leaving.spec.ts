@@ -83,8 +83,9 @@ describe('a last day', () => {
       multi: false,
     });
     const optionIds = [poll.options[0].id];
-    for (const voter of [ana, ben])
+    for (const voter of [ana, ben]) {
       await voter.put(`/polls/${poll.id}/vote`, { optionIds });
+    }
     await ben.patch(memberPath(ben, ben), { movedOut: '2027-01-05' });
     await server.setTime('2027-01-06T00:00:00Z');
     expect((await ana.sync()).polls[0].counts[optionIds[0]]).toBe(1);

@@ -168,8 +168,9 @@ export class MergesService {
     if (!intoId) return null;
     const next = await moveHistory(change, { fromId, intoId }, progress);
     // Last, because what follows a stay is worked out from the entries.
-    if (!next)
+    if (!next) {
       await this.hooks.fire('presenceChanged', change, { userId: intoId });
+    }
     return next;
   }
 }

@@ -62,10 +62,15 @@ function Newcomer({ member }: { member: Member }): ReactNode {
   }
 
   async function save(): Promise<void> {
-    if (billIds.length > 0 && !(await billing.attempt({ userId, billIds })))
+    if (billIds.length > 0 && !(await billing.attempt({ userId, billIds }))) {
       return;
-    if (choreIds.length > 0 && !(await rotations.attempt({ userId, choreIds })))
+    }
+    if (
+      choreIds.length > 0 &&
+      !(await rotations.attempt({ userId, choreIds }))
+    ) {
       return;
+    }
     // A bill by exact amounts keeps the offer on Home until it is edited or declined.
     if (exact.length === 0) setWelcomed([...welcomed, arrivalKey(member)]);
     navigation.goBack();
