@@ -60,11 +60,13 @@ test('the focus enters a sheet, and returns to what opened it', async ({
   openDevice,
 }) => {
   const { members } = await server.createFlat();
-  const page = await openDevice(members[0], { path: 'chores' });
-  await button(page, 'Away').press('Enter');
-  await expect(page.getByRole('dialog', { name: 'Away' })).toBeFocused();
+  const { id } = await addChore(members);
+  const page = await openDevice(members[0], { path: `chores/${id}` });
+  await button(page, 'Swap').press('Enter');
+  await expect(page.getByRole('dialog')).toBeFocused();
   await page.keyboard.press('Escape');
-  await expect(button(page, 'Away')).toBeFocused();
+  await expect(button(page, 'Swap')).toBeFocused();
+  await button(page, 'Back').click();
 
   await button(page, 'Flat menu').press('Enter');
   await button(page, 'Invite a flatmate').press('Enter');
@@ -80,9 +82,7 @@ test('a toast makes way for a sheet', async ({ server, openDevice }) => {
   await button(page, 'Skip').click();
   await expect(toast(page)).toContainText('skipped');
   await button(page, 'Swap').click();
-  await expect(
-    text(page, 'You take their next turn · Mon 18 Jan'),
-  ).toBeVisible();
+  await expect(text(page, 'You pay it back on Mon 18 Jan')).toBeVisible();
   expect(await toast(page).count()).toBe(0);
 });
 

@@ -136,3 +136,21 @@ test('a crash offers another try and signing out', async ({
   await button(page, 'Sign out').click();
   await expect(field(page, 'E-mail')).toBeVisible();
 });
+
+test('a long list draws what is in view, and the rest as it is scrolled', async ({
+  server,
+  openDevice,
+}) => {
+  const [ana] = (await server.createFlat(['Ana'])).members;
+  for (let row = 1; row <= 80; row++) {
+    await ana.post('/shopping', { name: `Thing ${row}` });
+  }
+  const page = await openDevice(ana, { path: 'shopping' });
+  await expect(text(page, 'Thing 80')).toBeVisible();
+  expect(await page.getByRole('checkbox').count()).toBeLessThan(30);
+  await text(page, 'Thing 80').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 2_000);
+    await expect(text(page, 'Thing 1')).toBeInViewport({ timeout: 500 });
+  }).toPass();
+});

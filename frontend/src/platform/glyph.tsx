@@ -1,5 +1,8 @@
 import Glyphs from '@expo/vector-icons/MaterialCommunityIcons';
 import type { ReactNode } from 'react';
+import { Text } from 'react-native';
+import { createStore } from '../offline/store';
+import { useStore } from '../offline/use-store';
 
 export type IconName = keyof typeof Glyphs.glyphMap;
 
@@ -9,13 +12,22 @@ export interface GlyphProps {
   color: string;
 }
 
-export function Glyph({ size, ...glyph }: GlyphProps): ReactNode {
+const hasFont = createStore(false);
+void Glyphs.loadFont().then(() => hasFont.set(true));
+
+/** Plain text, as the library's own component is slow in lists. Until the font has loaded, it only keeps its room. */
+export function Glyph({ name, size, color }: GlyphProps): ReactNode {
+  const isDrawn = useStore(hasFont);
   return (
-    <Glyphs
-      {...glyph}
+    <Text
       aria-hidden
-      size={size}
-      style={{ width: size, height: size, lineHeight: size }}
-    />
+      allowFontScaling={false}
+      style={[
+        { width: size, height: size, fontSize: size, lineHeight: size, color },
+        isDrawn && { fontFamily: Glyphs.getFontFamily() },
+      ]}
+    >
+      {isDrawn && String.fromCodePoint(Number(Glyphs.glyphMap[name]))}
+    </Text>
   );
 }
