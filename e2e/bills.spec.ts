@@ -184,3 +184,51 @@ test('an edit sends only what it changed, and asks before it posts a month twice
   );
   expect(await entriesOf(ana)).toHaveLength(1);
 });
+
+test('rent for everyone is split by room, and a newcomer takes over a leaver’s', async ({
+  server,
+  openDevice,
+}) => {
+  const { flat, members } = await server.createFlat();
+  const [ana, , cleo] = members;
+  await addBill(ana, {
+    amountMinor: 108_500,
+    covers: { side: 'before', count: 'lived' },
+  });
+  const page = await openDevice(ana, { path: 'expenses/bills' });
+  await card(page, 'Rent').click();
+  await answer(page, 'Edit');
+  await expect(radio(page, 'Exact')).toBeHidden();
+  await radio(page, 'Shares').click();
+  for (const [name, weight] of Object.entries({
+    Ana: '14',
+    Ben: '12',
+    Cleo: '9',
+  })) {
+    await field(page, `Shares for ${name}`).fill(weight);
+  }
+  await button(page, 'Save').click();
+  await expect(toast(page)).toHaveText('“Rent” saved');
+
+  await cleo.leave();
+  await ana.post(`/flats/${flat.id}/members`, {
+    displayName: 'Dan',
+    movedIn: '2027-01-05',
+  });
+  await card(page, 'Rent.*everyone who lives here').click();
+  await expect(page.getByRole('dialog')).toContainText('Dan');
+  await answer(page, 'Edit');
+  await expect(field(page, 'Shares for Dan')).toHaveValue('9');
+  await expect(text(page, /^Cleo.* also has days in it: €36.00/)).toBeVisible();
+  await field(page, 'Shares for Dan').focus();
+  await expectAccessible(page, 'bill-by-room');
+  await field(page, 'Description').fill('Flat');
+  await button(page, 'Save').click();
+  await expect(toast(page)).toHaveText('“Flat” saved');
+
+  await server.setTime('2027-02-01T09:00:00Z');
+  const [{ shares }] = await entriesOf(ana);
+  expect(shares.map(({ shareMinor }) => shareMinor)).toEqual([
+    43_400, 37_200, 3600, 24_300,
+  ]);
+});

@@ -6,6 +6,7 @@ import {
   historyOf,
   netsOf,
   sharesOf,
+  wholeFormOf,
 } from '../expenses/testing/ledger-calls.ts';
 import { signUp } from '../testing/api-client.ts';
 import { useServer } from '../testing/use-server.ts';
@@ -95,6 +96,63 @@ describe('a bill for everyone who lives here', () => {
   });
 });
 
+describe('rent by room for everyone who lives here', () => {
+  const weighed = (people, weights) =>
+    people.map(({ id }, place) => ({ userId: id, weight: weights[place] }));
+
+  async function start(side) {
+    await server.setTime('2027-03-20T10:00:00Z');
+    const { flat, members, path } = await flatWithRent({
+      ...EVERYONE,
+      amountMinor: 105_000,
+      covers: { side, count: 'lived' },
+      dueDay: side === 'after' ? '2027-04-01' : '2027-05-01',
+    });
+    await members[0].patch(path, {
+      everyone: true,
+      splitMethod: 'shares',
+      participants: weighed(members, [14, 12, 9]),
+    });
+    return { flat, members, path };
+  }
+
+  it('gives a leaver’s room to whoever follows, without review', async () => {
+    const { flat, members } = await start('after');
+    const [ana, , cleo] = members;
+    await cleo.leave();
+    await server.setTime('2027-04-01T10:00:00Z');
+    expect(sharesOf(await latestOf(ana))).toEqual([56_539, 48_461]);
+
+    await addName(ana, 'Dan', '2027-04-01');
+    const [offer] = (await ana.get('/ledger/resplits')).offers;
+    const resplit = await ana.patch(
+      `/expenses/${offer.expense.id}`,
+      offer.edit,
+    );
+    expect(sharesOf(resplit)).toEqual([42_000, 36_000, 27_000]);
+    await server.setTime('2027-05-01T10:00:00Z');
+    expect((await latestOf(ana)).shares).toEqual(resplit.shares);
+    await expectSoundLedger(server, flat.id);
+  });
+
+  it('keeps a leaver’s weight for their last days when the others’ are edited', async () => {
+    const { members, path } = await start('before');
+    const [ana, ben, cleo] = members;
+    await server.setTime('2027-04-10T10:00:00Z');
+    await cleo.leave();
+    const dan = await addName(ana, 'Dan', '2027-04-11');
+    await ana.patch(path, {
+      everyone: true,
+      participants: weighed([ana, ben, dan], [145, 115, 90]),
+      weightDecimals: 1,
+    });
+    await server.setTime('2027-05-01T10:00:00Z');
+    expect(sharesOf(await latestOf(ana))).toEqual([
+      43_500, 34_500, 9000, 18_000,
+    ]);
+  });
+});
+
 describe('a bill that names its people', () => {
   it('posts several payers, items, weights and another currency as an expense has them', async () => {
     const { members } = await server.createFlat();
@@ -123,6 +181,7 @@ describe('a bill that names its people', () => {
     expect(await latestOf(ana)).toMatchObject({ ...byHand, billId: bill.id });
 
     await ana.patch(`/bills/${bill.id}`, { description: 'Flat' });
+    await ana.patch(`/bills/${bill.id}`, wholeFormOf(bill));
     const { payerId, ...kept } = cost;
     expect(await billOf(ana)).toMatchObject(kept);
     await ana.patch(`/bills/${bill.id}`, {
@@ -210,7 +269,8 @@ describe('a bill that names its people', () => {
   });
 
   it.each([
-    [{ everyone: true, splitMethod: 'shares' }, 'splitMethod'],
+    [{ everyone: true, splitMethod: 'exact' }, 'splitMethod'],
+    [{ everyone: true, splitMethod: 'shares' }, 'participants'],
     [{ participants: undefined }, 'participants'],
     [
       { amountMinor: null, original: { currency: 'USD', amountMinor: 5 } },

@@ -31,11 +31,11 @@ export async function resplitterOf(
 ): Promise<Resplitter> {
   const bills = await listBills(db, { flatId });
   return (expense) =>
-    resplitOf(expense, books, {
-      isForEveryone: bills.some(
-        ({ id, everyone }) => everyone && id === expense.billId,
-      ),
-    });
+    resplitOf(
+      expense,
+      books,
+      bills.find(({ id, everyone }) => everyone && id === expense.billId),
+    );
 }
 
 async function storeOffers(

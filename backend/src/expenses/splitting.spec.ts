@@ -11,6 +11,7 @@ import {
   netsOf,
   sharesOf,
   spend,
+  wholeFormOf,
 } from './testing/ledger-calls.ts';
 
 const server = useServer();
@@ -47,6 +48,24 @@ describe('an expense with every addition', () => {
     });
     return { flat, ana, ben, cleo, expense };
   }
+
+  it('loses nothing to an app that sends back one payer and the shares', async () => {
+    const { ana, expense } = await start();
+    const path = `/expenses/${expense.id}`;
+    const form = wholeFormOf(expense);
+    expect(await ana.patch(path, form)).toEqual(expense);
+    expect(await ana.patch(path, { ...form, description: 'Oil' })).toEqual({
+      ...expense,
+      description: 'Oil',
+      editedAt: expect.any(String),
+    });
+    expect(
+      await ana.send('PATCH', path, { ...form, amountMinor: 12_000 }),
+    ).toMatchObject({ status: 400, body: { field: 'payers' } });
+    expect(
+      await ana.patch(path, { ...form, payerId: ana.id }),
+    ).not.toHaveProperty('payers');
+  });
 
   it('is stored and read back whole, with the days that were counted', async () => {
     const { flat, ana, ben, cleo, expense } = await start();

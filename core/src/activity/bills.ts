@@ -41,8 +41,10 @@ function billEdit(
   edit: BillEvents['billEdited'],
   { name, money, day }: ActivityWords,
 ): ActivitySentence {
-  const spellShare = ({ userId, shareMinor }: Share): string =>
-    name(userId) + (shareMinor ? ` ${money(shareMinor)}` : '');
+  const spellShare = ({ userId, shareMinor, weight }: Share): string =>
+    [name(userId), shareMinor ? money(shareMinor) : weight && `× ${weight}`]
+      .filter(Boolean)
+      .join(' ');
   return {
     text: `${verb} the bill “${edit.description}”`,
     details: describeEdit(edit, {
@@ -52,6 +54,7 @@ function billEdit(
         (minor) => (minor ? money(minor) : 'asked each time'),
       ],
       payerIds: ['Paid by', (ids) => listInWords(ids.map(name))],
+      everyone: ['Follows moves in and out', (does) => (does ? 'yes' : 'no')],
       shares: [
         'Shared by',
         (shares) =>

@@ -28,7 +28,7 @@ export const newBillSchema = costInputSchema.omit({ period: true }).extend({
   amountMinor: amountMinor.nullable(),
   splitMethod: splitMethod.optional(),
   participants: participants.optional(),
-  /** In place of `participants`: equally among whoever lives here each time. */
+  /** Among whoever lives here each time. `participants` then only gives weights, for a split by shares. */
   everyone: z.boolean('everyone is true or false').optional(),
   covers: coversSchema.nullish(),
   frequency: z.enum(BILL_FREQUENCIES, 'Choose daily, weekly or monthly'),
@@ -46,7 +46,7 @@ export type BillEdit = z.infer<typeof billEditSchema>;
 export const billCostSchema = costSchema.omit({ period: true }).extend({
   amountMinor: z.int().nullable(),
 });
-/** Its `shares` take no account of days, are zero without an amount, and are empty for everyone who lives here. */
+/** Its `shares` take no account of days, and are zero without an amount. For everyone who lives here they are only weights, if any. */
 export type BillCost = z.infer<typeof billCostSchema>;
 
 const reviewSchema = z.object({

@@ -1,20 +1,15 @@
 import type { Day } from '../calendar/day.ts';
 import type { Timetable } from '../calendar/schedule.ts';
-import type { BillCost, RecurringBill } from '../contract/bills.ts';
-import type {
-  CostInput,
-  CostPeriod,
-  ExpenseContent,
-  Participant,
-} from '../contract/ledger.ts';
+import type { BillCost, NewBill, RecurringBill } from '../contract/bills.ts';
+import type { Cost, CostInput, ExpenseContent } from '../contract/ledger.ts';
 import { LIMITS } from '../contract/limits.ts';
 import { RuleError } from '../rule-error.ts';
 import { periodOf } from './bill-timing.ts';
-import { costFrom, findPerson, type Books } from './cost-from.ts';
+import { costFrom, findPerson, splitFrom, type Books } from './cost-from.ts';
 import { inputOf, withoutUnused } from './cost.ts';
-import { countedDays } from './period.ts';
+import { residentsDuring } from './residents.ts';
 
-/** What a bill says of money and people. `everyone` has no participants. */
+/** What a bill says of money and people. For everyone who lives here, its participants are only weights. */
 export type BillCostInput = Omit<CostInput, 'amountMinor' | 'period'> &
   Pick<BillCost, 'amountMinor'>;
 
@@ -25,12 +20,18 @@ export function billInputOf(cost: BillCost): BillCostInput {
   return { ...inputOf({ ...cost, amountMinor: 0 }), amountMinor };
 }
 
-/** Those whom a bill names itself, some of them twice. */
-export function peopleOnBill(cost: BillCost): string[] {
-  const { payerId, payers = [], shares, items = [] } = cost;
+export function payerIdsOf({ payerId, payers }: BillCost): string[] {
+  return payers?.map(({ userId }) => userId) ?? [payerId];
+}
+
+/** Those whom a bill cannot do without, some of them twice. One for everyone who lives here only weighs its sharers. */
+export function peopleOnBill(
+  bill: BillCost & Pick<Sharing, 'everyone'>,
+): string[] {
+  const { everyone, shares, items = [] } = bill;
   return [
-    payerId,
-    ...[...payers, ...shares].map(({ userId }) => userId),
+    ...payerIdsOf(bill),
+    ...(everyone ? [] : shares.map(({ userId }) => userId)),
     ...items.flatMap(({ userIds }) => userIds),
   ];
 }
@@ -48,28 +49,14 @@ export function namesSomeoneGone(
     const lastDay = stays.at(-1)?.to;
     return lastDay ? lastDay < day : status === 'left';
   };
-  const { payerId, payers = [], dueDay } = bill;
-  const payerIds = [payerId, ...payers.map(({ userId }) => userId)];
+  const { dueDay } = bill;
   return (
-    payerIds.some(isGoneBy(dueDay)) ||
+    payerIdsOf(bill).some(isGoneBy(dueDay)) ||
     peopleOnBill(bill).some(isGoneBy(periodOf(bill, dueDay)?.from ?? dueDay))
   );
 }
 
-/** In join order: whoever lives here on a day of the period, or without one, on the date. */
-function residentsFor(
-  { date, period }: { date: Day; period?: CostPeriod },
-  people: Books['people'],
-): Participant[] {
-  const { from, to } = period ?? { from: date, to: date };
-  return people
-    .filter(
-      (person) => countedDays(person, { from, to, count: 'lived' }).length > 0,
-    )
-    .map(({ userId }) => ({ userId }));
-}
-
-function refuse(field: string, message: string): never {
+export function refuseBill(field: keyof NewBill, message: string): never {
   throw new RuleError('invalid', message, { field });
 }
 
@@ -77,20 +64,23 @@ function checkCombination(
   { amountMinor, splitMethod, payers, original, participants }: BillCostInput,
   { everyone, covers }: Sharing,
 ): void {
-  if (everyone && splitMethod !== 'equal') {
-    refuse(
+  if (everyone && splitMethod === 'exact') {
+    refuseBill(
       'splitMethod',
-      'A bill for everyone who lives here is split equally',
+      'A bill for everyone who lives here is split equally or by shares',
     );
   }
-  if (!everyone && participants.length === 0) {
-    refuse('participants', 'Choose at least one person');
+  if (participants.length === 0 && !(everyone && splitMethod === 'equal')) {
+    refuseBill('participants', 'Choose at least one person');
   }
   if (covers && splitMethod === 'exact') {
-    refuse('covers', 'A period goes with an equal split or shares, not exact');
+    refuseBill(
+      'covers',
+      'A period goes with an equal split or shares, not exact',
+    );
   }
   if (amountMinor === null && (splitMethod === 'exact' || payers || original)) {
-    refuse(
+    refuseBill(
       'amountMinor',
       'An exact split, several payers and another currency each need a fixed amount',
     );
@@ -106,24 +96,55 @@ export function billCostFrom(
 ): BillCost {
   checkCombination(input, sharing);
   const { amountMinor } = input;
+  const priced = { ...input, amountMinor: amountMinor ?? LIMITS.amountMinor };
+  if (!sharing.everyone) {
+    const cost = costFrom(priced, books, allowedLeavers);
+    const shares = cost.shares.map((share) =>
+      amountMinor === null ? { ...share, shareMinor: 0 } : share,
+    );
+    return { ...cost, amountMinor, shares };
+  }
+
   const anyone = books.people.filter(({ status }) => status === 'active');
   const cost = costFrom(
-    {
-      ...input,
-      amountMinor: amountMinor ?? LIMITS.amountMinor,
-      participants: sharing.everyone ? anyone : input.participants,
-    },
+    { ...priced, splitMethod: 'equal', participants: anyone },
     books,
     allowedLeavers,
   );
-  if (sharing.everyone) {
-    const open = { amountMinor, shares: [], participants: undefined };
-    return withoutUnused({ ...cost, ...open });
-  }
-  const shares = cost.shares.map((share) =>
-    amountMinor === null ? { ...share, shareMinor: 0 } : share,
+  const weights = input.splitMethod === 'shares' ? input.participants : [];
+  const { participants, ...method } = splitFrom(
+    { ...input, participants: weights },
+    books,
+    everybodyIn(books),
   );
-  return { ...cost, amountMinor, shares };
+  return withoutUnused({
+    ...cost,
+    ...method,
+    amountMinor,
+    participants: undefined,
+    shares: participants.map((person) => ({ ...person, shareMinor: 0 })),
+  });
+}
+
+export function everybodyIn({ people }: Books): string[] {
+  return people.map(({ userId }) => userId);
+}
+
+/** Shared by whoever lives here on a day of the period, or without one, on the date. */
+export function costAmongResidents(
+  input: CostInput,
+  date: Day,
+  books: Books,
+): Cost {
+  const participants = residentsDuring(
+    input.period ?? { from: date, to: date },
+    input.participants,
+    books.people,
+  );
+  if (participants.length === 0) {
+    refuseBill('dueDay', 'Nobody lives here on the days that this bill is for');
+  }
+  return costFrom({ ...input, participants }, books, everybodyIn(books));
 }
 
 /** What a bill posts for a due day. Leavers pass: they are in it for the days on which they lived here. */
@@ -134,12 +155,8 @@ export function expenseOfBill(
 ): ExpenseContent {
   const period = periodOf(bill, date);
   const input = { ...billInputOf(bill), amountMinor, period };
-  if (bill.everyone) {
-    input.participants = residentsFor({ date, period }, books.people);
-    if (input.participants.length === 0) {
-      refuse('dueDay', 'Nobody lives here on the days that this bill is for');
-    }
-  }
-  const everybody = books.people.map(({ userId }) => userId);
-  return { kind: 'expense', date, ...costFrom(input, books, everybody) };
+  const cost = bill.everyone
+    ? costAmongResidents(input, date, books)
+    : costFrom(input, books, everybodyIn(books));
+  return { kind: 'expense', date, ...cost };
 }

@@ -8,18 +8,21 @@ import type {
   RecurringBill,
 } from '../contract/bills.ts';
 import { RuleError } from '../rule-error.ts';
-import { sumOf } from '../sum.ts';
 import {
   billCostFrom,
   billInputOf,
+  everybodyIn,
   namesSomeoneGone,
   peopleOnBill,
+  refuseBill,
   type BillCostInput,
 } from './bill-cost.ts';
 import { dueDayProblem, dueDaysUntil, periodOf } from './bill-timing.ts';
+import { mergeCostEdit, withoutEchoes } from './cost-edit.ts';
 import { periodProblem, type Books } from './cost-from.ts';
 import { withoutUnused } from './cost.ts';
 import { mergePersonInInput, type PersonMerge } from './merge-person.ts';
+import { averageWeight, withWeightsFrom } from './residents.ts';
 
 /** The part of a bill that its rules read and change. */
 export type BillTerms = Omit<
@@ -49,20 +52,16 @@ function withCost<Bill extends object>(
   return withoutUnused({ ...bill, ...NO_EXTRAS, ...cost });
 }
 
-function refuse(field: keyof NewBill, message: string): never {
-  throw new RuleError('invalid', message, { field });
-}
-
 function checkTiming(
   bill: BillTerms,
   isMoved: boolean,
   { postedDays, today }: BillSetting,
 ): void {
   const problem = isMoved && dueDayProblem(bill.dueDay, postedDays, today);
-  if (problem) refuse('dueDay', problem);
+  if (problem) refuseBill('dueDay', problem);
   const period = periodOf(bill, bill.dueDay);
   const tooLong = period && periodProblem(period);
-  if (tooLong) refuse('covers', tooLong);
+  if (tooLong) refuseBill('covers', tooLong);
 }
 
 export function staysPaused({ status, review }: Partial<BillTerms>): boolean {
@@ -94,25 +93,33 @@ export function billFrom(input: NewBill, setting: BillSetting): BillTerms {
   };
   checkTiming(bill, true, setting);
   if (endIfOver(bill).status === 'ended') {
-    refuse('endDay', 'A bill cannot end before it is first due');
+    refuseBill('endDay', 'A bill cannot end before it is first due');
   }
   return bill;
 }
 
-function editedCostInput(bill: BillTerms, edit: BillEdit): BillCostInput {
-  const stored = billInputOf(bill);
-  const { payerId, payers } = edit.payerId || edit.payers ? edit : stored;
-  const splitMethod =
-    edit.splitMethod ?? (edit.everyone ? 'equal' : bill.splitMethod);
-  return { ...stored, ...withoutUnused(edit), payerId, payers, splitMethod };
+function editedCostInput(
+  bill: BillTerms,
+  { amountMinor = bill.amountMinor, ...edit }: BillEdit,
+  everyone: boolean,
+): BillCostInput {
+  const { amountMinor: _, ...stored } = billInputOf(bill);
+  const input = { ...mergeCostEdit(stored, edit), amountMinor };
+  if (!everyone) return input;
+  if (stored.splitMethod === 'exact') {
+    input.splitMethod = edit.splitMethod ?? 'equal';
+  }
+  // A leaver's weight stays, for their last days and for whoever follows them.
+  return { ...input, participants: withWeightsFrom(input, stored) };
 }
 
 /** Applies from the next due day on. Saving a bill that waits for review puts it back as it was before. */
 export function editBill<Bill extends BillTerms>(
   bill: Bill,
-  edit: BillEdit,
+  sent: BillEdit,
   setting: BillSetting,
 ): Bill {
+  const edit = sent.everyone === undefined ? withoutEchoes(bill, sent) : sent;
   const {
     frequency = bill.frequency,
     dueDay = bill.dueDay,
@@ -125,7 +132,7 @@ export function editBill<Bill extends BillTerms>(
     ...withCost(
       bill,
       billCostFrom(
-        editedCostInput(bill, edit),
+        editedCostInput(bill, edit, everyone),
         sharing,
         setting.books,
         peopleOnBill(bill),
@@ -139,7 +146,7 @@ export function editBill<Bill extends BillTerms>(
   };
   checkTiming(edited, edited.dueDay !== bill.dueDay, setting);
   if (bill.status === 'review' && namesSomeoneGone(edited, setting.books)) {
-    refuse(
+    refuseBill(
       'participants',
       'Someone who has left the flat can stay on a bill only for days on which they lived here',
     );
@@ -205,9 +212,10 @@ export function addToBill<Bill extends BillTerms>(
     );
   }
   const input = billInputOf(bill);
-  const weights = input.participants.map(({ weight = 1 }) => weight);
-  const weight = Math.round(sumOf(weights) / weights.length);
-  input.participants.push({ userId, weight });
+  input.participants.push({
+    userId,
+    weight: averageWeight(input.participants),
+  });
   return withCost(bill, billCostFrom(input, bill, books, peopleOnBill(bill)));
 }
 
@@ -218,9 +226,8 @@ export function mergePersonInBill(
 ): RecurringBill {
   const { amountMinor, ...named } = billInputOf(bill);
   const input = { ...mergePersonInInput(named, merge), amountMinor };
-  const everybody = books.people.map(({ userId }) => userId);
   return {
-    ...withCost(bill, billCostFrom(input, bill, books, everybody)),
+    ...withCost(bill, billCostFrom(input, bill, books, everybodyIn(books))),
     createdBy: bill.createdBy === merge.fromId ? merge.intoId : bill.createdBy,
   };
 }

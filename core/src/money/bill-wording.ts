@@ -5,6 +5,7 @@ import type {
   RecurringBill,
 } from '../contract/bills.ts';
 import type { Share } from '../contract/ledger.ts';
+import { payerIdsOf } from './bill-cost.ts';
 import { LONGEST_CATCH_UP_DAYS } from './bill-timing.ts';
 
 export const REVIEW_CAUSES: Record<BillReview['reason'], string> = {
@@ -18,19 +19,23 @@ export function describeCover({ side, count }: BillCover): string {
   return `the period ${side}, by days ${count === 'home' ? 'at home' : 'lived here'}`;
 }
 
-/** What an edit of a bill is told by. */
+/** What an edit of a bill is told by. Weights are as they were typed. */
 export type BillFacts = Pick<
   RecurringBill,
-  'description' | 'amountMinor' | 'covers' | 'dueDay' | 'endDay'
+  'description' | 'amountMinor' | 'everyone' | 'covers' | 'dueDay' | 'endDay'
 > & { payerIds: string[]; shares: Share[]; schedule: string };
 
 export function billFactsOf(bill: RecurringBill): BillFacts {
-  const { description, amountMinor, covers, dueDay, endDay, shares } = bill;
+  const { description, amountMinor, everyone, covers, dueDay, endDay } = bill;
+  const scale = 10 ** (bill.weightDecimals ?? 0);
   return {
     description,
     amountMinor,
-    payerIds: bill.payers?.map(({ userId }) => userId) ?? [bill.payerId],
-    shares,
+    payerIds: payerIdsOf(bill),
+    everyone,
+    shares: bill.shares.map((share) =>
+      share.weight ? { ...share, weight: share.weight / scale } : share,
+    ),
     covers,
     schedule: describeSchedule(bill),
     dueDay,

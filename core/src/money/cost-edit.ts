@@ -4,6 +4,7 @@ import type {
   Expense,
   ExpenseContent,
   ExpenseEdit,
+  Share,
 } from '../contract/ledger.ts';
 import { costFrom, type Books } from './cost-from.ts';
 import { inputOf, peopleIn, withoutUnused } from './cost.ts';
@@ -31,6 +32,43 @@ function splitFingerprint(cost: Cost): string | undefined {
     items?.map((item) => [item.amountMinor, [...item.userIds].sort()]),
     period,
   ]);
+}
+
+type SentBack = Partial<Omit<CostInput, 'amountMinor'>>;
+
+/**
+ * A client that knows only one payer and the shares sends its whole form back. Where that repeats the answer it must
+ * not undo what the answer summed up: several payers, or someone who shares only an item.
+ */
+export function withoutEchoes<Edit extends SentBack>(
+  {
+    payerId,
+    splitMethod,
+    shares,
+  }: Pick<Cost, 'payerId' | 'splitMethod' | 'shares'>,
+  edit: Edit,
+): Edit {
+  const { description, participants } = edit;
+  const knowsMore = (
+    ['payers', 'items', 'period', 'original', 'weightDecimals'] as const
+  ).some((name) => edit[name] !== undefined);
+  if (knowsMore || !description || !edit.payerId || !participants) return edit;
+  const repeats = ({ userId, weight, shareMinor }: Share): boolean =>
+    participants.some(
+      (sent) =>
+        sent.userId === userId &&
+        (weight === undefined || sent.weight === weight) &&
+        (splitMethod !== 'exact' || sent.shareMinor === shareMinor),
+    );
+  const isSameSplit =
+    edit.splitMethod === splitMethod &&
+    participants.length === shares.length &&
+    shares.every(repeats);
+  return {
+    ...edit,
+    payerId: edit.payerId === payerId ? undefined : edit.payerId,
+    participants: isSameSplit ? undefined : participants,
+  };
 }
 
 /** Keeps what the edit does not name. Naming one payer replaces several. */
@@ -84,7 +122,7 @@ export function editExpense(
   return {
     kind: expense.kind,
     date,
-    ...editCost(expense, edit, books, allowed),
+    ...editCost(expense, withoutEchoes(expense, edit), books, allowed),
   };
 }
 

@@ -13,6 +13,7 @@ export * from './ledger-state.ts';
 export * from './merge-person.ts';
 export * from './period.ts';
 export * from './plan.ts';
+export * from './residents.ts';
 export * from './resplit.ts';
 export * from './settling.ts';
 export * from './split.ts';

@@ -1,9 +1,11 @@
+import type { BillCost } from '../contract/bills.ts';
 import type { Expense, ResplitOffer } from '../contract/ledger.ts';
 import { RuleError } from '../rule-error.ts';
+import { billInputOf } from './bill-cost.ts';
 import { editExpense } from './cost-edit.ts';
 import type { Books } from './cost-from.ts';
 import { inputOf } from './cost.ts';
-import { countedDays } from './period.ts';
+import { residentsDuring, withWeightsFrom } from './residents.ts';
 import { shareOf } from './statement.ts';
 
 /** What each person's share would gain or lose, for those whose share moves. */
@@ -26,20 +28,22 @@ export function shareDifferences({
 export function resplitOf(
   expense: Expense,
   books: Books,
-  { isForEveryone = false } = {},
+  billForEveryone?: BillCost,
 ): ResplitOffer | null {
   const { period, splitMethod, deletedAt } = expense;
   if (!period || splitMethod === 'exact' || deletedAt) return null;
-  const { participants } = inputOf(expense);
-  const newcomers = books.people
-    .filter(
-      (person) =>
-        isForEveryone &&
-        splitMethod === 'equal' &&
-        participants.every(({ userId }) => userId !== person.userId) &&
-        countedDays(person, period).length > 0,
-    )
-    .map(({ userId }) => ({ userId }));
+  const input = inputOf(expense);
+  const { participants } = input;
+  const residents = billForEveryone
+    ? residentsDuring(
+        period,
+        withWeightsFrom(input, billInputOf(billForEveryone)),
+        books.people,
+      )
+    : [];
+  const newcomers = residents.filter(({ userId }) =>
+    participants.every((known) => known.userId !== userId),
+  );
   const edit =
     newcomers.length > 0
       ? { period, participants: [...participants, ...newcomers] }

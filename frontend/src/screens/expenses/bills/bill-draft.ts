@@ -1,4 +1,5 @@
 import {
+  addMonths,
   changedFields,
   LAST_DAY_OF_MONTH,
   leaversOn,
@@ -6,12 +7,12 @@ import {
   peopleOnBill,
   periodOf,
   staysPaused,
+  weighEverybody,
   type BillCover,
   type BillEdit,
   type Day,
   type Member,
   type MoneyFormat,
-  type NewBill,
   type RecurringBill,
 } from '@flatmate/core';
 import * as z from 'zod';
@@ -41,7 +42,12 @@ export type BillFields = z.infer<typeof BILL_FIELDS>;
 export type BillDraft = CostDraft & BillFields;
 type BillOutput = OpenCostInput & BillFields;
 
-export function billFieldsOf(
+interface Reader {
+  myId: string;
+  format: MoneyFormat;
+}
+
+function billFieldsOf(
   bill: RecurringBill | undefined,
   firstDay: Day,
 ): BillFields {
@@ -76,10 +82,10 @@ export function whoCanShare(members: Member[], bill?: RecurringBill): Member[] {
 }
 
 /** The bill's cost without anyone else, which is what a review saves unless more is changed. No leaver pays. */
-export function costAmong(
+function costAmong(
   people: Member[],
   bill: RecurringBill | undefined,
-  reader: { myId: string; format: MoneyFormat },
+  reader: Reader,
 ): CostDraft {
   const isHere = (id: string): boolean =>
     people.some(({ userId }) => userId === id);
@@ -96,9 +102,22 @@ export function costAmong(
   return costDraftOf({ like, people, ...reader });
 }
 
-export function newBillOf(output: BillOutput): NewBill {
-  const { splitMethod, participants, weightDecimals, ...unsplit } = output;
-  return output.everyone ? unsplit : output;
+/** What the form opens with, and the bill as it is stored, against which a save finds its changes. */
+export function billDraftsOf(
+  bill: RecurringBill | undefined,
+  members: Member[],
+  { today, ...reader }: Reader & { today: Day },
+): { opened: BillDraft; stored: BillDraft } {
+  const people = whoCanShare(members, bill);
+  const fields = billFieldsOf(bill, addMonths(today, 1, 1));
+  const like = bill?.everyone
+    ? { ...bill, participants: weighEverybody(bill.shares, members) }
+    : bill;
+  const named = bill?.everyone ? people : members;
+  return {
+    opened: { ...costAmong(people, like, reader), ...fields },
+    stored: { ...costDraftOf({ like, people: named, ...reader }), ...fields },
+  };
 }
 
 /** A new day or frequency resets what refines it, so that goes along as the form shows it. */
@@ -123,16 +142,13 @@ export function billEditOf(
   output: BillOutput,
   format: MoneyFormat,
 ): BillEdit {
-  const { splitMethod, participants, weightDecimals } = output;
+  const { everyone, splitMethod, participants, weightDecimals } = output;
   const edit = {
     ...changedCost(stored, output, format),
     ...changedBillFields(stored, output),
   };
-  if (output.everyone) {
-    const unsplit = { splitMethod: undefined, participants: undefined };
-    return { ...edit, ...unsplit, weightDecimals: undefined };
-  }
-  return stored.everyone
-    ? { ...edit, splitMethod, participants, weightDecimals }
+  // Whether it is for everyone is part of the split, which goes whole.
+  return edit.splitMethod || edit.everyone !== undefined
+    ? { ...edit, everyone, splitMethod, participants, weightDecimals }
     : edit;
 }

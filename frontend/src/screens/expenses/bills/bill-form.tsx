@@ -1,7 +1,10 @@
 import {
   addMonths,
+  billInputOf,
+  costAmongResidents,
   costFrom,
   REVIEW_CAUSES,
+  withWeightsFrom,
   type RecurringBill,
 } from '@flatmate/core';
 import { useMemo, useState, type ReactNode } from 'react';
@@ -22,18 +25,15 @@ import {
 import { useAppNavigation } from '../../../navigation/hooks';
 import { ScheduleDetails } from '../../schedule/schedule-details';
 import { SchedulePreview } from '../../schedule/schedule-preview';
-import { costDraftOf } from '../form/cost-draft';
 import { openCostFormSchema } from '../form/cost-form';
 import { CostFormScreen, type Occasion } from '../form/cost-form-screen';
 import { FormPart } from '../form/form-part';
 import type { MoreOption } from '../form/more-row';
 import {
   BILL_FIELDS,
+  billDraftsOf,
   billEditOf,
-  billFieldsOf,
   changedBillFields,
-  costAmong,
-  newBillOf,
   whoCanShare,
   type BillDraft,
   type BillFields,
@@ -71,18 +71,13 @@ export function BillForm({ bill }: { bill?: RecurringBill }): ReactNode {
   const navigation = useAppNavigation();
   const { format } = useMoney();
   const today = useToday();
-  const reader = { myId: useMyId(), format };
+  const myId = useMyId();
   const members = useSection('members');
   const people = useMemo(() => whoCanShare(members, bill), [members, bill]);
   const current = useSection('bills').find(({ id }) => id === bill?.id);
-  const [{ opened, stored }] = useState(() => {
-    const fields = billFieldsOf(bill, addMonths(today, 1, 1));
-    const storedCost = costDraftOf({ like: bill, people: members, ...reader });
-    return {
-      opened: { ...costAmong(people, bill, reader), ...fields },
-      stored: { ...storedCost, ...fields },
-    };
-  });
+  const [{ opened, stored }] = useState(() =>
+    billDraftsOf(bill, members, { myId, format, today }),
+  );
   const form = useZodForm(
     useMemo(() => openCostFormSchema(format, BILL_FIELDS), [format]),
     opened,
@@ -105,7 +100,7 @@ export function BillForm({ bill }: { bill?: RecurringBill }): ReactNode {
     (output) =>
       bill
         ? editing.run({ id: bill.id, edit: billEditOf(stored, output, format) })
-        : adding.run(newBillOf(output)),
+        : adding.run(output),
     ({ description }) => {
       navigation.goBack();
       showToast(`“${description}” saved`);
@@ -120,19 +115,26 @@ export function BillForm({ bill }: { bill?: RecurringBill }): ReactNode {
       current ? changedBillFields(stored, fields) : fields,
       { hasAmount: draft.amount.trim() !== '', today },
     );
+  const date = outlook?.timetable.dueDay;
   const period = outlook?.period;
   const occasion: Occasion = {
-    date: outlook?.timetable.dueDay,
+    date,
     period,
     problem: outlook?.problem ?? null,
     isRefund: false,
     isNew: false,
-    costOf: (input, books) =>
-      costFrom(
-        { ...input, period },
-        books,
-        people.map(({ userId }) => userId),
-      ),
+    costOf(typed, books) {
+      const input = { ...typed, period };
+      if (!draft.everyone || !date) {
+        return costFrom(
+          input,
+          books,
+          people.map(({ userId }) => userId),
+        );
+      }
+      if (bill) input.participants = withWeightsFrom(input, billInputOf(bill));
+      return costAmongResidents(input, date, books);
+    },
   };
   const moreOptions: (MoreOption | false)[] = [
     !draft.covers && {
@@ -169,11 +171,10 @@ export function BillForm({ bill }: { bill?: RecurringBill }): ReactNode {
         />
       }
       moreOptions={moreOptions.filter((option) => option !== false)}
-      hidesSplit={draft.everyone}
       splitHeader={
         <SwitchRow
           label="Everyone who lives here"
-          hint="Split equally, and follows moves in and out."
+          hint="Follows moves in and out by itself."
           value={draft.everyone}
           onChange={(everyone) => set({ everyone })}
         />

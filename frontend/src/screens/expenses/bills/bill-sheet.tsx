@@ -7,6 +7,7 @@ import {
   mayAnswerBill,
   mayChangeCost,
   METHOD_NAMES,
+  payerIdsOf,
   REVIEW_CAUSES,
   type RecurringBill,
 } from '@flatmate/core';
@@ -35,11 +36,10 @@ function Terms({ bill }: { bill: RecurringBill }): ReactNode {
   const wording = useWording();
   const today = useToday();
   const { covers, endDay, review } = bill;
-  const payerIds = bill.payers?.map(({ userId }) => userId) ?? [bill.payerId];
   const sentences = [
     describeSchedule(bill) +
       (endDay ? `, until ${formatDay(endDay, today)}` : ''),
-    `Paid by ${listInWords(payerIds.map(wording.object))}, and split ${METHOD_NAMES[bill.splitMethod]} among ${sharersOf(bill, wording)}`,
+    `Paid by ${listInWords(payerIdsOf(bill).map(wording.object))}, and split ${METHOD_NAMES[bill.splitMethod]} among ${sharersOf(bill, wording)}`,
     covers && `It covers ${describeCover(covers)}`,
     bill.amountMinor === null && 'It asks for the amount each time',
     review && `${REVIEW_CAUSES[review.reason]}, so it waits for a review`,

@@ -2,20 +2,13 @@ import { formatDay, type BillCover, type CostPeriod } from '@flatmate/core';
 import type { ReactNode } from 'react';
 import { useToday } from '../../../api/flat';
 import { FieldGroup, SegmentedSwitch } from '../../../components';
+import { CountChoice } from '../form/count-choice';
 import { FormPart } from '../form/form-part';
 
 const SIDES = [
   { value: 'after', label: 'In advance' },
   { value: 'before', label: 'Afterwards' },
 ] as const;
-const COUNTS = [
-  { value: 'lived', label: 'Days lived here' },
-  { value: 'home', label: 'Days at home' },
-] as const;
-const COUNT_HINTS = {
-  lived: 'For a fixed cost such as rent. Being away changes nothing.',
-  home: 'For a metered cost such as gas. Days away do not count.',
-};
 
 interface CoverPartProps {
   covers: BillCover;
@@ -46,14 +39,10 @@ export function CoverPart({
           onChange={(side) => onChange({ ...covers, side })}
         />
       </FieldGroup>
-      <FieldGroup label="Split by" hint={COUNT_HINTS[covers.count]}>
-        <SegmentedSwitch
-          label="Split by"
-          options={COUNTS}
-          value={covers.count}
-          onChange={(count) => onChange({ ...covers, count })}
-        />
-      </FieldGroup>
+      <CountChoice
+        count={covers.count}
+        onChange={(count) => onChange({ ...covers, count })}
+      />
     </FormPart>
   );
 }

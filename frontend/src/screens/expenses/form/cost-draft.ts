@@ -17,7 +17,12 @@ import {
   type Payer,
   type SplitInput,
 } from '@flatmate/core';
-import { readSplit, splitDraftOf, type SplitDraft } from './split-draft';
+import {
+  readSplit,
+  splitDraftOf,
+  splitInForce,
+  type SplitDraft,
+} from './split-draft';
 
 export interface ForeignDraft {
   currency: string;
@@ -36,6 +41,8 @@ export interface CostDraft {
   items: CostItem[] | null;
   foreign: ForeignDraft | null;
   split: SplitDraft;
+  /** A bill for everyone who lives here. */
+  everyone?: boolean;
 }
 
 /** Null for a currency that is not chosen yet, or that only a newer server knows. */
@@ -160,7 +167,10 @@ export interface CostReading {
 }
 
 export function readCost(draft: CostDraft, format: MoneyFormat): CostReading {
-  const { split, problems: shareProblems } = readSplit(draft.split, format);
+  const { split, problems: shareProblems } = readSplit(
+    splitInForce(draft),
+    format,
+  );
   const paid = draft.payers && readPayers(draft.payers, format);
   const payerProblems = paid?.problems ?? {};
   const foreign = draft.foreign && readForeign(draft.foreign, format);

@@ -11,25 +11,11 @@ import {
 } from '@flatmate/core';
 import type { ReactNode } from 'react';
 import { useToday } from '../../../api/flat';
-import {
-  Chip,
-  DayPicker,
-  FieldGroup,
-  Row,
-  SegmentedSwitch,
-  type Option,
-} from '../../../components';
+import { Chip, DayPicker, Row } from '../../../components';
+import { CountChoice } from './count-choice';
 import { FormPart } from './form-part';
 import { Pair } from './pair';
 
-const COUNTS: Option<CostPeriod['count']>[] = [
-  { value: 'lived', label: 'Days lived here' },
-  { value: 'home', label: 'Days at home' },
-];
-const COUNT_HINTS = {
-  lived: 'For a fixed cost, such as rent. Trips away make no difference.',
-  home: 'For a metered cost, such as gas. Days away are not counted.',
-};
 /** Whole months, counted from this one. */
 const SHORTCUTS = [
   ['This month', 0, 1],
@@ -90,14 +76,10 @@ export function PeriodPart({ period, onChange }: PeriodPartProps): ReactNode {
           onChange={(to) => change({ to })}
         />
       </Pair>
-      <FieldGroup label="Count" hideLabel hint={COUNT_HINTS[period.count]}>
-        <SegmentedSwitch
-          label="Count"
-          options={COUNTS}
-          value={period.count}
-          onChange={(count) => change({ count })}
-        />
-      </FieldGroup>
+      <CountChoice
+        count={period.count}
+        onChange={(count) => change({ count })}
+      />
     </FormPart>
   );
 }

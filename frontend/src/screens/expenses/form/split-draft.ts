@@ -61,6 +61,21 @@ export function splitDraftOf(
   };
 }
 
+/** For everyone who lives here, nobody can be left out and no amount fixed. */
+export function splitInForce({
+  split,
+  everyone,
+}: {
+  split: SplitDraft;
+  everyone?: boolean;
+}): SplitDraft {
+  if (!everyone) return split;
+  return {
+    splitMethod: split.splitMethod === 'shares' ? 'shares' : 'equal',
+    rows: split.rows.map((row) => ({ ...row, isIncluded: true })),
+  };
+}
+
 export interface SplitReading {
   split: Required<SplitInput>;
   /** By person. */

@@ -51,6 +51,8 @@ interface SplitEditorProps {
   draft: SplitDraft;
   /** Who can be ticked. Anyone else has a line only while they are. */
   people: Member[];
+  /** Nobody is ticked: the days decide who shares it. */
+  isForEveryone: boolean;
   cost: Cost | undefined;
   problems: Record<string, string>;
   date: Day | undefined;
@@ -63,6 +65,7 @@ interface SplitEditorProps {
 export function SplitEditor({
   draft,
   people,
+  isForEveryone,
   cost,
   problems,
   date,
@@ -98,6 +101,9 @@ export function SplitEditor({
     [members, period],
   );
   const { shares, footnote } = writtenShares(cost, wording);
+  const unlistedIds = Object.keys(shares).filter(
+    (userId) => isForEveryone && rows.every((row) => row.userId !== userId),
+  );
 
   function lineOf(row: SplitRow): ReactNode {
     const { userId } = row;
@@ -110,6 +116,7 @@ export function SplitEditor({
       <SplitLine
         key={userId}
         {...{ row, splitMethod, wording }}
+        isFixed={isForEveryone}
         mark={member && markOf(member, period ? undefined : date, today)}
         share={shares[userId]}
         timeline={period && days && { period, days }}
@@ -123,22 +130,27 @@ export function SplitEditor({
     <Column>
       <FieldGroup
         label="Split"
-        hint={
-          period && splitMethod === 'exact'
-            ? 'Exact amounts take no account of the days.'
-            : undefined
-        }
+        hint={[
+          period &&
+            splitMethod === 'exact' &&
+            'Exact amounts take no account of the days.',
+          isForEveryone &&
+            splitMethod === 'shares' &&
+            'A newcomer takes over the shares of whoever moved out, or else gets the average.',
+        ].find((hint) => typeof hint === 'string')}
       >
         <SegmentedSwitch
           label="Split"
-          options={METHODS}
+          options={METHODS.filter(
+            ({ value }) => !isForEveryone || value !== 'exact',
+          )}
           value={splitMethod}
           onChange={(chosen) => onChange({ ...draft, splitMethod: chosen })}
         />
       </FieldGroup>
       <Row wrap gap={8}>
         {shortcuts}
-        {rows.length > 3 && (
+        {rows.length > 3 && !isForEveryone && (
           <Chip
             label={isEveryoneIn ? 'Untick all' : 'Tick all'}
             onPress={() =>
@@ -152,6 +164,11 @@ export function SplitEditor({
       <Column gap={4} role="group" aria-label="Who shares it">
         {rows.map(lineOf)}
       </Column>
+      {unlistedIds.map((userId) => (
+        <Text key={userId} tone="muted">
+          {wording.nameOf(userId)} also has days in it: {shares[userId]}
+        </Text>
+      ))}
       {footnote !== undefined && <Text tone="muted">{footnote}</Text>}
     </Column>
   );

@@ -33,6 +33,8 @@ interface PersonProps {
   name: string;
   /** "away", "moves in Wed 21 Apr". */
   mark: string | undefined;
+  /** They cannot be unticked. */
+  isFixed: boolean;
   onChange: (row: SplitRow) => void;
 }
 
@@ -41,28 +43,34 @@ const Person = memo(function Person({
   row,
   name,
   mark,
+  isFixed,
   onChange,
 }: PersonProps): ReactNode {
   const { isIncluded } = row;
   const { fontScale } = useWindowDimensions();
+  const style = [styles.person, { flexBasis: 110 * fontScale }];
+  const label = (
+    <Column gap={0} grow>
+      <Text variant="title" tone={isIncluded ? 'text' : 'muted'}>
+        {name}
+      </Text>
+      {mark !== undefined && (
+        <Text variant="caption" tone="accentText">
+          {mark}
+        </Text>
+      )}
+    </Column>
+  );
+  if (isFixed) return <View style={style}>{label}</View>;
   return (
     <Touchable
       role="checkbox"
       aria-checked={isIncluded}
       onPress={() => onChange({ ...row, isIncluded: !isIncluded })}
-      style={[styles.person, { flexBasis: 110 * fontScale }]}
+      style={style}
     >
       <CheckMark checked={isIncluded} />
-      <Column gap={0} grow>
-        <Text variant="title" tone={isIncluded ? 'text' : 'muted'}>
-          {name}
-        </Text>
-        {mark !== undefined && (
-          <Text variant="caption" tone="accentText">
-            {mark}
-          </Text>
-        )}
-      </Column>
+      {label}
     </Touchable>
   );
 });
@@ -79,6 +87,7 @@ interface SplitLineProps extends Omit<PersonProps, 'name'> {
 export function SplitLine({
   row,
   mark,
+  isFixed,
   splitMethod,
   share,
   timeline,
@@ -93,7 +102,7 @@ export function SplitLine({
     <View testID="split-line">
       <Row wrap gap={8}>
         <Person
-          {...{ row, mark, onChange }}
+          {...{ row, mark, isFixed, onChange }}
           name={listedName(name, userId === myId)}
         />
         {isIncluded && splitMethod === 'exact' && (
