@@ -158,7 +158,9 @@ export class BillsService {
       change.record({ kind: 'billAnswered', description, ...answer });
       const setting = { books: booksOf(change), today: change.today };
       const progress = answerBill(bill, answer, setting);
-      return bringUpToDate(change, await storeProgress(change, progress));
+      // Whoever typed the amount must be able to correct it.
+      const answered = await storeProgress(change, progress, caller.userId);
+      return bringUpToDate(change, answered);
     });
   }
 

@@ -62,8 +62,9 @@ export async function storeBill(
 export async function storeProgress(
   change: FlatChange,
   { bill, expenses }: BillProgress<RecurringBill>,
+  createdBy = bill.createdBy,
 ): Promise<RecurringBill> {
-  const { id: billId, createdBy, description } = bill;
+  const { id: billId, description } = bill;
   const added = expenses.map((expense) =>
     newEntry(change, expense, { createdBy, billId }),
   );

@@ -317,6 +317,20 @@ describe('a bill without an amount', () => {
     expect((await billOf(ana)).amountMinor).toBeNull();
   });
 
+  it('lets the payer correct the amount that they gave', async () => {
+    const [ana, ben] = (await server.createFlat()).members;
+    const dueDay = '2027-01-04';
+    const { id } = await ana.post(
+      '/bills',
+      rentBody(ben, [ana], { ...GAS, dueDay }),
+    );
+    await ben.post(`/bills/${id}/amount`, { dueDay, amountMinor: 72_000 });
+    await ben.patch(`/expenses/${(await latestOf(ben)).id}`, {
+      amountMinor: 7200,
+    });
+    expect(await netsOf(ana)).toEqual([-7200, 7200, 0]);
+  });
+
   it('charges a leaver for a day that was open when they left, and for no later one', async () => {
     const { members, path } = await flatWithRent(GAS);
     const [ana, , cleo] = members;
@@ -354,6 +368,21 @@ describe('a bill’s calendar', () => {
       '2026-12-01',
       '2027-01-01',
     ]);
+  });
+
+  it('asks before a month that was paid in advance is paid afterwards too', async () => {
+    const { members, path } = await flatWithRent({
+      dueDay: '2027-01-01',
+      covers: { side: 'after', count: 'lived' },
+    });
+    const covers = { side: 'before', count: 'lived' };
+    expect((await members[0].send('PATCH', path, { covers })).body).toEqual({
+      needsConfirmation: true,
+      message: expect.stringContaining('January 2027 is already posted'),
+    });
+    expect(
+      await members[0].patch(path, { covers, dueDay: '2027-03-01' }),
+    ).toMatchObject({ covers });
   });
 
   it('can be the last Friday of the month', async () => {

@@ -60,22 +60,26 @@ export function dueDayProblem(
     : null;
 }
 
-/** What to ask when a moved bill would post again within a period that one of its expenses already pays for. */
+/** What to ask when an edited bill would post again for a period that one of its expenses already pays for. */
 export function doublePostingWarning(
-  before: BillTiming,
-  after: BillTiming,
+  before: BillTiming & Pick<RecurringBill, 'covers'>,
+  after: BillTiming & Pick<RecurringBill, 'covers'>,
   { postedDays, today }: { postedDays: Day[]; today: Day },
 ): string | null {
+  const warning = (posted: Day, again: Day): string =>
+    `${before.frequency === 'monthly' ? formatMonth(posted) : 'That period'} is already posted, on ${formatDay(posted, today)}. This posts it again on ${formatDay(again, today)}.`;
+  if (before.covers?.side === 'after' && after.covers?.side === 'before') {
+    const { from } = required(periodOf(after, after.dueDay));
+    const posted = postedDays.find((day) => dayAfterDue(before, day) > from);
+    if (posted) return warning(posted, after.dueDay);
+  }
   if (after.dueDay === before.dueDay) return null;
   for (const posted of postedDays) {
     const lastPaidFor = addDays(dayAfterDue(before, posted), -1);
     const again = dueDaysUntil(after, lastPaidFor).days.find(
       (day) => day > posted && !postedDays.includes(day),
     );
-    if (again === undefined) continue;
-    const period =
-      before.frequency === 'monthly' ? formatMonth(posted) : 'That period';
-    return `${period} is already posted, on ${formatDay(posted, today)}. This posts it again on ${formatDay(again, today)}.`;
+    if (again) return warning(posted, again);
   }
   return null;
 }
