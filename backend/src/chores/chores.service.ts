@@ -91,7 +91,8 @@ export class ChoresService {
       const hasMoved =
         after.rotationIndex !== before.rotationIndex ||
         after.rotation.join() !== before.rotation.join();
-      if (hasMoved && after.sharedRotationId === before.sharedRotationId) {
+      // A chore that takes another’s place has come to them, and they stay.
+      if (hasMoved && model === null) {
         const companions = companionsOf(after, await book.listPending());
         await book.bringAlong(companions, { before, after });
       }

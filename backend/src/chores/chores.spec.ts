@@ -90,6 +90,27 @@ describe('adding and editing', () => {
     expect(await twinsTurn()).toBe(cleo.id);
   });
 
+  it('brings a companion back into step after a skip, without moving the other', async () => {
+    const { ana, ben, add, chore, path } = await createChoreFlat(server);
+    const twinPath = `/chores/${(await add({ sameRotationAs: chore.id })).id}`;
+    const done = await ana.post(`${path}/complete`);
+    await ana.post(`${twinPath}/skip`);
+    const relink = {
+      rotation: done.rotation,
+      assigneeId: ben.id,
+      sameRotationAs: chore.id,
+    };
+    expect((await ana.patch(twinPath, relink)).assigneeId).toBe(ben.id);
+    expect(await ana.get(path)).toEqual(done);
+  });
+
+  it('keeps a chore’s swap when it is linked to one at the same place', async () => {
+    const { ana, cleo, add, path } = await createChoreFlat(server);
+    await ana.post(`${path}/swap`, { userId: cleo.id });
+    const linked = await ana.patch(path, { sameRotationAs: (await add()).id });
+    expect(linked.assigneeId).toBe(cleo.id);
+  });
+
   it('links a chore in February to one on the 31st', async () => {
     const { ana, add } = await createChoreFlat(server);
     const monthly = { frequency: 'monthly', dueAt: '2027-01-31T12:00:00Z' };

@@ -44,6 +44,13 @@ describe('covering', () => {
     expect(await play(5)).toBe('ACABC');
   });
 
+  it('credits my own turn to me when it was swapped away before my tick arrived', async () => {
+    const { ana, cleo, path, play } = await setUp();
+    await cleo.post(`${path}/swap`, { userId: cleo.id });
+    await ana.post(`${path}/complete`, { turn: 0, cover: true });
+    expect(await play(4)).toBe('BCAB');
+  });
+
   it('is undone exactly', async () => {
     const { ben, chore, path } = await setUp();
     await ben.post(`${path}/complete`, { cover: true });

@@ -60,6 +60,23 @@ it('tells only the holder of a turn, and lets the notice lapse with the turn', a
   expect(await waiting(ana)).toEqual([]);
 });
 
+it('keeps one notice of a chore, so that past turns crowd nothing out', async () => {
+  await remind('Boiler visit', 'none');
+  const { id } = await ana.post('/chores', {
+    ...weeklyChore([ana]),
+    frequency: 'daily',
+    dueAt: '2027-01-05T12:00:00Z',
+  });
+  for (const day of ['05', '06', '07']) {
+    await server.setTime(`2027-01-${day}T09:00:00Z`);
+    await ana.post(`/chores/${id}/complete`);
+  }
+  expect(await noticesOf(ana)).toMatchObject([
+    { subject: { id, turn: 2 } },
+    { title: 'Boiler visit' },
+  ]);
+});
+
 it('shows the newest fifty, then the rest', async () => {
   for (let count = 0; count < 52; count++) await remind(`${count}`, 'none');
   await server.setTime(EVENING);

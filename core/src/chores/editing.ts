@@ -6,15 +6,16 @@ import { checkLivesHere, type Household } from './household.ts';
 import { goRoundWith } from './in-step.ts';
 import { inheritedBy, NO_ROTATION, reorder, startWith } from './order.ts';
 import { changeChore, checkCurrentTurn } from './settling.ts';
-import { editedTiming, NO_TIMING } from './timing.ts';
+import { editedTiming, isSentBack, NO_TIMING } from './timing.ts';
 
 function reassign(
   chore: Chore,
-  { rotation, assigneeId }: ChoreEdit,
+  edit: ChoreEdit,
   /** Whoever had the turn before this edit: naming them moves nobody's. */
   holderId: string | null,
   household: Household,
 ): Chore {
+  const { rotation, assigneeId } = edit;
   if (rotation === undefined && assigneeId === undefined) return chore;
   for (const userId of rotation ?? []) {
     checkLivesHere(household, userId, 'rotation');
@@ -23,8 +24,9 @@ function reassign(
 
   if (rotation === undefined || rotation.length === 0) {
     const personId = assigneeId === undefined ? holderId : assigneeId;
-    // A client that sends the whole chore back names whoever has taken this turn.
-    if (rotation && chore.isTaken && personId === holderId) return chore;
+    // Sent back whole, a chore names whoever has taken this turn, or nobody if a leaver left it behind.
+    const isAsItWas = chore.assignment !== 'rotation' && personId === holderId;
+    if (isAsItWas && isSentBack(edit)) return chore;
     const heirIds = personId && personId !== chore.ownerId ? [personId] : [];
     return changeChore(
       chore,
@@ -86,7 +88,7 @@ export function editChore(
     },
     household,
   );
-  return model === null || model.sharedRotationId === chore.sharedRotationId
+  return model === null
     ? reassign(described, edit, chore.assigneeId, household)
     : goRoundWith(onModelsDate(described, edit, model), model, household);
 }

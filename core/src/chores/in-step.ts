@@ -86,11 +86,11 @@ export function goRoundWith(
     });
   }
   const ordered = reorder(chore, rotation, household);
-  return changeChore(
-    moveToPlace(ordered, rotationIndex, household),
-    { sharedRotationId },
-    household,
-  );
+  const placed =
+    ordered.rotationIndex === rotationIndex
+      ? ordered
+      : moveToPlace(ordered, rotationIndex, household);
+  return changeChore(placed, { sharedRotationId }, household);
 }
 
 /** One line of an accepted proposal to even out the rota. */

@@ -1,5 +1,7 @@
 import { addDays, type Day } from '../calendar/index.ts';
 import type { Chore } from '../contract/chores.ts';
+import type { Household } from './household.ts';
+import { settleChore } from './settling.ts';
 
 type Dated = Pick<Chore, 'dueDay'>;
 
@@ -19,15 +21,16 @@ export function choresFor(chores: readonly Chore[], userId: string): Chore[] {
     .sort(byDueDay);
 }
 
-/** Of those, the ones due today or overdue. */
+/** Of those, the ones due today or overdue. An overdue turn can change hands at midnight, with no sync to say so. */
 export function choresDueFor(
   chores: readonly Chore[],
   userId: string,
-  today: Day,
+  household: Household,
 ): Chore[] {
-  return choresFor(chores, userId).filter(
-    ({ dueDay }) => dueDay !== null && dueDay <= today,
-  );
+  const due = chores
+    .filter(({ dueDay }) => dueDay !== null && dueDay <= household.today)
+    .map((chore) => settleChore(chore, household));
+  return choresFor(due, userId);
 }
 
 export function isOverdue({ status, dueDay }: Chore, today: Day): boolean {

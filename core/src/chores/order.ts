@@ -94,8 +94,10 @@ function inNewOrder(
     !stays(ownerId) ||
     (!stays(assigneeId) &&
       isHome(household, required(ownerId), household.today));
-  const heirIds = rotation.filter(
-    (userId) => isInherited && !passedOver.includes(userId),
+  const heirIds = rotation.filter((userId) =>
+    isInherited
+      ? !passedOver.includes(userId)
+      : chore.assignment === 'rotation' && !chore.rotation.includes(userId),
   );
   return {
     ...chore,
@@ -148,8 +150,7 @@ export function addToRotation(
     });
   }
   if (chore.rotation.includes(userId)) return chore;
-  const joined = reorder(chore, [...chore.rotation, userId], household);
-  return { ...joined, inheritedOn: inheritedBy([userId], joined, household) };
+  return reorder(chore, [...chore.rotation, userId], household);
 }
 
 /** `chore` is as it stood before they left. Returns the same object when they had no part in it. */

@@ -3,7 +3,9 @@ import {
   addToRotation,
   applyPresence,
   choreReminderOf,
+  choresDueFor,
   choresFor,
+  coveredIdOf,
   createChore,
   dropFromChore,
   editChore,
@@ -133,6 +135,18 @@ describe('leaving and joining', () => {
     });
   });
 
+  it('does not hand an overdue turn to a joiner who moved in after its due day', () => {
+    const flat = on('2027-01-06', flatOf('ABCD', { C: trip('01-04') }));
+    flat.members.get('D')!.stays = [{ from: '2027-01-05', to: null }];
+    const chore = applyPresence(
+      choreOf({ assigneeId: 'C' }),
+      on('2027-01-04', flat),
+    );
+    expect(chore.assigneeId).toBe('A');
+    const joined = addToRotation(chore, 'D', flat);
+    expect(settleChore(joined, flat).assigneeId).toBe('A');
+  });
+
   it('adds a joiner last, keeping the turn and an open swap', () => {
     expect(namesOf(addToRotation(onB(), 'D', ABCD), 5, ABCD)).toBe('BCDAB');
     expect(namesOf(addToRotation(swapped(), 'D', ABCD), 7, ABCD)).toBe(
@@ -191,6 +205,13 @@ describe('editing', () => {
     }
   });
 
+  it('makes a chore one person’s for good when they have taken this turn, unless it is only sent back whole', () => {
+    const taken = takeTurn(choreOf({ rotation: [] }), { userId: 'B' }, ABC);
+    const theirs = editChore(taken, { rotation: [], assigneeId: 'B' }, ABC);
+    expect(namesOf(theirs, 3)).toBe('BBB');
+    expect(editChore(taken, taken, ABC)).toBe(taken);
+  });
+
   it('refuses strangers, and a starter outside the order', () => {
     expect(() => choreOf({ rotation: ['A', 'Z'] })).toThrow('not in this flat');
     expect(() => choreOf({ rotation: ['A'], assigneeId: 'B' })).toThrow(
@@ -212,6 +233,20 @@ describe('covering', () => {
     });
     expect(namesOf(chore, 5)).toBe('ACABC');
     expect(namesOf(cover(chore, 'B'), 6)).toBe('CAACAB');
+  });
+
+  it.each([
+    ['a plain turn', choreOf({}, ABCD)],
+    ['a swapped turn', swapTurn(choreOf({}, ABCD), { userId: 'C' }, ABCD)],
+    ['a payback', cover(choreOf({}, ABCD), 'B', ABCD)],
+    [
+      'a swapped payback',
+      swapTurn(cover(choreOf({}, ABCD), 'B', ABCD), { userId: 'C' }, ABCD),
+    ],
+  ])('says beforehand who will owe for %s', (_, chore) => {
+    expect(turnDebtsOf(cover(chore, 'D', ABCD))).toEqual([
+      { fromId: coveredIdOf(chore), toId: 'D', turns: 1 },
+    ]);
   });
 
   it('counts as a favour from someone outside the order', () => {
@@ -342,6 +377,12 @@ describe('being away', () => {
     const next = done(chore, '2027-01-05', 'B', flat).chore;
     expect(next.turnBalances).toEqual({ A: -1, B: 1 });
     expect(namesOf(next, 12, flat)).toBe('BCBCBCBCBCAA');
+  });
+
+  it('lists an overdue turn as the stand-in’s from the midnight that a trip begins', () => {
+    const flat = on('2027-01-05', flatOf('ABC', { A: trip('01-05', '01-14') }));
+    const dueFor = (userId) => choresDueFor([choreOf()], userId, flat).length;
+    expect([...'ABC'].map(dueFor)).toEqual([0, 1, 0]);
   });
 
   it('passes an overdue turn on from the day that a trip is backdated, until that is cancelled', () => {

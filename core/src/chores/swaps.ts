@@ -10,6 +10,15 @@ export function isSwapped({ swap, assigneeId }: Chore): boolean {
   return swap !== null && swap.takerId === assigneeId;
 }
 
+/** Who is left owing if this turn is covered: its owner, unless somebody was to pay them back with it. */
+export function coveredIdOf(chore: Chore): string | null {
+  const { swap, ownerId, assigneeId, turnBalances } = chore;
+  const giverId = swap && isSwapped(chore) ? swap.giverId : assigneeId;
+  const balanceOf = (userId: string | null): number =>
+    turnBalances[userId ?? ''] ?? 0;
+  return balanceOf(ownerId) > 0 && balanceOf(giverId) < 0 ? giverId : ownerId;
+}
+
 export function swapTurn(
   chore: Chore,
   { userId, turn }: SwapInput,

@@ -28,6 +28,11 @@ export const NO_TIMING: Timing = {
   dueDay: null,
 };
 
+/** Only a client that sends a whole chore back gives its due day twice. What it left as it was is no choice. */
+export function isSentBack({ dueAt, dueDay }: ChoreEdit): boolean {
+  return dueAt !== undefined && dueDay !== undefined;
+}
+
 /** Drops what does not apply: a chore that counts from the day done has no chosen days. */
 export function editedTiming(
   chore: Timing,
@@ -50,7 +55,7 @@ export function editedTiming(
   const isFromDone = repeats({ frequency }) && repeatFrom === 'done';
   // With the whole chore sent back, a new due day still sets a new day of the month.
   const isDateSentBack =
-    edit.dayOfMonth === chore.dayOfMonth && edit.dueAt && edit.dueDay;
+    edit.dayOfMonth === chore.dayOfMonth && isSentBack(edit);
   const timetable = timetableFrom(
     {
       frequency,

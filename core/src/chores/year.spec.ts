@@ -13,6 +13,7 @@ import {
   forgiveTurn,
   giveTurnBack,
   markNeeded,
+  mergeInChore,
   nextTurnsOf,
   settleChore,
   skipTurn,
@@ -40,6 +41,8 @@ const WEIGHTS = {
   cancelTrip: 1,
   join: 2,
   leave: 1,
+  moveIn: 1,
+  merge: 1,
   reorder: 1,
   setTurn: 1,
   reschedule: 1,
@@ -102,8 +105,11 @@ class Life {
   }
 
   isHome(userId: string, day: string): boolean {
-    const { absences } = this.flat.members.get(userId);
-    return !absences.some(({ from, to }) => from <= day && day <= to);
+    const { stays, absences } = this.flat.members.get(userId);
+    const hasMovedIn = (stays[0].from ?? day) <= day;
+    return (
+      hasMovedIn && !absences.some(({ from, to }) => from <= day && day <= to)
+    );
   }
 
   count(creditedId: string, ownerId: string): void {
@@ -194,6 +200,22 @@ class Life {
         expect(settled.rotationIndex).toBe(chore.rotationIndex);
         return settled;
       }
+      case 'moveIn':
+        member.stays = [{ from: addDays(flat.today, offset), to: null }];
+        return applyPresence(chore, flat);
+      case 'merge': {
+        const isPair = [userId, otherId].every((id) =>
+          chore.rotation.includes(id),
+        );
+        if (!isPair || userId === otherId) {
+          throw new RuleError('invalid', 'No pair');
+        }
+        flat.members.delete(userId);
+        const { [userId]: turns = 0, ...rest } = this.tally;
+        this.tally = { ...rest, [otherId]: (rest[otherId] ?? 0) + turns };
+        const merge = { fromId: userId, intoId: otherId };
+        return applyPresence(mergeInChore(chore, merge), flat);
+      }
       case 'leave':
         flat.members.delete(userId);
         return dropFromChore(chore, userId, flat);
@@ -248,6 +270,7 @@ class Life {
   check(): void {
     const { chore, flat, tally } = this;
     const { rotation, assigneeId, turnBalances, dueAt, dueDay } = chore;
+    expect(settleChore(chore, flat)).toBe(chore);
     expect(sumOf(Object.values(turnBalances))).toBe(0);
     expect(PEOPLE.map((id) => turnBalances[id] ?? 0)).toEqual(
       PEOPLE.map((id) => tally[id] ?? 0),

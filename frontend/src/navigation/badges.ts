@@ -1,6 +1,7 @@
 import { choresDueFor } from '@flatmate/core';
 import { useBillsToReview } from '../api/bills';
-import { useMyId, useSnapshot, useToday } from '../api/flat';
+import { useHousehold } from '../api/chores';
+import { useMyId, useSnapshot } from '../api/flat';
 import { useWaitingNotices } from '../api/notices';
 import { usePollsAwaitingVote } from '../api/polls';
 import { useUpcomingReminders } from '../api/reminders';
@@ -15,13 +16,13 @@ export interface Badge {
 /** What needs me, whether or not notifications are allowed. */
 export function useBadges(): Partial<Record<TabName, Badge>> {
   const myId = useMyId();
-  const today = useToday();
+  const household = useHousehold();
   const dueChores = useSnapshot(
-    ({ chores }) => choresDueFor(chores, myId, today).length,
+    ({ chores }) => choresDueFor(chores, myId, household).length,
   );
   const notices = useWaitingNotices().length;
   const todaysReminders = useUpcomingReminders().filter(
-    ({ day }) => day === today,
+    ({ day }) => day === household.today,
   );
   return {
     Home:

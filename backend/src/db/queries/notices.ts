@@ -1,5 +1,5 @@
 import type { Notice, PushMessage } from '@flatmate/core';
-import { and, desc, eq, gt, inArray, lt, not, or } from 'drizzle-orm';
+import { and, desc, eq, gt, inArray, lt, not, or, sql } from 'drizzle-orm';
 import type { Db } from '../database.ts';
 import { param, prepared } from '../prepared.ts';
 import { notices } from '../schema/notices.ts';
@@ -37,7 +37,8 @@ export async function storeNotices(
         eq(notices.flatId, flatId),
         inArray(notices.userId, userIds),
         eq(notices.kind, kind),
-        eq(notices.subject, subject),
+        // Whatever the turn, or notices of turns that are over would pile up and crowd out the rest.
+        sql`${notices.subject} ->> 'id' = ${subject.id}`,
         not(eq(notices.key, key)),
         not(notices.isSeen),
       ),

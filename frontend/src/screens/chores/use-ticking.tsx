@@ -124,7 +124,9 @@ export function useTicking(id: string): {
         message: warning,
         confirmLabel: 'Mark done',
       }));
-    if (isMeant) await finish(chore, {});
+    // My own turn is credited to me, also if it is swapped away before the tick arrives.
+    const isMyTurn = chore.assignment === 'rotation' && assigneeId === userId;
+    if (isMeant) await finish(chore, isMyTurn ? { cover: true } : {});
   }
 
   return {

@@ -1,5 +1,6 @@
 import { choresDueFor, formatDay, overdueChores } from '@flatmate/core';
 import type { ReactNode } from 'react';
+import { useHousehold } from '../../api/chores';
 import { useMyId, useNameOf, useToday } from '../../api/flat';
 import { usePollsAwaitingVote } from '../../api/polls';
 import { useUpcomingReminders } from '../../api/reminders';
@@ -42,10 +43,10 @@ const drawChore = (id: string): ReactNode => <ChoreCard key={id} id={id} />;
 function ChoresPanels(): ReactNode {
   const openTab = useOpenTab();
   const myId = useMyId();
-  const today = useToday();
+  const household = useHousehold();
   const { mine, others } = useListed(({ chores }) => {
-    const mine = choresDueFor(chores, myId, today).map(({ id }) => id);
-    const overdue = overdueChores(chores, today).map(({ id }) => id);
+    const mine = choresDueFor(chores, myId, household).map(({ id }) => id);
+    const overdue = overdueChores(chores, household.today).map(({ id }) => id);
     return { mine, others: overdue.filter((id) => !mine.includes(id)) };
   });
   return (

@@ -1,4 +1,9 @@
-import { createChore, editChore, householdOf } from '@flatmate/core';
+import {
+  createChore,
+  dropFromChore,
+  editChore,
+  householdOf,
+} from '@flatmate/core';
 import { DRAFT_IDENTITY, editOf, startingValues } from './chore-form';
 
 const household = householdOf(
@@ -46,4 +51,12 @@ it('sets whose turn it is without putting back an order that has changed since',
     rotation: [...'ACB'],
     assigneeId: 'B',
   });
+});
+
+it('makes a chore that a leaver left behind anyone’s', () => {
+  const alone = editChore(chore, { rotation: ['C'] }, household);
+  const left = dropFromChore(alone, 'C', household);
+  const opened = startingValues(left, household, 'A');
+  const edit = editOf({ ...opened, assignment: 'anyone' }, opened, left);
+  expect(editChore(left, edit, household).assignment).toBe('anyone');
 });

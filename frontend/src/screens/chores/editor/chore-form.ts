@@ -173,6 +173,7 @@ function whoEditOf(
   chore: Chore,
 ): ChoreEdit {
   const who = whoOf(values);
+  if (values.assignment !== start.assignment) return who;
   const changed = changedFields(whoOf(start), who);
   if (Object.keys(changed).length === 0) return {};
   // A new starter needs an order beside them, and an untouched one is sent as it is by now.

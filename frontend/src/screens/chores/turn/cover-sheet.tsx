@@ -1,6 +1,11 @@
-import { required, type Chore, type CompletionInput } from '@flatmate/core';
+import {
+  coveredIdOf,
+  required,
+  type Chore,
+  type CompletionInput,
+} from '@flatmate/core';
 import type { ReactNode } from 'react';
-import { useNameOf } from '../../../api/flat';
+import { useMyId, useNameOf } from '../../../api/flat';
 import { ActionSheet } from './action-sheet';
 
 export type Credit = Pick<CompletionInput, 'cover' | 'doneBy'>;
@@ -28,7 +33,11 @@ export function CoverSheet({
   onClose,
 }: CoverSheetProps): ReactNode {
   const holderId = required(chore.assigneeId);
-  const name = useNameOf()(holderId);
+  const nameOf = useNameOf();
+  const name = nameOf(holderId);
+  const coveredId = required(coveredIdOf(chore));
+  // Whoever swapped the turn away can still do it themselves.
+  const isMyOwn = coveredId === useMyId();
   return (
     <ActionSheet
       title={`It’s ${name}’s turn`}
@@ -42,8 +51,10 @@ export function CoverSheet({
         },
         canCover && {
           icon: 'account-arrow-right-outline',
-          title: 'They owe me one',
-          subtitle: `You get the XP, and ${name} takes a turn of yours.`,
+          title: isMyOwn ? 'I did it after all' : 'They owe me one',
+          subtitle: isMyOwn
+            ? 'You get the XP, and it counts as your turn.'
+            : `You get the XP, and ${nameOf(coveredId)} takes a turn of yours.`,
           onPress: () => onAnswer({ cover: true }),
         },
         {
