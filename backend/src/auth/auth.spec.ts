@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { join } from 'node:path';
 import { Logger } from '@nestjs/common';
 import { describe, expect, it, vi } from 'vitest';
@@ -309,8 +310,17 @@ describe('changing credentials', () => {
     );
     expect((await signIn(phone.email, PASSWORD)).status).toBe(401);
     expect((await signIn(phone.email, password)).status).toBe(200);
-    // A repeat, after an answer that was lost.
-    await phone.post('/me/password', { current: PASSWORD, password });
+    const repeat = (headers?) =>
+      phone.send(
+        'POST',
+        '/me/password',
+        { current: PASSWORD, password },
+        headers,
+      );
+    expect((await repeat({ 'idempotency-key': randomUUID() })).status).toBe(
+      200,
+    );
+    expect((await repeat()).status).toBe(403);
   });
 
   it('sets an address that is free, and voids codes sent to the old one', async () => {

@@ -54,9 +54,10 @@ export class CredentialsService {
     { current, password }: PasswordChange,
     address: string,
   ): Promise<Session> {
+    // After a lost answer, the new password is already the current one.
     const user = await this.#accountProvedBy(
       caller,
-      [current, password],
+      { current, ifRepeated: password },
       address,
     );
     const passwordHash = await this.passwords.hash(password, address);
@@ -77,7 +78,7 @@ export class CredentialsService {
     { current, email }: EmailChange,
     address: string,
   ): Promise<User> {
-    const user = await this.#accountProvedBy(caller, [current], address);
+    const user = await this.#accountProvedBy(caller, { current }, address);
     const oldEmail = required(user.email);
     if (email === oldEmail) return describeUser(this.database.db, user);
     await this.limits.of('changes of address', user.id).count();
@@ -101,18 +102,20 @@ export class CredentialsService {
   }
 
   async #accountProvedBy(
-    { userId }: Caller,
-    candidates: string[],
+    { userId, idempotency }: Caller,
+    { current, ifRepeated }: { current: string; ifRepeated?: string },
     address: string,
   ): Promise<UserRow> {
     const user = await lockAccount(this.database.db, { userId });
     if (!user) throw sessionEnded();
     const account = { ...user, email: required(user.email) };
-    for (const password of candidates) {
-      if (await this.signIn.isPasswordOf(account, password, address))
-        return user;
-    }
-    throw wrongCurrent();
+    const isProved =
+      (await this.signIn.isPasswordOf(account, current, address)) ||
+      (idempotency !== null &&
+        ifRepeated !== undefined &&
+        (await this.passwords.matches(ifRepeated, user.passwordHash, address)));
+    if (!isProved) throw wrongCurrent();
+    return user;
   }
 
   #change<Answer>(

@@ -7,6 +7,8 @@ import { startTestServer } from '../testing/index.ts';
 
 // The mail server's own test certificate is signed by nobody.
 const TRUSTING = 'tls.rejectUnauthorized=false';
+// It warns of that each time.
+vi.spyOn(console, 'warn').mockImplementation(() => {});
 
 /** Asks for a reset code on a server that mails through a loopback SMTP server with `options`. */
 async function askThrough({

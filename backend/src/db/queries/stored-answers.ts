@@ -14,6 +14,7 @@ const ERASED: Record<string, unknown> = {
   name: FORMER_FLATMATE,
   email: null,
   payTo: null,
+  claimedName: null,
 };
 
 /** By name too: they may have been listed under another id before they had an account. */
