@@ -7,6 +7,7 @@ import type {
 import type { Share } from '../contract/ledger.ts';
 import { payerIdsOf } from './bill-cost.ts';
 import { LONGEST_CATCH_UP_DAYS } from './bill-timing.ts';
+import { COUNT_NAMES } from './changes.ts';
 
 export const REVIEW_CAUSES: Record<BillReview['reason'], string> = {
   left: 'Someone on it has left',
@@ -16,7 +17,7 @@ export const REVIEW_CAUSES: Record<BillReview['reason'], string> = {
 
 /** "the period before, by days at home" */
 export function describeCover({ side, count }: BillCover): string {
-  return `the period ${side}, by days ${count === 'home' ? 'at home' : 'lived here'}`;
+  return `the period ${side}, by ${COUNT_NAMES[count]}`;
 }
 
 /** What an edit of a bill is told by. Weights are as they were typed. */

@@ -46,10 +46,7 @@ export interface CostDraft {
 }
 
 /** Null for a currency that is not chosen yet, or that only a newer server knows. */
-export function foreignFormat(
-  code: string,
-  format: MoneyFormat,
-): MoneyFormat | null {
+function foreignFormat(code: string, format: MoneyFormat): MoneyFormat | null {
   const currency = findCurrency(code);
   return currency ? inCurrency(format, currency) : null;
 }
