@@ -89,6 +89,45 @@ test('a turn of someone without an account is ticked as theirs', async ({
     .toMatchObject([{ xp: 0 }, { xp: 10 }]);
 });
 
+test('someone without an account is recorded as covering a turn that was not theirs', async ({
+  server,
+  openDevice,
+}) => {
+  const { flat, members } = await server.createFlat(['Ana', 'Ben']);
+  const { userId } = await members[0].post(`/flats/${flat.id}/members`, {
+    displayName: 'Dev',
+  });
+  const rotation = [members[0].id, members[1].id, userId];
+  const { id } = await addChore(members, { rotation });
+  const ben = await openDevice(members[1], { path: `chores/${id}` });
+  await button(ben, 'Someone else did it').click();
+  await chooseAction(ben, 'Dev covered');
+  await expect(text(ben, 'Ana owes Dev a turn')).toBeVisible();
+  await expect(text(ben, 'Dev, covering for Ana')).toBeVisible();
+});
+
+test('a swapped turn is covered at the giver’s cost, and the giver can still do it', async ({
+  server,
+  openDevice,
+}) => {
+  const { members } = await server.createFlat();
+  const { id } = await addChore(members);
+  await members[0].post(`/chores/${id}/swap`, { userId: members[2].id });
+  const ana = await openDevice(members[0], { path: `chores/${id}` });
+  const ben = await openDevice(members[1], { path: `chores/${id}` });
+  await button(ben, 'Mark done').click();
+  await expect(text(ben, /Ana takes a turn of yours/)).toBeVisible();
+  await button(ana, 'Mark done').click();
+  await chooseAction(ana, 'I did it after all');
+  await expect(nextTurns(ana)).toHaveText([
+    /^Ben/,
+    /^Cleo/,
+    /^Ana/,
+    /^Ben/,
+    /^Cleo/,
+  ]);
+});
+
 test('a chore that is done when needed waits until someone says so', async ({
   server,
   openDevice,

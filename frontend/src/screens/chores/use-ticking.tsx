@@ -1,9 +1,7 @@
 import {
   completeTurn,
   dayAt,
-  formatDay,
   householdOf,
-  isFarAhead,
   levelOf,
   required,
   turnDebtsOf,
@@ -24,7 +22,7 @@ import {
   type Credit,
 } from './turn/cover-sheet';
 import { useUndoTurn } from './use-chore-actions';
-import { describeDebt, type NameOf } from './wording';
+import { describeDebt, warnOfEarlyTick, type NameOf } from './wording';
 
 function describeTick(
   { chore, entry }: FinishedTurn,
@@ -50,6 +48,8 @@ function describeTick(
 /** Reads the flat when it acts, so that the many cards that use it need not watch the flat. Draw `question`. */
 export function useTicking(id: string): {
   tick: (chore: Chore) => void;
+  /** For when it is known already who did it. */
+  tickAs: (chore: Chore, credit: Credit) => void;
   question: ReactNode;
 } {
   const { client, scope } = useOpenFlat();
@@ -105,9 +105,7 @@ export function useTicking(id: string): {
     const { members, today } = rehearsed.household;
     const { assigneeId, isCover: canCover } = rehearsed.result.entry;
     const canBeTheirs = members.get(assigneeId ?? '')?.hasAccount === false;
-    const warning =
-      isFarAhead(chore, today) &&
-      `“${chore.title}” is not due until ${formatDay(required(chore.dueDay), today)}. Marking it done uses up that turn.`;
+    const warning = warnOfEarlyTick(chore, today);
     if (canCover || canBeTheirs) {
       setAsked({
         chore: { ...chore, assigneeId },
@@ -131,6 +129,7 @@ export function useTicking(id: string): {
 
   return {
     tick: (chore) => void tick(chore),
+    tickAs: (chore, credit) => void finish(chore, credit),
     question: asked && (
       <CoverSheet
         {...asked}

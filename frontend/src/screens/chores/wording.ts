@@ -4,6 +4,8 @@ import {
   describeTiming,
   formatDay,
   formatRelativeDay,
+  isFarAhead,
+  required,
   type Chore,
   type Day,
   type TurnDebt,
@@ -17,6 +19,13 @@ export function describeDue(dueDay: Day | null, today: Day): string {
   return dueDay < today
     ? `Overdue by ${countOf(daysBetween(dueDay, today), 'day')}`
     : `Due ${formatRelativeDay(dueDay, today)}`;
+}
+
+export function warnOfEarlyTick(chore: Chore, today: Day): string | false {
+  return (
+    isFarAhead(chore, today) &&
+    `“${chore.title}” is not due until ${formatDay(required(chore.dueDay), today)}. Marking it done uses up that turn.`
+  );
 }
 
 export function holderName(

@@ -16,6 +16,8 @@ import {
 import { useNameOf } from '../../../api/flat';
 import { Button, Row, showToast, type ButtonProps } from '../../../components';
 import { useUndoTurn } from '../use-chore-actions';
+import { useTicking } from '../use-ticking';
+import { DoneBySheet, otherDoersOf } from './done-by-sheet';
 import { RemindSheet, swapPartnersOf, SwapSheet } from './turn-sheets';
 
 const styles = StyleSheet.create({ button: { flexGrow: 1 } });
@@ -28,9 +30,10 @@ export function TurnButtons({ chore }: { chore: Chore }): ReactNode {
   const nameOf = useNameOf();
   const me = useActor();
   const undo = useUndoTurn();
+  const { tickAs } = useTicking(id);
   const write = useTurnWrite();
   const [busy, setBusy] = useState<Verb>();
-  const [sheet, setSheet] = useState<'swap' | 'remind'>();
+  const [sheet, setSheet] = useState<'swap' | 'remind' | 'doneBy'>();
 
   async function send(
     verb: Verb,
@@ -65,7 +68,7 @@ export function TurnButtons({ chore }: { chore: Chore }): ReactNode {
     isOverdue(chore, household.today) &&
     assigneeId !== null &&
     assigneeId !== me.userId;
-  const buttons: ((ButtonProps & { verb: Verb }) | false)[] = [
+  const buttons: ((ButtonProps & { verb: Verb | 'complete' }) | false)[] = [
     isOpen &&
       dueDay === null && {
         verb: 'needed',
@@ -101,6 +104,13 @@ export function TurnButtons({ chore }: { chore: Chore }): ReactNode {
       label: 'Swap',
       onPress: () => setSheet('swap'),
     },
+    isOpen &&
+      otherDoersOf(chore, household).length > 0 && {
+        verb: 'complete',
+        icon: 'account-check-outline',
+        label: 'Someone else did it',
+        onPress: () => setSheet('doneBy'),
+      },
     canGiveBack(chore, me) && {
       verb: 'give-back',
       icon: 'arrow-u-left-top',
@@ -137,6 +147,13 @@ export function TurnButtons({ chore }: { chore: Chore }): ReactNode {
         <SwapSheet
           chore={chore}
           onSwap={(userId) => void swapWith(userId)}
+          onClose={close}
+        />
+      )}
+      {sheet === 'doneBy' && isOpen && (
+        <DoneBySheet
+          chore={chore}
+          onAnswer={(credit) => tickAs(chore, credit)}
           onClose={close}
         />
       )}
