@@ -45,6 +45,23 @@ export function useFlatView(): FlatView {
 
 export type Select<Value> = (snapshot: FlatSnapshot) => Value;
 
+const digests = new WeakMap<
+  Select<unknown>,
+  { snapshot: FlatSnapshot; value: unknown }
+>();
+
+/** The many rows that ask with the same `select` get one answer. */
+function sharedDigest<Value>(
+  select: Select<Value>,
+  snapshot: FlatSnapshot,
+): Value {
+  const known = digests.get(select);
+  if (known?.snapshot === snapshot) return known.value as Value;
+  const value = replaceEqualDeep(known?.value, select(snapshot));
+  digests.set(select, { snapshot, value });
+  return value;
+}
+
 /** Runs `select` once for each snapshot. With `isDigest`, whatever is equal to the last value keeps its identity. */
 export function useSelection<Value>(
   view: FlatView,
@@ -62,8 +79,9 @@ export function useSelection<Value>(
     if (known?.snapshot === snapshot && known.select === select) {
       return known.value;
     }
-    const fresh = select(snapshot);
-    const value = isDigest ? replaceEqualDeep(known?.value, fresh) : fresh;
+    const value = isDigest
+      ? replaceEqualDeep(known?.value, sharedDigest(select, snapshot))
+      : select(snapshot);
     last.current = { snapshot, select, value };
     return value;
   });
@@ -119,14 +137,8 @@ export function useNameOf(): (userId: string) => string {
   return useCallback((userId) => names[userId] ?? FORMER_FLATMATE, [names]);
 }
 
-const namesByMembers = new WeakMap<Member[], Record<string, string>>();
-
-// Every row asks, and members change with every XP award.
 function selectNames({ members }: FlatSnapshot): Record<string, string> {
-  const names =
-    namesByMembers.get(members) ?? Object.fromEntries(distinctNames(members));
-  namesByMembers.set(members, names);
-  return names;
+  return Object.fromEntries(distinctNames(members));
 }
 
 /** In the flat's zone; it changes at the flat's midnight. */

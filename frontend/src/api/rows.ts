@@ -41,6 +41,20 @@ function findRow<Name extends ListName>(
   return index.get(id) as RowOf<Name> | undefined;
 }
 
+function latestRow<Name extends ListName>(
+  view: FlatView,
+  name: Name,
+  id: string,
+): RowOf<Name> | undefined {
+  return (
+    findRow(view.get(), name, id) ?? findRow(heldOn(view)?.before, name, id)
+  );
+}
+
+function isHeldByTick(view: FlatView, id: string): boolean {
+  return heldOn(view)?.tickedIds.includes(id) ?? false;
+}
+
 function useSubscribe(view: FlatView): FlatView['subscribe'] {
   return useCallback(
     (listener) => {
@@ -96,23 +110,25 @@ export function useRow<Name extends ListName>(
   id: string,
 ): RowOf<Name> | undefined {
   const view = useFlatView();
-  return useSyncExternalStore(
-    useSubscribe(view),
-    () =>
-      findRow(view.get(), name, id) ?? findRow(heldOn(view)?.before, name, id),
+  return useSyncExternalStore(useSubscribe(view), () =>
+    latestRow(view, name, id),
   );
 }
 
-/** The row as it was before its tick, while its list stands still. */
-export function useJustTicked<Name extends ListName>(
+/** The same, but a ticked row stays as it was before its tick while its list stands still. */
+export function useHeldRow<Name extends ListName>(
   name: Name,
   id: string,
 ): RowOf<Name> | undefined {
   const view = useFlatView();
-  return useSyncExternalStore(hold.subscribe, () => {
-    const held = heldOn(view);
-    return held?.tickedIds.includes(id)
-      ? findRow(held.before, name, id)
-      : undefined;
-  });
+  return useSyncExternalStore(useSubscribe(view), () =>
+    isHeldByTick(view, id)
+      ? findRow(heldOn(view)?.before, name, id)
+      : latestRow(view, name, id),
+  );
+}
+
+export function useIsJustTicked(id: string): boolean {
+  const view = useFlatView();
+  return useSyncExternalStore(hold.subscribe, () => isHeldByTick(view, id));
 }

@@ -11,7 +11,7 @@ import { StyleSheet } from 'react-native';
 import { useHousehold, useTurnWrite } from '../../api/chores';
 import { useMyId, useNameOf } from '../../api/flat';
 import { useIsUnsent } from '../../api/queue';
-import { useJustTicked, useRow } from '../../api/rows';
+import { useHeldRow, useIsJustTicked } from '../../api/rows';
 import { Button, CheckboxCard, showToast } from '../../components';
 import { useAppNavigation } from '../../navigation/hooks';
 import { joinParts } from '../wording';
@@ -65,13 +65,12 @@ export const ChoreCard = memo(function ChoreCard({
   const nameOf = useNameOf();
   const myId = useMyId();
   const isUnsent = useIsUnsent(id);
-  const ticked = useJustTicked('chores', id);
-  const row = useRow('chores', id);
+  const isTicked = useIsJustTicked(id);
+  const row = useHeldRow('chores', id);
   const { tick, question } = useTicking(id);
-  const shown = ticked ?? row;
-  if (shown === undefined) return null;
+  if (row === undefined) return null;
 
-  const chore = settleChore(shown, household);
+  const chore = settleChore(row, household);
   const { title, checklist, checkedSteps, assigneeId, ownerId } = chore;
   const { today } = household;
   const namesHolder =
@@ -95,8 +94,8 @@ export const ChoreCard = memo(function ChoreCard({
         )}
         subtitleTone={isOverdue(chore, today) ? 'negative' : 'muted'}
         action={chore.dueDay === null && <NeedsDoingButton {...chore} />}
-        checked={ticked !== undefined}
-        struck={ticked !== undefined}
+        checked={isTicked}
+        struck={isTicked}
         checkboxLabel={`Mark ${title} done`}
         onToggle={() => tick(chore)}
         onPress={() => navigation.navigate('Chore', { choreId: id })}

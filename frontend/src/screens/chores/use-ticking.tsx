@@ -12,7 +12,7 @@ import {
 import { useState, type ReactNode } from 'react';
 import { useNameOf, useOpenFlat } from '../../api/flat';
 import { useQueue } from '../../api/queue';
-import { useJustTicked, useTickHold } from '../../api/rows';
+import { useIsJustTicked, useTickHold } from '../../api/rows';
 import { confirm, showToast } from '../../components';
 import { describeIgnoredTap } from '../../offline/actions/chores';
 import { joinParts } from '../wording';
@@ -58,7 +58,7 @@ export function useTicking(id: string): {
   const nameOf = useNameOf();
   const undo = useUndoTurn();
   const hold = useTickHold();
-  const isJustTicked = useJustTicked('chores', id) !== undefined;
+  const isJustTicked = useIsJustTicked(id);
   const [asked, setAsked] = useState<CoverQuestion>();
 
   /** What a tap now would do; null, after saying why, if nothing. */

@@ -1,18 +1,21 @@
 import type { StatementPage } from '@flatmate/core';
 import { useMemo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useStatement } from '../../../api/expenses';
 import { Card, EmptyState, Panel, Text } from '../../../components';
 import type { ScreenProps } from '../../../navigation/types';
+import { Box } from '../../../platform/elements';
 import { SPACE } from '../../../theme';
 import { FigureRow, Rule } from '../figures';
 import { MonthList, pagingOf } from '../history/month-list';
 import { netCaption, toneOf, useWording } from '../wording';
 
+const styles = StyleSheet.create({ totals: { marginBottom: SPACE.page } });
+
 function Totals({ userId, netMinor, totals }: StatementPage): ReactNode {
   const { money, net, nameOf } = useWording();
   return (
-    <View testID="statement-totals" style={{ marginBottom: SPACE.page }}>
+    <Box testID="statement-totals" style={styles.totals}>
       <Panel
         title={nameOf(userId)}
         subtitle="All expenses, less refunds, and payments"
@@ -43,7 +46,7 @@ function Totals({ userId, netMinor, totals }: StatementPage): ReactNode {
             : `These shares include ${money(totals.remainderMinor)} in remainders from uneven splits.`}
         </Text>
       </Panel>
-    </View>
+    </Box>
   );
 }
 

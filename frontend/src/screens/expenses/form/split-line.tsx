@@ -1,6 +1,6 @@
 import type { CostPeriod, DaySpan, SplitMethod } from '@flatmate/core';
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import {
   CheckMark,
   Column,
@@ -10,6 +10,8 @@ import {
   Text,
   Touchable,
 } from '../../../components';
+import { Box } from '../../../platform/elements';
+import { styleFor } from '../../../theme';
 import { DaysBar } from '../days-bar';
 import type { Wording } from '../wording';
 import { LineBox } from './line-box';
@@ -27,6 +29,8 @@ const styles = StyleSheet.create({
   },
   share: { minWidth: 88, marginLeft: 'auto', textAlign: 'right' },
 });
+
+const roomForName = styleFor((fontScale) => ({ flexBasis: 110 * fontScale }));
 
 interface PersonProps {
   row: SplitRow;
@@ -48,7 +52,7 @@ const Person = memo(function Person({
 }: PersonProps): ReactNode {
   const { isIncluded } = row;
   const { fontScale } = useWindowDimensions();
-  const style = [styles.person, { flexBasis: 110 * fontScale }];
+  const style = [styles.person, roomForName(fontScale)];
   const label = (
     <Column gap={0} grow>
       <Text variant="title" tone={isIncluded ? 'text' : 'muted'}>
@@ -61,7 +65,7 @@ const Person = memo(function Person({
       )}
     </Column>
   );
-  if (isFixed) return <View style={style}>{label}</View>;
+  if (isFixed) return <Box style={style}>{label}</Box>;
   return (
     <Touchable
       role="checkbox"
@@ -84,7 +88,7 @@ interface SplitLineProps extends Omit<PersonProps, 'name'> {
   wording: Wording;
 }
 
-export function SplitLine({
+export const SplitLine = memo(function SplitLine({
   row,
   mark,
   isFixed,
@@ -99,7 +103,7 @@ export function SplitLine({
   const name = nameOf(userId);
   const isInvalid = problem !== undefined;
   return (
-    <View testID="split-line">
+    <Box testID="split-line">
       <Row wrap gap={8}>
         <Person
           {...{ row, mark, isFixed, onChange }}
@@ -131,6 +135,6 @@ export function SplitLine({
         <DaysBar {...timeline} userId={userId} isMuted={!isIncluded} />
       )}
       <FieldError error={problem} />
-    </View>
+    </Box>
   );
-}
+});
