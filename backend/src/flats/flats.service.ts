@@ -10,7 +10,7 @@ import {
   type NewFlat,
 } from '@flatmate/core';
 import { Injectable } from '@nestjs/common';
-import { Clock } from '../clock.ts';
+import { Clock, DAY_MS } from '../clock.ts';
 import { createFlat } from '../db/queries/flats.ts';
 import type { FlatRow } from '../db/schema/flats.ts';
 import { SectionRegistry } from '../sync/section-registry.ts';
@@ -24,6 +24,8 @@ import { unusedInviteCode } from './invite-code.ts';
 import { LeavingService } from './leaving.service.ts';
 import { MembersService, requireFreeToMoveIn } from './members.service.ts';
 import { beginNewDay, midnightJob, nextMidnight } from './midnight.ts';
+
+const LONGEST_LIKELY_DOWNTIME_MS = 180 * DAY_MS;
 
 function currencyColumns(
   currency: string,
@@ -59,8 +61,12 @@ export class FlatsService {
     timedWork.add({
       ...midnightJob,
       async run(change) {
+        const gapMs =
+          change.now.getTime() - Date.parse(change.flat.nextMidnightAt);
         await midnightJob.run(change);
-        await leaving.endPastStays(change);
+        // Moving out cannot be undone, so after a leap of the clock it waits for the next midnight.
+        if (gapMs <= LONGEST_LIKELY_DOWNTIME_MS)
+          await leaving.endPastStays(change);
       },
     });
   }

@@ -56,7 +56,8 @@ function successorOf(
 
 function requireWarned(change: FlatChange, member: Resident): void {
   const { flat, actorId } = change;
-  const whose = member.userId === actorId ? 'Your' : `${member.displayName}'s`;
+  const whose =
+    member.userId === actorId ? 'Your' : `${change.nameOf(member.userId)}'s`;
   const warnings = [
     netOf(flat.ledger, member.userId) !== 0 &&
       `${whose} balance is not settled. It stays in the flat's balances until it is.`,
@@ -91,7 +92,7 @@ export class LeavingService {
       if (member.status !== 'active') {
         throw new RuleError(
           'missing',
-          `${member.displayName} has already left`,
+          `${change.nameOf(userId)} has already left`,
         );
       }
       if (userId !== caller.userId) {
@@ -112,11 +113,14 @@ export class LeavingService {
   /** Of an active member. One that is still to come ends the membership after it. */
   async setLastDay(change: FlatChange, departure: Departure): Promise<void> {
     const { member, stays, lastDay, confirmed } = departure;
+    const isToCome = lastDay > change.today;
+    // Moving a day that is already set leaves it the decision of whoever set it.
+    const isCorrection = isToCome && lastDayOf(member) !== null;
     await change.updateMember(member.userId, {
       successorId: successorOf(change, departure),
-      removed: member.userId !== change.actorId,
+      removed: isCorrection ? member.removed : member.userId !== change.actorId,
     });
-    if (lastDay > change.today) return this.setStays(change, member, stays);
+    if (isToCome) return this.setStays(change, member, stays);
     if (!confirmed) requireWarned(change, member);
     await this.#end(change, { member, stays, lastDay });
   }
@@ -150,12 +154,12 @@ export class LeavingService {
     change: FlatChange,
     { member, stays, lastDay }: Pick<Departure, 'member' | 'stays' | 'lastDay'>,
   ): Promise<void> {
-    const { userId, removed, hasAccount } = member;
+    const { userId, removed, hasAccount, successorId } = member;
     if (removed) {
       const actorId = change.actorId ?? change.flat.adminId;
       change.record({ kind: 'memberRemoved', userId, lastDay }, actorId);
     } else change.record({ kind: 'memberLeft', lastDay }, userId);
-    await this.members.moveOut(change, userId, stays);
+    await this.members.moveOut(change, userId, { stays, successorId });
     // Only someone who can sign in could come back with the old code.
     if (removed && hasAccount) {
       await change.updateFlat({

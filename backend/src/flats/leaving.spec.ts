@@ -103,6 +103,44 @@ describe('a last day', () => {
     ).toMatchObject({ status: 400, body: { field: 'movedOut' } });
   });
 
+  it('stays the decision of whoever set it when it is moved', async () => {
+    const { flat, ana, ben, cleo } = await three();
+    await spend(ana, [ana, ben, cleo]);
+    const mayPay = async (leaver) =>
+      (await leaver.get(`/me/former-flats/${flat.id}`)).mayPay;
+    await ben.patch(memberPath(ben, ben), { movedOut: '2027-01-06' });
+    await ana.patch(memberPath(ana, ben), { movedOut: '2027-01-07' });
+    await ana.patch(memberPath(ana, cleo), { movedOut: '2027-01-09' });
+    await cleo.patch(memberPath(cleo, cleo), { movedOut: '2027-01-10' });
+    await server.setTime('2027-01-08T00:00:00Z');
+    expect(await mayPay(ben)).toBe(true);
+    expect((await ana.sync()).flat.inviteCode).toBe(flat.inviteCode);
+    await server.setTime('2027-01-11T00:00:00Z');
+    expect(await mayPay(cleo)).toBe(false);
+    expect((await ana.sync()).flat.inviteCode).not.toBe(flat.inviteCode);
+  });
+
+  it('is not brought on by a clock that leaps far ahead', async () => {
+    const { ana, ben } = await three();
+    await ben.patch(memberPath(ben, ben), { movedOut: '2027-03-31' });
+    await server.setTime('2027-12-01T10:00:00Z');
+    await server.setTime('2027-01-05T10:00:00Z');
+    expect(await activeNames(ana)).toContain('Ben');
+    // A server that really was off that long catches up a day later.
+    await server.setTime('2027-12-01T10:00:00Z');
+    await server.setTime('2027-12-02T10:00:00Z');
+    expect(await activeNames(ana)).not.toContain('Ben');
+  });
+
+  it('tells namesakes apart when it asks', async () => {
+    const { ana, ben } = await three();
+    await addName(ana, 'ben');
+    await spend(ana, [ben]);
+    expect(
+      (await ana.send('DELETE', memberPath(ana, ben))).body.message,
+    ).toMatch("Ben (1)'s balance");
+  });
+
   it('that has passed is a leaving, and asks about a balance', async () => {
     const { ana, ben } = await three();
     await spend(ana, [ana, ben]);
@@ -160,6 +198,18 @@ describe('the admin leaving', () => {
     expect((await ben.sync()).flat.adminId).toBe(ana.id);
     await server.setTime('2027-01-13T00:00:00Z');
     expect((await ben.sync()).flat.adminId).toBe(cleo.id);
+  });
+
+  it('by deleting the account is followed by whom the warning names', async () => {
+    const { ana, ben, cleo } = await three();
+    await ana.delete(
+      `${memberPath(ana, ana)}?movedOut=2027-01-10&successorId=${cleo.id}`,
+    );
+    expect((await ana.get('/me/deletion')).consequences).toEqual([
+      'Ben becomes the admin of Elm St.',
+    ]);
+    await ana.delete('/me');
+    expect((await ben.sync()).flat.adminId).toBe(ben.id);
   });
 
   it('is the last member when only names remain', async () => {

@@ -74,13 +74,15 @@ export class MembersService {
     await this.followMove(change, userId);
   }
 
-  /** Their last day is today, unless `stays` already end. */
+  /** Their last day is today, unless `stays` are given. With no successor, the earliest member follows an admin. */
   async moveOut(
     change: FlatChange,
     userId: string,
-    stays: Stay[] = withStayEnded(change.member(userId).stays, change.today),
+    {
+      stays = withStayEnded(change.member(userId).stays, change.today),
+      successorId = null,
+    }: { stays?: Stay[]; successorId?: string | null } = {},
   ): Promise<void> {
-    const { successorId } = change.member(userId);
     await change.updateMember(userId, {
       status: 'left',
       stays,

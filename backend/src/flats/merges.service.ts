@@ -80,6 +80,8 @@ export class MergesService {
       requireMergeable({ from, into });
       // Two histories cannot be told apart again.
       await change.updateMember(intoId, { claimedName: null });
+      // Only its holder says where an account is paid.
+      if (!into.nameOnly) await change.updateMember(fromId, { payTo: null });
       await this.begin(change, { from, into });
       change.record({ kind: 'nameMerged', userId: intoId });
     });
@@ -126,8 +128,7 @@ export class MergesService {
       joinedAt: from.joinedAt < into.joinedAt ? from.joinedAt : into.joinedAt,
       stays: uniteStays(from.stays, into.stays),
       absences: inDayOrder([...from.absences, ...into.absences]),
-      payTo:
-        into.payTo ?? (into.hasAccount || into.nameOnly ? from.payTo : null),
+      payTo: into.payTo ?? from.payTo,
     });
     await change.updateMember(fromId, {
       status: 'left',

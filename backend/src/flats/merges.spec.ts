@@ -268,7 +268,43 @@ describe('claiming a name', () => {
   });
 });
 
+describe('deleting an account', () => {
+  it.each([
+    ['claimed', (flat, ana, name, user) => claim(user, flat, name)],
+    [
+      'was merged with',
+      async (flat, ana, name, user) => {
+        await user.join(flat);
+        await merge(ana, name, user);
+      },
+    ],
+  ])('erases the name that it %s', async (_, become) => {
+    const { flat, members } = await server.createFlat(['Ana']);
+    const [ana] = members;
+    const name = await addName(ana, 'Wendeline');
+    await ana.send(
+      'PATCH',
+      memberPath(ana, name),
+      { payTo: 'NL91 ABNA' },
+      { 'idempotency-key': randomUUID() },
+    );
+    const user = await server.signUp('Wendy');
+    await become(flat, ana, name, user);
+    await user.delete('/me');
+    expect(await dumpText(server.database)).not.toMatch(/Wendeline|NL91/);
+  });
+});
+
 describe('merging a name into a member', () => {
+  it('gives its way to pay to another name, never to an account', async () => {
+    const { ana, ben, dan } = await livedIn();
+    const daniel = await addName(ana, 'Daniel');
+    await merge(ana, dan, daniel);
+    expect((await memberOf(ana, daniel)).payTo).toBe('Cash');
+    await merge(ana, daniel, ben);
+    expect((await memberOf(ana, ben)).payTo).toBeNull();
+  });
+
   it('adds up shares, keeps the earlier place, unites stays and voids their payments', async () => {
     const { flat, ana, ben, dan } = await livedIn();
     await ben.patch(memberPath(ben, ben), { movedIn: '2027-01-01' });

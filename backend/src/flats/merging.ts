@@ -16,6 +16,7 @@ import {
   renameInEntries,
   replaceEdit,
 } from '../db/queries/merges.ts';
+import { forgetInStoredAnswers } from '../db/queries/stored-answers.ts';
 import type { FlatChange } from '../write/flat-change.ts';
 
 const BATCH_SIZE = 500;
@@ -36,7 +37,7 @@ export function requireNotMerging(change: FlatChange, userId: string): void {
   if (isMerging) {
     throw new RuleError(
       'conflict',
-      `The history of ${change.member(userId).displayName} is still being moved. Try again in a moment`,
+      `The history of ${change.nameOf(userId)} is still being moved. Try again in a moment`,
     );
   }
 }
@@ -54,6 +55,8 @@ async function retire(change: FlatChange, merge: PersonMerge): Promise<void> {
       after: mergePersonInCost(after, merge),
     });
   }
+  // Once this id is gone, deleting the account could no longer find what was said under it.
+  await forgetInStoredAnswers(db, change.member(merge.fromId));
   await change.dropMember(merge.fromId);
 }
 

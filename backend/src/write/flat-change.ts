@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import {
   dayAt,
+  distinctNames,
   findPerson,
   LIMITS,
+  required,
   RuleError,
   type ActivityEvent,
   type Day,
@@ -87,10 +89,15 @@ export class FlatChange {
     return findPerson(this.members, userId, field);
   }
 
+  /** For a message: numbered where two people would read the same. */
+  nameOf(userId: string): string {
+    return required(distinctNames(this.members).get(userId));
+  }
+
   activeMember(userId: string, field?: string): Resident {
     const member = this.member(userId, field);
     if (member.status !== 'active') {
-      const message = `${member.displayName} has left the flat`;
+      const message = `${this.nameOf(userId)} has left the flat`;
       throw new RuleError('invalid', message, { field });
     }
     return member;
@@ -99,7 +106,7 @@ export class FlatChange {
   accountHolder(userId: string, field?: string): Resident {
     const member = this.activeMember(userId, field);
     if (!member.hasAccount) {
-      const message = `${member.displayName} has no account yet`;
+      const message = `${this.nameOf(userId)} has no account yet`;
       throw new RuleError('invalid', message, { field });
     }
     return member;
