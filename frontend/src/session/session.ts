@@ -30,11 +30,21 @@ function storeAccount(serverUrl: string, user: User | null): Promise<void> {
   return AsyncStorage.setItem(ACCOUNT_KEY, JSON.stringify({ serverUrl, user }));
 }
 
+function readToken(): Promise<string | null> {
+  // A keychain that a backup brought from another phone cannot be read.
+  return secretStorage.getItem(TOKEN_KEY).catch(() => null);
+}
+
+/** Another browser tab has signed in since, so what is stored is no longer this one's to change. */
+async function isSuperseded(session: Session | null): Promise<boolean> {
+  const token = await readToken();
+  return token !== null && token !== session?.token;
+}
+
 /** Needs no network. */
 export async function restoreSession(): Promise<void> {
   const [token, storedAccount] = await Promise.all([
-    // A keychain that a backup brought from another phone cannot be read.
-    secretStorage.getItem(TOKEN_KEY).catch(() => null),
+    readToken(),
     AsyncStorage.getItem(ACCOUNT_KEY),
   ]);
   const account: { serverUrl: string; user: User | null } | null = JSON.parse(
@@ -64,12 +74,13 @@ export async function updateUser(changes: Partial<User>): Promise<void> {
   const serverUrl = currentServerUrl();
   const user = { ...session.user, ...changes };
   sessionState.set({ serverUrl, session: { ...session, user } });
-  await storeAccount(serverUrl, user);
+  if (!(await isSuperseded(session))) await storeAccount(serverUrl, user);
 }
 
 export async function endSession(expiredEmail?: string): Promise<void> {
-  const serverUrl = currentServerUrl();
+  const [serverUrl, session] = [currentServerUrl(), currentSession()];
   sessionState.set({ serverUrl, session: null, expiredEmail });
+  if (await isSuperseded(session)) return;
   await Promise.all([
     secretStorage.removeItem(TOKEN_KEY),
     storeAccount(serverUrl, null),
