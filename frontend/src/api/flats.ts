@@ -11,6 +11,7 @@ import { useOpenFlat } from './flat';
 import { refreshUser } from '../session/open-flat';
 import { queryClient } from '../session/query-client';
 import { request } from '../session/request';
+import { serverVersionOf } from '../session/server-version';
 import { currentServerUrl, updateUser } from '../session/session';
 import { useWrite, type Write } from './write';
 
@@ -35,7 +36,11 @@ export function useCreateFlat(): (flat: NewFlat) => Promise<void> {
 
 const inviteQuery = (code: string) => ({
   queryKey: ['invite', code],
-  queryFn: () => request<Invite>({ path: `/invites/${code}` }),
+  async queryFn() {
+    // An older server has no such route, which would read as a wrong code.
+    await serverVersionOf(currentServerUrl()).requireCurrent();
+    return request<Invite>({ path: `/invites/${code}` });
+  },
   // Each miss counts as a wrong code.
   retry: false,
 });
