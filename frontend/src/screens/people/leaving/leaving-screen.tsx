@@ -45,7 +45,10 @@ const leavingAsAdmin = leaving.extend({
 });
 
 /** What to know before someone goes for good. */
-function useWarning({ userId, hasAccount }: Member, isLast: boolean): string {
+function useWarning(
+  { userId, hasAccount, claimedName }: Member,
+  isLast: boolean,
+): string {
   const { myId, position } = useWording();
   const { inviteCode } = useFlat();
   const netMinor = useSnapshot(({ ledger }) =>
@@ -53,6 +56,8 @@ function useWarning({ userId, hasAccount }: Member, isLast: boolean): string {
   );
   const isMe = userId === myId;
   return [
+    claimedName !== null &&
+      `If “${claimedName}” was the wrong name to pick, ${isMe ? 'ask the admin to ' : ''}take the claim back instead. After this, its balance and history stay ${isMe ? 'yours' : 'theirs'} for good.`,
     netMinor !== 0 &&
       `${position(userId, netMinor)}. That stays in the flat’s balances${isMe ? ', and you can still see and settle it.' : ' until it is settled.'}`,
     isLast &&
@@ -74,8 +79,9 @@ function LeavingForm({ member }: { member: Member }): ReactNode {
   const heirs = useActiveMembers().filter(
     (other) => other.hasAccount && other.userId !== userId,
   );
-  const needsSuccessor = role === 'admin' && heirs.length > 0;
-  const warning = useWarning(member, heirs.length === 0);
+  const isLast = heirs.length === 0;
+  const needsSuccessor = role === 'admin' && !isLast;
+  const warning = useWarning(member, isLast);
   const moveOut = useMoveOut(userId);
   const edit = useEditMember(userId);
   const plannedDay = lastDayOf(member);
@@ -87,11 +93,19 @@ function LeavingForm({ member }: { member: Member }): ReactNode {
   const verb = isMe ? 'Leave' : hasAccount ? 'Remove' : 'Move out';
   const question = isMe ? `Leave ${flat.name}` : `${verb} ${nameOf(userId)}`;
 
+  // A day to come can be cancelled, but nobody is asked again when it passes.
+  const needsWarning =
+    !isLater ||
+    isLast ||
+    member.claimedName !== null ||
+    (!isMe && hasAccount && plannedDay === null);
+
   const submission = useSubmit(form, async ({ movedOut, successorId }) => {
+    const when = isLater ? ` after ${formatDay(movedOut, today)}` : '';
     const isSure =
-      isLater ||
+      !needsWarning ||
       (await confirm({
-        title: `${question}?`,
+        title: `${question}${when}?`,
         message: warning,
         confirmLabel: verb,
         destructive: true,
