@@ -1,5 +1,6 @@
 import type { EditRecord, Entry } from '@flatmate/core';
 import { and, eq, isNotNull, sql, type Column, type SQL } from 'drizzle-orm';
+import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import type { Db } from '../database.ts';
 import { prepared } from '../prepared.ts';
 import { entries, expenseEdits } from '../schema/entries.ts';
@@ -17,10 +18,25 @@ export async function listFlatIdsMerging(db: Db): Promise<string[]> {
   return (await merging(db, {})).map(({ flatId }) => flatId);
 }
 
-interface Pair {
+export interface Pair {
   flatId: string;
   fromId: string;
   intoId: string;
+}
+
+/** For a column that holds one person's id. */
+export async function replacePerson<
+  Table extends PgTable & { flatId: PgColumn },
+>(
+  db: Db,
+  table: Table,
+  field: keyof Table['$inferInsert'] & keyof Table,
+  { flatId, fromId, intoId }: Pair,
+): Promise<void> {
+  await db
+    .update(table as PgTable)
+    .set({ [field]: intoId })
+    .where(and(eq(table.flatId, flatId), eq(table[field] as PgColumn, fromId)));
 }
 
 const { payerId, receiverId, shares, extras } = entries;

@@ -15,6 +15,7 @@ import {
 import type { Db } from '../database.ts';
 import { param, prepared } from '../prepared.ts';
 import { polls, votes } from '../schema/polls.ts';
+import { replacePerson, type Pair } from './merges.ts';
 
 const { position, ...pollColumns } = getTableColumns(polls);
 
@@ -110,18 +111,8 @@ export async function removeVotesFromOpenPolls(
     .where(and(eq(votes.userId, userId), inArray(votes.pollId, openPolls)));
 }
 
-export async function movePollsToPerson(
-  db: Db,
-  {
-    flatId,
-    fromId,
-    intoId,
-  }: { flatId: string; fromId: string; intoId: string },
-): Promise<void> {
-  await db
-    .update(polls)
-    .set({ createdBy: intoId })
-    .where(and(eq(polls.flatId, flatId), eq(polls.createdBy, fromId)));
+export function movePollsToPerson(db: Db, pair: Pair): Promise<void> {
+  return replacePerson(db, polls, 'createdBy', pair);
 }
 
 export async function closePoll(

@@ -13,6 +13,7 @@ import {
 import type { Db } from '../database.ts';
 import { param, prepared, rawParam, rowParams } from '../prepared.ts';
 import { shoppingItems, type ShoppingItemRow } from '../schema/shopping.ts';
+import { replacePerson, type Pair } from './merges.ts';
 
 const { position, purchaseId, removedAt, ...itemColumns } =
   getTableColumns(shoppingItems);
@@ -233,23 +234,7 @@ export async function removeBoughtItems(
   await markBoughtRemoved(db, values);
 }
 
-export async function moveItemsToPerson(
-  db: Db,
-  {
-    flatId,
-    fromId,
-    intoId,
-  }: { flatId: string; fromId: string; intoId: string },
-): Promise<void> {
-  for (const column of ['addedBy', 'boughtBy'] as const) {
-    await db
-      .update(shoppingItems)
-      .set({ [column]: intoId })
-      .where(
-        and(
-          eq(shoppingItems.flatId, flatId),
-          eq(shoppingItems[column], fromId),
-        ),
-      );
-  }
+export async function moveItemsToPerson(db: Db, pair: Pair): Promise<void> {
+  await replacePerson(db, shoppingItems, 'addedBy', pair);
+  await replacePerson(db, shoppingItems, 'boughtBy', pair);
 }

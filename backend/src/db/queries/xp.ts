@@ -4,6 +4,7 @@ import type { Db } from '../database.ts';
 import { param, prepared, rowParams, type Preparable } from '../prepared.ts';
 import { memberships } from '../schema/flats.ts';
 import { xpEvents, type XpEventRow } from '../schema/xp.ts';
+import { replacePerson, type Pair } from './merges.ts';
 
 const inFlat = eq(xpEvents.flatId, param('flatId'));
 
@@ -85,17 +86,11 @@ export async function hasEarnedFrom(
 }
 
 /** Moves the events, and counts both members' totals afresh. */
-export async function moveXpToPerson(
-  db: Db,
-  {
-    flatId,
-    fromId,
-    intoId,
-  }: { flatId: string; fromId: string; intoId: string },
-): Promise<void> {
+export async function moveXpToPerson(db: Db, pair: Pair): Promise<void> {
+  const { flatId, fromId, intoId } = pair;
   const eventsOf = (userId: string): SQL | undefined =>
     and(eq(xpEvents.flatId, flatId), eq(xpEvents.userId, userId));
-  await db.update(xpEvents).set({ userId: intoId }).where(eventsOf(fromId));
+  await replacePerson(db, xpEvents, 'userId', pair);
   for (const userId of [fromId, intoId]) {
     const [totals] = await db
       .select({
