@@ -60,7 +60,7 @@ function billFields({ status }: RecurringBill): Partial<RecurringBill> {
     everyone: false,
     covers: null,
     endDay: null,
-    review: status === 'review' ? { reason: 'left', wasPaused: false } : null,
+    review: status === 'review' ? { reason: 'left', wasPaused: null } : null,
   };
 }
 
