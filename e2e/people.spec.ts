@@ -147,6 +147,7 @@ test('a newcomer pastes the link, gives a first day, and joins rotations and bil
   await expect(text(admin, 'Eve is new here')).toBeVisible();
   await expectAccessible(admin, 'newcomer card');
   await button(admin, 'Choose which to join').click();
+  await expect(text(admin, /from Mon 1 Feb$/)).toBeVisible();
   await admin.getByRole('checkbox', { name: 'Upstairs' }).click();
   await expectAccessible(admin, 'newcomer');
   await button(admin, 'Add to 1 rotation and 1 bill').click();
@@ -369,4 +370,28 @@ test('a last day to come can be cancelled, and otherwise ends the membership', a
   await server.setTime('2027-01-07T00:00:01Z');
   await expect(radio(page, 'Create flat')).toBeVisible();
   expect((await cleo.sync()).flat.adminId).toBe(cleo.id);
+});
+
+test('a last day to come warns whoever it would lock out, or hold to a claim', async ({
+  server,
+  openDevice,
+}) => {
+  const { flat, members } = await server.createFlat(['Ana']);
+  const [ana] = members;
+  const dan = await addName(ana, 'Dan');
+  async function plan(member) {
+    const page = await openDevice(member, { path: 'settings' });
+    await button(page, 'Leave flat').click();
+    await field(page, 'Last day').fill('2027-01-06');
+    await button(page, 'Set the last day').click();
+    await expect(page.getByRole('dialog')).toContainText(
+      'Leave Elm St after Wed 6 Jan?',
+    );
+    return page.getByRole('dialog');
+  }
+  await expect(await plan(ana)).toContainText(flat.inviteCode);
+
+  const eve = await server.signUp('Eve');
+  await eve.post('/flats/join', { code: flat.inviteCode, as: dan.id });
+  await expect(await plan(eve)).toContainText('take the claim back instead');
 });

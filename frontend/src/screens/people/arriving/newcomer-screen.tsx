@@ -1,14 +1,16 @@
 import {
   companionsOf,
   describeSchedule,
+  formatDay,
   listInWords,
+  livesHereOn,
   placesFor,
   type Member,
 } from '@flatmate/core';
 import { useState, type ReactNode } from 'react';
 import { useJoinBills } from '../../../api/bills';
 import { useAddToRotations } from '../../../api/chores';
-import { useFlat, useSection } from '../../../api/flat';
+import { useFlat, useSection, useToday } from '../../../api/flat';
 import {
   Button,
   Card,
@@ -33,6 +35,7 @@ function Newcomer({ member }: { member: Member }): ReactNode {
   const { userId } = member;
   const navigation = useAppNavigation();
   const { myId, does, subject, object, money } = useWording();
+  const today = useToday();
   const allBills = useSection('bills');
   const { chores, bills } = placesFor(
     { flat: useFlat(), chores: useSection('chores'), bills: allBills },
@@ -122,6 +125,10 @@ function Newcomer({ member }: { member: Member }): ReactNode {
                 subtitle={joinParts(
                   bill.amountMinor !== null && money(bill.amountMinor),
                   describeSchedule(bill),
+                  `from ${formatDay(bill.dueDay, today)}`,
+                  !bill.covers &&
+                    !livesHereOn(member, bill.dueDay) &&
+                    'before moving in',
                   bill.splitMethod === 'shares' && 'an average share',
                 )}
                 checked={billIds.includes(bill.id)}
