@@ -65,8 +65,9 @@ export class FlatsService {
           change.now.getTime() - Date.parse(change.flat.nextMidnightAt);
         await midnightJob.run(change);
         // Moving out cannot be undone, so after a leap of the clock it waits for the next midnight.
-        if (gapMs <= LONGEST_LIKELY_DOWNTIME_MS)
+        if (gapMs <= LONGEST_LIKELY_DOWNTIME_MS) {
           await leaving.endPastStays(change);
+        }
       },
     });
   }
