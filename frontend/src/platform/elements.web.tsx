@@ -7,10 +7,11 @@ import type { BoxProps, PressProps, WordsProps } from './elements';
 const SYSTEM_FONT =
   '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif';
 
-// `:where` has no weight, so that every style wins over these defaults.
+// `:where` has no weight, so that every style wins over these defaults. Unlike on a phone, an element is
+// not `position: 'relative'` unless its style says so: that makes it a layer, which every frame pays for.
 document.head.appendChild(document.createElement('style')).textContent = `
-  :where(.box, .words, .press) { position: relative; box-sizing: border-box; margin: 0; border: 0 solid; padding: 0; background: none; }
-  :where(.box, .press) { display: flex; flex: 0 0 auto; flex-direction: column; align-content: flex-start; align-items: stretch; min-width: 0; min-height: 0; z-index: 0; }
+  :where(.box, .words, .press) { box-sizing: border-box; margin: 0; border: 0 solid; padding: 0; background: none; }
+  :where(.box, .press) { display: flex; flex: 0 0 auto; flex-direction: column; align-content: flex-start; align-items: stretch; min-width: 0; min-height: 0; }
   :where(div.words) { font: 14px ${SYSTEM_FONT}; text-align: start; white-space: pre-wrap; overflow-wrap: break-word; }
   :where(.press:enabled) { cursor: pointer; touch-action: manipulation; }
   .press:enabled:active { opacity: 0.6; }
