@@ -67,7 +67,9 @@ export function SwipeToDelete({
           <Icon name="trash-can-outline" tone="onFill" />
         </Box>
       )}
-      <Box style={offset < 0 ? { position: 'relative', left: offset } : undefined}>
+      <Box
+        style={offset < 0 ? { position: 'relative', left: offset } : undefined}
+      >
         <IsSwipedContext value={isSwiped}>{children}</IsSwipedContext>
       </Box>
     </View>

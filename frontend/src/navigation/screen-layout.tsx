@@ -19,7 +19,10 @@ interface Content {
 const styles = StyleSheet.create({
   tab: { flex: 1 },
   // A browser stacks the tabs on each other. Unlike `display: none`, this keeps their layout.
-  hidden: Platform.OS === 'web' ? ({ visibility: 'hidden', contentVisibility: 'hidden' } as object) : {},
+  hidden:
+    Platform.OS === 'web'
+      ? ({ visibility: 'hidden', contentVisibility: 'hidden' } as object)
+      : {},
 });
 
 /** A covered screen keeps the flat as it last saw it, so that no tap pays for redrawing it. */

@@ -19,7 +19,13 @@ const ICONS: Record<TabName, [resting: IconName, active: IconName]> = {
 
 const useStyles = makeStyles((colors) => ({
   bar: { flexDirection: 'row', backgroundColor: colors.tabBar },
-  tab: { position: 'relative', flex: 1, minHeight: SIZE.tabBar, alignItems: 'center', gap: 4 },
+  tab: {
+    position: 'relative',
+    flex: 1,
+    minHeight: SIZE.tabBar,
+    alignItems: 'center',
+    gap: 4,
+  },
   pill: {
     width: 50,
     height: 30,

@@ -463,6 +463,21 @@ describe('sync', () => {
     await expectSettledOn(['Milk']);
   });
 
+  test('syncs once for its own change, which is announced before it is answered', async () => {
+    const { syncer } = phone.client;
+    syncer.setLive(true);
+    await timeline.pass(SECOND);
+    let syncCount = 0;
+    phone.onAccepted = ({ method }) => {
+      if (method) void syncer.noteRevision(phone.view.revision + 1);
+      else syncCount++;
+    };
+    nextWritesMeet({ answerDelay: SECOND });
+    await add('Milk');
+    await expectSettledOn(['Milk']);
+    expect(syncCount).toBe(1);
+  });
+
   test('keeps unchanged rows and sections as the same objects', async () => {
     await listedByAna('Milk');
     const tea = await listedByAna('Tea');

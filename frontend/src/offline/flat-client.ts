@@ -88,6 +88,7 @@ export class FlatClient {
       send,
       server,
       schedule,
+      afterSending: () => this.replayer.afterSending(),
       onBegin: () => {
         const coveredIds = this.queue.acceptedIds();
         return (cache, answer) => this.afterSync(cache, answer, coveredIds);

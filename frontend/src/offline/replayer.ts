@@ -35,6 +35,7 @@ export class Replayer {
   /** The latest try reached the server, but got no verdict. */
   readonly isFailing: Store<boolean> = createStore(false);
   private readonly options: ReplayerOptions;
+  private sending: Promise<void> = Promise.resolve();
   private failures = 0;
   private cancelRetry: (() => void) | null = null;
 
@@ -48,7 +49,7 @@ export class Replayer {
     try {
       while (canSend() && this.cancelRetry === null) {
         const [action] = queue.unanswered();
-        if (action !== undefined) await this.send(action);
+        if (action !== undefined) await (this.sending = this.send(action));
         this.failures = 0;
         this.isFailing.set(false);
         if (action === undefined) return;
@@ -59,6 +60,11 @@ export class Replayer {
       onFailed(error);
     }
   });
+
+  /** Resolves once the action that is on its way, if any, has been answered or has failed. */
+  afterSending(): Promise<void> {
+    return this.sending.catch(() => undefined);
+  }
 
   stopWaiting(): void {
     this.cancelRetry?.();

@@ -18,6 +18,8 @@ interface SyncerOptions {
   send: Send;
   server: ServerVersion;
   schedule: Schedule;
+  /** Resolves once no action is on its way. */
+  afterSending: () => Promise<void>;
   /** Called as a sync begins; what it returns is called with that sync's result. */
   onBegin: () => (cache: Cache, answer: SyncAnswer) => Promise<void>;
   onFailed: (error: unknown) => void;
@@ -30,6 +32,7 @@ export class Syncer {
   readonly connection: Store<Connection> =
     createStore<Connection>('connecting');
   private readonly options: SyncerOptions;
+  private latestSync: Promise<void> = Promise.resolve();
   private syncedVersion: string | null = null;
   private isLive = false;
   private isStopped = false;
@@ -45,7 +48,9 @@ export class Syncer {
   }
 
   /** Resolves after a sync that began after the call, also when that one failed. */
-  readonly sync: () => Promise<void> = oneAtATime(async () => {
+  readonly sync = (): Promise<void> => (this.latestSync = this.syncInTurn());
+
+  private readonly syncInTurn = oneAtATime(async () => {
     if (this.isStopped) return;
     const { flatId, send, server, onBegin, onFailed } = this.options;
     this.cancelPoll?.();
@@ -95,7 +100,10 @@ export class Syncer {
     void this.sync();
   }
 
-  noteRevision(revision: number): void {
+  /** The change may be this phone's own action, whose answer brings a sync anyway. */
+  async noteRevision(revision: number): Promise<void> {
+    await this.options.afterSending();
+    await this.latestSync;
     if (revision > (this.snapshot.get()?.revision ?? -1)) void this.sync();
   }
 

@@ -30,7 +30,7 @@ export function openLiveChannel(
   });
   socket.on('connect', () => syncer.setLive(true));
   socket.on('disconnect', () => syncer.setLive(false));
-  socket.on('changed', ({ revision }) => syncer.noteRevision(revision));
+  socket.on('changed', ({ revision }) => void syncer.noteRevision(revision));
   socket.on('push', (message) =>
     pushHandlers.forEach((handler) => handler(message)),
   );
