@@ -4,7 +4,7 @@ import { upgradeFrom } from '../backups/testing/upgraded-server.ts';
 const json = JSON.stringify;
 
 /** Rewrites the release's "Bins" as Ana → Ben → Cleo after Ana's swap with Cleo, then upgrades. */
-async function upgradeWithSwap(stage: 'given' | 'owed') {
+async function upgradeWithSwap(stage: 'given' | 'owed', stageBefore = 'given') {
   let ids: string[] = [];
   let path = '';
   const upgraded = await upgradeFrom('1.0.0', {
@@ -32,9 +32,9 @@ async function upgradeWithSwap(stage: 'given' | 'owed') {
            '2027-01-03T12:00Z', 0, 0, $1::text::jsonb from chores where id = $2`,
         json({
           dueDay: '2027-01-25',
-          rotationIndex: 0,
-          assigneeId: takerId,
-          swap: given,
+          rotationIndex: stageBefore === 'given' ? 0 : 1,
+          assigneeId: stageBefore === 'given' ? takerId : benId,
+          swap: { ...given, stage: stageBefore },
           lastCompletion: null,
         }),
         id,
@@ -76,4 +76,10 @@ it('undoes a tick that was made before the upgrade', async () => {
     dueDay: '2027-01-25',
   });
   expect(await nextHolders(6)).toBe('CBAABC');
+});
+
+it('still has a swap repaid after undoing a tick from before the upgrade', async () => {
+  const { ana, path, nextHolders } = await upgradeWithSwap('owed', 'owed');
+  expect((await ana.post(`${path}/undo`)).swap).toBeNull();
+  expect(await nextHolders(5)).toBe('BAABC');
 });

@@ -17,6 +17,7 @@ import {
 import type { Db } from '../database.ts';
 import { param, prepared } from '../prepared.ts';
 import { choreCompletions } from '../schema/chores.ts';
+import { replacePerson, type Pair } from './merges.ts';
 
 const PAGE_SIZE = 50;
 
@@ -57,18 +58,9 @@ export async function updateUndoPoint(
     .where(eq(choreCompletions.id, id));
 }
 
-export async function moveCompletions(
-  db: Db,
-  where: { flatId: string; fromId: string; intoId: string },
-): Promise<void> {
-  for (const name of ['userId', 'assigneeId'] as const) {
-    await db
-      .update(choreCompletions)
-      .set({ [name]: where.intoId })
-      .where(
-        and(eq(flatId, where.flatId), eq(entryColumns[name], where.fromId)),
-      );
-  }
+export async function moveCompletions(db: Db, pair: Pair): Promise<void> {
+  await replacePerson(db, choreCompletions, 'userId', pair);
+  await replacePerson(db, choreCompletions, 'assigneeId', pair);
 }
 
 type PlacedCompletion = ChoreCompletion & { position: number };

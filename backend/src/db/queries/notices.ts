@@ -3,6 +3,7 @@ import { and, desc, eq, gt, inArray, lt, not, or, sql } from 'drizzle-orm';
 import type { Db } from '../database.ts';
 import { param, prepared } from '../prepared.ts';
 import { notices } from '../schema/notices.ts';
+import { replacePerson, type Pair } from './merges.ts';
 
 interface Reader {
   flatId: string;
@@ -104,18 +105,8 @@ export async function deleteNoticesOf(db: Db, reader: Reader): Promise<void> {
 }
 
 /** Puts what one person sent in another's name. */
-export async function moveNoticesFrom(
-  db: Db,
-  {
-    flatId,
-    fromId,
-    intoId,
-  }: { flatId: string; fromId: string; intoId: string },
-): Promise<void> {
-  await db
-    .update(notices)
-    .set({ fromId: intoId })
-    .where(and(eq(notices.flatId, flatId), eq(notices.fromId, fromId)));
+export function moveNoticesFrom(db: Db, pair: Pair): Promise<void> {
+  return replacePerson(db, notices, 'fromId', pair);
 }
 
 interface Span {

@@ -3,6 +3,7 @@ import { and, eq, gt, gte, lte, or, sql } from 'drizzle-orm';
 import type { Db } from '../database.ts';
 import { param, prepared } from '../prepared.ts';
 import { reminders } from '../schema/reminders.ts';
+import { replacePerson, type Pair } from './merges.ts';
 
 const inFlat = eq(reminders.flatId, param('flatId'));
 // A literal, because a prepared plan uses the partial index only if it can see the value.
@@ -105,16 +106,6 @@ export function listRemindersSentAfter(
     .where(and(eq(reminders.flatId, flatId), gt(reminders.lastSentAt, after)));
 }
 
-export async function moveReminders(
-  db: Db,
-  {
-    flatId,
-    fromId,
-    intoId,
-  }: { flatId: string; fromId: string; intoId: string },
-): Promise<void> {
-  await db
-    .update(reminders)
-    .set({ createdBy: intoId })
-    .where(and(eq(reminders.flatId, flatId), eq(reminders.createdBy, fromId)));
+export function moveReminders(db: Db, pair: Pair): Promise<void> {
+  return replacePerson(db, reminders, 'createdBy', pair);
 }
