@@ -34,7 +34,7 @@ function futureOf(change: FlatChange, userId: string): string[] {
   return successorId
     ? [
         ...sentences,
-        `${change.member(successorId).displayName} becomes the admin of ${flat.name}.`,
+        `${change.nameOf(successorId)} becomes the admin of ${flat.name}.`,
       ]
     : sentences;
 }

@@ -28,11 +28,10 @@ async function askIfRecorded(
   });
   const earlier = earlierRecordOf(payment, recent, { userId, now });
   if (!earlier) return;
-  const { displayName } = change.member(earlier.createdBy);
   const amount = formatMoney(payment.amountMinor, plainMoneyFormat(flat));
   const day = dayAt(new Date(earlier.createdAt), flat.timeZone);
   throw needsConfirmation(
-    `${displayName} already recorded this payment of ${amount} ${formatRelativeDay(day, today)}. Record it again only if it was paid twice.`,
+    `${change.nameOf(earlier.createdBy)} already recorded this payment of ${amount} ${formatRelativeDay(day, today)}. Record it again only if it was paid twice.`,
   );
 }
 
