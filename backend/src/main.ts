@@ -85,8 +85,9 @@ program
           now: clock.now(),
         });
         console.log(`Restored ${file}`);
-        if (replaced !== null)
+        if (replaced !== null) {
           console.log(`What it replaced is in ${replaced}`);
+        }
       },
       { isRestoring: true },
     ),

@@ -56,8 +56,9 @@ export async function startServer(
       logger: ['error', 'warn'],
     },
   );
-  if (databaseUrl === undefined)
+  if (databaseUrl === undefined) {
     fastify.server.maxConnections = EMBEDDED_CONNECTIONS;
+  }
   const cutConnections = trackConnections(fastify.server);
   readRequestBodies(fastify);
   takeUploadsInTurns(fastify);

@@ -85,8 +85,9 @@ export class AccountService {
         const user = await accountOf(write.db, caller);
         const changes = await openFlatsOf(write, userId);
         const { consequences, hasBalance } = deletionOutlook(changes, userId);
-        if (hasBalance && !confirmed)
+        if (hasBalance && !confirmed) {
           throw needsConfirmation(consequences.join(' '));
+        }
         await forgetInStoredAnswers(write.db, {
           userId,
           displayName: user.displayName,

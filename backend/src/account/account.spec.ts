@@ -100,8 +100,9 @@ it('leaves a deleted account in no stored answer and no mail file', async () => 
     { 'idempotency-key': randomUUID() },
   );
   expect(await dumpText(server.database, 'users')).toContain('Quentin');
-  for (const { email } of members)
+  for (const { email } of members) {
     await server.stranger.post('/auth/reset', { email });
+  }
 
   await quentin.delete('/me');
 

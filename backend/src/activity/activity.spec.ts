@@ -104,8 +104,9 @@ it('pages newest first, and forgets after two years', async () => {
   const { members } = await server.createFlat(['Ana']);
   const [ana] = members;
   await server.setTime('2027-06-01T10:00:00Z');
-  for (let count = 0; count < 50; count++)
+  for (let count = 0; count < 50; count++) {
     await ana.post('/expenses', equalExpense(members));
+  }
   const first = await feedOf(ana);
   const second = await feedOf(ana, `?cursor=${first.nextCursor}`);
   expect(first.entries).toHaveLength(50);

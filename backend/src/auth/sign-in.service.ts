@@ -129,14 +129,16 @@ export class SignInService {
     if (this.settings.signUp === 'open' || !(await hasAnyFlat(db))) return;
     const refusal = (message: string): RuleError =>
       new RuleError('forbidden', message, { field: 'inviteCode' });
-    if (!code)
+    if (!code) {
       throw refusal(
         'This server is for invited people. Enter your flat’s invite code',
       );
+    }
     const wrongCodes = this.limits.of('wrong invite codes', address);
     await wrongCodes.count();
-    if ((await findFlatIdByCode(db, { code })) === undefined)
+    if ((await findFlatIdByCode(db, { code })) === undefined) {
       throw refusal('No flat has that invite code');
+    }
     await wrongCodes.forgive();
   }
 }

@@ -23,7 +23,8 @@ export function explainFailure(error: unknown): string | null {
   if (error.code === 'ADDON_NOT_FOUND') {
     return 'The embedded database cannot lock its folder on this platform. Use a 64-bit system with glibc, or set DATABASE_URL.';
   }
-  if (error.code === 'EADDRINUSE')
+  if (error.code === 'EADDRINUSE') {
     return `${error.message}. Set PORT to another port.`;
+  }
   return 'syscall' in error ? error.message : null;
 }

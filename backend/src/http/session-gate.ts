@@ -64,8 +64,9 @@ export class SessionGate implements CanActivate {
   async canActivate(context: ExecutionContext): Promise<boolean> {
     const request = context.switchToHttp().getRequest<FastifyRequest>();
     if (WITHOUT_BODY.includes(request.method)) await this.#admit(request);
-    else if (request.caller)
+    else if (request.caller) {
       request.caller.idempotency = idempotencyOf(request);
+    }
     return true;
   }
 

@@ -25,8 +25,9 @@ interface Mail {
 function withSafeOptions(smtpUrl: string): string {
   const url = new URL(smtpUrl);
   for (const [name, milliseconds] of Object.entries(TIMEOUTS_MS)) {
-    if (!url.searchParams.has(name))
+    if (!url.searchParams.has(name)) {
       url.searchParams.set(name, String(milliseconds));
+    }
   }
   if (url.username !== '' || url.password !== '') {
     url.searchParams.set('requireTLS', 'true');

@@ -40,8 +40,9 @@ export class SyncEncoder {
     acceptsGzip: boolean,
   ): Promise<{ bytes: Buffer; isGzipped: boolean }> {
     const size = body.pieces.reduce((total, { length }) => total + length, 0);
-    if (size < WORTH_KEEPING_BYTES)
+    if (size < WORTH_KEEPING_BYTES) {
       return { bytes: join(body), isGzipped: false };
+    }
     const texts = body.pieces.filter((piece) => typeof piece === 'string');
     const key = `${body.flatId} ${acceptsGzip} ${hash('sha256', texts.join(''))}`;
     return {

@@ -11,8 +11,9 @@ export async function prepareSample(route, members) {
     const answer = await as.send(method, path, body, {
       'idempotency-key': randomUUID(),
     });
-    if (answer.status >= 400)
+    if (answer.status >= 400) {
       throw new Error(`${route}: ${answer.body.message}`);
+    }
   };
 }
 

@@ -131,8 +131,9 @@ function daysInMonth(
 
 /** `day` if it fits the schedule, or else the next one that does. */
 export function firstDueDay(schedule: Schedule, day: Day): Day {
-  if (schedule.frequency !== 'monthly')
+  if (schedule.frequency !== 'monthly') {
     return firstChosenDay(day, schedule.weekdays);
+  }
   return required(
     [0, 1]
       .flatMap((count) => daysInMonth(schedule, day, count))
@@ -203,8 +204,13 @@ export function previousDueDay(schedule: Schedule, dueDay: Day): Day | null {
 export function comingDueDays(timetable: Timetable, count: number): Day[] {
   const days: Day[] = [];
   let day: Day | null = timetable.dueDay;
-  for (; day !== null && days.length < count; day = nextDueDay(timetable, day))
+  for (
+    ;
+    day !== null && days.length < count;
+    day = nextDueDay(timetable, day)
+  ) {
     days.push(day);
+  }
   return days;
 }
 

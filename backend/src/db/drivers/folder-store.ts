@@ -96,8 +96,9 @@ export function folderStore(dataDir: string): EmbeddedStore {
         fs.accessSync(join(folder, 'PG_VERSION'));
         return await startEngine({ fs: new DurableFiles(folder) }, DURABLE);
       } catch (error) {
-        if (error instanceof RangeError)
+        if (error instanceof RangeError) {
           throw new DatabaseFailure(OUT_OF_MEMORY);
+        }
         checkRoom();
         throw new DamagedDatabase(folder);
       }

@@ -194,8 +194,9 @@ export class SimulatedFlat {
     const who = this.pick(['returning', 'new', 'by name']);
     if (who !== 'returning') this.phones.splice(this.phones.indexOf(phone), 1);
     if (who === 'by name') return this.addByName();
-    if (who === 'new')
+    if (who === 'new') {
       this.phones.push(this.phoneFor(await this.server.signUp('New')));
+    }
     const arriving = who === 'new' ? this.phones.at(-1) : phone;
     await (await this.signedIn(arriving.member)).join(flat);
     arriving.hasLeft = false;

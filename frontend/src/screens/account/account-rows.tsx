@@ -14,7 +14,11 @@ import {
   useSubmit,
   useZodForm,
 } from '../../components';
-import { EMAIL_INPUT, PASSWORD_INPUT } from '../auth/credentials';
+import {
+  EMAIL_INPUT,
+  PASSWORD_INPUT,
+  REPLACEMENT_PASSWORD_INPUT,
+} from '../auth/credentials';
 
 const CURRENT_PASSWORD = {
   ...PASSWORD_INPUT,
@@ -44,10 +48,7 @@ function PasswordSheet({ onClose }: { onClose: () => void }): ReactNode {
       <TextField
         control={form.control}
         name="password"
-        label="New password"
-        hint={`At least ${LIMITS.passwordMinLength} characters. Your other devices will be signed out.`}
-        {...PASSWORD_INPUT}
-        autoComplete="new-password"
+        {...REPLACEMENT_PASSWORD_INPUT}
         onSubmitEditing={submission.submit}
       />
     </FormSheet>

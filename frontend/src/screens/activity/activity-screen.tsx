@@ -31,11 +31,11 @@ export function ActivityScreen(): ReactNode {
   }, [newest, seenBefore, markSeen]);
 
   let footer: ReactNode = null;
-  if (error)
+  if (error) {
     footer = <ErrorState error={error} onRetry={() => void refetch()} />;
-  else if (isPending || hasNextPage)
+  } else if (isPending || hasNextPage) {
     footer = <LoadingState label="Loading activity" />;
-  else if (entries.length === 0) {
+  } else if (entries.length === 0) {
     footer = (
       <EmptyState
         icon="history"

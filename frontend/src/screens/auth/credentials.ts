@@ -1,3 +1,4 @@
+import { LIMITS } from '@flatmate/core';
 import { createStore, type Store } from '../../offline/store';
 
 export const EMAIL_INPUT = {
@@ -13,6 +14,13 @@ export const PASSWORD_INPUT = {
   autoCapitalize: 'none',
   autoCorrect: false,
   returnKeyType: 'go',
+} as const;
+
+export const REPLACEMENT_PASSWORD_INPUT = {
+  ...PASSWORD_INPUT,
+  label: 'New password',
+  hint: `At least ${LIMITS.passwordMinLength} characters. Your other devices will be signed out.`,
+  autoComplete: 'new-password',
 } as const;
 
 /** Handed from Sign in to Reset; not as params, which would put them in the browser's address. */

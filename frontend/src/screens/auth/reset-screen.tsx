@@ -1,4 +1,4 @@
-import { LIMITS, resetSchema } from '@flatmate/core';
+import { resetSchema } from '@flatmate/core';
 import { useState, type ReactNode } from 'react';
 import {
   askForResetCode,
@@ -15,7 +15,11 @@ import {
   useSubmit,
   useZodForm,
 } from '../../components';
-import { EMAIL_INPUT, PASSWORD_INPUT, typedAtSignIn } from './credentials';
+import {
+  EMAIL_INPUT,
+  REPLACEMENT_PASSWORD_INPUT,
+  typedAtSignIn,
+} from './credentials';
 
 const resetForm = resetSchema.safeExtend({ serverUrl: serverAddressField });
 
@@ -38,8 +42,9 @@ function AddressStep({
   );
 
   async function enterCode(): Promise<void> {
-    if (await form.trigger('email', { shouldFocus: true }))
+    if (await form.trigger('email', { shouldFocus: true })) {
       next('Enter the code that you were given.');
+    }
   }
 
   return (
@@ -79,10 +84,7 @@ function CodeStep({
       <TextField
         control={form.control}
         name="password"
-        label="New password"
-        hint={`At least ${LIMITS.passwordMinLength} characters. Your other devices will be signed out.`}
-        {...PASSWORD_INPUT}
-        autoComplete="new-password"
+        {...REPLACEMENT_PASSWORD_INPUT}
         onSubmitEditing={submission.submit}
       />
       <SubmitButton submission={submission} submitLabel="Set password" />

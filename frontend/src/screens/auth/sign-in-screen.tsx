@@ -65,8 +65,9 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
       setMode(isNew);
       rememberInvite(form.getValues('serverUrl'));
       if (!isNew) return signIn(credentials);
-      if (inviteCode !== '')
+      if (inviteCode !== '') {
         setPendingInvite(codeInInviteLink(inviteCode) ?? inviteCode);
+      }
       try {
         await signUp({
           ...credentials,
