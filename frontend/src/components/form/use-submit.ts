@@ -1,7 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useRef, useState } from 'react';
+import { useLayoutEffect, useRef, useState } from 'react';
 import {
-  useForm,
+  createFormControl,
+  useFormState,
   type DefaultValues,
   type FieldPath,
   type FieldValues,
@@ -13,11 +14,24 @@ import { Declined } from '../../offline/writer';
 import { failedWith, wentUnanswered } from '../../offline/transport';
 import { revealFirstError } from './first-error';
 
+/** Not `useForm`, which draws the whole form a second time as it opens. */
 export function useZodForm<Values extends FieldValues, Output>(
   schema: z.ZodType<Output, Values>,
   defaultValues: NoInfer<DefaultValues<Values>>,
 ): UseFormReturn<Values, unknown, Output> {
-  return useForm({ resolver: zodResolver(schema), defaultValues });
+  const latestSchema = useRef(schema);
+  useLayoutEffect(() => void (latestSchema.current = schema));
+  const [form] = useState(() =>
+    createFormControl<Values, unknown, Output>({
+      resolver: (...input) => zodResolver(latestSchema.current)(...input),
+      defaultValues,
+    }),
+  );
+  // A subscriber is what tells the form that it is on screen.
+  useLayoutEffect(() => form.subscribe({ callback() {} }), [form]);
+  return Object.assign(form, {
+    formState: useFormState({ control: form.control }),
+  });
 }
 
 export interface Submission {
