@@ -141,10 +141,21 @@ function selectNames({ members }: FlatSnapshot): Record<string, string> {
   return Object.fromEntries(distinctNames(members));
 }
 
+let latestToday = { second: NaN, timeZone: '', day: '' };
+
+// Every row asks, as it is drawn and as the clock ticks.
+function todayAt(now: Date, timeZone: string): Day {
+  const second = Math.floor(now.getTime() / 1_000);
+  if (second !== latestToday.second || timeZone !== latestToday.timeZone) {
+    latestToday = { second, timeZone, day: dayAt(now, timeZone) };
+  }
+  return latestToday.day;
+}
+
 /** In the flat's zone; it changes at the flat's midnight. */
 export function useToday(): Day {
   const { timeZone } = useFlat();
-  return useClock((now) => dayAt(now, timeZone));
+  return useClock((now) => todayAt(now, timeZone));
 }
 
 export function useConnection(): Connection {

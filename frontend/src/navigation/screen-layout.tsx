@@ -1,4 +1,5 @@
 import { useIsFocused, useNavigationState } from '@react-navigation/native';
+import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import {
   use,
   useLayoutEffect,
@@ -10,6 +11,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { FlatViewContext, OpenFlatContext } from '../api/flat';
 import { guardLastTap } from '../components/tap-guard';
 import { createStore } from '../offline/store';
+import { AppBar } from './app-bar';
 import { CrashBoundary } from './crash-boundary';
 
 interface Content {
@@ -63,8 +65,30 @@ function TabScreen({ name, children }: Content & { name: string }): ReactNode {
   );
 }
 
-export function screenLayout({ children }: Content): ReactElement {
+/** For the screen that lies under all others. */
+export function baseLayout({ children }: Content): ReactElement {
   return <StackScreen>{children}</StackScreen>;
+}
+
+/** With the app bar. As the navigator's header it would be measured, and then drawn again. */
+export function screenLayout({
+  options,
+  navigation,
+  children,
+}: Content & {
+  options: NativeStackNavigationOptions;
+  navigation: { goBack: () => void };
+}): ReactElement {
+  return (
+    <>
+      <AppBar
+        title={options.title ?? ''}
+        onBack={navigation.goBack}
+        action={options.headerRight?.({})}
+      />
+      <StackScreen>{children}</StackScreen>
+    </>
+  );
 }
 
 export function tabLayout({

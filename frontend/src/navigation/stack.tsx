@@ -3,10 +3,7 @@ import {
   type LinkingOptions,
   type ParamListBase,
 } from '@react-navigation/native';
-import {
-  createNativeStackNavigator,
-  type NativeStackHeaderProps,
-} from '@react-navigation/native-stack';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { createURL } from 'expo-linking';
 import { useMemo, type ComponentType, type ReactNode } from 'react';
 import { Platform } from 'react-native';
@@ -14,9 +11,8 @@ import { useTheme } from 'react-native-paper';
 import { ConfirmHost } from '../components';
 import { OverlayHost } from '../components/overlay';
 import { THEMES } from '../theme';
-import { AppBar } from './app-bar';
 import { backOnlyOnce } from './back-only-once';
-import { screenLayout } from './screen-layout';
+import { baseLayout, screenLayout } from './screen-layout';
 import { stateWithTabBeneath } from './state-from-path';
 import type { Route } from './route';
 
@@ -56,19 +52,6 @@ function linkingFor(
   };
 }
 
-function StackAppBar({
-  options,
-  navigation,
-}: NativeStackHeaderProps): ReactNode {
-  return (
-    <AppBar
-      title={options.title ?? ''}
-      onBack={navigation.goBack}
-      action={options.headerRight?.({})}
-    />
-  );
-}
-
 export function Stack<Name extends string>({
   routes,
   screens,
@@ -88,16 +71,15 @@ export function Stack<Name extends string>({
       <OverlayHost>
         <Native.Navigator
           UNSTABLE_router={backOnlyOnce}
-          screenLayout={screenLayout}
-          screenOptions={{ header: (props) => <StackAppBar {...props} /> }}
+          screenOptions={{ headerShown: false }}
         >
           {Object.entries<AnyRoute>(routes).map(([name, { title }], index) => (
             <Native.Screen
               key={name}
               name={name}
+              layout={index === 0 ? baseLayout : screenLayout}
               component={screens[name as Name] as ComponentType}
               options={({ route }) => ({
-                headerShown: index > 0,
                 title:
                   typeof title === 'string'
                     ? title
