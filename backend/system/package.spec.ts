@@ -50,7 +50,7 @@ it.each(Object.keys(SOURCES))(
       output: `${version}\n`,
     });
     expect((await runFlatmate(['--help'], settings, command)).output).toContain(
-      'restore <file>',
+      'restore [options] <file>',
     );
 
     const server = await serve(settings, command);
@@ -70,10 +70,11 @@ it.each(Object.keys(SOURCES))(
       "script-src 'self'",
     );
     expect(page.headers.get('x-frame-options')).toBe('SAMEORIGIN');
-    const script = await ana.get(page.body.match(/<script src="([^"]+)"/)[1]);
-    expect(
-      (await ana.send('GET', script.match(/"(\/app\/assets\/[^"]+\.ttf)"/)[1]))
-        .status,
-    ).toBe(200);
+    const script = page.body.match(/<script type="module" src="([^"]+)"/)[1];
+    for (const path of [script, '/app/sw.js']) {
+      expect(
+        (await ana.send('GET', path)).headers.get('content-type'),
+      ).toContain('javascript');
+    }
   },
 );
