@@ -23,7 +23,10 @@ function project(platform) {
       '^react-native-draggable-flatlist$':
         'react-native-draggable-flatlist/src/index.tsx',
     },
-    transformIgnorePatterns: [`node_modules/(?!\\.pnpm|${SHIPPED_AS_MODULES})`],
+    transformIgnorePatterns: [
+      'babel\\.config',
+      `node_modules/(?!\\.pnpm|${SHIPPED_AS_MODULES})`,
+    ],
   };
 }
 
