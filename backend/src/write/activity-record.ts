@@ -1,6 +1,5 @@
 import type { ActivityEvent, SectionName } from '@flatmate/core';
-import type { Db } from '../db/database.ts';
-import { addActivity } from '../db/queries/activity.ts';
+import type { NewActivity } from '../db/queries/activity.ts';
 
 const RECORDED: SectionName[] = [
   'flat',
@@ -25,14 +24,7 @@ export class ActivityRecord {
     if (event) this.#entries.push({ event, actorId });
   }
 
-  async store(
-    db: Db,
-    {
-      flatId,
-      now,
-      touched,
-    }: { flatId: string; now: Date; touched: ReadonlySet<SectionName> },
-  ): Promise<void> {
+  entriesAfter(touched: ReadonlySet<SectionName>, now: Date): NewActivity[] {
     const sections = RECORDED.filter((section) => touched.has(section));
     const isMissing =
       !this.#isAccountedFor &&
@@ -40,8 +32,6 @@ export class ActivityRecord {
       sections.length > 0 &&
       !UNRECORDED.some((section) => touched.has(section));
     if (isMissing) this.add({ kind: 'changed', sections });
-    for (const entry of this.#entries) {
-      await addActivity(db, { ...entry, flatId, at: now.toISOString() });
-    }
+    return this.#entries.map((entry) => ({ ...entry, at: now.toISOString() }));
   }
 }

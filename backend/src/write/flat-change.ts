@@ -255,12 +255,8 @@ export class FlatChange {
         sentAt: now.toISOString(),
       });
     }
-    await this.#activity.store(db, {
-      flatId: flat.id,
-      now,
-      touched: this.#touched,
-    });
-    if (this.#touched.size === 0) return this.#announcements;
+    const activity = this.#activity.entriesAfter(this.#touched, now);
+    if (this.#touched.size + activity.length === 0) return this.#announcements;
     for (const update of this.#upkeep.updatesAfter(this, this.#touched)) {
       await this.updateMember(...update);
     }
@@ -268,7 +264,11 @@ export class FlatChange {
     for (const section of this.#touched) {
       flat.sectionRevisions[section] = flat.revision;
     }
-    await stampFlat(this.db, { flat, withLedger: this.#ledgerChanged });
+    await stampFlat(this.db, {
+      flat,
+      withLedger: this.#ledgerChanged,
+      activity,
+    });
     return [
       { type: 'changed', flatId: flat.id, revision: flat.revision },
       ...this.#announcements,

@@ -1,26 +1,21 @@
 import type { ActivityEntry, ActivityEvent } from '@flatmate/core';
-import { and, desc, eq, lt, or, sql } from 'drizzle-orm';
+import { and, desc, eq, lt, or, sql, type WithSubquery } from 'drizzle-orm';
 import type { Db } from '../database.ts';
-import { prepared, rowParams } from '../prepared.ts';
+import { param } from '../prepared.ts';
 import { activity } from '../schema/activity.ts';
 
-const insert = prepared((db) =>
-  db.insert(activity).values(rowParams(activity, 'position')),
-);
+export interface NewActivity {
+  at: string;
+  actorId: string | null;
+  event: ActivityEvent;
+}
 
-export async function addActivity(
-  db: Db,
-  row: {
-    flatId: string;
-    at: string;
-    actorId: string | null;
-    event: ActivityEvent;
-  },
-): Promise<void> {
-  await insert(db, {
-    ...row,
-    choreId: 'choreId' in row.event ? row.event.choreId : null,
-  });
+/** Part of a statement that is given a `flatId`, and `activity` as the JSON of a `NewActivity` list. */
+export function activityInsert(db: Db): WithSubquery {
+  return db.$with('recorded', {}).as(sql`
+    insert into ${activity} (flat_id, at, actor_id, chore_id, event)
+    select ${param('flatId')}::uuid, at, "actorId", (event ->> 'choreId')::uuid, event
+    from json_to_recordset(${param('activity')}::json) as added(at timestamptz, "actorId" uuid, event json)`);
 }
 
 /** Newest first. */

@@ -4,6 +4,7 @@ import { param, prepared, rawParam } from '../prepared.ts';
 import { users } from '../schema/accounts.ts';
 import { flats, memberships, type FlatRow } from '../schema/flats.ts';
 import { deleteNames } from './users.ts';
+import { activityInsert, type NewActivity } from './activity.ts';
 
 export type FlatDetails = Omit<
   FlatRow,
@@ -74,8 +75,10 @@ export async function updateFlat(
   await db.update(flats).set(details).where(eq(flats.id, flatId));
 }
 
+// Every write pays for this statement, so its activity rides along.
 const stamp = prepared((db) =>
   db
+    .with(activityInsert(db))
     .update(flats)
     .set({
       revision: rawParam('revision'),
@@ -87,10 +90,15 @@ const stamp = prepared((db) =>
 
 export async function stampFlat(
   db: Db,
-  { flat, withLedger }: { flat: FlatRow; withLedger: boolean },
+  {
+    flat,
+    withLedger,
+    activity,
+  }: { flat: FlatRow; withLedger: boolean; activity: NewActivity[] },
 ): Promise<void> {
   await stamp(db, {
     flatId: flat.id,
+    activity: JSON.stringify(activity),
     revision: flat.revision,
     sectionRevisions: JSON.stringify(flat.sectionRevisions),
     ledger: withLedger ? JSON.stringify(flat.ledger) : null,
