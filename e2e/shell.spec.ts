@@ -59,8 +59,9 @@ test('the add button lies clear of the list', async ({
   openDevice,
 }) => {
   const { members } = await server.createFlat();
-  for (let row = 1; row <= 15; row++)
+  for (let row = 1; row <= 15; row++) {
     await addChore(members, { title: `Chore ${row}` });
+  }
   const page = await openDevice(members[0], { path: 'chores' });
   const list = page
     .locator('div[tabindex="0"]:not([role])')

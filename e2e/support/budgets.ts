@@ -12,8 +12,9 @@ export async function firstVisitBytes(
   const relay = createServer((visitor) => {
     const server = connect(Number(port), hostname);
     server.on('data', (chunk) => (bytes += chunk.length));
-    for (const socket of [visitor, server])
+    for (const socket of [visitor, server]) {
       socket.on('error', () => visitor.destroy());
+    }
     visitor
       .on('close', () => server.destroy())
       .pipe(server)
@@ -26,8 +27,9 @@ export async function firstVisitBytes(
     `http://127.0.0.1:${(relay.address() as AddressInfo).port}/app/`,
   );
   await page.getByRole('heading').first().waitFor();
-  for (let seen = 0; seen < bytes; await page.waitForTimeout(2_000))
+  for (let seen = 0; seen < bytes; await page.waitForTimeout(2_000)) {
     seen = bytes;
+  }
   await page.close();
   relay.close();
   return bytes;
@@ -38,8 +40,9 @@ function installRenderCounter(): void {
   const DID_RENDER = 1;
   const counted = Object.assign(window, { renders: 0 });
   function visit(fiber): void {
-    if (typeof fiber.type !== 'string' && fiber.flags & DID_RENDER)
+    if (typeof fiber.type !== 'string' && fiber.flags & DID_RENDER) {
       counted.renders++;
+    }
     if (fiber.child === fiber.alternate?.child) return;
     for (let child = fiber.child; child; child = child.sibling) visit(child);
   }
