@@ -20,7 +20,13 @@ const PERIODS = [
 const RANK = { minWidth: 20, flexShrink: 0 };
 const NAME = { flexGrow: 1 };
 
-function MemberBar({ userId, fraction }: { userId: string; fraction: number }): ReactNode {
+function MemberBar({
+  userId,
+  fraction,
+}: {
+  userId: string;
+  fraction: number;
+}): ReactNode {
   return <Bar fraction={fraction} height={6} color={useMemberColor(userId)} />;
 }
 
