@@ -1,8 +1,4 @@
-import {
-  emailChangeSchema,
-  LIMITS,
-  passwordChangeSchema,
-} from '@flatmate/core';
+import { emailChangeSchema, passwordChangeSchema } from '@flatmate/core';
 import { useState, type ReactNode } from 'react';
 import { useChangeEmail, useChangePassword } from '../../api/account';
 import {
