@@ -20,18 +20,14 @@ import {
   ROUTES,
   startTestServer,
   weeklyChore,
-  type ApiClient,
 } from '../backend/src/testing/index.ts';
+import { required } from '../core/src/index.ts';
 
 const inbox = await openInbox();
 const server = await startTestServer({ settings: { smtpUrl: inbox.smtpUrl } });
 const { members } = await server.createFlat(['Ana', 'Ben', 'Cleo', 'Dev']);
-const [ana, ben, cleo, dev] = members as [
-  ApiClient,
-  ApiClient,
-  ApiClient,
-  ApiClient,
-];
+const [ana, ben, cleo] = members;
+const dev = required(members.at(3));
 const { chore, expense, settlement } = await furnishFlat(members);
 
 // Every route leaves its records. Deletions go first, so that they undo nothing that another made.
