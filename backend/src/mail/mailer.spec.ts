@@ -7,8 +7,6 @@ import { startTestServer } from '../testing/index.ts';
 
 // The mail server's own test certificate is signed by nobody.
 const TRUSTING = 'tls.rejectUnauthorized=false';
-// It warns of that each time.
-vi.spyOn(console, 'warn').mockImplementation(() => {});
 
 /** Asks for a reset code on a server that mails through a loopback SMTP server with `options`. */
 async function askThrough({
@@ -21,6 +19,7 @@ async function askThrough({
   const smtp = new SMTPServer({
     disableReverseLookup: true,
     closeTimeout: 1,
+    logger: false,
     onAuth({ username, password }, { secure }, done) {
       logins.push({ secure });
       if (password === 'secret') done(null, { user: username });
