@@ -24,7 +24,8 @@ function project(platform) {
         'react-native-draggable-flatlist/src/index.tsx',
     },
     transformIgnorePatterns: [
-      'babel\\.config',
+      // Packages that Babel loads match the names below, and must not be run through Babel themselves.
+      'node_modules/(@babel/|babel-|@react-native/(babel-|codegen)|react-native-worklets/plugin)',
       `node_modules/(?!\\.pnpm|${SHIPPED_AS_MODULES})`,
     ],
   };
