@@ -1,3 +1,5 @@
+import { remember } from './remember.ts';
+
 /** A calendar day, `YYYY-MM-DD`. Days order correctly as strings. */
 export type Day = string;
 
@@ -6,24 +8,25 @@ export const LAST_YEAR = 2199;
 
 const MS_PER_DAY = 86_400_000;
 
-// Days have no zone, so UTC arithmetic is exact, and a rota does this thousands of times.
-function dayOfUtc(milliseconds: number): Day {
-  return new Date(milliseconds).toISOString().slice(0, 10);
-}
+// Days have no zone, so counting them from 1970 in UTC is exact.
+const numberOf = remember((day: Day): number => Date.parse(day) / MS_PER_DAY);
+const dayNumbered = remember((days: number): Day =>
+  new Date(days * MS_PER_DAY).toISOString().slice(0, 10),
+);
 
 export function addDays(day: Day, count: number): Day {
-  return dayOfUtc(Date.parse(day) + count * MS_PER_DAY);
+  return dayNumbered(numberOf(day) + count);
 }
 
 /** Negative when `to` comes first. */
 export function daysBetween(from: Day, to: Day): number {
-  return (Date.parse(to) - Date.parse(from)) / MS_PER_DAY;
+  return numberOf(to) - numberOf(from);
 }
 
 /** Monday is 1 and Sunday is 7. */
-export function weekdayOf(day: Day): number {
-  return new Date(day).getUTCDay() || 7;
-}
+export const weekdayOf: (day: Day) => number = remember(
+  (day) => new Date(day).getUTCDay() || 7,
+);
 
 export function dayOfMonthOf(day: Day): number {
   return Number(day.slice(8));
@@ -46,5 +49,6 @@ export function addMonths(
   const year = Number(day.slice(0, 4));
   const monthIndex = Number(day.slice(5, 7)) - 1 + count;
   const lastDay = Date.UTC(year, monthIndex + 1, 0);
-  return dayOfUtc(Math.min(Date.UTC(year, monthIndex, dayOfMonth), lastDay));
+  const wanted = Date.UTC(year, monthIndex, dayOfMonth);
+  return dayNumbered(Math.min(wanted, lastDay) / MS_PER_DAY);
 }

@@ -1,12 +1,18 @@
 import type { Day } from '../calendar/index.ts';
 import type { Chore, Effort, Handover } from '../contract/chores.ts';
 import { required } from '../rule-error.ts';
-import { leadOver, loadsOf, type MemberLoad } from './fairness.ts';
+import { leadOver, loadOf, type MemberLoad } from './fairness.ts';
 import { peopleOn, upcomingDays } from './forecast.ts';
 import { dayToBeHome, isHome, type Household } from './household.ts';
-import { bestOption, searchEvenPicks, type Option } from './local-search.ts';
-import { startWith } from './order.ts';
-import { rotaOf, rotaSpanFrom } from './rota.ts';
+import {
+  bestOption,
+  searchEvenPicks,
+  totalOf,
+  type Option,
+  type Outcome,
+  type Total,
+} from './local-search.ts';
+import { rotaSpanFrom } from './rota.ts';
 
 /** With no lighter peak, a smaller gain in spread than this is not worth moving turns for. */
 const WORTHWHILE_SPREAD = 0.98;
@@ -17,8 +23,12 @@ export interface EvenOutProposal {
   after: MemberLoad[];
 }
 
-/** Weighs chores when each has moved on by so many places, once for each number in `shifts`. */
-type Scales = (chores: readonly Chore[], shifts: number[]) => Option[];
+interface Scales {
+  /** Weighs chores when each has moved on by so many places, once for each number in `shifts`. */
+  weigh: (chores: readonly Chore[], shifts: number[]) => Option[];
+  weighAsTheyAre: (chores: readonly Chore[]) => Total;
+  loadsIn: (outcome: Outcome) => MemberLoad[];
+}
 
 function placeAfter({ rotation, rotationIndex }: Chore, shift: number): number {
   return shift === 0
@@ -40,30 +50,45 @@ function scalesFor(household: Household, efforts: readonly Effort[]): Scales {
   const leads = new Map<string | null, number>(
     efforts.map((effort) => [effort.userId, leadOver(effort)]),
   );
-  return (chores, shifts) => {
-    // The days are the same whoever starts, so they are worked out once.
-    const dated = chores.map((chore) => {
+
+  function weigh(chores: readonly Chore[], shifts: number[]): Option[] {
+    const options = shifts.map((): Option => ({
+      loads: [],
+      repeats: 0,
+      lean: 0,
+    }));
+    for (const chore of chores) {
+      // The days are the same whoever starts, so they are worked out once.
       const days = upcomingDays(chore, household, { until: lastDay });
-      return { chore, days, weeks: days.map(weekOf) };
-    });
-    return shifts.map((shift) => {
-      const loads = new Int32Array(firstCells.size * weekCount);
-      const option = { loads, repeats: 0, lean: 0 };
-      for (const { chore, days, weeks } of dated) {
-        const moved = { ...chore, rotationIndex: placeAfter(chore, shift) };
+      const weeks = days.map(weekOf);
+      const { xpValue: xp, lastCompletion } = chore;
+      const moved = { ...chore };
+      options.forEach((option, index) => {
+        moved.rotationIndex = placeAfter(chore, required(shifts[index]));
         peopleOn(moved, days, household).forEach(({ assigneeId }, at) => {
           const first = firstCells.get(assigneeId);
           if (first === undefined) return;
-          const cell = first + required(weeks[at]);
-          loads[cell] = (loads[cell] ?? 0) + chore.xpValue;
-          option.lean += chore.xpValue * (leads.get(assigneeId) ?? 0);
-          if (at === 0 && assigneeId === chore.lastCompletion?.userId) {
+          option.loads.push({ cell: first + required(weeks[at]), xp });
+          option.lean += xp * (leads.get(assigneeId) ?? 0);
+          if (at === 0 && assigneeId === lastCompletion?.userId) {
             option.repeats += 1;
           }
         });
-      }
-      return option;
-    });
+      });
+    }
+    return options;
+  }
+
+  return {
+    weigh,
+    weighAsTheyAre: (chores) =>
+      totalOf(firstCells.size * weekCount, weigh(chores, [0])),
+    loadsIn: ({ xpByCell }) =>
+      [...household.members.keys()].map((userId, row) =>
+        loadOf(userId, [
+          ...xpByCell.subarray(row * weekCount, (row + 1) * weekCount),
+        ]),
+      ),
   };
 }
 
@@ -111,7 +136,7 @@ export function proposeEvenOut(
   household: Household,
   efforts: readonly Effort[] = [],
 ): EvenOutProposal {
-  const weigh = scalesFor(household, efforts);
+  const { weigh, weighAsTheyAre, loadsIn } = scalesFor(household, efforts);
   const fixed: Chore[] = [];
   const movable: { bundle: Chore[]; shifts: number[] }[] = [];
   for (const bundle of bundlesOf(chores)) {
@@ -123,7 +148,7 @@ export function proposeEvenOut(
   }
 
   const { picks, before, after } = searchEvenPicks(
-    required(weigh(fixed, [0])[0]),
+    weighAsTheyAre(fixed),
     movable.map(({ bundle, shifts }) => weigh(bundle, shifts)),
   );
   const isWorthwhile =
@@ -139,16 +164,10 @@ export function proposeEvenOut(
       toId: starterAfter(chore, shift),
     }));
   });
-
-  const takers = new Map(handovers.map(({ choreId, toId }) => [choreId, toId]));
-  const evened = chores.map((chore) => {
-    const toId = takers.get(chore.id);
-    return toId ? startWith(chore, toId, household) : chore;
-  });
   return {
     handovers,
-    before: loadsOf(rotaOf(chores, household)),
-    after: loadsOf(rotaOf(evened, household)),
+    before: loadsIn(before),
+    after: loadsIn(isWorthwhile ? after : before),
   };
 }
 
@@ -158,9 +177,8 @@ export function suggestStarter(
   others: readonly Chore[],
   household: Household,
 ): string {
-  const weigh = scalesFor(household, []);
+  const { weigh, weighAsTheyAre } = scalesFor(household, []);
   const shifts = shiftsOf([chore], household);
-  const rest = required(weigh(others, [0])[0]);
-  const best = bestOption(rest, weigh([chore], shifts), 0);
+  const best = bestOption(weighAsTheyAre(others), weigh([chore], shifts), 0);
   return starterAfter(chore, required(shifts[best]));
 }

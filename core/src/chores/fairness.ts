@@ -91,10 +91,14 @@ export function effortsOf(
     .sort((a, b) => leadOver(a) - leadOver(b));
 }
 
+export function loadOf(userId: string, weeklyXp: number[]): MemberLoad {
+  return { userId, xp: sumOf(weeklyXp), heaviestWeekXp: Math.max(...weeklyXp) };
+}
+
 export function loadsOf(rota: readonly RotaWeek[]): MemberLoad[] {
   return (rota[0]?.shares ?? []).flatMap(({ userId }, position) => {
     if (userId === null) return [];
     const weekly = rota.map(({ shares }) => shares[position]?.xp ?? 0);
-    return { userId, xp: sumOf(weekly), heaviestWeekXp: Math.max(...weekly) };
+    return loadOf(userId, weekly);
   });
 }

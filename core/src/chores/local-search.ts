@@ -1,7 +1,10 @@
 import { required } from '../rule-error.ts';
 
-/** Load by cell. A cell is one person's one week. */
-export type Loads = Int32Array;
+/** A cell is one person's one week. */
+export interface Load {
+  cell: number;
+  xp: number;
+}
 
 /** What decides between equally even answers, in this order. Both add up over items, and less is better. */
 export interface Drawbacks {
@@ -12,7 +15,12 @@ export interface Drawbacks {
 }
 
 export interface Option extends Drawbacks {
-  loads: Loads;
+  loads: Load[];
+}
+
+/** Options added up. */
+export interface Total extends Drawbacks {
+  xpByCell: Int32Array;
 }
 
 export interface Score extends Drawbacks {
@@ -21,27 +29,22 @@ export interface Score extends Drawbacks {
   spread: number;
 }
 
+export type Outcome = Score & Pick<Total, 'xpByCell'>;
+
 // Counted in options tried, not in time, so that every phone proposes the same.
 const RESTART_BUDGET = 12_000;
 const MAX_RESTARTS = 200;
 const KICK_SIZE = 3;
 
-function scoreOf(total: Option, extra?: Option): Score {
-  const { loads } = total;
-  const added = extra?.loads;
+function scoreOf({ xpByCell, repeats, lean }: Total): Score {
   let peak = 0;
   let spread = 0;
-  for (let cell = 0; cell < loads.length; cell += 1) {
-    const load = (loads[cell] ?? 0) + (added?.[cell] ?? 0);
-    if (load > peak) peak = load;
-    spread += load * load;
+  for (let cell = 0; cell < xpByCell.length; cell += 1) {
+    const xp = xpByCell[cell] ?? 0;
+    if (xp > peak) peak = xp;
+    spread += xp * xp;
   }
-  return {
-    peak,
-    spread,
-    repeats: total.repeats + (extra?.repeats ?? 0),
-    lean: total.lean + (extra?.lean ?? 0),
-  };
+  return { peak, spread, repeats, lean };
 }
 
 function isBetter(a: Score, b: Score): boolean {
@@ -53,26 +56,53 @@ function isBetter(a: Score, b: Score): boolean {
   );
 }
 
-function addOption(total: Option, extra: Option, sign: 1 | -1 = 1): void {
-  const { loads } = total;
-  for (let cell = 0; cell < loads.length; cell += 1) {
-    loads[cell] = (loads[cell] ?? 0) + sign * (extra.loads[cell] ?? 0);
+function addOption(total: Total, option: Option, sign: 1 | -1 = 1): void {
+  const { xpByCell } = total;
+  for (const { cell, xp } of option.loads) {
+    xpByCell[cell] = (xpByCell[cell] ?? 0) + sign * xp;
   }
-  total.repeats += sign * extra.repeats;
-  total.lean += sign * extra.lean;
+  total.repeats += sign * option.repeats;
+  total.lean += sign * option.lean;
+}
+
+export function totalOf(cellCount: number, options: readonly Option[]): Total {
+  const total = { xpByCell: new Int32Array(cellCount), repeats: 0, lean: 0 };
+  for (const option of options) addOption(total, option);
+  return total;
+}
+
+/** What `total`, whose score is `base`, would score with this option. It visits only the option's cells. */
+function scoreWith(total: Total, base: Score, option: Option): Score {
+  const { xpByCell } = total;
+  let { peak, spread } = base;
+  for (const { cell, xp } of option.loads) {
+    const was = xpByCell[cell] ?? 0;
+    const now = (xpByCell[cell] = was + xp);
+    if (now > peak) peak = now;
+    spread += now * now - was * was;
+  }
+  for (const { cell, xp } of option.loads) {
+    xpByCell[cell] = (xpByCell[cell] ?? 0) - xp;
+  }
+  const repeats = base.repeats + option.repeats;
+  return { peak, spread, repeats, lean: base.lean + option.lean };
 }
 
 /** The option that is best on top of `total`; `preferred` wins a tie. */
 export function bestOption(
-  total: Option,
+  total: Total,
   options: readonly Option[],
   preferred: number,
 ): number {
+  const base = scoreOf(total);
   let best = preferred;
-  let bestScore = scoreOf(total, options[preferred]);
+  let bestScore = scoreWith(total, base, required(options[preferred]));
   options.forEach((option, index) => {
-    const score = scoreOf(total, option);
-    if (isBetter(score, bestScore)) [best, bestScore] = [index, score];
+    const score = scoreWith(total, base, option);
+    if (isBetter(score, bestScore)) {
+      best = index;
+      bestScore = score;
+    }
   });
   return best;
 }
@@ -82,10 +112,10 @@ export function bestOption(
  * result is never less even than that. Changes one item at a time, then shakes a few and repeats.
  */
 export function searchEvenPicks(
-  fixed: Option,
+  fixed: Total,
   items: readonly (readonly Option[])[],
-): { picks: number[]; before: Score; after: Score } {
-  const total = { ...fixed, loads: fixed.loads.slice() };
+): { picks: number[]; before: Outcome; after: Outcome } {
+  const total = { ...fixed, xpByCell: fixed.xpByCell.slice() };
   const picks = items.map(() => 0);
   for (const options of items) addOption(total, required(options[0]));
   let tried = 0;
@@ -109,8 +139,12 @@ export function searchEvenPicks(
   };
   const improve = (): void =>
     descend((options, current) => bestOption(total, options, current));
+  const outcome = (): Outcome => ({
+    ...scoreOf(total),
+    xpByCell: total.xpByCell.slice(),
+  });
 
-  const before = scoreOf(total);
+  const before = outcome();
   improve();
   let best = { picks: [...picks], score: scoreOf(total) };
 
@@ -129,10 +163,9 @@ export function searchEvenPicks(
 
   best.picks.forEach((pick, item) => repick(item, () => pick));
   // Nobody's turn should move for nothing.
-  descend((options, current) =>
-    isBetter(scoreOf(total, options[current]), scoreOf(total, options[0]))
-      ? current
-      : 0,
-  );
-  return { picks, before, after: scoreOf(total) };
+  descend((options, current) => {
+    const choice = [required(options[0]), required(options[current])];
+    return bestOption(total, choice, 0) === 0 ? 0 : current;
+  });
+  return { picks, before, after: outcome() };
 }

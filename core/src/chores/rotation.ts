@@ -50,33 +50,38 @@ export function turnDayFor(
   return inherited !== undefined && inherited > dueDay ? inherited : dueDay;
 }
 
-/** The first and last day of the stretch that one place lasts for. */
-function stintAround(day: Day, passesOn: Chore['passesOn']): [Day, Day] {
-  if (passesOn === 'turn') return [day, day];
+/** The stretch that one place lasts for. */
+function stintAround(
+  day: Day,
+  passesOn: Chore['passesOn'],
+): { from: Day; to: Day } {
+  if (passesOn === 'turn') return { from: day, to: day };
   if (passesOn === 'month') {
-    return [startOfMonth(day), addMonths(day, 0, 31)];
+    return { from: startOfMonth(day), to: addMonths(day, 0, 31) };
   }
   const monday = startOfWeek(day);
-  return [monday, addDays(monday, 6)];
+  return { from: monday, to: addDays(monday, 6) };
 }
 
-/** The first of `order` who is home at some time in their stretch; failing that, the first one back. */
-function firstHome(
-  order: readonly string[],
-  stretchOf: (userId: string) => [Day, Day],
+/** From `start` on, the place of the first who is home at some time in their stint; failing that, of the first one back. */
+function firstPlaceHome(
+  { rotation, dueDay, inheritedOn }: Rotation,
+  start: number,
+  stint: Chore['passesOn'],
   household: Household,
-): string {
-  let firstBack = { userId: required(order[0]), day: null as Day | null };
-  for (const userId of order) {
-    const [from, to] = stretchOf(userId);
+): number {
+  const turn = { dueDay: dueDay ?? household.today, inheritedOn };
+  let firstBack: { place: number; day: Day } | undefined;
+  for (let step = 0; step < rotation.length; step += 1) {
+    const place = (start + step) % rotation.length;
+    const userId = required(rotation[place]);
+    const { from, to } = stintAround(turnDayFor(turn, userId), stint);
     const day = firstDayHome(household, userId, from);
     if (day === null) continue;
-    if (day <= to) return userId;
-    if (firstBack.day === null || day < firstBack.day) {
-      firstBack = { userId, day };
-    }
+    if (day <= to) return place;
+    if (!firstBack || day < firstBack.day) firstBack = { place, day };
   }
-  return firstBack.userId;
+  return firstBack?.place ?? start % rotation.length;
 }
 
 function holderOf(
@@ -101,19 +106,14 @@ function holderOf(
 
 /** The one rule for whose turn it is. It is worked out when read, so an absence or a swap that is cancelled needs no repair. */
 export function seatOf(state: Rotation, household: Household): Seat {
-  const { rotation, rotationIndex, inheritedOn, passesOn } = state;
-  const turn = { dueDay: state.dueDay ?? household.today, inheritedOn };
-  const firstFrom = (place: number, stint: Chore['passesOn']): string =>
-    firstHome(
-      orderFrom(rotation, place),
-      (userId) => stintAround(turnDayFor(turn, userId), stint),
-      household,
-    );
-
-  const place = rotation.indexOf(firstFrom(rotationIndex, passesOn));
+  const { rotation, rotationIndex, passesOn } = state;
+  const place = firstPlaceHome(state, rotationIndex, passesOn, household);
   // Within somebody's week or month, a day that they are away costs them nothing.
-  const ownerId =
-    passesOn === 'turn' ? required(rotation[place]) : firstFrom(place, 'turn');
+  const ownersPlace =
+    passesOn === 'turn'
+      ? place
+      : firstPlaceHome(state, place, 'turn', household);
+  const ownerId = required(rotation[ownersPlace]);
   return { place, ownerId, holderId: holderOf(state, ownerId, household) };
 }
 
@@ -128,7 +128,7 @@ export function rotationAfter(
   const passes =
     passesOn === 'turn' || state.dueDay === null || dueDay === null
       ? creditedId !== null
-      : dueDay > stintAround(state.dueDay, passesOn)[1];
+      : dueDay > stintAround(state.dueDay, passesOn).to;
   return {
     rotation,
     passesOn,

@@ -1,4 +1,5 @@
 import { startOfDay, type Day } from '../calendar/index.ts';
+import { rememberByDay } from '../calendar/remember.ts';
 import { changedFields } from '../changed-fields.ts';
 import type { Chore } from '../contract/chores.ts';
 import { RuleError } from '../rule-error.ts';
@@ -15,10 +16,14 @@ const KEEPS_UNDO: ReadonlySet<string> = new Set<keyof Chore>([
   'sharedRotationId',
 ]);
 
+const dueAtOf = rememberByDay((day, timeZone) =>
+  startOfDay(day, timeZone).toISOString(),
+);
+
 /** Works out the fields that follow from the rest. Returns the same object when they were right. */
 export function settleChore(chore: Chore, household: Household): Chore {
   const { dueDay, assignment, status } = chore;
-  const dueAt = dueDay && startOfDay(dueDay, household.timeZone).toISOString();
+  const dueAt = dueDay && dueAtOf(dueDay, household.timeZone);
   const { ownerId, holderId: assigneeId } =
     assignment !== 'rotation'
       ? { ownerId: chore.assigneeId, holderId: chore.assigneeId }
