@@ -8,7 +8,7 @@ import {
   sharesOf,
   wholeFormOf,
 } from '../expenses/testing/ledger-calls.ts';
-import { signUp } from '../testing/api-client.ts';
+import { addName, claim, memberPath } from '../flats/testing/people-calls.ts';
 import { useServer } from '../testing/use-server.ts';
 import {
   billOf,
@@ -22,14 +22,6 @@ const flatWithRent = rentFlatsOn(server);
 
 const EVERYONE = { everyone: true, participants: undefined };
 const latestOf = async (member) => (await historyOf(member))[0];
-const memberPath = (flat, { id }) => `/flats/${flat.id}/members/${id}`;
-async function addName(admin, displayName, movedIn?) {
-  const added = await admin.post(`/flats/${admin.flatId}/members`, {
-    displayName,
-    movedIn,
-  });
-  return { id: added.userId };
-}
 
 describe('a bill for everyone who lives here', () => {
   it('follows moves in and out without review', async () => {
@@ -45,15 +37,28 @@ describe('a bill for everyone who lives here', () => {
     await expectSoundLedger(server, flat.id);
   });
 
+  it('stays so when a 1.0.0 app saves it, unless someone is left out', async () => {
+    const { members, bill, path } = await flatWithRent(EVERYONE);
+    const [ana, ben] = members;
+    const save = (people) =>
+      ana.patch(path, { ...wholeFormOf(bill), participants: among(people) });
+
+    expect(await save(members)).toEqual(bill);
+    expect(await save([ana, ben])).toMatchObject({
+      everyone: false,
+      shares: among([ana, ben]),
+    });
+  });
+
   it('is pro rata for the month that begins', async () => {
     await server.setTime('2027-03-20T10:00:00Z');
-    const { flat, members } = await flatWithRent({
+    const { members } = await flatWithRent({
       ...EVERYONE,
       covers: { side: 'after', count: 'lived' },
       dueDay: '2027-04-01',
     });
     const [ana, , cleo] = members;
-    await ana.patch(memberPath(flat, cleo), { movedIn: '2027-04-21' });
+    await ana.patch(memberPath(cleo, cleo), { movedIn: '2027-04-21' });
     await server.setTime('2027-04-01T10:00:00Z');
 
     const rent = await latestOf(ana);
@@ -135,6 +140,19 @@ describe('rent by room for everyone who lives here', () => {
     await expectSoundLedger(server, flat.id);
   });
 
+  it('stays for everyone when a 1.0.0 app, which shows no leaver or newcomer on it, changes a weight', async () => {
+    const { members, path } = await start('after');
+    const [ana, ben, cleo] = members;
+    await cleo.leave();
+    await addName(ana, 'Dan', '2027-04-01');
+    await ana.patch(path, {
+      ...wholeFormOf(await billOf(ana)),
+      participants: weighed([ana, ben], [15, 11]),
+    });
+    await server.setTime('2027-04-01T10:00:00Z');
+    expect(sharesOf(await latestOf(ana))).toEqual([45_000, 33_000, 27_000]);
+  });
+
   it('keeps a leaver’s weight for their last days when the others’ are edited', async () => {
     const { members, path } = await start('before');
     const [ana, ben, cleo] = members;
@@ -195,9 +213,9 @@ describe('a bill that names its people', () => {
   });
 
   it('does not charge someone for the day after their last', async () => {
-    const { flat, members } = await flatWithRent();
+    const { members } = await flatWithRent();
     const [ana, , cleo] = members;
-    await cleo.patch(memberPath(flat, cleo), { movedOut: '2027-01-31' });
+    await cleo.patch(memberPath(cleo, cleo), { movedOut: '2027-01-31' });
     await server.setTime('2027-02-01T00:00:00Z');
     expect((await billOf(ana)).status).toBe('review');
     expect(await postedDays(ana)).toEqual([]);
@@ -239,7 +257,7 @@ describe('a bill that names its people', () => {
         ],
       }),
     );
-    const dan = await signUp(server.url, 'Dan');
+    const dan = await server.signUp('Dan');
     await dan.join(flat);
     const joining = { userId: dan.id, billIds: [bill.id, byRoom.id] };
 
@@ -253,13 +271,24 @@ describe('a bill that names its people', () => {
     expect(await netsOf(dan)).toEqual([60_000, -30_000, -30_000, 0]);
   });
 
+  it('charges a newcomer nothing until they have moved in', async () => {
+    const { members, bill } = await flatWithRent();
+    const [ana] = members;
+    const dan = await addName(ana, 'Dan', '2027-03-01');
+    await ana.post('/bills/join', { userId: dan.id, billIds: [bill.id] });
+
+    await server.setTime('2027-02-01T10:00:00Z');
+    expect((await latestOf(ana)).shares).toMatchObject(among(members));
+    await server.setTime('2027-03-01T10:00:00Z');
+    expect(sharesOf(await latestOf(ana))).toEqual(Array(4).fill(22_500));
+  });
+
   it('follows a name to the account that claims it', async () => {
     const { flat, members } = await server.createFlat(['Ana']);
     const [ana] = members;
     const name = await addName(ana, 'Dan');
     await ana.post('/bills', rentBody(name, [ana, name]));
-    const dan = await signUp(server.url, 'Dan');
-    await dan.post('/flats/join', { code: flat.inviteCode, as: name.id });
+    const dan = await claim(await server.signUp('Dan'), flat, name);
 
     await server.setTime('2027-02-01T00:00:00Z');
     expect(await latestOf(ana)).toMatchObject({

@@ -1,8 +1,14 @@
 import type { Day } from '../calendar/day.ts';
 import type { Timetable } from '../calendar/schedule.ts';
 import type { BillCost, NewBill, RecurringBill } from '../contract/bills.ts';
-import type { Cost, CostInput, ExpenseContent } from '../contract/ledger.ts';
+import type {
+  Cost,
+  CostInput,
+  ExpenseContent,
+  Participant,
+} from '../contract/ledger.ts';
 import { LIMITS } from '../contract/limits.ts';
+import { livesHereOn } from '../people/presence.ts';
 import { RuleError } from '../rule-error.ts';
 import { periodOf } from './bill-timing.ts';
 import { costFrom, findPerson, splitFrom, type Books } from './cost-from.ts';
@@ -130,24 +136,44 @@ export function everybodyIn({ people }: Books): string[] {
   return people.map(({ userId }) => userId);
 }
 
-/** Shared by whoever lives here on a day of the period, or without one, on the date. */
-export function costAmongResidents(
-  input: CostInput,
+/** Whoever lives here on a day of the period, or without one, on the date. */
+function residentsSharing(
+  { period, participants }: CostInput,
   date: Day,
-  books: Books,
-): Cost {
-  const participants = residentsDuring(
-    input.period ?? { from: date, to: date },
-    input.participants,
-    books.people,
-  );
-  if (participants.length === 0) {
+  { people }: Books,
+): Participant[] {
+  const span = period ?? { from: date, to: date };
+  const residents = residentsDuring(span, participants, people);
+  if (residents.length === 0) {
     refuseBill('dueDay', 'Nobody lives here on the days that this bill is for');
   }
+  return residents;
+}
+
+/** Those who have yet to move in pay nothing, unless the amounts are exact or nobody else would. A period counts its own days. */
+function namedSharing(
+  { period, participants, splitMethod }: CostInput,
+  date: Day,
+  { people }: Books,
+): Participant[] {
+  if (period || splitMethod === 'exact') return participants;
+  const movedIn = participants.filter(({ userId }) =>
+    livesHereOn(findPerson(people, userId), date),
+  );
+  return movedIn.length > 0 ? movedIn : participants;
+}
+
+/** A bill's cost on one due day. Leavers pass: they are in it for the days on which they lived here. */
+export function costOnDueDay(
+  input: CostInput,
+  { everyone, date }: { everyone: boolean; date: Day },
+  books: Books,
+): Cost {
+  const sharing = everyone ? residentsSharing : namedSharing;
+  const participants = sharing(input, date, books);
   return costFrom({ ...input, participants }, books, everybodyIn(books));
 }
 
-/** What a bill posts for a due day. Leavers pass: they are in it for the days on which they lived here. */
 export function expenseOfBill(
   bill: BillCost & Sharing & Timetable,
   { date, amountMinor }: { date: Day; amountMinor: number },
@@ -155,8 +181,6 @@ export function expenseOfBill(
 ): ExpenseContent {
   const period = periodOf(bill, date);
   const input = { ...billInputOf(bill), amountMinor, period };
-  const cost = bill.everyone
-    ? costAmongResidents(input, date, books)
-    : costFrom(input, books, everybodyIn(books));
+  const cost = costOnDueDay(input, { everyone: bill.everyone, date }, books);
   return { kind: 'expense', date, ...cost };
 }

@@ -113,6 +113,29 @@ function editedCostInput(
   return { ...input, participants: withWeightsFrom(input, stored) };
 }
 
+/**
+ * A client that does not know `everyone` names people on every save. It has chosen them only if it leaves out someone
+ * who lives here and whom it could see: in a split by shares, those with a weight.
+ */
+function staysForEveryone(
+  { everyone, shares }: BillTerms,
+  { participants, splitMethod }: BillEdit,
+  { people }: Books,
+): boolean {
+  if (!everyone || !participants) return everyone;
+  const isIn = (list: { userId: string }[], id: string): boolean =>
+    list.some(({ userId }) => userId === id);
+  return (
+    splitMethod !== 'exact' &&
+    people.every(
+      ({ userId, status }) =>
+        status === 'left' ||
+        isIn(participants, userId) ||
+        (shares.length > 0 && !isIn(shares, userId)),
+    )
+  );
+}
+
 /** Applies from the next due day on. Saving a bill that waits for review puts it back as it was before. */
 export function editBill<Bill extends BillTerms>(
   bill: Bill,
@@ -123,7 +146,7 @@ export function editBill<Bill extends BillTerms>(
   const {
     frequency = bill.frequency,
     dueDay = bill.dueDay,
-    everyone = bill.everyone && !edit.participants,
+    everyone = staysForEveryone(bill, edit, setting.books),
     covers = bill.covers,
     endDay = bill.endDay,
   } = edit;

@@ -4,6 +4,7 @@ import {
   billFrom,
   dueDaysUntil,
   editBill,
+  expenseOfBill,
   holdForReview,
   periodOf,
   pauseBill,
@@ -85,6 +86,28 @@ describe('a recurring bill', () => {
     const bill = rent({ ...timing, covers: { side, count: 'lived' } });
     expect(periodOf(bill, bill.dueDay)).toEqual({ from, to, count: 'lived' });
   });
+
+  it.each([
+    ['equal', among('ABC'), [500, 500]],
+    ['equal', among('C'), [1000]],
+    [
+      'exact',
+      among('AC').map((person) => ({ ...person, shareMinor: 500 })),
+      [500, 500],
+    ],
+  ] as const)(
+    'before C moves in, split %s among %j posts %j',
+    (splitMethod, participants, shares) => {
+      const posted = expenseOfBill(
+        rent({ splitMethod, participants }),
+        { date: '2027-02-01', amountMinor: 1000 },
+        booksOf('ABC', '', {
+          C: { stays: [{ from: '2027-02-02', to: null }] },
+        }),
+      );
+      expect(posted.shares.map(({ shareMinor }) => shareMinor)).toEqual(shares);
+    },
+  );
 
   it('skips the days of a pause', () => {
     expect(resumeBill(pauseBill(rent()), '2027-04-02')).toMatchObject({

@@ -1,8 +1,8 @@
 import {
   addMonths,
   billInputOf,
-  costAmongResidents,
   costFrom,
+  costOnDueDay,
   REVIEW_CAUSES,
   withWeightsFrom,
   type RecurringBill,
@@ -125,15 +125,18 @@ export function BillForm({ bill }: { bill?: RecurringBill }): ReactNode {
     isNew: false,
     costOf(typed, books) {
       const input = { ...typed, period };
-      if (!draft.everyone || !date) {
+      if (!date) {
         return costFrom(
           input,
           books,
           people.map(({ userId }) => userId),
         );
       }
-      if (bill) input.participants = withWeightsFrom(input, billInputOf(bill));
-      return costAmongResidents(input, date, books);
+      const { everyone } = draft;
+      if (bill && everyone) {
+        input.participants = withWeightsFrom(input, billInputOf(bill));
+      }
+      return costOnDueDay(input, { everyone, date }, books);
     },
   };
   const moreOptions: (MoreOption | false)[] = [
