@@ -1,6 +1,9 @@
 import { dequal } from 'dequal/lite';
 
-/** What an edit form sends, so that it never overwrites what someone else changed while it was open. */
+/**
+ * What an edit form sends, so that it never overwrites what someone else changed while it was open. As in a PATCH, a
+ * field that `after` lacks is unchanged.
+ */
 export function changedFields<Fields extends object>(
   before: Fields,
   after: Fields,

@@ -2,7 +2,6 @@ import { isDeepStrictEqual } from 'node:util';
 import {
   contentOf,
   costFrom,
-  editedFields,
   editExpense,
   leaversOn,
   mayChangeCost,
@@ -133,7 +132,7 @@ export class ExpensesService {
         throw new RuleError('conflict', 'This expense was deleted');
       }
       const content = editExpense(before, edit, booksOf(change));
-      if (editedFields(contentOf(before), content).length === 0) return before;
+      if (isDeepStrictEqual(contentOf(before), content)) return before;
 
       const editedAt = change.now.toISOString();
       const after = { ...withContent(before, content), editedAt };

@@ -1,3 +1,4 @@
+import { dequal } from 'dequal/lite';
 import type {
   Cost,
   CostInput,
@@ -10,28 +11,17 @@ import { costFrom, type Books } from './cost-from.ts';
 import { inputOf, peopleIn, withoutUnused } from './cost.ts';
 import { leaversOn } from './entry-rules.ts';
 
-/** Equal for values that say the same, in whatever order their keys were stored. */
-function fingerprint(value: unknown): string | undefined {
-  return JSON.stringify(value, (_, part: unknown) =>
-    part && typeof part === 'object' && !Array.isArray(part)
-      ? Object.fromEntries(
-          Object.entries(part).sort(([a], [b]) => (a < b ? -1 : 1)),
-        )
-      : part,
-  );
-}
-
 /** What the shares depend on, whatever order the people are in. */
-function splitFingerprint(cost: Cost): string | undefined {
+function basisOf(cost: Cost): object {
   const { amountMinor, splitMethod, participants, items, period } =
     inputOf(cost);
-  return fingerprint([
+  return {
     amountMinor,
     splitMethod,
-    participants.map(fingerprint).sort(),
-    items?.map((item) => [item.amountMinor, [...item.userIds].sort()]),
+    participants: participants.sort((a, b) => (a.userId < b.userId ? -1 : 1)),
+    items: items?.map((item) => [item.amountMinor, [...item.userIds].sort()]),
     period,
-  ]);
+  };
 }
 
 type SentBack = Partial<Omit<CostInput, 'amountMinor'>>;
@@ -96,7 +86,7 @@ export function editCost(
     // Without its period, since days that have moved since must neither change nor refuse this edit.
     const undated = costFrom({ ...input, period: null }, books, allowedLeavers);
     const { shares, participants, period } = cost;
-    if (splitFingerprint({ ...undated, period }) === splitFingerprint(cost)) {
+    if (dequal(basisOf({ ...undated, period }), basisOf(cost))) {
       const items = undated.items?.map((item, place) => ({
         ...item,
         userIds: cost.items?.[place]?.userIds ?? item.userIds,
@@ -151,17 +141,4 @@ export function withContent(
     ([name]) => !(name in replaced),
   );
   return { ...Object.fromEntries(record), ...content } as Expense;
-}
-
-export function editedFields(
-  before: ExpenseContent,
-  after: ExpenseContent,
-): (keyof ExpenseContent)[] {
-  const names = Object.keys({
-    ...before,
-    ...after,
-  }) as (keyof ExpenseContent)[];
-  return names.filter(
-    (name) => fingerprint(before[name]) !== fingerprint(after[name]),
-  );
 }
