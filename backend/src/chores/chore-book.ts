@@ -5,6 +5,7 @@ import {
   householdOf,
   keepInStep,
   LIMITS,
+  meetCompanions,
   RuleError,
   settleChore,
   type Actor,
@@ -118,7 +119,13 @@ export class ChoreBook {
   }
 
   async record(finished: FinishedTurn): Promise<Chore> {
-    const { chore, entry } = finished;
+    const { entry } = finished;
+    const [chore, ...moved] = meetCompanions(
+      finished.chore,
+      finished.chore.sharedRotationId ? await this.listPending() : [],
+      this.household,
+    );
+    for (const companion of moved) await this.save(companion);
     const id = randomUUID();
     const { choreId, title, userId, assigneeId, isCover } = entry;
     this.change.record(

@@ -90,18 +90,35 @@ describe('adding and editing', () => {
     expect(await twinsTurn()).toBe(cleo.id);
   });
 
-  it('brings a companion back into step after a skip, without moving the other', async () => {
+  it.each([
+    ['complete', 'skip', 1],
+    ['skip', 'complete', 1],
+    ['skip', 'skip', 0],
+  ])(
+    'keeps two chores together through a %s of one and a %s of the other',
+    async (first, second, place) => {
+      const { members, ana, add, chore, path } = await createChoreFlat(server);
+      const twin = await add({ sameRotationAs: chore.id });
+      await ana.post(`${path}/${first}`);
+      await ana.post(`/chores/${twin.id}/${second}`);
+      const next = { assigneeId: members[place].id, dueDay: '2027-01-11' };
+      expect((await ana.sync()).chores).toMatchObject([next, next]);
+
+      await ana.post(`${path}/undo`);
+      await ana.post(`/chores/${twin.id}/undo`);
+      const before = { assigneeId: ana.id, dueDay: '2027-01-04' };
+      expect((await ana.sync()).chores).toMatchObject([before, before]);
+    },
+  );
+
+  it('keeps two chores together when a trip begins between their ticks', async () => {
     const { ana, ben, add, chore, path } = await createChoreFlat(server);
-    const twinPath = `/chores/${(await add({ sameRotationAs: chore.id })).id}`;
-    const done = await ana.post(`${path}/complete`);
-    await ana.post(`${twinPath}/skip`);
-    const relink = {
-      rotation: done.rotation,
-      assigneeId: ben.id,
-      sameRotationAs: chore.id,
-    };
-    expect((await ana.patch(twinPath, relink)).assigneeId).toBe(ben.id);
-    expect(await ana.get(path)).toEqual(done);
+    const twin = await add({ sameRotationAs: chore.id });
+    await ana.post(`${path}/complete`);
+    await ana.post('/absences', { from: '2027-01-04', to: '2027-01-06' });
+    await ben.post(`/chores/${twin.id}/complete`);
+    const next = { assigneeId: ben.id, turnBalances: {} };
+    expect((await ana.sync()).chores).toMatchObject([next, next]);
   });
 
   it('keeps a chore’s swap when it is linked to one at the same place', async () => {

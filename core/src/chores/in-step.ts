@@ -1,8 +1,10 @@
+import { dequal } from 'dequal/lite';
 import type { Chore, Handover } from '../contract/chores.ts';
-import { RuleError } from '../rule-error.ts';
+import { required, RuleError } from '../rule-error.ts';
 import { checkLivesHere, type Household } from './household.ts';
 import { moveToPlace, reorder, startWith } from './order.ts';
 import { changeChore } from './settling.ts';
+import { timingOf } from './timing.ts';
 
 /** The other chores that go round with `chore`. */
 export function companionsOf(chore: Chore, chores: readonly Chore[]): Chore[] {
@@ -71,6 +73,40 @@ export function reviseInStep(
           revised,
         );
   });
+}
+
+function wasTickedLast({ lastCompletion, turn }: Chore): boolean {
+  return lastCompletion?.turn === turn - 1;
+}
+
+/**
+ * A skip or a trip can bring chores to their next due day at different places. Those that have arrived there take the
+ * place of the first that was ticked. Returns `finished`, then the companions that move.
+ */
+export function meetCompanions(
+  finished: Chore,
+  chores: readonly Chore[],
+  household: Household,
+): [finished: Chore, ...moved: Chore[]] {
+  if (finished.status !== 'pending' || finished.dueDay === null) {
+    return [finished];
+  }
+  const waiting = companionsOf(finished, chores).filter((other) =>
+    dequal(timingOf(other), timingOf(finished)),
+  );
+  const arrived = [...waiting, finished];
+  const { rotationIndex } = arrived.find(wasTickedLast) ?? required(arrived[0]);
+  const isApart = (chore: Chore): boolean =>
+    chore.rotationIndex !== rotationIndex;
+  // An undo restores the place by itself, so it is still exact.
+  const follow = (chore: Chore): Chore => ({
+    ...moveToPlace(chore, rotationIndex, household),
+    undoBy: chore.undoBy,
+  });
+  return [
+    isApart(finished) ? follow(finished) : finished,
+    ...waiting.filter(isApart).map(follow),
+  ];
 }
 
 /** Puts `chore` in the order and at the place of `model`. A swap or a debt is each chore's own affair. */

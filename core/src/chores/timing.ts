@@ -28,6 +28,11 @@ export const NO_TIMING: Timing = {
   dueDay: null,
 };
 
+export function timingOf(chore: Timing): Timing {
+  const { repeatFrom, passesOn, dueDay } = chore;
+  return { ...scheduleOf(chore), repeatFrom, passesOn, dueDay };
+}
+
 /** Only a client that sends a whole chore back gives its due day twice. What it left as it was is no choice. */
 export function isSentBack({ dueAt, dueDay }: ChoreEdit): boolean {
   return dueAt !== undefined && dueDay !== undefined;

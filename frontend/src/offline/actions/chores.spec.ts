@@ -68,6 +68,23 @@ it('shows a cover’s debt, and the XP of whoever is said to have done it', () =
   );
 });
 
+it('brings along a skipped chore that goes round with the ticked one', () => {
+  const [bins, hall] = chores.map((chore) => ({
+    ...chore,
+    sharedRotationId: 'pair',
+  }));
+  const skipped = { ...hall, turn: 1, dueDay: '2027-01-05' };
+  const shown = completeChore.apply(
+    { ...snapshot, chores: [bins, skipped] },
+    tap,
+    'ana',
+  );
+  expect(shown.chores.map(({ assigneeId }) => assigneeId)).toEqual([
+    'ben',
+    'ben',
+  ]);
+});
+
 it('shows a ticked step once, and only while its turn and its text last', () => {
   const tick = {
     choreId: 'bins',

@@ -5,6 +5,7 @@ import {
   FORMER_FLATMATE,
   householdOf,
   levelOf,
+  meetCompanions,
   tickStep as tickStepOf,
   type CompletionAnswer,
   type FlatSnapshot,
@@ -56,17 +57,20 @@ export const completeChore: ActionKind<ChoreTap, CompletionAnswer> = {
       members,
       dayAt(tappedAt, flat.timeZone),
     );
-    // They have left or claimed their name since, and the server will say so.
+    // They have left, or their name has been claimed or merged since: only the server knows whom to credit.
     if (tap.doneBy && household.members.get(tap.doneBy)?.hasAccount !== false) {
       return snapshot;
     }
     const result = completeTurn(chore, { ...tap, userId, tappedAt }, household);
     if (result.outcome !== 'counted') return snapshot;
 
+    const changed = meetCompanions(result.chore, chores, household);
     const { xpAwarded, userId: doerId } = result.entry;
     return {
       ...snapshot,
-      chores: chores.map((each) => (each === chore ? result.chore : each)),
+      chores: chores.map(
+        (each) => changed.find(({ id }) => id === each.id) ?? each,
+      ),
       members: members.map((member) =>
         member.userId === doerId
           ? {
