@@ -1,4 +1,10 @@
 import { describe, expect, it } from 'vitest';
+import {
+  addName,
+  claim,
+  memberOf,
+  memberPath,
+} from '../flats/testing/people-calls.ts';
 import { createChoreFlat } from '../testing/chore-flat.ts';
 import { useServer } from '../testing/use-server.ts';
 
@@ -166,9 +172,7 @@ describe('a member without an account', () => {
   async function withDev() {
     const flat = await setUp();
     const { ana, ben, add } = flat;
-    const { userId: devId } = await ana.post(`/flats/${flat.flat.id}/members`, {
-      displayName: 'Dev',
-    });
+    const { id: devId } = await addName(ana, 'Dev');
     const { id } = await add({ rotation: [devId, ana.id, ben.id] });
     return { ...flat, devId, path: `/chores/${id}` };
   }
@@ -188,12 +192,41 @@ describe('a member without an account', () => {
     expect(await xp()).toEqual([0, 0, 0, 0]);
   });
 
+  it.each(['claimed', 'merged', 'removed'])(
+    'is still credited with a tick that waited for signal while the name was %s',
+    async (fate) => {
+      const { flat, ana, ben, cleo, devId, path } = await withDev();
+      const name = { id: devId };
+      const completedAt = server.now().toISOString();
+      await server.advance(3_600_000);
+      let doer = name;
+      if (fate === 'claimed') {
+        doer = await claim(await server.signUp('Dev'), flat, name);
+      } else if (fate === 'merged') {
+        doer = cleo;
+        await ana.post(`${memberPath(ana, name)}/merge`, { toUserId: cleo.id });
+      } else {
+        await ana.delete(memberPath(ana, name));
+      }
+
+      const tap = { turn: 0, completedAt, doneBy: devId };
+      expect(await ben.post(`${path}/complete`, tap)).toMatchObject({
+        turn: 1,
+        lastCompletion: { userId: doer.id },
+      });
+      expect((await memberOf(ana, doer)).xp).toBe(10);
+      expect(
+        (await ben.send('POST', `${path}/complete`, { doneBy: doer.id })).body
+          .field,
+      ).toBe('doneBy');
+    },
+  );
+
   it('keeps their place, balance and history when the name is claimed', async () => {
     const { flat, ana, ben, devId, path } = await withDev();
     await ana.post(`${path}/complete`, { cover: true });
     await ben.post(`${path}/skip`);
-    const dev = await server.signUp('Dev');
-    await dev.post('/flats/join', { code: flat.inviteCode, as: devId });
+    const dev = await claim(await server.signUp('Dev'), flat, { id: devId });
     const claimed = {
       rotation: [dev.id, ana.id, ben.id],
       assigneeId: dev.id,

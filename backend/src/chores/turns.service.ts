@@ -1,5 +1,6 @@
 import {
   completeTurn,
+  doerOf,
   forgiveTurn,
   giveTurnBack,
   holderToRemind,
@@ -57,9 +58,11 @@ export class TurnsService {
     { completedAt, ...input }: CompletionInput,
   ): Promise<CompletionAnswer> {
     return this.#onChore(caller, id, async (chore, book) => {
-      const { db, now } = book.change;
+      const { db, now, members } = book.change;
       const tappedAt = tapTimeOf(completedAt, now);
-      const tap = { userId: caller.userId, tappedAt, ...input };
+      const doneBy =
+        input.doneBy && doerOf(members, { doneBy: input.doneBy, tappedAt });
+      const tap = { userId: caller.userId, tappedAt, ...input, doneBy };
       const result = completeTurn(chore, tap, book.household);
       if (result.outcome === 'counted') {
         const { outcome, ...finished } = result;

@@ -1,5 +1,6 @@
 import {
   distinctNames,
+  personNow,
   required,
   RuleError,
   withStayDates,
@@ -38,10 +39,8 @@ function requireOpenTo(members: Resident[], caller: Caller): void {
 }
 
 function claimableName(change: FlatChange, nameId: string): Resident {
-  const name =
-    change.members.find(({ claimedId }) => claimedId === nameId) ??
-    change.member(nameId, 'as');
-  if (!isClaimable(name)) {
+  const name = personNow(change.members, nameId) ?? change.member(nameId, 'as');
+  if (name.userId !== nameId || !isClaimable(name)) {
     throw new RuleError(
       'conflict',
       'That name is not free to claim. Somebody may have just picked it',
@@ -122,7 +121,6 @@ export class JoiningService {
     const known = change.members.find((member) => member.userId === userId);
     const into = known ?? (await change.addMember(userId, 'left'));
     await change.updateMember(userId, {
-      claimedId: name.userId,
       // A former member's own history could not be told from the name's again.
       claimedName: known ? null : name.displayName,
       removed: false,

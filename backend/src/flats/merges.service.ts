@@ -129,6 +129,7 @@ export class MergesService {
       stays: uniteStays(from.stays, into.stays),
       absences: inDayOrder([...from.absences, ...into.absences]),
       payTo: into.payTo ?? from.payTo,
+      claimedId: fromId,
     });
     await change.updateMember(fromId, {
       status: 'left',

@@ -321,7 +321,7 @@ describe('merging a name into a member', () => {
     expect(
       ledger.entries.find(({ id }) => id === between.id).deletedAt,
     ).not.toBeNull();
-    expect(await rowsNaming(dan)).toEqual([]);
+    expect(await rowsNaming(dan)).toEqual(['memberships']);
     await expectSoundLedger(server, flat.id);
   });
 

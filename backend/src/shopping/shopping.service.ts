@@ -5,6 +5,7 @@ import {
   LIMITS,
   mayTick,
   mayUntick,
+  personNow,
   required,
   RuleError,
   tapTimeOf,
@@ -127,7 +128,7 @@ export class ShoppingService {
       const stored = await requireItem(change, id);
       requireOnList(stored);
       if (stored.item.boughtBy === null) return stored.item;
-      if (!mayUntick(stored.item, caller.userId)) {
+      if (!mayUntick(stored.item, caller.userId, change.members)) {
         throw new RuleError(
           'forbidden',
           `Only the buyer can untick “${stored.item.name}”`,
@@ -166,7 +167,9 @@ export class ShoppingService {
       }
       await removeBoughtItems(change.db, {
         ...where,
-        boughtBy: boughtBy ?? null,
+        boughtBy: boughtBy
+          ? (personNow(change.members, boughtBy)?.userId ?? boughtBy)
+          : null,
         now: change.now.toISOString(),
       });
       change.touch('shopping', 'earlierItems');

@@ -1,7 +1,7 @@
 import { dayAt, daysBetween, LAST_YEAR } from '../calendar/index.ts';
 import type { Chore, ChoreCompletion } from '../contract/chores.ts';
 import { RuleError } from '../rule-error.ts';
-import { checkLivesHere, type Household } from './household.ts';
+import type { Household } from './household.ts';
 import { rotationAfter, seatOf } from './rotation.ts';
 import {
   changeChore,
@@ -21,6 +21,7 @@ export interface Tap {
   /** The turn that the person saw; the current one if left out. */
   turn?: number | undefined;
   cover?: boolean | undefined;
+  /** As `doerOf` gives it. */
   doneBy?: string | undefined;
 }
 
@@ -113,24 +114,12 @@ export function tapTimeOf(completedAt: string | undefined, now: Date): Date {
   return tappedAt < now ? tappedAt : now;
 }
 
-function checkDoneBy(doneBy: string, household: Household): void {
-  checkLivesHere(household, doneBy, 'doneBy');
-  if (household.members.get(doneBy)?.hasAccount) {
-    throw new RuleError(
-      'invalid',
-      'That person has an account, so they tick their own chores',
-      { field: 'doneBy' },
-    );
-  }
-}
-
 export function completeTurn(
   chore: Chore,
   tap: Tap,
   household: Household,
 ): TapOutcome {
   checkNotArchived(chore);
-  if (tap.doneBy !== undefined) checkDoneBy(tap.doneBy, household);
   const turn = tap.turn ?? chore.turn - (chore.status === 'done' ? 1 : 0);
   if (turn < chore.turn) return { outcome: 'pastTurn', turn };
   checkCurrentTurn(chore, turn);

@@ -4,4 +4,5 @@ export * from './merged-ledger.ts';
 export * from './names.ts';
 export * from './newcomers.ts';
 export * from './presence.ts';
+export * from './since-the-tap.ts';
 export * from './stays.ts';

@@ -1,3 +1,4 @@
+import type { Member } from '../contract/people.ts';
 import type {
   ClearBought,
   ItemEdit,
@@ -38,8 +39,16 @@ export function mayTick(item: ShoppingItem): boolean {
   return item.boughtBy === null;
 }
 
-export function mayUntick(item: ShoppingItem, userId: string): boolean {
-  return item.boughtBy === userId;
+/** Only the buyer does, or anyone for a buyer who has never had an account. */
+export function mayUntick(
+  { boughtBy }: ShoppingItem,
+  userId: string,
+  members: readonly Pick<Member, 'userId' | 'nameOnly'>[],
+): boolean {
+  return (
+    boughtBy === userId ||
+    members.some((member) => member.userId === boughtBy && member.nameOnly)
+  );
 }
 
 /** One request for each buyer, so that a purchase that turns out to be someone else's stays. */

@@ -67,7 +67,7 @@ export const memberships = pgTable(
     stays: jsonText().$type<Stay[]>().notNull(),
     absences: jsonText().$type<MemberAbsence[]>().notNull(),
     payTo: text(),
-    /** The id of the name that they claimed. */
+    /** The id of whoever last became this person, by a claim or a merge. */
     claimedId: uuid(),
     /** Kept until the claimer first changes something; until then the claim can be taken back. */
     claimedName: text(),

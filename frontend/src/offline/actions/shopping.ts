@@ -93,7 +93,7 @@ export const untickItem: ActionKind<{ id: string }, ShoppingItem> = {
   rowId,
   apply: (snapshot, { id }, userId) =>
     withItem(snapshot, id, (item) =>
-      mayUntick(item, userId)
+      mayUntick(item, userId, snapshot.members)
         ? { ...item, boughtBy: null, boughtAt: null }
         : item,
     ),

@@ -1,6 +1,6 @@
 import { mayUntick, type ShoppingItem } from '@flatmate/core';
 import { memo, type ReactNode } from 'react';
-import { useMyId, useNameOf } from '../../api/flat';
+import { useFlatView, useMyId, useNameOf } from '../../api/flat';
 import { useIsUnsent } from '../../api/queue';
 import { releaseTickHold, useRow, useTickHold } from '../../api/rows';
 import { useShoppingActions } from '../../api/shopping';
@@ -27,6 +27,7 @@ export const ItemCard = memo(function ItemCard({
   const isUnsent = useIsUnsent(id);
   const myId = useMyId();
   const nameOf = useNameOf();
+  const view = useFlatView();
   const actions = useShoppingActions();
   const hold = useTickHold();
   if (item === undefined) return null;
@@ -38,7 +39,8 @@ export const ItemCard = memo(function ItemCard({
   }
 
   const toggle = async (): Promise<void> => {
-    if (boughtBy !== null && !mayUntick(item, myId)) {
+    const members = view.get()?.members ?? [];
+    if (boughtBy !== null && !mayUntick(item, myId, members)) {
       return showToast(`Only ${nameOf(boughtBy)} can untick “${name}”`);
     }
     if (!hold(id)) return;

@@ -1,0 +1,46 @@
+import type { Member } from '../contract/people.ts';
+import { RuleError } from '../rule-error.ts';
+
+type Known = Pick<Member, 'userId' | 'status' | 'hasAccount'> & {
+  /** The id of whoever last became this person. */
+  claimedId: string | null;
+  mergingInto: string | null;
+  leftAt: string | null;
+};
+
+/** Who a request that waited for signal means: the name in it may have been claimed or merged since. */
+export function personNow<Person extends Known>(
+  people: readonly Person[],
+  namedId: string,
+): Person | undefined {
+  return (
+    people.find(
+      ({ userId, mergingInto }) => userId === namedId && mergingInto === null,
+    ) ?? people.find(({ claimedId }) => claimedId === namedId)
+  );
+}
+
+/** Who is credited for `doneBy`, which must have been a flatmate without an account at the time of the tap. */
+export function doerOf(
+  people: readonly Known[],
+  { doneBy, tappedAt }: { doneBy: string; tappedAt: Date },
+): string {
+  const field = 'doneBy';
+  const doer = personNow(people, doneBy);
+  const wasHere =
+    doer?.status === 'active' ||
+    tappedAt.getTime() < Date.parse(doer?.leftAt ?? '');
+  if (!doer || !wasHere) {
+    throw new RuleError('missing', 'That person is not in this flat', {
+      field,
+    });
+  }
+  if (doer.hasAccount && doer.userId === doneBy) {
+    throw new RuleError(
+      'invalid',
+      'That person has an account, so they tick their own chores',
+      { field },
+    );
+  }
+  return doer.userId;
+}
