@@ -13,6 +13,7 @@ import {
   type Day,
   type FinishedTurn,
   type Household,
+  type Move,
 } from '@flatmate/core';
 import type { Db } from '../db/database.ts';
 import {
@@ -103,10 +104,7 @@ export class ChoreBook {
   }
 
   /** After a change to a chore's order or place, moves those that go round with it. */
-  async bringAlong(
-    companions: Chore[],
-    moved: { before: Chore; after: Chore },
-  ): Promise<Chore[]> {
+  async bringAlong(companions: Chore[], moved: Move): Promise<Chore[]> {
     const saved = await this.saveChanged(
       companions,
       companions.map((other) => keepInStep(other, moved, this.household)),

@@ -6,6 +6,7 @@ import {
   companionsOf,
   createChore,
   editChore,
+  hasMoved,
   startOfDay,
   type Chore,
   type ChoreEdit,
@@ -88,11 +89,8 @@ export class ChoresService {
       if (after === before) return before;
 
       change.record(choreEditedEvent(before, after));
-      const hasMoved =
-        after.rotationIndex !== before.rotationIndex ||
-        after.rotation.join() !== before.rotation.join();
       // A chore that takes another’s place has come to them, and they stay.
-      if (hasMoved && model === null) {
+      if (hasMoved({ before, after }) && model === null) {
         const companions = companionsOf(after, await book.listPending());
         await book.bringAlong(companions, { before, after });
       }

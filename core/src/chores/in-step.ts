@@ -6,6 +6,11 @@ import { moveToPlace, reorder, startWith } from './order.ts';
 import { changeChore } from './settling.ts';
 import { timingOf } from './timing.ts';
 
+export interface Move {
+  before: Chore;
+  after: Chore;
+}
+
 /** The other chores that go round with `chore`. */
 export function companionsOf(chore: Chore, chores: readonly Chore[]): Chore[] {
   if (chore.sharedRotationId === null) return [];
@@ -30,15 +35,35 @@ function placeBeside(chore: Chore, other: Chore): number {
     : chore.rotationIndex;
 }
 
+function atPlaceOf(model: Chore, chore: Chore, household: Household): Chore {
+  return chore.rotationIndex === model.rotationIndex
+    ? chore
+    : moveToPlace(chore, model.rotationIndex, household);
+}
+
+export function hasMoved({ before, after }: Move): boolean {
+  return (
+    after.rotationIndex !== before.rotationIndex ||
+    after.rotation.join() !== before.rotation.join()
+  );
+}
+
 /** Follows a change to the order or place of a chore that `companion` goes round with, staying as many places from it. */
 export function keepInStep(
   companion: Chore,
-  { before, after }: { before: Chore; after: Chore },
+  { before, after }: Move,
   household: Household,
   /** The companion in its new order, where that is no plain edit. */
   reordered: Chore = reorder(companion, after.rotation, household),
 ): Chore {
   if (after.assignment !== 'rotation') return reordered;
+  // Side by side they share the place itself, which a trip could hide behind one owner.
+  if (
+    companion.dueDay === before.dueDay &&
+    companion.rotationIndex === before.rotationIndex
+  ) {
+    return atPlaceOf(after, reordered, household);
+  }
   const lead = leadOf(before, companion) || 1;
   const { length } = before.rotation;
   const distance =
@@ -115,17 +140,17 @@ export function goRoundWith(
   model: Chore & { sharedRotationId: string },
   household: Household,
 ): Chore {
-  const { rotation, rotationIndex, sharedRotationId } = model;
+  const { rotation, sharedRotationId } = model;
   if (model.status !== 'pending' || model.assignment !== 'rotation') {
     throw new RuleError('invalid', `“${model.title}” does not rotate`, {
       field: 'sameRotationAs',
     });
   }
-  const ordered = reorder(chore, rotation, household);
-  const placed =
-    ordered.rotationIndex === rotationIndex
-      ? ordered
-      : moveToPlace(ordered, rotationIndex, household);
+  const placed = atPlaceOf(
+    model,
+    reorder(chore, rotation, household),
+    household,
+  );
   return changeChore(placed, { sharedRotationId }, household);
 }
 

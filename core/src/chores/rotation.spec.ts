@@ -490,6 +490,15 @@ describe('chores that go round together', () => {
     expectInStep(reviseInStep(pair(), rule, flat), flat);
   });
 
+  it('stay together when the turn is given to someone whose trip is then cancelled', () => {
+    const flat = flatOf('ABC', { C: { from: '2027-01-04', to: '2027-01-05' } });
+    const before = linked(flat);
+    const edit = { rotation: [...'ABC'], assigneeId: 'C' };
+    const after = editChore(before, edit, flat);
+    const other = keepInStep(linked(flat), { before, after }, flat);
+    expect(settleChore(other, ABC).assigneeId).toBe('C');
+  });
+
   it('stay in step when someone joins where the order wraps round', () => {
     const behind = play(linked(), 3).at(-1)!;
     const rule = (chore) => addToRotation(chore, 'D', ABCD);
