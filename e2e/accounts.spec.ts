@@ -274,10 +274,9 @@ test('a double tap on Delete account opens one question, which names what follow
 
 test('the password and the address change in Settings', async ({
   server,
-  openDevice,
+  openNewFlat,
 }) => {
-  const [ana] = (await server.createFlat(['Ana'])).members;
-  const page = await openDevice(ana, { path: 'settings' });
+  const { page } = await openNewFlat({ names: ['Ana'], path: 'settings' });
   await button(page, 'Change password').click();
   await field(page, 'Current password').fill('not the one');
   await field(page, 'New password').fill('a brand new one');

@@ -1,3 +1,4 @@
+import { addName } from '@flatmate/backend/testing';
 import {
   answer,
   button,
@@ -11,7 +12,12 @@ import {
   test,
   text,
 } from './support/index.ts';
-import { entriesOf, expectBalances } from './support/money.ts';
+import {
+  chooseMore,
+  entriesOf,
+  expectBalances,
+  splitByShares,
+} from './support/money.ts';
 
 const addBill = (payer, changes) =>
   payer.post('/bills', {
@@ -24,32 +30,16 @@ const addBill = (payer, changes) =>
     ...changes,
   });
 
-async function addMore(page, option) {
-  await card(page, 'More').click();
-  await page
-    .getByRole('dialog')
-    .getByRole('button', { name: new RegExp(`^${option}`) })
-    .click();
-}
-
 test('rent by shares posts on the 1st, waits for review after a departure, and is paused and stopped', async ({
   server,
-  openDevice,
+  openNewFlat,
 }) => {
-  const [ana, , cleo] = (await server.createFlat()).members;
-  const page = await openDevice(ana, { path: 'expenses' });
+  const { ana, cleo, page } = await openNewFlat({ path: 'expenses' });
   await button(page, 'Recurring bills').click();
   await button(page, 'Add bill').click();
   await field(page, 'Description').fill('Rent');
   await field(page, 'Amount').fill('1450');
-  await radio(page, 'Shares').click();
-  for (const [name, weight] of Object.entries({
-    Ana: '14',
-    Ben: '12',
-    Cleo: '9',
-  })) {
-    await field(page, `Shares for ${name}`).fill(weight);
-  }
+  await splitByShares(page, { Ana: '14', Ben: '12', Cleo: '9' });
   await button(page, 'Save').click();
   await expect(card(page, 'Rent')).toContainText(
     'Every month on the 1st€1,450.00next Mon 1 FebShared by you, Ben and Cleo',
@@ -97,13 +87,13 @@ test('gas for everyone asks its payer on Home, and is split by days at home', as
   await button(page, 'Add bill').click();
   await expectAccessible(page, 'bill-new');
   await field(page, 'Description').fill('Gas');
-  await addMore(page, 'Period');
+  await chooseMore(page, 'Period');
   await radio(page, 'Afterwards').click();
   await radio(page, 'Days at home').click();
   await expect(
     text(page, 'The next one is for Fri 1 Jan to Sun 31 Jan.'),
   ).toBeVisible();
-  await addMore(page, 'End');
+  await chooseMore(page, 'End');
   await field(page, 'Nothing is due after').fill('2027-02-01');
   await page.getByRole('switch', { name: 'Everyone who lives here' }).click();
   await expect(
@@ -189,7 +179,7 @@ test('rent for everyone is split by room, and a newcomer takes over a leaver’s
   server,
   openDevice,
 }) => {
-  const { flat, members } = await server.createFlat();
+  const { members } = await server.createFlat();
   const [ana, , cleo] = members;
   await addBill(ana, {
     amountMinor: 108_500,
@@ -199,22 +189,12 @@ test('rent for everyone is split by room, and a newcomer takes over a leaver’s
   await card(page, 'Rent').click();
   await answer(page, 'Edit');
   await expect(radio(page, 'Exact')).toBeHidden();
-  await radio(page, 'Shares').click();
-  for (const [name, weight] of Object.entries({
-    Ana: '14',
-    Ben: '12',
-    Cleo: '9',
-  })) {
-    await field(page, `Shares for ${name}`).fill(weight);
-  }
+  await splitByShares(page, { Ana: '14', Ben: '12', Cleo: '9' });
   await button(page, 'Save').click();
   await expect(toast(page)).toHaveText('“Rent” saved');
 
   await cleo.leave();
-  await ana.post(`/flats/${flat.id}/members`, {
-    displayName: 'Dan',
-    movedIn: '2027-01-05',
-  });
+  await addName(ana, 'Dan', '2027-01-05');
   await card(page, 'Rent.*everyone who lives here').click();
   await expect(page.getByRole('dialog')).toContainText('Dan');
   await answer(page, 'Edit');

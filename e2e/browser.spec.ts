@@ -31,19 +31,16 @@ test('Back from a linked screen leads to its own tab', async ({
   }
 });
 
-test('a link to something unknown says so', async ({ server, openDevice }) => {
-  const { members } = await server.createFlat();
-  const page = await openDevice(members[0], { path: 'chores/unknown' });
+test('a link to something unknown says so', async ({ openNewFlat }) => {
+  const { page } = await openNewFlat({ path: 'chores/unknown' });
   await expect(text(page, /^Nothing here/)).toBeVisible();
   await expect(button(page, 'Try again')).toBeHidden();
 });
 
 test('the browser’s back button, and closing the tab, ask before typed text is lost', async ({
-  server,
-  openDevice,
+  openNewFlat,
 }) => {
-  const { members } = await server.createFlat();
-  const page = await openDevice(members[0], { path: 'chores' });
+  const { page } = await openNewFlat({ path: 'chores' });
   await button(page, 'Add chore').click();
   await field(page, 'Title').fill('Bins');
   await page.goBack();
@@ -112,11 +109,9 @@ test('offline changes made in two tabs both arrive', async ({
 });
 
 test('in a desktop window the app is a centred card', async ({
-  server,
-  openDevice,
+  openNewFlat,
 }) => {
-  const { members } = await server.createFlat();
-  const page = await openDevice(members[0], {
+  const { page } = await openNewFlat({
     viewport: { width: 1280, height: 800 },
   });
   await expect(heading(page, 'Elm St')).toBeVisible();

@@ -77,12 +77,9 @@ for (const [pointer, move] of Object.entries(POINTERS)) {
   });
 }
 
-test('a finger on the names scrolls the form', async ({
-  server,
-  openDevice,
-}) => {
-  const { members } = await server.createFlat([...'ABCDEFGH']);
-  const page = await openDevice(members[0], {
+test('a finger on the names scrolls the form', async ({ openNewFlat }) => {
+  const { page } = await openNewFlat({
+    names: [...'ABCDEFGH'],
     path: 'chores/editor',
     hasTouch: true,
   });
@@ -94,11 +91,9 @@ test('a finger on the names scrolls the form', async ({
 });
 
 test('the editor says the schedule in words and previews five turns', async ({
-  server,
-  openDevice,
+  openNewFlat,
 }) => {
-  const { members } = await server.createFlat();
-  const page = await openDevice(members[0], { path: 'chores' });
+  const { page } = await openNewFlat({ path: 'chores' });
   await button(page, 'Add chore').click();
   await field(page, 'XP').fill('51');
   await button(page, 'Save').click();
@@ -173,11 +168,9 @@ test('an edit does not put back a turn that was done while the form was open', a
 });
 
 test('the finer schedules are said back, and saved as shown', async ({
-  server,
-  openDevice,
+  openNewFlat,
 }) => {
-  const { members } = await server.createFlat();
-  const page = await openDevice(members[0], { path: 'chores' });
+  const { members, page } = await openNewFlat({ path: 'chores' });
   const box = (name) => page.getByRole('checkbox', { name, exact: true });
   await button(page, 'Add chore').click();
   await field(page, 'Title').fill('Oven');

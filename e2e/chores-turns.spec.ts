@@ -1,13 +1,10 @@
-import {
-  addChore,
-  chooseAction,
-  nextTurns,
-  openChore,
-  tick,
-} from './support/chores.ts';
+import { addName } from '@flatmate/backend/testing';
+import { addChore, nextTurns, openChore, tick } from './support/chores.ts';
 import {
   button,
   card,
+  chooseAction,
+  clipboard,
   expect,
   field,
   heading,
@@ -74,10 +71,8 @@ test('a turn of someone without an account is ticked as theirs', async ({
   server,
   openDevice,
 }) => {
-  const { flat, members } = await server.createFlat(['Ana']);
-  const { userId } = await members[0].post(`/flats/${flat.id}/members`, {
-    displayName: 'Dev',
-  });
+  const { members } = await server.createFlat(['Ana']);
+  const { id: userId } = await addName(members[0], 'Dev');
   await addChore(members, { rotation: [userId, members[0].id] });
   const page = await openDevice(members[0], { path: 'chores' });
   await radio(page, 'All').click();
@@ -93,10 +88,8 @@ test('someone without an account is recorded as covering a turn that was not the
   server,
   openDevice,
 }) => {
-  const { flat, members } = await server.createFlat(['Ana', 'Ben']);
-  const { userId } = await members[0].post(`/flats/${flat.id}/members`, {
-    displayName: 'Dev',
-  });
+  const { members } = await server.createFlat(['Ana', 'Ben']);
+  const { id: userId } = await addName(members[0], 'Dev');
   const rotation = [members[0].id, members[1].id, userId];
   const { id } = await addChore(members, { rotation });
   const ben = await openDevice(members[1], { path: `chores/${id}` });
@@ -198,7 +191,7 @@ test('an overdue turn’s holder is reminded once a day, or by a message', async
   await button(ben, 'Remind').click();
   await chooseAction(ben, 'Share a message');
   await expect
-    .poll(() => ben.evaluate(() => navigator.clipboard.readText()))
+    .poll(() => clipboard(ben))
     .toContain('Hi Ana, it’s your turn for “Bins”');
 });
 

@@ -1,14 +1,9 @@
-import {
-  addChore,
-  chooseAction,
-  nextTurns,
-  openChore,
-  tick,
-} from './support/chores.ts';
+import { addChore, nextTurns, openChore, tick } from './support/chores.ts';
 import {
   answer,
   button,
   card,
+  chooseAction,
   expect,
   field,
   heading,
@@ -217,7 +212,7 @@ test('a due day reads the same on a phone in another zone', async ({
   const { members } = await server.createFlat(['Ana'], {
     timeZone: 'Pacific/Auckland',
   });
-  const { id } = await addChore(members);
+  const { id } = await addChore(members, { dueDay: '2027-01-04' });
   const page = await openDevice(members[0], {
     path: `chores/${id}`,
     timezoneId: 'America/Los_Angeles',

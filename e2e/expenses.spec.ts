@@ -14,15 +14,18 @@ import {
   entriesOf,
   expectBalances,
   spend,
+  splitByShares,
+  splitLines,
   startExpense,
 } from './support/money.ts';
 
 const path = 'expenses';
-const splitLines = (page) => page.getByTestId('split-line');
 
-test('check 4: equal split with remainder', async ({ server, openDevice }) => {
-  const [ana, ben] = (await server.createFlat()).members;
-  const page = await openDevice(ana, { path });
+test('check 4: equal split with remainder', async ({
+  openDevice,
+  openNewFlat,
+}) => {
+  const { ben, page } = await openNewFlat({ path });
   const bensPage = await openDevice(ben, { path });
   await expect(
     text(page, 'No expenses yet. Add what you paid for.'),
@@ -42,9 +45,8 @@ test('check 4: equal split with remainder', async ({ server, openDevice }) => {
   await expect(card(bensPage, 'You owe Ana')).toContainText('€3.33');
 });
 
-test('check 6: exact split validation', async ({ server, openDevice }) => {
-  const [ana] = (await server.createFlat()).members;
-  const page = await openDevice(ana, { path });
+test('check 6: exact split validation', async ({ openNewFlat }) => {
+  const { page } = await openNewFlat({ path });
   await startExpense(page, 'Takeaway', '10');
   await radio(page, 'Exact').click();
   const fillShares = async (...shares) => {
@@ -71,20 +73,11 @@ test('check 6: exact split validation', async ({ server, openDevice }) => {
 });
 
 test('a split by shares is edited, reused, duplicated and deleted', async ({
-  server,
-  openDevice,
+  openNewFlat,
 }) => {
-  const [ana] = (await server.createFlat()).members;
-  const page = await openDevice(ana, { path });
+  const { page } = await openNewFlat({ path });
   await startExpense(page, 'Rent', '1,450');
-  await radio(page, 'Shares').click();
-  for (const [name, weight] of Object.entries({
-    Ana: '14',
-    Ben: '12',
-    Cleo: '9',
-  })) {
-    await field(page, `Shares for ${name}`).fill(weight);
-  }
+  await splitByShares(page, { Ana: '14', Ben: '12', Cleo: '9' });
   await expect(splitLines(page)).toContainText([
     '€580.01',
     '€497.14',
@@ -174,12 +167,8 @@ test('amounts follow the currency and the phone, and days the flat', async ({
   }
 });
 
-test('a double tap on Save stores one expense', async ({
-  server,
-  openDevice,
-}) => {
-  const [ana] = (await server.createFlat()).members;
-  const page = await openDevice(ana, { path });
+test('a double tap on Save stores one expense', async ({ openNewFlat }) => {
+  const { ana, page } = await openNewFlat({ path });
   await startExpense(page, 'Soap', '3');
   await button(page, 'Save').dblclick();
 
@@ -189,10 +178,9 @@ test('a double tap on Save stores one expense', async ({
 
 test('a retry after a timeout stores one expense', async ({
   server,
-  openDevice,
+  openNewFlat,
 }) => {
-  const [ana] = (await server.createFlat()).members;
-  const page = await openDevice(ana, { path });
+  const { ana, page } = await openNewFlat({ path });
   // The server gets the first try, and its answer never comes back.
   await page.route(`${server.url}/expenses`, (route) => route.fetch(), {
     times: 1,
@@ -209,11 +197,9 @@ test('a retry after a timeout stores one expense', async ({
 });
 
 test('offline, Save fails with a toast and the form keeps its contents', async ({
-  server,
-  openDevice,
+  openNewFlat,
 }) => {
-  const [ana] = (await server.createFlat()).members;
-  const page = await openDevice(ana, { path });
+  const { ana, page } = await openNewFlat({ path });
   await startExpense(page, 'Soap', '3');
   await page.context().setOffline(true);
   await expect(text(page, /^Offline/)).toBeVisible();

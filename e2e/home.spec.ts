@@ -23,10 +23,9 @@ const standings = (page) =>
 
 test('a new flat’s Home offers setting up, until someone joins', async ({
   server,
-  openDevice,
+  openNewFlat,
 }) => {
-  const { flat, members } = await server.createFlat(['Ana']);
-  const page = await openDevice(members[0]);
+  const { flat, page } = await openNewFlat({ names: ['Ana'] });
   await expectAccessible(page, 'home-empty');
   await expect(button(page, 'Set up the flat')).toBeVisible();
   await (await server.signUp('Ben')).join(flat);

@@ -10,6 +10,7 @@ import {
   text,
   toast,
 } from './support/index.ts';
+import { netsOf } from './support/money.ts';
 
 const HEADING = 'Date,Description,Category,Cost,Currency,Ana Ruiz,Benny,Dan';
 const RENT = '2026-11-01,Rent,Rent,900.00,EUR,600.00,-300.00,-300.00';
@@ -46,17 +47,13 @@ async function sayAllHaveLeft(page) {
   for (const choice of await choices.all()) await choice.click();
 }
 
-const netsOf = async (member) =>
-  (await member.sync()).ledger.balances.map(({ netMinor }) => netMinor);
 const importFile = (admin, file) =>
   admin.post(`/flats/${admin.flatId}/import?fileName=elm-st.csv`, file);
 
 test('the admin checks a file, matches its people and imports it, once', async ({
-  server,
-  openDevice,
+  openNewFlat,
 }) => {
-  const [ana] = (await server.createFlat(['Ana', 'Ben'])).members;
-  const page = await openDevice(ana);
+  const { ana, page } = await openNewFlat({ names: ['Ana', 'Ben'] });
   await openSettings(page);
   await card(page, 'Import and export').click();
   await expectAccessible(page, 'import-start');
@@ -98,11 +95,12 @@ test('the admin checks a file, matches its people and imports it, once', async (
 });
 
 test('a wrong file is refused, and a doubtful one asks how to read it', async ({
-  server,
-  openDevice,
+  openNewFlat,
 }) => {
-  const [ana] = (await server.createFlat(['Ana'])).members;
-  const page = await openDevice(ana, { path: 'expenses/import' });
+  const { ana, page } = await openNewFlat({
+    names: ['Ana'],
+    path: 'expenses/import',
+  });
   await pick(page, Buffer.alloc(10_000_001));
   await expect(toast(page)).toContainText('A file can be at most 10 MB');
   await pick(page, 'Date,Payee,Amount\n2026-01-03,Shop,4.00');
@@ -156,10 +154,12 @@ test('parts of a yen are rounded only when asked', async ({
 
 test('a large import shows its progress, and outlasts the usual timeout', async ({
   server,
-  openDevice,
+  openNewFlat,
 }) => {
-  const [ana] = (await server.createFlat(['Ana'])).members;
-  const page = await openDevice(ana, { path: 'expenses/import' });
+  const { ana, page } = await openNewFlat({
+    names: ['Ana'],
+    path: 'expenses/import',
+  });
   await pick(page, fileOf(...Array(2_000).fill(RENT)));
   await sayAllHaveLeft(page);
 

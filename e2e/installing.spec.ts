@@ -7,13 +7,13 @@ import {
   expect,
   expectAccessible,
   field,
+  item,
   openTab,
   test,
   text,
   toast,
 } from './support/index.ts';
 
-const item = (page, name) => page.getByRole('checkbox', { name, exact: true });
 const offer = (page) => text(page, 'Add Flatmate to your home screen');
 const isStored = (page) =>
   page.waitForFunction(() => navigator.serviceWorker.controller !== null);
@@ -177,11 +177,12 @@ test('an older server is not written to, and gets the queue once it is updated',
 });
 
 test('the manifest is sound, and installing is offered once', async ({
-  server,
-  openDevice,
+  openNewFlat,
 }) => {
-  const [ana] = (await server.createFlat(['Ana', 'Ben'])).members;
-  const page = await openDevice(ana, { serviceWorkers: 'allow' });
+  const { page } = await openNewFlat({
+    names: ['Ana', 'Ben'],
+    serviceWorkers: 'allow',
+  });
   const devTools = await page.context().newCDPSession(page);
   const { errors, data } = await devTools.send('Page.getAppManifest');
   expect(errors).toEqual([]);

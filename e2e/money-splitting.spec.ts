@@ -11,23 +11,20 @@ import {
   text,
   toast,
 } from './support/index.ts';
-import { entriesOf, spend, startExpense } from './support/money.ts';
+import {
+  chooseMore,
+  entriesOf,
+  netsOf,
+  spend,
+  splitByShares,
+  splitLines,
+  startExpense,
+} from './support/money.ts';
 
 const path = 'expenses';
-const splitLines = (page) => page.getByTestId('split-line');
 const shareRows = (page) => page.getByTestId('share').filter({ visible: true });
 const sharesOf = ({ shares }) => shares.map(({ shareMinor }) => shareMinor);
-const netsOf = async (member) =>
-  (await member.sync()).ledger.balances.map(({ netMinor }) => netMinor);
 const APRIL = { from: '2027-04-01', to: '2027-04-30' };
-
-async function more(page, option) {
-  await card(page, 'More').click();
-  await page
-    .getByRole('dialog')
-    .getByRole('button', { name: new RegExp(`^${option}`) })
-    .click();
-}
 
 async function save(page) {
   await button(page, 'Save').click();
@@ -46,12 +43,11 @@ async function fillItem(page, name, price, people) {
 }
 
 test('a receipt with personal items, paid by two, is explained to a flatmate', async ({
-  server,
   openDevice,
+  openNewFlat,
 }) => {
   test.slow();
-  const [ana, ben] = (await server.createFlat()).members;
-  const page = await openDevice(ana, { path });
+  const { ana, ben, page } = await openNewFlat({ path });
   await startExpense(page, 'Big shop', '70');
   await button(page, 'Show the sum keys').click();
   await button(page, 'Minus').click();
@@ -70,7 +66,7 @@ test('a receipt with personal items, paid by two, is explained to a flatmate', a
   await answer(page, 'Done');
   await expect(splitLines(page)).toContainText(['€19.40', '€25.40', '€19.40']);
 
-  await more(page, 'Several payers');
+  await chooseMore(page, 'Several payers');
   await field(page, 'Paid by Ana').fill('24.20');
   await expect(text(page, /€40.00 left$/)).toBeVisible();
   await expect(button(page, 'Save')).toBeDisabled();
@@ -113,7 +109,7 @@ test('a bill is split by days, and offered again when someone’s days change', 
   await field(page, 'Date').fill('2027-04-15');
   await expect(splitLines(page).nth(2)).toContainText('moved in on Wed 21 Apr');
 
-  await more(page, 'Period');
+  await chooseMore(page, 'Period');
   await expect(splitLines(page)).toContainText([
     '€400.0030 days',
     '€400.0030 days',
@@ -162,7 +158,7 @@ test('someone who has left is offered for the days that they lived here', async 
   await startExpense(page, 'Water', '30');
   await expect(splitLines(page)).toHaveCount(2);
 
-  await more(page, 'Period');
+  await chooseMore(page, 'Period');
   await button(page, 'Last month').click();
   await page.getByRole('checkbox', { name: /^Cleo.*has left/ }).click();
   await button(page, 'Save').click();
@@ -171,11 +167,10 @@ test('someone who has left is offered for the days that they lived here', async 
   expect((await entriesOf(ana))[0].shares).toHaveLength(3);
 });
 
-test('a refund credits everyone', async ({ server, openDevice }) => {
-  const [ana] = (await server.createFlat()).members;
-  const page = await openDevice(ana, { path });
+test('a refund credits everyone', async ({ openNewFlat }) => {
+  const { ana, page } = await openNewFlat({ path });
   await startExpense(page, 'Kettle returned', '10');
-  await more(page, 'Refund');
+  await chooseMore(page, 'Refund');
   await expect(button(page, 'Received by: Ana (you)')).toBeVisible();
   await save(page);
 
@@ -217,25 +212,17 @@ test('€120 in a GBP flat is never saved as pounds', async ({
 });
 
 test('decimal weights get a name that a flatmate uses, and exact splits the rest', async ({
-  server,
   openDevice,
+  openNewFlat,
 }) => {
-  const [ana, ben] = (await server.createFlat()).members;
-  const page = await openDevice(ana, { path });
+  const { ana, ben, page } = await openNewFlat({ path });
   await startExpense(page, 'Rent', '900');
-  await radio(page, 'Shares').click();
-  for (const [name, weight] of [
-    ['Ana', '9.5'],
-    ['Ben', '12'],
-    ['Cleo', '8,5'],
-  ]) {
-    await field(page, `Shares for ${name}`).fill(weight);
-  }
-  await more(page, 'Named splits');
+  await splitByShares(page, { Ana: '9.5', Ben: '12', Cleo: '8,5' });
+  await chooseMore(page, 'Named splits');
   await field(page, 'Name for the split on this form').fill('By room');
   await answer(page, 'Save this split');
   await expect(button(page, 'By room')).toBeVisible();
-  await more(page, 'Named splits');
+  await chooseMore(page, 'Named splits');
   await expectAccessible(page, 'splitting-named');
   await answer(page, 'Close');
   await save(page);
@@ -308,9 +295,8 @@ for (const locale of ['ar-EG', 'fa-IR']) {
   });
 }
 
-test('a date in 2072 is asked about', async ({ server, openDevice }) => {
-  const [ana] = (await server.createFlat()).members;
-  const page = await openDevice(ana, { path });
+test('a date in 2072 is asked about', async ({ openNewFlat }) => {
+  const { ana, page } = await openNewFlat({ path });
   await startExpense(page, 'Soap', '3');
   await field(page, 'Date').fill('2072-01-04');
   await button(page, 'Save').click();

@@ -1,9 +1,15 @@
-import { PASSWORD, equalExpense, weeklyChore } from '@flatmate/backend/testing';
+import {
+  addName,
+  equalExpense,
+  PASSWORD,
+  weeklyChore,
+} from '@flatmate/backend/testing';
 import {
   answer,
   button,
   card,
   choose,
+  clipboard,
   expect,
   expectAccessible,
   field,
@@ -16,20 +22,13 @@ import {
 } from './support/index.ts';
 import { spend } from './support/money.ts';
 
-const clipboard = (page) => page.evaluate(() => navigator.clipboard.readText());
 const membersOf = async (member) => (await member.sync()).members;
-
-async function addName(admin, displayName) {
-  const path = `/flats/${admin.flatId}/members`;
-  return { id: (await admin.post(path, { displayName })).userId };
-}
 
 test('five people, six chores and rent take a handful of taps', async ({
   server,
-  openDevice,
+  openNewFlat,
 }) => {
-  const [ana] = (await server.createFlat(['Ana'])).members;
-  const page = await openDevice(ana);
+  const { ana, page } = await openNewFlat({ names: ['Ana'] });
   await page.evaluate(() => {
     sessionStorage.taps = 0;
     addEventListener('pointerdown', () => sessionStorage.taps++, true);
@@ -222,11 +221,9 @@ test('the admin takes a wrong claim back, and merges a name', async ({
 });
 
 test('a name is added, dated, moved out and moved back in', async ({
-  server,
-  openDevice,
+  openNewFlat,
 }) => {
-  const [ana] = (await server.createFlat(['Ana'])).members;
-  const page = await openDevice(ana, { path: 'settings' });
+  const { ana, page } = await openNewFlat({ names: ['Ana'], path: 'settings' });
   await button(page, 'Add a flatmate by name').click();
   await field(page, 'Name').fill('Dan');
   await expectAccessible(page, 'add a name');
@@ -348,10 +345,9 @@ test('a leaver sees what changes, and afterwards settles their own debt', async 
 
 test('a last day to come can be cancelled, and otherwise ends the membership', async ({
   server,
-  openDevice,
+  openNewFlat,
 }) => {
-  const [ana, , cleo] = (await server.createFlat()).members;
-  const page = await openDevice(ana, { path: 'settings' });
+  const { cleo, page } = await openNewFlat({ path: 'settings' });
   async function plan() {
     await button(page, 'Leave flat').click();
     await field(page, 'Last day').fill('2027-01-06');

@@ -19,9 +19,10 @@ const dinner = {
 test('check 9: results are hidden until voting, and voting ends at the closing time', async ({
   server,
   openDevice,
+  openNewFlat,
 }) => {
-  const [ana, ben] = (await server.createFlat(['Ana', 'Ben'])).members;
-  const page = await openDevice(ana, {
+  const { ben, page } = await openNewFlat({
+    names: ['Ana', 'Ben'],
     path: 'polls',
     timezoneId: 'America/Los_Angeles',
   });
@@ -78,11 +79,12 @@ test('check 9: results are hidden until voting, and voting ends at the closing t
 });
 
 test('options can be removed, and their faults show beside them', async ({
-  server,
-  openDevice,
+  openNewFlat,
 }) => {
-  const [ana] = (await server.createFlat(['Ana'])).members;
-  const page = await openDevice(ana, { path: 'polls/new' });
+  const { ana, page } = await openNewFlat({
+    names: ['Ana'],
+    path: 'polls/new',
+  });
   await field(page, 'Question').fill('Paint?');
   for (let count = 0; count < 4; count++) {
     await button(page, 'Add option').click();

@@ -1,6 +1,7 @@
 import {
   answer,
   button,
+  clipboard,
   expect,
   expectAccessible,
   field,
@@ -14,9 +15,9 @@ import {
 test('check 10: a reminder notifies every member, and a weekly one moves 7 days forward', async ({
   server,
   openDevice,
+  openNewFlat,
 }) => {
-  const [ana, ben, cleo] = (await server.createFlat()).members;
-  const page = await openDevice(ana);
+  const { ana, ben, cleo, page } = await openNewFlat();
   const live = await openDevice(ben, { timezoneId: 'Pacific/Auckland' });
   const polling = await openDevice(cleo, { blockSocket: true });
   await button(page, 'No reminders coming up').click();
@@ -124,11 +125,9 @@ test('a toggle silences its kind alone, and outlives a restart', async ({
 });
 
 test('without permission, Settings leads to enabling notifications', async ({
-  server,
-  openDevice,
+  openNewFlat,
 }) => {
-  const [ana] = (await server.createFlat(['Ana'])).members;
-  const page = await openDevice(ana, { path: 'settings' });
+  const { ana, page } = await openNewFlat({ names: ['Ana'], path: 'settings' });
   await button(page, 'Enable notifications').click();
   await button(page, 'Enable notifications').click();
   await expect(toast(page)).toContainText('browser’s settings');
@@ -174,11 +173,9 @@ test('an edit sends only what was changed, and the 31st outlasts February', asyn
 });
 
 test('a reminder repeats on the first and third Tuesday', async ({
-  server,
-  openDevice,
+  openNewFlat,
 }) => {
-  const [ana] = (await server.createFlat(['Ana'])).members;
-  const page = await openDevice(ana, { path: 'reminders' });
+  const { page } = await openNewFlat({ names: ['Ana'], path: 'reminders' });
   await button(page, 'Add reminder').click();
   await field(page, 'Title').fill('Recycling');
   await field(page, 'Date').fill('2027-03-02');
@@ -211,7 +208,7 @@ test('the calendar’s address is made, copied and replaced', async ({
   await button(page, 'Add to your calendar').click();
   await answer(page, 'Make my calendar address');
   await answer(page, 'Copy address');
-  const url = await page.evaluate(() => navigator.clipboard.readText());
+  const url = await clipboard(page);
   expect(await (await fetch(url)).text()).toContain('SUMMARY:Rent');
   await expectAccessible(page, 'calendar');
 

@@ -1,5 +1,7 @@
+import { addChore } from './support/chores.ts';
 import {
   button,
+  clipboard,
   expect,
   expectAccessible,
   heading,
@@ -11,14 +13,8 @@ import {
 
 const FIVE = ['Ana', 'Ben', 'Cleo', 'Dev', 'Emily-Rose'];
 
-const addChore = (members, title, details = {}) =>
-  members[0].post('/chores', {
-    title,
-    frequency: 'weekly',
-    dueDay: '2027-01-05',
-    rotation: members.map(({ id }) => id),
-    ...details,
-  });
+const addTuesdayChore = (members, title, details = {}) =>
+  addChore(members, { title, dueDay: '2027-01-05', ...details });
 
 test('five people’s four weeks fit one screen, and can be shared and printed', async ({
   server,
@@ -27,10 +23,13 @@ test('five people’s four weeks fit one screen, and can be shared and printed',
   const { members } = await server.createFlat(FIVE);
   const titles = ['Bathroom', 'Kitchen', 'Hoover the stairs', 'Recycling'];
   for (const [at, title] of [...titles, '<b>Fridge</b>'].entries()) {
-    await addChore(members, title, { assigneeId: members[at].id });
+    await addTuesdayChore(members, title, { assigneeId: members[at].id });
   }
-  await addChore(members, 'Dishes', { frequency: 'daily' });
-  await addChore(members, 'Bins', { weekdays: [1, 4], dueDay: '2026-12-31' });
+  await addTuesdayChore(members, 'Dishes', { frequency: 'daily' });
+  await addTuesdayChore(members, 'Bins', {
+    weekdays: [1, 4],
+    dueDay: '2026-12-31',
+  });
   await members[2].post('/absences', { from: '2027-01-11', to: '2027-01-19' });
 
   const page = await openDevice(members[1], { path: 'chores/rota' });
@@ -41,7 +40,7 @@ test('five people’s four weeks fit one screen, and can be shared and printed',
   await expectAccessible(page, 'rota');
 
   await button(page, 'Share').click();
-  expect(await page.evaluate(() => navigator.clipboard.readText())).toMatch(
+  expect(await clipboard(page)).toMatch(
     /^Rota for Elm St\n\n4–10 Jan\nAna: Bins \(overdue\); Bathroom \(Tue\)/,
   );
   await button(page, 'Print').click();
@@ -69,14 +68,14 @@ test('Fairness names who is behind, and Even out gives them the extra turn', asy
     [ana, 40],
     [ben, 30],
   ]) {
-    const { id } = await addChore([member], 'Oven', {
+    const { id } = await addTuesdayChore([member], 'Oven', {
       frequency: 'once',
       xpValue,
     });
     await member.post(`/chores/${id}/complete`);
   }
-  await addChore(members, 'Bathroom', { xpValue: 30 });
-  await addChore(members, 'Bins');
+  await addTuesdayChore(members, 'Bathroom', { xpValue: 30 });
+  await addTuesdayChore(members, 'Bins');
 
   const page = await openDevice(ben, { path: 'chores/fairness' });
   await expect(heading(page, 'Cleo is furthest behind')).toBeVisible();

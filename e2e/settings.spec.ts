@@ -1,6 +1,7 @@
 import {
   answer,
   button,
+  clipboard,
   expect,
   expectAccessible,
   field,
@@ -17,11 +18,13 @@ import { spend } from './support/money.ts';
 const flatSetup = (page) => page.getByRole('radio', { name: 'Create flat' });
 
 test('the admin renames the flat and changes its zone and currency, live', async ({
-  server,
   openDevice,
+  openNewFlat,
 }) => {
-  const [ana, ben] = (await server.createFlat(['Ana', 'Ben'])).members;
-  const page = await openDevice(ana, { path: 'settings' });
+  const { ana, ben, page } = await openNewFlat({
+    names: ['Ana', 'Ben'],
+    path: 'settings',
+  });
   const other = await openDevice(ben, { blockSocket: true });
 
   await button(page, /^Flat name/).click();
@@ -55,11 +58,9 @@ test('the admin renames the flat and changes its zone and currency, live', async
 });
 
 test('a save whose answer is lost can be changed and tried again', async ({
-  server,
-  openDevice,
+  openNewFlat,
 }) => {
-  const [ana] = (await server.createFlat(['Ana'])).members;
-  const page = await openDevice(ana, { path: 'settings' });
+  const { page } = await openNewFlat({ names: ['Ana'], path: 'settings' });
   await page.route(
     '**/me',
     (route) => route.fetch().then(() => route.abort()),
@@ -77,20 +78,18 @@ test('a save whose answer is lost can be changed and tried again', async ({
 
 test('the invite can be copied, shared and replaced', async ({
   server,
-  openDevice,
+  openNewFlat,
 }) => {
-  const { flat, members } = await server.createFlat(['Ana']);
-  const page = await openDevice(members[0]);
-  const clipboard = () => page.evaluate(() => navigator.clipboard.readText());
+  const { flat, page } = await openNewFlat({ names: ['Ana'] });
   await button(page, 'Flat menu').click();
   await expectAccessible(page, 'menu');
   await button(page, 'Invite a flatmate').click();
   await answer(page, 'Copy code');
-  await expect.poll(clipboard).toBe(flat.inviteCode);
+  await expect.poll(() => clipboard(page)).toBe(flat.inviteCode);
   await expectAccessible(page, 'invite');
   await answer(page, 'Share link');
   await expect
-    .poll(clipboard)
+    .poll(() => clipboard(page))
     .toContain(`${server.url}/app/join/${flat.inviteCode}`);
 
   await answer(page, 'Make a new code');
@@ -124,11 +123,13 @@ test('removing a member wipes the flat from their phone', async ({
 });
 
 test('an admin hands over on leaving, and the last member is asked first', async ({
-  server,
   openDevice,
+  openNewFlat,
 }) => {
-  const [ana, ben] = (await server.createFlat(['Ana', 'Ben'])).members;
-  const page = await openDevice(ana, { path: 'settings' });
+  const { ben, page } = await openNewFlat({
+    names: ['Ana', 'Ben'],
+    path: 'settings',
+  });
   await button(page, 'Leave flat').click();
   await button(page, 'Leave Elm St').click();
   await answer(page, 'Leave');
@@ -164,11 +165,12 @@ test('leaving with a balance asks once, names it, and hands nothing over on Canc
 });
 
 test('the app starts from its cache with no server, and refuses what needs one', async ({
-  server,
-  openDevice,
+  openNewFlat,
 }) => {
-  const [ana] = (await server.createFlat(['Ana', 'Ben'])).members;
-  const page = await openDevice(ana, { blockSocket: true });
+  const { page } = await openNewFlat({
+    names: ['Ana', 'Ben'],
+    blockSocket: true,
+  });
   await expect
     .poll(() => storedKeys(page))
     .toContainEqual(expect.stringContaining('|cache'));
@@ -190,10 +192,9 @@ test('the app starts from its cache with no server, and refuses what needs one',
 
 test('a tab has its own address, and signing out clears the phone', async ({
   server,
-  openDevice,
+  openNewFlat,
 }) => {
-  const [ana] = (await server.createFlat(['Ana'])).members;
-  const page = await openDevice(ana);
+  const { ana, page } = await openNewFlat({ names: ['Ana'] });
   await openTab(page, 'Polls');
   await expect(page).toHaveURL(`${server.url}/app/polls`);
   await page.reload();

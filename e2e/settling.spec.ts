@@ -3,14 +3,15 @@ import {
   button,
   card,
   choose,
+  clipboard,
   expect,
   expectAccessible,
-  heading,
-  toast,
   field,
+  heading,
   radio,
   test,
   text,
+  toast,
 } from './support/index.ts';
 import { expectBalances, spend } from './support/money.ts';
 
@@ -165,9 +166,7 @@ test('with several debts, Settle up offers each with its own amount and how to p
   await expect(field(page, 'Amount')).toHaveValue('12.54');
   await expectAccessible(page, 'settle-lines');
   await button(page, 'Copy how to pay Ana').click();
-  expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(
-    'DE89 3704 0044 0532 0130 00',
-  );
+  expect(await clipboard(page)).toBe('DE89 3704 0044 0532 0130 00');
   await button(page, 'Record payment').click();
   await expectBalances(page, { Ana: '€0.00', Cleo: '−€32.11' });
 });
@@ -230,7 +229,7 @@ test('a flat of five sees every debt, largest first, and its history within reac
   await button(page, 'Remind Ben').click();
   await expectAccessible(page, 'remind');
   await answer(page, 'Share this message');
-  expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(
+  expect(await clipboard(page)).toBe(
     'Hi Ben, could you send me €12.54 for Elm St? Pay to: paypal.me/ana',
   );
   await answer(page, 'Send a notice');

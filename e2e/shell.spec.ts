@@ -39,14 +39,9 @@ test('a double tap on Back goes back once', async ({ server, openDevice }) => {
 });
 
 test('a double tap neither answers nor dismisses the dialog that it opens', async ({
-  server,
-  openDevice,
+  openNewFlat,
 }) => {
-  const { members } = await server.createFlat();
-  const page = await openDevice(members[0], {
-    path: 'chores/editor',
-    hasTouch: true,
-  });
+  const { page } = await openNewFlat({ path: 'chores/editor', hasTouch: true });
   await field(page, 'Title').fill('Bins');
   await doubleTap(button(page, 'Back'));
   await expect(page.getByTestId('tap-guard')).toBeHidden();
@@ -73,11 +68,9 @@ test('the add button lies clear of the list', async ({
 });
 
 test('a failed save scrolls to the first error, above or below', async ({
-  server,
-  openDevice,
+  openNewFlat,
 }) => {
-  const { members } = await server.createFlat();
-  const page = await openDevice(members[0], {
+  const { page } = await openNewFlat({
     path: 'polls/new',
     viewport: { width: 390, height: 480 },
   });
@@ -96,11 +89,9 @@ test('a failed save scrolls to the first error, above or below', async ({
 });
 
 test('a covered tab shows what changed once it is back', async ({
-  server,
-  openDevice,
+  openNewFlat,
 }) => {
-  const [ana, ben] = (await server.createFlat()).members;
-  const page = await openDevice(ana, { path: 'shopping' });
+  const { ben, page } = await openNewFlat({ path: 'shopping' });
   await field(page, 'New item').waitFor();
   await openTab(page, 'Profile');
   await ben.post('/shopping', { name: 'Milk' });
@@ -110,12 +101,8 @@ test('a covered tab shows what changed once it is back', async ({
   await expect(text(page, 'Milk')).toBeVisible();
 });
 
-test('a crash offers another try and signing out', async ({
-  server,
-  openDevice,
-}) => {
-  const { members } = await server.createFlat();
-  const page = await openDevice(members[0]);
+test('a crash offers another try and signing out', async ({ openNewFlat }) => {
+  const { page } = await openNewFlat();
   // Breaks the drawing of the navigator, which lists its routes.
   await page.addInitScript(() => {
     const entries = Object.entries;

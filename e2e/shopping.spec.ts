@@ -5,13 +5,13 @@ import {
   expectAccessible,
   field,
   formError,
+  item,
   openTab,
   test,
   text,
   toast,
 } from './support/index.ts';
 
-const item = (page, name) => page.getByRole('checkbox', { name, exact: true });
 const boughtSection = (page) => button(page, /^Bought \(/);
 const banner = (page) => text(page, 'Offline – changes will sync');
 const stored = async (member) => (await member.sync()).shopping;

@@ -1,15 +1,10 @@
+import { weeklyChore } from '@flatmate/backend/testing';
 import type { Page } from '@playwright/test';
 import { card } from './steps.ts';
 
 /** Weekly, due on the first day of the test clock, rotating through `members`. */
 export const addChore = (members, changes = {}) =>
-  members[0].post('/chores', {
-    title: 'Bins',
-    frequency: 'weekly',
-    dueDay: '2027-01-04',
-    rotation: members.map(({ id }) => id),
-    ...changes,
-  });
+  members[0].post('/chores', weeklyChore(members, changes));
 
 export const tick = (page: Page, title: string) =>
   page.getByRole('checkbox', { name: `Mark ${title} done` }).click();
@@ -19,10 +14,3 @@ export const openChore = (page: Page, title: string) =>
 
 export const nextTurns = (page: Page) =>
   page.getByTestId('next-turn').filter({ visible: true });
-
-/** Picks an answer of the sheet in front, by how its text begins. */
-export const chooseAction = (page: Page, start: string) =>
-  page
-    .getByRole('dialog')
-    .getByRole('button', { name: new RegExp(`^${start}`) })
-    .click();

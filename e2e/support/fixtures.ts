@@ -1,4 +1,8 @@
-import { START_TIME, startTestServer } from '@flatmate/backend/testing';
+import {
+  START_TIME,
+  startTestServer,
+  type ApiClient,
+} from '@flatmate/backend/testing';
 import {
   test as base,
   expect,
@@ -23,6 +27,13 @@ interface Fixtures {
   server: Server;
   /** Opens the app in a browser context of its own: signed in as `member`, or freshly installed for null. */
   openDevice: (member: any, options?: DeviceOptions) => Promise<Page>;
+  /** Makes a flat, of Ana, Ben and Cleo unless `names` says otherwise, and opens the app as its admin. */
+  openNewFlat: (
+    options?: DeviceOptions & { names?: string[] },
+  ) => Promise<
+    Awaited<ReturnType<Server['createFlat']>> &
+      Record<'ana' | 'ben' | 'cleo', ApiClient> & { page: Page }
+  >;
 }
 
 export const test = base.extend<Fixtures>({
@@ -77,4 +88,12 @@ export const test = base.extend<Fixtures>({
     await Promise.all(contexts.map((context) => context.close()));
     expect(crashes, 'uncaught errors in the app').toEqual([]);
   },
+
+  openNewFlat: ({ server, openDevice }, use) =>
+    use(async ({ names, ...options } = {}) => {
+      const { flat, members } = await server.createFlat(names);
+      const [ana, ben, cleo] = members;
+      const page = await openDevice(ana, options);
+      return { flat, members, ana, ben, cleo, page };
+    }),
 });

@@ -40,6 +40,13 @@ export async function openSettings(page: Page) {
 export const answer = (page: Page, name: string) =>
   page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
 
+/** Picks an answer of the sheet in front, by how its text begins. */
+export const chooseAction = (page: Page, start: string) =>
+  page
+    .getByRole('dialog')
+    .getByRole('button', { name: new RegExp(`^${start}`) })
+    .click();
+
 /** Picks from a select field's sheet. */
 export async function choose(
   page: Page,
@@ -49,6 +56,13 @@ export async function choose(
   await page.getByRole('button', { name: `${label}: ` }).click();
   await page.getByRole('dialog').getByRole('radio', { name: option }).click();
 }
+
+/** A shopping item's tick box. */
+export const item = (page: Page, name: string) =>
+  page.getByRole('checkbox', { name, exact: true });
+
+export const clipboard = (page: Page) =>
+  page.evaluate(() => navigator.clipboard.readText());
 
 export const storedKeys = (page: Page) =>
   page.evaluate(() => Object.keys(localStorage).sort());

@@ -8,16 +8,14 @@ import {
   sharesOf,
 } from '../expenses/testing/ledger-calls.ts';
 import { startTestServer } from '../testing/test-server.ts';
-import { useServer } from '../testing/use-server.ts';
 import {
   billOf,
   postedDays,
   rentBody,
-  rentFlatsOn,
+  useRentFlats,
 } from './testing/bill-calls.ts';
 
-const server = useServer();
-const flatWithRent = rentFlatsOn(server);
+const { server, flatWithRent } = useRentFlats();
 
 describe('a recurring bill', () => {
   it('posts rent by shares when the 1st begins in the flat, and earns no XP', async () => {
@@ -53,14 +51,14 @@ describe('a recurring bill', () => {
 
   it('catches up on five weeks of downtime exactly once, with two servers', async () => {
     const second = await startTestServer({ database: server.database });
-    const { flat, members } = await flatWithRent({ frequency: 'weekly' });
+    const { flat, ana } = await flatWithRent({ frequency: 'weekly' });
 
     await Promise.all(
       [server, second].map(({ setTime }) => setTime('2027-03-08T12:00:00Z')),
     );
     await second.close();
 
-    expect(await postedDays(members[0])).toEqual(
+    expect(await postedDays(ana)).toEqual(
       ['02-01', '02-08', '02-15', '02-22', '03-01', '03-08'].map(
         (day) => `2027-${day}`,
       ),
@@ -69,8 +67,7 @@ describe('a recurring bill', () => {
   });
 
   it('posts nothing for a clock that is 400 days ahead, and goes on after its review', async () => {
-    const { members, path } = await flatWithRent();
-    const [ana] = members;
+    const { ana, path } = await flatWithRent();
     await server.setTime('2028-02-08T10:00:00Z');
     await server.setTime('2027-01-04T11:00:00Z');
     expect(await billOf(ana)).toMatchObject({
@@ -86,16 +83,15 @@ describe('a recurring bill', () => {
   });
 
   it('posts a long downtime once it is reviewed', async () => {
-    const { members, path } = await flatWithRent();
+    const { ana, path } = await flatWithRent();
     await server.setTime('2027-03-09T12:00:00Z');
-    expect(await postedDays(members[0])).toEqual([]);
-    await members[0].patch(path, {});
-    expect(await postedDays(members[0])).toEqual(['2027-02-01', '2027-03-01']);
+    expect(await postedDays(ana)).toEqual([]);
+    await ana.patch(path, {});
+    expect(await postedDays(ana)).toEqual(['2027-02-01', '2027-03-01']);
   });
 
   it('goes back to a day whose expense is deleted, and passes over those that stand', async () => {
-    const { members, path } = await flatWithRent({ dueDay: '2026-11-01' });
-    const [ana] = members;
+    const { ana, path } = await flatWithRent({ dueDay: '2026-11-01' });
     const [, , november] = await historyOf(ana);
     await ana.delete(`/expenses/${november.id}`);
 
@@ -107,8 +103,7 @@ describe('a recurring bill', () => {
 
   it('asks before it is moved into a month that is posted', async () => {
     await server.setTime('2027-07-03T10:00:00Z');
-    const { members, path } = await flatWithRent({ dueDay: '2027-07-01' });
-    const [ana] = members;
+    const { ana, path } = await flatWithRent({ dueDay: '2027-07-01' });
 
     expect(
       (await ana.send('PATCH', path, { dueDay: '2027-07-05' })).body,
@@ -124,12 +119,11 @@ describe('a recurring bill', () => {
   });
 
   it('stays paused through a review', async () => {
-    const { members, path } = await flatWithRent({
+    const { ana, ben, cleo, path } = await flatWithRent({
       amountMinor: 8000,
       frequency: 'weekly',
       dueDay: '2027-01-05',
     });
-    const [ana, ben, cleo] = members;
     await ben.post(`${path}/pause`);
     await cleo.leave();
     await server.setTime('2027-02-04T10:00:00Z');
@@ -160,8 +154,8 @@ describe('a recurring bill', () => {
   });
 
   it('posts at once for a start in the past', async () => {
-    const { members } = await flatWithRent({ dueDay: '2026-10-31' });
-    expect(await postedDays(members[0])).toEqual([
+    const { ana } = await flatWithRent({ dueDay: '2026-10-31' });
+    expect(await postedDays(ana)).toEqual([
       '2026-10-31',
       '2026-11-30',
       '2026-12-31',
@@ -169,8 +163,7 @@ describe('a recurring bill', () => {
   });
 
   it('takes an edit from the next one on, and never posts a day twice', async () => {
-    const { members, path } = await flatWithRent({ dueDay: '2027-01-01' });
-    const [ana] = members;
+    const { ana, path } = await flatWithRent({ dueDay: '2027-01-01' });
 
     await ana.patch(path, { amountMinor: 93_000 });
     expect(
@@ -184,8 +177,7 @@ describe('a recurring bill', () => {
   });
 
   it('skips a pause, and leaves its expenses when it is stopped', async () => {
-    const { members, path } = await flatWithRent();
-    const [, ben] = members;
+    const { ben, path } = await flatWithRent();
 
     await ben.post(`${path}/pause`);
     await server.setTime('2027-02-10T00:00:00Z');
@@ -202,8 +194,7 @@ describe('a recurring bill', () => {
   });
 
   it('waits for review when someone on it leaves, then posts what was held', async () => {
-    const { members, path } = await flatWithRent();
-    const [ana, ben, cleo] = members;
+    const { ana, ben, cleo, path } = await flatWithRent();
     await ana.post('/bills', rentBody(ana, [ben], { dueDay: '2027-06-01' }));
 
     await cleo.leave();
@@ -224,8 +215,7 @@ describe('a recurring bill', () => {
   });
 
   it('follows a change of time zone, and holds the currency', async () => {
-    const { flat, members } = await flatWithRent();
-    const [ana] = members;
+    const { flat, ana } = await flatWithRent();
     expect(
       (await ana.send('PATCH', `/flats/${flat.id}`, { currency: 'JPY' }))
         .status,
@@ -237,11 +227,11 @@ describe('a recurring bill', () => {
   });
 
   it('is changed by its creator or the admin, and is unknown to another flat', async () => {
-    const { members, path } = await flatWithRent();
+    const { cleo, path } = await flatWithRent();
     const [outsider] = (await server.createFlat(['Zed'])).members;
 
     for (const [member, status] of [
-      [members[2], 403],
+      [cleo, 403],
       [outsider, 404],
     ] as const) {
       for (const [method, route] of [

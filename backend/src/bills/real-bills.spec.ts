@@ -9,24 +9,21 @@ import {
   wholeFormOf,
 } from '../expenses/testing/ledger-calls.ts';
 import { addName, claim, memberPath } from '../flats/testing/people-calls.ts';
-import { useServer } from '../testing/use-server.ts';
 import {
   billOf,
+  latestOf,
   postedDays,
   rentBody,
-  rentFlatsOn,
+  useRentFlats,
 } from './testing/bill-calls.ts';
 
-const server = useServer();
-const flatWithRent = rentFlatsOn(server);
+const { server, flatWithRent } = useRentFlats();
 
 const EVERYONE = { everyone: true, participants: undefined };
-const latestOf = async (member) => (await historyOf(member))[0];
 
 describe('a bill for everyone who lives here', () => {
   it('follows moves in and out without review', async () => {
-    const { flat, members } = await flatWithRent(EVERYONE);
-    const [ana, ben, cleo] = members;
+    const { flat, ana, ben, cleo } = await flatWithRent(EVERYONE);
     await cleo.leave();
     const dan = await addName(ana, 'Dan', '2027-02-10');
 
@@ -38,8 +35,7 @@ describe('a bill for everyone who lives here', () => {
   });
 
   it('stays so when a 1.0.0 app saves it, unless someone is left out', async () => {
-    const { members, bill, path } = await flatWithRent(EVERYONE);
-    const [ana, ben] = members;
+    const { members, ana, ben, bill, path } = await flatWithRent(EVERYONE);
     const save = (people) =>
       ana.patch(path, { ...wholeFormOf(bill), participants: among(people) });
 
@@ -52,12 +48,11 @@ describe('a bill for everyone who lives here', () => {
 
   it('is pro rata for the month that begins', async () => {
     await server.setTime('2027-03-20T10:00:00Z');
-    const { members } = await flatWithRent({
+    const { ana, cleo } = await flatWithRent({
       ...EVERYONE,
       covers: { side: 'after', count: 'lived' },
       dueDay: '2027-04-01',
     });
-    const [ana, , cleo] = members;
     await ana.patch(memberPath(cleo, cleo), { movedIn: '2027-04-21' });
     await server.setTime('2027-04-01T10:00:00Z');
 
@@ -72,22 +67,21 @@ describe('a bill for everyone who lives here', () => {
 
   it('charges a leaver for their days in the month before', async () => {
     await server.setTime('2027-04-10T10:00:00Z');
-    const { members } = await flatWithRent({
+    const { ana, cleo } = await flatWithRent({
       ...EVERYONE,
       covers: { side: 'before', count: 'lived' },
       dueDay: '2027-05-01',
     });
-    await members[2].leave();
+    await cleo.leave();
     await server.setTime('2027-05-01T10:00:00Z');
-    expect(await netsOf(members[0])).toEqual([50_000, -40_000, -10_000]);
+    expect(await netsOf(ana)).toEqual([50_000, -40_000, -10_000]);
   });
 
   it('waits for review when its payer leaves, or nobody was at home', async () => {
-    const { members } = await flatWithRent({
+    const { members, ana, cleo } = await flatWithRent({
       ...EVERYONE,
       covers: { side: 'before', count: 'home' },
     });
-    const [ana, , cleo] = members;
     await ana.post('/bills', rentBody(cleo, [], EVERYONE));
     for (const member of members) {
       await member.post('/absences', { from: '2027-01-01', to: '2027-01-31' });
@@ -213,8 +207,7 @@ describe('a bill that names its people', () => {
   });
 
   it('does not charge someone for the day after their last', async () => {
-    const { members } = await flatWithRent();
-    const [ana, , cleo] = members;
+    const { ana, cleo } = await flatWithRent();
     await cleo.patch(memberPath(cleo, cleo), { movedOut: '2027-01-31' });
     await server.setTime('2027-02-01T00:00:00Z');
     expect((await billOf(ana)).status).toBe('review');
@@ -223,11 +216,10 @@ describe('a bill that names its people', () => {
 
   it('keeps a leaver through its review for the period that they lived in, and no longer', async () => {
     await server.setTime('2027-04-10T10:00:00Z');
-    const { members, path } = await flatWithRent({
+    const { ana, cleo, path } = await flatWithRent({
       covers: { side: 'before', count: 'lived' },
       dueDay: '2027-05-01',
     });
-    const [ana, , cleo] = members;
     await cleo.leave();
     await server.setTime('2027-06-02T10:00:00Z');
 
@@ -243,10 +235,9 @@ describe('a bill that names its people', () => {
   });
 
   it('takes a newcomer from its next day on, with the average weight', async () => {
-    const { flat, members, bill } = await flatWithRent({
+    const { flat, ana, ben, cleo, bill } = await flatWithRent({
       dueDay: '2027-01-01',
     });
-    const [ana, ben, cleo] = members;
     const byRoom = await ana.post(
       '/bills',
       rentBody(ana, [], {
@@ -272,8 +263,7 @@ describe('a bill that names its people', () => {
   });
 
   it('charges a newcomer nothing until they have moved in', async () => {
-    const { members, bill } = await flatWithRent();
-    const [ana] = members;
+    const { members, ana, bill } = await flatWithRent();
     const dan = await addName(ana, 'Dan', '2027-03-01');
     await ana.post('/bills/join', { userId: dan.id, billIds: [bill.id] });
 
@@ -320,8 +310,7 @@ describe('a bill without an amount', () => {
   const GAS = { description: 'Gas', amountMinor: null };
 
   it('asks its payer on each due day, and posts only what it is told', async () => {
-    const { members, path } = await flatWithRent(GAS);
-    const [ana, , cleo] = members;
+    const { ana, cleo, path } = await flatWithRent(GAS);
     const { pushes, socket } = await ana.listen();
     for (const day of ['02-01', '02-02', '03-01', '04-01']) {
       await server.setTime(`2027-${day}T00:00:00Z`);
@@ -361,8 +350,7 @@ describe('a bill without an amount', () => {
   });
 
   it('charges a leaver for a day that was open when they left, and for no later one', async () => {
-    const { members, path } = await flatWithRent(GAS);
-    const [ana, , cleo] = members;
+    const { ana, cleo, path } = await flatWithRent(GAS);
     const tell = (dueDay) =>
       ana.send('POST', `${path}/amount`, { dueDay, amountMinor: 3000 });
     await server.setTime('2027-02-05T10:00:00Z');
@@ -379,11 +367,10 @@ describe('a bill without an amount', () => {
 
 describe('a bill’s calendar', () => {
   it('ends, and goes on when the end is moved', async () => {
-    const { members, path } = await flatWithRent({
+    const { ana, cleo, path } = await flatWithRent({
       dueDay: '2026-11-01',
       endDay: '2026-12-15',
     });
-    const [ana, , cleo] = members;
     expect((await billOf(ana)).status).toBe('ended');
     expect((await ana.send('POST', `${path}/resume`, {})).status).toBe(409);
     expect((await ana.patch(path, { endDay: '2027-01-01' })).status).toBe(
@@ -400,27 +387,27 @@ describe('a bill’s calendar', () => {
   });
 
   it('asks before a month that was paid in advance is paid afterwards too', async () => {
-    const { members, path } = await flatWithRent({
+    const { ana, path } = await flatWithRent({
       dueDay: '2027-01-01',
       covers: { side: 'after', count: 'lived' },
     });
     const covers = { side: 'before', count: 'lived' };
-    expect((await members[0].send('PATCH', path, { covers })).body).toEqual({
+    expect((await ana.send('PATCH', path, { covers })).body).toEqual({
       needsConfirmation: true,
       message: expect.stringContaining('January 2027 is already posted'),
     });
     expect(
-      await members[0].patch(path, { covers, dueDay: '2027-03-01' }),
+      await ana.patch(path, { covers, dueDay: '2027-03-01' }),
     ).toMatchObject({ covers });
   });
 
   it('can be the last Friday of the month', async () => {
-    const { members } = await flatWithRent({
+    const { ana } = await flatWithRent({
       weekdays: [5],
       weeksOfMonth: [-1],
       dueDay: '2026-10-01',
     });
-    expect(await postedDays(members[0])).toEqual([
+    expect(await postedDays(ana)).toEqual([
       '2026-10-30',
       '2026-11-27',
       '2026-12-25',

@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { addName } from '../flats/testing/people-calls.ts';
 import { DAY_MS } from '../clock.ts';
 import { paymentBody } from '../testing/samples.ts';
 import { useServer } from '../testing/use-server.ts';
@@ -131,12 +132,8 @@ describe('a payment that payer and receiver each record', () => {
 
 describe('someone without an account', () => {
   it('has their payments recorded by the other party or the admin', async () => {
-    const { flat, members } = await server.createFlat();
-    const [ana, ben, cleo] = members;
-    const { userId } = await ana.post(`/flats/${flat.id}/members`, {
-      displayName: 'Dan',
-    });
-    const dan = { id: userId };
+    const [ana, ben, cleo] = (await server.createFlat()).members;
+    const dan = await addName(ana, 'Dan');
     await pay(dan, ben, 100, ben);
     await pay(ben, dan, 30, ana);
     expect(

@@ -1,3 +1,4 @@
+export * from '../flats/testing/people-calls.ts';
 export * from './api-client.ts';
 export * from './test-database.ts';
 export * from './test-server.ts';

@@ -1,4 +1,5 @@
 import { expenseBody, historyOf } from '../../expenses/testing/ledger-calls.ts';
+import { useServer } from '../../testing/use-server.ts';
 
 export const rentBody = (payer, people, changes = {}) =>
   expenseBody(payer, people, {
@@ -12,16 +13,18 @@ export const rentBody = (payer, people, changes = {}) =>
 export const postedDays = async (member) =>
   (await historyOf(member)).map(({ date }) => date).reverse();
 
+export const latestOf = async (member) => (await historyOf(member))[0];
+
 export const billOf = async (member) => (await member.sync()).bills[0];
 
-/** Ana pays, Ben added it, and Cleo shares it with them. */
-export const rentFlatsOn =
-  (server) =>
-  async (changes = {}) => {
+/** A spec's server, and flats on it with a bill that Ana pays, Ben added, and Cleo shares with them. */
+export function useRentFlats() {
+  const server = useServer();
+  async function flatWithRent(changes = {}) {
     const { flat, members } = await server.createFlat();
-    const bill = await members[1].post(
-      '/bills',
-      rentBody(members[0], members, changes),
-    );
-    return { flat, members, bill, path: `/bills/${bill.id}` };
-  };
+    const [ana, ben, cleo] = members;
+    const bill = await ben.post('/bills', rentBody(ana, members, changes));
+    return { flat, members, ana, ben, cleo, bill, path: `/bills/${bill.id}` };
+  }
+  return { server, flatWithRent };
+}
