@@ -26,12 +26,10 @@ test('the launch runs no schema and no form library', () => {
         readFileSync(join(assets, name), 'utf8').includes(mark),
     );
   const page = readFileSync(join(WEB_APP_DIR, 'index.html'), 'utf8');
-  const launch = /<script type="module" src="\/app\/assets\/(.+?)"/.exec(
-    page,
-  )[1];
+  const launch = /launch-.+?\.js/.exec(page)[0];
   const launchCode = readFileSync(join(assets, launch), 'utf8');
   const runAtLaunch = (name: string) =>
-    name === launch || launchCode.includes(`from"./${name}"`);
+    name === launch || launchCode.includes(`=require("./${name}")`);
   for (const mark of ['$ZodError', 'shouldUnregister']) {
     expect(scriptsWith(mark), mark).not.toEqual([]);
     expect(scriptsWith(mark).filter(runAtLaunch), mark).toEqual([]);
