@@ -28,7 +28,7 @@ const APP_LAYERS = [
   ['offline'],
 ];
 /** What lies beneath the screens. The rest of navigation/ mounts them. */
-const NAVIGATION_FOR_SCREENS = ['hooks.ts', 'types.ts', 'route.ts', 'routes'];
+const NAVIGATION_FOR_SCREENS = ['hooks.ts', 'types.ts', 'routes.ts'];
 
 const inApp = (path) => `frontend/src/${path}`;
 const appBorders = [

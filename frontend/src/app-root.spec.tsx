@@ -21,7 +21,7 @@ import { followSession, openFlat, startFromCache } from './session/open-flat';
 import { queryClient } from './session/query-client';
 import { currentSession, endSession } from './session/session';
 import { App } from './app-root';
-import { FLAT_ROUTES } from './navigation/flat-routes';
+import { FLAT_ROUTES } from './navigation/routes';
 // The app loads this later and hides why that failed; here a missing stand-in is named at once.
 import './screens/rest';
 import { changePreferences } from './push/preferences';
@@ -151,7 +151,7 @@ describe('in a flat', () => {
     for (const content of contents) await find(content);
   });
 
-  test.each(Object.entries(FLAT_ROUTES).slice(1))(
+  test.each(Object.entries(FLAT_ROUTES))(
     '%s opens from its link',
     async (_name, { path, title }) => {
       launch(

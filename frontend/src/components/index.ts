@@ -18,7 +18,6 @@ export * from './form/text-field';
 export * from './form/use-submit';
 export * from './icon';
 export * from './layout';
-export * from './lazy-part';
 export * from './menu';
 export * from './offline-banner';
 export * from './panel';

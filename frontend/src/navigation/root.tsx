@@ -1,42 +1,50 @@
 import { hide as hideSplash } from 'expo-splash-screen';
-import {
-  useEffect,
-  useSyncExternalStore,
-  type ComponentType,
-  type ReactNode,
-} from 'react';
+import { useEffect, useSyncExternalStore, type ReactNode } from 'react';
 import { OpenFlatContext } from '../api/flat';
 import { openFlat, startFromCache, type OpenFlat } from '../session/open-flat';
 import { sessionState } from '../session/session';
 import { useStore } from '../offline/use-store';
-import { lazyPart, LoadingState, preloadParts } from '../components';
+import { LoadingState } from '../components';
 import { PushMount } from '../push/push-mount';
 import { FirstSyncScreen } from '../screens/auth/first-sync-screen';
 import { useInviteLinks } from '../screens/auth/invite-link';
 import { TappedNotices } from '../screens/home/tapped-notices';
-import { FLAT_ROUTES } from './flat-routes';
-import { loadRest } from './load-rest';
-import { signedOutRoutes } from './routes/auth';
-import { setupRoutes } from './routes/setup';
-import { Stack } from './stack';
+import { later, preloadRest } from './later';
+import {
+  FLAT_ROUTES,
+  SETUP_ROUTES,
+  SIGNED_OUT_ROUTES,
+  TAB_NAMES,
+  type Route,
+} from './routes';
+import { Stack, type StackEntry } from './stack';
 import { Tabs } from './tabs';
+import type { RouteName } from './types';
 
-/** Each route's screen, from a module that must export one under every route's name. */
-function screensOf<Name extends string>(
-  routes: Record<Name, unknown>,
-  load: () => Promise<Record<NoInfer<Name>, unknown>>,
-): Record<Name, ComponentType> {
-  const entries = (Object.keys(routes) as Name[]).map((name) => [
+function withScreens(
+  routes: Partial<Record<RouteName, Route<never>>>,
+): StackEntry[] {
+  return Object.entries(routes).map(([name, route]) => ({
+    ...route,
     name,
-    lazyPart(async () => (await load())[name] as ComponentType),
-  ]);
-  return Object.fromEntries(entries);
+    component: later(`${name as RouteName}Screen`),
+  }));
 }
 
-const { Tabs: _home, ...ROUTES_ABOVE_TABS } = FLAT_ROUTES;
-const flatScreens = { Tabs, ...screensOf(ROUTES_ABOVE_TABS, loadRest) };
-const signedOutScreens = screensOf(signedOutRoutes, loadRest);
-const setupScreens = screensOf(setupRoutes, loadRest);
+const SIGNED_OUT_STACK = withScreens(SIGNED_OUT_ROUTES);
+const SETUP_STACK = withScreens(SETUP_ROUTES);
+const FLAT_STACK: StackEntry[] = [
+  {
+    name: 'Tabs',
+    title: 'Home',
+    path: '',
+    component: Tabs,
+    screens: Object.fromEntries(
+      TAB_NAMES.map((name) => [name, name.toLowerCase()]),
+    ),
+  },
+  ...withScreens(FLAT_ROUTES),
+];
 
 function FlatStack({ flat }: { flat: OpenFlat }): ReactNode {
   const { view } = flat.client;
@@ -47,7 +55,7 @@ function FlatStack({ flat }: { flat: OpenFlat }): ReactNode {
   return (
     <OpenFlatContext value={flat}>
       {hasSnapshot ? (
-        <Stack routes={FLAT_ROUTES} screens={flatScreens}>
+        <Stack entries={FLAT_STACK}>
           <PushMount />
           <TappedNotices />
         </Stack>
@@ -65,20 +73,14 @@ export function Root(): ReactNode {
   useInviteLinks();
   useEffect(() => void startFromCache().finally(hideSplash), []);
   const isLaunched = flat !== null;
-  useEffect(() => (isLaunched ? preloadParts() : undefined), [isLaunched]);
+  useEffect(() => (isLaunched ? preloadRest() : undefined), [isLaunched]);
 
   if (state === null) return null;
   if (state.session === null) {
-    return (
-      <Stack
-        key="signed-out"
-        routes={signedOutRoutes}
-        screens={signedOutScreens}
-      />
-    );
+    return <Stack key="signed-out" entries={SIGNED_OUT_STACK} />;
   }
   if (state.session.user.flatId === null) {
-    return <Stack key="setup" routes={setupRoutes} screens={setupScreens} />;
+    return <Stack key="setup" entries={SETUP_STACK} />;
   }
   return flat === null ? (
     <LoadingState />

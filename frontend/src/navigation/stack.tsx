@@ -14,51 +14,41 @@ import { THEMES } from '../theme';
 import { backOnlyOnce } from './back-only-once';
 import { baseLayout, screenLayout } from './screen-layout';
 import { stateWithTabBeneath } from './state-from-path';
-import type { Route } from './route';
+import type { Route } from './routes';
 
-/** A `Route` of any name. */
-interface AnyRoute extends Pick<Route<never>, 'path' | 'parse'> {
-  title: string | ((params: never) => string);
+export interface StackEntry extends Route<never> {
+  name: string;
+  component: (props: never) => ReactNode;
   /** The paths of a navigator inside it. */
   screens?: Record<string, string>;
 }
 
-interface StackProps<Name extends string> {
+interface StackProps {
   /** The first lies under all others, and draws its own app bar if it has one. */
-  routes: Record<Name, AnyRoute>;
-  screens: Record<NoInfer<Name>, unknown>;
+  entries: StackEntry[];
   /** Mounted beside the screens, with access to navigation. */
   children?: ReactNode;
 }
 
 const Native = createNativeStackNavigator();
 
-function linkingFor(
-  routes: Record<string, AnyRoute>,
-): LinkingOptions<ParamListBase> {
+function linkingFor(entries: StackEntry[]): LinkingOptions<ParamListBase> {
   return {
     prefixes: [createURL('/')],
     getStateFromPath: stateWithTabBeneath,
     config: {
       path: Platform.OS === 'web' ? 'app' : undefined,
-      initialRouteName: Object.keys(routes)[0],
+      initialRouteName: entries[0]?.name,
       screens: Object.fromEntries(
-        Object.entries(routes).map(([name, { path, parse, screens }]) => [
-          name,
-          { path, parse, screens },
-        ]),
+        entries.map(({ name, path, screens }) => [name, { path, screens }]),
       ),
     },
   };
 }
 
-export function Stack<Name extends string>({
-  routes,
-  screens,
-  children,
-}: StackProps<Name>): ReactNode {
+export function Stack({ entries, children }: StackProps): ReactNode {
   const { dark } = useTheme();
-  const linking = useMemo(() => linkingFor(routes), [routes]);
+  const linking = useMemo(() => linkingFor(entries), [entries]);
   return (
     <NavigationContainer
       theme={THEMES[dark ? 'dark' : 'light'].navigation}
@@ -73,12 +63,12 @@ export function Stack<Name extends string>({
           UNSTABLE_router={backOnlyOnce}
           screenOptions={{ headerShown: false }}
         >
-          {Object.entries<AnyRoute>(routes).map(([name, { title }], index) => (
+          {entries.map(({ name, title, component }, index) => (
             <Native.Screen
               key={name}
               name={name}
               layout={index === 0 ? baseLayout : screenLayout}
-              component={screens[name as Name] as ComponentType}
+              component={component as ComponentType}
               options={({ route }) => ({
                 title:
                   typeof title === 'string'

@@ -1,31 +1,22 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useState, type ComponentType, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { signOut } from '../api/account';
 import { useFlat } from '../api/flat';
-import { lazyPart, OverflowMenu } from '../components';
+import { OverflowMenu } from '../components';
 import { HomeScreen } from '../screens/home/home-screen';
 import { AppBar } from './app-bar';
 import { useAppNavigation } from './hooks';
-import { loadRest } from './load-rest';
+import { later } from './later';
+import { TAB_NAMES } from './routes';
 import { tabLayout } from './screen-layout';
 import { TabBar } from './tab-bar';
-import type { TabName, TabParams } from './types';
+import type { TabParams } from './types';
 
-const later = (name: `${Exclude<TabName, 'Home'>}Screen`): ComponentType =>
-  lazyPart(() => loadRest().then((rest) => rest[name]));
-
-const TAB_SCREENS: Record<TabName, ComponentType> = {
-  Home: HomeScreen,
-  Chores: later('ChoresScreen'),
-  Expenses: later('ExpensesScreen'),
-  Shopping: later('ShoppingScreen'),
-  Polls: later('PollsScreen'),
-  Profile: later('ProfileScreen'),
-};
-export const TAB_NAMES = Object.keys(TAB_SCREENS) as TabName[];
-
-const InviteSheet = lazyPart(() => loadRest().then((rest) => rest.InviteSheet));
-
+const TABS = TAB_NAMES.map((name) => ({
+  name,
+  component: name === 'Home' ? HomeScreen : later(`${name}Screen`),
+}));
+const InviteSheet = later('InviteSheet');
 const Tab = createBottomTabNavigator<TabParams>();
 
 function FlatAppBar(): ReactNode {
@@ -66,8 +57,8 @@ export function Tabs(): ReactNode {
         screenOptions={{ headerShown: false }}
         screenLayout={tabLayout}
       >
-        {TAB_NAMES.map((name) => (
-          <Tab.Screen key={name} name={name} component={TAB_SCREENS[name]} />
+        {TABS.map((tab) => (
+          <Tab.Screen key={tab.name} {...tab} />
         ))}
       </Tab.Navigator>
     </>

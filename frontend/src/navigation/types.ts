@@ -1,36 +1,28 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { ActivityParams } from './routes/activity';
-import type { AuthParams } from './routes/auth';
-import type { BillsParams } from './routes/bills';
-import type { ChoresParams } from './routes/chores';
-import type { ExpensesParams } from './routes/expenses';
-import type { ImportParams } from './routes/import';
-import type { PeopleParams } from './routes/people';
-import type { PollsParams } from './routes/polls';
-import type { RemindersParams } from './routes/reminders';
-import type { RotaParams } from './routes/rota';
-import type { SettingsParams } from './routes/settings';
-import type { SetupParams } from './routes/setup';
+import type {
+  FLAT_ROUTES,
+  Route,
+  SETUP_ROUTES,
+  SIGNED_OUT_ROUTES,
+  TAB_NAMES,
+} from './routes';
 
-export type TabName =
-  'Home' | 'Chores' | 'Expenses' | 'Shopping' | 'Polls' | 'Profile';
+export type TabName = (typeof TAB_NAMES)[number];
 export type TabParams = Record<TabName, undefined>;
+
+type Routes = typeof SIGNED_OUT_ROUTES &
+  typeof SETUP_ROUTES &
+  typeof FLAT_ROUTES;
+export type RouteName = keyof Routes;
 
 export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
-} & ActivityParams &
-  AuthParams &
-  BillsParams &
-  ChoresParams &
-  ExpensesParams &
-  ImportParams &
-  PeopleParams &
-  PollsParams &
-  RemindersParams &
-  RotaParams &
-  SettingsParams &
-  SetupParams;
+} & {
+  [Name in RouteName]: Routes[Name] extends Route<infer Params>
+    ? Params
+    : never;
+};
 
 export type ScreenProps<Name extends keyof StackParams> =
   NativeStackScreenProps<StackParams, Name>;

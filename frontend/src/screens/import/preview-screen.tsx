@@ -188,7 +188,7 @@ function FileCheck({ file }: { file: Upload }): ReactNode {
   );
 }
 
-export function PreviewScreen(): ReactNode {
+export function ImportPreviewScreen(): ReactNode {
   const file = useStore(chosenFile);
   useEffect(() => () => chosenFile.set(null), []);
   return file ? (

@@ -9,12 +9,12 @@ import {
   useMemberOptions,
 } from '../../../components';
 import { MonthList, pagingOf } from './month-list';
-import { joinPages } from './use-recent-history';
+import { joinPages, useRecentHistory } from './use-recent-history';
 
 const TYPING_PAUSE_MS = 250;
 const ANYONE = { value: undefined, label: 'Anyone' };
 
-export function SearchScreen(): ReactNode {
+export function SearchHistoryScreen(): ReactNode {
   const people = useMemberOptions(useSection('members'));
   const [typed, setTyped] = useState('');
   const [text, setText] = useState('');
@@ -24,14 +24,15 @@ export function SearchScreen(): ReactNode {
     return () => clearTimeout(timer);
   }, [typed]);
 
-  const history = useHistory({ text: text || undefined, userId });
+  const isNarrowed = text !== '' || userId !== undefined;
+  const recent = useRecentHistory();
+  const history = useHistory({ text: text || undefined, userId }, isNarrowed);
   const pages = history.data?.pages;
   const listing = useMemo(() => joinPages(pages ?? []), [pages]);
   return (
     <MonthList
-      {...listing}
-      paging={pagingOf(history)}
-      totalCaption={text || userId ? 'in matching expenses' : undefined}
+      {...(isNarrowed ? { ...listing, paging: pagingOf(history) } : recent)}
+      totalCaption={isNarrowed ? 'in matching expenses' : undefined}
       header={
         <>
           <TextBox

@@ -4,7 +4,7 @@ import { useMyId, useSection } from '../../../api/flat';
 import { EmptyState, Note, Panel, Screen } from '../../../components';
 import { PlanLines } from './plan-lines';
 
-export function PlanScreen(): ReactNode {
+export function PaymentPlanScreen(): ReactNode {
   const { plan } = useSection('ledger');
   const mine = linesOf(plan, useMyId());
   const groups = [

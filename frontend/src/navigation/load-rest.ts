@@ -1,3 +1,0 @@
-/** Everything but Home, as one file: several would each cost a request and compress worse. */
-export const loadRest = (): Promise<typeof import('../screens/rest')> =>
-  import('../screens/rest');

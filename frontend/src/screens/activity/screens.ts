@@ -1,1 +1,0 @@
-export { ActivityScreen as Activity } from './activity-screen';

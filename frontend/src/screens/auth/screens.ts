@@ -1,2 +1,0 @@
-export { SignInScreen as SignIn } from './sign-in-screen';
-export { ResetScreen as Reset } from './reset-screen';

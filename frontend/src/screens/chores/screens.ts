@@ -1,2 +1,0 @@
-export { ChoreScreen as Chore } from './chore-screen';
-export { ChoreEditorScreen as ChoreEditor } from './editor/editor-screen';

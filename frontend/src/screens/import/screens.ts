@@ -1,2 +1,0 @@
-export { ImportExportScreen as ImportExport } from './import-export-screen';
-export { PreviewScreen as ImportPreview } from './preview-screen';

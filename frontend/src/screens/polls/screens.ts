@@ -1,2 +1,0 @@
-export { CreatePollScreen as CreatePoll } from './create-poll-screen';
-export { PollScreen as Poll } from './poll-screen';

@@ -1,1 +1,0 @@
-export { SettingsScreen as Settings } from './settings-screen';
