@@ -15,6 +15,7 @@ import {
 } from '@flatmate/core';
 import {
   useInfiniteQuery,
+  usePrefetchQuery,
   useQuery,
   type InfiniteData,
   type UseInfiniteQueryResult,
@@ -93,11 +94,18 @@ export function useChoreHistory(
   });
 }
 
+const FAIRNESS = {
+  queryKey: ['chores', 'fairness'],
+  queryFn: () => request<Fairness>({ path: '/chores/fairness' }),
+};
+
 export function useFairness(): UseQueryResult<Fairness> {
-  return useQuery({
-    queryKey: ['chores', 'fairness'],
-    queryFn: () => request<Fairness>({ path: '/chores/fairness' }),
-  });
+  return useQuery(FAIRNESS);
+}
+
+/** For the screen that leads to Even out, which would otherwise open on a spinner. */
+export function useFairnessAhead(): void {
+  usePrefetchQuery(FAIRNESS);
 }
 
 export function useCreateChore(): Write<NewChore, Chore> {

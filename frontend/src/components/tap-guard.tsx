@@ -26,8 +26,9 @@ function noteTap({ nativeEvent }: GestureResponderEvent): boolean {
 }
 
 /** Call it when something else comes to lie under the finger: the second half of a double tap then hits nothing. */
-export function guardLastTap(): void {
-  if (!lastTap || performance.now() - lastTap.at > RECENT_MS) return;
+export function guardLastTap({ below = -Infinity } = {}): void {
+  if (!lastTap || lastTap.top < below) return;
+  if (performance.now() - lastTap.at > RECENT_MS) return;
   guarded.set({ left: lastTap.left, top: lastTap.top });
   clearTimeout(lifting);
   lifting = setTimeout(() => guarded.set(null), GUARD_MS);

@@ -1,4 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
+import { Dimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { hideToast, toast, type ToastContent } from '../feedback/toast';
 import { useStore } from '../offline/use-store';
@@ -64,7 +65,8 @@ export function ToastHost(): ReactNode {
   const content = useStore(toast);
   useEffect(() => {
     // It may have appeared under the finger, with its Undo.
-    if (content?.action) guardLastTap();
+    const below = Dimensions.get('window').height / 3;
+    if (content?.action) guardLastTap({ below });
   }, [content]);
   return content && <ToastBody {...content} />;
 }

@@ -39,6 +39,8 @@ export function createSend(serverUrl: string, token?: string): Send {
   const client = axios.create({
     baseURL: serverUrl,
     headers: token === undefined ? {} : { Authorization: `Bearer ${token}` },
+    // There are no cookies, and looking for one holds each request back by a frame.
+    withXSRFToken: false,
     transitional: { clarifyTimeoutError: true },
   });
   return async <Answer>(request: ApiRequest): Promise<Answer> => {

@@ -4,6 +4,7 @@ import {
   type SyncAnswer,
 } from '@flatmate/core';
 import { replaceEqualDeep } from '@tanstack/query-core';
+import { dequal } from 'dequal/lite';
 
 function hasRowsWithIds(section: unknown): section is { id: string }[] {
   return Array.isArray(section) && section[0]?.id !== undefined;
@@ -14,8 +15,16 @@ function keepUnchanged(before: unknown, after: unknown): unknown {
   if (!hasRowsWithIds(before) || !hasRowsWithIds(after)) {
     return replaceEqualDeep(before, after);
   }
-  const known = new Map(before.map((row) => [row.id, row]));
-  const rows = after.map((row) => replaceEqualDeep(known.get(row.id), row));
+  let byId: Map<string, object> | undefined;
+  const rows = after.map((row, index) => {
+    const inPlace = before[index];
+    const known =
+      inPlace?.id === row.id
+        ? inPlace
+        : (byId ??= new Map(before.map((old) => [old.id, old]))).get(row.id);
+    // Nearly every row is equal, and comparing is cheaper than rebuilding.
+    return dequal(known, row) ? known : replaceEqualDeep(known, row);
+  });
   const isSame =
     rows.length === before.length &&
     rows.every((row, index) => row === before[index]);

@@ -7,6 +7,9 @@ import type { BoxProps, PressProps, WordsProps } from './elements';
 const SYSTEM_FONT =
   '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif';
 
+/** A wash, because fading would lay the page out again as the finger lands and as it lifts. */
+const PRESSED = 'rgb(128 128 128 / 30%)';
+
 // `:where` has no weight, so that every style wins over these defaults. Unlike on a phone, an element is
 // not `position: 'relative'` unless its style says so: that makes it a layer, which every frame pays for.
 document.head.appendChild(document.createElement('style')).textContent = `
@@ -14,7 +17,7 @@ document.head.appendChild(document.createElement('style')).textContent = `
   :where(.box, .press) { display: flex; flex: 0 0 auto; flex-direction: column; align-content: flex-start; align-items: stretch; min-width: 0; min-height: 0; }
   :where(div.words) { font: 14px ${SYSTEM_FONT}; text-align: start; white-space: pre-wrap; overflow-wrap: break-word; }
   :where(.press:enabled) { cursor: pointer; touch-action: manipulation; }
-  .press:enabled:active { opacity: 0.6; }
+  .press:enabled:active { background-image: linear-gradient(${PRESSED}, ${PRESSED}); }
   .clamped { display: -webkit-box; -webkit-box-orient: vertical; overflow: clip; }
 `;
 

@@ -120,16 +120,14 @@ export function useColors(): Colors {
   return useTheme().dark ? DARK : LIGHT;
 }
 
-/** Returns the hook that gives the theme's styles, which are built once, when first needed. */
+/** Returns the hook that gives the theme's styles. They are built at once: a browser restyles the page for each new one. */
 export function makeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   build: (colors: Colors) => Styles,
 ): () => Styles {
-  let light: Styles | undefined;
-  let dark: Styles | undefined;
+  const light = StyleSheet.create(build(LIGHT));
+  const dark = StyleSheet.create(build(DARK));
   return function useStyles() {
-    return useTheme().dark
-      ? (dark ??= StyleSheet.create(build(DARK)))
-      : (light ??= StyleSheet.create(build(LIGHT)));
+    return useTheme().dark ? dark : light;
   };
 }
 

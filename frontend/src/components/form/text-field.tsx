@@ -80,43 +80,43 @@ export function TextBox({
   );
 }
 
+type TextFieldProps<Values extends FieldValues, Output> = Binding<
+  Values,
+  Output
+> &
+  TextBoxProps;
+
 export function TextField<Values extends FieldValues, Output>({
   control,
   name,
+  read = String,
   ...box
-}: Binding<Values, Output> & TextBoxProps): ReactNode {
+}: TextFieldProps<Values, Output> & {
+  read?: (text: string) => unknown;
+}): ReactNode {
   const { field, fieldState } = useController({ control, name });
   return (
     <TextBox
       error={fieldState.error?.message}
       {...box}
       ref={field.ref}
-      value={field.value ?? ''}
-      onChangeText={field.onChange}
+      value={String(field.value ?? '')}
+      onChangeText={(text) => field.onChange(read(text))}
       onBlur={field.onBlur}
     />
   );
 }
 
 /** For a whole number. Anything else reaches the schema as typed, so that its message shows. */
-export function NumberField<Values extends FieldValues, Output>({
-  control,
-  name,
-  ...box
-}: Binding<Values, Output> & TextBoxProps): ReactNode {
-  const { field, fieldState } = useController({ control, name });
+export function NumberField<Values extends FieldValues, Output>(
+  props: TextFieldProps<Values, Output>,
+): ReactNode {
   return (
-    <TextBox
+    <TextField
       inputMode="numeric"
       selectTextOnFocus
-      error={fieldState.error?.message}
-      {...box}
-      ref={field.ref}
-      value={String(field.value ?? '')}
-      onChangeText={(text) =>
-        field.onChange(/^\d{1,15}$/.test(text) ? Number(text) : text)
-      }
-      onBlur={field.onBlur}
+      read={(text) => (/^\d{1,15}$/.test(text) ? Number(text) : text)}
+      {...props}
     />
   );
 }

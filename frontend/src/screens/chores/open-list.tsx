@@ -79,7 +79,7 @@ export function OpenList({ onlyMine, onShowAll }: OpenListProps): ReactNode {
     <ListScreen
       gap={0}
       data={rows}
-      initialNumToRender={8}
+      initialNumToRender={9}
       keyExtractor={keyOf}
       renderItem={drawRow}
       ListEmptyComponent={

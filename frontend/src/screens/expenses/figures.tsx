@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Column, Row, Text, type Tone } from '../../components';
+import { Box } from '../../platform/elements';
 import { useColors } from '../../theme';
 
 const styles = StyleSheet.create({
@@ -91,5 +92,5 @@ export function Headline({
 
 /** The line above a total. */
 export function Rule(): ReactNode {
-  return <View style={{ height: 1, backgroundColor: useColors().line }} />;
+  return <Box style={{ height: 1, backgroundColor: useColors().line }} />;
 }

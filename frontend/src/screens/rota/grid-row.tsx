@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import {
   Avatar,
   Column,
@@ -8,6 +7,7 @@ import {
   Touchable,
   type Tone,
 } from '../../components';
+import { Box } from '../../platform/elements';
 import { makeStyles, RADIUS, SPACE } from '../../theme';
 import { describeWeek, type Cell, type Week } from './grid';
 
@@ -40,11 +40,11 @@ export function WeekHeadings({ weeks }: { weeks: Week[] }): ReactNode {
   return (
     <Row gap={GAP} aria-hidden>
       {weeks.map((week, at) => (
-        <View key={week.from} style={styles.column}>
+        <Box key={week.from} style={styles.column}>
           <Text variant="caption" bold tone={at === 0 ? 'accentText' : 'muted'}>
             {describeWeek(week)}
           </Text>
-        </View>
+        </Box>
       ))}
     </Row>
   );

@@ -1,5 +1,5 @@
 import { useMemo, useState, type ReactNode } from 'react';
-import { useHousehold } from '../../api/chores';
+import { useFairnessAhead, useHousehold } from '../../api/chores';
 import { useFlat, useNameOf, useSection } from '../../api/flat';
 import {
   Card,
@@ -60,6 +60,7 @@ export function RotaScreen(): ReactNode {
   const memberName = useNameOf();
   const grid = useMemo(() => gridOf(chores, household), [chores, household]);
   const [opened, setOpened] = useState<{ userId: string | null; at: number }>();
+  useFairnessAhead();
   const nameOf = (userId: string | null): string =>
     userId === null ? 'Anyone' : memberName(userId);
 

@@ -1,6 +1,6 @@
 import { namesInLines } from '@flatmate/core';
 import { useRef, useState, type ReactNode, type RefObject } from 'react';
-import { View, type TextInput } from 'react-native';
+import type { TextInput } from 'react-native';
 import {
   Column,
   FieldError,
@@ -11,6 +11,7 @@ import {
 } from '../../components';
 import { messageOf } from '../../offline/failure';
 import { takesPastedLines } from '../../platform/pasted-lines';
+import { Box } from '../../platform/elements';
 import { makeStyles, RADIUS } from '../../theme';
 import { Suggestions } from './suggestions';
 import { itemsIn, useAddItems, type ItemDraft } from './use-add-items';
@@ -82,7 +83,7 @@ export function QuickAdd({ nameField, onAdded }: QuickAddProps): ReactNode {
   return (
     <Column gap={6}>
       <Row gap={8}>
-        <View style={styles.name}>
+        <Box style={styles.name}>
           <TextBox
             {...submitsOnEnter}
             {...takesPastedLines(() => void submit())}
@@ -92,8 +93,8 @@ export function QuickAdd({ nameField, onAdded }: QuickAddProps): ReactNode {
             label="New item"
             placeholder="New item"
           />
-        </View>
-        <View style={styles.quantity}>
+        </Box>
+        <Box style={styles.quantity}>
           <TextBox
             {...submitsOnEnter}
             value={draft.quantity}
@@ -102,7 +103,7 @@ export function QuickAdd({ nameField, onAdded }: QuickAddProps): ReactNode {
             placeholder="Qty"
             autoCapitalize="none"
           />
-        </View>
+        </Box>
         <Touchable
           aria-label="Add item"
           onPress={() => void submit()}

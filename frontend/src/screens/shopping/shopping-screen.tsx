@@ -7,13 +7,13 @@ import {
   type ReactNode,
 } from 'react';
 import {
-  View,
   type FlatList,
   type ListRenderItemInfo,
   type TextInput,
 } from 'react-native';
 import { releaseTickHold } from '../../api/rows';
 import { EmptyState, ListScreen, PanelSlice } from '../../components';
+import { Box } from '../../platform/elements';
 import { SPACE } from '../../theme';
 import { BoughtHeading } from './bought-heading';
 import { ConnectionStatus } from './connection-status';
@@ -73,7 +73,7 @@ export function ShoppingScreen(): ReactNode {
     }
     const card = <ItemCard id={id} onEdit={setEdited} onExpense={expense} />;
     return index < toBuyIds.length ? (
-      <View style={SPACED}>{card}</View>
+      <Box style={SPACED}>{card}</Box>
     ) : (
       <PanelSlice last={id === boughtIds.at(-1)}>{card}</PanelSlice>
     );

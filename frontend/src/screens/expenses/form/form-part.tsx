@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { IconButton, Row, Text } from '../../../components';
+import { Box } from '../../../platform/elements';
 import { makeStyles, RADIUS, SPACE } from '../../../theme';
 
 const useStyles = makeStyles((colors) => ({
@@ -26,7 +26,7 @@ export function FormPart({
   children: ReactNode;
 }): ReactNode {
   return (
-    <View role="group" aria-label={title} style={useStyles().part}>
+    <Box role="group" aria-label={title} style={useStyles().part}>
       <Row spread>
         <Text variant="title" bold>
           {title}
@@ -39,6 +39,6 @@ export function FormPart({
         />
       </Row>
       {children}
-    </View>
+    </Box>
   );
 }

@@ -4,8 +4,9 @@ import {
   type MoneyFormat,
 } from '@flatmate/core';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { TextBox } from '../../../components';
+import { Box } from '../../../platform/elements';
 
 const styles = StyleSheet.create({
   box: { maxWidth: '100%', marginLeft: 'auto' },
@@ -31,7 +32,7 @@ export function LineBox({
 }: LineBoxProps): ReactNode {
   const { fontScale } = useWindowDimensions();
   return (
-    <View style={[styles.box, { width: (format ? 140 : 72) * fontScale }]}>
+    <Box style={[styles.box, { width: (format ? 140 : 72) * fontScale }]}>
       <TextBox
         hideLabel
         {...{ label, value }}
@@ -43,6 +44,6 @@ export function LineBox({
         style={styles.input}
         onChangeText={onChange}
       />
-    </View>
+    </Box>
   );
 }

@@ -1,6 +1,7 @@
 import { Children, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Row } from '../../../components';
+import { Box } from '../../../platform/elements';
 
 const styles = StyleSheet.create({
   pair: { alignItems: 'flex-start' },
@@ -11,7 +12,7 @@ const styles = StyleSheet.create({
 export function Pair({ children }: { children: ReactNode }): ReactNode {
   const fields = Children.map(
     children,
-    (field) => field && <View style={styles.half}>{field}</View>,
+    (field) => field && <Box style={styles.half}>{field}</Box>,
   );
   return fields?.length ? (
     <Row wrap style={styles.pair}>

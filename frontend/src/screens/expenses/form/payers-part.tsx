@@ -1,8 +1,9 @@
 import type { Member } from '@flatmate/core';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSection } from '../../../api/flat';
 import { FieldError, listedName, Row, Text } from '../../../components';
+import { Box } from '../../../platform/elements';
 import { useWording } from '../wording';
 import { FormPart } from './form-part';
 import { LineBox } from './line-box';
@@ -33,7 +34,7 @@ export function PayersPart({
   return (
     <FormPart title={`${label} several`} onRemove={() => onChange(null)}>
       {shown.map(({ userId }) => (
-        <View key={userId}>
+        <Box key={userId}>
           <Row wrap gap={8}>
             <Text variant="title" style={styles.name}>
               {listedName(nameOf(userId), userId === myId)}
@@ -47,7 +48,7 @@ export function PayersPart({
             />
           </Row>
           <FieldError error={problems[userId]} />
-        </View>
+        </Box>
       ))}
     </FormPart>
   );

@@ -1,7 +1,8 @@
 import type { PlannedPayment } from '@flatmate/core';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { CheckMark, FieldGroup, Text, Touchable } from '../../../components';
+import { Box } from '../../../platform/elements';
 import { SPACE } from '../../../theme';
 import { useWording } from '../wording';
 
@@ -25,7 +26,7 @@ export function LineChoice({
   const { does, object, money } = useWording();
   return (
     <FieldGroup label="Which payment">
-      <View role="radiogroup" aria-label="Which payment">
+      <Box role="radiogroup" aria-label="Which payment">
         {[...lines, undefined].map((line) => (
           <Touchable
             key={line ? line.fromId + line.toId : 'other'}
@@ -42,7 +43,7 @@ export function LineChoice({
             </Text>
           </Touchable>
         ))}
-      </View>
+      </Box>
     </FieldGroup>
   );
 }
