@@ -8,13 +8,13 @@ import {
 import type { ReactNode } from 'react';
 import { useStatement } from '../../../api/expenses';
 import { useFlat, useSection } from '../../../api/flat';
-import { Button, Card, Column, Panel, Text } from '../../../components';
+import { Card, Column, Panel, Text } from '../../../components';
 import { useAppNavigation } from '../../../navigation/hooks';
-import { shareText } from '../../../platform/share-text';
 import { Figure } from '../../expenses/figures';
 import { PayTo } from '../../expenses/settling/pay-to';
 import { useWording } from '../../expenses/wording';
-import { statementText, useReadAhead } from './sharing';
+import { ShareButton } from './share-button';
+import { statementText } from './statement-text';
 
 /** Who pays whom to settle up, and the statement to take along. */
 export function FinalBalance({
@@ -29,7 +29,6 @@ export function FinalBalance({
   const members = useSection('members');
   const { balances, plan } = useSection('ledger');
   const statement = useStatement(userId);
-  const isReading = useReadAhead(statement);
   const netMinor = balanceOf(balances, userId);
   const debts = linesOf(plan, userId).map((line) => {
     const otherId = line.fromId === userId ? line.toId : line.fromId;
@@ -38,14 +37,12 @@ export function FinalBalance({
     return { ...line, displayName: nameOf(otherId), payTo };
   });
 
-  function share(): void {
+  function describe(): string {
     const lines = (statement.data?.pages ?? [])
       .flatMap((page) => page.lines)
       .map((line) => ownLineOf(line, nameOf));
     const heading = `Statement for ${nameOf(userId)} at ${flat.name}`;
-    void shareText(
-      statementText({ heading, userId, netMinor, debts, lines }, wording),
-    );
+    return statementText({ heading, userId, netMinor, debts, lines }, wording);
   }
 
   return (
@@ -61,15 +58,7 @@ export function FinalBalance({
           {fromId === userId && <PayTo userId={toId} />}
         </Column>
       ))}
-      <Button
-        kind="tonal"
-        icon="share-variant-outline"
-        label={
-          statement.isError ? 'Load the statement again' : 'Share the statement'
-        }
-        loading={isReading}
-        onPress={statement.isError ? () => void statement.refetch() : share}
-      />
+      <ShareButton {...{ statement, describe }} />
     </Panel>
   );
 }

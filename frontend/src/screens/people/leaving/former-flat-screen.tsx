@@ -13,7 +13,6 @@ import {
 } from '../../../api/former-flats';
 import { moneyIn } from '../../../api/money';
 import {
-  Button,
   Card,
   confirm,
   ErrorState,
@@ -27,12 +26,12 @@ import {
   Text,
 } from '../../../components';
 import type { ScreenProps } from '../../../navigation/types';
-import { shareText } from '../../../platform/share-text';
 import { FigureRow, Headline } from '../../expenses/figures';
 import { netCaption, toneOf } from '../../expenses/wording';
 import { joinParts } from '../../wording';
 import { OwnDebtCard } from './own-debt-card';
-import { statementText, useReadAhead } from './sharing';
+import { ShareButton } from './share-button';
+import { statementText } from './statement-text';
 
 function LineCard({
   flat,
@@ -96,7 +95,6 @@ export function FormerFlatScreen({
 }: ScreenProps<'FormerFlat'>): ReactNode {
   const user = useUser();
   const statement = useFormerStatement(route.params.flatId);
-  const isReading = useReadAhead(statement);
   const pages = statement.data?.pages ?? [];
   const [flat] = pages;
   if (!flat || !user || statement.isError) {
@@ -118,12 +116,10 @@ export function FormerFlatScreen({
   const amounts = moneyIn(flat);
   const lines = pages.flatMap((page) => page.lines);
   const heading = `Statement for ${user.displayName} at ${name}`;
-  const share = (): Promise<void> =>
-    shareText(
-      statementText(
-        { heading, userId: user.id, netMinor, debts, lines },
-        amounts,
-      ),
+  const describe = (): string =>
+    statementText(
+      { heading, userId: user.id, netMinor, debts, lines },
+      amounts,
     );
   return (
     <ListScreen
@@ -132,7 +128,9 @@ export function FormerFlatScreen({
       renderItem={({ item }) => <LineCard flat={flat} line={item} />}
       initialNumToRender={8}
       onEndReached={() =>
-        statement.hasNextPage && !isReading && void statement.fetchNextPage()
+        statement.hasNextPage &&
+        !statement.isFetching &&
+        void statement.fetchNextPage()
       }
       ListHeaderComponent={
         <Panel title={name}>
@@ -154,13 +152,7 @@ export function FormerFlatScreen({
           {!mayPay && debts.length > 0 && (
             <Note text="Someone in the flat records your payments." />
           )}
-          <Button
-            kind="tonal"
-            icon="share-variant-outline"
-            label="Share the statement"
-            loading={isReading}
-            onPress={share}
-          />
+          <ShareButton {...{ statement, describe }} />
         </Panel>
       }
     />

@@ -1,29 +1,6 @@
 import type { OwnDebt, OwnLine } from '@flatmate/core';
-import type {
-  InfiniteData,
-  UseInfiniteQueryResult,
-} from '@tanstack/react-query';
-import { useEffect } from 'react';
 import type { Money } from '../../../api/money';
 import { netCaption } from '../../expenses/wording';
-
-const PAGES_TO_SHARE = 10;
-
-/** A browser shares only straight after a tap, so the pages are read beforehand. */
-export function useReadAhead({
-  data,
-  hasNextPage,
-  isFetching,
-  isError,
-  fetchNextPage,
-}: UseInfiniteQueryResult<InfiniteData<unknown>>): boolean {
-  const wantsMore =
-    hasNextPage && !isError && (data?.pages.length ?? 0) < PAGES_TO_SHARE;
-  useEffect(() => {
-    if (wantsMore && !isFetching) void fetchNextPage();
-  }, [wantsMore, isFetching, fetchNextPage]);
-  return wantsMore || isFetching;
-}
 
 export interface SharedStatement {
   heading: string;
