@@ -74,14 +74,18 @@ export function totalOf(cellCount: number, options: readonly Option[]): Total {
 /** What `total`, whose score is `base`, would score with this option. It visits only the option's cells. */
 function scoreWith(total: Total, base: Score, option: Option): Score {
   const { xpByCell } = total;
+  const { loads } = option;
   let { peak, spread } = base;
-  for (const { cell, xp } of option.loads) {
+  // Counted loops: an interpreter, which is all that phones have, makes an iterator for `of`.
+  for (let at = 0; at < loads.length; at += 1) {
+    const { cell, xp } = loads[at] as Load;
     const was = xpByCell[cell] ?? 0;
     const now = (xpByCell[cell] = was + xp);
     if (now > peak) peak = now;
     spread += now * now - was * was;
   }
-  for (const { cell, xp } of option.loads) {
+  for (let at = 0; at < loads.length; at += 1) {
+    const { cell, xp } = loads[at] as Load;
     xpByCell[cell] = (xpByCell[cell] ?? 0) - xp;
   }
   const repeats = base.repeats + option.repeats;
