@@ -36,6 +36,13 @@ const useStyles = makeStyles((colors) => ({
   tonal: { backgroundColor: colors.accentWash },
   text: { paddingHorizontal: SPACE.page },
   danger: { backgroundColor: colors.dangerFill },
+  add: {
+    width: SIZE.addButton,
+    minHeight: SIZE.addButton,
+    alignItems: 'center',
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.fill,
+  },
   icon: { alignItems: 'center', borderRadius: SIZE.target / 2 },
 }));
 
@@ -60,7 +67,7 @@ export function Button({
       aria-label={accessibilityLabel}
       aria-busy={loading}
       disabled={disabled}
-      onPress={loading ? undefined : () => onPress()}
+      onPress={loading ? undefined : onPress}
       style={[
         styles.button,
         styles[kind],
@@ -103,10 +110,20 @@ export function IconButton({
     <Touchable
       aria-label={label}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={styles.icon}
     >
       <Icon name={icon} tone={tone} />
+    </Touchable>
+  );
+}
+
+export type AddAction = Pick<ButtonProps, 'label' | 'onPress'>;
+
+export function AddButton({ label, onPress }: AddAction): ReactNode {
+  return (
+    <Touchable aria-label={label} onPress={onPress} style={useStyles().add}>
+      <Icon name="plus" tone="onFill" />
     </Touchable>
   );
 }

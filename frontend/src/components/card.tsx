@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { tickFeedback } from '../platform/haptics';
-import { Box } from '../platform/elements';
+import { Box, type PressProps } from '../platform/elements';
 import { makeStyles, RADIUS, raised, SPACE } from '../theme';
 import { Icon, type IconName } from './icon';
 import { Column, Row } from './layout';
@@ -103,18 +103,15 @@ export function Card({
   action,
   onPress,
   accessibilityLabel,
+  press = onPress && { 'aria-label': accessibilityLabel, onPress },
   ...content
-}: CardProps): ReactNode {
+}: CardProps & { press?: PressProps }): ReactNode {
   const styles = useStyles();
   const body = [styles.body, content.dense && styles.dense];
   return (
     <Box style={styles.card}>
-      {onPress ? (
-        <Touchable
-          aria-label={accessibilityLabel}
-          onPress={() => onPress()}
-          style={body}
-        >
+      {press ? (
+        <Touchable {...press} style={body}>
           <CardContent {...content} />
         </Touchable>
       ) : (
@@ -205,7 +202,6 @@ export function CheckboxCard({
   checkboxLabel,
   ...card
 }: CheckboxCardProps): ReactNode {
-  const styles = useStyles();
   const checkbox = {
     label: checkboxLabel ?? card.title,
     checked,
@@ -228,16 +224,9 @@ export function CheckboxCard({
       <CheckMark checked={checked} role={role} />
     </Row>
   );
-  return (
-    <Box style={styles.card}>
-      <Touchable
-        {...checkboxBehaviour(checkbox)}
-        accessibilityHint={card.subtitle}
-        style={[styles.body, card.dense && styles.dense]}
-      >
-        <CardContent {...card} right={right} />
-      </Touchable>
-      {card.action ? <Box style={styles.action}>{card.action}</Box> : null}
-    </Box>
-  );
+  const press = {
+    ...checkboxBehaviour(checkbox),
+    accessibilityHint: card.subtitle,
+  };
+  return <Card {...card} {...{ right, press }} />;
 }

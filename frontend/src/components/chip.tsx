@@ -48,7 +48,7 @@ export function Chip({
       role={role}
       aria-checked={role === 'button' ? undefined : selected}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[styles.chip, selected && styles.selected, style]}
     >
       {icon && <Icon name={icon} size={18} tone={tone} />}

@@ -1,13 +1,7 @@
 import type { ReactNode } from 'react';
-import { FAB } from 'react-native-paper';
 import { Box } from '../platform/elements';
-import { makeStyles, RADIUS, SIZE, SPACE, STILL, useColors } from '../theme';
-import { Button, type ButtonProps } from './button';
-
-export interface AddAction {
-  label: string;
-  onPress: () => void;
-}
+import { makeStyles, SIZE, SPACE } from '../theme';
+import { AddButton, Button, type AddAction, type ButtonProps } from './button';
 
 export interface DockProps {
   add?: AddAction;
@@ -26,13 +20,11 @@ const useStyles = makeStyles((colors) => ({
     borderTopColor: colors.line,
   },
   links: { flex: 1, flexDirection: 'row', flexWrap: 'wrap' },
-  add: { borderRadius: RADIUS.card, backgroundColor: colors.fill },
 }));
 
 /** Under the list rather than over it, where the add button would cover a checkbox or an amount. */
 export function Dock({ add, links = [] }: DockProps): ReactNode {
   const styles = useStyles();
-  const colors = useColors();
   return (
     <Box style={styles.dock}>
       <Box style={styles.links}>
@@ -40,19 +32,7 @@ export function Dock({ add, links = [] }: DockProps): ReactNode {
           (link) => link && <Button key={link.label} {...link} kind="text" />,
         )}
       </Box>
-      {add && (
-        <FAB
-          icon="plus"
-          mode="flat"
-          animated={false}
-          theme={STILL}
-          customSize={SIZE.addButton}
-          color={colors.onFill}
-          accessibilityLabel={add.label}
-          onPress={() => add.onPress()}
-          style={styles.add}
-        />
-      )}
+      {add && <AddButton {...add} />}
     </Box>
   );
 }

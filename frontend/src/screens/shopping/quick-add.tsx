@@ -1,34 +1,16 @@
 import { namesInLines } from '@flatmate/core';
 import { useRef, useState, type ReactNode, type RefObject } from 'react';
-import type { TextInput } from 'react-native';
-import {
-  Column,
-  FieldError,
-  Icon,
-  Row,
-  TextBox,
-  Touchable,
-} from '../../components';
+import { StyleSheet, type TextInput } from 'react-native';
+import { AddButton, Column, FieldError, Row, TextBox } from '../../components';
 import { messageOf } from '../../offline/failure';
 import { takesPastedLines } from '../../platform/pasted-lines';
 import { Box } from '../../platform/elements';
-import { makeStyles, RADIUS } from '../../theme';
 import { Suggestions } from './suggestions';
 import { itemsIn, useAddItems, type ItemDraft } from './use-add-items';
 
 const BLANK: ItemDraft = { name: '', quantity: '' };
 
-const useStyles = makeStyles((colors) => ({
-  name: { flex: 2 },
-  quantity: { flex: 1 },
-  add: {
-    width: 50,
-    alignSelf: 'stretch',
-    alignItems: 'center',
-    borderRadius: RADIUS.button,
-    backgroundColor: colors.fill,
-  },
-}));
+const styles = StyleSheet.create({ name: { flex: 2 }, quantity: { flex: 1 } });
 
 interface QuickAddProps {
   nameField: RefObject<TextInput | null>;
@@ -37,7 +19,6 @@ interface QuickAddProps {
 
 /** Keeps the keyboard open, so that a whole list can be typed in one go. */
 export function QuickAdd({ nameField, onAdded }: QuickAddProps): ReactNode {
-  const styles = useStyles();
   const addItems = useAddItems();
   const [draft, setDraft] = useState(BLANK);
   const [error, setError] = useState<string>();
@@ -104,13 +85,7 @@ export function QuickAdd({ nameField, onAdded }: QuickAddProps): ReactNode {
             autoCapitalize="none"
           />
         </Box>
-        <Touchable
-          aria-label="Add item"
-          onPress={() => void submit()}
-          style={styles.add}
-        >
-          <Icon name="plus" tone="onFill" />
-        </Touchable>
+        <AddButton label="Add item" onPress={() => void submit()} />
       </Row>
       <FieldError error={error} />
       <Suggestions
