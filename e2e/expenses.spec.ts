@@ -237,7 +237,10 @@ test('history scrolls back without end, and is searched by text and person', asy
     await expect(card(page, 'Café deposit')).toBeVisible({ timeout: 200 });
   }).toPass({ intervals: [50], timeout: 60_000 });
 
+  await page.route(/\/ledger\/entries/, (route) => route.abort());
   await page.goto('expenses/search');
+  await expect(text(page, '€500.00 spent')).toBeVisible();
+  await page.unrouteAll();
   await field(page, 'Search descriptions and items').fill('CAFE');
   await expect(text(page, '€10.00 in matching expenses')).toBeVisible();
   await expect(card(page, 'Groceries')).toHaveCount(0);
