@@ -19,11 +19,14 @@ const ATTEMPT_LIMITS = {
   'wrong confirmation codes': { most: 10, minutes: 15 },
 };
 
+/** The one refusal that counts against a guess. */
+export class WrongGuess extends RuleError {}
+
 export interface Attempts {
   /** Counts one, and refuses it when it is past the limit. */
   count(): Promise<void>;
-  /** Takes back one that turned out not to count. */
-  forgive(): Promise<void>;
+  /** Runs `work` if the limit allows, and counts one if it throws a `WrongGuess`. */
+  guess<Answer>(work: () => Promise<Answer>): Promise<Answer>;
   /** Refuses when one more would be past the limit. */
   check(): Promise<void>;
 }
@@ -62,7 +65,19 @@ export class AttemptLimits {
     };
     return {
       count: () => allow(1, most),
-      forgive: async () => void (await add(-1)),
+      async guess(work) {
+        // Counted first and forgiven afterwards, so that guesses sent together cannot pass the limit.
+        await allow(1, most);
+        let isWrong = false;
+        try {
+          return await work();
+        } catch (error) {
+          isWrong = error instanceof WrongGuess;
+          throw error;
+        } finally {
+          if (!isWrong) await add(-1);
+        }
+      },
       check: () => allow(0, most - 1),
     };
   }

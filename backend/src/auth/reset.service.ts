@@ -2,7 +2,6 @@ import { randomInt } from 'node:crypto';
 import { setTimeout as pause } from 'node:timers/promises';
 import {
   INVITE_CODE_ALPHABET,
-  RuleError,
   type ResetAnswer,
   type Session,
 } from '@flatmate/core';
@@ -16,7 +15,7 @@ import { findUserByEmail, lockAccount } from '../db/queries/users.ts';
 import type { UserRow } from '../db/schema/accounts.ts';
 import { Announcer } from '../live/announcer.ts';
 import { Mailer } from '../mail/mailer.ts';
-import { AttemptLimits } from './attempt-limits.ts';
+import { AttemptLimits, WrongGuess } from './attempt-limits.ts';
 import { Passwords } from './passwords.ts';
 import { SignInService } from './sign-in.service.ts';
 import { SigningKey } from './signing-key.ts';
@@ -39,8 +38,8 @@ const FILED = {
 /** Long enough to hide whether there was an account to store a code for. */
 const ANSWER_AFTER_MS = 150;
 
-const wrongCode = (): RuleError =>
-  new RuleError('unauthenticated', 'That code is wrong or has expired', {
+const wrongCode = (): WrongGuess =>
+  new WrongGuess('unauthenticated', 'That code is wrong or has expired', {
     field: 'code',
   });
 
@@ -78,14 +77,17 @@ export class ResetService {
     }: { email: string; code: string; password: string },
     address: string,
   ): Promise<Session> {
-    const guesses = [
-      this.limits.of('wrong codes for this account from here', email, address),
-      this.limits.of('wrong codes for this account', email),
-    ];
-    // Counted first and forgiven afterwards, so that guesses sent together cannot pass the limit.
-    for (const guess of guesses) await guess.count();
-    await this.#ownerOfCode(this.database.db, email, code);
-    for (const guess of guesses) await guess.forgive();
+    const fromHere = this.limits.of(
+      'wrong codes for this account from here',
+      email,
+      address,
+    );
+    const fromAnywhere = this.limits.of('wrong codes for this account', email);
+    await fromHere.guess(() =>
+      fromAnywhere.guess(() =>
+        this.#ownerOfCode(this.database.db, email, code),
+      ),
+    );
     const passwordHash = await this.passwords.hash(password, address);
     const session = await this.database.transaction(async (db) => {
       // It may have been used while the password was being hashed.

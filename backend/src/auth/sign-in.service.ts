@@ -20,7 +20,7 @@ import type { UserRow } from '../db/schema/accounts.ts';
 import { Announcer } from '../live/announcer.ts';
 import { Settings } from '../settings.ts';
 import type { Caller } from '../write/caller.ts';
-import { AttemptLimits } from './attempt-limits.ts';
+import { AttemptLimits, WrongGuess } from './attempt-limits.ts';
 import { Passwords } from './passwords.ts';
 import { Sessions } from './sessions.ts';
 import { describeUser } from './user-answer.ts';
@@ -127,18 +127,22 @@ export class SignInService {
   ): Promise<void> {
     const { db } = this.database;
     if (this.settings.signUp === 'open' || !(await hasAnyFlat(db))) return;
-    const refusal = (message: string): RuleError =>
-      new RuleError('forbidden', message, { field: 'inviteCode' });
+    const details = { field: 'inviteCode' };
     if (!code) {
-      throw refusal(
+      throw new RuleError(
+        'forbidden',
         'This server is for invited people. Enter your flat’s invite code',
+        details,
       );
     }
-    const wrongCodes = this.limits.of('wrong invite codes', address);
-    await wrongCodes.count();
-    if ((await findFlatIdByCode(db, { code })) === undefined) {
-      throw refusal('No flat has that invite code');
-    }
-    await wrongCodes.forgive();
+    await this.limits.of('wrong invite codes', address).guess(async () => {
+      if ((await findFlatIdByCode(db, { code })) === undefined) {
+        throw new WrongGuess(
+          'forbidden',
+          'No flat has that invite code',
+          details,
+        );
+      }
+    });
   }
 }

@@ -9,7 +9,11 @@ import {
   type JoinInput,
 } from '@flatmate/core';
 import { Injectable } from '@nestjs/common';
-import { AttemptLimits } from '../auth/attempt-limits.ts';
+import {
+  AttemptLimits,
+  WrongGuess,
+  type Attempts,
+} from '../auth/attempt-limits.ts';
 import { Database } from '../db/database.ts';
 import { findFlat, findFlatIdByCode } from '../db/queries/flats.ts';
 import { listResidents, type Resident } from '../db/queries/memberships.ts';
@@ -20,7 +24,7 @@ import { describeFlat } from './flat-answers.ts';
 import { MembersService, requireFreeToMoveIn } from './members.service.ts';
 import { MergesService } from './merges.service.ts';
 
-class UnknownCode extends RuleError {
+class UnknownCode extends WrongGuess {
   constructor() {
     super('missing', 'No flat has that invite code', { field: 'code' });
   }
@@ -61,7 +65,7 @@ export class JoiningService {
   ) {}
 
   readInvite(caller: Caller, code: string): Promise<Invite> {
-    return this.#countingWrongCodes(caller, () =>
+    return this.#wrongCodesOf(caller).guess(() =>
       this.database.snapshot(async (db) => {
         const flatId = await findFlatIdByCode(db, { code });
         if (flatId === undefined) throw new UnknownCode();
@@ -80,7 +84,7 @@ export class JoiningService {
   }
 
   async join(caller: Caller, input: JoinInput): Promise<Flat> {
-    const flat = await this.#countingWrongCodes(caller, () =>
+    const flat = await this.#wrongCodesOf(caller).guess(() =>
       this.#join(caller, input),
     );
     if (input.as) await this.merges.finish(flat.id, input.as);
@@ -129,21 +133,7 @@ export class JoiningService {
     await this.members.followMove(change, userId);
   }
 
-  async #countingWrongCodes<Answer>(
-    caller: Caller,
-    work: () => Promise<Answer>,
-  ): Promise<Answer> {
-    // Counted first and forgiven afterwards, so that guesses sent together cannot pass the limit.
-    const wrongCodes = this.limits.of('wrong invite codes', caller.userId);
-    await wrongCodes.count();
-    let isWrongCode = false;
-    try {
-      return await work();
-    } catch (error) {
-      isWrongCode = error instanceof UnknownCode;
-      throw error;
-    } finally {
-      if (!isWrongCode) await wrongCodes.forgive();
-    }
+  #wrongCodesOf({ userId }: Caller): Attempts {
+    return this.limits.of('wrong invite codes', userId);
   }
 }
