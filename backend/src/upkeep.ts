@@ -2,12 +2,13 @@ import type { Surroundings } from './app.module.ts';
 import { RoutineBackups } from './backups/routine-backups.ts';
 import { MINUTE_MS } from './clock.ts';
 import { listTables } from './db/migrate.ts';
-import { checkpoint, deleteExpired, vacuum } from './db/queries/upkeep.ts';
+import { checkpoint, vacuum } from './db/queries/upkeep.ts';
 import { letOthersIn } from './let-others-in.ts';
 import { logFailure } from './log.ts';
+import { pruneExpired } from './prune-expired.ts';
 
 const ROUNDS_AN_HOUR = 60;
-/** Not the first: a clock that starts out wrong would end every session before it is put right. */
+/** Not the first, when the server is busy catching up. */
 const THOROUGH_ROUND = 15;
 const LAST_BACKUP_WITHIN_MS = 3_000;
 
@@ -17,9 +18,7 @@ export async function tidyUp(
   { thoroughly }: { thoroughly: boolean },
 ): Promise<void> {
   if (thoroughly) {
-    await database.transaction((db) =>
-      deleteExpired(db, { now: clock.now().toISOString() }),
-    );
+    await database.transaction((db) => pruneExpired(db, clock.now()));
   }
   if (settings.databaseUrl !== undefined) return;
   await checkpoint(database.db);

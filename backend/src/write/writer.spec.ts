@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, it, vi } from 'vitest';
 import { forgetInStoredAnswers } from '../db/queries/stored-answers.ts';
-import { tidyUp } from '../upkeep.ts';
+import { deleteExpired } from '../db/queries/upkeep.ts';
 import { equalExpense } from '../testing/samples.ts';
 import { useServer } from '../testing/use-server.ts';
 
@@ -85,14 +85,9 @@ it('keeps a key for ninety days', async () => {
   const key = freshKey();
   const addAfterDays = async (days) => {
     await server.advance(days * 86_400_000);
-    await tidyUp(
-      {
-        database: server.database,
-        clock: server,
-        settings: { databaseUrl: 'postgres://' },
-      },
-      { thoroughly: true },
-    );
+    await deleteExpired(server.database.db, {
+      now: server.now().toISOString(),
+    });
     return (await ana.send('POST', '/shopping', { name: 'Milk' }, key)).body.id;
   };
   const first = await addAfterDays(0);

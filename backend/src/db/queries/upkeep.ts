@@ -1,16 +1,22 @@
 import { required } from '@flatmate/core';
-import { lte, sql } from 'drizzle-orm';
+import { lte, min, sql } from 'drizzle-orm';
 import type { Db } from '../database.ts';
 import {
   attempts,
   idempotencyKeys,
   resetCodes,
   sessions,
+  users,
 } from '../schema/accounts.ts';
 import { deleteOldActivity } from './activity.ts';
 
 export async function ping(db: Db): Promise<void> {
   await db.execute(sql`select 1`);
+}
+
+export async function findFirstSignUp(db: Db): Promise<string | null> {
+  const [row] = await db.select({ first: min(users.createdAt) }).from(users);
+  return required(row).first;
 }
 
 export async function deleteExpired(

@@ -70,7 +70,7 @@ export const idempotencyKeys = pgTable(
 );
 export type IdempotencyKeyRow = typeof idempotencyKeys.$inferSelect;
 
-/** Made on first start, and shared by all servers through the database. */
+/** What all servers on a database share: their signing key, and how far upkeep has got. */
 export const secrets = pgTable('secrets', {
   name: text().primaryKey(),
   value: text().notNull(),
