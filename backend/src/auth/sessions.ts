@@ -38,7 +38,7 @@ export class Sessions {
   readonly #states = new DataLoader(
     async (sessionIds: readonly string[]) => {
       const states = await listSessionStates(this.database.db, {
-        sessionIds: [...sessionIds],
+        sessionIds: [...new Set(sessionIds)],
       });
       const byId = new Map(states.map((state) => [state.sessionId, state]));
       return sessionIds.map((id) => byId.get(id));

@@ -11,13 +11,14 @@ export interface SessionState {
   flatRevision: number | null;
 }
 
-const sessionStates = prepared((db) =>
-  db
+// One lookup for each id. Shown the list itself, the planner plans again for each batch and scans whole tables.
+const sessionStates = prepared((db) => {
+  const state = db
     .select({
-      sessionId: sessions.id,
+      id: sessions.id,
       userId: sessions.userId,
-      flatId: flats.id,
-      flatRevision: flats.revision,
+      flatId: memberships.flatId,
+      revision: flats.revision,
     })
     .from(sessions)
     .leftJoin(
@@ -28,8 +29,19 @@ const sessionStates = prepared((db) =>
       ),
     )
     .leftJoin(flats, eq(flats.id, memberships.flatId))
-    .where(sql`${sessions.id} = any(${param('sessionIds')}::uuid[])`),
-);
+    .where(sql`${sessions.id} = asked.id`)
+    .limit(1)
+    .as('state');
+  return db
+    .select({
+      sessionId: state.id,
+      userId: state.userId,
+      flatId: state.flatId,
+      flatRevision: state.revision,
+    })
+    .from(sql`unnest((select ${param('sessionIds')}::uuid[])) as asked(id)`)
+    .crossJoinLateral(state);
+});
 
 /** Brings the flat's revision along, so that a sync with nothing new needs no other query. */
 export function listSessionStates(
