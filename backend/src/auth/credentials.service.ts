@@ -8,7 +8,7 @@ import {
 } from '@flatmate/core';
 import { Injectable } from '@nestjs/common';
 import { Database, type Db } from '../db/database.ts';
-import { databaseFailureOf } from '../db/failure.ts';
+import { isDuplicate } from '../db/failure.ts';
 import {
   endOtherSessions,
   updateCredentials,
@@ -24,8 +24,6 @@ import { Passwords } from './passwords.ts';
 import { Sessions } from './sessions.ts';
 import { addressTaken, SignInService } from './sign-in.service.ts';
 import { describeUser } from './user-answer.ts';
-
-const UNIQUE_VIOLATION = '23505';
 
 // Not 401, which tells an app that its session has ended.
 const wrongCurrent = (): RuleError =>
@@ -86,9 +84,7 @@ export class CredentialsService {
       await updateCredentials(db, { userId: user.id, email });
       return describeUser(db, { ...user, email });
     }).catch((error: unknown) => {
-      throw databaseFailureOf(error)?.code === UNIQUE_VIOLATION
-        ? addressTaken()
-        : error;
+      throw isDuplicate(error) ? addressTaken() : error;
     });
     await this.mailer.forget(oldEmail);
     if (this.mailer.sendsMail) {

@@ -24,14 +24,18 @@ function createHandle(run: Run): Handle {
   const handle: Handle = {
     run,
     db: drizzle(
-      async (text, values, method) => ({
-        rows: await handle.run({
+      async (text, values, method) => {
+        const reuse = isPrepared(text);
+        const rows = await handle.run({
           text,
           parameters: values.map(toParameter),
           asArrays: method === 'all',
-          reuse: isPrepared(text),
-        }),
-      }),
+          reuse,
+          // Raw SQL is 'execute' too, with or without rows, but is never prepared.
+          returnsNothing: reuse && method === 'execute',
+        });
+        return { rows };
+      },
       { casing: 'snake_case' },
     ),
   };

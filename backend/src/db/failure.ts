@@ -8,6 +8,7 @@ export const DISK_FULL = 'DISK_FULL';
 /** PostgreSQL aborts when it cannot write its log, which grows 16 MB at a time. */
 export const MIN_FREE_MB = 48;
 export const OUT_OF_MEMORY = '53200';
+const UNIQUE_VIOLATION = '23505';
 
 /** Any driver's error, without the SQL and values that the original quotes. */
 export class DatabaseFailure extends Error {
@@ -40,4 +41,8 @@ export function databaseFailureOf(error: unknown): DatabaseFailure | null {
   if (error instanceof DatabaseFailure) return error;
   if (!(error instanceof DrizzleQueryError)) return null;
   return databaseFailureOf(error.cause) ?? new DatabaseFailure('XX000');
+}
+
+export function isDuplicate(error: unknown): boolean {
+  return databaseFailureOf(error)?.code === UNIQUE_VIOLATION;
 }

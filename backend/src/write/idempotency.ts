@@ -13,15 +13,12 @@ export async function storeAnswer(
   { userId, idempotency }: Caller,
   { answer, now }: { answer: unknown; now: Date },
 ): Promise<void> {
-  const isClaimed = await claimKey(db, {
+  await claimKey(db, {
     userId,
     ...required(idempotency),
     answer: JSON.stringify(answer ?? null),
     expiresAt: instantAfter(now, KEY_LIFETIME_MS),
   });
-  if (!isClaimed) {
-    throw new RuleError('conflict', 'This request was already made');
-  }
 }
 
 /** A write that changes no flat meets none of a flat's limits, yet its key is kept like any other. */
@@ -48,7 +45,7 @@ export async function countEmptyWrite(
 export async function answerAgain<Answer>(
   db: Db,
   { userId, idempotency }: Caller,
-  refusal: RuleError,
+  refusal: unknown,
 ): Promise<Answer> {
   const first =
     idempotency && (await findUsedKey(db, { userId, key: idempotency.key }));

@@ -2,6 +2,7 @@ import { RuleError } from '@flatmate/core';
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../clock.ts';
 import { Database, type Db } from '../db/database.ts';
+import { isDuplicate } from '../db/failure.ts';
 import { Announcer } from '../live/announcer.ts';
 import type { Caller } from './caller.ts';
 import { FlatChange } from './flat-change.ts';
@@ -60,7 +61,7 @@ export class Writer {
     try {
       return await this.#commit(caller, apply);
     } catch (error) {
-      if (!(error instanceof RuleError)) throw error;
+      if (!(error instanceof RuleError || isDuplicate(error))) throw error;
       return answerAgain(this.database.db, caller, error);
     }
   }

@@ -7,6 +7,8 @@ export interface Statement {
   asArrays?: boolean;
   /** Keep the statement parsed and planned on the connection. */
   reuse?: boolean;
+  /** Inside a transaction nothing waits for such a statement; if it fails, the transaction does. */
+  returnsNothing?: boolean;
 }
 
 export type Run = <Row = unknown>(statement: Statement) => Promise<Row[]>;

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import DataLoader from 'dataloader';
 import postgres from 'postgres';
 import { rethrowAsFailure } from '../failure.ts';
 import {
@@ -13,18 +14,28 @@ import { transact } from './transaction.ts';
 const CHANNEL = 'flatmate';
 const JSON_TYPE_IDS = [114, 3802];
 
-function runnerOn(connection: Pick<postgres.Sql, 'unsafe'>): Run {
-  return <Row>({
-    text,
-    parameters = [],
-    asArrays,
-    reuse = false,
-  }: Statement) => {
-    const query = connection.unsafe(text, parameters, { prepare: reuse });
-    return (asArrays ? query.values() : query).catch(
-      rethrowAsFailure,
-    ) as Promise<unknown> as Promise<Row[]>;
-  };
+function queryOf(
+  connection: Pick<postgres.Sql, 'unsafe'>,
+  { text, parameters = [], asArrays, reuse = false }: Statement,
+): postgres.PendingQuery<postgres.Row[]> {
+  const query = connection.unsafe<postgres.Row[]>(text, parameters, {
+    prepare: reuse,
+  });
+  if (asArrays) void query.values();
+  return query;
+}
+
+/** Statements that are sent together get one answer, which spares both sides a system call for each. */
+function batchingOn(connection: postgres.ReservedSql): Run {
+  const statements = new DataLoader<Statement, unknown[]>(
+    (batch) =>
+      connection
+        .batch(batch.map((statement) => queryOf(connection, statement)))
+        .catch(rethrowAsFailure),
+    { cache: false },
+  );
+  return <Row>(statement: Statement) =>
+    statements.load(statement) as Promise<Row[]>;
 }
 
 export function connectToPostgres(url: string): Driver {
@@ -45,11 +56,14 @@ export function connectToPostgres(url: string): Driver {
   const serverId = randomUUID();
 
   return {
-    run: runnerOn(pool),
+    run: <Row>(statement: Statement) =>
+      queryOf(pool, statement).catch(
+        rethrowAsFailure,
+      ) as Promise<unknown> as Promise<Row[]>,
     async transaction(mode, work) {
       const connection = await pool.reserve().catch(rethrowAsFailure);
       try {
-        return await transact(runnerOn(connection), mode, work);
+        return await transact(batchingOn(connection), mode, work);
       } finally {
         connection.release();
       }

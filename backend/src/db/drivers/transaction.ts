@@ -1,11 +1,17 @@
+import { databaseFailureOf } from '../failure.ts';
 import type { Run, Statement, TransactionMode } from './driver.ts';
+
+const ABORTED = '25P02';
 
 const BEGIN: Record<TransactionMode, string> = {
   write: 'begin read write',
   snapshot: 'begin isolation level repeatable read read only',
 };
 
-/** Runs `work` between begin and commit, on a connection that nothing else is using. */
+/**
+ * Runs `work` between begin and commit, on a connection that nothing else is using and that keeps statements in order.
+ * Writes travel with the next read or with the commit, since a round trip costs more than most statements.
+ */
 export async function transact<Result>(
   connection: Run,
   mode: TransactionMode,
@@ -15,18 +21,18 @@ export async function transact<Result>(
   const run: Run = <Row>(statement: Statement) => {
     const rows = connection<Row>(statement);
     rows.catch((error: unknown) => failures.push(error));
-    return rows;
+    return statement.returnsNothing ? Promise.resolve([]) : rows;
   };
   try {
-    // Not awaited, so that it travels together with the first statement.
-    void run({ text: BEGIN[mode], reuse: true });
+    await run({ text: BEGIN[mode], reuse: true, returnsNothing: true });
     const result = await work(run);
+    await run({ text: 'commit', reuse: true });
     // After a failed statement PostgreSQL answers a commit by rolling back, without an error.
     if (failures.length > 0) throw failures[0];
-    await connection({ text: 'commit', reuse: true });
     return result;
   } catch (error) {
     await connection({ text: 'rollback', reuse: true });
-    throw error;
+    // Whatever follows the first failure only says that the transaction is aborted.
+    throw databaseFailureOf(error)?.code === ABORTED ? failures[0] : error;
   }
 }

@@ -4,19 +4,15 @@ import { param, prepared, rowParams } from '../prepared.ts';
 import { idempotencyKeys, type IdempotencyKeyRow } from '../schema/accounts.ts';
 
 const insertKey = prepared((db) =>
-  db
-    .insert(idempotencyKeys)
-    .values(rowParams(idempotencyKeys))
-    .onConflictDoNothing()
-    .returning({ key: idempotencyKeys.key }),
+  db.insert(idempotencyKeys).values(rowParams(idempotencyKeys)),
 );
 
-/** False when the key has been used. */
+/** A key that has been used fails the transaction, so the commit need not wait to hear of it. */
 export async function claimKey(
   db: Db,
   claim: IdempotencyKeyRow,
-): Promise<boolean> {
-  return (await insertKey(db, claim)).length > 0;
+): Promise<void> {
+  await insertKey(db, claim);
 }
 
 const usedKey = prepared((db) =>
