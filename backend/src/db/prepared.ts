@@ -46,6 +46,21 @@ export function rowParams<
   ) as ReturnType<typeof rowParams<Source, Left>>;
 }
 
+/** For each column, a `param` that takes its field from the object given as `name`, so that none need be copied or merged. */
+export function fieldParams<Source extends Table>(
+  table: Source,
+  name: string,
+): Record<keyof Source['$inferSelect'], SQL> {
+  const params = Object.entries(getTableColumns(table)).map(
+    ([field, column]) => {
+      const mapToDriverValue = (row: object): unknown =>
+        column.mapToDriverValue(Reflect.get(row, field));
+      return [field, sql`${sql.param(param(name), { mapToDriverValue })}`];
+    },
+  );
+  return Object.fromEntries(params);
+}
+
 /** A query that is built and planned once. Building one costs more than running it, so hot paths use this. */
 export function prepared<Result>(
   build: (db: Db) => Preparable<Result>,

@@ -12,7 +12,13 @@ import {
   type SQL,
 } from 'drizzle-orm';
 import type { Db } from '../database.ts';
-import { param, prepared, rawParam, rowParams } from '../prepared.ts';
+import {
+  fieldParams,
+  param,
+  prepared,
+  rawParam,
+  rowParams,
+} from '../prepared.ts';
 import { choreCompletions, chores } from '../schema/chores.ts';
 
 interface InFlat {
@@ -142,8 +148,12 @@ export async function insertChore(
   await insert(db, { ...chore, remindAt: isAhead ? fireAt : null });
 }
 
-const setFromParams = (...names: (keyof Chore)[]): Record<string, SQL> =>
-  Object.fromEntries(names.map((name) => [name, rawParam(name)]));
+const given = fieldParams(chores, 'chore');
+const isGiven = eq(chores.id, given.id);
+const setFromParams = (
+  ...names: (keyof Chore & keyof typeof given)[]
+): Record<string, SQL> =>
+  Object.fromEntries(names.map((name) => [name, given[name]]));
 
 const fireAt = sql`${param('fireAt')}::timestamptz`;
 
@@ -154,18 +164,10 @@ const turnChanges = {
   ...setFromParams('turn', 'status', 'lastCompletion', 'undoBy'),
   // A change after 09:00 neither sends a late reminder nor loses one that is about to go.
   remindAt: sql`case
-    when ${remindedDay} is distinct from ${param('dueDay')}::date
+    when ${remindedDay} is distinct from ${given.dueDay}::date
       and (${fireAt} > ${param('now')}::timestamptz or ${fireAt} = ${remindAt})
     then ${fireAt} end`,
 };
-
-function valuesOf(chore: Chore, reminder: ReminderTime): object {
-  const values: Record<string, unknown> = { ...reminder };
-  for (const [name, value] of Object.entries(chore)) {
-    values[name] = value instanceof Object ? JSON.stringify(value) : value;
-  }
-  return values;
-}
 
 const update = prepared((db) =>
   db
@@ -177,47 +179,39 @@ const update = prepared((db) =>
       ...setFromParams('dayOfMonth', 'repeatFrom', 'passesOn'),
       ...setFromParams('assignment', 'rotation', 'sharedRotationId'),
     })
-    .where(hasId),
+    .where(isGiven),
 );
 
 export async function updateChore(
   db: Db,
-  { chore, ...reminder }: { chore: Chore } & ReminderTime,
+  saving: { chore: Chore } & ReminderTime,
 ): Promise<void> {
-  await update(db, valuesOf(chore, reminder));
+  await update(db, saving);
 }
 
 const finish = prepared((db) => {
-  const entryParams = Object.keys(rowParams(choreCompletions, 'position')).map(
-    (name) => [name, param(`entry.${name}`)],
+  const { position, ...entryParams } = fieldParams(choreCompletions, 'entry');
+  const entry = db.$with('entry').as(
+    db.insert(choreCompletions).values({
+      ...entryParams,
+      id: param('id'),
+      flatId: given.flatId,
+      undoPoint: param('undoPoint'),
+    }),
   );
-  const entry = db
-    .$with('entry')
-    .as(db.insert(choreCompletions).values(Object.fromEntries(entryParams)));
   return db
     .with(entry)
     .update(chores)
     .set({ ...turnChanges, finishedAt: rawParam('finishedAt') })
-    .where(hasId);
+    .where(isGiven);
 });
 
 /** Writes the history entry and advances the chore, in one statement. */
 export async function recordTurn(
   db: Db,
-  {
-    id,
-    chore,
-    entry,
-    undoPoint,
-    ...reminder
-  }: { id: string } & FinishedTurn & ReminderTime,
+  turn: { id: string } & FinishedTurn & ReminderTime,
 ): Promise<void> {
-  const row = { ...entry, id, flatId: chore.flatId, undoPoint };
-  await finish(db, {
-    ...valuesOf(chore, reminder),
-    finishedAt: chore.status === 'done' ? entry.completedAt : null,
-    ...Object.fromEntries(
-      Object.entries(row).map(([name, value]) => [`entry.${name}`, value]),
-    ),
-  });
+  const { chore, entry } = turn;
+  const finishedAt = chore.status === 'done' ? entry.completedAt : null;
+  await finish(db, { finishedAt, ...turn });
 }
