@@ -236,6 +236,25 @@ test('a double tap buys an item once', async ({ server, openDevice }) => {
     .toMatchObject([{ boughtBy: null }, { boughtBy: ana.id }]);
 });
 
+test('the add button leaves the keyboard with the field', async ({
+  server,
+  openDevice,
+}) => {
+  const [ana] = await flatNeeding(server);
+  const page = await openDevice(ana, { path: 'shopping', hasTouch: true });
+  const name = field(page, 'New item');
+  await name.fill('Lemons');
+  await name.evaluate((input) =>
+    input.addEventListener('blur', () =>
+      input.setAttribute('data-blurred', ''),
+    ),
+  );
+  await button(page, 'Add item').tap();
+  await expect(item(page, 'Lemons')).toBeVisible();
+  await expect(name).toBeFocused();
+  await expect(name).not.toHaveAttribute('data-blurred');
+});
+
 test('pasting, repeating and picking an earlier item', async ({
   server,
   openDevice,

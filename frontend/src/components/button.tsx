@@ -122,7 +122,12 @@ export type AddAction = Pick<ButtonProps, 'label' | 'onPress'>;
 
 export function AddButton({ label, onPress }: AddAction): ReactNode {
   return (
-    <Touchable aria-label={label} onPress={onPress} style={useStyles().add}>
+    <Touchable
+      leavesFocus
+      aria-label={label}
+      onPress={onPress}
+      style={useStyles().add}
+    >
       <Icon name="plus" tone="onFill" />
     </Touchable>
   );

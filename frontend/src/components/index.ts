@@ -29,3 +29,4 @@ export * from './swipe-to-delete';
 export * from './text';
 export * from './toast';
 export * from './touchable';
+export * from './use-has-opened';

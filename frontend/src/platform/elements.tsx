@@ -35,6 +35,8 @@ export interface PressProps extends Omit<
 > {
   onPress?: () => void;
   disabled?: boolean;
+  /** A browser would take the focus, and so the keyboard, from the field beside it. */
+  leavesFocus?: boolean;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
@@ -43,7 +45,11 @@ export { View as Box, Text as Words } from 'react-native';
 
 const styles = StyleSheet.create({ pressed: { opacity: 0.6 } });
 
-export function Press({ style, ...props }: PressProps): ReactNode {
+export function Press({
+  style,
+  leavesFocus: _always,
+  ...props
+}: PressProps): ReactNode {
   return (
     <Pressable
       {...props}

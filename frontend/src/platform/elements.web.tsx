@@ -88,6 +88,7 @@ export function Words({
 
 export function Press({
   onPress,
+  leavesFocus,
   accessibilityHint: _hint,
   accessibilityShowsLargeContentViewer: _showsViewer,
   accessibilityLargeContentTitle: _viewerTitle,
@@ -95,6 +96,9 @@ export function Press({
 }: PressProps): ReactNode {
   return draw('button', 'press', props, {
     type: 'button',
+    onMouseDown: leavesFocus
+      ? (event: Event) => event.preventDefault()
+      : undefined,
     onClick(event: MouseEvent) {
       // As on a phone, only the innermost control is pressed.
       event.stopPropagation();

@@ -1,5 +1,5 @@
 import { DarkTheme, DefaultTheme, type Theme } from '@react-navigation/native';
-import { StyleSheet, type TextStyle } from 'react-native';
+import { Appearance, StyleSheet, type TextStyle } from 'react-native';
 import { useTheme, type MD3Theme } from 'react-native-paper';
 // Paper's Babel plugin does not know these two, and would bring in the whole library for them.
 import {
@@ -120,14 +120,20 @@ export function useColors(): Colors {
   return useTheme().dark ? DARK : LIGHT;
 }
 
-/** Returns the hook that gives the theme's styles. They are built at once: a browser restyles the page for each new one. */
+/** Returns the hook that gives the theme's styles. */
 export function makeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   build: (colors: Colors) => Styles,
 ): () => Styles {
-  const light = StyleSheet.create(build(LIGHT));
-  const dark = StyleSheet.create(build(DARK));
+  let light: Styles | undefined;
+  let dark: Styles | undefined;
+  const stylesFor = (isDark: boolean): Styles =>
+    isDark
+      ? (dark ??= StyleSheet.create(build(DARK)))
+      : (light ??= StyleSheet.create(build(LIGHT)));
+  // Now, because a browser restyles the whole page for each style that is new to it.
+  stylesFor(Appearance.getColorScheme() === 'dark');
   return function useStyles() {
-    return useTheme().dark ? dark : light;
+    return stylesFor(useTheme().dark);
   };
 }
 

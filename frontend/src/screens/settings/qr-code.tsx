@@ -1,6 +1,7 @@
 import { useMemo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { encode } from 'uqr';
+import { Box } from '../../platform/elements';
 import { RADIUS } from '../../theme';
 
 const MOST_WIDTH = 230;
@@ -10,6 +11,7 @@ const QUIET_ZONE = 4;
 // Dark on light in either theme, which is all that many cameras read.
 const styles = StyleSheet.create({
   paper: {
+    position: 'relative',
     alignSelf: 'center',
     backgroundColor: 'white',
     borderRadius: RADIUS.panel,
@@ -42,14 +44,14 @@ export function QrCode({
   // Whole points, so that no seam shows between rows.
   const unit = Math.floor(MOST_WIDTH / size);
   return (
-    <View
+    <Box
       accessible
       role="img"
       aria-label={label}
       style={[styles.paper, { width: size * unit, height: size * unit }]}
     >
       {runsOf(data).map(({ x, y, length }) => (
-        <View
+        <Box
           key={`${x} ${y}`}
           style={[
             styles.ink,
@@ -62,6 +64,6 @@ export function QrCode({
           ]}
         />
       ))}
-    </View>
+    </Box>
   );
 }

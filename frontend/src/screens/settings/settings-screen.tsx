@@ -2,7 +2,14 @@ import { newMemberSchema } from '@flatmate/core';
 import { useState, type ReactNode } from 'react';
 import { useEditAccount, useUser } from '../../api/account';
 import { useMe } from '../../api/flat';
-import { Avatar, Card, Chevron, Panel, Screen } from '../../components';
+import {
+  Avatar,
+  Card,
+  Chevron,
+  Panel,
+  Screen,
+  useHasOpened,
+} from '../../components';
 import { useAppNavigation } from '../../navigation/hooks';
 import { AccountRows } from '../account/account-rows';
 import { FormerFlatsPanel } from '../people/leaving/former-flats-panel';
@@ -44,17 +51,10 @@ function AccountPanel(): ReactNode {
   );
 }
 
-export function SettingsScreen(): ReactNode {
+function LowerPanels(): ReactNode {
   const navigation = useAppNavigation();
   return (
-    <Screen>
-      <AccountPanel />
-      <Panel title="Invite code">
-        <Card>
-          <InviteCode />
-        </Card>
-      </Panel>
-      <MembersPanel />
+    <>
       <NotificationSettings />
       <FlatPanel />
       <Panel>
@@ -68,6 +68,22 @@ export function SettingsScreen(): ReactNode {
       </Panel>
       <FormerFlatsPanel />
       <LeavingPanel />
+    </>
+  );
+}
+
+export function SettingsScreen(): ReactNode {
+  const hasOpened = useHasOpened();
+  return (
+    <Screen>
+      <AccountPanel />
+      <Panel title="Invite code">
+        <Card>
+          <InviteCode />
+        </Card>
+      </Panel>
+      <MembersPanel />
+      {hasOpened && <LowerPanels />}
     </Screen>
   );
 }

@@ -25,7 +25,7 @@ export function QuickAdd({ nameField, onAdded }: QuickAddProps): ReactNode {
   const submitted = useRef<ItemDraft>(null);
 
   async function submit(typed = draft): Promise<void> {
-    nameField.current?.focus();
+    if (!nameField.current?.isFocused()) nameField.current?.focus();
     if (typed === BLANK || typed === submitted.current) return;
     try {
       const items = itemsIn(typed);

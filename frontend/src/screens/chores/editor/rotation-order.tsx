@@ -1,10 +1,20 @@
 import { memo, useCallback, useEffect, useRef, type ReactNode } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useActiveMembers, useNameOf } from '../../../api/flat';
-import { Chip, Icon, IconButton, Row, Text } from '../../../components';
+import {
+  Chip,
+  Icon,
+  IconButton,
+  Row,
+  Text,
+  useHasOpened,
+} from '../../../components';
 import { DragList } from '../../../platform/drag-list';
 import { Box } from '../../../platform/elements';
 import { makeStyles, RADIUS, raised, SIZE } from '../../../theme';
+
+/** As many as a tall phone shows before it is scrolled. */
+const FIRST_PLACES = 3;
 
 const useStyles = makeStyles((colors) => ({
   slot: { paddingVertical: 3 },
@@ -31,6 +41,7 @@ const Places = memo(function Places({
 }: RotationOrderProps): ReactNode {
   const styles = useStyles();
   const nameOf = useNameOf();
+  const shown = useHasOpened() ? order : order.slice(0, FIRST_PLACES);
   const leftOut = useActiveMembers().filter(
     ({ userId }) => !order.includes(userId),
   );
@@ -48,7 +59,7 @@ const Places = memo(function Places({
   return (
     <>
       <DragList
-        ids={order}
+        ids={shown}
         handleWidth={SIZE.target}
         onMove={moveTo}
         renderRow={({ id: userId, place, isLifted, asHandle }) => {
