@@ -70,8 +70,8 @@ it.each(Object.keys(SOURCES))(
       "script-src 'self'",
     );
     expect(page.headers.get('x-frame-options')).toBe('SAMEORIGIN');
-    const script = page.body.match(/<script type="module" src="([^"]+)"/)[1];
-    for (const path of [script, '/app/sw.js']) {
+    const scripts = page.body.match(/(?<=<script defer src=")[^"]+/g);
+    for (const path of [...scripts, '/app/sw.js']) {
       expect(
         (await ana.send('GET', path)).headers.get('content-type'),
       ).toContain('javascript');
