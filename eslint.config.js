@@ -23,6 +23,7 @@ const APP_LAYERS = [
   ['push'],
   ['api'],
   ['session'],
+  ['drawing'],
   ['platform'],
   ['feedback', 'theme'],
   ['offline'],

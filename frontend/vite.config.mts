@@ -26,7 +26,7 @@ export default defineConfig({
       // Paper's icons, which would bring the font.
       '@expo/vector-icons/MaterialCommunityIcons': join(
         import.meta.dirname,
-        'src/platform/glyph.web.tsx',
+        'src/drawing/glyph.web.tsx',
       ),
     },
     extensions: [...EXTENSIONS.map((end) => `.web${end}`), ...EXTENSIONS],

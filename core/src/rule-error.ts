@@ -1,3 +1,5 @@
+import { say, type Phrase } from './language/phrase.ts';
+
 export type RuleErrorKind =
   | 'invalid'
   | 'unauthenticated'
@@ -10,14 +12,20 @@ export type RuleErrorKind =
 /** A refusal whose message is fit to show. `details` join the message in the API's answer. */
 export class RuleError extends Error {
   readonly kind: RuleErrorKind;
+  readonly phrase: Phrase;
   readonly details: RuleErrorDetails;
 
   constructor(
     kind: RuleErrorKind,
-    message: string,
+    reason: Phrase | string,
     details: RuleErrorDetails = {},
   ) {
-    super(message);
+    const phrase =
+      typeof reason === 'string'
+        ? { code: kind, text: '{reason}', params: { reason } }
+        : reason;
+    super(say(phrase));
+    this.phrase = phrase;
     this.kind = kind;
     this.details = details;
   }

@@ -13,7 +13,7 @@ import { ToastHost } from './components';
 import { TapGuard } from './components/tap-guard';
 import { CrashBoundary } from './navigation/crash-boundary';
 import { Root } from './navigation/root';
-import { GestureRoot } from './platform/gesture-root';
+import { GestureRoot } from './drawing/gesture-root';
 import { THEMES } from './theme';
 
 const FILL = { flex: 1 };

@@ -12,7 +12,7 @@ import { endSessionsOf } from '../db/queries/sessions.ts';
 import { forgetInStoredAnswers } from '../db/queries/stored-answers.ts';
 import { eraseAccount, lockAccount, updateUser } from '../db/queries/users.ts';
 import type { UserRow } from '../db/schema/accounts.ts';
-import { MembersService } from '../flats/members.service.ts';
+import { MembersService } from '../people/members.service.ts';
 import { Announcer } from '../live/announcer.ts';
 import { Mailer } from '../mail/mailer.ts';
 import type { Caller } from '../write/caller.ts';

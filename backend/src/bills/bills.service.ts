@@ -22,7 +22,7 @@ import {
 } from '@flatmate/core';
 import { Injectable } from '@nestjs/common';
 import { deleteBill, listBills, listPostedDays } from '../db/queries/bills.ts';
-import { authorityOf, booksOf } from '../expenses/bookkeeping.ts';
+import { authorityOf, booksOf } from '../ledger/bookkeeping.ts';
 import { SectionRegistry } from '../sync/section-registry.ts';
 import { TimedWork } from '../timed-work/timed-work.ts';
 import type { Caller } from '../write/caller.ts';

@@ -4,7 +4,7 @@ import {
   peopleOnBill,
   RuleError,
 } from '@flatmate/core';
-import { booksOf } from '../expenses/bookkeeping.ts';
+import { booksOf } from '../ledger/bookkeeping.ts';
 import type { FlatHooks } from '../write/flat-hooks.ts';
 import {
   billsIn,

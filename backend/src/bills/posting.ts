@@ -22,7 +22,7 @@ import {
   saveBill,
 } from '../db/queries/bills.ts';
 import { createEntries } from '../db/queries/entries.ts';
-import { booksOf, moveLedger, newEntry } from '../expenses/bookkeeping.ts';
+import { booksOf, moveLedger, newEntry } from '../ledger/bookkeeping.ts';
 import type { TimedJob } from '../timed-work/timed-work.ts';
 import type { FlatChange } from '../write/flat-change.ts';
 

@@ -4,7 +4,7 @@ import {
   claim,
   memberOf,
   memberPath,
-} from '../flats/testing/people-calls.ts';
+} from '../people/testing/people-calls.ts';
 import { createChoreFlat } from '../testing/chore-flat.ts';
 import { useServer } from '../testing/use-server.ts';
 

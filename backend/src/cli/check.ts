@@ -8,7 +8,7 @@ import {
 } from '../db/migrate.ts';
 import { listFlatIds } from '../db/queries/flats.ts';
 import { listXpMismatches } from '../db/queries/xp.ts';
-import { checkLedger } from '../expenses/ledger-check.ts';
+import { checkLedger } from '../ledger/ledger-check.ts';
 import { OperatorError } from '../operator-error.ts';
 
 /** Where a stored total differs from what its records add up to. */

@@ -1,11 +1,11 @@
 import { Module } from '@nestjs/common';
 import { ExpensesController } from './expenses.controller.ts';
 import { ExpensesService } from './expenses.service.ts';
-import { LedgerController } from './ledger.controller.ts';
-import { LedgerService } from './ledger.service.ts';
-import { SettlementsController } from './settlements.controller.ts';
-import { SettlementsService } from './settlements.service.ts';
-import { SplitsModule } from './splits.module.ts';
+import { LedgerController } from '../ledger/ledger.controller.ts';
+import { LedgerService } from '../ledger/ledger.service.ts';
+import { SettlementsController } from '../settlements/settlements.controller.ts';
+import { SettlementsService } from '../settlements/settlements.service.ts';
+import { SplitsModule } from '../splits/splits.module.ts';
 
 @Module({
   imports: [SplitsModule],

@@ -31,8 +31,8 @@ import {
   confirmLeavers,
   rewriteEntry,
   strikeEntry,
-} from './bookkeeping.ts';
-import { reconsiderOffer } from './resplit-offers.ts';
+} from '../ledger/bookkeeping.ts';
+import { reconsiderOffer } from '../splits/resplit-offers.ts';
 
 export async function expenseToChange(
   change: FlatChange,

@@ -10,7 +10,7 @@ import {
   netsOf,
   sharesOf,
   spend,
-} from './testing/ledger-calls.ts';
+} from '../ledger/testing/ledger-calls.ts';
 
 const server = useServer();
 const xpOf = async (member) =>

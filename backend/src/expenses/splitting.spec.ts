@@ -12,7 +12,7 @@ import {
   sharesOf,
   spend,
   wholeFormOf,
-} from './testing/ledger-calls.ts';
+} from '../ledger/testing/ledger-calls.ts';
 
 const server = useServer();
 const APRIL = { from: '2027-04-01', to: '2027-04-30' };

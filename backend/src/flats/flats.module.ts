@@ -1,17 +1,17 @@
 import { Module } from '@nestjs/common';
-import { AbsencesController } from './absences.controller.ts';
-import { AbsencesService } from './absences.service.ts';
+import { AbsencesController } from '../people/absences.controller.ts';
+import { AbsencesService } from '../people/absences.service.ts';
 import { FlatsController } from './flats.controller.ts';
 import { FlatsService } from './flats.service.ts';
-import { FormerFlatsController } from './former-flats.controller.ts';
-import { FormerFlatsService } from './former-flats.service.ts';
-import { JoiningController } from './joining.controller.ts';
-import { JoiningService } from './joining.service.ts';
-import { LeavingService } from './leaving.service.ts';
-import { MembersController } from './members.controller.ts';
-import { MembersService } from './members.service.ts';
-import { MergesService } from './merges.service.ts';
-import { PeopleService } from './people.service.ts';
+import { FormerFlatsController } from '../people/former-flats.controller.ts';
+import { FormerFlatsService } from '../people/former-flats.service.ts';
+import { JoiningController } from '../people/joining.controller.ts';
+import { JoiningService } from '../people/joining.service.ts';
+import { LeavingService } from '../people/leaving.service.ts';
+import { MembersController } from '../people/members.controller.ts';
+import { MembersService } from '../people/members.service.ts';
+import { MergesService } from '../merges/merges.service.ts';
+import { PeopleService } from '../people/people.service.ts';
 
 @Module({
   controllers: [

@@ -21,8 +21,11 @@ import { flatIdOf, requireAdmin } from '../write/refusals.ts';
 import { Writer } from '../write/writer.ts';
 import { describeFlat, describeMembers } from './flat-answers.ts';
 import { unusedInviteCode } from './invite-code.ts';
-import { LeavingService } from './leaving.service.ts';
-import { MembersService, requireFreeToMoveIn } from './members.service.ts';
+import { LeavingService } from '../people/leaving.service.ts';
+import {
+  MembersService,
+  requireFreeToMoveIn,
+} from '../people/members.service.ts';
 import { beginNewDay, midnightJob, nextMidnight } from './midnight.ts';
 
 const LONGEST_LIKELY_DOWNTIME_MS = 180 * DAY_MS;

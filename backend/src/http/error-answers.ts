@@ -1,7 +1,11 @@
 import {
+  answerOf,
   LIMITS,
+  phrase,
+  phraseOfFlaw,
   RuleError,
   type ErrorAnswer,
+  type Phrase,
   type RuleErrorKind,
 } from '@flatmate/core';
 import {
@@ -35,15 +39,9 @@ export class Validation extends StandardSchemaValidationPipe {
     super({
       exceptionFactory: ([issue]) => {
         const field = issue?.path?.join('.') || undefined;
-        const message = issue?.message ?? 'Invalid input';
-        // Zod's stock messages do not say which field they are about.
-        const isStock =
-          field !== undefined && /^(Invalid|Too (big|small))/.test(message);
-        return new RuleError(
-          'invalid',
-          isStock ? `${field}: ${message}` : message,
-          { field },
-        );
+        return new RuleError('invalid', phraseOfFlaw(issue?.message, field), {
+          field,
+        });
       },
     });
   }
@@ -59,10 +57,17 @@ function frameworkStatusOf(error: unknown): number {
     : 500;
 }
 
-export function describeOutage({ code }: DatabaseFailure): string {
+export function describeOutage({ code }: DatabaseFailure): Phrase {
   return code === DISK_FULL
-    ? `The server has under ${MIN_FREE_MB} MB of disk left, so it can save nothing. Tell whoever runs it`
-    : 'The server cannot use its database just now. Try again shortly';
+    ? phrase(
+        'diskFull',
+        'The server has under {megabytes} MB of disk left, so it can save nothing. Tell whoever runs it',
+        { megabytes: MIN_FREE_MB },
+      )
+    : phrase(
+        'databaseDown',
+        'The server cannot use its database just now. Try again shortly',
+      );
 }
 
 function answerTo(
@@ -72,25 +77,40 @@ function answerTo(
   if (error instanceof RuleError) {
     return [
       STATUS_OF[error.kind],
-      { message: error.message, ...error.details },
+      { ...answerOf(error.phrase), ...error.details },
     ];
   }
 
   const status = frameworkStatusOf(error);
-  if (status === 404) return [status, { message: 'There is no such route' }];
+  if (status === 404)
+    return [status, answerOf(phrase('noSuchRoute', 'There is no such route'))];
   if (status === 413) {
-    const message = request.routeOptions.config.takesFile
-      ? `A file can be at most ${LIMITS.importBytes / 1e6} MB`
-      : `A request can be at most ${LIMITS.bodyBytes / 1e3} kB`;
-    return [status, { message }];
+    const limit = request.routeOptions.config.takesFile
+      ? phrase('fileTooLarge', 'A file can be at most {megabytes} MB', {
+          megabytes: LIMITS.importBytes / 1e6,
+        })
+      : phrase('requestTooLarge', 'A request can be at most {kilobytes} kB', {
+          kilobytes: LIMITS.bodyBytes / 1e3,
+        });
+    return [status, answerOf(limit)];
   }
-  if (status < 500) return [status, { message: (error as Error).message }];
+  if (status < 500) {
+    return [status, answerOf(phraseOfFlaw((error as Error).message))];
+  }
 
   logFailure(`${request.method} ${request.routeOptions.url}`, error);
   const failure = databaseFailureOf(error);
   return failure?.isTemporary
-    ? [503, { message: describeOutage(failure) }]
-    : [500, { message: 'Something went wrong on the server. Try again' }];
+    ? [503, answerOf(describeOutage(failure))]
+    : [
+        500,
+        answerOf(
+          phrase(
+            'serverFailed',
+            'Something went wrong on the server. Try again',
+          ),
+        ),
+      ];
 }
 
 @Catch()

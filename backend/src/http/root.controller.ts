@@ -1,3 +1,4 @@
+import { answerOf } from '@flatmate/core';
 import { Controller, Get, Redirect, Res } from '@nestjs/common';
 import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
@@ -34,7 +35,7 @@ export class RootController {
       const failure = databaseFailureOf(error);
       if (!failure) throw error;
       void reply.status(503);
-      return { version: VERSION, message: describeOutage(failure) };
+      return { version: VERSION, ...answerOf(describeOutage(failure)) };
     }
   }
 }

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { itemFrom, shoppingItemSchema } from '@flatmate/core';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { createItem } from '../db/queries/shopping.ts';
-import { addName, claim, memberOf } from '../flats/testing/people-calls.ts';
+import { addName, claim, memberOf } from '../people/testing/people-calls.ts';
 import { useServer } from '../testing/use-server.ts';
 
 const server = useServer();

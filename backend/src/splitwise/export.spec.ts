@@ -7,7 +7,7 @@ import {
   netsOf,
   pay,
   spend,
-} from '../expenses/testing/ledger-calls.ts';
+} from '../ledger/testing/ledger-calls.ts';
 import { useServer } from '../testing/use-server.ts';
 import {
   exportOf,

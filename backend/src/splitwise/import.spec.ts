@@ -6,7 +6,7 @@ import {
   expectSoundLedger,
   historyOf,
   spend,
-} from '../expenses/testing/ledger-calls.ts';
+} from '../ledger/testing/ledger-calls.ts';
 import { ApiClient } from '../testing/api-client.ts';
 import { startTestServer } from '../testing/test-server.ts';
 import { useServer } from '../testing/use-server.ts';

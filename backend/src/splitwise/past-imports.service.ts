@@ -17,7 +17,7 @@ import { Clock } from '../clock.ts';
 import { Database, type Db } from '../db/database.ts';
 import { entriesByDate } from '../db/queries/entry-batches.ts';
 import { listImports, updateImport } from '../db/queries/imports.ts';
-import { MOVES_A_LEAVER } from '../expenses/bookkeeping.ts';
+import { MOVES_A_LEAVER } from '../ledger/bookkeeping.ts';
 import { letOthersIn } from '../let-others-in.ts';
 import { TimedWork } from '../timed-work/timed-work.ts';
 import type { Caller } from '../write/caller.ts';

@@ -5,7 +5,7 @@ import {
   historyOf,
   pay,
   spend,
-} from '../expenses/testing/ledger-calls.ts';
+} from '../ledger/testing/ledger-calls.ts';
 import { useServer } from '../testing/use-server.ts';
 import {
   beforeTransaction,

@@ -1,4 +1,4 @@
-export * from '../flats/testing/people-calls.ts';
+export * from '../people/testing/people-calls.ts';
 export * from './api-client.ts';
 export * from './test-database.ts';
 export * from './test-server.ts';

@@ -6,7 +6,7 @@ import {
   describeCover,
   REVIEW_CAUSES,
   type BillFacts,
-} from '../money/bill-wording.ts';
+} from '../bills/bill-wording.ts';
 import {
   describeEdit,
   type ActivitySentence,

@@ -1,2 +1,3 @@
+export { choreEditedEvent } from './chores.ts';
 export * from './events.ts';
 export * from './sentences.ts';

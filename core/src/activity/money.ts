@@ -1,5 +1,5 @@
 import type { ExpenseContent } from '../contract/ledger.ts';
-import { describeChanges } from '../money/changes.ts';
+import { describeChanges } from '../costs/changes.ts';
 import type { ActivityWords, Sentences } from './sentences.ts';
 
 interface ExpenseEvent {

@@ -7,7 +7,7 @@ import {
   editChore,
   keepInStep,
   reviseInStep,
-} from './index.ts';
+} from '../index.ts';
 import { choreOf, done, flatOf } from './testing/scenes.ts';
 
 const PEOPLE = [...'ABCDE'];

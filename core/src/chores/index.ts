@@ -1,17 +1,12 @@
-export { choreEditedEvent } from '../activity/chores.ts';
 export * from './balances.ts';
 export * from './checklist.ts';
 export * from './editing.ts';
-export * from './even-out.ts';
-export * from './fairness.ts';
-export * from './forecast.ts';
 export * from './household.ts';
 export * from './in-step.ts';
 export * from './lists.ts';
 export * from './merging.ts';
 export * from './order.ts';
 export * from './reminder.ts';
-export * from './rota.ts';
 export * from './settling.ts';
 export * from './swaps.ts';
 export * from './timing.ts';

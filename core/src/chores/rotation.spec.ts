@@ -21,7 +21,7 @@ import {
   swapTurn,
   takeTurn,
   turnDebtsOf,
-} from './index.ts';
+} from '../index.ts';
 import {
   ABC,
   choreOf,

@@ -13,7 +13,7 @@ import {
   tapTimeOf,
   tickStep,
   undoTurn,
-} from './index.ts';
+} from '../index.ts';
 import {
   ABC,
   choreOf,

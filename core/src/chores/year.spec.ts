@@ -28,7 +28,7 @@ import {
   turnDebtsOf,
   undoTurn,
   type UndoPoint,
-} from './index.ts';
+} from '../index.ts';
 import { choreOf, done, flatOf, on, play, tapOn } from './testing/scenes.ts';
 
 const PEOPLE = [...'ABCDE'];

@@ -6,6 +6,7 @@ import {
   LAST_DAY_OF_MONTH,
   WEEKS_OF_MONTH,
 } from '../calendar/schedule.ts';
+import { flaw, msg } from '../language/index.ts';
 
 // With the `u` flag the surrogate range matches only unpaired halves, which no database stores.
 // eslint-disable-next-line no-control-regex
@@ -15,25 +16,36 @@ const UNSTORABLE = /[\u0000-\u001f\u007f\ud800-\udfff]/u;
 const VISIBLE =
   /[^\s\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\u2800\u3164]/;
 
-/** One trimmed line; `label` begins its messages. Pasted line breaks and tabs become spaces. */
+function isRequired(label: string): string {
+  return flaw('required', '{label} is required', { label: { text: label } });
+}
+
+/** One trimmed line; `label` is a `msg` that names it in its errors. Pasted line breaks and tabs become spaces. */
 export function lineField(label: string, maxLength: number): z.ZodString {
   return z
-    .string(`${label} is required`)
+    .string(isRequired(label))
     .overwrite((text) => text.replace(/[\t\r\n]+/g, ' ').trim())
     .refine(
       (text) => [...text].length <= maxLength,
-      `${label} can be at most ${maxLength} characters`,
+      flaw('tooLong', '{label} can be at most {maxLength} characters', {
+        label: { text: label },
+        maxLength,
+      }),
     )
     .refine(
       (text) => !UNSTORABLE.test(text),
-      `${label} contains a character that cannot be saved`,
+      flaw(
+        'badCharacter',
+        '{label} contains a character that cannot be saved',
+        { label: { text: label } },
+      ),
     )
     .meta({ maxLength });
 }
 
 /** A `lineField` that is not blank. */
 export function textField(label: string, maxLength: number): z.ZodString {
-  const message = `${label} is required`;
+  const message = isRequired(label);
   return lineField(label, maxLength)
     .min(1, message)
     .refine((text) => text === '' || VISIBLE.test(text), message);
@@ -44,21 +56,34 @@ export function wholeNumberField(
   min: number,
   max: number,
 ): z.ZodInt {
-  const message = `${label} must be a whole number from ${min} to ${max}`;
+  const message = flaw(
+    'notWholeNumber',
+    '{label} must be a whole number from {min} to {max}',
+    { label: { text: label }, min, max },
+  );
   return z.int(message).min(min, message).max(max, message);
 }
 
 const isInSupportedYears = (text: string): boolean =>
   text >= String(FIRST_YEAR) && text < String(LAST_YEAR + 1);
-const YEARS_MESSAGE = `Choose a date between ${FIRST_YEAR} and ${LAST_YEAR}`;
+const YEARS_MESSAGE = flaw(
+  'yearOutOfRange',
+  'Choose a date between {first} and {last}',
+  { first: FIRST_YEAR, last: LAST_YEAR },
+);
 
-export const idField = z.guid('That is not a valid id').toLowerCase();
+export const idField = z
+  .guid(flaw('badId', 'That is not a valid id'))
+  .toLowerCase();
 
 export const dayField = z.iso
-  .date('Enter a date as YYYY-MM-DD')
+  .date(flaw('badDay', 'Enter a date as YYYY-MM-DD'))
   .refine(isInSupportedYears, YEARS_MESSAGE);
 
-const INSTANT_MESSAGE = 'Enter a time like 2027-01-04T09:00:00Z';
+const INSTANT_MESSAGE = flaw(
+  'badInstant',
+  'Enter a time like 2027-01-04T09:00:00Z',
+);
 const isoInstant = z
   .string(INSTANT_MESSAGE)
   // ISO 8601 lets the seconds be left out, and Java does so when they are zero.
@@ -78,16 +103,22 @@ export const tapTimeField = isoInstant.refine(
 
 export const frequencyField = z.enum(
   CALENDAR_FREQUENCIES,
-  'Choose once, daily, weekly or monthly',
+  flaw('badFrequency', 'Choose once, daily, weekly or monthly'),
 );
 
-export const intervalField = wholeNumberField('The interval', 1, 365);
+export const intervalField = wholeNumberField(msg('The interval'), 1, 365);
 
 export const weekdaysField = z
-  .array(wholeNumberField('A weekday', 1, 7), 'Weekdays must be a list')
-  .max(7, 'A week has 7 days');
+  .array(
+    wholeNumberField(msg('A weekday'), 1, 7),
+    flaw('weekdaysNotList', 'Weekdays must be a list'),
+  )
+  .max(7, flaw('tooManyWeekdays', 'A week has 7 days'));
 
-const WEEK_MESSAGE = 'A week of the month is 1 to 4, or -1 for the last';
+const WEEK_MESSAGE = flaw(
+  'badWeekOfMonth',
+  'A week of the month is 1 to 4, or -1 for the last',
+);
 
 /** What a request may add to a frequency. */
 export const scheduleFields = {
@@ -99,13 +130,13 @@ export const scheduleFields = {
       z
         .int(WEEK_MESSAGE)
         .refine((week) => WEEKS_OF_MONTH.includes(week), WEEK_MESSAGE),
-      'Weeks must be a list',
+      flaw('weeksNotList', 'Weeks must be a list'),
     )
     .max(WEEKS_OF_MONTH.length, WEEK_MESSAGE)
     .optional(),
   /** Monthly: 31 is the last day. Null takes the due day's. */
   dayOfMonth: wholeNumberField(
-    'The day of the month',
+    msg('The day of the month'),
     1,
     LAST_DAY_OF_MONTH,
   ).nullish(),
@@ -127,11 +158,17 @@ export const pageQuerySchema = z.object({
 export type PageQuery = z.infer<typeof pageQuerySchema>;
 
 export const confirmQuerySchema = z.object({
-  confirm: z.stringbool('confirm must be true or false').default(false),
+  confirm: z
+    .stringbool(flaw('badConfirm', 'confirm must be true or false'))
+    .default(false),
 });
 export type ConfirmQuery = z.infer<typeof confirmQuerySchema>;
 
 export const errorAnswerSchema = z.object({
+  /** Stays the same in every language and release. */
+  code: z.string(),
+  /** The values that `message` names. */
+  params: z.record(z.string(), z.unknown()).optional(),
   message: z.string(),
   field: z.string().optional(),
   needsConfirmation: z.literal(true).optional(),

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { readTimeZone } from '../calendar/zone.ts';
-import { findCurrency } from '../money/currency.ts';
+import { findCurrency } from '../amounts/currency.ts';
 import { readInviteCode } from '../people/invites.ts';
 import { idField, instantField, textField } from './fields.ts';
 import { LIMITS } from './limits.ts';

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { MOST_WEIGHT_DECIMALS } from '../money/weights.ts';
+import { MOST_WEIGHT_DECIMALS } from '../amounts/weights.ts';
 import {
   dayField,
   idField,

@@ -11,7 +11,7 @@ import {
   withNewStay,
   withStayDates,
   withStayEnded,
-} from './index.ts';
+} from '../index.ts';
 
 const SEEDED = { seed: 13, numRuns: 300 };
 const day = (number) => addDays('2027-01-01', number);

@@ -7,7 +7,7 @@ import {
   type Timetable,
 } from '../calendar/index.ts';
 import type { Household } from '../chores/household.ts';
-import { upcomingTurns } from '../chores/forecast.ts';
+import { upcomingTurns } from '../rota/forecast.ts';
 import type { RecurringBill } from '../contract/bills.ts';
 import type { Chore } from '../contract/chores.ts';
 import type { Reminder } from '../contract/reminders.ts';

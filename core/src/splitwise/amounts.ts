@@ -1,6 +1,6 @@
 import type { DecimalMark } from '../contract/imports.ts';
-import type { MoneyFormat } from '../money/amount-format.ts';
-import { readAmount } from '../money/amount-reading.ts';
+import type { MoneyFormat } from '../amounts/amount-format.ts';
+import { readAmount } from '../amounts/amount-reading.ts';
 import { RuleError } from '../rule-error.ts';
 import { quoted } from './text-cells.ts';
 

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { JPY, KWD } from '../money/testing/fixtures.ts';
+import { JPY, KWD } from '../costs/testing/fixtures.ts';
 import { fileOf, HEADING, read } from './testing/files.ts';
 
 const TABLE = [

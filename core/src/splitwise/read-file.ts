@@ -1,6 +1,6 @@
 import type { ImportPreview, ImportProblem } from '../contract/imports.ts';
 import { LIMITS } from '../contract/limits.ts';
-import { formatNet } from '../money/amount-format.ts';
+import { formatNet } from '../amounts/amount-format.ts';
 import type { Line } from './csv-lines.ts';
 import { hasFractions, roundRow } from './fractions.ts';
 import { CURRENCY_CODE, type Layout } from './headings.ts';

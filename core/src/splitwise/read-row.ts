@@ -1,5 +1,5 @@
 import { LIMITS } from '../contract/limits.ts';
-import { formatMoney, formatNet } from '../money/amount-format.ts';
+import { formatMoney, formatNet } from '../amounts/amount-format.ts';
 import { sumOf } from '../sum.ts';
 import type { Line } from './csv-lines.ts';
 import type { Layout } from './headings.ts';

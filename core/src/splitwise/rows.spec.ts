@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { costFrom } from '../money/cost-from.ts';
-import { inputOf } from '../money/cost.ts';
-import { booksOf, JOIN_ORDER, SEEDED } from '../money/testing/fixtures.ts';
+import { costFrom } from '../costs/cost-from.ts';
+import { inputOf } from '../costs/cost.ts';
+import { booksOf, JOIN_ORDER, SEEDED } from '../costs/testing/fixtures.ts';
 import { sumOf } from '../sum.ts';
 import { roundRow } from './fractions.ts';
 import { contentOfRow, rowOf } from './rows.ts';

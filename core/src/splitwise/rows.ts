@@ -5,8 +5,8 @@ import {
   payerFields,
   signOf,
   withoutUnused,
-} from '../money/cost.ts';
-import { effectOn } from '../money/statement.ts';
+} from '../costs/cost.ts';
+import { effectOn } from '../ledger/statement.ts';
 import { sumOf } from '../sum.ts';
 
 /** One line of a Splitwise file. */

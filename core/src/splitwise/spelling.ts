@@ -1,6 +1,6 @@
 import type { Day } from '../calendar/day.ts';
 import type { ImportOptions } from '../contract/imports.ts';
-import type { MoneyFormat } from '../money/amount-format.ts';
+import type { MoneyFormat } from '../amounts/amount-format.ts';
 import { amountReader, DecimalClues, type ReadCell } from './amounts.ts';
 import type { Line } from './csv-lines.ts';
 import { findDateOrder, readDate } from './dates.ts';

@@ -2,8 +2,8 @@ import fc from 'fast-check';
 import Papa from 'papaparse';
 import { describe, expect, it } from 'vitest';
 import { textField } from '../contract/fields.ts';
-import { costFrom } from '../money/cost-from.ts';
-import { netsOf, tallyEntries } from '../money/tally.ts';
+import { costFrom } from '../costs/cost-from.ts';
+import { netsOf, tallyEntries } from '../ledger/tally.ts';
 import {
   among,
   booksOf,
@@ -14,7 +14,7 @@ import {
   KWD,
   payment,
   SEEDED,
-} from '../money/testing/fixtures.ts';
+} from '../costs/testing/fixtures.ts';
 import { KnownRows } from './known-rows.ts';
 import { suggestMatches } from './matching.ts';
 import { contentOfRow } from './rows.ts';

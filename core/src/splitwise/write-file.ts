@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 import type { Day } from '../calendar/day.ts';
 import type { EntryContent } from '../contract/ledger.ts';
-import { formatAmount, type MoneyFormat } from '../money/amount-format.ts';
+import { formatAmount, type MoneyFormat } from '../amounts/amount-format.ts';
 import { distinctNames, type NamedPerson } from './matching.ts';
 import { netsOfRows, rowOf } from './rows.ts';
 import { guardFormula } from './text-cells.ts';

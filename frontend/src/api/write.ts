@@ -45,7 +45,10 @@ async function writeOnline<Answer>(
   if (client?.syncer.connection.get() === 'offline') {
     void client.syncer.sync();
     showError(OFFLINE_MESSAGE);
-    throw new ApiError('unreachable', { message: OFFLINE_MESSAGE });
+    throw new ApiError('unreachable', {
+      code: 'offline',
+      message: OFFLINE_MESSAGE,
+    });
   }
   try {
     await serverVersionOf(currentServerUrl()).requireCurrent();

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { tickFeedback } from '../platform/haptics';
-import { Box, type PressProps } from '../platform/elements';
+import { Box, type PressProps } from '../drawing/elements';
 import { makeStyles, RADIUS, raised, SPACE } from '../theme';
 import { Icon, type IconName } from './icon';
 import { Column, Row } from './layout';

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Glyph, type IconName } from '../platform/glyph';
+import { Glyph, type IconName } from '../drawing/glyph';
 import { useColors, type Colors } from '../theme';
 
 export type { IconName };

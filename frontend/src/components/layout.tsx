@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Box, type BoxProps } from '../platform/elements';
+import { Box, type BoxProps } from '../drawing/elements';
 import { SPACE, spaced } from '../theme';
 
 interface StackProps extends BoxProps {

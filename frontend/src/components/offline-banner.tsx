@@ -1,7 +1,7 @@
 import { use, type ReactNode } from 'react';
 import { OpenFlatContext } from '../api/flat';
 import { useSyncTrouble } from '../api/queue';
-import { Box } from '../platform/elements';
+import { Box } from '../drawing/elements';
 import { makeStyles, SPACE } from '../theme';
 import { Icon } from './icon';
 import { Text } from './text';

@@ -14,8 +14,8 @@ import { hideToast } from '../feedback/toast';
 import { useStore } from '../offline/use-store';
 import { createStore } from '../offline/store';
 import { onDismissKey } from '../platform/dismiss-key';
-import { outOfReach } from '../platform/out-of-reach';
-import { useOverlayFocus } from '../platform/overlay-focus';
+import { outOfReach } from '../drawing/out-of-reach';
+import { useOverlayFocus } from '../drawing/overlay-focus';
 import { makeStyles, RADIUS, raised, SIZE, SPACE } from '../theme';
 import { guardLastTap } from './tap-guard';
 

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Box } from '../platform/elements';
+import { Box } from '../drawing/elements';
 import { makeStyles, RADIUS, SPACE } from '../theme';
 import { Column, Row } from './layout';
 import { Text, type Tone } from './text';

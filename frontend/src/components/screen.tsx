@@ -1,8 +1,8 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use, type ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Box } from '../platform/elements';
-import { LongList, type LongListProps } from '../platform/long-list';
+import { Box } from '../drawing/elements';
+import { LongList, type LongListProps } from '../drawing/long-list';
 import { makeStyles, SPACE, spaced } from '../theme';
 import { Dock, type DockProps } from './dock';
 import { FormScroll } from './form/first-error';

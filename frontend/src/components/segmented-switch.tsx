@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Box } from '../platform/elements';
+import { Box } from '../drawing/elements';
 import { makeStyles, RADIUS } from '../theme';
 import { Text } from './text';
 import { Touchable } from './touchable';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { messageOf } from '../offline/failure';
 import { failedWith } from '../offline/transport';
-import { Box } from '../platform/elements';
+import { Box } from '../drawing/elements';
 import { makeStyles, RADIUS, SPACE, useColors } from '../theme';
 import { Button } from './button';
 import { Icon, type IconName } from './icon';

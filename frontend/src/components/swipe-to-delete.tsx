@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { PanResponder, Platform, View } from 'react-native';
-import { Box } from '../platform/elements';
+import { Box } from '../drawing/elements';
 import { makeStyles, RADIUS, SPACE } from '../theme';
 import { Icon } from './icon';
 import { IsSwipedContext } from './touchable';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Words, type WordsProps } from '../platform/elements';
+import { Words, type WordsProps } from '../drawing/elements';
 import { TYPE, useInk, type Colors } from '../theme';
 
 export type Tone = Extract<

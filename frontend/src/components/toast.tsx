@@ -3,7 +3,7 @@ import { Dimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { hideToast, toast, type ToastContent } from '../feedback/toast';
 import { useStore } from '../offline/use-store';
-import { Box } from '../platform/elements';
+import { Box } from '../drawing/elements';
 import { makeStyles, RADIUS, raised, SIZE, SPACE } from '../theme';
 import { Icon } from './icon';
 import { useIsOverlayOpen } from './overlay';

@@ -1,6 +1,6 @@
 import { createContext, use, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Press, type PressProps } from '../platform/elements';
+import { Press, type PressProps } from '../drawing/elements';
 import { SIZE } from '../theme';
 
 const styles = StyleSheet.create({

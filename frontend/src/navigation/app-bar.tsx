@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ConnectionBanner, IconButton, Text } from '../components';
-import { Box } from '../platform/elements';
+import { Box } from '../drawing/elements';
 import { makeStyles, SIZE, SPACE } from '../theme';
 
 interface AppBarProps {

@@ -3,7 +3,7 @@ import { memo, useEffect, useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { Badge as Count } from 'react-native-paper';
 import { Icon, Text, Touchable, type IconName } from '../components';
-import { Box } from '../platform/elements';
+import { Box } from '../drawing/elements';
 import { makeStyles, SIZE, STILL } from '../theme';
 import { useBadges, type Badge } from './badges';
 import type { TabName } from './types';

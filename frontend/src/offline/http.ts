@@ -6,6 +6,7 @@ const TIMEOUT_MS = 15_000;
 
 function unreachable(): ApiError {
   return new ApiError('unreachable', {
+    code: 'unreachable',
     message: 'Can’t reach the server. Check your connection.',
   });
 }
@@ -18,6 +19,7 @@ function toApiError(error: unknown): ApiError {
   if (!isAxiosError(error)) throw error;
   if (error.code === 'ETIMEDOUT') {
     return new ApiError('timeout', {
+      code: 'timeout',
       message: 'The server took too long to answer.',
     });
   }
@@ -26,7 +28,10 @@ function toApiError(error: unknown): ApiError {
   if (isErrorAnswer(data)) return new ApiError(status, data);
   // A proxy's own 404 page must not read as the server's verdict on a change or a membership.
   return status === 413
-    ? new ApiError(status, { message: 'That is too large to send.' })
+    ? new ApiError(status, {
+        code: 'tooLargeToSend',
+        message: 'That is too large to send.',
+      })
     : unreachable();
 }
 

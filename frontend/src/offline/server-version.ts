@@ -43,7 +43,10 @@ export class ServerVersion {
   async requireCurrent(): Promise<void> {
     await this.check();
     if (this.isOutdated.get()) {
-      throw new ApiError(426, { message: OUTDATED_SERVER_MESSAGE });
+      throw new ApiError(426, {
+        code: 'outdatedServer',
+        message: OUTDATED_SERVER_MESSAGE,
+      });
     }
   }
 

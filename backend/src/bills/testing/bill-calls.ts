@@ -1,4 +1,4 @@
-import { expenseBody, historyOf } from '../../expenses/testing/ledger-calls.ts';
+import { expenseBody, historyOf } from '../../ledger/testing/ledger-calls.ts';
 import { useServer } from '../../testing/use-server.ts';
 
 export const rentBody = (payer, people, changes = {}) =>

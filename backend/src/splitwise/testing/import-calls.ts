@@ -1,4 +1,4 @@
-import { ledgerOf } from '../../expenses/testing/ledger-calls.ts';
+import { ledgerOf } from '../../ledger/testing/ledger-calls.ts';
 
 export const RENT = '2026-11-01,Rent,Rent,900.00,EUR,600.00,-300.00,-300.00';
 export const SOFA = '2026-11-05,Sofa,General,300.00,EUR,100.00,-150.00,50.00';

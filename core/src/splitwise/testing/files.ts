@@ -1,4 +1,4 @@
-import { EUR } from '../../money/testing/fixtures.ts';
+import { EUR } from '../../costs/testing/fixtures.ts';
 import { readSplitwiseFile } from '../read-file.ts';
 
 export const HEADING = 'Date,Description,Category,Cost,Currency,Ana,Ben,Cleo';

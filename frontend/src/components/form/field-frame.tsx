@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Control, FieldPath, FieldValues } from 'react-hook-form';
-import { Box } from '../../platform/elements';
+import { Box } from '../../drawing/elements';
 import { FIELD_INPUT, makeStyles, RADIUS } from '../../theme';
 import { Icon, type IconName } from '../icon';
 import { Column } from '../layout';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Switch } from 'react-native-paper';
-import { outOfReach } from '../../platform/out-of-reach';
+import { outOfReach } from '../../drawing/out-of-reach';
 import { useColors } from '../../theme';
 import { Column, Row } from '../layout';
 import { Text } from '../text';

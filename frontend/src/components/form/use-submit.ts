@@ -1,3 +1,4 @@
+import { sayFlaw } from '@flatmate/core';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useLayoutEffect, useRef, useState } from 'react';
 import {
@@ -14,6 +15,17 @@ import { Declined } from '../../offline/writer';
 import { failedWith, wentUnanswered } from '../../offline/transport';
 import { revealFirstError } from './first-error';
 
+/** A schema's errors are flaws, nested as the form's fields are. */
+function putIntoWords(errors: object): void {
+  for (const [key, value] of Object.entries(errors)) {
+    if (key === 'message' && typeof value === 'string') {
+      Object.assign(errors, { message: sayFlaw(value) });
+    } else if (key !== 'ref' && value instanceof Object) {
+      putIntoWords(value);
+    }
+  }
+}
+
 /** Not `useForm`, which draws the whole form a second time as it opens. */
 export function useZodForm<Values extends FieldValues, Output>(
   schema: z.ZodType<Output, Values>,
@@ -23,7 +35,11 @@ export function useZodForm<Values extends FieldValues, Output>(
   useLayoutEffect(() => void (latestSchema.current = schema));
   const [form] = useState(() =>
     createFormControl<Values, unknown, Output>({
-      resolver: (...input) => zodResolver(latestSchema.current)(...input),
+      async resolver(...input) {
+        const result = await zodResolver(latestSchema.current)(...input);
+        putIntoWords(result.errors);
+        return result;
+      },
       defaultValues,
     }),
   );

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Column, Row, Text, type Tone } from '../../components';
-import { Box } from '../../platform/elements';
+import { Box } from '../../drawing/elements';
 import { useColors } from '../../theme';
 
 const styles = StyleSheet.create({

@@ -7,7 +7,7 @@ import {
   Touchable,
   type Tone,
 } from '../../components';
-import { Box } from '../../platform/elements';
+import { Box } from '../../drawing/elements';
 import { makeStyles, RADIUS, SPACE } from '../../theme';
 import { describeWeek, type Cell, type Week } from './grid';
 

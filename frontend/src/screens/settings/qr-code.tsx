@@ -1,7 +1,7 @@
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { encode } from 'uqr';
-import { Box } from '../../platform/elements';
+import { Box } from '../../drawing/elements';
 import { RADIUS } from '../../theme';
 
 const MOST_WIDTH = 230;

@@ -4,7 +4,7 @@ import { StyleSheet, type TextInput } from 'react-native';
 import { AddButton, Column, FieldError, Row, TextBox } from '../../components';
 import { messageOf } from '../../offline/failure';
 import { takesPastedLines } from '../../platform/pasted-lines';
-import { Box } from '../../platform/elements';
+import { Box } from '../../drawing/elements';
 import { Suggestions } from './suggestions';
 import { itemsIn, useAddItems, type ItemDraft } from './use-add-items';
 

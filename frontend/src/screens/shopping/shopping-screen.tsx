@@ -13,7 +13,7 @@ import {
 } from 'react-native';
 import { releaseTickHold } from '../../api/rows';
 import { EmptyState, ListScreen, PanelSlice } from '../../components';
-import { Box } from '../../platform/elements';
+import { Box } from '../../drawing/elements';
 import { SPACE } from '../../theme';
 import { BoughtHeading } from './bought-heading';
 import { ConnectionStatus } from './connection-status';

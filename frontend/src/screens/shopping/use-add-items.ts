@@ -3,6 +3,7 @@ import {
   listInWords,
   namesInLines,
   newItemSchema,
+  phraseOfFlaw,
   required,
   RuleError,
   sortOutRepeats,
@@ -31,7 +32,12 @@ export function itemsIn({ name, quantity }: ItemDraft): NewItem[] {
       ? names.map((line) => ({ name: line }))
       : [{ name, quantity }];
   const { data, error } = newItemSchema.array().safeParse(drafts);
-  if (error) throw new RuleError('invalid', required(error.issues[0]).message);
+  if (error) {
+    throw new RuleError(
+      'invalid',
+      phraseOfFlaw(required(error.issues[0]).message),
+    );
+  }
   return data;
 }
 

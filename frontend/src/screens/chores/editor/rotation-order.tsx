@@ -9,8 +9,8 @@ import {
   Text,
   useHasOpened,
 } from '../../../components';
-import { DragList } from '../../../platform/drag-list';
-import { Box } from '../../../platform/elements';
+import { DragList } from '../../../drawing/drag-list';
+import { Box } from '../../../drawing/elements';
 import { makeStyles, RADIUS, raised, SIZE } from '../../../theme';
 
 /** As many as a tall phone shows before it is scrolled. */

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useStatement } from '../../../api/expenses';
 import { Card, EmptyState, Panel, Text } from '../../../components';
 import type { ScreenProps } from '../../../navigation/types';
-import { Box } from '../../../platform/elements';
+import { Box } from '../../../drawing/elements';
 import { SPACE } from '../../../theme';
 import { FigureRow, Rule } from '../figures';
 import { MonthList, pagingOf } from '../history/month-list';

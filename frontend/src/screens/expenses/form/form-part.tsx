@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { IconButton, Row, Text } from '../../../components';
-import { Box } from '../../../platform/elements';
+import { Box } from '../../../drawing/elements';
 import { makeStyles, RADIUS, SPACE } from '../../../theme';
 
 const useStyles = makeStyles((colors) => ({

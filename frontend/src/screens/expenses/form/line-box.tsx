@@ -6,7 +6,7 @@ import {
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { TextBox } from '../../../components';
-import { Box } from '../../../platform/elements';
+import { Box } from '../../../drawing/elements';
 
 const styles = StyleSheet.create({
   box: { maxWidth: '100%', marginLeft: 'auto' },

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSection } from '../../../api/flat';
 import { FieldError, listedName, Row, Text } from '../../../components';
-import { Box } from '../../../platform/elements';
+import { Box } from '../../../drawing/elements';
 import { useWording } from '../wording';
 import { FormPart } from './form-part';
 import { LineBox } from './line-box';

@@ -10,7 +10,7 @@ import {
   Text,
   Touchable,
 } from '../../../components';
-import { Box } from '../../../platform/elements';
+import { Box } from '../../../drawing/elements';
 import { styleFor } from '../../../theme';
 import { DaysBar } from '../days-bar';
 import type { Wording } from '../wording';

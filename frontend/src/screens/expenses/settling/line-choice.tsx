@@ -2,7 +2,7 @@ import type { PlannedPayment } from '@flatmate/core';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { CheckMark, FieldGroup, Text, Touchable } from '../../../components';
-import { Box } from '../../../platform/elements';
+import { Box } from '../../../drawing/elements';
 import { SPACE } from '../../../theme';
 import { useWording } from '../wording';
 

@@ -1,4 +1,4 @@
-import { LIMITS, newMemberSchema } from '@flatmate/core';
+import { LIMITS, newMemberSchema, sayFlaw } from '@flatmate/core';
 import { useState, type ReactNode } from 'react';
 import { useActiveMembers, useMyId, useNameOf } from '../../../api/flat';
 import { useAddName } from '../../../api/people';
@@ -35,7 +35,7 @@ export function PeopleStep({ number, onNext }: StepProps): ReactNode {
     setError(
       isFull
         ? `A flat holds ${LIMITS.activeMembers} members`
-        : refusal?.issues[0]?.message,
+        : refusal && sayFlaw(refusal.issues[0]?.message),
     );
     if (isFull || data === undefined) return null;
     setNames([...names, data]);

@@ -1,0 +1,194 @@
+import {
+  dayAt,
+  distinctNames,
+  findPerson,
+  FORMER_FLATMATE,
+  linesOf,
+  netOf,
+  ownLineOf,
+  RuleError,
+  seesFormerFlat,
+  type Entry,
+  type FormerFlat,
+  type FormerStatement,
+  type NewSettlement,
+  type Settlement,
+} from '@flatmate/core';
+import { Injectable } from '@nestjs/common';
+import { Clock } from '../clock.ts';
+import { Database } from '../db/database.ts';
+import { findEntry } from '../db/queries/entries.ts';
+import { findFlat } from '../db/queries/flats.ts';
+import {
+  listMembershipsOf,
+  listResidents,
+  type Resident,
+} from '../db/queries/memberships.ts';
+import type { FlatRow, MembershipRow } from '../db/schema/flats.ts';
+import { statementPage } from '../ledger/ledger.service.ts';
+import { recordPayment, voidPayment } from '../settlements/settlements.ts';
+import type { Caller } from '../write/caller.ts';
+import type { FlatChange } from '../write/flat-change.ts';
+import { found } from '../write/refusals.ts';
+import { Writer } from '../write/writer.ts';
+
+function isOpenTo(
+  { userId, status, mergingInto, settledOn }: Resident | MembershipRow,
+  flat: FlatRow,
+  now: Date,
+): boolean {
+  return (
+    status === 'left' &&
+    // A claim that was taken back is nobody's former life.
+    mergingInto === null &&
+    seesFormerFlat(
+      { netMinor: netOf(flat.ledger, userId), settledOn },
+      dayAt(now, flat.timeZone),
+    )
+  );
+}
+
+function leaverIn(
+  { flat, members, now }: Pick<FlatChange, 'flat' | 'members' | 'now'>,
+  caller: Caller,
+): Resident {
+  const member = members.find(({ userId }) => userId === caller.userId);
+  return found(member && isOpenTo(member, flat, now) ? member : null, 'flat');
+}
+
+function describeFormerFlat(flat: FlatRow, userId: string): FormerFlat {
+  const { id, name, currency, currencyDecimals, ledger } = flat;
+  const netMinor = netOf(ledger, userId);
+  return { flatId: id, name, netMinor, currency, currencyDecimals };
+}
+
+const isParty = (userId: string, { fromId, toId }: NewSettlement): boolean =>
+  userId === fromId || userId === toId;
+
+function mayVoid({ userId, removed, leftAt }: Resident, entry: Entry): boolean {
+  return (
+    entry.kind === 'settlement' &&
+    entry.createdBy === userId &&
+    !removed &&
+    leftAt !== null &&
+    entry.createdAt >= leftAt
+  );
+}
+
+/** All that someone who has left still sees and does: their own statement and payments. */
+@Injectable()
+export class FormerFlatsService {
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+    private readonly writer: Writer,
+  ) {}
+
+  list({ userId }: Caller): Promise<FormerFlat[]> {
+    return this.database.snapshot(async (db) => {
+      const formerFlats: FormerFlat[] = [];
+      for (const membership of await listMembershipsOf(db, { userId })) {
+        const { flatId, status } = membership;
+        const flat = status === 'left' && (await findFlat(db, { flatId }));
+        if (!flat || !isOpenTo(membership, flat, this.clock.now())) continue;
+        formerFlats.push(describeFormerFlat(flat, userId));
+      }
+      return formerFlats;
+    });
+  }
+
+  statement(
+    caller: Caller,
+    { flatId, cursor }: { flatId: string; cursor?: string },
+  ): Promise<FormerStatement> {
+    return this.database.snapshot(async (db) => {
+      const flat = found(await findFlat(db, { flatId }), 'flat');
+      const members = await listResidents(db, { flatId });
+      const now = this.clock.now();
+      const leaver = leaverIn({ flat, members, now }, caller);
+      const { userId } = leaver;
+      const page = await statementPage(db, { flat, userId, cursor });
+      const names = distinctNames(members);
+      const nameOf = (id: string): string => names.get(id) ?? FORMER_FLATMATE;
+      return {
+        ...describeFormerFlat(flat, userId),
+        today: dayAt(now, flat.timeZone),
+        mayPay: !leaver.removed,
+        debts: linesOf(flat.ledger.plan, userId).map((line) => {
+          const owes = line.fromId === userId;
+          return {
+            ...line,
+            displayName: nameOf(owes ? line.toId : line.fromId),
+            payTo: owes ? findPerson(members, line.toId).payTo : null,
+          };
+        }),
+        lines: page.lines.map((line) => ({
+          ...ownLineOf(line, nameOf),
+          mayVoid: !line.entry.deletedAt && mayVoid(leaver, line.entry),
+        })),
+        nextCursor: page.nextCursor,
+      };
+    });
+  }
+
+  pay(
+    caller: Caller,
+    { flatId, confirmed }: { flatId: string; confirmed: boolean },
+    payment: NewSettlement,
+  ): Promise<Settlement> {
+    return this.#write(caller, flatId, (change, { userId }) => {
+      change.member(payment.fromId, 'fromId');
+      change.member(payment.toId, 'toId');
+      if (!isParty(userId, payment)) {
+        throw new RuleError(
+          'forbidden',
+          'You can only record your own payments',
+        );
+      }
+      return recordPayment(change, { payment, confirmed });
+    });
+  }
+
+  void(
+    caller: Caller,
+    { flatId, id }: { flatId: string; id: string },
+  ): Promise<Settlement> {
+    return this.#write(caller, flatId, async (change, leaver) => {
+      const entry = await findEntry(change.db, { flat: change.flat, id });
+      const isOwn =
+        entry?.kind === 'settlement' && isParty(leaver.userId, entry);
+      const settlement = found(isOwn ? entry : null, 'payment');
+      if (!mayVoid(leaver, settlement)) {
+        throw new RuleError(
+          'forbidden',
+          'You can only void a payment that you recorded after leaving',
+        );
+      }
+      return voidPayment(change, { settlement, confirmed: true });
+    });
+  }
+
+  #write<Answer>(
+    caller: Caller,
+    flatId: string,
+    apply: (change: FlatChange, leaver: Resident) => Promise<Answer>,
+  ): Promise<Answer> {
+    return this.writer.asUser(caller, async ({ db, openFlat }) => {
+      // So that no stranger can take the flat's lock.
+      const memberships = await listMembershipsOf(db, caller);
+      found(
+        memberships.find((each) => each.flatId === flatId),
+        'flat',
+      );
+      const change = await openFlat(flatId);
+      const leaver = leaverIn(change, caller);
+      if (leaver.removed) {
+        throw new RuleError(
+          'forbidden',
+          'You can only read this statement. Someone in the flat records your payments',
+        );
+      }
+      return apply(change, leaver);
+    });
+  }
+}

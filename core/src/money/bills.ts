@@ -1,6 +1,0 @@
-export * from './bill-cost.ts';
-export * from './bill-duties.ts';
-export * from './bill-posting.ts';
-export * from './bill-terms.ts';
-export * from './bill-timing.ts';
-export * from './bill-wording.ts';
