@@ -1,5 +1,6 @@
 import {
   answerOf,
+  inLanguage,
   LIMITS,
   phrase,
   phraseOfFlaw,
@@ -23,6 +24,7 @@ import {
   type DatabaseFailure,
 } from '../db/failure.ts';
 import { logFailure } from '../log.ts';
+import { languageOf } from './request-language.ts';
 
 const STATUS_OF: Record<RuleErrorKind, number> = {
   invalid: 400,
@@ -117,7 +119,10 @@ function answerTo(
 export class ErrorAnswers implements ExceptionFilter {
   catch(error: unknown, host: ArgumentsHost): void {
     const http = host.switchToHttp();
-    const [status, answer] = answerTo(error, http.getRequest<FastifyRequest>());
+    const request = http.getRequest<FastifyRequest>();
+    const [status, answer] = inLanguage(languageOf(request), () =>
+      answerTo(error, request),
+    );
     void http
       .getResponse<FastifyReply>()
       .status(status)

@@ -1,5 +1,5 @@
 import { hash } from 'node:crypto';
-import { idField, RuleError } from '@flatmate/core';
+import { idField, phrase, RuleError } from '@flatmate/core';
 import {
   Injectable,
   NotFoundException,
@@ -12,6 +12,7 @@ import { RateLimiterMemory } from 'rate-limiter-flexible';
 import { Sessions } from '../auth/sessions.ts';
 import { Settings } from '../settings.ts';
 import type { Caller } from '../write/caller.ts';
+import { languageOf } from './request-language.ts';
 
 const WITHOUT_BODY = ['GET', 'HEAD', 'OPTIONS'];
 
@@ -25,7 +26,10 @@ function idempotencyOf({
   if (header === undefined) return null;
   const { data: key } = idField.safeParse(header);
   if (key === undefined) {
-    throw new RuleError('invalid', 'Idempotency-Key must be a UUID');
+    throw new RuleError(
+      'invalid',
+      phrase('badIdempotencyKey', 'Idempotency-Key must be a UUID'),
+    );
   }
   return {
     key,
@@ -79,14 +83,22 @@ export class SessionGate implements CanActivate {
       request.headers.authorization?.replace(/^Bearer +/i, ''),
     );
     await this.#count(session.userId);
-    request.caller = { ...session, idempotency: null };
+    request.caller = {
+      ...session,
+      language: languageOf(request),
+      idempotency: null,
+    };
   }
 
   async #count(key: string): Promise<void> {
     await this.#requests.consume(key).catch(() => {
       throw new RuleError(
         'tooFast',
-        `Too many requests: the limit is ${this.#requests.points} a minute`,
+        phrase(
+          'tooManyRequests',
+          'Too many requests: the limit is {limit} a minute',
+          { limit: this.#requests.points },
+        ),
       );
     });
   }

@@ -1,3 +1,4 @@
+import { t } from '../language/translate.ts';
 import { BILL_SENTENCES, type BillEvents } from './bills.ts';
 import { CHORE_SENTENCES, type ChoreEvents } from './chores.ts';
 import { MONEY_SENTENCES, type MoneyEvents } from './money.ts';
@@ -41,9 +42,13 @@ const SENTENCES: Sentences<Events> = {
   ...MONEY_SENTENCES,
   ...BILL_SENTENCES,
   ...REMINDER_SENTENCES,
-  nameChanged: () => ({ text: 'changed their name' }),
-  accountDeleted: () => ({ text: 'deleted their account' }),
-  changed: () => ({ text: 'made a change' }),
+  nameChanged: (_, { actor }) => ({
+    text: t('{actor} changed their name', { actor }),
+  }),
+  accountDeleted: (_, { actor }) => ({
+    text: t('{actor} deleted their account', { actor }),
+  }),
+  changed: (_, { actor }) => ({ text: t('{actor} made a change', { actor }) }),
 };
 
 export function describeActivity(
@@ -52,10 +57,13 @@ export function describeActivity(
 ): ActivitySentence {
   // A newer server may know more kinds.
   const sentenceOf = SENTENCES[entry.kind] ?? SENTENCES.changed;
+  const { actorId } = entry;
+  const actor = actorId === null ? 'Flatmate' : words.name(actorId);
   const { text, details } = sentenceOf(entry as never, {
     ...words,
-    actorId: entry.actorId,
+    actorId,
+    actor,
   });
-  const actor = entry.actorId === null ? 'Flatmate' : words.name(entry.actorId);
-  return { text: `${actor} ${text}`, details };
+  const isWhole = text.startsWith(actor) || !/^[a-z]/.test(text);
+  return { text: isWhole ? text : `${actor} ${text}`, details };
 }

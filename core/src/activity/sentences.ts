@@ -1,5 +1,6 @@
 import type { Day } from '../calendar/day.ts';
 import { changedFields } from '../changed-fields.ts';
+import { t } from '../language/translate.ts';
 
 /** How the reader's phone spells people, amounts and days. */
 export interface ActivityWords {
@@ -9,7 +10,6 @@ export interface ActivityWords {
 }
 
 export interface ActivitySentence {
-  /** Follows the actor's name: "added “Bins”". */
   text: string;
   details?: string[];
 }
@@ -18,7 +18,7 @@ export interface ActivitySentence {
 export type Sentences<Events> = {
   [Kind in keyof Events]: (
     event: Events[Kind],
-    words: ActivityWords & { actorId: string | null },
+    words: ActivityWords & { actorId: string | null; actor: string },
   ) => ActivitySentence;
 };
 
@@ -28,7 +28,7 @@ export interface Edited<Fields> {
   after: Partial<Fields>;
 }
 
-/** A field's label, and how to spell its value. */
+/** A field's label, which is a `msg`, and how to spell its value. */
 export type FieldWords<Fields> = {
   [Name in keyof Fields]?: [
     label: string,
@@ -56,7 +56,15 @@ export function describeEdit<Fields>(
     if (!words) return [];
     const [label, spell] = words;
     const spelt = (value: Partial<Fields>[typeof name]): string =>
-      value === undefined ? 'none' : spell(value as Fields[typeof name]);
-    return [`${label}: ${spelt(before[name])} → ${spelt(after[name])}`];
+      value === undefined
+        ? t('none|a field with no value')
+        : spell(value as Fields[typeof name]);
+    return [
+      t('{label}: {before} → {after}', {
+        label: t(label),
+        before: spelt(before[name]),
+        after: spelt(after[name]),
+      }),
+    ];
   });
 }

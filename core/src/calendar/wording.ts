@@ -1,75 +1,128 @@
+import type { Language } from '../language/languages.ts';
+import { currentLanguage, msg, t } from '../language/translate.ts';
 import { dayOfMonthOf, daysBetween, weekdayOf, type Day } from './day.ts';
+import { monthName, weekdayName } from './names.ts';
+import { remember } from './remember.ts';
 import { LAST_DAY_OF_MONTH, LAST_WEEK, type Schedule } from './schedule.ts';
-
-// The app is in English, and these must read the same on every phone and on the server.
-export const WEEKDAY_NAMES = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
-const MONTH_NAMES = [
-  'January',
-  'February',
-  'March',
-  'April',
-  'May',
-  'June',
-  'July',
-  'August',
-  'September',
-  'October',
-  'November',
-  'December',
-];
-const PERIOD_NAMES = { daily: 'day', weekly: 'week', monthly: 'month' };
 
 export function countOf(count: number, noun: string): string {
   return `${count} ${noun}${count === 1 ? '' : 's'}`;
 }
 
-/** "A, B and C". Hermes has no `Intl.ListFormat`. */
+// The app's English is British, with no comma before "and".
+const listFormatOf = remember(
+  (language: Language) =>
+    new Intl.ListFormat(language === 'en' ? 'en-GB' : language),
+);
+
+/** "A, B and C". */
 export function listInWords(items: string[]): string {
-  const allButLast = items.slice(0, -1).join(', ');
-  return allButLast === ''
+  return items.length < 2
     ? items.join('')
-    : `${allButLast} and ${items.at(-1)}`;
+    : listFormatOf(currentLanguage()).format(items);
 }
 
-function monthNameOf(day: Day): string {
-  return MONTH_NAMES[Number(day.slice(5, 7)) - 1] ?? '';
+const yearOf = (day: Day): string => day.slice(0, 4);
+
+function withYear(date: string, day: Day, today: Day): string {
+  const year = yearOf(day);
+  return year === yearOf(today)
+    ? date
+    : t('{date} {year}|4 Jan 2027', { date, year });
 }
 
 /** "January 2027", from a day or a `YYYY-MM`. */
 export function formatMonth(day: Day): string {
-  return `${monthNameOf(day)} ${day.slice(0, 4)}`;
+  return t('{month} {year}|January 2027', {
+    month: monthName(day, 'alone'),
+    year: yearOf(day),
+  });
 }
 
 /** "Mon 4 Jan", with the year when it is not `today`'s. */
 export function formatDay(day: Day, today: Day): string {
-  const year = day.slice(0, 4);
-  const text = `${WEEKDAY_NAMES[weekdayOf(day) - 1]} ${dayOfMonthOf(day)} ${monthNameOf(day).slice(0, 3)}`;
-  return today.startsWith(year) ? text : `${text} ${year}`;
+  const date = t('{weekday} {day} {month}|Mon 4 Jan', {
+    weekday: weekdayName(weekdayOf(day)),
+    day: dayOfMonthOf(day),
+    month: monthName(day, 'short'),
+  });
+  return withYear(date, day, today);
+}
+
+/** "4 Jan", or "4 January". */
+export function formatDayOfYear(
+  day: Day,
+  form: 'short' | 'afterDay' = 'short',
+): string {
+  const values = { day: dayOfMonthOf(day), month: monthName(day, form) };
+  return form === 'short'
+    ? t('{day} {month}|4 Jan', values)
+    : t('{day} {month}|4 January', values);
+}
+
+/** "1–31 March", "20 Jan – 19 Feb", with the years when they are not `today`'s. */
+export function formatSpan(
+  { from, to }: { from: Day; to: Day },
+  today: Day,
+): string {
+  if (from === to) return withYear(formatDayOfYear(to, 'afterDay'), to, today);
+  if (from.slice(0, 7) === to.slice(0, 7)) {
+    const days = t('{first}–{last} {month}|1–31 March', {
+      first: dayOfMonthOf(from),
+      last: dayOfMonthOf(to),
+      month: monthName(to, 'afterDay'),
+    });
+    return withYear(days, to, today);
+  }
+  const first = withYear(
+    formatDayOfYear(from),
+    from,
+    yearOf(from) === yearOf(to) ? to : today,
+  );
+  return `${first} – ${withYear(formatDayOfYear(to), to, today)}`;
 }
 
 /** "today", "tomorrow", "in 5 days", "3 days ago". */
 export function formatRelativeDay(day: Day, today: Day): string {
   const distance = daysBetween(today, day);
-  if (distance === 0) return 'today';
-  if (distance === 1) return 'tomorrow';
-  if (distance === -1) return 'yesterday';
-  return distance > 0 ? `in ${distance} days` : `${-distance} days ago`;
+  if (distance === 0) return t('today');
+  if (distance === 1) return t('tomorrow');
+  if (distance === -1) return t('yesterday');
+  const count = Math.abs(distance);
+  return distance > 0
+    ? t('{count, plural, one {in # day} other {in # days}}', { count })
+    : t('{count, plural, one {# day ago} other {# days ago}}', { count });
 }
 
 /** "today at 19:00", "tomorrow at 09:00", "Mon 11 Jan at 19:00". */
 export function formatDayAndTime(day: Day, time: string, today: Day): string {
   const isNear = Math.abs(daysBetween(today, day)) <= 1;
-  return `${(isNear ? formatRelativeDay : formatDay)(day, today)} at ${time.slice(0, 5)}`;
-}
-
-function ordinal(number: number): string {
-  const isTeen = number > 10 && number < 20;
-  return `${number}${(!isTeen && ['th', 'st', 'nd', 'rd'][number % 10]) || 'th'}`;
+  return t('{day} at {time}', {
+    day: (isNear ? formatRelativeDay : formatDay)(day, today),
+    time: time.slice(0, 5),
+  });
 }
 
 /** "1st" to "4th", or "last". */
 export function weekOfMonthName(week: number): string {
-  return week === LAST_WEEK ? 'last' : ordinal(week);
+  return week === LAST_WEEK
+    ? t('last|which Monday of the month')
+    : t(
+        '{week, selectordinal, one {#st} two {#nd} few {#rd} other {#th}}|which Monday of the month',
+        { week },
+      );
+}
+
+function describeInterval(
+  frequency: 'daily' | 'weekly' | 'monthly',
+  count: number,
+): string {
+  const text = {
+    daily: msg('{count, plural, one {Every day} other {Every # days}}'),
+    weekly: msg('{count, plural, one {Every week} other {Every # weeks}}'),
+    monthly: msg('{count, plural, one {Every month} other {Every # months}}'),
+  }[frequency];
+  return t(text, { count });
 }
 
 /** "Every week", "Every 2 weeks on Mon and Thu", "Every month on the 1st and 3rd Tue". */
@@ -80,17 +133,27 @@ export function describeSchedule({
   weeksOfMonth,
   dayOfMonth,
 }: Schedule): string {
-  if (frequency === 'once') return 'Once';
-  if (frequency === 'needed') return 'When needed';
-  const period = PERIOD_NAMES[frequency];
-  const every = `Every ${interval === 1 ? period : countOf(interval, period)}`;
-  if (dayOfMonth === LAST_DAY_OF_MONTH) return `${every} on the last day`;
-  if (dayOfMonth !== null) return `${every} on the ${ordinal(dayOfMonth)}`;
+  if (frequency === 'once') return t('Once');
+  if (frequency === 'needed') return t('When needed');
+  const every = describeInterval(frequency, interval);
+  if (dayOfMonth === LAST_DAY_OF_MONTH) {
+    return t('{every} on the last day|Every month on the last day', { every });
+  }
+  if (dayOfMonth !== null) {
+    return t(
+      '{every} on the {dayOfMonth, selectordinal, one {#st} two {#nd} few {#rd} other {#th}}|Every month on the 1st',
+      { every, dayOfMonth },
+    );
+  }
   if (weekdays.length === 0) return every;
-  const days = listInWords(
-    WEEKDAY_NAMES.filter((_, index) => weekdays.includes(index + 1)),
-  );
-  return weeksOfMonth.length === 0
-    ? `${every} on ${days}`
-    : `${every} on the ${listInWords(weeksOfMonth.map(weekOfMonthName))} ${days}`;
+  const days = listInWords([...weekdays].sort().map(weekdayName));
+  if (weeksOfMonth.length === 0) {
+    return t('{every} on {days}|Every week on Mon and Thu', { every, days });
+  }
+  const weeks = listInWords(weeksOfMonth.map(weekOfMonthName));
+  return t('{every} on the {weeks} {days}|Every month on the 1st and 3rd Tue', {
+    every,
+    weeks,
+    days,
+  });
 }

@@ -1,2 +1,3 @@
+export * from './languages.ts';
 export * from './phrase.ts';
 export * from './translate.ts';

@@ -1,18 +1,73 @@
-import { setupI18n } from '@lingui/core';
+import { setupI18n, type I18n } from '@lingui/core';
 import { compileMessage } from '@lingui/message-utils/compileMessage';
 import { remember } from '../calendar/remember.ts';
+import type { Language } from './languages.ts';
 
 export type MessageValues = Record<string, string | number | boolean>;
 
-const i18n = setupI18n({ locale: 'en', messages: { en: {} } });
-i18n.setMessagesCompiler(remember((text: string) => compileMessage(text)));
+/** ICU messages, by what the code passes to `t`. */
+export type Catalogue = Readonly<Record<string, string>>;
+
+const catalogues: Partial<Record<Language, Catalogue>> = {};
+let current: Language = 'en';
+
+const compile = remember((message: string) => compileMessage(message));
+const formatterOf = remember((locale: Language): I18n =>
+  setupI18n({ locale, messages: { [locale]: {} } }).setMessagesCompiler(
+    compile,
+  ),
+);
+
+export function addCatalogue(language: Language, catalogue: Catalogue): void {
+  catalogues[language] = catalogue;
+}
+
+export function currentLanguage(): Language {
+  return current;
+}
+
+/** For an app, which has one reader. */
+export function setLanguage(language: Language): void {
+  current = language;
+}
+
+/** For a server, which has many. `putIntoWords` must not wait for anything. */
+export function inLanguage<Words>(
+  language: Language,
+  putIntoWords: () => Words,
+): Words {
+  const outer = current;
+  current = language;
+  try {
+    return putIntoWords();
+  } finally {
+    current = outer;
+  }
+}
+
+/** What follows a bar is a hint for translators: "Left|has moved out". */
+export function withoutHint(text: string): string {
+  return text.replace(/\|.*/s, '');
+}
+
+// Lingui decodes \x41 and \u0041 in the finished sentence, which holds what users typed.
+function keepBackslashes(values: MessageValues): MessageValues {
+  const kept = { ...values };
+  for (const [name, value] of Object.entries(values)) {
+    if (typeof value === 'string') kept[name] = value.replaceAll('\\', '\\x5c');
+  }
+  return kept;
+}
 
 /** A whole ICU message in the reader's language. Call it when the text is shown, never as a module loads. */
 export function t(text: string, values?: MessageValues): string {
-  return i18n._(text, values);
+  const message = catalogues[current]?.[text] ?? withoutHint(text);
+  return values
+    ? formatterOf(current)._(message, keepBackslashes(values))
+    : message;
 }
 
 /** Marks a message that is kept in a table, and goes through `t` later. */
-export function msg<Text extends string>(text: Text): Text {
+export function msg(text: string): string {
   return text;
 }

@@ -347,11 +347,11 @@ describe('versions', () => {
     expect(paths.filter((path) => path === '/health')).toHaveLength(1);
   });
 
-  test('an older server is read from, and is sent the queue only once it is updated', async () => {
+  test('an older server is not read from, and is sent the queue only once it is updated', async () => {
     await meetServer('1.0.0');
     await add('Eggs');
     await listedByAna('Milk');
-    expect(listOf(phone.view)).toEqual(['Milk', 'Eggs']);
+    expect(listOf(phone.view)).toEqual(['Eggs']);
     expect([phone.client.obstacle.get(), phone.writes]).toEqual([
       'outdated',
       [],

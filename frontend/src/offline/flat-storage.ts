@@ -1,6 +1,7 @@
 import { SECTION_NAMES, type FlatSnapshot } from '@flatmate/core';
 import type { QueuedAction } from './action-queue';
-import { FIRST_RELEASE, upgradeSections } from './upgrade-sections';
+import { FIRST_RELEASE } from './server-version';
+import { CACHE_FORMAT, upgradeCache } from './upgrades';
 
 /** The part of AsyncStorage that is used. */
 export interface KeyValueStorage {
@@ -22,8 +23,6 @@ export interface FlatScope extends UserScope {
   flatId: string;
 }
 
-/** Raise it when a section's shape changes, and teach `upgradeSections` the older one. */
-const CACHE_FORMAT = 2;
 /** Unsent changes exist nowhere else, so a new format needs a new name and code that still reads this one. */
 const ACTION_ENTRY = 'action-1|';
 
@@ -104,7 +103,7 @@ export class FlatStorage {
         ...Object.fromEntries(sections.filter(([, section]) => section)),
         revision,
       };
-      const snapshot = upgradeSections(stored, serverVersion);
+      const snapshot = upgradeCache(stored, header.format);
       if (SECTION_NAMES.some((name) => !snapshot[name])) return null;
       this.stored = stored;
       return { snapshot, serverVersion };

@@ -1,6 +1,8 @@
 import { createStore, type Store } from './store';
 import { ApiError, type Send } from './transport';
-import { FIRST_RELEASE } from './upgrade-sections';
+
+/** It named its version nowhere. */
+export const FIRST_RELEASE = '1.0.0';
 
 export const OUTDATED_SERVER_MESSAGE =
   'This server needs updating before changes can be saved. Ask whoever runs it.';
@@ -40,14 +42,15 @@ export class ServerVersion {
     return version;
   }
 
-  async requireCurrent(): Promise<void> {
-    await this.check();
+  async requireCurrent(): Promise<string> {
+    const version = await this.check();
     if (this.isOutdated.get()) {
       throw new ApiError(426, {
         code: 'outdatedServer',
         message: OUTDATED_SERVER_MESSAGE,
       });
     }
+    return version;
   }
 
   /** After a gap in the connection, another version may be running. */

@@ -6,7 +6,6 @@ import type { Schedule } from './schedule';
 import type { ServerVersion } from './server-version';
 import { createStore, type Store } from './store';
 import { failedWith, type Send } from './transport';
-import { upgradeSections } from './upgrade-sections';
 
 export const POLL_INTERVAL_MS = 3_000;
 
@@ -56,19 +55,16 @@ export class Syncer {
     this.cancelPoll?.();
     const onSynced = onBegin();
     try {
-      const serverVersion = await server.check();
+      const serverVersion = await server.requireCurrent();
       // An update can reshape a section without changing its revision.
       const since =
         serverVersion === this.syncedVersion
           ? this.snapshot.get()?.revision
           : undefined;
-      const answer = upgradeSections(
-        await send<SyncAnswer>({
-          path: `/flats/${flatId}/sync`,
-          query: { since },
-        }),
-        serverVersion,
-      );
+      const answer = await send<SyncAnswer>({
+        path: `/flats/${flatId}/sync`,
+        query: { since },
+      });
       if (this.isStopped) return;
       const cache = {
         snapshot: mergeSync(this.snapshot.get(), answer),
@@ -80,7 +76,8 @@ export class Syncer {
       await onSynced(cache, answer);
     } catch (error) {
       if (this.isStopped) return;
-      if (failedWith(error, 401, 404, 429)) this.pollLater();
+      if (failedWith(error, 426)) this.connection.set('polling');
+      if (failedWith(error, 401, 404, 426, 429)) this.pollLater();
       else this.noteOffline();
       onFailed(error);
     }

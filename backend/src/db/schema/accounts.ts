@@ -1,3 +1,4 @@
+import type { Language } from '@flatmate/core';
 import {
   boolean,
   index,
@@ -16,6 +17,8 @@ export const users = pgTable('users', {
   displayName: text().notNull(),
   passwordHash: text(),
   pushToken: text(),
+  /** The last one that their app used, for what the server writes to them unasked. */
+  language: text().$type<Language>().notNull().default('en'),
   imported: boolean().notNull().default(false),
   createdAt: instant().notNull(),
 });

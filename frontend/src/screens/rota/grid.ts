@@ -3,7 +3,7 @@ import {
   formatDay,
   isHome,
   rotaOf,
-  WEEKDAY_NAMES,
+  weekdayName as nameOfWeekday,
   weekdayOf,
   type Chore,
   type Day,
@@ -43,8 +43,7 @@ export interface Grid {
   rows: { userId: string | null; cells: Cell[] }[];
 }
 
-const weekdayName = (day: Day): string =>
-  WEEKDAY_NAMES[weekdayOf(day) - 1] ?? '';
+const weekdayName = (day: Day): string => nameOfWeekday(weekdayOf(day));
 
 function linesOf(turns: UpcomingTurn[]): Line[] {
   const lines = new Map<string, Line>();

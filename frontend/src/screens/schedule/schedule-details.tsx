@@ -2,7 +2,7 @@ import {
   dayOfMonthOf,
   LAST_DAY_OF_MONTH,
   LAST_WEEK,
-  WEEKDAY_NAMES,
+  weekdayName,
   weekdayOf,
   weekOfMonthName,
   WEEKS_OF_MONTH,
@@ -17,10 +17,7 @@ const INTERVAL_LABELS = {
   weekly: 'Every how many weeks',
   monthly: 'Every how many months',
 };
-const WEEKDAYS = WEEKDAY_NAMES.map((label, index) => ({
-  value: index + 1,
-  label,
-}));
+const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 const WEEKS = WEEKS_OF_MONTH.map((value) => ({
   value,
   label: weekOfMonthName(value),
@@ -79,7 +76,10 @@ function MonthlyFields({ value, onChange }: ScheduleDetailsProps): ReactNode {
           />
           <ToggleRow
             label="On these days"
-            options={WEEKDAYS}
+            options={WEEKDAYS.map((value) => ({
+              value,
+              label: weekdayName(value),
+            }))}
             chosen={weekdays}
             onChange={(chosen) => onChange({ weekdays: chosen })}
           />
@@ -110,7 +110,10 @@ export function ScheduleDetails(props: ScheduleDetailsProps): ReactNode {
         <ToggleRow
           label="On these days"
           hint="Optional. It is due on each one."
-          options={WEEKDAYS}
+          options={WEEKDAYS.map((value) => ({
+            value,
+            label: weekdayName(value),
+          }))}
           chosen={weekdays}
           onChange={(chosen) => onChange({ weekdays: chosen })}
         />
