@@ -3,6 +3,7 @@ import {
   editBetween,
   EMPTY_LEDGER,
   findCurrency,
+  phrase,
   required,
   SECTION_NAMES,
   type Flat,
@@ -109,7 +110,14 @@ export class FlatsService {
   ): Promise<Flat> {
     return this.writer.inFlat(caller, async (change) => {
       flatIdOf(caller, flatId);
-      requireAdmin(change, caller, "change the flat's settings");
+      requireAdmin(
+        change,
+        caller,
+        phrase(
+          'adminOnlySettings',
+          "Only the admin can change the flat's settings",
+        ),
+      );
       const { flat } = change;
       const before = settingsOf(flat);
       if (name !== undefined) await change.updateFlat({ name });
@@ -139,7 +147,14 @@ export class FlatsService {
   regenerateInviteCode(caller: Caller, flatId: string): Promise<Flat> {
     return this.writer.inFlat(caller, async (change) => {
       flatIdOf(caller, flatId);
-      requireAdmin(change, caller, 'change the invite code');
+      requireAdmin(
+        change,
+        caller,
+        phrase(
+          'adminOnlyInviteCode',
+          'Only the admin can change the invite code',
+        ),
+      );
       await change.updateFlat({
         inviteCode: await unusedInviteCode(change.db),
       });

@@ -1,4 +1,4 @@
-import { RuleError } from '@flatmate/core';
+import { phrase, RuleError } from '@flatmate/core';
 import { z } from 'zod';
 
 export const numberPart = z
@@ -19,9 +19,13 @@ export function readCursor<Start>(
   if (!cursor) return null;
   const { data } = parts.safeParse(cursor.split('_'));
   if (data === undefined) {
-    throw new RuleError('invalid', 'Pass the nextCursor of the previous page', {
-      field: 'cursor',
-    });
+    throw new RuleError(
+      'invalid',
+      phrase('badCursor', 'Pass the nextCursor of the previous page'),
+      {
+        field: 'cursor',
+      },
+    );
   }
   return data;
 }

@@ -1,4 +1,4 @@
-import { errorAnswerSchema, idField, RuleError } from '@flatmate/core';
+import { errorAnswerSchema, idField, phrase, RuleError } from '@flatmate/core';
 import {
   applyDecorators,
   createParamDecorator,
@@ -35,7 +35,10 @@ export function IdParam(name = 'id'): ParameterDecorator {
     transform(text: string): string {
       const { data } = idField.safeParse(text);
       if (data === undefined) {
-        throw new RuleError('missing', 'Nothing has that id');
+        throw new RuleError(
+          'missing',
+          phrase('unknownId', 'Nothing has that id'),
+        );
       }
       return data;
     },

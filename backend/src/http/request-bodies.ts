@@ -1,4 +1,4 @@
-import { LIMITS, RuleError } from '@flatmate/core';
+import { LIMITS, phrase, RuleError } from '@flatmate/core';
 import type { FastifyInstance } from 'fastify';
 import type { Caller } from '../write/caller.ts';
 
@@ -19,7 +19,10 @@ function parseJson(bytes: Buffer): unknown {
   try {
     return JSON.parse(utf8.decode(bytes));
   } catch {
-    throw new RuleError('invalid', 'The request body is not valid JSON');
+    throw new RuleError(
+      'invalid',
+      phrase('badJson', 'The request body is not valid JSON'),
+    );
   }
 }
 

@@ -1,4 +1,4 @@
-import { RuleError } from '@flatmate/core';
+import { phrase, RuleError } from '@flatmate/core';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import pLimit from 'p-limit';
 
@@ -22,7 +22,11 @@ export function takeUploadsInTurns(fastify: FastifyInstance): void {
       );
     });
     const { raw: body, socket } = request;
-    if (body.destroyed) throw new RuleError('invalid', 'The upload broke off');
+    if (body.destroyed)
+      throw new RuleError(
+        'invalid',
+        phrase('uploadBrokeOff', 'The upload broke off'),
+      );
     socket.setTimeout(STALLED_AFTER_MS);
     body.once('end', () => socket.setTimeout(0));
   }

@@ -1,5 +1,10 @@
 import type { Server as HttpServer } from 'node:http';
-import { RuleError, type LiveEvents, type PushMessage } from '@flatmate/core';
+import {
+  phrase,
+  RuleError,
+  type LiveEvents,
+  type PushMessage,
+} from '@flatmate/core';
 import {
   Injectable,
   type BeforeApplicationShutdown,
@@ -98,7 +103,10 @@ export class LiveChannel
   async #admit(socket: LiveSocket): Promise<void> {
     const session = await this.sessions.verify(socket.handshake.auth['token']);
     if (socket.data.flatId && socket.data.flatId !== session.flatId) {
-      throw new RuleError('forbidden', 'You have left this flat');
+      throw new RuleError(
+        'forbidden',
+        phrase('youLeft', 'You have left this flat'),
+      );
     }
     const others = this.#server.sockets.adapter.rooms.get(session.userId);
     if (
@@ -108,7 +116,11 @@ export class LiveChannel
     ) {
       throw new RuleError(
         'tooFast',
-        `Too many live connections: the limit is ${CONNECTIONS_PER_USER} for one account`,
+        phrase(
+          'tooManyConnections',
+          'Too many live connections: the limit is {limit} for one account',
+          { limit: CONNECTIONS_PER_USER },
+        ),
       );
     }
     socket.data = session;

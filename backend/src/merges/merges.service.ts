@@ -1,4 +1,4 @@
-import { inDayOrder, RuleError, uniteStays } from '@flatmate/core';
+import { inDayOrder, phrase, RuleError, uniteStays } from '@flatmate/core';
 import { Injectable } from '@nestjs/common';
 import type { Resident } from '../db/queries/memberships.ts';
 import { listFlatIdsMerging } from '../db/queries/merges.ts';
@@ -75,7 +75,14 @@ export class MergesService {
       flatIdOf(caller, flatId);
       const from = change.member(fromId);
       const into = change.member(intoId, 'toUserId');
-      requireAdmin(change, caller, 'merge a name into a member');
+      requireAdmin(
+        change,
+        caller,
+        phrase(
+          'adminOnlyMerge',
+          'Only the admin can merge a name into a member',
+        ),
+      );
       if (from.mergingInto === intoId) return;
       requireMergeable({ from, into });
       // Two histories cannot be told apart again.
@@ -95,7 +102,11 @@ export class MergesService {
     await this.writer.inFlat(caller, async (change) => {
       flatIdOf(caller, flatId);
       const from = change.member(userId);
-      requireAdmin(change, caller, 'take a claim back');
+      requireAdmin(
+        change,
+        caller,
+        phrase('adminOnlyTakeBack', 'Only the admin can take a claim back'),
+      );
       const { claimedId, claimedName, displayName } = from;
       if (!claimedId || claimedName === null || userId === caller.userId) {
         throw new RuleError(

@@ -3,6 +3,7 @@ import {
   FROM_THE_START,
   lastDayOf,
   netOf,
+  phrase,
   RuleError,
   withStayDates,
   withStayEnded,
@@ -96,7 +97,11 @@ export class LeavingService {
         );
       }
       if (userId !== caller.userId) {
-        requireAdmin(change, caller, 'remove a member');
+        requireAdmin(
+          change,
+          caller,
+          phrase('adminOnlyRemoval', 'Only the admin can remove a member'),
+        );
       }
       await this.setLastDay(change, {
         member,

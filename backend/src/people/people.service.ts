@@ -1,5 +1,6 @@
 import {
   lastDayOf,
+  phrase,
   RuleError,
   withStayDates,
   type Member,
@@ -55,7 +56,11 @@ export class PeopleService {
   addName(caller: Caller, flatId: string, name: NewMember): Promise<Member> {
     return this.writer.inFlat(caller, async (change) => {
       flatIdOf(caller, flatId);
-      requireAdmin(change, caller, 'add a flatmate by name');
+      requireAdmin(
+        change,
+        caller,
+        phrase('adminOnlyAddName', 'Only the admin can add a flatmate by name'),
+      );
       const { userId } = await change.addName({ ...name, livesHere: true });
       change.record({ kind: 'nameAdded', userId });
       await this.hooks.fire('presenceChanged', change, { userId });
@@ -72,13 +77,21 @@ export class PeopleService {
       flatIdOf(caller, flatId);
       const member = change.member(userId);
       if (userId !== caller.userId) {
-        requireAdmin(change, caller, `change ${member.displayName}'s details`);
+        requireAdmin(
+          change,
+          caller,
+          phrase(
+            'adminOnlyDetails',
+            "Only the admin can change {name}'s details",
+            { name: member.displayName },
+          ),
+        );
       }
       if (displayName !== undefined && displayName !== member.displayName) {
         await rename(change, member, displayName);
       }
       if (payTo !== undefined) {
-        requireOwnSay(change, caller, { member, what: 'payment details' });
+        requireOwnSay(change, caller, { member, what: 'payTo' });
         await change.updateMember(userId, { payTo: payTo || null });
         change.record({ kind: 'payToChanged', userId });
       }
@@ -98,7 +111,14 @@ export class PeopleService {
     return this.writer.inFlat(caller, async (change) => {
       flatIdOf(caller, flatId);
       const { status, nameOnly, displayName } = change.member(userId);
-      requireAdmin(change, caller, 'move someone back in');
+      requireAdmin(
+        change,
+        caller,
+        phrase(
+          'adminOnlyMoveBackIn',
+          'Only the admin can move someone back in',
+        ),
+      );
       if (status === 'active' || !nameOnly) {
         throw new RuleError(
           'conflict',

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import {
   applyTally,
   LIMITS,
+  phrase,
   RuleError,
   type ImportOptions,
   type ImportPreview,
@@ -43,7 +44,10 @@ interface Upload<Options> {
   options: Options;
 }
 
-const ACTION = 'import a file';
+const ADMIN_ONLY = phrase(
+  'adminOnlyImport',
+  'Only the admin can import a file',
+);
 
 /** What the plan took for granted, checked under the flat's lock. */
 function requireUnchanged({ flat, members }: FlatChange, outset: Outset): void {
@@ -154,7 +158,7 @@ export class ImportService {
     const outset = await this.database.snapshot((db) =>
       readOutset(db, flatId, this.clock.now()),
     );
-    requireAdmin(outset, caller, ACTION);
+    requireAdmin(outset, caller, ADMIN_ONLY);
     return { outset, ...(await planImport(this.database.db, outset, upload)) };
   }
 
@@ -204,7 +208,7 @@ export class ImportService {
         ),
       });
       return await this.writer.inFlat(caller, async (change) => {
-        requireAdmin(change, caller, ACTION);
+        requireAdmin(change, caller, ADMIN_ONLY);
         requireUnchanged(change, outset);
         await publish(change, { importId, newcomers, tally });
         change.record({ kind: 'importAdded', rowCount: newRows.length });

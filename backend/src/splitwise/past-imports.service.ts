@@ -6,6 +6,7 @@ import {
   netOf,
   netsOf,
   peopleIn,
+  phrase,
   RuleError,
   tallyEntries,
   type ImportList,
@@ -33,7 +34,10 @@ import { followMerge, forgetColumnName } from './imported-people.ts';
 import { answerOnce, readOutset, type Outset } from './long-work.ts';
 import { sweepJob } from './sweeping.ts';
 
-const ACTION = 'undo an import';
+const ADMIN_ONLY = phrase(
+  'adminOnlyUndoImport',
+  'Only the admin can undo an import',
+);
 const UNDO_TRIES = 3;
 
 interface PastImport {
@@ -178,7 +182,7 @@ export class PastImportsService {
       outset.imports.find(({ id }) => id === importId),
       'import',
     );
-    requireAdmin(outset, caller, ACTION);
+    requireAdmin(outset, caller, ADMIN_ONLY);
     const effect = await effectOfUndoing(this.database.db, outset, importId);
     const warnings = warningsFor(outset, importId, effect.tally);
     return { outset, rowCount, warnings, ...effect };
@@ -199,7 +203,7 @@ export class PastImportsService {
 
     await this.writer.inFlat(caller, async (change) => {
       const { ledger } = change.flat;
-      requireAdmin(change, caller, ACTION);
+      requireAdmin(change, caller, ADMIN_ONLY);
       if (ledger.version !== outset.flat.ledger.version) {
         throw new LedgerMoved();
       }

@@ -4,6 +4,7 @@ import {
   distinctNames,
   findPerson,
   LIMITS,
+  phrase,
   required,
   RuleError,
   type ActivityEvent,
@@ -97,7 +98,9 @@ export class FlatChange {
   activeMember(userId: string, field?: string): Resident {
     const member = this.member(userId, field);
     if (member.status !== 'active') {
-      const message = `${this.nameOf(userId)} has left the flat`;
+      const message = phrase('hasLeft', '{name} has left the flat', {
+        name: this.nameOf(userId),
+      });
       throw new RuleError('invalid', message, { field });
     }
     return member;
@@ -106,7 +109,9 @@ export class FlatChange {
   accountHolder(userId: string, field?: string): Resident {
     const member = this.activeMember(userId, field);
     if (!member.hasAccount) {
-      const message = `${this.nameOf(userId)} has no account yet`;
+      const message = phrase('hasNoAccount', '{name} has no account yet', {
+        name: this.nameOf(userId),
+      });
       throw new RuleError('invalid', message, { field });
     }
     return member;
@@ -137,7 +142,9 @@ export class FlatChange {
   /** Refuses when one more active member would be too many. */
   requireRoom(field?: string): void {
     if (this.activeMemberIds.length >= LIMITS.activeMembers) {
-      throw new RuleError('conflict', 'Flat is full', { field });
+      throw new RuleError('conflict', phrase('flatFull', 'Flat is full'), {
+        field,
+      });
     }
   }
 
@@ -153,7 +160,11 @@ export class FlatChange {
     if (this.members.length >= LIMITS.peoplePerFlat) {
       throw new RuleError(
         'conflict',
-        `A flat can have at most ${LIMITS.peoplePerFlat} people, former ones included`,
+        phrase(
+          'tooManyPeople',
+          'A flat can have at most {limit} people, former ones included',
+          { limit: LIMITS.peoplePerFlat },
+        ),
       );
     }
     const member = await createMembership(this.db, {

@@ -1,4 +1,4 @@
-import { required, RuleError } from '@flatmate/core';
+import { phrase, required, RuleError } from '@flatmate/core';
 import { DAY_MS, instantAfter } from '../clock.ts';
 import type { Db } from '../db/database.ts';
 import { addAttempts } from '../db/queries/attempts.ts';
@@ -36,7 +36,11 @@ export async function countEmptyWrite(
   if (count > EMPTY_WRITES_A_DAY) {
     throw new RuleError(
       'tooFast',
-      `Too many saves that change nothing: the limit is ${EMPTY_WRITES_A_DAY.toLocaleString('en')} a day`,
+      phrase(
+        'tooManyEmptyWrites',
+        'Too many saves that change nothing: the limit is {limit, number} a day',
+        { limit: EMPTY_WRITES_A_DAY },
+      ),
     );
   }
 }
@@ -54,7 +58,7 @@ export async function answerAgain<Answer>(
   if (first.requestHash === idempotency.requestHash) return saved;
   throw new RuleError(
     'conflict',
-    'This was already saved, with other details',
+    phrase('keyReused', 'This was already saved, with other details'),
     {
       saved,
     },

@@ -1,26 +1,30 @@
-import { RuleError } from '@flatmate/core';
+import { phrase, RuleError, type Phrase } from '@flatmate/core';
 import type { Resident } from '../db/queries/memberships.ts';
 import type { Caller } from './caller.ts';
+import { NOT_FOUND } from './not-found.ts';
 
 /** Another flat's record is as unknown as one that never existed. */
 export function found<Record>(
   record: Record | null | undefined,
-  noun: string,
+  kind: keyof typeof NOT_FOUND,
 ): Record {
   if (record === undefined || record === null) {
-    throw new RuleError('missing', `That ${noun} was not found`);
+    throw new RuleError('missing', NOT_FOUND[kind]);
   }
   return record;
 }
 
 export function notInFlat(): RuleError {
-  return new RuleError('missing', 'You are not a member of this flat');
+  return new RuleError(
+    'missing',
+    phrase('notInFlat', 'You are not a member of this flat'),
+  );
 }
 
 export function sessionEnded(): RuleError {
   return new RuleError(
     'unauthenticated',
-    'Your session has ended. Sign in again',
+    phrase('sessionEnded', 'Your session has ended. Sign in again'),
   );
 }
 
@@ -35,32 +39,49 @@ export function flatIdOf(
   return caller.flatId;
 }
 
-export function needsConfirmation(message: string): RuleError {
-  return new RuleError('conflict', message, { needsConfirmation: true });
+export function needsConfirmation(question: Phrase | string): RuleError {
+  return new RuleError('conflict', question, { needsConfirmation: true });
 }
 
 export function requireAdmin(
   { flat }: { flat: { adminId: string } },
   caller: Caller,
-  action: string,
+  refusal: Phrase,
 ): void {
   if (caller.userId !== flat.adminId) {
-    throw new RuleError('forbidden', `Only the admin can ${action}`);
+    throw new RuleError('forbidden', refusal);
   }
 }
+
+const OWN_SAY = {
+  absences: (name) => [
+    phrase('notYourAbsences', 'Only {name} can change their absences', {
+      name,
+    }),
+    phrase('adminOnlyAbsences', "Only the admin can change {name}'s absences", {
+      name,
+    }),
+  ],
+  payTo: (name) => [
+    phrase('notYourPayTo', 'Only {name} can change their payment details', {
+      name,
+    }),
+    phrase(
+      'adminOnlyPayTo',
+      "Only the admin can change {name}'s payment details",
+      { name },
+    ),
+  ],
+} satisfies Record<string, (name: string) => [Phrase, Phrase]>;
 
 /** Some things only a member says of themselves, or the admin of someone without an account. */
 export function requireOwnSay(
   { flat }: { flat: { adminId: string } },
   caller: Caller,
-  { member, what }: { member: Resident; what: string },
+  { member, what }: { member: Resident; what: keyof typeof OWN_SAY },
 ): void {
   if (member.userId === caller.userId) return;
-  if (member.hasAccount) {
-    throw new RuleError(
-      'forbidden',
-      `Only ${member.displayName} can change their ${what}`,
-    );
-  }
-  requireAdmin({ flat }, caller, `change ${member.displayName}'s ${what}`);
+  const [onlyThey, onlyAdmin] = OWN_SAY[what](member.displayName);
+  if (member.hasAccount) throw new RuleError('forbidden', onlyThey);
+  requireAdmin({ flat }, caller, onlyAdmin);
 }
