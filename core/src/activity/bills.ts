@@ -1,7 +1,8 @@
 import type { Day } from '../calendar/day.ts';
 import { countOf, listInWords } from '../calendar/wording.ts';
 import type { BillReview } from '../contract/bills.ts';
-import type { NewSettlement, Share } from '../contract/ledger.ts';
+import type { Share } from '../contract/costs.ts';
+import type { NewSettlement } from '../contract/entries.ts';
 import {
   describeCover,
   REVIEW_CAUSES,

@@ -1,4 +1,4 @@
-import type { ExpenseContent } from '../contract/ledger.ts';
+import type { ExpenseContent } from '../contract/expenses.ts';
 import { describeChanges } from '../costs/changes.ts';
 import type { ActivityWords, Sentences } from './sentences.ts';
 

@@ -1,12 +1,8 @@
 import type { Day } from '../calendar/day.ts';
 import type { Timetable } from '../calendar/schedule.ts';
 import type { BillCost, NewBill, RecurringBill } from '../contract/bills.ts';
-import type {
-  Cost,
-  CostInput,
-  ExpenseContent,
-  Participant,
-} from '../contract/ledger.ts';
+import type { Cost, CostInput, Participant } from '../contract/costs.ts';
+import type { ExpenseContent } from '../contract/expenses.ts';
 import { LIMITS } from '../contract/limits.ts';
 import { livesHereOn } from '../people/presence.ts';
 import { RuleError } from '../rule-error.ts';

@@ -1,7 +1,7 @@
 import { daysBetween, type Day } from '../calendar/day.ts';
 import { countOf, formatDay } from '../calendar/wording.ts';
 import type { BillAnswer } from '../contract/bills.ts';
-import type { ExpenseContent } from '../contract/ledger.ts';
+import type { ExpenseContent } from '../contract/expenses.ts';
 import { RuleError } from '../rule-error.ts';
 import { expenseOfBill, namesSomeoneGone } from './bill-cost.ts';
 import {

@@ -6,7 +6,7 @@ import {
 } from '../calendar/schedule.ts';
 import { formatDay, formatMonth } from '../calendar/wording.ts';
 import type { RecurringBill } from '../contract/bills.ts';
-import type { CostPeriod } from '../contract/ledger.ts';
+import type { CostPeriod } from '../contract/costs.ts';
 import { required } from '../rule-error.ts';
 
 /** A longer gap is as likely to be a wrong clock as downtime. */

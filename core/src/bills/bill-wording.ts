@@ -4,7 +4,7 @@ import type {
   BillReview,
   RecurringBill,
 } from '../contract/bills.ts';
-import type { Share } from '../contract/ledger.ts';
+import type { Share } from '../contract/costs.ts';
 import { payerIdsOf } from './bill-cost.ts';
 import { LONGEST_CATCH_UP_DAYS } from './bill-timing.ts';
 import { COUNT_NAMES } from '../costs/changes.ts';

@@ -1,5 +1,6 @@
 import type { BillCost } from '../contract/bills.ts';
-import type { Expense, ResplitOffer } from '../contract/ledger.ts';
+import type { Expense } from '../contract/entries.ts';
+import type { ResplitOffer } from '../contract/offers.ts';
 import { RuleError } from '../rule-error.ts';
 import { billInputOf } from './bill-cost.ts';
 import { editExpense } from '../costs/cost-edit.ts';

@@ -6,7 +6,7 @@ import {
   scheduleFields,
   scheduleShape,
 } from './fields.ts';
-import { costInputSchema, costSchema, periodCountField } from './ledger.ts';
+import { costInputSchema, costSchema, periodCountField } from './costs.ts';
 import { LIMITS } from './limits.ts';
 
 const BILL_FREQUENCIES = ['daily', 'weekly', 'monthly'] as const;

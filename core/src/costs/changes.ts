@@ -3,10 +3,10 @@ import { listInWords } from '../calendar/wording.ts';
 import type {
   CostItem,
   CostPeriod,
-  ExpenseContent,
   OriginalAmount,
   SplitMethod,
-} from '../contract/ledger.ts';
+} from '../contract/costs.ts';
+import type { ExpenseContent } from '../contract/expenses.ts';
 import { formatWeight } from '../amounts/weights.ts';
 
 export const METHOD_NAMES: Record<SplitMethod, string> = {

@@ -1,12 +1,7 @@
 import { dequal } from 'dequal/lite';
-import type {
-  Cost,
-  CostInput,
-  Expense,
-  ExpenseContent,
-  ExpenseEdit,
-  Share,
-} from '../contract/ledger.ts';
+import type { Cost, CostInput, Share } from '../contract/costs.ts';
+import type { Expense } from '../contract/entries.ts';
+import type { ExpenseContent, ExpenseEdit } from '../contract/expenses.ts';
 import { costFrom, type Books } from './cost-from.ts';
 import { inputOf, peopleIn, withoutUnused } from './cost.ts';
 import { leaversOn } from './entry-rules.ts';

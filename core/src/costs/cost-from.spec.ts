@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { addDays, daysBetween } from '../calendar/day.ts';
-import type { Cost, CostInput, ExpenseContent } from '../contract/ledger.ts';
+import type { Cost, CostInput } from '../contract/costs.ts';
+import type { ExpenseContent } from '../contract/expenses.ts';
 import { sumOf } from '../sum.ts';
 import { formatMoney } from '../amounts/amount-format.ts';
 import { describeChanges } from './changes.ts';

@@ -10,7 +10,7 @@ import type {
   Payer,
   Sharer,
   SplitInput,
-} from '../contract/ledger.ts';
+} from '../contract/costs.ts';
 import { LIMITS } from '../contract/limits.ts';
 import type { Presence } from '../people/index.ts';
 import { RuleError } from '../rule-error.ts';

@@ -1,11 +1,6 @@
-import type {
-  Cost,
-  CostInput,
-  EntryContent,
-  ExpenseContent,
-  Participant,
-  Payer,
-} from '../contract/ledger.ts';
+import type { Cost, CostInput, Participant, Payer } from '../contract/costs.ts';
+import type { EntryContent } from '../contract/entries.ts';
+import type { ExpenseContent } from '../contract/expenses.ts';
 
 type Paid = Pick<Cost, 'amountMinor' | 'payerId' | 'payers'>;
 

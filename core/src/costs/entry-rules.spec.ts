@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import type { Expense } from '../contract/ledger.ts';
+import type { Expense } from '../contract/entries.ts';
 import { contentOf, editExpense } from './cost-edit.ts';
 import { costFrom } from './cost-from.ts';
 import { lastSplitFor, leaversAffected } from './entry-rules.ts';

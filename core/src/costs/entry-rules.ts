@@ -1,13 +1,13 @@
 import { addMonths, type Day } from '../calendar/day.ts';
+import type { DaySpan } from '../contract/costs.ts';
 import type {
-  DaySpan,
   Entry,
   EntryContent,
   Expense,
-  ExpenseContent,
   PlannedPayment,
   Settlement,
-} from '../contract/ledger.ts';
+} from '../contract/entries.ts';
+import type { ExpenseContent } from '../contract/expenses.ts';
 import { livedHereDuring } from '../people/index.ts';
 import type { Books, Person } from './cost-from.ts';
 import { netsOf, tallyEntries, type EntryChange } from '../ledger/tally.ts';

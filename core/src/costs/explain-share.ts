@@ -1,5 +1,5 @@
 import { countOf } from '../calendar/wording.ts';
-import type { Cost, Sharer } from '../contract/ledger.ts';
+import type { Cost, Sharer } from '../contract/costs.ts';
 import { required } from '../rule-error.ts';
 import { sumOf } from '../sum.ts';
 import type { CostWords } from './changes.ts';

@@ -2,10 +2,10 @@ import type {
   Cost,
   CostInput,
   CostItem,
-  Entry,
   Participant,
   Payer,
-} from '../contract/ledger.ts';
+} from '../contract/costs.ts';
+import type { Entry } from '../contract/entries.ts';
 import { LIMITS } from '../contract/limits.ts';
 import { inJoinOrder, payerFields, payersOf, withoutUnused } from './cost.ts';
 

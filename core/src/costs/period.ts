@@ -1,5 +1,5 @@
 import { addDays, daysBetween, type Day } from '../calendar/day.ts';
-import type { CostPeriod, DaySpan, Sharer } from '../contract/ledger.ts';
+import type { CostPeriod, DaySpan, Sharer } from '../contract/costs.ts';
 import { LIMITS } from '../contract/limits.ts';
 import type { Presence } from '../people/index.ts';
 import { required } from '../rule-error.ts';

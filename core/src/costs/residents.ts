@@ -1,5 +1,5 @@
 import type { Day } from '../calendar/day.ts';
-import type { DaySpan, Participant, SplitInput } from '../contract/ledger.ts';
+import type { DaySpan, Participant, SplitInput } from '../contract/costs.ts';
 import { LIMITS } from '../contract/limits.ts';
 import { livedHereDuring, type Presence } from '../people/index.ts';
 import { sumOf } from '../sum.ts';

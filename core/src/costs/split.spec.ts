@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import type { SplitInput } from '../contract/ledger.ts';
+import type { SplitInput } from '../contract/costs.ts';
 import { sumOf } from '../sum.ts';
 import { costFrom } from './cost-from.ts';
 import { remaindersOf } from './split.ts';

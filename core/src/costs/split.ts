@@ -4,7 +4,7 @@ import type {
   Participant,
   Share,
   Sharer,
-} from '../contract/ledger.ts';
+} from '../contract/costs.ts';
 import { required } from '../rule-error.ts';
 import { sumOf } from '../sum.ts';
 import { inJoinOrder } from './cost.ts';

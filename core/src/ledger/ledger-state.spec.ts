@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import type { Entry } from '../contract/ledger.ts';
+import type { Entry } from '../contract/entries.ts';
 import { sumOf } from '../sum.ts';
 import { findLedgerMismatches } from './audit.ts';
 import {

@@ -1,4 +1,4 @@
-import type { PlannedPayment } from '../contract/ledger.ts';
+import type { PlannedPayment } from '../contract/entries.ts';
 import { drawPlan, payAlongPlan } from './plan.ts';
 import {
   addTallies,

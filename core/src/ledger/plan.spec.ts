@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import type { PlannedPayment } from '../contract/ledger.ts';
+import type { PlannedPayment } from '../contract/entries.ts';
 import { sumOf } from '../sum.ts';
 import { drawPlan, matchInOrder, payAlongPlan } from './plan.ts';
 import { balancesOf, JOIN_ORDER, SEEDED } from '../costs/testing/fixtures.ts';

@@ -1,4 +1,5 @@
-import type { Balance, PlannedPayment } from '../contract/ledger.ts';
+import type { PlannedPayment } from '../contract/entries.ts';
+import type { Balance } from '../contract/ledger.ts';
 import { required } from '../rule-error.ts';
 
 /** The search doubles with each open balance. */

@@ -1,11 +1,5 @@
-import type {
-  Balance,
-  Debt,
-  Entry,
-  Ledger,
-  PlannedPayment,
-  Settlement,
-} from '../contract/ledger.ts';
+import type { Entry, PlannedPayment, Settlement } from '../contract/entries.ts';
+import type { Balance, Debt, Ledger } from '../contract/ledger.ts';
 import { sumOf } from '../sum.ts';
 
 export function balanceOf(balances: Balance[], userId: string): number {

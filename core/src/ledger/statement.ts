@@ -1,10 +1,10 @@
+import type { Cost } from '../contract/costs.ts';
 import type {
-  Cost,
   Entry,
   EntryContent,
   PlannedPayment,
-  StatementLine,
-} from '../contract/ledger.ts';
+} from '../contract/entries.ts';
+import type { StatementLine } from '../contract/ledger.ts';
 import { payersOf, signOf } from '../costs/cost.ts';
 
 export function paidBy(cost: Cost, userId: string): number {

@@ -1,9 +1,5 @@
-import type {
-  AccountTotals,
-  Debt,
-  Entry,
-  EntryContent,
-} from '../contract/ledger.ts';
+import type { Entry, EntryContent } from '../contract/entries.ts';
+import type { AccountTotals, Debt } from '../contract/ledger.ts';
 import { required } from '../rule-error.ts';
 import { payersOf, signOf } from '../costs/cost.ts';
 import { debtsIn } from './statement.ts';

@@ -1,4 +1,4 @@
-import type { EntryContent } from '../contract/ledger.ts';
+import type { EntryContent } from '../contract/entries.ts';
 import { LIMITS } from '../contract/limits.ts';
 import { nameKeysOf, type MatchedName } from './matching.ts';
 import { effectsOf, rowOf, type Row } from './rows.ts';

@@ -1,5 +1,5 @@
 import type { Day } from '../calendar/day.ts';
-import type { EntryContent } from '../contract/ledger.ts';
+import type { EntryContent } from '../contract/entries.ts';
 import {
   inJoinOrder,
   payerFields,

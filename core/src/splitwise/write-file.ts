@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 import type { Day } from '../calendar/day.ts';
-import type { EntryContent } from '../contract/ledger.ts';
+import type { EntryContent } from '../contract/entries.ts';
 import { formatAmount, type MoneyFormat } from '../amounts/amount-format.ts';
 import { distinctNames, type NamedPerson } from './matching.ts';
 import { netsOfRows, rowOf } from './rows.ts';

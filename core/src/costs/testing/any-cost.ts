@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { addDays } from '../../calendar/day.ts';
-import type { CostInput } from '../../contract/ledger.ts';
+import type { CostInput } from '../../contract/costs.ts';
 import { sumOf } from '../../sum.ts';
 import type { Books } from '../cost-from.ts';
 import { booksOf } from './fixtures.ts';

@@ -1,8 +1,5 @@
-import type {
-  EntryContent,
-  Participant,
-  SplitMethod,
-} from '../../contract/ledger.ts';
+import type { Participant, SplitMethod } from '../../contract/costs.ts';
+import type { EntryContent } from '../../contract/entries.ts';
 import { plainMoneyFormat } from '../../amounts/amount-format.ts';
 import { costFrom, type Books } from '../cost-from.ts';
 import { changeLedger, EMPTY_LEDGER } from '../../ledger/ledger-state.ts';

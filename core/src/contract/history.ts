@@ -1,0 +1,41 @@
+import * as z from 'zod';
+import { msg } from '../language/index.ts';
+import { entrySchema } from './entries.ts';
+import { expenseContentSchema } from './expenses.ts';
+import { idField, instantField, lineField, pageQuerySchema } from './fields.ts';
+import { LIMITS } from './limits.ts';
+
+/** Entries in the `ledger` section, and in a page of history or of a statement. */
+export const LEDGER_PAGE_SIZE = 50;
+
+const editRecordSchema = z.object({
+  editedBy: idField,
+  editedAt: instantField,
+  before: expenseContentSchema,
+  after: expenseContentSchema,
+});
+export type EditRecord = z.infer<typeof editRecordSchema>;
+
+export const entryDetailSchema = z.object({
+  entry: entrySchema,
+  /** Oldest first. */
+  edits: z.array(editRecordSchema),
+});
+export type EntryDetail = z.infer<typeof entryDetailSchema>;
+
+export const historyQuerySchema = pageQuerySchema.extend({
+  /** Part of a description or an item's, in any letter case. */
+  text: lineField(msg('The search'), LIMITS.titleLength).optional(),
+  /** Only what this person paid, shared or received. */
+  userId: idField.optional(),
+});
+export type HistoryQuery = z.infer<typeof historyQuerySchema>;
+
+export const historyPageSchema = z.object({
+  /** Latest date first. */
+  entries: z.array(entrySchema),
+  /** By `YYYY-MM`, for the months on this page: the whole month's expenses less its refunds, or all that match a search. */
+  monthTotals: z.record(z.string(), z.int()),
+  nextCursor: z.string().nullable(),
+});
+export type HistoryPage = z.infer<typeof historyPageSchema>;
