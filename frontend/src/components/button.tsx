@@ -1,3 +1,4 @@
+import { t } from '@flatmate/core';
 import type { ReactNode } from 'react';
 import {
   ActivityIndicator,
@@ -77,7 +78,7 @@ export function Button({
     >
       {loading && (
         <ActivityIndicator
-          aria-label="Working"
+          aria-label={t('Working|please wait')}
           size="small"
           color={colors[tone]}
         />

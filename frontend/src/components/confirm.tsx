@@ -1,3 +1,4 @@
+import { t } from '@flatmate/core';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Dialog } from 'react-native-paper';
@@ -21,7 +22,7 @@ export function ConfirmHost(): ReactNode {
     title,
     message,
     confirmLabel,
-    cancelLabel = 'Cancel',
+    cancelLabel = t('Cancel'),
     destructive,
   } = question;
   return (

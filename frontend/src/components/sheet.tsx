@@ -1,3 +1,4 @@
+import { t } from '@flatmate/core';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACE } from '../theme';
@@ -40,7 +41,12 @@ export function Sheet({
         <Text variant="heading" role="heading" aria-level={2} numberOfLines={2}>
           {title}
         </Text>
-        <IconButton icon="close" label="Close" tone="muted" onPress={onClose} />
+        <IconButton
+          icon="close"
+          label={t('Close')}
+          tone="muted"
+          onPress={onClose}
+        />
       </Row>
       {scrolls ? (
         <FormScroll

@@ -1,3 +1,4 @@
+import { t } from '@flatmate/core';
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { messageOf } from '../offline/failure';
@@ -54,7 +55,7 @@ export function EmptyState({ icon, hint, action }: EmptyStateProps): ReactNode {
 }
 
 export function LoadingState({
-  label = 'Loading',
+  label = t('Loading'),
 }: {
   label?: string;
 }): ReactNode {
@@ -79,7 +80,7 @@ export function ErrorState({
 }): ReactNode {
   const isUnknown = failedWith(error, 404);
   const hint = isUnknown
-    ? 'Nothing here. The link may be wrong.'
+    ? t('Nothing here. The link may be wrong.')
     : messageOf(error);
   useAnnouncement(hint);
   if (isUnknown) return <EmptyState icon="link-variant-off" hint={hint} />;
@@ -87,7 +88,7 @@ export function ErrorState({
     <EmptyState
       icon="cloud-alert-outline"
       hint={hint}
-      action={{ label: 'Try again', onPress: onRetry }}
+      action={{ label: t('Try again'), onPress: onRetry }}
     />
   );
 }

@@ -1,3 +1,4 @@
+import { t } from '@flatmate/core';
 import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ConnectionBanner, IconButton, Text } from '../components';
@@ -30,7 +31,7 @@ export function AppBar({ title, onBack, action }: AppBarProps): ReactNode {
       <Box style={styles.bar}>
         <Box style={styles.side}>
           {onBack && (
-            <IconButton icon="arrow-left" label="Back" onPress={onBack} />
+            <IconButton icon="arrow-left" label={t('Back')} onPress={onBack} />
           )}
         </Box>
         <Text

@@ -1,4 +1,4 @@
-import { choresDueFor } from '@flatmate/core';
+import { choresDueFor, msg } from '@flatmate/core';
 import { useBillsToReview } from '../api/bills';
 import { useHousehold } from '../api/chores';
 import { useMyId, useSnapshot } from '../api/flat';
@@ -9,7 +9,7 @@ import type { TabName } from './types';
 
 export interface Badge {
   count: number;
-  /** Follows the count when it is read out. */
+  /** How the tab is read out: a `msg` that takes `tab` and `count`. */
   meaning: string;
 }
 
@@ -27,13 +27,19 @@ export function useBadges(): Partial<Record<TabName, Badge>> {
   return {
     Home:
       notices > 0
-        ? { count: notices, meaning: 'new' }
-        : { count: todaysReminders.length, meaning: 'to remember today' },
-    Chores: { count: dueChores, meaning: 'due' },
-    Expenses: { count: useBillsToReview().length, meaning: 'to review' },
+        ? { count: notices, meaning: msg('{tab}, {count} new') }
+        : {
+            count: todaysReminders.length,
+            meaning: msg('{tab}, {count} to remember today'),
+          },
+    Chores: { count: dueChores, meaning: msg('{tab}, {count} due') },
+    Expenses: {
+      count: useBillsToReview().length,
+      meaning: msg('{tab}, {count} to review'),
+    },
     Polls: {
       count: usePollsAwaitingVote().length,
-      meaning: 'awaiting your vote',
+      meaning: msg('{tab}, {count} awaiting your vote'),
     },
   };
 }

@@ -1,3 +1,4 @@
+import { t } from '@flatmate/core';
 import type { ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { signOut } from '../api/account';
@@ -6,18 +7,19 @@ import { useAnnouncement } from '../components/use-announcement';
 import { useStore } from '../offline/use-store';
 import { sessionState } from '../session/session';
 
-const APOLOGY = 'Something went wrong in the app. Your flat’s data is safe.';
-
 function Crashed({ onRetry }: { onRetry: () => void }): ReactNode {
   const isSignedIn = Boolean(useStore(sessionState)?.session);
-  useAnnouncement(APOLOGY);
+  const apology = t(
+    'Something went wrong in the app. Your flat’s data is safe.',
+  );
+  useAnnouncement(apology);
   const buttons = (
     <Column>
-      <Button label="Try again" onPress={onRetry} />
+      <Button label={t('Try again')} onPress={onRetry} />
       {isSignedIn && (
         <Button
           kind="text"
-          label="Sign out"
+          label={t('Sign out')}
           onPress={() => void signOut().then(onRetry)}
         />
       )}
@@ -25,7 +27,7 @@ function Crashed({ onRetry }: { onRetry: () => void }): ReactNode {
   );
   return (
     <Screen footer={buttons}>
-      <EmptyState icon="alert-circle-outline" hint={APOLOGY} />
+      <EmptyState icon="alert-circle-outline" hint={apology} />
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import { t } from '@flatmate/core';
 import { reloadAppAsync } from 'expo';
 import { useEffect, type ComponentType, type ReactNode } from 'react';
 import { EmptyState } from '../components';
@@ -33,9 +34,14 @@ export function later<Name extends keyof Rest>(name: Name): Rest[Name] {
       return (
         <EmptyState
           icon="cloud-alert-outline"
-          hint="This part of the app could not be loaded. Check your connection."
+          hint={t(
+            'This part of the app could not be loaded. Check your connection.',
+          )}
           // A browser never asks again for a script that failed.
-          action={{ label: 'Try again', onPress: () => void reloadAppAsync() }}
+          action={{
+            label: t('Try again'),
+            onPress: () => void reloadAppAsync(),
+          }}
         />
       );
     }

@@ -1,3 +1,4 @@
+import { msg } from '@flatmate/core';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { useEffect, useSyncExternalStore, type ReactNode } from 'react';
 import { OpenFlatContext } from '../api/flat';
@@ -36,7 +37,7 @@ const SETUP_STACK = withScreens(SETUP_ROUTES);
 const FLAT_STACK: StackEntry[] = [
   {
     name: 'Tabs',
-    title: 'Home',
+    title: msg('Home|the first tab'),
     path: '',
     component: Tabs,
     screens: Object.fromEntries(

@@ -1,4 +1,7 @@
+import { msg } from '@flatmate/core';
+
 export interface Route<Params> {
+  /** A `msg`. */
   title: string | ((params: Params) => string);
   /** Under /app/, such as `chores/:choreId`. Other params go in the query. */
   path: string;
@@ -15,9 +18,10 @@ function route<Params = undefined>(
 function editor<Id extends string>(
   path: string,
   id: Id,
-  noun: string,
+  newTitle: string,
+  editTitle: string,
 ): Route<Partial<Record<Id, string>> | undefined> {
-  return route(path, (params) => `${params?.[id] ? 'Edit' : 'New'} ${noun}`);
+  return route(path, (params) => (params?.[id] ? editTitle : newTitle));
 }
 
 type With<Id extends string> = Record<Id, string>;
@@ -38,51 +42,60 @@ export const TAB_NAMES = [
   'Profile',
 ] as const;
 
+export const TAB_TITLES: Record<(typeof TAB_NAMES)[number], string> = {
+  Home: msg('Home|the first tab'),
+  Chores: msg('Chores|a tab, ten letters at most'),
+  Expenses: msg('Expenses|a tab, ten letters at most'),
+  Shopping: msg('Shopping|a tab, ten letters at most'),
+  Polls: msg('Polls|a tab, ten letters at most'),
+  Profile: msg('Profile|a tab, ten letters at most'),
+};
+
 export const SIGNED_OUT_ROUTES = {
-  SignIn: route('sign-in', 'Sign in'),
-  Reset: route('reset', 'Reset password'),
+  SignIn: route('sign-in', msg('Sign in')),
+  Reset: route('reset', msg('Reset password')),
 };
 
 export const SETUP_ROUTES = {
-  FlatSetup: route('setup', 'Flat setup'),
-  FormerFlat: route<With<'flatId'>>('former-flats/:flatId', 'Former flat'),
+  FlatSetup: route('setup', msg('Flat setup')),
+  FormerFlat: route<With<'flatId'>>('former-flats/:flatId', msg('Former flat')),
 };
 
 /** What opens above the tabs. */
 // prettier-ignore
 export const FLAT_ROUTES = {
-  Activity: route('activity', 'Activity'),
+  Activity: route('activity', msg('Activity')),
 
-  Chore: route<With<'choreId'>>('chores/:choreId', 'Chore'),
-  ChoreEditor: editor('chores/editor', 'choreId', 'chore'),
-  Rota: route('chores/rota', 'Rota'),
-  Fairness: route('chores/fairness', 'Fairness'),
-  EvenOut: route('chores/even-out', 'Even out the rota'),
-  Absences: route<With<'userId'> | undefined>('chores/away', 'Away'),
+  Chore: route<With<'choreId'>>('chores/:choreId', msg('Chore')),
+  ChoreEditor: editor('chores/editor', 'choreId', msg('New chore'), msg('Edit chore')),
+  Rota: route('chores/rota', msg('Rota')),
+  Fairness: route('chores/fairness', msg('Fairness')),
+  EvenOut: route('chores/even-out', msg('Even out the rota')),
+  Absences: route<With<'userId'> | undefined>('chores/away', msg('Away')),
 
-  AddExpense: route<ExpenseStart | undefined>('expenses/new', 'Add expense'),
-  Entry: route<With<'entryId'>>('expenses/entries/:entryId', 'Details'),
-  EditExpense: route<With<'entryId'>>('expenses/entries/:entryId/edit', 'Edit expense'),
-  SearchHistory: route('expenses/search', 'Search history'),
-  Resplit: route('expenses/resplit', 'Re-split'),
-  Statement: route<With<'userId'>>('expenses/statements/:userId', 'Statement'),
-  PaymentPlan: route('expenses/plan', 'Payment plan'),
-  SettleUp: route<With<'fromId' | 'toId'> | undefined>('expenses/settle', 'Settle up'),
-  Bills: route('expenses/bills', 'Recurring bills'),
-  BillEditor: editor('expenses/bills/edit', 'billId', 'bill'),
-  BillAmount: route<With<'billId'>>('expenses/bills/:billId/amount', 'Bill amount'),
-  ImportExport: route('expenses/import', 'Import and export'),
-  ImportPreview: route('expenses/import/check', 'Check the file'),
+  AddExpense: route<ExpenseStart | undefined>('expenses/new', msg('Add expense')),
+  Entry: route<With<'entryId'>>('expenses/entries/:entryId', msg('Details')),
+  EditExpense: route<With<'entryId'>>('expenses/entries/:entryId/edit', msg('Edit expense')),
+  SearchHistory: route('expenses/search', msg('Search history')),
+  Resplit: route('expenses/resplit', msg('Re-split')),
+  Statement: route<With<'userId'>>('expenses/statements/:userId', msg('Statement')),
+  PaymentPlan: route('expenses/plan', msg('Payment plan')),
+  SettleUp: route<With<'fromId' | 'toId'> | undefined>('expenses/settle', msg('Settle up')),
+  Bills: route('expenses/bills', msg('Recurring bills')),
+  BillEditor: editor('expenses/bills/edit', 'billId', msg('New bill'), msg('Edit bill')),
+  BillAmount: route<With<'billId'>>('expenses/bills/:billId/amount', msg('Bill amount')),
+  ImportExport: route('expenses/import', msg('Import and export')),
+  ImportPreview: route('expenses/import/check', msg('Check the file')),
 
-  FirstEvening: route('first-evening', 'Set up the flat'),
-  Member: route<With<'userId'>>('people/:userId', 'Flatmate'),
-  Newcomer: route<With<'userId'>>('people/:userId/moving-in', 'Moving in'),
-  Leaving: route<With<'userId'>>('people/:userId/moving-out', 'Moving out'),
+  FirstEvening: route('first-evening', msg('Set up the flat')),
+  Member: route<With<'userId'>>('people/:userId', msg('Flatmate')),
+  Newcomer: route<With<'userId'>>('people/:userId/moving-in', msg('Moving in')),
+  Leaving: route<With<'userId'>>('people/:userId/moving-out', msg('Moving out')),
   FormerFlat: SETUP_ROUTES.FormerFlat,
 
-  CreatePoll: route('polls/new', 'Create poll'),
-  Poll: route<With<'pollId'>>('polls/:pollId', 'Poll'),
-  Reminders: route('reminders', 'Reminders'),
-  ReminderEditor: editor('reminders/edit', 'reminderId', 'reminder'),
-  Settings: route('settings', 'Settings'),
+  CreatePoll: route('polls/new', msg('Create poll')),
+  Poll: route<With<'pollId'>>('polls/:pollId', msg('Poll')),
+  Reminders: route('reminders', msg('Reminders')),
+  ReminderEditor: editor('reminders/edit', 'reminderId', msg('New reminder'), msg('Edit reminder')),
+  Settings: route('settings', msg('Settings')),
 };

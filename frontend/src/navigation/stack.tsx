@@ -1,3 +1,4 @@
+import { t } from '@flatmate/core';
 import {
   NavigationContainer,
   type LinkingOptions,
@@ -70,10 +71,11 @@ export function Stack({ entries, children }: StackProps): ReactNode {
               layout={index === 0 ? baseLayout : screenLayout}
               component={component as ComponentType}
               options={({ route }) => ({
-                title:
+                title: t(
                   typeof title === 'string'
                     ? title
                     : title(route.params as never),
+                ),
               })}
             />
           ))}

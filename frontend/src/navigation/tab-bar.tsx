@@ -1,3 +1,4 @@
+import { t } from '@flatmate/core';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { memo, useEffect, useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
@@ -6,6 +7,7 @@ import { Icon, Text, Touchable, type IconName } from '../components';
 import { Box } from '../drawing/elements';
 import { makeStyles, SIZE, STILL } from '../theme';
 import { useBadges, type Badge } from './badges';
+import { TAB_TITLES } from './routes';
 import type { TabName } from './types';
 
 const ICONS: Record<TabName, [resting: IconName, active: IconName]> = {
@@ -73,13 +75,16 @@ const Tab = memo(function Tab({
   navigation,
 }: TabProps): ReactNode {
   const styles = useStyles();
+  const title = t(TAB_TITLES[name]);
   return (
     <Touchable
       role="tab"
       aria-selected={isActive}
-      aria-label={count > 0 ? `${name}, ${count} ${meaning}` : name}
+      aria-label={
+        meaning && count > 0 ? t(meaning, { tab: title, count }) : title
+      }
       accessibilityShowsLargeContentViewer
-      accessibilityLargeContentTitle={name}
+      accessibilityLargeContentTitle={title}
       onPress={() => navigation.navigate(name)}
       style={styles.tab}
     >
@@ -97,7 +102,7 @@ const Tab = memo(function Tab({
         allowFontScaling={false}
         style={styles.label}
       >
-        {name}
+        {title}
       </Text>
       {/* After the label, in the order of the tab's spoken name. */}
       {count > 0 && (

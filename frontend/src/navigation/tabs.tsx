@@ -1,3 +1,4 @@
+import { t } from '@flatmate/core';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useState, type ReactNode } from 'react';
 import { signOut } from '../api/account';
@@ -7,13 +8,14 @@ import { HomeScreen } from '../screens/home/home-screen';
 import { AppBar } from './app-bar';
 import { useAppNavigation } from './hooks';
 import { later } from './later';
-import { TAB_NAMES } from './routes';
+import { TAB_NAMES, TAB_TITLES } from './routes';
 import { tabLayout } from './screen-layout';
 import { TabBar } from './tab-bar';
 import type { TabParams } from './types';
 
 const TABS = TAB_NAMES.map((name) => ({
   name,
+  options: () => ({ title: t(TAB_TITLES[name]) }),
   component: name === 'Home' ? HomeScreen : later(`${name}Screen`),
 }));
 const InviteSheet = later('InviteSheet');
@@ -24,19 +26,19 @@ function FlatAppBar(): ReactNode {
   const [isInviting, setInviting] = useState(false);
   const menu = (
     <OverflowMenu
-      label="Flat menu"
+      label={t('Flat menu')}
       items={[
         {
-          label: 'Invite a flatmate',
+          label: t('Invite a flatmate'),
           icon: 'account-plus-outline',
           onPress: () => setInviting(true),
         },
         {
-          label: 'Settings',
+          label: t('Settings'),
           icon: 'cog-outline',
           onPress: () => navigation.navigate('Settings'),
         },
-        { label: 'Sign out', icon: 'logout', onPress: signOut },
+        { label: t('Sign out'), icon: 'logout', onPress: signOut },
       ]}
     />
   );

@@ -1,3 +1,4 @@
+import { t } from '@flatmate/core';
 import type { ReactNode } from 'react';
 import { EmptyState, Screen, type IconName } from '../components';
 import { useAppNavigation } from '../navigation/hooks';
@@ -7,7 +8,10 @@ export function DeadEnd(state: { icon: IconName; hint: string }): ReactNode {
   const { goBack } = useAppNavigation();
   return (
     <Screen>
-      <EmptyState {...state} action={{ label: 'Go back', onPress: goBack }} />
+      <EmptyState
+        {...state}
+        action={{ label: t('Go back'), onPress: goBack }}
+      />
     </Screen>
   );
 }

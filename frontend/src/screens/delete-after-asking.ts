@@ -1,3 +1,4 @@
+import { t } from '@flatmate/core';
 import { confirm, showToast } from '../components';
 
 interface Deletion {
@@ -14,12 +15,12 @@ export async function deleteAfterAsking({
   remove,
 }: Deletion): Promise<boolean> {
   const isSure = await confirm({
-    title: `Delete “${name}”?`,
+    title: t('Delete “{name}”?', { name }),
     message: consequence,
-    confirmLabel: 'Delete',
+    confirmLabel: t('Delete'),
     destructive: true,
   });
   if (!isSure || !(await remove())) return false;
-  showToast(`“${name}” deleted`);
+  showToast(t('“{name}” deleted', { name }));
   return true;
 }

@@ -1,4 +1,4 @@
-import { dayField, instantAt, type Day } from '@flatmate/core';
+import { dayField, flaw, instantAt, t, type Day } from '@flatmate/core';
 import type { ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
@@ -20,7 +20,7 @@ export function dayAndTimeSchema(timeZone: string): z.ZodType<string, string> {
     if (time !== '' && dayField.safeParse(day).success) {
       return instantAt(day, time, timeZone).toISOString();
     }
-    context.addIssue('Choose a date and a time');
+    context.addIssue(flaw('dayAndTimeMissing', 'Choose a date and a time'));
     return z.NEVER;
   });
 }
@@ -37,14 +37,14 @@ export function DayAndTimeField<Values extends FieldValues, Output>(
   return (
     <FieldGroup
       hideLabel
-      label="Date and time"
-      hint={`In the flat’s time zone, ${timeZone}`}
+      label={t('Date and time')}
+      hint={t('In the flat’s time zone, {timeZone}', { timeZone })}
       error={fieldState.error?.message}
     >
       <Row wrap>
         <View style={DAY_PART}>
           <DayPicker
-            label="Date"
+            label={t('Date')}
             min={useToday()}
             value={day}
             onChange={(chosen) => field.onChange(dayAndTime(chosen, time))}
@@ -52,7 +52,7 @@ export function DayAndTimeField<Values extends FieldValues, Output>(
         </View>
         <View style={TIME_PART}>
           <TimePicker
-            label="Time"
+            label={t('Time|of day')}
             value={time}
             onChange={(chosen) => field.onChange(dayAndTime(day, chosen))}
           />

@@ -1,3 +1,4 @@
+import { t } from '@flatmate/core';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useUnloadGuard } from '../../platform/unload-guard';
 import { confirm } from '../confirm';
@@ -13,10 +14,10 @@ export async function mayDiscard({
     !isDirty ||
     isSaved() ||
     confirm({
-      title: 'Discard changes?',
-      message: 'What you entered has not been saved.',
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep editing',
+      title: t('Discard changes?'),
+      message: t('What you entered has not been saved.'),
+      confirmLabel: t('Discard'),
+      cancelLabel: t('Keep editing'),
       destructive: true,
     })
   );

@@ -1,3 +1,4 @@
+import { t } from '@flatmate/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Control, FieldPath, FieldValues } from 'react-hook-form';
@@ -126,7 +127,7 @@ interface PickerFrameProps extends Labelled {
 
 /** A field that opens a picker. Its name is "Label: value". */
 export function PickerFrame({
-  value = 'Choose',
+  value = t('Choose'),
   icon,
   onPress,
   disabled,
@@ -136,7 +137,7 @@ export function PickerFrame({
   return (
     <FieldFrame {...labelled}>
       <Touchable
-        aria-label={`${labelled.label}: ${value}`}
+        aria-label={t('{label}: {value}', { label: labelled.label, value })}
         disabled={disabled}
         onPress={onPress}
         style={styles.picker}

@@ -1,3 +1,4 @@
+import { t } from '@flatmate/core';
 import type { ReactNode } from 'react';
 import { Button } from '../button';
 import { Screen } from '../screen';
@@ -15,14 +16,14 @@ interface SubmitProps {
 /** The main button, under any failure that belongs to no field. */
 export function SubmitButton({
   submission: { submit, isSubmitting, error, canRetry },
-  submitLabel = 'Save',
+  submitLabel = t('Save'),
   submitDisabled,
 }: SubmitProps): ReactNode {
   return (
     <>
       {error !== undefined && <Note isError text={error} />}
       <Button
-        label={canRetry ? 'Try again' : submitLabel}
+        label={canRetry ? t('Try again') : submitLabel}
         loading={isSubmitting}
         disabled={submitDisabled}
         onPress={submit}

@@ -1,4 +1,4 @@
-import type { Member } from '@flatmate/core';
+import { t, type Member } from '@flatmate/core';
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useActiveMembers, useMyId, useNameOf } from '../../api/flat';
@@ -8,7 +8,7 @@ import { SelectField } from './select-field';
 
 /** A name in a list of people: "Ana (you)". */
 export function listedName(name: string, isMe: boolean): string {
-  return isMe ? `${name} (you)` : name;
+  return isMe ? t('{name} (you)', { name }) : name;
 }
 
 /** Of the active members, unless others are given. */

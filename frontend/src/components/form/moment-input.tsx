@@ -1,3 +1,4 @@
+import { t } from '@flatmate/core';
 import DateTimePicker, {
   DateTimePickerAndroid,
 } from '@react-native-community/datetimepicker';
@@ -71,7 +72,7 @@ export function MomentInput({
           display={mode === 'date' ? 'inline' : 'spinner'}
           style={{ alignSelf: 'center' }}
         />
-        <Button label="Done" onPress={accept} />
+        <Button label={t('Done|closes a picker')} onPress={accept} />
       </Sheet>
     </>
   );

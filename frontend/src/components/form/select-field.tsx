@@ -1,3 +1,4 @@
+import { t } from '@flatmate/core';
 import { useState, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
@@ -77,8 +78,8 @@ function OptionList<Value>({
       {isSearchable && (
         <View style={styles.search}>
           <TextBox
-            label="Search"
-            placeholder="Search"
+            label={t('Search')}
+            placeholder={t('Search')}
             hideLabel
             autoCorrect={false}
             value={search}
@@ -94,7 +95,7 @@ function OptionList<Value>({
         style={[AS_TALL_AS_CONTENT, isSearchable && styles.searchedList]}
         contentContainerStyle={styles.list}
         ListEmptyComponent={
-          <EmptyState icon="magnify" hint="Nothing matches." />
+          <EmptyState icon="magnify" hint={t('Nothing matches.')} />
         }
         renderItem={({ item }) => (
           <Touchable

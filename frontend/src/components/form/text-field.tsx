@@ -1,3 +1,4 @@
+import { t } from '@flatmate/core';
 import { useState, type ReactNode, type Ref } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { TextInput, type TextInputProps } from 'react-native';
@@ -70,7 +71,9 @@ export function TextBox({
       {secureTextEntry && (
         <IconButton
           icon={isRevealed ? 'eye-off-outline' : 'eye-outline'}
-          label={isRevealed ? 'Hide what you typed' : 'Show what you typed'}
+          label={
+            isRevealed ? t('Hide what you typed') : t('Show what you typed')
+          }
           tone="muted"
           onPress={() => setRevealed(!isRevealed)}
         />

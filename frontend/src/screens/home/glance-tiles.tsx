@@ -1,4 +1,4 @@
-import { balanceOf, countOf } from '@flatmate/core';
+import { balanceOf, t } from '@flatmate/core';
 import type { ReactNode } from 'react';
 import { useSnapshot } from '../../api/flat';
 import {
@@ -77,8 +77,10 @@ export function GlanceTiles(): ReactNode {
       />
       <Tile
         icon="cart-outline"
-        label="To buy"
-        figure={countOf(toBuy, 'item')}
+        label={t('To buy')}
+        figure={t('{count, plural, one {# item} other {# items}}', {
+          count: toBuy,
+        })}
         onPress={() => openTab('Shopping')}
       />
     </Row>

@@ -1,3 +1,4 @@
+import { t } from '@flatmate/core';
 import type { ReactNode } from 'react';
 import {
   Button,
@@ -68,8 +69,8 @@ interface HomePanelProps<Item> {
   /** Home is a glance; the rest is a tap away. */
   limit: number;
   draw: (item: Item) => ReactNode;
-  /** Completes the link’s spoken name: "See all chores". */
-  noun: string;
+  /** The link’s spoken name, as a `msg`. Its `count` is 0 unless the link shows one. */
+  linkName: string;
   onOpen: () => void;
   /** The line that an empty panel shrinks to. Without one it disappears. */
   empty?: EmptyLineProps;
@@ -80,21 +81,21 @@ export function HomePanel<Item>({
   items,
   limit,
   draw,
-  noun,
+  linkName,
   onOpen,
   empty,
 }: HomePanelProps<Item>): ReactNode {
   if (items.length === 0) {
     return empty && <EmptyLine {...empty} onOpen={onOpen} />;
   }
-  const label = items.length > limit ? `See all ${items.length}` : 'See all';
+  const count = items.length > limit ? items.length : 0;
   return (
     <Panel>
       <WrappingHeading title={title}>
         <Button
           kind="text"
-          label={label}
-          accessibilityLabel={`${label} ${noun}`}
+          label={count > 0 ? t('See all {count}', { count }) : t('See all')}
+          accessibilityLabel={t(linkName, { count })}
           onPress={onOpen}
         />
       </WrappingHeading>

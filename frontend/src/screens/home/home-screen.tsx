@@ -1,4 +1,4 @@
-import { choresDueFor, formatDay, overdueChores } from '@flatmate/core';
+import { choresDueFor, formatDay, msg, overdueChores, t } from '@flatmate/core';
 import type { ReactNode } from 'react';
 import { useHousehold } from '../../api/chores';
 import { useMyId, useNameOf, useToday } from '../../api/flat';
@@ -21,17 +21,21 @@ import { HomePanel } from './home-panel';
 import { NoticesPanel } from './notices-panel';
 
 const GREETING = { paddingHorizontal: SPACE.tight };
+/** Stands for the name, which is drawn in blue wherever a language puts it. */
+const NAME_MARK = '\ufffc';
 
 function Greeting(): ReactNode {
   const today = useToday();
   const name = useNameOf()(useMyId());
+  const [before, after] = t('Hi, {name}', { name: NAME_MARK }).split(NAME_MARK);
   return (
     <Row wrap spread style={GREETING}>
       <Text variant="heading" numberOfLines={1}>
-        Hi,{' '}
+        {before}
         <Text variant="heading" tone="accentText">
           {name}
         </Text>
+        {after}
       </Text>
       <Text tone="muted">{formatDay(today, today)}</Text>
     </Row>
@@ -52,20 +56,24 @@ function ChoresPanels(): ReactNode {
   return (
     <>
       <HomePanel
-        title="Today’s chores"
-        noun="chores"
+        title={t('Today’s chores')}
+        linkName={msg(
+          '{count, plural, =0 {See all chores} other {See all # chores}}',
+        )}
         items={mine}
         limit={5}
         draw={drawChore}
         onOpen={() => openTab('Chores')}
         empty={{
           icon: 'check-circle-outline',
-          hint: 'Nothing due for you today',
+          hint: t('Nothing due for you today'),
         }}
       />
       <HomePanel
-        title="Overdue in the flat"
-        noun="overdue chores"
+        title={t('Overdue in the flat')}
+        linkName={msg(
+          '{count, plural, =0 {See all overdue chores} other {See all # overdue chores}}',
+        )}
         items={others}
         limit={3}
         draw={drawChore}
@@ -80,8 +88,10 @@ function RemindersPanel(): ReactNode {
   const open = (): void => navigation.navigate('Reminders');
   return (
     <HomePanel
-      title="Reminders"
-      noun="reminders"
+      title={t('Reminders')}
+      linkName={msg(
+        '{count, plural, =0 {See all reminders} other {See all # reminders}}',
+      )}
       items={useUpcomingReminders()}
       limit={3}
       draw={(reminder) => (
@@ -90,7 +100,7 @@ function RemindersPanel(): ReactNode {
       onOpen={open}
       empty={{
         icon: 'bell-plus-outline',
-        hint: 'No reminders coming up',
+        hint: t('No reminders coming up'),
       }}
     />
   );
@@ -100,15 +110,17 @@ function PollsPanel(): ReactNode {
   const openTab = useOpenTab();
   return (
     <HomePanel
-      title="Polls"
-      noun="polls"
+      title={t('Polls')}
+      linkName={msg(
+        '{count, plural, =0 {See all polls} other {See all # polls}}',
+      )}
       items={usePollsAwaitingVote()}
       limit={3}
       draw={(poll) => <PollCard key={poll.id} poll={poll} isOpen />}
       onOpen={() => openTab('Polls')}
       empty={{
         icon: 'vote-outline',
-        hint: 'No polls to vote in',
+        hint: t('No polls to vote in'),
       }}
     />
   );
@@ -124,7 +136,7 @@ export function HomeScreen(): ReactNode {
       <Button
         kind="tonal"
         icon="plus"
-        label="Add expense"
+        label={t('Add expense')}
         onPress={() => navigation.navigate('AddExpense')}
       />
       <NoticesPanel />

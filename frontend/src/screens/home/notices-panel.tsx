@@ -1,6 +1,7 @@
 import {
   dayAt,
   formatDayAndTime,
+  t,
   timeAt,
   type Notice,
   type NoticeKind,
@@ -43,13 +44,17 @@ function NoticeCard({ notice }: { notice: Notice }): ReactNode {
       dense
       icon={ICONS[kind]}
       title={title}
-      subtitle={fromId ? `From ${nameOf(fromId)}, ${when}` : `Sent ${when}`}
+      subtitle={
+        fromId
+          ? t('From {name}, {when}', { name: nameOf(fromId), when })
+          : t('Sent {when}', { when })
+      }
       onPress={() => open(notice)}
       action={
         <IconButton
           icon="close"
           tone="muted"
-          label={`Dismiss ${title}`}
+          label={t('Dismiss {title}', { title })}
           onPress={() => see([key])}
         />
       }
@@ -67,18 +72,18 @@ export function NoticesPanel(): ReactNode {
   const hasMore = shown.length < notices.length;
   return (
     <Panel>
-      <WrappingHeading title="New for you">
+      <WrappingHeading title={t('New for you')}>
         {hasMore && (
           <Button
             kind="text"
-            label={`Show all ${notices.length}`}
+            label={t('Show all {count}', { count: notices.length })}
             onPress={() => setShowsAll(true)}
           />
         )}
         {!hasMore && notices.length > 1 && (
           <Button
             kind="text"
-            label="Dismiss all"
+            label={t('Dismiss all')}
             onPress={() => see(notices.map(({ key }) => key))}
           />
         )}
