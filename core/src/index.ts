@@ -14,6 +14,7 @@ export * from './ledger/index.ts';
 export * from './people/index.ts';
 export * from './polls/index.ts';
 export * from './reminders/index.ts';
+export * from './rooms/index.ts';
 export * from './rota/index.ts';
 export * from './rule-error.ts';
 export * from './shopping/index.ts';

@@ -2,7 +2,6 @@ import {
   findPerson,
   flatSchema,
   levelOf,
-  nextAbsence,
   startOfMonth,
   type Flat,
   type Member,
@@ -34,15 +33,11 @@ export async function describeMembers({
       leftAt,
       settledOn,
       ...member
-    }) => {
-      const away = nextAbsence(member, today);
-      return {
-        ...member,
-        role: member.userId === flat.adminId ? 'admin' : 'member',
-        level: levelOf(member.xp),
-        away: away && { from: away.from, to: away.to },
-      };
-    },
+    }) => ({
+      ...member,
+      role: member.userId === flat.adminId ? 'admin' : 'member',
+      level: levelOf(member.xp),
+    }),
   );
 }
 

@@ -88,6 +88,7 @@ export class FlatsService {
         timeZone,
         inviteCode: await unusedInviteCode(db),
         adminId: caller.userId,
+        rooms: [],
         createdAt: now.toISOString(),
         revision: 1,
         sectionRevisions: Object.fromEntries(

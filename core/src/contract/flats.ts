@@ -5,8 +5,10 @@ import { readInviteCode } from '../people/invites.ts';
 import { idField, instantField, textField } from './fields.ts';
 import { LIMITS } from './limits.ts';
 import { movedInField } from './people.ts';
+import { roomIdField, roomSchema } from './rooms.ts';
 
 export * from './people.ts';
+export * from './rooms.ts';
 
 /** No 0, O, 1 or I: they are misread. */
 export const INVITE_CODE_ALPHABET = 'ABCDEFGHJKLMNPQRSTUVWXYZ23456789';
@@ -54,6 +56,7 @@ export const joinSchema = z.object({
   /** The unclaimed name that the joiner is. */
   as: idField.optional(),
   movedIn: movedInField,
+  roomId: roomIdField.optional(),
 });
 export type JoinInput = z.infer<typeof joinSchema>;
 
@@ -65,6 +68,7 @@ export const flatSchema = z.object({
   timeZone: z.string(),
   inviteCode: z.string(),
   adminId: idField,
+  rooms: z.array(roomSchema),
   createdAt: instantField,
 });
 export type Flat = z.infer<typeof flatSchema>;

@@ -20,6 +20,7 @@ export const LIMITS = {
   expenseItems: 100,
   periodDays: 1_100,
   namedSplits: 20,
+  rooms: 20,
   notesLength: 1_000,
   checklistSteps: 30,
   bodyBytes: 100_000,

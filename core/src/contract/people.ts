@@ -8,6 +8,7 @@ import {
   textField,
 } from './fields.ts';
 import { LIMITS } from './limits.ts';
+import { roomIdField, roomMoveSchema } from './rooms.ts';
 
 /** Both days included. No first day means "from the start", and no last day "still here". */
 const staySchema = z.object({
@@ -30,13 +31,18 @@ export type AbsenceDays = z.infer<typeof absenceDaysSchema>;
 export const newAbsenceSchema = absenceDaysSchema.safeExtend({
   /** The caller, unless the admin names someone without an account. */
   userId: idField.optional(),
+  /** Makes it a sub-let: this member has the room meanwhile. */
+  letTo: idField.optional(),
 });
 export type NewAbsence = z.infer<typeof newAbsenceSchema>;
 
 export const absenceEditSchema = daysSchema.partial();
 export type AbsenceEdit = z.infer<typeof absenceEditSchema>;
 
-const memberAbsenceSchema = daysSchema.extend({ id: idField });
+const memberAbsenceSchema = daysSchema.extend({
+  id: idField,
+  letTo: idField.optional(),
+});
 export type MemberAbsence = z.infer<typeof memberAbsenceSchema>;
 
 export const absenceAnswerSchema = memberAbsenceSchema.extend({
@@ -66,8 +72,8 @@ export const memberSchema = z.object({
   stays: z.array(staySchema),
   /** Earliest first, past ones included. */
   absences: z.array(memberAbsenceSchema),
-  /** The current or next absence. */
-  away: daysSchema.nullable(),
+  /** Their rooms over time, earliest first. */
+  rooms: z.array(roomMoveSchema),
   /** How to pay them, in their own words. */
   payTo: z.string().nullable(),
 });
@@ -80,6 +86,7 @@ export const movedInField = dayField.nullable().optional();
 export const newMemberSchema = z.object({
   displayName: displayNameField,
   movedIn: movedInField,
+  roomId: roomIdField.optional(),
 });
 export type NewMember = z.infer<typeof newMemberSchema>;
 
@@ -93,7 +100,10 @@ export const memberEditSchema = z.object({
 });
 export type MemberEdit = z.infer<typeof memberEditSchema>;
 
-export const moveBackSchema = z.object({ movedIn: dayField.optional() });
+export const moveBackSchema = z.object({
+  movedIn: dayField.optional(),
+  roomId: roomIdField.optional(),
+});
 export type MoveBack = z.infer<typeof moveBackSchema>;
 
 export const departureQuerySchema = confirmQuerySchema.extend({

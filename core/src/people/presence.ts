@@ -1,4 +1,4 @@
-import type { Day } from '../calendar/day.ts';
+import { addDays, type Day } from '../calendar/day.ts';
 import type { MemberAbsence, Stay } from '../contract/people.ts';
 
 /** When someone lives here, and when they are away. */
@@ -10,18 +10,39 @@ export interface Presence {
   absences: readonly MemberAbsence[];
 }
 
-export function livedHereDuring(
+/** The absences with someone in their place. */
+export function subLetsOf({
+  absences,
+}: Pick<Presence, 'absences'>): MemberAbsence[] {
+  return absences.filter(({ letTo }) => letTo !== undefined);
+}
+
+/** Whether a day lies in a stay of theirs, even with their room let. */
+export function staysHereOn(
   { stays }: Pick<Presence, 'stays'>,
-  span: { from: Day; to: Day },
+  day: Day,
 ): boolean {
   return stays.some(
-    ({ from, to }) =>
-      (from === null || from <= span.to) && (to === null || span.from <= to),
+    ({ from, to }) => (from ?? day) <= day && day <= (to ?? day),
   );
 }
 
+/** Whether they live here on any of these days. Someone who has let their room does not. */
+export function livedHereDuring(
+  person: Omit<Presence, 'userId'>,
+  span: { from: Day; to: Day },
+): boolean {
+  return person.stays.some((stay) => {
+    let day = stay.from && stay.from > span.from ? stay.from : span.from;
+    for (const { from, to, letTo } of person.absences) {
+      if (letTo && from <= day && day <= to) day = addDays(to, 1);
+    }
+    return day <= span.to && day <= (stay.to ?? day);
+  });
+}
+
 export function livesHereOn(
-  person: Pick<Presence, 'stays'>,
+  person: Omit<Presence, 'userId'>,
   day: Day,
 ): boolean {
   return livedHereDuring(person, { from: day, to: day });
@@ -35,7 +56,7 @@ export function isAwayOn(
 }
 
 export function isHomeOn(person: Omit<Presence, 'userId'>, day: Day): boolean {
-  return livesHereOn(person, day) && !isAwayOn(person, day);
+  return staysHereOn(person, day) && !isAwayOn(person, day);
 }
 
 /** The one under way, or else the next to begin. */

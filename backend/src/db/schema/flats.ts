@@ -1,6 +1,8 @@
 import type {
   LedgerState,
   MemberAbsence,
+  Room,
+  RoomMove,
   SectionName,
   Stay,
 } from '@flatmate/core';
@@ -31,6 +33,10 @@ export const flats = pgTable(
     timeZone: text().notNull(),
     inviteCode: text().notNull().unique(),
     adminId: uuid().notNull(),
+    rooms: jsonText()
+      .$type<Room[]>()
+      .notNull()
+      .default(sql`'[]'`),
     createdAt: instant().notNull(),
     revision: bigint({ mode: 'number' }).notNull(),
     /** The revision at which each section last changed. */
@@ -66,6 +72,10 @@ export const memberships = pgTable(
     nameOnly: boolean().notNull(),
     stays: jsonText().$type<Stay[]>().notNull(),
     absences: jsonText().$type<MemberAbsence[]>().notNull(),
+    rooms: jsonText()
+      .$type<RoomMove[]>()
+      .notNull()
+      .default(sql`'[]'`),
     payTo: text(),
     /** The id of whoever last became this person, by a claim or a merge. */
     claimedId: uuid(),

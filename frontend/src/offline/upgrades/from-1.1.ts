@@ -14,5 +14,7 @@ interface Sections {
 export function upgradeFrom11(cached: Sections): object {
   return {
     ...cached,
+    flat: { rooms: [], ...cached.flat },
+    members: cached.members.map((member) => ({ rooms: [], ...member })),
   };
 }

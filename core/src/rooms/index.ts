@@ -1,0 +1,2 @@
+export * from './occupancy.ts';
+export * from './tenancy.ts';
