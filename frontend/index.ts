@@ -1,4 +1,5 @@
 import './src/platform/calendar-setup';
+import './src/platform/plurals-setup';
 import './src/platform/zod-setup';
 import { registerRootComponent } from 'expo';
 import { App } from './src/app-root';

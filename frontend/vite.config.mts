@@ -1,5 +1,6 @@
 import { join } from 'node:path';
 import { defineConfig } from 'vite';
+import { catalogues } from './web-build/catalogues.mts';
 import { classicScripts } from './web-build/classic-scripts.mts';
 import { iconsInUse } from './web-build/icons-in-use.mts';
 import { precompress } from './web-build/precompress.mts';
@@ -10,7 +11,7 @@ const EXTENSIONS = ['.tsx', '.ts', '.mjs', '.js', '.jsx'];
 export default defineConfig({
   base: '/app/',
   logLevel: 'warn',
-  plugins: [iconsInUse(), classicScripts(), precompress()],
+  plugins: [iconsInUse(), catalogues(), classicScripts(), precompress()],
   define: {
     __DEV__: 'false',
     global: 'globalThis',

@@ -6,6 +6,7 @@ const fromRoot = (path: string): string =>
   fileURLToPath(new URL(`../../${path}`, import.meta.url));
 
 export const MIGRATIONS_DIR = fromRoot('backend/src/db/migrations');
+export const LOCALES_DIR = fromRoot('core/locales');
 export const EMPTY_CLUSTER_FILE = fromRoot('dist/empty-cluster.tar.gz');
 export const WEB_APP_DIR = fromRoot('frontend/dist');
 

@@ -14,6 +14,7 @@ import { readRequestBodies } from './http/request-bodies.ts';
 import { warnOfUnknownProxy } from './http/unknown-proxy.ts';
 import { takeUploadsInTurns } from './http/uploads.ts';
 import { webApp } from './http/web-app.ts';
+import { loadCatalogues } from './language/catalogues.ts';
 import { TimedWork } from './timed-work/timed-work.ts';
 
 const REQUEST_TIMEOUT_MS = 120_000;
@@ -34,6 +35,7 @@ export async function startServer(
   surroundings: Surroundings,
 ): Promise<RunningServer> {
   const { port, host, trustedProxies, databaseUrl } = surroundings.settings;
+  loadCatalogues();
   const adapter = new FastifyAdapter({
     trustProxy: trustedProxies.length > 0 && trustedProxies,
     requestTimeout: REQUEST_TIMEOUT_MS,

@@ -4,8 +4,12 @@ import { generateSW } from 'workbox-build';
 const { warnings } = await generateSW({
   globDirectory: 'dist',
   globPatterns: ['**/*'],
-  // Whoever installs the app has the browser fetch these once.
-  globIgnores: ['**/*.{br,gz,map}', 'icons/{512,maskable,apple}.png'],
+  // Whoever installs the app has the browser fetch the icons once, and the app keeps its own catalogue.
+  globIgnores: [
+    '**/*.{br,gz,map}',
+    'icons/{512,maskable,apple}.png',
+    'catalogues/**',
+  ],
   // Workbox would skip a large file, and leave a blank page offline.
   maximumFileSizeToCacheInBytes: Number.MAX_SAFE_INTEGER,
   // Named by their content, so the copies that the page has just fetched will do.

@@ -13,7 +13,7 @@ export function precompress(): Plugin {
     name: 'precompress',
     async writeBundle({ dir = '' }, bundle) {
       const scripts = Object.keys(bundle)
-        .filter((name) => name.endsWith('.js'))
+        .filter((name) => /\.js(on)?$/.test(name))
         .map((name) => join(dir, name));
       await Promise.all(
         scripts.flatMap((path) =>

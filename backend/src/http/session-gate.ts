@@ -10,9 +10,11 @@ import { HttpAdapterHost } from '@nestjs/core';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 import { Sessions } from '../auth/sessions.ts';
+import { Database } from '../db/database.ts';
+import { AccountLanguages } from '../language/account-languages.ts';
 import { Settings } from '../settings.ts';
 import type { Caller } from '../write/caller.ts';
-import { languageOf } from './request-language.ts';
+import { languageAskedBy } from './request-language.ts';
 
 const WITHOUT_BODY = ['GET', 'HEAD', 'OPTIONS'];
 
@@ -45,12 +47,15 @@ function idempotencyOf({
 @Injectable()
 export class SessionGate implements CanActivate {
   readonly #requests: RateLimiterMemory;
+  readonly #languages: AccountLanguages;
 
   constructor(
     private readonly sessions: Sessions,
     settings: Settings,
+    database: Database,
     { httpAdapter }: HttpAdapterHost,
   ) {
+    this.#languages = new AccountLanguages(database);
     this.#requests = new RateLimiterMemory({
       points: settings.rateLimitPerMinute,
       duration: 60,
@@ -83,9 +88,11 @@ export class SessionGate implements CanActivate {
       request.headers.authorization?.replace(/^Bearer +/i, ''),
     );
     await this.#count(session.userId);
+    const language = languageAskedBy(request);
+    if (language) await this.#languages.note(session, language);
     request.caller = {
       ...session,
-      language: languageOf(request),
+      language: language ?? 'en',
       idempotency: null,
     };
   }

@@ -1,6 +1,7 @@
 import { extname, join, sep } from 'node:path';
 import helmet from '@fastify/helmet';
 import staticFiles from '@fastify/static';
+import { answerOf, phrase } from '@flatmate/core';
 import type { FastifyInstance } from 'fastify';
 import { WEB_APP_DIR } from '../paths.ts';
 
@@ -36,6 +37,8 @@ export async function webApp(fastify: FastifyInstance): Promise<void> {
       extname(request.url.replace(/\?.*/, '')) === '';
     return isScreen
       ? reply.sendFile('index.html')
-      : reply.status(404).send({ message: 'There is no such file' });
+      : reply
+          .status(404)
+          .send(answerOf(phrase('noSuchFile', 'There is no such file')));
   });
 }

@@ -1,3 +1,5 @@
+import { t } from '../language/translate.ts';
+
 /** The flat's currency, with the separators of the phone that shows it. */
 export interface MoneyFormat {
   currency: string;
@@ -6,7 +8,6 @@ export interface MoneyFormat {
   groupSeparator: string;
 }
 
-const NO_BREAK_SPACE = '\u00a0';
 const MINUS = '\u2212';
 
 // A flat has one currency, so "$" is never in doubt. The others are written as their code.
@@ -34,7 +35,7 @@ const SYMBOLS: Record<string, string> = {
   VND: '₫',
 };
 
-/** For text that no phone shapes, such as the server's messages. */
+/** For text that no phone shapes, such as the server's messages. Its separators are those of whoever reads it. */
 export function plainMoneyFormat(flat: {
   currency: string;
   currencyDecimals: number;
@@ -42,8 +43,12 @@ export function plainMoneyFormat(flat: {
   return {
     currency: flat.currency,
     decimals: flat.currencyDecimals,
-    decimalSeparator: '.',
-    groupSeparator: ',',
+    get decimalSeparator() {
+      return t('.|before the cents');
+    },
+    get groupSeparator() {
+      return t(',|between thousands');
+    },
   };
 }
 
@@ -90,10 +95,19 @@ export function formatAmount(
 
 /** "€1,234.56", "−CHF 5.00". */
 export function formatMoney(amountMinor: number, format: MoneyFormat): string {
-  const symbol = SYMBOLS[format.currency] ?? format.currency + NO_BREAK_SPACE;
-  return (
-    (amountMinor < 0 ? MINUS : '') + symbol + formatAmount(amountMinor, format)
-  );
+  const { currency } = format;
+  const amount = formatAmount(amountMinor, format);
+  const symbol = SYMBOLS[currency];
+  const money = symbol
+    ? t('{symbol}{amount}|€5.00; any space must be a no-break space', {
+        symbol,
+        amount,
+      })
+    : t('{currency}\u00a0{amount}|CHF 5.00, with a no-break space', {
+        currency,
+        amount,
+      });
+  return (amountMinor < 0 ? MINUS : '') + money;
 }
 
 /** "+€6.66", "−€3.33", "€0.00". */

@@ -1,25 +1,18 @@
-import type { Language } from '../language/languages.ts';
-import { currentLanguage, msg, t } from '../language/translate.ts';
+import { msg, t } from '../language/translate.ts';
 import { dayOfMonthOf, daysBetween, weekdayOf, type Day } from './day.ts';
 import { monthName, weekdayName } from './names.ts';
-import { remember } from './remember.ts';
 import { LAST_DAY_OF_MONTH, LAST_WEEK, type Schedule } from './schedule.ts';
 
 export function countOf(count: number, noun: string): string {
   return `${count} ${noun}${count === 1 ? '' : 's'}`;
 }
 
-// The app's English is British, with no comma before "and".
-const listFormatOf = remember(
-  (language: Language) =>
-    new Intl.ListFormat(language === 'en' ? 'en-GB' : language),
-);
-
-/** "A, B and C". */
+/** "A, B and C". Hermes has no `Intl.ListFormat`. */
 export function listInWords(items: string[]): string {
-  return items.length < 2
-    ? items.join('')
-    : listFormatOf(currentLanguage()).format(items);
+  const [others, last = ''] = [items.slice(0, -1).join(', '), items.at(-1)];
+  return others === ''
+    ? last
+    : t('{others} and {last}|the end of a list', { others, last });
 }
 
 const yearOf = (day: Day): string => day.slice(0, 4);

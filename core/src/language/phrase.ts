@@ -73,11 +73,13 @@ export function phraseOfFlaw(message = '', field?: string): Phrase {
   if (message.startsWith('{"code":')) return JSON.parse(message);
   const isStock =
     field !== undefined && /^(Invalid|Too (big|small))/.test(message);
-  return {
-    code: 'invalid',
-    text: '{reason}',
-    params: { reason: isStock ? `${field}: ${message}` : message },
-  };
+  return isStock
+    ? phrase(
+        'invalidField',
+        '{field}: {reason}|a field of an API request, and in English why it is not valid',
+        { field, reason: message },
+      )
+    : phrase('invalid', '{reason}', { reason: message });
 }
 
 export function sayFlaw(message?: string): string {

@@ -5,10 +5,11 @@ import type { Language } from './languages.ts';
 
 export type MessageValues = Record<string, string | number | boolean>;
 
-/** ICU messages, by what the code passes to `t`. */
-export type Catalogue = Readonly<Record<string, string>>;
+/** Gives the translation of what the code passes to `t`. */
+export type Catalogue = (text: string) => string | undefined;
 
-const catalogues: Partial<Record<Language, Catalogue>> = {};
+const english = remember(withoutHint);
+const catalogues: Partial<Record<Language, (text: string) => string>> = {};
 let current: Language = 'en';
 
 const compile = remember((message: string) => compileMessage(message));
@@ -19,7 +20,7 @@ const formatterOf = remember((locale: Language): I18n =>
 );
 
 export function addCatalogue(language: Language, catalogue: Catalogue): void {
-  catalogues[language] = catalogue;
+  catalogues[language] = remember((text) => catalogue(text) || english(text));
 }
 
 export function currentLanguage(): Language {
@@ -61,7 +62,7 @@ function keepBackslashes(values: MessageValues): MessageValues {
 
 /** A whole ICU message in the reader's language. Call it when the text is shown, never as a module loads. */
 export function t(text: string, values?: MessageValues): string {
-  const message = catalogues[current]?.[text] ?? withoutHint(text);
+  const message = (catalogues[current] ?? english)(text);
   return values
     ? formatterOf(current)._(message, keepBackslashes(values))
     : message;

@@ -1,4 +1,4 @@
-import { countOf } from '@flatmate/core';
+import { t } from '@flatmate/core';
 import { useMemo, useSyncExternalStore } from 'react';
 import { showError } from '../feedback/toast';
 import type { ActionName, AnswerOf, PayloadOf } from '../offline/actions';
@@ -26,7 +26,7 @@ export function useQueue(): Queue {
         payload: PayloadOf<Name>,
       ) =>
         client.enqueue<AnswerOf<Name>>(kind, payload).catch(() => {
-          showError('That was not saved: this phone’s storage is full.');
+          showError(t('That was not saved: this phone’s storage is full.'));
           return null;
         }),
       unqueue: (id) => client.unqueue(id),
@@ -44,11 +44,14 @@ export function useSyncTrouble(): string | null {
   );
   switch (useStore(obstacle)) {
     case 'offline':
-      return 'Offline – changes will sync';
+      return t('Offline – changes will sync');
     case 'outdated':
-      return OUTDATED_SERVER_MESSAGE;
+      return t(OUTDATED_SERVER_MESSAGE);
     case 'failing':
-      return `Server trouble – ${countOf(heldCount, 'change')} not sent yet`;
+      return t(
+        'Server trouble – {count, plural, one {# change} other {# changes}} not sent yet',
+        { count: heldCount },
+      );
     case null:
       return null;
   }

@@ -1,3 +1,4 @@
+import { t } from '@flatmate/core';
 import { useMutation } from '@tanstack/react-query';
 import { useCallback, useState } from 'react';
 import { confirm } from '../feedback/confirm';
@@ -32,8 +33,6 @@ export interface WriteOptions {
   syncsAfter?: boolean;
 }
 
-const OFFLINE_MESSAGE = 'You’re offline. This needs a connection.';
-
 async function writeOnline<Answer>(
   send: Send,
   call: ApiRequest,
@@ -44,10 +43,11 @@ async function writeOnline<Answer>(
   await client?.flush();
   if (client?.syncer.connection.get() === 'offline') {
     void client.syncer.sync();
-    showError(OFFLINE_MESSAGE);
+    const message = t('You’re offline. This needs a connection.');
+    showError(message);
     throw new ApiError('unreachable', {
       code: 'offline',
-      message: OFFLINE_MESSAGE,
+      message,
     });
   }
   try {
@@ -65,8 +65,8 @@ async function writeOnline<Answer>(
 export function useWrite<Input = void, Answer = unknown>(
   describe: (input: Input) => ApiRequest,
   {
-    confirmTitle = 'Go ahead?',
-    confirmLabel = 'Go ahead',
+    confirmTitle = t('Go ahead?'),
+    confirmLabel = t('Go ahead'),
     syncsAfter = true,
   }: WriteOptions = {},
 ): Write<Input, Answer> {

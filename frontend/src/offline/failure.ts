@@ -1,10 +1,10 @@
-import { RuleError } from '@flatmate/core';
+import { RuleError, t } from '@flatmate/core';
 import { ApiError } from './transport';
 
 export function messageOf(error: unknown): string {
   return error instanceof ApiError || error instanceof RuleError
     ? error.message
-    : 'Something went wrong. Try again.';
+    : t('Something went wrong. Try again.');
 }
 
 export function fieldOf(error: unknown): string | undefined {

@@ -1,4 +1,4 @@
-import type { ErrorAnswer } from '@flatmate/core';
+import { currentLanguage, t, type ErrorAnswer } from '@flatmate/core';
 import axios, { isAxiosError, type AxiosResponse } from 'axios';
 import { ApiError, type ApiRequest, type Send } from './transport';
 
@@ -7,7 +7,7 @@ const TIMEOUT_MS = 15_000;
 function unreachable(): ApiError {
   return new ApiError('unreachable', {
     code: 'unreachable',
-    message: 'Can’t reach the server. Check your connection.',
+    message: t('Can’t reach the server. Check your connection.'),
   });
 }
 
@@ -20,7 +20,7 @@ function toApiError(error: unknown): ApiError {
   if (error.code === 'ETIMEDOUT') {
     return new ApiError('timeout', {
       code: 'timeout',
-      message: 'The server took too long to answer.',
+      message: t('The server took too long to answer.'),
     });
   }
   if (error.response === undefined) return unreachable();
@@ -30,7 +30,7 @@ function toApiError(error: unknown): ApiError {
   return status === 413
     ? new ApiError(status, {
         code: 'tooLargeToSend',
-        message: 'That is too large to send.',
+        message: t('That is too large to send.'),
       })
     : unreachable();
 }
@@ -57,6 +57,7 @@ export function createSend(serverUrl: string, token?: string): Send {
         data: request.body,
         timeout: request.timeoutMs ?? TIMEOUT_MS,
         headers: {
+          'Accept-Language': currentLanguage(),
           'Idempotency-Key': request.idempotencyKey,
           'Content-Type':
             request.contentType ??

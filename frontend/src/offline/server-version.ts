@@ -1,11 +1,13 @@
+import { msg, t } from '@flatmate/core';
 import { createStore, type Store } from './store';
 import { ApiError, type Send } from './transport';
 
 /** It named its version nowhere. */
 export const FIRST_RELEASE = '1.0.0';
 
-export const OUTDATED_SERVER_MESSAGE =
-  'This server needs updating before changes can be saved. Ask whoever runs it.';
+export const OUTDATED_SERVER_MESSAGE = msg(
+  'This server needs updating before changes can be saved. Ask whoever runs it.',
+);
 
 /** Negative when `a` is the older. `depth` 2 looks at major and minor only. */
 function compareVersions(a: string, b: string, depth: number): number {
@@ -47,7 +49,7 @@ export class ServerVersion {
     if (this.isOutdated.get()) {
       throw new ApiError(426, {
         code: 'outdatedServer',
-        message: OUTDATED_SERVER_MESSAGE,
+        message: t(OUTDATED_SERVER_MESSAGE),
       });
     }
     return version;
@@ -62,7 +64,7 @@ export class ServerVersion {
     const health = await this.options
       .send<object>({ path: '/health' })
       .catch((error: unknown) => {
-        // A server that is short of disk still names its version, and can be read from.
+        // A server that is short of disk still names its version.
         if (error instanceof ApiError && 'version' in error.answer) {
           return error.answer;
         }

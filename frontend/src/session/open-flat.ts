@@ -1,4 +1,4 @@
-import type { FlatSnapshot, Session, User } from '@flatmate/core';
+import { t, type FlatSnapshot, type Session, type User } from '@flatmate/core';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { showError, showToast } from '../feedback/toast';
 import { ACTION_KINDS } from '../offline/actions';
@@ -9,6 +9,7 @@ import { scheduleInRealTime } from '../offline/schedule';
 import { createStore, type Store } from '../offline/store';
 import { newId } from '../platform/new-id';
 import { createSend } from '../offline/http';
+import { restoreLanguage } from './language';
 import { openLiveChannel } from './live-channel';
 import { queryClient } from './query-client';
 import { reportFromQueue } from './queue-report';
@@ -60,7 +61,7 @@ function createClient(scope: FlatScope, token: string): FlatClient {
       ),
     onSessionEnded: () => void expireSession(token),
     onRemoved: () => {
-      showToast('You are no longer a member of that flat.');
+      showToast(t('You are no longer a member of that flat.'));
       void updateUser({ flatId: null }).then(refreshUser);
     },
   });
@@ -112,18 +113,20 @@ export const followSession: () => Promise<void> = oneAtATime(async () => {
     if (flat !== null) await close(flat);
     if (session !== null) await open(session);
   } catch {
-    showError('This phone’s storage could not be read. Restart the app.');
+    showError(t('This phone’s storage could not be read. Restart the app.'));
   }
 });
 
 let starting: Promise<void> | undefined;
 
-/** Reads the session and the cache from the phone, once. */
+/** Reads the language, the session and the cache from the phone, once. */
 export function startFromCache(): Promise<void> {
-  starting ??= restoreSession().then(() => {
-    sessionState.subscribe(() => void followSession());
-    return followSession();
-  });
+  starting ??= restoreLanguage()
+    .then(restoreSession)
+    .then(() => {
+      sessionState.subscribe(() => void followSession());
+      return followSession();
+    });
   return starting;
 }
 

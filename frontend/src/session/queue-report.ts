@@ -1,3 +1,4 @@
+import { t } from '@flatmate/core';
 import { showError } from '../feedback/toast';
 
 const BURST_MS = 3_000;
@@ -11,6 +12,8 @@ export function reportFromQueue(message: string): void {
     Date.now() - lastReportAt < BURST_MS ? [...lines, message] : [message];
   lastReportAt = Date.now();
   const rest =
-    lines.length > MOST_LINES ? [`…and ${lines.length - MOST_LINES} more`] : [];
+    lines.length > MOST_LINES
+      ? [t('…and {count} more', { count: lines.length - MOST_LINES })]
+      : [];
   showError([...lines.slice(0, MOST_LINES), ...rest].join('\n'));
 }

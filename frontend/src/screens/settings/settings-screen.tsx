@@ -17,6 +17,7 @@ import { PayToRow } from '../people/member/pay-to-row';
 import { NotificationSettings } from '../reminders/notification-settings';
 import { FlatPanel } from './flat-panel';
 import { InviteCode } from './invite-sheet';
+import { LanguageRow } from './language-row';
 import { LeavingPanel } from './leaving-panel';
 import { MembersPanel } from './members-panel';
 import { TextSheet } from './text-sheet';
@@ -36,6 +37,7 @@ function AccountPanel(): ReactNode {
         onPress={() => setRenaming(true)}
       />
       <PayToRow member={me} />
+      <LanguageRow />
       <AccountRows />
       {isRenaming && (
         <TextSheet
