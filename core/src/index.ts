@@ -11,6 +11,7 @@ export * from './fold-text.ts';
 export * from './former-flatmate.ts';
 export * from './language/index.ts';
 export * from './ledger/index.ts';
+export * from './notices/index.ts';
 export * from './people/index.ts';
 export * from './polls/index.ts';
 export * from './reminders/index.ts';

@@ -136,8 +136,8 @@ function askForAmount(change: FlatChange, bill: RecurringBill): void {
   const day = dueDaysUntil(bill, today).days.at(-1);
   change.push([whoIsAsked(bill, members, flat.adminId)], {
     key: `bill:${bill.id}:${day}`,
-    kind: 'bill',
-    title: `How much is “${bill.description}” this time?`,
+    code: 'amountAsked',
+    params: { description: bill.description },
     fireAt: now.toISOString(),
     subject: { type: 'bill', id: bill.id },
   });

@@ -189,7 +189,8 @@ export class TurnsService {
         fromId: caller.userId,
         toId: userId,
         subject: { type: 'chore', id, turn: chore.turn },
-        title: `Still to do: ${chore.title}`,
+        code: 'turnNudged',
+        params: { title: chore.title },
       });
       change.record({ kind: 'turnReminded', ...about(chore), userId });
       return chore;

@@ -1,15 +1,30 @@
-import type { Notice, NoticesSeen } from '@flatmate/core';
+import {
+  dayAt,
+  inLanguage,
+  noticeWordsOf,
+  plainMoneyFormat,
+  wordNotice,
+  type MoneyFormat,
+  type Notice,
+  type NoticesSeen,
+} from '@flatmate/core';
 import { Injectable } from '@nestjs/common';
 import { DAY_MS, HOUR_MS, instantAfter } from '../clock.ts';
+import { listResidents, type Resident } from '../db/queries/memberships.ts';
 import {
   deleteNoticesOf,
   deleteNoticesOutside,
   listFlatIdsWithNoticesOutside,
   listUnseenNotices,
   markNoticesSeen,
-  moveNoticesFrom,
+  renameInNotices,
+  type StoredNotice,
 } from '../db/queries/notices.ts';
-import { SectionRegistry, type FlatView } from '../sync/section-registry.ts';
+import {
+  SectionRegistry,
+  type FlatView,
+  type Reader,
+} from '../sync/section-registry.ts';
 import { TimedWork } from '../timed-work/timed-work.ts';
 import type { Caller } from '../write/caller.ts';
 import type { FlatChange } from '../write/flat-change.ts';
@@ -27,17 +42,39 @@ function spanKeptAt(now: Date): { earliest: string; latest: string } {
   };
 }
 
-async function readByMember({
-  db,
-  flat,
-}: FlatView): Promise<Record<string, Notice[]>> {
-  const byMember: Record<string, Notice[]> = {};
+interface Unseen {
+  byMember: Record<string, StoredNotice[]>;
+  members: Resident[];
+  format: MoneyFormat;
+  timeZone: string;
+}
+
+async function readUnseen({ db, flat }: FlatView): Promise<Unseen> {
+  const byMember: Unseen['byMember'] = {};
   const unseen = await listUnseenNotices(db, { flatId: flat.id });
   for (const { userId, ...notice } of unseen) {
     const theirs = (byMember[userId] ??= []);
     if (theirs.length < MOST_SHOWN) theirs.push(notice);
   }
-  return byMember;
+  return {
+    byMember,
+    members:
+      unseen.length > 0 ? await listResidents(db, { flatId: flat.id }) : [],
+    format: plainMoneyFormat(flat),
+    timeZone: flat.timeZone,
+  };
+}
+
+function wordFor(
+  { byMember, members, format, timeZone }: Unseen,
+  { userId, language, now }: Reader,
+): Notice[] {
+  const theirs = byMember[userId];
+  if (!theirs) return [];
+  const words = noticeWordsOf(members, format, dayAt(now, timeZone));
+  return inLanguage(language, () =>
+    theirs.map((notice) => wordNotice(notice, words)),
+  );
 }
 
 async function forget(change: FlatChange, userId: string): Promise<void> {
@@ -54,14 +91,12 @@ export class NoticesService {
     hooks: FlatHooks,
     timedWork: TimedWork,
   ) {
-    sections.providePerReader(
-      'notices',
-      readByMember,
-      (byMember, { userId }) => byMember[userId] ?? [],
-    );
+    sections.providePerReader('notices', readUnseen, wordFor);
     hooks.on('memberLeft', (change, { userId }) => forget(change, userId));
+    // Titles are worded with the names that were read with them.
+    hooks.on('accountDeleted', async (change) => change.touch('notices'));
     hooks.on('personMerged', async (change, merge) => {
-      await moveNoticesFrom(change.db, { flatId: change.flat.id, ...merge });
+      await renameInNotices(change.db, { flatId: change.flat.id, ...merge });
       // What was sent to a name without an account was never for a reader.
       await forget(change, merge.fromId);
     });

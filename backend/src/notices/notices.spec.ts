@@ -23,6 +23,8 @@ it('keeps a reminder for each member until that member has seen it', async () =>
   const notice = {
     key: `reminder:${id}:${EVENING}`,
     kind: 'reminder',
+    code: 'reminderDue',
+    params: { title: 'Bins out' },
     title: 'Bins out',
     fireAt: EVENING,
     subject: { type: 'reminder', id },
@@ -43,6 +45,15 @@ it('shows only the latest occurrence of a reminder', async () => {
   expect(await noticesOf(ana)).toMatchObject([
     { fireAt: '2027-01-11T19:00:00.000Z' },
   ]);
+});
+
+it('takes a deleted reminder’s notice back from everyone', async () => {
+  const { id } = await remind();
+  await remind('Rent');
+  await server.setTime(EVENING);
+  const { revision } = await ben.sync();
+  await ana.delete(`/reminders/${id}`);
+  expect((await ben.sync(revision)).notices).toMatchObject([{ title: 'Rent' }]);
 });
 
 it('tells only the holder of a turn, and lets the notice lapse with the turn', async () => {

@@ -1,18 +1,17 @@
-import { RuleError, type Subject } from '@flatmate/core';
+import { RuleError, type NoticeContent, type Subject } from '@flatmate/core';
 import { hasNotice } from '../db/queries/notices.ts';
 import type { FlatChange } from '../write/flat-change.ts';
 
-interface Nudge {
+type Nudge = NoticeContent & {
   fromId: string;
   toId: string;
   subject: Subject;
-  title: string;
-}
+};
 
 /** One flatmate reminds another of something: at most once in the flat's day, whoever sends it. */
 export async function nudge(
   change: FlatChange,
-  { fromId, toId, subject, title }: Nudge,
+  { fromId, toId, subject, ...content }: Nudge,
 ): Promise<void> {
   if (toId === fromId) {
     throw new RuleError('invalid', 'You cannot send a reminder to yourself');
@@ -32,5 +31,5 @@ export async function nudge(
     );
   }
   const fireAt = change.now.toISOString();
-  change.push([toId], { key, kind: 'nudge', title, fireAt, subject, fromId });
+  change.push([toId], { ...content, key, fireAt, subject, fromId });
 }

@@ -29,6 +29,7 @@ import {
   moveReminders,
   saveReminder,
 } from '../db/queries/reminders.ts';
+import { withdrawNotices } from '../notices/withdraw.ts';
 import { SectionRegistry } from '../sync/section-registry.ts';
 import { TimedWork } from '../timed-work/timed-work.ts';
 import type { Caller } from '../write/caller.ts';
@@ -165,6 +166,7 @@ export class RemindersService {
     return this.writer.inFlat(caller, async (change) => {
       const reminder = await requireReminder(change, id);
       await deleteReminder(change.db, reminder);
+      await withdrawNotices(change, id);
       change.record({ kind: 'reminderDeleted', title: reminder.title });
       change.touch('reminders');
     });

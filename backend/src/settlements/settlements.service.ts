@@ -1,8 +1,6 @@
 import {
   findLine,
-  formatMoney,
   mayRecordOrVoid,
-  plainMoneyFormat,
   RuleError,
   type NewSettlement,
   type Settlement,
@@ -61,7 +59,8 @@ export class SettlementsService {
         fromId: caller.userId,
         toId: debtorId,
         subject: { type: 'debt', id: caller.userId },
-        title: `Please settle up: ${formatMoney(line.amountMinor, plainMoneyFormat(flat))}`,
+        code: 'debtNudged',
+        params: { amountMinor: line.amountMinor },
       });
     });
   }

@@ -1,6 +1,7 @@
 import {
   required,
   type Day,
+  type Language,
   type SectionName,
   type Sections,
 } from '@flatmate/core';
@@ -17,6 +18,7 @@ export interface FlatView {
 
 export interface Reader {
   userId: string;
+  language: Language;
   now: Date;
 }
 

@@ -75,7 +75,8 @@ export class SyncService {
     const flat =
       this.#cached(flatId, revision, since) ??
       (await this.#readOnce(flatId, revision, since));
-    const reader = { userId: caller.userId, now: this.clock.now() };
+    const { userId, language } = caller;
+    const reader = { userId, language, now: this.clock.now() };
     const sections = changedSince(flat, since).flatMap((name) => {
       const { content } = required(flat.sections[name]);
       return [

@@ -10,7 +10,7 @@ import {
   type ActivityEvent,
   type Day,
   type LedgerState,
-  type PushMessage,
+  type NoticeDraft,
   type SectionName,
 } from '@flatmate/core';
 import type { Db } from '../db/database.ts';
@@ -27,12 +27,12 @@ import {
   type MemberDetails,
   type Resident,
 } from '../db/queries/memberships.ts';
-import { storeNotices } from '../db/queries/notices.ts';
 import { createUser, deleteNames } from '../db/queries/users.ts';
 import type { FlatRow } from '../db/schema/flats.ts';
 import type { Announcement } from '../live/announcement.ts';
 import { ActivityRecord } from './activity-record.ts';
 import { MembersUpkeep } from './members-upkeep.ts';
+import { storePush, type Push } from './pushes.ts';
 
 /** One locked flat inside a write. `flat` and `members` stay current as long as they are changed through this. */
 export class FlatChange {
@@ -45,7 +45,7 @@ export class FlatChange {
   readonly actorId: string | null;
   readonly #touched = new Set<SectionName>();
   readonly #announcements: Announcement[] = [];
-  readonly #pushes: { userIds: string[]; message: PushMessage }[] = [];
+  readonly #pushes: Push[] = [];
   readonly #activity: ActivityRecord;
   readonly #upkeep: MembersUpkeep;
   #ledgerChanged = false;
@@ -239,10 +239,9 @@ export class FlatChange {
   }
 
   /** Delivered once the write has committed. */
-  push(userIds: string[], message: PushMessage): void {
+  push(userIds: string[], message: NoticeDraft): void {
     this.#pushes.push({ userIds, message });
     this.touch('notices');
-    this.announce({ type: 'push', userIds, message });
   }
 
   announce(announcement: Announcement): void {
@@ -260,11 +259,7 @@ export class FlatChange {
     if (this.#isErased) return this.#announcements;
     const { db, flat, now } = this;
     for (const push of this.#pushes) {
-      await storeNotices(db, {
-        ...push,
-        flatId: flat.id,
-        sentAt: now.toISOString(),
-      });
+      this.#announcements.push(...(await storePush(this, push)));
     }
     const activity = this.#activity.entriesAfter(this.#touched, now);
     if (this.#touched.size + activity.length === 0) return this.#announcements;

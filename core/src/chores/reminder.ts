@@ -1,7 +1,7 @@
 import { formatDay, instantAt, type Day } from '../calendar/index.ts';
 import { rememberByDay } from '../calendar/remember.ts';
 import type { Chore } from '../contract/chores.ts';
-import type { PushMessage } from '../contract/live.ts';
+import type { NoticeDraft } from '../notices/notices.ts';
 import { RuleError } from '../rule-error.ts';
 import type { Household } from './household.ts';
 import { isOverdue } from './lists.ts';
@@ -17,7 +17,7 @@ const morningOf = rememberByDay((day, timeZone) =>
 export function choreReminderOf(
   chore: Chore,
   household: Household,
-): { userId: string; message: PushMessage } | null {
+): { userId: string; message: NoticeDraft } | null {
   const { id, turn, dueDay, assigneeId, status, title } = chore;
   if (status !== 'pending' || assigneeId === null || dueDay === null) {
     return null;
@@ -29,8 +29,8 @@ export function choreReminderOf(
     userId: assigneeId,
     message: {
       key: `chore:${id}:${turn}:${dueDay}`,
-      kind: 'chore',
-      title: `Your turn today: ${title}`,
+      code: 'turnToday',
+      params: { title },
       fireAt: morningOf(dueDay, household.timeZone),
       subject: { type: 'chore', id, turn },
     },
@@ -40,11 +40,11 @@ export function choreReminderOf(
 export function needsDoingMessageOf(
   { id, turn, title }: Chore,
   now: Date,
-): PushMessage {
+): NoticeDraft {
   return {
     key: `chore:${id}:${turn}:needed`,
-    kind: 'chore',
-    title: `It needs doing: ${title}`,
+    code: 'choreNeeded',
+    params: { title },
     fireAt: now.toISOString(),
     subject: { type: 'chore', id, turn },
   };

@@ -1,23 +1,38 @@
-export const NOTICE_KINDS = ['reminder', 'chore', 'nudge', 'bill'] as const;
+export const NOTICE_KINDS = [
+  'reminder',
+  'chore',
+  'nudge',
+  'bill',
+  'money',
+] as const;
 export type NoticeKind = (typeof NOTICE_KINDS)[number];
+
+/** A `bill` is one that needs its amount, `billTerms` is any other, and a `debt` has the id of whoever is owed. */
+export const PLAIN_SUBJECTS = [
+  'reminder',
+  'bill',
+  'billTerms',
+  'debt',
+  'entry',
+  'member',
+] as const;
 
 /** What a message is about, and so what a tap on it opens. */
 export type Subject =
-  | { type: 'reminder'; id: string }
-  | { type: 'chore'; id: string; turn: number }
-  | { type: 'bill'; id: string }
-  /** `id` is whoever is owed. */
-  | { type: 'debt'; id: string };
+  | { type: (typeof PLAIN_SUBJECTS)[number]; id: string }
+  | { type: 'chore'; id: string; turn: number };
 
 export interface PushMessage {
   /** Names one occurrence, so that a phone that also scheduled it shows it once. */
   key: string;
   kind: NoticeKind;
-  /** It is stored, so it names nobody: a deleted account's name must not outlive it. */
+  code: string;
+  params: object;
+  /** `code` and `params` in words. */
   title: string;
   fireAt: string;
   subject: Subject;
-  /** Who sent a nudge. */
+  /** Who caused it. */
   fromId?: string;
 }
 

@@ -1,11 +1,11 @@
 import * as z from 'zod';
 import { idField, instantField, lineField } from './fields.ts';
-import { NOTICE_KINDS, type Subject } from './live.ts';
+import { NOTICE_KINDS, PLAIN_SUBJECTS, type Subject } from './live.ts';
 
 const MOST_KEYS = 500;
 
 const subjectSchema: z.ZodType<Subject> = z.union([
-  z.object({ type: z.enum(['reminder', 'bill', 'debt']), id: idField }),
+  z.object({ type: z.enum(PLAIN_SUBJECTS), id: idField }),
   z.object({ type: z.literal('chore'), id: idField, turn: z.int() }),
 ]);
 
@@ -13,6 +13,9 @@ const subjectSchema: z.ZodType<Subject> = z.union([
 export const noticeSchema = z.object({
   key: z.string(),
   kind: z.enum(NOTICE_KINDS),
+  code: z.string(),
+  params: z.looseObject({}) as z.ZodType<object>,
+  /** `code` and `params` in words. */
   title: z.string(),
   fireAt: instantField,
   subject: subjectSchema,

@@ -1,4 +1,3 @@
 export * from './timing.ts';
-export * from './notices.ts';
 export * from './agenda.ts';
 export { reminderEdited, reminderSet } from '../activity/reminders.ts';

@@ -11,13 +11,13 @@ import {
   type Timetable,
 } from '../calendar/index.ts';
 import { changedFields } from '../changed-fields.ts';
-import type { PushMessage } from '../contract/live.ts';
 import type {
   NewReminder,
   Reminder,
   ReminderEdit,
   Repeat,
 } from '../contract/reminders.ts';
+import type { NoticeDraft } from '../notices/notices.ts';
 import { required, RuleError } from '../rule-error.ts';
 
 export type ReminderTiming = Pick<
@@ -230,11 +230,11 @@ export function reminderMessageOf({
   id,
   title,
   fireAt,
-}: Reminder): PushMessage {
+}: Reminder): NoticeDraft {
   return {
     key: `reminder:${id}:${fireAt}`,
-    kind: 'reminder',
-    title,
+    code: 'reminderDue',
+    params: { title },
     fireAt,
     subject: { type: 'reminder', id },
   };

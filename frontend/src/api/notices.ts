@@ -1,15 +1,29 @@
-import { waitingNotices, type FlatSnapshot, type Notice } from '@flatmate/core';
+import {
+  noticeWordsOf,
+  waitingNotices,
+  wordNotice,
+  type FlatSnapshot,
+  type Notice,
+} from '@flatmate/core';
 import { useCallback } from 'react';
-import { useMyId, useSnapshotDigest } from './flat';
+import { useMyId, useSnapshotDigest, useToday } from './flat';
+import { useMoney } from './money';
 import { useQueue } from './queue';
 
-/** Newest first. */
+/** Newest first, in this device's language. */
 export function useWaitingNotices(): Notice[] {
   const myId = useMyId();
+  const today = useToday();
+  const { format } = useMoney();
   return useSnapshotDigest(
     useCallback(
-      (snapshot: FlatSnapshot) => waitingNotices(snapshot, myId),
-      [myId],
+      (snapshot: FlatSnapshot) => {
+        const words = noticeWordsOf(snapshot.members, format, today);
+        return waitingNotices(snapshot, myId).map((notice) =>
+          wordNotice(notice, words),
+        );
+      },
+      [myId, format, today],
     ),
   );
 }

@@ -4,7 +4,10 @@ import {
   dayAt,
   householdOf,
   nextOccurrences,
+  noticeWordsOf,
+  plainMoneyFormat,
   reminderMessageOf,
+  wordNotice,
   type FlatSnapshot,
   type PushMessage,
   type Reminder,
@@ -34,7 +37,9 @@ export function planNotifications(
     { now, timeZone: flat.timeZone },
     MAX_PENDING,
   );
+  const words = noticeWordsOf(members, plainMoneyFormat(flat), household.today);
   return [...myChores, ...occurrences.map(reminderMessageOf)]
+    .map((draft) => wordNotice(draft, words))
     .filter(({ kind, fireAt }) => wanted[kind] && new Date(fireAt) > now)
     .sort(bySoonest)
     .slice(0, MAX_PENDING);

@@ -15,6 +15,7 @@ export const preferences: Store<Preferences> = createStore<Preferences>({
   chore: true,
   nudge: true,
   bill: true,
+  money: true,
   hasAsked: false,
 });
 

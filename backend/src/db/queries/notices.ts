@@ -1,9 +1,27 @@
-import type { Notice, PushMessage } from '@flatmate/core';
-import { and, desc, eq, gt, inArray, lt, not, or, sql } from 'drizzle-orm';
+import type {
+  Language,
+  Notice,
+  NoticeContent,
+  NoticeDraft,
+} from '@flatmate/core';
+import {
+  and,
+  desc,
+  eq,
+  gt,
+  inArray,
+  lt,
+  not,
+  or,
+  sql,
+  type Column,
+  type SQL,
+} from 'drizzle-orm';
 import type { Db } from '../database.ts';
 import { param, prepared } from '../prepared.ts';
+import { users } from '../schema/accounts.ts';
 import { notices } from '../schema/notices.ts';
-import { replacePerson, type Pair } from './merges.ts';
+import type { Pair } from './merges.ts';
 
 interface Reader {
   flatId: string;
@@ -12,6 +30,8 @@ interface Reader {
 
 const ofReader = ({ flatId, userId }: Reader) =>
   and(eq(notices.flatId, flatId), eq(notices.userId, userId));
+
+const isAbout = (id: string) => sql`${notices.subject} ->> 'id' = ${id}`;
 
 /** A message takes the place of those still waiting about the same thing, and one already stored is left as it is. */
 export async function storeNotices(
@@ -24,12 +44,11 @@ export async function storeNotices(
   }: {
     flatId: string;
     userIds: string[];
-    message: PushMessage;
+    message: NoticeDraft;
     sentAt: string;
   },
 ): Promise<void> {
-  if (userIds.length === 0) return;
-  const { key, kind, subject } = message;
+  const { key, code, subject } = message;
   await db
     .update(notices)
     .set({ isSeen: true })
@@ -37,9 +56,9 @@ export async function storeNotices(
       and(
         eq(notices.flatId, flatId),
         inArray(notices.userId, userIds),
-        eq(notices.kind, kind),
+        eq(notices.code, code),
         // Whatever the turn, or notices of turns that are over would pile up and crowd out the rest.
-        sql`${notices.subject} ->> 'id' = ${subject.id}`,
+        isAbout(subject.id),
         not(eq(notices.key, key)),
         not(notices.isSeen),
       ),
@@ -48,6 +67,20 @@ export async function storeNotices(
     .insert(notices)
     .values(userIds.map((userId) => ({ ...message, flatId, userId, sentAt })))
     .onConflictDoNothing();
+}
+
+export function groupByLanguage(
+  db: Db,
+  { userIds }: { userIds: string[] },
+): Promise<{ language: Language; userIds: string[] }[]> {
+  return db
+    .select({
+      language: users.language,
+      userIds: sql<string[]>`json_agg(${users.id})`,
+    })
+    .from(users)
+    .where(inArray(users.id, userIds))
+    .groupBy(users.language);
 }
 
 export async function hasNotice(
@@ -66,8 +99,8 @@ const unseenNotices = prepared((db) =>
     .select({
       userId: notices.userId,
       key: notices.key,
-      kind: notices.kind,
-      title: notices.title,
+      code: notices.code,
+      params: notices.params,
       fireAt: notices.fireAt,
       subject: notices.subject,
       fromId: notices.fromId,
@@ -77,12 +110,16 @@ const unseenNotices = prepared((db) =>
     .orderBy(desc(notices.fireAt), notices.key),
 );
 
+export type StoredNotice = NoticeContent &
+  Pick<Notice, 'key' | 'fireAt' | 'subject' | 'fromId'>;
+type AddressedNotice = StoredNotice & { userId: string };
+
 /** Newest first. */
 export function listUnseenNotices(
   db: Db,
   where: { flatId: string },
-): Promise<(Notice & { userId: string })[]> {
-  return unseenNotices(db, where);
+): Promise<AddressedNotice[]> {
+  return unseenNotices(db, where) as Promise<AddressedNotice[]>;
 }
 
 /** Says whether any was still unseen. */
@@ -104,9 +141,28 @@ export async function deleteNoticesOf(db: Db, reader: Reader): Promise<void> {
   await db.delete(notices).where(ofReader(reader));
 }
 
-/** Puts what one person sent in another's name. */
-export function moveNoticesFrom(db: Db, pair: Pair): Promise<void> {
-  return replacePerson(db, notices, 'fromId', pair);
+/** Wherever a notice names one person, it names the other from now on. */
+export async function renameInNotices(
+  db: Db,
+  { flatId, fromId, intoId }: Pair,
+): Promise<void> {
+  const renamed = (column: Column): SQL =>
+    sql`replace(${column}::text, ${fromId}, ${intoId})::${sql.raw(column.getSQLType())}`;
+  await db
+    .update(notices)
+    .set({
+      fromId: renamed(notices.fromId),
+      subject: renamed(notices.subject),
+      params: renamed(notices.params),
+    })
+    .where(eq(notices.flatId, flatId));
+}
+
+export async function deleteNoticesAbout(
+  db: Db,
+  { flatId, id }: { flatId: string; id: string },
+): Promise<void> {
+  await db.delete(notices).where(and(eq(notices.flatId, flatId), isAbout(id)));
 }
 
 interface Span {

@@ -1,4 +1,4 @@
-import { NOTICE_KINDS, type Subject } from '@flatmate/core';
+import type { NoticeCode, Subject } from '@flatmate/core';
 import {
   boolean,
   index,
@@ -18,8 +18,8 @@ export const notices = pgTable(
     flatId: flatReference(),
     userId: uuid().notNull(),
     key: text().notNull(),
-    kind: text({ enum: NOTICE_KINDS }).notNull(),
-    title: text().notNull(),
+    code: text().$type<NoticeCode>().notNull().default('reminderDue'),
+    params: jsonDocument().$type<object>().notNull().default({}),
     fireAt: instant().notNull(),
     subject: jsonDocument().$type<Subject>().notNull(),
     fromId: uuid(),

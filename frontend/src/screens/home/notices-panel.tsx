@@ -24,6 +24,7 @@ const ICONS: Record<NoticeKind, IconName> = {
   reminder: 'bell-ring-outline',
   chore: 'broom',
   nudge: 'hand-wave-outline',
+  money: 'cash-multiple',
   bill: 'receipt-text-outline',
 };
 

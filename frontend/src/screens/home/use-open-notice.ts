@@ -20,6 +20,12 @@ export function useOpenNotice(): (notice: Tap) => void {
           return navigation.navigate('Chore', { choreId: subject.id });
         case 'bill':
           return navigation.navigate('BillAmount', { billId: subject.id });
+        case 'billTerms':
+          return navigation.navigate('BillEditor', { billId: subject.id });
+        case 'entry':
+          return navigation.navigate('Entry', { entryId: subject.id });
+        case 'member':
+          return navigation.navigate('Member', { userId: subject.id });
         case 'debt':
           return navigation.navigate('SettleUp', {
             fromId: myId,

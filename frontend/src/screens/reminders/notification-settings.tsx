@@ -17,6 +17,7 @@ const SWITCHES: Record<NoticeKind, { label: string; hint: string }> = {
   chore: { label: 'My chores', hint: 'At 09:00 on the day one is due' },
   nudge: { label: 'Nudges', hint: 'When a flatmate reminds me' },
   bill: { label: 'Bills', hint: 'When one needs its amount from me' },
+  money: { label: 'Expenses', hint: 'Comments, and changes to how I settle' },
 };
 
 function DeviceSettings(): ReactNode {
