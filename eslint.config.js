@@ -132,7 +132,7 @@ export default defineConfig(
     ),
   },
   {
-    files: ['frontend/src/**/*.{ts,tsx}'],
+    files: ['**/*.{ts,tsx,mts}'],
     ignores: tests,
     plugins: { 'import-x': importX },
     settings: {
@@ -144,6 +144,12 @@ export default defineConfig(
     },
     rules: {
       'import-x/no-cycle': ['error', { ignoreExternal: true }],
+    },
+  },
+  {
+    files: ['frontend/src/**/*.{ts,tsx}'],
+    ignores: tests,
+    rules: {
       'import-x/no-restricted-paths': [
         'error',
         { basePath: import.meta.dirname, zones: appBorders },

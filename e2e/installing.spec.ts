@@ -152,8 +152,15 @@ test('an older server is not written to, and gets the queue once it is updated',
 }) => {
   const { ana, front, open } = await behindFront({ server, openDevice });
   const { rewrite: asItIs } = front;
-  front.rewrite = asVersion('1.0.0');
+  const outdated = asVersion('1.1.0');
+  front.rewrite = outdated;
   const page = await open();
+  await expect(text(page, /^This server needs updating/)).toBeVisible();
+  front.rewrite = asItIs;
+  await expect(item(page, 'Milk')).toBeVisible();
+
+  front.rewrite = outdated;
+  await page.reload();
   await expect(text(page, /^This server needs updating/)).toBeVisible();
   await item(page, 'Milk').click();
   await expectAccessible(page, 'server-outdated');

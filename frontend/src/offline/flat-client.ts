@@ -1,6 +1,8 @@
 import {
+  msg,
   required,
   SECTION_NAMES,
+  t,
   type FlatSnapshot,
   type SectionName,
   type SyncAnswer,
@@ -22,8 +24,9 @@ import { createStore, type Store } from './store';
 import { Syncer } from './syncer';
 import { failedWith, wentUnanswered, type Send } from './transport';
 
-const UNKNOWN_ACTION_MESSAGE =
-  'A waiting change cannot be read by this version of the app. Update the app to send it.';
+const UNKNOWN_ACTION_MESSAGE = msg(
+  'A waiting change cannot be read by this version of the app. Update the app to send it.',
+);
 
 /** Why changes are not reaching the server. */
 export type Obstacle = 'offline' | 'outdated' | 'failing';
@@ -81,7 +84,7 @@ export class FlatClient {
     this.queue = new ActionQueue({
       storage: this.storage,
       isKnown: (kind) => Object.hasOwn(options.kinds, kind),
-      onUnknown: () => options.onNotice(UNKNOWN_ACTION_MESSAGE),
+      onUnknown: () => options.onNotice(t(UNKNOWN_ACTION_MESSAGE)),
     });
     this.syncer = new Syncer({
       flatId: scope.flatId,
