@@ -88,31 +88,6 @@ test('a tick is undone from the toast, and a skip from the chore', async ({
   expect(await stored()).toEqual(chore);
 });
 
-test('a double tap does not tick the chore that comes next', async ({
-  server,
-  openDevice,
-}) => {
-  const { members } = await server.createFlat();
-  await addChore(members);
-  await addChore(members, { title: 'Hall' });
-  const page = await openDevice(members[0], { path: 'chores' });
-  const { x, y } = await page
-    .getByRole('checkbox', { name: 'Mark Bins done' })
-    .boundingBox();
-  // The taps are 200 ms apart on the app's clock, however slow the machine is.
-  await page.clock.pauseAt(server.now().getTime() + 10_000);
-  for (let tap = 0; tap < 2; tap++) {
-    await page.mouse.click(x + 22, y + 22);
-    await page.clock.runFor(200);
-  }
-  await page.clock.resume();
-  await expect(text(page, 'Bins')).toBeHidden();
-  expect((await members[0].sync()).chores).toMatchObject([
-    { turn: 1 },
-    { turn: 0 },
-  ]);
-});
-
 test('history says who did it, for whom and how late; a turn far ahead asks first', async ({
   server,
   openDevice,

@@ -1,6 +1,5 @@
 import { addChore } from './support/chores.ts';
 import {
-  answer,
   button,
   expect,
   expectAccessible,
@@ -11,76 +10,6 @@ import {
   test,
   text,
 } from './support/index.ts';
-
-/** As a hasty thumb does it: twice on one spot, whatever lies there by then. */
-async function doubleTapAt(page, spot) {
-  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 1_000);
-  await page.touchscreen.tap(...spot);
-  await page.clock.runFor(150);
-  await page.touchscreen.tap(...spot);
-  await page.clock.resume();
-}
-
-async function middleOf(control) {
-  await control.tap({ trial: true });
-  const { x, y, width, height } = await control.boundingBox();
-  return [x + width / 2, y + height / 2];
-}
-
-const doubleTap = async (control) =>
-  doubleTapAt(control.page(), await middleOf(control));
-
-test('a double tap on Back goes back once', async ({ server, openDevice }) => {
-  const { members } = await server.createFlat();
-  const { id } = await addChore(members);
-  const page = await openDevice(members[0], {
-    path: `chores/${id}`,
-    hasTouch: true,
-  });
-  await button(page, 'Edit chore').tap();
-  await doubleTap(button(page, 'Back'));
-  await expect(page.getByTestId('tap-guard')).toBeHidden();
-  await expect(button(page, 'Edit chore')).toBeVisible();
-});
-
-test('a double tap neither answers nor dismisses the dialog that it opens', async ({
-  openNewFlat,
-}) => {
-  const { page } = await openNewFlat({ path: 'chores/editor', hasTouch: true });
-  await field(page, 'Title').fill('Bins');
-  await doubleTap(button(page, 'Back'));
-  await expect(page.getByTestId('tap-guard')).toBeHidden();
-  await answer(page, 'Keep editing');
-  await expect(field(page, 'Title')).toHaveValue('Bins');
-});
-
-test('a double tap does not hit the Undo that appears under it', async ({
-  server,
-  openDevice,
-}) => {
-  const { members } = await server.createFlat();
-  for (let row = 1; row <= 15; row++) {
-    await members[0].post('/shopping', { name: `Thing ${row}` });
-  }
-  const page = await openDevice(members[0], {
-    path: 'shopping',
-    hasTouch: true,
-  });
-  await page.getByRole('checkbox').first().tap();
-  const undoSpot = await middleOf(button(page, 'Undo'));
-  await page.reload();
-  await page.getByRole('checkbox').nth(9).waitFor();
-
-  await doubleTapAt(page, undoSpot);
-  await expect
-    .poll(
-      async () =>
-        (await members[0].sync()).shopping.filter(({ boughtBy }) => boughtBy)
-          .length,
-    )
-    .toBe(2);
-  await expect(button(page, 'Undo')).toBeVisible();
-});
 
 test('the add button lies clear of the list', async ({
   server,

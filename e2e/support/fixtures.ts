@@ -11,6 +11,7 @@ import {
   type Page,
 } from '@playwright/test';
 import { storedSession } from './browser.ts';
+import { paceTaps } from './taps.ts';
 
 type Server = Awaited<ReturnType<typeof startTestServer>>;
 
@@ -73,6 +74,7 @@ export const test = base.extend<Fixtures>({
         ...options,
       });
       contexts.push(context);
+      await context.addInitScript(paceTaps);
       await context.clock.setSystemTime(server.now());
       if (blockSocket) {
         await context.routeWebSocket(/socket\.io/, (socket) => socket.close());

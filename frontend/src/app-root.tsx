@@ -10,7 +10,6 @@ import {
 } from 'react-native-safe-area-context';
 import { queryClient } from './session/query-client';
 import { ToastHost } from './components';
-import { TapGuard } from './components/tap-guard';
 import { CrashBoundary } from './navigation/crash-boundary';
 import { Root } from './navigation/root';
 import { GestureRoot } from './drawing/gesture-root';
@@ -30,12 +29,10 @@ export function App(): ReactNode {
             <StatusBar style="auto" />
             {/* One for every screen, sheet and toast. Edge-to-edge Android needs it as iOS does. */}
             <KeyboardAvoidingView behavior="padding" style={FILL}>
-              <TapGuard>
-                <CrashBoundary isRoot>
-                  <Root />
-                </CrashBoundary>
-                <ToastHost />
-              </TapGuard>
+              <CrashBoundary isRoot>
+                <Root />
+              </CrashBoundary>
+              <ToastHost />
             </KeyboardAvoidingView>
           </PaperProvider>
         </QueryClientProvider>

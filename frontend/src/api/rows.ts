@@ -72,9 +72,9 @@ export function releaseTickHold(): void {
 
 /**
  * Call what this returns before a tick. The screen's lists then stand still until the taps pause, so that
- * the tick is seen and no row moves under a thumb. It says false for a double tap.
+ * the tick is seen and no row moves under a thumb.
  */
-export function useTickHold(): (id: string) => boolean {
+export function useTickHold(): (id: string) => void {
   const view = useFlatView();
   return useCallback(
     (id) => {
@@ -83,11 +83,9 @@ export function useTickHold(): (id: string) => boolean {
         before: view.get(),
         tickedIds: [] as string[],
       };
-      if (held.tickedIds.includes(id)) return false;
       hold.set({ ...held, tickedIds: [...held.tickedIds, id] });
       clearTimeout(release);
       release = setTimeout(releaseTickHold, HOLD_MS);
-      return true;
     },
     [view],
   );

@@ -8,9 +8,9 @@ import {
 import { makeStyles, RADIUS, SIZE, SPACE, useColors } from '../theme';
 import { Icon, type IconName } from './icon';
 import { Text, type Tone } from './text';
-import { Touchable } from './touchable';
+import { Touchable, type TouchableProps } from './touchable';
 
-export interface ButtonProps {
+export interface ButtonProps extends Pick<TouchableProps, 'repeats'> {
   label: string;
   onPress: () => void;
   kind?: 'filled' | 'tonal' | 'text';
@@ -55,6 +55,7 @@ export function Button({
   icon,
   loading,
   disabled,
+  repeats,
   accessibilityLabel = label,
   style,
 }: ButtonProps): ReactNode {
@@ -68,6 +69,7 @@ export function Button({
       aria-label={accessibilityLabel}
       aria-busy={loading}
       disabled={disabled}
+      repeats={repeats}
       onPress={loading ? undefined : onPress}
       style={[
         styles.button,
@@ -91,7 +93,7 @@ export function Button({
   );
 }
 
-interface IconButtonProps {
+interface IconButtonProps extends Pick<TouchableProps, 'repeats'> {
   icon: IconName;
   label: string;
   onPress: () => void;
@@ -105,12 +107,14 @@ export function IconButton({
   onPress,
   tone,
   disabled,
+  repeats,
 }: IconButtonProps): ReactNode {
   const styles = useStyles();
   return (
     <Touchable
       aria-label={label}
       disabled={disabled}
+      repeats={repeats}
       onPress={onPress}
       style={styles.icon}
     >

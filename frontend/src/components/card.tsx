@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { tickFeedback } from '../platform/haptics';
-import { Box, type PressProps } from '../drawing/elements';
+import { Box } from '../drawing/elements';
 import { makeStyles, RADIUS, raised, SPACE } from '../theme';
 import { Icon, type IconName } from './icon';
 import { Column, Row } from './layout';
 import { Text, type Tone } from './text';
-import { Touchable } from './touchable';
+import { Touchable, type TouchableProps } from './touchable';
 
 export interface CardProps {
   title?: string;
@@ -105,7 +105,7 @@ export function Card({
   accessibilityLabel,
   press = onPress && { 'aria-label': accessibilityLabel, onPress },
   ...content
-}: CardProps & { press?: PressProps }): ReactNode {
+}: CardProps & { press?: TouchableProps }): ReactNode {
   const styles = useStyles();
   const body = [styles.body, content.dense && styles.dense];
   return (

@@ -3,9 +3,9 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import { makeStyles, RADIUS } from '../theme';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
-import { Touchable } from './touchable';
+import { Touchable, type TouchableProps } from './touchable';
 
-interface ChipProps {
+interface ChipProps extends Pick<TouchableProps, 'repeats'> {
   label: string;
   onPress: () => void;
   role?: 'button' | 'checkbox' | 'radio';
@@ -39,6 +39,7 @@ export function Chip({
   selected = false,
   icon,
   disabled,
+  repeats,
   style,
 }: ChipProps): ReactNode {
   const styles = useStyles();
@@ -48,6 +49,7 @@ export function Chip({
       role={role}
       aria-checked={role === 'button' ? undefined : selected}
       disabled={disabled}
+      repeats={repeats}
       onPress={onPress}
       style={[styles.chip, selected && styles.selected, style]}
     >

@@ -1,11 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { List } from 'react-native-paper';
-import { SPACE, useInk } from '../theme';
+import { SPACE } from '../theme';
 import { IconButton } from './button';
 import { Icon, type IconName } from './icon';
 import { AS_TALL_AS_CONTENT, Overlay } from './overlay';
 import { Sheet } from './sheet';
+import { Text } from './text';
+import { Touchable } from './touchable';
 
 export interface MenuItem {
   label: string;
@@ -25,7 +26,15 @@ interface OverflowMenuProps {
 
 const styles = StyleSheet.create({
   list: { paddingVertical: 8 },
-  item: { paddingLeft: SPACE.gap },
+  item: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-start',
+    gap: SPACE.inset,
+    minHeight: 52,
+    paddingHorizontal: SPACE.gap,
+    paddingVertical: 8,
+  },
 });
 
 export function OverflowMenu({
@@ -34,7 +43,6 @@ export function OverflowMenu({
   items,
 }: OverflowMenuProps): ReactNode {
   const [isOpen, setOpen] = useState(false);
-  const ink = useInk();
   const close = (): void => setOpen(false);
   const list = isOpen && (
     <ScrollView
@@ -45,24 +53,22 @@ export function OverflowMenu({
       {items
         .filter((item) => item !== false)
         .map((item) => (
-          <List.Item
+          <Touchable
             key={item.label}
-            role="button"
-            title={item.label}
-            titleNumberOfLines={0}
-            titleStyle={ink[item.destructive ? 'negative' : 'text']}
             style={styles.item}
-            left={() => (
-              <Icon
-                name={item.icon}
-                tone={item.destructive ? 'negative' : 'muted'}
-              />
-            )}
             onPress={() => {
               close();
               item.onPress();
             }}
-          />
+          >
+            <Icon
+              name={item.icon}
+              tone={item.destructive ? 'negative' : 'muted'}
+            />
+            <Text variant="title" tone={item.destructive ? 'negative' : 'text'}>
+              {item.label}
+            </Text>
+          </Touchable>
         ))}
     </ScrollView>
   );

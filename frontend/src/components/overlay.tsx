@@ -17,11 +17,13 @@ import { onDismissKey } from '../platform/dismiss-key';
 import { outOfReach } from '../drawing/out-of-reach';
 import { useOverlayFocus } from '../drawing/overlay-focus';
 import { makeStyles, RADIUS, raised, SIZE, SPACE } from '../theme';
-import { guardLastTap } from './tap-guard';
+import { isSecondTap } from './second-tap';
 
 /** Bottom first. Only the last one can be reached. */
 const openOverlays = createStore<string[]>([]);
-openOverlays.subscribe(guardLastTap);
+
+// A browser would take the focus from the sheet's field.
+const LEAVES_FOCUS = { onMouseDown: (event: Event) => event.preventDefault() };
 
 const useStyles = makeStyles((colors) => ({
   fill: { flex: 1 },
@@ -126,7 +128,8 @@ function Layer({
       <Pressable
         aria-hidden
         tabIndex={-1}
-        onPress={onClose}
+        {...LEAVES_FOCUS}
+        onPress={(event) => isSecondTap(event) || onClose()}
         style={[StyleSheet.absoluteFill, placement !== 'menu' && styles.scrim]}
       />
       <Animated.View

@@ -1,5 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
-import { Dimensions } from 'react-native';
+import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { hideToast, toast, type ToastContent } from '../feedback/toast';
 import { useStore } from '../offline/use-store';
@@ -8,7 +7,6 @@ import { makeStyles, RADIUS, raised, SIZE, SPACE } from '../theme';
 import { Icon } from './icon';
 import { useIsOverlayOpen } from './overlay';
 import { Text } from './text';
-import { guardLastTap } from './tap-guard';
 import { Touchable } from './touchable';
 
 export { hideToast, showError, showToast } from '../feedback/toast';
@@ -47,7 +45,6 @@ function ToastBody({ message, isError, action }: ToastContent): ReactNode {
       {action && (
         <Touchable
           onPress={() => {
-            guardLastTap();
             hideToast();
             action.onPress();
           }}
@@ -63,10 +60,5 @@ function ToastBody({ message, isError, action }: ToastContent): ReactNode {
 
 export function ToastHost(): ReactNode {
   const content = useStore(toast);
-  useEffect(() => {
-    // It may have appeared under the finger, with its Undo.
-    const below = Dimensions.get('window').height / 3;
-    if (content?.action) guardLastTap({ below });
-  }, [content]);
   return content && <ToastBody {...content} />;
 }

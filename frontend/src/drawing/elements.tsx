@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import {
   Pressable,
   StyleSheet,
+  type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
   type TextProps,
@@ -33,7 +34,7 @@ export interface PressProps extends Omit<
   >,
   'style' | 'children'
 > {
-  onPress?: () => void;
+  onPress?: (event: GestureResponderEvent) => void;
   disabled?: boolean;
   /** A browser would take the focus, and so the keyboard, from the field beside it. */
   leavesFocus?: boolean;

@@ -1,7 +1,7 @@
 // Plain elements with React Native's styles. react-native-web's own View, Text and Pressable each set up
 // layout, touch and locale hooks that these never use, which was most of the cost of drawing a screen.
 import { createContext, createElement, use, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type GestureResponderEvent } from 'react-native';
 import type { BoxProps, PressProps, WordsProps } from './elements';
 
 const SYSTEM_FONT =
@@ -99,10 +99,10 @@ export function Press({
     onMouseDown: leavesFocus
       ? (event: Event) => event.preventDefault()
       : undefined,
-    onClick(event: MouseEvent) {
+    onClick(event: GestureResponderEvent) {
       // As on a phone, only the innermost control is pressed.
       event.stopPropagation();
-      onPress?.();
+      onPress?.(event);
     },
   });
 }

@@ -14,7 +14,7 @@ type Asked = (Question & { resolve: (isYes: boolean) => void }) | null;
 
 export const asked: Store<Asked> = createStore<Asked>(null);
 
-/** A newer question answers an open one with no, so a double tap acts once. */
+/** A newer question answers an open one with no. */
 export function confirm(question: Question): Promise<boolean> {
   Keyboard.dismiss();
   asked.get()?.resolve(false);

@@ -4,7 +4,7 @@ import type {
   Router,
 } from '@react-navigation/native';
 
-/** A screen that is already closed cannot close the one beneath it: by a double tap, or a save that ends late. */
+/** A screen that is already closed cannot close the one beneath it, as a save that ends late would. */
 export function backOnlyOnce<
   State extends NavigationState,
   Action extends NavigationAction,

@@ -9,7 +9,6 @@ import {
 } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { FlatViewContext, OpenFlatContext } from '../api/flat';
-import { guardLastTap } from '../components/tap-guard';
 import { createStore } from '../offline/store';
 import { AppBar } from './app-bar';
 import { CrashBoundary } from './crash-boundary';
@@ -45,15 +44,6 @@ function FrozenWhileCovered({ children }: Content): ReactNode {
   );
 }
 
-function StackScreen({ children }: Content): ReactNode {
-  // Its opening and its closing both put other controls under the finger.
-  useLayoutEffect(() => {
-    guardLastTap();
-    return guardLastTap;
-  }, []);
-  return <FrozenWhileCovered>{children}</FrozenWhileCovered>;
-}
-
 function TabScreen({ name, children }: Content & { name: string }): ReactNode {
   const isChosen = useNavigationState(
     ({ routes, index }) => routes[index]?.name === name,
@@ -67,7 +57,7 @@ function TabScreen({ name, children }: Content & { name: string }): ReactNode {
 
 /** For the screen that lies under all others. */
 export function baseLayout({ children }: Content): ReactElement {
-  return <StackScreen>{children}</StackScreen>;
+  return <FrozenWhileCovered>{children}</FrozenWhileCovered>;
 }
 
 /** With the app bar. As the navigator's header it would be measured, and then drawn again. */
@@ -86,7 +76,7 @@ export function screenLayout({
         onBack={navigation.goBack}
         action={options.headerRight?.({})}
       />
-      <StackScreen>{children}</StackScreen>
+      <FrozenWhileCovered>{children}</FrozenWhileCovered>
     </>
   );
 }

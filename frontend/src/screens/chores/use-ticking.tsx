@@ -87,7 +87,8 @@ export function useTicking(id: string): {
 
   async function finish(chore: Chore, credit: Credit): Promise<void> {
     const rehearsed = rehearse(chore, credit);
-    if (rehearsed === null || !hold(id)) return;
+    if (rehearsed === null) return;
+    hold(id);
     const { result, snapshot } = rehearsed;
     const { choreId, turn, completedAt } = result.entry;
     const tap = { choreId, turn, completedAt, ...credit };

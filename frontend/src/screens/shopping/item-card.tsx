@@ -43,7 +43,7 @@ export const ItemCard = memo(function ItemCard({
     if (boughtBy !== null && !mayUntick(item, myId, members)) {
       return showToast(`Only ${nameOf(boughtBy)} can untick “${name}”`);
     }
-    if (!hold(id)) return;
+    hold(id);
     if (boughtBy !== null) await actions.untick(id);
     else if (await actions.tick(id)) {
       showToast(`“${name}” bought`, { label: 'Undo', onPress: undo });

@@ -86,6 +86,7 @@ export function AmountField<Values extends FieldValues, Output>({
           {Object.entries(SIGNS).map(([sign, spoken]) => (
             <Button
               key={sign}
+              repeats
               kind="tonal"
               label={sign}
               accessibilityLabel={spoken}
