@@ -15,6 +15,7 @@ import {
   lacksEssentials,
   loadDump,
 } from '../db/transfer/load.ts';
+import { completeLedgers } from '../ledger/recount.ts';
 import { OperatorError } from '../operator-error.ts';
 import { readBackup, refusalOf, writeBackup } from './backup-file.ts';
 import { backupPath } from './backup-folder.ts';
@@ -47,6 +48,7 @@ async function replaceWithBackup(
     throw refusalOf(file, 'is incomplete: whole tables are missing');
   }
   await migrate(run, migrations);
+  await completeLedgers(database.within(run).db);
   // Phones may have seen revisions that the backup lacks; none has seen one this high.
   await resendEverySection(run, now.getTime());
   if (force) return;

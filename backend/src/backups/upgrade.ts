@@ -7,6 +7,7 @@ import {
   type Migrations,
 } from '../db/migrate.ts';
 import { resendEverySection } from '../db/resend.ts';
+import { completeLedgers } from '../ledger/recount.ts';
 import { writeBackup } from './backup-file.ts';
 import { backupPath } from './backup-folder.ts';
 
@@ -33,6 +34,7 @@ export async function upgradeDatabase(
   }
   await database.driver.transaction('write', async (run) => {
     await migrate(run, migrations);
+    await completeLedgers(database.within(run).db);
     // What phones hold has the earlier release's sections and fields.
     await resendEverySection(run);
   });

@@ -2,8 +2,6 @@ import { randomUUID } from 'node:crypto';
 import {
   changeLedger,
   entryFrom,
-  leaversAffected,
-  peopleIn,
   plainMoneyFormat,
   type Authority,
   type Books,
@@ -16,7 +14,8 @@ import {
 } from '@flatmate/core';
 import { createEntry, replaceEntry } from '../db/queries/entries.ts';
 import type { FlatChange } from '../write/flat-change.ts';
-import { needsConfirmation } from '../write/refusals.ts';
+import { requireOpenBooks } from './books.ts';
+import { askFirst, leaverQuestion, shortfallQuestion } from './questions.ts';
 
 export const MOVES_A_LEAVER =
   'This changes the balance of someone who has left the flat.';
@@ -57,35 +56,30 @@ export function expenseEventOf({
   return { entryId: id, description, amountMinor, isRefund: kind === 'refund' };
 }
 
+export function joinOrderOf({ members }: FlatChange): string[] {
+  return members.map(({ userId }) => userId);
+}
+
 /** Moves the stored nets, totals and plan. Every change to an entry goes with one of these. */
 export function moveLedger(change: FlatChange, entryChange: EntryChange): void {
-  const joinOrder = change.members.map(({ userId }) => userId);
-  change.setLedger(changeLedger(change.flat.ledger, entryChange, joinOrder));
+  change.setLedger(changeLedger(change.flat.ledger, entryChange, joinOrderOf(change)));
 }
 
 export function addEntry(change: FlatChange, entry: Entry): Promise<void> {
+  requireOpenBooks(change.flat, entry);
   moveLedger(change, { added: [entry] });
   return createEntry(change.db, entry);
 }
 
-/** A leaver is not there to see it, so naming one or moving their net asks first. */
 export function confirmLeavers(
   change: FlatChange,
-  { before, after }: { before?: Entry; after: Entry },
+  versions: { before?: Entry; after: Entry },
 ): void {
-  const removed = before ? [before] : [];
-  const known = removed.flatMap(peopleIn);
-  const isNewlyNamed = (userId: string): boolean =>
-    change.member(userId).status === 'left' && !known.includes(userId);
-  if (peopleIn(after).some(isNewlyNamed)) {
-    throw needsConfirmation('This includes someone who has left the flat.');
-  }
-  if (
-    before &&
-    leaversAffected({ removed, added: [after] }, change.members).length > 0
-  ) {
-    throw needsConfirmation(MOVES_A_LEAVER);
-  }
+  requireOpenBooks(change.flat, versions.after);
+  askFirst(
+    leaverQuestion(change, versions),
+    shortfallQuestion(change, versions),
+  );
 }
 
 export async function rewriteEntry(

@@ -3,12 +3,12 @@ import {
   historyPageSchema,
   historyQuerySchema,
   statementPageSchema,
-  pageQuerySchema,
+  statementQuerySchema,
   type EntryDetail,
   type HistoryPage,
   type HistoryQuery,
   type StatementPage,
-  type PageQuery,
+  type StatementQuery,
 } from '@flatmate/core';
 import { Controller, Get, Query } from '@nestjs/common';
 import { Answers, CurrentCaller, IdParam } from '../http/decorators.ts';
@@ -48,8 +48,8 @@ export class LedgerController {
   statement(
     @CurrentCaller() caller: Caller,
     @IdParam('userId') userId: string,
-    @Query({ schema: pageQuerySchema }) { cursor }: PageQuery,
+    @Query({ schema: statementQuerySchema }) query: StatementQuery,
   ): Promise<StatementPage> {
-    return this.ledger.statement(caller, userId, cursor);
+    return this.ledger.statement(caller, userId, query);
   }
 }

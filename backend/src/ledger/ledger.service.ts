@@ -1,21 +1,4 @@
-import {
-  addMonths,
-  dayField,
-  debtsOf,
-  findPerson,
-  LEDGER_PAGE_SIZE,
-  monthOf,
-  netOf,
-  RuleError,
-  startOfMonth,
-  statementLines,
-  totalsOf,
-  type EntryDetail,
-  type HistoryPage,
-  type HistoryQuery,
-  type Ledger,
-  type StatementPage,
-} from '@flatmate/core';
+import { addMonths, dayField, debtsOf, findPerson, inMinorUnits, LEDGER_PAGE_SIZE, monthOf, netOf, netsOf, openPotsOf, phrase, RuleError, startOfMonth, statementLines, totalsOf, type EntryDetail, type HistoryPage, type HistoryQuery, type Ledger, type StatementPage, type StatementQuery } from '@flatmate/core';
 import { Injectable } from '@nestjs/common';
 import { z } from 'zod';
 import { Database, type Db } from '../db/database.ts';
@@ -30,6 +13,8 @@ import { numberPart, readCursor, writeCursor } from '../http/cursor.ts';
 import { SectionRegistry, type FlatView } from '../sync/section-registry.ts';
 import type { Caller } from '../write/caller.ts';
 import { flatIdOf, found } from '../write/refusals.ts';
+import { potIn } from './books.ts';
+import { centsToEven } from './even-cents.ts';
 
 const historyCursor = z
   .tuple([dayField, numberPart])
@@ -56,7 +41,7 @@ async function historyPage(
   });
   const [latest, earliest] = [entries[0], entries.at(-1)];
   const totals =
-    latest && earliest && (search.text || search.userId)
+    latest && earliest && (search.text || search.userId || search.potId)
       ? await sumExpensesByMonth(db, {
           flat,
           ...search,
@@ -73,7 +58,7 @@ async function historyPage(
   };
 }
 
-async function ledgerSection({ db, flat }: FlatView): Promise<Ledger> {
+async function ledgerSection({ db, flat, today }: FlatView): Promise<Ledger> {
   const flatId = flat.id;
   const [members, page, splits, resplits] = await Promise.all([
     listResidents(db, { flatId }),
@@ -88,9 +73,18 @@ async function ledgerSection({ db, flat }: FlatView): Promise<Ledger> {
         status === 'active' || netOf(ledger, userId) !== 0,
     )
     .map(({ userId }) => ({ userId, netMinor: netOf(ledger, userId) }));
+  const { plan, couples, partings } = ledger;
+  const openPots = openPotsOf(ledger);
+  const closedPots = ledger.pots
+    .filter((pot) => !openPots.includes(pot))
+    .map(({ id, name }) => ({ id, name }));
   return {
     balances,
-    plan: ledger.plan,
+    plan,
+    ...(couples.length > 0 && { couples }),
+    ...(partings.length > 0 && { partings }),
+    ...(closedPots.length > 0 && { closedPots }),
+    cents: centsToEven({ flat, members, today }),
     ...page,
     ...(splits.length > 0 && { splits }),
     ...(resplits.length > 0 && { resplits }),
@@ -108,11 +102,12 @@ async function requirePerson(
 /** The cursor carries the running balance on, so no page adds up the ones before it. */
 export async function statementPage(
   db: Db,
-  { flat, userId, cursor }: { flat: FlatRow; userId: string; cursor?: string },
+  { flat, userId, cursor, potId }: StatementQuery & { flat: FlatRow; userId: string },
 ): Promise<StatementPage> {
   await requirePerson(db, flat, userId);
+  if (potId) potIn(flat, potId);
   const { ledger } = flat;
-  const netMinor = netOf(ledger, userId);
+  const netMinor = netsOf(ledger, potId)[userId] ?? 0;
   const { before, version, closingMinor } = readCursor(
     cursor,
     statementCursor,
@@ -120,13 +115,14 @@ export async function statementPage(
   if (version !== ledger.version) {
     throw new RuleError(
       'conflict',
-      'The ledger has changed. Read the statement again from its first page',
+      phrase('statementChanged', 'The ledger has changed. Read the statement again from its first page'),
     );
   }
 
   const { entries, next } = await listEntries(db, {
     flat,
     userId,
+    potId: potId ?? null,
     before,
     size: LEDGER_PAGE_SIZE,
   });
@@ -135,8 +131,9 @@ export async function statementPage(
   return {
     userId,
     netMinor,
-    totals: totalsOf(ledger, userId),
-    debts: debtsOf(ledger, userId),
+    totals: totalsOf(ledger, userId, potId),
+    roundingMinor: potId ? 0 : inMinorUnits(ledger.roundings[userId] ?? 0),
+    debts: debtsOf(ledger, userId, potId),
     lines,
     nextCursor:
       next && last
@@ -162,6 +159,7 @@ export class LedgerService {
   history(caller: Caller, query: HistoryQuery): Promise<HistoryPage> {
     return this.#read(caller, async (db, flat) => {
       if (query.userId) await requirePerson(db, flat, query.userId);
+      if (query.potId) potIn(flat, query.potId);
       return historyPage(db, flat, query);
     });
   }
@@ -176,10 +174,10 @@ export class LedgerService {
   statement(
     caller: Caller,
     userId: string,
-    cursor?: string,
+    query: StatementQuery,
   ): Promise<StatementPage> {
     return this.#read(caller, (db, flat) =>
-      statementPage(db, { flat, userId, cursor }),
+      statementPage(db, { flat, userId, ...query }),
     );
   }
 

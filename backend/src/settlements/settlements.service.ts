@@ -1,6 +1,5 @@
 import {
   findLine,
-  mayRecordOrVoid,
   RuleError,
   type NewSettlement,
   type Settlement,
@@ -9,24 +8,9 @@ import { Injectable } from '@nestjs/common';
 import { findEntry } from '../db/queries/entries.ts';
 import { nudge } from '../notices/nudge.ts';
 import type { Caller } from '../write/caller.ts';
-import type { FlatChange } from '../write/flat-change.ts';
 import { found } from '../write/refusals.ts';
 import { Writer } from '../write/writer.ts';
-import { authorityOf } from '../ledger/bookkeeping.ts';
-import { recordPayment, voidPayment } from './settlements.ts';
-
-function requireParty(
-  change: FlatChange,
-  { userId }: Caller,
-  payment: NewSettlement,
-): void {
-  if (!mayRecordOrVoid(payment, authorityOf(change, userId))) {
-    throw new RuleError(
-      'forbidden',
-      'Only the two people in a payment, or the admin, can record or void it',
-    );
-  }
-}
+import { recordPayment, requireParty, voidPayment } from './settlements.ts';
 
 @Injectable()
 export class SettlementsService {
@@ -38,9 +22,7 @@ export class SettlementsService {
     confirmed: boolean,
   ): Promise<Settlement> {
     return this.writer.inFlat(caller, async (change) => {
-      change.member(payment.fromId, 'fromId');
-      change.member(payment.toId, 'toId');
-      requireParty(change, caller, payment);
+      requireParty(change, payment);
       return recordPayment(change, { payment, confirmed });
     });
   }
@@ -75,7 +57,7 @@ export class SettlementsService {
         entry?.kind === 'settlement' ? entry : null,
         'payment',
       );
-      requireParty(change, caller, settlement);
+      requireParty(change, settlement);
       return voidPayment(change, { settlement, confirmed });
     });
   }

@@ -1,38 +1,104 @@
 import {
+  addDays,
   dayAt,
   earlierRecordOf,
+  formatDay,
   formatMoney,
   formatRelativeDay,
+  mayRecordPayment,
+  phrase,
   plainMoneyFormat,
   required,
+  RuleError,
+  SAME_PAYMENT_WITHIN_DAYS,
   SAME_PAYMENT_WITHIN_MS,
+  shown,
   type NewSettlement,
+  type Phrase,
+  type Recording,
   type Settlement,
 } from '@flatmate/core';
 import { instantAfter } from '../clock.ts';
-import { listRecentPayments } from '../db/queries/entry-batches.ts';
+import { listPaymentsLike } from '../db/queries/entry-batches.ts';
+import {
+  addEntry,
+  authorityOf,
+  newEntry,
+  strikeEntry,
+} from '../ledger/bookkeeping.ts';
+import { requireOpenBooks } from '../ledger/books.ts';
+import { askFirst, shortfallQuestion } from '../ledger/questions.ts';
 import type { FlatChange } from '../write/flat-change.ts';
-import { needsConfirmation } from '../write/refusals.ts';
-import { addEntry, newEntry, strikeEntry } from '../ledger/bookkeeping.ts';
 
-async function askIfRecorded(
-  change: FlatChange,
-  payment: NewSettlement,
-  userId: string,
-): Promise<void> {
-  const { db, flat, now, today } = change;
-  const recent = await listRecentPayments(db, {
-    flatId: flat.id,
-    since: instantAfter(now, -SAME_PAYMENT_WITHIN_MS),
-    amountMinor: payment.amountMinor,
-  });
-  const earlier = earlierRecordOf(payment, recent, { userId, now });
-  if (!earlier) return;
-  const amount = formatMoney(payment.amountMinor, plainMoneyFormat(flat));
-  const day = dayAt(new Date(earlier.createdAt), flat.timeZone);
-  throw needsConfirmation(
-    `${change.nameOf(earlier.createdBy)} already recorded this payment of ${amount} ${formatRelativeDay(day, today)}. Record it again only if it was paid twice.`,
+type Ends = Pick<NewSettlement, 'fromId' | 'toId' | 'potId'>;
+
+/** Both ends are of these books, and the write's actor may record or void a payment between them. */
+export function requireParty(change: FlatChange, payment: Ends): void {
+  const { fromId, toId, potId } = payment;
+  requireOpenBooks(change.flat, payment);
+  if (fromId !== potId) change.member(fromId, 'fromId');
+  if (toId !== potId) change.member(toId, 'toId');
+  const authority = authorityOf(change, required(change.actorId));
+  if (mayRecordPayment(payment, authority, change.members)) return;
+  throw new RuleError(
+    'forbidden',
+    potId === fromId || potId === toId
+      ? phrase(
+          'notYourPotPayment',
+          'Only {name} or the admin can record or void this payment',
+          { name: change.nameOf(potId === fromId ? toId : fromId) },
+        )
+      : phrase(
+          'notYourPayment',
+          'Only the two people in a payment, or the admin, can record or void it',
+        ),
   );
+}
+
+export async function findEarlierRecord(
+  { db, flat, now }: FlatChange,
+  payment: NewSettlement,
+  recording: Omit<Recording, 'now'>,
+): Promise<Settlement | undefined> {
+  const alike = await listPaymentsLike(db, {
+    flatId: flat.id,
+    amountMinor: payment.amountMinor,
+    since: instantAfter(now, -SAME_PAYMENT_WITHIN_MS),
+    from: addDays(payment.date, -SAME_PAYMENT_WITHIN_DAYS),
+    to: addDays(payment.date, SAME_PAYMENT_WITHIN_DAYS),
+  });
+  return earlierRecordOf(payment, alike, { ...recording, now });
+}
+
+async function duplicateQuestion(
+  change: FlatChange,
+  payment: Settlement,
+): Promise<Phrase | null> {
+  const { flat, today } = change;
+  const earlier = await findEarlierRecord(change, payment, {
+    userId: payment.createdBy,
+  });
+  if (!earlier) return null;
+  const amount = shown(payment.amountMinor, (minor) =>
+    formatMoney(minor, plainMoneyFormat(flat)),
+  );
+  return earlier.billId
+    ? phrase(
+        'paidByStandingOrder',
+        'A standing order already recorded this payment of {amount} for {day}. Record it again only if it was paid twice.',
+        { amount, day: shown(earlier.date, (day) => formatDay(day, today)) },
+      )
+    : phrase(
+        'paymentAlreadyRecorded',
+        '{name} already recorded this payment of {amount} {when}. Record it again only if it was paid twice.',
+        {
+          name: change.nameOf(earlier.createdBy),
+          amount,
+          when: shown(dayAt(new Date(earlier.createdAt), flat.timeZone), (day) =>
+            formatRelativeDay(day, today),
+          ),
+        },
+      );
 }
 
 /** The caller has checked that the write's actor may. */
@@ -40,13 +106,17 @@ export async function recordPayment(
   change: FlatChange,
   { payment, confirmed }: { payment: NewSettlement; confirmed: boolean },
 ): Promise<Settlement> {
-  const createdBy = required(change.actorId);
-  if (!confirmed) await askIfRecorded(change, payment, createdBy);
   const settlement = newEntry(
     change,
     { kind: 'settlement', ...payment },
-    { createdBy },
+    { createdBy: required(change.actorId) },
   );
+  if (!confirmed) {
+    askFirst(
+      await duplicateQuestion(change, settlement),
+      shortfallQuestion(change, { after: settlement }),
+    );
+  }
   await addEntry(change, settlement);
   change.record({ kind: 'paymentRecorded', ...payment });
   return settlement;
@@ -57,9 +127,10 @@ export function voidPayment(
   change: FlatChange,
   { settlement, confirmed }: { settlement: Settlement; confirmed: boolean },
 ): Promise<Settlement> {
-  const { fromId, toId, amountMinor, date, deletedAt } = settlement;
+  const { fromId, toId, amountMinor, date, potId, deletedAt } = settlement;
   if (!deletedAt) {
-    change.record({ kind: 'paymentVoided', fromId, toId, amountMinor, date });
+    const payment = { fromId, toId, amountMinor, date, potId };
+    change.record({ kind: 'paymentVoided', ...payment });
   }
   const userId = required(change.actorId);
   return strikeEntry(change, { entry: settlement, userId, confirmed });

@@ -3,6 +3,7 @@ import { BILL_SENTENCES, type BillEvents } from './bills.ts';
 import { CHORE_SENTENCES, type ChoreEvents } from './chores.ts';
 import { MONEY_SENTENCES, type MoneyEvents } from './money.ts';
 import { PEOPLE_SENTENCES, type PeopleEvents } from './people.ts';
+import { POT_SENTENCES, type PotEvents } from './pots.ts';
 import { REMINDER_SENTENCES, type ReminderEvents } from './reminders.ts';
 import type {
   ActivitySentence,
@@ -11,7 +12,7 @@ import type {
 } from './sentences.ts';
 
 interface Events
-  extends PeopleEvents, ChoreEvents, MoneyEvents, BillEvents, ReminderEvents {
+  extends PeopleEvents, ChoreEvents, MoneyEvents, BillEvents, PotEvents, ReminderEvents {
   nameChanged: object;
   accountDeleted: object;
   /** Stands in for a write that said nothing of itself. */
@@ -41,6 +42,7 @@ const SENTENCES: Sentences<Events> = {
   ...CHORE_SENTENCES,
   ...MONEY_SENTENCES,
   ...BILL_SENTENCES,
+  ...POT_SENTENCES,
   ...REMINDER_SENTENCES,
   nameChanged: (_, { actor }) => ({
     text: t('{actor} changed their name', { actor }),

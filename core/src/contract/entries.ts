@@ -10,6 +10,8 @@ export const newSettlementSchema = z
     toId: idField,
     amountMinor: amountField,
     date: dayField,
+    /** In that pot's books, where the pot's own id can be either end. */
+    potId: idField.optional(),
   })
   .refine(({ fromId, toId }) => fromId !== toId, {
     path: ['toId'],
@@ -29,6 +31,7 @@ const entryFields = {
 };
 
 export const expenseSchema = expenseContentSchema.extend({
+  potId: idField.optional(),
   ...entryFields,
   editedAt: instantField.nullable(),
   /** The recurring bill that posted it. */
@@ -46,7 +49,10 @@ export type PlannedPayment = z.infer<typeof paymentSchema>;
 export const settlementSchema = paymentSchema.extend({
   kind: z.literal('settlement'),
   date: dayField,
+  potId: idField.optional(),
   ...entryFields,
+  /** The standing order that posted it. */
+  billId: idField.optional(),
 });
 export type Settlement = z.infer<typeof settlementSchema>;
 
@@ -58,4 +64,4 @@ export type Entry = z.infer<typeof entrySchema>;
 
 /** What an entry says, without who recorded it and when. */
 export type EntryContent =
-  ExpenseContent | Omit<Settlement, keyof typeof entryFields>;
+  (ExpenseContent & { potId?: string }) | Omit<Settlement, keyof typeof entryFields | 'billId'>;

@@ -28,6 +28,8 @@ export const historyQuerySchema = pageQuerySchema.extend({
   text: lineField(msg('The search'), LIMITS.titleLength).optional(),
   /** Only what this person paid, shared or received. */
   userId: idField.optional(),
+  /** Only that pot's entries. Without it, those of the flat and of every pot. */
+  potId: idField.optional(),
 });
 export type HistoryQuery = z.infer<typeof historyQuerySchema>;
 

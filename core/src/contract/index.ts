@@ -15,6 +15,7 @@ export * from './live.ts';
 export * from './named-splits.ts';
 export * from './offers.ts';
 export * from './polls.ts';
+export * from './pots.ts';
 export * from './reminders.ts';
 export * from './section-names.ts';
 export * from './shopping.ts';

@@ -7,10 +7,25 @@ import { namedSplitSchema } from './named-splits.ts';
 const balanceSchema = z.object({ userId: idField, netMinor: z.int() });
 export type Balance = z.infer<typeof balanceSchema>;
 
+/** Two who settle together. */
+const coupleSchema = z.tuple([idField, idField]);
+export type Couple = z.infer<typeof coupleSchema>;
+
 export const ledgerSchema = historyPageSchema.extend({
   /** In join order: active members, and leavers whose net is not zero. */
   balances: z.array(balanceSchema),
+  /** Two who settle together count as one, under the id of the first. */
   plan: z.array(paymentSchema),
+  /** This and the lists below are left out when they are empty. */
+  couples: z.array(coupleSchema).optional(),
+  /** What one of two who stopped settling together owes the other, until they keep it or call it even. */
+  partings: z.array(paymentSchema).optional(),
+  /** So that their entries can still name them. */
+  closedPots: z.array(z.object({ id: idField, name: z.string() })).optional(),
+  /** What evening out the cents would do to each net; left out when it would move nothing. */
+  cents: z
+    .object({ moves: z.array(balanceSchema), isWorthIt: z.boolean() })
+    .optional(),
   /** The named splits, by name; left out when there are none. */
   splits: z.array(namedSplitSchema).optional(),
   /** How many of each person's expenses are offered for re-splitting; left out when none is. */
@@ -47,6 +62,8 @@ export type StatementLine = z.infer<typeof statementLineSchema>;
 
 export const statementPageSchema = balanceSchema.extend({
   totals: accountTotalsSchema,
+  /** How far their shares exceed their exact fractions, to the nearest minor unit. Zero in a pot. */
+  roundingMinor: z.int(),
   /** What this person would owe each of the others if every entry were repaid on its own. */
   debts: z.array(debtSchema),
   lines: z.array(statementLineSchema),

@@ -12,6 +12,8 @@ export const LIMITS = {
   openPolls: 50,
   reminders: 200,
   recurringBills: 100,
+  pots: 10,
+  potsEver: 50,
   absences: 200,
   stays: 50,
   peoplePerFlat: 500,

@@ -5,6 +5,7 @@ export const SECTION_NAMES = [
   'chores',
   'ledger',
   'bills',
+  'pots',
   'shopping',
   'earlierItems',
   'polls',

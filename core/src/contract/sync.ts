@@ -5,6 +5,7 @@ import { flatSchema, memberSchema } from './flats.ts';
 import { ledgerSchema } from './ledger.ts';
 import { noticeSchema } from './notices.ts';
 import { pollSchema } from './polls.ts';
+import { potSchema } from './pots.ts';
 import { reminderSchema } from './reminders.ts';
 import type { SectionName } from './section-names.ts';
 import { shoppingItemSchema } from './shopping.ts';
@@ -15,6 +16,8 @@ const sectionsSchema = z.object({
   chores: z.array(choreSchema),
   ledger: ledgerSchema,
   bills: z.array(recurringBillSchema),
+  /** Those that are open. */
+  pots: z.array(potSchema),
   shopping: z.array(shoppingItemSchema),
   /** Names that were bought and cleared, the most frequent first. */
   earlierItems: z.array(z.string()),

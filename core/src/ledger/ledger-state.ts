@@ -1,4 +1,6 @@
 import type { PlannedPayment } from '../contract/entries.ts';
+import type { Couple } from '../contract/ledger.ts';
+import { betweenSides, netsOfSides, type Parties } from './couples.ts';
 import { drawPlan, payAlongPlan } from './plan.ts';
 import {
   addTallies,
@@ -9,14 +11,28 @@ import {
   type Tally,
 } from './tally.ts';
 
+export interface PotRecord {
+  id: string;
+  name: string;
+  isClosed: boolean;
+}
+
 /** What is kept with the flat on every ledger change, so that reads never scan history. */
 export interface LedgerState extends Tally {
   /** Rises with every change, which tells whether something worked out earlier still holds. */
   version: number;
+  /** Of the flat's own books, as the plan is. */
   nets: Record<string, number>;
   plan: PlannedPayment[];
   /** The published imports. Entries of any other import are being staged or removed, and nobody sees them. */
   importIds: string[];
+  /** Oldest first. */
+  pots: PotRecord[];
+  couples: Couple[];
+  /** What one of two who stopped settling together owed the other, until they keep it or call it even. */
+  partings: PlannedPayment[];
+  /** The lines of the plan that someone has been reminded of. */
+  reminded: Parties[];
 }
 
 export const EMPTY_LEDGER: LedgerState = {
@@ -25,6 +41,10 @@ export const EMPTY_LEDGER: LedgerState = {
   nets: {},
   plan: [],
   importIds: [],
+  pots: [],
+  couples: [],
+  partings: [],
+  reminded: [],
 };
 
 export function netOf(
@@ -34,39 +54,56 @@ export function netOf(
   return ledger.nets[userId] ?? 0;
 }
 
-function advance(
+/** The next version of a ledger whose tally or couples have changed. */
+export function advanceLedger(
   ledger: LedgerState,
-  tally: Tally,
   joinOrder: string[],
   keptPlan: PlannedPayment[] | null = null,
 ): LedgerState {
-  const nets = netsOf(tally);
+  const nets = netsOf(ledger);
   const plan =
     keptPlan ??
     drawPlan(
-      Object.entries(nets)
+      Object.entries(netsOfSides(nets, ledger.couples))
         .map(([userId, netMinor]) => ({ userId, netMinor }))
         .sort(
           (a, b) => joinOrder.indexOf(a.userId) - joinOrder.indexOf(b.userId),
         ),
     );
-  return { ...ledger, ...tally, version: ledger.version + 1, nets, plan };
+  // What has been paid off since can no longer be called even.
+  const partings = ledger.partings
+    .map((debt) => ({
+      ...debt,
+      amountMinor: Math.min(debt.amountMinor, -netOf({ nets }, debt.fromId)),
+    }))
+    .filter(({ amountMinor }) => amountMinor > 0);
+  return { ...ledger, version: ledger.version + 1, nets, plan, partings };
 }
 
-/** A new payment along a line of the plan changes that line alone; any other change draws a new plan. */
+function planAfter(
+  { plan, couples }: LedgerState,
+  { added = [], removed = [] }: EntryChange,
+): PlannedPayment[] | null {
+  if (removed.some(({ potId }) => !potId)) return null;
+  let kept: PlannedPayment[] | null = plan;
+  for (const entry of added.filter(({ potId }) => !potId)) {
+    if (!kept || entry.kind !== 'settlement') return null;
+    const payment = betweenSides(entry, couples);
+    if (payment.fromId !== payment.toId) kept = payAlongPlan(kept, payment);
+  }
+  return kept;
+}
+
+/** A new payment along a line of the plan changes that line alone, and a pot's entry none; any other change draws a new plan. */
 export function changeLedger(
   ledger: LedgerState,
   change: EntryChange,
   joinOrder: string[],
 ): LedgerState {
-  const [first, ...others] = change.added ?? [];
-  const isOnePayment =
-    first?.kind === 'settlement' && others.length === 0 && !change.removed;
-  return advance(
-    ledger,
-    tallyEntries(change, ledger),
+  return advanceLedger(
+    { ...ledger, ...tallyEntries(change, ledger) },
     joinOrder,
-    isOnePayment ? payAlongPlan(ledger.plan, first) : null,
+    planAfter(ledger, change),
   );
 }
 
@@ -76,5 +113,5 @@ export function applyTally(
   change: Tally,
   joinOrder: string[],
 ): LedgerState {
-  return advance(ledger, addTallies(ledger, change), joinOrder);
+  return advanceLedger({ ...ledger, ...addTallies(ledger, change) }, joinOrder);
 }

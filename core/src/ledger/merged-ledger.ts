@@ -1,6 +1,8 @@
+import type { Couple } from '../contract/ledger.ts';
 import type { PersonMerge } from '../costs/merge-person.ts';
-import { applyTally, netOf, type LedgerState } from './ledger-state.ts';
-import { EMPTY_TALLY } from './tally.ts';
+import { partnerOf, type Parties } from './couples.ts';
+import { advanceLedger, netOf, type LedgerState } from './ledger-state.ts';
+import { renameInTally } from './tally.ts';
 
 /** The ledger once one person's entries are another's. No entry may name both. */
 export function renameInLedger(
@@ -8,21 +10,32 @@ export function renameInLedger(
   { fromId, intoId, joinOrder }: PersonMerge,
 ): LedgerState {
   const renamed = (id: string): string => (id === fromId ? intoId : id);
-  const accounts = ledger.accounts.map((account) => ({
-    ...account,
-    userId: renamed(account.userId),
-  }));
-  const merged = applyTally(
-    { ...ledger, ...EMPTY_TALLY },
-    { ...ledger, accounts },
-    joinOrder,
+  const inLines = <Line extends Parties>(lines: Line[]): Line[] =>
+    lines
+      .map((line) => ({
+        ...line,
+        fromId: renamed(line.fromId),
+        toId: renamed(line.toId),
+      }))
+      .filter((line) => line.fromId !== line.toId);
+  const hasPartner = (id: string): boolean =>
+    partnerOf(id, ledger.couples) !== null;
+  const couples = ledger.couples
+    .filter((couple) => !(couple.includes(fromId) && hasPartner(intoId)))
+    .map(([first, second]): Couple => [renamed(first), renamed(second)]);
+  const bothCount = [fromId, intoId].every(
+    (id) => netOf(ledger, id) !== 0 || hasPartner(id),
   );
-  if (netOf(ledger, fromId) !== 0 && netOf(ledger, intoId) !== 0) return merged;
-  // No balance has moved, so people go on paying along the plan that they know.
-  const plan = ledger.plan.map((line) => ({
-    ...line,
-    fromId: renamed(line.fromId),
-    toId: renamed(line.toId),
-  }));
-  return { ...merged, plan };
+  return advanceLedger(
+    {
+      ...ledger,
+      ...renameInTally(ledger, renamed),
+      couples,
+      partings: inLines(ledger.partings),
+      reminded: inLines(ledger.reminded),
+    },
+    joinOrder,
+    // Where no balance has moved, people go on paying along the plan that they know.
+    bothCount ? null : inLines(ledger.plan),
+  );
 }

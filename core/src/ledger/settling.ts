@@ -1,9 +1,33 @@
-import type { Entry, PlannedPayment, Settlement } from '../contract/entries.ts';
-import type { Balance, Debt, Ledger } from '../contract/ledger.ts';
+import type { PlannedPayment } from '../contract/entries.ts';
+import type { Balance, Couple, Debt, Ledger } from '../contract/ledger.ts';
 import { sumOf } from '../sum.ts';
+import { betweenSides, partnerOf, sideOf } from './couples.ts';
 
 export function balanceOf(balances: Balance[], userId: string): number {
   return balances.find((balance) => balance.userId === userId)?.netMinor ?? 0;
+}
+
+type Standings = Pick<Ledger, 'balances' | 'couples'>;
+
+/** What someone has to settle: their net, with that of whoever they settle together with. */
+export function standingOf(
+  { balances, couples }: Standings,
+  userId: string,
+): number {
+  return sumOf(sideOf(userId, couples).map((id) => balanceOf(balances, id)));
+}
+
+/** The two balances that a payment between these people is measured by. Between partners, each has their own. */
+export function balancesBetween(
+  ledger: Standings,
+  firstId: string,
+  secondId: string,
+): Balance[] {
+  if (partnerOf(firstId, ledger.couples) === secondId) return ledger.balances;
+  return [firstId, secondId].map((userId) => ({
+    userId,
+    netMinor: standingOf(ledger, userId),
+  }));
 }
 
 export type Suggestion =
@@ -46,34 +70,21 @@ export function overpaymentOf(
   return Math.max(0, amountMinor - Math.max(0, owed));
 }
 
-export const SAME_PAYMENT_WITHIN_MS = 3 * 86_400_000;
-
-/** Payer and receiver may each record one payment: the record that someone else made of it lately, if there is one. */
-export function earlierRecordOf(
-  payment: PlannedPayment,
-  entries: Entry[],
-  { userId, now }: { userId: string; now: Date },
-): Settlement | undefined {
-  return entries.find(
-    (entry): entry is Settlement =>
-      entry.kind === 'settlement' &&
-      entry.fromId === payment.fromId &&
-      entry.toId === payment.toId &&
-      entry.amountMinor === payment.amountMinor &&
-      entry.createdBy !== userId &&
-      !entry.deletedAt &&
-      !entry.importId &&
-      now.getTime() - Date.parse(entry.createdAt) <= SAME_PAYMENT_WITHIN_MS,
-  );
-}
-
-/** Someone's lines of the plan, largest first. They all run one way, and add up to that person's net. */
+/**
+ * The lines of the plan that someone pays or is paid, largest first, in their own name even if they settle together
+ * with someone. They all run one way, and add up to that person's standing.
+ */
 export function linesOf(
   plan: PlannedPayment[],
   userId: string,
+  couples?: Couple[],
 ): PlannedPayment[] {
+  const [sideId] = sideOf(userId, couples);
   return plan
-    .filter(({ fromId, toId }) => fromId === userId || toId === userId)
+    .flatMap((line) => {
+      if (line.fromId === sideId) return { ...line, fromId: userId };
+      return line.toId === sideId ? { ...line, toId: userId } : [];
+    })
     .sort((a, b) => b.amountMinor - a.amountMinor);
 }
 
@@ -89,12 +100,13 @@ export interface LineExplanation {
 
 /** Why the plan has this line: both people's nets, and the lines that make up the rest of them. */
 export function explainLine(
-  { balances, plan }: Pick<Ledger, 'balances' | 'plan'>,
-  { fromId, toId }: PlannedPayment,
+  { plan, ...ledger }: Standings & Pick<Ledger, 'plan'>,
+  explained: PlannedPayment,
 ): LineExplanation {
+  const { fromId, toId } = betweenSides(explained, ledger.couples);
   return {
-    owesMinor: -balanceOf(balances, fromId),
-    isOwedMinor: balanceOf(balances, toId),
+    owesMinor: -standingOf(ledger, fromId),
+    isOwedMinor: standingOf(ledger, toId),
     alsoPays: plan.filter(
       (line) => line.fromId === fromId && line.toId !== toId,
     ),

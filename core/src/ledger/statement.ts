@@ -36,9 +36,11 @@ export function effectOn(
 
 /** Who would repay whom for this cost alone. Those who paid less than their share fill up those who paid more, in order. */
 export function debtsIn(cost: Cost): PlannedPayment[] {
-  const lenders = payersOf(cost).map(({ userId, paidMinor }) => ({
+  // Where nothing was paid, the shares only move money among their people.
+  const givers = cost.amountMinor === 0 ? cost.shares : payersOf(cost);
+  const lenders = givers.map(({ userId }) => ({
     userId,
-    openMinor: paidMinor - shareOf(cost, userId),
+    openMinor: paidBy(cost, userId) - shareOf(cost, userId),
   }));
   const debts: PlannedPayment[] = [];
   for (const { userId, shareMinor } of cost.shares) {

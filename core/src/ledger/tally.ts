@@ -1,115 +1,75 @@
 import type { Entry, EntryContent } from '../contract/entries.ts';
 import type { AccountTotals, Debt } from '../contract/ledger.ts';
-import { required } from '../rule-error.ts';
-import { payersOf, signOf } from '../costs/cost.ts';
-import { debtsIn } from './statement.ts';
-import { remaindersOf } from '../costs/split.ts';
+import { signOf } from '../costs/cost.ts';
+import {
+  addAccounts,
+  copyAccounts,
+  debtsAmong,
+  netsAmong,
+  postToAccounts,
+  totalsAmong,
+  type Account,
+} from './accounts.ts';
+import { roundingsIn } from './even-cents.ts';
 
 type Counted = EntryContent & Partial<Pick<Entry, 'deletedAt'>>;
 
-interface Account extends AccountTotals {
-  userId: string;
-  /** Owed to each earlier account, by its place. Ids as keys would triple what every write stores. */
-  owes: number[];
-}
+/** Without the keys whose sum is zero. */
+type Sums = Record<string, number>;
 
-/** The sums over a set of entries. Tallies add and subtract, so a change never needs the history. */
+/** The sums over a set of entries, of any books. Tallies add and subtract, so a change never needs the history. */
 export interface Tally {
   /** Deleted entries included. */
   entryCount: number;
+  /** The flat's own books. */
   accounts: Account[];
-  /** Expenses less refunds, by `YYYY-MM`. */
-  months: Record<string, number>;
+  /** Each pot's books, by its id. */
+  potAccounts: Record<string, Account[]>;
+  /** Expenses less refunds, pots' too, by `YYYY-MM`. */
+  months: Sums;
+  /** What each person's shares in the flat's own books exceed their exact fractions by, in millionths of a minor unit. */
+  roundings: Sums;
 }
 
-export const EMPTY_TALLY: Tally = { entryCount: 0, accounts: [], months: {} };
-
-const NO_TOTALS: AccountTotals = {
-  paidMinor: 0,
-  sentMinor: 0,
-  sharesMinor: 0,
-  receivedMinor: 0,
-  remainderMinor: 0,
+export const EMPTY_TALLY: Tally = {
+  entryCount: 0,
+  accounts: [],
+  potAccounts: {},
+  months: {},
+  roundings: {},
 };
-const TOTAL_NAMES = Object.keys(NO_TOTALS) as (keyof AccountTotals)[];
 
 export function monthOf(day: string): string {
   return day.slice(0, 7);
 }
 
-function accountIn({ accounts }: Tally, userId: string): Account {
-  let account = accounts.find((known) => known.userId === userId);
-  if (!account) {
-    account = { userId, ...NO_TOTALS, owes: accounts.map(() => 0) };
-    accounts.push(account);
-  }
-  return account;
+function addTo(sums: Sums, key: string, amount: number): void {
+  sums[key] = (sums[key] ?? 0) + amount;
+  if (sums[key] === 0) delete sums[key];
 }
 
-function addDebt(
-  debtor: Account,
-  creditor: Account,
-  amountMinor: number,
-): void {
-  if (debtor === creditor) return;
-  // An account's place is the number of accounts before it.
-  const place = creditor.owes.length;
-  if (place > debtor.owes.length) addDebt(creditor, debtor, -amountMinor);
-  else debtor.owes[place] = required(debtor.owes[place]) + amountMinor;
+function addSums(base: Sums, change: [string, number][]): Sums {
+  const sums = { ...base };
+  for (const [key, amount] of change) addTo(sums, key, amount);
+  return sums;
 }
 
-function addSpending(
-  { months }: Tally,
-  month: string,
-  amountMinor: number,
-): void {
-  months[month] = (months[month] ?? 0) + amountMinor;
-  if (months[month] === 0) delete months[month];
+function accountsOf(tally: Tally, potId?: string): Account[] {
+  return potId ? (tally.potAccounts[potId] ?? []) : tally.accounts;
 }
 
 function post(tally: Tally, entry: Counted, sign: 1 | -1): void {
   tally.entryCount += sign;
   if (entry.deletedAt) return;
-
-  if (entry.kind === 'settlement') {
-    const amountMinor = sign * entry.amountMinor;
-    const sender = accountIn(tally, entry.fromId);
-    const receiver = accountIn(tally, entry.toId);
-    sender.sentMinor += amountMinor;
-    receiver.receivedMinor += amountMinor;
-    addDebt(receiver, sender, amountMinor);
-    return;
-  }
+  postToAccounts(accountsOf(tally, entry.potId), entry, sign);
+  if (entry.kind === 'settlement') return;
 
   const times = sign * signOf(entry.kind);
-  addSpending(tally, monthOf(entry.date), times * entry.amountMinor);
-  for (const { userId, paidMinor } of payersOf(entry)) {
-    accountIn(tally, userId).paidMinor += times * paidMinor;
+  addTo(tally.months, monthOf(entry.date), times * entry.amountMinor);
+  if (entry.potId) return;
+  for (const [userId, rounding] of roundingsIn(entry)) {
+    addTo(tally.roundings, userId, times * rounding);
   }
-  const remainders = remaindersOf(entry);
-  entry.shares.forEach(({ userId, shareMinor }, place) => {
-    const account = accountIn(tally, userId);
-    account.sharesMinor += times * shareMinor;
-    account.remainderMinor += times * required(remainders[place]);
-  });
-  for (const { fromId, toId, amountMinor } of debtsIn(entry)) {
-    addDebt(
-      accountIn(tally, fromId),
-      accountIn(tally, toId),
-      times * amountMinor,
-    );
-  }
-}
-
-function copyOf({ entryCount, accounts, months }: Tally): Tally {
-  return {
-    entryCount,
-    accounts: accounts.map((account) => ({
-      ...account,
-      owes: [...account.owes],
-    })),
-    months: { ...months },
-  };
 }
 
 export interface EntryChange {
@@ -117,71 +77,83 @@ export interface EntryChange {
   removed?: Counted[];
 }
 
-/** An edit or a deletion removes the entry as it was and adds it as it is. */
+/** An edit or a deletion removes the entry as it was and adds it as it is. Pots that it leaves alone keep their identity. */
 export function tallyEntries(
   { added = [], removed = [] }: EntryChange,
   base: Tally = EMPTY_TALLY,
 ): Tally {
-  const tally = copyOf(base);
+  const tally: Tally = {
+    entryCount: base.entryCount,
+    accounts: copyAccounts(base.accounts),
+    potAccounts: base.potAccounts,
+    months: { ...base.months },
+    roundings: { ...base.roundings },
+  };
+  const potIds = [...removed, ...added].flatMap(({ potId }) => potId ?? []);
+  for (const potId of new Set(potIds)) {
+    const accounts = copyAccounts(accountsOf(base, potId));
+    tally.potAccounts = { ...tally.potAccounts, [potId]: accounts };
+  }
   for (const entry of removed) post(tally, entry, -1);
   for (const entry of added) post(tally, entry, 1);
   return tally;
 }
 
 export function addTallies(base: Tally, change: Tally): Tally {
-  const tally = copyOf(base);
-  tally.entryCount += change.entryCount;
-  for (const [month, amountMinor] of Object.entries(change.months)) {
-    addSpending(tally, month, amountMinor);
+  let { potAccounts } = base;
+  for (const [potId, changed] of Object.entries(change.potAccounts)) {
+    const accounts = addAccounts(accountsOf(base, potId), changed);
+    potAccounts = { ...potAccounts, [potId]: accounts };
   }
-  for (const changed of change.accounts) {
-    const account = accountIn(tally, changed.userId);
-    for (const name of TOTAL_NAMES) account[name] += changed[name];
-    changed.owes.forEach((amountMinor, place) => {
-      const { userId } = required(change.accounts[place]);
-      addDebt(account, accountIn(tally, userId), amountMinor);
-    });
-  }
-
-  // Drops the people whom no entry names any more.
-  const isUsed = tally.accounts.map(
-    (account) =>
-      TOTAL_NAMES.some((name) => account[name] !== 0) ||
-      debtsOf(tally, account.userId).length > 0,
-  );
-  const keep = (_: unknown, place: number): boolean => required(isUsed[place]);
-  tally.accounts = tally.accounts
-    .filter(keep)
-    .map((account) => ({ ...account, owes: account.owes.filter(keep) }));
-  return tally;
+  return {
+    entryCount: base.entryCount + change.entryCount,
+    accounts: addAccounts(base.accounts, change.accounts),
+    potAccounts,
+    months: addSums(base.months, Object.entries(change.months)),
+    roundings: addSums(base.roundings, Object.entries(change.roundings)),
+  };
 }
 
-export function totalsOf({ accounts }: Tally, userId: string): AccountTotals {
-  const account = accounts.find((known) => known.userId === userId);
-  if (!account) return NO_TOTALS;
-  const { userId: _, owes, ...totals } = account;
-  return totals;
+/** Where two people get one id, their sums are added. */
+export function renameInTally(
+  tally: Tally,
+  renamed: (userId: string) => string,
+): Tally {
+  const inAccounts = (accounts: Account[]): Account[] =>
+    addAccounts(
+      [],
+      accounts.map((each) => ({ ...each, userId: renamed(each.userId) })),
+    );
+  return {
+    ...tally,
+    accounts: inAccounts(tally.accounts),
+    potAccounts: Object.fromEntries(
+      Object.entries(tally.potAccounts).map(([potId, accounts]) => [
+        potId,
+        inAccounts(accounts),
+      ]),
+    ),
+    roundings: addSums(
+      {},
+      Object.entries(tally.roundings).map(([id, sum]) => [renamed(id), sum]),
+    ),
+  };
+}
+
+export function totalsOf(
+  tally: Tally,
+  userId: string,
+  potId?: string,
+): AccountTotals {
+  return totalsAmong(accountsOf(tally, potId), userId);
 }
 
 /** Entry by entry, what someone owes each of the others. These add up to the opposite of their net. */
-export function debtsOf({ accounts }: Tally, userId: string): Debt[] {
-  const own = accounts.find((known) => known.userId === userId);
-  if (!own) return [];
-  return accounts
-    .map((other, place) => ({
-      userId: other.userId,
-      owedMinor: (own.owes[place] ?? 0) - (other.owes[own.owes.length] ?? 0),
-    }))
-    .filter(({ owedMinor }) => owedMinor !== 0);
+export function debtsOf(tally: Tally, userId: string, potId?: string): Debt[] {
+  return debtsAmong(accountsOf(tally, potId), userId);
 }
 
-/** Paid + sent − shares − received, for everyone whose net is not zero. */
-export function netsOf({ accounts }: Tally): Record<string, number> {
-  const nets: Record<string, number> = {};
-  for (const account of accounts) {
-    const { paidMinor, sentMinor, sharesMinor, receivedMinor } = account;
-    const netMinor = paidMinor + sentMinor - sharesMinor - receivedMinor;
-    if (netMinor !== 0) nets[account.userId] = netMinor;
-  }
-  return nets;
+/** Paid + sent − shares − received, for every party whose net is not zero. */
+export function netsOf(tally: Tally, potId?: string): Sums {
+  return netsAmong(accountsOf(tally, potId));
 }

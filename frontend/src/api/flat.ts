@@ -131,14 +131,17 @@ export function useActiveMembers(): Member[] {
   );
 }
 
-/** Gives any member's name, leavers included. Stays the same function until a name changes. */
+/** Gives any member's or pot's name, former ones included. Stays the same function until a name changes. */
 export function useNameOf(): (userId: string) => string {
   const names = useSnapshotDigest(selectNames);
   return useCallback((userId) => names[userId] ?? FORMER_FLATMATE, [names]);
 }
 
-function selectNames({ members }: FlatSnapshot): Record<string, string> {
-  return Object.fromEntries(distinctNames(members));
+function selectNames({ members, pots, ledger }: FlatSnapshot): Record<string, string> {
+  return Object.fromEntries([
+    ...distinctNames(members),
+    ...[...pots, ...(ledger.closedPots ?? [])].map(({ id, name }) => [id, name]),
+  ]);
 }
 
 let latestToday = { second: NaN, timeZone: '', day: '' };

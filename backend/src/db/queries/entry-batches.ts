@@ -1,10 +1,12 @@
 import type { Day, Entry } from '@flatmate/core';
 import {
   and,
+  between,
   eq,
   gte,
   isNotNull,
   lte,
+  or,
   sql,
   type Placeholder,
 } from 'drizzle-orm';
@@ -58,7 +60,7 @@ export async function* entriesByDate(
   }
 }
 
-const paymentsSince = prepared((db) =>
+const paymentsLike = prepared((db) =>
   db
     .select()
     .from(entries)
@@ -66,16 +68,25 @@ const paymentsSince = prepared((db) =>
       and(
         eq(entries.flatId, param('flatId')),
         isNotNull(entries.receiverId),
-        gte(entries.createdAt, param('since')),
+        or(
+          gte(entries.createdAt, param('since')),
+          between(entries.date, param('from'), param('to')),
+        ),
         eq(entries.amountMinor, param('amountMinor')),
       ),
     ),
 );
 
-/** By when they were recorded, whatever their date. */
-export async function listRecentPayments(
+/** Those of this amount that were recorded since then, or are dated within these days. */
+export async function listPaymentsLike(
   db: Db,
-  where: { flatId: string; since: string; amountMinor: number },
+  where: {
+    flatId: string;
+    amountMinor: number;
+    since: string;
+    from: Day;
+    to: Day;
+  },
 ): Promise<Entry[]> {
-  return (await paymentsSince(db, where)).map(entryOf);
+  return (await paymentsLike(db, where)).map(entryOf);
 }

@@ -36,7 +36,8 @@ export function rowOf(entry: Entry): WrittenRow {
       shares: null,
       extras: null,
       editedAt: null,
-      billId: null,
+      billId: entry.billId ?? null,
+      potId: entry.potId ?? null,
     };
   }
   const row: Record<string, unknown> = {};
@@ -48,6 +49,7 @@ export function rowOf(entry: Entry): WrittenRow {
   return {
     ...(row as WrittenRow),
     receiverId: null,
+    potId: entry.potId ?? null,
     searchText: searchTextOf(entry),
     extras,
   };
@@ -66,10 +68,12 @@ export function entryOf(row: EntryRow): Entry {
     extras,
     editedAt,
     billId,
-    ...common
+    potId,
+    ...columns
   } = row;
+  const common = potId ? { ...columns, potId } : columns;
   return kind === 'settlement'
-    ? { kind, ...common, fromId: payerId, toId: required(receiverId) }
+    ? { kind, ...common, fromId: payerId, toId: required(receiverId), ...(billId && { billId }) }
     : {
         kind,
         ...common,

@@ -25,6 +25,8 @@ export interface EntryFilter {
   flat: EntryOwner;
   text?: string;
   userId?: string;
+  /** Only that pot's books, or with null the flat's own. */
+  potId?: string | null;
 }
 
 export interface EntryPage {
@@ -36,25 +38,28 @@ export interface EntryPage {
 const AFTER_EVERYTHING: Place = { date: '9999-12-31', position: 0 };
 const inFlat = eq(entries.flatId, param('flatId'));
 
-function filterValues({ flat, text = '', userId }: EntryFilter): object {
+function filterValues({ flat, text = '', userId, potId }: EntryFilter): object {
   return {
     flatId: flat.id,
     importIds: flat.ledger.importIds,
     text: foldText(text),
     userId: userId ?? null,
+    booksId: potId === undefined ? null : (potId ?? flat.id),
     named: JSON.stringify([{ userId }]),
   };
 }
 
 function matchesFilter(
   row: Record<
-    'importId' | 'searchText' | 'payerId' | 'receiverId' | 'shares' | 'extras',
+    'flatId' | 'potId' | 'importId' | 'searchText' | 'payerId' | 'receiverId' | 'shares' | 'extras',
     Column
   >,
 ): SQL {
   const userId = sql`${param('userId')}::uuid`;
+  const booksId = sql`${param('booksId')}::uuid`;
   const named = sql`${param('named')}::jsonb`;
   return sql`(${row.importId} is null or ${row.importId} = any(${param('importIds')}::text::uuid[]))
+    and (${booksId} is null or ${booksId} = coalesce(${row.potId}, ${row.flatId}))
     and strpos(${row.searchText}, ${param('text')}) > 0
     and (${userId} is null or ${userId} in (${row.payerId}, ${row.receiverId})
       or ${row.shares} @> ${named} or ${row.extras} -> 'payers' @> ${named})`;

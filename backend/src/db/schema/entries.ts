@@ -47,6 +47,8 @@ export const entries = pgTable(
     deletedAt: instant(),
     deletedBy: uuid(),
     billId: uuid(),
+    /** Null in the flat's own books. The flat's ledger lists its pots. */
+    potId: uuid(),
     /** Nobody sees the entry unless the flat's ledger lists this import as published. */
     importId: uuid(),
   },

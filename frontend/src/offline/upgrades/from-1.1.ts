@@ -13,6 +13,7 @@ interface Sections {
 /** Gives 1.1's sections the shapes of 1.2. */
 export function upgradeFrom11(cached: Sections): object {
   return {
+    pots: [],
     ...cached,
     flat: { rooms: [], ...cached.flat },
     members: cached.members.map((member) => ({ rooms: [], ...member })),
