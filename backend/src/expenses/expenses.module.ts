@@ -11,7 +11,12 @@ import { SplitsModule } from '../splits/splits.module.ts';
 
 @Module({
   imports: [PotsModule, SplitsModule],
-  controllers: [EvenCentsController, ExpensesController, SettlementsController, LedgerController],
+  controllers: [
+    EvenCentsController,
+    ExpensesController,
+    SettlementsController,
+    LedgerController,
+  ],
   providers: [ExpensesService, SettlementsService, LedgerService],
 })
 export class ExpensesModule {}

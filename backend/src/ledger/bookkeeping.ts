@@ -62,7 +62,9 @@ export function joinOrderOf({ members }: FlatChange): string[] {
 
 /** Moves the stored nets, totals and plan. Every change to an entry goes with one of these. */
 export function moveLedger(change: FlatChange, entryChange: EntryChange): void {
-  change.setLedger(changeLedger(change.flat.ledger, entryChange, joinOrderOf(change)));
+  change.setLedger(
+    changeLedger(change.flat.ledger, entryChange, joinOrderOf(change)),
+  );
 }
 
 export function addEntry(change: FlatChange, entry: Entry): Promise<void> {

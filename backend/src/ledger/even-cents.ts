@@ -21,7 +21,9 @@ interface Household {
 
 function roundingsHere({ flat, members, today }: Household): Rounding[] {
   return members
-    .filter((member) => member.status === 'active' && staysHereOn(member, today))
+    .filter(
+      (member) => member.status === 'active' && staysHereOn(member, today),
+    )
     .map(({ userId }) => ({
       userId,
       millionths: flat.ledger.roundings[userId] ?? 0,

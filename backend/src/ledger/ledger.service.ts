@@ -1,4 +1,26 @@
-import { addMonths, dayField, debtsOf, findPerson, inMinorUnits, LEDGER_PAGE_SIZE, monthOf, netOf, netsOf, openPotsOf, phrase, RuleError, startOfMonth, statementLines, totalsOf, type EntryDetail, type HistoryPage, type HistoryQuery, type Ledger, type StatementPage, type StatementQuery } from '@flatmate/core';
+import {
+  addMonths,
+  dayField,
+  debtsOf,
+  findPerson,
+  inMinorUnits,
+  LEDGER_PAGE_SIZE,
+  monthOf,
+  netOf,
+  netsOf,
+  openPotsOf,
+  phrase,
+  RuleError,
+  startOfMonth,
+  statementLines,
+  totalsOf,
+  type EntryDetail,
+  type HistoryPage,
+  type HistoryQuery,
+  type Ledger,
+  type StatementPage,
+  type StatementQuery,
+} from '@flatmate/core';
 import { Injectable } from '@nestjs/common';
 import { z } from 'zod';
 import { Database, type Db } from '../db/database.ts';
@@ -102,7 +124,12 @@ async function requirePerson(
 /** The cursor carries the running balance on, so no page adds up the ones before it. */
 export async function statementPage(
   db: Db,
-  { flat, userId, cursor, potId }: StatementQuery & { flat: FlatRow; userId: string },
+  {
+    flat,
+    userId,
+    cursor,
+    potId,
+  }: StatementQuery & { flat: FlatRow; userId: string },
 ): Promise<StatementPage> {
   await requirePerson(db, flat, userId);
   if (potId) potIn(flat, potId);
@@ -115,7 +142,10 @@ export async function statementPage(
   if (version !== ledger.version) {
     throw new RuleError(
       'conflict',
-      phrase('statementChanged', 'The ledger has changed. Read the statement again from its first page'),
+      phrase(
+        'statementChanged',
+        'The ledger has changed. Read the statement again from its first page',
+      ),
     );
   }
 

@@ -34,8 +34,13 @@ export function leaverQuestion(
     .filter(({ status }) => status === 'left')
     .map(({ userId }) => userId);
   const known = before ? peopleIn(before) : [];
-  if (peopleIn(after).some((id) => leaverIds.includes(id) && !known.includes(id))) {
-    return phrase('namesALeaver', 'This includes someone who has left the flat.');
+  if (
+    peopleIn(after).some((id) => leaverIds.includes(id) && !known.includes(id))
+  ) {
+    return phrase(
+      'namesALeaver',
+      'This includes someone who has left the flat.',
+    );
   }
   if (!before) return null;
   const moved = netsOf(

@@ -57,7 +57,9 @@ function requireFreeName({ flat }: FlatChange, { id, name }: PotRecord): void {
   if (isTaken) {
     throw new RuleError(
       'conflict',
-      phrase('potNameTaken', 'There is already a pot called “{name}”', { name }),
+      phrase('potNameTaken', 'There is already a pot called “{name}”', {
+        name,
+      }),
       { field: 'name' },
     );
   }
@@ -132,7 +134,8 @@ export class PotsService {
         );
       }
       const bill = (await listBills(db, { flatId: flat.id })).find(
-        (each) => 'potId' in each && each.potId === id && each.status !== 'ended',
+        (each) =>
+          'potId' in each && each.potId === id && each.status !== 'ended',
       );
       if (bill) {
         throw new RuleError(

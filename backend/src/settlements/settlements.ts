@@ -94,8 +94,9 @@ async function duplicateQuestion(
         {
           name: change.nameOf(earlier.createdBy),
           amount,
-          when: shown(dayAt(new Date(earlier.createdAt), flat.timeZone), (day) =>
-            formatRelativeDay(day, today),
+          when: shown(
+            dayAt(new Date(earlier.createdAt), flat.timeZone),
+            (day) => formatRelativeDay(day, today),
           ),
         },
       );

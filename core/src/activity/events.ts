@@ -12,7 +12,13 @@ import type {
 } from './sentences.ts';
 
 interface Events
-  extends PeopleEvents, ChoreEvents, MoneyEvents, BillEvents, PotEvents, ReminderEvents {
+  extends
+    PeopleEvents,
+    ChoreEvents,
+    MoneyEvents,
+    BillEvents,
+    PotEvents,
+    ReminderEvents {
   nameChanged: object;
   accountDeleted: object;
   /** Stands in for a write that said nothing of itself. */

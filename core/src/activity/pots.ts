@@ -38,11 +38,14 @@ export const POT_SENTENCES: Sentences<PotEvents> = {
     }),
   }),
   settlingApart: ({ userIds: [first, second] }, { actor, name }) => ({
-    text: t('{actor} said that {first} and {second} no longer settle together', {
-      actor,
-      first: name(first),
-      second: name(second),
-    }),
+    text: t(
+      '{actor} said that {first} and {second} no longer settle together',
+      {
+        actor,
+        first: name(first),
+        second: name(second),
+      },
+    ),
   }),
   debtKept: ({ fromId, toId, amountMinor }, { actor, name, money }) => ({
     text: t('{actor} kept the {amount} that {debtor} owes {creditor}', {

@@ -64,4 +64,5 @@ export type Entry = z.infer<typeof entrySchema>;
 
 /** What an entry says, without who recorded it and when. */
 export type EntryContent =
-  (ExpenseContent & { potId?: string }) | Omit<Settlement, keyof typeof entryFields | 'billId'>;
+  | (ExpenseContent & { potId?: string })
+  | Omit<Settlement, keyof typeof entryFields | 'billId'>;

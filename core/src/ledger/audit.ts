@@ -33,7 +33,10 @@ function accountMismatches(
       const debts = debtsOf(tally, userId, potId).map(
         (debt) => [`debt to ${debt.userId}`, debt.owedMinor] as const,
       );
-      return { ...totalsOf(tally, userId, potId), ...Object.fromEntries(debts) };
+      return {
+        ...totalsOf(tally, userId, potId),
+        ...Object.fromEntries(debts),
+      };
     };
     return differences(
       potId ? `For ${userId} in pot ${potId},` : `For ${userId},`,

@@ -137,10 +137,17 @@ export function useNameOf(): (userId: string) => string {
   return useCallback((userId) => names[userId] ?? FORMER_FLATMATE, [names]);
 }
 
-function selectNames({ members, pots, ledger }: FlatSnapshot): Record<string, string> {
+function selectNames({
+  members,
+  pots,
+  ledger,
+}: FlatSnapshot): Record<string, string> {
   return Object.fromEntries([
     ...distinctNames(members),
-    ...[...pots, ...(ledger.closedPots ?? [])].map(({ id, name }) => [id, name]),
+    ...[...pots, ...(ledger.closedPots ?? [])].map(({ id, name }) => [
+      id,
+      name,
+    ]),
   ]);
 }
 

@@ -73,7 +73,13 @@ export function entryOf(row: EntryRow): Entry {
   } = row;
   const common = potId ? { ...columns, potId } : columns;
   return kind === 'settlement'
-    ? { kind, ...common, fromId: payerId, toId: required(receiverId), ...(billId && { billId }) }
+    ? {
+        kind,
+        ...common,
+        fromId: payerId,
+        toId: required(receiverId),
+        ...(billId && { billId }),
+      }
     : {
         kind,
         ...common,

@@ -51,7 +51,14 @@ function filterValues({ flat, text = '', userId, potId }: EntryFilter): object {
 
 function matchesFilter(
   row: Record<
-    'flatId' | 'potId' | 'importId' | 'searchText' | 'payerId' | 'receiverId' | 'shares' | 'extras',
+    | 'flatId'
+    | 'potId'
+    | 'importId'
+    | 'searchText'
+    | 'payerId'
+    | 'receiverId'
+    | 'shares'
+    | 'extras',
     Column
   >,
 ): SQL {
