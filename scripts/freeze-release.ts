@@ -66,7 +66,7 @@ while (inbox.mailsTo(ana).length === 0) await pause(50);
 const code = /code is (\w+)/.exec(inbox.mailsTo(ana).join())?.[1];
 await ana.put('/me/mail', { isOn: true, code });
 await ana.post(`/chores/${chore.id}/swap`, { userId: ben.id });
-await cleo.put('/me/away', { from: '2027-01-10', to: '2027-01-20' });
+await cleo.post('/absences', { from: '2027-01-10', to: '2027-01-20' });
 await ana.delete(`/settlements/${settlement.id}?confirm=true`);
 await dev.delete('/me?confirm=true');
 await server.stranger.post('/auth/reset', { email: ben.email });

@@ -233,7 +233,7 @@ async function planAhead(
     fireAt: instantAt(addDays(today, 9), '18:00', timeZone),
     repeat: 'monthly',
   });
-  await cleo.put('/me/away', {
+  await cleo.post('/absences', {
     from: addDays(today, 8),
     to: addDays(today, 14),
   });

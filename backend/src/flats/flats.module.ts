@@ -12,6 +12,10 @@ import { MembersController } from '../people/members.controller.ts';
 import { MembersService } from '../people/members.service.ts';
 import { MergesService } from '../merges/merges.service.ts';
 import { PeopleService } from '../people/people.service.ts';
+import { MovesService } from '../rooms/moves.service.ts';
+import { RoomsController } from '../rooms/rooms.controller.ts';
+import { RoomsService } from '../rooms/rooms.service.ts';
+import { SubLetsService } from '../rooms/sub-lets.service.ts';
 
 @Module({
   controllers: [
@@ -19,6 +23,7 @@ import { PeopleService } from '../people/people.service.ts';
     JoiningController,
     MembersController,
     AbsencesController,
+    RoomsController,
     FormerFlatsController,
   ],
   providers: [
@@ -29,6 +34,9 @@ import { PeopleService } from '../people/people.service.ts';
     LeavingService,
     MergesService,
     AbsencesService,
+    RoomsService,
+    MovesService,
+    SubLetsService,
     FormerFlatsService,
   ],
   exports: [MembersService],

@@ -1,14 +1,12 @@
 import {
   absenceAnswerSchema,
-  absenceDaysSchema,
   absenceEditSchema,
   newAbsenceSchema,
   type AbsenceAnswer,
-  type AbsenceDays,
   type AbsenceEdit,
   type NewAbsence,
 } from '@flatmate/core';
-import { Body, Controller, Delete, Patch, Post, Put } from '@nestjs/common';
+import { Body, Controller, Delete, Patch, Post } from '@nestjs/common';
 import { Answers, CurrentCaller, IdParam } from '../http/decorators.ts';
 import type { Caller } from '../write/caller.ts';
 import { AbsencesService } from './absences.service.ts';
@@ -18,7 +16,11 @@ export class AbsencesController {
   constructor(private readonly absences: AbsencesService) {}
 
   @Post('absences')
-  @Answers('Add days that someone is away', absenceAnswerSchema, 201)
+  @Answers(
+    'Add days that someone is away, or lets their room',
+    absenceAnswerSchema,
+    201,
+  )
   add(
     @CurrentCaller() caller: Caller,
     @Body({ schema: newAbsenceSchema }) absence: NewAbsence,
@@ -43,20 +45,5 @@ export class AbsencesController {
     @IdParam() id: string,
   ): Promise<void> {
     return this.absences.remove(caller, id);
-  }
-
-  @Put('me/away')
-  @Answers('Replace your current or next absence')
-  goAway(
-    @CurrentCaller() caller: Caller,
-    @Body({ schema: absenceDaysSchema }) days: AbsenceDays,
-  ): Promise<void> {
-    return this.absences.setNext(caller, days);
-  }
-
-  @Delete('me/away')
-  @Answers('Delete your current or next absence')
-  comeBack(@CurrentCaller() caller: Caller): Promise<void> {
-    return this.absences.setNext(caller, null);
   }
 }

@@ -4,11 +4,9 @@ import {
   ENDS_BEFORE_IT_BEGINS,
   inDayOrder,
   LIMITS,
-  nextAbsence,
   required,
   RuleError,
   type AbsenceAnswer,
-  type AbsenceDays,
   type AbsenceEdit,
   type ActivityEvent,
   type MemberAbsence,
@@ -16,6 +14,10 @@ import {
 } from '@flatmate/core';
 import { Injectable } from '@nestjs/common';
 import type { Resident } from '../db/queries/memberships.ts';
+import {
+  requireRightToLet,
+  SubLetsService,
+} from '../rooms/sub-lets.service.ts';
 import type { Caller } from '../write/caller.ts';
 import type { FlatChange } from '../write/flat-change.ts';
 import { FlatHooks } from '../write/flat-hooks.ts';
@@ -38,8 +40,10 @@ function findAbsence(
     change.members.find(({ absences }) => absences.some(isIt)),
     'absence',
   );
-  requireOwnSay(change, caller, { member, what: 'absences' });
-  return { member, before: found(member.absences.find(isIt), 'absence') };
+  const before = found(member.absences.find(isIt), 'absence');
+  if (before.letTo) requireRightToLet(change, caller, member);
+  else requireOwnSay(change, caller, { member, what: 'absences' });
+  return { member, before };
 }
 
 function eventOf({
@@ -51,6 +55,8 @@ function eventOf({
     return { kind: 'absenceEdited', userId, ...editBetween(before, after) };
   }
   const { from, to } = required(before ?? after);
+  if (after?.letTo)
+    return { kind: 'roomLet', userId, letTo: after.letTo, from, to };
   return { kind: after ? 'absenceAdded' : 'absenceDeleted', userId, from, to };
 }
 
@@ -59,16 +65,24 @@ export class AbsencesService {
   constructor(
     private readonly writer: Writer,
     private readonly hooks: FlatHooks,
+    private readonly subLets: SubLetsService,
   ) {}
 
   add(
     caller: Caller,
-    { userId = caller.userId, ...days }: NewAbsence,
+    { userId = caller.userId, letToName, ...days }: NewAbsence,
   ): Promise<AbsenceAnswer> {
     return this.writer.inFlat(caller, async (change) => {
       const member = change.member(userId, 'userId');
-      requireOwnSay(change, caller, { member, what: 'absences' });
+      if (days.letTo || letToName) requireRightToLet(change, caller, member);
+      else requireOwnSay(change, caller, { member, what: 'absences' });
       const after = { id: randomUUID(), ...days };
+      if (letToName)
+        after.letTo ??= await this.subLets.addSubLetter(
+          change,
+          letToName,
+          days,
+        );
       await this.#replace(change, { member, before: null, after });
       return { ...after, userId };
     });
@@ -96,16 +110,6 @@ export class AbsencesService {
     );
   }
 
-  /** Replaces or removes the caller's current or next absence. */
-  setNext(caller: Caller, days: AbsenceDays | null): Promise<void> {
-    return this.writer.inFlat(caller, (change) => {
-      const member = change.member(caller.userId);
-      const before = nextAbsence(member, change.today);
-      const after = days && { id: before?.id ?? randomUUID(), ...days };
-      return this.#replace(change, { member, before, after });
-    });
-  }
-
   async #replace(change: FlatChange, replacement: Replacement): Promise<void> {
     const { member, before, after } = replacement;
     const { userId, absences } = member;
@@ -116,6 +120,7 @@ export class AbsencesService {
         `A member can have at most ${LIMITS.absences} absences. Delete an old one first`,
       );
     }
+    await this.subLets.follow(change, member, replacement);
     const others = absences.filter(({ id }) => id !== before?.id);
     await change.updateMember(userId, {
       absences: inDayOrder(after ? [...others, after] : others),

@@ -116,29 +116,12 @@ describe('absences', () => {
   const next = { from: '2027-01-10', to: '2027-01-12' };
   const later = { from: '2027-06-01', to: '2027-06-30' };
 
-  it('are a list in order, and `away` is the current or next', async () => {
+  it('are a list in order', async () => {
     const { ana, ben } = await flatWithName();
     for (const days of [later, past, next]) await ben.post('/absences', days);
     expect(await memberOf(ana, ben)).toMatchObject({
       absences: [past, next, later],
-      away: next,
     });
-    await server.setTime('2027-01-13T10:00:00Z');
-    expect((await memberOf(ana, ben)).away).toEqual(later);
-  });
-
-  it('lose only the current or next to /me/away', async () => {
-    const { ben } = await flatWithName();
-    for (const days of [past, next, later]) await ben.post('/absences', days);
-    const longer = { ...next, to: '2027-01-20' };
-    await ben.put('/me/away', longer);
-    expect((await memberOf(ben, ben)).absences).toMatchObject([
-      past,
-      longer,
-      later,
-    ]);
-    await ben.delete('/me/away');
-    expect((await memberOf(ben, ben)).absences).toMatchObject([past, later]);
   });
 
   it('are entered for others only by the admin, and only for a name', async () => {
@@ -171,9 +154,6 @@ describe('absences', () => {
     await expect(ben.post('/absences', next)).rejects.toThrow(
       'at most 200 absences',
     );
-    await expect(ben.put('/me/away', next)).rejects.toThrow(
-      'at most 200 absences',
-    );
   });
 });
 
@@ -202,7 +182,6 @@ it("carries over 1.0.0's absences, leavers and imported names", async () => {
     hasAccount: true,
     stays: [{ from: null, to: null }],
     absences: [{ id: expect.any(String), ...trip }],
-    away: trip,
   });
   const gone = { status: 'left', hasAccount: false, stays: [] };
   expect(named('Former flatmate')).toMatchObject({ ...gone, nameOnly: false });

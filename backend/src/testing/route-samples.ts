@@ -4,6 +4,7 @@ import { CHORES_ROUTES } from './routes/chores.ts';
 import { EXPENSES_ROUTES } from './routes/expenses.ts';
 import { PEOPLE_ROUTES } from './routes/people.ts';
 import { REMINDERS_AND_ROTA_ROUTES } from './routes/reminders-and-rota.ts';
+import { ROOMS_ROUTES } from './routes/rooms.ts';
 import { SERVER_ROUTES } from './routes/server.ts';
 import { SHOPPING_AND_POLLS_ROUTES } from './routes/shopping-and-polls.ts';
 
@@ -11,6 +12,7 @@ export const ROUTES = {
   ...ACCOUNTS_ROUTES,
   ...SERVER_ROUTES,
   ...PEOPLE_ROUTES,
+  ...ROOMS_ROUTES,
   ...CHORES_ROUTES,
   ...EXPENSES_ROUTES,
   ...BILLS_ROUTES,

@@ -34,6 +34,8 @@ import { ActivityRecord } from './activity-record.ts';
 import { MembersUpkeep } from './members-upkeep.ts';
 import { storePush, type Push } from './pushes.ts';
 
+type Step = (change: FlatChange) => Promise<void>;
+
 /** One locked flat inside a write. `flat` and `members` stay current as long as they are changed through this. */
 export class FlatChange {
   readonly db: Db;
@@ -43,11 +45,16 @@ export class FlatChange {
   readonly now: Date;
   /** Null for timed work. */
   readonly actorId: string | null;
+  /** Each is run once, when the write has made all its own changes and before it commits. */
+  readonly lastSteps = new Set<Step>();
+  /** Each is run after the commit, as a write of its own. The answer waits for them, and other flats do not. */
+  readonly nextWrites = new Set<Step>();
   readonly #touched = new Set<SectionName>();
   readonly #announcements: Announcement[] = [];
   readonly #pushes: Push[] = [];
   readonly #activity: ActivityRecord;
   readonly #upkeep: MembersUpkeep;
+  #membersBefore: Resident[] | undefined;
   #ledgerChanged = false;
   #isErased = false;
 
@@ -69,6 +76,15 @@ export class FlatChange {
 
   get today(): Day {
     return dayAt(this.now, this.flat.timeZone);
+  }
+
+  /** As they were when the write began. */
+  get membersBefore(): readonly Resident[] {
+    return this.#membersBefore ?? this.members;
+  }
+
+  #keepMembersBefore(): void {
+    this.#membersBefore ??= this.members.map((member) => ({ ...member }));
   }
 
   /** In join order. */
@@ -177,6 +193,7 @@ export class FlatChange {
       stays: status === 'active' ? [{ from: movedIn, to: null }] : [],
       absences: [],
     });
+    this.#keepMembersBefore();
     this.members.push(member);
     // The balances list the active members.
     this.touch('members', 'ledger');
@@ -214,6 +231,7 @@ export class FlatChange {
     userId: string,
     changes: Partial<MemberDetails>,
   ): Promise<void> {
+    this.#keepMembersBefore();
     await updateMembership(this.db, { flatId: this.flat.id, userId }, changes);
     Object.assign(this.member(userId), changes);
     this.members.sort((a, b) => a.joinOrder - b.joinOrder);
@@ -232,6 +250,7 @@ export class FlatChange {
   /** As if they had never been here, so nothing may refer to them any more. */
   async dropMember(userId: string): Promise<void> {
     const member = this.member(userId);
+    this.#keepMembersBefore();
     await deleteMembership(this.db, { flatId: this.flat.id, userId });
     if (member.nameOnly) await deleteNames(this.db, { userIds: [userId] });
     this.members.splice(this.members.indexOf(member), 1);
@@ -252,6 +271,14 @@ export class FlatChange {
     this.#isErased = await eraseFlatIfAbandoned(this.db, {
       flatId: this.flat.id,
     });
+  }
+
+  async runLastSteps(): Promise<void> {
+    if (this.#isErased) return;
+    for (const step of this.lastSteps) {
+      this.lastSteps.delete(step);
+      await step(this);
+    }
   }
 
   /** Raises the revision, and returns what to announce after the commit. */

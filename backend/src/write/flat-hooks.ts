@@ -4,10 +4,12 @@ import type { FlatChange } from './flat-change.ts';
 interface FlatEvents {
   /** The member is already marked as left. */
   memberLeft: { userId: string };
-  /** The member already has their new stays or absences. Joining and leaving count too. */
+  /** The member already has their new stays, absences or room. Joining and leaving count too. */
   presenceChanged: { userId: string };
   /** A claim, a merge, or a claim taken back. Both are still members; `fromId` is about to go, so nothing may keep it. */
   personMerged: { fromId: string; intoId: string };
+  /** The flat already has its new list of rooms. */
+  roomsChanged: void;
   /** The flat already has its new zone. */
   timeZoneChanged: void;
   /** A handler throws to refuse. */
@@ -31,6 +33,7 @@ export class FlatHooks {
     presenceChanged: [],
     personMerged: [],
     itemsExpensed: [],
+    roomsChanged: [],
     timeZoneChanged: [],
     currencyChanging: [],
     accountDeleted: [],

@@ -3,7 +3,9 @@ import { Injectable } from '@nestjs/common';
 import { Clock } from '../clock.ts';
 import { Database, type Db } from '../db/database.ts';
 import { isDuplicate } from '../db/failure.ts';
+import { letOthersIn } from '../let-others-in.ts';
 import { Announcer } from '../live/announcer.ts';
+import { logFailure } from '../log.ts';
 import type { Caller } from './caller.ts';
 import { FlatChange } from './flat-change.ts';
 import { FlatLocks } from './flat-locks.ts';
@@ -86,6 +88,9 @@ export class Writer {
           return change;
         };
         const answer = await apply({ db, openFlat });
+        for (const change of changes) {
+          if (change.lastSteps.size > 0) await change.runLastSteps();
+        }
         const now = this.clock.now();
         const [, ...byFlat] = await Promise.all([
           keyed && storeAnswer(db, keyed, { answer, now }),
@@ -101,6 +106,15 @@ export class Writer {
     for (const change of changes) this.#locks.rememberCommitted(change);
     for (const announcement of announcements) {
       this.announcer.announce(announcement);
+    }
+    for (const { flat, nextWrites } of changes) {
+      for (const write of nextWrites) {
+        // This write stands whatever happens to the next, and timed work does what is left.
+        await letOthersIn();
+        await this.asServer(flat.id, write).catch((error: unknown) =>
+          logFailure('Going on with a long write', error),
+        );
+      }
     }
     return answer;
   }

@@ -5,6 +5,7 @@ import { MONEY_SENTENCES, type MoneyEvents } from './money.ts';
 import { PEOPLE_SENTENCES, type PeopleEvents } from './people.ts';
 import { POT_SENTENCES, type PotEvents } from './pots.ts';
 import { REMINDER_SENTENCES, type ReminderEvents } from './reminders.ts';
+import { ROOM_SENTENCES, type RoomEvents } from './rooms.ts';
 import type {
   ActivitySentence,
   ActivityWords,
@@ -14,6 +15,7 @@ import type {
 interface Events
   extends
     PeopleEvents,
+    RoomEvents,
     ChoreEvents,
     MoneyEvents,
     BillEvents,
@@ -45,6 +47,7 @@ export interface ActivityPage {
 
 const SENTENCES: Sentences<Events> = {
   ...PEOPLE_SENTENCES,
+  ...ROOM_SENTENCES,
   ...CHORE_SENTENCES,
   ...MONEY_SENTENCES,
   ...BILL_SENTENCES,

@@ -28,11 +28,15 @@ export const absenceDaysSchema = daysSchema.refine(
 );
 export type AbsenceDays = z.infer<typeof absenceDaysSchema>;
 
+const displayNameField = textField('Name', LIMITS.nameLength);
+
 export const newAbsenceSchema = absenceDaysSchema.safeExtend({
   /** The caller, unless the admin names someone without an account. */
   userId: idField.optional(),
   /** Makes it a sub-let: this member has the room meanwhile. */
   letTo: idField.optional(),
+  /** In place of `letTo`: adds the sub-letter by name, with these days as their stay. */
+  letToName: displayNameField.optional(),
 });
 export type NewAbsence = z.infer<typeof newAbsenceSchema>;
 
@@ -79,7 +83,6 @@ export const memberSchema = z.object({
 });
 export type Member = z.infer<typeof memberSchema>;
 
-const displayNameField = textField('Name', LIMITS.nameLength);
 /** Null is "from the start". */
 export const movedInField = dayField.nullable().optional();
 

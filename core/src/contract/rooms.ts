@@ -45,3 +45,64 @@ export const roomChoiceSchema = z.object({
   from: dayField.optional(),
 });
 export type RoomChoice = z.infer<typeof roomChoiceSchema>;
+
+export const TOO_MANY_ROOMS = flaw(
+  'tooManyRooms',
+  'A flat can have at most {most} rooms',
+  { most: LIMITS.rooms },
+);
+const NO_ROOMS = flaw('noRoomsListed', 'List at least one room');
+
+export const roomPlanSchema = z.object({
+  /** One whose name is listed already takes that room's place. */
+  rooms: z
+    .array(newRoomSchema.extend({ userId: idField.optional() }), NO_ROOMS)
+    .min(1, NO_ROOMS)
+    .max(LIMITS.rooms, TOO_MANY_ROOMS),
+});
+export type RoomPlan = z.infer<typeof roomPlanSchema>;
+
+export const roomSwapSchema = z.object({
+  userId: idField,
+  withUserId: idField,
+  from: dayField,
+});
+export type RoomSwap = z.infer<typeof roomSwapSchema>;
+
+export const replacementSchema = z.object({
+  movedOut: dayField,
+  movedIn: dayField,
+  /** Who comes, if they are a member already. */
+  byUserId: idField.optional(),
+  /** In place of `byUserId`: adds them by name. */
+  displayName: textField(msg('Name'), LIMITS.nameLength).optional(),
+});
+export type Replacement = z.infer<typeof replacementSchema>;
+
+/** Stands for someone who is yet to be added. */
+const plannedPersonField = z.union([idField, z.literal('newcomer')]);
+
+const plannedDaysSchema = z.object({
+  userId: plannedPersonField,
+  /** Then `movedIn` begins another stay. */
+  comesBack: z.boolean().optional(),
+  movedIn: dayField.nullish(),
+  movedOut: dayField.nullish(),
+  room: roomChoiceSchema.optional(),
+  /** The absence that goes, or that `absence` replaces. */
+  absenceId: idField.optional(),
+  absence: z
+    .object({
+      from: dayField,
+      to: dayField,
+      letTo: plannedPersonField.optional(),
+    })
+    .optional(),
+});
+/** A change to someone's days that has not been made yet. */
+export type PlannedDays = z.infer<typeof plannedDaysSchema>;
+
+export const dayPlanSchema = z.object({
+  changes: z.array(plannedDaysSchema).max(LIMITS.activeMembers),
+});
+export type DayPlan = z.infer<typeof dayPlanSchema>;

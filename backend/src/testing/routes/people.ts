@@ -91,8 +91,6 @@ export const PEOPLE_ROUTES: Record<string, Route> = {
     on(absence, () => ({ body: { ...DAY_AWAY, to: '2190-01-02' } })),
   ],
   'DELETE /absences/{id}': ['admin', on(absence)],
-  'PUT /me/away': ['member', () => ({ body: DAY_AWAY })],
-  'DELETE /me/away': ['member'],
   'GET /invites/{code}': [
     'account',
     async (scene) => ({
