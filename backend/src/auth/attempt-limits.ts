@@ -27,12 +27,12 @@ export interface Attempts {
   count(): Promise<void>;
   /** Runs `work` if the limit allows, and counts one if it throws a `WrongGuess`. */
   guess<Answer>(work: () => Promise<Answer>): Promise<Answer>;
-  /** Refuses when one more would be past the limit. */
-  check(): Promise<void>;
 }
 
 @Injectable()
 export class AttemptLimits {
+  readonly #lastGuesses = new Map<string, Promise<unknown>>();
+
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
@@ -52,9 +52,9 @@ export class AttemptLimits {
         addAttempts(db, { key, step, ...window }),
       );
     };
-    const allow = async (step: number, allowed: number): Promise<void> => {
-      const { count, expiresAt } = await add(step);
-      if (count <= allowed) return;
+    const countOne = async (): Promise<void> => {
+      const { count, expiresAt } = await add(1);
+      if (count <= most) return;
       const left = Math.ceil(
         (Date.parse(expiresAt) - this.clock.now().getTime()) / MINUTE_MS,
       );
@@ -64,21 +64,33 @@ export class AttemptLimits {
       );
     };
     return {
-      count: () => allow(1, most),
-      async guess(work) {
-        // Counted first and forgiven afterwards, so that guesses sent together cannot pass the limit.
-        await allow(1, most);
-        let isWrong = false;
-        try {
-          return await work();
-        } catch (error) {
-          isWrong = error instanceof WrongGuess;
-          throw error;
-        } finally {
-          if (!isWrong) await add(-1);
-        }
-      },
-      check: () => allow(0, most - 1),
+      count: countOne,
+      guess: (work) =>
+        this.#inTurn(key, async () => {
+          // Counted first and forgiven afterwards, so that guesses sent to several servers cannot pass the limit.
+          await countOne();
+          let isWrong = false;
+          try {
+            return await work();
+          } catch (error) {
+            isWrong = error instanceof WrongGuess;
+            throw error;
+          } finally {
+            if (!isWrong) await add(-1);
+          }
+        }),
     };
+  }
+
+  /** Otherwise right guesses that came together would count against each other. */
+  #inTurn<Answer>(key: string, guess: () => Promise<Answer>): Promise<Answer> {
+    const answer = Promise.resolve(this.#lastGuesses.get(key)).then(
+      guess,
+      guess,
+    );
+    this.#lastGuesses.set(key, answer);
+    return answer.finally(() => {
+      if (this.#lastGuesses.get(key) === answer) this.#lastGuesses.delete(key);
+    });
   }
 }

@@ -25,8 +25,8 @@ import { Passwords } from './passwords.ts';
 import { Sessions } from './sessions.ts';
 import { describeUser } from './user-answer.ts';
 
-const wrongPassword = (): RuleError =>
-  new RuleError('unauthenticated', 'Wrong e-mail or password', {
+const wrongPassword = (): WrongGuess =>
+  new WrongGuess('unauthenticated', 'Wrong e-mail or password', {
     field: 'password',
   });
 
@@ -103,15 +103,16 @@ export class SignInService {
       address,
       passwordHash ?? '',
     );
-    await wrongPasswords.check();
-    const isRight = await this.passwords.matches(
-      password,
-      passwordHash,
-      address,
-    );
-    // Guesses sent together all pass the first check; past the limit, the right one must look like the rest.
-    await (isRight ? wrongPasswords.check() : wrongPasswords.count());
-    return isRight;
+    return wrongPasswords
+      .guess(async () => {
+        if (await this.passwords.matches(password, passwordHash, address))
+          return true;
+        throw wrongPassword();
+      })
+      .catch((error: unknown) => {
+        if (error instanceof WrongGuess) return false;
+        throw error;
+      });
   }
 
   async startSession(db: Db, user: UserRow): Promise<Session> {

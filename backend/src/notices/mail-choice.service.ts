@@ -5,7 +5,7 @@ import {
   type MailStatus,
 } from '@flatmate/core';
 import { Injectable } from '@nestjs/common';
-import { AttemptLimits } from '../auth/attempt-limits.ts';
+import { AttemptLimits, WrongGuess } from '../auth/attempt-limits.ts';
 import { Database } from '../db/database.ts';
 import {
   deleteConfirmedAddress,
@@ -113,12 +113,13 @@ export class MailChoiceService {
     address: string,
     code: string,
   ): Promise<void> {
-    await this.limits.of('wrong confirmation codes', userId).count();
-    const codes = this.tokens.confirmationCodes(userId, address);
-    if (!codes.includes(code.replace(/\s/g, ''))) {
-      throw new RuleError('invalid', 'That code is wrong or has expired', {
-        field: 'code',
-      });
-    }
+    await this.limits.of('wrong confirmation codes', userId).guess(async () => {
+      const codes = this.tokens.confirmationCodes(userId, address);
+      if (!codes.includes(code.replace(/\s/g, ''))) {
+        throw new WrongGuess('invalid', 'That code is wrong or has expired', {
+          field: 'code',
+        });
+      }
+    });
   }
 }
