@@ -25,6 +25,7 @@ import { LiveChannel } from './live/live-channel.ts';
 import { Mailer } from './mail/mailer.ts';
 import { Settings } from './settings.ts';
 import { SectionRegistry } from './sync/section-registry.ts';
+import { ClockCheck } from './timed-work/clock-check.ts';
 import { TimedWork } from './timed-work/timed-work.ts';
 import { FlatHooks } from './write/flat-hooks.ts';
 import { Writer } from './write/writer.ts';
@@ -64,6 +65,7 @@ export class AppModule {
       { provide: SigningKey, useFactory: () => SigningKey.load(database) },
       Announcer,
       AttemptLimits,
+      ClockCheck,
       FlatHooks,
       Mailer,
       SectionRegistry,

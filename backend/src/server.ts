@@ -15,6 +15,7 @@ import { warnOfUnknownProxy } from './http/unknown-proxy.ts';
 import { takeUploadsInTurns } from './http/uploads.ts';
 import { webApp } from './http/web-app.ts';
 import { loadCatalogues } from './language/catalogues.ts';
+import { ClockCheck } from './timed-work/clock-check.ts';
 import { TimedWork } from './timed-work/timed-work.ts';
 
 const REQUEST_TIMEOUT_MS = 120_000;
@@ -25,6 +26,7 @@ const EMBEDDED_CONNECTIONS = 4_000;
 
 export interface RunningServer {
   port: number;
+  clockCheck: ClockCheck;
   /** Does the timed work that is due, without waiting for its next round. */
   runDueWork(): Promise<void>;
   /** Finishes what is under way, and cuts off what has stalled. The database stays open. */
@@ -72,6 +74,7 @@ export async function startServer(
   // Sessions are bearer tokens, never cookies, so another origin gains nothing by asking.
   app.enableCors({
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    exposedHeaders: ['X-Server-Time'],
     maxAge: 86_400,
   });
   app.useGlobalPipes(new Validation());
@@ -84,6 +87,7 @@ export async function startServer(
   });
   return {
     port: (app.getHttpServer().address() as AddressInfo).port,
+    clockCheck: app.get(ClockCheck),
     runDueWork: () => app.get(TimedWork).runDue(),
     async close() {
       const timer = setTimeout(cutConnections, GRACE_MS);

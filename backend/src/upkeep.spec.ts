@@ -1,4 +1,10 @@
+import { mkdirSync, writeFileSync } from 'node:fs';
 import { afterEach, beforeEach, expect, it } from 'vitest';
+import {
+  backupFolder,
+  backupPath,
+  listBackups,
+} from './backups/backup-folder.ts';
 import { DAY_MS } from './clock.ts';
 import { START_TIME, startTestServer } from './testing/test-server.ts';
 import { tidyUp } from './upkeep.ts';
@@ -11,35 +17,47 @@ beforeEach(async () => {
 });
 afterEach(() => server.close());
 
-async function tidyUpAfter(days, { rounds }) {
-  const clock = { now: () => new Date(Date.parse(START_TIME) + days * DAY_MS) };
-  const settings = { databaseUrl: 'postgres://' };
-  for (let round = 0; round < rounds; round++) {
-    await tidyUp(
-      { database: server.database, clock, settings },
-      { thoroughly: true },
-    );
-  }
+const after = (days) => new Date(Date.parse(START_TIME) + days * DAY_MS);
+const sessions = () =>
+  server.database.driver.run({ text: 'select from sessions' });
+
+function tidyUpThoroughly() {
+  const { database, dataDir, now, clockCheck } = server;
+  const settings = { databaseUrl: 'postgres://', dataDir };
+  return tidyUp(
+    { database, clock: { now }, settings },
+    { thoroughly: true, clockCheck },
+  );
 }
 
-it('loses no session or activity to two days of a clock that is years ahead', async () => {
-  await tidyUpAfter(3_650, { rounds: 48 });
+it('prunes nothing while no phone agrees with a clock that has leapt', async () => {
+  await server.setWrongTime(after(3_650));
+  await tidyUpThoroughly();
+  await tidyUpThoroughly();
+  await server.setTime(START_TIME);
   const { entries } = await ana.get(`/flats/${ana.flatId}/activity`);
   expect(entries).toMatchObject([{ kind: 'flatCreated' }]);
 });
 
-it('starts from the real day again once the clock is put right', async () => {
-  await tidyUpAfter(3_650, { rounds: 200 });
-  await tidyUpAfter(0, { rounds: 1 });
-  await tidyUpAfter(3_650, { rounds: 200 });
-  expect((await ana.send('GET', '/me')).status).toBe(200);
+it('catches up after a long stop once a phone agrees, and then goes on by itself', async () => {
+  await server.setTime(after(364));
+  await tidyUpThoroughly();
+  expect(await sessions()).toHaveLength(1);
+  await server.setWrongTime(after(366));
+  await tidyUpThoroughly();
+  expect(await sessions()).toHaveLength(0);
 });
 
-it('catches up after a long stop, a day in each round', async () => {
-  const sessions = () =>
-    server.database.driver.run({ text: 'select from sessions' });
-  await tidyUpAfter(400, { rounds: 365 });
-  expect(await sessions()).toHaveLength(1);
-  await tidyUpAfter(400, { rounds: 1 });
-  expect(await sessions()).toHaveLength(0);
+it('deletes the copies from before a migration or a restore after a year', async () => {
+  const { dataDir } = server;
+  mkdirSync(backupFolder(dataDir));
+  for (const occasion of ['before-migration', 'before-restore', 'manual']) {
+    writeFileSync(backupPath(dataDir, occasion, after(0)), '');
+  }
+  await server.setTime(after(365));
+  await tidyUpThoroughly();
+  expect(listBackups(dataDir)).toHaveLength(3);
+  await server.setTime(after(366));
+  await tidyUpThoroughly();
+  expect(listBackups(dataDir)).toMatchObject([{ occasion: 'manual' }]);
 });

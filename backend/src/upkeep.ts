@@ -6,6 +6,7 @@ import { checkpoint, vacuum } from './db/queries/upkeep.ts';
 import { letOthersIn } from './let-others-in.ts';
 import { logFailure } from './log.ts';
 import { pruneExpired } from './prune-expired.ts';
+import type { ClockCheck } from './timed-work/clock-check.ts';
 
 const ROUNDS_AN_HOUR = 60;
 /** Not the first, when the server is busy catching up. */
@@ -14,12 +15,11 @@ const LAST_BACKUP_WITHIN_MS = 3_000;
 
 /** One round of housekeeping. A PostgreSQL server checkpoints and vacuums by itself; the embedded one does neither. */
 export async function tidyUp(
-  { database, clock, settings }: Surroundings,
-  { thoroughly }: { thoroughly: boolean },
+  surroundings: Surroundings,
+  { thoroughly, clockCheck }: { thoroughly: boolean; clockCheck: ClockCheck },
 ): Promise<void> {
-  if (thoroughly) {
-    await database.transaction((db) => pruneExpired(db, clock.now()));
-  }
+  const { database, settings } = surroundings;
+  if (thoroughly) await pruneExpired(surroundings, clockCheck);
   if (settings.databaseUrl !== undefined) return;
   await checkpoint(database.db);
   if (!thoroughly) return;
@@ -30,7 +30,10 @@ export async function tidyUp(
 }
 
 /** Tidies up every minute, thoroughly every hour, and backs up the embedded database. Returns how to stop. */
-export function startUpkeep(surroundings: Surroundings): () => Promise<void> {
+export function startUpkeep(
+  surroundings: Surroundings,
+  clockCheck: ClockCheck,
+): () => Promise<void> {
   const { database, clock, settings } = surroundings;
   const backups =
     settings.databaseUrl === undefined
@@ -49,7 +52,7 @@ export function startUpkeep(surroundings: Surroundings): () => Promise<void> {
   let rounds = 0;
   const queueRound = (): void => {
     const thoroughly = rounds++ % ROUNDS_AN_HOUR === THOROUGH_ROUND;
-    queue('Upkeep', () => tidyUp(surroundings, { thoroughly }));
+    queue('Upkeep', () => tidyUp(surroundings, { thoroughly, clockCheck }));
     queue('Backing up', async () => {
       if (backups?.isDue(clock.now())) await backUp();
     });

@@ -9,6 +9,8 @@ import {
 
 const dayOf = (instant: Date): number => Math.floor(instant.getTime() / DAY_MS);
 const FIRST_MONDAY = 4;
+const DAYS_A_YEAR = 365;
+const SAFETY_COPIES: Occasion[] = ['before-migration', 'before-restore'];
 
 /** Only periods that have a backup count, so a long stop or a wrong clock costs none. */
 const TIERS: {
@@ -50,5 +52,14 @@ export function thinOutBackups(dataDir: string, now: Date): void {
     }
     if (keptAs) renameSync(file, backupPath(dataDir, keptAs, madeAt));
     else rmSync(file);
+  }
+}
+
+/** Those made before a migration or a restore last as long as the monthly ones, so that what was deleted leaves them too. */
+export function deleteOldSafetyCopies(dataDir: string, now: Date): void {
+  for (const { file, occasion, madeAt } of listBackups(dataDir)) {
+    const isOld = dayOf(now) - dayOf(madeAt) > DAYS_A_YEAR;
+    if (isOld && SAFETY_COPIES.includes(occasion))
+      rmSync(file, { force: true });
   }
 }

@@ -25,7 +25,7 @@ export async function serve(surroundings: Surroundings): Promise<void> {
   });
   const server = await startServer(surroundings);
   console.log(bannerOf(surroundings, server.port));
-  const stopUpkeep = startUpkeep(surroundings);
+  const stopUpkeep = startUpkeep(surroundings, server.clockCheck);
 
   await stopRequested;
   await server.close();

@@ -11,10 +11,11 @@ import {
   type NewFlat,
 } from '@flatmate/core';
 import { Injectable } from '@nestjs/common';
-import { Clock, DAY_MS } from '../clock.ts';
+import { Clock } from '../clock.ts';
 import { createFlat } from '../db/queries/flats.ts';
 import type { FlatRow } from '../db/schema/flats.ts';
 import { SectionRegistry } from '../sync/section-registry.ts';
+import { ClockCheck } from '../timed-work/clock-check.ts';
 import { TimedWork } from '../timed-work/timed-work.ts';
 import type { Caller } from '../write/caller.ts';
 import { FlatHooks } from '../write/flat-hooks.ts';
@@ -28,8 +29,6 @@ import {
   requireFreeToMoveIn,
 } from '../people/members.service.ts';
 import { beginNewDay, midnightJob, nextMidnight } from './midnight.ts';
-
-const LONGEST_LIKELY_DOWNTIME_MS = 180 * DAY_MS;
 
 function currencyColumns(
   currency: string,
@@ -54,6 +53,7 @@ export class FlatsService {
   constructor(
     private readonly writer: Writer,
     private readonly clock: Clock,
+    private readonly clockCheck: ClockCheck,
     private readonly hooks: FlatHooks,
     private readonly members: MembersService,
     private readonly leaving: LeavingService,
@@ -65,13 +65,8 @@ export class FlatsService {
     timedWork.add({
       ...midnightJob,
       async run(change) {
-        const gapMs =
-          change.now.getTime() - Date.parse(change.flat.nextMidnightAt);
         await midnightJob.run(change);
-        // Moving out cannot be undone, so after a leap of the clock it waits for the next midnight.
-        if (gapMs <= LONGEST_LIKELY_DOWNTIME_MS) {
-          await leaving.endPastStays(change);
-        }
+        await leaving.endPastStays(change);
       },
     });
   }
@@ -121,6 +116,7 @@ export class FlatsService {
       );
       const { flat } = change;
       const before = settingsOf(flat);
+      const isClockBelieved = this.clockCheck.isBelievedIn(change);
       if (name !== undefined) await change.updateFlat({ name });
       if (currency !== undefined && currency !== flat.currency) {
         await this.hooks.fire('currencyChanging', change, undefined);
@@ -128,7 +124,7 @@ export class FlatsService {
       }
       if (timeZone !== undefined && timeZone !== flat.timeZone) {
         await change.updateFlat({ timeZone });
-        await beginNewDay(change);
+        if (isClockBelieved) await beginNewDay(change);
         await this.hooks.fire('timeZoneChanged', change, undefined);
       }
       if (adminId !== undefined) {
@@ -140,7 +136,9 @@ export class FlatsService {
       const isChanged = Object.keys(edit.after).length > 0;
       change.record(isChanged ? { kind: 'flatEdited', ...edit } : null);
       // In the new zone, somebody's last day may be over.
-      if (edit.after.timeZone) await this.leaving.endPastStays(change);
+      if (edit.after.timeZone && isClockBelieved) {
+        await this.leaving.endPastStays(change);
+      }
       return describeFlat(flat);
     });
   }

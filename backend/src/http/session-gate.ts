@@ -7,12 +7,13 @@ import {
   type ExecutionContext,
 } from '@nestjs/common';
 import { HttpAdapterHost } from '@nestjs/core';
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 import { Sessions } from '../auth/sessions.ts';
 import { Database } from '../db/database.ts';
 import { AccountLanguages } from '../language/account-languages.ts';
 import { Settings } from '../settings.ts';
+import { ClockCheck } from '../timed-work/clock-check.ts';
 import type { Caller } from '../write/caller.ts';
 import { languageAskedBy } from './request-language.ts';
 
@@ -51,6 +52,7 @@ export class SessionGate implements CanActivate {
 
   constructor(
     private readonly sessions: Sessions,
+    private readonly clockCheck: ClockCheck,
     settings: Settings,
     database: Database,
     { httpAdapter }: HttpAdapterHost,
@@ -76,7 +78,18 @@ export class SessionGate implements CanActivate {
     else if (request.caller) {
       request.caller.idempotency = idempotencyOf(request);
     }
+    this.#compareClocks(request, context.switchToHttp().getResponse());
     return true;
+  }
+
+  #compareClocks(
+    { caller, headers }: FastifyRequest,
+    reply: FastifyReply,
+  ): void {
+    const clientTime = headers['x-client-time'];
+    if (!caller?.flatId || typeof clientTime !== 'string') return;
+    const ours = this.clockCheck.compare(caller.flatId, Date.parse(clientTime));
+    if (ours) void reply.header('x-server-time', ours.toISOString());
   }
 
   async #admit(request: FastifyRequest): Promise<void> {

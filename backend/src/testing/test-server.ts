@@ -45,10 +45,21 @@ export async function startTestServer({
   Logger.overrideLogger(['error']);
   const url = `http://127.0.0.1:${server.port}`;
 
+  /** As if each flat had a phone open whose clock agrees with the server's. */
+  async function runDueWork() {
+    const flats = await opened.database.driver.run({
+      text: 'select id from flats',
+    });
+    for (const { id } of flats) {
+      server.clockCheck.compare(id, serverClock.now().getTime());
+    }
+    await server.runDueWork();
+  }
+
   /** Moves the clock, and does the timed work that is then due. */
   async function setTime(instant) {
     time = new Date(instant);
-    await server.runDueWork();
+    await runDueWork();
   }
 
   return {
@@ -58,7 +69,13 @@ export async function startTestServer({
     now: () => serverClock.now(),
     setTime,
     advance: (milliseconds) => setTime(time.getTime() + milliseconds),
-    runDueWork: server.runDueWork,
+    /** Moves the clock with no phone to agree. */
+    setWrongTime(instant) {
+      time = new Date(instant);
+      return server.runDueWork();
+    },
+    runDueWork,
+    clockCheck: server.clockCheck,
     stranger: new ApiClient(url),
     signUp: (name?) => signUp(url, name),
     createFlat: (names?, details?) => createFlat(url, names, details),

@@ -2,10 +2,12 @@ import { Injectable, type BeforeApplicationShutdown } from '@nestjs/common';
 import { Interval } from '@nestjs/schedule';
 import { Clock } from '../clock.ts';
 import { Database, type Db } from '../db/database.ts';
+import { listFlatIdsWhoseDayEnded } from '../db/queries/midnight.ts';
 import { letOthersIn } from '../let-others-in.ts';
 import { logFailure } from '../log.ts';
 import type { FlatChange } from '../write/flat-change.ts';
 import { Writer } from '../write/writer.ts';
+import { ClockCheck, leapBefore } from './clock-check.ts';
 
 const CHECK_EVERY_MS = 2_000;
 
@@ -17,6 +19,7 @@ export interface TimedJob {
   run(change: FlatChange): Promise<void>;
 }
 
+/** After a leap of the clock, all of a flat's jobs wait until one of its phones agrees. */
 @Injectable()
 export class TimedWork implements BeforeApplicationShutdown {
   readonly #jobs: TimedJob[] = [];
@@ -25,6 +28,7 @@ export class TimedWork implements BeforeApplicationShutdown {
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
+    private readonly clockCheck: ClockCheck,
     private readonly writer: Writer,
   ) {}
 
@@ -52,17 +56,32 @@ export class TimedWork implements BeforeApplicationShutdown {
   async #runJobs(): Promise<void> {
     for (const job of this.#jobs) {
       const report = (error: unknown): void => logFailure(job.name, error);
-      const flatIds = await job
-        .listDueFlatIds(this.database.db, {
-          now: this.clock.now().toISOString(),
-        })
-        .catch(report);
-      for (const flatId of new Set(flatIds ?? [])) {
+      const flatIds = await this.#flatIdsReadyFor(job).catch(report);
+      for (const flatId of flatIds ?? []) {
         await this.writer
-          .asServer(flatId, (change) => job.run(change))
+          .asServer(flatId, async (change) => {
+            if (this.clockCheck.isBelievedIn(change)) await job.run(change);
+          })
           .catch(report);
         await letOthersIn();
       }
     }
+  }
+
+  async #flatIdsReadyFor(job: TimedJob): Promise<Set<string>> {
+    const { db } = this.database;
+    const now = this.clock.now();
+    const due = new Set(
+      await job.listDueFlatIds(db, { now: now.toISOString() }),
+    );
+    if (due.size === 0) return due;
+    // A flat that nobody opens any more waits for ever, and must not be locked in every round.
+    const leapt = await listFlatIdsWhoseDayEnded(db, {
+      endedBy: leapBefore(now),
+    });
+    for (const flatId of leapt) {
+      if (!this.clockCheck.isAgreedIn(flatId, now)) due.delete(flatId);
+    }
+    return due;
   }
 }

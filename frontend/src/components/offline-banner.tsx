@@ -1,9 +1,12 @@
+import { formatDay, t } from '@flatmate/core';
 import { use, type ReactNode } from 'react';
 import { OpenFlatContext } from '../api/flat';
 import { useSyncTrouble } from '../api/queue';
 import { Box } from '../drawing/elements';
+import { disputedDay } from '../offline/http';
+import { useStore } from '../offline/use-store';
 import { makeStyles, SPACE } from '../theme';
-import { Icon } from './icon';
+import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { useAnnouncement } from './use-announcement';
 
@@ -19,12 +22,18 @@ const useStyles = makeStyles((colors) => ({
   },
 }));
 
-export function OfflineBanner({ text }: { text: string }): ReactNode {
+export function OfflineBanner({
+  text,
+  icon = 'cloud-off-outline',
+}: {
+  text: string;
+  icon?: IconName;
+}): ReactNode {
   const styles = useStyles();
   useAnnouncement(text);
   return (
     <Box role="status" aria-live="polite" style={styles.banner}>
-      <Icon name="cloud-off-outline" size={18} tone="muted" />
+      <Icon name={icon} size={18} tone="muted" />
       <Text>{text}</Text>
     </Box>
   );
@@ -32,7 +41,19 @@ export function OfflineBanner({ text }: { text: string }): ReactNode {
 
 function BannerWhileInTrouble(): ReactNode {
   const trouble = useSyncTrouble();
-  return trouble !== null && <OfflineBanner text={trouble} />;
+  const serverDay = useStore(disputedDay);
+  if (trouble !== null) return <OfflineBanner text={trouble} />;
+  if (serverDay === null) return null;
+  const day = formatDay(serverDay, new Date().toISOString().slice(0, 10));
+  return (
+    <OfflineBanner
+      icon="clock-outline"
+      text={t(
+        'The server says it is {day}. Its clock or this phone’s is wrong.',
+        { day },
+      )}
+    />
+  );
 }
 
 /** Shows nothing outside a flat, where there is nothing to sync. */

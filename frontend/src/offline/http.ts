@@ -1,8 +1,14 @@
 import { currentLanguage, t, type ErrorAnswer } from '@flatmate/core';
 import axios, { isAxiosError, type AxiosResponse } from 'axios';
+import { createStore, type Store } from './store';
 import { ApiError, type ApiRequest, type Send } from './transport';
 
 const TIMEOUT_MS = 15_000;
+
+/** The server's day, for as long as it says that its clock and this phone's disagree. */
+export const disputedDay: Store<string | null> = createStore<string | null>(
+  null,
+);
 
 function unreachable(): ApiError {
   return new ApiError('unreachable', {
@@ -58,6 +64,7 @@ export function createSend(serverUrl: string, token?: string): Send {
         timeout: request.timeoutMs ?? TIMEOUT_MS,
         headers: {
           'Accept-Language': currentLanguage(),
+          'X-Client-Time': token && new Date().toISOString(),
           'Idempotency-Key': request.idempotencyKey,
           'Content-Type':
             request.contentType ??
@@ -68,6 +75,8 @@ export function createSend(serverUrl: string, token?: string): Send {
         throw toApiError(error);
       });
     if (isWebPage(response)) throw unreachable();
+    if (token)
+      disputedDay.set(response.headers['x-server-time']?.slice(0, 10) ?? null);
     return response.data;
   };
 }

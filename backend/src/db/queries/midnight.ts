@@ -24,3 +24,17 @@ export async function listFlatIdsOnAnotherDay(
 ): Promise<string[]> {
   return (await onAnotherDay(db, { now })).map(({ id }) => id);
 }
+
+const onAnOldDay = prepared((db) =>
+  db
+    .select({ id: flats.id })
+    .from(flats)
+    .where(lte(flats.nextMidnightAt, param('endedBy'))),
+);
+
+export async function listFlatIdsWhoseDayEnded(
+  db: Db,
+  where: { endedBy: string },
+): Promise<string[]> {
+  return (await onAnOldDay(db, where)).map(({ id }) => id);
+}
