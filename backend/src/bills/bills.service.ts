@@ -1,25 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import {
-  addToBill,
-  answerBill,
-  backlogWarning,
-  billFactsOf,
-  billFrom,
-  doublePostingWarning,
-  editBetween,
-  editBill,
-  LIMITS,
-  mayAnswerBill,
-  mayChangeCost,
-  pauseBill,
-  resumeBill,
-  RuleError,
-  type BillAnswer,
-  type BillEdit,
-  type BillJoining,
-  type NewBill,
-  type RecurringBill,
-} from '@flatmate/core';
+import { addToBill, answerBill, backlogWarning, billFactsOf, billFrom, briefChange, checkVersion, doublePostingWarning, editBill, LIMITS, mayAnswerBill, mayChangeCost, pauseBill, resumeBill, RuleError, type BillAnswer, type BillEdit, type BillJoining, type NewBill, type RecurringBill } from '@flatmate/core';
 import { Injectable } from '@nestjs/common';
 import { deleteBill, listBills, listPostedDays } from '../db/queries/bills.ts';
 import { authorityOf, booksOf } from '../ledger/bookkeeping.ts';
@@ -106,6 +86,7 @@ export class BillsService {
         postedDays: await listPostedDays(change.db, before),
       };
       const after = editBill(before, edit, setting);
+      checkVersion(edit.version, { before, after });
       const warning =
         doublePostingWarning(before, after, setting) ??
         backlogWarning(before, after, setting);
@@ -113,7 +94,7 @@ export class BillsService {
       change.record({
         kind: before.review ? 'billReviewed' : 'billEdited',
         description: after.description,
-        ...editBetween(billFactsOf(before), billFactsOf(after)),
+        ...briefChange({ before: billFactsOf(before), after: billFactsOf(after) }),
       });
       return saveAndPost(change, after);
     });

@@ -1,25 +1,10 @@
 import { isDeepStrictEqual } from 'node:util';
-import {
-  contentOf,
-  costFrom,
-  editExpense,
-  leaversOn,
-  mayChangeCost,
-  RuleError,
-  withContent,
-  XP_AWARDS,
-  type CostItem,
-  type Expense,
-  type ExpenseContent,
-  type ExpenseEdit,
-  type NewExpense,
-} from '@flatmate/core';
+import { briefChange, checkVersion, contentOf, editExpense, expenseFrom, mayChangeCost, phrase, RuleError, withContent, XP_AWARDS, type Expense, type ExpenseEdit, type NewExpense } from '@flatmate/core';
 import { Injectable } from '@nestjs/common';
-import { createEditRecord, findEntry } from '../db/queries/entries.ts';
+import { createEditRecord } from '../db/queries/entries.ts';
 import type { Caller } from '../write/caller.ts';
 import type { FlatChange } from '../write/flat-change.ts';
 import { FlatHooks } from '../write/flat-hooks.ts';
-import { found } from '../write/refusals.ts';
 import { Writer } from '../write/writer.ts';
 import { awardXp, revokeXp } from '../xp/awards.ts';
 import {
@@ -33,31 +18,21 @@ import {
   strikeEntry,
 } from '../ledger/bookkeeping.ts';
 import { reconsiderOffer } from '../splits/resplit-offers.ts';
+import { confirmRefundSize, expenseToRefund, findExpense, relinkRefund } from './refunds.ts';
 
 export async function expenseToChange(
   change: FlatChange,
   { userId }: Caller,
   id: string,
 ): Promise<Expense> {
-  const entry = await findEntry(change.db, { flat: change.flat, id });
-  const expense = found(entry?.kind === 'settlement' ? null : entry, 'expense');
+  const expense = await findExpense(change, id);
   if (!mayChangeCost(expense, authorityOf(change, userId))) {
     throw new RuleError(
       'forbidden',
-      'Only whoever added an expense, or the admin, can change it',
+      phrase('notYourExpense', 'Only whoever added an expense, or the admin, can change it'),
     );
   }
   return expense;
-}
-
-/** One side of an edit for the activity, without the days and the items that both sides have. */
-function briefly(
-  { participants, items, ...content }: ExpenseContent,
-  other: ExpenseContent,
-): ExpenseContent {
-  const isKept = (item: CostItem): boolean =>
-    other.items?.some((known) => isDeepStrictEqual(known, item)) ?? false;
-  return { ...content, items: items?.filter((item) => !isKept(item)) };
 }
 
 @Injectable()
@@ -70,7 +45,7 @@ export class ExpensesService {
       if (flat.ledger.entryCount > 0) {
         throw new RuleError(
           'conflict',
-          'The currency cannot change once expenses or payments are recorded',
+          phrase('currencyHasEntries', 'The currency cannot change once expenses or payments are recorded'),
           {
             field: 'currency',
           },
@@ -85,18 +60,17 @@ export class ExpensesService {
   ): Promise<Expense> {
     const { userId } = caller;
     return this.writer.inFlat(caller, async (change) => {
-      const { kind = 'expense', date, shoppingItemId } = input;
-      const books = booksOf(change);
-      const cost = costFrom(input, books, leaversOn(input, books.people));
-      const expense = newEntry(
-        change,
-        { kind, date, ...cost },
-        { createdBy: userId },
-      );
-      if (!confirmed) confirmLeavers(change, { after: expense });
+      const refunded = input.refundOf ? await expenseToRefund(change, input.refundOf) : undefined;
+      const content = expenseFrom(input, booksOf(change), refunded);
+      const expense = newEntry(change, content, { createdBy: userId });
+      if (!confirmed) {
+        await confirmRefundSize(change, expense);
+        confirmLeavers(change, { after: expense });
+      }
+      await relinkRefund(change, expense);
       await Promise.all([
         addEntry(change, expense),
-        kind === 'expense' &&
+        expense.kind === 'expense' &&
           awardXp(change, {
             userId,
             reason: 'expense',
@@ -105,7 +79,6 @@ export class ExpensesService {
           }),
       ]);
       const itemIds = new Set(input.shoppingItemIds);
-      if (shoppingItemId) itemIds.add(shoppingItemId);
       if (itemIds.size > 0) {
         await this.hooks.fire('itemsExpensed', change, {
           itemIds: [...itemIds],
@@ -129,13 +102,17 @@ export class ExpensesService {
     return this.writer.inFlat(caller, async (change) => {
       const before = await expenseToChange(change, caller, id);
       if (before.deletedAt) {
-        throw new RuleError('conflict', 'This expense was deleted');
+        throw new RuleError('conflict', phrase('expenseDeleted', 'This expense was deleted'));
       }
       const content = editExpense(before, edit, booksOf(change));
       if (isDeepStrictEqual(contentOf(before), content)) return before;
+      checkVersion(edit.version, { before, after: content });
 
       const editedAt = change.now.toISOString();
       const after = { ...withContent(before, content), editedAt };
+      if (!confirmed && after.amountMinor > before.amountMinor) {
+ await confirmRefundSize(change, after);
+}
       await rewriteEntry(change, { before, after, confirmed });
       if (before.period) await reconsiderOffer(change, after);
       await createEditRecord(change.db, {
@@ -148,8 +125,7 @@ export class ExpensesService {
       change.record({
         kind: 'expenseEdited',
         entryId: id,
-        before: briefly(contentOf(before), content),
-        after: briefly(content, before),
+        ...briefChange({ before: contentOf(before), after: content }),
       });
       return after;
     });
@@ -168,6 +144,7 @@ export class ExpensesService {
         confirmed,
       });
       if (entry.period) await reconsiderOffer(change, deleted);
+      await relinkRefund(change, deleted);
       await revokeXp(change, id);
       await this.hooks.fire('expenseDeleted', change, { expenseId: id });
       change.record({ kind: 'expenseDeleted', ...expenseEventOf(entry) });

@@ -21,7 +21,7 @@ export const MOVES_A_LEAVER =
   'This changes the balance of someone who has left the flat.';
 
 export function booksOf({ flat, members }: FlatChange): Books {
-  return { people: members, format: plainMoneyFormat(flat) };
+  return { people: members, rooms: flat.rooms, format: plainMoneyFormat(flat) };
 }
 
 export function authorityOf({ flat }: FlatChange, userId: string): Authority {

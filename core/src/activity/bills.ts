@@ -1,20 +1,10 @@
 import type { Day } from '../calendar/day.ts';
-import { countOf, listInWords } from '../calendar/wording.ts';
+import { REVIEW_CAUSES } from '../bills/bill-wording.ts';
 import type { BillReview } from '../contract/bills.ts';
-import type { Share } from '../contract/costs.ts';
 import type { NewSettlement } from '../contract/entries.ts';
-import {
-  describeCover,
-  REVIEW_CAUSES,
-  type BillFacts,
-} from '../bills/bill-wording.ts';
-import {
-  describeEdit,
-  type ActivitySentence,
-  type ActivityWords,
-  type Edited,
-  type Sentences,
-} from './sentences.ts';
+import { describeChanges, type CostChange } from '../costs/changes.ts';
+import { t, type MessageValues } from '../language/index.ts';
+import type { ActivityWords, Sentences } from './sentences.ts';
 
 interface OfBill {
   description: string;
@@ -22,8 +12,8 @@ interface OfBill {
 
 export interface BillEvents {
   billAdded: OfBill & { amountMinor: number | null };
-  billEdited: OfBill & Edited<BillFacts>;
-  billReviewed: OfBill & Edited<BillFacts>;
+  billEdited: OfBill & CostChange;
+  billReviewed: OfBill & CostChange;
   billPaused: OfBill;
   billResumed: OfBill;
   billStopped: OfBill;
@@ -37,80 +27,52 @@ export interface BillEvents {
   importUndone: { rowCount: number };
 }
 
-function billEdit(
-  verb: string,
-  edit: BillEvents['billEdited'],
-  { name, money, day }: ActivityWords,
-): ActivitySentence {
-  const spellShare = ({ userId, shareMinor, weight }: Share): string =>
-    [name(userId), shareMinor ? money(shareMinor) : weight && `× ${weight}`]
-      .filter(Boolean)
-      .join(' ');
-  return {
-    text: `${verb} the bill “${edit.description}”`,
-    details: describeEdit(edit, {
-      description: ['Description', (text) => `“${text}”`],
-      amountMinor: [
-        'Amount',
-        (minor) => (minor ? money(minor) : 'asked each time'),
-      ],
-      payerIds: ['Paid by', (ids) => listInWords(ids.map(name))],
-      everyone: ['Follows moves in and out', (does) => (does ? 'yes' : 'no')],
-      shares: [
-        'Shared by',
-        (shares) =>
-          listInWords(shares.map(spellShare)) || 'everyone who lives here',
-      ],
-      covers: [
-        'Covers',
-        (covers) => (covers ? describeCover(covers) : 'no period'),
-      ],
-      schedule: ['Repeats', String],
-      dueDay: ['Next due', day],
-      endDay: ['Ends', (last) => (last ? day(last) : 'never')],
-    }),
-  };
-}
-
-function payment(
-  { fromId, toId, amountMinor }: NewSettlement,
-  { name, money }: ActivityWords,
-): string {
-  return `a payment of ${money(amountMinor)} from ${name(fromId)} to ${name(toId)}`;
+function paymentValues({ fromId, toId, amountMinor }: NewSettlement, { actor, name, money }: ActivityWords & { actor: string }): MessageValues {
+  return { actor, amount: money(amountMinor), from: name(fromId), to: name(toId) };
 }
 
 export const BILL_SENTENCES: Sentences<BillEvents> = {
-  billAdded: ({ description, amountMinor }, { money }) => ({
-    text: `added the bill “${description}”${amountMinor ? ` of ${money(amountMinor)}` : ''}`,
+  billAdded: ({ description, amountMinor }, { actor, money }) => ({
+    text: amountMinor
+      ? t('{actor} added the bill “{description}” of {amount}', { actor, description, amount: money(amountMinor) })
+      : t('{actor} added the bill “{description}”', { actor, description }),
   }),
-  billEdited: (edit, words) => billEdit('edited', edit, words),
-  billReviewed: (edit, words) => billEdit('reviewed', edit, words),
-  billPaused: ({ description }) => ({ text: `paused “${description}”` }),
-  billResumed: ({ description }) => ({ text: `resumed “${description}”` }),
-  billStopped: ({ description }) => ({ text: `stopped “${description}”` }),
-  billPosted: ({ description, count, amountMinor }, { money }) => ({
-    text: `posted “${description}”${count > 1 ? ` ${count} times` : ''}: ${money(amountMinor)}`,
+  billEdited: (edit, words) => ({
+    text: t('{actor} edited the bill “{description}”', { actor: words.actor, description: edit.description }),
+    details: describeChanges(edit, words),
   }),
-  billHeld: ({ description, reason }) => ({
-    text: `held “${description}” for review`,
+  billReviewed: (edit, words) => ({
+    text: t('{actor} reviewed the bill “{description}”', { actor: words.actor, description: edit.description }),
+    details: describeChanges(edit, words),
+  }),
+  billPaused: ({ description }, { actor }) => ({ text: t('{actor} paused “{description}”', { actor, description }) }),
+  billResumed: ({ description }, { actor }) => ({ text: t('{actor} resumed “{description}”', { actor, description }) }),
+  billStopped: ({ description }, { actor }) => ({ text: t('{actor} stopped “{description}”', { actor, description }) }),
+  billPosted: ({ description, count, amountMinor }, { actor, money }) => ({
+    text: t('{count, plural, =1 {{actor} posted “{description}”: {amount}} other {{actor} posted “{description}” # times: {amount}}}', { actor, description, count, amount: money(amountMinor) }),
+  }),
+  billHeld: ({ description, reason }, { actor }) => ({
+    text: t('{actor} held “{description}” for review', { actor, description }),
     details: [REVIEW_CAUSES[reason]],
   }),
-  billAnswered: ({ description, dueDay, amountMinor }, { money, day }) => ({
-    text: `gave ${amountMinor ? money(amountMinor) : 'nothing'} as the amount of “${description}” for ${day(dueDay)}`,
+  billAnswered: ({ description, dueDay, amountMinor }, { actor, money, day }) => ({
+    text: amountMinor
+      ? t('{actor} gave {amount} as the amount of “{description}” for {day}', { actor, description, amount: money(amountMinor), day: day(dueDay) })
+      : t('{actor} gave nothing as the amount of “{description}” for {day}', { actor, description, day: day(dueDay) }),
   }),
-  billJoined: ({ description, userId }, { name }) => ({
-    text: `added ${name(userId)} to the bill “${description}”`,
+  billJoined: ({ description, userId }, { actor, name }) => ({
+    text: t('{actor} added {name} to the bill “{description}”', { actor, description, name: name(userId) }),
   }),
   paymentRecorded: (event, words) => ({
-    text: `recorded ${payment(event, words)}`,
+    text: t('{actor} recorded a payment of {amount} from {from} to {to}', paymentValues(event, words)),
   }),
   paymentVoided: (event, words) => ({
-    text: `voided ${payment(event, words)}`,
+    text: t('{actor} voided a payment of {amount} from {from} to {to}', paymentValues(event, words)),
   }),
-  importAdded: ({ rowCount }) => ({
-    text: `imported ${countOf(rowCount, 'row')}`,
+  importAdded: ({ rowCount }, { actor }) => ({
+    text: t('{actor} imported {rowCount, plural, one {# row} other {# rows}}', { actor, rowCount }),
   }),
-  importUndone: ({ rowCount }) => ({
-    text: `undid an import of ${countOf(rowCount, 'row')}`,
+  importUndone: ({ rowCount }, { actor }) => ({
+    text: t('{actor} undid an import of {rowCount, plural, one {# row} other {# rows}}', { actor, rowCount }),
   }),
 };

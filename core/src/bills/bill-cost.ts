@@ -1,23 +1,20 @@
 import type { Day } from '../calendar/day.ts';
 import type { Timetable } from '../calendar/schedule.ts';
 import type { BillCost, NewBill, RecurringBill } from '../contract/bills.ts';
-import type { Cost, CostInput, Participant } from '../contract/costs.ts';
+import type { Cost, CostInput, Participant, SplitInput } from '../contract/costs.ts';
 import type { ExpenseContent } from '../contract/expenses.ts';
 import { LIMITS } from '../contract/limits.ts';
-import { livesHereOn } from '../people/presence.ts';
+import { phrase, type Phrase } from '../language/index.ts';
 import { RuleError } from '../rule-error.ts';
 import { periodOf } from './bill-timing.ts';
-import {
-  costFrom,
-  findPerson,
-  splitFrom,
-  type Books,
-} from '../costs/cost-from.ts';
+import { everybodyIn, findPerson, type Books } from '../costs/books.ts';
+import { costFrom } from '../costs/cost-from.ts';
 import { inputOf, withoutUnused } from '../costs/cost.ts';
-import { residentsDuring } from '../costs/residents.ts';
+import { residentsOf } from '../costs/residents.ts';
+import { requireRooms, splitFrom } from '../costs/sharers.ts';
 
 /** What a bill says of money and people. For everyone who lives here, its participants are only weights. */
-export type BillCostInput = Omit<CostInput, 'amountMinor' | 'period'> &
+export type BillCostInput = Omit<CostInput, 'amountMinor' | 'period'> & SplitInput &
   Pick<BillCost, 'amountMinor'>;
 
 type Sharing = Pick<RecurringBill, 'everyone' | 'covers'>;
@@ -63,34 +60,27 @@ export function namesSomeoneGone(
   );
 }
 
-export function refuseBill(field: keyof NewBill, message: string): never {
-  throw new RuleError('invalid', message, { field });
+export function refuseBill(field: keyof NewBill, reason: Phrase | string): never {
+  throw new RuleError('invalid', reason, { field });
 }
 
-function checkCombination(
-  { amountMinor, splitMethod, payers, original, participants }: BillCostInput,
-  { everyone, covers }: Sharing,
-): void {
-  if (everyone && splitMethod === 'exact') {
-    refuseBill(
-      'splitMethod',
-      'A bill for everyone who lives here is split equally or by shares',
-    );
+function checkCombination(input: BillCostInput, { everyone, covers }: Sharing): void {
+  const { amountMinor, splitMethod, payers, original, byRoom, byItems } = input;
+  const isByRule = byRoom || byItems || (everyone && splitMethod === 'equal');
+  if (input.participants.length === 0 && !isByRule) {
+    refuseBill('participants', phrase('nobodyChosen', 'Choose at least one person'));
   }
-  if (participants.length === 0 && !(everyone && splitMethod === 'equal')) {
-    refuseBill('participants', 'Choose at least one person');
+  if (byRoom && !covers) {
+    refuseBill('covers', phrase('byRoomNeedsPeriod', 'A split by room needs a period'));
+  }
+  if (byItems && covers) {
+    refuseBill('covers', phrase('byItemsWithPeriod', 'A split in proportion to the items takes no period'));
   }
   if (covers && splitMethod === 'exact') {
-    refuseBill(
-      'covers',
-      'A period goes with an equal split or shares, not exact',
-    );
+    refuseBill('covers', phrase('periodWithExact', 'A period goes with an equal split or shares, not exact'));
   }
   if (amountMinor === null && (splitMethod === 'exact' || payers || original)) {
-    refuseBill(
-      'amountMinor',
-      'An exact split, several payers and another currency each need a fixed amount',
-    );
+    refuseBill('amountMinor', phrase('needsFixedAmount', 'An exact split, several payers and another currency each need a fixed amount'));
   }
 }
 
@@ -102,9 +92,9 @@ export function billCostFrom(
   allowedLeavers: string[] = [],
 ): BillCost {
   checkCombination(input, sharing);
-  const { amountMinor } = input;
-  const priced = { ...input, amountMinor: amountMinor ?? LIMITS.amountMinor };
-  if (!sharing.everyone) {
+  const { amountMinor, byRoom } = input;
+  const priced = { ...input, amountMinor: amountMinor ?? LIMITS.amountMinor, everyone: false, byRoom: false };
+  if (!sharing.everyone && !byRoom) {
     const cost = costFrom(priced, books, allowedLeavers);
     const shares = cost.shares.map((share) =>
       amountMinor === null ? { ...share, shareMinor: 0 } : share,
@@ -118,70 +108,44 @@ export function billCostFrom(
     books,
     allowedLeavers,
   );
-  const weights = input.splitMethod === 'shares' ? input.participants : [];
+  if (byRoom) requireRooms(books);
+  const splitMethod = byRoom ? 'shares' : input.splitMethod;
+  const weights = splitMethod === 'shares' && !byRoom ? input.participants : [];
   const { participants, ...method } = splitFrom(
-    { ...input, participants: weights },
+    { ...input, splitMethod, participants: weights },
     books,
     everybodyIn(books),
   );
   return withoutUnused({
     ...cost,
     ...method,
+    byRoom: byRoom || undefined,
     amountMinor,
     participants: undefined,
     shares: participants.map((person) => ({ ...person, shareMinor: 0 })),
   });
 }
 
-export function everybodyIn({ people }: Books): string[] {
-  return people.map(({ userId }) => userId);
-}
-
-/** Whoever lives here on a day of the period, or without one, on the date. */
-function residentsSharing(
-  { period, participants }: CostInput,
-  date: Day,
-  { people }: Books,
-): Participant[] {
-  const span = period ?? { from: date, to: date };
-  const residents = residentsDuring(span, participants, people);
-  if (residents.length === 0) {
-    refuseBill('dueDay', 'Nobody lives here on the days that this bill is for');
-  }
-  return residents;
-}
-
 /** Those who have yet to move in pay nothing, unless the amounts are exact or nobody else would. A period counts its own days. */
 function namedSharing(
-  { period, participants, splitMethod }: CostInput,
+  { period, participants, splitMethod }: CostInput & SplitInput,
   date: Day,
   { people }: Books,
 ): Participant[] {
   if (period || splitMethod === 'exact') return participants;
-  const movedIn = participants.filter(({ userId }) =>
-    livesHereOn(findPerson(people, userId), date),
-  );
+  const residentIds = residentsOf({ date }, people);
+  const movedIn = participants.filter(({ userId }) => residentIds.includes(userId));
   return movedIn.length > 0 ? movedIn : participants;
 }
 
-/** A bill's cost on one due day. Leavers pass: they are in it for the days on which they lived here. */
-export function costOnDueDay(
-  input: CostInput,
-  { everyone, date }: { everyone: boolean; date: Day },
-  books: Books,
-): Cost {
-  const sharing = everyone ? residentsSharing : namedSharing;
-  const participants = sharing(input, date, books);
-  return costFrom({ ...input, participants }, books, everybodyIn(books));
-}
-
+/** What a bill posts on one due day. Leavers pass: they are in it for the days on which they lived here. */
 export function expenseOfBill(
   bill: BillCost & Sharing & Timetable,
   { date, amountMinor }: { date: Day; amountMinor: number },
   books: Books,
 ): ExpenseContent {
-  const period = periodOf(bill, date);
-  const input = { ...billInputOf(bill), amountMinor, period };
-  const cost = costOnDueDay(input, { everyone: bill.everyone, date }, books);
+  const input = { ...billInputOf(bill), amountMinor, date, period: periodOf(bill, date) };
+  const participants = namedSharing(input, date, books);
+  const cost = costFrom({ ...input, participants }, books, everybodyIn(books));
   return { kind: 'expense', date, ...cost };
 }

@@ -11,18 +11,18 @@ import { RuleError } from '../rule-error.ts';
 import {
   billCostFrom,
   billInputOf,
-  everybodyIn,
   namesSomeoneGone,
   peopleOnBill,
   refuseBill,
   type BillCostInput,
 } from './bill-cost.ts';
 import { dueDayProblem, dueDaysUntil, periodOf } from './bill-timing.ts';
-import { mergeCostEdit, withoutEchoes } from '../costs/cost-edit.ts';
-import { periodProblem, type Books } from '../costs/cost-from.ts';
+import { mergeCostEdit } from '../costs/cost-edit.ts';
+import { everybodyIn, type Books } from '../costs/books.ts';
 import { withoutUnused } from '../costs/cost.ts';
 import { mergePersonInInput, type PersonMerge } from '../costs/merge-person.ts';
-import { averageWeight, withWeightsFrom } from '../costs/residents.ts';
+import { periodProblem } from '../costs/period.ts';
+import { checkOneWayToShare, SHARING_RULES } from '../costs/sharers.ts';
 
 /** The part of a bill that its rules read and change. */
 export type BillTerms = Omit<
@@ -37,19 +37,13 @@ export interface BillSetting {
   postedDays: Day[];
 }
 
-const NO_EXTRAS = {
-  payers: undefined,
-  weightDecimals: undefined,
-  participants: undefined,
-  items: undefined,
-  original: undefined,
-} satisfies Partial<BillCost>;
-
-function withCost<Bill extends object>(
+/** The bill with nothing left of its former cost. */
+function withCost<Bill extends BillTerms>(
   bill: Bill,
   cost: BillCost,
-): Bill & BillCost {
-  return withoutUnused({ ...bill, ...NO_EXTRAS, ...cost });
+): Bill {
+  const cleared = Object.keys(billInputOf(bill)).map((name) => [name, undefined]);
+  return withoutUnused({ ...bill, ...Object.fromEntries(cleared), ...cost, everyone: bill.everyone });
 }
 
 function checkTiming(
@@ -77,6 +71,7 @@ export function endIfOver<Bill extends BillTerms>(bill: Bill): Bill {
 export function billFrom(input: NewBill, setting: BillSetting): BillTerms {
   const { everyone = false, covers = null, endDay = null } = input;
   const { splitMethod = 'equal', participants = [] } = input;
+  checkOneWayToShare(input);
   const bill: BillTerms = {
     ...billCostFrom(
       { ...input, splitMethod, participants },
@@ -101,61 +96,30 @@ export function billFrom(input: NewBill, setting: BillSetting): BillTerms {
 function editedCostInput(
   bill: BillTerms,
   { amountMinor = bill.amountMinor, ...edit }: BillEdit,
-  everyone: boolean,
 ): BillCostInput {
   const { amountMinor: _, ...stored } = billInputOf(bill);
-  const input = { ...mergeCostEdit(stored, edit), amountMinor };
-  if (!everyone) return input;
-  if (stored.splitMethod === 'exact') {
-    input.splitMethod = edit.splitMethod ?? 'equal';
-  }
-  // A leaver's weight stays, for their last days and for whoever follows them.
-  return { ...input, participants: withWeightsFrom(input, stored) };
-}
-
-/**
- * A client that does not know `everyone` names people on every save. It has chosen them only if it leaves out someone
- * who lives here and whom it could see: in a split by shares, those with a weight.
- */
-function staysForEveryone(
-  { everyone, shares }: BillTerms,
-  { participants, splitMethod }: BillEdit,
-  { people }: Books,
-): boolean {
-  if (!everyone || !participants) return everyone;
-  const isIn = (list: { userId: string }[], id: string): boolean =>
-    list.some(({ userId }) => userId === id);
-  return (
-    splitMethod !== 'exact' &&
-    people.every(
-      ({ userId, status }) =>
-        status === 'left' ||
-        isIn(participants, userId) ||
-        (shares.length > 0 && !isIn(shares, userId)),
-    )
-  );
+  return { ...mergeCostEdit(stored, edit), amountMinor };
 }
 
 /** Applies from the next due day on. Saving a bill that waits for review puts it back as it was before. */
 export function editBill<Bill extends BillTerms>(
   bill: Bill,
-  sent: BillEdit,
+  edit: BillEdit,
   setting: BillSetting,
 ): Bill {
-  const edit = sent.everyone === undefined ? withoutEchoes(bill, sent) : sent;
+  const input = editedCostInput(bill, edit);
   const {
     frequency = bill.frequency,
     dueDay = bill.dueDay,
-    everyone = staysForEveryone(bill, edit, setting.books),
     covers = bill.covers,
     endDay = bill.endDay,
   } = edit;
-  const sharing = { everyone, covers };
+  const sharing = { everyone: input.everyone ?? false, covers };
   const edited: Bill = {
     ...withCost(
       bill,
       billCostFrom(
-        editedCostInput(bill, edit, everyone),
+        input,
         sharing,
         setting.books,
         peopleOnBill(bill),
@@ -216,16 +180,17 @@ export function holdForReview<Bill extends BillTerms>(
 export function leavesOut(bill: BillTerms, userId: string): boolean {
   return (
     bill.status !== 'ended' &&
-    !bill.everyone &&
+    !SHARING_RULES.some((rule) => bill[rule]) &&
     !billInputOf(bill).participants.some((known) => known.userId === userId)
   );
 }
 
-/** In a split by shares they get the average weight. */
+/** A split by shares needs their weight, on the bill's own scale. */
 export function addToBill<Bill extends BillTerms>(
   bill: Bill,
   userId: string,
   books: Books,
+  weight?: number,
 ): Bill {
   if (!leavesOut(bill, userId)) return bill;
   if (bill.splitMethod === 'exact') {
@@ -235,10 +200,7 @@ export function addToBill<Bill extends BillTerms>(
     );
   }
   const input = billInputOf(bill);
-  input.participants.push({
-    userId,
-    weight: averageWeight(input.participants),
-  });
+  input.participants.push({ userId, weight });
   return withCost(bill, billCostFrom(input, bill, books, peopleOnBill(bill)));
 }
 

@@ -3,10 +3,9 @@ import type { Expense } from '../contract/entries.ts';
 import type { ResplitOffer } from '../contract/offers.ts';
 import { RuleError } from '../rule-error.ts';
 import { billInputOf } from './bill-cost.ts';
-import { editExpense } from '../costs/cost-edit.ts';
-import type { Books } from '../costs/cost-from.ts';
+import type { Books } from '../costs/books.ts';
 import { inputOf } from '../costs/cost.ts';
-import { residentsDuring, withWeightsFrom } from '../costs/residents.ts';
+import { joinersOf, recountExpense } from '../costs/recount.ts';
 import { shareOf } from '../ledger/statement.ts';
 
 /** What each person's share would gain or lose, for those whose share moves. */
@@ -33,24 +32,12 @@ export function resplitOf(
 ): ResplitOffer | null {
   const { period, splitMethod, deletedAt } = expense;
   if (!period || splitMethod === 'exact' || deletedAt) return null;
-  const input = inputOf(expense);
-  const { participants } = input;
-  const residents = billForEveryone
-    ? residentsDuring(
-        period,
-        withWeightsFrom(input, billInputOf(billForEveryone)),
-        books.people,
-      )
-    : [];
-  const newcomers = residents.filter(({ userId }) =>
-    participants.every((known) => known.userId !== userId),
-  );
-  const edit =
-    newcomers.length > 0
-      ? { period, participants: [...participants, ...newcomers] }
-      : { period };
+  const joiners = billForEveryone && joinersOf(inputOf(expense), billInputOf(billForEveryone));
   try {
-    const { shares } = editExpense(expense, edit, books);
+    const recounted = recountExpense(expense, books, { joiners });
+    const { shares } = recounted;
+    const { everyone, participants, weightDecimals } = inputOf(recounted);
+    const edit = everyone && splitMethod === 'shares' ? { period, everyone, participants, weightDecimals } : { period };
     const offer = { expense, shares, edit };
     return shareDifferences(offer).length > 0 ? offer : null;
   } catch (error) {

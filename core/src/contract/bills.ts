@@ -6,7 +6,7 @@ import {
   scheduleFields,
   scheduleShape,
 } from './fields.ts';
-import { costInputSchema, costSchema, periodCountField } from './costs.ts';
+import { costInputSchema, costSchema, periodCountField, versionField } from './costs.ts';
 import { LIMITS } from './limits.ts';
 
 const BILL_FREQUENCIES = ['daily', 'weekly', 'monthly'] as const;
@@ -14,7 +14,7 @@ const BILL_FREQUENCIES = ['daily', 'weekly', 'monthly'] as const;
 /** A bill in `review` posts nothing until it is saved again. */
 export const BILL_STATUSES = ['active', 'paused', 'review', 'ended'] as const;
 
-const { amountMinor, participants, splitMethod } = costInputSchema.shape;
+const { amountMinor } = costInputSchema.shape;
 
 /** Each expense is for the period that ends before its due day, or the one that begins on it. */
 const coversSchema = z.object({
@@ -26,10 +26,6 @@ export type BillCover = z.infer<typeof coversSchema>;
 export const newBillSchema = costInputSchema.omit({ period: true }).extend({
   /** Null asks the payer on each due day. */
   amountMinor: amountMinor.nullable(),
-  splitMethod: splitMethod.optional(),
-  participants: participants.optional(),
-  /** Among whoever lives here each time. `participants` then only gives weights, for a split by shares. */
-  everyone: z.boolean('everyone is true or false').optional(),
   covers: coversSchema.nullish(),
   frequency: z.enum(BILL_FREQUENCIES, 'Choose daily, weekly or monthly'),
   ...scheduleFields,
@@ -40,10 +36,10 @@ export const newBillSchema = costInputSchema.omit({ period: true }).extend({
 });
 export type NewBill = z.infer<typeof newBillSchema>;
 
-export const billEditSchema = newBillSchema.partial();
+export const billEditSchema = newBillSchema.partial().extend({ version: versionField });
 export type BillEdit = z.infer<typeof billEditSchema>;
 
-export const billCostSchema = costSchema.omit({ period: true }).extend({
+export const billCostSchema = costSchema.omit({ period: true, rooms: true }).extend({
   amountMinor: z.int().nullable(),
 });
 /** Its `shares` take no account of days, and are zero without an amount. For everyone who lives here they are only weights, if any. */

@@ -1,14 +1,9 @@
 import * as z from 'zod';
 import { MOST_WEIGHT_DECIMALS } from '../amounts/weights.ts';
 import { flaw, msg } from '../language/index.ts';
-import {
-  dayField,
-  idField,
-  lineField,
-  textField,
-  wholeNumberField,
-} from './fields.ts';
+import { dayField, idField, lineField, paragraphField, textField, wholeNumberField } from './fields.ts';
 import { LIMITS } from './limits.ts';
+import { roomSchema } from './rooms.ts';
 
 export const SPLIT_METHODS = ['equal', 'exact', 'shares'] as const;
 export type SplitMethod = (typeof SPLIT_METHODS)[number];
@@ -83,7 +78,10 @@ export const itemDescriptionField = lineField(
 
 const itemSchema = z.object({
   description: itemDescriptionField.optional(),
-  amountMinor: positiveField(msg('An item’s amount')),
+  /** Negative for a voucher or a discount. */
+  amountMinor: minorUnitsField(msg('An item’s amount'))
+    .min(-LIMITS.amountMinor, flaw('voucherTooLarge', 'A voucher can be at most {most, number} minor units', { most: LIMITS.amountMinor }))
+    .refine((minor) => minor !== 0, flaw('itemOfZero', 'An item’s amount cannot be 0')),
   userIds: z
     .array(idField, flaw('itemForNobody', 'Choose who each item is for'))
     .min(1, flaw('itemForNobody', 'Choose who each item is for')),
@@ -101,6 +99,8 @@ export const periodCountField = z.enum(
 const periodSchema = spanSchema.extend({ count: periodCountField });
 export type CostPeriod = z.infer<typeof periodSchema>;
 
+const RATE_MESSAGE = flaw('badRate', 'A rate is a text such as "0.85"');
+
 const originalSchema = z.object({
   currency: z
     .string(flaw('noCurrency', 'Choose a currency'))
@@ -108,6 +108,8 @@ const originalSchema = z.object({
     .toUpperCase(),
   /** In that currency's minor units. */
   amountMinor: positiveField(msg('The original amount'), MOST_ORIGINAL_MINOR),
+  /** What one unit cost, such as "0.8571". It is kept for the next edit, and never converts anything by itself. */
+  rate: z.string(RATE_MESSAGE).regex(/^\d{1,20}(\.\d{1,20})?$/, RATE_MESSAGE).optional(),
 });
 export type OriginalAmount = z.infer<typeof originalSchema>;
 
@@ -126,17 +128,55 @@ export const splitInputSchema = z.object({
 });
 export type SplitInput = z.infer<typeof splitInputSchema>;
 
+/**
+ * The fields that a cost keeps as they were sent. A new one takes a line here, one in `PLAIN_FIELD_WORDS` and its form
+ * control. In an edit, null clears one.
+ */
+export const plainCostSchema = z.object({
+  description: descriptionField,
+  note: paragraphField(msg('Note'), LIMITS.notesLength).nullish(),
+});
+export type PlainCostInput = z.infer<typeof plainCostSchema>;
+export type PlainCost = { [Name in keyof PlainCostInput]: Exclude<PlainCostInput[Name], null> };
+
+/** An answer leaves out what was cleared. */
+const plainAnswerShape = plainCostSchema.shape as unknown as {
+  [Name in keyof PlainCost]-?: undefined extends PlainCost[Name]
+    ? z.ZodOptional<z.ZodType<PlainCost[Name]>>
+    : z.ZodType<PlainCost[Name]>;
+};
+
+function ruleField(name: string): z.ZodOptional<z.ZodBoolean> {
+  return z.boolean(flaw('notTrueOrFalse', '{name} is true or false', { name })).optional();
+}
+
+/** Each stands in place of `splitMethod` and `participants`. In an edit, sending one counts afresh, and naming people ends it. */
+const sharingRuleShape = {
+  /** Among those who live here on its date, or in its period. In a split by shares, `participants` gives their weights. */
+  everyone: ruleField('everyone'),
+  /** By the rents of the rooms that are lived in, day by day. It needs a period. */
+  byRoom: ruleField('byRoom'),
+  /** The whole amount in proportion to each person's items: for tax, a tip or a discount. */
+  byItems: ruleField('byItems'),
+};
+
+/** `versionOf` the record that an edit was made from. With it, overwriting a later change is refused with 409. */
+export const versionField = z.string().max(500).optional();
+
 /** What an expense and a recurring bill both say: what for, how much, who pays and who shares it. */
 export const costInputSchema = z.object({
-  description: descriptionField,
+  ...plainCostSchema.shape,
   amountMinor: amountField,
+  /** Puts it in a pot's books, for good. The pot's id can then be a payer. */
+  potId: idField.optional(),
   payerId: idField.optional(),
   /** In place of `payerId`. */
   payers: z
     .array(payerSchema, flaw('payersNotList', 'Payers must be a list'))
     .min(1, flaw('noPayer', 'Choose who paid'))
     .optional(),
-  ...splitInputSchema.shape,
+  ...splitInputSchema.partial().shape,
+  ...sharingRuleShape,
   items: z
     .array(itemSchema, flaw('itemsNotList', 'Items must be a list'))
     .max(LIMITS.expenseItems, {
@@ -166,21 +206,26 @@ export const shareSchema = z.object({
 export type Share = z.infer<typeof shareSchema>;
 
 const sharerSchema = participantSchema.extend({
-  /** The days of the period that were counted for them. */
-  days: z.array(spanSchema).optional(),
+  weight: z.int().optional(),
+  /** The days of the period that were counted for them, and by room, where they lived. */
+  days: z.array(spanSchema.extend({ roomId: idField.optional() })).optional(),
 });
 export type Sharer = z.infer<typeof sharerSchema>;
 
 /** A cost's shares, beside all that they were worked out from. People are in join order; what is unused is left out. */
 export const costSchema = z.object({
-  description: z.string(),
+  ...plainAnswerShape,
   amountMinor: z.int(),
+  potId: idField.optional(),
   /** Of several, the one who paid most. */
   payerId: idField,
   /** When there are two or more. */
   payers: z.array(payerSchema).optional(),
   splitMethod: splitMethodField,
   weightDecimals: z.int().optional(),
+  ...sharingRuleShape,
+  /** By room: the rooms, at the rents that it was posted with. */
+  rooms: z.array(roomSchema).optional(),
   /** Who shares what the items leave, and for which days. With neither items nor a period, `shares` says it all. */
   participants: z.array(sharerSchema).optional(),
   items: z.array(itemSchema).optional(),

@@ -36,6 +36,8 @@ export const expenseSchema = expenseContentSchema.extend({
   editedAt: instantField.nullable(),
   /** The recurring bill that posted it. */
   billId: idField.nullable(),
+  /** The refunds made from it that still count. */
+  refundIds: z.array(idField).optional(),
 });
 export type Expense = z.infer<typeof expenseSchema>;
 

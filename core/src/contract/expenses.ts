@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { flaw } from '../language/index.ts';
-import { costInputSchema, costSchema } from './costs.ts';
+import { costInputSchema, costSchema, versionField } from './costs.ts';
 import { dayField, idField } from './fields.ts';
 import { LIMITS } from './limits.ts';
 
@@ -12,7 +12,8 @@ const expenseKindField = z.enum(
 export const newExpenseSchema = costInputSchema.extend({
   kind: expenseKindField.optional(),
   date: dayField,
-  shoppingItemId: idField.optional(),
+  /** Makes it a refund of that expense. With no split of its own, it goes back in proportion to that one's shares. */
+  refundOf: idField.optional(),
   shoppingItemIds: z
     .array(
       idField,
@@ -31,7 +32,7 @@ export const newExpenseSchema = costInputSchema.extend({
 export type NewExpense = z.infer<typeof newExpenseSchema>;
 
 export const expenseEditSchema = costInputSchema
-  .extend({ date: dayField })
+  .extend({ date: dayField, version: versionField })
   .partial();
 export type ExpenseEdit = z.infer<typeof expenseEditSchema>;
 
@@ -39,5 +40,9 @@ export const expenseContentSchema = costSchema.extend({
   /** A refund is an expense in reverse: its payers received it, and its shares are credited. */
   kind: expenseKindField,
   date: dayField,
+  /** The expense that this refund was made from. */
+  refundOf: idField.optional(),
+  /** It only evens out the cents: its amount is zero, and its shares are signed. */
+  evensCents: z.literal(true).optional(),
 });
 export type ExpenseContent = z.infer<typeof expenseContentSchema>;

@@ -20,20 +20,19 @@ function isRequired(label: string): string {
   return flaw('required', '{label} is required', { label: { text: label } });
 }
 
-/** One trimmed line; `label` is a `msg` that names it in its errors. Pasted line breaks and tabs become spaces. */
-export function lineField(label: string, maxLength: number): z.ZodString {
+function storableField(label: string, maxLength: number, tidy: (text: string) => string): z.ZodString {
   return z
     .string(isRequired(label))
-    .overwrite((text) => text.replace(/[\t\r\n]+/g, ' ').trim())
+    .overwrite((text) => tidy(text).trim())
     .refine(
       (text) => [...text].length <= maxLength,
-      flaw('tooLong', '{label} can be at most {maxLength} characters', {
+      flaw('tooLong', '{label} can be at most {maxLength, number} characters', {
         label: { text: label },
         maxLength,
       }),
     )
     .refine(
-      (text) => !UNSTORABLE.test(text),
+      (text) => !UNSTORABLE.test(text.replaceAll('\n', '')),
       flaw(
         'badCharacter',
         '{label} contains a character that cannot be saved',
@@ -41,6 +40,16 @@ export function lineField(label: string, maxLength: number): z.ZodString {
       ),
     )
     .meta({ maxLength });
+}
+
+/** One trimmed line; `label` is a `msg` that names it in its errors. Pasted line breaks and tabs become spaces. */
+export function lineField(label: string, maxLength: number): z.ZodString {
+  return storableField(label, maxLength, (text) => text.replace(/[\t\r\n]+/g, ' '));
+}
+
+/** Like a `lineField`, but it keeps its line breaks. */
+export function paragraphField(label: string, maxLength: number): z.ZodString {
+  return storableField(label, maxLength, (text) => text.replace(/\r\n?/g, '\n').replaceAll('\t', ' '));
 }
 
 /** A `lineField` that is not blank. */

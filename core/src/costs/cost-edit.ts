@@ -1,114 +1,98 @@
 import { dequal } from 'dequal/lite';
-import type { Cost, CostInput, Share } from '../contract/costs.ts';
+import type { Cost, CostInput } from '../contract/costs.ts';
 import type { Expense } from '../contract/entries.ts';
 import type { ExpenseContent, ExpenseEdit } from '../contract/expenses.ts';
-import { costFrom, type Books } from './cost-from.ts';
-import { inputOf, peopleIn, withoutUnused } from './cost.ts';
+import { phrase } from '../language/index.ts';
+import { roomsAsPosted } from '../rooms/occupancy.ts';
+import { refuseCost, type Books, type Naming } from './books.ts';
+import { costFrom, outlayFrom } from './cost-from.ts';
+import { inputOf, peopleIn, readByMethod, withoutUnused } from './cost.ts';
 import { leaversOn } from './entry-rules.ts';
+import { withResidentsChecked } from './expense-from.ts';
+import { residentsOf } from './residents.ts';
+import { checkOneWayToShare, SHARING_RULES, type SharingInput } from './sharers.ts';
 
-/** What the shares depend on, whatever order the people are in. */
-function basisOf(cost: Cost): object {
-  const { amountMinor, splitMethod, participants, items, period } =
-    inputOf(cost);
+/** What the shares depend on, apart from the days, whatever order the people are in. */
+function basisOf(input: CostInput): object {
+  const { amountMinor, splitMethod, participants = [], items = [] } = input;
   return {
     amountMinor,
     splitMethod,
-    participants: participants.sort((a, b) => (a.userId < b.userId ? -1 : 1)),
-    items: items?.map((item) => [item.amountMinor, [...item.userIds].sort()]),
-    period,
+    rules: [!!input.byRoom, !!input.byItems],
+    weightDecimals: (splitMethod === 'shares' && input.weightDecimals) || 0,
+    participants: readByMethod(participants, splitMethod).sort((a, b) => (a.userId < b.userId ? -1 : 1)),
+    items: items.map((item) => [item.amountMinor, [...item.userIds].sort()]),
   };
 }
 
-type SentBack = Partial<Omit<CostInput, 'amountMinor'>>;
-
-/**
- * A client that knows only one payer and the shares sends its whole form back. Where that repeats the answer it must
- * not undo what the answer summed up: several payers, or someone who shares only an item.
- */
-export function withoutEchoes<Edit extends SentBack>(
-  {
-    payerId,
-    splitMethod,
-    shares,
-  }: Pick<Cost, 'payerId' | 'splitMethod' | 'shares'>,
-  edit: Edit,
-): Edit {
-  const { description, participants } = edit;
-  const knowsMore = (
-    ['payers', 'items', 'period', 'original', 'weightDecimals'] as const
-  ).some((name) => edit[name] !== undefined);
-  if (knowsMore || !description || !edit.payerId || !participants) return edit;
-  const repeats = ({ userId, weight, shareMinor }: Share): boolean =>
-    participants.some(
-      (sent) =>
-        sent.userId === userId &&
-        (weight === undefined || sent.weight === weight) &&
-        (splitMethod !== 'exact' || sent.shareMinor === shareMinor),
-    );
-  const isSameSplit =
-    edit.splitMethod === splitMethod &&
-    participants.length === shares.length &&
-    shares.every(repeats);
-  return {
-    ...edit,
-    payerId: edit.payerId === payerId ? undefined : edit.payerId,
-    participants: isSameSplit ? undefined : participants,
-  };
+/** Naming people replaces a rule such as "everyone", and one rule replaces another. */
+function editedSharing(stored: SharingInput, edit: SharingInput): SharingInput {
+  const { everyone, byRoom, byItems, participants, splitMethod } = edit;
+  const rules = { everyone, byRoom, byItems };
+  const hasRuledWeights = stored.byRoom || stored.byItems;
+  if (byRoom || byItems) return { ...rules, splitMethod: 'shares' };
+  if (everyone) {
+    const keepsWeights = stored.splitMethod === 'shares' && !hasRuledWeights;
+    return { ...rules, splitMethod: splitMethod ?? (keepsWeights ? 'shares' : 'equal') };
+  }
+  const endsRule = participants || splitMethod === 'exact' || (splitMethod === 'equal' && hasRuledWeights);
+  return endsRule ? rules : {};
 }
 
 /** Keeps what the edit does not name. Naming one payer replaces several. */
-export function mergeCostEdit<Input extends Partial<CostInput>>(
-  input: Input,
-  edit: Partial<CostInput>,
-): Input {
-  const { payerId, payers } = edit.payerId || edit.payers ? edit : input;
-  return withoutUnused({ ...input, ...withoutUnused(edit), payerId, payers });
-}
-
-/** The stored shares stay, unless the amount or the split changed, or the edit names the period. */
-export function editCost(
-  cost: Cost,
-  edit: Partial<CostInput>,
-  books: Books,
-  allowedLeavers: string[],
-): Cost {
-  const stored = inputOf(cost);
-  // Going over to exact without naming amounts fixes the shares as they are.
-  if (edit.splitMethod === 'exact') stored.participants = cost.shares;
-  const input = mergeCostEdit(stored, edit);
-
-  if (edit.period === undefined) {
-    // Without its period, since days that have moved since must neither change nor refuse this edit.
-    const undated = costFrom({ ...input, period: null }, books, allowedLeavers);
-    const { shares, participants, period } = cost;
-    if (dequal(basisOf({ ...undated, period }), basisOf(cost))) {
-      const items = undated.items?.map((item, place) => ({
-        ...item,
-        userIds: cost.items?.[place]?.userIds ?? item.userIds,
-      }));
-      return withoutUnused({ ...undated, shares, participants, period, items });
-    }
+export function mergeCostEdit<Input extends Partial<CostInput>>(input: Input, edit: Partial<CostInput>): Input {
+  checkOneWayToShare(edit);
+  if (edit.potId !== undefined && edit.potId !== input.potId) {
+    refuseCost('potId', phrase('entryChangesBooks', 'An entry cannot move into or out of a pot'));
   }
-  return costFrom(input, books, allowedLeavers);
+  const { payerId, payers } = edit.payerId || edit.payers ? edit : input;
+  return withoutUnused({ ...input, ...withoutUnused(edit), ...editedSharing(input, edit), payerId, payers });
 }
 
-/** Leavers whom the expense already names may stay in it. */
-export function editExpense(
-  expense: ExpenseContent,
-  { date: newDate, ...edit }: ExpenseEdit,
-  books: Books,
-): ExpenseContent {
-  const date = newDate ?? expense.date;
-  const period = edit.period === undefined ? expense.period : edit.period;
-  const allowed = [
-    ...peopleIn(expense),
-    ...leaversOn({ date, period }, books.people),
-  ];
+/** Days that have moved since must neither change nor refuse an edit that leaves the split alone. */
+function withSameShares(cost: Cost, input: CostInput, naming: Naming): Cost {
+  const { splitMethod, weightDecimals, participants, period, shares } = cost;
+  const { byRoom, rooms, byItems } = cost;
   return {
-    kind: expense.kind,
-    date,
-    ...editCost(expense, withoutEchoes(expense, edit), books, allowed),
+    ...outlayFrom(input, naming),
+    ...{ splitMethod, weightDecimals, participants, period, shares },
+    ...{ byRoom, rooms, byItems },
+    everyone: input.everyone === false ? undefined : cost.everyone,
+    items: cost.items?.map((item, place) =>
+      withoutUnused({ ...item, description: input.items?.[place]?.description || undefined }),
+    ),
   };
+}
+
+/**
+ * The stored shares stay, unless the amount or the split changed, the edit names the period or a rule, or an entry for
+ * everyone moves to a date with other residents. Leavers whom the expense already names may stay in it.
+ */
+export function editExpense(expense: ExpenseContent, edit: ExpenseEdit, books: Books): ExpenseContent {
+  const { kind, refundOf } = expense;
+  const { date = expense.date } = edit;
+  const { people } = books;
+  const stored = inputOf(expense);
+  const input = mergeCostEdit(
+    // Going over to exact without naming amounts fixes the shares as they are.
+    edit.splitMethod === 'exact' ? { ...stored, participants: expense.shares } : stored,
+    edit,
+  );
+  const dated = { date, period: input.period };
+  const allowedLeavers = [...peopleIn(expense), ...leaversOn(dated, people)];
+  const countsAfresh =
+    edit.period !== undefined ||
+    SHARING_RULES.some((rule) => edit[rule]) ||
+    (input.everyone && !dequal(residentsOf(dated, people), residentsOf(expense, people)));
+  const contentWith = (cost: Cost): ExpenseContent => withoutUnused({ kind, date, refundOf, ...cost });
+  if (!countsAfresh && dequal(basisOf(input), basisOf(stored))) {
+    return contentWith(withSameShares(expense, input, { ...books, allowedLeavers }));
+  }
+
+  const asPosted = { ...books, rooms: roomsAsPosted(expense.rooms, books.rooms) };
+  const content = contentWith(costFrom({ ...input, date: countsAfresh ? date : undefined }, asPosted, allowedLeavers));
+  const choosesSplit = edit.participants || edit.splitMethod || (edit.byRoom && !expense.byRoom);
+  return choosesSplit ? withResidentsChecked(content, edit, books) : content;
 }
 
 export function contentOf(expense: Expense): ExpenseContent {
@@ -122,6 +106,7 @@ export function contentOf(expense: Expense): ExpenseContent {
     deletedBy,
     billId,
     importId,
+    refundIds,
     ...content
   } = expense;
   return content;

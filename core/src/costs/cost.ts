@@ -1,6 +1,7 @@
-import type { Cost, CostInput, Participant, Payer } from '../contract/costs.ts';
+import type { Cost, CostInput, Participant, Payer, PlainCost, SplitInput, SplitMethod } from '../contract/costs.ts';
 import type { EntryContent } from '../contract/entries.ts';
 import type { ExpenseContent } from '../contract/expenses.ts';
+import { plainFieldsOf } from './plain-fields.ts';
 
 type Paid = Pick<Cost, 'amountMinor' | 'payerId' | 'payers'>;
 
@@ -46,27 +47,28 @@ export function participantsOf({
   return participants?.map(({ days, ...person }) => person) ?? shares;
 }
 
-/** The request that would make this cost again. */
-export function inputOf(cost: Cost): CostInput {
-  const { description, amountMinor, payerId, payers, splitMethod } = cost;
-  const { weightDecimals, items, period, original } = cost;
-  return withoutUnused({
-    description,
-    amountMinor,
-    ...(payers ? { payers } : { payerId }),
-    splitMethod,
-    participants: participantsOf(cost).map(({ userId, weight, shareMinor }) =>
-      withoutUnused({
-        userId,
-        weight,
-        shareMinor: splitMethod === 'exact' ? shareMinor : undefined,
-      }),
-    ),
-    weightDecimals,
-    items,
-    period,
-    original,
-  } satisfies CostInput);
+/** Each with just what the method reads. */
+export function readByMethod(participants: Participant[], splitMethod?: SplitMethod): Participant[] {
+  return participants.map(({ userId, weight, shareMinor }) =>
+    withoutUnused({
+      userId,
+      weight: splitMethod === 'shares' ? weight : undefined,
+      shareMinor: splitMethod === 'exact' ? shareMinor : undefined,
+    }),
+  );
+}
+
+/** The request that would make this cost again: all that it says, less what was worked out. */
+export function inputOf(cost: Cost): CostInput & SplitInput {
+  const { amountMinor, payerId, payers, potId, original, items, period } = cost;
+  const { splitMethod, weightDecimals, everyone, byRoom, byItems } = cost;
+  const worked = {
+    ...{ amountMinor, payers, potId, original, items, period },
+    ...{ splitMethod, weightDecimals, everyone, byRoom, byItems },
+    payerId: payers ? undefined : payerId,
+    participants: readByMethod(participantsOf(cost), splitMethod),
+  } satisfies Record<Exclude<keyof CostInput, keyof PlainCost>, unknown>;
+  return withoutUnused({ ...plainFieldsOf(cost), ...worked });
 }
 
 /** Everyone who is named, some of them twice. */

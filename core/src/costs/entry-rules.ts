@@ -9,7 +9,7 @@ import type {
 } from '../contract/entries.ts';
 import type { ExpenseContent } from '../contract/expenses.ts';
 import { livedHereDuring } from '../people/index.ts';
-import type { Books, Person } from './cost-from.ts';
+import type { Books, Person } from './books.ts';
 import { netsOf, tallyEntries, type EntryChange } from '../ledger/tally.ts';
 
 /** Who is acting, and who the admin is. */
@@ -85,6 +85,11 @@ export function leaversAffected<Known extends Person>(
   );
 }
 
+/** An expense that counts, and so one that a refund can be made from. */
+export function isSpending(entry: Entry): boolean {
+  return entry.kind === 'expense' && !entry.deletedAt && !entry.evensCents;
+}
+
 /** The expense whose split someone would reuse: the latest of that description, or else the last that they added. */
 export function lastSplitFor(
   entries: Entry[],
@@ -93,7 +98,7 @@ export function lastSplitFor(
   const wanted = description.trim().toLowerCase();
   const expenses = entries
     .filter(
-      (entry): entry is Expense => entry.kind === 'expense' && !entry.deletedAt,
+      (entry): entry is Expense => isSpending(entry) && !('byItems' in entry),
     )
     .sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt));
   return (

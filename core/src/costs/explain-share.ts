@@ -2,7 +2,7 @@ import { countOf } from '../calendar/wording.ts';
 import type { Cost, Sharer } from '../contract/costs.ts';
 import { required } from '../rule-error.ts';
 import { sumOf } from '../sum.ts';
-import type { CostWords } from './changes.ts';
+import type { CostWords } from './cost-words.ts';
 import { dayCountOf, stretchesOf, weightOf } from './period.ts';
 import { divisionOf, evenPartOf, partsOfRest, restOf } from './split.ts';
 import { formatWeight } from '../amounts/weights.ts';

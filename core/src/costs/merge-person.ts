@@ -70,6 +70,7 @@ export function mergePersonInCost<Merged extends Cost>(
           weightDecimals: undefined,
           participants: undefined,
           items: undefined,
+ everyone: undefined, byRoom: undefined, rooms: undefined, byItems: undefined,
         };
   const paid = payerFields(unitedPayers(payersOf(cost), merge));
   return withoutUnused({ ...cost, ...paid, ...split });
@@ -88,16 +89,16 @@ export function mergePerson(
   return { ...entry, fromId, toId, ...(isVoided && voiding) };
 }
 
-function uniteParticipants(one: Participant, other: Participant): Participant {
-  const sum = (name: 'weight' | 'shareMinor', most: number) =>
-    one[name] === undefined
-      ? undefined
-      : Math.min(most, one[name] + (other[name] ?? 0));
-  return withoutUnused({
-    userId: one.userId,
-    weight: sum('weight', LIMITS.weight),
-    shareMinor: sum('shareMinor', LIMITS.amountMinor),
-  });
+/** A person counts once, with the member's weight or else the name's. Exact amounts add up, so that the total holds. */
+function unitedParticipants(participants: Participant[], merge: PersonMerge): Participant[] {
+  const member = participants.find(({ userId }) => userId === merge.intoId);
+  return united(participants, merge, ({ userId, shareMinor }, other) =>
+    withoutUnused({
+      userId,
+      weight: member?.weight,
+      shareMinor: shareMinor === undefined ? undefined : Math.min(LIMITS.amountMinor, shareMinor + (other.shareMinor ?? 0)),
+    }),
+  );
 }
 
 /** For what is yet to be split: a recurring bill, or a named split. */
@@ -111,7 +112,7 @@ export function mergePersonInInput<Input extends Partial<CostInput>>(
     payerId: payerId && renamed(payerId, merge),
     payers: payers && unitedPayers(payers, merge),
     participants:
-      participants && united(participants, merge, uniteParticipants),
+      participants && unitedParticipants(participants, merge),
     items: items?.map((item) => renamedItem(item, merge)),
   });
 }

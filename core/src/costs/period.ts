@@ -1,7 +1,8 @@
 import { addDays, daysBetween, type Day } from '../calendar/day.ts';
 import type { CostPeriod, DaySpan, Sharer } from '../contract/costs.ts';
 import { LIMITS } from '../contract/limits.ts';
-import type { Presence } from '../people/index.ts';
+import { phrase, type Phrase } from '../language/index.ts';
+import { subLetsOf, type Presence } from '../people/presence.ts';
 import { required } from '../rule-error.ts';
 import { sumOf } from '../sum.ts';
 
@@ -27,6 +28,17 @@ export function dayCountOf(spans: DaySpan[]): number {
   return sumOf(spans.map(({ from, to }) => numberOf(to) - numberOf(from) + 1));
 }
 
+/** Why no cost can have this period, whoever shares it. */
+export function periodProblem(period: DaySpan): Phrase | null {
+  const excess = dayCountOf([period]) - LIMITS.periodDays;
+  if (period.to < period.from) {
+    return phrase('periodBackwards', 'A period cannot end before it begins');
+  }
+  return excess > 0
+    ? phrase('periodTooLong', 'A period can be at most {most, number} days: {excess, plural, one {# day} other {# days}} too many', { most: LIMITS.periodDays, excess })
+    : null;
+}
+
 /** The days of a period that count for someone, as the fewest spans. */
 export function countedDays(
   { stays, absences }: Presence,
@@ -41,7 +53,8 @@ export function countedDays(
   for (const { from, to } of stays) {
     counts.fill(1, from ? placeOf(from, 0) : 0, to ? placeOf(to, 1) : length);
   }
-  for (const { from, to } of period.count === 'home' ? absences : []) {
+  const gaps = period.count === 'home' ? absences : subLetsOf({ absences });
+  for (const { from, to } of gaps) {
     counts.fill(0, placeOf(from, 0), placeOf(to, 1));
   }
 

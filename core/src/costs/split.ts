@@ -5,6 +5,7 @@ import type {
   Share,
   Sharer,
 } from '../contract/costs.ts';
+import { portionsByRoom } from '../rooms/occupancy.ts';
 import { required } from '../rule-error.ts';
 import { sumOf } from '../sum.ts';
 import { inJoinOrder } from './cost.ts';
@@ -13,7 +14,7 @@ import { portionsOf } from './period.ts';
 /** All that shares are worked out from, with every list of people in join order. */
 export type Division = Pick<
   Cost,
-  'amountMinor' | 'splitMethod' | 'items' | 'period'
+  'amountMinor' | 'splitMethod' | 'items' | 'byItems' | 'period' | 'rooms'
 > & { participants: Sharer[] };
 
 /** What one person bears of an item, or of what the items leave. */
@@ -44,13 +45,13 @@ function divide(
 
 /** What each of an item's people bears of it, rounded down. */
 export function evenPartOf({ amountMinor, userIds }: CostItem): number {
-  return (amountMinor - (amountMinor % userIds.length)) / userIds.length;
+  return Math.floor(amountMinor / userIds.length);
 }
 
 function partsOfItem(item: CostItem): Part[] {
   const { amountMinor, userIds } = item;
   const flooredMinor = evenPartOf(item);
-  const leftMinor = amountMinor % userIds.length;
+  const leftMinor = amountMinor - flooredMinor * userIds.length;
   return userIds.map((userId, place) => ({
     userId,
     flooredMinor,
@@ -77,16 +78,22 @@ export function withRestSpread(
   });
 }
 
-/** What the items leave to be split by the method. */
-export function restOf({
-  amountMinor,
-  items = [],
-}: Pick<Cost, 'amountMinor' | 'items'>): number {
-  return amountMinor - sumOf(items.map((item) => item.amountMinor));
+/** What the items leave to be split by the method. In proportion to the items they are only weights, and leave it all. */
+export function restOf(cost: Pick<Cost, 'amountMinor' | 'items' | 'byItems'>): number {
+  return cost.amountMinor - sumOf(chargedItemsOf(cost).map((item) => item.amountMinor));
+}
+
+/** The items that their people bear on top of the rest. */
+export function chargedItemsOf({ items = [], byItems }: Pick<Cost, 'items' | 'byItems'>): CostItem[] {
+  return byItems ? [] : items;
+}
+
+function portionsIn({ participants, period, rooms }: Division): bigint[] {
+  return rooms ? portionsByRoom(participants, rooms) : portionsOf(participants, period);
 }
 
 export function partsOfRest(division: Division): Part[] {
-  const { splitMethod, participants, period } = division;
+  const { splitMethod, participants } = division;
   if (splitMethod === 'exact') {
     return participants.map(({ userId, shareMinor = 0 }) => ({
       userId,
@@ -97,29 +104,38 @@ export function partsOfRest(division: Division): Part[] {
   return divide(
     restOf(division),
     participants.map(({ userId }) => userId),
-    portionsOf(participants, period),
+    portionsIn(division),
   );
 }
 
+function partsOf(division: Division): Part[] {
+  return [...partsOfRest(division), ...chargedItemsOf(division).flatMap(partsOfItem)];
+}
+
 function totalsOf(
-  division: Division,
-  amountOf: (part: Part) => number,
+  parts: Part[],
+  amountOf = ({ flooredMinor, extraMinor }: Part): number => flooredMinor + extraMinor,
 ): Map<string, number> {
   const totals = new Map<string, number>();
-  const { items = [] } = division;
-  for (const parts of [partsOfRest(division), ...items.map(partsOfItem)]) {
-    for (const part of parts) {
-      totals.set(part.userId, (totals.get(part.userId) ?? 0) + amountOf(part));
-    }
+  for (const part of parts) {
+    totals.set(part.userId, (totals.get(part.userId) ?? 0) + amountOf(part));
   }
   return totals;
 }
 
+/** What each person's items come to. */
+export function itemTotalsOf(items: CostItem[]): Map<string, number> {
+  return totalsOf(items.flatMap(partsOfItem));
+}
+
+/** Whether what the items leave, or exceed, looks like tax, a tip or a discount: up to a quarter of the amount. */
+export function suitsSplitByItems(amountMinor: number, items: CostItem[]): boolean {
+  const restMinor = Math.abs(restOf({ amountMinor, items }));
+  return restMinor > 0 && restMinor * 4 <= amountMinor;
+}
+
 export function sharesOf(division: Division, joinOrder: string[]): Share[] {
-  const totals = totalsOf(
-    division,
-    ({ flooredMinor, extraMinor }) => flooredMinor + extraMinor,
-  );
+  const totals = totalsOf(partsOf(division));
   const shares = [...totals].map(([userId, shareMinor]): Share => {
     const { weight } =
       division.participants.find((known) => known.userId === userId) ?? {};
@@ -129,16 +145,29 @@ export function sharesOf(division: Division, joinOrder: string[]): Share[] {
 }
 
 export function divisionOf(cost: Cost): Division {
-  const { amountMinor, splitMethod, items, period } = cost;
+  const { amountMinor, splitMethod, items, byItems, period, rooms } = cost;
   const participants = cost.participants ?? cost.shares;
-  return { amountMinor, splitMethod, items, period, participants };
+  return { amountMinor, splitMethod, items, byItems, period, rooms, participants };
 }
 
 /** For each stored share, the minor units that it carries beyond its parts rounded down. */
 export function remaindersOf(cost: Cost): number[] {
   if (cost.splitMethod === 'exact') return cost.shares.map(() => 0);
-  const floors = totalsOf(divisionOf(cost), (part) => part.flooredMinor);
+  const floors = totalsOf(partsOf(divisionOf(cost)), (part) => part.flooredMinor);
   return cost.shares.map(
     ({ userId, shareMinor }) => shareMinor - (floors.get(userId) ?? 0),
   );
+}
+
+const MILLION = 1_000_000;
+
+/** For each stored share, what it comes to beyond its exact fraction, in millionths of a minor unit. */
+export function roundingsOf(cost: Cost): number[] {
+  if (cost.splitMethod === 'exact') return cost.shares.map(() => 0);
+  return remaindersOf({
+    ...cost,
+    amountMinor: cost.amountMinor * MILLION,
+    items: cost.items?.map((item) => ({ ...item, amountMinor: item.amountMinor * MILLION })),
+    shares: cost.shares.map((share) => ({ ...share, shareMinor: share.shareMinor * MILLION })),
+  });
 }

@@ -1,6 +1,6 @@
 import { NEW_PERSON, NEW_RESIDENT } from '../contract/imports.ts';
 import { foldText } from '../fold-text.ts';
-import { findPerson, type Person } from '../costs/cost-from.ts';
+import { findPerson, type Person } from '../costs/books.ts';
 import { RuleError } from '../rule-error.ts';
 
 export interface NamedPerson extends Person {

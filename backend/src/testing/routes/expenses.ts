@@ -38,7 +38,6 @@ export const EXPENSES_ROUTES: Record<string, Route> = {
     async (scene) => ({
       body: {
         ...cost(scene),
-        shoppingItemId: (await item('bought')(scene)).id,
         shoppingItemIds: [(await item('bought')(scene)).id],
         kind: 'expense',
         items: [

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { addDays } from '../../calendar/day.ts';
-import type { CostInput } from '../../contract/costs.ts';
+import type { CostInput, SplitInput } from '../../contract/costs.ts';
 import { sumOf } from '../../sum.ts';
-import type { Books } from '../cost-from.ts';
+import type { Books } from '../books.ts';
 import { booksOf } from './fixtures.ts';
 
 export const EVERYONE = [...'ABCDEFGHIJKL'];
@@ -73,7 +73,7 @@ const numbers = (max: number) =>
   fc.array(fc.integer({ min: 1, max }), { minLength: 12, maxLength: 12 });
 
 /** Any sound request: every method, with and without payers, items and a period. */
-export const anyCostInput: fc.Arbitrary<CostInput> = fc
+export const anyCostInput: fc.Arbitrary<CostInput & SplitInput> = fc
   .record({
     splitMethod: fc.constantFrom(...(['equal', 'shares', 'exact'] as const)),
     restMinor: fc.oneof(fc.nat(30), fc.nat(90_000_000)),

@@ -1,7 +1,8 @@
 import type { Participant, SplitMethod } from '../../contract/costs.ts';
 import type { EntryContent } from '../../contract/entries.ts';
 import { plainMoneyFormat } from '../../amounts/amount-format.ts';
-import { costFrom, type Books } from '../cost-from.ts';
+import type { Books } from '../books.ts';
+import { costFrom } from '../cost-from.ts';
 import { changeLedger, EMPTY_LEDGER } from '../../ledger/ledger-state.ts';
 
 export const SEEDED = { seed: 2027, numRuns: 300 };
@@ -22,6 +23,7 @@ export function booksOf(
 ): Books {
   const people = [...active, ...left].sort().map((userId) => ({
     userId,
+    displayName: userId,
     status: left.includes(userId) ? ('left' as const) : ('active' as const),
     stays: left.includes(userId) ? [] : [{ from: null, to: null }],
     absences: [],

@@ -7,7 +7,6 @@ import {
   peopleOnBill,
   periodOf,
   staysPaused,
-  weighEverybody,
   type BillCover,
   type BillEdit,
   type Day,
@@ -110,9 +109,7 @@ export function billDraftsOf(
 ): { opened: BillDraft; stored: BillDraft } {
   const people = whoCanShare(members, bill);
   const fields = billFieldsOf(bill, addMonths(today, 1, 1));
-  const like = bill?.everyone
-    ? { ...bill, participants: weighEverybody(bill.shares, members) }
-    : bill;
+  const like = bill;
   const named = bill?.everyone ? people : members;
   return {
     opened: { ...costAmong(people, like, reader), ...fields },

@@ -1,10 +1,7 @@
 import {
   addMonths,
-  billInputOf,
   costFrom,
-  costOnDueDay,
   REVIEW_CAUSES,
-  withWeightsFrom,
   type RecurringBill,
 } from '@flatmate/core';
 import { useMemo, useState, type ReactNode } from 'react';
@@ -123,21 +120,7 @@ export function BillForm({ bill }: { bill?: RecurringBill }): ReactNode {
     problem: outlook?.problem ?? null,
     isRefund: false,
     isNew: false,
-    costOf(typed, books) {
-      const input = { ...typed, period };
-      if (!date) {
-        return costFrom(
-          input,
-          books,
-          people.map(({ userId }) => userId),
-        );
-      }
-      const { everyone } = draft;
-      if (bill && everyone) {
-        input.participants = withWeightsFrom(input, billInputOf(bill));
-      }
-      return costOnDueDay(input, { everyone, date }, books);
-    },
+    costOf: (typed, books) => costFrom({ ...typed, period, date, everyone: draft.everyone }, books, people.map(({ userId }) => userId)),
   };
   const moreOptions: (MoreOption | false)[] = [
     !draft.covers && {

@@ -155,7 +155,7 @@ export type OpenCostInput = Omit<CostInput, 'amountMinor'> & {
 
 export interface CostReading {
   /** Its amount is null while that is blank or unreadable. */
-  input: OpenCostInput;
+  input: OpenCostInput & SplitInput;
   /** By person. */
   shareProblems: Record<string, string>;
   payerProblems: Record<string, string>;

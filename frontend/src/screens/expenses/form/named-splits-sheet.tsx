@@ -2,7 +2,7 @@ import {
   describeWeight,
   foldText,
   listInWords,
-  METHOD_NAMES,
+  describeMethod,
   splitNameField,
   type NamedSplit,
   type SplitInput,
@@ -42,7 +42,7 @@ function useSplitInWords(): (split: SplitInput) => string {
         .filter(Boolean)
         .join(' '),
     );
-    return `Split ${METHOD_NAMES[splitMethod]}: ${listInWords(people)}`;
+    return `Split ${describeMethod({ splitMethod })}: ${listInWords(people)}`;
   };
 }
 

@@ -1,14 +1,4 @@
-import {
-  addDays,
-  addMonths,
-  countOf,
-  dayCountOf,
-  dayField,
-  periodProblem,
-  type CostPeriod,
-  type Day,
-  type DaySpan,
-} from '@flatmate/core';
+import { addDays, addMonths, countOf, dayCountOf, dayField, periodProblem, say, t, type CostPeriod, type Day, type DaySpan } from '@flatmate/core';
 import type { ReactNode } from 'react';
 import { useToday } from '../../../api/flat';
 import { Chip, DayPicker, Row } from '../../../components';
@@ -32,11 +22,11 @@ export function monthsAround(day: Day, first = 0, until = 1): DaySpan {
 
 /** A browser's date field can be blank, or hold a year that is half typed. */
 export function typedPeriodProblem(period: CostPeriod): string | null {
-  return [period.from, period.to].every(
-    (day) => dayField.safeParse(day).success,
-  )
-    ? periodProblem(period)
-    : 'Enter the period’s first and last day';
+  if ([period.from, period.to].some((day) => !dayField.safeParse(day).success)) {
+    return t('Enter the period’s first and last day');
+  }
+  const problem = periodProblem(period);
+  return problem && say(problem);
 }
 
 interface PeriodPartProps {
