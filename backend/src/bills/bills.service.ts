@@ -1,5 +1,26 @@
 import { randomUUID } from 'node:crypto';
-import { addToBill, answerBill, backlogWarning, billFactsOf, billFrom, briefChange, checkVersion, doublePostingWarning, editBill, LIMITS, mayAnswerBill, mayChangeCost, pauseBill, resumeBill, RuleError, type BillAnswer, type BillEdit, type BillJoining, type NewBill, type RecurringBill } from '@flatmate/core';
+import {
+  addToBill,
+  answerBill,
+  backlogWarning,
+  billFactsOf,
+  billFrom,
+  briefChange,
+  checkVersion,
+  doublePostingWarning,
+  editBill,
+  LIMITS,
+  mayAnswerBill,
+  mayChangeCost,
+  pauseBill,
+  resumeBill,
+  RuleError,
+  type BillAnswer,
+  type BillEdit,
+  type BillJoining,
+  type NewBill,
+  type RecurringBill,
+} from '@flatmate/core';
 import { Injectable } from '@nestjs/common';
 import { deleteBill, listBills, listPostedDays } from '../db/queries/bills.ts';
 import { authorityOf, booksOf } from '../ledger/bookkeeping.ts';
@@ -94,7 +115,10 @@ export class BillsService {
       change.record({
         kind: before.review ? 'billReviewed' : 'billEdited',
         description: after.description,
-        ...briefChange({ before: billFactsOf(before), after: billFactsOf(after) }),
+        ...briefChange({
+          before: billFactsOf(before),
+          after: billFactsOf(after),
+        }),
       });
       return saveAndPost(change, after);
     });

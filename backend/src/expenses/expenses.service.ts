@@ -1,5 +1,19 @@
 import { isDeepStrictEqual } from 'node:util';
-import { briefChange, checkVersion, contentOf, editExpense, expenseFrom, mayChangeCost, phrase, RuleError, withContent, XP_AWARDS, type Expense, type ExpenseEdit, type NewExpense } from '@flatmate/core';
+import {
+  briefChange,
+  checkVersion,
+  contentOf,
+  editExpense,
+  expenseFrom,
+  mayChangeCost,
+  phrase,
+  RuleError,
+  withContent,
+  XP_AWARDS,
+  type Expense,
+  type ExpenseEdit,
+  type NewExpense,
+} from '@flatmate/core';
 import { Injectable } from '@nestjs/common';
 import { createEditRecord } from '../db/queries/entries.ts';
 import type { Caller } from '../write/caller.ts';
@@ -18,7 +32,12 @@ import {
   strikeEntry,
 } from '../ledger/bookkeeping.ts';
 import { reconsiderOffer } from '../splits/resplit-offers.ts';
-import { confirmRefundSize, expenseToRefund, findExpense, relinkRefund } from './refunds.ts';
+import {
+  confirmRefundSize,
+  expenseToRefund,
+  findExpense,
+  relinkRefund,
+} from './refunds.ts';
 
 export async function expenseToChange(
   change: FlatChange,
@@ -29,7 +48,10 @@ export async function expenseToChange(
   if (!mayChangeCost(expense, authorityOf(change, userId))) {
     throw new RuleError(
       'forbidden',
-      phrase('notYourExpense', 'Only whoever added an expense, or the admin, can change it'),
+      phrase(
+        'notYourExpense',
+        'Only whoever added an expense, or the admin, can change it',
+      ),
     );
   }
   return expense;
@@ -45,7 +67,10 @@ export class ExpensesService {
       if (flat.ledger.entryCount > 0) {
         throw new RuleError(
           'conflict',
-          phrase('currencyHasEntries', 'The currency cannot change once expenses or payments are recorded'),
+          phrase(
+            'currencyHasEntries',
+            'The currency cannot change once expenses or payments are recorded',
+          ),
           {
             field: 'currency',
           },
@@ -60,7 +85,9 @@ export class ExpensesService {
   ): Promise<Expense> {
     const { userId } = caller;
     return this.writer.inFlat(caller, async (change) => {
-      const refunded = input.refundOf ? await expenseToRefund(change, input.refundOf) : undefined;
+      const refunded = input.refundOf
+        ? await expenseToRefund(change, input.refundOf)
+        : undefined;
       const content = expenseFrom(input, booksOf(change), refunded);
       const expense = newEntry(change, content, { createdBy: userId });
       if (!confirmed) {
@@ -102,7 +129,10 @@ export class ExpensesService {
     return this.writer.inFlat(caller, async (change) => {
       const before = await expenseToChange(change, caller, id);
       if (before.deletedAt) {
-        throw new RuleError('conflict', phrase('expenseDeleted', 'This expense was deleted'));
+        throw new RuleError(
+          'conflict',
+          phrase('expenseDeleted', 'This expense was deleted'),
+        );
       }
       const content = editExpense(before, edit, booksOf(change));
       if (isDeepStrictEqual(contentOf(before), content)) return before;
@@ -111,8 +141,8 @@ export class ExpensesService {
       const editedAt = change.now.toISOString();
       const after = { ...withContent(before, content), editedAt };
       if (!confirmed && after.amountMinor > before.amountMinor) {
- await confirmRefundSize(change, after);
-}
+        await confirmRefundSize(change, after);
+      }
       await rewriteEntry(change, { before, after, confirmed });
       if (before.period) await reconsiderOffer(change, after);
       await createEditRecord(change.db, {

@@ -31,10 +31,16 @@ export const MONEY_SENTENCES: Sentences<MoneyEvents> = {
     };
   },
   expenseEdited: (edit, words) => ({
-    text: t('{actor} edited “{description}”', { actor: words.actor, description: edit.after.description ?? '' }),
+    text: t('{actor} edited “{description}”', {
+      actor: words.actor,
+      description: edit.after.description ?? '',
+    }),
     details: describeChanges(edit, words),
   }),
-  expenseDeleted: ({ description, amountMinor, isRefund }, { actor, money }) => {
+  expenseDeleted: (
+    { description, amountMinor, isRefund },
+    { actor, money },
+  ) => {
     const values = { actor, description, amount: money(amountMinor) };
     return {
       text: isRefund
@@ -43,17 +49,27 @@ export const MONEY_SENTENCES: Sentences<MoneyEvents> = {
     };
   },
   resplitDeclined: ({ description }, { actor }) => ({
-    text: t('{actor} kept the shares of “{description}” as they were', { actor, description }),
+    text: t('{actor} kept the shares of “{description}” as they were', {
+      actor,
+      description,
+    }),
   }),
-  splitNamed: ({ name }, { actor }) => ({ text: t('{actor} saved the split “{name}”', { actor, name }) }),
+  splitNamed: ({ name }, { actor }) => ({
+    text: t('{actor} saved the split “{name}”', { actor, name }),
+  }),
   splitChanged: ({ name, formerName }, { actor }) => ({
     text: t('{actor} changed the split “{name}”', { actor, name }),
-    details: describeEdit(editBetween({ name: formerName }, { name }), { name: [msg('Name'), String] }),
+    details: describeEdit(editBetween({ name: formerName }, { name }), {
+      name: [msg('Name'), String],
+    }),
   }),
-  splitDeleted: ({ name }, { actor }) => ({ text: t('{actor} deleted the split “{name}”', { actor, name }) }),
+  splitDeleted: ({ name }, { actor }) => ({
+    text: t('{actor} deleted the split “{name}”', { actor, name }),
+  }),
   defaultSplitChosen: ({ name }, { actor }) => ({
-    text: name === null
-      ? t('{actor} made an equal split the default again', { actor })
-      : t('{actor} made “{name}” the default split', { actor, name }),
+    text:
+      name === null
+        ? t('{actor} made an equal split the default again', { actor })
+        : t('{actor} made “{name}” the default split', { actor, name }),
   }),
 };

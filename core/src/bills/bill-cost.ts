@@ -1,7 +1,12 @@
 import type { Day } from '../calendar/day.ts';
 import type { Timetable } from '../calendar/schedule.ts';
 import type { BillCost, NewBill, RecurringBill } from '../contract/bills.ts';
-import type { Cost, CostInput, Participant, SplitInput } from '../contract/costs.ts';
+import type {
+  Cost,
+  CostInput,
+  Participant,
+  SplitInput,
+} from '../contract/costs.ts';
 import type { ExpenseContent } from '../contract/expenses.ts';
 import { LIMITS } from '../contract/limits.ts';
 import { phrase, type Phrase } from '../language/index.ts';
@@ -14,7 +19,8 @@ import { residentsOf } from '../costs/residents.ts';
 import { requireRooms, splitFrom } from '../costs/sharers.ts';
 
 /** What a bill says of money and people. For everyone who lives here, its participants are only weights. */
-export type BillCostInput = Omit<CostInput, 'amountMinor' | 'period'> & SplitInput &
+export type BillCostInput = Omit<CostInput, 'amountMinor' | 'period'> &
+  SplitInput &
   Pick<BillCost, 'amountMinor'>;
 
 type Sharing = Pick<RecurringBill, 'everyone' | 'covers'>;
@@ -60,27 +66,57 @@ export function namesSomeoneGone(
   );
 }
 
-export function refuseBill(field: keyof NewBill, reason: Phrase | string): never {
+export function refuseBill(
+  field: keyof NewBill,
+  reason: Phrase | string,
+): never {
   throw new RuleError('invalid', reason, { field });
 }
 
-function checkCombination(input: BillCostInput, { everyone, covers }: Sharing): void {
+function checkCombination(
+  input: BillCostInput,
+  { everyone, covers }: Sharing,
+): void {
   const { amountMinor, splitMethod, payers, original, byRoom, byItems } = input;
   const isByRule = byRoom || byItems || (everyone && splitMethod === 'equal');
   if (input.participants.length === 0 && !isByRule) {
-    refuseBill('participants', phrase('nobodyChosen', 'Choose at least one person'));
+    refuseBill(
+      'participants',
+      phrase('nobodyChosen', 'Choose at least one person'),
+    );
   }
   if (byRoom && !covers) {
-    refuseBill('covers', phrase('byRoomNeedsPeriod', 'A split by room needs a period'));
+    refuseBill(
+      'covers',
+      phrase('byRoomNeedsPeriod', 'A split by room needs a period'),
+    );
   }
   if (byItems && covers) {
-    refuseBill('covers', phrase('byItemsWithPeriod', 'A split in proportion to the items takes no period'));
+    refuseBill(
+      'covers',
+      phrase(
+        'byItemsWithPeriod',
+        'A split in proportion to the items takes no period',
+      ),
+    );
   }
   if (covers && splitMethod === 'exact') {
-    refuseBill('covers', phrase('periodWithExact', 'A period goes with an equal split or shares, not exact'));
+    refuseBill(
+      'covers',
+      phrase(
+        'periodWithExact',
+        'A period goes with an equal split or shares, not exact',
+      ),
+    );
   }
   if (amountMinor === null && (splitMethod === 'exact' || payers || original)) {
-    refuseBill('amountMinor', phrase('needsFixedAmount', 'An exact split, several payers and another currency each need a fixed amount'));
+    refuseBill(
+      'amountMinor',
+      phrase(
+        'needsFixedAmount',
+        'An exact split, several payers and another currency each need a fixed amount',
+      ),
+    );
   }
 }
 
@@ -93,7 +129,12 @@ export function billCostFrom(
 ): BillCost {
   checkCombination(input, sharing);
   const { amountMinor, byRoom } = input;
-  const priced = { ...input, amountMinor: amountMinor ?? LIMITS.amountMinor, everyone: false, byRoom: false };
+  const priced = {
+    ...input,
+    amountMinor: amountMinor ?? LIMITS.amountMinor,
+    everyone: false,
+    byRoom: false,
+  };
   if (!sharing.everyone && !byRoom) {
     const cost = costFrom(priced, books, allowedLeavers);
     const shares = cost.shares.map((share) =>
@@ -134,7 +175,9 @@ function namedSharing(
 ): Participant[] {
   if (period || splitMethod === 'exact') return participants;
   const residentIds = residentsOf({ date }, people);
-  const movedIn = participants.filter(({ userId }) => residentIds.includes(userId));
+  const movedIn = participants.filter(({ userId }) =>
+    residentIds.includes(userId),
+  );
   return movedIn.length > 0 ? movedIn : participants;
 }
 
@@ -144,7 +187,12 @@ export function expenseOfBill(
   { date, amountMinor }: { date: Day; amountMinor: number },
   books: Books,
 ): ExpenseContent {
-  const input = { ...billInputOf(bill), amountMinor, date, period: periodOf(bill, date) };
+  const input = {
+    ...billInputOf(bill),
+    amountMinor,
+    date,
+    period: periodOf(bill, date),
+  };
   const participants = namedSharing(input, date, books);
   const cost = costFrom({ ...input, participants }, books, everybodyIn(books));
   return { kind: 'expense', date, ...cost };

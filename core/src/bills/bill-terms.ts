@@ -38,12 +38,17 @@ export interface BillSetting {
 }
 
 /** The bill with nothing left of its former cost. */
-function withCost<Bill extends BillTerms>(
-  bill: Bill,
-  cost: BillCost,
-): Bill {
-  const cleared = Object.keys(billInputOf(bill)).map((name) => [name, undefined]);
-  return withoutUnused({ ...bill, ...Object.fromEntries(cleared), ...cost, everyone: bill.everyone });
+function withCost<Bill extends BillTerms>(bill: Bill, cost: BillCost): Bill {
+  const cleared = Object.keys(billInputOf(bill)).map((name) => [
+    name,
+    undefined,
+  ]);
+  return withoutUnused({
+    ...bill,
+    ...Object.fromEntries(cleared),
+    ...cost,
+    everyone: bill.everyone,
+  });
 }
 
 function checkTiming(
@@ -118,12 +123,7 @@ export function editBill<Bill extends BillTerms>(
   const edited: Bill = {
     ...withCost(
       bill,
-      billCostFrom(
-        input,
-        sharing,
-        setting.books,
-        peopleOnBill(bill),
-      ),
+      billCostFrom(input, sharing, setting.books, peopleOnBill(bill)),
     ),
     ...timetableFrom({ ...edit, frequency, dueDay }, bill),
     ...sharing,

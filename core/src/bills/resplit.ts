@@ -32,12 +32,17 @@ export function resplitOf(
 ): ResplitOffer | null {
   const { period, splitMethod, deletedAt } = expense;
   if (!period || splitMethod === 'exact' || deletedAt) return null;
-  const joiners = billForEveryone && joinersOf(inputOf(expense), billInputOf(billForEveryone));
+  const joiners =
+    billForEveryone &&
+    joinersOf(inputOf(expense), billInputOf(billForEveryone));
   try {
     const recounted = recountExpense(expense, books, { joiners });
     const { shares } = recounted;
     const { everyone, participants, weightDecimals } = inputOf(recounted);
-    const edit = everyone && splitMethod === 'shares' ? { period, everyone, participants, weightDecimals } : { period };
+    const edit =
+      everyone && splitMethod === 'shares'
+        ? { period, everyone, participants, weightDecimals }
+        : { period };
     const offer = { expense, shares, edit };
     return shareDifferences(offer).length > 0 ? offer : null;
   } catch (error) {

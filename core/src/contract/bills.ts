@@ -6,7 +6,12 @@ import {
   scheduleFields,
   scheduleShape,
 } from './fields.ts';
-import { costInputSchema, costSchema, periodCountField, versionField } from './costs.ts';
+import {
+  costInputSchema,
+  costSchema,
+  periodCountField,
+  versionField,
+} from './costs.ts';
 import { LIMITS } from './limits.ts';
 
 const BILL_FREQUENCIES = ['daily', 'weekly', 'monthly'] as const;
@@ -36,12 +41,16 @@ export const newBillSchema = costInputSchema.omit({ period: true }).extend({
 });
 export type NewBill = z.infer<typeof newBillSchema>;
 
-export const billEditSchema = newBillSchema.partial().extend({ version: versionField });
+export const billEditSchema = newBillSchema
+  .partial()
+  .extend({ version: versionField });
 export type BillEdit = z.infer<typeof billEditSchema>;
 
-export const billCostSchema = costSchema.omit({ period: true, rooms: true }).extend({
-  amountMinor: z.int().nullable(),
-});
+export const billCostSchema = costSchema
+  .omit({ period: true, rooms: true })
+  .extend({
+    amountMinor: z.int().nullable(),
+  });
 /** Its `shares` take no account of days, and are zero without an amount. For everyone who lives here they are only weights, if any. */
 export type BillCost = z.infer<typeof billCostSchema>;
 

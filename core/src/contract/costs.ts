@@ -1,7 +1,14 @@
 import * as z from 'zod';
 import { MOST_WEIGHT_DECIMALS } from '../amounts/weights.ts';
 import { flaw, msg } from '../language/index.ts';
-import { dayField, idField, lineField, paragraphField, textField, wholeNumberField } from './fields.ts';
+import {
+  dayField,
+  idField,
+  lineField,
+  paragraphField,
+  textField,
+  wholeNumberField,
+} from './fields.ts';
 import { LIMITS } from './limits.ts';
 import { roomSchema } from './rooms.ts';
 
@@ -80,8 +87,18 @@ const itemSchema = z.object({
   description: itemDescriptionField.optional(),
   /** Negative for a voucher or a discount. */
   amountMinor: minorUnitsField(msg('An item’s amount'))
-    .min(-LIMITS.amountMinor, flaw('voucherTooLarge', 'A voucher can be at most {most, number} minor units', { most: LIMITS.amountMinor }))
-    .refine((minor) => minor !== 0, flaw('itemOfZero', 'An item’s amount cannot be 0')),
+    .min(
+      -LIMITS.amountMinor,
+      flaw(
+        'voucherTooLarge',
+        'A voucher can be at most {most, number} minor units',
+        { most: LIMITS.amountMinor },
+      ),
+    )
+    .refine(
+      (minor) => minor !== 0,
+      flaw('itemOfZero', 'An item’s amount cannot be 0'),
+    ),
   userIds: z
     .array(idField, flaw('itemForNobody', 'Choose who each item is for'))
     .min(1, flaw('itemForNobody', 'Choose who each item is for')),
@@ -109,7 +126,10 @@ const originalSchema = z.object({
   /** In that currency's minor units. */
   amountMinor: positiveField(msg('The original amount'), MOST_ORIGINAL_MINOR),
   /** What one unit cost, such as "0.8571". It is kept for the next edit, and never converts anything by itself. */
-  rate: z.string(RATE_MESSAGE).regex(/^\d{1,20}(\.\d{1,20})?$/, RATE_MESSAGE).optional(),
+  rate: z
+    .string(RATE_MESSAGE)
+    .regex(/^\d{1,20}(\.\d{1,20})?$/, RATE_MESSAGE)
+    .optional(),
 });
 export type OriginalAmount = z.infer<typeof originalSchema>;
 
@@ -137,7 +157,9 @@ export const plainCostSchema = z.object({
   note: paragraphField(msg('Note'), LIMITS.notesLength).nullish(),
 });
 export type PlainCostInput = z.infer<typeof plainCostSchema>;
-export type PlainCost = { [Name in keyof PlainCostInput]: Exclude<PlainCostInput[Name], null> };
+export type PlainCost = {
+  [Name in keyof PlainCostInput]: Exclude<PlainCostInput[Name], null>;
+};
 
 /** An answer leaves out what was cleared. */
 const plainAnswerShape = plainCostSchema.shape as unknown as {
@@ -147,7 +169,9 @@ const plainAnswerShape = plainCostSchema.shape as unknown as {
 };
 
 function ruleField(name: string): z.ZodOptional<z.ZodBoolean> {
-  return z.boolean(flaw('notTrueOrFalse', '{name} is true or false', { name })).optional();
+  return z
+    .boolean(flaw('notTrueOrFalse', '{name} is true or false', { name }))
+    .optional();
 }
 
 /** Each stands in place of `splitMethod` and `participants`. In an edit, sending one counts afresh, and naming people ends it. */

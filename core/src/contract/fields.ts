@@ -20,7 +20,11 @@ function isRequired(label: string): string {
   return flaw('required', '{label} is required', { label: { text: label } });
 }
 
-function storableField(label: string, maxLength: number, tidy: (text: string) => string): z.ZodString {
+function storableField(
+  label: string,
+  maxLength: number,
+  tidy: (text: string) => string,
+): z.ZodString {
   return z
     .string(isRequired(label))
     .overwrite((text) => tidy(text).trim())
@@ -44,12 +48,16 @@ function storableField(label: string, maxLength: number, tidy: (text: string) =>
 
 /** One trimmed line; `label` is a `msg` that names it in its errors. Pasted line breaks and tabs become spaces. */
 export function lineField(label: string, maxLength: number): z.ZodString {
-  return storableField(label, maxLength, (text) => text.replace(/[\t\r\n]+/g, ' '));
+  return storableField(label, maxLength, (text) =>
+    text.replace(/[\t\r\n]+/g, ' '),
+  );
 }
 
 /** Like a `lineField`, but it keeps its line breaks. */
 export function paragraphField(label: string, maxLength: number): z.ZodString {
-  return storableField(label, maxLength, (text) => text.replace(/\r\n?/g, '\n').replaceAll('\t', ' '));
+  return storableField(label, maxLength, (text) =>
+    text.replace(/\r\n?/g, '\n').replaceAll('\t', ' '),
+  );
 }
 
 /** A `lineField` that is not blank. */

@@ -30,9 +30,14 @@ export function refuseCost(field: keyof NewExpense, reason: Phrase): never {
 }
 
 /** People in a refusal: ids for programs, and names for readers. */
-export function shownPeople(userIds: string[], { people }: Books): ReturnType<typeof shown> {
+export function shownPeople(
+  userIds: string[],
+  { people }: Books,
+): ReturnType<typeof shown> {
   const names = distinctNames(people);
-  return shown(userIds, (ids) => listInWords(ids.map((id) => required(names.get(id)))));
+  return shown(userIds, (ids) =>
+    listInWords(ids.map((id) => required(names.get(id)))),
+  );
 }
 
 export function findPerson<Known extends Person>(
@@ -42,7 +47,11 @@ export function findPerson<Known extends Person>(
 ): Known {
   const person = people.find((known) => known.userId === userId);
   if (!person) {
-    throw new RuleError('missing', phrase('personNotInFlat', 'That person is not in this flat'), { field });
+    throw new RuleError(
+      'missing',
+      phrase('personNotInFlat', 'That person is not in this flat'),
+      { field },
+    );
   }
   return person;
 }
@@ -59,7 +68,10 @@ export function checkedPeople<Named extends { userId: string }>(
     if (status === 'left' && !naming.allowedLeavers.includes(userId)) {
       refuseCost(
         field,
-        phrase('leaverOutsideStay', 'Someone who has left the flat can be included only for days on which they lived here'),
+        phrase(
+          'leaverOutsideStay',
+          'Someone who has left the flat can be included only for days on which they lived here',
+        ),
       );
     }
     if (seen.has(userId)) {

@@ -10,7 +10,11 @@ import { inputOf, peopleIn, readByMethod, withoutUnused } from './cost.ts';
 import { leaversOn } from './entry-rules.ts';
 import { withResidentsChecked } from './expense-from.ts';
 import { residentsOf } from './residents.ts';
-import { checkOneWayToShare, SHARING_RULES, type SharingInput } from './sharers.ts';
+import {
+  checkOneWayToShare,
+  SHARING_RULES,
+  type SharingInput,
+} from './sharers.ts';
 
 /** What the shares depend on, apart from the days, whatever order the people are in. */
 function basisOf(input: CostInput): object {
@@ -20,7 +24,9 @@ function basisOf(input: CostInput): object {
     splitMethod,
     rules: [!!input.byRoom, !!input.byItems],
     weightDecimals: (splitMethod === 'shares' && input.weightDecimals) || 0,
-    participants: readByMethod(participants, splitMethod).sort((a, b) => (a.userId < b.userId ? -1 : 1)),
+    participants: readByMethod(participants, splitMethod).sort((a, b) =>
+      a.userId < b.userId ? -1 : 1,
+    ),
     items: items.map((item) => [item.amountMinor, [...item.userIds].sort()]),
   };
 }
@@ -33,20 +39,38 @@ function editedSharing(stored: SharingInput, edit: SharingInput): SharingInput {
   if (byRoom || byItems) return { ...rules, splitMethod: 'shares' };
   if (everyone) {
     const keepsWeights = stored.splitMethod === 'shares' && !hasRuledWeights;
-    return { ...rules, splitMethod: splitMethod ?? (keepsWeights ? 'shares' : 'equal') };
+    return {
+      ...rules,
+      splitMethod: splitMethod ?? (keepsWeights ? 'shares' : 'equal'),
+    };
   }
-  const endsRule = participants || splitMethod === 'exact' || (splitMethod === 'equal' && hasRuledWeights);
+  const endsRule =
+    participants ||
+    splitMethod === 'exact' ||
+    (splitMethod === 'equal' && hasRuledWeights);
   return endsRule ? rules : {};
 }
 
 /** Keeps what the edit does not name. Naming one payer replaces several. */
-export function mergeCostEdit<Input extends Partial<CostInput>>(input: Input, edit: Partial<CostInput>): Input {
+export function mergeCostEdit<Input extends Partial<CostInput>>(
+  input: Input,
+  edit: Partial<CostInput>,
+): Input {
   checkOneWayToShare(edit);
   if (edit.potId !== undefined && edit.potId !== input.potId) {
-    refuseCost('potId', phrase('entryChangesBooks', 'An entry cannot move into or out of a pot'));
+    refuseCost(
+      'potId',
+      phrase('entryChangesBooks', 'An entry cannot move into or out of a pot'),
+    );
   }
   const { payerId, payers } = edit.payerId || edit.payers ? edit : input;
-  return withoutUnused({ ...input, ...withoutUnused(edit), ...editedSharing(input, edit), payerId, payers });
+  return withoutUnused({
+    ...input,
+    ...withoutUnused(edit),
+    ...editedSharing(input, edit),
+    payerId,
+    payers,
+  });
 }
 
 /** Days that have moved since must neither change nor refuse an edit that leaves the split alone. */
@@ -59,7 +83,10 @@ function withSameShares(cost: Cost, input: CostInput, naming: Naming): Cost {
     ...{ byRoom, rooms, byItems },
     everyone: input.everyone === false ? undefined : cost.everyone,
     items: cost.items?.map((item, place) =>
-      withoutUnused({ ...item, description: input.items?.[place]?.description || undefined }),
+      withoutUnused({
+        ...item,
+        description: input.items?.[place]?.description || undefined,
+      }),
     ),
   };
 }
@@ -68,14 +95,20 @@ function withSameShares(cost: Cost, input: CostInput, naming: Naming): Cost {
  * The stored shares stay, unless the amount or the split changed, the edit names the period or a rule, or an entry for
  * everyone moves to a date with other residents. Leavers whom the expense already names may stay in it.
  */
-export function editExpense(expense: ExpenseContent, edit: ExpenseEdit, books: Books): ExpenseContent {
+export function editExpense(
+  expense: ExpenseContent,
+  edit: ExpenseEdit,
+  books: Books,
+): ExpenseContent {
   const { kind, refundOf } = expense;
   const { date = expense.date } = edit;
   const { people } = books;
   const stored = inputOf(expense);
   const input = mergeCostEdit(
     // Going over to exact without naming amounts fixes the shares as they are.
-    edit.splitMethod === 'exact' ? { ...stored, participants: expense.shares } : stored,
+    edit.splitMethod === 'exact'
+      ? { ...stored, participants: expense.shares }
+      : stored,
     edit,
   );
   const dated = { date, period: input.period };
@@ -83,15 +116,29 @@ export function editExpense(expense: ExpenseContent, edit: ExpenseEdit, books: B
   const countsAfresh =
     edit.period !== undefined ||
     SHARING_RULES.some((rule) => edit[rule]) ||
-    (input.everyone && !dequal(residentsOf(dated, people), residentsOf(expense, people)));
-  const contentWith = (cost: Cost): ExpenseContent => withoutUnused({ kind, date, refundOf, ...cost });
+    (input.everyone &&
+      !dequal(residentsOf(dated, people), residentsOf(expense, people)));
+  const contentWith = (cost: Cost): ExpenseContent =>
+    withoutUnused({ kind, date, refundOf, ...cost });
   if (!countsAfresh && dequal(basisOf(input), basisOf(stored))) {
-    return contentWith(withSameShares(expense, input, { ...books, allowedLeavers }));
+    return contentWith(
+      withSameShares(expense, input, { ...books, allowedLeavers }),
+    );
   }
 
-  const asPosted = { ...books, rooms: roomsAsPosted(expense.rooms, books.rooms) };
-  const content = contentWith(costFrom({ ...input, date: countsAfresh ? date : undefined }, asPosted, allowedLeavers));
-  const choosesSplit = edit.participants || edit.splitMethod || (edit.byRoom && !expense.byRoom);
+  const asPosted = {
+    ...books,
+    rooms: roomsAsPosted(expense.rooms, books.rooms),
+  };
+  const content = contentWith(
+    costFrom(
+      { ...input, date: countsAfresh ? date : undefined },
+      asPosted,
+      allowedLeavers,
+    ),
+  );
+  const choosesSplit =
+    edit.participants || edit.splitMethod || (edit.byRoom && !expense.byRoom);
   return choosesSplit ? withResidentsChecked(content, edit, books) : content;
 }
 

@@ -1,7 +1,12 @@
 import { formatWeight } from '../amounts/weights.ts';
 import type { Day } from '../calendar/day.ts';
 import type { BillCover } from '../contract/bills.ts';
-import type { Cost, CostPeriod, OriginalAmount, SplitMethod } from '../contract/costs.ts';
+import type {
+  Cost,
+  CostPeriod,
+  OriginalAmount,
+  SplitMethod,
+} from '../contract/costs.ts';
 import { msg, t } from '../language/index.ts';
 
 /** How the reader's phone spells people, amounts and days. */
@@ -21,13 +26,23 @@ const METHOD_NAMES: Record<SplitMethod, string> = {
 };
 
 /** "equally", "by room": the value beside the label "Split". */
-export function describeMethod({ splitMethod, byRoom, byItems }: Pick<Cost, 'splitMethod' | 'byRoom' | 'byItems'>): string {
+export function describeMethod({
+  splitMethod,
+  byRoom,
+  byItems,
+}: Pick<Cost, 'splitMethod' | 'byRoom' | 'byItems'>): string {
   if (byRoom) return t('by room');
-  return byItems ? t('in proportion to the items') : t(METHOD_NAMES[splitMethod]);
+  return byItems
+    ? t('in proportion to the items')
+    : t(METHOD_NAMES[splitMethod]);
 }
 
 /** "1 share", "9.5 shares". */
-export function describeWeight(weight: number, weightDecimals = 0, { decimalSeparator = '.' }: CostWords): string {
+export function describeWeight(
+  weight: number,
+  weightDecimals = 0,
+  { decimalSeparator = '.' }: CostWords,
+): string {
   return t('{count, plural, one {{weight} share} other {{weight} shares}}', {
     count: weight / 10 ** weightDecimals,
     weight: formatWeight(weight, weightDecimals, { decimalSeparator }),
@@ -41,7 +56,10 @@ export function describePeriod(period: CostPeriod, { day }: CostWords): string {
     : t('{from} to {to}, by days lived here', { from, to });
 }
 
-const COVER_NAMES: Record<BillCover['side'], Record<BillCover['count'], string>> = {
+const COVER_NAMES: Record<
+  BillCover['side'],
+  Record<BillCover['count'], string>
+> = {
   after: {
     lived: msg('from its due day, by days lived here'),
     home: msg('from its due day, by days at home'),

@@ -1,4 +1,12 @@
-import type { Cost, CostInput, Participant, Payer, PlainCost, SplitInput, SplitMethod } from '../contract/costs.ts';
+import type {
+  Cost,
+  CostInput,
+  Participant,
+  Payer,
+  PlainCost,
+  SplitInput,
+  SplitMethod,
+} from '../contract/costs.ts';
 import type { EntryContent } from '../contract/entries.ts';
 import type { ExpenseContent } from '../contract/expenses.ts';
 import { plainFieldsOf } from './plain-fields.ts';
@@ -48,7 +56,10 @@ export function participantsOf({
 }
 
 /** Each with just what the method reads. */
-export function readByMethod(participants: Participant[], splitMethod?: SplitMethod): Participant[] {
+export function readByMethod(
+  participants: Participant[],
+  splitMethod?: SplitMethod,
+): Participant[] {
   return participants.map(({ userId, weight, shareMinor }) =>
     withoutUnused({
       userId,

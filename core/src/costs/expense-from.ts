@@ -7,22 +7,48 @@ import { costFrom } from './cost-from.ts';
 import { participantsOf, peopleIn, withoutUnused } from './cost.ts';
 import { leaversOn } from './entry-rules.ts';
 import { namesExactly, residentsOf } from './residents.ts';
-import { checkOneWayToShare, SHARING_RULES, type SharingInput } from './sharers.ts';
+import {
+  checkOneWayToShare,
+  SHARING_RULES,
+  type SharingInput,
+} from './sharers.ts';
 
 /**
  * Holds a split that a request has just chosen against who lives here. Equally among exactly its residents, an entry is
  * for everyone, unless the request says that it is not.
  */
-export function withResidentsChecked(content: ExpenseContent, request: SharingInput, books: Books): ExpenseContent {
-  const roomless = request.byRoom && content.period ? peopleToHouse(books, content.period) : [];
+export function withResidentsChecked(
+  content: ExpenseContent,
+  request: SharingInput,
+  books: Books,
+): ExpenseContent {
+  const roomless =
+    request.byRoom && content.period
+      ? peopleToHouse(books, content.period)
+      : [];
   if (roomless.length > 0) {
-    refuseCost('byRoom', phrase('roomNotChosen', 'A room is empty, and none is chosen for {people}. Choose it first', { people: shownPeople(roomless, books) }));
+    refuseCost(
+      'byRoom',
+      phrase(
+        'roomNotChosen',
+        'A room is empty, and none is chosen for {people}. Choose it first',
+        { people: shownPeople(roomless, books) },
+      ),
+    );
   }
-  if (content.splitMethod !== 'equal' || request.everyone === false) return content;
+  if (content.splitMethod !== 'equal' || request.everyone === false)
+    return content;
   const named = request.participants ?? participantsOf(content);
-  if (namesExactly(named, residentsOf(content, books.people))) return { ...content, everyone: true };
+  if (namesExactly(named, residentsOf(content, books.people)))
+    return { ...content, everyone: true };
   if (request.everyone) {
-    refuseCost('participants', phrase('notEveryone', 'These people are not everyone who lives here. Choose one or the other'));
+    refuseCost(
+      'participants',
+      phrase(
+        'notEveryone',
+        'These people are not everyone who lives here. Choose one or the other',
+      ),
+    );
   }
   return content;
 }
@@ -38,27 +64,52 @@ function splitOfRefund({ shares }: Cost, { format }: Books): SplitInput {
   };
 }
 
-function refundCostFrom(request: NewExpense, refunded: Cost, books: Books): Cost {
+function refundCostFrom(
+  request: NewExpense,
+  refunded: Cost,
+  books: Books,
+): Cost {
   const { potId = refunded.potId } = request;
   if (potId !== refunded.potId) {
-    refuseCost('potId', phrase('refundInOtherBooks', 'A refund cannot be in another pot than its expense'));
+    refuseCost(
+      'potId',
+      phrase(
+        'refundInOtherBooks',
+        'A refund cannot be in another pot than its expense',
+      ),
+    );
   }
-  const hasOwnSplit = request.splitMethod || request.participants || SHARING_RULES.some((rule) => request[rule]);
-  return costFrom({ ...request, potId, ...(!hasOwnSplit && splitOfRefund(refunded, books)) }, books, [
-    ...peopleIn(refunded),
-    ...leaversOn(request, books.people),
-  ]);
+  const hasOwnSplit =
+    request.splitMethod ||
+    request.participants ||
+    SHARING_RULES.some((rule) => request[rule]);
+  return costFrom(
+    { ...request, potId, ...(!hasOwnSplit && splitOfRefund(refunded, books)) },
+    books,
+    [...peopleIn(refunded), ...leaversOn(request, books.people)],
+  );
 }
 
 /** What a request for a new expense or refund comes to. `refunded` is the expense that its `refundOf` names. */
-export function expenseFrom(request: NewExpense, books: Books, refunded?: Cost): ExpenseContent {
+export function expenseFrom(
+  request: NewExpense,
+  books: Books,
+  refunded?: Cost,
+): ExpenseContent {
   const { date, refundOf, kind = refundOf ? 'refund' : 'expense' } = request;
   checkOneWayToShare(request);
   if (refundOf && kind !== 'refund') {
-    refuseCost('refundOf', phrase('refundOfOnExpense', 'Only a refund can be made from an expense'));
+    refuseCost(
+      'refundOf',
+      phrase('refundOfOnExpense', 'Only a refund can be made from an expense'),
+    );
   }
   const cost = refunded
     ? refundCostFrom(request, refunded, books)
     : costFrom(request, books, leaversOn(request, books.people));
-  return withResidentsChecked(withoutUnused({ kind, date, refundOf, ...cost }), request, books);
+  return withResidentsChecked(
+    withoutUnused({ kind, date, refundOf, ...cost }),
+    request,
+    books,
+  );
 }

@@ -70,7 +70,10 @@ export function mergePersonInCost<Merged extends Cost>(
           weightDecimals: undefined,
           participants: undefined,
           items: undefined,
- everyone: undefined, byRoom: undefined, rooms: undefined, byItems: undefined,
+          everyone: undefined,
+          byRoom: undefined,
+          rooms: undefined,
+          byItems: undefined,
         };
   const paid = payerFields(unitedPayers(payersOf(cost), merge));
   return withoutUnused({ ...cost, ...paid, ...split });
@@ -90,13 +93,19 @@ export function mergePerson(
 }
 
 /** A person counts once, with the member's weight or else the name's. Exact amounts add up, so that the total holds. */
-function unitedParticipants(participants: Participant[], merge: PersonMerge): Participant[] {
+function unitedParticipants(
+  participants: Participant[],
+  merge: PersonMerge,
+): Participant[] {
   const member = participants.find(({ userId }) => userId === merge.intoId);
   return united(participants, merge, ({ userId, shareMinor }, other) =>
     withoutUnused({
       userId,
       weight: member?.weight,
-      shareMinor: shareMinor === undefined ? undefined : Math.min(LIMITS.amountMinor, shareMinor + (other.shareMinor ?? 0)),
+      shareMinor:
+        shareMinor === undefined
+          ? undefined
+          : Math.min(LIMITS.amountMinor, shareMinor + (other.shareMinor ?? 0)),
     }),
   );
 }
@@ -111,8 +120,7 @@ export function mergePersonInInput<Input extends Partial<CostInput>>(
     ...input,
     payerId: payerId && renamed(payerId, merge),
     payers: payers && unitedPayers(payers, merge),
-    participants:
-      participants && unitedParticipants(participants, merge),
+    participants: participants && unitedParticipants(participants, merge),
     items: items?.map((item) => renamedItem(item, merge)),
   });
 }

@@ -35,7 +35,11 @@ export function periodProblem(period: DaySpan): Phrase | null {
     return phrase('periodBackwards', 'A period cannot end before it begins');
   }
   return excess > 0
-    ? phrase('periodTooLong', 'A period can be at most {most, number} days: {excess, plural, one {# day} other {# days}} too many', { most: LIMITS.periodDays, excess })
+    ? phrase(
+        'periodTooLong',
+        'A period can be at most {most, number} days: {excess, plural, one {# day} other {# days}} too many',
+        { most: LIMITS.periodDays, excess },
+      )
     : null;
 }
 

@@ -12,18 +12,25 @@ export const PLAIN_FIELD_WORDS: {
   note: [msg('Note'), String],
 };
 
-export const PLAIN_FIELDS = Object.keys(PLAIN_FIELD_WORDS) as (keyof PlainCost)[];
+export const PLAIN_FIELDS = Object.keys(
+  PLAIN_FIELD_WORDS,
+) as (keyof PlainCost)[];
 
 /** As they are stored: without those that are blank. */
 export function plainFieldsOf(source: PlainCostInput): PlainCost {
   return Object.fromEntries(
-    Object.entries(plainRequestOf(source)).filter(([, value]) => value !== null),
+    Object.entries(plainRequestOf(source)).filter(
+      ([, value]) => value !== null,
+    ),
   ) as PlainCost;
 }
 
 /** As they are sent: null clears one. */
 export function plainRequestOf(source: PlainCostInput): PlainCostInput {
   return Object.fromEntries(
-    PLAIN_FIELDS.map((name) => [name, source[name] === '' ? null : (source[name] ?? null)]),
+    PLAIN_FIELDS.map((name) => [
+      name,
+      source[name] === '' ? null : (source[name] ?? null),
+    ]),
   ) as PlainCostInput;
 }

@@ -8,7 +8,9 @@ import { costFrom } from './cost-from.ts';
 import { inputOf, withoutUnused } from './cost.ts';
 
 function notAmong(people: Participant[], known: Participant[]): Participant[] {
-  return people.filter(({ userId }) => known.every((other) => other.userId !== userId));
+  return people.filter(({ userId }) =>
+    known.every((other) => other.userId !== userId),
+  );
 }
 
 /**
@@ -17,28 +19,52 @@ function notAmong(people: Participant[], known: Participant[]): Participant[] {
  */
 export function joinersOf(entry: SplitInput, bill: SplitInput): Participant[] {
   const pairs = entry.participants.flatMap(({ userId, weight: posted }) => {
-    const current = bill.participants.find((known) => known.userId === userId)?.weight;
+    const current = bill.participants.find(
+      (known) => known.userId === userId,
+    )?.weight;
     return posted && current ? { posted, current } : [];
   });
-  const [entryUnit, billUnit] = [10 ** (entry.weightDecimals ?? 0), 10 ** (bill.weightDecimals ?? 0)];
-  const isRetyped = pairs.length > 0 && pairs.every(({ posted, current }) => posted * billUnit !== current * entryUnit);
+  const [entryUnit, billUnit] = [
+    10 ** (entry.weightDecimals ?? 0),
+    10 ** (bill.weightDecimals ?? 0),
+  ];
+  const isRetyped =
+    pairs.length > 0 &&
+    pairs.every(
+      ({ posted, current }) => posted * billUnit !== current * entryUnit,
+    );
   const scale = isRetyped
-    ? sumOf(pairs.map(({ posted }) => posted)) / sumOf(pairs.map(({ current }) => current))
+    ? sumOf(pairs.map(({ posted }) => posted)) /
+      sumOf(pairs.map(({ current }) => current))
     : entryUnit / billUnit;
-  return notAmong(bill.participants, entry.participants).map(({ userId, weight }) =>
-    withoutUnused({ userId, weight: weight && weight * scale }),
+  return notAmong(bill.participants, entry.participants).map(
+    ({ userId, weight }) =>
+      withoutUnused({ userId, weight: weight && weight * scale }),
   );
 }
 
 /** Moves the decimal point as far as a joiner's weight needs and the limit allows, and rounds what is left. */
-function withWholeWeights(participants: Participant[], weightDecimals = 0): Omit<SplitInput, 'splitMethod'> {
+function withWholeWeights(
+  participants: Participant[],
+  weightDecimals = 0,
+): Omit<SplitInput, 'splitMethod'> {
   const weights = participants.map(({ weight = 1 }) => weight);
-  const isWhole = (weight: number): boolean => Math.abs(weight - Math.round(weight)) < 1e-6;
+  const isWhole = (weight: number): boolean =>
+    Math.abs(weight - Math.round(weight)) < 1e-6;
   const scaled = (change: (weight: number) => number): Participant[] =>
-    participants.map((person) => ({ ...person, weight: person.weight && change(person.weight) }));
+    participants.map((person) => ({
+      ...person,
+      weight: person.weight && change(person.weight),
+    }));
   return weights.every(isWhole) || Math.max(...weights) * 10 > LIMITS.weight
-    ? { participants: scaled((weight) => Math.max(1, Math.round(weight))), weightDecimals }
-    : withWholeWeights(scaled((weight) => weight * 10), weightDecimals + 1);
+    ? {
+        participants: scaled((weight) => Math.max(1, Math.round(weight))),
+        weightDecimals,
+      }
+    : withWholeWeights(
+        scaled((weight) => weight * 10),
+        weightDecimals + 1,
+      );
 }
 
 /**
@@ -54,7 +80,14 @@ export function recountExpense(
   const input = inputOf(expense);
   const { participants, weightDecimals } = input;
   const cost = costFrom(
-    { ...input, ...withWholeWeights([...participants, ...notAmong(joiners, participants)], weightDecimals), date },
+    {
+      ...input,
+      ...withWholeWeights(
+        [...participants, ...notAmong(joiners, participants)],
+        weightDecimals,
+      ),
+      date,
+    },
     { ...books, rooms: roomsAsPosted(expense.rooms, books.rooms) },
     everybodyIn(books),
   );

@@ -12,14 +12,20 @@ export interface Dated {
  * The one rule for who is in: those who live here on any day that an entry is for, in join order. Leavers count for
  * their days. Someone who has yet to move in, or has let their room, does not.
  */
-export function residentsOf({ date, period }: Dated, people: readonly Presence[]): string[] {
+export function residentsOf(
+  { date, period }: Dated,
+  people: readonly Presence[],
+): string[] {
   const span = period ?? { from: date, to: date };
   return people
     .filter((person) => livedHereDuring(person, span))
     .map(({ userId }) => userId);
 }
 
-export function namesExactly(named: readonly { userId: string }[], userIds: readonly string[]): boolean {
+export function namesExactly(
+  named: readonly { userId: string }[],
+  userIds: readonly string[],
+): boolean {
   return (
     named.length === userIds.length &&
     userIds.every((id) => named.some(({ userId }) => userId === id))

@@ -79,17 +79,27 @@ export function withRestSpread(
 }
 
 /** What the items leave to be split by the method. In proportion to the items they are only weights, and leave it all. */
-export function restOf(cost: Pick<Cost, 'amountMinor' | 'items' | 'byItems'>): number {
-  return cost.amountMinor - sumOf(chargedItemsOf(cost).map((item) => item.amountMinor));
+export function restOf(
+  cost: Pick<Cost, 'amountMinor' | 'items' | 'byItems'>,
+): number {
+  return (
+    cost.amountMinor -
+    sumOf(chargedItemsOf(cost).map((item) => item.amountMinor))
+  );
 }
 
 /** The items that their people bear on top of the rest. */
-export function chargedItemsOf({ items = [], byItems }: Pick<Cost, 'items' | 'byItems'>): CostItem[] {
+export function chargedItemsOf({
+  items = [],
+  byItems,
+}: Pick<Cost, 'items' | 'byItems'>): CostItem[] {
   return byItems ? [] : items;
 }
 
 function portionsIn({ participants, period, rooms }: Division): bigint[] {
-  return rooms ? portionsByRoom(participants, rooms) : portionsOf(participants, period);
+  return rooms
+    ? portionsByRoom(participants, rooms)
+    : portionsOf(participants, period);
 }
 
 export function partsOfRest(division: Division): Part[] {
@@ -109,12 +119,16 @@ export function partsOfRest(division: Division): Part[] {
 }
 
 function partsOf(division: Division): Part[] {
-  return [...partsOfRest(division), ...chargedItemsOf(division).flatMap(partsOfItem)];
+  return [
+    ...partsOfRest(division),
+    ...chargedItemsOf(division).flatMap(partsOfItem),
+  ];
 }
 
 function totalsOf(
   parts: Part[],
-  amountOf = ({ flooredMinor, extraMinor }: Part): number => flooredMinor + extraMinor,
+  amountOf = ({ flooredMinor, extraMinor }: Part): number =>
+    flooredMinor + extraMinor,
 ): Map<string, number> {
   const totals = new Map<string, number>();
   for (const part of parts) {
@@ -129,7 +143,10 @@ export function itemTotalsOf(items: CostItem[]): Map<string, number> {
 }
 
 /** Whether what the items leave, or exceed, looks like tax, a tip or a discount: up to a quarter of the amount. */
-export function suitsSplitByItems(amountMinor: number, items: CostItem[]): boolean {
+export function suitsSplitByItems(
+  amountMinor: number,
+  items: CostItem[],
+): boolean {
   const restMinor = Math.abs(restOf({ amountMinor, items }));
   return restMinor > 0 && restMinor * 4 <= amountMinor;
 }
@@ -147,13 +164,24 @@ export function sharesOf(division: Division, joinOrder: string[]): Share[] {
 export function divisionOf(cost: Cost): Division {
   const { amountMinor, splitMethod, items, byItems, period, rooms } = cost;
   const participants = cost.participants ?? cost.shares;
-  return { amountMinor, splitMethod, items, byItems, period, rooms, participants };
+  return {
+    amountMinor,
+    splitMethod,
+    items,
+    byItems,
+    period,
+    rooms,
+    participants,
+  };
 }
 
 /** For each stored share, the minor units that it carries beyond its parts rounded down. */
 export function remaindersOf(cost: Cost): number[] {
   if (cost.splitMethod === 'exact') return cost.shares.map(() => 0);
-  const floors = totalsOf(partsOf(divisionOf(cost)), (part) => part.flooredMinor);
+  const floors = totalsOf(
+    partsOf(divisionOf(cost)),
+    (part) => part.flooredMinor,
+  );
   return cost.shares.map(
     ({ userId, shareMinor }) => shareMinor - (floors.get(userId) ?? 0),
   );
@@ -167,7 +195,13 @@ export function roundingsOf(cost: Cost): number[] {
   return remaindersOf({
     ...cost,
     amountMinor: cost.amountMinor * MILLION,
-    items: cost.items?.map((item) => ({ ...item, amountMinor: item.amountMinor * MILLION })),
-    shares: cost.shares.map((share) => ({ ...share, shareMinor: share.shareMinor * MILLION })),
+    items: cost.items?.map((item) => ({
+      ...item,
+      amountMinor: item.amountMinor * MILLION,
+    })),
+    shares: cost.shares.map((share) => ({
+      ...share,
+      shareMinor: share.shareMinor * MILLION,
+    })),
   });
 }

@@ -15,7 +15,14 @@ type Versioned = Omit<Cost, 'amountMinor'> & { amountMinor: number | null };
 const PARTS: Field[][] = [
   ['amountMinor', 'original'],
   ['payerId', 'payers'],
-  ['splitMethod', 'participants', 'weightDecimals', 'everyone', 'byRoom', 'byItems'],
+  [
+    'splitMethod',
+    'participants',
+    'weightDecimals',
+    'everyone',
+    'byRoom',
+    'byItems',
+  ],
   ['items'],
   ['period', 'covers'],
   ['date', 'dueDay'],
@@ -41,7 +48,11 @@ function fingerprintOf(values: unknown[]): string {
 function fingerprintsOf(record: Versioned): string[] {
   const { amountMinor } = record;
   const input = inputOf({ ...record, amountMinor: 0 });
-  const fields: Partial<Record<Field, unknown>> = { ...record, ...input, amountMinor };
+  const fields: Partial<Record<Field, unknown>> = {
+    ...record,
+    ...input,
+    amountMinor,
+  };
   // Nobody chose these people: they follow from the days or the items.
   if (input.byRoom || input.byItems) delete fields.participants;
   return PARTS.map((names) => fingerprintOf(names.map((name) => fields[name])));
@@ -53,14 +64,24 @@ export function versionOf(record: Versioned): string {
 }
 
 /** Refuses an edit that would overwrite a change made since `version`. Without a version, the edit wins. */
-export function checkVersion(version: string | undefined, { before, after }: Record<'before' | 'after', Versioned>): void {
+export function checkVersion(
+  version: string | undefined,
+  { before, after }: Record<'before' | 'after', Versioned>,
+): void {
   if (version === undefined) return;
   const seen = version.split('.');
   const edited = fingerprintsOf(after);
-  if (fingerprintsOf(before).some((stored, place) => stored !== seen[place] && stored !== edited[place])) {
+  if (
+    fingerprintsOf(before).some(
+      (stored, place) => stored !== seen[place] && stored !== edited[place],
+    )
+  ) {
     throw new RuleError(
       'conflict',
-      phrase('editedMeanwhile', 'Someone else changed this while you were editing it'),
+      phrase(
+        'editedMeanwhile',
+        'Someone else changed this while you were editing it',
+      ),
     );
   }
 }

@@ -120,7 +120,12 @@ export function BillForm({ bill }: { bill?: RecurringBill }): ReactNode {
     problem: outlook?.problem ?? null,
     isRefund: false,
     isNew: false,
-    costOf: (typed, books) => costFrom({ ...typed, period, date, everyone: draft.everyone }, books, people.map(({ userId }) => userId)),
+    costOf: (typed, books) =>
+      costFrom(
+        { ...typed, period, date, everyone: draft.everyone },
+        books,
+        people.map(({ userId }) => userId),
+      ),
   };
   const moreOptions: (MoreOption | false)[] = [
     !draft.covers && {

@@ -6,7 +6,7 @@ import {
   listInWords,
   mayAnswerBill,
   mayChangeCost,
-  METHOD_NAMES,
+  describeMethod,
   payerIdsOf,
   REVIEW_CAUSES,
   type RecurringBill,
@@ -39,7 +39,7 @@ function Terms({ bill }: { bill: RecurringBill }): ReactNode {
   const sentences = [
     describeSchedule(bill) +
       (endDay ? `, until ${formatDay(endDay, today)}` : ''),
-    `Paid by ${listInWords(payerIdsOf(bill).map(wording.object))}, and split ${METHOD_NAMES[bill.splitMethod]} among ${sharersOf(bill, wording)}`,
+    `Paid by ${listInWords(payerIdsOf(bill).map(wording.object))}, and split ${describeMethod(bill)} among ${sharersOf(bill, wording)}`,
     covers && `It covers ${describeCover(covers)}`,
     bill.amountMinor === null && 'It asks for the amount each time',
     review && `${REVIEW_CAUSES[review.reason]}, so it waits for a review`,

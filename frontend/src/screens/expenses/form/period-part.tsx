@@ -1,4 +1,16 @@
-import { addDays, addMonths, countOf, dayCountOf, dayField, periodProblem, say, t, type CostPeriod, type Day, type DaySpan } from '@flatmate/core';
+import {
+  addDays,
+  addMonths,
+  countOf,
+  dayCountOf,
+  dayField,
+  periodProblem,
+  say,
+  t,
+  type CostPeriod,
+  type Day,
+  type DaySpan,
+} from '@flatmate/core';
 import type { ReactNode } from 'react';
 import { useToday } from '../../../api/flat';
 import { Chip, DayPicker, Row } from '../../../components';
@@ -22,7 +34,9 @@ export function monthsAround(day: Day, first = 0, until = 1): DaySpan {
 
 /** A browser's date field can be blank, or hold a year that is half typed. */
 export function typedPeriodProblem(period: CostPeriod): string | null {
-  if ([period.from, period.to].some((day) => !dayField.safeParse(day).success)) {
+  if (
+    [period.from, period.to].some((day) => !dayField.safeParse(day).success)
+  ) {
     return t('Enter the period’s first and last day');
   }
   const problem = periodProblem(period);

@@ -2,7 +2,7 @@ import {
   describePeriod,
   formatDay,
   listInWords,
-  METHOD_NAMES,
+  describeMethod,
   type Entry,
   type Expense,
 } from '@flatmate/core';
@@ -62,7 +62,7 @@ function SplitPanels({ expense }: { expense: Expense }): ReactNode {
         </Panel>
       )}
       <Panel
-        title={`${kind === 'refund' ? 'Credited' : 'Split'} ${METHOD_NAMES[splitMethod]}${items ? ', after the items' : ''}`}
+        title={`${kind === 'refund' ? 'Credited' : 'Split'} ${describeMethod({ splitMethod })}${items ? ', after the items' : ''}`}
         subtitle={period && describePeriod(period, words)}
       >
         <Card>
