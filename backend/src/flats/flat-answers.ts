@@ -2,6 +2,7 @@ import {
   findPerson,
   flatSchema,
   levelOf,
+  partnerOf,
   startOfMonth,
   type Flat,
   type Member,
@@ -37,6 +38,7 @@ export async function describeMembers({
       ...member,
       role: member.userId === flat.adminId ? 'admin' : 'member',
       level: levelOf(member.xp),
+      settlesWith: partnerOf(member.userId, flat.ledger.couples),
     }),
   );
 }

@@ -12,6 +12,7 @@ import {
 import { Injectable } from '@nestjs/common';
 import type { Resident } from '../db/queries/memberships.ts';
 import { updateUser } from '../db/queries/users.ts';
+import { editSettling } from '../settlements/settling-together.ts';
 import type { Caller } from '../write/caller.ts';
 import type { FlatChange } from '../write/flat-change.ts';
 import { FlatHooks } from '../write/flat-hooks.ts';
@@ -71,7 +72,7 @@ export class PeopleService {
   edit(
     caller: Caller,
     { flatId, userId, confirmed }: Whom & { confirmed: boolean },
-    { displayName, payTo, ...dates }: MemberEdit,
+    { displayName, payTo, settlesWith, callItEven, ...dates }: MemberEdit,
   ): Promise<Member> {
     return this.writer.inFlat(caller, async (change) => {
       flatIdOf(caller, flatId);
@@ -95,6 +96,7 @@ export class PeopleService {
         await change.updateMember(userId, { payTo: payTo || null });
         change.record({ kind: 'payToChanged', userId });
       }
+      await editSettling(change, userId, { settlesWith, callItEven });
       if (dates.movedIn !== undefined || dates.movedOut !== undefined) {
         await this.#setDates(change, { member, dates, confirmed });
       }

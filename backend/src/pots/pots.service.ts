@@ -134,8 +134,7 @@ export class PotsService {
         );
       }
       const bill = (await listBills(db, { flatId: flat.id })).find(
-        (each) =>
-          'potId' in each && each.potId === id && each.status !== 'ended',
+        ({ potId, status }) => potId === id && status !== 'ended',
       );
       if (bill) {
         throw new RuleError(

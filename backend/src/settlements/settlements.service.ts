@@ -1,6 +1,9 @@
 import {
+  betweenSides,
   findLine,
+  phrase,
   RuleError,
+  sideOf,
   type NewSettlement,
   type Settlement,
 } from '@flatmate/core';
@@ -8,13 +11,20 @@ import { Injectable } from '@nestjs/common';
 import { findEntry } from '../db/queries/entries.ts';
 import { nudge } from '../notices/nudge.ts';
 import type { Caller } from '../write/caller.ts';
+import { FlatHooks } from '../write/flat-hooks.ts';
 import { found } from '../write/refusals.ts';
 import { Writer } from '../write/writer.ts';
 import { recordPayment, requireParty, voidPayment } from './settlements.ts';
+import { part } from './settling-together.ts';
 
 @Injectable()
 export class SettlementsService {
-  constructor(private readonly writer: Writer) {}
+  constructor(
+    private readonly writer: Writer,
+    hooks: FlatHooks,
+  ) {
+    hooks.on('memberLeft', async (change, { userId }) => part(change, userId));
+  }
 
   record(
     caller: Caller,
@@ -29,21 +39,39 @@ export class SettlementsService {
 
   remind(caller: Caller, debtorId: string): Promise<void> {
     return this.writer.inFlat(caller, async (change) => {
-      const { flat } = change;
+      const { ledger } = change.flat;
+      const toId = caller.userId;
       change.member(debtorId, 'userId');
-      const line = findLine(flat.ledger.plan, {
-        fromId: debtorId,
-        toId: caller.userId,
-      });
-      if (!line) throw new RuleError('conflict', 'They owe you nothing');
+      const line = findLine(
+        ledger.plan,
+        betweenSides({ fromId: debtorId, toId }, ledger.couples),
+      );
+      if (!line) {
+        throw new RuleError(
+          'conflict',
+          phrase('owesYouNothing', 'They owe you nothing'),
+        );
+      }
+      const reachable = sideOf(debtorId, ledger.couples).filter((userId) =>
+        change.accountHolderIds.includes(userId),
+      );
+      const reminded = (reachable.length > 0 ? reachable : [debtorId]).map(
+        (fromId) => ({ fromId, toId }),
+      );
+      for (const { fromId } of reminded) {
+        await nudge(change, {
+          fromId: toId,
+          toId: fromId,
+          subject: { type: 'debt', id: toId },
+          code: 'debtNudged',
+          params: { amountMinor: line.amountMinor },
+        });
+      }
+      const earlier = ledger.reminded.filter(
+        (each) => !findLine(reminded, each),
+      );
+      change.setLedger({ ...ledger, reminded: [...earlier, ...reminded] });
       change.record(null);
-      await nudge(change, {
-        fromId: caller.userId,
-        toId: debtorId,
-        subject: { type: 'debt', id: caller.userId },
-        code: 'debtNudged',
-        params: { amountMinor: line.amountMinor },
-      });
     });
   }
 

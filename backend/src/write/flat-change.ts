@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import {
   dayAt,
   distinctNames,
+  findLine,
   findPerson,
   LIMITS,
   phrase,
@@ -11,9 +12,11 @@ import {
   type Day,
   type LedgerState,
   type NoticeDraft,
+  type Parties,
   type SectionName,
 } from '@flatmate/core';
 import type { Db } from '../db/database.ts';
+import { endDebtReminder } from '../db/queries/debt-reminders.ts';
 import {
   eraseFlatIfAbandoned,
   stampFlat,
@@ -55,6 +58,7 @@ export class FlatChange {
   readonly #activity: ActivityRecord;
   readonly #upkeep: MembersUpkeep;
   #membersBefore: Resident[] | undefined;
+  readonly #lapsedReminders: Parties[] = [];
   #ledgerChanged = false;
   #isErased = false;
 
@@ -144,6 +148,11 @@ export class FlatChange {
   }
 
   setLedger(ledger: LedgerState): void {
+    const { couples, reminded } = this.flat.ledger;
+    if (ledger.couples !== couples) this.touch('members');
+    this.#lapsedReminders.push(
+      ...reminded.filter((line) => !findLine(ledger.reminded, line)),
+    );
     this.flat.ledger = ledger;
     this.#ledgerChanged = true;
     this.touch('ledger');
@@ -285,6 +294,13 @@ export class FlatChange {
   async finish(): Promise<Announcement[]> {
     if (this.#isErased) return this.#announcements;
     const { db, flat, now } = this;
+    // Stakes list the same people as the balances, and move with the same entries.
+    if (this.#touched.has('ledger') && flat.ledger.pots.length > 0)
+      this.touch('pots');
+    for (const line of this.#lapsedReminders) {
+      await endDebtReminder(db, { flatId: flat.id, ...line });
+      this.touch('notices');
+    }
     for (const push of this.#pushes) {
       this.#announcements.push(...(await storePush(this, push)));
     }

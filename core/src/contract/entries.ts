@@ -31,7 +31,6 @@ const entryFields = {
 };
 
 export const expenseSchema = expenseContentSchema.extend({
-  potId: idField.optional(),
   ...entryFields,
   editedAt: instantField.nullable(),
   /** The recurring bill that posted it. */
@@ -66,5 +65,4 @@ export type Entry = z.infer<typeof entrySchema>;
 
 /** What an entry says, without who recorded it and when. */
 export type EntryContent =
-  | (ExpenseContent & { potId?: string })
-  | Omit<Settlement, keyof typeof entryFields | 'billId'>;
+  ExpenseContent | Omit<Settlement, keyof typeof entryFields | 'billId'>;

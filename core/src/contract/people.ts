@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { flaw } from '../language/index.ts';
 import {
   confirmQuerySchema,
   dayField,
@@ -80,6 +81,8 @@ export const memberSchema = z.object({
   rooms: z.array(roomMoveSchema),
   /** How to pay them, in their own words. */
   payTo: z.string().nullable(),
+  /** The plan treats the two as one. */
+  settlesWith: idField.nullish(),
 });
 export type Member = z.infer<typeof memberSchema>;
 
@@ -100,6 +103,12 @@ export const memberEditSchema = z.object({
   /** Today or earlier ends the membership at once. Null cancels a last day that is still to come. */
   movedOut: dayField.nullable().optional(),
   payTo: lineField('How to pay', LIMITS.payToLength).nullable().optional(),
+  /** Null ends it. What one then owes the other stays owed. */
+  settlesWith: idField.nullable().optional(),
+  /** On or after parting: true records that debt as paid, and false keeps it. */
+  callItEven: z
+    .boolean(flaw('badCallItEven', 'callItEven must be true or false'))
+    .optional(),
 });
 export type MemberEdit = z.infer<typeof memberEditSchema>;
 

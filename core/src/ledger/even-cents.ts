@@ -1,7 +1,7 @@
 import type { Day } from '../calendar/day.ts';
 import type { Share } from '../contract/costs.ts';
-import type { ExpenseContent as Content } from '../contract/expenses.ts';
-import { remaindersOf as roundingsOf } from '../costs/split.ts';
+import type { ExpenseContent } from '../contract/expenses.ts';
+import { roundingsOf } from '../costs/split.ts';
 import { phrase } from '../language/phrase.ts';
 import { msg, t } from '../language/translate.ts';
 import { required, RuleError } from '../rule-error.ts';
@@ -11,8 +11,6 @@ import { sumOf } from '../sum.ts';
 const ONE_MINOR_UNIT = 1_000_000;
 const WORTH_EVENING = 100 * ONE_MINOR_UNIT;
 const DESCRIPTION = msg('Evening out the cents');
-
-type ExpenseContent = Content & { evensCents?: true };
 
 export interface Rounding {
   userId: string;

@@ -1,7 +1,7 @@
 import type { PlannedPayment } from '../contract/entries.ts';
 import type { Couple } from '../contract/ledger.ts';
 import { betweenSides, netsOfSides, type Parties } from './couples.ts';
-import { drawPlan, payAlongPlan } from './plan.ts';
+import { drawPlan, findLine, payAlongPlan } from './plan.ts';
 import {
   addTallies,
   EMPTY_TALLY,
@@ -31,7 +31,7 @@ export interface LedgerState extends Tally {
   couples: Couple[];
   /** What one of two who stopped settling together owed the other, until they keep it or call it even. */
   partings: PlannedPayment[];
-  /** The lines of the plan that someone has been reminded of. */
+  /** The lines of the plan that someone has been reminded of, until they are gone or a payment is made along them. */
   reminded: Parties[];
 }
 
@@ -77,7 +77,11 @@ export function advanceLedger(
       amountMinor: Math.min(debt.amountMinor, -netOf({ nets }, debt.fromId)),
     }))
     .filter(({ amountMinor }) => amountMinor > 0);
-  return { ...ledger, version: ledger.version + 1, nets, plan, partings };
+  const reminded = ledger.reminded.filter((line) =>
+    findLine(plan, betweenSides(line, ledger.couples)),
+  );
+  const version = ledger.version + 1;
+  return { ...ledger, version, nets, plan, partings, reminded };
 }
 
 function planAfter(
@@ -100,8 +104,20 @@ export function changeLedger(
   change: EntryChange,
   joinOrder: string[],
 ): LedgerState {
+  const payments = (change.added ?? []).flatMap((entry) =>
+    entry.kind === 'settlement' && !entry.potId && !entry.deletedAt
+      ? [betweenSides(entry, ledger.couples)]
+      : [],
+  );
+  const isUnpaid = (line: Parties): boolean =>
+    !findLine(payments, betweenSides(line, ledger.couples));
   return advanceLedger(
-    { ...ledger, ...tallyEntries(change, ledger) },
+    {
+      ...ledger,
+      ...tallyEntries(change, ledger),
+      reminded: ledger.reminded.filter(isUnpaid),
+      partings: ledger.partings.filter(isUnpaid),
+    },
     joinOrder,
     planAfter(ledger, change),
   );

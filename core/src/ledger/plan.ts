@@ -1,6 +1,7 @@
 import type { PlannedPayment } from '../contract/entries.ts';
 import type { Balance } from '../contract/ledger.ts';
 import { required } from '../rule-error.ts';
+import type { Parties } from './couples.ts';
 
 /** The search doubles with each open balance. */
 const MAX_EXACT_BALANCES = 16;
@@ -87,10 +88,10 @@ export function drawPlan(balances: Balance[]): PlannedPayment[] {
     .sort((a, b) => placeOf(a.fromId) - placeOf(b.fromId));
 }
 
-export function findLine(
-  plan: PlannedPayment[],
-  { fromId, toId }: Omit<PlannedPayment, 'amountMinor'>,
-): PlannedPayment | undefined {
+export function findLine<Line extends Parties>(
+  plan: Line[],
+  { fromId, toId }: Parties,
+): Line | undefined {
   return plan.find((line) => line.fromId === fromId && line.toId === toId);
 }
 

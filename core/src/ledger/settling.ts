@@ -116,11 +116,33 @@ export function explainLine(
   };
 }
 
+/** The debts of someone and their partner, added up by side, without those between the two. */
+export function debtsOfSide(
+  userId: string,
+  debts: Debt[],
+  couples?: Couple[],
+): Debt[] {
+  const bySide = new Map<string, number>();
+  for (const debt of debts) {
+    const [sideId] = sideOf(debt.userId, couples);
+    bySide.set(sideId, (bySide.get(sideId) ?? 0) + debt.owedMinor);
+  }
+  bySide.delete(sideOf(userId, couples)[0]);
+  return [...bySide]
+    .map(([sideId, owedMinor]) => ({ userId: sideId, owedMinor }))
+    .filter(({ owedMinor }) => owedMinor !== 0);
+}
+
 /** How much of a line is the sender's debt to others, passed straight on to the receiver. */
-export function passedOnIn(line: PlannedPayment, senderDebts: Debt[]): number {
+export function passedOnIn(
+  line: PlannedPayment,
+  senderDebts: Debt[],
+  couples?: Couple[],
+): number {
+  const receivers = sideOf(line.toId, couples);
   const direct = sumOf(
     senderDebts.map(({ userId, owedMinor }) =>
-      userId === line.toId ? owedMinor : 0,
+      receivers.includes(userId) ? owedMinor : 0,
     ),
   );
   return Math.max(0, line.amountMinor - Math.max(0, direct));

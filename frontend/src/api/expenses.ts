@@ -50,9 +50,14 @@ export function useHistory(
   });
 }
 
-export function useStatement(userId: string): Pages<StatementPage> {
+export function useStatement(
+  userId: string,
+  potId?: string,
+): Pages<StatementPage> {
   return useInfiniteQuery(
-    pagesOf<StatementPage>(`/ledger/statements/${encodeURIComponent(userId)}`),
+    pagesOf<StatementPage>(`/ledger/statements/${encodeURIComponent(userId)}`, {
+      potId,
+    }),
   );
 }
 

@@ -1,10 +1,10 @@
-import type { NewSettlement, Settlement } from '@flatmate/core';
+import { t, type NewSettlement, type Settlement } from '@flatmate/core';
 import { useWrite, type Write } from './write';
 
 export function useRecordPayment(): Write<NewSettlement, Settlement> {
   return useWrite((body) => ({ method: 'POST', path: '/settlements', body }), {
-    confirmTitle: 'Already recorded',
-    confirmLabel: 'Record it again',
+    confirmTitle: t('Record this payment?'),
+    confirmLabel: t('Record anyway'),
   });
 }
 

@@ -29,6 +29,7 @@ type With<Id extends string> = Record<Id, string>;
 interface ExpenseStart {
   description?: string;
   payerId?: string;
+  potId?: string;
   shoppingItemIds?: string[];
   duplicateOf?: string;
 }
@@ -78,9 +79,9 @@ export const FLAT_ROUTES = {
   EditExpense: route<With<'entryId'>>('expenses/entries/:entryId/edit', msg('Edit expense')),
   SearchHistory: route('expenses/search', msg('Search history')),
   Resplit: route('expenses/resplit', msg('Re-split')),
-  Statement: route<With<'userId'>>('expenses/statements/:userId', msg('Statement')),
+  Statement: route<With<'userId'> & { potId?: string }>('expenses/statements/:userId', msg('Statement')),
   PaymentPlan: route('expenses/plan', msg('Payment plan')),
-  SettleUp: route<With<'fromId' | 'toId'> | undefined>('expenses/settle', msg('Settle up')),
+  SettleUp: route<Partial<With<'fromId' | 'toId' | 'potId'>> | undefined>('expenses/settle', (params) => (params?.potId ? msg('Payment') : msg('Settle up'))),
   Bills: route('expenses/bills', msg('Recurring bills')),
   BillEditor: editor('expenses/bills/edit', 'billId', msg('New bill'), msg('Edit bill')),
   BillAmount: route<With<'billId'>>('expenses/bills/:billId/amount', msg('Bill amount')),

@@ -1,4 +1,11 @@
-import type { Authority } from '@flatmate/core';
+import {
+  listInWords,
+  sideOf,
+  t,
+  type Authority,
+  type Couple,
+  type Parties,
+} from '@flatmate/core';
 import { useMemo } from 'react';
 import { useFlat, useMyId, useNameOf } from '../../api/flat';
 import { useMoney, type Money } from '../../api/money';
@@ -13,42 +20,112 @@ export interface Wording extends Money {
   object: (userId: string) => string;
   /** "You owe", "Ben owes". */
   does: (userId: string, verb: string) => string;
-  /** "You are owed", "Ben owes", "Ben is settled up". */
   standing: (userId: string, netMinor: number) => string;
-  /** "You are owed €6.66", "Ben is settled up". */
+  /** "Ben and Cleo" */
+  sideName: (userId: string) => string;
+  /** "You owe Ben" */
+  owes: (line: Parties) => string;
+  /** "You paid Ben", "Ben paid into Kitty" */
+  paid: (payment: Parties & { potId?: string }) => string;
+  /** "You are owed €6.66", "Ben is settled up" */
   position: (userId: string, netMinor: number) => string;
 }
 
-/** Money and people, put into words for the person holding the phone. */
-export function useWording(): Wording {
+function myPosition(netMinor: number, amount: string): string {
+  if (netMinor === 0) return t('You are settled up');
+  return netMinor > 0
+    ? t('You are owed {amount}', { amount })
+    : t('You owe {amount}', { amount });
+}
+
+function theirPosition(
+  netMinor: number,
+  values: { name: string; count: number; amount: string },
+): string {
+  if (netMinor === 0) {
+    return t(
+      '{count, plural, one {{name} is settled up} other {{name} are settled up}}',
+      values,
+    );
+  }
+  return netMinor > 0
+    ? t(
+        '{count, plural, one {{name} is owed {amount}} other {{name} are owed {amount}}}',
+        values,
+      )
+    : t(
+        '{count, plural, one {{name} owes {amount}} other {{name} owe {amount}}}',
+        values,
+      );
+}
+
+function paymentInWords(
+  { fromId, toId, potId }: Parties & { potId?: string },
+  { myId, nameOf }: Pick<Wording, 'myId' | 'nameOf'>,
+): string {
+  const [payer, receiver] = [nameOf(fromId), nameOf(toId)];
+  if (toId === potId) {
+    return fromId === myId
+      ? t('You paid into {pot}', { pot: receiver })
+      : t('{payer} paid into {pot}', { payer, pot: receiver });
+  }
+  if (fromId === potId) {
+    return toId === myId
+      ? t('You took from {pot}', { pot: payer })
+      : t('{receiver} took from {pot}', { receiver, pot: payer });
+  }
+  if (fromId === myId) return t('You paid {receiver}', { receiver });
+  return toId === myId
+    ? t('{payer} paid you', { payer })
+    : t('{payer} paid {receiver}', { payer, receiver });
+}
+
+/** Money and people, put into words for the person holding the phone. Given `couples`, each owes and is owed as one. */
+export function useWording(couples?: Couple[]): Wording {
   const myId = useMyId();
   const nameOf = useNameOf();
   const amounts = useMoney();
   return useMemo(() => {
-    const { money } = amounts;
+    const isMine = (userId: string): boolean =>
+      sideOf(userId, couples).includes(myId);
+    const side = (userId: string): { name: string; count: number } => {
+      const names = sideOf(userId, couples).map(nameOf);
+      return { name: listInWords(names), count: names.length };
+    };
     const subject = (userId: string): string =>
       userId === myId ? 'You' : nameOf(userId);
-    const object = (userId: string): string =>
-      userId === myId ? 'you' : nameOf(userId);
-    const does = (userId: string, verb: string): string =>
-      `${subject(userId)} ${verb}${userId === myId ? '' : 's'}`;
-    const standing = (userId: string, netMinor: number): string =>
-      netMinor < 0
-        ? does(userId, 'owe')
-        : `${subject(userId)} ${userId === myId ? 'are' : 'is'} ${netMinor > 0 ? 'owed' : 'settled up'}`;
     return {
       ...amounts,
       myId,
       nameOf,
       subject,
-      object,
-      does,
-      standing,
-      position: (userId, netMinor) =>
-        standing(userId, netMinor) +
-        (netMinor === 0 ? '' : ` ${money(Math.abs(netMinor))}`),
+      object: (userId) => (userId === myId ? 'you' : nameOf(userId)),
+      does: (userId, verb) =>
+        `${subject(userId)} ${verb}${userId === myId ? '' : 's'}`,
+      standing: (_, netMinor) => myStanding(netMinor),
+      sideName: (userId) => side(userId).name,
+      owes({ fromId, toId }) {
+        const receiver = side(toId).name;
+        if (isMine(fromId)) return t('You owe {receiver}', { receiver });
+        return isMine(toId)
+          ? t(
+              '{count, plural, one {{name} owes you} other {{name} owe you}}',
+              side(fromId),
+            )
+          : t(
+              '{count, plural, one {{name} owes {receiver}} other {{name} owe {receiver}}}',
+              { ...side(fromId), receiver },
+            );
+      },
+      paid: (payment) => paymentInWords(payment, { myId, nameOf }),
+      position(userId, netMinor) {
+        const amount = amounts.money(Math.abs(netMinor));
+        return isMine(userId)
+          ? myPosition(netMinor, amount)
+          : theirPosition(netMinor, { ...side(userId), amount });
+      },
     };
-  }, [amounts, myId, nameOf]);
+  }, [amounts, myId, nameOf, couples]);
 }
 
 export function useAuthority(): Authority {
@@ -60,8 +137,14 @@ export function toneOf(netMinor: number): Tone {
   return netMinor > 0 ? 'positive' : 'negative';
 }
 
+/** Stands above my amount. */
+export function myStanding(netMinor: number): string {
+  if (netMinor === 0) return t('You are settled up');
+  return netMinor > 0 ? t('You are owed') : t('You owe');
+}
+
 /** Goes with a signed net, beside which "owes" would be a double negative. */
 export function netCaption(netMinor: number): string {
-  if (netMinor === 0) return 'settled up';
-  return netMinor > 0 ? 'to get back' : 'to pay';
+  if (netMinor === 0) return t('settled up');
+  return netMinor > 0 ? t('to get back') : t('to pay');
 }

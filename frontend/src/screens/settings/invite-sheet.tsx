@@ -14,7 +14,7 @@ import {
   Text,
 } from '../../components';
 import { shareText } from '../../platform/share-text';
-import { QrCode } from './qr-code';
+import { QrCode } from '../../components/qr-code';
 
 const SPACED_OUT = { letterSpacing: 4 };
 const THIS_COMPUTER_ONLY = /^https?:\/\/(localhost|127\.[\d.]+|\[::1\])[:/]/;

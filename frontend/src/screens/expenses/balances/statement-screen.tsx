@@ -1,4 +1,4 @@
-import type { StatementPage } from '@flatmate/core';
+import { t, type StatementPage } from '@flatmate/core';
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStatement } from '../../../api/expenses';
@@ -12,39 +12,52 @@ import { netCaption, toneOf, useWording } from '../wording';
 
 const styles = StyleSheet.create({ totals: { marginBottom: SPACE.page } });
 
-function Totals({ userId, netMinor, totals }: StatementPage): ReactNode {
+function Totals({
+  userId,
+  potId,
+  netMinor,
+  totals,
+  roundingMinor,
+}: StatementPage & { potId?: string }): ReactNode {
   const { money, net, nameOf } = useWording();
+  const parts: [label: string, amountMinor: number][] = [
+    [t('Paid for expenses'), totals.paidMinor],
+    [`+ ${t('Payments sent')}`, totals.sentMinor],
+    [`− ${t('Own shares')}`, totals.sharesMinor],
+    [`− ${t('Payments received')}`, totals.receivedMinor],
+  ];
+  const shown = parts.filter(([, amountMinor]) => amountMinor !== 0);
   return (
     <Box testID="statement-totals" style={styles.totals}>
-      <Panel
-        title={nameOf(userId)}
-        subtitle="All expenses, less refunds, and payments"
-      >
+      <Panel title={nameOf(userId)} subtitle={potId && nameOf(potId)}>
         <Card>
-          <FigureRow
-            label="Paid for expenses"
-            amount={money(totals.paidMinor)}
-          />
-          <FigureRow label="+ Payments sent" amount={money(totals.sentMinor)} />
-          <FigureRow label="− Own shares" amount={money(totals.sharesMinor)} />
-          <FigureRow
-            label="− Payments received"
-            amount={money(totals.receivedMinor)}
-          />
-          <Rule />
-          <FigureRow
-            bold
-            label="= Balance"
-            amount={net(netMinor)}
-            tone={toneOf(netMinor)}
-            caption={netCaption(netMinor)}
-          />
+          {shown.map(([label, amountMinor]) => (
+            <FigureRow key={label} label={label} amount={money(amountMinor)} />
+          ))}
+          {shown.length > 0 && <Rule />}
+          {potId ? (
+            <FigureRow
+              bold
+              label={`= ${t('Stake|in a pot')}`}
+              amount={money(netMinor)}
+            />
+          ) : (
+            <FigureRow
+              bold
+              label={`= ${t('Balance')}`}
+              amount={net(netMinor)}
+              tone={toneOf(netMinor)}
+              caption={netCaption(netMinor)}
+            />
+          )}
         </Card>
-        <Text tone="muted">
-          {totals.remainderMinor === 0
-            ? 'These shares include no remainders from uneven splits.'
-            : `These shares include ${money(totals.remainderMinor)} in remainders from uneven splits.`}
-        </Text>
+        {roundingMinor !== 0 && (
+          <Text tone="muted">
+            {t('Rounding in own shares: {amount}', {
+              amount: net(roundingMinor),
+            })}
+          </Text>
+        )}
       </Panel>
     </Box>
   );
@@ -53,7 +66,7 @@ function Totals({ userId, netMinor, totals }: StatementPage): ReactNode {
 export function StatementScreen({
   route,
 }: ScreenProps<'Statement'>): ReactNode {
-  const statement = useStatement(route.params.userId);
+  const statement = useStatement(route.params.userId, route.params.potId);
   const pages = statement.data?.pages;
   const items = useMemo(
     () => pages?.flatMap(({ lines }) => lines) ?? [],
@@ -63,11 +76,11 @@ export function StatementScreen({
     <MonthList
       items={items}
       paging={pagingOf(statement)}
-      intro={pages?.[0] && <Totals {...pages[0]} />}
+      intro={pages?.[0] && <Totals {...pages[0]} potId={route.params.potId} />}
       empty={
         <EmptyState
           icon="text-box-outline"
-          hint="No expense or payment names them yet."
+          hint={t('No expenses or payments yet.')}
         />
       }
     />

@@ -1,6 +1,7 @@
-import type { PlannedPayment } from '@flatmate/core';
+import { t, type PlannedPayment } from '@flatmate/core';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useSection } from '../../../api/flat';
 import { CheckMark, FieldGroup, Text, Touchable } from '../../../components';
 import { Box } from '../../../drawing/elements';
 import { SPACE } from '../../../theme';
@@ -23,10 +24,11 @@ export function LineChoice({
   chosen,
   onChoose,
 }: LineChoiceProps): ReactNode {
-  const { does, object, money } = useWording();
+  const { owes, money } = useWording(useSection('ledger').couples);
+  const label = t('Which payment');
   return (
-    <FieldGroup label="Which payment">
-      <Box role="radiogroup" aria-label="Which payment">
+    <FieldGroup label={label}>
+      <Box role="radiogroup" aria-label={label}>
         {[...lines, undefined].map((line) => (
           <Touchable
             key={line ? line.fromId + line.toId : 'other'}
@@ -38,8 +40,8 @@ export function LineChoice({
             <CheckMark role="radio" checked={line === chosen} />
             <Text variant="title" style={styles.label}>
               {line
-                ? `${does(line.fromId, 'owe')} ${object(line.toId)} ${money(line.amountMinor)}`
-                : 'Someone else'}
+                ? `${owes(line)} · ${money(line.amountMinor)}`
+                : t('Someone else')}
             </Text>
           </Touchable>
         ))}

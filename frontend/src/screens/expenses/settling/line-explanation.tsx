@@ -1,80 +1,83 @@
 import {
+  debtsOfSide,
   explainLine,
-  listInWords,
+  partnerOf,
   passedOnIn,
+  t,
+  type Debt,
   type PlannedPayment,
 } from '@flatmate/core';
 import type { ReactNode } from 'react';
-import { useStatement } from '../../../api/expenses';
 import { useSection } from '../../../api/flat';
+import { useStatement } from '../../../api/expenses';
 import { Column, Text } from '../../../components';
 import { FigureRow, Rule } from '../figures';
 import { useWording } from '../wording';
 
+/** Unknown without a connection. */
+function useDebtsOfSide(userId: string): Debt[] | undefined {
+  const { couples } = useSection('ledger');
+  const partnerId = partnerOf(userId, couples);
+  const own = useStatement(userId).data?.pages[0]?.debts;
+  const partners = useStatement(partnerId ?? userId).data?.pages[0]?.debts;
+  if (!own || !partners) return undefined;
+  return debtsOfSide(userId, partnerId ? [...own, ...partners] : own, couples);
+}
+
 export function LineExplanation({ line }: { line: PlannedPayment }): ReactNode {
   const { fromId, toId, amountMinor } = line;
-  const { money, does, object, position } = useWording();
+  const ledger = useSection('ledger');
+  const { money, owes, position } = useWording(ledger.couples);
   const { owesMinor, isOwedMinor, alsoPays, alsoReceives } = explainLine(
-    useSection('ledger'),
+    ledger,
     line,
   );
-  // Without a connection the explanation stands on the two balances alone.
-  const debts = useStatement(fromId).data?.pages[0]?.debts;
-  const passedOn = debts ? passedOnIn(line, debts) : 0;
-  const restPaid = alsoPays.map(
-    (other) => `${money(other.amountMinor)} to ${object(other.toId)}`,
-  );
-  const restReceived = alsoReceives.map(
-    (other) => `${money(other.amountMinor)} from ${object(other.fromId)}`,
-  );
+  const debts = useDebtsOfSide(fromId);
+  const passedOn = debts ? passedOnIn(line, debts, ledger.couples) : 0;
+  const rest = [...alsoPays, ...alsoReceives];
   return (
     <>
-      <Text variant="title">
-        {position(fromId, -owesMinor)} in all. {position(toId, isOwedMinor)} in
-        all. Those who owe pay those who are owed, in as few payments as
-        possible.
-      </Text>
+      <Column gap={2}>
+        <Text variant="title">{position(fromId, -owesMinor)}</Text>
+        <Text variant="title">{position(toId, isOwedMinor)}</Text>
+      </Column>
       {passedOn > 0 && (
         <Text>
-          {passedOn === amountMinor ? 'All' : money(passedOn)} of this{' '}
-          {money(amountMinor)} is owed to others. It goes straight to{' '}
-          {object(toId)} and saves them passing it on. Nobody pays more in
-          total.
+          {t(
+            '{part} of this {amount} is owed to others. Paying it directly saves a payment, and nobody pays more.',
+            { part: money(passedOn), amount: money(amountMinor) },
+          )}
         </Text>
       )}
       {debts && (
         <Column>
-          <Text tone="muted">
-            If each expense and refund were settled on its own:
-          </Text>
+          <Text tone="muted">{t('Expense by expense')}</Text>
           {debts.map(({ userId, owedMinor }) => (
             <FigureRow
               key={userId}
               label={
                 owedMinor > 0
-                  ? `${does(fromId, 'owe')} ${object(userId)}`
-                  : `− ${does(userId, 'owe')} ${object(fromId)}`
+                  ? owes({ fromId, toId: userId })
+                  : `− ${owes({ fromId: userId, toId: fromId })}`
               }
               amount={money(Math.abs(owedMinor))}
             />
           ))}
           <Rule />
-          <FigureRow
-            bold
-            label={`${does(fromId, 'owe')} in all`}
-            amount={money(owesMinor)}
-          />
+          <FigureRow bold label={t('In all')} amount={money(owesMinor)} />
         </Column>
       )}
-      {restPaid.length > 0 && (
-        <Text>
-          {does(fromId, 'pay')} the rest as {listInWords(restPaid)}.
-        </Text>
-      )}
-      {restReceived.length > 0 && (
-        <Text>
-          {does(toId, 'get')} the rest as {listInWords(restReceived)}.
-        </Text>
+      {rest.length > 0 && (
+        <Column>
+          <Text tone="muted">{t('The rest, in the plan')}</Text>
+          {rest.map((other) => (
+            <FigureRow
+              key={other.fromId + other.toId}
+              label={owes(other)}
+              amount={money(other.amountMinor)}
+            />
+          ))}
+        </Column>
       )}
     </>
   );

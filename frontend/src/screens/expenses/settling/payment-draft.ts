@@ -1,59 +1,78 @@
 import {
+  balancesBetween,
   dayField,
+  flaw,
   formatAmount,
   suggestSettlement,
-  type Balance,
+  t,
   type MoneyFormat,
   type NewSettlement,
-  type PlannedPayment,
+  type Parties,
 } from '@flatmate/core';
 import * as z from 'zod';
 import { amountText } from '../form/cost-form';
-import type { Wording } from '../wording';
+import type { BooksToSettle } from './use-books-to-settle';
 
 export interface PaymentDraft {
-  /** Me, unless the admin records a payment between two others. */
+  /** Me, unless I record a payment for someone else. */
   partyId: string;
+  /** A flatmate or a pot. */
   otherId: string;
   isPartyPaying: boolean;
   amount: string;
   date: string;
 }
 
+/** A payment whose amount may be left to the user. */
+export type Prefill = Parties & { amountMinor?: number };
+
+export function partiesOf({
+  partyId,
+  otherId,
+  isPartyPaying,
+}: Omit<PaymentDraft, 'amount' | 'date'>): Parties {
+  return isPartyPaying
+    ? { fromId: partyId, toId: otherId }
+    : { fromId: otherId, toId: partyId };
+}
+
 export function paymentFormSchema(
   format: MoneyFormat,
+  potId?: string,
 ): z.ZodType<NewSettlement, PaymentDraft> {
   return z
     .object({
       partyId: z.string(),
-      otherId: z.string().min(1, 'Choose a flatmate'),
+      otherId: z.string().min(1, flaw('flatmateRequired', 'Choose a flatmate')),
       isPartyPaying: z.boolean(),
       amount: amountText(format),
       date: dayField,
     })
-    .transform(({ partyId, otherId, isPartyPaying, amount, date }) => ({
-      fromId: isPartyPaying ? partyId : otherId,
-      toId: isPartyPaying ? otherId : partyId,
+    .transform(({ amount, date, ...parties }) => ({
+      ...partiesOf(parties),
       amountMinor: amount,
       date,
+      potId,
     }));
 }
 
 /** The direction and the amount as the form holds them; no amount when there is nothing to suggest. */
 export function prefillFrom(
-  payment: PlannedPayment | undefined,
+  payment: Prefill | undefined,
   partyId: string,
   format: MoneyFormat,
 ): Pick<PaymentDraft, 'isPartyPaying' | 'amount'> {
   return {
     isPartyPaying: payment?.toId !== partyId,
-    amount: payment ? formatAmount(payment.amountMinor, format) : '',
+    amount: payment?.amountMinor
+      ? formatAmount(payment.amountMinor, format)
+      : '',
   };
 }
 
-/** The form for a line of the plan, seen from my side of it if I am in it; without one, blank. */
+/** The form for a payment, seen from my side of it if I am in it; without one, blank. */
 export function draftOf(
-  line: PlannedPayment | undefined,
+  line: Prefill | undefined,
   myId: string,
   format: MoneyFormat,
 ): Omit<PaymentDraft, 'date'> {
@@ -63,17 +82,14 @@ export function draftOf(
 }
 
 export function whyNothingIsSuggested(
-  balances: Balance[],
+  books: BooksToSettle,
   { partyId, otherId }: Pick<PaymentDraft, 'partyId' | 'otherId'>,
-  { standing, subject, object }: Wording,
 ): string | undefined {
+  const balances = balancesBetween(books, partyId, otherId);
   const { reason } = suggestSettlement(balances, partyId, otherId);
-  const both = `${subject(partyId)} and ${object(otherId)}`;
-  const causes = {
-    firstIsSettled: standing(partyId, 0),
-    secondIsSettled: standing(otherId, 0),
-    bothOwe: `${both} both owe money`,
-    bothAreOwed: `${both} are both owed money`,
-  };
-  return reason && `${causes[reason]}, so there is no amount to suggest.`;
+  if (reason === 'bothOwe')
+    return t('Both owe money, so no amount is suggested.');
+  if (reason === 'bothAreOwed')
+    return t('Both are owed money, so no amount is suggested.');
+  return reason && t('Nothing is owed here, so no amount is suggested.');
 }

@@ -1,6 +1,7 @@
-import { mayRecordOrVoid, type PlannedPayment } from '@flatmate/core';
+import { mayRecordPayment, t, type PlannedPayment } from '@flatmate/core';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useSnapshot } from '../../../api/flat';
 import {
   Card,
   Column,
@@ -25,25 +26,29 @@ const styles = StyleSheet.create({
 function PlanLine({ line }: { line: PlannedPayment }): ReactNode {
   const navigation = useAppNavigation();
   const authority = useAuthority();
-  const { myId, money, does, object, nameOf } = useWording();
+  const couples = useSnapshot(({ ledger }) => ledger.couples);
+  const { myId, money, owes, sideName } = useWording(couples);
   const [sheet, setSheet] = useState<'why' | 'remind'>();
   const close = (): void => setSheet(undefined);
   const { fromId, toId, amountMinor } = line;
-  const question = `Why ${fromId === myId ? 'do I' : `does ${nameOf(fromId)}`} pay ${toId === myId ? 'me' : nameOf(toId)}?`;
+  const question =
+    fromId === myId
+      ? t('Why do I pay {name}?', { name: sideName(toId) })
+      : t('Why this payment from {name}?', { name: sideName(fromId) });
   const tone = ({ [fromId]: 'negative', [toId]: 'positive' } as const)[myId];
   return (
     <Row gap={0}>
       <Touchable
         style={styles.line}
         onPress={() =>
-          mayRecordOrVoid(line, authority)
+          mayRecordPayment(line, authority)
             ? navigation.navigate('SettleUp', { fromId, toId })
             : setSheet('why')
         }
       >
         <Row wrap spread gap={4}>
           <Text variant="title" style={styles.label}>
-            {does(fromId, 'owe')} {object(toId)}
+            {owes(line)}
           </Text>
           <Text variant="title" tabular tone={tone}>
             {money(amountMinor)}
@@ -54,7 +59,7 @@ function PlanLine({ line }: { line: PlannedPayment }): ReactNode {
         <IconButton
           icon="bell-outline"
           tone="accentText"
-          label={`Remind ${nameOf(fromId)}`}
+          label={t('Remind {name}', { name: sideName(fromId) })}
           onPress={() => setSheet('remind')}
         />
       )}

@@ -1,35 +1,34 @@
-import { countOf, linesOf } from '@flatmate/core';
+import { linesOf, sideOf, t } from '@flatmate/core';
 import type { ReactNode } from 'react';
 import { useMyId, useSection } from '../../../api/flat';
-import { EmptyState, Note, Panel, Screen } from '../../../components';
+import { EmptyState, Panel, Screen } from '../../../components';
 import { PlanLines } from './plan-lines';
 
 export function PaymentPlanScreen(): ReactNode {
-  const { plan } = useSection('ledger');
-  const mine = linesOf(plan, useMyId());
+  const { plan, couples } = useSection('ledger');
+  const myId = useMyId();
+  const [mySideId] = sideOf(myId, couples);
   const groups = [
-    { title: 'Yours', subtitle: 'Tap one to record it', lines: mine },
+    { title: t('Yours|payments'), lines: linesOf(plan, myId, couples) },
     {
-      title: 'Between the others',
-      lines: plan.filter((line) => !mine.includes(line)),
+      title: t('Between the others'),
+      lines: plan.filter(
+        ({ fromId, toId }) => fromId !== mySideId && toId !== mySideId,
+      ),
     },
   ];
   return (
     <Screen>
-      {plan.length === 0 ? (
+      {plan.length === 0 && (
         <EmptyState
           icon="check-circle-outline"
-          hint="Everyone is settled up."
-        />
-      ) : (
-        <Note
-          text={`${countOf(plan.length, 'payment')} will settle the whole flat. Paying one, wholly or in part, leaves the others as they are.`}
+          hint={t('Everyone is settled up.')}
         />
       )}
       {groups
         .filter(({ lines }) => lines.length > 0)
-        .map(({ lines, ...heading }) => (
-          <Panel key={heading.title} {...heading}>
+        .map(({ lines, title }) => (
+          <Panel key={title} title={title}>
             <PlanLines lines={lines} />
           </Panel>
         ))}

@@ -1,4 +1,10 @@
-import { findPerson, type PlannedPayment } from '@flatmate/core';
+import {
+  findPerson,
+  listInWords,
+  sideOf,
+  t,
+  type PlannedPayment,
+} from '@flatmate/core';
 import type { ReactNode } from 'react';
 import { useFlat, useSection } from '../../../api/flat';
 import { useRemindDebtor } from '../../../api/settling';
@@ -14,27 +20,47 @@ interface RemindSheetProps {
 export function RemindSheet({ line, onClose }: RemindSheetProps): ReactNode {
   const members = useSection('members');
   const flat = useFlat();
-  const { money, nameOf } = useWording();
+  const { couples } = useSection('ledger');
+  const { money, sideName } = useWording(couples);
   const reminding = useRemindDebtor();
-  const debtor = findPerson(members, line.fromId);
+  const debtors = sideOf(line.fromId, couples).map((id) =>
+    findPerson(members, id),
+  );
   const { payTo } = findPerson(members, line.toId);
-  const name = nameOf(line.fromId);
-  const usesTheApp = debtor.hasAccount && debtor.status === 'active';
-  const message = `Hi ${debtor.displayName}, could you send me ${money(line.amountMinor)} for ${flat.name}?${payTo ? ` Pay to: ${payTo}` : ''}`;
+  const name = sideName(line.fromId);
+  const usesTheApp = debtors.some(
+    ({ hasAccount, status }) => hasAccount && status === 'active',
+  );
+  const request = {
+    name: listInWords(debtors.map(({ displayName }) => displayName)),
+    amount: money(line.amountMinor),
+    flat: flat.name,
+  };
+  const message = payTo
+    ? t('Hi {name}, could you send me {amount} for {flat}? Pay to: {payTo}', {
+        ...request,
+        payTo,
+      })
+    : t('Hi {name}, could you send me {amount} for {flat}?', request);
 
   async function notify(): Promise<void> {
     const sent = await reminding.attempt(line.fromId);
     if (!sent) return;
     onClose();
-    showToast(`${name} has been reminded`);
+    showToast(
+      t(
+        '{count, plural, one {{name} has been reminded} other {{name} have been reminded}}',
+        { name, count: debtors.length },
+      ),
+    );
   }
 
   return (
-    <Sheet title={`Remind ${name}`} onClose={onClose}>
+    <Sheet title={t('Remind {name}', { name })} onClose={onClose}>
       {usesTheApp && (
         <Button
           icon="bell-outline"
-          label="Send a notice"
+          label={t('Send a notice')}
           loading={reminding.isPending}
           onPress={() => void notify()}
         />
@@ -45,12 +71,14 @@ export function RemindSheet({ line, onClose }: RemindSheetProps): ReactNode {
       <Button
         kind={usesTheApp ? 'tonal' : 'filled'}
         icon="share-variant-outline"
-        label="Share this message"
+        label={t('Share this message')}
         onPress={() => void shareText(message)}
       />
       {!payTo && (
         <Text tone="muted">
-          Say in Settings how to pay you, and the message will include it.
+          {t(
+            'Say in Settings how to pay you, and the message will include it.',
+          )}
         </Text>
       )}
     </Sheet>

@@ -1,13 +1,21 @@
 import {
   balanceOf,
+  balancesBetween,
+  betweenSides,
   findLine,
   linesOf,
+  mayRecordPayment,
+  partnerOf,
+  paymentClearing,
+  readPositiveAmount,
+  sideOf,
   suggestSettlement,
+  t,
   type PlannedPayment,
 } from '@flatmate/core';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useIsAdmin, useSection, useToday } from '../../../api/flat';
+import { useSection, useToday } from '../../../api/flat';
 import {
   Chip,
   ChoiceField,
@@ -24,64 +32,87 @@ import {
 } from '../../../components';
 import type { ScreenProps } from '../../../navigation/types';
 import { AmountField } from '../form/amount-field';
-import { useWording } from '../wording';
+import { useAuthority, useWording } from '../wording';
 import { LineChoice } from './line-choice';
 import { PayTo } from './pay-to';
 import {
   draftOf,
+  partiesOf,
   paymentFormSchema,
   prefillFrom,
   whyNothingIsSuggested,
+  type Prefill,
 } from './payment-draft';
+import { useBooksToSettle, type BooksToSettle } from './use-books-to-settle';
 import { useConfirmedPayment } from './use-confirmed-payment';
+import { usePositions } from './use-positions';
+
+type Wanted = NonNullable<ScreenProps<'SettleUp'>['route']['params']>;
+
+/** The payment that the form opens with. A link to a line that has gone opens no other in its place. */
+function startOf(
+  { fromId, toId, potId }: Wanted,
+  { plan, couples }: BooksToSettle,
+  { myId, myLines }: { myId: string; myLines: PlannedPayment[] },
+): Prefill | undefined {
+  if (!fromId || !toId)
+    return potId ? { fromId: myId, toId: potId } : myLines[0];
+  const wanted = betweenSides({ fromId, toId }, couples);
+  const isWanted = (line: PlannedPayment): boolean =>
+    findLine([betweenSides(line, couples)], wanted) !== undefined;
+  return [...myLines, ...plan].find(isWanted) ?? { fromId, toId };
+}
 
 export function SettleUpScreen({
-  route,
+  route: { params = {} },
   navigation,
 }: ScreenProps<'SettleUp'>): ReactNode {
-  const { balances, plan } = useSection('ledger');
-  const isAdmin = useIsAdmin();
-  const wording = useWording();
-  const { myId, format, money, nameOf, subject, object } = wording;
+  const { potId } = params;
+  const books = useBooksToSettle(potId);
+  const { balances, plan, couples } = books;
+  const members = useSection('members');
+  const authority = useAuthority();
+  const { myId, format, money, nameOf, paid } = useWording();
+  const positionOf = usePositions(books, potId);
 
   // As they were when the form opened, so that the choices do not move under a finger.
-  const [myLines] = useState(() => linesOf(plan, myId));
-  const [start] = useState(
-    () => (route.params && findLine(plan, route.params)) ?? myLines[0],
-  );
+  const [myLines] = useState(() => linesOf(plan, myId, couples));
+  const [start] = useState(() => startOf(params, books, { myId, myLines }));
   const [chosenLine, setChosenLine] = useState(
     myLines.length > 1 ? myLines.find((line) => line === start) : undefined,
   );
-  const schema = useMemo(() => paymentFormSchema(format), [format]);
+  const schema = useMemo(
+    () => paymentFormSchema(format, potId),
+    [format, potId],
+  );
   const form = useZodForm(schema, {
     ...draftOf(start, myId, format),
     date: useToday(),
   });
   const { control, formState } = form;
-  const [partyId, otherId, isPartyPaying] = useWatch({
+  const [partyId, otherId, isPartyPaying, amount] = useWatch({
     control,
-    name: ['partyId', 'otherId', 'isPartyPaying'],
+    name: ['partyId', 'otherId', 'isPartyPaying', 'amount'],
+  });
+  const parties = partiesOf({ partyId, otherId, isPartyPaying });
+  const { amountMinor } = readPositiveAmount(amount, format);
+
+  const submission = useSubmit(form, useConfirmedPayment(), (payment) => {
+    navigation.goBack();
+    showToast(`${paid(payment)} · ${money(payment.amountMinor)}`);
   });
 
-  const submission = useSubmit(
-    form,
-    useConfirmedPayment(),
-    ({ fromId, toId, amountMinor }) => {
-      navigation.goBack();
-      showToast(
-        `${subject(fromId)} paid ${object(toId)} ${money(amountMinor)}`,
-      );
-    },
-  );
-
+  /** A stake is no debt, so a pot suggests nothing and keeps what was typed. */
   function fill(party: string, other: string, payment?: PlannedPayment): void {
     const suggested =
-      payment ?? suggestSettlement(balances, party, other).payment;
+      payment ??
+      suggestSettlement(balancesBetween(books, party, other), party, other)
+        .payment;
     form.reset({
       ...form.getValues(),
       partyId: party,
       otherId: other,
-      ...prefillFrom(suggested, party, format),
+      ...((payment || !potId) && prefillFrom(suggested, party, format)),
     });
   }
 
@@ -90,36 +121,67 @@ export function SettleUpScreen({
     form.reset({ ...form.getValues(), ...draftOf(line, myId, format) });
   }
 
-  const receiverId = isPartyPaying ? otherId : partyId;
-  const people = balances.map(({ userId, netMinor }) => ({
+  const people = balances.map(({ userId }) => ({
     value: userId,
     label: listedName(nameOf(userId), userId === myId),
-    detail: wording.position(userId, netMinor),
+    detail: positionOf(userId, partyId),
   }));
-  const overall = (userId: string): string =>
-    wording.position(userId, balanceOf(balances, userId));
-  const planned =
-    findLine(plan, { fromId: partyId, toId: otherId }) ??
-    findLine(plan, { fromId: otherId, toId: partyId });
-  const suggested = suggestSettlement(balances, partyId, otherId).payment;
+  const represented = people.filter(
+    ({ value: fromId }) =>
+      fromId !== potId &&
+      mayRecordPayment(
+        { fromId, toId: potId ?? fromId, potId },
+        authority,
+        members,
+      ),
+  );
+  const otherSide = sideOf(otherId, couples);
+  const offered = potId
+    ? paymentClearing(
+        { potId, stakeMinor: balanceOf(balances, partyId) },
+        partyId,
+        otherId,
+      )
+    : linesOf(plan, partyId, couples).find(
+        ({ fromId, toId }) =>
+          otherSide[0] === (fromId === partyId ? toId : fromId),
+      );
   const whyNothing =
-    otherId && whyNothingIsSuggested(balances, { partyId, otherId }, wording);
+    !potId && otherId && whyNothingIsSuggested(books, { partyId, otherId });
+  const payerLabel = (userId: string): string =>
+    userId === myId
+      ? t('You paid')
+      : t('{name} paid', { name: nameOf(userId) });
+  const [paying, receiving] =
+    otherId === potId
+      ? [t('Paid in|to a pot'), t('Taken out|of a pot')]
+      : [payerLabel(partyId), payerLabel(otherId)];
 
   return (
-    <FormScreen submission={submission} submitLabel="Record payment">
+    <FormScreen submission={submission} submitLabel={t('Record payment')}>
       {myLines.length > 1 && (
         <LineChoice lines={myLines} chosen={chosenLine} onChoose={chooseLine} />
       )}
       {!chosenLine && (
         <Select
-          label="Settle with"
+          label={potId ? t('Pot or flatmate') : t('Settle with')}
           options={people.filter(({ value }) => value !== partyId)}
           value={otherId}
           onChange={(chosen) => fill(partyId, chosen)}
           hint={
-            otherId ? `${overall(partyId)}. ${overall(otherId)}.` : undefined
+            otherId
+              ? `${positionOf(partyId, otherId)} · ${positionOf(otherId, partyId)}`
+              : undefined
           }
           error={formState.errors.otherId?.message}
+        />
+      )}
+      {chosenLine && partnerOf(otherId, couples) && (
+        <ChoiceField
+          control={control}
+          name="otherId"
+          label={isPartyPaying ? t('Paid to') : t('Who paid')}
+          options={otherSide.map((value) => ({ value, label: nameOf(value) }))}
         />
       )}
       {whyNothing ? <Note text={whyNothing} /> : null}
@@ -127,39 +189,47 @@ export function SettleUpScreen({
         <ChoiceField
           control={control}
           name="isPartyPaying"
-          label="Who paid"
+          label={otherId === potId ? t('In or out') : t('Who paid')}
           options={[
-            { value: true, label: `${subject(partyId)} paid` },
-            { value: false, label: `${subject(otherId)} paid` },
+            { value: true, label: paying },
+            { value: false, label: receiving },
           ]}
         />
       )}
       <AmountField control={control} name="amount" />
       {!chosenLine &&
-        planned &&
-        planned.amountMinor !== suggested?.amountMinor && (
+        offered &&
+        ![0, amountMinor].includes(offered.amountMinor) && (
           <Row>
             <Chip
-              icon="format-list-checks"
-              label={`In the plan: ${money(planned.amountMinor)}`}
-              onPress={() => fill(partyId, otherId, planned)}
+              label={
+                potId
+                  ? t('Clear the stake: {amount}', {
+                      amount: money(offered.amountMinor),
+                    })
+                  : t('In the plan: {amount}', {
+                      amount: money(offered.amountMinor),
+                    })
+              }
+              onPress={() => fill(partyId, otherId, offered)}
             />
           </Row>
         )}
-      {receiverId !== myId && <PayTo userId={receiverId} />}
-      <DayField control={control} name="date" label="Date" />
-      {!chosenLine && isAdmin && people.length > 2 && (
+      <DayField control={control} name="date" label={t('Date')} />
+      {!chosenLine && represented.length > 1 && people.length > 2 && (
         <Select
-          label="On behalf of"
-          hint="As the admin, you can record a payment between two others."
-          options={people}
+          label={t('On behalf of')}
+          options={represented}
           value={partyId}
-          onChange={(chosen) => fill(chosen, chosen === otherId ? '' : otherId)}
+          onChange={(chosen) =>
+            fill(chosen, chosen === otherId ? (potId ?? '') : otherId)
+          }
         />
       )}
-      <Text tone="muted">
-        This only records the payment. No money moves in the app.
-      </Text>
+      {parties.toId !== myId && (
+        <PayTo userId={parties.toId} payment={{ ...parties, amountMinor }} />
+      )}
+      <Text tone="muted">{t('No money moves in the app.')}</Text>
     </FormScreen>
   );
 }

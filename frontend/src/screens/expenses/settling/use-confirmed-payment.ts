@@ -1,7 +1,8 @@
 import {
-  balanceOf,
+  balancesBetween,
   earlierRecordOf,
   overpaymentOf,
+  t,
   type NewSettlement,
   type Settlement,
 } from '@flatmate/core';
@@ -12,13 +13,15 @@ import { Declined } from '../../../offline/writer';
 import { confirm } from '../../../components';
 import { confirmFarOffDay } from '../form/far-off-day';
 import { useWording } from '../wording';
+import { usePositions } from './use-positions';
 
 /** Records a payment, asking first when it is more than is owed. */
 export function useConfirmedPayment(): (
   payment: NewSettlement,
 ) => Promise<Settlement> {
-  const { balances, entries } = useSection('ledger');
-  const { myId, money, position } = useWording();
+  const ledger = useSection('ledger');
+  const { myId, money } = useWording();
+  const positionOf = usePositions(ledger);
   const today = useToday();
   const record = useRecordPayment();
   // A retry is not asked about: the balances may already include its first try.
@@ -27,23 +30,26 @@ export function useConfirmedPayment(): (
   return async (payment) => {
     const isRetry = lastSent.current === JSON.stringify(payment);
     if (!isRetry) await confirmFarOffDay(payment.date, today);
-    const overMinor = overpaymentOf(balances, payment);
+    const { fromId, toId, amountMinor, potId } = payment;
+    const overMinor = potId
+      ? 0
+      : overpaymentOf(balancesBetween(ledger, fromId, toId), payment);
     // The server's question about a second record explains that excess better.
-    const isRecorded = earlierRecordOf(payment, entries, {
+    const isRecorded = earlierRecordOf(payment, ledger.entries, {
       userId: myId,
       now: new Date(),
     });
     if (overMinor > 0 && !isRecorded && !isRetry) {
-      const { fromId, toId, amountMinor } = payment;
-      const sender = position(
-        fromId,
-        balanceOf(balances, fromId) + amountMinor,
-      );
-      const receiver = position(toId, balanceOf(balances, toId) - amountMinor);
       const isMeant = await confirm({
-        title: 'More than is owed',
-        message: `This is ${money(overMinor)} more than is owed. After it:\n${sender}.\n${receiver}.`,
-        confirmLabel: 'Record anyway',
+        title: t('More than is owed'),
+        message: [
+          t('This is {amount} more than is owed. After it:', {
+            amount: money(overMinor),
+          }),
+          positionOf(fromId, toId, amountMinor),
+          positionOf(toId, fromId, -amountMinor),
+        ].join('\n'),
+        confirmLabel: t('Record anyway'),
       });
       if (!isMeant) throw new Declined();
     }

@@ -1,8 +1,8 @@
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { encode } from 'uqr';
-import { Box } from '../../drawing/elements';
-import { RADIUS } from '../../theme';
+import { Box } from '../drawing/elements';
+import { RADIUS } from '../theme';
 
 const MOST_WIDTH = 230;
 /** The standard's margin, in modules. */
@@ -33,13 +33,15 @@ function runsOf(rows: boolean[][]): { x: number; y: number; length: number }[] {
 export function QrCode({
   text,
   label,
+  errorLevel = 'L',
 }: {
   text: string;
   label: string;
+  errorLevel?: 'L' | 'M';
 }): ReactNode {
   const { size, data } = useMemo(
-    () => encode(text, { border: QUIET_ZONE }),
-    [text],
+    () => encode(text, { border: QUIET_ZONE, ecc: errorLevel }),
+    [text, errorLevel],
   );
   // Whole points, so that no seam shows between rows.
   const unit = Math.floor(MOST_WIDTH / size);
