@@ -215,3 +215,21 @@ test('leaving with unsent choices asks, and a long summary is cut', async ({
   );
   expect(lines).toBeCloseTo(2);
 });
+
+test('its creator deletes a poll that a flatmate has open', async ({
+  server,
+  openDevice,
+}) => {
+  const [ana, ben] = (await server.createFlat()).members;
+  const path = `polls/${(await ben.post('/polls', dinner)).id}`;
+  const [page, other] = [
+    await openDevice(ben, { path }),
+    await openDevice(ana, { path }),
+  ];
+  await radio(other, 'Pizza').waitFor();
+  await expect(button(other, 'Delete poll')).toBeHidden();
+  await button(page, 'Delete poll').click();
+  await answer(page, 'Delete');
+  await expect(text(page, /^No open polls/)).toBeVisible();
+  await expect(text(other, 'This poll is no longer here.')).toBeVisible();
+});

@@ -262,7 +262,7 @@ test('pasting, repeating and picking an earlier item', async ({
   );
   await page.keyboard.press('ControlOrMeta+V');
   await expect(toast(page)).toContainText(
-    '2 items added. “mince” is already on the list',
+    '2 items added · “mince” is already on the list',
   );
 
   await field(page, 'New item').fill('mi');
@@ -276,6 +276,20 @@ test('pasting, repeating and picking an earlier item', async ({
   await expect
     .poll(async () => (await stored(ana)).map(({ name }) => name))
     .toEqual(['Mince', 'Eggs', 'Tea', 'Oat milk']);
+
+  await add(page, '• Rice');
+  await expect(item(page, 'Rice')).toBeVisible();
+  const essay = 'Those crisps, '.repeat(9).trim();
+  await field(page, 'New item').fill(`Jam\n${essay}\nSalt`);
+  await expect(formError(page)).toHaveText(
+    '“Those crisps, Those …” was not added. Item can be at most 120 characters',
+  );
+  await expect(field(page, 'New item')).toHaveValue(essay);
+  await button(page, 'More for Salt').click();
+  await answer(page, 'Edit');
+  await field(page, 'Item').fill('jam');
+  await answer(page, 'Save');
+  await expect(formError(page)).toHaveText('“jam” is already on the list');
 });
 
 test('an edit keeps what a flatmate changed meanwhile', async ({
@@ -326,6 +340,31 @@ test('“Log this shop” makes one expense of my ticks, paid by me', async ({
     id,
     id,
     null,
+  ]);
+});
+
+test('two shops can each be logged after a flatmate has cleared them', async ({
+  server,
+  openDevice,
+}) => {
+  const [ana, ben] = await flatNeeding(server, 'Milk', 'Eggs', 'Tea', 'Rice');
+  const itemIds = (await stored(ana)).map(({ id }) => id);
+  for (const id of itemIds.slice(0, 2))
+    await ben.post(`/shopping/${id}/bought`);
+  await server.advance(24 * 3_600_000);
+  await ben.post(`/shopping/${itemIds[2]}/bought`);
+  await ana.post('/shopping/clear', { itemIds });
+
+  const page = await openDevice(ben, { path: 'shopping' });
+  await button(page, '1 earlier shop').click();
+  await expectAccessible(page, 'shopping-earlier');
+  await button(page, /^Milk, Eggs ?Yesterday at/).click();
+  await field(page, 'Amount').fill('4.20');
+  await button(page, /^Save/).click();
+  await expect(button(page, 'Log this shop (1)')).toBeVisible();
+  await expect(button(page, '1 earlier shop')).toBeHidden();
+  expect((await ana.sync()).ledger.entries).toMatchObject([
+    { description: 'Milk, Eggs', payerId: ben.id },
   ]);
 });
 

@@ -1,6 +1,10 @@
 import {
+  activityNewsQuerySchema,
+  activityNewsSchema,
   activityPageSchema,
   activityQuerySchema,
+  type ActivityNews,
+  type ActivityNewsQuery,
   type ActivityPage,
   type ActivityQuery,
 } from '@flatmate/core';
@@ -21,5 +25,18 @@ export class ActivityController {
     @Query({ schema: activityQuerySchema }) query: ActivityQuery,
   ): Promise<ActivityPage> {
     return this.activity.page(caller, flatId, query);
+  }
+
+  @Get('news')
+  @Answers(
+    'How much others have done since an entry, and the latest of it',
+    activityNewsSchema,
+  )
+  news(
+    @CurrentCaller() caller: Caller,
+    @IdParam() flatId: string,
+    @Query({ schema: activityNewsQuerySchema }) { after }: ActivityNewsQuery,
+  ): Promise<ActivityNews> {
+    return this.activity.news(caller, flatId, after);
   }
 }

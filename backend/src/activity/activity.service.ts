@@ -1,8 +1,9 @@
-import type { ActivityPage, ActivityQuery } from '@flatmate/core';
+import type { ActivityNews, ActivityPage, ActivityQuery } from '@flatmate/core';
 import { Injectable } from '@nestjs/common';
 import { z } from 'zod';
 import { Database } from '../db/database.ts';
 import {
+  findNews,
   listActivity,
   replacePersonInActivity,
 } from '../db/queries/activity.ts';
@@ -42,6 +43,24 @@ export class ActivityService {
     return {
       entries: entries.slice(0, PAGE_SIZE),
       nextCursor: last ? writeCursor(last.position) : null,
+    };
+  }
+
+  async news(
+    caller: Caller,
+    flatId: string,
+    after: number,
+  ): Promise<ActivityNews> {
+    const { count, latest } = await findNews(this.database.db, {
+      flatId: flatIdOf(caller, flatId),
+      readerId: caller.userId,
+      after,
+      limit: PAGE_SIZE + 1,
+    });
+    return {
+      count: Math.min(count, PAGE_SIZE),
+      hasMore: count > PAGE_SIZE,
+      latest,
     };
   }
 }

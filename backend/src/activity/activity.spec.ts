@@ -143,3 +143,17 @@ it('follows a name to whoever claims it', async () => {
     added.position,
   );
 });
+
+it('counts what others have done since an entry, up to a page', async () => {
+  const { members } = await server.createFlat();
+  const [ana, ben] = members;
+  const [{ position }] = (await feedOf(ana)).entries;
+  const newsOf = (member) => feedOf(member, `/news?after=${position}`);
+  const addChore = (member) => member.post('/chores', weeklyChore(members));
+  await addChore(ben);
+  expect(await newsOf(ben)).toEqual({ count: 0, hasMore: false, latest: null });
+  const [latest] = (await feedOf(ana)).entries;
+  for (let count = 0; count < 51; count++) await addChore(ana);
+  expect(await newsOf(ana)).toEqual({ count: 1, hasMore: false, latest });
+  expect(await newsOf(ben)).toMatchObject({ count: 50, hasMore: true });
+});

@@ -6,7 +6,7 @@ import {
   type Poll,
   type Vote,
 } from '@flatmate/core';
-import { Body, Controller, Post, Put } from '@nestjs/common';
+import { Body, Controller, Delete, Post, Put } from '@nestjs/common';
 import { Answers, CurrentCaller, IdParam } from '../http/decorators.ts';
 import type { Caller } from '../write/caller.ts';
 import { PollsService } from './polls.service.ts';
@@ -38,5 +38,14 @@ export class PollsController {
   @Answers('Close a poll that you created', pollSchema)
   close(@CurrentCaller() caller: Caller, @IdParam() id: string): Promise<Poll> {
     return this.polls.close(caller, id);
+  }
+
+  @Delete(':id')
+  @Answers('Delete a poll that you created, with its votes')
+  remove(
+    @CurrentCaller() caller: Caller,
+    @IdParam() id: string,
+  ): Promise<void> {
+    return this.polls.remove(caller, id);
   }
 }

@@ -2,13 +2,15 @@ import { randomUUID } from 'node:crypto';
 import {
   checkClosingTime,
   checkVote,
-  closerOf,
   isPollOpen,
+  keeperOfPoll,
   LIMITS,
+  phrase,
   pollSeenBy,
   RuleError,
   XP_AWARDS,
   type NewPoll,
+  type Phrase,
   type Poll,
   type PollRecord,
 } from '@flatmate/core';
@@ -19,6 +21,7 @@ import {
   closePoll,
   countPolls,
   createPoll,
+  deletePoll,
   findPoll,
   listFlatIdsWithOverduePolls,
   listPolls,
@@ -34,7 +37,7 @@ import type { FlatChange } from '../write/flat-change.ts';
 import { FlatHooks } from '../write/flat-hooks.ts';
 import { found } from '../write/refusals.ts';
 import { Writer } from '../write/writer.ts';
-import { awardXp } from '../xp/awards.ts';
+import { awardXp, revokeXp } from '../xp/awards.ts';
 
 const CLOSED_POLLS_SHOWN_DAYS = 30;
 /** Within those days: every sync of the polls carries them. */
@@ -57,6 +60,21 @@ async function requirePoll(
   return found(await findPoll(db, { flatId: flat.id, id }), 'poll');
 }
 
+async function requireOwnPoll(
+  change: FlatChange,
+  id: string,
+  refusal: Phrase,
+): Promise<PollRecord> {
+  const { flat, activeMemberIds, actorId } = change;
+  const poll = await requirePoll(change, id);
+  if (
+    actorId !== keeperOfPoll(poll, { adminId: flat.adminId, activeMemberIds })
+  ) {
+    throw new RuleError('forbidden', refusal);
+  }
+  return poll;
+}
+
 async function closeOverdue(change: FlatChange): Promise<void> {
   const where = { flatId: change.flat.id, now: change.now.toISOString() };
   if (await closeOverduePolls(change.db, where)) change.touch('polls');
@@ -68,13 +86,21 @@ async function requireRoomForPoll(change: FlatChange): Promise<void> {
   if (open >= LIMITS.openPolls) {
     throw new RuleError(
       'conflict',
-      `A flat can have at most ${LIMITS.openPolls} open polls. Close one first`,
+      phrase(
+        'tooManyOpenPolls',
+        'A flat can have at most {most} open polls. Close one first',
+        { most: LIMITS.openPolls },
+      ),
     );
   }
   if (closed >= MOST_CLOSED_POLLS) {
     throw new RuleError(
       'conflict',
-      `This flat has closed ${MOST_CLOSED_POLLS} polls in ${CLOSED_POLLS_SHOWN_DAYS} days, which is the limit. Try again another day`,
+      phrase(
+        'tooManyClosedPolls',
+        'This flat has closed {most} polls in {days} days, which is the limit. Try again another day',
+        { most: MOST_CLOSED_POLLS, days: CLOSED_POLLS_SHOWN_DAYS },
+      ),
     );
   }
 }
@@ -165,20 +191,32 @@ export class PollsService {
 
   close(caller: Caller, id: string): Promise<Poll> {
     return this.writer.inFlat(caller, async (change) => {
-      const { flat, activeMemberIds, now } = change;
-      const poll = await requirePoll(change, id);
-      if (
-        caller.userId !==
-        closerOf(poll, { adminId: flat.adminId, activeMemberIds })
-      ) {
-        throw new RuleError('forbidden', 'Only its creator can close a poll');
-      }
+      const { now } = change;
+      const poll = await requireOwnPoll(
+        change,
+        id,
+        phrase('notYourPollToClose', 'Only its creator can close a poll'),
+      );
       if (isPollOpen(poll, now)) {
         poll.closedAt = now.toISOString();
         await closePoll(change.db, { id, closedAt: poll.closedAt });
         change.touch('polls');
       }
       return pollSeenBy(poll, { userId: caller.userId, now });
+    });
+  }
+
+  remove(caller: Caller, id: string): Promise<void> {
+    return this.writer.inFlat(caller, async (change) => {
+      await requireOwnPoll(
+        change,
+        id,
+        phrase('notYourPollToDelete', 'Only its creator can delete a poll'),
+      );
+      await deletePoll(change.db, { id });
+      // Votes have no daily cap, so asking, voting and deleting would earn without end.
+      await revokeXp(change, id);
+      change.touch('polls');
     });
   }
 }

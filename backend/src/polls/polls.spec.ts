@@ -189,3 +189,15 @@ it("knows nothing of another flat's poll", async () => {
   expect((await vote(eve, poll, 0)).status).toBe(404);
   expect((await close(eve, poll)).status).toBe(404);
 });
+
+it('lets only its creator delete a poll, which takes back every voter’s XP', async () => {
+  const poll = await ask(ben);
+  for (const voter of [ana, ben]) await vote(voter, poll, 0);
+  expect((await ana.send('DELETE', `/polls/${poll.id}`)).status).toBe(403);
+  await ben.delete(`/polls/${poll.id}`);
+  expect(await ana.sync()).toMatchObject({
+    polls: [],
+    members: [{ xp: 0 }, { xp: 0 }, { xp: 0 }],
+  });
+  expect((await vote(cleo, poll, 0)).status).toBe(404);
+});

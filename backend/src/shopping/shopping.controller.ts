@@ -1,16 +1,18 @@
 import {
   clearBoughtSchema,
   itemEditSchema,
+  itemRemovalQuerySchema,
   newItemSchema,
   purchaseSchema,
-  type ItemEdit,
-  type Purchase,
   shoppingItemSchema,
   type ClearBought,
+  type ItemEdit,
+  type ItemRemovalQuery,
   type NewItem,
+  type Purchase,
   type ShoppingItem,
 } from '@flatmate/core';
-import { Body, Controller, Delete, Patch, Post } from '@nestjs/common';
+import { Body, Controller, Delete, Patch, Post, Query } from '@nestjs/common';
 import { Answers, CurrentCaller, IdParam } from '../http/decorators.ts';
 import type { Caller } from '../write/caller.ts';
 import { ShoppingService } from './shopping.service.ts';
@@ -71,7 +73,8 @@ export class ShoppingController {
   remove(
     @CurrentCaller() caller: Caller,
     @IdParam() id: string,
+    @Query({ schema: itemRemovalQuerySchema }) query: ItemRemovalQuery,
   ): Promise<void> {
-    return this.shopping.remove(caller, id);
+    return this.shopping.remove(caller, id, query);
   }
 }

@@ -1,26 +1,32 @@
 import { randomUUID } from 'node:crypto';
 import {
+  checkRenaming,
   editedItem,
   itemFrom,
   LIMITS,
+  listedTwin,
   mayTick,
   mayUntick,
   personNow,
+  phrase,
   required,
   RuleError,
   tapTimeOf,
+  TIME_TO_LOG_MS,
+  untickedItem,
   type ClearBought,
   type ItemEdit,
+  type ItemRemovalQuery,
   type NewItem,
   type Purchase,
   type ShoppingItem,
 } from '@flatmate/core';
 import { Injectable } from '@nestjs/common';
+import { instantAfter } from '../clock.ts';
 import {
   countItems,
-  countKnownItems,
   createItem,
-  findItem,
+  listClearedPurchases,
   listEarlierNames,
   listItems,
   moveItemsToPerson,
@@ -28,28 +34,48 @@ import {
   removeItem,
   saveItemDetails,
   savePurchase,
-  type StoredItem,
 } from '../db/queries/shopping.ts';
 import { SectionRegistry } from '../sync/section-registry.ts';
 import type { Caller } from '../write/caller.ts';
 import type { FlatChange } from '../write/flat-change.ts';
 import { FlatHooks } from '../write/flat-hooks.ts';
-import { found } from '../write/refusals.ts';
 import { Writer } from '../write/writer.ts';
 import { revokeXp } from '../xp/awards.ts';
+import {
+  requireItem,
+  requireItemIds,
+  requireMeantItem,
+  requireOnList,
+} from './items.ts';
 import { buyItem, followExpenses } from './purchases.ts';
 
-async function requireItem(
-  { db, flat }: FlatChange,
-  id: string,
-): Promise<StoredItem> {
-  return found(await findItem(db, { flatId: flat.id, id }), 'item');
+const OFF_LIST_SECTIONS = ['earlierItems', 'clearedPurchases'] as const;
+
+/** The listed item takes the quantity, if it has none. */
+async function standFor(
+  change: FlatChange,
+  repeat: ShoppingItem,
+  twin: ShoppingItem,
+): Promise<ShoppingItem> {
+  await removeItem(change.db, {
+    flatId: change.flat.id,
+    id: repeat.id,
+    now: change.now.toISOString(),
+    repeatOf: twin.id,
+  });
+  return saveEdit(change, twin, { quantity: twin.quantity ?? repeat.quantity });
 }
 
-function requireOnList({ item, removedAt }: StoredItem): void {
-  if (removedAt !== null) {
-    throw new RuleError('missing', `“${item.name}” is no longer on the list`);
-  }
+async function saveEdit(
+  change: FlatChange,
+  before: ShoppingItem,
+  edit: ItemEdit,
+): Promise<ShoppingItem> {
+  const item = editedItem(before, edit);
+  if (item === before) return item;
+  await saveItemDetails(change.db, item);
+  change.touch('shopping');
+  return item;
 }
 
 @Injectable()
@@ -65,10 +91,20 @@ export class ShoppingService {
     sections.provide('earlierItems', ({ db, flat }) =>
       listEarlierNames(db, { flatId: flat.id }),
     );
+    sections.providePerReader(
+      'clearedPurchases',
+      ({ db, flat, now }) =>
+        listClearedPurchases(db, {
+          flatId: flat.id,
+          boughtSince: instantAfter(now, -TIME_TO_LOG_MS),
+        }),
+      (items, { userId }) =>
+        items.filter(({ boughtBy }) => boughtBy === userId),
+    );
     followExpenses(hooks);
     hooks.on('personMerged', async (change, people) => {
       await moveItemsToPerson(change.db, { flatId: change.flat.id, ...people });
-      change.touch('shopping');
+      change.touch('shopping', 'clearedPurchases');
     });
   }
 
@@ -84,10 +120,18 @@ export class ShoppingService {
       if (!(await createItem(change.db, item))) {
         return (await requireItem(change, item.id)).item;
       }
+      const twin =
+        input.unlessListed &&
+        listedTwin(item, await listItems(change.db, { flatId }));
+      if (twin) return standFor(change, item, twin);
       if ((await countItems(change.db, { flatId })) > LIMITS.shoppingItems) {
         throw new RuleError(
           'conflict',
-          `The list holds at most ${LIMITS.shoppingItems} items. Clear or delete some first`,
+          phrase(
+            'listFull',
+            'The list holds at most {most} items. Clear or delete some first',
+            { most: LIMITS.shoppingItems },
+          ),
         );
       }
       change.touch('shopping');
@@ -98,12 +142,20 @@ export class ShoppingService {
   edit(caller: Caller, id: string, edit: ItemEdit): Promise<ShoppingItem> {
     return this.writer.inFlat(caller, async (change) => {
       const stored = await requireItem(change, id);
-      requireOnList(stored);
-      const item = editedItem(stored.item, edit);
-      if (item === stored.item) return item;
-      await saveItemDetails(change.db, item);
-      change.touch('shopping');
-      return item;
+      const { name } = editedItem(stored.item, edit);
+      const isRenamed = name !== stored.item.name;
+      if (isRenamed && edit.unlessListed) {
+        checkRenaming(
+          stored.item,
+          name,
+          await listItems(change.db, { flatId: change.flat.id }),
+        );
+      }
+      if (isRenamed && stored.repeatOf)
+        return saveEdit(change, stored.item, edit);
+      const meant = await requireMeantItem(change, id);
+      requireOnList(meant);
+      return saveEdit(change, meant.item, edit);
     });
   }
 
@@ -113,9 +165,10 @@ export class ShoppingService {
     { boughtAt }: Purchase,
   ): Promise<ShoppingItem> {
     return this.writer.inFlat(caller, async (change) => {
-      const stored = await requireItem(change, id);
+      const stored = await requireMeantItem(change, id);
       if (!mayTick(stored.item)) return stored.item;
-      requireOnList(stored);
+      // It was deleted while the buyer was in the shop.
+      if (stored.removedAt !== null) change.touch(...OFF_LIST_SECTIONS);
       return buyItem(change, stored.item, {
         userId: caller.userId,
         at: tapTimeOf(boughtAt, change.now),
@@ -125,34 +178,40 @@ export class ShoppingService {
 
   untick(caller: Caller, id: string): Promise<ShoppingItem> {
     return this.writer.inFlat(caller, async (change) => {
-      const stored = await requireItem(change, id);
-      requireOnList(stored);
+      const stored = await requireMeantItem(change, id);
       if (stored.item.boughtBy === null) return stored.item;
       if (!mayUntick(stored.item, caller.userId, change.members)) {
         throw new RuleError(
           'forbidden',
-          `Only the buyer can untick “${stored.item.name}”`,
+          phrase('notYourPurchase', 'Only the buyer can untick “{name}”', {
+            name: stored.item.name,
+          }),
         );
       }
-      const item = { ...stored.item, boughtBy: null, boughtAt: null };
+      const item = untickedItem(stored.item);
       await savePurchase(change.db, { ...item, purchaseId: null });
       await revokeXp(change, required(stored.purchaseId));
+      if (stored.removedAt !== null) change.touch(...OFF_LIST_SECTIONS);
       change.touch('shopping');
       return item;
     });
   }
 
-  remove(caller: Caller, id: string): Promise<void> {
+  remove(
+    caller: Caller,
+    id: string,
+    { unlessBought }: ItemRemovalQuery,
+  ): Promise<void> {
     return this.writer.inFlat(caller, async (change) => {
       const { item, removedAt } = await requireItem(change, id);
-      if (removedAt !== null) return;
+      if (removedAt !== null || (unlessBought && !mayTick(item))) return;
       await removeItem(change.db, {
         flatId: change.flat.id,
         id,
         now: change.now.toISOString(),
       });
       change.touch('shopping');
-      if (item.boughtBy !== null) change.touch('earlierItems');
+      if (item.boughtBy !== null) change.touch(...OFF_LIST_SECTIONS);
     });
   }
 
@@ -161,10 +220,7 @@ export class ShoppingService {
     { itemIds, boughtBy }: ClearBought,
   ): Promise<void> {
     return this.writer.inFlat(caller, async (change) => {
-      const where = { flatId: change.flat.id, ids: [...new Set(itemIds)] };
-      if ((await countKnownItems(change.db, where)) < where.ids.length) {
-        throw new RuleError('missing', 'One of those items was not found');
-      }
+      const where = await requireItemIds(change, itemIds);
       await removeBoughtItems(change.db, {
         ...where,
         boughtBy: boughtBy
@@ -172,7 +228,7 @@ export class ShoppingService {
           : null,
         now: change.now.toISOString(),
       });
-      change.touch('shopping', 'earlierItems');
+      change.touch('shopping', ...OFF_LIST_SECTIONS);
     });
   }
 }

@@ -41,7 +41,7 @@ export async function awardXp(
   return amount;
 }
 
-/** Takes back the one award, if any, that `sourceId` earned. */
+/** Takes back what `sourceId` earned: at most one award for each member. */
 export async function revokeXp(
   change: FlatChange,
   sourceId: string,

@@ -1,15 +1,20 @@
 import { z } from 'zod';
+import { flaw, msg } from '../language/index.ts';
 import { idField, instantField, textField } from './fields.ts';
 import { LIMITS } from './limits.ts';
 
 export const MIN_POLL_OPTIONS = 2;
 export const MAX_POLL_OPTIONS = 6;
-const OPTIONS_MESSAGE = `A poll has ${MIN_POLL_OPTIONS} to ${MAX_POLL_OPTIONS} options`;
+const OPTIONS_MESSAGE = flaw(
+  'pollOptionCount',
+  'A poll has {fewest} to {most} options',
+  { fewest: MIN_POLL_OPTIONS, most: MAX_POLL_OPTIONS },
+);
 
 export const newPollSchema = z.object({
-  question: textField('Question', LIMITS.titleLength),
+  question: textField(msg('Question'), LIMITS.titleLength),
   options: z
-    .array(textField('Option', LIMITS.titleLength), OPTIONS_MESSAGE)
+    .array(textField(msg('Option'), LIMITS.titleLength), OPTIONS_MESSAGE)
     .min(MIN_POLL_OPTIONS, { error: OPTIONS_MESSAGE, abort: true })
     .max(MAX_POLL_OPTIONS, { error: OPTIONS_MESSAGE, abort: true })
     .superRefine((options, context) => {
@@ -19,20 +24,22 @@ export const newPollSchema = z.object({
           context.addIssue({
             code: 'custom',
             path: [index],
-            message: 'This option is listed twice',
+            message: flaw('optionTwice', 'This option is listed twice'),
           });
         }
       });
     }),
-  multi: z.boolean('multi must be true or false').default(false),
+  multi: z
+    .boolean(flaw('badMulti', 'multi must be true or false'))
+    .default(false),
   closesAt: instantField.nullish(),
 });
 export type NewPoll = z.infer<typeof newPollSchema>;
 
 export const voteSchema = z.object({
   optionIds: z
-    .array(idField, 'Choose an option')
-    .min(1, 'Choose an option')
+    .array(idField, flaw('optionMissing', 'Choose an option'))
+    .min(1, flaw('optionMissing', 'Choose an option'))
     .max(MAX_POLL_OPTIONS, OPTIONS_MESSAGE)
     .overwrite((ids) => [...new Set(ids)]),
 });

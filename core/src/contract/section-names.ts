@@ -8,6 +8,7 @@ export const SECTION_NAMES = [
   'pots',
   'shopping',
   'earlierItems',
+  'clearedPurchases',
   'polls',
   'reminders',
   'notices',

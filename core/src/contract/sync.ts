@@ -21,6 +21,8 @@ const sectionsSchema = z.object({
   shopping: z.array(shoppingItemSchema),
   /** Names that were bought and cleared, the most frequent first. */
   earlierItems: z.array(z.string()),
+  /** The caller's purchases of the last seven days that have left the list and are in no expense. */
+  clearedPurchases: z.array(shoppingItemSchema),
   polls: z.array(pollSchema),
   reminders: z.array(reminderSchema),
   notices: z.array(noticeSchema),

@@ -1,4 +1,5 @@
 import type { Poll } from '../contract/polls.ts';
+import { phrase } from '../language/index.ts';
 import { RuleError } from '../rule-error.ts';
 
 /** A poll with everyone's votes. It never leaves the server. */
@@ -26,9 +27,13 @@ export function isPollOpen(poll: Closing, now: Date): boolean {
 
 export function checkClosingTime(closesAt: string, now: Date): void {
   if (new Date(closesAt) <= now) {
-    throw new RuleError('invalid', 'Choose a closing time in the future', {
-      field: 'closesAt',
-    });
+    throw new RuleError(
+      'invalid',
+      phrase('closingTimePassed', 'Choose a closing time in the future'),
+      {
+        field: 'closesAt',
+      },
+    );
   }
 }
 
@@ -39,22 +44,33 @@ export function checkVote(
 ): void {
   const field = 'optionIds';
   if (!isPollOpen(poll, now)) {
-    throw new RuleError('conflict', 'This poll has closed');
+    throw new RuleError(
+      'conflict',
+      phrase('pollClosed', 'This poll has closed'),
+    );
   }
   if (
     !optionIds.every((chosen) => poll.options.some(({ id }) => id === chosen))
   ) {
-    throw new RuleError('invalid', 'That option is not in this poll', {
-      field,
-    });
+    throw new RuleError(
+      'invalid',
+      phrase('unknownOption', 'That option is not in this poll'),
+      {
+        field,
+      },
+    );
   }
   if (!poll.multi && optionIds.length > 1) {
-    throw new RuleError('invalid', 'This poll takes one choice', { field });
+    throw new RuleError(
+      'invalid',
+      phrase('oneChoiceOnly', 'This poll takes one choice'),
+      { field },
+    );
   }
 }
 
-/** The admin stands in for a creator who has left, or their poll could stay open for ever. */
-export function closerOf(
+/** Who may close or delete it. The admin stands in for a creator who has left, or their poll could stay open for ever. */
+export function keeperOfPoll(
   { createdBy }: Pick<Poll, 'createdBy'>,
   flat: { adminId: string; activeMemberIds: readonly string[] },
 ): string {

@@ -1,7 +1,10 @@
 import type { ShoppingItem } from '../contract/shopping.ts';
 import { foldText } from '../fold-text.ts';
+import { phrase, type Phrase } from '../language/index.ts';
+import { RuleError } from '../rule-error.ts';
 
-const LIST_MARK = /^(?:[-*•–◦▪]\s+)?(?:\[[ x]?\]\s*|[☐☑✓]\s*|\d+[.)]\s+)?/i;
+const LIST_MARK =
+  /^(?:[-*–](?:\s+|$)|[•◦▪]\s*)?(?:\[[ x]?\]\s*|[☐☑✓]\s*|\d+[.)]\s+)?/i;
 
 // Accents count here: pâte is not pâté.
 function spellingOf(name: string): string {
@@ -22,6 +25,38 @@ function spellingsToBuy(list: readonly ShoppingItem[]): Set<string> {
       .filter(({ boughtBy }) => boughtBy === null)
       .map(({ name }) => spellingOf(name)),
   );
+}
+
+type Listed = Pick<ShoppingItem, 'id' | 'name' | 'boughtBy'>;
+
+/** Another item of that name, which is still to be bought. */
+export function listedTwin<Item extends Listed>(
+  { id, name }: Pick<ShoppingItem, 'id' | 'name'>,
+  list: readonly Item[],
+): Item | undefined {
+  const spelling = spellingOf(name);
+  return list.find(
+    (item) =>
+      item.id !== id &&
+      item.boughtBy === null &&
+      spellingOf(item.name) === spelling,
+  );
+}
+
+export function alreadyListed(name: string): Phrase {
+  return phrase('alreadyListed', '“{name}” is already on the list', { name });
+}
+
+export function checkRenaming(
+  item: Listed,
+  name: string,
+  list: readonly Listed[],
+): void {
+  if (item.boughtBy !== null || spellingOf(name) === spellingOf(item.name))
+    return;
+  if (listedTwin({ id: item.id, name }, list)) {
+    throw new RuleError('conflict', alreadyListed(name), { field: 'name' });
+  }
 }
 
 /** `repeated` are still to be bought, in any letter case, or came earlier among `wanted`. */

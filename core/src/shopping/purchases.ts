@@ -5,9 +5,13 @@ import type {
   NewItem,
   ShoppingItem,
 } from '../contract/shopping.ts';
+import { t } from '../language/index.ts';
 
+const HOUR_MS = 3_600_000;
 /** Ticks further apart than this belong to different trips. */
-const TRIP_GAP_MS = 3 * 60 * 60 * 1000;
+const TRIP_GAP_MS = 3 * HOUR_MS;
+/** How long a purchase stays its buyer's to log, whatever becomes of the list. */
+export const TIME_TO_LOG_MS = 7 * 24 * HOUR_MS;
 
 export function itemFrom(
   { name, quantity }: NewItem,
@@ -51,6 +55,11 @@ export function mayUntick(
   );
 }
 
+/** It is wanted again, so the expense of its last purchase no longer covers it. */
+export function untickedItem(item: ShoppingItem): ShoppingItem {
+  return { ...item, boughtBy: null, boughtAt: null, expenseId: null };
+}
+
 /** One request for each buyer, so that a purchase that turns out to be someone else's stays. */
 export function clearingsOf(bought: readonly ShoppingItem[]): ClearBought[] {
   const buyerIds = new Set(bought.flatMap(({ boughtBy }) => boughtBy ?? []));
@@ -62,23 +71,30 @@ export function clearingsOf(bought: readonly ShoppingItem[]): ClearBought[] {
   }));
 }
 
-/** What a member bought on their latest trip and has not logged as an expense, in the order ticked. */
-export function unloggedShop(
-  list: readonly ShoppingItem[],
+/** A member's trips, latest first, each with what they have yet to log as an expense, in the order ticked. */
+export function unloggedShops(
+  flat: Record<'shopping' | 'clearedPurchases', readonly ShoppingItem[]>,
   userId: string,
-): ShoppingItem[] {
+  now: Date,
+): ShoppingItem[][] {
   const timeOf = ({ boughtAt }: ShoppingItem): number =>
     Date.parse(boughtAt ?? '');
-  const mine = list
-    .filter(({ boughtBy }) => boughtBy === userId)
+  const mine = [...flat.clearedPurchases, ...flat.shopping]
+    .filter(
+      (item) =>
+        item.boughtBy === userId &&
+        item.expenseId === null &&
+        now.getTime() - timeOf(item) < TIME_TO_LOG_MS,
+    )
     .sort((a, b) => timeOf(a) - timeOf(b));
-  let trip: ShoppingItem[] = [];
+  const trips: ShoppingItem[][] = [];
+  let lastTime = -Infinity;
   for (const item of mine) {
-    const last = trip.at(-1);
-    if (last && timeOf(item) - timeOf(last) > TRIP_GAP_MS) trip = [];
-    trip.push(item);
+    if (timeOf(item) - lastTime > TRIP_GAP_MS) trips.unshift([]);
+    trips[0]?.push(item);
+    lastTime = timeOf(item);
   }
-  return trip.filter(({ expenseId }) => expenseId === null);
+  return trips;
 }
 
 /** "Milk, Eggs, Soap", cut to whole names and "and 3 more" where it would be too long. */
@@ -89,9 +105,11 @@ export function describeShop(
   const names = items.map(({ name }) => name);
   for (let shown = Math.min(names.length, maxLength); shown > 0; shown--) {
     const rest = names.length - shown;
-    const text =
-      names.slice(0, shown).join(', ') + (rest ? ` and ${rest} more` : '');
+    const listed = names.slice(0, shown).join(', ');
+    const text = rest
+      ? t('{items} and {count} more', { items: listed, count: rest })
+      : listed;
     if ([...text].length <= maxLength) return text;
   }
-  return 'Shopping';
+  return t('Shopping|what an expense was for');
 }

@@ -4,7 +4,7 @@ import {
   clearingsOf,
   describeShop,
   itemFrom,
-  unloggedShop,
+  unloggedShops,
 } from './purchases.ts';
 
 const item = (name, boughtBy = null, time = '10:00', expenseId = null) => ({
@@ -18,7 +18,7 @@ const namesOf = (items) => items.map(({ name }) => name);
 describe('adding', () => {
   it('reads a pasted list without its marks, and keeps amounts', () => {
     expect(
-      namesInLines('- [ ] Milk\r\n\n • Eggs \n3. Soap\n1.5 l cola\n7up\n'),
+      namesInLines('- [ ] Milk\r\n\n •Eggs \n- \n3. Soap\n1.5 l cola\n7up\n'),
     ).toEqual(['Milk', 'Eggs', 'Soap', '1.5 l cola', '7up']);
   });
 
@@ -60,9 +60,18 @@ describe('a shop', () => {
     item('Rice'),
   ];
 
-  it('is my latest trip, without what is already logged', () => {
-    expect(namesOf(unloggedShop(list, 'ana'))).toEqual(['Milk', 'Soap']);
-    expect(unloggedShop(list, 'cleo')).toEqual([]);
+  const flat = { shopping: list.slice(1), clearedPurchases: list.slice(0, 1) };
+  const shopsAt = (instant, userId = 'ana') =>
+    unloggedShops(flat, userId, new Date(instant)).map(namesOf);
+
+  it('is one trip of mine, listed or cleared, without what is already logged', () => {
+    expect(shopsAt('2027-01-04T19:00Z')).toEqual([['Milk', 'Soap'], ['Bread']]);
+    expect(shopsAt('2027-01-04T19:00Z', 'cleo')).toEqual([]);
+  });
+
+  it('is offered for seven days', () => {
+    expect(shopsAt('2027-01-11T07:59Z')).toHaveLength(2);
+    expect(shopsAt('2027-01-11T08:00Z')).toEqual([['Milk', 'Soap']]);
   });
 
   it('is described in whole names that fit', () => {

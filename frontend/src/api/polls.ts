@@ -41,3 +41,7 @@ export function useClosePoll(pollId: string): Write<void, Poll> {
     body: {},
   }));
 }
+
+export function useDeletePoll(pollId: string): Write<void, void> {
+  return useWrite(() => ({ method: 'DELETE', path: `/polls/${pollId}` }));
+}

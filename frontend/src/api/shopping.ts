@@ -14,7 +14,7 @@ export interface ShoppingActions {
   edit: (id: string, edit: ItemEdit) => Promise<boolean>;
   tick: (id: string) => Promise<boolean>;
   untick: (id: string) => Promise<boolean>;
-  remove: (id: string) => Promise<boolean>;
+  remove: (seen: ShoppingItem) => Promise<boolean>;
   clear: (bought: ShoppingItem[]) => Promise<boolean>;
 }
 
@@ -36,7 +36,10 @@ export function useShoppingActions(): ShoppingActions {
           enqueue('tickItem', { id, tappedAt: new Date().toISOString() }),
         ),
       untick: (id) => areStored(enqueue('untickItem', { id })),
-      remove: (id) => areStored(enqueue('deleteItem', { id })),
+      remove: ({ id, boughtBy }) =>
+        areStored(
+          enqueue('deleteItem', { id, unlessBought: boughtBy === null }),
+        ),
       clear: (bought) =>
         areStored(
           ...clearingsOf(bought).map((seen) => enqueue('clearBought', seen)),

@@ -4,6 +4,7 @@ ALTER TABLE "flats" ADD COLUMN "rooms" json DEFAULT '[]' NOT NULL;--> statement-
 ALTER TABLE "memberships" ADD COLUMN "rooms" json DEFAULT '[]' NOT NULL;--> statement-breakpoint
 ALTER TABLE "notices" ADD COLUMN "code" text DEFAULT 'reminderDue' NOT NULL;--> statement-breakpoint
 ALTER TABLE "notices" ADD COLUMN "params" jsonb DEFAULT '{}'::jsonb NOT NULL;--> statement-breakpoint
+ALTER TABLE "shopping_items" ADD COLUMN "repeat_of" uuid;--> statement-breakpoint
 -- An entry is for everyone if it is split equally among exactly its residents, or if a bill for everyone posted it
 -- and no edit took anyone out. No share changes.
 UPDATE "entries" SET "extras" = coalesce("extras", '{}'::jsonb) || '{"everyone": true}'::jsonb
@@ -43,5 +44,7 @@ UPDATE "notices" SET
 		WHEN "subject" ->> 'type' = 'debt' THEN jsonb_build_object('amountMinor', regexp_replace("title", '[^0-9]', '', 'g')::bigint)
 		ELSE jsonb_build_object('title', substring("title" from '^[^:]*: (.*)$'))
 	END;--> statement-breakpoint
+-- An unticked item kept the expense of its earlier purchase.
+UPDATE "shopping_items" SET "expense_id" = NULL WHERE "bought_by" IS NULL AND "expense_id" IS NOT NULL;--> statement-breakpoint
 ALTER TABLE "notices" DROP COLUMN "kind";--> statement-breakpoint
 ALTER TABLE "notices" DROP COLUMN "title";

@@ -1,5 +1,5 @@
 import type { ActivityEntry, ActivityEvent } from '@flatmate/core';
-import { and, desc, eq, lt, or, sql, type WithSubquery } from 'drizzle-orm';
+import { and, desc, eq, gt, lt, or, sql, type WithSubquery } from 'drizzle-orm';
 import type { Db } from '../database.ts';
 import { param } from '../prepared.ts';
 import { activity } from '../schema/activity.ts';
@@ -42,6 +42,42 @@ export async function listActivity(
     .orderBy(desc(position))
     .limit(limit);
   return rows.map(({ event, ...row }) => ({ ...event, ...row }));
+}
+
+/** The newest entry after `after` that is not the reader's own, and how many such there are, up to `limit`. */
+export async function findNews(
+  db: Db,
+  {
+    flatId,
+    readerId,
+    after,
+    limit,
+  }: { flatId: string; readerId: string; after: number; limit: number },
+): Promise<{ count: number; latest: ActivityEntry | null }> {
+  const { position, at, actorId, event } = activity;
+  const isNews = and(
+    eq(activity.flatId, flatId),
+    gt(position, after),
+    sql`${actorId} is distinct from ${readerId}`,
+  );
+  const counted = db
+    .select({ position })
+    .from(activity)
+    .where(isNews)
+    .limit(limit);
+  const [row] = await db
+    .select({
+      entry: { position, at, actorId },
+      event,
+      count: sql`(select count(*) from ${counted} as news)`.mapWith(Number),
+    })
+    .from(activity)
+    .where(isNews)
+    .orderBy(desc(position))
+    .limit(1);
+  return row
+    ? { count: row.count, latest: { ...row.event, ...row.entry } }
+    : { count: 0, latest: null };
 }
 
 /** An id is a UUID wherever an event holds it, so replacing the text finds them all. */

@@ -122,6 +122,13 @@ export async function closePoll(
   await db.update(polls).set({ closedAt }).where(eq(polls.id, id));
 }
 
+export async function deletePoll(
+  db: Db,
+  { id }: { id: string },
+): Promise<void> {
+  await db.delete(polls).where(eq(polls.id, id));
+}
+
 const isOverdue = and(isUnclosed, lte(polls.closesAt, param('now')));
 
 const flatsWithOverduePolls = prepared((db) =>

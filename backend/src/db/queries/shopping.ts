@@ -1,10 +1,11 @@
-import type { ShoppingItem } from '@flatmate/core';
+import { LIMITS, type ShoppingItem } from '@flatmate/core';
 import {
   and,
   count,
   desc,
   eq,
   getTableColumns,
+  gt,
   inArray,
   isNotNull,
   isNull,
@@ -15,13 +16,20 @@ import { param, prepared, rawParam, rowParams } from '../prepared.ts';
 import { shoppingItems, type ShoppingItemRow } from '../schema/shopping.ts';
 import { replacePerson, type Pair } from './merges.ts';
 
-const { position, purchaseId, removedAt, ...itemColumns } =
+const { position, purchaseId, removedAt, repeatOf, ...itemColumns } =
   getTableColumns(shoppingItems);
 
 const inFlat = eq(shoppingItems.flatId, param('flatId'));
 const onList = and(inFlat, isNull(removedAt));
+const isEarlierPurchase = and(
+  inFlat,
+  isNotNull(removedAt),
+  isNotNull(shoppingItems.boughtBy),
+);
 const isItem = and(inFlat, eq(shoppingItems.id, param('id')));
 const isAmongIds = sql`${shoppingItems.id} = any(${param('ids')}::uuid[])`;
+const isMeantByIds = sql`${shoppingItems.id} in (
+  select coalesce(repeat_of, id) from ${shoppingItems} where ${isAmongIds})`;
 
 const itemsOnList = prepared((db) =>
   db.select(itemColumns).from(shoppingItems).where(onList).orderBy(position),
@@ -41,7 +49,7 @@ const earlierNames = prepared((db) => {
   const latest = db
     .select({ name: shoppingItems.name, position })
     .from(shoppingItems)
-    .where(and(inFlat, isNotNull(removedAt), isNotNull(shoppingItems.boughtBy)))
+    .where(isEarlierPurchase)
     .orderBy(desc(position))
     .limit(PURCHASES_REMEMBERED)
     .as('latest');
@@ -63,6 +71,29 @@ export async function listEarlierNames(
   return (await earlierNames(db, where)).map(({ name }) => name);
 }
 
+const clearedPurchases = prepared((db) =>
+  db
+    .select(itemColumns)
+    .from(shoppingItems)
+    .where(
+      and(
+        isEarlierPurchase,
+        isNull(shoppingItems.expenseId),
+        gt(shoppingItems.boughtAt, param('boughtSince')),
+      ),
+    )
+    .orderBy(desc(position))
+    .limit(LIMITS.shoppingItems),
+);
+
+/** What left the list before it was logged as an expense. */
+export async function listClearedPurchases(
+  db: Db,
+  where: { flatId: string; boughtSince: string },
+): Promise<ShoppingItem[]> {
+  return (await clearedPurchases(db, where)).reverse();
+}
+
 const listLength = prepared((db) =>
   db.select({ total: count() }).from(shoppingItems).where(onList),
 );
@@ -77,14 +108,14 @@ export async function countItems(
 
 export interface StoredItem extends Pick<
   ShoppingItemRow,
-  'purchaseId' | 'removedAt'
+  'purchaseId' | 'removedAt' | 'repeatOf'
 > {
   item: ShoppingItem;
 }
 
 const itemById = prepared((db) =>
   db
-    .select({ item: itemColumns, purchaseId, removedAt })
+    .select({ item: itemColumns, purchaseId, removedAt, repeatOf })
     .from(shoppingItems)
     .where(isItem),
 );
@@ -98,23 +129,33 @@ export async function findItem(
   return stored;
 }
 
-export function findItems(
-  db: Db,
-  { flatId, ids }: { flatId: string; ids: string[] },
-): Promise<ShoppingItem[]> {
-  return db
+const itemsByIds = prepared((db) =>
+  db
     .select(itemColumns)
     .from(shoppingItems)
-    .where(
-      and(eq(shoppingItems.flatId, flatId), inArray(shoppingItems.id, ids)),
-    )
-    .orderBy(position);
+    .where(and(inFlat, isMeantByIds))
+    .orderBy(position),
+);
+
+export function findItems(
+  db: Db,
+  where: { flatId: string; ids: string[] },
+): Promise<ShoppingItem[]> {
+  return itemsByIds(db, where);
 }
 
 const insertItem = prepared((db) =>
   db
     .insert(shoppingItems)
-    .values(rowParams(shoppingItems, 'position', 'purchaseId', 'removedAt'))
+    .values(
+      rowParams(
+        shoppingItems,
+        'position',
+        'purchaseId',
+        'removedAt',
+        'repeatOf',
+      ),
+    )
     .onConflictDoNothing()
     .returning({ id: shoppingItems.id }),
 );
@@ -124,13 +165,14 @@ export async function createItem(db: Db, item: ShoppingItem): Promise<boolean> {
   return (await insertItem(db, item)).length > 0;
 }
 
+/** A repeat that is given details of its own joins the list. */
 export async function saveItemDetails(
   db: Db,
   { id, name, quantity }: ShoppingItem,
 ): Promise<void> {
   await db
     .update(shoppingItems)
-    .set({ name, quantity })
+    .set({ name, quantity, removedAt: null, repeatOf: null })
     .where(eq(shoppingItems.id, id));
 }
 
@@ -141,6 +183,7 @@ const updatePurchase = prepared((db) =>
       boughtBy: rawParam('boughtBy'),
       boughtAt: rawParam('boughtAt'),
       purchaseId: rawParam('purchaseId'),
+      expenseId: rawParam('expenseId'),
     })
     .where(isItem),
 );
@@ -181,15 +224,15 @@ export async function unlinkExpense(
 const markRemoved = prepared((db) =>
   db
     .update(shoppingItems)
-    .set({ removedAt: rawParam('now') })
+    .set({ removedAt: rawParam('now'), repeatOf: rawParam('repeatOf') })
     .where(isItem),
 );
 
 export async function removeItem(
   db: Db,
-  values: { flatId: string; id: string; now: string },
+  values: { flatId: string; id: string; now: string; repeatOf?: string },
 ): Promise<void> {
-  await markRemoved(db, values);
+  await markRemoved(db, { repeatOf: null, ...values });
 }
 
 const knownItems = prepared((db) =>
@@ -215,7 +258,7 @@ const markBoughtRemoved = prepared((db) =>
     .where(
       and(
         onList,
-        isAmongIds,
+        isMeantByIds,
         sql`${shoppingItems.boughtBy} = coalesce(${param('boughtBy')}::uuid, ${shoppingItems.boughtBy})`,
       ),
     ),

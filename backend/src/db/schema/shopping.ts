@@ -19,6 +19,8 @@ export const shoppingItems = pgTable(
     purchaseId: uuid(),
     expenseId: uuid(),
     removedAt: instant(),
+    /** It was never listed, since this item of the same name was. A phone's queued ticks go to that one. */
+    repeatOf: uuid(),
   },
   (table) => [
     index().on(table.flatId, table.expenseId),

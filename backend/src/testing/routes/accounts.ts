@@ -28,6 +28,7 @@ export const ACCOUNTS_ROUTES: Record<string, Route> = {
     async (scene) => ({ as: await newcomer(scene) }),
   ],
   'GET /flats/{id}/activity': ['member', on(theFlat)],
+  'GET /flats/{id}/activity/news': ['member', on(theFlat)],
   'GET /me': ['account'],
   'PATCH /me': [
     'account',

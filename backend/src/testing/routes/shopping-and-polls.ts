@@ -27,4 +27,5 @@ export const SHOPPING_AND_POLLS_ROUTES: Record<string, Route> = {
     ),
   ],
   'POST /polls/{id}/close': ['admin', on(made('/polls', poll))],
+  'DELETE /polls/{id}': ['admin', on(made('/polls', poll))],
 };

@@ -1,13 +1,19 @@
 import {
+  alreadyListed,
   distinctNames,
   editedItem,
   FORMER_FLATMATE,
-  type ClearBought,
-  type ItemEdit,
   itemFrom,
+  listedTwin,
   mayTick,
   mayUntick,
+  say,
+  t,
+  untickedItem,
+  type ClearBought,
   type FlatSnapshot,
+  type ItemEdit,
+  type ItemRemovalQuery,
   type NewItem,
   type ShoppingItem,
 } from '@flatmate/core';
@@ -32,14 +38,24 @@ function withItem(
   };
 }
 
+/** What the member has yet to log stays theirs. */
 function withoutItems(
   snapshot: FlatSnapshot,
+  userId: string,
   isGone: (item: ShoppingItem) => boolean,
 ): FlatSnapshot {
-  const shopping = snapshot.shopping.filter((item) => !isGone(item));
-  return shopping.length === snapshot.shopping.length
-    ? snapshot
-    : { ...snapshot, shopping };
+  const gone = snapshot.shopping.filter(isGone);
+  if (gone.length === 0) return snapshot;
+  return {
+    ...snapshot,
+    shopping: snapshot.shopping.filter((item) => !isGone(item)),
+    clearedPurchases: [
+      ...snapshot.clearedPurchases,
+      ...gone.filter(
+        ({ boughtBy, expenseId }) => boughtBy === userId && expenseId === null,
+      ),
+    ],
+  };
 }
 
 export const addItem: ActionKind<NewItem & { id: string }, ShoppingItem> = {
@@ -47,6 +63,8 @@ export const addItem: ActionKind<NewItem & { id: string }, ShoppingItem> = {
   rowId,
   apply(snapshot, input, userId) {
     if (snapshot.shopping.some(({ id }) => id === input.id)) return snapshot;
+    if (input.unlessListed && listedTwin(input, snapshot.shopping))
+      return snapshot;
     const item = itemFrom(input, {
       id: input.id,
       flatId: snapshot.flat.id,
@@ -54,6 +72,8 @@ export const addItem: ActionKind<NewItem & { id: string }, ShoppingItem> = {
     });
     return { ...snapshot, shopping: [...snapshot.shopping, item] };
   },
+  notice: ({ id, name }, { payload }) =>
+    id === payload.id ? null : say(alreadyListed(name)),
 };
 
 export const editItem: ActionKind<ItemEdit & { id: string }, ShoppingItem> = {
@@ -84,7 +104,10 @@ export const tickItem: ActionKind<
   notice({ name, boughtBy }, { snapshot, userId }) {
     if (boughtBy === userId) return null;
     const buyer = boughtBy && distinctNames(snapshot.members).get(boughtBy);
-    return `${buyer ?? FORMER_FLATMATE} had already bought “${name}”`;
+    return t('{buyer} had already bought “{name}”', {
+      buyer: buyer ?? FORMER_FLATMATE,
+      name,
+    });
   },
 };
 
@@ -93,24 +116,32 @@ export const untickItem: ActionKind<{ id: string }, ShoppingItem> = {
   rowId,
   apply: (snapshot, { id }, userId) =>
     withItem(snapshot, id, (item) =>
-      mayUntick(item, userId, snapshot.members)
-        ? { ...item, boughtBy: null, boughtAt: null }
-        : item,
+      mayUntick(item, userId, snapshot.members) ? untickedItem(item) : item,
     ),
 };
 
 // Removals queue too, or one could overtake the addition or tick that it follows.
-export const deleteItem: ActionKind<{ id: string }> = {
-  request: ({ id }) => ({ method: 'DELETE', path: `/shopping/${id}` }),
-  apply: (snapshot, { id }) => withoutItems(snapshot, (item) => item.id === id),
+export const deleteItem: ActionKind<ItemRemovalQuery & { id: string }> = {
+  request: ({ id, ...query }) => ({
+    method: 'DELETE',
+    path: `/shopping/${id}`,
+    query,
+  }),
+  apply: (snapshot, { id, unlessBought }, userId) =>
+    withoutItems(
+      snapshot,
+      userId,
+      (item) => item.id === id && (!unlessBought || mayTick(item)),
+    ),
 };
 
 export const clearBought: ActionKind<ClearBought> = {
   request: (body) => ({ method: 'POST', path: '/shopping/clear', body }),
-  apply(snapshot, { itemIds, boughtBy: seenBuyer }) {
+  apply(snapshot, { itemIds, boughtBy: seenBuyer }, userId) {
     const seen = new Set(itemIds);
     return withoutItems(
       snapshot,
+      userId,
       ({ id, boughtBy }) =>
         boughtBy !== null &&
         boughtBy === (seenBuyer ?? boughtBy) &&

@@ -14,6 +14,7 @@ interface Sections {
 export function upgradeFrom11(cached: Sections): object {
   return {
     pots: [],
+    clearedPurchases: [],
     ...cached,
     flat: { rooms: [], ...cached.flat },
     members: cached.members.map((member) => ({ rooms: [], ...member })),

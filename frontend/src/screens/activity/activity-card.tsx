@@ -1,12 +1,7 @@
-import {
-  formatDayAndTime,
-  dayAt,
-  timeAt,
-  type ActivityEntry,
-} from '@flatmate/core';
+import { t, type ActivityEntry } from '@flatmate/core';
 import type { ReactNode } from 'react';
-import { useFlat, useToday } from '../../api/flat';
 import { Card, Column, Text } from '../../components';
+import { useMoment } from '../use-moment';
 import { useSentence } from './use-sentence';
 
 export function ActivityCard({
@@ -17,13 +12,7 @@ export function ActivityCard({
   isNew?: boolean;
 }): ReactNode {
   const { text, details = [] } = useSentence()(entry);
-  const { timeZone } = useFlat();
-  const at = new Date(entry.at);
-  const when = formatDayAndTime(
-    dayAt(at, timeZone),
-    timeAt(at, timeZone),
-    useToday(),
-  );
+  const moment = useMoment();
   return (
     <Card>
       <Column gap={2}>
@@ -33,8 +22,8 @@ export function ActivityCard({
         ))}
         <Text tone="muted" bold={isNew}>
           {isNew
-            ? `New · ${when}`
-            : when.charAt(0).toUpperCase() + when.slice(1)}
+            ? t('New · {when}', { when: moment(entry.at) })
+            : moment(entry.at, 'alone')}
         </Text>
       </Column>
     </Card>

@@ -1,3 +1,4 @@
+import { t } from '@flatmate/core';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useActivity, useActivitySeen } from '../../api/activity';
@@ -34,12 +35,14 @@ export function ActivityScreen(): ReactNode {
   if (error) {
     footer = <ErrorState error={error} onRetry={() => void refetch()} />;
   } else if (isPending || hasNextPage) {
-    footer = <LoadingState label="Loading activity" />;
+    footer = <LoadingState label={t('Loading activity')} />;
   } else if (entries.length === 0) {
     footer = (
       <EmptyState
         icon="history"
-        hint="Changes to people, chores, money and reminders will show here."
+        hint={t(
+          'Changes to people, chores, money and reminders will show here.',
+        )}
       />
     );
   }

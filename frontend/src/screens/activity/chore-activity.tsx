@@ -1,3 +1,4 @@
+import { t } from '@flatmate/core';
 import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useActivity } from '../../api/activity';
@@ -23,13 +24,13 @@ function Entries({ choreId }: { choreId: string }): ReactNode {
     return error ? (
       <ErrorState error={error} onRetry={() => void refetch()} />
     ) : (
-      <LoadingState label="Loading activity" />
+      <LoadingState label={t('Loading activity')} />
     );
   }
   return (
     <>
       {entries.length === 0 && (
-        <Note text="Nothing has been recorded for this chore yet." />
+        <Note text={t('Nothing has been recorded for this chore yet.')} />
       )}
       {entries.map((entry) => (
         <ActivityCard key={entry.position} entry={entry} />
@@ -37,7 +38,7 @@ function Entries({ choreId }: { choreId: string }): ReactNode {
       {hasNextPage && (
         <Button
           kind="text"
-          label="Show older"
+          label={t('Show older')}
           loading={isFetchingNextPage}
           onPress={() => void fetchNextPage()}
         />
@@ -50,14 +51,14 @@ function Entries({ choreId }: { choreId: string }): ReactNode {
 export function ChoreActivity({ choreId }: { choreId: string }): ReactNode {
   const [isOpen, setOpen] = useState(false);
   return isOpen ? (
-    <Panel title="Activity">
+    <Panel title={t('Activity')}>
       <Entries choreId={choreId} />
     </Panel>
   ) : (
     <Button
       kind="text"
       icon="history"
-      label="Show activity"
+      label={t('Show activity')}
       onPress={() => setOpen(true)}
     />
   );

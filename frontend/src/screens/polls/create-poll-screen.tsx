@@ -3,6 +3,7 @@ import {
   MAX_POLL_OPTIONS,
   MIN_POLL_OPTIONS,
   newPollSchema,
+  t,
 } from '@flatmate/core';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -24,10 +25,6 @@ import {
 } from '../../components';
 import type { ScreenProps } from '../../navigation/types';
 
-const KINDS = [
-  { value: false, label: 'Single choice' },
-  { value: true, label: 'Multiple choice' },
-];
 const SUGGESTED_CLOSING_TIME = '20:00';
 
 export function CreatePollScreen({
@@ -61,22 +58,27 @@ export function CreatePollScreen({
   }
 
   return (
-    <FormScreen submission={submission} submitLabel="Create poll">
-      <TextField control={control} name="question" label="Question" autoFocus />
+    <FormScreen submission={submission} submitLabel={t('Create poll')}>
+      <TextField
+        control={control}
+        name="question"
+        label={t('Question')}
+        autoFocus
+      />
       <Column>
         {options.map((_, index) => (
           <TextField
             key={index}
             control={control}
             name={`options.${index}`}
-            label={`Option ${index + 1}`}
+            label={t('Option {number}', { number: index + 1 })}
             autoFocus={index >= MIN_POLL_OPTIONS}
             right={
               options.length > MIN_POLL_OPTIONS && (
                 <IconButton
                   icon="close"
                   tone="muted"
-                  label={`Remove option ${index + 1}`}
+                  label={t('Remove option {number}', { number: index + 1 })}
                   onPress={() =>
                     setOptions(options.filter((_, kept) => kept !== index))
                   }
@@ -89,7 +91,7 @@ export function CreatePollScreen({
           <Button
             kind="tonal"
             icon="plus"
-            label="Add option"
+            label={t('Add option')}
             onPress={() => setOptions([...options, ''])}
           />
         )}
@@ -97,12 +99,15 @@ export function CreatePollScreen({
       <ChoiceField
         control={control}
         name="multi"
-        label="Voting"
-        options={KINDS}
+        label={t('Voting')}
+        options={[
+          { value: false, label: t('Single choice') },
+          { value: true, label: t('Multiple choice') },
+        ]}
       />
       <SwitchRow
-        label="Close at a set time"
-        hint="Otherwise it stays open until you close it."
+        label={t('Close at a set time')}
+        hint={t('Otherwise it stays open until you close it.')}
         value={closesAt !== null}
         onChange={setCloses}
       />

@@ -1,4 +1,4 @@
-import { countOf, type Poll } from '@flatmate/core';
+import { t, type Poll } from '@flatmate/core';
 import type { ReactNode } from 'react';
 import { Bar, Card, CheckboxCard } from '../../components';
 import { joinParts } from '../wording';
@@ -18,12 +18,15 @@ export function OptionCard({
   onChoose,
 }: OptionCardProps): ReactNode {
   const count = poll.counts?.[option.id];
-  const votes = count === undefined ? undefined : countOf(count, 'vote');
+  const votes =
+    count === undefined
+      ? undefined
+      : t('{count, plural, one {# vote} other {# votes}}', { count });
   const bar = count !== undefined && (
     <Bar fraction={count / (poll.voterCount || 1)} />
   );
   if (!onChoose) {
-    const details = joinParts(votes, isChosen && 'Your choice');
+    const details = joinParts(votes, isChosen && t('Your choice'));
     return (
       <Card title={option.text} subtitle={details}>
         {bar}

@@ -1,4 +1,4 @@
-import { listInWords, type Poll } from '@flatmate/core';
+import { listInWords, t, type Poll } from '@flatmate/core';
 import { memo, type ReactNode } from 'react';
 import { Card, Chevron } from '../../components';
 import { useAppNavigation } from '../../navigation/hooks';
@@ -8,18 +8,23 @@ import { useClosingText } from './use-closing-text';
 function describeResult({ options, counts }: Poll): string | null {
   if (counts === null) return null;
   const most = Math.max(...Object.values(counts));
-  if (most === 0) return 'Nobody voted';
+  if (most === 0) return t('Nobody voted');
   const leaders = options
     .filter(({ id }) => counts[id] === most)
     .map(({ text }) => text);
-  return `${leaders.length > 1 ? 'Tie' : 'Result'}: ${listInWords(leaders)}`;
+  const won = { options: listInWords(leaders) };
+  return leaders.length > 1
+    ? t('Tie: {options}', won)
+    : t('Result: {options}', won);
 }
 
 function describeMyVote({ options, myOptionIds }: Poll): string {
   const chosen = options
     .filter(({ id }) => myOptionIds.includes(id))
     .map(({ text }) => text);
-  return chosen.length === 0 ? 'Vote now' : `You voted ${listInWords(chosen)}`;
+  return chosen.length === 0
+    ? t('Vote now')
+    : t('You voted {options}', { options: listInWords(chosen) });
 }
 
 export const PollCard = memo(function PollCard({

@@ -1,64 +1,36 @@
-import { closerOf, isPollOpen, type Poll } from '@flatmate/core';
+import { isPollOpen, t, type Poll } from '@flatmate/core';
 import type { ReactNode } from 'react';
 import { useClock } from '../../api/clock';
-import {
-  useActiveMembers,
-  useFlat,
-  useMyId,
-  useNameOf,
-  useSection,
-} from '../../api/flat';
-import { useClosePoll } from '../../api/polls';
-import { Button, Column, confirm, Note, Panel, Screen } from '../../components';
+import { useNameOf, useSection } from '../../api/flat';
+import { Button, Column, Note, Panel, Screen } from '../../components';
 import type { ScreenProps } from '../../navigation/types';
 import { DeadEnd } from '../dead-end';
-import { countPeople, joinParts } from '../wording';
+import { joinParts } from '../wording';
+import { CreatorButtons } from './creator-buttons';
 import { OptionCard } from './option-card';
 import { useBallot } from './use-ballot';
 import { useClosingText } from './use-closing-text';
-
-function CloseButton({ poll }: { poll: Poll }): ReactNode {
-  const closing = useClosePoll(poll.id);
-  const closerId = closerOf(poll, {
-    adminId: useFlat().adminId,
-    activeMemberIds: useActiveMembers().map(({ userId }) => userId),
-  });
-  if (useMyId() !== closerId) return null;
-
-  async function close(): Promise<void> {
-    const isSure = await confirm({
-      title: 'Close this poll?',
-      message:
-        'Voting ends and everyone sees the results. It cannot be reopened.',
-      confirmLabel: 'Close poll',
-    });
-    if (isSure) await closing.attempt();
-  }
-
-  return (
-    <Button
-      kind="text"
-      icon="lock-outline"
-      label="Close poll"
-      loading={closing.isPending}
-      onPress={() => void close()}
-    />
-  );
-}
 
 function describeProgress(
   { voterCount, multi }: Poll,
   isOpen: boolean,
 ): string {
   if (voterCount === null) {
-    return isOpen
-      ? `Choose ${multi ? 'any that suit you' : 'one'}. Results show once you have voted.`
-      : 'Voting has ended. Results show once you are connected.';
+    if (!isOpen)
+      return t('Voting has ended. Results show once you are connected.');
+    return multi
+      ? t('Choose any that suit you. Results show once you have voted.')
+      : t('Choose one. Results show once you have voted.');
   }
-  const turnout = `${countPeople(voterCount)} voted.`;
   return isOpen
-    ? `${turnout} You can change your vote until the poll closes.`
-    : `Voting has ended. ${turnout}`;
+    ? t(
+        '{voterCount, plural, one {# person voted} other {# people voted}}. You can change your vote until the poll closes.',
+        { voterCount },
+      )
+    : t(
+        'Voting has ended. {voterCount, plural, one {# person voted} other {# people voted}}.',
+        { voterCount },
+      );
 }
 
 function Ballot({ poll }: { poll: Poll }): ReactNode {
@@ -70,12 +42,14 @@ function Ballot({ poll }: { poll: Poll }): ReactNode {
   );
 
   const details = joinParts(
-    `Asked by ${nameOf(poll.createdBy)}`,
+    t('Asked by {name}', { name: nameOf(poll.createdBy) }),
     useClosingText(poll),
   );
   const voteButton = isOpen && poll.multi && (
     <Button
-      label={poll.myOptionIds.length > 0 ? 'Change vote' : 'Vote'}
+      label={
+        poll.myOptionIds.length > 0 ? t('Change vote') : t('Vote|a button')
+      }
       disabled={!hasUnsentChoices || chosen.length === 0}
       loading={isSending}
       onPress={send}
@@ -100,7 +74,7 @@ function Ballot({ poll }: { poll: Poll }): ReactNode {
         </Column>
       </Panel>
       <Note text={describeProgress(poll, isOpen)} />
-      {isOpen && <CloseButton poll={poll} />}
+      <CreatorButtons poll={poll} isOpen={isOpen} />
     </Screen>
   );
 }
@@ -108,5 +82,7 @@ function Ballot({ poll }: { poll: Poll }): ReactNode {
 export function PollScreen({ route }: ScreenProps<'Poll'>): ReactNode {
   const poll = useSection('polls').find(({ id }) => id === route.params.pollId);
   if (poll) return <Ballot key={poll.id} poll={poll} />;
-  return <DeadEnd icon="vote-outline" hint="This poll is no longer here." />;
+  return (
+    <DeadEnd icon="vote-outline" hint={t('This poll is no longer here.')} />
+  );
 }

@@ -1,18 +1,13 @@
-import type { Poll } from '@flatmate/core';
+import { msg, t, type Poll } from '@flatmate/core';
 import { useState, type ReactNode } from 'react';
 import { usePolls } from '../../api/polls';
 import { EmptyState, ListScreen, SegmentedSwitch } from '../../components';
 import { useAppNavigation } from '../../navigation/hooks';
 import { PollCard } from './poll-card';
 
-const FILTERS = [
-  { value: 'open', label: 'Open' },
-  { value: 'closed', label: 'Closed' },
-] as const;
-
 const EMPTY_HINTS = {
-  open: 'No open polls. Ask the flat a question.',
-  closed: 'Polls stay here for 30 days after they close.',
+  open: msg('No open polls. Ask the flat a question.'),
+  closed: msg('Polls stay here for 30 days after they close.'),
 };
 
 export function PollsScreen(): ReactNode {
@@ -28,19 +23,22 @@ export function PollsScreen(): ReactNode {
     <ListScreen
       header={
         <SegmentedSwitch
-          label="Which polls"
-          options={FILTERS}
+          label={t('Which polls')}
+          options={[
+            { value: 'open', label: t('Open|polls') },
+            { value: 'closed', label: t('Closed|polls') },
+          ]}
           value={status}
           onChange={setStatus}
         />
       }
-      add={{ label: 'Create poll', onPress: create }}
+      add={{ label: t('Create poll'), onPress: create }}
       data={usePolls()[status]}
       renderItem={({ item }) => (
         <PollCard poll={item} isOpen={status === 'open'} />
       )}
       ListEmptyComponent={
-        <EmptyState icon="vote-outline" hint={EMPTY_HINTS[status]} />
+        <EmptyState icon="vote-outline" hint={t(EMPTY_HINTS[status])} />
       }
     />
   );

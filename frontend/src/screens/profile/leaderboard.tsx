@@ -1,3 +1,4 @@
+import { t } from '@flatmate/core';
 import { useState, type ReactNode } from 'react';
 import { useActiveMembers, useMyId, useNameOf } from '../../api/flat';
 import {
@@ -11,11 +12,6 @@ import {
   Text,
   useMemberColor,
 } from '../../components';
-
-const PERIODS = [
-  { value: 'xpThisMonth', label: 'This month' },
-  { value: 'xp', label: 'All time' },
-] as const;
 
 const RANK = { minWidth: 20, flexShrink: 0 };
 const NAME = { flexGrow: 1 };
@@ -39,15 +35,18 @@ export function Leaderboard(): ReactNode {
   const scores = ranked.map((member) => member[period]);
   const best = Math.max(...scores, 1);
   return (
-    <Panel title="Leaderboard">
+    <Panel title={t('Leaderboard')}>
       <Card>
         <SegmentedSwitch
-          label="Period"
-          options={PERIODS}
+          label={t('Period')}
+          options={[
+            { value: 'xpThisMonth', label: t('This month') },
+            { value: 'xp', label: t('All time') },
+          ]}
           value={period}
           onChange={setPeriod}
         />
-        <Column role="list" aria-label="Leaderboard" gap={16}>
+        <Column role="list" aria-label={t('Leaderboard')} gap={16}>
           {ranked.map(({ userId, level, [period]: score }) => (
             <Row key={userId} role="listitem" gap={12}>
               <Text variant="title" tone="muted" tabular centered style={RANK}>
@@ -62,10 +61,10 @@ export function Leaderboard(): ReactNode {
                     {listedName(nameOf(userId), userId === myId)}
                   </Text>
                   <Text tone="muted" style={NAME}>
-                    Level {level}
+                    {t('Level {level}', { level })}
                   </Text>
                   <Text variant="title" bold tabular>
-                    {score} XP
+                    {t('{xp} XP', { xp: score })}
                   </Text>
                 </Row>
                 <MemberBar userId={userId} fraction={score / best} />

@@ -1,4 +1,4 @@
-import { countOf, DAILY_XP_CAP, XP_AWARDS, xpAtLevel } from '@flatmate/core';
+import { DAILY_XP_CAP, t, XP_AWARDS, xpAtLevel } from '@flatmate/core';
 import type { ReactNode } from 'react';
 import { useMe } from '../../api/flat';
 import {
@@ -16,8 +16,6 @@ import {
 import { useAppNavigation } from '../../navigation/hooks';
 import { Leaderboard } from './leaderboard';
 
-const HOW_TO_EARN = `A chore earns its own XP, an expense ${XP_AWARDS.expense}, buying an item ${XP_AWARDS.shopping} and a vote ${XP_AWARDS.poll}. Expenses and shopping earn up to ${DAILY_XP_CAP} a day.`;
-
 function Standing(): ReactNode {
   const { userId, displayName, level, xp, choresCompleted } = useMe();
   const [levelStart, nextLevelStart] = [xpAtLevel(level), xpAtLevel(level + 1)];
@@ -30,17 +28,20 @@ function Standing(): ReactNode {
             {displayName}
           </Text>
           <Text tone="muted">
-            {countOf(choresCompleted, 'chore')} completed
+            {t(
+              '{count, plural, one {# chore completed} other {# chores completed}}',
+              { count: choresCompleted },
+            )}
           </Text>
         </Column>
       </Row>
       <Card>
         <Row wrap spread>
           <Text variant="display" testID="level">
-            Level {level}
+            {t('Level {level}', { level })}
           </Text>
           <Text variant="title" tone="accentText" bold tabular testID="xp">
-            {xp} XP
+            {t('{xp} XP', { xp })}
           </Text>
         </Row>
         <Bar
@@ -48,7 +49,10 @@ function Standing(): ReactNode {
           height={10}
         />
         <Text tone="muted">
-          {nextLevelStart - xp} XP to level {level + 1}
+          {t('{xp} XP to level {level}', {
+            xp: nextLevelStart - xp,
+            level: level + 1,
+          })}
         </Text>
       </Card>
     </Panel>
@@ -62,13 +66,23 @@ export function ProfileScreen(): ReactNode {
       <Standing />
       <Card
         icon="cog-outline"
-        title="Settings"
-        subtitle="Name, notifications, invite code, members"
+        title={t('Settings')}
+        subtitle={t('Name, notifications, invite code, members')}
         right={<Chevron />}
         onPress={() => navigation.navigate('Settings')}
       />
       <Leaderboard />
-      <Note text={HOW_TO_EARN} />
+      <Note
+        text={t(
+          'A chore earns its own XP, an expense {expense}, buying an item {shopping} and a vote {poll}. Expenses and shopping earn up to {cap} a day.',
+          {
+            expense: XP_AWARDS.expense,
+            shopping: XP_AWARDS.shopping,
+            poll: XP_AWARDS.poll,
+            cap: DAILY_XP_CAP,
+          },
+        )}
+      />
     </Screen>
   );
 }

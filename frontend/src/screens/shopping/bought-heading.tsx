@@ -1,4 +1,4 @@
-import { countOf, required } from '@flatmate/core';
+import { required, t } from '@flatmate/core';
 import type { ReactNode } from 'react';
 import { useNameOf, useOpenFlat } from '../../api/flat';
 import { useRow } from '../../api/rows';
@@ -38,9 +38,14 @@ export function BoughtHeading({
       boughtIds.includes(id),
     );
     const isSure = await confirm({
-      title: `Clear ${countOf(bought.length, 'bought item')}?`,
-      message: 'This clears the section for everyone. XP and expenses stay.',
-      confirmLabel: 'Clear',
+      title: t(
+        '{count, plural, one {Clear # bought item?} other {Clear # bought items?}}',
+        { count: bought.length },
+      ),
+      message: t(
+        'This clears the section for everyone. Each of you can still log this week’s shops.',
+      ),
+      confirmLabel: t('Clear|empty the list of bought items'),
     });
     if (isSure) await actions.clear(bought);
   }
@@ -51,10 +56,13 @@ export function BoughtHeading({
         <Row>
           <Icon name={isOpen ? 'chevron-down' : 'chevron-right'} tone="muted" />
           <Column gap={2} grow>
-            <Text variant="heading">Bought ({boughtIds.length})</Text>
+            <Text variant="heading">
+              {t('Bought ({count})', { count: boughtIds.length })}
+            </Text>
             {!isOpen && latest?.boughtBy && (
               <Text tone="muted" numberOfLines={2}>
-                {latest.name} · Bought by {nameOf(latest.boughtBy)}
+                {latest.name} ·{' '}
+                {t('Bought by {name}', { name: nameOf(latest.boughtBy) })}
               </Text>
             )}
           </Column>
@@ -62,8 +70,8 @@ export function BoughtHeading({
       </Touchable>
       <Button
         kind="text"
-        label="Clear"
-        accessibilityLabel="Clear bought items"
+        label={t('Clear|empty the list of bought items')}
+        accessibilityLabel={t('Clear bought items')}
         onPress={() => void clear()}
       />
     </Row>

@@ -1,3 +1,4 @@
+import { t } from '@flatmate/core';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useConnection } from '../../api/flat';
 import { Icon, Row, Text } from '../../components';
@@ -16,7 +17,7 @@ function PollingNote(): ReactNode {
       <Row gap={6}>
         <Icon name="sync" size={16} tone="muted" />
         <Text variant="caption" tone="muted">
-          No live updates: checking every few seconds
+          {t('No live updates: checking every few seconds')}
         </Text>
       </Row>
     )

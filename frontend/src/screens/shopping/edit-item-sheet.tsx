@@ -1,9 +1,14 @@
 import {
   changedFields,
+  checkRenaming,
   itemEditSchema,
+  required,
+  t,
+  type ItemEdit,
   type ShoppingItem,
 } from '@flatmate/core';
 import { useState, type ReactNode } from 'react';
+import { useOpenFlat } from '../../api/flat';
 import { useShoppingActions } from '../../api/shopping';
 import { FormSheet, TextField, useSubmit, useZodForm } from '../../components';
 
@@ -17,21 +22,44 @@ export function EditItemSheet({
   onClose,
 }: EditItemSheetProps): ReactNode {
   const { edit } = useShoppingActions();
-  const [opened] = useState({ name: item.name, quantity: item.quantity ?? '' });
+  const { view } = useOpenFlat().client;
+  const [opened] = useState<ItemEdit>({
+    name: item.name,
+    quantity: item.quantity ?? '',
+  });
   const form = useZodForm(itemEditSchema, opened);
   const submission = useSubmit(
     form,
-    (values) => edit(item.id, changedFields(opened, values)),
+    (values) => {
+      checkRenaming(
+        item,
+        values.name ?? item.name,
+        required(view.get()).shopping,
+      );
+      return edit(item.id, {
+        ...changedFields(opened, values),
+        unlessListed: true,
+      });
+    },
     (isStored) => isStored && onClose(),
   );
   const field = { control: form.control, onSubmitEditing: submission.submit };
   return (
-    <FormSheet title="Edit item" submission={submission} onClose={onClose}>
-      <TextField {...field} name="name" label="Item" autoFocus />
+    <FormSheet
+      title={t('Edit item|on the shopping list')}
+      submission={submission}
+      onClose={onClose}
+    >
+      <TextField
+        {...field}
+        name="name"
+        label={t('Item|on the shopping list')}
+        autoFocus
+      />
       <TextField
         {...field}
         name="quantity"
-        label="Quantity"
+        label={t('Quantity')}
         autoCapitalize="none"
       />
     </FormSheet>

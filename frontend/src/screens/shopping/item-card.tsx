@@ -1,4 +1,4 @@
-import { mayUntick, type ShoppingItem } from '@flatmate/core';
+import { mayUntick, t, type ShoppingItem } from '@flatmate/core';
 import { memo, type ReactNode } from 'react';
 import { useFlatView, useMyId, useNameOf } from '../../api/flat';
 import { useIsUnsent } from '../../api/queue';
@@ -41,41 +41,53 @@ export const ItemCard = memo(function ItemCard({
   const toggle = async (): Promise<void> => {
     const members = view.get()?.members ?? [];
     if (boughtBy !== null && !mayUntick(item, myId, members)) {
-      return showToast(`Only ${nameOf(boughtBy)} can untick “${name}”`);
+      return showToast(
+        t('Only {buyer} can untick “{name}”', {
+          buyer: nameOf(boughtBy),
+          name,
+        }),
+      );
     }
     hold(id);
     if (boughtBy !== null) await actions.untick(id);
     else if (await actions.tick(id)) {
-      showToast(`“${name}” bought`, { label: 'Undo', onPress: undo });
+      showToast(t('“{name}” bought', { name }), {
+        label: t('Undo'),
+        onPress: undo,
+      });
     }
   };
 
   const remove = (): Promise<boolean> =>
     deleteAfterAsking({
       name,
-      consequence: 'It leaves the list for everyone.',
-      remove: () => actions.remove(id),
+      consequence: t('It leaves the list for everyone.'),
+      remove: () => actions.remove(item),
     });
 
   const details = joinParts(
     quantity,
-    boughtBy && `Bought by ${nameOf(boughtBy)}`,
-    expenseId && 'Added to expenses',
-    isUnsent && 'Not sent yet',
+    boughtBy && t('Bought by {name}', { name: nameOf(boughtBy) }),
+    expenseId && t('Added to expenses'),
+    isUnsent && t('Not sent yet'),
   );
   const menu = (
     <OverflowMenu
-      label={`More for ${name}`}
+      label={t('More for {name}', { name })}
       title={name}
       items={[
-        { label: 'Edit', icon: 'pencil-outline', onPress: () => onEdit(item) },
+        {
+          label: t('Edit'),
+          icon: 'pencil-outline',
+          onPress: () => onEdit(item),
+        },
         expenseId === null && {
-          label: 'Turn into an expense',
+          label: t('Turn into an expense'),
           icon: 'wallet-plus-outline',
           onPress: () => onExpense([item]),
         },
         {
-          label: 'Delete',
+          label: t('Delete'),
           icon: 'trash-can-outline',
           destructive: true,
           onPress: () => void remove(),

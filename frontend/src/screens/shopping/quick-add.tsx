@@ -1,12 +1,12 @@
-import { namesInLines } from '@flatmate/core';
+import { namesInLines, t } from '@flatmate/core';
 import { useRef, useState, type ReactNode, type RefObject } from 'react';
 import { StyleSheet, type TextInput } from 'react-native';
 import { AddButton, Column, FieldError, Row, TextBox } from '../../components';
-import { messageOf } from '../../offline/failure';
 import { takesPastedLines } from '../../platform/pasted-lines';
 import { Box } from '../../drawing/elements';
+import { readDraft, type ItemDraft } from './item-draft';
 import { Suggestions } from './suggestions';
-import { itemsIn, useAddItems, type ItemDraft } from './use-add-items';
+import { useAddItems } from './use-add-items';
 
 const BLANK: ItemDraft = { name: '', quantity: '' };
 
@@ -27,17 +27,14 @@ export function QuickAdd({ nameField, onAdded }: QuickAddProps): ReactNode {
   async function submit(typed = draft): Promise<void> {
     if (!nameField.current?.isFocused()) nameField.current?.focus();
     if (typed === BLANK || typed === submitted.current) return;
-    try {
-      const items = itemsIn(typed);
-      // Emptied before it is stored, or the next item's first letters would be wiped.
-      submitted.current = typed;
-      edit(BLANK);
-      if (await addItems(items)) onAdded();
-      else setDraft({ ...typed });
-    } catch (problem) {
-      setDraft(typed);
-      setError(messageOf(problem));
-    }
+    const { items, refused, problem } = readDraft(typed);
+    // Emptied before it is stored, or the next item's first letters would be wiped.
+    submitted.current = typed;
+    setDraft(refused ?? BLANK);
+    setError(problem);
+    if (items.length === 0) return;
+    if (await addItems(items)) onAdded();
+    else setDraft({ ...typed });
   }
 
   function edit(typed: ItemDraft): void {
@@ -71,8 +68,8 @@ export function QuickAdd({ nameField, onAdded }: QuickAddProps): ReactNode {
             value={draft.name}
             onChangeText={typeName}
             ref={nameField}
-            label="New item"
-            placeholder="New item"
+            label={t('New item')}
+            placeholder={t('New item')}
           />
         </Box>
         <Box style={styles.quantity}>
@@ -80,12 +77,12 @@ export function QuickAdd({ nameField, onAdded }: QuickAddProps): ReactNode {
             {...submitsOnEnter}
             value={draft.quantity}
             onChangeText={(quantity) => edit({ ...draft, quantity })}
-            label="Quantity"
-            placeholder="Qty"
+            label={t('Quantity')}
+            placeholder={t('Qty|short for quantity')}
             autoCapitalize="none"
           />
         </Box>
-        <AddButton label="Add item" onPress={() => void submit()} />
+        <AddButton label={t('Add item')} onPress={() => void submit()} />
       </Row>
       <FieldError error={error} />
       <Suggestions

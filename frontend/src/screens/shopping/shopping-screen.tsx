@@ -1,4 +1,4 @@
-import type { ShoppingItem } from '@flatmate/core';
+import { t, type ShoppingItem } from '@flatmate/core';
 import {
   useMemo,
   useRef,
@@ -20,6 +20,7 @@ import { ConnectionStatus } from './connection-status';
 import { EditItemSheet } from './edit-item-sheet';
 import { ItemCard } from './item-card';
 import { QuickAdd } from './quick-add';
+import { ShopsToLog } from './shops-to-log';
 import { useExpensing } from './use-expensing';
 import { useShoppingList } from './use-shopping-list';
 
@@ -30,7 +31,7 @@ const keyOf = (id: string): string => id;
 
 export function ShoppingScreen(): ReactNode {
   const { toBuyIds, boughtIds } = useShoppingList();
-  const { expense, shopSize, logShop } = useExpensing();
+  const expense = useExpensing();
   const [showsBought, setShowsBought] = useState(false);
   const [edited, setEdited] = useState<ShoppingItem | null>(null);
   const list = useRef<FlatList<string>>(null);
@@ -82,9 +83,9 @@ export function ShoppingScreen(): ReactNode {
   const nothingToBuy = (
     <EmptyState
       icon="cart-outline"
-      hint="Nothing to buy. Add what is running out."
+      hint={t('Nothing to buy. Add what is running out.')}
       action={{
-        label: 'Add an item',
+        label: t('Add an item'),
         onPress: () => nameField.current?.focus(),
       }}
     />
@@ -96,17 +97,6 @@ export function ShoppingScreen(): ReactNode {
         gap={0}
         windowSize={3}
         header={header}
-        links={
-          shopSize > 0
-            ? [
-                {
-                  label: `Log this shop (${shopSize})`,
-                  icon: 'wallet-plus-outline',
-                  onPress: logShop,
-                },
-              ]
-            : undefined
-        }
         data={rows}
         keyExtractor={keyOf}
         renderItem={drawRow}
@@ -115,6 +105,7 @@ export function ShoppingScreen(): ReactNode {
         }
         ListEmptyComponent={nothingToBuy}
       />
+      <ShopsToLog />
       {edited && (
         <EditItemSheet item={edited} onClose={() => setEdited(null)} />
       )}

@@ -1,4 +1,4 @@
-import { suggestItems } from '@flatmate/core';
+import { suggestItems, t } from '@flatmate/core';
 import { useCallback, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { useSnapshotDigest } from '../../api/flat';
@@ -24,7 +24,7 @@ export function Suggestions({ typed, onPick }: SuggestionsProps): ReactNode {
     <ScrollView
       horizontal
       role="group"
-      aria-label="Bought before"
+      aria-label={t('Bought before')}
       keyboardShouldPersistTaps="always"
       showsHorizontalScrollIndicator={false}
       contentContainerStyle={SPACED}

@@ -1,52 +1,32 @@
 import {
-  countOf,
   listInWords,
-  namesInLines,
-  newItemSchema,
-  phraseOfFlaw,
   required,
-  RuleError,
   sortOutRepeats,
+  t,
   type NewItem,
 } from '@flatmate/core';
 import { useOpenFlat } from '../../api/flat';
 import { useShoppingActions } from '../../api/shopping';
 import { showToast } from '../../components';
+import { joinParts } from '../wording';
 
-const MOST_LINES = 100;
 const MOST_NAMED = 3;
 
-export interface ItemDraft {
-  name: string;
-  quantity: string;
-}
-
-/** One item for each line. Throws what is wrong with them. */
-export function itemsIn({ name, quantity }: ItemDraft): NewItem[] {
-  const names = namesInLines(name);
-  if (names.length > MOST_LINES) {
-    throw new RuleError('invalid', `Paste at most ${MOST_LINES} lines at once`);
-  }
-  const drafts =
-    names.length > 1
-      ? names.map((line) => ({ name: line }))
-      : [{ name, quantity }];
-  const { data, error } = newItemSchema.array().safeParse(drafts);
-  if (error) {
-    throw new RuleError(
-      'invalid',
-      phraseOfFlaw(required(error.issues[0]).message),
+function describeRepeats(repeated: NewItem[]): string {
+  const count = repeated.length;
+  if (count > MOST_NAMED) {
+    return t(
+      '{count, plural, one {# other is} other {# others are}} already on the list',
+      { count },
     );
   }
-  return data;
-}
-
-function describeRepeats(repeated: NewItem[]): string {
-  const names =
-    repeated.length > MOST_NAMED
-      ? countOf(repeated.length, 'other')
-      : listInWords(repeated.map(({ name }) => `“${name}”`));
-  return `${names} ${repeated.length > 1 ? 'are' : 'is'} already on the list`;
+  return t(
+    '{names} {count, plural, one {is} other {are}} already on the list',
+    {
+      names: listInWords(repeated.map(({ name }) => t('“{name}”', { name }))),
+      count,
+    },
+  );
 }
 
 /** Adds what is not listed yet, and says what is. False when the phone could not store them. */
@@ -58,15 +38,20 @@ export function useAddItems(): (items: NewItem[]) => Promise<boolean> {
       items,
       required(view.get()).shopping,
     );
-    if (!(await add(fresh))) return false;
-    const added = `${countOf(fresh.length, 'item')} added`;
+    // The server looks again, as a flatmate may have added one meanwhile.
+    if (!(await add(fresh.map((item) => ({ ...item, unlessListed: true })))))
+      return false;
+    const added =
+      items.length > 1 &&
+      t('{count, plural, one {# item added} other {# items added}}', {
+        count: fresh.length,
+      });
     if (repeated.length > 0) {
-      const opening = items.length > 1 ? `${added}. ` : '';
-      showToast(opening + describeRepeats(repeated), {
-        label: 'Add anyway',
+      showToast(joinParts(added, describeRepeats(repeated)), {
+        label: t('Add anyway'),
         onPress: () => void add(repeated),
       });
-    } else if (items.length > 1) showToast(added);
+    } else if (added) showToast(added);
     return true;
   };
 }
