@@ -31,6 +31,21 @@ const addressList = z
     ),
   );
 
+const ESCAPING =
+  'is not a whole address. In a user or password, write / as %2F, ? as %3F and # as %23';
+
+/** A `/`, `?` or `#` in a password ends the host early, and leaves the `@` behind it. */
+function isSmtpAddress(text: string): boolean {
+  if (!URL.canParse(text)) return false;
+  const { hostname, pathname, search, hash } = new URL(text);
+  return hostname !== '' && !`${pathname}${search}${hash}`.includes('@');
+}
+
+/** It may list several hosts or none, and have an `@` in an option's value. */
+function isDatabaseAddress(text: string): boolean {
+  return !/^\w+:\/\/[^/?]*(\/[^?]*|[^?]*\?[^=]*)@/.test(text);
+}
+
 const environmentSchema = z.object({
   PORT: z.coerce
     .number('must be a number from 0 to 65535')
@@ -43,10 +58,15 @@ const environmentSchema = z.object({
   DATABASE_URL: z
     .string()
     .regex(/^postgres(ql)?:\/\//, 'must begin with postgres://')
+    .refine(isDatabaseAddress, ESCAPING)
     .optional(),
   SMTP_URL: z
     .string()
-    .regex(/^smtps?:\/\//, 'must begin with smtp:// or smtps://')
+    .regex(/^smtps?:\/\//, {
+      error: 'must begin with smtp:// or smtps://',
+      abort: true,
+    })
+    .refine(isSmtpAddress, ESCAPING)
     .optional(),
   MAIL_FROM: z.string().default('Flatmate <flatmate@localhost>'),
   RATE_LIMIT_PER_MINUTE: z.coerce

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { agendaOf, dayAt } from '@flatmate/core';
+import { AGENDA_DAYS_BACK, agendaOf, dayAt, inLanguage } from '@flatmate/core';
 import { Injectable } from '@nestjs/common';
 import { LRUCache } from 'lru-cache';
 import { readChores } from '../chores/chore-book.ts';
-import { Clock } from '../clock.ts';
+import { Clock, DAY_MS, instantAfter } from '../clock.ts';
 import { Database } from '../db/database.ts';
 import { listBills } from '../db/queries/bills.ts';
 import {
@@ -11,10 +11,11 @@ import {
   findFeedBySecret,
   findFeedOf,
   replaceFeed,
-  type FeedOwner,
+  type FeedReader,
 } from '../db/queries/calendar-feeds.ts';
 import { findFlat } from '../db/queries/flats.ts';
-import { listPendingReminders } from '../db/queries/reminders.ts';
+import { listReminders } from '../db/queries/reminders.ts';
+import { letOthersIn } from '../let-others-in.ts';
 import type { Caller } from '../write/caller.ts';
 import type { FlatChange } from '../write/flat-change.ts';
 import { FlatHooks } from '../write/flat-hooks.ts';
@@ -31,7 +32,7 @@ function endFeed({ db, flat }: FlatChange, userId: string): Promise<void> {
 @Injectable()
 export class CalendarFeedService {
   /** Writing one is slow in a large flat, and calendar apps ask again and again. The revision also rises at midnight. */
-  readonly #written = new LRUCache<string, string, FeedOwner>({
+  readonly #written = new LRUCache<string, string, FeedReader>({
     maxSize: CACHE_CHARACTERS,
     sizeCalculation: ({ length }) => length,
     ignoreFetchAbort: true,
@@ -71,10 +72,12 @@ export class CalendarFeedService {
     const { db } = this.database;
     const feed = found(await findFeedBySecret(db, { secret }), 'calendar');
     const { revision } = found(await findFlat(db, feed), 'calendar');
-    return this.#written.forceFetch(`${secret} ${revision}`, { context: feed });
+    return this.#written.forceFetch(`${secret} ${revision} ${feed.language}`, {
+      context: feed,
+    });
   }
 
-  async #write({ flatId, userId }: FeedOwner): Promise<string> {
+  async #write({ flatId, userId, language }: FeedReader): Promise<string> {
     const now = this.clock.now();
     const sources = await this.database.snapshot(async (db) => {
       const flat = found(await findFlat(db, { flatId }), 'calendar');
@@ -82,10 +85,16 @@ export class CalendarFeedService {
         flat,
         userId,
         ...(await readChores(db, flat, dayAt(now, flat.timeZone))),
-        reminders: await listPendingReminders(db, { flatId }),
+        reminders: await listReminders(db, {
+          flatId,
+          sentSince: instantAfter(now, -AGENDA_DAYS_BACK * DAY_MS),
+        }),
         bills: await listBills(db, { flatId }),
       };
     });
-    return writeCalendar(sources.flat, agendaOf(sources, now), now);
+    await letOthersIn();
+    const events = inLanguage(language, () => agendaOf(sources, now));
+    await letOthersIn();
+    return writeCalendar(sources.flat, events, now);
   }
 }

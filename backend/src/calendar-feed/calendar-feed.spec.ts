@@ -99,7 +99,57 @@ it('keeps each event’s id through edits, ticks and passing time', async () => 
   await ana.post(`/chores/${chore.id}/complete`);
   await ana.patch(`/reminders/${reminder.id}`, { time: '21:00', title: 'Bin' });
   await server.setTime('2027-01-04T21:00:00Z');
-  expect(await ids()).toEqual(before.slice(2));
+  expect(await ids()).toEqual(before.slice(1));
+});
+
+it('is valid with no events and with some, whatever the flat is called', async () => {
+  const {
+    members: [dev],
+  } = await server.createFlat(['Dev'], { name: 'Elm St 4, top; a\\b' });
+  const url = await subscribe(dev);
+  const feed = async () => (await fetch(url)).text();
+  // Properties, then at least one component, then nothing else.
+  const grammar =
+    /^BEGIN:VCALENDAR\r\n((?!BEGIN|END).*\r\n)+(BEGIN:(V\w+)\r\n((?!END:\3).*\r\n)+END:\3\r\n)+END:VCALENDAR\r\n$/;
+  expect(await feed()).toMatch(grammar);
+  expect(await feed()).toContain(
+    String.raw`X-WR-CALNAME:Elm St 4\, top\; a\\b`,
+  );
+  await dev.post('/chores', weeklyChore([dev]));
+  expect(await feed()).toMatch(grammar);
+});
+
+it('keeps reminders and bills on their day for a month after it', async () => {
+  await ana.post('/reminders', {
+    title: 'Boiler',
+    fireAt: '2027-01-05T08:00:00Z',
+  });
+  await ana.post('/reminders', {
+    title: 'Bins',
+    fireAt: '2027-01-06T19:00:00Z',
+    repeat: 'weekly',
+  });
+  await ana.post('/bills', {
+    ...equalExpense([ana, ben]),
+    description: 'Rent',
+    frequency: 'monthly',
+    dueDay: '2027-01-14',
+  });
+  const url = await subscribe(ana);
+  const firstEvents = async (count) =>
+    (await read(url)).events
+      .slice(0, count)
+      .map(({ summary, start }) => `${start.slice(5, 10)} ${summary}`);
+  await server.setTime('2027-01-14T06:00:00Z');
+  expect(await firstEvents(5)).toEqual([
+    '01-05 Boiler',
+    '01-06 Bins',
+    '01-13 Bins',
+    '01-14 Bill due: Rent',
+    '01-20 Bins',
+  ]);
+  await server.setTime('2027-02-10T06:00:00Z');
+  expect(await firstEvents(1)).toEqual(['01-13 Bins']);
 });
 
 it('ends when it is replaced, turned off, or its member leaves', async () => {

@@ -1,4 +1,3 @@
-import { countOf } from '@flatmate/core';
 import type { Surroundings } from '../app.module.ts';
 import type { Database } from '../db/database.ts';
 import {
@@ -9,6 +8,7 @@ import {
 import { listFlatIds } from '../db/queries/flats.ts';
 import { listXpMismatches } from '../db/queries/xp.ts';
 import { checkLedger } from '../ledger/ledger-check.ts';
+import { findMailProblems } from '../mail/relay-check.ts';
 import { OperatorError } from '../operator-error.ts';
 
 /** Where a stored total differs from what its records add up to. */
@@ -30,7 +30,10 @@ export async function findProblems(
   return { flatCount: flatIds.length, problems };
 }
 
-export async function check({ database }: Surroundings): Promise<void> {
+export async function check({
+  database,
+  settings,
+}: Surroundings): Promise<void> {
   const migrations = readMigrations();
   const version = await readSchemaVersion(database.driver.run);
   refuseNewerVersion('This database', version, migrations);
@@ -40,8 +43,11 @@ export async function check({ database }: Surroundings): Promise<void> {
     );
   }
   const { flatCount, problems } = await findProblems(database);
+  if (problems.length === 0) {
+    console.log(
+      `Checked ${flatCount} ${flatCount === 1 ? 'flat' : 'flats'}: balances, payment plans and XP match their records.`,
+    );
+  }
+  problems.push(...(await findMailProblems(settings)));
   if (problems.length > 0) throw new OperatorError(problems.join('\n'));
-  console.log(
-    `Checked ${countOf(flatCount, 'flat')}: balances, payment plans and XP match their records.`,
-  );
 }

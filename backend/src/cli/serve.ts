@@ -3,6 +3,7 @@ import { upgradeDatabase } from '../backups/upgrade.ts';
 import { startServer } from '../server.ts';
 import { startUpkeep } from '../upkeep.ts';
 import { bannerOf } from './banner.ts';
+import { rememberPostgres } from './which-database.ts';
 
 /** Docker kills after ten seconds. */
 const STOP_WITHIN_MS = 9_000;
@@ -23,8 +24,10 @@ export async function serve(surroundings: Surroundings): Promise<void> {
     dataDir: settings.dataDir,
     now: clock.now(),
   });
+  rememberPostgres(settings);
+  database.driver.limitWaits?.();
   const server = await startServer(surroundings);
-  console.log(bannerOf(surroundings, server.port));
+  console.log(await bannerOf(surroundings, server.port));
   const stopUpkeep = startUpkeep(surroundings, server.clockCheck);
 
   await stopRequested;

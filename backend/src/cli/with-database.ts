@@ -11,6 +11,7 @@ import { readSchemaVersion } from '../db/migrate.ts';
 import { connect } from '../db/open.ts';
 import { OperatorError } from '../operator-error.ts';
 import { readSettings, type Settings } from '../settings.ts';
+import { describeDatabase, refuseWithoutPostgres } from './which-database.ts';
 
 function restoreCommand({ dataDir }: Settings): string | undefined {
   const file = latestBackup(dataDir, systemClock.now())?.file;
@@ -31,6 +32,7 @@ export async function withDatabase(
   { isRestoring = false } = {},
 ): Promise<void> {
   const settings = readSettings(process.env);
+  refuseWithoutPostgres(settings);
   sweepDrafts(settings.dataDir);
   // Asked first, so that no new folder stands in the way of moving the real one back.
   if (!isRestoring && !hasEmbeddedFiles(settings.dataDir)) {
@@ -46,6 +48,7 @@ export async function withDatabase(
     if (!isRestoring && (await readSchemaVersion(database.driver.run)) === 0) {
       refuseEmptyBesideBackups(settings);
     }
+    console.log(`Database: ${describeDatabase(settings)}`);
     await work({ settings, database, clock: systemClock });
   } finally {
     await database.driver.close();

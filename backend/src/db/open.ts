@@ -8,6 +8,8 @@ export async function connect({
 }: Pick<Settings, 'databaseUrl' | 'dataDir'>): Promise<Database> {
   if (databaseUrl !== undefined) {
     const { connectToPostgres } = await import('./drivers/postgres.ts');
+    const { checkPostgres } = await import('./drivers/postgres-check.ts');
+    await checkPostgres(databaseUrl);
     return new Database(connectToPostgres(databaseUrl));
   }
   const { openEmbedded } = await import('./drivers/embedded.ts');

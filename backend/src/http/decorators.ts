@@ -17,9 +17,11 @@ import {
 import type { FastifyRequest } from 'fastify';
 import type { ZodType } from 'zod';
 
-export function NoSession(): MethodDecorator {
+export function NoSession(
+  config: { ignoresBody?: true } = {},
+): MethodDecorator {
   return applyDecorators(
-    RouteConfig({ needsNoSession: true }),
+    RouteConfig({ ...config, needsNoSession: true }),
     ApiSecurity({}),
   );
 }

@@ -6,6 +6,7 @@ declare module 'fastify' {
   interface FastifyContextConfig {
     needsNoSession?: boolean;
     takesFile?: boolean;
+    ignoresBody?: boolean;
   }
   interface FastifyRequest {
     bodyBytes: Buffer | null;
@@ -45,7 +46,7 @@ export function readRequestBodies(fastify: FastifyInstance): void {
     },
   );
   fastify.addHook('preValidation', (request, _reply, done) => {
-    if (request.method !== 'GET') {
+    if (request.method !== 'GET' && !request.routeOptions.config.ignoresBody) {
       const bytes = request.bodyBytes ?? Buffer.alloc(0);
       if (request.routeOptions.config.takesFile) request.body = bytes;
       else request.body = bytes.length === 0 ? {} : parseJson(bytes);

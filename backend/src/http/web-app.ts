@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { extname, join, sep } from 'node:path';
 import helmet from '@fastify/helmet';
 import staticFiles from '@fastify/static';
@@ -6,6 +7,9 @@ import type { FastifyInstance } from 'fastify';
 import { WEB_APP_DIR } from '../paths.ts';
 
 const HASHED_FILES = join(WEB_APP_DIR, 'assets', sep);
+/** The page's one inline script. It says what is wrong under a proxy's path, where no other script is found. */
+const PATH_CHECK =
+  "document.getElementById('under-a-path').hidden = location.pathname.indexOf('/app/') < 1";
 
 /** Serves the app's web build. Register it under /app. */
 export async function webApp(fastify: FastifyInstance): Promise<void> {
@@ -14,6 +18,10 @@ export async function webApp(fastify: FastifyInstance): Promise<void> {
       directives: {
         // The sign-in screen takes another server's address, and a home server may have no HTTPS.
         connectSrc: ["'self'", 'http:', 'https:', 'ws:', 'wss:'],
+        scriptSrc: [
+          "'self'",
+          `'sha256-${createHash('sha256').update(PATH_CHECK).digest('base64')}'`,
+        ],
         upgradeInsecureRequests: null,
       },
     },

@@ -1,4 +1,6 @@
 import {
+  inLanguage,
+  phrase,
   required,
   RuleError,
   type MailChoice,
@@ -13,6 +15,7 @@ import {
   saveConfirmedAddress,
   stopMails,
 } from '../db/queries/notice-mails.ts';
+import { confirmationLetter } from '../mail/letters.ts';
 import { Mailer } from '../mail/mailer.ts';
 import type { Caller } from '../write/caller.ts';
 import { FlatHooks } from '../write/flat-hooks.ts';
@@ -60,11 +63,11 @@ export class MailChoiceService {
     if (!this.mailer.sendsMail) {
       throw new RuleError(
         'conflict',
-        'This server sends no mail: ask whoever runs it',
+        phrase('sendsNoMail', 'This server sends no mail: ask whoever runs it'),
       );
     }
     if (confirmed === null) {
-      if (code === undefined) return this.#mailCode(userId, address);
+      if (code === undefined) return this.#mailCode(caller, address);
       await this.#checkCode(userId, address, code);
     }
     return this.writer.inFlat(caller, async ({ db }) => {
@@ -96,14 +99,15 @@ export class MailChoiceService {
     return { address: required(address), confirmed };
   }
 
-  // No link and none of the sender's text: until it is confirmed, the address may be a stranger's.
-  async #mailCode(userId: string, address: string): Promise<MailStatus> {
+  async #mailCode(
+    { userId, language }: Caller,
+    address: string,
+  ): Promise<MailStatus> {
     await this.limits.of('confirmation mails', userId).count();
     const [code] = this.tokens.confirmationCodes(userId, address);
     this.mailer.send({
       to: address,
-      subject: 'Confirm your address for Flatmate',
-      text: `Your code is ${code}\n\nType it into Flatmate within an hour, to get your reminders by mail.\nIf you did not ask for it, you need not do anything.\n`,
+      ...inLanguage(language, () => confirmationLetter(required(code))),
     });
     return this.#status(false, false);
   }
@@ -116,9 +120,13 @@ export class MailChoiceService {
     await this.limits.of('wrong confirmation codes', userId).guess(async () => {
       const codes = this.tokens.confirmationCodes(userId, address);
       if (!codes.includes(code.replace(/\s/g, ''))) {
-        throw new WrongGuess('invalid', 'That code is wrong or has expired', {
-          field: 'code',
-        });
+        throw new WrongGuess(
+          'invalid',
+          phrase('wrongCode', 'That code is wrong or has expired'),
+          {
+            field: 'code',
+          },
+        );
       }
     });
   }

@@ -1,4 +1,9 @@
-import { RuleError, type NoticeContent, type Subject } from '@flatmate/core';
+import {
+  phrase,
+  RuleError,
+  type NoticeContent,
+  type Subject,
+} from '@flatmate/core';
 import { hasNotice } from '../db/queries/notices.ts';
 import type { FlatChange } from '../write/flat-change.ts';
 
@@ -14,12 +19,18 @@ export async function nudge(
   { fromId, toId, subject, ...content }: Nudge,
 ): Promise<void> {
   if (toId === fromId) {
-    throw new RuleError('invalid', 'You cannot send a reminder to yourself');
+    throw new RuleError(
+      'invalid',
+      phrase('nudgeToSelf', 'You cannot send a reminder to yourself'),
+    );
   }
   if (!change.accountHolderIds.includes(toId)) {
     throw new RuleError(
       'conflict',
-      'They do not use the app in this flat. Share a message instead',
+      phrase(
+        'nudgeNeedsAccount',
+        'They do not use the app in this flat. Share a message instead',
+      ),
     );
   }
   const key = `nudge:${subject.type}:${subject.id}:${change.today}`;
@@ -27,7 +38,10 @@ export async function nudge(
   if (await hasNotice(change.db, { flatId, userId: toId, key })) {
     throw new RuleError(
       'conflict',
-      'They have already been reminded of this today. The limit is once a day',
+      phrase(
+        'nudgedToday',
+        'They have already been reminded of this today. The limit is once a day',
+      ),
     );
   }
   const fireAt = change.now.toISOString();

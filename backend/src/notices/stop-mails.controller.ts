@@ -1,21 +1,40 @@
+import { inLanguage, msg, t } from '@flatmate/core';
 import { Controller, Get, Param, Post, Res } from '@nestjs/common';
 import { ApiExcludeController } from '@nestjs/swagger';
 import type { FastifyReply } from 'fastify';
 import { IdParam, NoSession } from '../http/decorators.ts';
+import { languageOf } from '../http/request-language.ts';
 import { MailChoiceService } from './mail-choice.service.ts';
 import { MailTokens } from './mail-tokens.ts';
 
 const PAGES = {
-  ask: '<h1>Stop Flatmate’s mails?</h1><p>Reminders will still wait for you in the app.</p><form method="post"><button>Stop the mails</button></form>',
-  stopped:
-    '<h1>The mails have stopped</h1><p>You can turn them on again in Flatmate’s Settings.</p>',
-  unknown:
-    '<h1>This link is not complete</h1><p>Open it again from the mail, or turn the mails off in Flatmate’s Settings.</p>',
+  ask: {
+    title: msg('Stop Flatmate’s mails?'),
+    text: msg('Reminders will still wait for you in the app.'),
+  },
+  stopped: {
+    title: msg('The mails have stopped'),
+    text: msg('You can turn them on again in Flatmate’s Settings.'),
+  },
+  unknown: {
+    title: msg('This link is not complete'),
+    text: msg(
+      'Open it again from the mail, or turn the mails off in Flatmate’s Settings.',
+    ),
+  },
 };
 const STYLE =
   'body{font:16px/1.5 system-ui;max-width:28em;margin:15vh auto;padding:0 30px}h1{font-size:20px}button{font:inherit;padding:12px 20px;border:0;border-radius:12px;background:#2962ff;color:#fff}';
 
+function contentOf(page: keyof typeof PAGES): string {
+  const { title, text } = PAGES[page];
+  const form = `<form method="post"><button>${t('Stop the mails')}</button></form>`;
+  return `<h1>${t(title)}</h1><p>${t(text)}</p>${page === 'ask' ? form : ''}`;
+}
+
 function show(reply: FastifyReply, page: keyof typeof PAGES): void {
+  const language = languageOf(reply.request);
+  const content = inLanguage(language, () => contentOf(page));
   void reply
     .status(page === 'unknown' ? 404 : 200)
     .type('text/html; charset=utf-8')
@@ -24,7 +43,7 @@ function show(reply: FastifyReply, page: keyof typeof PAGES): void {
       "default-src 'none'; style-src 'unsafe-inline'; form-action 'self'; frame-ancestors 'none'",
     )
     .send(
-      `<!doctype html><html lang="en"><meta name="viewport" content="width=device-width"><meta name="color-scheme" content="light dark"><title>Flatmate</title><style>${STYLE}</style><main>${PAGES[page]}</main></html>`,
+      `<!doctype html><html lang="${language}"><meta name="viewport" content="width=device-width"><meta name="color-scheme" content="light dark"><title>Flatmate</title><style>${STYLE}</style><main>${content}</main></html>`,
     );
 }
 
@@ -47,8 +66,9 @@ export class StopMailsController {
     show(reply, this.tokens.isStopToken(userId, token) ? 'ask' : 'unknown');
   }
 
+  // A mail app's one click posts a form (RFC 8058).
   @Post()
-  @NoSession()
+  @NoSession({ ignoresBody: true })
   async stop(
     @IdParam() userId: string,
     @Param('token') token: string,

@@ -72,7 +72,17 @@ it('stops from the link with no session, but not when the link is merely opened'
   expect((await fetch(others, { method: 'POST' })).status).toBe(404);
   expect((await ana.get('/me/mail')).isOn).toBe(true);
 
-  expect((await fetch(url, { method: 'POST' })).status).toBe(200);
+  expect(content).toContain(
+    'List-Unsubscribe-Post: List-Unsubscribe=One-Click',
+  );
+  const multipart = new FormData();
+  multipart.set('List-Unsubscribe', 'One-Click');
+  for (const body of [
+    new URLSearchParams('List-Unsubscribe=One-Click'),
+    multipart,
+  ]) {
+    expect((await fetch(url, { method: 'POST', body })).status).toBe(200);
+  }
   await server.setTime(NEXT_WEEK);
   await nthMailTo(ben, 3);
   expect(mailsTo(ana)).toHaveLength(2);

@@ -1,70 +1,111 @@
-import { dayAt, formatDay, timeAt, type PushMessage } from '@flatmate/core';
+import { inLanguage } from '@flatmate/core';
 import {
   Injectable,
   type BeforeApplicationShutdown,
   type OnModuleInit,
 } from '@nestjs/common';
+import { Interval } from '@nestjs/schedule';
+import { Clock, DAY_MS, instantAfter, MINUTE_MS } from '../clock.ts';
 import { Database } from '../db/database.ts';
-import { claimMails, type MailRecipient } from '../db/queries/notice-mails.ts';
+import { listResidents } from '../db/queries/memberships.ts';
+import {
+  claimMail,
+  findDueMail,
+  rescheduleMail,
+  type DueMail,
+} from '../db/queries/notice-mails.ts';
 import { Announcer } from '../live/announcer.ts';
 import { logFailure } from '../log.ts';
-import { Mailer } from '../mail/mailer.ts';
+import { Mailer, RETRY_CHECK_MS, SHUTDOWN_WAIT_MS } from '../mail/mailer.ts';
+import { retryDelayAfter } from '../mail/relay.ts';
 import { MailTokens } from '../notices/mail-tokens.ts';
-import type { PushChannel } from './push-channel.ts';
+import { noticeMailOf } from './notice-mail.ts';
 
-/** Every server hears each message, and the claim on its stored notice lets one of them mail it. */
+const LONGEST_TRY_MS = 50_000;
+/** After this, a mail whose server was killed in the middle of a try is due again. */
+const CLAIM_MS = MINUTE_MS;
+const RETRIED_FOR_MS = DAY_MS;
+
+/** The stored notices are the queue, so it outlasts a restart, and of several servers one sends each. */
 @Injectable()
-export class MailChannel
-  implements PushChannel, OnModuleInit, BeforeApplicationShutdown
-{
-  #sending: Promise<void> = Promise.resolve();
+export class MailChannel implements OnModuleInit, BeforeApplicationShutdown {
+  #round: Promise<void> | null = null;
+  #try: AbortController | null = null;
+  #isStopping = false;
 
   constructor(
     private readonly database: Database,
+    private readonly clock: Clock,
     private readonly announcer: Announcer,
     private readonly mailer: Mailer,
     private readonly tokens: MailTokens,
   ) {}
 
   onModuleInit(): void {
-    if (!this.mailer.sendsMail) return;
-    this.announcer.on('announcement', (announcement) => {
-      if (announcement.type !== 'push') return;
-      this.send(announcement.userIds, announcement.message);
+    this.announcer.on('announcement', ({ type }) => {
+      if (type === 'push') this.startRound();
     });
   }
 
   async beforeApplicationShutdown(): Promise<void> {
-    await this.#sending;
+    this.#isStopping = true;
+    const timer = setTimeout(() => this.#try?.abort(), SHUTDOWN_WAIT_MS);
+    await this.#round;
+    clearTimeout(timer);
   }
 
-  send(userIds: string[], message: PushMessage): void {
-    this.#sending = this.#sending
-      .then(async () => {
-        const recipients = await this.database.transaction((db) =>
-          claimMails(db, { userIds, key: message.key }),
-        );
-        for (const recipient of recipients) this.#mail(recipient, message);
-      })
-      .catch((error: unknown) => logFailure('Mailing a notice', error));
+  @Interval(RETRY_CHECK_MS)
+  startRound(): void {
+    if (!this.mailer.sendsMail) return;
+    this.#round ??= this.#sendDue()
+      .catch((error: unknown) => logFailure('Mailing notices', error))
+      .finally(() => (this.#round = null));
   }
 
-  #mail(
-    { userId, address, serverUrl, flatName, timeZone }: MailRecipient,
-    { title, fireAt }: PushMessage,
-  ): void {
-    const instant = new Date(fireAt);
-    const day = dayAt(instant, timeZone);
-    const when = `${formatDay(day, day)} at ${timeAt(instant, timeZone).slice(0, 5)}`;
-    const stopUrl = `${serverUrl}/stop-mails/${userId}/${this.tokens.stopToken(userId)}`;
-    this.mailer.send({
-      to: address,
-      subject: title,
-      text: `${title}\n${flatName}, ${when}\n\nOpen Flatmate: ${serverUrl}/app/\n\nStop these mails: ${stopUrl}\n`,
-      headers: {
-        'List-Unsubscribe': `<${stopUrl}>`,
-        'Auto-Submitted': 'auto-generated',
-      },
-    });
+  async #sendDue(): Promise<void> {
+    const { database } = this;
+    while (!this.#isStopping) {
+      const now = this.clock.now();
+      const due = await findDueMail(database.db, { now: now.toISOString() });
+      if (!due) return;
+      const isOurs = await database.transaction((db) =>
+        claimMail(db, due.notice, instantAfter(now, CLAIM_MS)),
+      );
+      if (!isOurs) continue;
+      const delay = await this.#send(due, now);
+      await database.transaction((db) =>
+        rescheduleMail(
+          db,
+          due.notice,
+          delay === null ? null : instantAfter(now, delay),
+        ),
+      );
+    }
+  }
+
+  /** Returns the wait until the next try, or null when there is to be none. */
+  async #send(due: DueMail, now: Date): Promise<number | null> {
+    const { notice, confirmed, language } = due;
+    const isStale = notice.sentAt < instantAfter(now, -RETRIED_FOR_MS);
+    if (isStale || !confirmed?.wantsMail) return null;
+    const thisTry = (this.#try = new AbortController());
+    const timer = setTimeout(() => thisTry.abort(), LONGEST_TRY_MS);
+    try {
+      const members = await listResidents(this.database.db, notice);
+      const reader = {
+        ...confirmed,
+        stopToken: this.tokens.stopToken(notice.userId),
+      };
+      const mail = inLanguage(language, () =>
+        noticeMailOf(due, reader, members),
+      );
+      await this.mailer.deliver(mail, thisTry.signal);
+      return null;
+    } catch (error) {
+      logFailure('Mailing a notice', error);
+      return retryDelayAfter(error, notice.mailTries + 1);
+    } finally {
+      clearTimeout(timer);
+    }
   }
 }

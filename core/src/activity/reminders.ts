@@ -1,4 +1,10 @@
-import { describeSchedule, type Day } from '../calendar/index.ts';
+import {
+  describeSchedule,
+  scheduleOf,
+  type Day,
+  type Schedule,
+} from '../calendar/index.ts';
+import { msg, t } from '../language/translate.ts';
 import {
   reminderTimetableOf,
   type ReminderTiming,
@@ -15,7 +21,7 @@ interface ReminderFacts {
   title: string;
   day: Day;
   time: string;
-  repeat: string;
+  repeat: Schedule;
 }
 
 export interface ReminderEvents {
@@ -31,7 +37,7 @@ function factsOf(reminder: TitledTiming): ReminderFacts {
     title: reminder.title,
     day: reminder.day,
     time: reminder.time.slice(0, 5),
-    repeat: describeSchedule(reminderTimetableOf(reminder)),
+    repeat: scheduleOf(reminderTimetableOf(reminder)),
   };
 }
 
@@ -52,17 +58,27 @@ export function reminderEdited(
 
 export const REMINDER_SENTENCES: Sentences<ReminderEvents> = {
   reminderSet: ({ title, day, time, repeat }, words) => ({
-    text: `set the reminder “${title}”`,
-    details: [`${words.day(day)} at ${time} · ${repeat}`],
+    text: t('{actor} set the reminder “{title}”', {
+      actor: words.actor,
+      title,
+    }),
+    details: [
+      `${t('{day} at {time}', { day: words.day(day), time })} · ${describeSchedule(repeat)}`,
+    ],
   }),
   reminderEdited: (edit, words) => ({
-    text: `changed the reminder “${edit.title}”`,
+    text: t('{actor} changed the reminder “{title}”', {
+      actor: words.actor,
+      title: edit.title,
+    }),
     details: describeEdit<ReminderFacts>(edit, {
-      title: ['Title', String],
-      day: ['Day', words.day],
-      time: ['Time', String],
-      repeat: ['Repeat', String],
+      title: [msg('Title'), String],
+      day: [msg('Day'), words.day],
+      time: [msg('Time'), String],
+      repeat: [msg('Repeat'), describeSchedule],
     }),
   }),
-  reminderDeleted: ({ title }) => ({ text: `deleted the reminder “${title}”` }),
+  reminderDeleted: ({ title }, { actor }) => ({
+    text: t('{actor} deleted the reminder “{title}”', { actor, title }),
+  }),
 };

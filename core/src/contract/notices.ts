@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { flaw, msg } from '../language/index.ts';
 import { idField, instantField, lineField } from './fields.ts';
 import { NOTICE_KINDS, PLAIN_SUBJECTS, type Subject } from './live.ts';
 
@@ -25,18 +26,31 @@ export type Notice = z.infer<typeof noticeSchema>;
 
 export const noticesSeenSchema = z.object({
   keys: z
-    .array(lineField('A key', 200), 'keys must be a list')
-    .max(MOST_KEYS, `At most ${MOST_KEYS} notices can be marked at once`),
+    .array(
+      lineField(msg('A key'), 200),
+      flaw('keysNotList', 'keys must be a list'),
+    )
+    .max(
+      MOST_KEYS,
+      flaw('tooManyNotices', 'At most {max} notices can be marked at once', {
+        max: MOST_KEYS,
+      }),
+    ),
 });
 export type NoticesSeen = z.infer<typeof noticesSeenSchema>;
 
 export const mailChoiceSchema = z.object({
-  isOn: z.boolean('isOn must be true or false'),
+  isOn: z.boolean(flaw('badIsOn', 'isOn must be true or false')),
   /** Turning mail on for an unconfirmed address mails a code, and is then repeated with it. */
-  code: lineField('The code', 20).optional(),
+  code: lineField(msg('The code'), 20).optional(),
   /** How you reach this server, for the links in your mails. By default, as this request did. */
-  serverUrl: lineField('The server’s address', 200)
-    .pipe(z.url({ protocol: /^https?$/, error: 'That is not a web address' }))
+  serverUrl: lineField(msg('The server’s address'), 200)
+    .pipe(
+      z.url({
+        protocol: /^https?$/,
+        error: flaw('badWebAddress', 'That is not a web address'),
+      }),
+    )
     .optional(),
 });
 export type MailChoice = z.infer<typeof mailChoiceSchema>;

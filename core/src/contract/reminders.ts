@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { flaw, msg } from '../language/index.ts';
 import {
   dayField,
   idField,
@@ -15,9 +16,12 @@ export const REPEATS = ['none', 'daily', 'weekly', 'monthly'] as const;
 export type Repeat = (typeof REPEATS)[number];
 
 const reminderFields = z.object({
-  title: textField('Title', LIMITS.titleLength),
+  title: textField(msg('Title'), LIMITS.titleLength),
   fireAt: instantField,
-  repeat: z.enum(REPEATS, 'Choose none, daily, weekly or monthly'),
+  repeat: z.enum(
+    REPEATS,
+    flaw('badRepeat', 'Choose none, daily, weekly or monthly'),
+  ),
   ...scheduleFields,
 });
 
@@ -30,7 +34,7 @@ export const reminderEditSchema = reminderFields.partial().extend({
   /** One half of `fireAt`, on the flat's clock. The other half stays as it is. */
   day: dayField.optional(),
   time: z.iso
-    .time({ precision: -1, error: 'Enter a time as HH:MM' })
+    .time({ precision: -1, error: flaw('badTime', 'Enter a time as HH:MM') })
     .optional(),
 });
 export type ReminderEdit = z.infer<typeof reminderEditSchema>;

@@ -3,6 +3,7 @@ import {
   dayAt,
   instantAt,
   nextDueDay,
+  previousDueDay,
   type Day,
   type Timetable,
 } from '../calendar/index.ts';
@@ -11,10 +12,14 @@ import { upcomingTurns } from '../rota/forecast.ts';
 import type { RecurringBill } from '../contract/bills.ts';
 import type { Chore } from '../contract/chores.ts';
 import type { Reminder } from '../contract/reminders.ts';
+import { t } from '../language/translate.ts';
 import { reminderTimetableOf } from './timing.ts';
 
 const DAYS_AHEAD = 92;
+export const AGENDA_DAYS_BACK = 31;
 const MOST_EVENTS = 1_000;
+/** So that the past crowds nothing out. */
+const MOST_PAST_EVENTS = 200;
 const MORNING = '09:00';
 
 export interface AgendaEvent {
@@ -30,12 +35,16 @@ export interface AgendaSources {
   userId: string;
   household: Household;
   chores: readonly Chore[];
-  /** The pending ones. */
+  /** The pending ones, and those sent lately. */
   reminders: readonly Reminder[];
   bills: readonly RecurringBill[];
 }
 
-type Entry = Pick<AgendaEvent, 'id' | 'title' | 'day'> & { time?: string };
+/** Most of a large flat's entries are cut off, so they are worded last. */
+type Entry = Pick<AgendaEvent, 'id' | 'day'> & {
+  title: () => string;
+  time?: string;
+};
 
 /** The first one always, so that a yearly bill is in the calendar all year. */
 function daysUntil(timetable: Timetable, until: Day): Day[] {
@@ -47,7 +56,60 @@ function daysUntil(timetable: Timetable, until: Day): Day[] {
   return days;
 }
 
-/** A member's turns and the flat's reminders and bills for the next three months, soonest first. */
+/** Latest first. */
+function daysSentSince(reminder: Reminder, since: Day): Day[] {
+  if (reminder.lastSentAt === null) return [];
+  const timetable = reminderTimetableOf(reminder);
+  const days: Day[] = [];
+  let day =
+    reminder.status === 'sent'
+      ? reminder.day
+      : previousDueDay(timetable, reminder.day);
+  while (day !== null && day >= since && day >= (reminder.firstDay ?? day)) {
+    days.push(day);
+    day = previousDueDay(timetable, day);
+  }
+  return days;
+}
+
+function reminderEntry({ id, title, time }: Reminder, day: Day): Entry {
+  return { id: `reminder-${id}-${day}`, title: () => title, day, time };
+}
+
+function billEntry({ id, description }: RecurringBill, day: Day): Entry {
+  return {
+    id: `bill-${id}-${day}`,
+    title: () => t('Bill due: {description}', { description }),
+    day,
+  };
+}
+
+const byDay = (a: Entry, b: Entry): number =>
+  a.day < b.day ? -1 : Number(a.day > b.day);
+
+/** A bill posts at midnight, and would otherwise leave the calendar before its alarm. */
+function pastEntries(
+  { reminders, bills }: Pick<AgendaSources, 'reminders' | 'bills'>,
+  since: Day,
+): Entry[] {
+  return [
+    ...reminders.flatMap((reminder) =>
+      daysSentSince(reminder, since).map((day) => reminderEntry(reminder, day)),
+    ),
+    ...bills.flatMap((bill) => {
+      const day = bill.lastPostedDay;
+      const isStillAhead =
+        bill.status === 'active' && day !== null && day >= bill.dueDay;
+      return day !== null && day >= since && !isStillAhead
+        ? billEntry(bill, day)
+        : [];
+    }),
+  ]
+    .sort(byDay)
+    .slice(-MOST_PAST_EVENTS);
+}
+
+/** A member's turns for the next three months, and the flat's reminders and bills from last month on, soonest first. */
 export function agendaOf(
   { userId, household, chores, reminders, bills }: AgendaSources,
   now: Date,
@@ -63,36 +125,33 @@ export function agendaOf(
         .filter(({ assigneeId, isAway }) => assigneeId === userId && !isAway)
         .map(({ turn, dueDay }) => ({
           id: `chore-${chore.id}-${turn}`,
-          title: `Your turn: ${chore.title}`,
+          title: () => t('Your turn: {title}', { title: chore.title }),
           day: dueDay,
         })),
     ),
-    ...reminders.flatMap((reminder) =>
-      daysUntil(reminderTimetableOf(reminder), until).map((day) => ({
-        id: `reminder-${reminder.id}-${day}`,
-        title: reminder.title,
-        day,
-        time: reminder.time,
-      })),
-    ),
+    ...reminders
+      .filter(({ status }) => status === 'pending')
+      .flatMap((reminder) =>
+        daysUntil(reminderTimetableOf(reminder), until).map((day) =>
+          reminderEntry(reminder, day),
+        ),
+      ),
     ...bills
       .filter(({ status }) => status === 'active')
       .flatMap((bill) =>
         daysUntil(
           bill,
           bill.endDay && bill.endDay < until ? bill.endDay : until,
-        ).map((day) => ({
-          id: `bill-${bill.id}-${day}`,
-          title: `Bill due: ${bill.description}`,
-          day,
-        })),
+        ).map((day) => billEntry(bill, day)),
       ),
   ];
-  return entries
-    .sort((a, b) => (a.day < b.day ? -1 : Number(a.day > b.day)))
+  const since = addDays(today, -AGENDA_DAYS_BACK);
+  return [...entries, ...pastEntries({ reminders, bills }, since)]
+    .sort(byDay)
     .slice(0, MOST_EVENTS)
-    .map(({ time, ...entry }) => ({
+    .map(({ time, title, ...entry }) => ({
       ...entry,
+      title: title(),
       isAllDay: time === undefined,
       alarmAt: instantAt(entry.day, time ?? MORNING, timeZone).toISOString(),
     }));

@@ -31,6 +31,8 @@ export interface Driver {
   /** Reaches the other servers on this database. */
   broadcast(message: string): Promise<void>;
   listen(listener: Listener): Promise<void>;
+  /** From now on a statement that gets no answer fails within seconds. Too strict for a migration or a restore. */
+  limitWaits?(): void;
   close(): Promise<void>;
 }
 

@@ -13,6 +13,7 @@ import { transact } from './transaction.ts';
 
 const CHANNEL = 'flatmate';
 const JSON_TYPE_IDS = [114, 3802];
+const LONGEST_WAIT_SECONDS = 7;
 
 function queryOf(
   connection: Pick<postgres.Sql, 'unsafe'>,
@@ -41,6 +42,7 @@ function batchingOn(connection: postgres.ReservedSql): Run {
 export function connectToPostgres(url: string): Driver {
   const pool = postgres(url, {
     connect_timeout: 5,
+    cancel_timeout: 1,
     backoff: () => 0.5,
     onnotice: () => undefined,
     connection: {
@@ -78,6 +80,11 @@ export function connectToPostgres(url: string): Driver {
         }
       };
       await pool.listen(CHANNEL, receive, onGap);
+    },
+    limitWaits() {
+      // The address may have named its own.
+      pool.options.query_timeout ||= LONGEST_WAIT_SECONDS;
+      pool.options.queue_timeout ||= pool.options.query_timeout;
     },
     close: () => pool.end({ timeout: 5 }),
   };

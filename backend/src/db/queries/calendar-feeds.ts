@@ -1,9 +1,12 @@
+import type { Language } from '@flatmate/core';
 import { and, eq } from 'drizzle-orm';
 import type { Db } from '../database.ts';
+import { users } from '../schema/accounts.ts';
 import { calendarFeeds } from '../schema/notices.ts';
 
 type Feed = typeof calendarFeeds.$inferSelect;
 export type FeedOwner = Pick<Feed, 'flatId' | 'userId'>;
+export type FeedReader = FeedOwner & { language: Language };
 
 const ofOwner = ({ flatId, userId }: FeedOwner) =>
   and(eq(calendarFeeds.flatId, flatId), eq(calendarFeeds.userId, userId));
@@ -19,10 +22,12 @@ export async function findFeedOf(
 export async function findFeedBySecret(
   db: Db,
   { secret }: { secret: string },
-): Promise<Feed | undefined> {
+): Promise<FeedReader | undefined> {
+  const { flatId, userId } = calendarFeeds;
   const [feed] = await db
-    .select()
+    .select({ flatId, userId, language: users.language })
     .from(calendarFeeds)
+    .innerJoin(users, eq(users.id, userId))
     .where(eq(calendarFeeds.secret, secret));
   return feed;
 }

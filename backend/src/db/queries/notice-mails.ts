@@ -1,7 +1,9 @@
-import { and, eq, inArray, not, sql } from 'drizzle-orm';
+import type { Language } from '@flatmate/core';
+import { and, eq, lte } from 'drizzle-orm';
 import type { Db } from '../database.ts';
+import { param, prepared } from '../prepared.ts';
 import { users } from '../schema/accounts.ts';
-import { flats } from '../schema/flats.ts';
+import { flats, type FlatRow } from '../schema/flats.ts';
 import {
   confirmedAddresses,
   notices,
@@ -57,39 +59,65 @@ export async function deleteConfirmedAddress(
     .where(eq(confirmedAddresses.userId, userId));
 }
 
-export interface MailRecipient {
-  userId: string;
-  address: string;
-  serverUrl: string;
-  flatName: string;
-  timeZone: string;
+type NoticeRow = typeof notices.$inferSelect;
+
+export interface DueMail {
+  notice: NoticeRow;
+  language: Language;
+  confirmed: ConfirmedAddressRow | null;
+  flat: Pick<FlatRow, 'name' | 'timeZone' | 'currency' | 'currencyDecimals'>;
 }
 
-/** Those of `userIds` who want mail and have not had this one. Of servers that ask at once, one gets each. */
-export function claimMails(
+const { name, timeZone, currency, currencyDecimals } = flats;
+const dueMail = prepared((db) =>
+  db
+    .select({
+      notice: notices,
+      language: users.language,
+      confirmed: confirmedAddresses,
+      flat: { name, timeZone, currency, currencyDecimals },
+    })
+    .from(notices)
+    .innerJoin(users, eq(users.id, notices.userId))
+    .innerJoin(flats, eq(flats.id, notices.flatId))
+    .leftJoin(confirmedAddresses, isCurrent)
+    .where(lte(notices.mailDueAt, param('now')))
+    .orderBy(notices.mailDueAt)
+    .limit(1),
+);
+
+export async function findDueMail(
   db: Db,
-  { userIds, key }: { userIds: string[]; key: string },
-): Promise<MailRecipient[]> {
-  return db
+  where: { now: string },
+): Promise<DueMail | undefined> {
+  return (await dueMail(db, where))[0];
+}
+
+const isNotice = ({ flatId, userId, key }: NoticeRow) =>
+  and(
+    eq(notices.flatId, flatId),
+    eq(notices.userId, userId),
+    eq(notices.key, key),
+  );
+
+/** Of servers that ask at once for the next try, one gets it. */
+export async function claimMail(
+  db: Db,
+  notice: NoticeRow,
+  until: string,
+): Promise<boolean> {
+  const claimed = await db
     .update(notices)
-    .set({ isMailed: true })
-    .from(sql`${users}, ${confirmedAddresses}, ${flats}`)
-    .where(
-      and(
-        inArray(notices.userId, userIds),
-        eq(notices.key, key),
-        not(notices.isMailed),
-        eq(users.id, notices.userId),
-        isCurrent,
-        eq(confirmedAddresses.wantsMail, true),
-        eq(flats.id, notices.flatId),
-      ),
-    )
-    .returning({
-      userId: notices.userId,
-      address: confirmedAddresses.address,
-      serverUrl: confirmedAddresses.serverUrl,
-      flatName: flats.name,
-      timeZone: flats.timeZone,
-    });
+    .set({ mailDueAt: until, mailTries: notice.mailTries + 1 })
+    .where(and(isNotice(notice), eq(notices.mailTries, notice.mailTries)))
+    .returning({ key: notices.key });
+  return claimed.length > 0;
+}
+
+export async function rescheduleMail(
+  db: Db,
+  notice: NoticeRow,
+  mailDueAt: string | null,
+): Promise<void> {
+  await db.update(notices).set({ mailDueAt }).where(isNotice(notice));
 }

@@ -20,7 +20,7 @@ import {
 import type { Db } from '../database.ts';
 import { param, prepared } from '../prepared.ts';
 import { users } from '../schema/accounts.ts';
-import { notices } from '../schema/notices.ts';
+import { confirmedAddresses, notices } from '../schema/notices.ts';
 import type { Pair } from './merges.ts';
 
 interface Reader {
@@ -65,7 +65,16 @@ export async function storeNotices(
     );
   await db
     .insert(notices)
-    .values(userIds.map((userId) => ({ ...message, flatId, userId, sentAt })))
+    .values(
+      userIds.map((userId) => ({
+        ...message,
+        flatId,
+        userId,
+        sentAt,
+        mailDueAt: sql`(select ${sentAt}::timestamptz from ${confirmedAddresses}
+          where ${confirmedAddresses.userId} = ${userId} and ${confirmedAddresses.wantsMail})`,
+      })),
+    )
     .onConflictDoNothing();
 }
 

@@ -1,7 +1,9 @@
 import type { NoticeCode, Subject } from '@flatmate/core';
+import { sql } from 'drizzle-orm';
 import {
   boolean,
   index,
+  integer,
   pgTable,
   primaryKey,
   text,
@@ -25,12 +27,17 @@ export const notices = pgTable(
     fromId: uuid(),
     sentAt: instant().notNull(),
     isSeen: boolean().notNull().default(false),
-    isMailed: boolean().notNull().default(false),
+    /** When it is next to be mailed. Null once that is done or given up, and for a reader who wants no mail. */
+    mailDueAt: instant(),
+    mailTries: integer().notNull().default(0),
   },
   (table) => [
     primaryKey({ columns: [table.flatId, table.userId, table.key] }),
     index().on(table.userId),
     index().on(table.sentAt),
+    index('notices_to_mail')
+      .on(table.mailDueAt)
+      .where(sql`mail_due_at is not null`),
   ],
 );
 
