@@ -9,12 +9,15 @@ import {
   checkVersion,
   doublePostingWarning,
   editBill,
+  inLanguage,
+  isStandingOrder,
   LIMITS,
   mayAnswerBill,
-  mayChangeCost,
+  mayChangeBill,
   pauseBill,
   resumeBill,
   RuleError,
+  t,
   type BillAnswer,
   type BillEdit,
   type BillJoining,
@@ -24,6 +27,8 @@ import {
 import { Injectable } from '@nestjs/common';
 import { deleteBill, listBills, listPostedDays } from '../db/queries/bills.ts';
 import { authorityOf, booksOf } from '../ledger/bookkeeping.ts';
+import { withdrawNotices } from '../notices/withdraw.ts';
+import { requireParty } from '../settlements/settlements.ts';
 import { SectionRegistry } from '../sync/section-registry.ts';
 import { TimedWork } from '../timed-work/timed-work.ts';
 import type { Caller } from '../write/caller.ts';
@@ -39,6 +44,7 @@ import {
   saveAndPost,
   storeProgress,
 } from './posting.ts';
+import { matchStandingOrders } from './standing-orders.ts';
 
 function billAmong(bills: RecurringBill[], id: string): RecurringBill {
   return found(
@@ -52,7 +58,7 @@ function requireRightTo(
   { userId }: Caller,
   bill: RecurringBill,
 ): void {
-  if (!mayChangeCost(bill, authorityOf(change, userId))) {
+  if (!mayChangeBill(bill, authorityOf(change, userId))) {
     throw new RuleError(
       'forbidden',
       'Only whoever added a bill, or the admin, can change it',
@@ -83,13 +89,20 @@ export class BillsService {
           `A flat can have at most ${LIMITS.recurringBills} recurring bills`,
         );
       }
-      const { description, amountMinor } = input;
-      const { today } = change;
+      const named = input.kind === 'settlement' && {
+        description: inLanguage(caller.language, () => t('Standing order')),
+      };
+      const terms = billFrom(
+        { ...named, ...input },
+        { books: booksOf(change), today: change.today, postedDays: [] },
+      );
+      if (isStandingOrder(terms)) requireParty(change, terms);
+      const { description, amountMinor } = terms;
       change.record({ kind: 'billAdded', description, amountMinor });
       return saveAndPost(change, {
         id: randomUUID(),
         flatId: change.flat.id,
-        ...billFrom(input, { books: booksOf(change), today, postedDays: [] }),
+        ...terms,
         createdBy: caller.userId,
         createdAt: change.now.toISOString(),
       });
@@ -120,6 +133,7 @@ export class BillsService {
           after: billFactsOf(after),
         }),
       });
+      if (before.paysFor && !after.paysFor) await withdrawNotices(change, id);
       return saveAndPost(change, after);
     });
   }
@@ -142,7 +156,9 @@ export class BillsService {
     return this.#change(caller, id, async (bill, change) => {
       change.record({ kind: 'billStopped', description: bill.description });
       await deleteBill(change.db, bill);
+      await withdrawNotices(change, id);
       change.touch('bills');
+      change.lastSteps.add(matchStandingOrders);
     });
   }
 
@@ -182,7 +198,7 @@ export class BillsService {
         if (bill === before) continue;
         const { description } = bill;
         change.record({ kind: 'billJoined', description, userId });
-        await storeProgress(change, { bill, expenses: [] });
+        await storeProgress(change, { bill, entries: [] });
       }
     });
   }

@@ -1,5 +1,5 @@
 import {
-  holdForReview,
+  afterLeaving,
   mergePersonInBill,
   peopleOnBill,
   RuleError,
@@ -13,6 +13,7 @@ import {
   storeBill,
   storeProgress,
 } from './posting.ts';
+import { matchStandingOrders } from './standing-orders.ts';
 
 /** What bills do when their flat changes. */
 export function followTheFlat(hooks: FlatHooks): void {
@@ -21,11 +22,17 @@ export function followTheFlat(hooks: FlatHooks): void {
       if (!peopleOnBill(stored).includes(userId)) continue;
       // What fell due while they still lived here is theirs to share.
       const before = await bringUpToDate(change, stored);
-      const bill = holdForReview(before, 'left');
+      const bill = afterLeaving(before);
       if (!before.review) recordHold(change, bill);
-      await storeProgress(change, { bill, expenses: [] });
+      await storeProgress(change, { bill, entries: [] });
     }
   });
+
+  for (const event of ['presenceChanged', 'roomsChanged'] as const) {
+    hooks.on(event, async ({ lastSteps }) => {
+      lastSteps.add(matchStandingOrders);
+    });
+  }
 
   hooks.on('personMerged', async (change, people) => {
     const merge = {

@@ -3,13 +3,15 @@ import {
   catchUp,
   catchUpUnasked,
   dueDaysUntil,
+  isDue,
+  isStandingOrder,
   RuleError,
   startOfDay,
   sumOf,
   wakingDayOf,
   whoIsAsked,
   type BillProgress,
-  type BillSetting,
+  type PostingSetting,
   type RecurringBill,
 } from '@flatmate/core';
 import { DAY_MS, instantAfter } from '../clock.ts';
@@ -23,8 +25,11 @@ import {
 } from '../db/queries/bills.ts';
 import { createEntries } from '../db/queries/entries.ts';
 import { booksOf, moveLedger, newEntry } from '../ledger/bookkeeping.ts';
+import { requireOpenBooks } from '../ledger/books.ts';
+import { paymentsLike } from '../settlements/settlements.ts';
 import type { TimedJob } from '../timed-work/timed-work.ts';
 import type { FlatChange } from '../write/flat-change.ts';
+import { matchStandingOrders } from './standing-orders.ts';
 
 /** One small request can post a year of a daily bill, so a flat's bills are limited in what they post. */
 const MOST_POSTED_A_DAY = 2_000;
@@ -38,13 +43,19 @@ export function billsIn({ db, flat }: FlatChange): Promise<RecurringBill[]> {
 async function settingOf(
   change: FlatChange,
   bill: RecurringBill,
-): Promise<BillSetting> {
+): Promise<PostingSetting> {
   const { dueDay, lastPostedDay } = bill;
   const isBack = lastPostedDay !== null && dueDay <= lastPostedDay;
   const days = isBack ? await listPostedDays(change.db, bill) : [];
+  const { today, now } = change;
+  const payments =
+    isStandingOrder(bill) && isDue(bill, today)
+      ? await paymentsLike(change, bill, { from: dueDay, to: today })
+      : [];
   return {
     books: booksOf(change),
-    today: change.today,
+    today,
+    recorded: { payments, billId: bill.id, now },
     postedDays: days.filter((day) => isBack && day <= lastPostedDay),
   };
 }
@@ -58,15 +69,15 @@ export async function storeBill(
   await saveBill(db, { bill, postAt });
 }
 
-/** The expenses and the bill's new due day commit together under the flat's lock, so each day is posted once. */
+/** The entries and the bill's new due day commit together under the flat's lock, so each day is posted once. */
 export async function storeProgress(
   change: FlatChange,
-  { bill, expenses }: BillProgress<RecurringBill>,
+  { bill, entries }: BillProgress<RecurringBill>,
   createdBy = bill.createdBy,
 ): Promise<RecurringBill> {
   const { id: billId, description } = bill;
-  const added = expenses.map((expense) =>
-    newEntry(change, expense, { createdBy, billId }),
+  const added = entries.map((content) =>
+    newEntry(change, content, { createdBy, billId }),
   );
   if (added.length > 0) {
     moveLedger(change, { added });
@@ -82,6 +93,7 @@ export async function storeProgress(
   }
   await storeBill(change, bill);
   change.touch('bills');
+  change.lastSteps.add(matchStandingOrders);
   return bill;
 }
 
@@ -100,15 +112,32 @@ async function requireRoom(
   }
 }
 
+function askForAmount(change: FlatChange, bill: RecurringBill): void {
+  const { flat, members, today, now } = change;
+  const { description, amountMinor } = bill;
+  const day = dueDaysUntil(bill, today).days.at(-1);
+  change.push([whoIsAsked(bill, members, flat.adminId)], {
+    key: `bill:${bill.id}:${day}`,
+    ...(amountMinor === null
+      ? { code: 'amountAsked', params: { description } }
+      : { code: 'paymentAsked', params: { description, amountMinor } }),
+    fireAt: now.toISOString(),
+    subject: { type: 'bill', id: bill.id },
+  });
+}
+
 /** For a member's own save, which posts however much is due. It is refused if even the first day cannot be. */
 export async function saveAndPost(
   change: FlatChange,
   bill: RecurringBill,
 ): Promise<RecurringBill> {
+  requireOpenBooks(change.flat, bill);
   const progress = catchUp(bill, await settingOf(change, bill));
-  const { obstacle, expenses } = progress;
-  if (obstacle && expenses.length === 0) throw obstacle;
-  await requireRoom(change, expenses.length);
+  const { obstacle, entries } = progress;
+  if (obstacle && entries.length === 0) throw obstacle;
+  await requireRoom(change, entries.length);
+  if (progress.bill.asksAbout !== bill.asksAbout)
+    askForAmount(change, progress.bill);
   return storeProgress(change, progress);
 }
 
@@ -129,18 +158,6 @@ export async function bringUpToDate(
   if (progress.bill === bill) return bill;
   recordHold(change, progress.bill);
   return storeProgress(change, progress);
-}
-
-function askForAmount(change: FlatChange, bill: RecurringBill): void {
-  const { flat, members, today, now } = change;
-  const day = dueDaysUntil(bill, today).days.at(-1);
-  change.push([whoIsAsked(bill, members, flat.adminId)], {
-    key: `bill:${bill.id}:${day}`,
-    code: 'amountAsked',
-    params: { description: bill.description },
-    fireAt: now.toISOString(),
-    subject: { type: 'bill', id: bill.id },
-  });
 }
 
 export const postingJob: TimedJob = {

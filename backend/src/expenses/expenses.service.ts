@@ -27,10 +27,11 @@ import {
   booksOf,
   expenseEventOf,
   newEntry,
-  confirmLeavers,
+  confirmEntry,
   rewriteEntry,
   strikeEntry,
 } from '../ledger/bookkeeping.ts';
+import { requireOpenBooks } from '../ledger/books.ts';
 import { reconsiderOffer } from '../splits/resplit-offers.ts';
 import {
   confirmRefundSize,
@@ -54,6 +55,7 @@ export async function expenseToChange(
       ),
     );
   }
+  requireOpenBooks(change.flat, expense);
   return expense;
 }
 
@@ -92,7 +94,7 @@ export class ExpensesService {
       const expense = newEntry(change, content, { createdBy: userId });
       if (!confirmed) {
         await confirmRefundSize(change, expense);
-        confirmLeavers(change, { after: expense });
+        confirmEntry(change, { after: expense });
       }
       await relinkRefund(change, expense);
       await Promise.all([
@@ -132,6 +134,15 @@ export class ExpensesService {
         throw new RuleError(
           'conflict',
           phrase('expenseDeleted', 'This expense was deleted'),
+        );
+      }
+      if (before.evensCents) {
+        throw new RuleError(
+          'conflict',
+          phrase(
+            'eveningNotEdited',
+            'Evening out the cents can be deleted, but not edited',
+          ),
         );
       }
       const content = editExpense(before, edit, booksOf(change));

@@ -73,7 +73,8 @@ export function addEntry(change: FlatChange, entry: Entry): Promise<void> {
   return createEntry(change.db, entry);
 }
 
-export function confirmLeavers(
+/** Throws whatever a new or changed entry has to ask first. */
+export function confirmEntry(
   change: FlatChange,
   versions: { before?: Entry; after: Entry },
 ): void {
@@ -92,7 +93,7 @@ export async function rewriteEntry(
     confirmed,
   }: { before: Entry; after: Entry; confirmed: boolean },
 ): Promise<void> {
-  if (!confirmed) confirmLeavers(change, { before, after });
+  if (!confirmed) confirmEntry(change, { before, after });
   moveLedger(change, { removed: [before], added: [after] });
   await replaceEntry(change.db, after);
 }

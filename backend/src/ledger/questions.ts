@@ -1,13 +1,12 @@
 import {
   formatMoney,
-  netsOf,
+  leaversAffected,
   peopleIn,
   phrase,
   plainMoneyFormat,
   say,
   shortfallOf,
   shown,
-  tallyEntries,
   type Entry,
   type Phrase,
 } from '@flatmate/core';
@@ -43,11 +42,8 @@ export function leaverQuestion(
     );
   }
   if (!before) return null;
-  const moved = netsOf(
-    tallyEntries({ removed: [before], added: [after] }),
-    after.potId,
-  );
-  return leaverIds.some((id) => id in moved) ? MOVES_A_LEAVER : null;
+  const moved = leaversAffected({ removed: [before], added: [after] }, members);
+  return moved.length > 0 ? MOVES_A_LEAVER : null;
 }
 
 export function shortfallQuestion(

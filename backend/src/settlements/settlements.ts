@@ -13,9 +13,10 @@ import {
   SAME_PAYMENT_WITHIN_DAYS,
   SAME_PAYMENT_WITHIN_MS,
   shown,
+  type DaySpan,
+  type Entry,
   type NewSettlement,
   type Phrase,
-  type Recording,
   type Settlement,
 } from '@flatmate/core';
 import { instantAfter } from '../clock.ts';
@@ -55,29 +56,29 @@ export function requireParty(change: FlatChange, payment: Ends): void {
   );
 }
 
-export async function findEarlierRecord(
+/** The recorded payments that one of this amount, on one of these days, could be a second record of. */
+export function paymentsLike(
   { db, flat, now }: FlatChange,
-  payment: NewSettlement,
-  recording: Omit<Recording, 'now'>,
-): Promise<Settlement | undefined> {
-  const alike = await listPaymentsLike(db, {
+  { amountMinor }: Pick<NewSettlement, 'amountMinor'>,
+  { from, to }: DaySpan,
+): Promise<Entry[]> {
+  return listPaymentsLike(db, {
     flatId: flat.id,
-    amountMinor: payment.amountMinor,
+    amountMinor,
     since: instantAfter(now, -SAME_PAYMENT_WITHIN_MS),
-    from: addDays(payment.date, -SAME_PAYMENT_WITHIN_DAYS),
-    to: addDays(payment.date, SAME_PAYMENT_WITHIN_DAYS),
+    from: addDays(from, -SAME_PAYMENT_WITHIN_DAYS),
+    to: addDays(to, SAME_PAYMENT_WITHIN_DAYS),
   });
-  return earlierRecordOf(payment, alike, { ...recording, now });
 }
 
 async function duplicateQuestion(
   change: FlatChange,
   payment: Settlement,
 ): Promise<Phrase | null> {
-  const { flat, today } = change;
-  const earlier = await findEarlierRecord(change, payment, {
-    userId: payment.createdBy,
-  });
+  const { flat, today, now } = change;
+  const { date, createdBy: userId } = payment;
+  const alike = await paymentsLike(change, payment, { from: date, to: date });
+  const earlier = earlierRecordOf(payment, alike, { userId, now });
   if (!earlier) return null;
   const amount = shown(payment.amountMinor, (minor) =>
     formatMoney(minor, plainMoneyFormat(flat)),

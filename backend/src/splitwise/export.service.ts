@@ -1,9 +1,12 @@
 import { Readable } from 'node:stream';
 import {
   exportFileNameOf,
-  netOf,
+  netsOf,
   plainMoneyFormat,
   RuleError,
+  withEveningAsPayments,
+  type BooksQuery,
+  type PotRecord,
 } from '@flatmate/core';
 import { SplitwiseWriter } from '@flatmate/core/splitwise';
 import { Injectable } from '@nestjs/common';
@@ -12,6 +15,7 @@ import { Database, type Db } from '../db/database.ts';
 import { entriesByDate } from '../db/queries/entry-batches.ts';
 import { findFlat } from '../db/queries/flats.ts';
 import type { FlatRow } from '../db/schema/flats.ts';
+import { potIn } from '../ledger/books.ts';
 import { letOthersIn } from '../let-others-in.ts';
 import type { Caller } from '../write/caller.ts';
 import { flatIdOf } from '../write/refusals.ts';
@@ -24,23 +28,33 @@ const MOST_AT_ONCE = 3;
 async function* csvPiecesOf(
   db: Db,
   { flat, members, today }: Outset,
+  pot?: PotRecord,
 ): AsyncGenerator<string> {
-  const writer = new SplitwiseWriter(members, plainMoneyFormat(flat));
+  const parties = pot
+    ? [...members, { userId: pot.id, displayName: pot.name }]
+    : members;
+  const writer = new SplitwiseWriter(parties, plainMoneyFormat(flat));
   yield writer.heading();
   for await (const entries of entriesByDate(db, { flat })) {
-    yield writer.entries(entries.filter(({ deletedAt }) => !deletedAt));
+    const counted = entries.filter(
+      ({ deletedAt, potId }) => !deletedAt && potId === pot?.id,
+    );
+    yield writer.entries(withEveningAsPayments(counted));
     await letOthersIn();
   }
 
-  const addsUpTo = (state?: FlatRow): boolean =>
-    state !== undefined &&
-    members.every(
-      ({ userId }, column) =>
-        netOf(state.ledger, userId) === writer.nets[column],
-    ) &&
-    Object.keys(state.ledger.nets).every((id) =>
-      members.some(({ userId }) => userId === id),
+  const addsUpTo = (state?: FlatRow): boolean => {
+    if (!state) return false;
+    const nets = netsOf(state.ledger, pot?.id);
+    return (
+      parties.every(
+        ({ userId }, column) => (nets[userId] ?? 0) === writer.nets[column],
+      ) &&
+      Object.keys(nets).every((id) =>
+        parties.some(({ userId }) => userId === id),
+      )
     );
+  };
   // Changes between pages can give a file that matches no moment. A broken download is better than that.
   if (!addsUpTo(flat) && !addsUpTo(await findFlat(db, { flatId: flat.id }))) {
     throw new RuleError(
@@ -63,10 +77,12 @@ export class ExportService {
   async export(
     caller: Caller,
     flatId: string,
+    { potId }: BooksQuery,
   ): Promise<{ fileName: string; content: Readable }> {
     const outset = await this.database.snapshot((db) =>
       readOutset(db, flatIdOf(caller, flatId), this.clock.now()),
     );
+    const pot = potId ? potIn(outset.flat, potId) : undefined;
     const { userId } = caller;
     const running = this.#downloaderIds;
     if (running.filter((id) => id === userId).length >= MOST_AT_ONCE) {
@@ -76,7 +92,7 @@ export class ExportService {
       );
     }
     running.push(userId);
-    const content = Readable.from(csvPiecesOf(this.database.db, outset), {
+    const content = Readable.from(csvPiecesOf(this.database.db, outset, pot), {
       objectMode: false,
     }).once('close', () => running.splice(running.indexOf(userId), 1));
     return { fileName: exportFileNameOf(outset.today), content };

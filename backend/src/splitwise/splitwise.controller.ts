@@ -1,4 +1,5 @@
 import {
+  booksQuerySchema,
   confirmQuerySchema,
   importListSchema,
   importOptionsSchema,
@@ -6,6 +7,7 @@ import {
   importQuerySchema,
   importResultSchema,
   undoPreviewSchema,
+  type BooksQuery,
   type ConfirmQuery,
   type ImportList,
   type ImportOptions,
@@ -108,13 +110,21 @@ export class SplitwiseController {
 
   @Get('export')
   @ApiProduces('text/csv')
-  @Answers("The whole ledger as CSV, in Splitwise's layout", z.string())
+  @Answers(
+    "The flat's own books, or a pot's, as CSV in Splitwise's layout",
+    z.string(),
+  )
   async export(
     @CurrentCaller() caller: Caller,
     @IdParam() flatId: string,
+    @Query({ schema: booksQuerySchema }) books: BooksQuery,
     @Res() reply: FastifyReply,
   ): Promise<void> {
-    const { fileName, content } = await this.exporter.export(caller, flatId);
+    const { fileName, content } = await this.exporter.export(
+      caller,
+      flatId,
+      books,
+    );
     await reply
       .type('text/csv; charset=utf-8')
       .header('content-disposition', `attachment; filename="${fileName}"`)

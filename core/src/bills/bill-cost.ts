@@ -30,17 +30,20 @@ export function billInputOf(cost: BillCost): BillCostInput {
   return { ...inputOf({ ...cost, amountMinor: 0 }), amountMinor };
 }
 
-export function payerIdsOf({ payerId, payers }: BillCost): string[] {
-  return payers?.map(({ userId }) => userId) ?? [payerId];
+/** The people among its payers. */
+export function payerIdsOf({ payerId, payers, potId }: BillCost): string[] {
+  const payerIds = payers?.map(({ userId }) => userId) ?? [payerId];
+  return payerIds.filter((id) => id !== potId);
 }
 
 /** Those whom a bill cannot do without, some of them twice. One for everyone who lives here only weighs its sharers. */
 export function peopleOnBill(
   bill: BillCost & Pick<Sharing, 'everyone'>,
 ): string[] {
-  const { everyone, shares, items = [] } = bill;
+  const { everyone, shares, items = [], toId, potId } = bill;
   return [
     ...payerIdsOf(bill),
+    ...(toId && toId !== potId ? [toId] : []),
     ...(everyone ? [] : shares.map(({ userId }) => userId)),
     ...items.flatMap(({ userIds }) => userIds),
   ];
@@ -183,7 +186,7 @@ function namedSharing(
 
 /** What a bill posts on one due day. Leavers pass: they are in it for the days on which they lived here. */
 export function expenseOfBill(
-  bill: BillCost & Sharing & Timetable,
+  bill: BillCost & Sharing & Timetable & Pick<NewBill, 'kind'>,
   { date, amountMinor }: { date: Day; amountMinor: number },
   books: Books,
 ): ExpenseContent {
@@ -195,5 +198,5 @@ export function expenseOfBill(
   };
   const participants = namedSharing(input, date, books);
   const cost = costFrom({ ...input, participants }, books, everybodyIn(books));
-  return { kind: 'expense', date, ...cost };
+  return { kind: bill.kind === 'refund' ? 'refund' : 'expense', date, ...cost };
 }

@@ -1,7 +1,8 @@
 import { daysBetween, type Day } from '../calendar/day.ts';
 import { countOf, formatDay } from '../calendar/wording.ts';
 import type { BillAnswer } from '../contract/bills.ts';
-import type { ExpenseContent } from '../contract/expenses.ts';
+import type { Entry, EntryContent } from '../contract/entries.ts';
+import { earlierRecordOf, type Recording } from '../ledger/payments.ts';
 import { RuleError } from '../rule-error.ts';
 import { expenseOfBill, namesSomeoneGone } from './bill-cost.ts';
 import {
@@ -10,17 +11,24 @@ import {
   LONGEST_CATCH_UP_DAYS,
 } from './bill-timing.ts';
 import {
+  afterLeaving,
   endIfOver,
   holdForReview,
   type BillSetting,
   type BillTerms,
 } from './bill-terms.ts';
+import { isStandingOrder, paymentOfOrder } from './standing-orders.ts';
 
 export interface BillProgress<Bill> {
   bill: Bill;
-  expenses: ExpenseContent[];
+  entries: EntryContent[];
   /** Why the bill's due day could not be posted, so that it now waits for review. */
   obstacle?: RuleError;
+}
+
+export interface PostingSetting extends BillSetting {
+  /** For a standing order: the recorded payments that could be the same as one of its own. */
+  recorded?: Omit<Recording, 'userId'> & { payments: Entry[] };
 }
 
 export function isDue({ status, dueDay }: BillTerms, today: Day): boolean {
@@ -28,7 +36,8 @@ export function isDue({ status, dueDay }: BillTerms, today: Day): boolean {
 }
 
 export function asksForAmount(bill: BillTerms, today: Day): boolean {
-  return bill.amountMinor === null && isDue(bill, today);
+  const isOpen = bill.amountMinor === null || bill.asksAbout === bill.dueDay;
+  return isOpen && isDue(bill, today);
 }
 
 /** The next day on which the bill posts or asks, if there is one. */
@@ -49,12 +58,32 @@ function advance<Bill extends BillTerms>(bill: Bill, hasPosted: boolean): Bill {
   });
 }
 
+function entryOfBill(
+  bill: BillTerms,
+  due: { date: Day; amountMinor: number },
+  books: BillSetting['books'],
+): EntryContent {
+  return isStandingOrder(bill)
+    ? paymentOfOrder(bill, due)
+    : expenseOfBill(bill, due, books);
+}
+
+function isLikelyRecorded(
+  entry: EntryContent,
+  { recorded }: PostingSetting,
+): boolean {
+  if (entry.kind !== 'settlement' || !recorded) return false;
+  const recording = { ...recorded, userId: null };
+  return earlierRecordOf(entry, recorded.payments, recording) !== undefined;
+}
+
 /** Works through the days that have come, as far as it can. */
 export function catchUp<Bill extends BillTerms>(
   unposted: Bill,
-  { books, today, postedDays }: BillSetting,
+  setting: PostingSetting,
 ): BillProgress<Bill> {
-  const expenses: ExpenseContent[] = [];
+  const { books, today, postedDays } = setting;
+  const entries: EntryContent[] = [];
   let bill = unposted;
   while (isDue(bill, today)) {
     const { dueDay: date, amountMinor } = bill;
@@ -67,32 +96,36 @@ export function catchUp<Bill extends BillTerms>(
         'invalid',
         'Someone on this bill has left',
       );
-      return { bill: holdForReview(bill, 'left'), expenses, obstacle };
+      return { bill: afterLeaving(bill), entries, obstacle };
     }
-    if (amountMinor === null) break;
+    if (amountMinor === null || bill.asksAbout === date) break;
     try {
-      expenses.push(expenseOfBill(bill, { date, amountMinor }, books));
+      const entry = entryOfBill(bill, { date, amountMinor }, books);
+      if (isLikelyRecorded(entry, setting)) {
+        return { bill: { ...bill, asksAbout: date }, entries };
+      }
+      entries.push(entry);
     } catch (error) {
       if (!(error instanceof RuleError)) throw error;
-      return { bill: holdForReview(bill, 'nobody'), expenses, obstacle: error };
+      return { bill: holdForReview(bill, 'nobody'), entries, obstacle: error };
     }
     bill = advance(bill, true);
   }
-  return { bill, expenses };
+  return { bill, entries };
 }
 
 /** With nobody there to ask, a long gap waits for the bill's review. */
 export function catchUpUnasked<Bill extends BillTerms>(
   unposted: Bill,
-  setting: BillSetting,
+  setting: PostingSetting,
 ): BillProgress<Bill> {
   const { today } = setting;
   if (
     isDue(unposted, today) &&
-    unposted.amountMinor !== null &&
+    !asksForAmount(unposted, today) &&
     daysBetween(unposted.dueDay, today) > LONGEST_CATCH_UP_DAYS
   ) {
-    return { bill: holdForReview(unposted, 'behind'), expenses: [] };
+    return { bill: holdForReview(unposted, 'behind'), entries: [] };
   }
   return catchUp(unposted, setting);
 }
@@ -104,10 +137,10 @@ export function backlogWarning(
   setting: BillSetting,
 ): string | null {
   if (before.review?.wasPaused !== null) return null;
-  const { expenses } = catchUp(after, setting);
-  const [first] = expenses;
+  const { entries } = catchUp(after, setting);
+  const [first] = entries;
   return first
-    ? `This posts ${countOf(expenses.length, 'expense')}, from ${formatDay(first.date, setting.today)}. If the bill was paused then, cancel and choose a later next day.`
+    ? `This posts ${countOf(entries.length, 'expense')}, from ${formatDay(first.date, setting.today)}. If the bill was paused then, cancel and choose a later next day.`
     : null;
 }
 
@@ -124,9 +157,9 @@ export function answerBill<Bill extends BillTerms>(
   }
   return {
     bill: advance(bill, amountMinor !== null),
-    expenses:
+    entries:
       amountMinor === null
         ? []
-        : [expenseOfBill(bill, { date, amountMinor }, books)],
+        : [entryOfBill(bill, { date, amountMinor }, books)],
   };
 }

@@ -7,6 +7,7 @@ import type {
   NewBill,
   RecurringBill,
 } from '../contract/bills.ts';
+import { msg, phrase } from '../language/index.ts';
 import { RuleError } from '../rule-error.ts';
 import {
   billCostFrom,
@@ -17,6 +18,7 @@ import {
   type BillCostInput,
 } from './bill-cost.ts';
 import { dueDayProblem, dueDaysUntil, periodOf } from './bill-timing.ts';
+import { isStandingOrder, orderTermsFrom } from './standing-orders.ts';
 import { mergeCostEdit } from '../costs/cost-edit.ts';
 import { everybodyIn, type Books } from '../costs/books.ts';
 import { withoutUnused } from '../costs/cost.ts';
@@ -36,6 +38,8 @@ export interface BillSetting {
   /** Of the bill's expenses that are not deleted. No day is posted twice. */
   postedDays: Day[];
 }
+
+const FIXED_TERMS = ['kind', 'potId', 'fromId', 'toId'] as const;
 
 /** The bill with nothing left of its former cost. */
 function withCost<Bill extends BillTerms>(bill: Bill, cost: BillCost): Bill {
@@ -73,16 +77,41 @@ export function endIfOver<Bill extends BillTerms>(bill: Bill): Bill {
     : bill;
 }
 
+function newCost(input: NewBill, books: Books): BillCost {
+  const { kind, everyone = false, covers = null } = input;
+  const { splitMethod = 'equal', participants = [] } = input;
+  const description =
+    input.description ??
+    refuseBill(
+      'description',
+      phrase('required', '{label} is required', {
+        label: { text: msg('Description') },
+      }),
+    );
+  if (kind === 'settlement')
+    return orderTermsFrom({ ...input, description }, books);
+  if (input.fromId || input.toId) {
+    refuseBill(
+      'kind',
+      phrase(
+        'partiesWithoutOrder',
+        'fromId and toId go with the kind "settlement"',
+      ),
+    );
+  }
+  checkOneWayToShare(input);
+  return billCostFrom(
+    { ...input, description, splitMethod, participants },
+    { everyone, covers },
+    books,
+  );
+}
+
 export function billFrom(input: NewBill, setting: BillSetting): BillTerms {
   const { everyone = false, covers = null, endDay = null } = input;
-  const { splitMethod = 'equal', participants = [] } = input;
-  checkOneWayToShare(input);
   const bill: BillTerms = {
-    ...billCostFrom(
-      { ...input, splitMethod, participants },
-      { everyone, covers },
-      setting.books,
-    ),
+    kind: input.kind ?? 'expense',
+    ...newCost(input, setting.books),
     ...timetableFrom(input),
     everyone,
     covers,
@@ -98,12 +127,42 @@ export function billFrom(input: NewBill, setting: BillSetting): BillTerms {
   return bill;
 }
 
-function editedCostInput(
-  bill: BillTerms,
-  { amountMinor = bill.amountMinor, ...edit }: BillEdit,
-): BillCostInput {
+function withEditedCost<Bill extends BillTerms>(
+  bill: Bill,
+  edit: BillEdit,
+  books: Books,
+): Bill {
+  const fixed = FIXED_TERMS.find(
+    (name) => edit[name] && edit[name] !== bill[name],
+  );
+  if (fixed) {
+    refuseBill(
+      fixed,
+      phrase(
+        'billTermFixed',
+        'A bill keeps its kind and its pot, and a standing order its two ends. Stop it and add another',
+      ),
+    );
+  }
+  const {
+    amountMinor = bill.amountMinor,
+    covers = bill.covers,
+    ...rest
+  } = edit;
+  if (isStandingOrder(bill)) {
+    const terms = orderTermsFrom({ ...bill, ...withoutUnused(edit) }, books);
+    const isSame = amountMinor === bill.amountMinor;
+    return withoutUnused({
+      ...bill,
+      ...terms,
+      ...(!isSame && { paysFor: undefined, asksAbout: undefined }),
+    });
+  }
   const { amountMinor: _, ...stored } = billInputOf(bill);
-  return { ...mergeCostEdit(stored, edit), amountMinor };
+  const input = { ...mergeCostEdit(stored, rest), amountMinor };
+  const sharing = { everyone: input.everyone ?? false, covers };
+  const cost = billCostFrom(input, sharing, books, peopleOnBill(bill));
+  return { ...withCost(bill, cost), ...sharing };
 }
 
 /** Applies from the next due day on. Saving a bill that waits for review puts it back as it was before. */
@@ -112,21 +171,14 @@ export function editBill<Bill extends BillTerms>(
   edit: BillEdit,
   setting: BillSetting,
 ): Bill {
-  const input = editedCostInput(bill, edit);
   const {
     frequency = bill.frequency,
     dueDay = bill.dueDay,
-    covers = bill.covers,
     endDay = bill.endDay,
   } = edit;
-  const sharing = { everyone: input.everyone ?? false, covers };
   const edited: Bill = {
-    ...withCost(
-      bill,
-      billCostFrom(input, sharing, setting.books, peopleOnBill(bill)),
-    ),
+    ...withEditedCost(bill, edit, setting.books),
     ...timetableFrom({ ...edit, frequency, dueDay }, bill),
-    ...sharing,
     endDay,
     status: staysPaused(bill) ? 'paused' : 'active',
     review: null,
@@ -176,10 +228,18 @@ export function holdForReview<Bill extends BillTerms>(
   return { ...bill, status: 'review', review: { reason, wasPaused } };
 }
 
+/** A standing order stops with either party's last day. Any other bill waits for its review. */
+export function afterLeaving<Bill extends BillTerms>(bill: Bill): Bill {
+  return isStandingOrder(bill)
+    ? { ...bill, status: 'ended', review: null }
+    : holdForReview(bill, 'left');
+}
+
 /** Whether a newcomer would pay no part of this bill as it stands. */
 export function leavesOut(bill: BillTerms, userId: string): boolean {
   return (
     bill.status !== 'ended' &&
+    !isStandingOrder(bill) &&
     !SHARING_RULES.some((rule) => bill[rule]) &&
     !billInputOf(bill).participants.some((known) => known.userId === userId)
   );
@@ -209,10 +269,18 @@ export function mergePersonInBill(
   merge: PersonMerge,
   books: Books,
 ): RecurringBill {
+  const renamed = (id: string): string =>
+    id === merge.fromId ? merge.intoId : id;
+  const createdBy = renamed(bill.createdBy);
+  if (isStandingOrder(bill)) {
+    const [fromId, toId] = [renamed(bill.fromId), renamed(bill.toId)];
+    const order = { ...bill, createdBy, fromId, toId, payerId: fromId };
+    return fromId === toId ? afterLeaving(order) : order;
+  }
   const { amountMinor, ...named } = billInputOf(bill);
   const input = { ...mergePersonInInput(named, merge), amountMinor };
   return {
     ...withCost(bill, billCostFrom(input, bill, books, everybodyIn(books))),
-    createdBy: bill.createdBy === merge.fromId ? merge.intoId : bill.createdBy,
+    createdBy,
   };
 }

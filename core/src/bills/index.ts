@@ -4,4 +4,6 @@ export * from './bill-posting.ts';
 export * from './bill-terms.ts';
 export * from './bill-timing.ts';
 export * from './bill-wording.ts';
+export * from './paid-share.ts';
+export * from './standing-orders.ts';
 export * from './resplit.ts';

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { flaw } from '../language/index.ts';
 import {
   dayField,
   idField,
@@ -19,7 +20,13 @@ const BILL_FREQUENCIES = ['daily', 'weekly', 'monthly'] as const;
 /** A bill in `review` posts nothing until it is saved again. */
 export const BILL_STATUSES = ['active', 'paused', 'review', 'ended'] as const;
 
-const { amountMinor } = costInputSchema.shape;
+/** What it posts: a cost, income, or the payment of a standing order. */
+export const BILL_KINDS = ['expense', 'refund', 'settlement'] as const;
+
+const { amountMinor, description } = costInputSchema.shape;
+
+/** Only of a standing order. Either can be the pot's own id. */
+const partiesShape = { fromId: idField.optional(), toId: idField.optional() };
 
 /** Each expense is for the period that ends before its due day, or the one that begins on it. */
 const coversSchema = z.object({
@@ -29,6 +36,16 @@ const coversSchema = z.object({
 export type BillCover = z.infer<typeof coversSchema>;
 
 export const newBillSchema = costInputSchema.omit({ period: true }).extend({
+  /** It never changes, and nor do a standing order's parties. */
+  kind: z
+    .enum(
+      BILL_KINDS,
+      flaw('badBillKind', 'The kind is "expense", "refund" or "settlement"'),
+    )
+    .optional(),
+  ...partiesShape,
+  /** Only a standing order can do without. */
+  description: description.optional(),
   /** Null asks the payer on each due day. */
   amountMinor: amountMinor.nullable(),
   covers: coversSchema.nullish(),
@@ -46,10 +63,27 @@ export const billEditSchema = newBillSchema
   .extend({ version: versionField });
 export type BillEdit = z.infer<typeof billEditSchema>;
 
+const paidShareSchema = z.object({
+  billIds: z.array(idField),
+  /** With the share of whoever the payer settles together with. */
+  isJoint: z.boolean(),
+  /** What it was when the standing order got its amount. */
+  agreedMinor: z.int(),
+  /** What it is on `from`, the bills' next due day. */
+  shareMinor: z.int(),
+  from: dayField,
+});
+export type PaidShare = z.infer<typeof paidShareSchema>;
+
 export const billCostSchema = costSchema
   .omit({ period: true, rooms: true })
   .extend({
     amountMinor: z.int().nullable(),
+    ...partiesShape,
+    /** The payer's share of the receiver's bills that a standing order is for, going by its amount. */
+    paysFor: paidShareSchema.optional(),
+    /** The due day on which a standing order met a payment like its own. It asks, as a bill without an amount does. */
+    asksAbout: dayField.optional(),
   });
 /** Its `shares` take no account of days, and are zero without an amount. For everyone who lives here they are only weights, if any. */
 export type BillCost = z.infer<typeof billCostSchema>;
@@ -65,6 +99,7 @@ export type BillReview = z.infer<typeof reviewSchema>;
 export const recurringBillSchema = billCostSchema.extend({
   id: idField,
   flatId: idField,
+  kind: z.enum(BILL_KINDS),
   everyone: z.boolean(),
   covers: coversSchema.nullable(),
   ...scheduleShape,
@@ -83,7 +118,7 @@ export type RecurringBill = z.infer<typeof recurringBillSchema>;
 export const billAnswerSchema = z.object({
   /** The day that was asked about, so that two answers cannot settle two days. */
   dueDay: dayField,
-  /** Null when there was nothing to pay. */
+  /** Null when there was nothing to pay, or the payment is already recorded. */
   amountMinor: amountMinor.nullable(),
 });
 export type BillAnswer = z.infer<typeof billAnswerSchema>;

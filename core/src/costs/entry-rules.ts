@@ -50,7 +50,7 @@ export function entryFrom<Content extends EntryContent>(
   const record = { id, flatId, createdBy, createdAt, importId };
   const entry = { ...content, ...record, deletedAt: null, deletedBy: null };
   return (content.kind === 'settlement'
-    ? entry
+    ? { ...entry, ...(billId && { billId }) }
     : { ...entry, editedAt: null, billId }) as unknown as EntryOf<Content>;
 }
 
@@ -74,14 +74,17 @@ export function isFarOff(date: Day, today: Day): boolean {
   return date > addMonths(today, 2) || date <= addMonths(today, -12);
 }
 
-/** A leaver is not there to see their net move, so such a change asks first. */
+/** A leaver is not there to see their net or stake move, so such a change asks first. */
 export function leaversAffected<Known extends Person>(
   change: EntryChange,
   people: Known[],
 ): Known[] {
-  const moved = netsOf(tallyEntries(change));
+  const tally = tallyEntries(change);
+  const moved = [undefined, ...Object.keys(tally.potAccounts)].flatMap(
+    (potId) => Object.keys(netsOf(tally, potId)),
+  );
   return people.filter(
-    ({ userId, status }) => status === 'left' && userId in moved,
+    ({ userId, status }) => status === 'left' && moved.includes(userId),
   );
 }
 

@@ -1,11 +1,13 @@
 import type { Day } from '../calendar/day.ts';
 import type { Share } from '../contract/costs.ts';
+import type { EntryContent } from '../contract/entries.ts';
 import type { ExpenseContent } from '../contract/expenses.ts';
 import { roundingsOf } from '../costs/split.ts';
 import { phrase } from '../language/phrase.ts';
 import { msg, t } from '../language/translate.ts';
 import { required, RuleError } from '../rule-error.ts';
 import { sumOf } from '../sum.ts';
+import { debtsIn } from './statement.ts';
 
 /** Roundings are kept in millionths of a minor unit. */
 const ONE_MINOR_UNIT = 1_000_000;
@@ -88,6 +90,23 @@ export function eveningEntry(roundings: Rounding[], date: Day): ExpenseContent {
     splitMethod: 'exact',
     shares,
   };
+}
+
+/** For a file whose layout has no expense of nothing: evening out becomes the payments that do the same. */
+export function withEveningAsPayments<Content extends EntryContent>(
+  entries: Content[],
+): (Content | EntryContent)[] {
+  return entries.flatMap<Content | EntryContent>((entry) => {
+    const content: EntryContent = entry;
+    if (content.kind === 'settlement' || !content.evensCents) return entry;
+    return debtsIn(content).map(({ fromId, toId, amountMinor }) => ({
+      kind: 'settlement',
+      date: entry.date,
+      fromId: toId,
+      toId: fromId,
+      amountMinor,
+    }));
+  });
 }
 
 /** An expense's description. Nobody typed that of one which evens out, so it is in the reader's language. */

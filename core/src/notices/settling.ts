@@ -58,10 +58,5 @@ export const SETTLING_NOTICES: NoticeEntries<SettlingNotices> = {
           day: day(from),
         },
       ),
-    stillMatters: ({ params, subject, snapshot }) =>
-      snapshot.bills.some(
-        ({ id, amountMinor }) =>
-          id === subject.id && amountMinor === params.amountMinor,
-      ),
   },
 };

@@ -62,6 +62,12 @@ export async function saveBill(
     .onConflictDoUpdate({ target: bills.id, set: row });
 }
 
+/** For a change that leaves its schedule alone. */
+export async function saveBillCost(db: Db, bill: RecurringBill): Promise<void> {
+  const cost = billCostSchema.parse(bill);
+  await db.update(bills).set({ cost }).where(eq(bills.id, bill.id));
+}
+
 export async function deleteBill(
   db: Db,
   { id }: { id: string },

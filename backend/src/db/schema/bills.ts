@@ -1,4 +1,5 @@
 import {
+  BILL_KINDS,
   BILL_STATUSES,
   type BillCost,
   type BillCover,
@@ -17,13 +18,14 @@ import { instant, jsonDocument } from '../columns.ts';
 import { scheduleColumns } from '../schedule-columns.ts';
 import { flatReference } from './flats.ts';
 
-/** A cost that posts itself as an expense on each due day. */
+/** A schedule, and the expense, refund or payment that it posts on each due day. */
 export const bills = pgTable(
   'bills',
   {
     id: uuid().primaryKey(),
     flatId: flatReference(),
     position: bigint({ mode: 'number' }).generatedAlwaysAsIdentity(),
+    kind: text({ enum: BILL_KINDS }).notNull().default('expense'),
     cost: jsonDocument().$type<BillCost>().notNull(),
     everyone: boolean().notNull(),
     covers: jsonDocument().$type<BillCover>(),
