@@ -27,6 +27,13 @@
       #root {
         height: 100%;
       }
+      html {
+        height: var(--visible-height, 100%);
+      }
+      #under-a-path {
+        margin: auto 24px;
+        font: 18px/1.5 system-ui;
+      }
       body {
         overflow: hidden;
         background: var(--page);
@@ -58,7 +65,7 @@
         }
         #root {
           width: 480px;
-          height: min(100vh - 40px, 960px);
+          height: min(var(--visible-height, 100vh) - 40px, 960px);
           overflow: hidden;
           border-radius: 24px;
           background: var(--page);
@@ -88,6 +95,14 @@
   </head>
   <body>
     <noscript>Flatmate needs JavaScript.</noscript>
-    <div id="root"></div>
+    <div id="root">
+      <p id="under-a-path" hidden>
+        Flatmate cannot run under a path. Ask whoever runs it to give it an
+        address of its own, like flat.example.org.
+      </p>
+    </div>
+    <!-- The server's content security policy allows exactly this text. -->
+    <!-- prettier-ignore -->
+    <script>document.getElementById('under-a-path').hidden = location.pathname.indexOf('/app/') < 1</script>
   </body>
 </html>

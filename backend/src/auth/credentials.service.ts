@@ -1,4 +1,5 @@
 import {
+  inLanguage,
   required,
   RuleError,
   type EmailChange,
@@ -16,6 +17,7 @@ import {
 import { lockAccount } from '../db/queries/users.ts';
 import type { UserRow } from '../db/schema/accounts.ts';
 import { Announcer } from '../live/announcer.ts';
+import { addressChangedLetter } from '../mail/letters.ts';
 import { Mailer } from '../mail/mailer.ts';
 import type { Caller } from '../write/caller.ts';
 import { sessionEnded } from '../write/refusals.ts';
@@ -90,8 +92,7 @@ export class CredentialsService {
     if (this.mailer.sendsMail) {
       this.mailer.send({
         to: oldEmail,
-        subject: 'Your Flatmate address was changed',
-        text: `Your Flatmate account now signs in as ${email}.\nIf that was not you, tell whoever runs your flat's server.\n`,
+        ...inLanguage(caller.language, () => addressChangedLetter(email)),
       });
     }
     return answer;

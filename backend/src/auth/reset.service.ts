@@ -1,6 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { setTimeout as pause } from 'node:timers/promises';
 import {
+  inLanguage,
   INVITE_CODE_ALPHABET,
   type ResetAnswer,
   type Session,
@@ -14,6 +15,7 @@ import { endSessionsOf } from '../db/queries/sessions.ts';
 import { findUserByEmail, lockAccount } from '../db/queries/users.ts';
 import type { UserRow } from '../db/schema/accounts.ts';
 import { Announcer } from '../live/announcer.ts';
+import { resetLetter } from '../mail/letters.ts';
 import { Mailer } from '../mail/mailer.ts';
 import { AttemptLimits, WrongGuess } from './attempt-limits.ts';
 import { Passwords } from './passwords.ts';
@@ -24,14 +26,12 @@ import { SigningKey } from './signing-key.ts';
 const CODE_LENGTH = 10;
 const MAILED = {
   lifetimeMs: 15 * MINUTE_MS,
-  lifetime: '15 minutes',
   message:
     'If that address has an account, a code is on its way. It works for 15 minutes.',
 };
 /** Someone has to fetch it from the server's disk. */
 const FILED = {
   lifetimeMs: DAY_MS,
-  lifetime: 'a day',
   message:
     'This server sends no mail: ask whoever runs it for your code. It works for a day.',
 };
@@ -114,10 +114,7 @@ export class ResetService {
     return user;
   }
 
-  async #mailCode(
-    email: string,
-    { lifetime, lifetimeMs }: typeof MAILED,
-  ): Promise<void> {
+  async #mailCode(email: string, { lifetimeMs }: typeof MAILED): Promise<void> {
     const user = await findUserByEmail(this.database.db, { email });
     if (!user) return;
     const code = Array.from(
@@ -133,8 +130,9 @@ export class ResetService {
     );
     this.mailer.send({
       to: email,
-      subject: 'Reset your Flatmate password',
-      text: `Your code is ${code}\n\nType it into Flatmate within ${lifetime}.\nIf you did not ask for it, your password stays as it is.\n`,
+      ...inLanguage(user.language, () =>
+        resetLetter({ code, isMailed: this.mailer.sendsMail }),
+      ),
     });
   }
 }

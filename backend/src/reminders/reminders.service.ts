@@ -5,11 +5,12 @@ import {
   inTimeZone,
   latestDue,
   LIMITS,
+  phrase,
   reminderEdited,
-  reminderSet,
-  rolledBack,
   reminderMessageOf,
+  reminderSet,
   reminderTimingFrom,
+  rolledBack,
   RuleError,
   type FlatClock,
   type NewReminder,
@@ -59,7 +60,11 @@ async function requireRoom(change: FlatChange): Promise<void> {
   if ((await pendingIn(change)).length >= LIMITS.reminders) {
     throw new RuleError(
       'conflict',
-      `A flat can have at most ${LIMITS.reminders} reminders. Delete one first`,
+      phrase(
+        'tooManyReminders',
+        'A flat can have at most {max} reminders. Delete one first',
+        { max: LIMITS.reminders },
+      ),
     );
   }
 }

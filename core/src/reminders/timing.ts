@@ -17,6 +17,7 @@ import type {
   ReminderEdit,
   Repeat,
 } from '../contract/reminders.ts';
+import { phrase } from '../language/phrase.ts';
 import type { NoticeDraft } from '../notices/notices.ts';
 import { required, RuleError } from '../rule-error.ts';
 
@@ -90,9 +91,13 @@ function timingFrom(
 
 function checkIsAhead({ fireAt }: ReminderTiming, now: Date): void {
   if (Date.parse(fireAt) <= now.getTime() - GRACE_MS) {
-    throw new RuleError('invalid', 'Choose a time in the future', {
-      field: 'fireAt',
-    });
+    throw new RuleError(
+      'invalid',
+      phrase('timeNotAhead', 'Choose a time in the future'),
+      {
+        field: 'fireAt',
+      },
+    );
   }
 }
 

@@ -16,3 +16,11 @@ test.each(['', 'my flat', 'ftp://example.org', 'https://', 'ana@example.org'])(
   '%j is no server address',
   (typed) => expect(serverAddressField.safeParse(typed).success).toBe(false),
 );
+
+test.each(['example.org/flat', 'https://example.org/flat/app/join/ABC234'])(
+  '%j is refused for its path',
+  (typed) =>
+    expect(
+      serverAddressField.safeParse(typed).error.issues[0].message,
+    ).toContain('with no path'),
+);

@@ -1,9 +1,10 @@
-import type {
-  ResetAnswer,
-  ResetInput,
-  Session,
-  SignInInput,
-  SignUpInput,
+import {
+  flaw,
+  type ResetAnswer,
+  type ResetInput,
+  type Session,
+  type SignInInput,
+  type SignUpInput,
 } from '@flatmate/core';
 import * as z from 'zod';
 import { createSend } from '../offline/http';
@@ -32,6 +33,14 @@ export const serverAddressField = z
   .regex(
     /^https?:\/\/[^\s/?#@|]+(\/[^\s?#|]*)?$/,
     'Enter an address like flat.example.org',
+  )
+  // The web app is built for /app/, so under a proxy's path no invite link would open.
+  .regex(
+    /^[^/]*\/\/[^/]*$/,
+    flaw(
+      'addressHasPath',
+      'Flatmate needs an address with no path, like flat.example.org. Under a path, invite links cannot open',
+    ),
   );
 
 type AtServer<Input> = Input & { serverUrl: string };

@@ -7,15 +7,13 @@ import {
   type RefObject,
 } from 'react';
 import { ScrollView, type ScrollViewProps, type View } from 'react-native';
+import { useFieldInView, type ScrollRef } from './use-field-in-view';
 
 /** Keeps the error's field and its label in view too. */
 const ROOM_ABOVE = 130;
 
 interface Form {
-  /** React Native's types lack the method that both platforms have. */
-  scroll: RefObject<
-    (ScrollView & { getInnerViewRef?: () => View | null }) | null
-  >;
+  scroll: ScrollRef;
   errors: Set<RefObject<View | null>>;
 }
 
@@ -33,12 +31,14 @@ export function FormScroll(props: ScrollViewProps): ReactNode {
     forms.push(form);
     return () => void forms.splice(forms.indexOf(form), 1);
   }, [form]);
+  const fieldInView = useFieldInView(form.scroll);
   return (
     <FormContext value={form}>
       <ScrollView
         ref={form.scroll}
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
+        {...fieldInView}
         {...props}
       />
     </FormContext>

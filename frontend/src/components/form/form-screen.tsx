@@ -1,5 +1,6 @@
 import { t } from '@flatmate/core';
 import type { ReactNode } from 'react';
+import { useUnloadGuard } from '../../platform/unload-guard';
 import { Button } from '../button';
 import { Screen } from '../screen';
 import { Sheet } from '../sheet';
@@ -71,6 +72,7 @@ export function FormSheet({
   children,
   ...submit
 }: FormSheetProps): ReactNode {
+  useUnloadGuard(submit.submission.isDirty);
   async function close(): Promise<void> {
     if (await mayDiscard(submit.submission)) onClose();
   }

@@ -1,0 +1,2 @@
+/** On a phone, the app's root makes room for the keyboard. */
+export function makeRoomForKeyboard(): void {}
