@@ -3,6 +3,7 @@ import { APP_GUARD } from '@nestjs/core';
 import { ScheduleModule } from '@nestjs/schedule';
 import { AccountModule } from './account/account.module.ts';
 import { ActivityModule } from './activity/activity.module.ts';
+import { AttachedModule } from './attached/attached.module.ts';
 import { AuthModule } from './auth/auth.module.ts';
 import { BillsModule } from './bills/bills.module.ts';
 import { ChoresModule } from './chores/chores.module.ts';
@@ -11,6 +12,7 @@ import { FlatsModule } from './flats/flats.module.ts';
 import { PollsModule } from './polls/polls.module.ts';
 import { RemindersModule } from './reminders/reminders.module.ts';
 import { ShoppingModule } from './shopping/shopping.module.ts';
+import { SpendingModule } from './spending/spending.module.ts';
 import { SplitwiseModule } from './splitwise/splitwise.module.ts';
 import { SyncModule } from './sync/sync.module.ts';
 import { AttemptLimits } from './auth/attempt-limits.ts';
@@ -46,6 +48,8 @@ export interface Surroundings {
     SyncModule,
     ChoresModule,
     ExpensesModule,
+    AttachedModule,
+    SpendingModule,
     BillsModule,
     SplitwiseModule,
     ShoppingModule,

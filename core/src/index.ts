@@ -9,6 +9,7 @@ export * from './contract/index.ts';
 export * from './costs/index.ts';
 export * from './fold-text.ts';
 export * from './former-flatmate.ts';
+export * from './history/index.ts';
 export * from './language/index.ts';
 export * from './ledger/index.ts';
 export * from './notices/index.ts';

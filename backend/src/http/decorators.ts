@@ -16,6 +16,7 @@ import {
 } from '@nestjs/swagger';
 import type { FastifyRequest } from 'fastify';
 import type { ZodType } from 'zod';
+import type { FileKind } from './request-bodies.ts';
 
 export function NoSession(
   config: { ignoresBody?: true } = {},
@@ -66,9 +67,9 @@ export function Answers(
 }
 
 /** The body is a file of any content type; `@Body()` gives its bytes as a Buffer. */
-export function TakesFile(): MethodDecorator {
+export function TakesFile(takesFile: FileKind = 'import'): MethodDecorator {
   return applyDecorators(
-    RouteConfig({ takesFile: true }),
+    RouteConfig({ takesFile }),
     ApiConsumes('*/*'),
     ApiBody({ schema: { type: 'string', format: 'binary' } }),
   );

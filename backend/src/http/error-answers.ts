@@ -24,6 +24,7 @@ import {
   type DatabaseFailure,
 } from '../db/failure.ts';
 import { logFailure } from '../log.ts';
+import { FILE_BYTES } from './request-bodies.ts';
 import { languageOf } from './request-language.ts';
 
 const STATUS_OF: Record<RuleErrorKind, number> = {
@@ -87,9 +88,10 @@ function answerTo(
   if (status === 404)
     return [status, answerOf(phrase('noSuchRoute', 'There is no such route'))];
   if (status === 413) {
-    const limit = request.routeOptions.config.takesFile
+    const { takesFile } = request.routeOptions.config;
+    const limit = takesFile
       ? phrase('fileTooLarge', 'A file can be at most {megabytes} MB', {
-          megabytes: LIMITS.importBytes / 1e6,
+          megabytes: FILE_BYTES[takesFile] / 1e6,
         })
       : phrase('requestTooLarge', 'A request can be at most {kilobytes} kB', {
           kilobytes: LIMITS.bodyBytes / 1e3,

@@ -2,10 +2,16 @@ import { LIMITS, phrase, RuleError } from '@flatmate/core';
 import type { FastifyInstance } from 'fastify';
 import type { Caller } from '../write/caller.ts';
 
+export const FILE_BYTES = {
+  import: LIMITS.importBytes,
+  photo: LIMITS.photoBytes,
+};
+export type FileKind = keyof typeof FILE_BYTES;
+
 declare module 'fastify' {
   interface FastifyContextConfig {
     needsNoSession?: boolean;
-    takesFile?: boolean;
+    takesFile?: FileKind;
     ignoresBody?: boolean;
   }
   interface FastifyRequest {
@@ -33,7 +39,7 @@ export function readRequestBodies(fastify: FastifyInstance): void {
   fastify.decorateRequest('caller', null);
   fastify.addHook('onRoute', (route) => {
     route.bodyLimit = route.config?.takesFile
-      ? LIMITS.importBytes
+      ? FILE_BYTES[route.config.takesFile]
       : LIMITS.bodyBytes;
   });
   fastify.removeAllContentTypeParsers();

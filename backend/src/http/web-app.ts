@@ -22,6 +22,8 @@ export async function webApp(fastify: FastifyInstance): Promise<void> {
           "'self'",
           `'sha256-${createHash('sha256').update(PATH_CHECK).digest('base64')}'`,
         ],
+        // A photo is shrunk in the page before it is sent.
+        imgSrc: ["'self'", 'data:', 'blob:'],
         upgradeInsecureRequests: null,
       },
     },

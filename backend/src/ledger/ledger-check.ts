@@ -9,6 +9,7 @@ import {
 import type { Db } from '../db/database.ts';
 import { entriesByDate } from '../db/queries/entry-batches.ts';
 import { findFlat } from '../db/queries/flats.ts';
+import { listMiscountedMonths } from '../db/queries/spending.ts';
 import { found } from '../write/refusals.ts';
 
 function isUnevenlyShared(entry: Entry): boolean {
@@ -35,5 +36,10 @@ export async function checkLedger(
       );
     }
   }
-  return [...problems, ...findLedgerMismatches(flat.ledger, records)];
+  problems.push(...findLedgerMismatches(flat.ledger, records));
+  const sourceIds = [flatId, ...flat.ledger.importIds];
+  for (const month of await listMiscountedMonths(db, { flatId, sourceIds })) {
+    problems.push(`The spending of ${month} differs from its records`);
+  }
+  return problems;
 }

@@ -3,6 +3,7 @@ import {
   dayField,
   debtsOf,
   findPerson,
+  inLanguage,
   inMinorUnits,
   LEDGER_PAGE_SIZE,
   monthOf,
@@ -10,6 +11,8 @@ import {
   netsOf,
   openPotsOf,
   phrase,
+  plainMoneyFormat,
+  readSearch,
   RuleError,
   startOfMonth,
   statementLines,
@@ -18,17 +21,20 @@ import {
   type HistoryPage,
   type HistoryQuery,
   type Ledger,
+  type SearchTerm,
   type StatementPage,
   type StatementQuery,
 } from '@flatmate/core';
 import { Injectable } from '@nestjs/common';
 import { z } from 'zod';
 import { Database, type Db } from '../db/database.ts';
+import { listComments } from '../db/queries/comments.ts';
 import { findEntry, listEditRecords } from '../db/queries/entries.ts';
 import { findFlat } from '../db/queries/flats.ts';
 import { listEntries, sumExpensesByMonth } from '../db/queries/history.ts';
 import { listResidents } from '../db/queries/memberships.ts';
 import { listNamedSplits } from '../db/queries/named-splits.ts';
+import { listPhotos } from '../db/queries/photos.ts';
 import { countOpenOffers } from '../db/queries/resplit-offers.ts';
 import type { FlatRow } from '../db/schema/flats.ts';
 import { numberPart, readCursor, writeCursor } from '../http/cursor.ts';
@@ -53,7 +59,7 @@ const statementCursor = z
 async function historyPage(
   db: Db,
   flat: FlatRow,
-  { cursor, ...search }: HistoryQuery,
+  { cursor, ...search }: HistoryQuery & { terms?: SearchTerm[] },
 ): Promise<HistoryPage> {
   const { entries, next } = await listEntries(db, {
     flat,
@@ -63,7 +69,9 @@ async function historyPage(
   });
   const [latest, earliest] = [entries[0], entries.at(-1)];
   const totals =
-    latest && earliest && (search.text || search.userId || search.potId)
+    latest &&
+    earliest &&
+    (search.terms || search.category || search.userId || search.potId)
       ? await sumExpensesByMonth(db, {
           flat,
           ...search,
@@ -190,7 +198,13 @@ export class LedgerService {
     return this.#read(caller, async (db, flat) => {
       if (query.userId) await requirePerson(db, flat, query.userId);
       if (query.potId) potIn(flat, query.potId);
-      return historyPage(db, flat, query);
+      const { text } = query;
+      const terms = text
+        ? inLanguage(caller.language, () =>
+            readSearch(text, plainMoneyFormat(flat)),
+          )
+        : undefined;
+      return historyPage(db, flat, { ...query, terms });
     });
   }
 
@@ -198,6 +212,8 @@ export class LedgerService {
     return this.#read(caller, async (db, flat) => ({
       entry: found(await findEntry(db, { flat, id }), 'entry'),
       edits: await listEditRecords(db, { expenseId: id }),
+      comments: await listComments(db, { entryId: id }),
+      photos: await listPhotos(db, { entryId: id }),
     }));
   }
 

@@ -1,12 +1,17 @@
-import { createHash, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import {
+  answerOf,
+  inLanguage,
   LIMITS,
   LISTED_PROBLEMS,
   NEW_RESIDENT,
+  phrase,
   plainMoneyFormat,
   RuleError,
+  type Category,
   type ImportOptions,
   type ImportPreview,
+  type Language,
 } from '@flatmate/core';
 import {
   datesOf,
@@ -22,8 +27,10 @@ import {
 } from '@flatmate/core/splitwise';
 import type { Db } from '../db/database.ts';
 import { entriesByDate } from '../db/queries/entry-batches.ts';
+import { findFirstVersions } from '../db/queries/import-overlaps.ts';
 import { importedRowsOf } from '../db/queries/imports.ts';
 import { letOthersIn } from '../let-others-in.ts';
+import { digestOf } from './digest.ts';
 import { type Outset } from './long-work.ts';
 
 export interface Newcomer {
@@ -38,33 +45,56 @@ export interface ImportPlan {
   newRows: Row[];
   /** The unmatched people who live here, or whose balance a new row moves. */
   newcomers: Newcomer[];
+  /** The entries of earlier imports that this file has too. */
+  overlapIds: string[];
+  /** For those of them that have none yet. */
+  categories: [entryId: string, Category][];
 }
+
+type Known = KnownRows<{ id: string; lacksCategory: boolean }>;
 
 async function siftRows(
   db: Db,
   { flat, members, imports }: Outset,
   file: { rows: Row[]; people: MatchedName[] },
-): Promise<ReturnType<KnownRows['sift']>> {
+): Promise<ReturnType<Known['sift']>> {
   const dates = datesOf(file.rows);
   if (!dates || flat.ledger.entryCount === 0) {
-    return { newRows: file.rows, lookalikeRows: 0 };
+    return { newRows: file.rows, lookalikeRows: 0, overlaps: [] };
   }
-  const known = new KnownRows(file.people, (key) =>
-    createHash('sha256').update(key).digest().toString('latin1', 0, 16),
-  );
+  const known: Known = new KnownRows(file.people, digestOf);
   await forEachPaced(file.rows, letOthersIn, (row) => known.lookFor(row));
   for (const { id, people } of imports) {
     for await (const rows of importedRowsOf(db, { importId: id, ...dates })) {
-      known.addImported(rows, people);
+      known.addTraces(rows, people);
       await letOthersIn();
     }
   }
   const memberIds = members.map(({ userId }) => userId);
-  for await (const entries of entriesByDate(db, { flat, ...dates })) {
+  // An edit may have moved an imported entry to any date.
+  const within = imports.length > 0 ? {} : dates;
+  for await (const page of entriesByDate(db, { flat, ...within })) {
+    const entries = page.filter(({ potId }) => !potId);
     known.addEntries(
       entries.filter(({ deletedAt }) => !deletedAt),
       memberIds,
     );
+    const imported = entries.filter(({ importId }) => importId);
+    const firstVersions = await findFirstVersions(db, {
+      ids: imported
+        .filter((entry) => entry.kind !== 'settlement' && entry.editedAt)
+        .map(({ id }) => id),
+    });
+    for (const entry of imported) {
+      const arrival = {
+        id: entry.id,
+        lacksCategory:
+          entry.kind !== 'settlement' && !entry.category && !entry.deletedAt,
+      };
+      for (const content of [firstVersions.get(entry.id), entry]) {
+        if (content) known.addArrival(arrival, content, memberIds);
+      }
+    }
     await letOthersIn();
   }
   return known.sift();
@@ -75,6 +105,7 @@ export async function planImport(
   db: Db,
   outset: Outset,
   { bytes, options }: { bytes: Uint8Array; options: ImportOptions },
+  language: Language,
 ): Promise<ImportPlan> {
   const { flat, today, members, imports } = outset;
   const format = plainMoneyFormat(flat);
@@ -82,6 +113,7 @@ export async function planImport(
     ...options,
     format,
     today,
+    language,
     pause: letOthersIn,
   });
   const userIds =
@@ -97,10 +129,14 @@ export async function planImport(
     userId: userIds[column] ?? null,
   }));
 
-  const { newRows, lookalikeRows } = await siftRows(db, outset, {
+  const { newRows, lookalikeRows, overlaps } = await siftRows(db, outset, {
     rows: file.rows,
     people,
   });
+  const categories = overlaps.flatMap(
+    ({ entry, row }): ImportPlan['categories'] =>
+      entry.lacksCategory && row.category ? [[entry.id, row.category]] : [],
+  );
   let added = people.map(() => 0);
   const isInvolved = people.map(() => false);
   await forEachPaced(newRows, letOthersIn, (row) => {
@@ -121,7 +157,11 @@ export async function planImport(
   if (residentCount > LIMITS.activeMembers) {
     throw new RuleError(
       'conflict',
-      `Flat is full: at most ${LIMITS.activeMembers} people can live here, and this makes ${residentCount}`,
+      phrase(
+        'importOverfills',
+        'Flat is full: at most {most} people can live here, and this makes {count}',
+        { most: LIMITS.activeMembers, count: residentCount },
+      ),
       { field: 'people' },
     );
   }
@@ -131,7 +171,11 @@ export async function planImport(
   ) {
     throw new RuleError(
       'conflict',
-      `A flat can keep at most ${LIMITS.importPeople} imported names. Merge some into members first`,
+      phrase(
+        'tooManyImportedNames',
+        'A flat can keep at most {most} imported names. Merge some into members first',
+        { most: LIMITS.importPeople },
+      ),
     );
   }
 
@@ -141,7 +185,11 @@ export async function planImport(
       netMinor: file.nets[column] ?? 0,
       addedMinor: added[column] ?? 0,
     })),
-    problems: file.problems.slice(0, LISTED_PROBLEMS),
+    problems: inLanguage(language, () =>
+      file.problems
+        .slice(0, LISTED_PROBLEMS)
+        .map(({ reason, ...problem }) => ({ ...problem, ...answerOf(reason) })),
+    ),
     totals: file.totals,
     rows: {
       new: newRows.length,
@@ -150,7 +198,9 @@ export async function planImport(
       leftOut: file.problems.filter(({ kind }) => kind !== 'totals').length,
     },
     lookalikeRows,
+    categorisedRows: categories.length,
     dates: datesOf(file.rows),
   };
-  return { preview, newRows, newcomers };
+  const overlapIds = overlaps.map(({ entry }) => entry.id);
+  return { preview, newRows, newcomers, overlapIds, categories };
 }

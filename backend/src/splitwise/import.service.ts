@@ -36,13 +36,16 @@ import {
   withoutKey,
   type Outset,
 } from './long-work.ts';
-import { interrupted, leaseFrom, stage } from './staging.ts';
+import { categorise } from './overlaps.ts';
+import { leaseFrom, stage, stalled } from './staging.ts';
 
 interface Upload<Options> {
   flatId: string;
   bytes: Uint8Array;
   options: Options;
 }
+
+const SHORT_FILE_BYTES = 100_000;
 
 const ADMIN_ONLY = phrase(
   'adminOnlyImport',
@@ -52,14 +55,32 @@ const ADMIN_ONLY = phrase(
 /** What the plan took for granted, checked under the flat's lock. */
 function requireUnchanged({ flat, members }: FlatChange, outset: Outset): void {
   if (flat.currency !== outset.flat.currency) {
-    throw interrupted("The flat's currency changed meanwhile");
+    throw new RuleError(
+      'conflict',
+      phrase(
+        'importCurrencyChanged',
+        "The flat's currency changed meanwhile, so nothing was added. Check the file again",
+      ),
+    );
   }
   if (flat.ledger.importIds.join() !== outset.flat.ledger.importIds.join()) {
-    throw interrupted('Another import finished or was undone meanwhile');
+    throw new RuleError(
+      'conflict',
+      phrase(
+        'importOvertaken',
+        'Another import finished or was undone meanwhile, so nothing was added. Check the file again',
+      ),
+    );
   }
   const memberIds = members.map(({ userId }) => userId);
   if (outset.members.some(({ userId }) => !memberIds.includes(userId))) {
-    throw interrupted('A name was claimed or merged meanwhile');
+    throw new RuleError(
+      'conflict',
+      phrase(
+        'importPeopleChanged',
+        'A name was claimed or merged meanwhile, so nothing was added. Check the file again',
+      ),
+    );
   }
 }
 
@@ -73,13 +94,18 @@ async function requireRoom({ db, flat, now }: FlatChange): Promise<void> {
   ) {
     throw new RuleError(
       'conflict',
-      'An import is already running. Wait until it ends',
+      phrase(
+        'importRunning',
+        'An import is already running. Wait until it ends',
+      ),
     );
   }
   if (flat.ledger.importIds.length >= LIMITS.imports) {
     throw new RuleError(
       'conflict',
-      `A flat can keep at most ${LIMITS.imports} imports`,
+      phrase('tooManyImports', 'A flat can keep at most {most} imports', {
+        most: LIMITS.imports,
+      }),
     );
   }
 }
@@ -99,7 +125,7 @@ async function publish(
     status: 'published',
     expiresAt: null,
   });
-  if (!isHeld) throw interrupted('The import stalled');
+  if (!isHeld) throw stalled();
   for (const { column, ...newcomer } of newcomers) {
     await change.addName({ ...newcomer, imported: true });
   }
@@ -112,8 +138,8 @@ async function publish(
 
 @Injectable()
 export class ImportService {
-  /** A file takes many times its size in memory, and so may the history that it is held against. */
-  readonly #inTurn = pLimit(1);
+  /** A file takes many times its size in memory, so they take turns. A short one does not queue behind a long one. */
+  readonly #lanes = { short: pLimit(1), long: pLimit(1) };
 
   constructor(
     private readonly database: Database,
@@ -125,12 +151,22 @@ export class ImportService {
     caller: Caller,
     upload: Upload<ImportOptions>,
   ): Promise<ImportPreview> {
-    return (await this.#inTurn(() => this.#plan(caller, upload))).preview;
+    return (await this.#inTurn(upload, () => this.#plan(caller, upload)))
+      .preview;
   }
 
   import(caller: Caller, upload: Upload<ImportQuery>): Promise<ImportResult> {
     return answerOnce(this.writer, caller, () =>
-      this.#inTurn(() => this.#import(caller, upload)),
+      this.#inTurn(upload, () => this.#import(caller, upload)),
+    );
+  }
+
+  #inTurn<Result>(
+    { bytes }: Upload<unknown>,
+    work: () => Promise<Result>,
+  ): Promise<Result> {
+    return this.#lanes[bytes.length > SHORT_FILE_BYTES ? 'long' : 'short'](
+      work,
     );
   }
 
@@ -142,9 +178,13 @@ export class ImportService {
     const { problems, ...summary } = plan.preview;
     if (summary.lookalikeRows > 0 && !upload.options.confirm) {
       throw needsConfirmation(
-        'Some rows differ from an entry that is already here only in their description, or in who paid and shares. They may count twice.',
+        phrase(
+          'importLookalikes',
+          'Some rows differ from an entry that is already here only in their description, or in who paid and shares. They may count twice.',
+        ),
       );
     }
+    await categorise(this.writer, caller, plan.categories);
     return summary.rows.new === 0
       ? this.writer.inFlat(caller, async () => ({ ...summary, importId: null }))
       : this.#add(caller, plan, upload.options.fileName);
@@ -159,12 +199,21 @@ export class ImportService {
       readOutset(db, flatId, this.clock.now()),
     );
     requireAdmin(outset, caller, ADMIN_ONLY);
-    return { outset, ...(await planImport(this.database.db, outset, upload)) };
+    return {
+      outset,
+      ...(await planImport(this.database.db, outset, upload, caller.language)),
+    };
   }
 
   async #add(
     caller: Caller,
-    { outset, preview, newRows, newcomers }: ImportPlan & { outset: Outset },
+    {
+      outset,
+      preview,
+      newRows,
+      newcomers,
+      overlapIds,
+    }: ImportPlan & { outset: Outset },
     fileName = '',
   ): Promise<ImportResult> {
     const { problems, ...summary } = preview;
@@ -188,12 +237,11 @@ export class ImportService {
       await createImport(change.db, {
         id: importId,
         ...origin,
-        fileName: tidyText(fileName, LIMITS.titleLength) || 'Splitwise export',
+        fileName: tidyText(fileName, LIMITS.titleLength),
         status: 'staging',
         people,
         rowCount: newRows.length,
         stagedRows: 0,
-        knownRows: preview.rows.known,
         expiresAt: leaseFrom(change.now),
       });
     });
@@ -202,6 +250,7 @@ export class ImportService {
         importId,
         ...origin,
         rows: newRows,
+        overlapIds,
         userIds: people.map(({ userId }) => userId ?? ''),
         joinOrder: [...outset.members, ...newcomers].map(
           ({ userId }) => userId,

@@ -1,4 +1,3 @@
-import { FORMER_FLATMATE } from '@flatmate/core';
 import { listImports, updateImport } from '../db/queries/imports.ts';
 import type { ImportRow } from '../db/schema/imports.ts';
 import type { FlatChange } from '../write/flat-change.ts';
@@ -7,7 +6,7 @@ async function rewriteImports(
   { db, flat }: FlatChange,
   rewrite: (
     past: ImportRow,
-  ) => Partial<Pick<ImportRow, 'people' | 'createdBy'>>,
+  ) => Partial<Pick<ImportRow, 'people' | 'createdBy' | 'fileName'>>,
 ): Promise<void> {
   for (const past of await listImports(db, { flatId: flat.id })) {
     await updateImport(db, {
@@ -18,15 +17,19 @@ async function rewriteImports(
   }
 }
 
-/** An import remembers what its file called each person, and a deleted account leaves no name behind. */
-export function forgetColumnName(
+/** A deleted account leaves no name behind. Files are often named after their people, in any spelling, so that name goes too. */
+export function forgetName(
   change: FlatChange,
   { userId }: { userId: string },
 ): Promise<void> {
-  return rewriteImports(change, ({ people }) => ({
+  return rewriteImports(change, ({ people, createdBy, fileName }) => ({
     people: people.map((person) =>
-      person.userId === userId ? { ...person, name: FORMER_FLATMATE } : person,
+      person.userId === userId ? { ...person, name: '' } : person,
     ),
+    fileName:
+      createdBy === userId || people.some((person) => person.userId === userId)
+        ? ''
+        : fileName,
   }));
 }
 

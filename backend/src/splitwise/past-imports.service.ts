@@ -1,38 +1,37 @@
 import {
+  answerOf,
   applyTally,
-  EMPTY_TALLY,
   importSchema,
-  listInWords,
+  inLanguage,
   netOf,
   netsOf,
-  peopleIn,
   phrase,
   RuleError,
-  tallyEntries,
   type ImportList,
-  type Tally,
   type UndoPreview,
 } from '@flatmate/core';
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../clock.ts';
-import { Database, type Db } from '../db/database.ts';
-import { entriesByDate } from '../db/queries/entry-batches.ts';
+import { Database } from '../db/database.ts';
+import { handOverEntries } from '../db/queries/import-overlaps.ts';
 import { listImports, updateImport } from '../db/queries/imports.ts';
-import { MOVES_A_LEAVER } from '../ledger/bookkeeping.ts';
-import { letOthersIn } from '../let-others-in.ts';
+import { askFirst } from '../ledger/questions.ts';
 import { TimedWork } from '../timed-work/timed-work.ts';
 import type { Caller } from '../write/caller.ts';
+import type { FlatChange } from '../write/flat-change.ts';
 import { FlatHooks } from '../write/flat-hooks.ts';
-import {
-  flatIdOf,
-  found,
-  needsConfirmation,
-  requireAdmin,
-} from '../write/refusals.ts';
+import { flatIdOf, found, requireAdmin } from '../write/refusals.ts';
 import { Writer } from '../write/writer.ts';
-import { followMerge, forgetColumnName } from './imported-people.ts';
-import { answerOnce, readOutset, type Outset } from './long-work.ts';
+import { followMerge, forgetName } from './imported-people.ts';
+import {
+  answerOnce,
+  readOutset,
+  withoutKey,
+  type Outset,
+} from './long-work.ts';
+import { inBatches } from './overlaps.ts';
 import { sweepJob } from './sweeping.ts';
+import { effectOfUndoing, fileNameOf, type UndoEffect } from './undo-effect.ts';
 
 const ADMIN_ONLY = phrase(
   'adminOnlyUndoImport',
@@ -49,72 +48,7 @@ interface Undoing extends PastImport {
   confirmed: boolean;
 }
 
-interface UndoEffect {
-  outset: Outset;
-  rowCount: number;
-  tally: Tally;
-  orphanIds: string[];
-  warnings: string[];
-}
-
 class LedgerMoved extends Error {}
-
-/** What the ledger loses with an import, as its entries stand now, and the names that only it brought. */
-async function effectOfUndoing(
-  db: Db,
-  { flat, members, imports }: Outset,
-  importId: string,
-): Promise<Pick<UndoEffect, 'tally' | 'orphanIds'>> {
-  let tally = EMPTY_TALLY;
-  const stillNamed = new Set(
-    imports.flatMap(({ id, people }) =>
-      id === importId ? [] : people.map(({ userId }) => userId),
-    ),
-  );
-  for await (const entries of entriesByDate(db, { flat })) {
-    tally = tallyEntries(
-      { removed: entries.filter((entry) => entry.importId === importId) },
-      tally,
-    );
-    for (const entry of entries.filter(
-      (other) => other.importId !== importId,
-    )) {
-      for (const userId of peopleIn(entry)) stillNamed.add(userId);
-    }
-    await letOthersIn();
-  }
-  // A name with a stay may have turns and bills too.
-  const orphans = members.filter(
-    ({ imported, nameOnly, stays, userId }) =>
-      imported && nameOnly && stays.length === 0 && !stillNamed.has(userId),
-  );
-  return { tally, orphanIds: orphans.map(({ userId }) => userId) };
-}
-
-/** What an undo would do beyond the obvious. */
-function warningsFor(
-  { members, imports }: Outset,
-  importId: string,
-  tally: Tally,
-): string[] {
-  const laterFiles = imports
-    .slice(
-      0,
-      imports.findIndex(({ id }) => id === importId),
-    )
-    .filter(({ knownRows }) => knownRows > 0)
-    .map(({ fileName }) => `“${fileName}”`);
-  const moved = netsOf(tally);
-  const movesLeaver = members.some(
-    ({ userId, status, nameOnly }) =>
-      status === 'left' && !nameOnly && userId in moved,
-  );
-  return [
-    laterFiles.length > 0 &&
-      `Rows that were already here were skipped in ${listInWords(laterFiles)}. Those that came with this import go too, until you import them again.`,
-    movesLeaver && MOVES_A_LEAVER,
-  ].filter((warning) => warning !== false);
-}
 
 @Injectable()
 export class PastImportsService {
@@ -125,7 +59,7 @@ export class PastImportsService {
     timedWork: TimedWork,
     hooks: FlatHooks,
   ) {
-    hooks.on('accountDeleted', forgetColumnName);
+    hooks.on('accountDeleted', forgetName);
     hooks.on('personMerged', followMerge);
     timedWork.add(sweepJob);
   }
@@ -137,7 +71,12 @@ export class PastImportsService {
     return {
       imports: rows
         .filter(({ status }) => status !== 'discarded')
-        .map((row) => importSchema.parse(row)),
+        .map((row) =>
+          importSchema.parse({
+            ...row,
+            fileName: inLanguage(caller.language, () => fileNameOf(row)),
+          }),
+        ),
     };
   }
 
@@ -152,13 +91,19 @@ export class PastImportsService {
       }
       throw new RuleError(
         'conflict',
-        'The expenses kept changing, so nothing was undone. Try again',
+        phrase(
+          'undoOvertaken',
+          'The expenses kept changing, so nothing was undone. Try again',
+        ),
       );
     });
   }
 
   async previewUndo(caller: Caller, past: PastImport): Promise<UndoPreview> {
-    const { outset, tally, warnings } = await this.#addUp(caller, past);
+    const { outset, tally, warnings, keptRows } = await this.#addUp(
+      caller,
+      past,
+    );
     const moved = netsOf(tally);
     const balances = outset.members.flatMap(({ userId }) => {
       const netMinor = netOf(outset.flat.ledger, userId);
@@ -167,14 +112,18 @@ export class PastImportsService {
         ? [{ userId, netMinor, afterMinor: netMinor + change }]
         : [];
     });
-    return { balances, warnings };
+    return {
+      balances,
+      warnings: inLanguage(caller.language, () => warnings.map(answerOf)),
+      ...(keptRows > 0 && { keptRows }),
+    };
   }
 
   /** Outside the lock, which is then held only briefly, however large the import. */
   async #addUp(
     caller: Caller,
     { flatId, importId }: PastImport,
-  ): Promise<UndoEffect> {
+  ): Promise<UndoEffect & { outset: Outset; rowCount: number }> {
     const outset = await this.database.snapshot((db) =>
       readOutset(db, flatIdOf(caller, flatId), this.clock.now()),
     );
@@ -184,8 +133,7 @@ export class PastImportsService {
     );
     requireAdmin(outset, caller, ADMIN_ONLY);
     const effect = await effectOfUndoing(this.database.db, outset, importId);
-    const warnings = warningsFor(outset, importId, effect.tally);
-    return { outset, rowCount, warnings, ...effect };
+    return { outset, rowCount: rowCount - effect.keptRows, ...effect };
   }
 
   async #tryUndo(
@@ -193,20 +141,29 @@ export class PastImportsService {
     { confirmed, ...past }: Undoing,
   ): Promise<void> {
     const { importId } = past;
-    const { outset, rowCount, tally, orphanIds, warnings } = await this.#addUp(
-      caller,
-      past,
-    );
-    if (warnings.length > 0 && !confirmed) {
-      throw needsConfirmation(warnings.join(' '));
-    }
+    const { outset, rowCount, tally, orphanIds, heirs, warnings } =
+      await this.#addUp(caller, past);
+    if (!confirmed) askFirst(...warnings);
 
+    let { version } = outset.flat.ledger;
+    const requireUnmoved = (change: FlatChange): void => {
+      requireAdmin(change, caller, ADMIN_ONLY);
+      if (change.flat.ledger.version !== version) throw new LedgerMoved();
+    };
+    // Both imports count meanwhile, so stopping halfway changes nothing that anyone sees.
+    for (const [toId, entryIds] of heirs) {
+      await inBatches(entryIds, (ids) =>
+        this.writer.inFlat(withoutKey(caller), async (change) => {
+          requireUnmoved(change);
+          await handOverEntries(change.db, { fromId: importId, toId, ids });
+          change.setLedger({ ...change.flat.ledger, version: (version += 1) });
+          change.record(null);
+        }),
+      );
+    }
     await this.writer.inFlat(caller, async (change) => {
       const { ledger } = change.flat;
-      requireAdmin(change, caller, ADMIN_ONLY);
-      if (ledger.version !== outset.flat.ledger.version) {
-        throw new LedgerMoved();
-      }
+      requireUnmoved(change);
       await updateImport(change.db, {
         id: importId,
         from: 'published',

@@ -3,18 +3,27 @@ import {
   EMPTY_TALLY,
   entryFrom,
   peopleIn,
+  phrase,
   required,
   RuleError,
   tallyEntries,
   type Entry,
   type Tally,
 } from '@flatmate/core';
-import { contentOfRow, datesOf, type Row } from '@flatmate/core/splitwise';
+import {
+  contentOfRow,
+  datesOf,
+  traceOf,
+  type Row,
+} from '@flatmate/core/splitwise';
 import { instantAfter, MINUTE_MS, type Clock } from '../clock.ts';
-import type { Database } from '../db/database.ts';
+import type { Database, Db } from '../db/database.ts';
 import { createEntries } from '../db/queries/entries.ts';
+import { createOverlaps } from '../db/queries/import-overlaps.ts';
 import { createImportBatch, updateImport } from '../db/queries/imports.ts';
 import { letOthersIn } from '../let-others-in.ts';
+import { digestOf } from './digest.ts';
+import { inBatches } from './overlaps.ts';
 
 /** An import that has stored nothing for this long belongs to a server that has stopped. */
 const LEASE_MS = MINUTE_MS;
@@ -36,10 +45,13 @@ export function leaseFrom(now: Date): string {
   return instantAfter(now, LEASE_MS);
 }
 
-export function interrupted(cause: string): RuleError {
+export function stalled(): RuleError {
   return new RuleError(
     'conflict',
-    `${cause}, so nothing was added. Check the file again`,
+    phrase(
+      'importStalled',
+      'The import stalled, so nothing was added. Check the file again',
+    ),
   );
 }
 
@@ -66,28 +78,39 @@ function* batchesOf({
 export async function stage(
   database: Database,
   clock: Clock,
-  staging: Staging,
+  { overlapIds, ...staging }: Staging & { overlapIds: string[] },
 ): Promise<Tally> {
   const { importId } = staging;
+  const store = (
+    stagedRows: number,
+    write: (db: Db) => Promise<void>,
+  ): Promise<void> =>
+    database.transaction(async (db) => {
+      const isHeld = await updateImport(db, {
+        id: importId,
+        from: 'staging',
+        stagedRows,
+        expiresAt: leaseFrom(clock.now()),
+      });
+      if (!isHeld) throw stalled();
+      await write(db);
+    });
+
+  await inBatches(overlapIds, (entryIds) =>
+    store(0, (db) => createOverlaps(db, { importId, entryIds })),
+  );
   let tally = EMPTY_TALLY;
   for (const { start, end, entries } of batchesOf(staging)) {
     const rows = staging.rows.slice(start, end);
     const { first, last } = required(datesOf(rows));
-    await database.transaction(async (db) => {
-      const isHeld = await updateImport(db, {
-        id: importId,
-        from: 'staging',
-        stagedRows: end,
-        expiresAt: leaseFrom(clock.now()),
-      });
-      if (!isHeld) throw interrupted('The import stalled');
+    await store(end, async (db) => {
       await createEntries(db, entries);
       await createImportBatch(db, {
         importId,
         start,
         firstDate: first,
         lastDate: last,
-        rows,
+        rows: rows.map((row) => traceOf(row, digestOf)),
       });
     });
     tally = tallyEntries({ added: entries }, tally);

@@ -2,6 +2,7 @@ import { ACCOUNTS_ROUTES } from './routes/accounts.ts';
 import { BILLS_ROUTES } from './routes/bills.ts';
 import { CHORES_ROUTES } from './routes/chores.ts';
 import { EXPENSES_ROUTES } from './routes/expenses.ts';
+import { HISTORY_ROUTES } from './routes/history.ts';
 import { PEOPLE_ROUTES } from './routes/people.ts';
 import { REMINDERS_AND_ROTA_ROUTES } from './routes/reminders-and-rota.ts';
 import { ROOMS_ROUTES } from './routes/rooms.ts';
@@ -15,6 +16,7 @@ export const ROUTES = {
   ...ROOMS_ROUTES,
   ...CHORES_ROUTES,
   ...EXPENSES_ROUTES,
+  ...HISTORY_ROUTES,
   ...BILLS_ROUTES,
   ...SHOPPING_AND_POLLS_ROUTES,
   ...REMINDERS_AND_ROTA_ROUTES,

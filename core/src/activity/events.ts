@@ -1,6 +1,7 @@
 import { t } from '../language/translate.ts';
 import { BILL_SENTENCES, type BillEvents } from './bills.ts';
 import { CHORE_SENTENCES, type ChoreEvents } from './chores.ts';
+import { HISTORY_SENTENCES, type HistoryEvents } from './history.ts';
 import { MONEY_SENTENCES, type MoneyEvents } from './money.ts';
 import { PEOPLE_SENTENCES, type PeopleEvents } from './people.ts';
 import { POT_SENTENCES, type PotEvents } from './pots.ts';
@@ -15,6 +16,7 @@ import type {
 interface Events
   extends
     PeopleEvents,
+    HistoryEvents,
     RoomEvents,
     ChoreEvents,
     MoneyEvents,
@@ -50,6 +52,7 @@ const SENTENCES: Sentences<Events> = {
   ...ROOM_SENTENCES,
   ...CHORE_SENTENCES,
   ...MONEY_SENTENCES,
+  ...HISTORY_SENTENCES,
   ...BILL_SENTENCES,
   ...POT_SENTENCES,
   ...REMINDER_SENTENCES,

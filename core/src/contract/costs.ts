@@ -11,6 +11,7 @@ import {
 } from './fields.ts';
 import { LIMITS } from './limits.ts';
 import { roomSchema } from './rooms.ts';
+import { categoryField } from './spending.ts';
 
 export const SPLIT_METHODS = ['equal', 'exact', 'shares'] as const;
 export type SplitMethod = (typeof SPLIT_METHODS)[number];
@@ -154,6 +155,7 @@ export type SplitInput = z.infer<typeof splitInputSchema>;
  */
 export const plainCostSchema = z.object({
   description: descriptionField,
+  category: categoryField.nullish(),
   note: paragraphField(msg('Note'), LIMITS.notesLength).nullish(),
 });
 export type PlainCostInput = z.infer<typeof plainCostSchema>;

@@ -28,6 +28,9 @@ const entryFields = {
   deletedAt: instantField.nullable(),
   deletedBy: idField.nullable(),
   importId: idField.nullable(),
+  /** Each is left out when there are none. */
+  commentCount: z.int().optional(),
+  photoCount: z.int().optional(),
 };
 
 export const expenseSchema = expenseContentSchema.extend({

@@ -1,9 +1,11 @@
 import * as z from 'zod';
 import { msg } from '../language/index.ts';
+import { commentSchema, photoSchema } from './attached.ts';
 import { entrySchema } from './entries.ts';
 import { expenseContentSchema } from './expenses.ts';
 import { idField, instantField, lineField, pageQuerySchema } from './fields.ts';
 import { LIMITS } from './limits.ts';
+import { categoryField, monthField } from './spending.ts';
 
 /** Entries in the `ledger` section, and in a page of history or of a statement. */
 export const LEDGER_PAGE_SIZE = 50;
@@ -20,14 +22,19 @@ export const entryDetailSchema = z.object({
   entry: entrySchema,
   /** Oldest first. */
   edits: z.array(editRecordSchema),
+  comments: z.array(commentSchema),
+  photos: z.array(photoSchema),
 });
 export type EntryDetail = z.infer<typeof entryDetailSchema>;
 
 export const historyQuerySchema = pageQuerySchema.extend({
-  /** Part of a description or an item's, in any letter case. */
+  /** An amount, or parts of words in a description, an item or a note, in any order. */
   text: lineField(msg('The search'), LIMITS.titleLength).optional(),
   /** Only what this person paid, shared or received. */
   userId: idField.optional(),
+  /** `other` includes expenses without one. */
+  category: categoryField.optional(),
+  month: monthField.optional(),
   /** Only that pot's entries. Without it, those of the flat and of every pot. */
   potId: idField.optional(),
 });

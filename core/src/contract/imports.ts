@@ -1,7 +1,9 @@
 import { z } from 'zod';
+import { flaw } from '../language/index.ts';
 import {
   confirmQuerySchema,
   dayField,
+  errorAnswerSchema,
   idField,
   instantField,
 } from './fields.ts';
@@ -22,11 +24,17 @@ export const LISTED_PROBLEMS = 1_000;
 /** The body is the file, so its options travel in the query. */
 export const importOptionsSchema = z.object({
   /** Needed only after a refusal with this `field`. */
-  dateOrder: z.enum(DATE_ORDERS, 'Choose dmy, mdy or ymd').optional(),
+  dateOrder: z
+    .enum(DATE_ORDERS, flaw('badDateOrder', 'Choose dmy, mdy or ymd'))
+    .optional(),
   /** Needed only after a refusal with this `field`. */
-  decimalMark: z.enum(DECIMAL_MARKS, 'Choose point or comma').optional(),
+  decimalMark: z
+    .enum(DECIMAL_MARKS, flaw('badDecimalMark', 'Choose point or comma'))
+    .optional(),
   /** For a currency without decimals: rounds rows that have some, which are otherwise left out. */
-  fractions: z.literal('round', 'fractions can only be round').optional(),
+  fractions: z
+    .literal('round', flaw('badFractions', 'fractions can only be round'))
+    .optional(),
   /** For each person in the file a member's id, `resident` or `new`, joined by commas. Without it they are matched by name. */
   people: z.string().toLowerCase().optional(),
 });
@@ -38,13 +46,18 @@ export const importQuerySchema = importOptionsSchema.extend({
 });
 export type ImportQuery = z.infer<typeof importQuerySchema>;
 
-const problemSchema = z.object({
+const remarkSchema = errorAnswerSchema.pick({
+  code: true,
+  params: true,
+  message: true,
+});
+
+const problemSchema = remarkSchema.extend({
   /** All but `totals`, which is the file's own sum, are rows that are left out. */
   kind: z.enum(['currency', 'fraction', 'row', 'totals']),
   /** As a spreadsheet numbers it. */
   row: z.int(),
   description: z.string(),
-  message: z.string(),
 });
 export type ImportProblem = z.infer<typeof problemSchema>;
 
@@ -73,6 +86,8 @@ export const importPreviewSchema = z.object({
   }),
   /** New rows that differ from an entry only in their description, or only in who paid and shares. */
   lookalikeRows: z.int(),
+  /** Known rows that give their category to an imported entry which has none. */
+  categorisedRows: z.int(),
   dates: z.object({ first: dayField, last: dayField }).nullable(),
 });
 export type ImportPreview = z.infer<typeof importPreviewSchema>;
@@ -102,7 +117,9 @@ export const undoPreviewSchema = z.object({
     z.object({ userId: idField, netMinor: z.int(), afterMinor: z.int() }),
   ),
   /** With any, the undo needs confirming. */
-  warnings: z.array(z.string()),
+  warnings: z.array(remarkSchema),
+  /** Rows that stay, because another import had them too. Left out when none does. */
+  keptRows: z.int().optional(),
 });
 export type UndoPreview = z.infer<typeof undoPreviewSchema>;
 

@@ -1,5 +1,6 @@
 export * from './accounts.ts';
 export * from './activity.ts';
+export * from './attached.ts';
 export * from './bills.ts';
 export * from './chores.ts';
 export * from './costs.ts';
@@ -19,4 +20,5 @@ export * from './pots.ts';
 export * from './reminders.ts';
 export * from './section-names.ts';
 export * from './shopping.ts';
+export * from './spending.ts';
 export * from './sync.ts';

@@ -154,6 +154,8 @@ export function contentOf(expense: Expense): ExpenseContent {
     billId,
     importId,
     refundIds,
+    commentCount,
+    photoCount,
     ...content
   } = expense;
   return content;

@@ -1,4 +1,5 @@
 import type { PlainCost, PlainCostInput } from '../contract/costs.ts';
+import { categoryName } from '../history/categories.ts';
 import { msg } from '../language/index.ts';
 
 /** The label and the spelling of each field that a cost keeps as it was sent. Whatever lists them reads this. */
@@ -9,6 +10,7 @@ export const PLAIN_FIELD_WORDS: {
   ];
 } = {
   description: [msg('Description'), String],
+  category: [msg('Category'), categoryName],
   note: [msg('Note'), String],
 };
 

@@ -2,13 +2,16 @@ import { t } from '../language/translate.ts';
 import type { NoticeEntries } from './entry.ts';
 
 export interface ExpenseNotices {
-  commentAdded: { description: string };
+  /** A payment has no description. */
+  commentAdded: { description: string | null };
 }
 
 export const EXPENSE_NOTICES: NoticeEntries<ExpenseNotices> = {
   commentAdded: {
     kind: 'money',
     title: ({ description }) =>
-      t('New comment on “{description}”', { description }),
+      description
+        ? t('New comment on “{description}”', { description })
+        : t('New comment on a payment'),
   },
 };

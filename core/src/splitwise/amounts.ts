@@ -1,11 +1,12 @@
+import { phrase, shown, type Phrase } from '../language/index.ts';
 import type { DecimalMark } from '../contract/imports.ts';
 import type { MoneyFormat } from '../amounts/amount-format.ts';
-import { readAmount } from '../amounts/amount-reading.ts';
+import { readAmount, type AmountReading } from '../amounts/amount-reading.ts';
 import { RuleError } from '../rule-error.ts';
-import { quoted } from './text-cells.ts';
+import { excerptOf } from './text-cells.ts';
 
 /** The minor units in a cell, or why it holds none. */
-export type ReadCell = (cell: string) => number | string;
+export type ReadCell = (cell: string) => number | Phrase;
 
 const LONGEST_AMOUNT = 40;
 /** Accounting formats write zero as a dash. */
@@ -43,12 +44,29 @@ export class DecimalClues {
         decimals === 3 && delimiter === ',' && doubt.character === '.';
       if (isAsExported) return 'point';
     }
+    const where = { row: doubt.row, cell: excerptOf(doubt.cell) };
     throw new RuleError(
       'invalid',
-      `Row ${doubt.row}: in ${quoted(doubt.cell)} the ${markOf(doubt.character)} could mark thousands or decimals. Choose how the file writes decimals`,
+      doubt.character === '.'
+        ? phrase(
+            'importPointUnclear',
+            'Row {row}: in “{cell}” the point could mark thousands or decimals. Choose how the file writes decimals',
+            where,
+          )
+        : phrase(
+            'importCommaUnclear',
+            'Row {row}: in “{cell}” the comma could mark thousands or decimals. Choose how the file writes decimals',
+            where,
+          ),
       { field: 'decimalMark' },
     );
   }
+}
+
+function notAnAmount(cell: string): Phrase {
+  return phrase('rowBadAmount', '“{cell}” is not an amount', {
+    cell: excerptOf(cell),
+  });
 }
 
 export function amountReader(
@@ -64,7 +82,7 @@ export function amountReader(
   );
 
   return (cell) => {
-    if (cell.length > LONGEST_AMOUNT) return `${quoted(cell)} is not an amount`;
+    if (cell.length > LONGEST_AMOUNT) return notAnAmount(cell);
     const [, whole, fraction = ''] = plain.exec(cell) ?? [];
     // Adding 0 turns "-0.00" into plain zero.
     if (whole) return Number(whole + fraction.padEnd(decimals, '0')) + 0;
@@ -72,12 +90,16 @@ export function amountReader(
 
     const text = cell.replace(/^'?\+?/, '');
     const unsigned = SIGNED.exec(text)?.slice(1).join('');
-    const { amountMinor, problem } = readAmount(unsigned ?? text, format);
+    const read = (): AmountReading => readAmount(unsigned ?? text, format);
+    const { amountMinor } = read();
     if (amountMinor !== undefined) {
       return unsigned === undefined ? amountMinor : 0 - amountMinor;
     }
-    return /^(Enter|An amount)/.test(problem)
-      ? `${quoted(cell)} is not an amount`
-      : `${quoted(cell)} does not fit. ${problem}`;
+    if (!/\d/.test(cell)) return notAnAmount(cell);
+    return phrase('rowUnfitAmount', '“{cell}” does not fit. {reason}', {
+      cell: excerptOf(cell),
+      // Read again, in the reader's language.
+      reason: shown(undefined, () => read().problem ?? ''),
+    });
   };
 }

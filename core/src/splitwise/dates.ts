@@ -1,9 +1,10 @@
 import { addDays, type Day } from '../calendar/day.ts';
 import { dayField } from '../contract/fields.ts';
 import { DATE_ORDERS, type DateOrder } from '../contract/imports.ts';
+import { phrase } from '../language/index.ts';
 import { RuleError } from '../rule-error.ts';
 import { forEachPaced, type Pause } from './pacing.ts';
-import { quoted } from './text-cells.ts';
+import { excerptOf } from './text-cells.ts';
 
 const LONGEST_DATE = 60;
 const TIME_OF_DAY = /(T|,? (at )?)\d{1,2}:\d\d.*$/;
@@ -94,7 +95,11 @@ export async function findDateOrder(
     if (fitting.length === 0) {
       throw new RuleError(
         'invalid',
-        `Row ${row}: the date ${quoted(cell)} has its day and month in another order than the rows above. Choose the order, or write all dates as YYYY-MM-DD`,
+        phrase(
+          'importMixedDates',
+          'Row {row}: the date “{cell}” has its day and month in another order than the rows above. Choose the order, or write all dates as YYYY-MM-DD',
+          { row, cell: excerptOf(cell) },
+        ),
         { field: 'dateOrder' },
       );
     }
@@ -111,9 +116,14 @@ export async function findDateOrder(
   await forEachPaced(doubtful, pause, ({ cell, row }) => {
     const days = new Set(fitting.map((order) => readDate(cell, order)));
     if (days.size > 1) {
+      const [one = '', other = ''] = days;
       throw new RuleError(
         'invalid',
-        `Row ${row}: the date ${quoted(cell)} could be ${[...days].join(' or ')}. Choose the order of day and month`,
+        phrase(
+          'importDateUnclear',
+          'Row {row}: the date “{cell}” could be {one} or {other}. Choose the order of day and month',
+          { row, cell: excerptOf(cell), one, other },
+        ),
         { field: 'dateOrder' },
       );
     }

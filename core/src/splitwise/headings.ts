@@ -1,3 +1,4 @@
+import { phrase } from '../language/index.ts';
 import { RuleError } from '../rule-error.ts';
 import type { Line } from './csv-lines.ts';
 
@@ -26,7 +27,10 @@ export function refuseSpliit({ cells }: Line): void {
   if (cells.some((cell) => /^(is reimbursement|split mode)$/i.test(cell))) {
     throw new RuleError(
       'invalid',
-      'This file is in Spliit’s format, which cannot be imported. Only an export from Splitwise or Flatmate can',
+      phrase(
+        'importFromSpliit',
+        'This file is in Spliit’s format, which cannot be imported. Only an export from Splitwise or Flatmate can',
+      ),
     );
   }
 }

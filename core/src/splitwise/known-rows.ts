@@ -9,6 +9,12 @@ interface Stock {
   count: number;
 }
 
+/** An entry that an import made, and a row of the file that would make it again. */
+export interface Overlap<Imported> {
+  row: Row;
+  entry: Imported;
+}
+
 /** Uses up one of each. True when any was there. */
 function take(stocks: Stock[]): boolean {
   const left = stocks.filter(({ count }) => count > 0);
@@ -38,6 +44,12 @@ function entryKeysOf(row: Row, effects: string): string[] {
   ];
 }
 
+function keysOfEntry(entry: EntryContent, memberIds: string[]): string[] {
+  const row = rowOf(entry, memberIds);
+  row.description = tidyText(row.description, LIMITS.titleLength);
+  return entryKeysOf(row, effectsKeyOf(row, memberIds));
+}
+
 function importKeysOf(row: Row, names: string[], effects: string): string[] {
   return [
     `names ${outlineOf(row)}\n${effectsKeyOf(row, names)}`,
@@ -53,20 +65,28 @@ function labelsOf(people: MatchedName[]): { names: string[]; ids: string[] } {
   };
 }
 
+type Digest = (text: string) => string;
+
+/** What an import remembers of a row. Its description may name people, so only a digest of it is kept. */
+export function traceOf({ category, ...row }: Row, digest: Digest): Row {
+  return { ...row, description: row.isPayment ? '' : digest(row.description) };
+}
+
 /**
- * Which rows of a file a flat already has. The file has no ids, so a row is known by its content, in any of three
+ * Which rows of a file a flat already has. The file has no ids, so a row is known by its content, in any of four
  * ways: imported under the same names (however they are matched now), imported for the same members (whatever they
- * are called now), or equal to an entry in the ledger (as the flat's own export is).
+ * are called now), equal to an entry in the ledger (as the flat's own export is), or to an imported entry as it arrived.
  *
  * It holds only digests of the file's rows, so that its size does not depend on the flat's history.
  */
-export class KnownRows {
+export class KnownRows<Imported> {
   readonly #stocks = new Map<string, Stock>();
   readonly #rows: { row: Row; same: Stock[]; alike: Stock[] }[] = [];
+  readonly #arrivals = new Map<Stock | undefined, Imported[]>();
   readonly #labels: ReturnType<typeof labelsOf>;
-  readonly #digest: (key: string) => string;
+  readonly #digest: Digest;
 
-  constructor(people: MatchedName[], digest: (key: string) => string) {
+  constructor(people: MatchedName[], digest: Digest) {
     this.#labels = labelsOf(people);
     this.#digest = digest;
   }
@@ -75,7 +95,7 @@ export class KnownRows {
   lookFor(row: Row): void {
     const effects = effectsKeyOf(row, this.#labels.ids);
     const stocks = [
-      ...importKeysOf(row, this.#labels.names, effects),
+      ...importKeysOf(traceOf(row, this.#digest), this.#labels.names, effects),
       ...entryKeysOf(row, effects),
     ].map((key) => {
       const digest = this.#digest(key);
@@ -86,31 +106,62 @@ export class KnownRows {
     this.#rows.push({ row, same: stocks.slice(0, 3), alike: stocks.slice(3) });
   }
 
-  addImported(rows: Row[], people: MatchedName[]): void {
+  addTraces(traces: Row[], people: MatchedName[]): void {
     const { names, ids } = labelsOf(people);
-    for (const row of rows) {
-      this.#add(importKeysOf(row, names, effectsKeyOf(row, ids)));
+    for (const trace of traces) {
+      this.#add(importKeysOf(trace, names, effectsKeyOf(trace, ids)));
     }
   }
 
   addEntries(entries: EntryContent[], memberIds: string[]): void {
-    for (const entry of entries) {
-      const row = rowOf(entry, memberIds);
-      row.description = tidyText(row.description, LIMITS.titleLength);
-      this.#add(entryKeysOf(row, effectsKeyOf(row, memberIds)));
+    for (const entry of entries) this.#add(keysOfEntry(entry, memberIds));
+  }
+
+  /** An imported entry, and what it said before any edit. */
+  addArrival(
+    entry: Imported,
+    content: EntryContent,
+    memberIds: string[],
+  ): void {
+    for (const key of keysOfEntry(content, memberIds).slice(0, 2)) {
+      const stock = this.#stocks.get(this.#digest(key));
+      if (!stock) continue;
+      const entries = this.#arrivals.get(stock);
+      if (entries) entries.push(entry);
+      else this.#arrivals.set(stock, [entry]);
     }
   }
 
   /** Uses up what it recognises, so it is called once. */
-  sift(): { newRows: Row[]; lookalikeRows: number } {
-    const unknown = this.#rows.filter(({ same, alike }) => {
-      const isKnown = take(same);
+  sift(): {
+    newRows: Row[];
+    lookalikeRows: number;
+    overlaps: Overlap<Imported>[];
+  } {
+    const rowByEntry = new Map<Imported, Row>();
+    const pair = (row: Row, stock: Stock | undefined): boolean => {
+      const entries = this.#arrivals.get(stock) ?? [];
+      let entry = entries.pop();
+      while (entry && rowByEntry.has(entry)) entry = entries.pop();
+      if (entry) rowByEntry.set(entry, row);
+      return entry !== undefined;
+    };
+
+    const unpaired: [Row, Stock | undefined][] = [];
+    const unknown = this.#rows.filter(({ row, same, alike }) => {
+      const isPaired = pair(row, same[2]);
+      const wasImported = take(same.slice(0, 2));
+      const isKnown = take(same.slice(2)) || wasImported || isPaired;
       if (isKnown) take(alike);
+      if (wasImported && !isPaired) unpaired.push([row, alike[0]]);
       return !isKnown;
     });
+    // Their names stood for other people then, so only their outlines still agree.
+    for (const [row, outline] of unpaired) pair(row, outline);
     return {
       newRows: unknown.map(({ row }) => row),
       lookalikeRows: unknown.filter(({ alike }) => take(alike)).length,
+      overlaps: [...rowByEntry].map(([entry, row]) => ({ entry, row })),
     };
   }
 

@@ -1,3 +1,4 @@
+import { phrase } from '../language/index.ts';
 import { NEW_PERSON, NEW_RESIDENT } from '../contract/imports.ts';
 import { foldText } from '../fold-text.ts';
 import { findPerson, type Person } from '../costs/books.ts';
@@ -92,7 +93,11 @@ export function readMatches(
   if (choices.length !== names.length) {
     throw new RuleError(
       'invalid',
-      `The file has ${names.length} people. Give a member's id, “${NEW_RESIDENT}” or “${NEW_PERSON}” for each`,
+      phrase(
+        'importPeopleCount',
+        "The file has {count, plural, one {# person} other {# people}}. Give a member's id, “{resident}” or “{leaver}” for each",
+        { count: names.length, resident: NEW_RESIDENT, leaver: NEW_PERSON },
+      ),
       { field: 'people' },
     );
   }

@@ -1,6 +1,14 @@
 import type { ImportPreview, ImportProblem } from '../contract/imports.ts';
 import { LIMITS } from '../contract/limits.ts';
 import { formatNet } from '../amounts/amount-format.ts';
+import {
+  inLanguage,
+  phrase,
+  say,
+  shown,
+  t,
+  type Phrase,
+} from '../language/index.ts';
 import type { Line } from './csv-lines.ts';
 import { hasFractions, roundRow } from './fractions.ts';
 import { CURRENCY_CODE, type Layout } from './headings.ts';
@@ -8,7 +16,7 @@ import { readCells, readRow } from './read-row.ts';
 import { netsOfRows, type Row } from './rows.ts';
 import { spellingOf, type Reading, type Spelling } from './spelling.ts';
 import { cellAt, isTotals, readTable } from './table.ts';
-import { quoted, readTextCell } from './text-cells.ts';
+import { excerptOf, readTextCell } from './text-cells.ts';
 
 export interface SplitwiseFile {
   /** In column order, like `nets` and each row's cells. */
@@ -18,11 +26,15 @@ export interface SplitwiseFile {
   rows: Row[];
   rowsWithoutEffect: number;
   /** A disagreeing total comes first, then the rows that are left out. */
-  problems: ImportProblem[];
+  problems: RowProblem[];
   totals: ImportPreview['totals'];
 }
 
-type Fault = Pick<ImportProblem, 'kind' | 'message'>;
+interface Fault extends Pick<ImportProblem, 'kind'> {
+  reason: Phrase;
+}
+
+type RowProblem = Fault & Pick<ImportProblem, 'row' | 'description'>;
 
 function currencyOf(line: Line, layout: Layout): string {
   return cellAt(line, layout.currency)
@@ -35,14 +47,20 @@ function currencyFault(currency: string, ours: string): Fault {
   if (CURRENCY_CODE.test(currency)) {
     return {
       kind: 'currency',
-      message: `It is in ${currency}, and this flat counts in ${ours}`,
+      reason: phrase(
+        'rowOtherCurrency',
+        'It is in {currency}, and this flat counts in {ours}',
+        { currency, ours },
+      ),
     };
   }
   return {
     kind: 'row',
-    message: currency
-      ? `${quoted(currency)} is not a currency code`
-      : 'It has no currency',
+    reason: currency
+      ? phrase('rowBadCurrency', '“{cell}” is not a currency code', {
+          cell: excerptOf(currency),
+        })
+      : phrase('rowNoCurrency', 'It has no currency'),
   };
 }
 
@@ -57,11 +75,15 @@ function judgeLine(
     return currencyFault(currency, format.currency);
   }
   const row = readRow(line, spelling);
-  if (typeof row === 'string') return { kind: 'row', message: row };
+  if ('code' in row) return { kind: 'row', reason: row };
   return fractions !== 'round' && hasFractions(row, spelling.scale)
     ? {
         kind: 'fraction',
-        message: `Its amounts are not whole, and ${currency} has no decimals`,
+        reason: phrase(
+          'rowNotWhole',
+          'Its amounts are not whole, and {currency} has no decimals',
+          { currency },
+        ),
       }
     : row;
 }
@@ -72,19 +94,36 @@ function totalsFault(
   spelling: Spelling,
   names: string[],
   sums: number[],
-): string | undefined {
+): Phrase | undefined {
   const stated = readCells(line, spelling);
-  if (typeof stated === 'string') {
-    return `The file’s totals cannot be read: ${stated}`;
+  if (!Array.isArray(stated)) {
+    return phrase(
+      'totalsUnreadable',
+      'The file’s totals cannot be read: {reason}',
+      { reason: shown(stated.code, () => say(stated)) },
+    );
   }
-  const differences = stated.flatMap((total, column) =>
-    total === sums[column]
+  const differences = stated.flatMap((totalMinor, column) =>
+    totalMinor === sums[column]
       ? []
-      : [`${formatNet(total, spelling.format)} for ${names[column]}`],
+      : { name: names[column] ?? '', totalMinor },
   );
-  return differences.length === 0
-    ? undefined
-    : `The file’s totals say ${differences.join(', ')}, which is not what its rows add up to`;
+  if (differences.length === 0) return undefined;
+  const totals = shown(differences, (all) =>
+    all
+      .map(({ name, totalMinor }) =>
+        t('{amount} for {name}|a person’s total in a file', {
+          name,
+          amount: formatNet(totalMinor, spelling.format),
+        }),
+      )
+      .join(', '),
+  );
+  return phrase(
+    'totalsDiffer',
+    'The file’s totals say {totals}, which is not what its rows add up to',
+    { totals },
+  );
 }
 
 /** Throws when the file as a whole cannot be read for certain. A faulty row becomes a problem. */
@@ -106,7 +145,7 @@ export async function readSplitwiseFile(
   const names = layout.people.map(
     (place) =>
       readTextCell(cellAt(layout.heading, place), LIMITS.titleLength) ||
-      'Unnamed',
+      inLanguage(reading.language, () => t('Unnamed|a person')),
   );
   const file: SplitwiseFile = {
     names,
@@ -116,7 +155,7 @@ export async function readSplitwiseFile(
     problems: [],
     totals: 'absent',
   };
-  const problemAt = (line: Line, fault: Fault): ImportProblem => ({
+  const problemAt = (line: Line, fault: Fault): RowProblem => ({
     ...fault,
     row: line.number,
     description: readTextCell(
@@ -133,7 +172,10 @@ export async function readSplitwiseFile(
       // Only the last is the file's sum.
       if (totals) {
         file.problems.push(
-          problemAt(totals, { kind: 'row', message: 'It has no cost' }),
+          problemAt(totals, {
+            kind: 'row',
+            reason: phrase('rowNoCost', 'It has no cost'),
+          }),
         );
       }
       totals = line;
@@ -152,10 +194,10 @@ export async function readSplitwiseFile(
   });
 
   if (totals) {
-    const message = totalsFault(totals, spelling, names, unroundedNets);
-    file.totals = message ? 'differ' : 'agree';
-    if (message) {
-      file.problems.unshift(problemAt(totals, { kind: 'totals', message }));
+    const reason = totalsFault(totals, spelling, names, unroundedNets);
+    file.totals = reason ? 'differ' : 'agree';
+    if (reason) {
+      file.problems.unshift(problemAt(totals, { kind: 'totals', reason }));
     }
   }
   return file;

@@ -6,6 +6,7 @@ import {
   signOf,
   withoutUnused,
 } from '../costs/cost.ts';
+import type { Category } from '../history/categories.ts';
 import { effectOn } from '../ledger/statement.ts';
 import { sumOf } from '../sum.ts';
 
@@ -13,6 +14,7 @@ import { sumOf } from '../sum.ts';
 export interface Row {
   date: Day;
   description: string;
+  category?: Category;
   isPayment: boolean;
   /** Negative for a refund. */
   costMinor: number;
@@ -42,7 +44,7 @@ export function contentOfRow(
   userIds: string[],
   joinOrder: string[] = userIds,
 ): EntryContent | undefined {
-  const { date, description } = row;
+  const { date, description, category } = row;
   const kind = row.costMinor < 0 ? 'refund' : 'expense';
   const amountMinor = Math.abs(row.costMinor);
   const people = inJoinOrder(
@@ -83,6 +85,7 @@ export function contentOfRow(
     kind,
     date,
     description,
+    category,
     amountMinor,
     ...payerFields(payers),
     splitMethod: 'exact',

@@ -1,6 +1,9 @@
 import type { Day } from '../calendar/day.ts';
 import type { ImportOptions } from '../contract/imports.ts';
 import type { MoneyFormat } from '../amounts/amount-format.ts';
+import type { Category } from '../history/categories.ts';
+import { inLanguage, t, type Language } from '../language/index.ts';
+import { categoryReader } from './categories.ts';
 import { amountReader, DecimalClues, type ReadCell } from './amounts.ts';
 import type { Line } from './csv-lines.ts';
 import { findDateOrder, readDate } from './dates.ts';
@@ -13,6 +16,8 @@ export interface Reading extends Omit<ImportOptions, 'people'> {
   /** The flat's currency. Rows in any other are left out. */
   format: MoneyFormat;
   today: Day;
+  /** For a name or a description that the file lacks. */
+  language: Language;
   pause: Pause;
 }
 
@@ -23,13 +28,16 @@ export interface Spelling {
   scale: number;
   readCell: ReadCell;
   readDay: (cell: string) => Day | undefined;
+  readCategory: (cell: string) => Category | undefined;
+  /** Describes a row that says nothing of itself. */
+  untitled: string;
 }
 
 /** Judges by the lines that count, and throws where they leave a doubt that `reading` does not settle. */
 export async function spellingOf(
   { layout, delimiter, forEachLine }: Table,
   counts: (line: Line) => boolean,
-  { format, today, pause, dateOrder, decimalMark }: Reading,
+  { format, today, language, pause, dateOrder, decimalMark }: Reading,
 ): Promise<Spelling> {
   const rowByDate = new Map<string, number>();
   const clues = new DecimalClues();
@@ -68,5 +76,7 @@ export async function spellingOf(
       return typeof amount === 'number' ? amount * scale : readFine(cell);
     },
     readDay: (cell) => days.get(cell),
+    readCategory: categoryReader(),
+    untitled: inLanguage(language, () => t('Imported expense')),
   };
 }

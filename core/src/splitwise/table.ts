@@ -1,4 +1,5 @@
 import { LIMITS } from '../contract/limits.ts';
+import { phrase } from '../language/index.ts';
 import { RuleError } from '../rule-error.ts';
 import { stretchesOf, textOf, type Line } from './csv-lines.ts';
 import {
@@ -20,6 +21,17 @@ const DELIMITERS = [',', ';', '\t', '|'];
 const NUMBER = /^[^\p{L}\d]*\d\P{L}*$/u;
 const WORDS = /^\p{L}\D*$/u;
 
+const TOO_MANY_PEOPLE = phrase(
+  'importTooManyPeople',
+  'A file can have at most {most, number} people',
+  { most: LIMITS.importPeople },
+);
+const TOO_MANY_ROWS = phrase(
+  'importTooManyRows',
+  'A file can have at most {most, number} rows',
+  { most: LIMITS.importRows },
+);
+
 export function cellAt({ cells }: Line, place: number): string {
   return cells[place] ?? '';
 }
@@ -36,18 +48,12 @@ function findLayout(text: string): Pick<Table, 'delimiter' | 'layout'> {
   throw new RuleError(
     'invalid',
     text.trim() === ''
-      ? 'This file is empty'
-      : 'This is not a Splitwise export. It needs the headings Date, Description, Category, Cost and Currency, then one for each person',
+      ? phrase('importEmpty', 'This file is empty')
+      : phrase(
+          'importNoHeadings',
+          'This is not a Splitwise export. It needs the headings Date, Description, Category, Cost and Currency, then one for each person',
+        ),
   );
-}
-
-function refuseOver(count: number, limit: number, what: string): void {
-  if (count > limit) {
-    throw new RuleError(
-      'tooLarge',
-      `A file can have at most ${limit.toLocaleString('en-US')} ${what}`,
-    );
-  }
 }
 
 /** Under other headings the same columns would mean other people. */
@@ -59,7 +65,11 @@ function isRepeatedHeading(line: Line, layout: Layout): boolean {
   if (line.cells.every((_, place) => isSame(place))) return true;
   throw new RuleError(
     'invalid',
-    `Row ${line.number} starts a second table with other headings. Import one export at a time`,
+    phrase(
+      'importSecondTable',
+      'Row {row} starts a second table with other headings. Import one export at a time',
+      { row: line.number },
+    ),
   );
 }
 
@@ -87,7 +97,9 @@ export async function readTable(
 ): Promise<Table> {
   const text = textOf(bytes);
   const { delimiter, layout } = findLayout(text);
-  refuseOver(layout.people.length, LIMITS.importPeople, 'people');
+  if (layout.people.length > LIMITS.importPeople) {
+    throw new RuleError('tooLarge', TOO_MANY_PEOPLE);
+  }
 
   async function forEachLine(visit: (line: Line) => void): Promise<void> {
     for (const stretch of stretchesOf(text, delimiter)) {
@@ -97,7 +109,11 @@ export async function readTable(
         if (line.hasBrokenQuotes) {
           throw new RuleError(
             'invalid',
-            `Row ${line.number} has a quotation mark that is not closed, or is far too long`,
+            phrase(
+              'importOpenQuote',
+              'Row {row} has a quotation mark that is not closed, or is far too long',
+              { row: line.number },
+            ),
           );
         }
         if (!isRepeatedHeading(line, layout)) visit(line);
@@ -111,7 +127,9 @@ export async function readTable(
   const withWords = new Set<number>();
   await forEachLine((line) => {
     const kind = isTotals(line, layout) ? 'totals' : 'rows';
-    refuseOver((counts[kind] += 1), LIMITS.importRows, 'rows');
+    if ((counts[kind] += 1) > LIMITS.importRows) {
+      throw new RuleError('tooLarge', TOO_MANY_ROWS);
+    }
     if (kind === 'totals') return;
     for (const place of layout.people) {
       if (withNumbers.has(place)) continue;

@@ -33,6 +33,6 @@ export function readTextCell(cell: string, maxLength: number): string {
 }
 
 /** A cell as a message quotes it. */
-export function quoted(cell: string): string {
-  return `“${tidyText(cell, 30)}”`;
+export function excerptOf(cell: string): string {
+  return tidyText(cell, 30);
 }

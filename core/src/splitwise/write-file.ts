@@ -2,6 +2,7 @@ import Papa from 'papaparse';
 import type { Day } from '../calendar/day.ts';
 import type { EntryContent } from '../contract/entries.ts';
 import { formatAmount, type MoneyFormat } from '../amounts/amount-format.ts';
+import { FILE_CATEGORIES } from './categories.ts';
 import { distinctNames, type NamedPerson } from './matching.ts';
 import { netsOfRows, rowOf } from './rows.ts';
 import { guardFormula } from './text-cells.ts';
@@ -52,7 +53,9 @@ export class SplitwiseWriter {
         return [
           row.date,
           guardFormula(description),
-          row.isPayment ? 'Payment' : 'General',
+          entry.kind === 'settlement'
+            ? 'Payment'
+            : FILE_CATEGORIES[entry.category ?? 'other'],
           this.#amount(row.costMinor),
           ...this.#amountCells(row.cells),
         ];

@@ -1,13 +1,65 @@
+CREATE TABLE "comments" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"flat_id" uuid NOT NULL,
+	"entry_id" uuid NOT NULL,
+	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "comments_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"created_at" timestamp with time zone NOT NULL,
+	"author_id" uuid NOT NULL,
+	"text" text NOT NULL
+);--> statement-breakpoint
+CREATE TABLE "photo_files" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"jpeg" "bytea" NOT NULL
+);--> statement-breakpoint
+CREATE TABLE "photos" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"flat_id" uuid NOT NULL,
+	"entry_id" uuid NOT NULL,
+	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "photos_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"created_at" timestamp with time zone NOT NULL,
+	"added_by" uuid NOT NULL,
+	"byte_count" integer NOT NULL
+);--> statement-breakpoint
+CREATE TABLE "import_overlaps" (
+	"entry_id" uuid NOT NULL,
+	"import_id" uuid NOT NULL,
+	CONSTRAINT "import_overlaps_entry_id_import_id_pk" PRIMARY KEY("entry_id","import_id")
+);--> statement-breakpoint
+CREATE TABLE "spending" (
+	"flat_id" uuid NOT NULL,
+	"month" text NOT NULL,
+	"category" text NOT NULL,
+	"source_id" uuid NOT NULL,
+	"total_minor" bigint NOT NULL,
+	"shares" jsonb NOT NULL,
+	CONSTRAINT "spending_flat_id_month_category_source_id_pk" PRIMARY KEY("flat_id","month","category","source_id")
+);--> statement-breakpoint
 ALTER TABLE "users" ADD COLUMN "language" text DEFAULT 'en' NOT NULL;--> statement-breakpoint
 ALTER TABLE "bills" ADD COLUMN "kind" text DEFAULT 'expense' NOT NULL;--> statement-breakpoint
 ALTER TABLE "entries" ADD COLUMN "pot_id" uuid;--> statement-breakpoint
+ALTER TABLE "entries" ADD COLUMN "comment_count" integer;--> statement-breakpoint
+ALTER TABLE "entries" ADD COLUMN "photo_count" integer;--> statement-breakpoint
 ALTER TABLE "flats" ADD COLUMN "rooms" json DEFAULT '[]' NOT NULL;--> statement-breakpoint
 ALTER TABLE "memberships" ADD COLUMN "rooms" json DEFAULT '[]' NOT NULL;--> statement-breakpoint
+ALTER TABLE "imports" ADD COLUMN "untraced_rows" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
 ALTER TABLE "notices" ADD COLUMN "code" text DEFAULT 'reminderDue' NOT NULL;--> statement-breakpoint
 ALTER TABLE "notices" ADD COLUMN "params" jsonb DEFAULT '{}'::jsonb NOT NULL;--> statement-breakpoint
 ALTER TABLE "notices" ADD COLUMN "mail_due_at" timestamp with time zone;--> statement-breakpoint
 ALTER TABLE "notices" ADD COLUMN "mail_tries" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
 ALTER TABLE "shopping_items" ADD COLUMN "repeat_of" uuid;--> statement-breakpoint
+ALTER TABLE "comments" ADD CONSTRAINT "comments_flat_id_flats_id_fk" FOREIGN KEY ("flat_id") REFERENCES "public"."flats"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "comments" ADD CONSTRAINT "comments_entry_id_entries_id_fk" FOREIGN KEY ("entry_id") REFERENCES "public"."entries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photo_files" ADD CONSTRAINT "photo_files_id_photos_id_fk" FOREIGN KEY ("id") REFERENCES "public"."photos"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photos" ADD CONSTRAINT "photos_flat_id_flats_id_fk" FOREIGN KEY ("flat_id") REFERENCES "public"."flats"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photos" ADD CONSTRAINT "photos_entry_id_entries_id_fk" FOREIGN KEY ("entry_id") REFERENCES "public"."entries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "import_overlaps" ADD CONSTRAINT "import_overlaps_entry_id_entries_id_fk" FOREIGN KEY ("entry_id") REFERENCES "public"."entries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "import_overlaps" ADD CONSTRAINT "import_overlaps_import_id_imports_id_fk" FOREIGN KEY ("import_id") REFERENCES "public"."imports"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "spending" ADD CONSTRAINT "spending_flat_id_flats_id_fk" FOREIGN KEY ("flat_id") REFERENCES "public"."flats"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "comments_entry_id_index" ON "comments" USING btree ("entry_id");--> statement-breakpoint
+CREATE INDEX "comments_flat_id_index" ON "comments" USING btree ("flat_id");--> statement-breakpoint
+CREATE INDEX "photos_entry_id_index" ON "photos" USING btree ("entry_id");--> statement-breakpoint
+CREATE INDEX "photos_flat_id_index" ON "photos" USING btree ("flat_id");--> statement-breakpoint
+CREATE INDEX "import_overlaps_import_id_index" ON "import_overlaps" USING btree ("import_id");--> statement-breakpoint
 CREATE INDEX "notices_to_mail" ON "notices" USING btree ("mail_due_at") WHERE mail_due_at is not null;--> statement-breakpoint
 -- An entry is for everyone if it is split equally among exactly its residents, or if a bill for everyone posted it
 -- and no edit took anyone out. No share changes.
@@ -33,6 +85,32 @@ WHERE (
       AND NOT edit."after" -> 'shares' @> jsonb_build_array(jsonb_build_object('userId', sharer -> 'userId'))
   )
 );--> statement-breakpoint
+-- Search holds only what people typed, without apostrophes or hyphens.
+UPDATE entries SET search_text = CASE kind
+  WHEN 'settlement' THEN ''
+  ELSE replace(replace(replace(translate(
+    CASE kind WHEN 'refund' THEN regexp_replace(search_text, '\nrefund$', '') ELSE search_text END,
+    'øł''‘’ʼ`‐–-', 'ol'), 'ß', 'ss'), 'æ', 'ae'), 'œ', 'oe')
+END WHERE kind <> 'expense' OR search_text ~ '[ßæœøł''‘’ʼ`‐–-]';--> statement-breakpoint
+INSERT INTO spending (flat_id, month, category, source_id, total_minor, shares)
+SELECT flat_id, month, 'other', source_id, sum(minor), coalesce(jsonb_object_agg("userId", minor) FILTER (WHERE minor <> 0), '{}')
+FROM (
+  SELECT flat_id, to_char(date, 'YYYY-MM') AS month, coalesce(import_id, flat_id) AS source_id, "userId",
+    sum(CASE kind WHEN 'refund' THEN -"shareMinor" ELSE "shareMinor" END) AS minor
+  FROM entries, jsonb_to_recordset(shares) AS share("userId" text, "shareMinor" int)
+  WHERE deleted_at IS NULL GROUP BY 1, 2, 3, 4
+) by_person GROUP BY 1, 2, 4;--> statement-breakpoint
+-- An import keeps only a digest of each description, and no name of a deleted account.
+UPDATE import_batches SET "rows" = (
+  SELECT jsonb_agg(line || jsonb_build_object('description', CASE WHEN (line -> 'isPayment')::boolean THEN ''
+    ELSE left(encode(sha256(convert_to(line ->> 'description', 'UTF8')), 'base64'), 20) END) ORDER BY place)
+  FROM jsonb_array_elements("rows") WITH ORDINALITY AS lines(line, place)
+);--> statement-breakpoint
+UPDATE imports SET file_name = ''
+WHERE file_name = 'Splitwise export' OR people @> '[{"name": "Former flatmate"}]'
+  OR created_by IN (SELECT id FROM users WHERE email IS NULL);--> statement-breakpoint
+UPDATE imports SET untraced_rows = known_rows,
+  people = replace(people::text, '"name": "Former flatmate"', '"name": ""')::jsonb;--> statement-breakpoint
 UPDATE "notices" SET
 	"code" = CASE
 		WHEN "kind" = 'chore' AND "key" LIKE '%:needed' THEN 'choreNeeded'
@@ -81,6 +159,7 @@ UPDATE "activity" SET "event" = jsonb_set(
 WHERE "event" ->> 'kind' = 'reminderEdited' AND "event" #>> '{after,repeat}' IS NOT NULL;--> statement-breakpoint
 -- An unticked item kept the expense of its earlier purchase.
 UPDATE "shopping_items" SET "expense_id" = NULL WHERE "bought_by" IS NULL AND "expense_id" IS NOT NULL;--> statement-breakpoint
+ALTER TABLE "imports" DROP COLUMN "known_rows";--> statement-breakpoint
 ALTER TABLE "notices" DROP COLUMN "kind";--> statement-breakpoint
 ALTER TABLE "notices" DROP COLUMN "title";--> statement-breakpoint
 ALTER TABLE "notices" DROP COLUMN "is_mailed";

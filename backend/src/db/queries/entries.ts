@@ -4,7 +4,8 @@ import { toSnakeCase } from 'drizzle-orm/casing';
 import type { Db } from '../database.ts';
 import { param, prepared, rowParams } from '../prepared.ts';
 import { entries, expenseEdits } from '../schema/entries.ts';
-import { entryOf, rowOf } from './entry-rows.ts';
+import { entryOf, rowOf, UNWRITTEN } from './entry-rows.ts';
+import { counting, countSpending, recountingSpending } from './spending.ts';
 
 /** A flat, as far as reading its entries needs it. */
 export interface EntryOwner {
@@ -19,8 +20,13 @@ export function isPublished(
   return importId === null || ledger.importIds.includes(importId);
 }
 
+const WRITTEN = rowParams(entries, ...UNWRITTEN);
+
 const insertEntry = prepared((db) =>
-  db.insert(entries).values(rowParams(entries, 'position')),
+  counting(
+    db,
+    db.$with('added').as(db.insert(entries).values(WRITTEN).returning()),
+  ),
 );
 
 export async function createEntry(db: Db, entry: Entry): Promise<void> {
@@ -28,7 +34,7 @@ export async function createEntry(db: Db, entry: Entry): Promise<void> {
 }
 
 const writtenColumns = Object.entries(getTableColumns(entries)).filter(
-  ([name]) => name !== 'position',
+  ([name]) => name in WRITTEN,
 );
 const columnNames = sql.raw(
   writtenColumns.map(([name]) => `"${toSnakeCase(name)}"`).join(),
@@ -45,11 +51,17 @@ export async function createEntries(db: Db, batch: Entry[]): Promise<void> {
   await db.execute(
     sql`insert into ${entries} (${columnNames}) select * from json_to_recordset(${rows}::json) as batch(${recordShape})`,
   );
+  await countSpending(
+    db,
+    batch.map(({ id }) => id),
+  );
 }
 
 export async function replaceEntry(db: Db, entry: Entry): Promise<void> {
   const { id, flatId, ...values } = rowOf(entry);
-  await db.update(entries).set(values).where(eq(entries.id, id));
+  await recountingSpending(db, [id], () =>
+    db.update(entries).set(values).where(eq(entries.id, id)),
+  );
 }
 
 /** Rewrites stored entries in one statement. The list of ids keeps the planner on the primary key. */
@@ -57,10 +69,12 @@ export async function replaceEntries(db: Db, batch: Entry[]): Promise<void> {
   const rows = batch.map((entry) => [entry.id, rowOf(entry)]);
   const byId = JSON.stringify(Object.fromEntries(rows));
   const ids = batch.map(({ id }) => id);
-  await db.execute(
-    sql`update ${entries} set (${columnNames}) = (
+  await recountingSpending(db, ids, () =>
+    db.execute(
+      sql`update ${entries} set (${columnNames}) = (
       select * from jsonb_to_record(${byId}::jsonb -> entries.id::text) as batch(${recordShape})
     ) where ${inArray(entries.id, ids)}`,
+    ),
   );
 }
 

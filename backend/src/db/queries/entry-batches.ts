@@ -3,6 +3,7 @@ import {
   and,
   between,
   eq,
+  getTableColumns,
   gte,
   isNotNull,
   lte,
@@ -18,24 +19,40 @@ import { entryOf } from './entry-rows.ts';
 import type { Place } from './history.ts';
 
 const PAGE_SIZE = 500;
+/** As stored: a long list of days is compressed to about a tenth. */
+const PAGE_EXTRAS_BYTES = 100_000;
 
-const laterEntries = prepared((db) =>
-  db
-    .select()
+const laterEntries = prepared((db) => {
+  const { date, position } = entries;
+  const later = db
+    .select({
+      ...getTableColumns(entries),
+      bytesBefore:
+        sql<number>`coalesce(sum(pg_column_size(${entries.extras})) over (
+        order by ${date}, ${position} rows between unbounded preceding and 1 preceding), 0)`.as(
+          'bytes_before',
+        ),
+    })
     .from(entries)
     .where(
       and(
         eq(entries.flatId, param('flatId')),
-        sql`(${entries.date}, ${entries.position}) > (${param('date')}, ${param('position')})`,
-        lte(entries.date, param('last')),
+        sql`(${date}, ${position}) > (${param('date')}, ${param('position')})`,
+        lte(date, param('last')),
       ),
     )
-    .orderBy(entries.date, entries.position)
+    .orderBy(date, position)
     // Given a plain number, a planner that has not yet counted an import sorts the whole history for each page.
     .limit(
       sql`(select ${sql.raw(String(PAGE_SIZE))})` as unknown as Placeholder,
-    ),
-);
+    )
+    .as('later');
+  return db
+    .select()
+    .from(later)
+    .where(lte(later.bytesBefore, PAGE_EXTRAS_BYTES))
+    .orderBy(later.date, later.position);
+});
 
 /** A flat's history in pages, oldest first, deleted entries included. Each page is read on its own. */
 export async function* entriesByDate(
@@ -55,8 +72,10 @@ export async function* entriesByDate(
       position,
       last,
     });
-    yield rows.filter((row) => isPublished(row, flat)).map(entryOf);
-    after = rows[PAGE_SIZE - 1];
+    yield rows
+      .filter((row) => isPublished(row, flat))
+      .map(({ bytesBefore, ...row }) => entryOf(row));
+    after = rows.at(-1);
   }
 }
 

@@ -1,29 +1,19 @@
-import { foldText, required, type Entry, type Expense } from '@flatmate/core';
+import { required, searchTextOf, type Entry } from '@flatmate/core';
 import { getTableColumns } from 'drizzle-orm';
 import { entries, type EntryRow } from '../schema/entries.ts';
 
-type WrittenRow = Omit<EntryRow, 'position'>;
+/** The columns that saving an entry leaves alone. */
+export const UNWRITTEN = ['position', 'commentCount', 'photoCount'] as const;
+type WrittenRow = Omit<EntryRow, (typeof UNWRITTEN)[number]>;
 
 const COLUMNS = getTableColumns(entries);
 
-function searchTextOf({
-  kind,
-  description,
-  items = [],
-  original,
-}: Expense): string {
-  const words = [
-    description,
-    ...items.map((item) => item.description),
-    original?.currency,
-    kind === 'refund' && kind,
-  ];
-  // Nobody can type a line break, so no search matches across two of these.
-  return foldText(words.filter(Boolean).join('\n'));
-}
-
 /** Whatever has no column goes into `extras`, so a new field of a cost needs nothing here. */
-export function rowOf(entry: Entry): WrittenRow {
+export function rowOf({
+  commentCount,
+  photoCount,
+  ...entry
+}: Entry): WrittenRow {
   if (entry.kind === 'settlement') {
     const { fromId, toId, ...settlement } = entry;
     return {
@@ -31,7 +21,7 @@ export function rowOf(entry: Entry): WrittenRow {
       payerId: fromId,
       receiverId: toId,
       description: null,
-      searchText: 'payment',
+      searchText: '',
       splitMethod: null,
       shares: null,
       extras: null,
@@ -69,9 +59,13 @@ export function entryOf(row: EntryRow): Entry {
     editedAt,
     billId,
     potId,
-    ...columns
+    commentCount,
+    photoCount,
+    ...common
   } = row;
-  const common = potId ? { ...columns, potId } : columns;
+  if (potId) Object.assign(common, { potId });
+  if (commentCount) Object.assign(common, { commentCount });
+  if (photoCount) Object.assign(common, { photoCount });
   return kind === 'settlement'
     ? {
         kind,

@@ -1,4 +1,11 @@
-import { foldText, type Day, type Entry } from '@flatmate/core';
+import {
+  monthAfter,
+  searchFormOf,
+  type Category,
+  type Day,
+  type Entry,
+  type SearchTerm,
+} from '@flatmate/core';
 import {
   and,
   desc,
@@ -23,7 +30,8 @@ export type Place = Pick<EntryRow, 'date' | 'position'>;
 
 export interface EntryFilter {
   flat: EntryOwner;
-  text?: string;
+  terms?: SearchTerm[];
+  category?: Category;
   userId?: string;
   /** Only that pot's books, or with null the flat's own. */
   potId?: string | null;
@@ -35,14 +43,25 @@ export interface EntryPage {
   next: Place | null;
 }
 
-const AFTER_EVERYTHING: Place = { date: '9999-12-31', position: 0 };
 const inFlat = eq(entries.flatId, param('flatId'));
 
-function filterValues({ flat, text = '', userId, potId }: EntryFilter): object {
+function withPatterns({ words, kinds, amount }: SearchTerm): object {
+  const patterns = words.map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
+  return { patterns, kinds, ...amount };
+}
+
+function filterValues({
+  flat,
+  terms,
+  category,
+  userId,
+  potId,
+}: EntryFilter): object {
   return {
     flatId: flat.id,
     importIds: flat.ledger.importIds,
-    text: foldText(text),
+    terms: terms ? JSON.stringify(terms.map(withPatterns)) : null,
+    category: category ?? null,
     userId: userId ?? null,
     booksId: potId === undefined ? null : (potId ?? flat.id),
     named: JSON.stringify([{ userId }]),
@@ -54,6 +73,8 @@ function matchesFilter(
     | 'flatId'
     | 'potId'
     | 'importId'
+    | 'kind'
+    | 'amountMinor'
     | 'searchText'
     | 'payerId'
     | 'receiverId'
@@ -64,10 +85,17 @@ function matchesFilter(
 ): SQL {
   const userId = sql`${param('userId')}::uuid`;
   const booksId = sql`${param('booksId')}::uuid`;
+  const terms = sql`${param('terms')}::jsonb`;
+  const category = sql`${param('category')}::text`;
   const named = sql`${param('named')}::jsonb`;
   return sql`(${row.importId} is null or ${row.importId} = any(${param('importIds')}::text::uuid[]))
     and (${booksId} is null or ${booksId} = coalesce(${row.potId}, ${row.flatId}))
-    and strpos(${row.searchText}, ${param('text')}) > 0
+    and (${category} is null or (${row.receiverId} is null and ${row.amountMinor} > 0
+      and ${category} = coalesce(${row.extras} ->> 'category', 'other')))
+    and (${terms} is null or not exists (
+      select from jsonb_to_recordset(${terms}) as term(patterns text[], kinds text[], "leastMinor" int, "mostMinor" int)
+      where (${row.searchText} like all(patterns) or ${row.kind} = any(kinds)
+        or ${row.amountMinor} between "leastMinor" and "mostMinor") is not true))
     and (${userId} is null or ${userId} in (${row.payerId}, ${row.receiverId})
       or ${row.shares} @> ${named} or ${row.extras} -> 'payers' @> ${named})`;
 }
@@ -83,6 +111,7 @@ const pageOfEntries = prepared((db) => {
     .where(
       and(
         inFlat,
+        gte(entries.date, param('from')),
         sql`(${entries.date}, ${entries.position}) < (${param('date')}, ${param('position')})`,
       ),
     )
@@ -115,12 +144,16 @@ export async function listEntries(
   {
     before,
     size,
+    month,
     ...filter
-  }: EntryFilter & { before?: Place | null; size: number },
+  }: EntryFilter & { before?: Place | null; size: number; month?: string },
 ): Promise<EntryPage> {
   const rows = await pageOfEntries(db, {
     ...filterValues(filter),
-    ...(before ?? AFTER_EVERYTHING),
+    from: `${month ?? '0001-01'}-01`,
+    date: `${month ? monthAfter(month, 1) : '9999-12'}-01`,
+    position: 0,
+    ...before,
     limit: size + 1,
   });
   const count = countThatFits(rows, size);
@@ -166,4 +199,34 @@ export async function sumExpensesByMonth(
   return Object.fromEntries(
     rows.map(({ month, totalMinor }) => [month, totalMinor]),
   );
+}
+
+const chosenCategory = prepared((db) => {
+  const category = sql<Category>`${entries.extras} ->> 'category'`;
+  return db
+    .select({ category })
+    .from(entries)
+    .where(
+      and(
+        inFlat,
+        sql`split_part(${entries.searchText}, chr(10), 1) = ${param('description')}`,
+        isNull(entries.deletedAt),
+        sql`${category} is not null`,
+        matchesFilter(entries),
+      ),
+    )
+    .orderBy(desc(entries.date), desc(entries.position))
+    .limit(1);
+});
+
+/** That of the latest expense with this description that has one. */
+export async function findChosenCategory(
+  db: Db,
+  { flat, description }: { flat: EntryOwner; description: string },
+): Promise<Category | null> {
+  const [latest] = await chosenCategory(db, {
+    ...filterValues({ flat }),
+    description: searchFormOf(description),
+  });
+  return latest?.category ?? null;
 }

@@ -5,10 +5,11 @@ import type { Db } from '../database.ts';
 import { param, prepared } from '../prepared.ts';
 import { entries } from '../schema/entries.ts';
 import { importBatches, imports, type ImportRow } from '../schema/imports.ts';
+import { deleteSpending } from './spending.ts';
 
 export async function createImport(
   db: Db,
-  row: Omit<ImportRow, 'position'>,
+  row: Omit<ImportRow, 'position' | 'untracedRows'>,
 ): Promise<void> {
   await db.insert(imports).values(row);
 }
@@ -35,7 +36,12 @@ export async function updateImport(
   }: { id: string; from: ImportRow['status'] } & Partial<
     Pick<
       ImportRow,
-      'status' | 'stagedRows' | 'expiresAt' | 'people' | 'createdBy'
+      | 'status'
+      | 'stagedRows'
+      | 'expiresAt'
+      | 'people'
+      | 'createdBy'
+      | 'fileName'
     >
   >,
 ): Promise<boolean> {
@@ -120,6 +126,11 @@ export async function sweepImport(
     .delete(entries)
     .where(sql`${entries.id} = any(array${some})`)
     .returning({ id: entries.id });
-  if (length < limit) await db.delete(imports).where(eq(imports.id, id));
+  if (length === limit) return length;
+  const [swept] = await db
+    .delete(imports)
+    .where(eq(imports.id, id))
+    .returning({ flatId: imports.flatId, sourceId: imports.id });
+  if (swept) await deleteSpending(db, swept);
   return length;
 }

@@ -51,6 +51,9 @@ export const entries = pgTable(
     potId: uuid(),
     /** Nobody sees the entry unless the flat's ledger lists this import as published. */
     importId: uuid(),
+    /** Null for none. Only the queries of comments and photos write these. */
+    commentCount: integer(),
+    photoCount: integer(),
   },
   (table) => [
     index().on(table.flatId, table.date, table.position),

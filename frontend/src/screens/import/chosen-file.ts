@@ -1,4 +1,4 @@
-import { LIMITS } from '@flatmate/core';
+import { LIMITS, t } from '@flatmate/core';
 import type { Upload } from '../../api/imports';
 import { hideToast, showError } from '../../components';
 import { createStore } from '../../offline/store';
@@ -15,7 +15,11 @@ export async function chooseFile(): Promise<boolean> {
     if (!picked) return false;
     hideToast();
     if ((picked.size ?? 0) > LIMITS.importBytes) {
-      showError(`A file can be at most ${LIMITS.importBytes / 1e6} MB`);
+      showError(
+        t('A file can be at most {megabytes} MB', {
+          megabytes: LIMITS.importBytes / 1e6,
+        }),
+      );
       return false;
     }
     chosenFile.set({
@@ -26,7 +30,7 @@ export async function chooseFile(): Promise<boolean> {
     return true;
   } catch {
     showError(
-      'That file could not be opened. Save it on this device and try again.',
+      t('That file could not be opened. Save it on this device and try again.'),
     );
     return false;
   }

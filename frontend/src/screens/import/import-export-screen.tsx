@@ -1,3 +1,4 @@
+import { t } from '@flatmate/core';
 import type { ReactNode } from 'react';
 import { messageOf } from '../../offline/failure';
 import { useFlat, useIsAdmin, useNameOf } from '../../api/flat';
@@ -25,24 +26,26 @@ function ImportPanel(): ReactNode {
   }
 
   return (
-    <Panel
-      title="Import from Splitwise"
-      subtitle="Expenses, payments and balances, to the cent"
-    >
+    <Panel title={t('Import from Splitwise')}>
       {isAdmin ? (
         <Card>
           <Text>
-            In Splitwise, open your group and choose “Export as spreadsheet”.
-            Pick that file here and check it before anything is added.
+            {t(
+              'In Splitwise, open your group and choose “Export as spreadsheet”. You check the file here before anything is added.',
+            )}
           </Text>
           <Button
             icon="file-upload-outline"
-            label="Choose file"
+            label={t('Choose file')}
             onPress={choose}
           />
         </Card>
       ) : (
-        <Note text={`Only the admin can import. Ask ${adminName}.`} />
+        <Note
+          text={t('Only the admin can import. Ask {name}.', {
+            name: adminName,
+          })}
+        />
       )}
     </Panel>
   );
@@ -51,16 +54,13 @@ function ImportPanel(): ReactNode {
 function ExportPanel(): ReactNode {
   const { mutate, isPending } = useExport();
   return (
-    <Panel title="Export" subtitle="Your records are yours to take">
+    <Panel title={t('Export')}>
       <Card>
-        <Text>
-          Every expense and payment in one CSV file, laid out like Splitwise’s.
-          It opens in any spreadsheet.
-        </Text>
+        <Text>{t('Every expense and payment, for any spreadsheet.')}</Text>
         <Button
           kind="tonal"
           icon="file-download-outline"
-          label="Export CSV"
+          label={t('Export CSV')}
           loading={isPending}
           onPress={() =>
             mutate(undefined, {

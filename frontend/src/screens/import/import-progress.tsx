@@ -1,4 +1,4 @@
-import type { Import } from '@flatmate/core';
+import { t, type Import } from '@flatmate/core';
 import type { ReactNode } from 'react';
 import { Bar, Column, Text } from '../../components';
 
@@ -8,7 +8,7 @@ export function ImportProgress({ running }: { running?: Import }): ReactNode {
   return (
     <Column
       role="progressbar"
-      aria-label="Importing"
+      aria-label={t('Importing')}
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={Math.floor(fraction * 100)}
@@ -16,8 +16,11 @@ export function ImportProgress({ running }: { running?: Import }): ReactNode {
     >
       <Text tabular>
         {running
-          ? `Adding row ${running.stagedRows} of ${running.rowCount}`
-          : 'Sending the file'}
+          ? t('Adding row {row} of {count}', {
+              row: running.stagedRows,
+              count: running.rowCount,
+            })
+          : t('Sending the file')}
       </Text>
       <Bar fraction={fraction} />
     </Column>

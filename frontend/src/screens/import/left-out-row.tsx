@@ -1,4 +1,4 @@
-import type { ImportProblem } from '@flatmate/core';
+import { t, type ImportProblem } from '@flatmate/core';
 import { memo, type ReactNode } from 'react';
 import { Card, PanelHeading, PanelSlice, Text } from '../../components';
 
@@ -20,15 +20,20 @@ export const LeftOutRow = memo(function LeftOutRow({
     <PanelSlice first={isFirst} last={isLast}>
       {isFirst && (
         <PanelHeading
-          title="Left out"
-          subtitle="Add these by hand, or fix them and import again."
+          title={t('Left out')}
+          subtitle={t('Add these by hand, or fix them and import again.')}
         />
       )}
       <Card
-        title={`Row ${problem.row}: ${problem.description}`}
+        title={t('Row {row}: {description}', {
+          row: problem.row,
+          description: problem.description,
+        })}
         subtitle={problem.message}
       />
-      {isLast && unlisted > 0 && <Text tone="muted">And {unlisted} more.</Text>}
+      {isLast && unlisted > 0 && (
+        <Text tone="muted">{t('And {count} more.', { count: unlisted })}</Text>
+      )}
     </PanelSlice>
   );
 });

@@ -1,4 +1,4 @@
-import { countOf, dayAt, formatDay, type Import } from '@flatmate/core';
+import { countOf, dayAt, formatDay, t, type Import } from '@flatmate/core';
 import { useState, type ReactNode } from 'react';
 import { useFlat, useIsAdmin, useNameOf, useToday } from '../../api/flat';
 import { useImports } from '../../api/imports';
@@ -13,7 +13,7 @@ function UndoButton(past: Import): ReactNode {
       <Button
         kind="text"
         destructive
-        label="Undo"
+        label={t('Undo')}
         accessibilityLabel={`Undo ${past.fileName}`}
         onPress={() => setOpen(true)}
       />
@@ -44,7 +44,7 @@ export function PastImportsPanel(): ReactNode {
   const { data: imports = [], error, refetch } = useImports();
   if (imports.length === 0 && !error) return null;
   return (
-    <Panel title="Past imports">
+    <Panel title={t('Past imports')}>
       {imports.length === 0 && (
         <ErrorState error={error} onRetry={() => void refetch()} />
       )}

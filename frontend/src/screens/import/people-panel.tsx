@@ -1,4 +1,4 @@
-import { type FilePerson, type Member } from '@flatmate/core';
+import { listInWords, t, type FilePerson, type Member } from '@flatmate/core';
 import { useState, type ReactNode } from 'react';
 import { useNameOf, useSection } from '../../api/flat';
 import { useMoney } from '../../api/money';
@@ -14,7 +14,7 @@ import {
 } from '../../components';
 import { FigureRow } from '../expenses/figures';
 import { netCaption, toneOf } from '../expenses/wording';
-import { isMember, NEW_NAMES, type Match } from './matches';
+import { isMember, newNames, type Match } from './matches';
 
 interface PeoplePanelProps {
   people: FilePerson[];
@@ -24,8 +24,8 @@ interface PeoplePanelProps {
 }
 
 function standingOf({ status, hasAccount }: Member): string | undefined {
-  if (status === 'left') return 'Has left';
-  return hasAccount ? undefined : 'Has no account';
+  if (status === 'left') return t('Has left');
+  return hasAccount ? undefined : t('Has no account');
 }
 
 export function PeoplePanel({
@@ -38,28 +38,28 @@ export function PeoplePanel({
   const nameOf = useNameOf();
   const { net } = useMoney();
 
-  const othersMatchedTo = (
-    userId: Match,
-    column: number,
-  ): string | undefined => {
+  const othersMatchedTo = (userId: Match, column: number): string => {
     const names = people.filter(
       (_, other) =>
         other !== column && isMember(userId) && matches[other] === userId,
     );
-    return names.length > 0
-      ? `Also matched to ${names.map(({ name }) => name).join(', ')}`
-      : undefined;
+    return listInWords(names.map(({ name }) => name));
   };
 
   const setMatch = (column: number, match: Match): void =>
     onChange?.(matches.map((old, place) => (place === column ? match : old)));
 
   return (
-    <Panel title="Who is who" subtitle="With each one’s balance in the file">
+    <Panel
+      title={t('Who is who')}
+      subtitle={t('With each one’s balance in the file')}
+    >
       {people.map(({ name, netMinor, addedMinor }, column) => {
         const userId = matches[column] ?? null;
         const clash = othersMatchedTo(userId, column);
-        const matched = isMember(userId) ? nameOf(userId) : 'Match to a member';
+        const matched = isMember(userId)
+          ? nameOf(userId)
+          : t('Match to a member');
         return (
           <Card key={column}>
             <FigureRow
@@ -67,7 +67,7 @@ export function PeoplePanel({
               detail={
                 addedMinor === netMinor
                   ? undefined
-                  : `This import adds ${net(addedMinor)}`
+                  : t('This import adds {amount}', { amount: net(addedMinor) })
               }
               amount={net(netMinor)}
               tone={toneOf(netMinor)}
@@ -75,14 +75,14 @@ export function PeoplePanel({
             />
             {!isMember(userId) && (
               <SegmentedSwitch
-                label={`Does ${name} live here?`}
-                options={NEW_NAMES}
+                label={t('Does {name} live here?', { name })}
+                options={newNames()}
                 value={userId ?? ''}
                 onChange={(match) => setMatch(column, match)}
               />
             )}
             <Touchable
-              aria-label={`Who is ${name}: ${matched}`}
+              aria-label={t('Who is {name}: {match}', { name, match: matched })}
               disabled={!onChange}
               onPress={() => setOpenColumn(column)}
             >
@@ -104,7 +104,10 @@ export function PeoplePanel({
             </Touchable>
             {clash && (
               <Text tone="negative">
-                {clash}. Their balances will be added together.
+                {t(
+                  'Also matched to {names}. Their balances will be added together.',
+                  { names: clash },
+                )}
               </Text>
             )}
           </Card>
@@ -112,16 +115,19 @@ export function PeoplePanel({
       })}
       {openColumn !== null && (
         <OptionSheet
-          title={`Who is ${people[openColumn]?.name}?`}
+          title={t('Who is {name}?', { name: people[openColumn]?.name ?? '' })}
           options={[
-            ...members.map((member) => ({
-              value: member.userId,
-              label: nameOf(member.userId),
-              detail:
-                othersMatchedTo(member.userId, openColumn) ??
-                standingOf(member),
-            })),
-            ...NEW_NAMES,
+            ...members.map((member) => {
+              const names = othersMatchedTo(member.userId, openColumn);
+              return {
+                value: member.userId,
+                label: nameOf(member.userId),
+                detail: names
+                  ? t('Also matched to {names}', { names })
+                  : standingOf(member),
+              };
+            }),
+            ...newNames(),
           ]}
           value={matches[openColumn] ?? undefined}
           onChange={(match) => setMatch(openColumn, match)}

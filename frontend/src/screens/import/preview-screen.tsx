@@ -1,4 +1,4 @@
-import { countOf, type ImportOptions } from '@flatmate/core';
+import { t, type ImportOptions, type ImportPreview } from '@flatmate/core';
 import { useEffect, useState, type ReactNode } from 'react';
 import { fieldOf, messageOf } from '../../offline/failure';
 import {
@@ -58,7 +58,7 @@ interface NoPreviewProps {
 }
 
 function NoPreview({ error, onAnswer, onRetry }: NoPreviewProps): ReactNode {
-  if (!error) return <LoadingState label="Reading the file" />;
+  if (!error) return <LoadingState label={t('Reading the file')} />;
   const question = SPELLING_QUESTIONS[fieldOf(error) ?? ''];
   if (question) {
     return (
@@ -70,10 +70,21 @@ function NoPreview({ error, onAnswer, onRetry }: NoPreviewProps): ReactNode {
     );
   }
   return failedWith(error, 400, 409, 413) ? (
-    <ChooseFile hint={messageOf(error)} label="Choose another file" />
+    <ChooseFile hint={messageOf(error)} label={t('Choose another file')} />
   ) : (
     <ErrorState error={error} onRetry={onRetry} />
   );
+}
+
+function actionFor({ rows, categorisedRows }: ImportPreview): string {
+  if (rows.new > 0) {
+    return t('Import {count, plural, one {# row} other {# rows}}', {
+      count: rows.new,
+    });
+  }
+  return categorisedRows > 0
+    ? t('Fill in the categories')
+    : t('Nothing new to import');
 }
 
 function FileCheck({ file }: { file: Upload }): ReactNode {
@@ -119,7 +130,12 @@ function FileCheck({ file }: { file: Upload }): ReactNode {
     });
     // The flat may have changed, or the import may have gone through after all.
     if (!done) return void refetch();
-    showToast(`Imported ${countOf(done.answer.rows.new, 'row')}`);
+    const count = done.answer.rows.new;
+    showToast(
+      count > 0
+        ? t('Imported {count, plural, one {# row} other {# rows}}', { count })
+        : t('Categories filled in'),
+    );
     if (navigation.isFocused()) openTab('Expenses');
   }
 
@@ -168,17 +184,19 @@ function FileCheck({ file }: { file: Upload }): ReactNode {
           <>
             {hasNewRows && unanswered && (
               <Text centered tone="muted">
-                First say whether {unanswered.name} lives here.
+                {t('First say whether {name} lives here.', {
+                  name: unanswered.name,
+                })}
               </Text>
             )}
             <Button
-              label={
-                hasNewRows
-                  ? `Import ${countOf(preview.rows.new, 'row')}`
-                  : 'Nothing new to import'
-              }
+              label={actionFor(preview)}
               loading={isFetching}
-              disabled={!hasNewRows || unanswered !== undefined}
+              disabled={
+                hasNewRows
+                  ? unanswered !== undefined
+                  : preview.categorisedRows === 0
+              }
               onPress={add}
             />
           </>
@@ -196,8 +214,8 @@ export function ImportPreviewScreen(): ReactNode {
   ) : (
     <Screen>
       <ChooseFile
-        hint="Pick a Splitwise export to check."
-        label="Choose file"
+        hint={t('Pick a Splitwise export to check.')}
+        label={t('Choose file')}
       />
     </Screen>
   );

@@ -1,4 +1,4 @@
-import type { ImportOptions } from '@flatmate/core';
+import { msg, t, type ImportOptions } from '@flatmate/core';
 import type { ReactNode } from 'react';
 import { Card, Chevron, Panel } from '../../components';
 
@@ -10,35 +10,35 @@ interface Question {
 /** By the `field` of the refusal that each one settles. */
 export const SPELLING_QUESTIONS: Record<string, Question> = {
   dateOrder: {
-    title: 'How are dates written?',
+    title: msg('How are dates written?'),
     answers: [
       {
-        label: 'Day first',
+        label: msg('Day first'),
         example: '31/12/26',
         options: { dateOrder: 'dmy' },
       },
       {
-        label: 'Month first',
+        label: msg('Month first'),
         example: '12/31/26',
         options: { dateOrder: 'mdy' },
       },
       {
-        label: 'Year first',
+        label: msg('Year first'),
         example: '26/12/31',
         options: { dateOrder: 'ymd' },
       },
     ],
   },
   decimalMark: {
-    title: 'How are amounts written?',
+    title: msg('How are amounts written?'),
     answers: [
       {
-        label: 'Decimal point',
+        label: msg('Decimal point'),
         example: '1,234.50',
         options: { decimalMark: 'point' },
       },
       {
-        label: 'Decimal comma',
+        label: msg('Decimal comma'),
         example: '1.234,50',
         options: { decimalMark: 'comma' },
       },
@@ -58,12 +58,12 @@ export function SpellingQuestion({
   onAnswer,
 }: SpellingQuestionProps): ReactNode {
   return (
-    <Panel title={title} subtitle={cause}>
+    <Panel title={t(title)} subtitle={cause}>
       {answers.map(({ label, example, options }) => (
         <Card
           key={label}
-          title={label}
-          subtitle={`Like ${example}`}
+          title={t(label)}
+          subtitle={t('Like {example}', { example })}
           right={<Chevron />}
           onPress={() => onAnswer(options)}
         />

@@ -1,4 +1,4 @@
-import { countOf, formatDay, type ImportPreview } from '@flatmate/core';
+import { formatSpan, msg, t, type ImportPreview } from '@flatmate/core';
 import type { ReactNode } from 'react';
 import { useFlat, useToday } from '../../api/flat';
 import {
@@ -15,11 +15,11 @@ import { FigureRow } from '../expenses/figures';
 const TOTALS_VERDICTS = {
   agree: {
     icon: 'check-circle-outline',
-    text: 'The file’s own totals agree with its rows',
+    text: msg('The file’s own totals agree with its rows'),
   },
   absent: {
     icon: 'minus-circle-outline',
-    text: 'The file has no totals to check against',
+    text: msg('The file has no totals to check against'),
   },
 } as const;
 
@@ -29,7 +29,10 @@ function TotalsCheck({ totals, problems }: ImportPreview): ReactNode {
     return (
       <Note
         isError
-        text={`${fault?.message}. Rows may be missing from it or left out. Only the rows are imported.`}
+        text={t(
+          '{problem}. Rows may be missing from it or left out. Only the rows are imported.',
+          { problem: fault?.message ?? '' },
+        )}
       />
     );
   }
@@ -41,7 +44,7 @@ function TotalsCheck({ totals, problems }: ImportPreview): ReactNode {
         size={20}
         tone={totals === 'agree' ? 'accentText' : 'muted'}
       />
-      <Text tone="muted">{text}</Text>
+      <Text tone="muted">{t(text)}</Text>
     </Row>
   );
 }
@@ -64,17 +67,22 @@ export function SummaryPanel({
   const { currency } = useFlat();
   const { rows, dates, problems, lookalikeRows } = preview;
   const otherRows = [
-    { label: 'Already here', count: rows.known },
-    { label: 'Change no balance', count: rows.withoutEffect },
-    { label: 'Left out', count: rows.leftOut },
+    { label: t('Already here'), count: rows.known },
+    { label: t('Categories to fill in'), count: preview.categorisedRows },
+    { label: t('Change no balance'), count: rows.withoutEffect },
+    { label: t('Left out'), count: rows.leftOut },
   ].filter(({ count }) => count > 0);
-  const days =
-    dates &&
-    [...new Set([dates.first, dates.last])].map((day) => formatDay(day, today));
   return (
-    <Panel title={fileName} subtitle={days?.join(' to ')}>
+    <Panel
+      title={fileName}
+      subtitle={
+        dates
+          ? formatSpan({ from: dates.first, to: dates.last }, today)
+          : undefined
+      }
+    >
       <Card>
-        <FigureRow bold label="New rows" amount={String(rows.new)} />
+        <FigureRow bold label={t('New rows')} amount={String(rows.new)} />
         {otherRows.map(({ label, count }) => (
           <FigureRow key={label} label={label} amount={String(count)} />
         ))}
@@ -82,8 +90,10 @@ export function SummaryPanel({
       {(isRounding || problems.some(({ kind }) => kind === 'fraction')) && (
         <Card>
           <SwitchRow
-            label={`Round to whole ${currency}`}
-            hint="Some rows have decimals, and are otherwise left out. Balances may then differ a little from Splitwise’s."
+            label={t('Round to whole {currency}', { currency })}
+            hint={t(
+              'Some rows have decimals, and are otherwise left out. Balances may then differ a little from Splitwise’s.',
+            )}
             value={isRounding}
             disabled={!onRounding}
             onChange={(value) => onRounding?.(value)}
@@ -93,13 +103,19 @@ export function SummaryPanel({
       <TotalsCheck {...preview} />
       {!dates && problems.some(({ kind }) => kind === 'currency') && (
         <Note
-          text={`No row is in ${currency}. While the flat has no expenses, you can change its currency in Settings.`}
+          text={t(
+            'No row is in {currency}. While the flat has no expenses, you can change its currency in Settings.',
+            { currency },
+          )}
         />
       )}
       {lookalikeRows > 0 && (
         <Note
           isError
-          text={`${countOf(lookalikeRows, 'new row')} may be here already: an entry differs only in its description, or in who paid and shares. Check who is who below.`}
+          text={t(
+            '{count, plural, one {# new row} other {# new rows}} may be here already: an entry differs only in its description, or in who paid and shares. Check who is who below.',
+            { count: lookalikeRows },
+          )}
         />
       )}
     </Panel>

@@ -1,4 +1,4 @@
-import { countOf, type Import } from '@flatmate/core';
+import { t, type Import } from '@flatmate/core';
 import type { ReactNode } from 'react';
 import { useUndoImport, useUndoPreview } from '../../api/imports';
 import {
@@ -22,33 +22,46 @@ export function UndoSheet({ past, onClose }: UndoSheetProps): ReactNode {
   const { data: preview, error, refetch } = useUndoPreview(past.id);
   const undoing = useUndoImport(past.id);
   const { nameOf, net } = useWording();
+  const keptRows = preview?.keptRows ?? 0;
 
   async function undo(): Promise<void> {
     if (!preview || !(await undoing.attempt(preview))) return;
     onClose();
-    showToast('Import undone');
+    showToast(t('Import undone'));
   }
 
   return (
-    <Sheet title="Undo this import?" onClose={onClose}>
-      <Text>
-        This takes {countOf(past.rowCount, 'row')} out of the history, with any
-        edits made to them. Everything else stays.
-      </Text>
+    <Sheet title={t('Undo this import?')} onClose={onClose}>
+      {preview && (
+        <Text>
+          {t(
+            'This takes {count, plural, one {# row} other {# rows}} out of the history, with any edits, comments and photos. Everything else stays.',
+            { count: past.rowCount - keptRows },
+          )}
+        </Text>
+      )}
+      {keptRows > 0 && (
+        <Text>
+          {t(
+            '{count, plural, one {# row stays, because another import has it too.} other {# rows stay, because another import has them too.}}',
+            { count: keptRows },
+          )}
+        </Text>
+      )}
       {!preview &&
         (error ? (
           <ErrorState error={error} onRetry={() => void refetch()} />
         ) : (
-          <LoadingState label="Adding up the balances" />
+          <LoadingState label={t('Adding up the balances')} />
         ))}
-      {preview?.warnings.map((text) => (
-        <Note key={text} isError text={text} />
+      {preview?.warnings.map(({ code, message }) => (
+        <Note key={code} isError text={message} />
       ))}
       {preview && (
         <Text tone="muted">
           {preview.balances.length > 0
-            ? 'The balances would then be:'
-            : 'No balance would change.'}
+            ? t('The balances would then be:')
+            : t('No balance would change.')}
         </Text>
       )}
       {preview?.balances.map(({ userId, netMinor, afterMinor }) => (
@@ -63,7 +76,7 @@ export function UndoSheet({ past, onClose }: UndoSheetProps): ReactNode {
       ))}
       <Button
         destructive
-        label="Undo import"
+        label={t('Undo import')}
         disabled={!preview}
         loading={undoing.isPending}
         onPress={() => void undo()}
