@@ -1,17 +1,14 @@
-import {
-  required,
-  type AccountEdit,
-  type DeletionOutlook,
-  type User,
-} from '@flatmate/core';
+import { required, type AccountEdit, type DeletionOutlook, type User } from '@flatmate/core';
 import { Injectable } from '@nestjs/common';
 import { describeUser } from '../auth/user-answer.ts';
 import { Database, type Db } from '../db/database.ts';
 import { listMembershipsOf } from '../db/queries/memberships.ts';
+import { listFlatIdsRemembering } from '../db/queries/names.ts';
 import { endSessionsOf } from '../db/queries/sessions.ts';
 import { forgetInStoredAnswers } from '../db/queries/stored-answers.ts';
 import { eraseAccount, lockAccount, updateUser } from '../db/queries/users.ts';
 import type { UserRow } from '../db/schema/accounts.ts';
+import { forgetFormerSelves } from '../people/former-selves.ts';
 import { MembersService } from '../people/members.service.ts';
 import { Announcer } from '../live/announcer.ts';
 import { Mailer } from '../mail/mailer.ts';
@@ -32,9 +29,12 @@ async function accountOf(db: Db, { userId }: Caller): Promise<UserRow> {
 async function openFlatsOf(
   { db, openFlat }: Write,
   userId: string,
+  furtherIds: string[] = [],
 ): Promise<FlatChange[]> {
+  const memberships = await listMembershipsOf(db, { userId });
+  const flatIds = [...memberships.map(({ flatId }) => flatId), ...furtherIds];
   const changes: FlatChange[] = [];
-  for (const { flatId } of await listMembershipsOf(db, { userId })) {
+  for (const flatId of new Set(flatIds.sort())) {
     changes.push(await openFlat(flatId));
   }
   return changes;
@@ -72,7 +72,7 @@ export class AccountService {
 
   outlook(caller: Caller): Promise<DeletionOutlook> {
     return this.writer.asUser(caller, async (write) =>
-      deletionOutlook(await openFlatsOf(write, caller.userId), caller.userId),
+      deletionOutlook(await openFlatsOf(write, caller.userId), caller),
     );
   }
 
@@ -83,10 +83,11 @@ export class AccountService {
       { ...caller, idempotency: null },
       async (write) => {
         const user = await accountOf(write.db, caller);
-        const changes = await openFlatsOf(write, userId);
-        const { consequences, hasBalance } = deletionOutlook(changes, userId);
+        const opened = await openFlatsOf(write, userId, await listFlatIdsRemembering(write.db, caller));
+        const changes = opened.filter(({ members }) => members.some((member) => member.userId === userId));
+        const { consequences, hasBalance } = deletionOutlook(changes, caller);
         if (hasBalance && !confirmed) {
-          throw needsConfirmation(consequences.join(' '));
+          throw needsConfirmation({ code: 'deletingWithBalance', text: '{reason}', params: { reason: consequences.join(' ') } });
         }
         await forgetInStoredAnswers(write.db, {
           userId,
@@ -94,6 +95,7 @@ export class AccountService {
         });
         await eraseAccount(write.db, { userId });
         await endSessionsOf(write.db, { userId });
+        for (const change of opened) await forgetFormerSelves(change, userId);
         for (const change of changes) {
           if (change.activeMemberIds.includes(userId)) {
             await this.members.moveOut(change, userId);

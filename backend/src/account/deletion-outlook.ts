@@ -1,18 +1,14 @@
-import {
-  formatMoney,
-  FORMER_FLATMATE,
-  netOf,
-  plainMoneyFormat,
-  type DeletionOutlook,
-} from '@flatmate/core';
+import { formatMoney, FORMER_FLATMATE, hasBalance, inLanguage, netOf, plainMoneyFormat, t, type DeletionOutlook } from '@flatmate/core';
+import type { Caller } from '../write/caller.ts';
 import type { FlatChange } from '../write/flat-change.ts';
 
 function balanceIn({ flat }: FlatChange, userId: string): string[] {
   const netMinor = netOf(flat.ledger, userId);
-  if (netMinor === 0) return [];
+  const name = flat.name;
+ if (netMinor === 0) { return hasBalance(flat.ledger, userId) ? [t('You still have a stake in a pot of {name}.', { name })] : []; }
   const amount = formatMoney(Math.abs(netMinor), plainMoneyFormat(flat));
   return [
-    `You ${netMinor > 0 ? 'are owed' : 'owe'} ${amount} in ${flat.name}.`,
+    netMinor > 0 ? t('You are owed {amount} in {name}.', { amount, name }) : t('You owe {amount} in {name}.', { amount, name }),
   ];
 }
 
@@ -22,19 +18,17 @@ function futureOf(change: FlatChange, userId: string): string[] {
     !members.some((member) => member.hasAccount && member.userId !== userId)
   ) {
     return [
-      `Nobody else in ${flat.name} has an account, so the flat and all its records are erased too.`,
+      t('Nobody else in {name} has an account, so the flat and all its records are erased too.', { name: flat.name }),
     ];
   }
   const sentences =
-    netOf(flat.ledger, userId) === 0
-      ? []
-      : [`That stays in its balances under “${FORMER_FLATMATE}”.`];
+hasBalance(flat.ledger, userId) ? [t('That stays in its balances under “{name}”.', { name: t(FORMER_FLATMATE) })] : [];
   const successorId =
     flat.adminId === userId && accountHolderIds.find((id) => id !== userId);
   return successorId
     ? [
         ...sentences,
-        `${change.nameOf(successorId)} becomes the admin of ${flat.name}.`,
+        t('{successor} becomes the admin of {name}.', { successor: change.nameOf(successorId), name: flat.name }),
       ]
     : sentences;
 }
@@ -42,13 +36,13 @@ function futureOf(change: FlatChange, userId: string): string[] {
 /** What deleting an account would do to the flats that it has lived in. */
 export function deletionOutlook(
   changes: FlatChange[],
-  userId: string,
+  { userId, language }: Caller,
 ): DeletionOutlook {
   return {
-    consequences: changes.flatMap((change) => [
+    consequences: inLanguage(language, () => changes.flatMap((change) => [
       ...balanceIn(change, userId),
       ...futureOf(change, userId),
-    ]),
-    hasBalance: changes.some(({ flat }) => netOf(flat.ledger, userId) !== 0),
+    ])),
+    hasBalance: changes.some(({ flat }) => hasBalance(flat.ledger, userId)),
   };
 }

@@ -2,14 +2,11 @@ import type { ActivityNews, ActivityPage, ActivityQuery } from '@flatmate/core';
 import { Injectable } from '@nestjs/common';
 import { z } from 'zod';
 import { Database } from '../db/database.ts';
-import {
-  findNews,
-  listActivity,
-  replacePersonInActivity,
-} from '../db/queries/activity.ts';
+import { findNews, listActivity } from '../db/queries/activity.ts';
+import { listResidents } from '../db/queries/memberships.ts';
 import { numberPart, readCursor, writeCursor } from '../http/cursor.ts';
+import { underTodaysIds } from '../people/former-selves.ts';
 import type { Caller } from '../write/caller.ts';
-import { FlatHooks } from '../write/flat-hooks.ts';
 import { flatIdOf } from '../write/refusals.ts';
 
 const PAGE_SIZE = 50;
@@ -19,14 +16,7 @@ const positionCursor = z
 
 @Injectable()
 export class ActivityService {
-  constructor(
-    private readonly database: Database,
-    hooks: FlatHooks,
-  ) {
-    hooks.on('personMerged', ({ db, flat }, { fromId, intoId }) =>
-      replacePersonInActivity(db, { flatId: flat.id, fromId, intoId }),
-    );
-  }
+  constructor(private readonly database: Database) {}
 
   async page(
     caller: Caller,
@@ -39,9 +29,10 @@ export class ActivityService {
       before: readCursor(cursor, positionCursor),
       limit: PAGE_SIZE + 1,
     });
+    const members = await listResidents(this.database.db, { flatId });
     const last = entries.length > PAGE_SIZE && entries[PAGE_SIZE - 1];
     return {
-      entries: entries.slice(0, PAGE_SIZE),
+      entries: underTodaysIds(entries.slice(0, PAGE_SIZE), members),
       nextCursor: last ? writeCursor(last.position) : null,
     };
   }

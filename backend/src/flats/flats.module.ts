@@ -1,6 +1,9 @@
 import { Module } from '@nestjs/common';
 import { AbsencesController } from '../people/absences.controller.ts';
 import { AbsencesService } from '../people/absences.service.ts';
+import { ClaimsController } from '../people/claims.controller.ts';
+import { ClaimsService } from '../people/claims.service.ts';
+import { StatementInvitesService } from '../people/statement-invites.service.ts';
 import { FlatsController } from './flats.controller.ts';
 import { FlatsService } from './flats.service.ts';
 import { FormerFlatsController } from '../people/former-flats.controller.ts';
@@ -22,6 +25,7 @@ import { SubLetsService } from '../rooms/sub-lets.service.ts';
     FlatsController,
     JoiningController,
     MembersController,
+ ClaimsController,
     AbsencesController,
     RoomsController,
     FormerFlatsController,
@@ -33,6 +37,8 @@ import { SubLetsService } from '../rooms/sub-lets.service.ts';
     PeopleService,
     LeavingService,
     MergesService,
+ ClaimsService,
+ StatementInvitesService,
     AbsencesService,
     RoomsService,
     MovesService,

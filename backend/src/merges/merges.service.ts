@@ -1,8 +1,15 @@
-import { inDayOrder, phrase, RuleError, uniteStays } from '@flatmate/core';
+import {
+  LIMITS,
+  phrase,
+  RuleError,
+  uniteDays,
+  uniteRooms,
+  type FormerSelf,
+} from '@flatmate/core';
 import { Injectable } from '@nestjs/common';
+import { LRUCache } from 'lru-cache';
 import type { Resident } from '../db/queries/memberships.ts';
 import { listFlatIdsMerging } from '../db/queries/merges.ts';
-import { letOthersIn } from '../let-others-in.ts';
 import { TimedWork } from '../timed-work/timed-work.ts';
 import type { Caller } from '../write/caller.ts';
 import type { FlatChange } from '../write/flat-change.ts';
@@ -11,28 +18,30 @@ import { flatIdOf, requireAdmin } from '../write/refusals.ts';
 import { Writer } from '../write/writer.ts';
 import { moveHistory, requireNotMerging, type Progress } from './merging.ts';
 
+const STALLED_AFTER_MS = 10_000;
+
 interface Pair {
   from: Resident;
   into: Resident;
 }
 
-function requireMergeable({ from, into }: Pair): void {
+function requireMergeable(change: FlatChange, { from, into }: Pair): void {
+  const name = change.nameOf(from.userId);
+  const field = 'toUserId';
   if (!from.nameOnly) {
     throw new RuleError(
       'invalid',
-      `Only a name that has never had an account can be merged, and ${from.displayName} is not one`,
+      phrase('notAName', 'Only a name that has never had an account can be merged, and {name} is not one', { name }),
     );
   }
   if (from === into) {
-    throw new RuleError('invalid', 'Choose someone else', {
-      field: 'toUserId',
-    });
+    throw new RuleError('invalid', phrase('mergeIntoItself', 'Choose someone else'), { field });
   }
   if (from.status === 'active' && into.status !== 'active') {
     throw new RuleError(
       'invalid',
-      `${from.displayName} lives here, and ${into.displayName} has left the flat`,
-      { field: 'toUserId' },
+      phrase('mergeIntoLeaver', '{name} lives here, and {leaver} has left the flat', { name, leaver: change.nameOf(into.userId) }),
+      { field },
     );
   }
 }
@@ -43,7 +52,7 @@ function requireMergeable({ from, into }: Pair): void {
  */
 @Injectable()
 export class MergesService {
-  readonly #underWay = new Set<string>();
+  readonly #underWay = new LRUCache<string, true>({ max: 1_000, ttl: STALLED_AFTER_MS });
 
   constructor(
     private readonly writer: Writer,
@@ -63,72 +72,28 @@ export class MergesService {
     });
   }
 
-  async merge(
+  merge(
     caller: Caller,
-    {
-      flatId,
-      fromId,
-      intoId,
-    }: { flatId: string; fromId: string; intoId: string },
+    { flatId, fromId, intoId }: { flatId: string; fromId: string; intoId: string },
   ): Promise<void> {
-    await this.writer.inFlat(caller, async (change) => {
+    return this.writer.inFlat(caller, async (change) => {
       flatIdOf(caller, flatId);
       const from = change.member(fromId);
       const into = change.member(intoId, 'toUserId');
-      requireAdmin(
-        change,
-        caller,
-        phrase(
-          'adminOnlyMerge',
-          'Only the admin can merge a name into a member',
-        ),
-      );
+      requireAdmin(change, caller, phrase('adminOnlyMerge', 'Only the admin can merge a name into a member'));
       if (from.mergingInto === intoId) return;
-      requireMergeable({ from, into });
-      // Two histories cannot be told apart again.
-      await change.updateMember(intoId, { claimedName: null });
+      requireMergeable(change, { from, into });
       // Only its holder says where an account is paid.
       if (!into.nameOnly) await change.updateMember(fromId, { payTo: null });
-      await this.begin(change, { from, into });
-      change.record({ kind: 'nameMerged', userId: intoId });
+      await this.unite(change, { from, into });
+      change.record({ kind: 'nameMerged', userId: intoId, nameId: fromId });
     });
-    await this.finish(flatId, fromId);
   }
 
-  async takeBackClaim(
-    caller: Caller,
-    { flatId, userId }: { flatId: string; userId: string },
+  async unite(
+    change: FlatChange,
+    { from, into, wrongClaim }: Pair & Pick<FormerSelf, 'wrongClaim'>,
   ): Promise<void> {
-    await this.writer.inFlat(caller, async (change) => {
-      flatIdOf(caller, flatId);
-      const from = change.member(userId);
-      requireAdmin(
-        change,
-        caller,
-        phrase('adminOnlyTakeBack', 'Only the admin can take a claim back'),
-      );
-      const { claimedId, claimedName, displayName } = from;
-      if (!claimedId || claimedName === null || userId === caller.userId) {
-        throw new RuleError(
-          'conflict',
-          `${displayName} has no claim that can be taken back. One stands for good once its claimer has changed something`,
-        );
-      }
-      requireNotMerging(change, userId);
-      const into = await change.addName({
-        userId: claimedId,
-        displayName: claimedName,
-        livesHere: false,
-      });
-      await this.begin(change, { from, into });
-      change.record({ kind: 'claimTakenBack', userId: claimedId });
-      change.announce({ type: 'access', userId });
-    });
-    await this.finish(flatId, userId);
-  }
-
-  /** Call `finish` once the write has committed. */
-  async begin(change: FlatChange, { from, into }: Pair): Promise<void> {
     const [fromId, intoId] = [from.userId, into.userId];
     requireNotMerging(change, fromId);
     requireNotMerging(change, intoId);
@@ -137,53 +102,39 @@ export class MergesService {
       status: from.status === 'active' ? 'active' : into.status,
       joinOrder: Math.min(from.joinOrder, into.joinOrder),
       joinedAt: from.joinedAt < into.joinedAt ? from.joinedAt : into.joinedAt,
-      stays: uniteStays(from.stays, into.stays),
-      absences: inDayOrder([...from.absences, ...into.absences]),
+      ...uniteDays(into, from),
+      rooms: uniteRooms(into, from),
       payTo: into.payTo ?? from.payTo,
-      claimedId: fromId,
+      formerSelves: [
+        ...into.formerSelves,
+        ...from.formerSelves.filter(({ userId, wrongClaim }) => wrongClaim || userId !== intoId),
+        { userId: fromId, displayName: from.accountDeleted ? null : from.displayName, wrongClaim },
+      ].slice(-LIMITS.peoplePerFlat),
     });
     await change.updateMember(fromId, {
       status: 'left',
       joinOrder: laterPlace,
       stays: [],
       absences: [],
-      claimedName: null,
+      formerSelves: [],
+      claim: null,
+      statementCode: null,
       mergingInto: intoId,
     });
     await this.hooks.fire('personMerged', change, { fromId, intoId });
     await this.#moveSome(change, fromId);
   }
 
-  async finish(flatId: string, fromId: string): Promise<void> {
-    this.#underWay.add(fromId);
-    try {
-      let progress: Progress | null = { before: null };
-      while (progress) {
-        const place: Progress = progress;
-        await letOthersIn();
-        progress = await this.writer.asServer(flatId, (change) =>
-          this.#moveSome(change, fromId, place),
-        );
-      }
-    } finally {
-      this.#underWay.delete(fromId);
-    }
-  }
-
-  async #moveSome(
-    change: FlatChange,
-    fromId: string,
-    progress: Progress = { before: null },
-  ): Promise<Progress | null> {
-    const intoId = change.members.find(
-      ({ userId }) => userId === fromId,
-    )?.mergingInto;
-    if (!intoId) return null;
+  async #moveSome(change: FlatChange, fromId: string, progress?: Progress): Promise<void> {
+    const intoId = change.members.find(({ userId }) => userId === fromId)?.mergingInto;
+    if (!intoId) return;
     const next = await moveHistory(change, { fromId, intoId }, progress);
-    // Last, because what follows a stay is worked out from the entries.
-    if (!next) {
-      await this.hooks.fire('presenceChanged', change, { userId: intoId });
+    if (next) {
+      this.#underWay.set(fromId, true);
+      change.nextWrites.add((later) => this.#moveSome(later, fromId, next));
+      return;
     }
-    return next;
+    // Last, because what follows a stay is worked out from the entries.
+    await this.hooks.fire('presenceChanged', change, { userId: intoId });
   }
 }

@@ -1,31 +1,35 @@
 import {
-  applyTally,
   mergePerson,
   mergePersonInCost,
-  renameInLedger,
+  moveInLedger,
+  phrase,
   RuleError,
-  tallyEntries,
+  sumOf,
   type Entry,
   type PersonMerge,
 } from '@flatmate/core';
-import { isPublished, replaceEntries } from '../db/queries/entries.ts';
-import { listEntries, type Place } from '../db/queries/history.ts';
+import { replaceEntries } from '../db/queries/entries.ts';
+import type { Place } from '../db/queries/history.ts';
 import {
   listEditsNaming,
-  listEntriesNamingBoth,
-  renameInEntries,
+  listEntriesNamingSince,
+  readOnFor,
   replaceEdit,
-} from '../db/queries/merges.ts';
+} from '../db/queries/entries-naming.ts';
 import { forgetInStoredAnswers } from '../db/queries/stored-answers.ts';
 import type { FlatChange } from '../write/flat-change.ts';
 
-const BATCH_SIZE = 500;
-/** More entries than this would hold up the database for too long in one statement. */
-const MOST_RENAMED_AT_ONCE = 25_000;
+/** Of entries rewritten in one transaction, as JSON. */
+const BYTES_PER_BATCH = 600_000;
+/** Looking through an entry costs about this much of rewriting it. */
+const COST_OF_LOOKING = 0.05;
 
-/** Where the next batch begins; null is the top of the history. */
 export interface Progress {
-  before: Place | null;
+  /** Where the next batch begins; null is the start of the history. */
+  after: Place | null;
+  startedAt: string;
+  /** What the ledger's version is if nothing but this merge has changed it. */
+  version: number;
 }
 
 export function requireNotMerging(change: FlatChange, userId: string): void {
@@ -37,17 +41,14 @@ export function requireNotMerging(change: FlatChange, userId: string): void {
   if (isMerging) {
     throw new RuleError(
       'conflict',
-      `The history of ${change.nameOf(userId)} is still being moved. Try again in a moment`,
+      phrase('stillMerging', 'The history of {name} is still being moved. Try again in a moment', { name: change.nameOf(userId) }),
     );
   }
 }
 
-async function retire(change: FlatChange, merge: PersonMerge): Promise<void> {
-  const { db, flat } = change;
-  const edits = await listEditsNaming(db, {
-    flatId: flat.id,
-    userId: merge.fromId,
-  });
+/** Says how many bytes that was. */
+async function moveEdits({ db }: FlatChange, merge: PersonMerge, entryIds: string[]): Promise<number> {
+  const edits = await listEditsNaming(db, { entryIds, userId: merge.fromId });
   for (const { position, before, after } of edits) {
     await replaceEdit(db, {
       position,
@@ -55,73 +56,67 @@ async function retire(change: FlatChange, merge: PersonMerge): Promise<void> {
       after: mergePersonInCost(after, merge),
     });
   }
-  // Once this id is gone, deleting the account could no longer find what was said under it.
-  await forgetInStoredAnswers(db, change.member(merge.fromId));
-  await change.dropMember(merge.fromId);
+  return bytesOf(edits);
+}
+
+function bytesOf(rows: object[]): number {
+  return sumOf(rows.map((row) => JSON.stringify(row).length));
 }
 
 /** Rewrites these entries, and moves their part of the nets with them. */
-async function moveEntries(
-  change: FlatChange,
-  merge: PersonMerge,
-  entries: Entry[],
-): Promise<void> {
-  if (entries.length === 0) return;
+async function moveEntries(change: FlatChange, merge: PersonMerge, removed: Entry[]): Promise<void> {
   const { db, flat, now, actorId } = change;
   const voiding = {
     deletedAt: now.toISOString(),
     deletedBy: actorId ?? flat.adminId,
   };
-  const added = entries.map((entry) => mergePerson(entry, merge, voiding));
-  await replaceEntries(db, added);
-  const tally = tallyEntries({ removed: entries, added });
-  change.setLedger(applyTally(flat.ledger, tally, merge.joinOrder));
+  const added = removed.map((entry) => mergePerson(entry, merge, voiding));
+  if (added.length > 0) await replaceEntries(db, added);
+  // Also with no entries: work that began before the merge, such as an import, must see that the ledger has changed.
+  change.setLedger(moveInLedger(flat.ledger, { removed, added }, merge));
 }
 
-/** In an entry that names only one of the two, just an id changes, which the database does quickly by itself. */
-async function moveAtOnce(
-  change: FlatChange,
-  merge: PersonMerge,
-): Promise<boolean> {
+/** Gives where the next batch begins, or null after the last. */
+async function moveBatch(change: FlatChange, merge: PersonMerge, start: Place | null): Promise<Place | null> {
   const { db, flat } = change;
-  if (flat.ledger.entryCount > MOST_RENAMED_AT_ONCE) return false;
-  const pair = { flatId: flat.id, ...merge };
-  const shared = await listEntriesNamingBoth(db, {
-    ...pair,
-    limit: BATCH_SIZE,
-  });
-  if (shared.length === BATCH_SIZE) return false;
-  await moveEntries(
-    change,
-    merge,
-    shared.filter((entry) => isPublished(entry, flat)),
-  );
-  await renameInEntries(db, pair);
-  change.setLedger(renameInLedger(flat.ledger, merge));
-  return true;
+  const batch: Entry[] = [];
+  let after = start;
+  let bytes = 0;
+  do {
+    const stretch = await readOnFor(db, { flat, userId: merge.fromId, after });
+    batch.push(...stretch.entries);
+    bytes +=
+      (await moveEdits(change, merge, stretch.editedIds)) +
+      bytesOf(stretch.entries) +
+      COST_OF_LOOKING * stretch.bytesLookedAt;
+    after = stretch.next;
+  } while (after && bytes < BYTES_PER_BATCH);
+  await moveEntries(change, merge, batch);
+  return after;
 }
 
-/** Moves a merged person's entries: all, or if that would take long, a batch. Null once the person is gone. */
+/** Moves a batch of a merged person's entries, which for an ordinary history is all. Null once the person is gone. */
 export async function moveHistory(
   change: FlatChange,
   ids: Omit<PersonMerge, 'joinOrder'>,
-  { before }: Progress,
+  { after, startedAt, version }: Progress = {
+    after: null,
+    startedAt: change.now.toISOString(),
+    version: change.flat.ledger.version,
+  },
 ): Promise<Progress | null> {
   const { db, flat, members } = change;
   const merge = { ...ids, joinOrder: members.map(({ userId }) => userId) };
-  if (before || !(await moveAtOnce(change, merge))) {
-    const { entries, next } = await listEntries(db, {
-      flat,
-      userId: merge.fromId,
-      before,
-      size: BATCH_SIZE,
-    });
-    await moveEntries(change, merge, entries);
-    // The last look starts from the top, for whatever was recorded under the name meanwhile.
-    if (next || before) return { before: next };
-    // Work that began before the merge, such as an import, must see that the ledger has changed.
-    change.setLedger(renameInLedger(flat.ledger, merge));
+  const hasOthersChanges = flat.ledger.version !== version;
+  const next = await moveBatch(change, merge, after);
+  if (next) return { after: next, startedAt, version: version + 1 };
+  if (hasOthersChanges) {
+    const missed = await listEntriesNamingSince(db, { flat, userId: merge.fromId, since: startedAt });
+    await moveEdits(change, merge, missed.map(({ id }) => id));
+    await moveEntries(change, merge, missed);
   }
-  await retire(change, merge);
+  // Once this id is gone, deleting the account could no longer find what was said under it.
+  await forgetInStoredAnswers(db, change.member(merge.fromId));
+  await change.dropMember(merge.fromId);
   return null;
 }

@@ -1,19 +1,4 @@
-import {
-  dayAt,
-  distinctNames,
-  findPerson,
-  FORMER_FLATMATE,
-  linesOf,
-  netOf,
-  ownLineOf,
-  RuleError,
-  seesFormerFlat,
-  type Entry,
-  type FormerFlat,
-  type FormerStatement,
-  type NewSettlement,
-  type Settlement,
-} from '@flatmate/core';
+import { claimedNameOf, claimOpenUntil, dayAt, distinctNames, findPerson, formatMoney, FORMER_FLATMATE, inLanguage, linesOf, netOf, ownLineOf, phrase, plainMoneyFormat, RuleError, seesFormerFlat, shown, sideOf, t, type Entry, type FormerFlat, type FormerStatement, type NewSettlement, type Settlement } from '@flatmate/core';
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../clock.ts';
 import { Database } from '../db/database.ts';
@@ -31,20 +16,17 @@ import type { Caller } from '../write/caller.ts';
 import type { FlatChange } from '../write/flat-change.ts';
 import { found } from '../write/refusals.ts';
 import { Writer } from '../write/writer.ts';
+import { openOwnFlat } from './members.service.ts';
 
-function isOpenTo(
-  { userId, status, mergingInto, settledOn }: Resident | MembershipRow,
-  flat: FlatRow,
-  now: Date,
-): boolean {
+function isOpenTo(leaver: Resident | MembershipRow, flat: FlatRow, now: Date): boolean {
+  const { userId, status, mergingInto, settledOn } = leaver;
+  const today = dayAt(now, flat.timeZone);
   return (
     status === 'left' &&
     // A claim that was taken back is nobody's former life.
     mergingInto === null &&
-    seesFormerFlat(
-      { netMinor: netOf(flat.ledger, userId), settledOn },
-      dayAt(now, flat.timeZone),
-    )
+    (claimOpenUntil(leaver, flat, today) !== null ||
+      seesFormerFlat({ netMinor: netOf(flat.ledger, userId), settledOn }, today))
   );
 }
 
@@ -56,10 +38,31 @@ function leaverIn(
   return found(member && isOpenTo(member, flat, now) ? member : null, 'flat');
 }
 
-function describeFormerFlat(flat: FlatRow, userId: string): FormerFlat {
-  const { id, name, currency, currencyDecimals, ledger } = flat;
-  const netMinor = netOf(ledger, userId);
-  return { flatId: id, name, netMinor, currency, currencyDecimals };
+export function describeFormerFlat({ flat, now }: Pick<FlatChange, 'flat' | 'now'>, leaver: Resident | MembershipRow): FormerFlat {
+  const { id, name, currency, currencyDecimals, ledger, timeZone } = flat;
+  const claimedName = claimOpenUntil(leaver, flat, dayAt(now, timeZone)) && claimedNameOf(leaver);
+  const netMinor = netOf(ledger, leaver.userId);
+  return { flatId: id, name, netMinor, currency, currencyDecimals, ...(claimedName && { claimedName }) };
+}
+
+function requireInPlan({ flat }: FlatChange, userId: string, payment: NewSettlement): void {
+  const { plan, couples } = flat.ledger;
+  const line = linesOf(plan, userId, couples).find(
+    ({ fromId, toId }) =>
+      !payment.potId && sideOf(fromId, couples).includes(payment.fromId) && sideOf(toId, couples).includes(payment.toId),
+  );
+  if (!line || !isParty(userId, payment)) {
+    throw new RuleError('forbidden', phrase('paymentNotInPlan', 'You can only record the payments that your statement lists'));
+  }
+  if (payment.amountMinor > line.amountMinor) {
+    throw new RuleError(
+      'forbidden',
+      phrase('paymentAbovePlan', 'You can record at most {amount}. Someone in the flat records any more', {
+        amount: shown(line.amountMinor, (minor) => formatMoney(minor, plainMoneyFormat(flat))),
+      }),
+      { field: 'amountMinor' },
+    );
+  }
 }
 
 const isParty = (userId: string, { fromId, toId }: NewSettlement): boolean =>
@@ -86,12 +89,13 @@ export class FormerFlatsService {
 
   list({ userId }: Caller): Promise<FormerFlat[]> {
     return this.database.snapshot(async (db) => {
+      const now = this.clock.now();
       const formerFlats: FormerFlat[] = [];
       for (const membership of await listMembershipsOf(db, { userId })) {
         const { flatId, status } = membership;
         const flat = status === 'left' && (await findFlat(db, { flatId }));
-        if (!flat || !isOpenTo(membership, flat, this.clock.now())) continue;
-        formerFlats.push(describeFormerFlat(flat, userId));
+        if (!flat || !isOpenTo(membership, flat, now)) continue;
+        formerFlats.push(describeFormerFlat({ flat, now }, membership));
       }
       return formerFlats;
     });
@@ -108,10 +112,10 @@ export class FormerFlatsService {
       const leaver = leaverIn({ flat, members, now }, caller);
       const { userId } = leaver;
       const page = await statementPage(db, { flat, userId, cursor });
-      const names = distinctNames(members);
-      const nameOf = (id: string): string => names.get(id) ?? FORMER_FLATMATE;
-      return {
-        ...describeFormerFlat(flat, userId),
+      const names = inLanguage(caller.language, () => distinctNames(members));
+      const nameOf = (id: string): string => names.get(id) ?? t(FORMER_FLATMATE);
+      return inLanguage(caller.language, () => ({
+        ...describeFormerFlat({ flat, now }, leaver),
         today: dayAt(now, flat.timeZone),
         mayPay: !leaver.removed,
         debts: linesOf(flat.ledger.plan, userId).map((line) => {
@@ -127,7 +131,7 @@ export class FormerFlatsService {
           mayVoid: !line.entry.deletedAt && mayVoid(leaver, line.entry),
         })),
         nextCursor: page.nextCursor,
-      };
+      }));
     });
   }
 
@@ -139,12 +143,7 @@ export class FormerFlatsService {
     return this.#write(caller, flatId, (change, { userId }) => {
       change.member(payment.fromId, 'fromId');
       change.member(payment.toId, 'toId');
-      if (!isParty(userId, payment)) {
-        throw new RuleError(
-          'forbidden',
-          'You can only record your own payments',
-        );
-      }
+      requireInPlan(change, userId, payment);
       return recordPayment(change, { payment, confirmed });
     });
   }
@@ -161,7 +160,7 @@ export class FormerFlatsService {
       if (!mayVoid(leaver, settlement)) {
         throw new RuleError(
           'forbidden',
-          'You can only void a payment that you recorded after leaving',
+          phrase('notRecordedSinceLeaving', 'You can only void a payment that you recorded after leaving'),
         );
       }
       return voidPayment(change, { settlement, confirmed: true });
@@ -173,19 +172,13 @@ export class FormerFlatsService {
     flatId: string,
     apply: (change: FlatChange, leaver: Resident) => Promise<Answer>,
   ): Promise<Answer> {
-    return this.writer.asUser(caller, async ({ db, openFlat }) => {
-      // So that no stranger can take the flat's lock.
-      const memberships = await listMembershipsOf(db, caller);
-      found(
-        memberships.find((each) => each.flatId === flatId),
-        'flat',
-      );
-      const change = await openFlat(flatId);
+    return this.writer.asUser(caller, async (write) => {
+ const change = await openOwnFlat(write, caller, flatId);
       const leaver = leaverIn(change, caller);
       if (leaver.removed) {
         throw new RuleError(
           'forbidden',
-          'You can only read this statement. Someone in the flat records your payments',
+          phrase('statementReadOnly', 'You can only read this statement. Someone in the flat records your payments'),
         );
       }
       return apply(change, leaver);

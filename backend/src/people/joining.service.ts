@@ -1,34 +1,19 @@
-import {
-  distinctNames,
-  personNow,
-  required,
-  RuleError,
-  withStayDates,
-  type Flat,
-  type Invite,
-  type JoinInput,
-} from '@flatmate/core';
+import { distinctNames, personNow, phrase, required, RuleError, withStayDates, type Flat, type Invite, type JoinInput } from '@flatmate/core';
 import { Injectable } from '@nestjs/common';
-import {
-  AttemptLimits,
-  WrongGuess,
-  type Attempts,
-} from '../auth/attempt-limits.ts';
+import { AttemptLimits, type Attempts } from '../auth/attempt-limits.ts';
 import { Database } from '../db/database.ts';
 import { findFlat, findFlatIdByCode } from '../db/queries/flats.ts';
 import { listResidents, type Resident } from '../db/queries/memberships.ts';
+import { findInvitedLeaver } from '../db/queries/names.ts';
+import { UnknownCode } from '../flats/invite-code.ts';
+import { chooseRoom } from '../rooms/choose-room.ts';
 import type { Caller } from '../write/caller.ts';
 import type { FlatChange } from '../write/flat-change.ts';
+import { FlatHooks } from '../write/flat-hooks.ts';
 import { Writer } from '../write/writer.ts';
 import { describeFlat } from '../flats/flat-answers.ts';
+import { ClaimsService } from './claims.service.ts';
 import { MembersService, requireFreeToMoveIn } from './members.service.ts';
-import { MergesService } from '../merges/merges.service.ts';
-
-class UnknownCode extends WrongGuess {
-  constructor() {
-    super('missing', 'No flat has that invite code', { field: 'code' });
-  }
-}
 
 const isClaimable = ({ status, nameOnly }: Resident): boolean =>
   status === 'active' && nameOnly;
@@ -47,7 +32,7 @@ function claimableName(change: FlatChange, nameId: string): Resident {
   if (name.userId !== nameId || !isClaimable(name)) {
     throw new RuleError(
       'conflict',
-      'That name is not free to claim. Somebody may have just picked it',
+      phrase('nameNotFree', 'That name is not free to claim. Somebody may have just picked it'),
       { field: 'as' },
     );
   }
@@ -61,20 +46,27 @@ export class JoiningService {
     private readonly writer: Writer,
     private readonly limits: AttemptLimits,
     private readonly members: MembersService,
-    private readonly merges: MergesService,
+    private readonly claims: ClaimsService,
+ private readonly hooks: FlatHooks,
   ) {}
 
   readInvite(caller: Caller, code: string): Promise<Invite> {
     return this.#wrongCodesOf(caller).guess(() =>
       this.database.snapshot(async (db) => {
-        const flatId = await findFlatIdByCode(db, { code });
+        const leaver = await findInvitedLeaver(db, { code });
+        const flatId = leaver?.flatId ?? (await findFlatIdByCode(db, { code }));
         if (flatId === undefined) throw new UnknownCode();
+        const flatName = required(await findFlat(db, { flatId })).name;
         const members = await listResidents(db, { flatId });
-        requireOpenTo(members, caller);
         const names = distinctNames(members);
+        if (leaver) {
+          return { flatName, unclaimed: [], statementOf: names.get(leaver.userId) };
+        }
+        requireOpenTo(members, caller);
+        const isKnown = members.some(({ userId }) => userId === caller.userId);
         return {
-          flatName: required(await findFlat(db, { flatId })).name,
-          unclaimed: members.filter(isClaimable).map(({ userId }) => ({
+          flatName,
+          unclaimed: (isKnown ? [] : members.filter(isClaimable)).map(({ userId }) => ({
             userId,
             displayName: required(names.get(userId)),
           })),
@@ -83,15 +75,11 @@ export class JoiningService {
     );
   }
 
-  async join(caller: Caller, input: JoinInput): Promise<Flat> {
-    const flat = await this.#wrongCodesOf(caller).guess(() =>
-      this.#join(caller, input),
-    );
-    if (input.as) await this.merges.finish(flat.id, input.as);
-    return flat;
+  join(caller: Caller, input: JoinInput): Promise<Flat> {
+    return this.#wrongCodesOf(caller).guess(() => this.#join(caller, input));
   }
 
-  #join(caller: Caller, { code, as, movedIn }: JoinInput): Promise<Flat> {
+  #join(caller: Caller, { code, as, movedIn, roomId }: JoinInput): Promise<Flat> {
     const { userId } = caller;
     return this.writer.asUser(caller, async ({ db, openFlat }) => {
       const flatId = await findFlatIdByCode(db, { code });
@@ -101,36 +89,21 @@ export class JoiningService {
       // The code may have changed while this waited for the lock.
       if (change.flat.inviteCode !== code) throw new UnknownCode();
       requireOpenTo(change.members, caller);
+      change.record({ kind: 'memberJoined', claimed: !!as, nameId: as });
       if (as) {
         const name = claimableName(change, as);
-        if (movedIn !== undefined) {
-          const stays = withStayDates(name.stays, { movedIn });
-          await change.updateMember(as, { stays });
+        const stays = movedIn === undefined ? name.stays : withStayDates(name.stays, { movedIn });
+        await this.claims.claim(change, { userId, name, stays });
+        if (roomId !== undefined) {
+          await chooseRoom(change, userId, { roomId });
+          await this.hooks.fire('presenceChanged', change, { userId });
         }
-        await this.#claim(change, userId, name);
       } else {
         change.requireRoom('code');
-        await this.members.moveIn(change, userId, movedIn);
+        await this.members.moveIn(change, userId, { movedIn, roomId });
       }
-      change.record({ kind: 'memberJoined', claimed: !!as });
       return describeFlat(change.flat);
     });
-  }
-
-  async #claim(
-    change: FlatChange,
-    userId: string,
-    name: Resident,
-  ): Promise<void> {
-    const known = change.members.find((member) => member.userId === userId);
-    const into = known ?? (await change.addMember(userId, 'left'));
-    await change.updateMember(userId, {
-      // A former member's own history could not be told from the name's again.
-      claimedName: known ? null : name.displayName,
-      removed: false,
-    });
-    await this.merges.begin(change, { from: name, into });
-    await this.members.followMove(change, userId);
   }
 
   #wrongCodesOf({ userId }: Caller): Attempts {

@@ -1,28 +1,13 @@
-import {
-  editBetween,
-  FROM_THE_START,
-  lastDayOf,
-  netOf,
-  phrase,
-  RuleError,
-  withStayDates,
-  withStayEnded,
-  type Day,
-  type DepartureQuery,
-  type Stay,
-} from '@flatmate/core';
+import { editBetween, FROM_THE_START, hasBalance, lastDayOf, phrase, RuleError, withStayDates, withStayEnded, type Day, type DepartureQuery, type Stay } from '@flatmate/core';
 import { Injectable } from '@nestjs/common';
 import type { Resident } from '../db/queries/memberships.ts';
+import { changeInviteCode } from '../flats/invite-code.ts';
+import { askFirst } from '../ledger/questions.ts';
 import type { Caller } from '../write/caller.ts';
 import type { FlatChange } from '../write/flat-change.ts';
 import { FlatHooks } from '../write/flat-hooks.ts';
-import {
-  flatIdOf,
-  needsConfirmation,
-  requireAdmin,
-} from '../write/refusals.ts';
+import { flatIdOf, requireAdmin } from '../write/refusals.ts';
 import { Writer } from '../write/writer.ts';
-import { unusedInviteCode } from '../flats/invite-code.ts';
 import { MembersService } from './members.service.ts';
 
 interface Departure {
@@ -31,6 +16,8 @@ interface Departure {
   stays: Stay[];
   lastDay: Day;
   successorId?: string;
+  /** Otherwise it stays the decision of whoever set the last day. */
+  isRemoval: boolean;
   confirmed: boolean;
 }
 
@@ -49,7 +36,7 @@ function successorOf(
   if (successorId === undefined || successorId === member.userId) {
     throw new RuleError(
       'conflict',
-      'Make someone else the admin before you leave',
+      phrase('successorNeeded', 'Make someone else the admin before you leave'),
     );
   }
   return change.accountHolder(successorId, 'successorId').userId;
@@ -57,15 +44,23 @@ function successorOf(
 
 function requireWarned(change: FlatChange, member: Resident): void {
   const { flat, actorId } = change;
-  const whose =
-    member.userId === actorId ? 'Your' : `${change.nameOf(member.userId)}'s`;
-  const warnings = [
-    netOf(flat.ledger, member.userId) !== 0 &&
-      `${whose} balance is not settled. It stays in the flat's balances until it is.`,
-    isLastAccount(change, member) &&
-      `You are the last member with an account. The records stay, and a former member can come back with the code ${flat.inviteCode}.`,
-  ].filter(Boolean);
-  if (warnings.length > 0) throw needsConfirmation(warnings.join(' '));
+  const { userId } = member;
+  const unsettled =
+    userId === actorId
+      ? phrase('ownBalanceOpen', "Your balance is not settled. It stays in the flat's balances until it is.")
+      : phrase('balanceOpen', "{name}'s balance is not settled. It stays in the flat's balances until it is.", { name: change.nameOf(userId) });
+  askFirst(
+    hasBalance(flat.ledger, userId) ? unsettled : null,
+    isLastAccount(change, member)
+      ? phrase('lastAccountLeaves', 'You are the last member with an account. The records stay, and a former member can come back with the code {inviteCode}.', { inviteCode: flat.inviteCode })
+      : null,
+  );
+}
+
+function requireOwnDecision({ flat, actorId }: FlatChange, { removed }: Resident): void {
+  if (removed && actorId !== flat.adminId) {
+    throw new RuleError('forbidden', phrase('adminOnlyRemoval', 'The admin set this last day, so only the admin can change it'), { field: 'movedOut' });
+  }
 }
 
 /** A stay's dates, and the leaving that a last day brings about. */
@@ -93,7 +88,7 @@ export class LeavingService {
       if (member.status !== 'active') {
         throw new RuleError(
           'missing',
-          `${change.nameOf(userId)} has already left`,
+          phrase('alreadyLeft', '{name} has already left', { name: change.nameOf(userId) }),
         );
       }
       if (userId !== caller.userId) {
@@ -104,6 +99,7 @@ export class LeavingService {
         );
       }
       await this.setLastDay(change, {
+ isRemoval: userId !== caller.userId,
         member,
         stays: movedOut
           ? withStayDates(member.stays, { movedOut })
@@ -119,15 +115,30 @@ export class LeavingService {
   async setLastDay(change: FlatChange, departure: Departure): Promise<void> {
     const { member, stays, lastDay, confirmed } = departure;
     const isToCome = lastDay > change.today;
-    // Moving a day that is already set leaves it the decision of whoever set it.
-    const isCorrection = isToCome && lastDayOf(member) !== null;
+    if (isToCome) requireOwnDecision(change, member);
     await change.updateMember(member.userId, {
       successorId: successorOf(change, departure),
-      removed: isCorrection ? member.removed : member.userId !== change.actorId,
+      removed: departure.isRemoval || member.removed,
     });
     if (isToCome) return this.setStays(change, member, stays);
     if (!confirmed) requireWarned(change, member);
     await this.#end(change, { member, stays, lastDay });
+  }
+
+  async cancelLastDay(change: FlatChange, member: Resident): Promise<void> {
+    requireOwnDecision(change, member);
+    await change.updateMember(member.userId, { successorId: null, removed: false });
+  }
+
+  /** A leaver who only reads is as if removed, so the old code no longer lets them back in. */
+  async setReadOnly(change: FlatChange, { userId, status, removed }: Resident, readOnly: boolean): Promise<void> {
+    if (status !== 'left') {
+      throw new RuleError('invalid', phrase('readOnlyForLeavers', 'Only someone who has left can be made read-only'), { field: 'readOnly' });
+    }
+    if (readOnly === removed) return;
+    await change.updateMember(userId, { removed: readOnly });
+    if (readOnly) await changeInviteCode(change);
+    change.record({ kind: 'leaverAccessChanged', userId, readOnly });
   }
 
   async setStays(
@@ -159,17 +170,10 @@ export class LeavingService {
     change: FlatChange,
     { member, stays, lastDay }: Pick<Departure, 'member' | 'stays' | 'lastDay'>,
   ): Promise<void> {
-    const { userId, removed, hasAccount, successorId } = member;
+    const { userId, removed, successorId } = member;
     if (removed) {
-      const actorId = change.actorId ?? change.flat.adminId;
-      change.record({ kind: 'memberRemoved', userId, lastDay }, actorId);
+      change.record({ kind: 'memberRemoved', userId, lastDay }, change.flat.adminId);
     } else change.record({ kind: 'memberLeft', lastDay }, userId);
     await this.members.moveOut(change, userId, { stays, successorId });
-    // Only someone who can sign in could come back with the old code.
-    if (removed && hasAccount) {
-      await change.updateFlat({
-        inviteCode: await unusedInviteCode(change.db),
-      });
-    }
   }
 }

@@ -111,7 +111,7 @@ describe('a last day', () => {
     await ben.patch(memberPath(ben, ben), { movedOut: '2027-01-06' });
     await ana.patch(memberPath(ana, ben), { movedOut: '2027-01-07' });
     await ana.patch(memberPath(ana, cleo), { movedOut: '2027-01-09' });
-    await cleo.patch(memberPath(cleo, cleo), { movedOut: '2027-01-10' });
+    await ana.patch(memberPath(ana, cleo), { movedOut: '2027-01-10' });
     await server.setTime('2027-01-08T00:00:00Z');
     expect(await mayPay(ben)).toBe(true);
     expect((await ana.sync()).flat.inviteCode).toBe(flat.inviteCode);
@@ -156,6 +156,25 @@ describe('a last day', () => {
         .status,
     ).toBe(403);
     expect(await dumpText(server.database)).toBe(before);
+  });
+});
+
+describe('a removal that is still to come', () => {
+  it.each([
+    ['leaves', (ben) => ben.leave()],
+    ['deletes the account', (ben) => ben.delete('/me?confirm=true')],
+  ])('is the admin’s alone to change, and stands if the member %s first', async (_, go) => {
+    const { flat, ana, ben } = await three();
+    const path = memberPath(ben, ben);
+    await ben.patch(path, { movedOut: '2027-12-31' });
+    await ana.delete(`${path}?movedOut=2027-01-31`);
+    for (const movedOut of [null, '2027-01-20', '2027-02-28']) {
+      await expect(ben.patch(path, { movedOut })).rejects.toThrow('403');
+    }
+    await expect(ben.delete(`${path}?movedOut=2027-02-28`)).rejects.toThrow('403');
+    expect((await memberOf(ben, ben)).removalPending).toBe(true);
+    await go(ben);
+    expect((await ana.sync()).flat.inviteCode).not.toBe(flat.inviteCode);
   });
 });
 
@@ -295,6 +314,35 @@ describe('a leaver with a balance', () => {
       await statusOfVoid(own),
     ]).toEqual([403, 403, 404, 404, 200]);
     expect(await netsOf(ana)).toEqual([898, -399, -499]);
+  });
+
+  it('records only what their lines of the plan call for', async () => {
+    const { ana, ben, cleo, path } = await owing();
+    await ben.leave();
+    const statusOf = async (from, to, amountMinor) =>
+      (await ben.send('POST', `${path}/settlements?confirm=true`, paymentBody(from, to, amountMinor))).status;
+    expect([
+      await statusOf(ben, ana, 401),
+      await statusOf(ana, ben, 1),
+      await statusOf(ben, cleo, 1),
+      await statusOf(cleo, ben, 1),
+      await statusOf(ben, ana, 400),
+      await statusOf(ben, ana, 1),
+    ]).toEqual([403, 403, 403, 403, 201, 403]);
+  });
+
+  it('is made read-only by the admin, who can take that back', async () => {
+    const { flat, ana, ben, cleo, path } = await owing();
+    const setReadOnly = (asker, readOnly) => asker.patch(memberPath(asker, ben), { readOnly });
+    const record = () => ben.post(`${path}/settlements`, paymentBody(ben, ana, 400));
+    await expect(setReadOnly(ben, false)).rejects.toThrow('400');
+    await ben.leave();
+    await expect(setReadOnly(cleo, true)).rejects.toThrow('403');
+    expect((await setReadOnly(ana, true)).readOnly).toBe(true);
+    await expect(record()).rejects.toThrow('403');
+    await expect(ben.join(flat)).rejects.toThrow('404');
+    await setReadOnly(ana, false);
+    expect((await record()).amountMinor).toBe(400);
   });
 
   it('only reads after being removed', async () => {

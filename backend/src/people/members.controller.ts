@@ -88,24 +88,9 @@ export class MembersController {
     return this.merges.merge(caller, { flatId, fromId, intoId: toUserId });
   }
 
-  @Post(':userId/hand-over')
-  @Answers('The same as merge, under the name that 1.0.0 gave it')
-  handOver(
-    @CurrentCaller() caller: Caller,
-    @IdParam() flatId: string,
-    @IdParam('userId') fromId: string,
-    @Body({ schema: nameMergeSchema }) input: NameMerge,
-  ): Promise<void> {
-    return this.merge(caller, flatId, fromId, input);
-  }
-
-  @Delete(':userId/claim')
-  @Answers('Take a wrong claim back, so that the name is free again')
-  takeBackClaim(
-    @CurrentCaller() caller: Caller,
-    @IdParam() flatId: string,
-    @IdParam('userId') userId: string,
-  ): Promise<void> {
-    return this.merges.takeBackClaim(caller, { flatId, userId });
+  @Delete(':userId/name')
+  @Answers('Delete a name that was added by mistake, and has no money on it')
+  deleteName(@CurrentCaller() caller: Caller, @IdParam() flatId: string, @IdParam('userId') userId: string): Promise<void> {
+    return this.people.deleteName(caller, { flatId, userId });
   }
 }

@@ -1,20 +1,16 @@
-import {
-  FORMER_FLATMATE,
-  LIMITS,
-  RuleError,
-  withNewStay,
-  withStayEnded,
-  type Day,
-  type Stay,
-} from '@flatmate/core';
+import { FORMER_FLATMATE, LIMITS, phrase, RuleError, withNewStay, withStayEnded, type NewMember, type Stay } from '@flatmate/core';
 import { Injectable } from '@nestjs/common';
 import type { Db } from '../db/database.ts';
 import { listMembershipsOf } from '../db/queries/memberships.ts';
 import { lockAccount } from '../db/queries/users.ts';
+import type { MembershipRow } from '../db/schema/flats.ts';
+import { changeInviteCode } from '../flats/invite-code.ts';
+import { chooseRoom } from '../rooms/choose-room.ts';
 import type { FlatChange } from '../write/flat-change.ts';
 import { FlatHooks } from '../write/flat-hooks.ts';
-import { sessionEnded } from '../write/refusals.ts';
+import { found, sessionEnded } from '../write/refusals.ts';
 import { requireNotMerging } from '../merges/merging.ts';
+import type { Write } from '../write/writer.ts';
 
 async function forgetAccount(
   change: FlatChange,
@@ -23,30 +19,35 @@ async function forgetAccount(
   change.followAccount(userId, {
     displayName: FORMER_FLATMATE,
     hasAccount: false,
+ accountDeleted: true,
   });
-  await change.updateMember(userId, { payTo: null, claimedName: null });
+  const { claim } = change.member(userId);
+  await change.updateMember(userId, { payTo: null, claim: claim && { ...claim, name: { ...claim.name, payTo: null } } });
 }
 
-/** Also locks the account, so that it cannot join two flats at once or join while being deleted. */
-export async function requireFreeToMoveIn(
-  db: Db,
-  { userId, flatId }: { userId: string; flatId?: string },
-): Promise<void> {
+/** Also locks the account, so that it cannot join two flats at once or join while being deleted. Gives its memberships. */
+export async function requireRoomForFlat(db: Db, { userId, flatId }: { userId: string; flatId?: string }): Promise<MembershipRow[]> {
   if (!(await lockAccount(db, { userId }))) throw sessionEnded();
   const memberships = await listMembershipsOf(db, { userId });
-  if (memberships.some(({ status }) => status === 'active')) {
-    throw new RuleError(
-      'conflict',
-      'You are already in a flat. Leave it first',
-    );
-  }
   const others = memberships.filter((each) => each.flatId !== flatId);
   if (others.length >= LIMITS.flatsPerAccount) {
-    throw new RuleError(
-      'conflict',
-      `An account can create or join at most ${LIMITS.flatsPerAccount} flats`,
-    );
+    throw new RuleError('conflict', phrase('tooManyFlats', 'An account can create or join at most {limit} flats', { limit: LIMITS.flatsPerAccount }));
   }
+  return memberships;
+}
+
+export async function requireFreeToMoveIn(db: Db, joiner: { userId: string; flatId?: string }): Promise<void> {
+  const memberships = await requireRoomForFlat(db, joiner);
+  if (memberships.some(({ status }) => status === 'active')) {
+    throw new RuleError('conflict', phrase('alreadyInFlat', 'You are already in a flat. Leave it first'));
+  }
+}
+
+/** One that they live or have lived in, so that no stranger can take a flat's lock. */
+export async function openOwnFlat({ db, openFlat }: Write, user: { userId: string }, flatId: string): Promise<FlatChange> {
+  const memberships = await listMembershipsOf(db, user);
+  found(memberships.find((each) => each.flatId === flatId), 'flat');
+  return openFlat(flatId);
 }
 
 /** Moving in and out, however it came about. */
@@ -59,7 +60,7 @@ export class MembersService {
   async moveIn(
     change: FlatChange,
     userId: string,
-    movedIn?: Day | null,
+    { movedIn, roomId }: Pick<NewMember, 'movedIn' | 'roomId'> = {},
   ): Promise<void> {
     const known = change.members.find((member) => member.userId === userId);
     if (known) {
@@ -68,8 +69,10 @@ export class MembersService {
         status: 'active',
         stays: withNewStay(known.stays, { movedIn, today: change.today }),
         removed: false,
+ statementCode: null,
       });
     } else await change.addMember(userId, 'active', { movedIn });
+ await chooseRoom(change, userId, { roomId });
     await this.hooks.fire('presenceChanged', change, { userId });
     await this.followMove(change, userId);
   }
@@ -86,11 +89,13 @@ export class MembersService {
     await change.updateMember(userId, {
       status: 'left',
       stays,
-      claimedName: null,
       successorId: null,
       leftAt: change.now.toISOString(),
       settledOn: null,
     });
+    const { removed, nameOnly } = change.member(userId);
+    // Only someone who could sign in knows the old code.
+    if (removed && !nameOnly) await changeInviteCode(change);
     await this.followMove(change, userId, successorId);
     await this.hooks.fire('memberLeft', change, { userId });
     await this.hooks.fire('presenceChanged', change, { userId });

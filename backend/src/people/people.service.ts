@@ -11,7 +11,9 @@ import {
 } from '@flatmate/core';
 import { Injectable } from '@nestjs/common';
 import type { Resident } from '../db/queries/memberships.ts';
+import { deleteActivityAbout } from '../db/queries/names.ts';
 import { updateUser } from '../db/queries/users.ts';
+import { chooseRoom } from '../rooms/choose-room.ts';
 import { editSettling } from '../settlements/settling-together.ts';
 import type { Caller } from '../write/caller.ts';
 import type { FlatChange } from '../write/flat-change.ts';
@@ -22,6 +24,7 @@ import { describeMember } from '../flats/flat-answers.ts';
 import { LeavingService } from './leaving.service.ts';
 import { MembersService } from './members.service.ts';
 import { requireNotMerging } from '../merges/merging.ts';
+import { requireNoMoneyOn } from './mistaken-names.ts';
 
 interface Whom {
   flatId: string;
@@ -36,7 +39,7 @@ async function rename(
   if (!nameOnly) {
     throw new RuleError(
       'invalid',
-      `The name ${before} belongs to an account, and is changed there`,
+      phrase('nameOfAnAccount', 'The name {name} belongs to an account, and is changed there', { name: before }),
       { field: 'displayName' },
     );
   }
@@ -64,6 +67,7 @@ export class PeopleService {
       );
       const { userId } = await change.addName({ ...name, livesHere: true });
       change.record({ kind: 'nameAdded', userId });
+ await chooseRoom(change, userId, { roomId: name.roomId });
       await this.hooks.fire('presenceChanged', change, { userId });
       return describeMember(change, userId);
     });
@@ -72,7 +76,7 @@ export class PeopleService {
   edit(
     caller: Caller,
     { flatId, userId, confirmed }: Whom & { confirmed: boolean },
-    { displayName, payTo, settlesWith, callItEven, ...dates }: MemberEdit,
+    { displayName, payTo, settlesWith, callItEven, readOnly, ...dates }: MemberEdit,
   ): Promise<Member> {
     return this.writer.inFlat(caller, async (change) => {
       flatIdOf(caller, flatId);
@@ -96,6 +100,7 @@ export class PeopleService {
         await change.updateMember(userId, { payTo: payTo || null });
         change.record({ kind: 'payToChanged', userId });
       }
+      if (readOnly !== undefined) { await this.leaving.setReadOnly(change, member, readOnly); }
       await editSettling(change, userId, { settlesWith, callItEven });
       if (dates.movedIn !== undefined || dates.movedOut !== undefined) {
         await this.#setDates(change, { member, dates, confirmed });
@@ -108,7 +113,7 @@ export class PeopleService {
   moveBack(
     caller: Caller,
     { flatId, userId }: Whom,
-    { movedIn }: MoveBack,
+    arrival: MoveBack,
   ): Promise<Member> {
     return this.writer.inFlat(caller, async (change) => {
       flatIdOf(caller, flatId);
@@ -125,14 +130,32 @@ export class PeopleService {
         throw new RuleError(
           'conflict',
           status === 'active'
-            ? `${displayName} already lives here`
-            : `${displayName} can only come back with the invite code`,
+            ? phrase('alreadyLivesHere', '{name} already lives here', { name: displayName })
+            : phrase('comesBackByCode', '{name} can only come back with the invite code', { name: displayName }),
         );
       }
       change.requireRoom();
-      await this.members.moveIn(change, userId, movedIn);
+      await this.members.moveIn(change, userId, arrival);
       change.record({ kind: 'nameMovedBack', userId });
       return describeMember(change, userId);
+    });
+  }
+
+  deleteName(caller: Caller, { flatId, userId }: Whom): Promise<void> {
+    return this.writer.inFlat(caller, async (change) => {
+      flatIdOf(caller, flatId);
+      const name = change.member(userId);
+      requireAdmin(change, caller, phrase('adminOnlyDeleteName', 'Only the admin can delete a name'));
+      if (!name.nameOnly) {
+        throw new RuleError('invalid', phrase('deletingAnAccount', 'Only a name that has never had an account can be deleted'));
+      }
+      requireNotMerging(change, userId);
+      // First, so that what is for everyone who lives here lets go of it.
+      await this.members.moveOut(change, userId, { stays: [] });
+      await requireNoMoneyOn(change, name);
+      await deleteActivityAbout(change.db, { flatId, userId });
+      await change.dropMember(userId);
+      change.record({ kind: 'nameDeleted' });
     });
   }
 
@@ -151,7 +174,7 @@ export class PeopleService {
     if (status === 'left' && isStillToCome) {
       throw new RuleError(
         'invalid',
-        `${displayName} has left, so the last day must be today or earlier`,
+        phrase('leaverLastDayToCome', '{name} has left, so the last day must be today or earlier', { name: displayName }),
         { field: 'movedOut' },
       );
     }
@@ -159,11 +182,13 @@ export class PeopleService {
     const isNewLastDay =
       !!movedOut && (movedOut !== lastDayOf(member) || !isStillToCome);
     if (status === 'active' && isNewLastDay) {
-      const departure = { member, stays, lastDay: movedOut, confirmed };
+      const isCorrection = isStillToCome && lastDayOf(member) !== null;
+      const isRemoval = userId !== change.actorId && !isCorrection;
+      const departure = { member, stays, lastDay: movedOut, isRemoval, confirmed };
       return this.leaving.setLastDay(change, departure);
     }
     if (movedOut === null) {
-      await change.updateMember(userId, { successorId: null, removed: false });
+      await this.leaving.cancelLastDay(change, member);
     }
     await this.leaving.setStays(change, member, stays);
   }

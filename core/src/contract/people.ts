@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { flaw } from '../language/index.ts';
+import { msg } from '../language/translate.ts';
 import {
   confirmQuerySchema,
   dayField,
@@ -29,7 +30,7 @@ export const absenceDaysSchema = daysSchema.refine(
 );
 export type AbsenceDays = z.infer<typeof absenceDaysSchema>;
 
-const displayNameField = textField('Name', LIMITS.nameLength);
+const displayNameField = textField(msg('Name'), LIMITS.nameLength);
 
 export const newAbsenceSchema = absenceDaysSchema.safeExtend({
   /** The caller, unless the admin names someone without an account. */
@@ -71,8 +72,18 @@ export const memberSchema = z.object({
   nameOnly: z.boolean(),
   /** The name came from an imported file. */
   imported: z.boolean(),
-  /** The name that they claimed on joining, for as long as the admin can take that back. */
+  /** The name that they claimed on joining, for as long as that can be taken back. */
   claimedName: z.string().nullable(),
+  /** The last day on which their claim can be taken back. */
+  claimOpenUntil: dayField.optional(),
+  /** When somebody's wrong claim of this person was last taken back. */
+  claimTakenBackAt: instantField.optional(),
+  /** Their `displayName` is then "Former flatmate". */
+  accountDeleted: z.boolean().optional(),
+  /** The admin set their last day to come, and alone can change it. */
+  removalPending: z.boolean().optional(),
+  /** A leaver who sees their statement, and records nothing. */
+  readOnly: z.boolean().optional(),
   /** Earliest first. A leaver whose last day is unknown has none. */
   stays: z.array(staySchema),
   /** Earliest first, past ones included. */
@@ -102,7 +113,9 @@ export const memberEditSchema = z.object({
   movedIn: movedInField,
   /** Today or earlier ends the membership at once. Null cancels a last day that is still to come. */
   movedOut: dayField.nullable().optional(),
-  payTo: lineField('How to pay', LIMITS.payToLength).nullable().optional(),
+  /** Of a leaver, by the admin. It also changes the invite code. */
+  readOnly: z.boolean().optional(),
+  payTo: lineField(msg('How to pay'), LIMITS.payToLength).nullable().optional(),
   /** Null ends it. What one then owes the other stays owed. */
   settlesWith: idField.nullable().optional(),
   /** On or after parting: true records that debt as paid, and false keeps it. */
@@ -131,6 +144,8 @@ export type NameMerge = z.infer<typeof nameMergeSchema>;
 
 export const inviteSchema = z.object({
   flatName: z.string(),
+  /** The code is not the flat's: it is for this leaver to claim their statement with. */
+  statementOf: z.string().optional(),
   unclaimed: z.array(z.object({ userId: idField, displayName: z.string() })),
 });
 export type Invite = z.infer<typeof inviteSchema>;
@@ -141,6 +156,8 @@ export const formerFlatSchema = z.object({
   netMinor: z.int(),
   currency: z.string(),
   currencyDecimals: z.int(),
+  /** The name that they claimed there, for as long as that can be taken back. */
+  claimedName: z.string().optional(),
 });
 export type FormerFlat = z.infer<typeof formerFlatSchema>;
 

@@ -1,11 +1,11 @@
 import type { Couple } from '../contract/ledger.ts';
 import type { PersonMerge } from '../costs/merge-person.ts';
-import { partnerOf, type Parties } from './couples.ts';
+import { partnerOf, sideOf, type Parties } from './couples.ts';
 import { advanceLedger, netOf, type LedgerState } from './ledger-state.ts';
-import { renameInTally } from './tally.ts';
+import { netsOf, renameInTally, tallyEntries, type EntryChange } from './tally.ts';
 
-/** The ledger once one person's entries are another's. No entry may name both. */
-export function renameInLedger(
+/** The ledger once all of one person's entries are another's. */
+function renameInLedger(
   ledger: LedgerState,
   { fromId, intoId, joinOrder }: PersonMerge,
 ): LedgerState {
@@ -24,7 +24,7 @@ export function renameInLedger(
     .filter((couple) => !(couple.includes(fromId) && hasPartner(intoId)))
     .map(([first, second]): Couple => [renamed(first), renamed(second)]);
   const bothCount = [fromId, intoId].every(
-    (id) => netOf(ledger, id) !== 0 || hasPartner(id),
+    (id) => hasPartner(id) || inLines(ledger.plan.filter((line) => [line.fromId, line.toId].includes(id))).length > 0,
   );
   return advanceLedger(
     {
@@ -38,4 +38,21 @@ export function renameInLedger(
     // Where no balance has moved, people go on paying along the plan that they know.
     bothCount ? null : inLines(ledger.plan),
   );
+}
+
+/**
+ * The ledger after some of one person's entries have become another's. The plan is already the one that the whole move
+ * leads to, and one more line, between the two, carries what is still to be moved.
+ */
+export function moveInLedger(ledger: LedgerState, change: EntryChange, merge: PersonMerge): LedgerState {
+  const tally = tallyEntries(change, ledger);
+  const nets = netsOf(tally);
+  const atTheEnd = renameInLedger({ ...ledger, ...tally }, merge);
+  const [oldId, [newId]] = [merge.fromId, sideOf(merge.intoId, atTheEnd.couples)];
+  const restMinor = netOf({ nets }, oldId);
+  const bridge = [
+    { fromId: newId, toId: oldId, amountMinor: restMinor },
+    { fromId: oldId, toId: newId, amountMinor: -restMinor },
+  ].filter(({ amountMinor }) => amountMinor > 0);
+  return { ...atTheEnd, ...tally, nets, plan: [...atTheEnd.plan, ...bridge] };
 }

@@ -1,6 +1,7 @@
 import { daysBetween, type Day } from '../calendar/day.ts';
 import type { StatementLine } from '../contract/ledger.ts';
 import type { OwnLine } from '../contract/people.ts';
+import { t } from '../language/translate.ts';
 
 export const DAYS_SEEN_AFTER_SETTLING = 30;
 
@@ -26,7 +27,7 @@ export function ownLineOf(
     date: entry.date,
     description:
       entry.kind === 'settlement'
-        ? `${nameOf(entry.fromId)} paid ${nameOf(entry.toId)}`
+        ? t('{payer} paid {receiver}', { payer: nameOf(entry.fromId), receiver: nameOf(entry.toId) })
         : entry.description,
     amountMinor: entry.amountMinor,
     changeMinor,

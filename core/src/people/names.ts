@@ -1,4 +1,6 @@
 import { foldText } from '../fold-text.ts';
+import { FORMER_FLATMATE } from '../former-flatmate.ts';
+import { t } from '../language/translate.ts';
 
 /** Names that differ only in capitals, accents, spaces or invisible marks read the same. */
 export function readingOf(name: string): string {
@@ -10,8 +12,12 @@ export function readingOf(name: string): string {
 
 /** What to call each of a flat's people, given in join order. Those who would read the same are numbered. */
 export function distinctNames(
-  members: readonly { userId: string; displayName: string }[],
+  people: readonly { userId: string; displayName: string; accountDeleted?: boolean }[],
 ): Map<string, string> {
+  const members = people.map(({ userId, displayName, accountDeleted }) => ({
+    userId,
+    displayName: accountDeleted ? t(FORMER_FLATMATE) : displayName,
+  }));
   const bearers = new Map<string, number>();
   for (const { displayName } of members) {
     const reading = readingOf(displayName);

@@ -1,9 +1,9 @@
 import type { Member } from '../contract/people.ts';
+import { phrase } from '../language/phrase.ts';
 import { RuleError } from '../rule-error.ts';
 
 type Known = Pick<Member, 'userId' | 'status' | 'hasAccount'> & {
-  /** The id of whoever last became this person. */
-  claimedId: string | null;
+  formerSelves: { userId: string }[];
   mergingInto: string | null;
   leftAt: string | null;
 };
@@ -16,7 +16,7 @@ export function personNow<Person extends Known>(
   return (
     people.find(
       ({ userId, mergingInto }) => userId === namedId && mergingInto === null,
-    ) ?? people.find(({ claimedId }) => claimedId === namedId)
+    ) ?? people.find(({ formerSelves }) => formerSelves.some(({ userId }) => userId === namedId))
   );
 }
 
@@ -31,14 +31,14 @@ export function doerOf(
     doer?.status === 'active' ||
     tappedAt.getTime() < Date.parse(doer?.leftAt ?? '');
   if (!doer || !wasHere) {
-    throw new RuleError('missing', 'That person is not in this flat', {
+    throw new RuleError('missing', phrase('personNotInFlat', 'That person is not in this flat'), {
       field,
     });
   }
   if (doer.hasAccount && doer.userId === doneBy) {
     throw new RuleError(
       'invalid',
-      'That person has an account, so they tick their own chores',
+      phrase('ticksOwnChores', 'That person has an account, so they tick their own chores'),
       { field },
     );
   }

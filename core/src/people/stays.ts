@@ -1,6 +1,7 @@
 import { addDays, type Day } from '../calendar/day.ts';
 import { LIMITS } from '../contract/limits.ts';
 import type { Stay } from '../contract/people.ts';
+import { phrase } from '../language/phrase.ts';
 import { RuleError } from '../rule-error.ts';
 
 export const FROM_THE_START: Stay = { from: null, to: null };
@@ -15,7 +16,7 @@ function checked(earlier: Stay[], stay: Stay, field: string): Stay[] {
   if (from !== null && to !== null && to < from) {
     throw new RuleError(
       'invalid',
-      `The last day (${to}) cannot be before the first (${from})`,
+      phrase('stayEndsBeforeItBegins', 'The last day ({to}) cannot be before the first ({from})', { to, from }),
       { field },
     );
   }
@@ -23,11 +24,15 @@ function checked(earlier: Stay[], stay: Stay, field: string): Stay[] {
   if (previousEnd && (from === null || from <= previousEnd)) {
     throw new RuleError(
       'invalid',
-      `The first day must come after the earlier stay, which ended on ${previousEnd}`,
+      phrase('staysOverlap', 'The first day must come after the earlier stay, which ended on {previousEnd}', { previousEnd }),
       { field: 'movedIn' },
     );
   }
   return [...earlier, stay];
+}
+
+export function tooManyStays(): RuleError {
+  return new RuleError('conflict', phrase('tooManyStays', 'Someone can move into the same flat at most {limit} times', { limit: LIMITS.stays }));
 }
 
 /** For someone who comes back: from today, or from the day after the stay before. */
@@ -35,12 +40,7 @@ export function withNewStay(
   stays: Stay[],
   { movedIn, today }: { movedIn?: Day | null; today: Day },
 ): Stay[] {
-  if (stays.length >= LIMITS.stays) {
-    throw new RuleError(
-      'conflict',
-      `Someone can move into the same flat at most ${LIMITS.stays} times`,
-    );
-  }
+  if (stays.length >= LIMITS.stays) throw tooManyStays();
   const lastDay = stays.at(-1)?.to;
   const firstFreeDay =
     lastDay && lastDay >= today ? addDays(lastDay, 1) : today;
@@ -56,7 +56,7 @@ export function withStayDates(
 ): Stay[] {
   const latest = stays.at(-1);
   if (!latest && !movedOut) {
-    throw new RuleError('invalid', 'Give their last day too', {
+    throw new RuleError('invalid', phrase('lastDayNeeded', 'Give their last day too'), {
       field: 'movedOut',
     });
   }

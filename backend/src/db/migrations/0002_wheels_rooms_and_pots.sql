@@ -35,12 +35,16 @@ CREATE TABLE "spending" (
 	CONSTRAINT "spending_flat_id_month_category_source_id_pk" PRIMARY KEY("flat_id","month","category","source_id")
 );--> statement-breakpoint
 ALTER TABLE "users" ADD COLUMN "language" text DEFAULT 'en' NOT NULL;--> statement-breakpoint
+ALTER TABLE "users" ADD COLUMN "deleted" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "bills" ADD COLUMN "kind" text DEFAULT 'expense' NOT NULL;--> statement-breakpoint
 ALTER TABLE "entries" ADD COLUMN "pot_id" uuid;--> statement-breakpoint
 ALTER TABLE "entries" ADD COLUMN "comment_count" integer;--> statement-breakpoint
 ALTER TABLE "entries" ADD COLUMN "photo_count" integer;--> statement-breakpoint
 ALTER TABLE "flats" ADD COLUMN "rooms" json DEFAULT '[]' NOT NULL;--> statement-breakpoint
 ALTER TABLE "memberships" ADD COLUMN "rooms" json DEFAULT '[]' NOT NULL;--> statement-breakpoint
+ALTER TABLE "memberships" ADD COLUMN "former_selves" json DEFAULT '[]' NOT NULL;--> statement-breakpoint
+ALTER TABLE "memberships" ADD COLUMN "claim" jsonb;--> statement-breakpoint
+ALTER TABLE "memberships" ADD COLUMN "statement_code" text;--> statement-breakpoint
 ALTER TABLE "imports" ADD COLUMN "untraced_rows" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
 ALTER TABLE "notices" ADD COLUMN "code" text DEFAULT 'reminderDue' NOT NULL;--> statement-breakpoint
 ALTER TABLE "notices" ADD COLUMN "params" jsonb DEFAULT '{}'::jsonb NOT NULL;--> statement-breakpoint
@@ -60,6 +64,7 @@ CREATE INDEX "comments_flat_id_index" ON "comments" USING btree ("flat_id");--> 
 CREATE INDEX "photos_entry_id_index" ON "photos" USING btree ("entry_id");--> statement-breakpoint
 CREATE INDEX "photos_flat_id_index" ON "photos" USING btree ("flat_id");--> statement-breakpoint
 CREATE INDEX "import_overlaps_import_id_index" ON "import_overlaps" USING btree ("import_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "statement_codes" ON "memberships" USING btree ("statement_code") WHERE statement_code is not null;--> statement-breakpoint
 CREATE INDEX "notices_to_mail" ON "notices" USING btree ("mail_due_at") WHERE mail_due_at is not null;--> statement-breakpoint
 -- An entry is for everyone if it is split equally among exactly its residents, or if a bill for everyone posted it
 -- and no edit took anyone out. No share changes.
@@ -157,8 +162,23 @@ UPDATE "activity" SET "event" = jsonb_set(
 	'{after,repeat}', pg_temp.schedule_of("event" #>> '{after,repeat}')
 )::json
 WHERE "event" ->> 'kind' = 'reminderEdited' AND "event" #>> '{after,repeat}' IS NOT NULL;--> statement-breakpoint
+UPDATE "users" SET "deleted" = true, "display_name" = ''
+WHERE "email" IS NULL AND NOT EXISTS (SELECT FROM "memberships" WHERE "user_id" = "users"."id" AND "name_only");--> statement-breakpoint
+UPDATE "memberships" SET "former_selves" = json_build_array(json_build_object('userId', "claimed_id", 'displayName', "claimed_name"))
+WHERE "claimed_id" IS NOT NULL AND NOT EXISTS (SELECT FROM "users" WHERE "id" = "claimed_id" AND ("email" IS NOT NULL OR "deleted"));--> statement-breakpoint
+UPDATE "memberships" SET "claim" = jsonb_build_object(
+	'nameId', "claimed_id",
+	'claimedAt', to_char(coalesce(
+		(SELECT max("at") FROM "activity" WHERE "activity"."flat_id" = "memberships"."flat_id" AND "actor_id" = "user_id" AND "event" ->> 'kind' = 'memberJoined'),
+		"joined_at"
+	) AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'),
+	'name', jsonb_build_object('status', "status", 'stays', "stays", 'absences', "absences", 'rooms', "rooms", 'payTo', "pay_to")
+)
+WHERE "claimed_name" IS NOT NULL;--> statement-breakpoint
 -- An unticked item kept the expense of its earlier purchase.
 UPDATE "shopping_items" SET "expense_id" = NULL WHERE "bought_by" IS NULL AND "expense_id" IS NOT NULL;--> statement-breakpoint
+ALTER TABLE "memberships" DROP COLUMN "claimed_id";--> statement-breakpoint
+ALTER TABLE "memberships" DROP COLUMN "claimed_name";--> statement-breakpoint
 ALTER TABLE "imports" DROP COLUMN "known_rows";--> statement-breakpoint
 ALTER TABLE "notices" DROP COLUMN "kind";--> statement-breakpoint
 ALTER TABLE "notices" DROP COLUMN "title";--> statement-breakpoint

@@ -1,5 +1,5 @@
 import type { ActivityEntry, ActivityEvent } from '@flatmate/core';
-import { and, desc, eq, gt, lt, or, sql, type WithSubquery } from 'drizzle-orm';
+import { and, desc, eq, gt, lt, sql, type WithSubquery } from 'drizzle-orm';
 import type { Db } from '../database.ts';
 import { param } from '../prepared.ts';
 import { activity } from '../schema/activity.ts';
@@ -78,30 +78,6 @@ export async function findNews(
   return row
     ? { count: row.count, latest: { ...row.event, ...row.entry } }
     : { count: 0, latest: null };
-}
-
-/** An id is a UUID wherever an event holds it, so replacing the text finds them all. */
-export async function replacePersonInActivity(
-  db: Db,
-  {
-    flatId,
-    fromId,
-    intoId,
-  }: { flatId: string; fromId: string; intoId: string },
-): Promise<void> {
-  const { actorId, event } = activity;
-  await db
-    .update(activity)
-    .set({
-      actorId: sql`replace(${actorId}::text, ${fromId}, ${intoId})::uuid`,
-      event: sql`replace(${event}::text, ${fromId}, ${intoId})::json`,
-    })
-    .where(
-      and(
-        eq(activity.flatId, flatId),
-        or(eq(actorId, fromId), sql`strpos(${event}::text, ${fromId}) > 0`),
-      ),
-    );
 }
 
 export async function deleteOldActivity(

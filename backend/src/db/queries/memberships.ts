@@ -1,4 +1,4 @@
-import { required, type Day } from '@flatmate/core';
+import { FORMER_FLATMATE, required, type Day } from '@flatmate/core';
 import { and, eq, getTableColumns, gte, sql } from 'drizzle-orm';
 import type { Db } from '../database.ts';
 import { param, prepared } from '../prepared.ts';
@@ -17,6 +17,7 @@ export type Resident = MemberDetails & {
   userId: string;
   displayName: string;
   hasAccount: boolean;
+  accountDeleted: boolean;
 };
 export type MemberProfile = MembershipRow &
   Resident & { imported: boolean; xpThisMonth: number };
@@ -27,7 +28,8 @@ const { flatId, xp, choresCompleted, ...memberColumns } =
 const { userId, joinOrder } = memberColumns;
 const residentColumns = {
   ...memberColumns,
-  displayName: users.displayName,
+  displayName: sql<string>`case when ${users.deleted} then ${FORMER_FLATMATE} else ${users.displayName} end`,
+  accountDeleted: users.deleted,
   hasAccount: sql<boolean>`${users.email} is not null`,
 };
 

@@ -1,4 +1,4 @@
-import { FORMER_FLATMATE, type AccountEdit } from '@flatmate/core';
+import type { AccountEdit } from '@flatmate/core';
 import { and, eq, inArray, isNotNull, isNull } from 'drizzle-orm';
 import type { Db } from '../database.ts';
 import {
@@ -65,7 +65,8 @@ export async function eraseAccount(
     .update(users)
     .set({
       email: null,
-      displayName: FORMER_FLATMATE,
+      displayName: '',
+ deleted: true,
       passwordHash: null,
       pushToken: null,
     })

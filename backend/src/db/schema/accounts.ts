@@ -20,6 +20,8 @@ export const users = pgTable('users', {
   /** The last one that their app used, for what the server writes to them unasked. */
   language: text().$type<Language>().notNull().default('en'),
   imported: boolean().notNull().default(false),
+  /** Its name is then empty. */
+  deleted: boolean().notNull().default(false),
   createdAt: instant().notNull(),
 });
 export type UserRow = typeof users.$inferSelect;

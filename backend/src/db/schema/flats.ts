@@ -1,4 +1,6 @@
 import type {
+  Claim,
+  FormerSelf,
   LedgerState,
   MemberAbsence,
   Room,
@@ -19,7 +21,7 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { instant, jsonText } from '../columns.ts';
+import { instant, jsonDocument, jsonText } from '../columns.ts';
 import { users } from './accounts.ts';
 
 /** A shared home. Every write locks this row, so a flat's changes happen one at a time. */
@@ -77,15 +79,16 @@ export const memberships = pgTable(
       .notNull()
       .default(sql`'[]'`),
     payTo: text(),
-    /** The id of whoever last became this person, by a claim or a merge. */
-    claimedId: uuid(),
-    /** Kept until the claimer first changes something; until then the claim can be taken back. */
-    claimedName: text(),
+    /** Earliest first. */
+    formerSelves: jsonText().$type<FormerSelf[]>().notNull().default(sql`'[]'`),
+    claim: jsonDocument().$type<Claim>(),
+    /** With it, a leaver who has no account claims their statement. */
+    statementCode: text(),
     /** Set while the entries that name this person are being moved. The row then goes. */
     mergingInto: uuid(),
     /** Becomes admin when this member's last day has passed. */
     successorId: uuid(),
-    /** Their last day was somebody else's decision, so afterwards they only read their statement. */
+    /** By the admin's decision. Until their last day only the admin changes it, and afterwards they only read their statement. */
     removed: boolean().notNull().default(false),
     leftAt: instant(),
     /** The day on which a leaver's balance last reached zero. */
@@ -97,6 +100,7 @@ export const memberships = pgTable(
     uniqueIndex('one_flat_at_a_time')
       .on(table.userId)
       .where(sql`status = 'active'`),
+    uniqueIndex('statement_codes').on(table.statementCode).where(sql`statement_code is not null`),
     index('merges_under_way')
       .on(table.flatId)
       .where(sql`merging_into is not null`),

@@ -117,7 +117,19 @@ export const PEOPLE_ROUTES: Record<string, Route> = {
     async (scene) => ({ ...(await formerName(scene)), body: {} }),
   ],
   'POST /flats/{id}/members/{userId}/merge': ['admin', merge],
-  'POST /flats/{id}/members/{userId}/hand-over': ['admin', merge],
+  'DELETE /flats/{id}/members/{userId}/name': ['admin', formerName],
+  'POST /flats/{id}/members/{userId}/statement-invite': ['admin', formerName],
+  'GET /flats/{id}/former-names': ['member', on(theFlat)],
+  'GET /flats/{id}/members/{userId}/claims': ['member', on(theFlat, ({ members }) => ({ userId: members[2].id }))],
+  'POST /me/former-flats': [
+    'account',
+    async (scene) => {
+      const host = await createFlat(scene.url, ['Host']);
+      const { id, userId } = await formerName(host);
+      const path = `/flats/${id}/members/${userId}/statement-invite`;
+      return { as: await newcomer(scene), body: await host.members[0].post(path) };
+    },
+  ],
   'DELETE /flats/{id}/members/{userId}/claim': [
     'admin',
     async (scene) => {

@@ -1,0 +1,40 @@
+import { addDays, type Day } from '../calendar/day.ts';
+import { dayAt } from '../calendar/zone.ts';
+import type { Member } from '../contract/people.ts';
+
+export const DAYS_TO_TAKE_BACK = 30;
+
+/** An id that once stood for a member: a name that they claimed or were merged with, or someone who wrongly claimed them. */
+export interface FormerSelf {
+  userId: string;
+  /** Null once the account that it belongs to is deleted. */
+  displayName: string | null;
+  wrongClaim?: { claimedAt: string; takenBackAt: string };
+}
+
+export interface Claim {
+  nameId: string;
+  claimedAt: string;
+  /** What the name gets back. */
+  name: Pick<Member, 'status' | 'stays' | 'absences' | 'rooms' | 'payTo'>;
+}
+
+/** The last day on which a claim can be taken back. Null when that has passed, or there is no claim. */
+export function claimOpenUntil(
+  { claim }: { claim: Claim | null },
+  { timeZone }: { timeZone: string },
+  today: Day,
+): Day | null {
+  if (!claim) return null;
+  const claimedOn = dayAt(new Date(claim.claimedAt), timeZone);
+  const lastDay = addDays(claimedOn, DAYS_TO_TAKE_BACK);
+  return today <= lastDay ? lastDay : null;
+}
+
+export function claimedNameOf(member: {
+  claim: Claim | null;
+  formerSelves: FormerSelf[];
+}): string | null {
+  const { claim, formerSelves } = member;
+  return formerSelves.find(({ userId }) => userId === claim?.nameId)?.displayName ?? null;
+}
