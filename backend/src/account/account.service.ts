@@ -1,4 +1,9 @@
-import { required, type AccountEdit, type DeletionOutlook, type User } from '@flatmate/core';
+import {
+  required,
+  type AccountEdit,
+  type DeletionOutlook,
+  type User,
+} from '@flatmate/core';
 import { Injectable } from '@nestjs/common';
 import { describeUser } from '../auth/user-answer.ts';
 import { Database, type Db } from '../db/database.ts';
@@ -83,11 +88,21 @@ export class AccountService {
       { ...caller, idempotency: null },
       async (write) => {
         const user = await accountOf(write.db, caller);
-        const opened = await openFlatsOf(write, userId, await listFlatIdsRemembering(write.db, caller));
-        const changes = opened.filter(({ members }) => members.some((member) => member.userId === userId));
+        const opened = await openFlatsOf(
+          write,
+          userId,
+          await listFlatIdsRemembering(write.db, caller),
+        );
+        const changes = opened.filter(({ members }) =>
+          members.some((member) => member.userId === userId),
+        );
         const { consequences, hasBalance } = deletionOutlook(changes, caller);
         if (hasBalance && !confirmed) {
-          throw needsConfirmation({ code: 'deletingWithBalance', text: '{reason}', params: { reason: consequences.join(' ') } });
+          throw needsConfirmation({
+            code: 'deletingWithBalance',
+            text: '{reason}',
+            params: { reason: consequences.join(' ') },
+          });
         }
         await forgetInStoredAnswers(write.db, {
           userId,

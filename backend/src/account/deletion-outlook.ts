@@ -1,14 +1,29 @@
-import { formatMoney, FORMER_FLATMATE, hasBalance, inLanguage, netOf, plainMoneyFormat, t, type DeletionOutlook } from '@flatmate/core';
+import {
+  formatMoney,
+  FORMER_FLATMATE,
+  hasBalance,
+  inLanguage,
+  netOf,
+  plainMoneyFormat,
+  t,
+  type DeletionOutlook,
+} from '@flatmate/core';
 import type { Caller } from '../write/caller.ts';
 import type { FlatChange } from '../write/flat-change.ts';
 
 function balanceIn({ flat }: FlatChange, userId: string): string[] {
   const netMinor = netOf(flat.ledger, userId);
   const name = flat.name;
- if (netMinor === 0) { return hasBalance(flat.ledger, userId) ? [t('You still have a stake in a pot of {name}.', { name })] : []; }
+  if (netMinor === 0) {
+    return hasBalance(flat.ledger, userId)
+      ? [t('You still have a stake in a pot of {name}.', { name })]
+      : [];
+  }
   const amount = formatMoney(Math.abs(netMinor), plainMoneyFormat(flat));
   return [
-    netMinor > 0 ? t('You are owed {amount} in {name}.', { amount, name }) : t('You owe {amount} in {name}.', { amount, name }),
+    netMinor > 0
+      ? t('You are owed {amount} in {name}.', { amount, name })
+      : t('You owe {amount} in {name}.', { amount, name }),
   ];
 }
 
@@ -18,17 +33,28 @@ function futureOf(change: FlatChange, userId: string): string[] {
     !members.some((member) => member.hasAccount && member.userId !== userId)
   ) {
     return [
-      t('Nobody else in {name} has an account, so the flat and all its records are erased too.', { name: flat.name }),
+      t(
+        'Nobody else in {name} has an account, so the flat and all its records are erased too.',
+        { name: flat.name },
+      ),
     ];
   }
-  const sentences =
-hasBalance(flat.ledger, userId) ? [t('That stays in its balances under “{name}”.', { name: t(FORMER_FLATMATE) })] : [];
+  const sentences = hasBalance(flat.ledger, userId)
+    ? [
+        t('That stays in its balances under “{name}”.', {
+          name: t(FORMER_FLATMATE),
+        }),
+      ]
+    : [];
   const successorId =
     flat.adminId === userId && accountHolderIds.find((id) => id !== userId);
   return successorId
     ? [
         ...sentences,
-        t('{successor} becomes the admin of {name}.', { successor: change.nameOf(successorId), name: flat.name }),
+        t('{successor} becomes the admin of {name}.', {
+          successor: change.nameOf(successorId),
+          name: flat.name,
+        }),
       ]
     : sentences;
 }
@@ -39,10 +65,12 @@ export function deletionOutlook(
   { userId, language }: Caller,
 ): DeletionOutlook {
   return {
-    consequences: inLanguage(language, () => changes.flatMap((change) => [
-      ...balanceIn(change, userId),
-      ...futureOf(change, userId),
-    ])),
+    consequences: inLanguage(language, () =>
+      changes.flatMap((change) => [
+        ...balanceIn(change, userId),
+        ...futureOf(change, userId),
+      ]),
+    ),
     hasBalance: changes.some(({ flat }) => hasBalance(flat.ledger, userId)),
   };
 }

@@ -1,5 +1,18 @@
-import { claimedNameOf, claimOpenUntil, findPerson, flatSchema, levelOf, partnerOf, startOfMonth, type Flat, type Member } from '@flatmate/core';
-import { listMemberProfiles, type MemberProfile } from '../db/queries/memberships.ts';
+import {
+  claimedNameOf,
+  claimOpenUntil,
+  findPerson,
+  flatSchema,
+  levelOf,
+  partnerOf,
+  startOfMonth,
+  type Flat,
+  type Member,
+} from '@flatmate/core';
+import {
+  listMemberProfiles,
+  type MemberProfile,
+} from '../db/queries/memberships.ts';
 import type { FlatRow } from '../db/schema/flats.ts';
 import type { FlatView } from '../sync/section-registry.ts';
 
@@ -7,8 +20,23 @@ export function describeFlat(flat: FlatRow): Flat {
   return flatSchema.parse(flat);
 }
 
-function memberOf(profile: MemberProfile, { flat, today }: Pick<FlatView, 'flat' | 'today'>): Member {
-  const { joinOrder, formerSelves, claim, statementCode, accountDeleted, mergingInto, successorId, removed, leftAt, settledOn, ...member } = profile;
+function memberOf(
+  profile: MemberProfile,
+  { flat, today }: Pick<FlatView, 'flat' | 'today'>,
+): Member {
+  const {
+    joinOrder,
+    formerSelves,
+    claim,
+    statementCode,
+    accountDeleted,
+    mergingInto,
+    successorId,
+    removed,
+    leftAt,
+    settledOn,
+    ...member
+  } = profile;
   const openUntil = claimOpenUntil(profile, flat, today);
   const isRemoved = removed && member.hasAccount;
   return {
@@ -18,7 +46,8 @@ function memberOf(profile: MemberProfile, { flat, today }: Pick<FlatView, 'flat'
     settlesWith: partnerOf(member.userId, flat.ledger.couples),
     claimedName: openUntil && claimedNameOf(profile),
     claimOpenUntil: openUntil ?? undefined,
-    claimTakenBackAt: formerSelves.findLast((self) => self.wrongClaim)?.wrongClaim?.takenBackAt,
+    claimTakenBackAt: formerSelves.findLast((self) => self.wrongClaim)
+      ?.wrongClaim?.takenBackAt,
     accountDeleted: accountDeleted || undefined,
     removalPending: (isRemoved && member.status === 'active') || undefined,
     readOnly: (isRemoved && member.status === 'left') || undefined,

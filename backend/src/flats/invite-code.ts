@@ -1,12 +1,19 @@
 import { randomInt } from 'node:crypto';
-import { INVITE_CODE_ALPHABET, INVITE_CODE_LENGTH, phrase } from '@flatmate/core';
+import {
+  INVITE_CODE_ALPHABET,
+  INVITE_CODE_LENGTH,
+  phrase,
+} from '@flatmate/core';
 import { WrongGuess } from '../auth/attempt-limits.ts';
 import type { Db } from '../db/database.ts';
 import { findFlatIdByCode } from '../db/queries/flats.ts';
 import { findInvitedLeaver } from '../db/queries/names.ts';
 import type { FlatChange } from '../write/flat-change.ts';
 
-export const UNKNOWN_CODE = phrase('unknownInviteCode', 'No flat has that invite code');
+export const UNKNOWN_CODE = phrase(
+  'unknownInviteCode',
+  'No flat has that invite code',
+);
 
 export class UnknownCode extends WrongGuess {
   constructor() {
@@ -16,7 +23,10 @@ export class UnknownCode extends WrongGuess {
 
 /** To a flat, or to a leaver's statement. */
 export async function isInviteCode(db: Db, code: string): Promise<boolean> {
-  return !!((await findFlatIdByCode(db, { code })) ?? (await findInvitedLeaver(db, { code })));
+  return !!(
+    (await findFlatIdByCode(db, { code })) ??
+    (await findInvitedLeaver(db, { code }))
+  );
 }
 
 export async function unusedInviteCode(db: Db): Promise<string> {

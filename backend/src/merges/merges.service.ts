@@ -31,16 +31,28 @@ function requireMergeable(change: FlatChange, { from, into }: Pair): void {
   if (!from.nameOnly) {
     throw new RuleError(
       'invalid',
-      phrase('notAName', 'Only a name that has never had an account can be merged, and {name} is not one', { name }),
+      phrase(
+        'notAName',
+        'Only a name that has never had an account can be merged, and {name} is not one',
+        { name },
+      ),
     );
   }
   if (from === into) {
-    throw new RuleError('invalid', phrase('mergeIntoItself', 'Choose someone else'), { field });
+    throw new RuleError(
+      'invalid',
+      phrase('mergeIntoItself', 'Choose someone else'),
+      { field },
+    );
   }
   if (from.status === 'active' && into.status !== 'active') {
     throw new RuleError(
       'invalid',
-      phrase('mergeIntoLeaver', '{name} lives here, and {leaver} has left the flat', { name, leaver: change.nameOf(into.userId) }),
+      phrase(
+        'mergeIntoLeaver',
+        '{name} lives here, and {leaver} has left the flat',
+        { name, leaver: change.nameOf(into.userId) },
+      ),
       { field },
     );
   }
@@ -52,7 +64,10 @@ function requireMergeable(change: FlatChange, { from, into }: Pair): void {
  */
 @Injectable()
 export class MergesService {
-  readonly #underWay = new LRUCache<string, true>({ max: 1_000, ttl: STALLED_AFTER_MS });
+  readonly #underWay = new LRUCache<string, true>({
+    max: 1_000,
+    ttl: STALLED_AFTER_MS,
+  });
 
   constructor(
     private readonly writer: Writer,
@@ -74,13 +89,24 @@ export class MergesService {
 
   merge(
     caller: Caller,
-    { flatId, fromId, intoId }: { flatId: string; fromId: string; intoId: string },
+    {
+      flatId,
+      fromId,
+      intoId,
+    }: { flatId: string; fromId: string; intoId: string },
   ): Promise<void> {
     return this.writer.inFlat(caller, async (change) => {
       flatIdOf(caller, flatId);
       const from = change.member(fromId);
       const into = change.member(intoId, 'toUserId');
-      requireAdmin(change, caller, phrase('adminOnlyMerge', 'Only the admin can merge a name into a member'));
+      requireAdmin(
+        change,
+        caller,
+        phrase(
+          'adminOnlyMerge',
+          'Only the admin can merge a name into a member',
+        ),
+      );
       if (from.mergingInto === intoId) return;
       requireMergeable(change, { from, into });
       // Only its holder says where an account is paid.
@@ -107,8 +133,14 @@ export class MergesService {
       payTo: into.payTo ?? from.payTo,
       formerSelves: [
         ...into.formerSelves,
-        ...from.formerSelves.filter(({ userId, wrongClaim }) => wrongClaim || userId !== intoId),
-        { userId: fromId, displayName: from.accountDeleted ? null : from.displayName, wrongClaim },
+        ...from.formerSelves.filter(
+          ({ userId, wrongClaim }) => wrongClaim || userId !== intoId,
+        ),
+        {
+          userId: fromId,
+          displayName: from.accountDeleted ? null : from.displayName,
+          wrongClaim,
+        },
       ].slice(-LIMITS.peoplePerFlat),
     });
     await change.updateMember(fromId, {
@@ -125,8 +157,14 @@ export class MergesService {
     await this.#moveSome(change, fromId);
   }
 
-  async #moveSome(change: FlatChange, fromId: string, progress?: Progress): Promise<void> {
-    const intoId = change.members.find(({ userId }) => userId === fromId)?.mergingInto;
+  async #moveSome(
+    change: FlatChange,
+    fromId: string,
+    progress?: Progress,
+  ): Promise<void> {
+    const intoId = change.members.find(
+      ({ userId }) => userId === fromId,
+    )?.mergingInto;
     if (!intoId) return;
     const next = await moveHistory(change, { fromId, intoId }, progress);
     if (next) {

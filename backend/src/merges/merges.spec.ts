@@ -80,7 +80,9 @@ async function rowsNaming({ id }) {
   return (await dumpText(server.database)).split('\n').flatMap((line) => {
     const [table] = line.split(' ');
     const { undo_point, ...row } = JSON.parse(line.slice(table.length));
-    return table !== 'activity' && JSON.stringify(row).includes(id) ? [table] : [];
+    return table !== 'activity' && JSON.stringify(row).includes(id)
+      ? [table]
+      : [];
   });
 }
 

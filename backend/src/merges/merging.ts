@@ -41,13 +41,21 @@ export function requireNotMerging(change: FlatChange, userId: string): void {
   if (isMerging) {
     throw new RuleError(
       'conflict',
-      phrase('stillMerging', 'The history of {name} is still being moved. Try again in a moment', { name: change.nameOf(userId) }),
+      phrase(
+        'stillMerging',
+        'The history of {name} is still being moved. Try again in a moment',
+        { name: change.nameOf(userId) },
+      ),
     );
   }
 }
 
 /** Says how many bytes that was. */
-async function moveEdits({ db }: FlatChange, merge: PersonMerge, entryIds: string[]): Promise<number> {
+async function moveEdits(
+  { db }: FlatChange,
+  merge: PersonMerge,
+  entryIds: string[],
+): Promise<number> {
   const edits = await listEditsNaming(db, { entryIds, userId: merge.fromId });
   for (const { position, before, after } of edits) {
     await replaceEdit(db, {
@@ -64,7 +72,11 @@ function bytesOf(rows: object[]): number {
 }
 
 /** Rewrites these entries, and moves their part of the nets with them. */
-async function moveEntries(change: FlatChange, merge: PersonMerge, removed: Entry[]): Promise<void> {
+async function moveEntries(
+  change: FlatChange,
+  merge: PersonMerge,
+  removed: Entry[],
+): Promise<void> {
   const { db, flat, now, actorId } = change;
   const voiding = {
     deletedAt: now.toISOString(),
@@ -77,7 +89,11 @@ async function moveEntries(change: FlatChange, merge: PersonMerge, removed: Entr
 }
 
 /** Gives where the next batch begins, or null after the last. */
-async function moveBatch(change: FlatChange, merge: PersonMerge, start: Place | null): Promise<Place | null> {
+async function moveBatch(
+  change: FlatChange,
+  merge: PersonMerge,
+  start: Place | null,
+): Promise<Place | null> {
   const { db, flat } = change;
   const batch: Entry[] = [];
   let after = start;
@@ -111,8 +127,16 @@ export async function moveHistory(
   const next = await moveBatch(change, merge, after);
   if (next) return { after: next, startedAt, version: version + 1 };
   if (hasOthersChanges) {
-    const missed = await listEntriesNamingSince(db, { flat, userId: merge.fromId, since: startedAt });
-    await moveEdits(change, merge, missed.map(({ id }) => id));
+    const missed = await listEntriesNamingSince(db, {
+      flat,
+      userId: merge.fromId,
+      since: startedAt,
+    });
+    await moveEdits(
+      change,
+      merge,
+      missed.map(({ id }) => id),
+    );
     await moveEntries(change, merge, missed);
   }
   // Once this id is gone, deleting the account could no longer find what was said under it.

@@ -1,4 +1,18 @@
-import { claimedNameOf, claimOpenUntil, DAYS_TO_TAKE_BACK, findPerson, lastDayOf, LIMITS, phrase, RuleError, withStayEnded, type ActivityEntry, type Claim, type ClaimRecord, type FormerName } from '@flatmate/core';
+import {
+  claimedNameOf,
+  claimOpenUntil,
+  DAYS_TO_TAKE_BACK,
+  findPerson,
+  lastDayOf,
+  LIMITS,
+  phrase,
+  RuleError,
+  withStayEnded,
+  type ActivityEntry,
+  type Claim,
+  type ClaimRecord,
+  type FormerName,
+} from '@flatmate/core';
 import { Injectable } from '@nestjs/common';
 import { Database } from '../db/database.ts';
 import { listResidents, type Resident } from '../db/queries/memberships.ts';
@@ -36,10 +50,16 @@ function openClaimOf(change: FlatChange, claimer: Resident): Claim {
       ),
     );
   }
-  if (userId === flat.adminId && accountHolderIds.every((id) => id === userId)) {
+  if (
+    userId === flat.adminId &&
+    accountHolderIds.every((id) => id === userId)
+  ) {
     throw new RuleError(
       'conflict',
-      phrase('claimerIsLastAccount', 'The flat would have no admin. Invite someone to it first'),
+      phrase(
+        'claimerIsLastAccount',
+        'The flat would have no admin. Invite someone to it first',
+      ),
     );
   }
   requireNotMerging(change, userId);
@@ -47,11 +67,20 @@ function openClaimOf(change: FlatChange, claimer: Resident): Claim {
 }
 
 /** As it was before the claim, unless its own last day has passed since, or the flat has filled up. */
-function nameAfter({ today, activeMemberIds }: FlatChange, claimer: Resident, { name }: Claim): Claim['name'] {
+function nameAfter(
+  { today, activeMemberIds }: FlatChange,
+  claimer: Resident,
+  { name }: Claim,
+): Claim['name'] {
   const others = activeMemberIds.filter((id) => id !== claimer.userId);
-  if (name.status === 'left' || (lastDayOf(name) ?? today) < today) return { ...name, status: 'left' };
+  if (name.status === 'left' || (lastDayOf(name) ?? today) < today)
+    return { ...name, status: 'left' };
   if (others.length < LIMITS.activeMembers) return name;
-  return { ...name, status: 'left', stays: withStayEnded(name.stays, lastDayOf(claimer) ?? today) };
+  return {
+    ...name,
+    status: 'left',
+    stays: withStayEnded(name.stays, lastDayOf(claimer) ?? today),
+  };
 }
 
 @Injectable()
@@ -67,7 +96,11 @@ export class ClaimsService {
   /** `stays` are the claimer's own word, and go again if the claim is taken back. */
   async claim(
     change: FlatChange,
-    { userId, name, stays = name.stays }: { userId: string; name: Resident; stays?: Resident['stays'] },
+    {
+      userId,
+      name,
+      stays = name.stays,
+    }: { userId: string; name: Resident; stays?: Resident['stays'] },
   ): Promise<void> {
     if (change.members.some((member) => member.userId === userId)) {
       requireNotMerging(change, userId);
@@ -100,27 +133,55 @@ export class ClaimsService {
     return this.writer.asUser(caller, async (write) => {
       const change = await openOwnFlat(write, caller, flatId);
       const isOwn = userId === caller.userId;
-      if (!isOwn && !change.activeMemberIds.includes(caller.userId)) throw notInFlat();
+      if (!isOwn && !change.activeMemberIds.includes(caller.userId))
+        throw notInFlat();
       const claimer = change.member(userId);
       if (!isOwn) {
-        requireAdmin(change, caller, phrase('adminOnlyTakeBack', 'Only its claimer or the admin can take a claim back'));
+        requireAdmin(
+          change,
+          caller,
+          phrase(
+            'adminOnlyTakeBack',
+            'Only its claimer or the admin can take a claim back',
+          ),
+        );
       }
       await this.#restoreName(change, claimer, openClaimOf(change, claimer));
     });
   }
 
   /** The member's own claim, and the wrong ones that were made of them, latest first. */
-  records(caller: Caller, { flatId, userId }: Whom): Promise<ClaimRecord<ActivityEntry>[]> {
+  records(
+    caller: Caller,
+    { flatId, userId }: Whom,
+  ): Promise<ClaimRecord<ActivityEntry>[]> {
     return this.database.snapshot(async (db) => {
-      const members = await listResidents(db, { flatId: flatIdOf(caller, flatId) });
+      const members = await listResidents(db, {
+        flatId: flatIdOf(caller, flatId),
+      });
       const { claim, formerSelves } = findPerson(members, userId);
       const claims = [
-        ...formerSelves.flatMap((self) => (self.wrongClaim ? { claimerId: self.userId, ...self.wrongClaim } : [])),
-        ...(claim ? [{ claimerId: userId, claimedAt: claim.claimedAt, takenBackAt: null }] : []),
+        ...formerSelves.flatMap((self) =>
+          self.wrongClaim ? { claimerId: self.userId, ...self.wrongClaim } : [],
+        ),
+        ...(claim
+          ? [
+              {
+                claimerId: userId,
+                claimedAt: claim.claimedAt,
+                takenBackAt: null,
+              },
+            ]
+          : []),
       ];
       const records: ClaimRecord<ActivityEntry>[] = [];
       for (const each of claims.slice(-MOST_CLAIMS_SHOWN).reverse()) {
-        const recorded = await listActivityBy(db, { flatId, userId: each.claimerId, from: each.claimedAt, to: each.takenBackAt });
+        const recorded = await listActivityBy(db, {
+          flatId,
+          userId: each.claimerId,
+          from: each.claimedAt,
+          to: each.takenBackAt,
+        });
         records.push({ ...each, recorded: underTodaysIds(recorded, members) });
       }
       return records;
@@ -128,15 +189,23 @@ export class ClaimsService {
   }
 
   async formerNames(caller: Caller, flatId: string): Promise<FormerName[]> {
-    const members = await listResidents(this.database.db, { flatId: flatIdOf(caller, flatId) });
+    const members = await listResidents(this.database.db, {
+      flatId: flatIdOf(caller, flatId),
+    });
     return members
       .flatMap(({ formerSelves }) => formerSelves)
-      .flatMap(({ userId, displayName }) => (displayName === null ? [] : { userId, displayName }));
+      .flatMap(({ userId, displayName }) =>
+        displayName === null ? [] : { userId, displayName },
+      );
   }
 
-  async #restoreName(change: FlatChange, claimer: Resident, claim: Claim): Promise<void> {
- const { nameId, claimedAt } = claim;
- const name = nameAfter(change, claimer, claim);
+  async #restoreName(
+    change: FlatChange,
+    claimer: Resident,
+    claim: Claim,
+  ): Promise<void> {
+    const { nameId, claimedAt } = claim;
+    const name = nameAfter(change, claimer, claim);
     const { userId, status, removed, leftAt } = claimer;
     // Or this would be a way out of a removal, and back in with the old code.
     if (status === 'active' && removed) await changeInviteCode(change);
@@ -146,13 +215,28 @@ export class ClaimsService {
       livesHere: false,
     });
     await change.updateMember(nameId, { ...name, leftAt });
-    await change.updateMember(userId, { status: 'left', stays: [], absences: [], rooms: [], payTo: null });
+    await change.updateMember(userId, {
+      status: 'left',
+      stays: [],
+      absences: [],
+      rooms: [],
+      payTo: null,
+    });
     await this.members.followMove(change, userId);
     const wrongClaim = { claimedAt, takenBackAt: change.now.toISOString() };
-    change.record({ kind: 'claimTakenBack', userId: nameId, nameId, claimerId: userId });
+    change.record({
+      kind: 'claimTakenBack',
+      userId: nameId,
+      nameId,
+      claimerId: userId,
+    });
     await this.merges.unite(change, { from: claimer, into, wrongClaim });
     if (status !== name.status) {
-      await this.hooks.fire(status === 'active' ? 'memberLeft' : 'leavingUndone', change, { userId: nameId });
+      await this.hooks.fire(
+        status === 'active' ? 'memberLeft' : 'leavingUndone',
+        change,
+        { userId: nameId },
+      );
     }
   }
 }

@@ -1,9 +1,24 @@
 import { describeActivity } from '@flatmate/core';
 import { describe, expect, it } from 'vitest';
-import { expectSoundLedger, netsOf, spend } from '../ledger/testing/ledger-calls.ts';
-import { dumpText, equalExpense, paymentBody, weeklyChore } from '../testing/samples.ts';
+import {
+  expectSoundLedger,
+  netsOf,
+  spend,
+} from '../ledger/testing/ledger-calls.ts';
+import {
+  dumpText,
+  equalExpense,
+  paymentBody,
+  weeklyChore,
+} from '../testing/samples.ts';
 import { useServer } from '../testing/use-server.ts';
-import { activeNames, addName, claim, memberOf, memberPath } from './testing/people-calls.ts';
+import {
+  activeNames,
+  addName,
+  claim,
+  memberOf,
+  memberPath,
+} from './testing/people-calls.ts';
 
 const server = useServer();
 
@@ -23,14 +38,23 @@ async function wronglyClaimed(claimerName = 'Eve') {
   return { ...scene, eve };
 }
 
-const takeBack = (asker, claimer) => asker.send('DELETE', `${memberPath(asker, claimer)}/claim`);
+const takeBack = (asker, claimer) =>
+  asker.send('DELETE', `${memberPath(asker, claimer)}/claim`);
 
 async function storyOf(reader) {
   const path = `/flats/${reader.flatId}`;
-  const people = [...(await reader.sync()).members, ...(await reader.get(`${path}/former-names`))];
+  const people = [
+    ...(await reader.sync()).members,
+    ...(await reader.get(`${path}/former-names`)),
+  ];
   const name = (id) => people.find(({ userId }) => userId === id).displayName;
   const { entries } = await reader.get(`${path}/activity`);
-  return entries.reverse().map((entry) => describeActivity(entry, { name, money: String, day: String }).text);
+  return entries
+    .reverse()
+    .map(
+      (entry) =>
+        describeActivity(entry, { name, money: String, day: String }).text,
+    );
 }
 
 it('lets nobody who has been in the flat claim a name there', async () => {
@@ -71,7 +95,9 @@ describe('a wrong claim', () => {
     expect(await netsOf(ana)).toEqual([-31_000, -30_000, 61_000]);
     const [record] = await ana.get(`${memberPath(ana, dan)}/claims`);
     expect(record.claimerId).toBe(eve.id);
-    expect(record.recorded).toContainEqual(expect.objectContaining({ amountMinor: 1_000 }));
+    expect(record.recorded).toContainEqual(
+      expect.objectContaining({ amountMinor: 1_000 }),
+    );
     expect(await eve.get('/me/former-flats')).toEqual([]);
     await claim(eve, flat, await addName(ana, 'Eve'));
     expect(await activeNames(eve)).toEqual(['Ana', 'Ben', 'Dan', 'Evie']);
@@ -82,7 +108,10 @@ describe('a wrong claim', () => {
     const { ana, ben, eve } = await wronglyClaimed();
     expect((await takeBack(ben, eve)).status).toBe(403);
     await server.setTime('2027-02-03T23:59:00Z');
-    expect(await memberOf(ana, eve)).toMatchObject({ claimedName: 'Dan', claimOpenUntil: '2027-02-03' });
+    expect(await memberOf(ana, eve)).toMatchObject({
+      claimedName: 'Dan',
+      claimOpenUntil: '2027-02-03',
+    });
     await server.setTime('2027-02-04T00:00:00Z');
     expect((await memberOf(ana, eve)).claimedName).toBeNull();
     expect((await takeBack(eve, eve)).body.code).toBe('noOpenClaim');
@@ -120,19 +149,31 @@ describe('a wrong claim', () => {
   it('never makes a thirteenth member', async () => {
     const { ana, dan, eve } = await wronglyClaimed();
     await eve.leave();
-    for (let count = 3; count <= 12; count++) await addName(ana, `No. ${count}`);
+    for (let count = 3; count <= 12; count++)
+      await addName(ana, `No. ${count}`);
     await takeBack(ana, eve);
-    expect(await memberOf(ana, dan)).toMatchObject({ status: 'left', stays: [{ from: '2026-09-01', to: '2027-01-04' }] });
+    expect(await memberOf(ana, dan)).toMatchObject({
+      status: 'left',
+      stays: [{ from: '2026-09-01', to: '2027-01-04' }],
+    });
   });
 
-  it.each(['before', 'after'])('keeps nothing of an account that is deleted %s', async (when) => {
-    const { ana, dan, eve } = await wronglyClaimed('Evangeline');
-    if (when === 'before') await eve.delete('/me?confirm=true');
-    await takeBack(ana, eve);
-    if (when === 'after') await eve.delete('/me');
-    expect(await dumpText(server.database)).not.toMatch(/Evangeline|Former flatmate/);
-    expect(await memberOf(ana, dan)).toMatchObject({ status: 'active', nameOnly: true });
-  });
+  it.each(['before', 'after'])(
+    'keeps nothing of an account that is deleted %s',
+    async (when) => {
+      const { ana, dan, eve } = await wronglyClaimed('Evangeline');
+      if (when === 'before') await eve.delete('/me?confirm=true');
+      await takeBack(ana, eve);
+      if (when === 'after') await eve.delete('/me');
+      expect(await dumpText(server.database)).not.toMatch(
+        /Evangeline|Former flatmate/,
+      );
+      expect(await memberOf(ana, dan)).toMatchObject({
+        status: 'active',
+        nameOnly: true,
+      });
+    },
+  );
 });
 
 describe('a leaver without an account', () => {
@@ -143,17 +184,33 @@ describe('a leaver without an account', () => {
     await ana.delete(`${memberPath(ana, dan)}?confirm=true`);
     const [replaced, { code }] = [await invite(), await invite()];
     const [danny] = (await server.createFlat(['Danny'])).members;
-    await expect(danny.post('/me/former-flats', replaced)).rejects.toThrow('404');
-    await expect(ben.post('/me/former-flats', { code })).rejects.toThrow('claimWouldMerge');
+    await expect(danny.post('/me/former-flats', replaced)).rejects.toThrow(
+      '404',
+    );
+    await expect(ben.post('/me/former-flats', { code })).rejects.toThrow(
+      'claimWouldMerge',
+    );
     const other = await server.signUp();
     await expect(other.join({ inviteCode: code })).rejects.toThrow('404');
-    expect(await danny.get(`/invites/${code}`)).toMatchObject({ statementOf: 'Dan', unclaimed: [] });
+    expect(await danny.get(`/invites/${code}`)).toMatchObject({
+      statementOf: 'Dan',
+      unclaimed: [],
+    });
 
-    expect(await danny.post('/me/former-flats', { code })).toMatchObject({ flatId: flat.id, netMinor: 60_000, claimedName: 'Dan' });
-    await danny.post(`/me/former-flats/${flat.id}/settlements`, paymentBody(ben, danny, 30_000));
+    expect(await danny.post('/me/former-flats', { code })).toMatchObject({
+      flatId: flat.id,
+      netMinor: 60_000,
+      claimedName: 'Dan',
+    });
+    await danny.post(
+      `/me/former-flats/${flat.id}/settlements`,
+      paymentBody(ben, danny, 30_000),
+    );
     expect(await activeNames(ana)).toEqual(['Ana', 'Ben']);
     expect((await danny.get('/me')).flatId).toBe(danny.flatId);
-    await expect(other.post('/me/former-flats', { code })).rejects.toThrow('404');
+    await expect(other.post('/me/former-flats', { code })).rejects.toThrow(
+      '404',
+    );
     await expectSoundLedger(server, flat.id);
   });
 });
@@ -162,16 +219,34 @@ describe('a name that was added by mistake', () => {
   it('is deleted, unless it has money on it', async () => {
     const { flat, ana, ben, dan } = await withNames();
     const monthly = { frequency: 'monthly', dueDay: '2027-02-01' };
-    const [typo, billed] = [await addName(ana, 'Annna'), await addName(ana, 'Cleo')];
+    const [typo, billed] = [
+      await addName(ana, 'Annna'),
+      await addName(ana, 'Cleo'),
+    ];
     await ana.post('/chores', weeklyChore([typo, ana, ben]));
     await ana.post('/bills', equalExpense([ana, billed], monthly));
-    await ana.post('/bills', equalExpense([ana], { ...monthly, everyone: true, participants: undefined }));
-    const statusOf = async (name) => (await ana.send('DELETE', `${memberPath(ana, name)}/name`)).status;
-    expect([await statusOf(ben), await statusOf(dan), await statusOf(billed), await statusOf(typo)]).toEqual([400, 409, 409, 204]);
+    await ana.post(
+      '/bills',
+      equalExpense([ana], {
+        ...monthly,
+        everyone: true,
+        participants: undefined,
+      }),
+    );
+    const statusOf = async (name) =>
+      (await ana.send('DELETE', `${memberPath(ana, name)}/name`)).status;
+    expect([
+      await statusOf(ben),
+      await statusOf(dan),
+      await statusOf(billed),
+      await statusOf(typo),
+    ]).toEqual([400, 409, 409, 204]);
 
     expect(JSON.stringify(await ana.sync())).not.toContain(typo.id);
     expect(await activeNames(ana)).toEqual(['Ana', 'Ben', 'Dan', 'Cleo']);
-    expect((await storyOf(ana)).at(-1)).toBe('Ana deleted a name that was added by mistake');
+    expect((await storyOf(ana)).at(-1)).toBe(
+      'Ana deleted a name that was added by mistake',
+    );
     await expectSoundLedger(server, flat.id);
   });
 });

@@ -1,4 +1,28 @@
-import { claimedNameOf, claimOpenUntil, dayAt, distinctNames, findPerson, formatMoney, FORMER_FLATMATE, inLanguage, linesOf, netOf, ownLineOf, phrase, plainMoneyFormat, RuleError, seesFormerFlat, shown, sideOf, t, type Entry, type FormerFlat, type FormerStatement, type NewSettlement, type Settlement } from '@flatmate/core';
+import {
+  claimedNameOf,
+  claimOpenUntil,
+  dayAt,
+  distinctNames,
+  findPerson,
+  formatMoney,
+  FORMER_FLATMATE,
+  inLanguage,
+  linesOf,
+  netOf,
+  ownLineOf,
+  phrase,
+  plainMoneyFormat,
+  RuleError,
+  seesFormerFlat,
+  shown,
+  sideOf,
+  t,
+  type Entry,
+  type FormerFlat,
+  type FormerStatement,
+  type NewSettlement,
+  type Settlement,
+} from '@flatmate/core';
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../clock.ts';
 import { Database } from '../db/database.ts';
@@ -18,7 +42,11 @@ import { found } from '../write/refusals.ts';
 import { Writer } from '../write/writer.ts';
 import { openOwnFlat } from './members.service.ts';
 
-function isOpenTo(leaver: Resident | MembershipRow, flat: FlatRow, now: Date): boolean {
+function isOpenTo(
+  leaver: Resident | MembershipRow,
+  flat: FlatRow,
+  now: Date,
+): boolean {
   const { userId, status, mergingInto, settledOn } = leaver;
   const today = dayAt(now, flat.timeZone);
   return (
@@ -26,7 +54,10 @@ function isOpenTo(leaver: Resident | MembershipRow, flat: FlatRow, now: Date): b
     // A claim that was taken back is nobody's former life.
     mergingInto === null &&
     (claimOpenUntil(leaver, flat, today) !== null ||
-      seesFormerFlat({ netMinor: netOf(flat.ledger, userId), settledOn }, today))
+      seesFormerFlat(
+        { netMinor: netOf(flat.ledger, userId), settledOn },
+        today,
+      ))
   );
 }
 
@@ -38,28 +69,57 @@ function leaverIn(
   return found(member && isOpenTo(member, flat, now) ? member : null, 'flat');
 }
 
-export function describeFormerFlat({ flat, now }: Pick<FlatChange, 'flat' | 'now'>, leaver: Resident | MembershipRow): FormerFlat {
+export function describeFormerFlat(
+  { flat, now }: Pick<FlatChange, 'flat' | 'now'>,
+  leaver: Resident | MembershipRow,
+): FormerFlat {
   const { id, name, currency, currencyDecimals, ledger, timeZone } = flat;
-  const claimedName = claimOpenUntil(leaver, flat, dayAt(now, timeZone)) && claimedNameOf(leaver);
+  const claimedName =
+    claimOpenUntil(leaver, flat, dayAt(now, timeZone)) && claimedNameOf(leaver);
   const netMinor = netOf(ledger, leaver.userId);
-  return { flatId: id, name, netMinor, currency, currencyDecimals, ...(claimedName && { claimedName }) };
+  return {
+    flatId: id,
+    name,
+    netMinor,
+    currency,
+    currencyDecimals,
+    ...(claimedName && { claimedName }),
+  };
 }
 
-function requireInPlan({ flat }: FlatChange, userId: string, payment: NewSettlement): void {
+function requireInPlan(
+  { flat }: FlatChange,
+  userId: string,
+  payment: NewSettlement,
+): void {
   const { plan, couples } = flat.ledger;
   const line = linesOf(plan, userId, couples).find(
     ({ fromId, toId }) =>
-      !payment.potId && sideOf(fromId, couples).includes(payment.fromId) && sideOf(toId, couples).includes(payment.toId),
+      !payment.potId &&
+      sideOf(fromId, couples).includes(payment.fromId) &&
+      sideOf(toId, couples).includes(payment.toId),
   );
   if (!line || !isParty(userId, payment)) {
-    throw new RuleError('forbidden', phrase('paymentNotInPlan', 'You can only record the payments that your statement lists'));
+    throw new RuleError(
+      'forbidden',
+      phrase(
+        'paymentNotInPlan',
+        'You can only record the payments that your statement lists',
+      ),
+    );
   }
   if (payment.amountMinor > line.amountMinor) {
     throw new RuleError(
       'forbidden',
-      phrase('paymentAbovePlan', 'You can record at most {amount}. Someone in the flat records any more', {
-        amount: shown(line.amountMinor, (minor) => formatMoney(minor, plainMoneyFormat(flat))),
-      }),
+      phrase(
+        'paymentAbovePlan',
+        'You can record at most {amount}. Someone in the flat records any more',
+        {
+          amount: shown(line.amountMinor, (minor) =>
+            formatMoney(minor, plainMoneyFormat(flat)),
+          ),
+        },
+      ),
       { field: 'amountMinor' },
     );
   }
@@ -113,7 +173,8 @@ export class FormerFlatsService {
       const { userId } = leaver;
       const page = await statementPage(db, { flat, userId, cursor });
       const names = inLanguage(caller.language, () => distinctNames(members));
-      const nameOf = (id: string): string => names.get(id) ?? t(FORMER_FLATMATE);
+      const nameOf = (id: string): string =>
+        names.get(id) ?? t(FORMER_FLATMATE);
       return inLanguage(caller.language, () => ({
         ...describeFormerFlat({ flat, now }, leaver),
         today: dayAt(now, flat.timeZone),
@@ -160,7 +221,10 @@ export class FormerFlatsService {
       if (!mayVoid(leaver, settlement)) {
         throw new RuleError(
           'forbidden',
-          phrase('notRecordedSinceLeaving', 'You can only void a payment that you recorded after leaving'),
+          phrase(
+            'notRecordedSinceLeaving',
+            'You can only void a payment that you recorded after leaving',
+          ),
         );
       }
       return voidPayment(change, { settlement, confirmed: true });
@@ -173,12 +237,15 @@ export class FormerFlatsService {
     apply: (change: FlatChange, leaver: Resident) => Promise<Answer>,
   ): Promise<Answer> {
     return this.writer.asUser(caller, async (write) => {
- const change = await openOwnFlat(write, caller, flatId);
+      const change = await openOwnFlat(write, caller, flatId);
       const leaver = leaverIn(change, caller);
       if (leaver.removed) {
         throw new RuleError(
           'forbidden',
-          phrase('statementReadOnly', 'You can only read this statement. Someone in the flat records your payments'),
+          phrase(
+            'statementReadOnly',
+            'You can only read this statement. Someone in the flat records your payments',
+          ),
         );
       }
       return apply(change, leaver);

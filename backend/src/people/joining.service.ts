@@ -1,4 +1,14 @@
-import { distinctNames, personNow, phrase, required, RuleError, withStayDates, type Flat, type Invite, type JoinInput } from '@flatmate/core';
+import {
+  distinctNames,
+  personNow,
+  phrase,
+  required,
+  RuleError,
+  withStayDates,
+  type Flat,
+  type Invite,
+  type JoinInput,
+} from '@flatmate/core';
 import { Injectable } from '@nestjs/common';
 import { AttemptLimits, type Attempts } from '../auth/attempt-limits.ts';
 import { Database } from '../db/database.ts';
@@ -32,7 +42,10 @@ function claimableName(change: FlatChange, nameId: string): Resident {
   if (name.userId !== nameId || !isClaimable(name)) {
     throw new RuleError(
       'conflict',
-      phrase('nameNotFree', 'That name is not free to claim. Somebody may have just picked it'),
+      phrase(
+        'nameNotFree',
+        'That name is not free to claim. Somebody may have just picked it',
+      ),
       { field: 'as' },
     );
   }
@@ -47,7 +60,7 @@ export class JoiningService {
     private readonly limits: AttemptLimits,
     private readonly members: MembersService,
     private readonly claims: ClaimsService,
- private readonly hooks: FlatHooks,
+    private readonly hooks: FlatHooks,
   ) {}
 
   readInvite(caller: Caller, code: string): Promise<Invite> {
@@ -60,16 +73,22 @@ export class JoiningService {
         const members = await listResidents(db, { flatId });
         const names = distinctNames(members);
         if (leaver) {
-          return { flatName, unclaimed: [], statementOf: names.get(leaver.userId) };
+          return {
+            flatName,
+            unclaimed: [],
+            statementOf: names.get(leaver.userId),
+          };
         }
         requireOpenTo(members, caller);
         const isKnown = members.some(({ userId }) => userId === caller.userId);
         return {
           flatName,
-          unclaimed: (isKnown ? [] : members.filter(isClaimable)).map(({ userId }) => ({
-            userId,
-            displayName: required(names.get(userId)),
-          })),
+          unclaimed: (isKnown ? [] : members.filter(isClaimable)).map(
+            ({ userId }) => ({
+              userId,
+              displayName: required(names.get(userId)),
+            }),
+          ),
         };
       }),
     );
@@ -79,7 +98,10 @@ export class JoiningService {
     return this.#wrongCodesOf(caller).guess(() => this.#join(caller, input));
   }
 
-  #join(caller: Caller, { code, as, movedIn, roomId }: JoinInput): Promise<Flat> {
+  #join(
+    caller: Caller,
+    { code, as, movedIn, roomId }: JoinInput,
+  ): Promise<Flat> {
     const { userId } = caller;
     return this.writer.asUser(caller, async ({ db, openFlat }) => {
       const flatId = await findFlatIdByCode(db, { code });
@@ -92,7 +114,10 @@ export class JoiningService {
       change.record({ kind: 'memberJoined', claimed: !!as, nameId: as });
       if (as) {
         const name = claimableName(change, as);
-        const stays = movedIn === undefined ? name.stays : withStayDates(name.stays, { movedIn });
+        const stays =
+          movedIn === undefined
+            ? name.stays
+            : withStayDates(name.stays, { movedIn });
         await this.claims.claim(change, { userId, name, stays });
         if (roomId !== undefined) {
           await chooseRoom(change, userId, { roomId });

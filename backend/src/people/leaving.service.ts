@@ -1,4 +1,16 @@
-import { editBetween, FROM_THE_START, hasBalance, lastDayOf, phrase, RuleError, withStayDates, withStayEnded, type Day, type DepartureQuery, type Stay } from '@flatmate/core';
+import {
+  editBetween,
+  FROM_THE_START,
+  hasBalance,
+  lastDayOf,
+  phrase,
+  RuleError,
+  withStayDates,
+  withStayEnded,
+  type Day,
+  type DepartureQuery,
+  type Stay,
+} from '@flatmate/core';
 import { Injectable } from '@nestjs/common';
 import type { Resident } from '../db/queries/memberships.ts';
 import { changeInviteCode } from '../flats/invite-code.ts';
@@ -16,8 +28,8 @@ interface Departure {
   stays: Stay[];
   lastDay: Day;
   successorId?: string;
-  /** Otherwise it stays the decision of whoever set the last day. */
-  isRemoval: boolean;
+  /** Also when the member had set a last day of their own. */
+  isRemoval?: boolean;
   confirmed: boolean;
 }
 
@@ -47,19 +59,40 @@ function requireWarned(change: FlatChange, member: Resident): void {
   const { userId } = member;
   const unsettled =
     userId === actorId
-      ? phrase('ownBalanceOpen', "Your balance is not settled. It stays in the flat's balances until it is.")
-      : phrase('balanceOpen', "{name}'s balance is not settled. It stays in the flat's balances until it is.", { name: change.nameOf(userId) });
+      ? phrase(
+          'ownBalanceOpen',
+          "Your balance is not settled. It stays in the flat's balances until it is.",
+        )
+      : phrase(
+          'balanceOpen',
+          "{name}'s balance is not settled. It stays in the flat's balances until it is.",
+          { name: change.nameOf(userId) },
+        );
   askFirst(
     hasBalance(flat.ledger, userId) ? unsettled : null,
     isLastAccount(change, member)
-      ? phrase('lastAccountLeaves', 'You are the last member with an account. The records stay, and a former member can come back with the code {inviteCode}.', { inviteCode: flat.inviteCode })
+      ? phrase(
+          'lastAccountLeaves',
+          'You are the last member with an account. The records stay, and a former member can come back with the code {inviteCode}.',
+          { inviteCode: flat.inviteCode },
+        )
       : null,
   );
 }
 
-function requireOwnDecision({ flat, actorId }: FlatChange, { removed }: Resident): void {
+function requireOwnDecision(
+  { flat, actorId }: FlatChange,
+  { removed }: Resident,
+): void {
   if (removed && actorId !== flat.adminId) {
-    throw new RuleError('forbidden', phrase('adminOnlyRemoval', 'The admin set this last day, so only the admin can change it'), { field: 'movedOut' });
+    throw new RuleError(
+      'forbidden',
+      phrase(
+        'adminOnlyRemoval',
+        'The admin set this last day, so only the admin can change it',
+      ),
+      { field: 'movedOut' },
+    );
   }
 }
 
@@ -88,7 +121,9 @@ export class LeavingService {
       if (member.status !== 'active') {
         throw new RuleError(
           'missing',
-          phrase('alreadyLeft', '{name} has already left', { name: change.nameOf(userId) }),
+          phrase('alreadyLeft', '{name} has already left', {
+            name: change.nameOf(userId),
+          }),
         );
       }
       if (userId !== caller.userId) {
@@ -99,7 +134,7 @@ export class LeavingService {
         );
       }
       await this.setLastDay(change, {
- isRemoval: userId !== caller.userId,
+        isRemoval: userId !== caller.userId,
         member,
         stays: movedOut
           ? withStayDates(member.stays, { movedOut })
@@ -116,9 +151,11 @@ export class LeavingService {
     const { member, stays, lastDay, confirmed } = departure;
     const isToCome = lastDay > change.today;
     if (isToCome) requireOwnDecision(change, member);
+ // Moving a day that is already set leaves it the decision of whoever set it.
+ const isCorrection = isToCome && lastDayOf(member) !== null && !departure.isRemoval;
     await change.updateMember(member.userId, {
       successorId: successorOf(change, departure),
-      removed: departure.isRemoval || member.removed,
+      removed: member.removed || (!isCorrection && member.userId !== change.actorId),
     });
     if (isToCome) return this.setStays(change, member, stays);
     if (!confirmed) requireWarned(change, member);
@@ -127,13 +164,27 @@ export class LeavingService {
 
   async cancelLastDay(change: FlatChange, member: Resident): Promise<void> {
     requireOwnDecision(change, member);
-    await change.updateMember(member.userId, { successorId: null, removed: false });
+    await change.updateMember(member.userId, {
+      successorId: null,
+      removed: false,
+    });
   }
 
   /** A leaver who only reads is as if removed, so the old code no longer lets them back in. */
-  async setReadOnly(change: FlatChange, { userId, status, removed }: Resident, readOnly: boolean): Promise<void> {
+  async setReadOnly(
+    change: FlatChange,
+    { userId, status, removed }: Resident,
+    readOnly: boolean,
+  ): Promise<void> {
     if (status !== 'left') {
-      throw new RuleError('invalid', phrase('readOnlyForLeavers', 'Only someone who has left can be made read-only'), { field: 'readOnly' });
+      throw new RuleError(
+        'invalid',
+        phrase(
+          'readOnlyForLeavers',
+          'Only someone who has left can be made read-only',
+        ),
+        { field: 'readOnly' },
+      );
     }
     if (readOnly === removed) return;
     await change.updateMember(userId, { removed: readOnly });
@@ -172,7 +223,10 @@ export class LeavingService {
   ): Promise<void> {
     const { userId, removed, successorId } = member;
     if (removed) {
-      change.record({ kind: 'memberRemoved', userId, lastDay }, change.flat.adminId);
+      change.record(
+        { kind: 'memberRemoved', userId, lastDay },
+        change.flat.adminId,
+      );
     } else change.record({ kind: 'memberLeft', lastDay }, userId);
     await this.members.moveOut(change, userId, { stays, successorId });
   }

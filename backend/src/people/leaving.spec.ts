@@ -163,19 +163,24 @@ describe('a removal that is still to come', () => {
   it.each([
     ['leaves', (ben) => ben.leave()],
     ['deletes the account', (ben) => ben.delete('/me?confirm=true')],
-  ])('is the admin’s alone to change, and stands if the member %s first', async (_, go) => {
-    const { flat, ana, ben } = await three();
-    const path = memberPath(ben, ben);
-    await ben.patch(path, { movedOut: '2027-12-31' });
-    await ana.delete(`${path}?movedOut=2027-01-31`);
-    for (const movedOut of [null, '2027-01-20', '2027-02-28']) {
-      await expect(ben.patch(path, { movedOut })).rejects.toThrow('403');
-    }
-    await expect(ben.delete(`${path}?movedOut=2027-02-28`)).rejects.toThrow('403');
-    expect((await memberOf(ben, ben)).removalPending).toBe(true);
-    await go(ben);
-    expect((await ana.sync()).flat.inviteCode).not.toBe(flat.inviteCode);
-  });
+  ])(
+    'is the admin’s alone to change, and stands if the member %s first',
+    async (_, go) => {
+      const { flat, ana, ben } = await three();
+      const path = memberPath(ben, ben);
+      await ben.patch(path, { movedOut: '2027-12-31' });
+      await ana.delete(`${path}?movedOut=2027-01-31`);
+      for (const movedOut of [null, '2027-01-20', '2027-02-28']) {
+        await expect(ben.patch(path, { movedOut })).rejects.toThrow('403');
+      }
+      await expect(ben.delete(`${path}?movedOut=2027-02-28`)).rejects.toThrow(
+        '403',
+      );
+      expect((await memberOf(ben, ben)).removalPending).toBe(true);
+      await go(ben);
+      expect((await ana.sync()).flat.inviteCode).not.toBe(flat.inviteCode);
+    },
+  );
 });
 
 describe('the admin leaving', () => {
@@ -320,7 +325,13 @@ describe('a leaver with a balance', () => {
     const { ana, ben, cleo, path } = await owing();
     await ben.leave();
     const statusOf = async (from, to, amountMinor) =>
-      (await ben.send('POST', `${path}/settlements?confirm=true`, paymentBody(from, to, amountMinor))).status;
+      (
+        await ben.send(
+          'POST',
+          `${path}/settlements?confirm=true`,
+          paymentBody(from, to, amountMinor),
+        )
+      ).status;
     expect([
       await statusOf(ben, ana, 401),
       await statusOf(ana, ben, 1),
@@ -333,8 +344,10 @@ describe('a leaver with a balance', () => {
 
   it('is made read-only by the admin, who can take that back', async () => {
     const { flat, ana, ben, cleo, path } = await owing();
-    const setReadOnly = (asker, readOnly) => asker.patch(memberPath(asker, ben), { readOnly });
-    const record = () => ben.post(`${path}/settlements`, paymentBody(ben, ana, 400));
+    const setReadOnly = (asker, readOnly) =>
+      asker.patch(memberPath(asker, ben), { readOnly });
+    const record = () =>
+      ben.post(`${path}/settlements`, paymentBody(ben, ana, 400));
     await expect(setReadOnly(ben, false)).rejects.toThrow('400');
     await ben.leave();
     await expect(setReadOnly(cleo, true)).rejects.toThrow('403');

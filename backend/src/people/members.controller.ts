@@ -90,7 +90,11 @@ export class MembersController {
 
   @Delete(':userId/name')
   @Answers('Delete a name that was added by mistake, and has no money on it')
-  deleteName(@CurrentCaller() caller: Caller, @IdParam() flatId: string, @IdParam('userId') userId: string): Promise<void> {
+  deleteName(
+    @CurrentCaller() caller: Caller,
+    @IdParam() flatId: string,
+    @IdParam('userId') userId: string,
+  ): Promise<void> {
     return this.people.deleteName(caller, { flatId, userId });
   }
 }

@@ -1,4 +1,13 @@
-import { FORMER_FLATMATE, LIMITS, phrase, RuleError, withNewStay, withStayEnded, type NewMember, type Stay } from '@flatmate/core';
+import {
+  FORMER_FLATMATE,
+  LIMITS,
+  phrase,
+  RuleError,
+  withNewStay,
+  withStayEnded,
+  type NewMember,
+  type Stay,
+} from '@flatmate/core';
 import { Injectable } from '@nestjs/common';
 import type { Db } from '../db/database.ts';
 import { listMembershipsOf } from '../db/queries/memberships.ts';
@@ -19,34 +28,60 @@ async function forgetAccount(
   change.followAccount(userId, {
     displayName: FORMER_FLATMATE,
     hasAccount: false,
- accountDeleted: true,
+    accountDeleted: true,
   });
   const { claim } = change.member(userId);
-  await change.updateMember(userId, { payTo: null, claim: claim && { ...claim, name: { ...claim.name, payTo: null } } });
+  await change.updateMember(userId, {
+    payTo: null,
+    claim: claim && { ...claim, name: { ...claim.name, payTo: null } },
+  });
 }
 
 /** Also locks the account, so that it cannot join two flats at once or join while being deleted. Gives its memberships. */
-export async function requireRoomForFlat(db: Db, { userId, flatId }: { userId: string; flatId?: string }): Promise<MembershipRow[]> {
+export async function requireRoomForFlat(
+  db: Db,
+  { userId, flatId }: { userId: string; flatId?: string },
+): Promise<MembershipRow[]> {
   if (!(await lockAccount(db, { userId }))) throw sessionEnded();
   const memberships = await listMembershipsOf(db, { userId });
   const others = memberships.filter((each) => each.flatId !== flatId);
   if (others.length >= LIMITS.flatsPerAccount) {
-    throw new RuleError('conflict', phrase('tooManyFlats', 'An account can create or join at most {limit} flats', { limit: LIMITS.flatsPerAccount }));
+    throw new RuleError(
+      'conflict',
+      phrase(
+        'tooManyFlats',
+        'An account can create or join at most {limit} flats',
+        { limit: LIMITS.flatsPerAccount },
+      ),
+    );
   }
   return memberships;
 }
 
-export async function requireFreeToMoveIn(db: Db, joiner: { userId: string; flatId?: string }): Promise<void> {
+export async function requireFreeToMoveIn(
+  db: Db,
+  joiner: { userId: string; flatId?: string },
+): Promise<void> {
   const memberships = await requireRoomForFlat(db, joiner);
   if (memberships.some(({ status }) => status === 'active')) {
-    throw new RuleError('conflict', phrase('alreadyInFlat', 'You are already in a flat. Leave it first'));
+    throw new RuleError(
+      'conflict',
+      phrase('alreadyInFlat', 'You are already in a flat. Leave it first'),
+    );
   }
 }
 
 /** One that they live or have lived in, so that no stranger can take a flat's lock. */
-export async function openOwnFlat({ db, openFlat }: Write, user: { userId: string }, flatId: string): Promise<FlatChange> {
+export async function openOwnFlat(
+  { db, openFlat }: Write,
+  user: { userId: string },
+  flatId: string,
+): Promise<FlatChange> {
   const memberships = await listMembershipsOf(db, user);
-  found(memberships.find((each) => each.flatId === flatId), 'flat');
+  found(
+    memberships.find((each) => each.flatId === flatId),
+    'flat',
+  );
   return openFlat(flatId);
 }
 
@@ -69,10 +104,10 @@ export class MembersService {
         status: 'active',
         stays: withNewStay(known.stays, { movedIn, today: change.today }),
         removed: false,
- statementCode: null,
+        statementCode: null,
       });
     } else await change.addMember(userId, 'active', { movedIn });
- await chooseRoom(change, userId, { roomId });
+    await chooseRoom(change, userId, { roomId });
     await this.hooks.fire('presenceChanged', change, { userId });
     await this.followMove(change, userId);
   }

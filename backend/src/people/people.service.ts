@@ -39,7 +39,11 @@ async function rename(
   if (!nameOnly) {
     throw new RuleError(
       'invalid',
-      phrase('nameOfAnAccount', 'The name {name} belongs to an account, and is changed there', { name: before }),
+      phrase(
+        'nameOfAnAccount',
+        'The name {name} belongs to an account, and is changed there',
+        { name: before },
+      ),
       { field: 'displayName' },
     );
   }
@@ -67,7 +71,7 @@ export class PeopleService {
       );
       const { userId } = await change.addName({ ...name, livesHere: true });
       change.record({ kind: 'nameAdded', userId });
- await chooseRoom(change, userId, { roomId: name.roomId });
+      await chooseRoom(change, userId, { roomId: name.roomId });
       await this.hooks.fire('presenceChanged', change, { userId });
       return describeMember(change, userId);
     });
@@ -76,7 +80,14 @@ export class PeopleService {
   edit(
     caller: Caller,
     { flatId, userId, confirmed }: Whom & { confirmed: boolean },
-    { displayName, payTo, settlesWith, callItEven, readOnly, ...dates }: MemberEdit,
+    {
+      displayName,
+      payTo,
+      settlesWith,
+      callItEven,
+      readOnly,
+      ...dates
+    }: MemberEdit,
   ): Promise<Member> {
     return this.writer.inFlat(caller, async (change) => {
       flatIdOf(caller, flatId);
@@ -100,7 +111,9 @@ export class PeopleService {
         await change.updateMember(userId, { payTo: payTo || null });
         change.record({ kind: 'payToChanged', userId });
       }
-      if (readOnly !== undefined) { await this.leaving.setReadOnly(change, member, readOnly); }
+      if (readOnly !== undefined) {
+        await this.leaving.setReadOnly(change, member, readOnly);
+      }
       await editSettling(change, userId, { settlesWith, callItEven });
       if (dates.movedIn !== undefined || dates.movedOut !== undefined) {
         await this.#setDates(change, { member, dates, confirmed });
@@ -130,8 +143,14 @@ export class PeopleService {
         throw new RuleError(
           'conflict',
           status === 'active'
-            ? phrase('alreadyLivesHere', '{name} already lives here', { name: displayName })
-            : phrase('comesBackByCode', '{name} can only come back with the invite code', { name: displayName }),
+            ? phrase('alreadyLivesHere', '{name} already lives here', {
+                name: displayName,
+              })
+            : phrase(
+                'comesBackByCode',
+                '{name} can only come back with the invite code',
+                { name: displayName },
+              ),
         );
       }
       change.requireRoom();
@@ -145,9 +164,19 @@ export class PeopleService {
     return this.writer.inFlat(caller, async (change) => {
       flatIdOf(caller, flatId);
       const name = change.member(userId);
-      requireAdmin(change, caller, phrase('adminOnlyDeleteName', 'Only the admin can delete a name'));
+      requireAdmin(
+        change,
+        caller,
+        phrase('adminOnlyDeleteName', 'Only the admin can delete a name'),
+      );
       if (!name.nameOnly) {
-        throw new RuleError('invalid', phrase('deletingAnAccount', 'Only a name that has never had an account can be deleted'));
+        throw new RuleError(
+          'invalid',
+          phrase(
+            'deletingAnAccount',
+            'Only a name that has never had an account can be deleted',
+          ),
+        );
       }
       requireNotMerging(change, userId);
       // First, so that what is for everyone who lives here lets go of it.
@@ -174,7 +203,11 @@ export class PeopleService {
     if (status === 'left' && isStillToCome) {
       throw new RuleError(
         'invalid',
-        phrase('leaverLastDayToCome', '{name} has left, so the last day must be today or earlier', { name: displayName }),
+        phrase(
+          'leaverLastDayToCome',
+          '{name} has left, so the last day must be today or earlier',
+          { name: displayName },
+        ),
         { field: 'movedOut' },
       );
     }
@@ -182,9 +215,12 @@ export class PeopleService {
     const isNewLastDay =
       !!movedOut && (movedOut !== lastDayOf(member) || !isStillToCome);
     if (status === 'active' && isNewLastDay) {
-      const isCorrection = isStillToCome && lastDayOf(member) !== null;
-      const isRemoval = userId !== change.actorId && !isCorrection;
-      const departure = { member, stays, lastDay: movedOut, isRemoval, confirmed };
+            const departure = {
+        member,
+        stays,
+        lastDay: movedOut,
+        confirmed,
+      };
       return this.leaving.setLastDay(change, departure);
     }
     if (movedOut === null) {

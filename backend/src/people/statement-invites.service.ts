@@ -1,4 +1,9 @@
-import { phrase, RuleError, type FormerFlat, type StatementInvite } from '@flatmate/core';
+import {
+  phrase,
+  RuleError,
+  type FormerFlat,
+  type StatementInvite,
+} from '@flatmate/core';
 import { Injectable } from '@nestjs/common';
 import { AttemptLimits } from '../auth/attempt-limits.ts';
 import { findInvitedLeaver } from '../db/queries/names.ts';
@@ -21,15 +26,28 @@ export class StatementInvitesService {
   ) {}
 
   /** Ends the code before it. */
-  invite(caller: Caller, { flatId, userId }: { flatId: string; userId: string }): Promise<StatementInvite> {
+  invite(
+    caller: Caller,
+    { flatId, userId }: { flatId: string; userId: string },
+  ): Promise<StatementInvite> {
     return this.writer.inFlat(caller, async (change) => {
       flatIdOf(caller, flatId);
       const { status, nameOnly } = change.member(userId);
-      requireAdmin(change, caller, phrase('adminOnlyStatementInvite', 'Only the admin can invite someone to their statement'));
+      requireAdmin(
+        change,
+        caller,
+        phrase(
+          'adminOnlyStatementInvite',
+          'Only the admin can invite someone to their statement',
+        ),
+      );
       if (status !== 'left' || !nameOnly) {
         throw new RuleError(
           'conflict',
-          phrase('notALeaverWithoutAccount', 'Only someone who has left, and has never had an account, needs an invite to their statement'),
+          phrase(
+            'notALeaverWithoutAccount',
+            'Only someone who has left, and has never had an account, needs an invite to their statement',
+          ),
         );
       }
       requireNotMerging(change, userId);

@@ -34,7 +34,7 @@ import { createUser, deleteNames } from '../db/queries/users.ts';
 import type { FlatRow } from '../db/schema/flats.ts';
 import type { Announcement } from '../live/announcement.ts';
 import { ActivityRecord } from './activity-record.ts';
-import { MembersUpkeep } from './members-upkeep.ts';
+import { leaversJustSettled } from './settled-leavers.ts';
 import { storePush, type Push } from './pushes.ts';
 
 type Step = (change: FlatChange) => Promise<void>;
@@ -56,7 +56,7 @@ export class FlatChange {
   readonly #announcements: Announcement[] = [];
   readonly #pushes: Push[] = [];
   readonly #activity: ActivityRecord;
-  readonly #upkeep: MembersUpkeep;
+  readonly #ledgerBefore: LedgerState;
   #membersBefore: Resident[] | undefined;
   readonly #lapsedReminders: Parties[] = [];
   #ledgerChanged = false;
@@ -70,7 +70,7 @@ export class FlatChange {
     actorId,
   }: Pick<FlatChange, 'db' | 'flat' | 'members' | 'now' | 'actorId'>) {
     this.#activity = new ActivityRecord(actorId);
-    this.#upkeep = new MembersUpkeep({ members, flat }, actorId);
+    this.#ledgerBefore = flat.ledger;
     this.db = db;
     this.flat = flat;
     this.members = members;
@@ -250,7 +250,7 @@ export class FlatChange {
   /** For a change that was stored with the account. */
   followAccount(
     userId: string,
-    changes: Partial<Pick<Resident, 'displayName' | 'hasAccount'>>,
+    changes: Partial<Pick<Resident, 'displayName' | 'hasAccount' | 'accountDeleted'>>,
   ): void {
     Object.assign(this.member(userId), changes);
     this.touch('members');
@@ -306,8 +306,8 @@ export class FlatChange {
     }
     const activity = this.#activity.entriesAfter(this.#touched, now);
     if (this.#touched.size + activity.length === 0) return this.#announcements;
-    for (const update of this.#upkeep.updatesAfter(this, this.#touched)) {
-      await this.updateMember(...update);
+    for (const userId of leaversJustSettled(this.members, this.#ledgerBefore, flat.ledger)) {
+ await this.updateMember(userId, { settledOn: this.today });
     }
     flat.revision += 1;
     for (const section of this.#touched) {

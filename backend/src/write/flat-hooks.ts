@@ -4,6 +4,8 @@ import type { FlatChange } from './flat-change.ts';
 interface FlatEvents {
   /** The member is already marked as left. */
   memberLeft: { userId: string };
+  /** A name lives here again, because whoever left under it had claimed it wrongly. */
+  leavingUndone: { userId: string };
   /** The member already has their new stays, absences or room. Joining and leaving count too. */
   presenceChanged: { userId: string };
   /** A claim, a merge, or a claim taken back. Both are still members; `fromId` is about to go, so nothing may keep it. */
@@ -30,6 +32,7 @@ type Handler<Name extends keyof FlatEvents> = (
 export class FlatHooks {
   readonly #handlers: { [Name in keyof FlatEvents]: Handler<Name>[] } = {
     memberLeft: [],
+ leavingUndone: [],
     presenceChanged: [],
     personMerged: [],
     itemsExpensed: [],

@@ -45,12 +45,19 @@ const asItIs = (text: string): string => text;
 type Words = Parameters<Sentences<PeopleEvents>['nameAdded']>[1];
 
 /** `other` is a `msg` about somebody else, and `own` one about oneself. */
-function about({ userId }: About, { actorId, actor, name }: Words, other: string, own = other): string {
+function about(
+  { userId }: About,
+  { actorId, actor, name }: Words,
+  other: string,
+  own = other,
+): string {
   return t(userId === actorId ? own : other, { actor, name: name(userId) });
 }
 
 function span({ from, to }: AbsenceDays, { day }: Words): string {
-  return from === to ? day(from) : t('{from} to {to}', { from: day(from), to: day(to) });
+  return from === to
+    ? day(from)
+    : t('{from} to {to}', { from: day(from), to: day(to) });
 }
 
 function lastDayIn({ lastDay }: { lastDay: Day }, { day }: Words): string[] {
@@ -58,7 +65,9 @@ function lastDayIn({ lastDay }: { lastDay: Day }, { day }: Words): string[] {
 }
 
 export const PEOPLE_SENTENCES: Sentences<PeopleEvents> = {
-  flatCreated: (_, { actor }) => ({ text: t('{actor} created the flat', { actor }) }),
+  flatCreated: (_, { actor }) => ({
+    text: t('{actor} created the flat', { actor }),
+  }),
   flatEdited: (edit, { actor, name }) => ({
     text: t('{actor} changed the flat’s settings', { actor }),
     details: describeEdit(edit, {
@@ -68,7 +77,9 @@ export const PEOPLE_SENTENCES: Sentences<PeopleEvents> = {
       adminId: [msg('Admin'), name],
     }),
   }),
-  inviteCodeChanged: (_, { actor }) => ({ text: t('{actor} made a new invite code', { actor }) }),
+  inviteCodeChanged: (_, { actor }) => ({
+    text: t('{actor} made a new invite code', { actor }),
+  }),
   memberJoined: ({ claimed, nameId }, { actor, name }) => ({
     text: nameId
       ? t('{actor} joined the flat as “{name}”', { actor, name: name(nameId) })
@@ -76,39 +87,89 @@ export const PEOPLE_SENTENCES: Sentences<PeopleEvents> = {
         ? t('{actor} joined the flat, and claimed a name', { actor })
         : t('{actor} joined the flat', { actor }),
   }),
-  nameAdded: (event, words) => ({ text: about(event, words, msg('{actor} added {name} to the flat')) }),
-  nameCorrected: (event, words) => ({ text: about(event, words, msg('{actor} changed a name to {name}')) }),
-  nameMovedBack: (event, words) => ({ text: about(event, words, msg('{actor} moved {name} back in')) }),
-  nameDeleted: (_, { actor }) => ({ text: t('{actor} deleted a name that was added by mistake', { actor }) }),
+  nameAdded: (event, words) => ({
+    text: about(event, words, msg('{actor} added {name} to the flat')),
+  }),
+  nameCorrected: (event, words) => ({
+    text: about(event, words, msg('{actor} changed a name to {name}')),
+  }),
+  nameMovedBack: (event, words) => ({
+    text: about(event, words, msg('{actor} moved {name} back in')),
+  }),
+  nameDeleted: (_, { actor }) => ({
+    text: t('{actor} deleted a name that was added by mistake', { actor }),
+  }),
   nameMerged: ({ userId, nameId }, { actor, name }) => ({
     text: nameId
-      ? t('{actor} merged “{merged}” into {name}', { actor, merged: name(nameId), name: name(userId) })
+      ? t('{actor} merged “{merged}” into {name}', {
+          actor,
+          merged: name(nameId),
+          name: name(userId),
+        })
       : t('{actor} merged a name into {name}', { actor, name: name(userId) }),
   }),
-  claimTakenBack({ userId, nameId = userId, claimerId }, { actor, actorId, name }) {
+  claimTakenBack(
+    { userId, nameId = userId, claimerId },
+    { actor, actorId, name },
+  ) {
     const values = { actor, name: name(nameId) };
     return {
-      text: claimerId && claimerId !== actorId
-        ? t('{actor} took back {claimer}’s claim of “{name}”', { ...values, claimer: name(claimerId) })
-        : t('{actor} took back a wrong claim of “{name}”', values),
+      text:
+        claimerId && claimerId !== actorId
+          ? t('{actor} took back {claimer}’s claim of “{name}”', {
+              ...values,
+              claimer: name(claimerId),
+            })
+          : t('{actor} took back a wrong claim of “{name}”', values),
     };
   },
-  statementOffered: (event, words) => ({ text: about(event, words, msg('{actor} invited {name} to see their statement')) }),
+  statementOffered: (event, words) => ({
+    text: about(
+      event,
+      words,
+      msg('{actor} invited {name} to see their statement'),
+    ),
+  }),
   statementClaimed: ({ nameId }, { actor, name }) => ({
-    text: t('{actor} claimed the statement of “{name}”', { actor, name: name(nameId) }),
+    text: t('{actor} claimed the statement of “{name}”', {
+      actor,
+      name: name(nameId),
+    }),
   }),
   leaverAccessChanged: (event, words) => ({
-    text: about(event, words, event.readOnly ? msg('{actor} made {name}’s statement read-only') : msg('{actor} let {name} record their own payments')),
+    text: about(
+      event,
+      words,
+      event.readOnly
+        ? msg('{actor} made {name}’s statement read-only')
+        : msg('{actor} let {name} record their own payments'),
+    ),
   }),
   stayEdited: (event, words) => ({
-    text: about(event, words, msg('{actor} changed {name}’s moving dates'), msg('{actor} changed their moving dates')),
+    text: about(
+      event,
+      words,
+      msg('{actor} changed {name}’s moving dates'),
+      msg('{actor} changed their moving dates'),
+    ),
     details: describeEdit<Stay>(event, {
-      from: [msg('First day'), (from) => (from ? words.day(from) : t('from the start'))],
-      to: [msg('Last day'), (to) => (to ? words.day(to) : t('none|a field with no value'))],
+      from: [
+        msg('First day'),
+        (from) => (from ? words.day(from) : t('from the start')),
+      ],
+      to: [
+        msg('Last day'),
+        (to) => (to ? words.day(to) : t('none|a field with no value')),
+      ],
     }),
   }),
   payToChanged: (event, words) => ({
-    text: about(event, words, msg('{actor} changed {name}’s payment details'), msg('{actor} changed their payment details')),
+    text: about(
+      event,
+      words,
+      msg('{actor} changed {name}’s payment details'),
+      msg('{actor} changed their payment details'),
+    ),
   }),
   memberLeft: (event, words) => ({
     text: t('{actor} left the flat', { actor: words.actor }),
@@ -119,18 +180,33 @@ export const PEOPLE_SENTENCES: Sentences<PeopleEvents> = {
     details: lastDayIn(event, words),
   }),
   absenceAdded: (event, words) => ({
-    text: about(event, words, msg('{actor} added days away for {name}'), msg('{actor} added days away')),
+    text: about(
+      event,
+      words,
+      msg('{actor} added days away for {name}'),
+      msg('{actor} added days away'),
+    ),
     details: [span(event, words)],
   }),
   absenceEdited: (event, words) => ({
-    text: about(event, words, msg('{actor} changed {name}’s days away'), msg('{actor} changed their days away')),
+    text: about(
+      event,
+      words,
+      msg('{actor} changed {name}’s days away'),
+      msg('{actor} changed their days away'),
+    ),
     details: describeEdit<AbsenceDays>(event, {
       from: [msg('First day'), words.day],
       to: [msg('Last day'), words.day],
     }),
   }),
   absenceDeleted: (event, words) => ({
-    text: about(event, words, msg('{actor} deleted days away for {name}'), msg('{actor} deleted days away')),
+    text: about(
+      event,
+      words,
+      msg('{actor} deleted days away for {name}'),
+      msg('{actor} deleted days away'),
+    ),
     details: [span(event, words)],
   }),
 };

@@ -11,7 +11,10 @@ export const claimRecordSchema = z.object({
   /** The claimer's activity meanwhile, newest first. */
   recorded: activityPageSchema.shape.entries,
 });
-export type ClaimRecord<Entry> = Omit<z.infer<typeof claimRecordSchema>, 'recorded'> & { recorded: Entry[] };
+export type ClaimRecord<Entry> = Omit<
+  z.infer<typeof claimRecordSchema>,
+  'recorded'
+> & { recorded: Entry[] };
 
 export const formerNameSchema = z.object({
   userId: idField,

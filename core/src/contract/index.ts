@@ -3,6 +3,7 @@ export * from './activity.ts';
 export * from './attached.ts';
 export * from './bills.ts';
 export * from './chores.ts';
+export * from './claims.ts';
 export * from './costs.ts';
 export * from './entries.ts';
 export * from './expenses.ts';

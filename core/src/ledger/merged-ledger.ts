@@ -2,7 +2,12 @@ import type { Couple } from '../contract/ledger.ts';
 import type { PersonMerge } from '../costs/merge-person.ts';
 import { partnerOf, sideOf, type Parties } from './couples.ts';
 import { advanceLedger, netOf, type LedgerState } from './ledger-state.ts';
-import { netsOf, renameInTally, tallyEntries, type EntryChange } from './tally.ts';
+import {
+  netsOf,
+  renameInTally,
+  tallyEntries,
+  type EntryChange,
+} from './tally.ts';
 
 /** The ledger once all of one person's entries are another's. */
 function renameInLedger(
@@ -24,7 +29,11 @@ function renameInLedger(
     .filter((couple) => !(couple.includes(fromId) && hasPartner(intoId)))
     .map(([first, second]): Couple => [renamed(first), renamed(second)]);
   const bothCount = [fromId, intoId].every(
-    (id) => hasPartner(id) || inLines(ledger.plan.filter((line) => [line.fromId, line.toId].includes(id))).length > 0,
+    (id) =>
+      hasPartner(id) ||
+      inLines(
+        ledger.plan.filter((line) => [line.fromId, line.toId].includes(id)),
+      ).length > 0,
   );
   return advanceLedger(
     {
@@ -44,11 +53,18 @@ function renameInLedger(
  * The ledger after some of one person's entries have become another's. The plan is already the one that the whole move
  * leads to, and one more line, between the two, carries what is still to be moved.
  */
-export function moveInLedger(ledger: LedgerState, change: EntryChange, merge: PersonMerge): LedgerState {
+export function moveInLedger(
+  ledger: LedgerState,
+  change: EntryChange,
+  merge: PersonMerge,
+): LedgerState {
   const tally = tallyEntries(change, ledger);
   const nets = netsOf(tally);
   const atTheEnd = renameInLedger({ ...ledger, ...tally }, merge);
-  const [oldId, [newId]] = [merge.fromId, sideOf(merge.intoId, atTheEnd.couples)];
+  const [oldId, [newId]] = [
+    merge.fromId,
+    sideOf(merge.intoId, atTheEnd.couples),
+  ];
   const restMinor = netOf({ nets }, oldId);
   const bridge = [
     { fromId: newId, toId: oldId, amountMinor: restMinor },

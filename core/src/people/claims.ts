@@ -36,5 +36,8 @@ export function claimedNameOf(member: {
   formerSelves: FormerSelf[];
 }): string | null {
   const { claim, formerSelves } = member;
-  return formerSelves.find(({ userId }) => userId === claim?.nameId)?.displayName ?? null;
+  return (
+    formerSelves.find(({ userId }) => userId === claim?.nameId)?.displayName ??
+    null
+  );
 }

@@ -27,7 +27,10 @@ export function ownLineOf(
     date: entry.date,
     description:
       entry.kind === 'settlement'
-        ? t('{payer} paid {receiver}', { payer: nameOf(entry.fromId), receiver: nameOf(entry.toId) })
+        ? t('{payer} paid {receiver}', {
+            payer: nameOf(entry.fromId),
+            receiver: nameOf(entry.toId),
+          })
         : entry.description,
     amountMinor: entry.amountMinor,
     changeMinor,

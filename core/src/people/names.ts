@@ -12,7 +12,11 @@ export function readingOf(name: string): string {
 
 /** What to call each of a flat's people, given in join order. Those who would read the same are numbered. */
 export function distinctNames(
-  people: readonly { userId: string; displayName: string; accountDeleted?: boolean }[],
+  people: readonly {
+    userId: string;
+    displayName: string;
+    accountDeleted?: boolean;
+  }[],
 ): Map<string, string> {
   const members = people.map(({ userId, displayName, accountDeleted }) => ({
     userId,

@@ -16,7 +16,10 @@ export function personNow<Person extends Known>(
   return (
     people.find(
       ({ userId, mergingInto }) => userId === namedId && mergingInto === null,
-    ) ?? people.find(({ formerSelves }) => formerSelves.some(({ userId }) => userId === namedId))
+    ) ??
+    people.find(({ formerSelves }) =>
+      formerSelves.some(({ userId }) => userId === namedId),
+    )
   );
 }
 
@@ -31,14 +34,21 @@ export function doerOf(
     doer?.status === 'active' ||
     tappedAt.getTime() < Date.parse(doer?.leftAt ?? '');
   if (!doer || !wasHere) {
-    throw new RuleError('missing', phrase('personNotInFlat', 'That person is not in this flat'), {
-      field,
-    });
+    throw new RuleError(
+      'missing',
+      phrase('personNotInFlat', 'That person is not in this flat'),
+      {
+        field,
+      },
+    );
   }
   if (doer.hasAccount && doer.userId === doneBy) {
     throw new RuleError(
       'invalid',
-      phrase('ticksOwnChores', 'That person has an account, so they tick their own chores'),
+      phrase(
+        'ticksOwnChores',
+        'That person has an account, so they tick their own chores',
+      ),
       { field },
     );
   }

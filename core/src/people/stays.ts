@@ -16,7 +16,11 @@ function checked(earlier: Stay[], stay: Stay, field: string): Stay[] {
   if (from !== null && to !== null && to < from) {
     throw new RuleError(
       'invalid',
-      phrase('stayEndsBeforeItBegins', 'The last day ({to}) cannot be before the first ({from})', { to, from }),
+      phrase(
+        'stayEndsBeforeItBegins',
+        'The last day ({to}) cannot be before the first ({from})',
+        { to, from },
+      ),
       { field },
     );
   }
@@ -24,7 +28,11 @@ function checked(earlier: Stay[], stay: Stay, field: string): Stay[] {
   if (previousEnd && (from === null || from <= previousEnd)) {
     throw new RuleError(
       'invalid',
-      phrase('staysOverlap', 'The first day must come after the earlier stay, which ended on {previousEnd}', { previousEnd }),
+      phrase(
+        'staysOverlap',
+        'The first day must come after the earlier stay, which ended on {previousEnd}',
+        { previousEnd },
+      ),
       { field: 'movedIn' },
     );
   }
@@ -32,7 +40,14 @@ function checked(earlier: Stay[], stay: Stay, field: string): Stay[] {
 }
 
 export function tooManyStays(): RuleError {
-  return new RuleError('conflict', phrase('tooManyStays', 'Someone can move into the same flat at most {limit} times', { limit: LIMITS.stays }));
+  return new RuleError(
+    'conflict',
+    phrase(
+      'tooManyStays',
+      'Someone can move into the same flat at most {limit} times',
+      { limit: LIMITS.stays },
+    ),
+  );
 }
 
 /** For someone who comes back: from today, or from the day after the stay before. */
@@ -56,9 +71,13 @@ export function withStayDates(
 ): Stay[] {
   const latest = stays.at(-1);
   if (!latest && !movedOut) {
-    throw new RuleError('invalid', phrase('lastDayNeeded', 'Give their last day too'), {
-      field: 'movedOut',
-    });
+    throw new RuleError(
+      'invalid',
+      phrase('lastDayNeeded', 'Give their last day too'),
+      {
+        field: 'movedOut',
+      },
+    );
   }
   const { from, to } = latest ?? FROM_THE_START;
   return checked(

@@ -1,5 +1,14 @@
 import type { EditRecord, Entry } from '@flatmate/core';
-import { and, eq, gte, inArray, or, sql, type Placeholder, type SQL } from 'drizzle-orm';
+import {
+  and,
+  eq,
+  gte,
+  inArray,
+  or,
+  sql,
+  type Placeholder,
+  type SQL,
+} from 'drizzle-orm';
 import type { Db } from '../database.ts';
 import { param, prepared } from '../prepared.ts';
 import { entries, expenseEdits } from '../schema/entries.ts';
@@ -11,7 +20,8 @@ const ROWS_PER_STRETCH = 200;
 const STORED_BYTES_PER_STRETCH = 50_000;
 const BEFORE_EVERYTHING: Place = { date: '0001-01-01', position: 0 };
 
-const { id, date, position, payerId, receiverId, shares, extras, editedAt } = entries;
+const { id, date, position, payerId, receiverId, shares, extras, editedAt } =
+  entries;
 
 interface Named {
   flat: EntryOwner;
@@ -25,11 +35,21 @@ function names(userId: string): SQL {
 }
 
 function writtenSince(flat: EntryOwner, since: string): SQL | undefined {
-  return and(eq(entries.flatId, flat.id), or(gte(entries.createdAt, since), gte(editedAt, since)));
+  return and(
+    eq(entries.flatId, flat.id),
+    or(gte(entries.createdAt, since), gte(editedAt, since)),
+  );
 }
 
-async function listNaming(db: Db, { flat, userId }: Named, among: SQL | undefined): Promise<Entry[]> {
-  const rows = await db.select().from(entries).where(and(among, names(userId)));
+async function listNaming(
+  db: Db,
+  { flat, userId }: Named,
+  among: SQL | undefined,
+): Promise<Entry[]> {
+  const rows = await db
+    .select()
+    .from(entries)
+    .where(and(among, names(userId)));
   return rows.filter((row) => isPublished(row, flat)).map(entryOf);
 }
 
@@ -51,15 +71,25 @@ const sizesAfter = prepared((db) =>
     )
     .orderBy(date, position)
     // Given a plain number, a planner without fresh statistics sorts the whole history each time.
-    .limit(sql`(select ${sql.raw(String(ROWS_PER_STRETCH))})` as unknown as Placeholder),
+    .limit(
+      sql`(select ${sql.raw(String(ROWS_PER_STRETCH))})` as unknown as Placeholder,
+    ),
 );
 
 /** The next stretch of a flat's history, bounded by size: those of its entries that name someone, and all that were edited. */
 export async function readOnFor(
   db: Db,
   { after, ...named }: Named & { after: Place | null },
-): Promise<{ entries: Entry[]; editedIds: string[]; bytesLookedAt: number; next: Place | null }> {
-  const rows = await sizesAfter(db, { ...(after ?? BEFORE_EVERYTHING), flatId: named.flat.id });
+): Promise<{
+  entries: Entry[];
+  editedIds: string[];
+  bytesLookedAt: number;
+  next: Place | null;
+}> {
+  const rows = await sizesAfter(db, {
+    ...(after ?? BEFORE_EVERYTHING),
+    flatId: named.flat.id,
+  });
   const stretch: typeof rows = [];
   let bytesLookedAt = 0;
   for (const row of rows) {
@@ -67,9 +97,17 @@ export async function readOnFor(
     stretch.push(row);
     bytesLookedAt += row.bytes;
   }
-  const isLast = rows.length < ROWS_PER_STRETCH && stretch.length === rows.length;
+  const isLast =
+    rows.length < ROWS_PER_STRETCH && stretch.length === rows.length;
   return {
-    entries: await listNaming(db, named, inArray(id, stretch.map((row) => row.id))),
+    entries: await listNaming(
+      db,
+      named,
+      inArray(
+        id,
+        stretch.map((row) => row.id),
+      ),
+    ),
     editedIds: stretch.flatMap((row) => (row.editedAt ? row.id : [])),
     bytesLookedAt,
     next: isLast ? null : (stretch.at(-1) ?? null),
@@ -77,12 +115,22 @@ export async function readOnFor(
 }
 
 /** Of those that were recorded or edited since then. */
-export function listEntriesNamingSince(db: Db, { since, ...named }: Named & { since: string }): Promise<Entry[]> {
+export function listEntriesNamingSince(
+  db: Db,
+  { since, ...named }: Named & { since: string },
+): Promise<Entry[]> {
   return listNaming(db, named, writtenSince(named.flat, since));
 }
 
-export async function hasEntryNamingSince(db: Db, { flat, userId, since }: Named & { since: string }): Promise<boolean> {
-  const rows = await db.select({ id }).from(entries).where(and(writtenSince(flat, since), names(userId))).limit(1);
+export async function hasEntryNamingSince(
+  db: Db,
+  { flat, userId, since }: Named & { since: string },
+): Promise<boolean> {
+  const rows = await db
+    .select({ id })
+    .from(entries)
+    .where(and(writtenSince(flat, since), names(userId)))
+    .limit(1);
   return rows.length > 0;
 }
 
@@ -105,6 +153,12 @@ export async function listEditsNaming(
     );
 }
 
-export async function replaceEdit(db: Db, { position, ...versions }: StoredEdit): Promise<void> {
-  await db.update(expenseEdits).set(versions).where(eq(expenseEdits.position, position));
+export async function replaceEdit(
+  db: Db,
+  { position, ...versions }: StoredEdit,
+): Promise<void> {
+  await db
+    .update(expenseEdits)
+    .set(versions)
+    .where(eq(expenseEdits.position, position));
 }

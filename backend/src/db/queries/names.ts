@@ -14,14 +14,23 @@ interface Person {
   userId: string;
 }
 
-export async function findInvitedLeaver(db: Db, { code }: { code: string }): Promise<Person | undefined> {
+export async function findInvitedLeaver(
+  db: Db,
+  { code }: { code: string },
+): Promise<Person | undefined> {
   const { flatId, userId, statementCode } = memberships;
-  const [leaver] = await db.select({ flatId, userId }).from(memberships).where(eq(statementCode, code));
+  const [leaver] = await db
+    .select({ flatId, userId })
+    .from(memberships)
+    .where(eq(statementCode, code));
   return leaver;
 }
 
 /** Where a claim of theirs was taken back. */
-export async function listFlatIdsRemembering(db: Db, { userId }: { userId: string }): Promise<string[]> {
+export async function listFlatIdsRemembering(
+  db: Db,
+  { userId }: { userId: string },
+): Promise<string[]> {
   const rows = await db
     .select({ flatId: memberships.flatId })
     .from(memberships)
@@ -52,17 +61,35 @@ export async function listActivityBy(
   return rows.map(({ event, ...row }) => ({ ...event, ...row }));
 }
 
-export async function deleteActivityAbout(db: Db, { flatId, userId }: Person): Promise<void> {
-  await db.delete(activity).where(and(eq(activity.flatId, flatId), sql`${activity.event} ->> 'userId' = ${userId}`));
+export async function deleteActivityAbout(
+  db: Db,
+  { flatId, userId }: Person,
+): Promise<void> {
+  await db
+    .delete(activity)
+    .where(
+      and(
+        eq(activity.flatId, flatId),
+        sql`${activity.event} ->> 'userId' = ${userId}`,
+      ),
+    );
 }
 
 /** Whether a bill, a named split or an import names them. */
-export async function isInStandingTerms(db: Db, { flatId, userId }: Person): Promise<boolean> {
+export async function isInStandingTerms(
+  db: Db,
+  { flatId, userId }: Person,
+): Promise<boolean> {
   for (const table of [bills, namedSplits, imports]) {
     const rows = await db
       .select({ id: table.id })
       .from(table)
-      .where(and(eq(table.flatId, flatId), sql`strpos(${table}::text, ${userId}) > 0`));
+      .where(
+        and(
+          eq(table.flatId, flatId),
+          sql`strpos(${table}::text, ${userId}) > 0`,
+        ),
+      );
     if (rows.length > 0) return true;
   }
   return false;

@@ -66,7 +66,7 @@ export async function eraseAccount(
     .set({
       email: null,
       displayName: '',
- deleted: true,
+      deleted: true,
       passwordHash: null,
       pushToken: null,
     })

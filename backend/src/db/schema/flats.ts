@@ -80,7 +80,10 @@ export const memberships = pgTable(
       .default(sql`'[]'`),
     payTo: text(),
     /** Earliest first. */
-    formerSelves: jsonText().$type<FormerSelf[]>().notNull().default(sql`'[]'`),
+    formerSelves: jsonText()
+      .$type<FormerSelf[]>()
+      .notNull()
+      .default(sql`'[]'`),
     claim: jsonDocument().$type<Claim>(),
     /** With it, a leaver who has no account claims their statement. */
     statementCode: text(),
@@ -100,7 +103,9 @@ export const memberships = pgTable(
     uniqueIndex('one_flat_at_a_time')
       .on(table.userId)
       .where(sql`status = 'active'`),
-    uniqueIndex('statement_codes').on(table.statementCode).where(sql`statement_code is not null`),
+    uniqueIndex('statement_codes')
+      .on(table.statementCode)
+      .where(sql`statement_code is not null`),
     index('merges_under_way')
       .on(table.flatId)
       .where(sql`merging_into is not null`),

@@ -120,14 +120,20 @@ export const PEOPLE_ROUTES: Record<string, Route> = {
   'DELETE /flats/{id}/members/{userId}/name': ['admin', formerName],
   'POST /flats/{id}/members/{userId}/statement-invite': ['admin', formerName],
   'GET /flats/{id}/former-names': ['member', on(theFlat)],
-  'GET /flats/{id}/members/{userId}/claims': ['member', on(theFlat, ({ members }) => ({ userId: members[2].id }))],
+  'GET /flats/{id}/members/{userId}/claims': [
+    'member',
+    on(theFlat, ({ members }) => ({ userId: members[2].id })),
+  ],
   'POST /me/former-flats': [
     'account',
     async (scene) => {
       const host = await createFlat(scene.url, ['Host']);
       const { id, userId } = await formerName(host);
       const path = `/flats/${id}/members/${userId}/statement-invite`;
-      return { as: await newcomer(scene), body: await host.members[0].post(path) };
+      return {
+        as: await newcomer(scene),
+        body: await host.members[0].post(path),
+      };
     },
   ],
   'DELETE /flats/{id}/members/{userId}/claim': [
