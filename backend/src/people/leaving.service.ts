@@ -151,11 +151,13 @@ export class LeavingService {
     const { member, stays, lastDay, confirmed } = departure;
     const isToCome = lastDay > change.today;
     if (isToCome) requireOwnDecision(change, member);
- // Moving a day that is already set leaves it the decision of whoever set it.
- const isCorrection = isToCome && lastDayOf(member) !== null && !departure.isRemoval;
+    // Moving a day that is already set leaves it the decision of whoever set it.
+    const isCorrection =
+      isToCome && lastDayOf(member) !== null && !departure.isRemoval;
     await change.updateMember(member.userId, {
       successorId: successorOf(change, departure),
-      removed: member.removed || (!isCorrection && member.userId !== change.actorId),
+      removed:
+        member.removed || (!isCorrection && member.userId !== change.actorId),
     });
     if (isToCome) return this.setStays(change, member, stays);
     if (!confirmed) requireWarned(change, member);

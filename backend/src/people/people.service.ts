@@ -215,7 +215,7 @@ export class PeopleService {
     const isNewLastDay =
       !!movedOut && (movedOut !== lastDayOf(member) || !isStillToCome);
     if (status === 'active' && isNewLastDay) {
-            const departure = {
+      const departure = {
         member,
         stays,
         lastDay: movedOut,

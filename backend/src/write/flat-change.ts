@@ -250,7 +250,9 @@ export class FlatChange {
   /** For a change that was stored with the account. */
   followAccount(
     userId: string,
-    changes: Partial<Pick<Resident, 'displayName' | 'hasAccount' | 'accountDeleted'>>,
+    changes: Partial<
+      Pick<Resident, 'displayName' | 'hasAccount' | 'accountDeleted'>
+    >,
   ): void {
     Object.assign(this.member(userId), changes);
     this.touch('members');
@@ -306,8 +308,12 @@ export class FlatChange {
     }
     const activity = this.#activity.entriesAfter(this.#touched, now);
     if (this.#touched.size + activity.length === 0) return this.#announcements;
-    for (const userId of leaversJustSettled(this.members, this.#ledgerBefore, flat.ledger)) {
- await this.updateMember(userId, { settledOn: this.today });
+    for (const userId of leaversJustSettled(
+      this.members,
+      this.#ledgerBefore,
+      flat.ledger,
+    )) {
+      await this.updateMember(userId, { settledOn: this.today });
     }
     flat.revision += 1;
     for (const section of this.#touched) {

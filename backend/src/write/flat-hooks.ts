@@ -32,7 +32,7 @@ type Handler<Name extends keyof FlatEvents> = (
 export class FlatHooks {
   readonly #handlers: { [Name in keyof FlatEvents]: Handler<Name>[] } = {
     memberLeft: [],
- leavingUndone: [],
+    leavingUndone: [],
     presenceChanged: [],
     personMerged: [],
     itemsExpensed: [],
