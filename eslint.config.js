@@ -165,7 +165,7 @@ export default defineConfig(
     languageOptions: { globals: globals.serviceworker },
   },
   {
-    files: ['frontend/*.js'],
+    files: ['frontend/{,plugins/}*.js'],
     languageOptions: {
       sourceType: 'commonjs',
       globals: { __dirname: 'readonly' },

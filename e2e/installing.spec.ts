@@ -146,6 +146,55 @@ for (const serviceWorkers of ['allow', 'block']) {
   });
 }
 
+test('an update waits for a half-typed form, since iOS would not ask', async ({
+  server,
+  openDevice,
+}) => {
+  const { ana, front, open } = await behindFront({ server, openDevice });
+  const page = await open({ path: 'reminders', serviceWorkers: 'allow' });
+  page.on('dialog', (dialog) => dialog.accept());
+  await isStored(page);
+  await button(page, 'Add reminder').click();
+  await field(page, 'Title').fill('Bins');
+  front.rewrite = (path, body) =>
+    path === '/health' ? body : `${body}\n// next`;
+  await page.evaluate(async () => {
+    const { serviceWorker } = navigator;
+    const changed = new Promise((resolve) =>
+      serviceWorker.addEventListener('controllerchange', resolve),
+    );
+    await (await serviceWorker.getRegistration()).update();
+    await changed;
+  });
+
+  await field(page, 'Title').pressSequentially(' out', { delay: 100 });
+  const reloaded = page.waitForEvent('load');
+  await button(page, 'Save').click();
+  await reloaded;
+  await expect(page).toHaveURL(/reminders$/);
+  expect((await ana.sync()).reminders).toMatchObject([{ title: 'Bins out' }]);
+  front.close();
+});
+
+test('under a proxy’s path, the page says why it cannot open', async ({
+  server,
+  openDevice,
+}) => {
+  const page = await openDevice(null);
+  await page.route('**', async (route) => {
+    const path = /^\/flat(\/.*)/.exec(
+      new URL(route.request().url()).pathname,
+    )?.[1];
+    await route.fulfill(
+      path
+        ? { response: await route.fetch({ url: server.url + path }) }
+        : { status: 404 },
+    );
+  });
+  await page.goto(`${server.url}/flat/app/join/ABC234`);
+  await expect(page.getByText('cannot run under a path')).toBeVisible();
+});
+
 test('an older server is not written to, and gets the queue once it is updated', async ({
   server,
   openDevice,
@@ -233,6 +282,7 @@ test('an iPhone is told the steps, also where there is no worker', async ({
   await page.addInitScript(() => delete Navigator.prototype.serviceWorker);
   await page.reload();
   await expect(text(page, /“Add to Home Screen”/)).toBeVisible();
+  await expect(text(page, /seven days is signed out/)).toBeVisible();
   await expectAccessible(page, 'install-iphone');
   await button(page, 'Got it').click();
   await expect(offer(page)).toBeHidden();

@@ -54,6 +54,37 @@ test('check 10: a reminder notifies every member, and a weekly one moves 7 days 
     .toBe('2027-01-11T10:02:00.000Z');
 });
 
+test('a reminder that came while the app was closed waits on Home, also offline', async ({
+  server,
+  openNewFlat,
+}) => {
+  const { ana, page } = await openNewFlat({
+    names: ['Ana'],
+    blockSocket: true,
+  });
+  await ana.post('/reminders', {
+    title: 'Bins out',
+    fireAt: '2027-01-04T19:00:00Z',
+    repeat: 'daily',
+  });
+  await expect(text(page, /^Today at 19:00/)).toBeVisible();
+  await page.waitForFunction(() =>
+    JSON.stringify(localStorage).includes('Bins out'),
+  );
+  await page.goto('about:blank');
+  await server.setTime('2027-01-06T08:00:00Z');
+  const isApi = ({ pathname }) => !pathname.startsWith('/app/');
+  await page.route(isApi, (route) => route.abort());
+
+  await page.goto('');
+  await expect(text(page, 'Sent yesterday at 19:00')).toBeVisible();
+  await button(page, 'Dismiss Bins out').click();
+  await expect(button(page, 'Dismiss Bins out')).toBeHidden();
+  expect((await ana.sync()).notices).toHaveLength(1);
+  await page.unroute(isApi);
+  await expect.poll(async () => (await ana.sync()).notices).toEqual([]);
+});
+
 test('a reminder is edited and deleted', async ({ server, openDevice }) => {
   const [ana] = (await server.createFlat(['Ana'])).members;
   await ana.post('/reminders', {
@@ -210,7 +241,11 @@ test('the calendar’s address is made, copied and replaced', async ({
   await answer(page, 'Copy address');
   const url = await clipboard(page);
   expect(await (await fetch(url)).text()).toContain('SUMMARY:Rent');
+  await expect(text(page, /“From URL”/)).toBeVisible();
   await expectAccessible(page, 'calendar');
+  await radio(page, 'Apple').click();
+  await expect(text(page, /Add Subscription Calendar/)).toBeVisible();
+  await expect(button(page, 'Subscribe')).toBeHidden();
 
   await answer(page, 'Make a new address');
   await answer(page, 'New address');

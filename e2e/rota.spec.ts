@@ -43,8 +43,18 @@ test('five people’s four weeks fit one screen, and can be shared and printed',
   expect(await clipboard(page)).toMatch(
     /^Rota for Elm St\n\n4–10 Jan\nAna: Bins \(overdue\); Bathroom \(Tue\)/,
   );
+  await page.evaluate(
+    () => void (window.print = () => void (document.title = 'Printing')),
+  );
   await button(page, 'Print').click();
-  const printed = page.frameLocator('iframe');
+  await expect(page).toHaveTitle('Printing');
+  const printed = page.locator('#printed-page');
+  await expect(printed).toBeHidden();
+  // The page itself, which is all that Chrome and Firefox on iOS can print.
+  await page.emulateMedia({ media: 'print' });
+  await expect(printed).toBeVisible();
+  await expect(page.locator('#root')).toBeHidden();
+  await page.emulateMedia({ media: 'screen' });
   await expect(printed.locator('tbody th')).toHaveText(FIVE);
   await expect(printed.locator('table')).toContainText('<b>Fridge</b>');
 

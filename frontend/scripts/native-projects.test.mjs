@@ -26,7 +26,7 @@ const plist = createRequire(require.resolve('expo/package.json'))(
 const app = fileURLToPath(new URL('..', import.meta.url));
 const copy = mkdtempSync(join(tmpdir(), 'flatmate-prebuild-'));
 after(() => rmSync(copy, { recursive: true }));
-for (const name of ['app.json', 'package.json', 'assets']) {
+for (const name of ['app.json', 'package.json', 'assets', 'plugins']) {
   cpSync(join(app, name), join(copy, name), { recursive: true });
 }
 symlinkSync(join(app, 'node_modules'), join(copy, 'node_modules'));
@@ -85,6 +85,19 @@ test('both open flatmate:// links', () => {
 test('iOS may refresh in the background', () => {
   assert.ok(info.UIBackgroundModes.includes('processing'));
   assert.ok(info.BGTaskSchedulerPermittedIdentifiers.length > 0);
+});
+
+test('iOS starts JavaScript when no scene connects, with a method that React Native has', () => {
+  assert.match(
+    read('ios/Flatmate/AppDelegate.swift'),
+    /let factory = .*window == nil.*initializeReactHost\(/s,
+  );
+  assert.match(
+    read(
+      'node_modules/react-native/Libraries/AppDelegate/RCTRootViewFactory.h',
+    ),
+    /initializeReactHostWithLaunchOptions:.*\s+bundleConfiguration:.*\s+devMenuConfiguration:.*;/,
+  );
 });
 
 test('Android asks for exact alarms and no storage, and keeps the flat out of backups', () => {

@@ -1,13 +1,22 @@
-let frame: HTMLIFrameElement | undefined;
+const ID = 'printed-page';
+const STYLE = `@page{margin:12mm}
+@media screen{#${ID}{display:none}}
+@media print{
+html,body{display:block;height:auto;overflow:visible;background:none;color-scheme:light}
+body::before,body>:not(#${ID}){display:none!important}}`;
 
-/** From a frame of its own, since the browser would otherwise print the app's screen. */
+/** On paper it takes the place of the app's screen. Chrome and Firefox on iOS print the page even when a frame asks. */
 export async function printPage(html: string): Promise<void> {
-  frame?.remove();
-  const page = (frame = document.createElement('iframe'));
-  page.title = 'Page to print';
-  page.inert = true;
-  page.style.cssText = 'position:fixed;width:0;height:0;border:0';
-  page.onload = () => page.contentWindow?.print();
-  page.srcdoc = html;
-  document.body.append(page);
+  document.getElementById(ID)?.remove();
+  const sheet = Object.assign(document.createElement('div'), { id: ID });
+  sheet.append(
+    Object.assign(document.createElement('style'), { textContent: STYLE }),
+  );
+  sheet
+    .attachShadow({ mode: 'open' })
+    .append(new DOMParser().parseFromString(html, 'text/html').documentElement);
+  document.body.append(sheet);
+  // On phones, `afterprint` comes before the page has been laid out for paper.
+  window.addEventListener('pointerdown', () => sheet.remove(), { once: true });
+  window.print();
 }

@@ -1,3 +1,4 @@
+import { t } from '@flatmate/core';
 import { setStringAsync } from 'expo-clipboard';
 import { showToast } from '../feedback/toast';
 
@@ -7,6 +8,6 @@ export async function shareText(text: string): Promise<void> {
     await navigator.share({ text }).catch(() => undefined);
   } else {
     await setStringAsync(text);
-    showToast('Copied. Paste it into a message');
+    showToast(t('Copied. Paste it into a message'));
   }
 }

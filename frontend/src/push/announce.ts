@@ -1,3 +1,4 @@
+import { t } from '@flatmate/core';
 import { showToast } from '../feedback/toast';
 import { tapped } from './tapped';
 import type { ScheduledMessage } from './types';
@@ -7,7 +8,7 @@ export function announce(...messages: ScheduledMessage[]): void {
   const titles = messages.map(({ title }) => title).join(' · ');
   const only = messages.length === 1 ? messages[0] : undefined;
   showToast(`🔔 ${titles}`, {
-    label: 'Open',
+    label: t('Open|a button'),
     onPress: () => tapped.set(only ?? {}),
   });
 }

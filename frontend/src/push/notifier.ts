@@ -15,9 +15,6 @@ const LATEST_DELIVERY_MS = HOUR_MS;
 /** A server that was down sends what it missed when it returns. */
 const REMEMBERED_MS = 40 * 24 * HOUR_MS;
 
-/** What a server sends this far ahead of its time must not use up the real occurrence. */
-const WRONG_CLOCK_MS = 24 * HOUR_MS;
-
 /** By key, the time in milliseconds at which each occurrence shows or showed on this device. */
 type Log = Record<string, number>;
 
@@ -42,6 +39,8 @@ interface NotifierOptions {
 export class Notifier {
   private readonly options: NotifierOptions;
   private lastChange: Promise<unknown> = Promise.resolve();
+  /** Until Android 15 a force stop clears the alarms, which stay listed. So the list is not believed at a start. */
+  private believesList = false;
 
   constructor(options: NotifierOptions) {
     this.options = options;
@@ -68,19 +67,20 @@ export class Notifier {
       for (const message of plan) {
         const { key, title, fireAt } = message;
         const scheduled = pending.get(key);
-        if (scheduled?.title === title && scheduled.fireAt === fireAt) continue;
-        if (!(await this.schedule(message, Date.parse(fireAt)))) break;
+        const isSet = scheduled?.title === title && scheduled.fireAt === fireAt;
+        if (isSet && this.believesList) continue;
+        if (!(await this.schedule(message, Date.parse(fireAt)))) return;
         log[key] = Date.parse(fireAt);
       }
+      this.believesList = true;
     });
   }
 
   receive(message: PushMessage): Promise<void> {
     return this.inTurn(async (situation) => {
-      const { key, fireAt } = message;
+      const { key } = message;
       const { log, now } = situation;
-      const isTooEarly = Date.parse(fireAt) > now + WRONG_CLOCK_MS;
-      if (isTooEarly || wasShown(key, situation)) return;
+      if (wasShown(key, situation)) return;
       await this.cancel(key, log);
       if (!(await this.schedule(message, now))) this.options.announce(message);
       log[key] = now;

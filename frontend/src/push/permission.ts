@@ -3,11 +3,11 @@ import { currentSession, updateUser } from '../session/session';
 import { createStore, type Store } from '../offline/store';
 import { changePreferences } from './preferences';
 import { pushChannel } from './push-channel';
+import type { Permission } from './types';
 
 /** Null until the system has answered. */
-export const isAllowed: Store<boolean | null> = createStore<boolean | null>(
-  null,
-);
+export const permission: Store<Permission | null> =
+  createStore<Permission | null>(null);
 
 async function reportToken(pushToken: string | null): Promise<void> {
   const user = currentSession()?.user;
@@ -18,14 +18,17 @@ async function reportToken(pushToken: string | null): Promise<void> {
 
 /** Shows no prompt. */
 export async function checkPermission(): Promise<void> {
-  isAllowed.set(await pushChannel.isAllowed());
-  if (!isAllowed.get()) return;
+  permission.set(await pushChannel.permission());
+  if (permission.get() !== 'granted') return;
   // Offline this fails, and the next check tries again.
   await reportToken(await pushChannel.register()).catch(() => undefined);
 }
 
 export async function askPermission(): Promise<void> {
-  await changePreferences({ hasAsked: true });
-  await pushChannel.register();
+  // Safari prompts only while the tap is being handled.
+  await Promise.all([
+    pushChannel.register(),
+    changePreferences({ hasAsked: true }),
+  ]);
   await checkPermission();
 }

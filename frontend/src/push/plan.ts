@@ -5,13 +5,14 @@ import {
   householdOf,
   nextOccurrences,
   noticeWordsOf,
-  plainMoneyFormat,
   reminderMessageOf,
   wordNotice,
+  type ActivityWords,
   type FlatSnapshot,
   type PushMessage,
   type Reminder,
 } from '@flatmate/core';
+import { moneyIn } from '../api/money';
 import type { ScheduledMessage } from './types';
 
 /** iOS silently drops any more. */
@@ -21,6 +22,17 @@ export interface PlanInput {
   snapshot: Pick<FlatSnapshot, 'flat' | 'members' | 'chores' | 'reminders'>;
   userId: string;
   wanted: Record<PushMessage['kind'], boolean>;
+}
+
+export function wordsOf(
+  { flat, members }: Pick<FlatSnapshot, 'flat' | 'members'>,
+  now: Date,
+): ActivityWords {
+  return noticeWordsOf(
+    members,
+    moneyIn(flat).format,
+    dayAt(now, flat.timeZone),
+  );
 }
 
 /** The soonest notifications that this member is to get. */
@@ -37,7 +49,7 @@ export function planNotifications(
     { now, timeZone: flat.timeZone },
     MAX_PENDING,
   );
-  const words = noticeWordsOf(members, plainMoneyFormat(flat), household.today);
+  const words = wordsOf({ flat, members }, now);
   return [...myChores, ...occurrences.map(reminderMessageOf)]
     .map((draft) => wordNotice(draft, words))
     .filter(({ kind, fireAt }) => wanted[kind] && new Date(fireAt) > now)

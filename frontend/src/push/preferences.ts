@@ -5,7 +5,7 @@ import { createStore, type Store } from '../offline/store';
 const PREFERENCES_KEY = 'notification-preferences';
 
 export interface Preferences extends Record<PushMessage['kind'], boolean> {
-  /** The system's prompt is shown once; after that, only its settings can allow notifications. */
+  /** The app prompts by itself once; after that, only from Settings. */
   hasAsked: boolean;
 }
 

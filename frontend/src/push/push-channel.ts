@@ -1,4 +1,4 @@
-import type { Subject } from '@flatmate/core';
+import { t, type Subject } from '@flatmate/core';
 import { openSettings } from 'expo-linking';
 import {
   addNotificationResponseReceivedListener,
@@ -20,7 +20,7 @@ import { AppState, Linking, Platform } from 'react-native';
 import { onLivePush } from '../session/live-channel';
 import { localToken } from './local-token';
 import { tapped } from './tapped';
-import type { PushChannel, ScheduledMessage } from './types';
+import type { Permission, PushChannel, ScheduledMessage } from './types';
 
 const ANDROID_CHANNEL = 'reminders';
 const EXACT_ALARM_SETTINGS = 'android.settings.REQUEST_SCHEDULE_EXACT_ALARM';
@@ -28,6 +28,8 @@ const EXACT_ALARM_SETTINGS = 'android.settings.REQUEST_SCHEDULE_EXACT_ALARM';
 const EXACT_ALARMS_API_LEVEL = 31;
 /** iOS refuses a date that has passed by the time it reads it. */
 const SHORTEST_WAIT_MS = 1_000;
+/** A title gets one line, and only a body wraps and expands. */
+const TITLE_LENGTH = 28;
 
 // Without a handler, a notification that comes while the app is open is dropped.
 setNotificationHandler({
@@ -43,7 +45,7 @@ async function createAndroidChannel(): Promise<void> {
   if (Platform.OS !== 'android') return;
   // Expo Go rejects this. A notification whose channel is missing goes to the library's fallback channel.
   await setNotificationChannelAsync(ANDROID_CHANNEL, {
-    name: 'Reminders',
+    name: t('Reminders'),
     importance: AndroidImportance.HIGH,
   }).catch(() => null);
 }
@@ -65,7 +67,7 @@ function messageOf({
 }: NotificationRequest): ScheduledMessage {
   return {
     key: identifier,
-    title: content.title ?? '',
+    title: content.body || content.title || '',
     fireAt: String(content.data?.['fireAt']),
     subject: content.data?.['subject'] as Subject | undefined,
   };
@@ -77,12 +79,18 @@ function passOnTap(response: NotificationResponse | null): void {
   clearLastNotificationResponse();
 }
 
+async function permission(): Promise<Permission> {
+  const { granted, canAskAgain } = await getPermissionsAsync();
+  if (granted) return 'granted';
+  return canAskAgain ? 'askable' : 'refused';
+}
+
 async function isAllowed(): Promise<boolean> {
-  return (await getPermissionsAsync()).granted;
+  return (await permission()) === 'granted';
 }
 
 export const pushChannel: PushChannel = {
-  isAllowed,
+  permission,
   openSettings,
   openExactTimeSettings:
     Platform.OS === 'android' && Platform.Version >= EXACT_ALARMS_API_LEVEL
@@ -108,7 +116,9 @@ export const pushChannel: PushChannel = {
     await scheduleNotificationAsync({
       identifier: key,
       content: {
-        title,
+        ...(title.length > TITLE_LENGTH
+          ? { title: 'Flatmate', body: title }
+          : { title }),
         sound: true,
         data: { fireAt: fireAt.toISOString(), ...(subject && { subject }) },
       },

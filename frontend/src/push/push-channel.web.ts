@@ -1,10 +1,11 @@
+import { t } from '@flatmate/core';
 import { onLivePush } from '../session/live-channel';
 import { showToast } from '../feedback/toast';
 import { newId } from '../platform/new-id';
 import { announce } from './announce';
 import { localToken } from './local-token';
 import { tapped, type Tap } from './tapped';
-import type { PushChannel, ScheduledMessage } from './types';
+import type { Permission, PushChannel, ScheduledMessage } from './types';
 
 // Looking at the clock survives a sleeping laptop, and waits longer than the 25 days that a timer can.
 const CHECK_EVERY_MS = 1_000;
@@ -12,12 +13,16 @@ const CHECK_EVERY_MS = 1_000;
 /** A page can notify only while it is open, so this need not outlive it. */
 const scheduled = new Map<string, ScheduledMessage>();
 
-// Safari on iOS has it only for pages on the home screen.
-const hasNotifications = 'Notification' in window;
+// Safari on iOS has it only for pages on the home screen, and no browser allows it over plain HTTP.
+const hasNotifications = 'Notification' in window && window.isSecureContext;
 
-function isAllowed(): boolean {
-  return hasNotifications && Notification.permission === 'granted';
+function permission(): Permission {
+  if (!hasNotifications) return 'unavailable';
+  if (Notification.permission === 'granted') return 'granted';
+  return Notification.permission === 'default' ? 'askable' : 'refused';
 }
+
+const isAllowed = (): boolean => permission() === 'granted';
 
 async function showInSystem(message: ScheduledMessage): Promise<void> {
   const { key, title } = message;
@@ -48,7 +53,7 @@ function showDue(): void {
 setInterval(showDue, CHECK_EVERY_MS);
 
 export const pushChannel: PushChannel = {
-  isAllowed: async () => isAllowed(),
+  permission: async () => permission(),
   onReceive: onLivePush,
   listScheduled: async () => [...scheduled.values()],
   cancel: async (key) => void scheduled.delete(key),
@@ -59,7 +64,9 @@ export const pushChannel: PushChannel = {
   },
 
   async openSettings() {
-    showToast('Allow notifications in your browser’s settings for this site.');
+    showToast(
+      t('Allow notifications in your browser’s settings for this site.'),
+    );
   },
 
   async scheduleLocal(title, fireAt, key = newId(), subject) {

@@ -7,7 +7,7 @@ import { OpenFlatContext } from '../api/flat';
 import { createStore } from '../offline/store';
 import { openFlat } from '../session/open-flat';
 import { phone } from '../testing/phone-notifications';
-import { isAllowed } from './permission';
+import { permission } from './permission';
 import { changePreferences } from './preferences';
 import { pushChannel } from './push-channel';
 import { PushMount } from './push-mount';
@@ -78,7 +78,7 @@ beforeEach(async () => {
   });
   await AsyncStorage.clear();
   await changePreferences({ hasAsked: false });
-  isAllowed.set(null);
+  permission.set(null);
   phone.reset();
   phone.isAllowed = false;
 });
@@ -86,7 +86,7 @@ beforeEach(async () => {
 it('prompts when there is first something to notify of, then schedules it', async () => {
   phone.grantsWhenAsked = true;
   const { view } = launch([]);
-  await waitFor(() => expect(isAllowed.get()).toBe(false));
+  await waitFor(() => expect(permission.get()).toBe('askable'));
   expect(system.requestPermissionsAsync).not.toHaveBeenCalled();
 
   await act(async () => view.set(snapshotWith([rent])));

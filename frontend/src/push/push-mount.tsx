@@ -2,7 +2,7 @@ import { useEffect, type ReactNode } from 'react';
 import { AppState, Platform } from 'react-native';
 import { useMyId, useOpenFlat, useSnapshot, useToday } from '../api/flat';
 import { useStore } from '../offline/use-store';
-import { askPermission, checkPermission, isAllowed } from './permission';
+import { askPermission, checkPermission, permission } from './permission';
 import { loadPreferences, preferences } from './preferences';
 import { reschedule } from './start';
 
@@ -15,7 +15,7 @@ export function PushMount(): ReactNode {
   const userId = useMyId();
   const today = useToday();
   const wanted = useStore(preferences);
-  const allowed = useStore(isAllowed);
+  const allowed = useStore(permission);
 
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout> | undefined;

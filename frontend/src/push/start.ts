@@ -1,9 +1,11 @@
+import { wordNotice, type PushMessage } from '@flatmate/core';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { openFlat, syncInBackground } from '../session/open-flat';
 import { currentSession, sessionState } from '../session/session';
 import { announce } from './announce';
 import { refreshInBackground } from './background-refresh';
 import { Notifier } from './notifier';
+import { wordsOf } from './plan';
 import { loadPreferences } from './preferences';
 import { pushChannel } from './push-channel';
 
@@ -29,13 +31,21 @@ export async function allowExactTimes(): Promise<void> {
   await notifier.setAgain();
 }
 
+/** The server's words are in the account's language, which another device may have set. */
+function inOwnWords(message: PushMessage): PushMessage {
+  const snapshot = openFlat.get()?.client.view.get();
+  return snapshot
+    ? wordNotice(message, wordsOf(snapshot, new Date()))
+    : message;
+}
+
 /** The part that needs no screen. Android also unmounts the screens of an app that is merely closed. */
 export function startNotifications(): void {
   sessionState.subscribe(() => void reschedule());
   pushChannel.listenForTaps();
   pushChannel.onReceive((message) => {
     void loadPreferences().then((wanted) =>
-      wanted[message.kind] ? notifier.receive(message) : undefined,
+      wanted[message.kind] ? notifier.receive(inOwnWords(message)) : undefined,
     );
   });
   void refreshInBackground(() => syncInBackground().then(reschedule));

@@ -5,11 +5,14 @@ export type ScheduledMessage = Pick<PushMessage, 'key' | 'title' | 'fireAt'> & {
   subject?: Subject;
 };
 
+/** `askable`: the system would show its prompt. `unavailable`: this browser has no notifications to allow. */
+export type Permission = 'granted' | 'askable' | 'refused' | 'unavailable';
+
 /** How this device shows notifications. A push vendor would be another implementation. */
 export interface PushChannel {
   /** Asks for permission if the system still can. Resolves with this device's token, or null when refused. */
   register(): Promise<string | null>;
-  isAllowed(): Promise<boolean>;
+  permission(): Promise<Permission>;
   /** Leads to where a refused permission can be given after all. */
   openSettings(): Promise<void>;
   /** Only where the system delays notifications unless the user says otherwise. Resolves on coming back. */

@@ -1,4 +1,7 @@
 const pending = new Map();
+/** Listed, but without an alarm. */
+const dead = new Set();
+const textOf = ({ title, body }) => body ?? title;
 const tapListeners = new Set<any>();
 const requests = new Map();
 let lastResponse = null;
@@ -10,20 +13,26 @@ export const phone = {
   isAllowed: true,
   /** What the user answers to the system's prompt. */
   grantsWhenAsked: false,
+  canAskAgain: true,
   shown: [],
   mostPending: 0,
   scheduled: () =>
     soonestFirst().map(({ content, trigger }) => [
-      content.title,
+      textOf(content),
       trigger.date.toISOString(),
     ]),
   passTimeTo(instant) {
     jest.setSystemTime(new Date(instant));
     for (const { identifier, content, trigger } of soonestFirst()) {
       if (trigger.date > new Date(instant)) break;
+      if (dead.has(identifier)) continue;
       pending.delete(identifier);
-      phone.shown.push(content.title);
+      phone.shown.push(textOf(content));
     }
+  },
+  /** As on Android 14 and older. */
+  forceStop() {
+    for (const identifier of pending.keys()) dead.add(identifier);
   },
   tap(title) {
     lastResponse = { notification: { request: requests.get(title) } };
@@ -31,17 +40,22 @@ export const phone = {
   },
   reset() {
     pending.clear();
+    dead.clear();
     lastResponse = null;
     Object.assign(phone, {
       isAllowed: true,
       grantsWhenAsked: false,
+      canAskAgain: true,
       shown: [],
       mostPending: 0,
     });
   },
 };
 
-const permission = async () => ({ granted: phone.isAllowed });
+const permission = async () => ({
+  granted: phone.isAllowed,
+  canAskAgain: phone.canAskAgain,
+});
 
 export const expoNotifications = {
   AndroidImportance: { HIGH: 6 },
@@ -64,10 +78,11 @@ export const expoNotifications = {
     async (identifier) => void pending.delete(identifier),
   ),
   scheduleNotificationAsync: jest.fn(async (request) => {
-    requests.set(request.content.title, request);
+    requests.set(textOf(request.content), request);
     if (request.trigger?.type === 'date') {
       pending.set(request.identifier, request);
-    } else phone.shown.push(request.content.title);
+      dead.delete(request.identifier);
+    } else phone.shown.push(textOf(request.content));
     phone.mostPending = Math.max(phone.mostPending, pending.size);
     return request.identifier;
   }),

@@ -1,6 +1,6 @@
 import { codeInInviteLink } from '@flatmate/core';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { addEventListener, getInitialURL } from 'expo-linking';
+import { addEventListener, getInitialURL, getLinkingURL } from 'expo-linking';
 import { useEffect } from 'react';
 import { Platform } from 'react-native';
 import { showToast } from '../../components';
@@ -46,7 +46,8 @@ async function accept(url: string): Promise<void> {
 async function start(): Promise<void> {
   const stored = await AsyncStorage.getItem(KEY).catch(() => null);
   pendingInvite.set(pendingInvite.get() ?? stored);
-  await accept((await getInitialURL()) ?? '');
+  // React Native knows of no link when iOS first started it in the background.
+  await accept((await getInitialURL()) ?? getLinkingURL() ?? '');
 }
 
 function forgetOnceInFlat(): void {

@@ -1,3 +1,4 @@
+import { msg, t } from '@flatmate/core';
 import type { ReactNode } from 'react';
 import { useInstallOffer } from '../../api/install-offer';
 import { Button, Card, Row } from '../../components';
@@ -8,9 +9,10 @@ import {
 } from '../../platform/installing';
 
 const EXPLANATIONS: Record<InstallWay, string> = {
-  prompt: 'It then opens like any app, also in a shop with no signal.',
-  shareMenu:
-    'Tap Share in the browser’s menu, then “Add to Home Screen”. Open it from there and sign in once more.',
+  prompt: msg('It then opens like any app, also in a shop with no signal.'),
+  shareMenu: msg(
+    'A browser tab that you leave for seven days is signed out and loses its unsent changes; the home screen keeps them. Tap Share, then “Add to Home Screen”, and sign in once more from there.',
+  ),
 };
 
 function Offer({ way }: { way: InstallWay }): ReactNode {
@@ -19,19 +21,19 @@ function Offer({ way }: { way: InstallWay }): ReactNode {
   return (
     <Card
       icon="cellphone-arrow-down"
-      title="Add Flatmate to your home screen"
-      subtitle={EXPLANATIONS[way]}
+      title={t('Add Flatmate to your home screen')}
+      subtitle={t(EXPLANATIONS[way])}
     >
       <Row wrap>
         {way === 'prompt' && (
           <Button
-            label="Install"
+            label={t('Install')}
             onPress={() => void promptToInstall().finally(settle)}
           />
         )}
         <Button
           kind="text"
-          label={way === 'prompt' ? 'No thanks' : 'Got it'}
+          label={way === 'prompt' ? t('No thanks') : t('Got it')}
           onPress={settle}
         />
       </Row>

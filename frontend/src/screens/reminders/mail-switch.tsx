@@ -1,4 +1,4 @@
-import { textField } from '@flatmate/core';
+import { msg, t, textField } from '@flatmate/core';
 import { useState, type ReactNode } from 'react';
 import * as z from 'zod';
 import { useChooseMail, useMailStatus } from '../../api/notice-channels';
@@ -15,13 +15,13 @@ import {
 import { useStore } from '../../offline/use-store';
 import { sessionState } from '../../session/session';
 
-const codeSchema = z.object({ code: textField('The code', 20) });
+const codeSchema = z.object({ code: textField(msg('The code'), 20) });
 
 function CodeSheet({
   address,
   onClose,
 }: {
-  address: string | undefined;
+  address: string;
   onClose: () => void;
 }): ReactNode {
   const choice = useChooseMail();
@@ -34,21 +34,23 @@ function CodeSheet({
   );
 
   async function sendAgain(): Promise<void> {
-    if (await sending.attempt({ isOn: true })) showToast('Code sent again');
+    if (await sending.attempt({ isOn: true })) showToast(t('Code sent again'));
   }
 
   return (
     <FormSheet
-      title="Confirm your address"
-      submitLabel="Confirm"
+      title={t('Confirm your address')}
+      submitLabel={t('Confirm')}
       submission={submission}
       onClose={onClose}
     >
-      <Text tone="muted">Enter the code that was sent to {address}.</Text>
+      <Text tone="muted">
+        {t('Enter the code that was sent to {address}.', { address })}
+      </Text>
       <TextField
         control={form.control}
         name="code"
-        label="Code"
+        label={t('Code')}
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus
@@ -56,7 +58,7 @@ function CodeSheet({
       />
       <Button
         kind="text"
-        label="Send the code again"
+        label={t('Send the code again')}
         loading={sending.isPending}
         onPress={sendAgain}
       />
@@ -65,7 +67,7 @@ function CodeSheet({
 }
 
 export function MailSwitch(): ReactNode {
-  const address = useStore(sessionState)?.session?.user.email;
+  const address = useStore(sessionState)?.session?.user.email ?? '';
   const { data: status, error } = useMailStatus(address);
   const choice = useChooseMail();
   const [isConfirming, setConfirming] = useState(false);
@@ -76,16 +78,16 @@ export function MailSwitch(): ReactNode {
   }
 
   function hint(): string {
-    if (!status) return error ? 'This needs a connection' : 'Checking…';
+    if (!status) return error ? t('This needs a connection') : t('Checking…');
     return status.isAvailable
-      ? `Reminders, turns and nudges, to ${address}`
-      : 'This server sends no mail: ask whoever runs it';
+      ? t('Reminders, turns and nudges, to {address}', { address })
+      : t('This server sends no mail: ask whoever runs it');
   }
 
   return (
     <>
       <SwitchRow
-        label="By mail"
+        label={t('By mail')}
         hint={hint()}
         disabled={!status?.isAvailable || choice.isPending}
         value={status?.isOn ?? false}

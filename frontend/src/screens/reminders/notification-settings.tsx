@@ -1,62 +1,90 @@
-import { NOTICE_KINDS, type NoticeKind } from '@flatmate/core';
+import { msg, NOTICE_KINDS, t, type NoticeKind } from '@flatmate/core';
 import { useState, type ReactNode } from 'react';
 import { Button, Card, Chevron, Panel, SwitchRow } from '../../components';
 import { useStore } from '../../offline/use-store';
-import { askPermission, isAllowed } from '../../push/permission';
+import { askPermission, permission } from '../../push/permission';
 import { changePreferences, preferences } from '../../push/preferences';
 import { pushChannel } from '../../push/push-channel';
 import { allowExactTimes } from '../../push/start';
+import type { Permission } from '../../push/types';
 import { CalendarSheet } from './calendar-sheet';
 import { MailSwitch } from './mail-switch';
 
 const SWITCHES: Record<NoticeKind, { label: string; hint: string }> = {
   reminder: {
-    label: 'Flat reminders',
-    hint: 'Rent day, bin night and the like',
+    label: msg('Flat reminders'),
+    hint: msg('Rent day, bin night and the like'),
   },
-  chore: { label: 'My chores', hint: 'At 09:00 on the day one is due' },
-  nudge: { label: 'Nudges', hint: 'When a flatmate reminds me' },
-  bill: { label: 'Bills', hint: 'When one needs its amount from me' },
-  money: { label: 'Expenses', hint: 'Comments, and changes to how I settle' },
+  chore: {
+    label: msg('My chores'),
+    hint: msg('At 09:00 on the day one is due'),
+  },
+  nudge: { label: msg('Nudges'), hint: msg('When a flatmate reminds me') },
+  bill: { label: msg('Bills'), hint: msg('When one needs an answer from me') },
+  money: {
+    label: msg('Expenses'),
+    hint: msg('Comments, and changes to how I settle'),
+  },
 };
+
+function PermissionCard({ state }: { state: Permission }): ReactNode {
+  if (state === 'granted') return null;
+  if (state === 'unavailable') {
+    return (
+      <Card
+        icon="bell-off-outline"
+        title={t('This browser cannot notify you')}
+        subtitle={t(
+          'Reminders show only inside the app. Get them by mail or in your calendar, below.',
+        )}
+      />
+    );
+  }
+  return (
+    <Card
+      icon="bell-off-outline"
+      title={t('Notifications are off')}
+      subtitle={t(
+        'Until you allow them, reminders and badges show only inside the app.',
+      )}
+    >
+      <Button
+        kind="tonal"
+        label={t('Enable notifications')}
+        onPress={() =>
+          void (state === 'askable'
+            ? askPermission()
+            : pushChannel.openSettings())
+        }
+      />
+    </Card>
+  );
+}
 
 function DeviceSettings(): ReactNode {
   const wanted = useStore(preferences);
-  const allowed = useStore(isAllowed);
+  const state = useStore(permission);
   return (
-    <Panel title="Notifications" subtitle="On this device">
-      {allowed === false && (
-        <Card
-          icon="bell-off-outline"
-          title="Notifications are off"
-          subtitle="Until you allow them, reminders and badges show only inside the app."
-        >
-          <Button
-            kind="tonal"
-            label="Enable notifications"
-            onPress={() =>
-              void (wanted.hasAsked
-                ? pushChannel.openSettings()
-                : askPermission())
-            }
-          />
-        </Card>
-      )}
+    <Panel title={t('Notifications')} subtitle={t('On this device')}>
+      {state && <PermissionCard state={state} />}
       <Card>
         {NOTICE_KINDS.map((kind) => (
           <SwitchRow
             key={kind}
-            {...SWITCHES[kind]}
+            label={t(SWITCHES[kind].label)}
+            hint={t(SWITCHES[kind].hint)}
             value={wanted[kind]}
             onChange={(isOn) => void changePreferences({ [kind]: isOn })}
           />
         ))}
       </Card>
-      {allowed && pushChannel.openExactTimeSettings && (
+      {state === 'granted' && pushChannel.openExactTimeSettings && (
         <Card
           icon="alarm"
-          title="Arrive on time"
-          subtitle="Android can hold a reminder back for an hour unless you allow “Alarms & reminders”."
+          title={t('Arrive on time')}
+          subtitle={t(
+            'Android can hold a reminder back for an hour unless you allow “Alarms & reminders”.',
+          )}
           right={<Chevron />}
           onPress={() => void allowExactTimes()}
         />
@@ -70,14 +98,14 @@ export function NotificationSettings(): ReactNode {
   return (
     <>
       <DeviceSettings />
-      <Panel title="When the app is closed">
+      <Panel title={t('When the app is closed')}>
         <Card>
           <MailSwitch />
         </Card>
         <Card
           icon="calendar-plus"
-          title="Add to your calendar"
-          subtitle="Your turns, reminders and bills"
+          title={t('Add to your calendar')}
+          subtitle={t('Your turns, reminders and bills')}
           right={<Chevron />}
           onPress={() => setShowsCalendar(true)}
         />

@@ -2,8 +2,10 @@ import {
   dayField,
   frequencyOf,
   intervalField,
+  msg,
   newReminderSchema,
   reminderTimetableOf,
+  t,
   timetableFrom,
   type Reminder,
 } from '@flatmate/core';
@@ -38,10 +40,10 @@ import {
 } from './reminder-form';
 
 const REPEAT_OPTIONS = [
-  { value: 'none', label: 'Never' },
-  { value: 'daily', label: 'Daily' },
-  { value: 'weekly', label: 'Weekly' },
-  { value: 'monthly', label: 'Monthly' },
+  { value: 'none', label: msg('Never') },
+  { value: 'daily', label: msg('Daily') },
+  { value: 'weekly', label: msg('Weekly') },
+  { value: 'monthly', label: msg('Monthly') },
 ] as const;
 
 interface RepeatFieldsProps {
@@ -77,10 +79,13 @@ function RepeatFields({ form, reminder }: RepeatFieldsProps): ReactNode {
 
   return (
     <>
-      <FieldGroup label="Repeat">
+      <FieldGroup label={t('Repeat')}>
         <SegmentedSwitch
-          label="Repeat"
-          options={REPEAT_OPTIONS}
+          label={t('Repeat')}
+          options={REPEAT_OPTIONS.map(({ value, label }) => ({
+            value,
+            label: t(label),
+          }))}
           value={values.repeat}
           onChange={(repeat) =>
             repeat !== values.repeat && change({ repeat, ...UNREFINED })
@@ -128,7 +133,7 @@ function ReminderForm({
         : creation.run(values),
     ({ title }) => {
       navigation.goBack();
-      showToast(`“${title}” saved`);
+      showToast(t('“{title}” saved', { title }));
     },
   );
   return (
@@ -136,12 +141,12 @@ function ReminderForm({
       <TextField
         control={form.control}
         name="title"
-        label="Title"
+        label={t('Title')}
         autoFocus={!reminder}
       />
       <DayAndTimeField control={form.control} name="fireAt" />
       <RepeatFields form={form} reminder={reminder} />
-      <Note text="Everyone in the flat is notified." />
+      <Note text={t('Everyone in the flat is notified.')} />
     </FormScreen>
   );
 }
@@ -159,6 +164,9 @@ export function ReminderEditorScreen({
     return <ReminderForm reminder={reminder} />;
   }
   return (
-    <DeadEnd icon="bell-off-outline" hint="This reminder is no longer here." />
+    <DeadEnd
+      icon="bell-off-outline"
+      hint={t('This reminder is no longer here.')}
+    />
   );
 }

@@ -1,4 +1,4 @@
-import type { Reminder } from '@flatmate/core';
+import { t, type Reminder } from '@flatmate/core';
 import { memo, useState, type ReactNode } from 'react';
 import { useSection } from '../../api/flat';
 import { useDeleteReminder, useUpcomingReminders } from '../../api/reminders';
@@ -28,18 +28,18 @@ const ReminderRow = memo(function ReminderRow({
   const remove = (): Promise<boolean> =>
     deleteAfterAsking({
       name: title,
-      consequence: 'Nobody in the flat will be reminded of it.',
+      consequence: t('Nobody in the flat will be reminded of it.'),
       remove: () => deletion.attempt(id),
     });
 
   const menu = (
     <OverflowMenu
-      label={`More for ${title}`}
+      label={t('More for {title}', { title })}
       title={title}
       items={[
-        { label: 'Edit', icon: 'pencil-outline', onPress: edit },
+        { label: t('Edit'), icon: 'pencil-outline', onPress: edit },
         {
-          label: 'Delete',
+          label: t('Delete'),
           icon: 'trash-can-outline',
           destructive: true,
           onPress: () => void remove(),
@@ -66,13 +66,13 @@ export function RemindersScreen({
       <ListScreen
         links={[
           {
-            label: 'Add to your calendar',
+            label: t('Add to your calendar'),
             icon: 'calendar-plus',
             onPress: () => setShowsCalendar(true),
           },
         ]}
         add={{
-          label: 'Add reminder',
+          label: t('Add reminder'),
           onPress: () => navigation.navigate('ReminderEditor'),
         }}
         data={[...upcoming, ...past.reverse()]}
@@ -80,7 +80,7 @@ export function RemindersScreen({
         ListEmptyComponent={
           <EmptyState
             icon="bell-outline"
-            hint="No reminders yet. Add rent day or bin night."
+            hint={t('No reminders yet. Add rent day or bin night.')}
           />
         }
       />
