@@ -9,6 +9,7 @@ import { BillsModule } from './bills/bills.module.ts';
 import { ChoresModule } from './chores/chores.module.ts';
 import { ExpensesModule } from './expenses/expenses.module.ts';
 import { FlatsModule } from './flats/flats.module.ts';
+import { OffersModule } from './offers/offers.module.ts';
 import { PollsModule } from './polls/polls.module.ts';
 import { RemindersModule } from './reminders/reminders.module.ts';
 import { ShoppingModule } from './shopping/shopping.module.ts';
@@ -51,6 +52,7 @@ export interface Surroundings {
     AttachedModule,
     SpendingModule,
     BillsModule,
+    OffersModule,
     SplitwiseModule,
     ShoppingModule,
     PollsModule,

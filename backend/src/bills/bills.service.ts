@@ -7,6 +7,7 @@ import {
   billFrom,
   briefChange,
   checkVersion,
+  coverageWarning,
   doublePostingWarning,
   editBill,
   inLanguage,
@@ -15,9 +16,12 @@ import {
   mayAnswerBill,
   mayChangeBill,
   pauseBill,
+  phrase,
+  phraseOfFlaw,
   resumeBill,
   RuleError,
   t,
+  TOO_MANY_BILLS,
   type BillAnswer,
   type BillEdit,
   type BillJoining,
@@ -28,6 +32,7 @@ import { Injectable } from '@nestjs/common';
 import { deleteBill, listBills, listPostedDays } from '../db/queries/bills.ts';
 import { authorityOf, booksOf } from '../ledger/bookkeeping.ts';
 import { withdrawNotices } from '../notices/withdraw.ts';
+import { recount } from '../offers/recounting.ts';
 import { requireParty } from '../settlements/settlements.ts';
 import { SectionRegistry } from '../sync/section-registry.ts';
 import { TimedWork } from '../timed-work/timed-work.ts';
@@ -61,7 +66,10 @@ function requireRightTo(
   if (!mayChangeBill(bill, authorityOf(change, userId))) {
     throw new RuleError(
       'forbidden',
-      'Only whoever added a bill, or the admin, can change it',
+      phrase(
+        'notYourBill',
+        'Only whoever added a bill, or the admin, can change it',
+      ),
     );
   }
 }
@@ -84,10 +92,7 @@ export class BillsService {
   create(caller: Caller, input: NewBill): Promise<RecurringBill> {
     return this.writer.inFlat(caller, async (change) => {
       if ((await billsIn(change)).length >= LIMITS.recurringBills) {
-        throw new RuleError(
-          'conflict',
-          `A flat can have at most ${LIMITS.recurringBills} recurring bills`,
-        );
+        throw new RuleError('conflict', phraseOfFlaw(TOO_MANY_BILLS));
       }
       const named = input.kind === 'settlement' && {
         description: inLanguage(caller.language, () => t('Standing order')),
@@ -123,6 +128,7 @@ export class BillsService {
       checkVersion(edit.version, { before, after });
       const warning =
         doublePostingWarning(before, after, setting) ??
+        coverageWarning(before, after, setting) ??
         backlogWarning(before, after, setting);
       if (warning && !confirmed) throw needsConfirmation(warning);
       change.record({
@@ -141,7 +147,7 @@ export class BillsService {
   pause(caller: Caller, id: string): Promise<RecurringBill> {
     return this.#change(caller, id, (bill, change) => {
       change.record({ kind: 'billPaused', description: bill.description });
-      return saveAndPost(change, pauseBill(bill));
+      return saveAndPost(change, pauseBill(bill, change.today));
     });
   }
 
@@ -172,7 +178,10 @@ export class BillsService {
       if (!mayAnswerBill(bill, authorityOf(change, caller.userId))) {
         throw new RuleError(
           'forbidden',
-          'Only a bill’s payer, whoever added it or the admin can give its amount',
+          phrase(
+            'notYourBillToAnswer',
+            'Only a bill’s payer, whoever added it or the admin can give its amount',
+          ),
         );
       }
       const { description } = bill;
@@ -186,7 +195,10 @@ export class BillsService {
   }
 
   /** Anyone may add themselves, since that costs nobody else anything. */
-  join(caller: Caller, { userId, billIds }: BillJoining): Promise<void> {
+  join(
+    caller: Caller,
+    { userId, billIds, weights }: BillJoining,
+  ): Promise<void> {
     return this.writer.inFlat(caller, async (change) => {
       change.activeMember(userId, 'userId');
       const bills = await billsIn(change);
@@ -194,7 +206,8 @@ export class BillsService {
         const stored = billAmong(bills, id);
         if (userId !== caller.userId) requireRightTo(change, caller, stored);
         const before = await bringUpToDate(change, stored);
-        const bill = addToBill(before, userId, booksOf(change));
+        const weight = weights?.find(({ billId }) => billId === id);
+        const bill = addToBill(before, userId, booksOf(change), weight);
         if (bill === before) continue;
         const { description } = bill;
         change.record({ kind: 'billJoined', description, userId });
@@ -212,6 +225,8 @@ export class BillsService {
     return this.writer.inFlat(caller, async (change) => {
       const bill = billAmong(await billsIn(change), id);
       requireRightTo(change, caller, bill);
+      // Entries that waited for a weight may now have it, or never get it.
+      if (bill.review) await recount(change, { billId: id });
       return apply(await bringUpToDate(change, bill), change);
     });
   }

@@ -1,19 +1,29 @@
 import {
   afterLeaving,
+  heldWhileUnplaced,
   mergePersonInBill,
   peopleOnBill,
+  phrase,
   RuleError,
 } from '@flatmate/core';
 import { booksOf } from '../ledger/bookkeeping.ts';
+import type { FlatChange } from '../write/flat-change.ts';
 import type { FlatHooks } from '../write/flat-hooks.ts';
-import {
-  billsIn,
-  bringUpToDate,
-  recordHold,
-  storeBill,
-  storeProgress,
-} from './posting.ts';
+import { recordHold } from './holding.ts';
+import { billsIn, bringUpToDate, storeBill, storeProgress } from './posting.ts';
 import { matchStandingOrders } from './standing-orders.ts';
+
+async function holdOrRelease(change: FlatChange): Promise<void> {
+  for (const before of await billsIn(change)) {
+    const bill = heldWhileUnplaced(before, booksOf(change));
+    if (bill === before) continue;
+    if (!before.review) recordHold(change, bill);
+    await bringUpToDate(
+      change,
+      await storeProgress(change, { bill, entries: [] }),
+    );
+  }
+}
 
 /** What bills do when their flat changes. */
 export function followTheFlat(hooks: FlatHooks): void {
@@ -30,7 +40,7 @@ export function followTheFlat(hooks: FlatHooks): void {
 
   for (const event of ['presenceChanged', 'roomsChanged'] as const) {
     hooks.on(event, async ({ lastSteps }) => {
-      lastSteps.add(matchStandingOrders);
+      lastSteps.add(holdOrRelease).add(matchStandingOrders);
     });
   }
 
@@ -55,7 +65,10 @@ export function followTheFlat(hooks: FlatHooks): void {
     if ((await billsIn(change)).length > 0) {
       throw new RuleError(
         'conflict',
-        'The currency cannot change while there are recurring bills',
+        phrase(
+          'currencyHasBills',
+          'The currency cannot change while there are recurring bills',
+        ),
         { field: 'currency' },
       );
     }

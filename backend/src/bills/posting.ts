@@ -3,8 +3,10 @@ import {
   catchUp,
   catchUpUnasked,
   dueDaysUntil,
+  heldWhileUnplaced,
   isDue,
   isStandingOrder,
+  phrase,
   RuleError,
   startOfDay,
   sumOf,
@@ -26,9 +28,11 @@ import {
 import { createEntries } from '../db/queries/entries.ts';
 import { booksOf, moveLedger, newEntry } from '../ledger/bookkeeping.ts';
 import { requireOpenBooks } from '../ledger/books.ts';
+import { keepRoster } from '../offers/rosters.ts';
 import { paymentsLike } from '../settlements/settlements.ts';
 import type { TimedJob } from '../timed-work/timed-work.ts';
 import type { FlatChange } from '../write/flat-change.ts';
+import { recordHold } from './holding.ts';
 import { matchStandingOrders } from './standing-orders.ts';
 
 /** One small request can post a year of a daily bill, so a flat's bills are limited in what they post. */
@@ -92,6 +96,7 @@ export async function storeProgress(
     await createEntries(change.db, added.slice(start, start + STORED_AT_ONCE));
   }
   await storeBill(change, bill);
+  await keepRoster(change, { bill, entries });
   change.touch('bills');
   change.lastSteps.add(matchStandingOrders);
   return bill;
@@ -107,7 +112,11 @@ async function requireRoom(
   if (posted + count > MOST_POSTED_A_DAY) {
     throw new RuleError(
       'conflict',
-      `A flat’s bills can post at most ${MOST_POSTED_A_DAY.toLocaleString('en-US')} expenses in a day. Start this one later, or try again tomorrow`,
+      phrase(
+        'tooManyPosted',
+        'A flat’s bills can post at most {most, number} expenses in a day. Start this one later, or try again tomorrow',
+        { most: MOST_POSTED_A_DAY },
+      ),
     );
   }
 }
@@ -138,15 +147,9 @@ export async function saveAndPost(
   await requireRoom(change, entries.length);
   if (progress.bill.asksAbout !== bill.asksAbout)
     askForAmount(change, progress.bill);
-  return storeProgress(change, progress);
-}
-
-export function recordHold(
-  change: FlatChange,
-  { description, review }: RecurringBill,
-): void {
-  if (!review) return;
-  change.record({ kind: 'billHeld', description, reason: review.reason }, null);
+  const saved = heldWhileUnplaced(progress.bill, booksOf(change));
+  recordHold(change, saved);
+  return storeProgress(change, { bill: saved, entries });
 }
 
 /** Posts the days that have come on the terms as they stand, as the timed work would. */

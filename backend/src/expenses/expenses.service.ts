@@ -32,7 +32,7 @@ import {
   strikeEntry,
 } from '../ledger/bookkeeping.ts';
 import { requireOpenBooks } from '../ledger/books.ts';
-import { reconsiderOffer } from '../splits/resplit-offers.ts';
+import { reconsiderOffer } from '../offers/recounting.ts';
 import {
   confirmRefundSize,
   expenseToRefund,
@@ -155,7 +155,7 @@ export class ExpensesService {
         await confirmRefundSize(change, after);
       }
       await rewriteEntry(change, { before, after, confirmed });
-      if (before.period) await reconsiderOffer(change, after);
+      await reconsiderOffer(change, before);
       await createEditRecord(change.db, {
         expenseId: id,
         editedBy: caller.userId,
@@ -184,7 +184,7 @@ export class ExpensesService {
         userId: caller.userId,
         confirmed,
       });
-      if (entry.period) await reconsiderOffer(change, deleted);
+      await reconsiderOffer(change, entry);
       await relinkRefund(change, deleted);
       await revokeXp(change, id);
       await this.hooks.fire('expenseDeleted', change, { expenseId: id });

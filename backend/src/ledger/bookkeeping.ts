@@ -20,7 +20,10 @@ import { askFirst, leaverQuestion, shortfallQuestion } from './questions.ts';
 export const MOVES_A_LEAVER =
   'This changes the balance of someone who has left the flat.';
 
-export function booksOf({ flat, members }: FlatChange): Books {
+export function booksOf({
+  flat,
+  members,
+}: Pick<FlatChange, 'flat' | 'members'>): Books {
   return { people: members, rooms: flat.rooms, format: plainMoneyFormat(flat) };
 }
 

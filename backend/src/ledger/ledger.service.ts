@@ -35,7 +35,7 @@ import { listEntries, sumExpensesByMonth } from '../db/queries/history.ts';
 import { listResidents } from '../db/queries/memberships.ts';
 import { listNamedSplits } from '../db/queries/named-splits.ts';
 import { listPhotos } from '../db/queries/photos.ts';
-import { countOpenOffers } from '../db/queries/resplit-offers.ts';
+import { summariseOffers } from '../db/queries/offers.ts';
 import type { FlatRow } from '../db/schema/flats.ts';
 import { numberPart, readCursor, writeCursor } from '../http/cursor.ts';
 import { SectionRegistry, type FlatView } from '../sync/section-registry.ts';
@@ -90,11 +90,11 @@ async function historyPage(
 
 async function ledgerSection({ db, flat, today }: FlatView): Promise<Ledger> {
   const flatId = flat.id;
-  const [members, page, splits, resplits] = await Promise.all([
+  const [members, page, splits, offers] = await Promise.all([
     listResidents(db, { flatId }),
     historyPage(db, flat, {}),
     listNamedSplits(db, { flatId }),
-    countOpenOffers(db, { flatId }),
+    summariseOffers(db, { flatId }),
   ]);
   const { ledger } = flat;
   const balances = members
@@ -117,7 +117,7 @@ async function ledgerSection({ db, flat, today }: FlatView): Promise<Ledger> {
     cents: centsToEven({ flat, members, today }),
     ...page,
     ...(splits.length > 0 && { splits }),
-    ...(resplits.length > 0 && { resplits }),
+    ...offers,
   };
 }
 

@@ -1,10 +1,9 @@
 import { Module } from '@nestjs/common';
 import { NamedSplitsService } from './named-splits.service.ts';
-import { ResplitsService } from './resplits.service.ts';
 import { SplitsController } from './splits.controller.ts';
 
 @Module({
   controllers: [SplitsController],
-  providers: [NamedSplitsService, ResplitsService],
+  providers: [NamedSplitsService],
 })
 export class SplitsModule {}

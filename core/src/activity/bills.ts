@@ -80,7 +80,7 @@ export const BILL_SENTENCES: Sentences<BillEvents> = {
   }),
   billHeld: ({ description, reason }, { actor }) => ({
     text: t('{actor} held “{description}” for review', { actor, description }),
-    details: [REVIEW_CAUSES[reason]],
+    details: [t(REVIEW_CAUSES[reason])],
   }),
   billAnswered: (
     { description, dueDay, amountMinor },

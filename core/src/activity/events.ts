@@ -3,6 +3,7 @@ import { BILL_SENTENCES, type BillEvents } from './bills.ts';
 import { CHORE_SENTENCES, type ChoreEvents } from './chores.ts';
 import { HISTORY_SENTENCES, type HistoryEvents } from './history.ts';
 import { MONEY_SENTENCES, type MoneyEvents } from './money.ts';
+import { OFFER_SENTENCES, type OfferEvents } from './offers.ts';
 import { PEOPLE_SENTENCES, type PeopleEvents } from './people.ts';
 import { POT_SENTENCES, type PotEvents } from './pots.ts';
 import { REMINDER_SENTENCES, type ReminderEvents } from './reminders.ts';
@@ -18,6 +19,7 @@ interface Events
     PeopleEvents,
     HistoryEvents,
     RoomEvents,
+    OfferEvents,
     ChoreEvents,
     MoneyEvents,
     BillEvents,
@@ -50,6 +52,7 @@ export interface ActivityPage {
 const SENTENCES: Sentences<Events> = {
   ...PEOPLE_SENTENCES,
   ...ROOM_SENTENCES,
+  ...OFFER_SENTENCES,
   ...CHORE_SENTENCES,
   ...MONEY_SENTENCES,
   ...HISTORY_SENTENCES,

@@ -69,10 +69,7 @@ export function namesSomeoneGone(
   );
 }
 
-export function refuseBill(
-  field: keyof NewBill,
-  reason: Phrase | string,
-): never {
+export function refuseBill(field: keyof NewBill, reason: Phrase): never {
   throw new RuleError('invalid', reason, { field });
 }
 

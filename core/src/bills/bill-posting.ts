@@ -1,19 +1,20 @@
 import { daysBetween, type Day } from '../calendar/day.ts';
-import { countOf, formatDay } from '../calendar/wording.ts';
 import type { BillAnswer } from '../contract/bills.ts';
 import type { Entry, EntryContent } from '../contract/entries.ts';
+import { phrase, type Phrase } from '../language/index.ts';
 import { earlierRecordOf, type Recording } from '../ledger/payments.ts';
 import { RuleError } from '../rule-error.ts';
 import { expenseOfBill, namesSomeoneGone } from './bill-cost.ts';
+import { holdForReview, refusalToGuess, unplacedOn } from './bill-review.ts';
 import {
   dayAfterDue,
   dueDaysUntil,
   LONGEST_CATCH_UP_DAYS,
+  shownDay,
 } from './bill-timing.ts';
 import {
   afterLeaving,
   endIfOver,
-  holdForReview,
   type BillSetting,
   type BillTerms,
 } from './bill-terms.ts';
@@ -48,14 +49,26 @@ export function wakingDayOf(bill: BillTerms, today: Day): Day | null {
   return dueDay <= (bill.endDay ?? dueDay) ? dueDay : null;
 }
 
+function pastPauses<Bill extends BillTerms>(bill: Bill): Bill {
+  const [pause, ...pauses] = bill.pauses ?? [];
+  if (!pause?.to || bill.dueDay < pause.from) return bill;
+  return pastPauses({
+    ...bill,
+    pauses,
+    dueDay: dueDaysUntil(bill, pause.to).dueDay,
+  });
+}
+
 function advance<Bill extends BillTerms>(bill: Bill, hasPosted: boolean): Bill {
   const { dueDay, lastPostedDay } = bill;
   const isLatest = hasPosted && dueDay > (lastPostedDay ?? '');
-  return endIfOver({
-    ...bill,
-    dueDay: dayAfterDue(bill, dueDay),
-    lastPostedDay: isLatest ? dueDay : lastPostedDay,
-  });
+  return endIfOver(
+    pastPauses({
+      ...bill,
+      dueDay: dayAfterDue(bill, dueDay),
+      lastPostedDay: isLatest ? dueDay : lastPostedDay,
+    }),
+  );
 }
 
 function entryOfBill(
@@ -94,9 +107,14 @@ export function catchUp<Bill extends BillTerms>(
     if (namesSomeoneGone(bill, books)) {
       const obstacle = new RuleError(
         'invalid',
-        'Someone on this bill has left',
+        phrase('leaverOnBill', 'Someone on this bill has left'),
       );
       return { bill: afterLeaving(bill), entries, obstacle };
+    }
+    const unplaced = unplacedOn(bill, books);
+    if (unplaced) {
+      const held = holdForReview(bill, unplaced.reason, unplaced.userIds);
+      return { bill: held, entries, obstacle: refusalToGuess(unplaced, books) };
     }
     if (amountMinor === null || bill.asksAbout === date) break;
     try {
@@ -135,12 +153,16 @@ export function backlogWarning(
   before: BillTerms,
   after: BillTerms,
   setting: BillSetting,
-): string | null {
+): Phrase | null {
   if (before.review?.wasPaused !== null) return null;
   const { entries } = catchUp(after, setting);
   const [first] = entries;
   return first
-    ? `This posts ${countOf(entries.length, 'expense')}, from ${formatDay(first.date, setting.today)}. If the bill was paused then, cancel and choose a later next day.`
+    ? phrase(
+        'postsBacklog',
+        'This posts {count, plural, one {# expense} other {# expenses}}, from {day}. If the bill was paused then, cancel and choose a later next day.',
+        { count: entries.length, day: shownDay(first.date, setting.today) },
+      )
     : null;
 }
 
@@ -152,7 +174,10 @@ export function answerBill<Bill extends BillTerms>(
   if (!asksForAmount(bill, today) || bill.dueDay !== date) {
     throw new RuleError(
       'conflict',
-      'This bill is not waiting for an amount for that day. It may have been answered already',
+      phrase(
+        'billNotAsking',
+        'This bill is not waiting for an amount for that day. It may have been answered already',
+      ),
     );
   }
   return {

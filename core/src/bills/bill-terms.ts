@@ -3,10 +3,11 @@ import { timetableFrom } from '../calendar/schedule.ts';
 import type {
   BillCost,
   BillEdit,
-  BillReview,
   NewBill,
   RecurringBill,
 } from '../contract/bills.ts';
+import type { Participant } from '../contract/costs.ts';
+import { LIMITS } from '../contract/limits.ts';
 import { msg, phrase } from '../language/index.ts';
 import { RuleError } from '../rule-error.ts';
 import {
@@ -17,7 +18,13 @@ import {
   refuseBill,
   type BillCostInput,
 } from './bill-cost.ts';
-import { dueDayProblem, dueDaysUntil, periodOf } from './bill-timing.ts';
+import {
+  holdForReview,
+  refusalToGuess,
+  staysPaused,
+  unplacedOn,
+} from './bill-review.ts';
+import { dueDayRefusal, dueDaysUntil, periodOf } from './bill-timing.ts';
 import { isStandingOrder, orderTermsFrom } from './standing-orders.ts';
 import { mergeCostEdit } from '../costs/cost-edit.ts';
 import { everybodyIn, type Books } from '../costs/books.ts';
@@ -60,15 +67,11 @@ function checkTiming(
   isMoved: boolean,
   { postedDays, today }: BillSetting,
 ): void {
-  const problem = isMoved && dueDayProblem(bill.dueDay, postedDays, today);
+  const problem = isMoved && dueDayRefusal(bill.dueDay, postedDays, today);
   if (problem) refuseBill('dueDay', problem);
   const period = periodOf(bill, bill.dueDay);
   const tooLong = period && periodProblem(period);
   if (tooLong) refuseBill('covers', tooLong);
-}
-
-export function staysPaused({ status, review }: Partial<BillTerms>): boolean {
-  return review?.wasPaused ?? status === 'paused';
 }
 
 export function endIfOver<Bill extends BillTerms>(bill: Bill): Bill {
@@ -122,7 +125,10 @@ export function billFrom(input: NewBill, setting: BillSetting): BillTerms {
   };
   checkTiming(bill, true, setting);
   if (endIfOver(bill).status === 'ended') {
-    refuseBill('endDay', 'A bill cannot end before it is first due');
+    refuseBill(
+      'endDay',
+      phrase('endsBeforeDue', 'A bill cannot end before it is first due'),
+    );
   }
   return bill;
 }
@@ -180,6 +186,7 @@ export function editBill<Bill extends BillTerms>(
     ...withEditedCost(bill, edit, setting.books),
     ...timetableFrom({ ...edit, frequency, dueDay }, bill),
     endDay,
+    ...(bill.pauses && dueDay !== bill.dueDay && { pauses: null }),
     status: staysPaused(bill) ? 'paused' : 'active',
     review: null,
   };
@@ -187,24 +194,44 @@ export function editBill<Bill extends BillTerms>(
   if (bill.status === 'review' && namesSomeoneGone(edited, setting.books)) {
     refuseBill(
       'participants',
-      'Someone who has left the flat can stay on a bill only for days on which they lived here',
+      phrase(
+        'leaverStaysOnBill',
+        'Someone who has left the flat can stay on a bill only for days on which they lived here',
+      ),
     );
   }
-  return endIfOver(edited);
+  const saved = endIfOver(edited);
+  const unplaced =
+    bill.review && saved.status !== 'ended' && unplacedOn(saved, setting.books);
+  if (unplaced) throw refusalToGuess(unplaced, setting.books);
+  return saved;
 }
 
 function checkRunning({ status }: BillTerms): void {
   if (status === 'review') {
-    throw new RuleError('conflict', 'Review this bill first, and save it');
+    throw new RuleError(
+      'conflict',
+      phrase('reviewFirst', 'Review this bill first, and save it'),
+    );
   }
   if (status === 'ended') {
-    throw new RuleError('conflict', 'This bill has ended. Edit its end first');
+    throw new RuleError(
+      'conflict',
+      phrase('billHasEnded', 'This bill has ended. Edit its end first'),
+    );
   }
 }
 
-export function pauseBill<Bill extends BillTerms>(bill: Bill): Bill {
+/** A day that it is still asking about stays due. */
+export function pauseBill<Bill extends BillTerms>(
+  bill: Bill,
+  today: Day,
+): Bill {
   checkRunning(bill);
-  return { ...bill, status: 'paused' };
+  if (bill.status === 'paused' || bill.dueDay > today)
+    return { ...bill, status: 'paused' };
+  const pause = { from: addDays(today, 1), to: null };
+  return { ...bill, status: 'paused', pauses: [...(bill.pauses ?? []), pause] };
 }
 
 /** The days that fell in the pause are not posted. */
@@ -214,18 +241,15 @@ export function resumeBill<Bill extends BillTerms>(
 ): Bill {
   checkRunning(bill);
   if (bill.status === 'active') return bill;
-  const { dueDay } = dueDaysUntil(bill, addDays(today, -1));
+  const yesterday = addDays(today, -1);
+  if (bill.pauses?.at(-1)?.to === null) {
+    const pauses = bill.pauses
+      .map(({ from, to }) => ({ from, to: to ?? yesterday }))
+      .filter(({ from, to }) => from <= to);
+    return { ...bill, status: 'active', pauses };
+  }
+  const { dueDay } = dueDaysUntil(bill, yesterday);
   return endIfOver({ ...bill, status: 'active', dueDay });
-}
-
-/** The days that pass during a review stay due, unless the bill was paused. */
-export function holdForReview<Bill extends BillTerms>(
-  bill: Bill,
-  reason: BillReview['reason'],
-): Bill {
-  if (bill.status === 'ended') return bill;
-  const { wasPaused = bill.status === 'paused' } = bill.review ?? {};
-  return { ...bill, status: 'review', review: { reason, wasPaused } };
 }
 
 /** A standing order stops with either party's last day. Any other bill waits for its review. */
@@ -245,22 +269,51 @@ export function leavesOut(bill: BillTerms, userId: string): boolean {
   );
 }
 
-/** A split by shares needs their weight, on the bill's own scale. */
+/** A split by shares needs their weight, which has the bill's own decimals unless it says otherwise. */
 export function addToBill<Bill extends BillTerms>(
   bill: Bill,
   userId: string,
   books: Books,
-  weight?: number,
+  {
+    weight,
+    weightDecimals = bill.weightDecimals ?? 0,
+  }: { weight?: number; weightDecimals?: number } = {},
 ): Bill {
   if (!leavesOut(bill, userId)) return bill;
   if (bill.splitMethod === 'exact') {
     throw new RuleError(
       'conflict',
-      `“${bill.description}” is split by exact amounts. Edit it to give them theirs`,
+      phrase(
+        'joinsExactBill',
+        '“{description}” is split by exact amounts. Edit it to give them theirs',
+        { description: bill.description },
+      ),
     );
   }
   const input = billInputOf(bill);
-  input.participants.push({ userId, weight });
+  const known = input.weightDecimals ?? 0;
+  const decimals = Math.max(known, weightDecimals);
+  const scaled = (person: Participant, from: number): Participant => ({
+    ...person,
+    weight: person.weight && person.weight * 10 ** (decimals - from),
+  });
+  input.weightDecimals = decimals;
+  input.participants = [
+    ...input.participants.map((person) => scaled(person, known)),
+    scaled({ userId, weight }, weightDecimals),
+  ];
+  if (
+    input.participants.some((person) => (person.weight ?? 0) > LIMITS.weight)
+  ) {
+    refuseBill(
+      'participants',
+      phrase(
+        'weightsTooFarApart',
+        'These shares do not fit beside the others in “{description}”. Use fewer digits',
+        { description: bill.description },
+      ),
+    );
+  }
   return withCost(bill, billCostFrom(input, bill, books, peopleOnBill(bill)));
 }
 
@@ -282,5 +335,9 @@ export function mergePersonInBill(
   return {
     ...withCost(bill, billCostFrom(input, bill, books, everybodyIn(books))),
     createdBy,
+    review: bill.review && {
+      ...bill.review,
+      userIds: bill.review.userIds?.map(renamed),
+    },
   };
 }

@@ -4,9 +4,10 @@ import {
   previousDueDay,
   type Timetable,
 } from '../calendar/schedule.ts';
-import { formatDay, formatMonth } from '../calendar/wording.ts';
+import { formatDay, formatMonth, formatSpan } from '../calendar/wording.ts';
 import type { RecurringBill } from '../contract/bills.ts';
 import type { CostPeriod } from '../contract/costs.ts';
+import { phrase, say, shown, type Phrase } from '../language/index.ts';
 import { required } from '../rule-error.ts';
 
 /** A longer gap is as likely to be a wrong clock as downtime. */
@@ -46,17 +47,25 @@ export function periodOf(
   return { from, to: addDays(next, -1), count };
 }
 
+export function shownDay(day: Day, today: Day): ReturnType<typeof shown> {
+  return shown(day, () => formatDay(day, today));
+}
+
 /** Why a bill cannot next be due on that day, or null when it can. */
-export function dueDayProblem(
+export function dueDayRefusal(
   dueDay: Day,
   postedDays: Day[],
   today: Day,
-): string | null {
+): Phrase | null {
   if (postedDays.includes(dueDay)) {
-    return `${formatDay(dueDay, today)} is already posted. Choose another day, or delete that expense first`;
+    return phrase(
+      'dayAlreadyPosted',
+      '{day} is already posted. Choose another day, or delete that expense first',
+      { day: shownDay(dueDay, today) },
+    );
   }
   return dueDay < addMonths(today, -12)
-    ? 'A bill can start at most a year ago'
+    ? phrase('billStartsTooEarly', 'A bill can start at most a year ago')
     : null;
 }
 
@@ -65,9 +74,21 @@ export function doublePostingWarning(
   before: BillTiming & Pick<RecurringBill, 'covers'>,
   after: BillTiming & Pick<RecurringBill, 'covers'>,
   { postedDays, today }: { postedDays: Day[]; today: Day },
-): string | null {
-  const warning = (posted: Day, again: Day): string =>
-    `${before.frequency === 'monthly' ? formatMonth(posted) : 'That period'} is already posted, on ${formatDay(posted, today)}. This posts it again on ${formatDay(again, today)}.`;
+): Phrase | null {
+  const warning = (first: Day, second: Day): Phrase => {
+    const [posted, again] = [shownDay(first, today), shownDay(second, today)];
+    return before.frequency === 'monthly'
+      ? phrase(
+          'monthPostedTwice',
+          '{month} is already posted, on {posted}. This posts it again on {again}.',
+          { month: shown(first, formatMonth), posted, again },
+        )
+      : phrase(
+          'periodPostedTwice',
+          'That period is already posted, on {posted}. This posts it again on {again}.',
+          { posted, again },
+        );
+  };
   if (before.covers?.side === 'after' && after.covers?.side === 'before') {
     const { from } = required(periodOf(after, after.dueDay));
     const posted = postedDays.find((day) => dayAfterDue(before, day) > from);
@@ -82,4 +103,41 @@ export function doublePostingWarning(
     if (again) return warning(posted, again);
   }
   return null;
+}
+
+/** What to ask when an edited bill's next period would not begin where its last one ended. */
+export function coverageWarning(
+  before: BillTiming & Pick<RecurringBill, 'covers' | 'lastPostedDay'>,
+  after: BillTiming & Pick<RecurringBill, 'covers' | 'status'>,
+  { postedDays, today }: { postedDays: Day[]; today: Day },
+): Phrase | null {
+  const [due, next] = [before, after].map(
+    (bill) => periodOf(bill, bill.dueDay)?.from,
+  );
+  const { lastPostedDay } = before;
+  if (!due || !next || !lastPostedDay || after.status === 'ended') return null;
+  const daysUntil = (from: Day, end: Day): ReturnType<typeof shown> =>
+    shown({ from, to: addDays(end, -1) }, (span) => formatSpan(span, today));
+  if (next > due) {
+    return phrase('daysUnbilled', '{days} would go unbilled.', {
+      days: daysUntil(due, next),
+    });
+  }
+  // A bill that is moved back passes over the days whose expenses stand.
+  return next < due &&
+    after.dueDay > lastPostedDay &&
+    postedDays.includes(lastPostedDay)
+    ? phrase('daysBilledTwice', '{days} would be billed twice.', {
+        days: daysUntil(next, due),
+      })
+    : null;
+}
+
+export function dueDayProblem(
+  dueDay: Day,
+  postedDays: Day[],
+  today: Day,
+): string | null {
+  const refusal = dueDayRefusal(dueDay, postedDays, today);
+  return refusal && say(refusal);
 }

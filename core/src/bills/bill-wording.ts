@@ -1,13 +1,15 @@
 import { scheduleOf } from '../calendar/schedule.ts';
 import type { BillReview, RecurringBill } from '../contract/bills.ts';
 import type { CostFacts } from '../costs/changes.ts';
+import { msg, t } from '../language/index.ts';
 import { billInputOf } from './bill-cost.ts';
-import { LONGEST_CATCH_UP_DAYS } from './bill-timing.ts';
 
 export const REVIEW_CAUSES: Record<BillReview['reason'], string> = {
-  left: 'Someone on it has left',
-  behind: `It fell more than ${LONGEST_CATCH_UP_DAYS} days behind`,
-  nobody: 'Nobody was there to share it',
+  left: msg('Someone on it has left'),
+  behind: msg('It fell more than 35 days behind'),
+  nobody: msg('Nobody was there to share it'),
+  weight: msg('Someone who lives here has no shares in it'),
+  room: msg('A room is empty, and someone who lives here has none'),
 };
 
 /** What an edit of a bill is told by. */

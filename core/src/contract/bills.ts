@@ -12,6 +12,7 @@ import {
   costSchema,
   periodCountField,
   versionField,
+  weightField,
 } from './costs.ts';
 import { LIMITS } from './limits.ts';
 
@@ -30,7 +31,10 @@ const partiesShape = { fromId: idField.optional(), toId: idField.optional() };
 
 /** Each expense is for the period that ends before its due day, or the one that begins on it. */
 const coversSchema = z.object({
-  side: z.enum(['before', 'after'], 'A bill covers the period before or after'),
+  side: z.enum(
+    ['before', 'after'],
+    flaw('badCoverSide', 'A bill covers the period before or after'),
+  ),
   count: periodCountField,
 });
 export type BillCover = z.infer<typeof coversSchema>;
@@ -49,7 +53,10 @@ export const newBillSchema = costInputSchema.omit({ period: true }).extend({
   /** Null asks the payer on each due day. */
   amountMinor: amountMinor.nullable(),
   covers: coversSchema.nullish(),
-  frequency: z.enum(BILL_FREQUENCIES, 'Choose daily, weekly or monthly'),
+  frequency: z.enum(
+    BILL_FREQUENCIES,
+    flaw('badBillFrequency', 'Choose daily, weekly or monthly'),
+  ),
   ...scheduleFields,
   /** The next day to post on. Days up to today are posted at once. */
   dueDay: dayField,
@@ -89,8 +96,10 @@ export const billCostSchema = costSchema
 export type BillCost = z.infer<typeof billCostSchema>;
 
 const reviewSchema = z.object({
-  /** Someone on it has left; it fell too far behind; or nobody could share it. */
-  reason: z.enum(['left', 'behind', 'nobody']),
+  /** Someone on it has left; it fell too far behind; nobody could share it; or a resident has no weight, or no room. */
+  reason: z.enum(['left', 'behind', 'nobody', 'weight', 'room']),
+  /** Whose weight or room it waits for. */
+  userIds: z.array(idField).optional(),
   /** Then it is paused again after the review. Null when 1.0.0 held it, which did not keep that. */
   wasPaused: z.boolean().nullable(),
 });
@@ -108,6 +117,10 @@ export const recurringBillSchema = billCostSchema.extend({
   endDay: dayField.nullable(),
   /** The latest day that it has ever posted. */
   lastPostedDay: dayField.nullable(),
+  /** The pauses that began after a day that it still asks about. One that goes on has no end. */
+  pauses: z
+    .array(z.object({ from: dayField, to: dayField.nullable() }))
+    .nullish(),
   status: z.enum(BILL_STATUSES),
   review: reviewSchema.nullable(),
   createdBy: idField,
@@ -123,14 +136,28 @@ export const billAnswerSchema = z.object({
 });
 export type BillAnswer = z.infer<typeof billAnswerSchema>;
 
+export const TOO_MANY_BILLS = flaw(
+  'tooManyBills',
+  'A flat can have at most {most} recurring bills',
+  { most: LIMITS.recurringBills },
+);
+
 export const billJoiningSchema = z.object({
   userId: idField,
   billIds: z
-    .array(idField, 'Choose the bills')
-    .max(
-      LIMITS.recurringBills,
-      `A flat has at most ${LIMITS.recurringBills} recurring bills`,
-    ),
+    .array(idField, flaw('noBillsChosen', 'Choose the bills'))
+    .max(LIMITS.recurringBills, TOO_MANY_BILLS),
+  /** Their weight in each of those that is split by shares; in the bill's own decimals unless others are given. */
+  weights: z
+    .array(
+      z.object({
+        billId: idField,
+        weight: weightField,
+        weightDecimals: costInputSchema.shape.weightDecimals,
+      }),
+    )
+    .max(LIMITS.recurringBills, TOO_MANY_BILLS)
+    .optional(),
 });
 export type BillJoining = z.infer<typeof billJoiningSchema>;
 

@@ -238,8 +238,7 @@ const sharerSchema = participantSchema.extend({
 });
 export type Sharer = z.infer<typeof sharerSchema>;
 
-/** A cost's shares, beside all that they were worked out from. People are in join order; what is unused is left out. */
-export const costSchema = z.object({
+const splitCostSchema = z.object({
   ...plainAnswerShape,
   amountMinor: z.int(),
   potId: idField.optional(),
@@ -258,5 +257,21 @@ export const costSchema = z.object({
   period: periodSchema.optional(),
   original: originalSchema.optional(),
   shares: z.array(shareSchema),
+});
+
+/** A cost's shares, beside all that they were worked out from. People are in join order; what is unused is left out. */
+export const costSchema = splitCostSchema.extend({
+  /** Its split before two who shared it were merged, which made it exact. It is offered for re-splitting by this. */
+  sharedAs: splitCostSchema
+    .pick({
+      splitMethod: true,
+      weightDecimals: true,
+      everyone: true,
+      byRoom: true,
+      rooms: true,
+      participants: true,
+      items: true,
+    })
+    .optional(),
 });
 export type Cost = z.infer<typeof costSchema>;

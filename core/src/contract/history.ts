@@ -6,6 +6,7 @@ import { expenseContentSchema } from './expenses.ts';
 import { idField, instantField, lineField, pageQuerySchema } from './fields.ts';
 import { LIMITS } from './limits.ts';
 import { categoryField, monthField } from './spending.ts';
+import { dayCauseSchema } from './offers.ts';
 
 /** Entries in the `ledger` section, and in a page of history or of a statement. */
 export const LEDGER_PAGE_SIZE = 50;
@@ -13,6 +14,8 @@ export const LEDGER_PAGE_SIZE = 50;
 const editRecordSchema = z.object({
   editedBy: idField,
   editedAt: instantField,
+  /** When the expense followed a change of days by itself. `editedBy` made that change. */
+  causes: z.array(dayCauseSchema).nullish(),
   before: expenseContentSchema,
   after: expenseContentSchema,
 });

@@ -3,6 +3,7 @@ import { entrySchema, paymentSchema } from './entries.ts';
 import { idField } from './fields.ts';
 import { historyPageSchema } from './history.ts';
 import { namedSplitSchema } from './named-splits.ts';
+import { offeredSchema } from './offers.ts';
 
 const balanceSchema = z.object({ userId: idField, netMinor: z.int() });
 export type Balance = z.infer<typeof balanceSchema>;
@@ -32,6 +33,8 @@ export const ledgerSchema = historyPageSchema.extend({
   resplits: z
     .array(z.object({ createdBy: idField, count: z.int() }))
     .optional(),
+  /** What those offers would change for each person. */
+  offered: z.array(offeredSchema).optional(),
 });
 export type Ledger = z.infer<typeof ledgerSchema>;
 

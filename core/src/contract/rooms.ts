@@ -51,7 +51,7 @@ export const TOO_MANY_ROOMS = flaw(
   'A flat can have at most {most} rooms',
   { most: LIMITS.rooms },
 );
-const NO_ROOMS = flaw('noRoomsListed', 'List at least one room');
+const NO_ROOMS = flaw('emptyRoomPlan', 'List at least one room');
 
 export const roomPlanSchema = z.object({
   /** One whose name is listed already takes that room's place. */
@@ -106,3 +106,6 @@ export const dayPlanSchema = z.object({
   changes: z.array(plannedDaysSchema).max(LIMITS.activeMembers),
 });
 export type DayPlan = z.infer<typeof dayPlanSchema>;
+
+export const roomOnOfferSchema = roomSchema.extend({ isFree: z.boolean() });
+export type RoomOnOffer = z.infer<typeof roomOnOfferSchema>;

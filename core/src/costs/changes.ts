@@ -103,6 +103,7 @@ const FIELD_WORDS: Record<
   byRoom: null,
   byItems: null,
   rooms: null,
+  sharedAs: null,
   items: null,
   participants: null,
   weightDecimals: null,
@@ -196,7 +197,7 @@ export function describeChanges(
 /** An edit for the activity: without the days, and without the items and the note that both sides have. */
 export function briefChange({ before, after }: CostChange): CostChange {
   const briefly = (
-    { participants, rooms, items, note, ...facts }: CostFacts,
+    { participants, rooms, sharedAs, items, note, ...facts }: CostFacts,
     other: CostFacts,
   ): CostFacts => ({
     ...facts,

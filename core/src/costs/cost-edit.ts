@@ -76,11 +76,11 @@ export function mergeCostEdit<Input extends Partial<CostInput>>(
 /** Days that have moved since must neither change nor refuse an edit that leaves the split alone. */
 function withSameShares(cost: Cost, input: CostInput, naming: Naming): Cost {
   const { splitMethod, weightDecimals, participants, period, shares } = cost;
-  const { byRoom, rooms, byItems } = cost;
+  const { byRoom, rooms, byItems, sharedAs } = cost;
   return {
     ...outlayFrom(input, naming),
     ...{ splitMethod, weightDecimals, participants, period, shares },
-    ...{ byRoom, rooms, byItems },
+    ...{ byRoom, rooms, byItems, sharedAs },
     everyone: input.everyone === false ? undefined : cost.everyone,
     items: cost.items?.map((item, place) =>
       withoutUnused({

@@ -7,7 +7,13 @@ import type {
 } from '../contract/costs.ts';
 import type { Entry } from '../contract/entries.ts';
 import { LIMITS } from '../contract/limits.ts';
-import { inJoinOrder, payerFields, payersOf, withoutUnused } from './cost.ts';
+import {
+  inJoinOrder,
+  inputOf,
+  payerFields,
+  payersOf,
+  withoutUnused,
+} from './cost.ts';
 
 export interface PersonMerge {
   fromId: string;
@@ -48,6 +54,26 @@ function renamedItem(item: CostItem, merge: PersonMerge): CostItem {
   return { ...item, userIds: [...new Set(userIds)] };
 }
 
+/** The split to offer in place of the exact amounts, with the two counted once. */
+function splitToOffer(cost: Cost, merge: PersonMerge): Cost['sharedAs'] {
+  if (cost.splitMethod === 'exact' || cost.byItems || 'refundOf' in cost)
+    return undefined;
+  const { splitMethod, weightDecimals, everyone, byRoom, rooms, items } = cost;
+  const { participants } = inputOf(cost);
+  return mergePersonInInput(
+    {
+      splitMethod,
+      weightDecimals,
+      everyone,
+      byRoom,
+      rooms,
+      participants,
+      items,
+    },
+    merge,
+  );
+}
+
 /** The same amounts under the new id: nothing is split again. Where both had a share, no method gives their sum, so the split becomes exact. */
 export function mergePersonInCost<Merged extends Cost>(
   cost: Merged,
@@ -74,9 +100,13 @@ export function mergePersonInCost<Merged extends Cost>(
           byRoom: undefined,
           rooms: undefined,
           byItems: undefined,
+          sharedAs: splitToOffer(cost, merge),
         };
   const paid = payerFields(unitedPayers(payersOf(cost), merge));
-  return withoutUnused({ ...cost, ...paid, ...split });
+  const sharedAs = cost.sharedAs
+    ? mergePersonInInput(cost.sharedAs, merge)
+    : split.sharedAs;
+  return withoutUnused({ ...cost, ...paid, ...split, sharedAs });
 }
 
 /** A payment between the two would now be to oneself, and is voided. */

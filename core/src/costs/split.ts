@@ -26,7 +26,7 @@ export interface Part {
 }
 
 /** Each part is rounded down, and the rest goes one each to the first who have a portion at all. */
-function divide(
+export function divide(
   amountMinor: number,
   userIds: string[],
   portions: bigint[],

@@ -3,6 +3,7 @@ import type { NoticeEntries } from './entry.ts';
 
 export interface BillNotices {
   amountAsked: { description: string };
+  reviewAsked: { description: string };
 }
 
 export const BILL_NOTICES: NoticeEntries<BillNotices> = {
@@ -11,6 +12,12 @@ export const BILL_NOTICES: NoticeEntries<BillNotices> = {
     title: ({ description }) =>
       t('How much is “{description}” this time?', { description }),
     // It has a card of its own, which stays until it is answered.
+    stillMatters: () => false,
+  },
+  reviewAsked: {
+    kind: 'bill',
+    title: ({ description }) =>
+      t('“{description}” waits for your review', { description }),
     stillMatters: () => false,
   },
 };

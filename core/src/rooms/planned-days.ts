@@ -4,17 +4,19 @@ import type { PlannedDays, Replacement, RoomSwap } from '../contract/rooms.ts';
 import { phrase } from '../language/phrase.ts';
 import { inDayOrder } from '../people/presence.ts';
 import { FROM_THE_START, withNewStay, withStayDates } from '../people/stays.ts';
-import { RuleError } from '../rule-error.ts';
+import { required, RuleError } from '../rule-error.ts';
 import { ownRoomOn, type Tenant } from './occupancy.ts';
 import { staysFollowingSubLet } from './sub-lets.ts';
 import { withRoomChosen } from './tenancy.ts';
 
-type Planned = Tenant & Pick<Member, 'status'> & { nameOnly?: boolean };
+type Planned = Tenant &
+  Pick<Member, 'status' | 'displayName'> & { nameOnly?: boolean };
 
 export const NEWCOMER_ID = 'newcomer';
 
 const NEWCOMER: Planned = {
   userId: NEWCOMER_ID,
+  displayName: '',
   status: 'active',
   stays: [FROM_THE_START],
   absences: [],
@@ -67,12 +69,16 @@ export function withPlannedDays(
   );
 }
 
+export function canSwapRooms(pair: [Tenant, Tenant], from: Day): boolean {
+  const [first, second] = pair.map((person) => ownRoomOn(person, from));
+  return !!first && !!second && first !== second;
+}
+
 export function planOfSwap(
   [one, other]: [Tenant, Tenant],
   { from }: Pick<RoomSwap, 'from'>,
 ): Required<Pick<PlannedDays, 'userId' | 'room'>>[] {
-  const [first, second] = [one, other].map((person) => ownRoomOn(person, from));
-  if (!first || !second || first === second) {
+  if (!canSwapRooms([one, other], from)) {
     throw new RuleError(
       'invalid',
       phrase(
@@ -83,8 +89,14 @@ export function planOfSwap(
     );
   }
   return [
-    { userId: one.userId, room: { roomId: second, from } },
-    { userId: other.userId, room: { roomId: first, from } },
+    {
+      userId: one.userId,
+      room: { roomId: required(ownRoomOn(other, from)), from },
+    },
+    {
+      userId: other.userId,
+      room: { roomId: required(ownRoomOn(one, from)), from },
+    },
   ];
 }
 

@@ -1,5 +1,10 @@
 import { addDays, type Day } from '../calendar/day.ts';
-import type { Room, RoomChoice, RoomMove } from '../contract/rooms.ts';
+import type {
+  Room,
+  RoomChoice,
+  RoomMove,
+  RoomOnOffer,
+} from '../contract/rooms.ts';
 import { phrase } from '../language/phrase.ts';
 import { lastDayOf, staysHereOn } from '../people/presence.ts';
 import { RuleError } from '../rule-error.ts';
@@ -54,12 +59,15 @@ export function withRoomChosen(
   ];
 }
 
-/** Those that nobody is staying on in: a room whose tenant has a last day counts as free. */
-export function freeRoomsOf({ people, rooms = [] }: Housing): Room[] {
+/** A room is free unless somebody is staying on in it: one whose tenant has a last day counts as free. */
+export function roomsToChooseFrom({
+  people,
+  rooms = [],
+}: Housing): RoomOnOffer[] {
   const taken = people
     .filter((person) => person.stays.length > 0 && lastDayOf(person) === null)
     .map((person) => ownRoomOn(person, END_OF_TIME));
-  return rooms.filter(({ id }) => !taken.includes(id));
+  return rooms.map((room) => ({ ...room, isFree: !taken.includes(room.id) }));
 }
 
 /** For two who turn out to be one person: on each day the member's room, or else the name's. Give both as they were. */

@@ -15,7 +15,8 @@ interface SegmentedSwitchProps<Value> {
   /** Names the group for screen readers. */
   label: string;
   options: readonly Option<Value>[];
-  value: Value;
+  /** Undefined while nothing is chosen. */
+  value: Value | undefined;
   onChange: (value: Value) => void;
 }
 

@@ -93,6 +93,10 @@ export const FLAT_ROUTES = {
   Newcomer: route<With<'userId'>>('people/:userId/moving-in', msg('Moving in')),
   Leaving: route<With<'userId'>>('people/:userId/moving-out', msg('Moving out')),
   FormerFlat: SETUP_ROUTES.FormerFlat,
+  Rooms: route('rooms', msg('Rooms')),
+  Replace: route<With<'userId'> | undefined>('rooms/replace', msg('Replace a flatmate')),
+  SwapRooms: route('rooms/swap', msg('Swap rooms')),
+  SubLet: route<With<'userId'> | undefined>('rooms/sub-let', msg('Sub-let a room')),
 
   CreatePoll: route('polls/new', msg('Create poll')),
   Poll: route<With<'pollId'>>('polls/:pollId', msg('Poll')),

@@ -25,6 +25,18 @@ CREATE TABLE "import_overlaps" (
 	"import_id" uuid NOT NULL,
 	CONSTRAINT "import_overlaps_entry_id_import_id_pk" PRIMARY KEY("entry_id","import_id")
 );--> statement-breakpoint
+CREATE TABLE "bill_rosters" (
+	"bill_id" uuid PRIMARY KEY NOT NULL,
+	"flat_id" uuid NOT NULL,
+	"roster" json NOT NULL
+);--> statement-breakpoint
+CREATE TABLE "recounts" (
+	"expense_id" uuid PRIMARY KEY NOT NULL,
+	"flat_id" uuid NOT NULL,
+	"bytes" integer NOT NULL,
+	"warrant" jsonb,
+	"edited_by" uuid NOT NULL
+);--> statement-breakpoint
 CREATE TABLE "spending" (
 	"flat_id" uuid NOT NULL,
 	"month" text NOT NULL,
@@ -34,12 +46,16 @@ CREATE TABLE "spending" (
 	"shares" jsonb NOT NULL,
 	CONSTRAINT "spending_flat_id_month_category_source_id_pk" PRIMARY KEY("flat_id","month","category","source_id")
 );--> statement-breakpoint
+DROP INDEX "entries_with_period";--> statement-breakpoint
 ALTER TABLE "users" ADD COLUMN "language" text DEFAULT 'en' NOT NULL;--> statement-breakpoint
 ALTER TABLE "users" ADD COLUMN "deleted" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "bills" ADD COLUMN "kind" text DEFAULT 'expense' NOT NULL;--> statement-breakpoint
+ALTER TABLE "bills" ADD COLUMN "pauses" jsonb;--> statement-breakpoint
 ALTER TABLE "entries" ADD COLUMN "pot_id" uuid;--> statement-breakpoint
 ALTER TABLE "entries" ADD COLUMN "comment_count" integer;--> statement-breakpoint
 ALTER TABLE "entries" ADD COLUMN "photo_count" integer;--> statement-breakpoint
+ALTER TABLE "expense_edits" ADD COLUMN "causes" jsonb;--> statement-breakpoint
+ALTER TABLE "resplit_offers" ADD COLUMN "differences" jsonb DEFAULT '[]' NOT NULL;--> statement-breakpoint
 ALTER TABLE "flats" ADD COLUMN "rooms" json DEFAULT '[]' NOT NULL;--> statement-breakpoint
 ALTER TABLE "memberships" ADD COLUMN "rooms" json DEFAULT '[]' NOT NULL;--> statement-breakpoint
 ALTER TABLE "memberships" ADD COLUMN "former_selves" json DEFAULT '[]' NOT NULL;--> statement-breakpoint
@@ -58,12 +74,18 @@ ALTER TABLE "photos" ADD CONSTRAINT "photos_flat_id_flats_id_fk" FOREIGN KEY ("f
 ALTER TABLE "photos" ADD CONSTRAINT "photos_entry_id_entries_id_fk" FOREIGN KEY ("entry_id") REFERENCES "public"."entries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "import_overlaps" ADD CONSTRAINT "import_overlaps_entry_id_entries_id_fk" FOREIGN KEY ("entry_id") REFERENCES "public"."entries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "import_overlaps" ADD CONSTRAINT "import_overlaps_import_id_imports_id_fk" FOREIGN KEY ("import_id") REFERENCES "public"."imports"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bill_rosters" ADD CONSTRAINT "bill_rosters_flat_id_flats_id_fk" FOREIGN KEY ("flat_id") REFERENCES "public"."flats"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "recounts" ADD CONSTRAINT "recounts_flat_id_flats_id_fk" FOREIGN KEY ("flat_id") REFERENCES "public"."flats"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "spending" ADD CONSTRAINT "spending_flat_id_flats_id_fk" FOREIGN KEY ("flat_id") REFERENCES "public"."flats"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "comments_entry_id_index" ON "comments" USING btree ("entry_id");--> statement-breakpoint
 CREATE INDEX "comments_flat_id_index" ON "comments" USING btree ("flat_id");--> statement-breakpoint
 CREATE INDEX "photos_entry_id_index" ON "photos" USING btree ("entry_id");--> statement-breakpoint
 CREATE INDEX "photos_flat_id_index" ON "photos" USING btree ("flat_id");--> statement-breakpoint
 CREATE INDEX "import_overlaps_import_id_index" ON "import_overlaps" USING btree ("import_id");--> statement-breakpoint
+CREATE INDEX "bill_rosters_flat_id_index" ON "bill_rosters" USING btree ("flat_id");--> statement-breakpoint
+CREATE INDEX "recounts_flat_id_index" ON "recounts" USING btree ("flat_id");--> statement-breakpoint
+CREATE INDEX "entries_by_period" ON "entries" USING btree ("flat_id",(extras -> 'period' ->> 'to'),(extras -> 'period' ->> 'from')) WHERE extras -> 'period' is not null;--> statement-breakpoint
+CREATE INDEX "entries_fixed_by_merge" ON "entries" USING btree ("flat_id") WHERE extras ? 'sharedAs';--> statement-breakpoint
 CREATE UNIQUE INDEX "statement_codes" ON "memberships" USING btree ("statement_code") WHERE statement_code is not null;--> statement-breakpoint
 CREATE INDEX "notices_to_mail" ON "notices" USING btree ("mail_due_at") WHERE mail_due_at is not null;--> statement-breakpoint
 -- An entry is for everyone if it is split equally among exactly its residents, or if a bill for everyone posted it
@@ -162,6 +184,65 @@ UPDATE "activity" SET "event" = jsonb_set(
 	'{after,repeat}', pg_temp.schedule_of("event" #>> '{after,repeat}')
 )::json
 WHERE "event" ->> 'kind' = 'reminderEdited' AND "event" #>> '{after,repeat}' IS NOT NULL;--> statement-breakpoint
+-- A bill for everyone by shares keeps the weights that 1.1 would have posted. There, someone without one took over
+-- from whoever last moved out before they came, or else got the average.
+DO $$
+DECLARE
+  bill record;
+  stay record;
+  weights jsonb;
+  vacated jsonb;
+  average integer;
+  place integer;
+  weight integer;
+BEGIN
+  FOR bill IN SELECT "id", "flat_id", "cost" FROM "bills" WHERE "everyone" AND "cost" ->> 'splitMethod' = 'shares' LOOP
+    SELECT coalesce(jsonb_object_agg(share ->> 'userId', share -> 'weight'), '{}'), greatest(1, round(avg((share ->> 'weight')::numeric)))
+      INTO weights, average FROM jsonb_array_elements(bill."cost" -> 'shares') share;
+    vacated := '[]';
+    FOR stay IN
+      SELECT m."user_id"::text AS user_id, coalesce(s.value ->> 'from', '') AS first_day, s.value ->> 'to' AS last_day
+      FROM "memberships" m, json_array_elements(m."stays") s
+      WHERE m."flat_id" = bill."flat_id" ORDER BY 2, m."join_order"
+    LOOP
+      SELECT room.ordinality - 1 INTO place FROM jsonb_array_elements(vacated) WITH ORDINALITY room
+        WHERE room.value ->> 'to' <= stay.first_day ORDER BY room.value ->> 'to' DESC, room.ordinality LIMIT 1;
+      weight := coalesce((weights ->> stay.user_id)::integer, (vacated -> place ->> 'weight')::integer, average);
+      weights := weights || jsonb_build_object(stay.user_id, weight);
+      vacated := coalesce(vacated - place, vacated);
+      IF stay.last_day IS NOT NULL THEN
+        vacated := vacated || jsonb_build_object('weight', weight, 'to', stay.last_day);
+      END IF;
+    END LOOP;
+    UPDATE "bills" SET "cost" = jsonb_set("cost", '{shares}', (
+      SELECT coalesce(jsonb_agg(jsonb_build_object('userId', m."user_id", 'weight', weights -> m."user_id"::text, 'shareMinor', 0) ORDER BY m."join_order"), '[]')
+      FROM "memberships" m WHERE m."flat_id" = bill."flat_id" AND weights ? m."user_id"::text
+    )) WHERE "id" = bill."id";
+  END LOOP;
+END $$;--> statement-breakpoint
+-- Someone joined a bill after the last of its entries that never named them.
+INSERT INTO "bill_rosters" ("bill_id", "flat_id", "roster")
+SELECT b."id", b."flat_id", json_strip_nulls(json_agg(json_build_object(
+  'userId', sharer ->> 'userId',
+  'weight', (sharer ->> 'weight')::float8 / 10 ^ coalesce((b."cost" ->> 'weightDecimals')::integer, 0),
+  'joinedAfter', (
+    SELECT max(e."date") FROM "entries" e
+    WHERE e."bill_id" = b."id" AND strpos(e."shares"::text, sharer ->> 'userId') = 0
+      AND NOT EXISTS (SELECT FROM "expense_edits" edit WHERE edit."expense_id" = e."id" AND strpos(edit."before" ->> 'shares', sharer ->> 'userId') > 0)
+  )
+)))
+FROM "bills" b, jsonb_array_elements(coalesce(b."cost" -> 'participants', b."cost" -> 'shares')) sharer
+GROUP BY b."id";--> statement-breakpoint
+-- The offers become whatever a fresh count finds. With no warrant, no share changes.
+INSERT INTO "recounts" ("expense_id", "flat_id", "bytes", "edited_by")
+SELECT "id", "flat_id", 500 + pg_column_size("extras"), "created_by" FROM "entries"
+WHERE "deleted_at" IS NULL AND ("extras" ? 'period' OR ("extras" ? 'everyone' AND "bill_id" IS NOT NULL));
+--> statement-breakpoint
+UPDATE "activity" SET "event" = jsonb_set(
+  jsonb_set("event"::jsonb, '{before,schedule}', pg_temp.schedule_of("event" #>> '{before,schedule}')),
+  '{after,schedule}', pg_temp.schedule_of("event" #>> '{after,schedule}')
+)::json
+WHERE "event" ->> 'kind' IN ('billEdited', 'billReviewed') AND json_typeof("event" #> '{after,schedule}') = 'string';--> statement-breakpoint
 UPDATE "users" SET "deleted" = true, "display_name" = ''
 WHERE "email" IS NULL AND NOT EXISTS (SELECT FROM "memberships" WHERE "user_id" = "users"."id" AND "name_only");--> statement-breakpoint
 UPDATE "memberships" SET "former_selves" = json_build_array(json_build_object('userId', "claimed_id", 'displayName', "claimed_name"))

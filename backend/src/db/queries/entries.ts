@@ -107,9 +107,9 @@ export function listEditRecords(
   db: Db,
   { expenseId }: { expenseId: string },
 ): Promise<EditRecord[]> {
-  const { editedBy, editedAt, before, after } = expenseEdits;
+  const { editedBy, editedAt, causes, before, after } = expenseEdits;
   return db
-    .select({ editedBy, editedAt, before, after })
+    .select({ editedBy, editedAt, causes, before, after })
     .from(expenseEdits)
     .where(eq(expenseEdits.expenseId, expenseId))
     .orderBy(expenseEdits.position);

@@ -4,6 +4,7 @@ import {
   type BillCost,
   type BillCover,
   type BillReview,
+  type RecurringBill,
 } from '@flatmate/core';
 import {
   bigint,
@@ -32,6 +33,7 @@ export const bills = pgTable(
     ...scheduleColumns,
     endDay: date(),
     lastPostedDay: date(),
+    pauses: jsonDocument().$type<RecurringBill['pauses']>(),
     status: text({ enum: BILL_STATUSES }).notNull(),
     review: jsonDocument().$type<BillReview>(),
     /** When it next posts, or asks for an amount. */

@@ -9,7 +9,6 @@ import {
 import { sql } from 'drizzle-orm';
 import {
   bigint,
-  boolean,
   date,
   index,
   integer,
@@ -66,9 +65,16 @@ export const entries = pgTable(
     index()
       .on(table.billId, table.date)
       .where(sql`bill_id is not null`),
-    index('entries_with_period')
-      .on(table.flatId)
+    index('entries_by_period')
+      .on(
+        table.flatId,
+        sql`(extras -> 'period' ->> 'to')`,
+        sql`(extras -> 'period' ->> 'from')`,
+      )
       .where(sql`extras -> 'period' is not null`),
+    index('entries_fixed_by_merge')
+      .on(table.flatId)
+      .where(sql`extras ? 'sharedAs'`),
   ],
 );
 export type EntryRow = typeof entries.$inferSelect;
@@ -85,6 +91,7 @@ export const expenseEdits = pgTable(
       .references(() => entries.id, { onDelete: 'cascade' }),
     editedBy: uuid().notNull(),
     editedAt: instant().notNull(),
+    causes: jsonDocument().$type<EditRecord['causes']>(),
     before: jsonDocument().$type<EditRecord['before']>().notNull(),
     after: jsonDocument().$type<EditRecord['after']>().notNull(),
   },
@@ -99,21 +106,6 @@ export const namedSplits = pgTable(
     flatId: flatReference(),
     name: text().notNull(),
     split: jsonDocument().$type<SplitInput>().notNull(),
-  },
-  (table) => [index().on(table.flatId)],
-);
-
-/** An expense whose period would come out differently, now that a stay or an absence has changed. */
-export const resplitOffers = pgTable(
-  'resplit_offers',
-  {
-    expenseId: uuid()
-      .primaryKey()
-      .references(() => entries.id, { onDelete: 'cascade' }),
-    flatId: flatReference(),
-    /** The amounts that it would come to. A declined offer is made again only when they change. */
-    shares: jsonDocument().$type<number[]>().notNull(),
-    isDeclined: boolean().notNull(),
   },
   (table) => [index().on(table.flatId)],
 );

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { LIMITS } from '@flatmate/core';
-import { FAR_AHEAD, on, type Route } from './sample.ts';
+import { expense, FAR_AHEAD, on, type Route } from './sample.ts';
 
 /** A flat holds only so many, so a full one is emptied first. */
 async function newRoom({ members: [admin] }) {
@@ -57,6 +57,18 @@ export const ROOMS_ROUTES: Record<string, Route> = {
         movedIn: '1990-01-01',
         byUserId: members[1].id,
       },
+    }),
+  ],
+  'POST /ledger/resplits': [
+    'admin',
+    async (scene) => ({
+      body: { decision: 'apply', expenseId: (await expense(scene)).id },
+    }),
+  ],
+  'POST /ledger/resplits/preview': [
+    'member',
+    ({ members }) => ({
+      body: { changes: [{ userId: members[2].id, movedOut: FAR_AHEAD }] },
     }),
   ],
 };

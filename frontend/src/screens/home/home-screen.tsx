@@ -16,6 +16,7 @@ import { InstallOffer } from '../install/install-offer';
 import { PeopleCards } from '../people/home-cards';
 import { PollCard } from '../polls/poll-card';
 import { ReminderCard } from '../reminders/reminder-card';
+import { EmptyRoomCards } from '../rooms/empty-rooms';
 import { GlanceTiles } from './glance-tiles';
 import { HomePanel } from './home-panel';
 import { NoticesPanel } from './notices-panel';
@@ -142,6 +143,7 @@ export function HomeScreen(): ReactNode {
       <NoticesPanel />
       <BillsWaiting />
       <ResplitPrompt />
+      <EmptyRoomCards onPress={() => navigation.navigate('Rooms')} />
       <ChoresPanels />
       <RemindersPanel />
       <PollsPanel />

@@ -1,99 +1,81 @@
 import {
-  describePeriod,
+  formatSpan,
+  inJoinOrder,
   mayChangeCost,
-  shareDifferences,
-  shareOf,
-  type ResplitOffer,
+  sumDifferences,
+  sumOf,
+  t,
 } from '@flatmate/core';
 import type { ReactNode } from 'react';
+import { useSection, useToday } from '../../../api/flat';
+import { useMoney } from '../../../api/money';
+import { useOffers } from '../../../api/offers';
 import {
-  useDeclineResplit,
-  useEditExpense,
-  useResplitOffers,
-} from '../../../api/expenses';
-import {
-  Button,
   Card,
+  Column,
   EmptyState,
   ErrorState,
   ListScreen,
   LoadingState,
   Panel,
   Row,
-  showToast,
   Text,
 } from '../../../components';
 import { joinParts } from '../../wording';
-import { useCostWords } from '../cost-words';
-import { FigureRow } from '../figures';
-import { useAuthority, useWording } from '../wording';
+import { useAuthority } from '../wording';
+import { Differences } from './differences';
+import { DecisionButton, OfferPanel } from './offer-panel';
 
-const ACTION_STYLE = { flexGrow: 1 };
-
-function OfferPanel({ offer }: { offer: ResplitOffer }): ReactNode {
-  const { expense, edit } = offer;
-  const { id, description, period } = expense;
-  const { money, subject, nameOf } = useWording();
-  const words = useCostWords();
+/** All that I decide, when there are several. */
+function AllAtOnce(): ReactNode {
   const authority = useAuthority();
-  const apply = useEditExpense();
-  const decline = useDeclineResplit();
-  const tell = (outcome: string) => (done: unknown) => {
-    if (done) showToast(`“${description}” ${outcome}`);
-  };
+  const { resplits = [], offered = [] } = useSection('ledger');
+  const joinOrder = useSection('members').map(({ userId }) => userId);
+  const isMine = (offers: { createdBy: string }): boolean =>
+    mayChangeCost(offers, authority);
+  const count = sumOf(resplits.filter(isMine).map((offers) => offers.count));
+  if (count < 2) return null;
+  const expected = inJoinOrder(
+    sumDifferences(offered.filter(isMine)),
+    joinOrder,
+  );
   return (
     <Panel
-      title={description}
-      subtitle={joinParts(
-        expense.kind === 'refund' && 'Refund',
-        money(expense.amountMinor),
-        period && describePeriod(period, words),
+      title={t(
+        '{count, plural, one {# expense in all} other {# expenses in all}}',
+        { count },
       )}
     >
-      <Card>
-        {shareDifferences(offer).map(({ userId, changeMinor }) => (
-          <FigureRow
-            key={userId}
-            label={subject(userId)}
-            detail={`${money(shareOf(expense, userId))} → ${money(shareOf(offer, userId))}`}
-            amount={`${money(Math.abs(changeMinor))} ${changeMinor > 0 ? 'more' : 'less'}`}
-          />
-        ))}
-      </Card>
-      {mayChangeCost(expense, authority) ? (
-        <Row wrap gap={8}>
-          <Button
-            kind="tonal"
-            label="Keep as it is"
-            accessibilityLabel={`Keep as it is: ${description}`}
-            style={ACTION_STYLE}
-            loading={decline.isPending}
-            onPress={() =>
-              void decline.attempt(id).then(tell('stays as it is'))
-            }
-          />
-          <Button
-            label="Re-split"
-            accessibilityLabel={`Re-split ${description}`}
-            style={ACTION_STYLE}
-            loading={apply.isPending}
-            onPress={() =>
-              void apply.attempt({ id, edit }).then(tell('re-split'))
-            }
-          />
-        </Row>
-      ) : (
-        <Text tone="muted">
-          Only {nameOf(expense.createdBy)}, who added it, or the admin can
-          re-split it.
-        </Text>
+      {expected.length > 0 && (
+        <Card>
+          <Differences differences={expected} />
+        </Card>
       )}
+      <Row wrap gap={8}>
+        <DecisionButton
+          decision="decline"
+          expected={expected}
+          label={t('Keep all')}
+          result={t('The shares stay as they are')}
+        />
+        <DecisionButton
+          decision="apply"
+          expected={expected}
+          label={t('Re-split all')}
+          result={t(
+            '{count, plural, one {# expense re-split} other {# expenses re-split}}',
+            { count },
+          )}
+        />
+      </Row>
     </Panel>
   );
 }
 
 export function ResplitScreen(): ReactNode {
-  const { data, error, refetch } = useResplitOffers();
+  const { data, error, refetch } = useOffers();
+  const { money } = useMoney();
+  const today = useToday();
   const waiting = error ? (
     <ErrorState error={error} onRetry={() => void refetch()} />
   ) : (
@@ -103,21 +85,38 @@ export function ResplitScreen(): ReactNode {
     <ListScreen
       data={data?.offers ?? []}
       keyExtractor={({ expense }) => expense.id}
-      renderItem={({ item }) => <OfferPanel offer={item} />}
+      renderItem={({ item: offer }) => {
+        const { description, kind, amountMinor, period, date } = offer.expense;
+        return (
+          <OfferPanel
+            offer={offer}
+            title={description}
+            subtitle={joinParts(
+              kind === 'refund' && t('Refund'),
+              money(amountMinor),
+              formatSpan(period ?? { from: date, to: date }, today),
+            )}
+          />
+        );
+      }}
       initialNumToRender={3}
       ListHeaderComponent={
         data?.offers.length ? (
-          <Text tone="muted">
-            These were split by days that have changed since. Their shares stay
-            as they are unless you re-split them.
-          </Text>
+          <Column>
+            <Text tone="muted">
+              {t(
+                'These were split by days or people that have changed since. Their shares stay as they are until they are re-split.',
+              )}
+            </Text>
+            <AllAtOnce />
+          </Column>
         ) : null
       }
       ListEmptyComponent={
         data ? (
           <EmptyState
             icon="check-circle-outline"
-            hint="Nothing is left to re-split."
+            hint={t('Nothing is left to re-split.')}
           />
         ) : (
           waiting

@@ -90,7 +90,6 @@ function WhichOne({
           control={form.control}
           name="movedIn"
           label="When do you move in?"
-          alreadyLabel="I already live here"
         />
       )}
       <Column>

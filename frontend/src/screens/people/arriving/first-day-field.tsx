@@ -1,13 +1,16 @@
 import {
   dayAt,
   dayField,
+  flaw,
   formatDay,
   readTimeZone,
+  t,
   type Day,
 } from '@flatmate/core';
 import { getCalendars } from 'expo-localization';
 import type { ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
+import * as z from 'zod';
 import {
   Column,
   FieldGroup,
@@ -20,18 +23,19 @@ export function phoneTimeZone(): string {
   return readTimeZone(getCalendars()[0].timeZone ?? '') ?? 'UTC';
 }
 
-interface FirstDayProps {
-  label: string;
-  /** The answer that means "from the start". */
-  alreadyLabel: string;
-}
+export const firstDayAnswer = z
+  .custom<Day | null | undefined>()
+  .refine(
+    (day) => day !== undefined,
+    flaw('noFirstDay', 'Choose “From the start” or a day'),
+  )
+  .pipe(dayField.nullable());
 
-/** Holds a day, or null for "from the start". It needs no open flat. */
+/** Holds a day, null for "from the start", or nothing until it is answered. It needs no open flat. */
 export function FirstDayField<Values extends FieldValues, Output>({
   label,
-  alreadyLabel,
   ...binding
-}: Binding<Values, Output> & FirstDayProps): ReactNode {
+}: Binding<Values, Output> & { label: string }): ReactNode {
   const { field, fieldState } = useController(binding);
   const day: Day | null = field.value ?? null;
   const error = fieldState.error?.message;
@@ -42,18 +46,18 @@ export function FirstDayField<Values extends FieldValues, Output>({
         <SegmentedSwitch
           label={label}
           options={[
-            { value: false, label: alreadyLabel },
-            { value: true, label: 'On a day' },
+            { value: false, label: t('From the start') },
+            { value: true, label: t('On a day') },
           ]}
-          value={day !== null}
+          value={field.value === undefined ? undefined : day !== null}
           onChange={(hasDay) => field.onChange(hasDay ? (day ?? today) : null)}
         />
       </FieldGroup>
       {day !== null && (
         <MomentInput
           mode="date"
-          label="First day"
-          hint="Rent and bills that go by days count from it."
+          label={t('First day')}
+          hint={t('Rent and bills that go by days count from it.')}
           error={error}
           value={day}
           valueInWords={

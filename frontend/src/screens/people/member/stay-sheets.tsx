@@ -1,7 +1,9 @@
-import { changedFields, dayField, type Member } from '@flatmate/core';
+import { changedFields, dayField, t, type Member } from '@flatmate/core';
 import { useState, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import * as z from 'zod';
 import { useToday } from '../../../api/flat';
+import { useMoney } from '../../../api/money';
 import { useEditMember, useMoveBack } from '../../../api/people';
 import {
   DayField,
@@ -9,6 +11,13 @@ import {
   useSubmit,
   useZodForm,
 } from '../../../components';
+import { DayChanges } from '../../expenses/resplit/day-changes';
+import {
+  firstFreeRoomId,
+  roomAnswerField,
+  RoomField,
+  useRoomsOnOffer,
+} from '../../rooms/room-field';
 import { FirstDayField } from '../arriving/first-day-field';
 
 interface StaySheetProps {
@@ -21,7 +30,6 @@ const livingHere = z.object({
   movedOut: z.string(),
 });
 const movedAway = livingHere.extend({ movedOut: dayField });
-const movingBack = z.object({ movedIn: dayField });
 
 /** Corrects the latest stay. Someone who still lives here gets a last day by moving out. */
 export function StaySheet({ member, onClose }: StaySheetProps): ReactNode {
@@ -33,6 +41,7 @@ export function StaySheet({ member, onClose }: StaySheetProps): ReactNode {
     movedOut: member.stays.at(-1)?.to ?? '',
   });
   const form = useZodForm(hasLeft ? movedAway : livingHere, opened);
+  const typed = { ...opened, ...useWatch({ control: form.control }) };
   const submission = useSubmit(
     form,
     (dates) => edit.run(changedFields(opened, dates)),
@@ -40,39 +49,59 @@ export function StaySheet({ member, onClose }: StaySheetProps): ReactNode {
   );
   return (
     <FormSheet
-      title="Days lived here"
+      title={t('Days lived here')}
       submission={submission}
       onClose={onClose}
     >
       <FirstDayField
         control={form.control}
         name="movedIn"
-        label="Moved in"
-        alreadyLabel="From the start"
+        label={t('Moved in')}
       />
       {hasLeft && (
         <DayField
           control={form.control}
           name="movedOut"
-          label="Last day"
+          label={t('Last day')}
           max={today}
         />
       )}
+      <DayChanges
+        changes={[{ userId: member.userId, ...changedFields(opened, typed) }]}
+      />
     </FormSheet>
   );
 }
 
 export function MoveBackSheet({ member, onClose }: StaySheetProps): ReactNode {
-  const form = useZodForm(movingBack, { movedIn: useToday() });
+  const rooms = useRoomsOnOffer();
+  const { money } = useMoney();
+  const form = useZodForm(
+    z.object({ movedIn: dayField, roomId: roomAnswerField(rooms) }),
+    { movedIn: useToday(), roomId: firstFreeRoomId(rooms) },
+  );
+  const { control } = form;
+  const [movedIn, roomId] = useWatch({ control, name: ['movedIn', 'roomId'] });
   const submission = useSubmit(form, useMoveBack(member.userId).run, onClose);
   return (
     <FormSheet
-      title="Move back in"
+      title={t('Move back in')}
       submission={submission}
-      submitLabel="Move in"
+      submitLabel={t('Move in')}
       onClose={onClose}
     >
-      <DayField control={form.control} name="movedIn" label="First day" />
+      <DayField control={control} name="movedIn" label={t('First day')} />
+      <RoomField name="roomId" {...{ control, rooms, money }} />
+      <DayChanges
+        changes={[
+          {
+            userId: member.userId,
+            comesBack: true,
+            movedIn,
+            room: roomId === undefined ? undefined : { roomId },
+          },
+        ]}
+      />
     </FormSheet>
   );
 }

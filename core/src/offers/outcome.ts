@@ -1,0 +1,74 @@
+import { dequal } from 'dequal/lite';
+import type { Expense } from '../contract/entries.ts';
+import type { Difference } from '../contract/offers.ts';
+import { findPerson } from '../costs/books.ts';
+import type { Following } from './day-change.ts';
+import { freshCountOf, type Counting, type FreshCount } from './fresh-count.ts';
+
+export interface OfferRecord {
+  /** The amounts that the entry would come to. A declined offer is made again only when they change. */
+  shares: number[];
+  differences: Difference[];
+  isDeclined: boolean;
+}
+
+export interface Standing {
+  expense: Expense;
+  offer: OfferRecord | null;
+}
+
+/** What may change an entry: days to come that changed, the word of whoever decides its offer, or nothing. */
+export type Warrant = Following | 'accepted' | null;
+
+export interface Outcome {
+  applied: FreshCount | null;
+  offer: OfferRecord | null;
+}
+
+const amountsIn = (shares: number[]): number[] =>
+  shares.filter((shareMinor) => shareMinor !== 0);
+
+/** What becomes of an entry that is counted afresh. */
+export function outcomeOf(
+  { expense, offer }: Standing,
+  counting: Counting,
+  warrant: Warrant,
+): Outcome {
+  const count = freshCountOf(expense, counting);
+  if (!count) {
+    // The refusal is remembered, so that the entry is only ever offered again.
+    return {
+      applied: null,
+      offer: offer?.isDeclined
+        ? { ...offer, shares: [], differences: [] }
+        : null,
+    };
+  }
+
+  const { content, differences, isCertain } = count;
+  const hadLeft = (
+    { leavingIds }: Following,
+    { userId }: Difference,
+  ): boolean =>
+    findPerson(counting.books.people, userId).status === 'left' &&
+    !leavingIds.includes(userId);
+  if (
+    warrant === 'accepted' ||
+    (warrant &&
+      !offer &&
+      isCertain &&
+      !differences.some((moved) => hadLeft(warrant, moved)))
+  ) {
+    return { applied: count, offer: null };
+  }
+
+  const shares = amountsIn(content.shares.map(({ shareMinor }) => shareMinor));
+  const isDeclined =
+    !!offer?.isDeclined && dequal(amountsIn(offer.shares), shares);
+  return { applied: null, offer: { shares, differences, isDeclined } };
+}
+
+/** A declined offer counts for nothing. */
+export function differencesOnOffer(offer: OfferRecord | null): Difference[] {
+  return offer && !offer.isDeclined ? offer.differences : [];
+}

@@ -1,0 +1,70 @@
+import {
+  dayPlanSchema,
+  msg,
+  t,
+  type DayPreview,
+  type PlannedDays,
+} from '@flatmate/core';
+import type { ReactNode } from 'react';
+import { useMoney } from '../../../api/money';
+import { previewDays, useDayPreview } from '../../../api/offers';
+import { Card, Note } from '../../../components';
+import { isRefusal } from '../../../offline/transport';
+import { Differences, useListedName } from './differences';
+import { moreOrLess } from './offer-words';
+
+const OUTCOMES: [keyof DayPreview, string][] = [
+  ['atOnce', msg('Shares that are posted change at once')],
+  ['offered', msg('Shares that are posted are offered for re-splitting')],
+];
+
+interface DayChangesProps {
+  changes: PlannedDays[];
+  /** The name of someone who is yet to be added. */
+  newcomer?: string;
+}
+
+function Preview({ changes, newcomer }: DayChangesProps): ReactNode {
+  const { data, error } = useDayPreview(changes);
+  // A refusal is the save's to explain, at the field that it is about.
+  if (error && !isRefusal(error)) {
+    return (
+      <Note
+        text={t('What this does to everyone’s share could not be worked out.')}
+      />
+    );
+  }
+  return OUTCOMES.map(([outcome, title]) =>
+    data?.[outcome].length ? (
+      <Card key={outcome} icon="calendar-sync-outline" title={t(title)}>
+        <Differences differences={data[outcome]} newcomer={newcomer} />
+      </Card>
+    ) : null,
+  );
+}
+
+/** Each person's difference, for a form that changes days. Nothing shows while a day is half typed. */
+export function DayChanges(props: DayChangesProps): ReactNode {
+  return dayPlanSchema.safeParse(props).success && <Preview {...props} />;
+}
+
+/** The same as paragraphs, for a question. There are none when no share would move. */
+export function useDayChangesInWords(): (
+  changes: PlannedDays[],
+) => Promise<string[]> {
+  const nameOf = useListedName();
+  const { money } = useMoney();
+  return async (changes) => {
+    // Whatever failed here fails the change too, which then says why.
+    const preview = await previewDays(changes).catch(() => null);
+    return OUTCOMES.flatMap(([outcome, title]) => {
+      const lines = (preview?.[outcome] ?? []).map(({ userId, changeMinor }) =>
+        t('{label}: {value}', {
+          label: nameOf(userId),
+          value: moreOrLess(changeMinor, money),
+        }),
+      );
+      return lines.length > 0 ? [t(title), ...lines].join('\n') : [];
+    });
+  };
+}

@@ -1,0 +1,26 @@
+import { listInWords, t } from '@flatmate/core';
+
+type Money = (amountMinor: number) => string;
+
+/** "€290.33 less" */
+export function moreOrLess(changeMinor: number, money: Money): string {
+  const amount = money(Math.abs(changeMinor));
+  return changeMinor > 0
+    ? t('{amount} more', { amount })
+    : t('{amount} less', { amount });
+}
+
+/** "€290.33 less, waiting for Ana" */
+export function describeWait(
+  changeMinor: number,
+  deciders: string[],
+  money: Money,
+): string {
+  const values = {
+    amount: money(Math.abs(changeMinor)),
+    names: listInWords(deciders),
+  };
+  return changeMinor > 0
+    ? t('{amount} more, waiting for {names}', values)
+    : t('{amount} less, waiting for {names}', values);
+}
