@@ -15,6 +15,7 @@ export * from './ledger/index.ts';
 export * from './notices/index.ts';
 export * from './people/index.ts';
 export * from './polls/index.ts';
+export * from './rebase-edit.ts';
 export * from './reminders/index.ts';
 export * from './rooms/index.ts';
 export * from './rota/index.ts';

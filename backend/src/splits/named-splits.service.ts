@@ -2,10 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import {
   foldText,
+  isEqualAmongAll,
   LIMITS,
   mergePersonInInput,
+  phrase,
   RuleError,
   splitFrom,
+  withoutUnused,
   type NamedSplit,
   type NamedSplitEdit,
   type NewNamedSplit,
@@ -41,7 +44,9 @@ function checkNameIsFree({ id, name }: NamedSplit, splits: NamedSplit[]): void {
   if (namesake) {
     throw new RuleError(
       'conflict',
-      `There is already a split called “${namesake.name}”`,
+      phrase('splitNameTaken', 'There is already a split called “{name}”', {
+        name: namesake.name,
+      }),
       { field: 'name' },
     );
   }
@@ -54,6 +59,46 @@ async function store(
   await saveNamedSplit(change.db, { ...split, flatId: change.flat.id });
   change.touch('ledger');
   return split;
+}
+
+function namedSplitFrom(
+  change: FlatChange,
+  { name, isDefault, ...input }: NewNamedSplit,
+  before?: NamedSplit,
+): NamedSplit {
+  const alreadyNamed = before?.participants.map(({ userId }) => userId);
+  const split = splitFrom(input, booksOf(change), alreadyNamed);
+  if (isDefault && split.splitMethod === 'exact') {
+    throw new RuleError(
+      'invalid',
+      phrase(
+        'defaultNotExact',
+        'A default split cannot be by exact amounts, which fit only one total',
+      ),
+      { field: 'isDefault' },
+    );
+  }
+  const everyone = isDeepStrictEqual(split.participants, before?.participants)
+    ? before?.everyone
+    : isEqualAmongAll(split, { date: change.today }, change.members);
+  return withoutUnused({
+    id: before?.id ?? randomUUID(),
+    name,
+    ...split,
+    everyone: everyone || undefined,
+    isDefault: isDefault || undefined,
+  });
+}
+
+/** Once a split has become the default, or stopped being it, no other is. */
+async function moveDefault(
+  change: FlatChange,
+  { id, name, isDefault }: NamedSplit,
+  splits: NamedSplit[],
+): Promise<void> {
+  const former = splits.find((other) => other.isDefault && other.id !== id);
+  if (former) await store(change, { ...former, isDefault: undefined });
+  change.record({ kind: 'defaultSplitChosen', name: isDefault ? name : null });
 }
 
 @Injectable()
@@ -74,22 +119,23 @@ export class NamedSplitsService {
     });
   }
 
-  add(caller: Caller, { name, ...input }: NewNamedSplit): Promise<NamedSplit> {
+  add(caller: Caller, input: NewNamedSplit): Promise<NamedSplit> {
     return this.writer.inFlat(caller, async (change) => {
       const splits = await splitsIn(change);
       if (splits.length >= LIMITS.namedSplits) {
         throw new RuleError(
           'conflict',
-          `A flat can have at most ${LIMITS.namedSplits} named splits. Delete one first`,
+          phrase(
+            'tooManySplits',
+            'A flat can have at most {most} named splits. Delete one first',
+            { most: LIMITS.namedSplits },
+          ),
         );
       }
-      const split = {
-        id: randomUUID(),
-        name,
-        ...splitFrom(input, booksOf(change)),
-      };
+      const split = namedSplitFrom(change, input);
       checkNameIsFree(split, splits);
-      change.record({ kind: 'splitNamed', name });
+      change.record({ kind: 'splitNamed', name: split.name });
+      if (split.isDefault) await moveDefault(change, split, splits);
       return store(change, split);
     });
   }
@@ -98,16 +144,23 @@ export class NamedSplitsService {
     return this.writer.inFlat(caller, async (change) => {
       const splits = await splitsIn(change);
       const before = splitWithId(splits, id);
-      const { name, ...input } = { ...before, ...edit };
-      const alreadyNamed = before.participants.map(({ userId }) => userId);
-      const split = {
-        id,
-        name,
-        ...splitFrom(input, booksOf(change), alreadyNamed),
-      };
+      const split = namedSplitFrom(change, { ...before, ...edit }, before);
       if (isDeepStrictEqual(split, before)) return before;
       checkNameIsFree(split, splits);
-      change.record({ kind: 'splitChanged', name, formerName: before.name });
+      if (
+        !isDeepStrictEqual(
+          { ...split, isDefault: false },
+          { ...before, isDefault: false },
+        )
+      ) {
+        change.record({
+          kind: 'splitChanged',
+          name: split.name,
+          formerName: before.name,
+        });
+      }
+      if (split.isDefault !== before.isDefault)
+        await moveDefault(change, split, splits);
       return store(change, split);
     });
   }

@@ -1,4 +1,5 @@
 import { LIMITS } from '../contract/limits.ts';
+import { t } from '../language/index.ts';
 import {
   formatAmount,
   formatMoney,
@@ -25,11 +26,13 @@ const DASH_FOR_DECIMALS = /(\d)[.,]-+(?! ?[\d.,(])/g;
 const X_FOR_TIMES = /([\d)] ?)x(?= ?[\d.,(])/gi;
 const SIGN = /([-+*/()])/;
 const LONGEST_SUM = 500;
-const NEGATIVE = { problem: 'An amount cannot be negative' };
+const LONGEST_RATE = 20;
 
 function unreadable(format: MoneyFormat): Refusal {
   return {
-    problem: `Enter a number such as ${formatAmount(12 * 10 ** format.decimals, format)}`,
+    problem: t('Enter a number such as {example}', {
+      example: formatAmount(12 * 10 ** format.decimals, format),
+    }),
   };
 }
 
@@ -37,8 +40,11 @@ function tooManyDecimals({ currency, decimals }: MoneyFormat): Refusal {
   return {
     problem:
       decimals === 0
-        ? `${currency} has no decimals`
-        : `Use at most ${decimals} decimals`,
+        ? t('{currency} has no decimals', { currency })
+        : t(
+            'Use at most {decimals, plural, one {# decimal} other {# decimals}}',
+            { decimals },
+          ),
   };
 }
 
@@ -62,7 +68,10 @@ function readOperand(text: string, format: MoneyFormat): Ratio | Refusal {
     if (meant.includes(format.currency)) continue;
     const [currency] = meant;
     if (!currency) return unreadable(format);
-    const problem = `This flat counts in ${format.currency}, not ${meant.length > 1 ? mark : currency}`;
+    const problem = t('This flat counts in {own}, not {other}', {
+      own: format.currency,
+      other: meant.length > 1 ? mark : currency,
+    });
     return { problem, currency };
   }
   const digits = readDigits(number.trim(), format.groupSeparator);
@@ -79,7 +88,11 @@ function withinLimit(
   mostMinor: number,
 ): AmountReading {
   return minorUnits > BigInt(mostMinor)
-    ? { problem: `The most is ${formatMoney(mostMinor, format)}` }
+    ? {
+        problem: t('The most is {most}', {
+          most: formatMoney(mostMinor, format),
+        }),
+      }
     : { amountMinor: Number(minorUnits) };
 }
 
@@ -90,10 +103,13 @@ export function readAmount(
   mostMinor: number = LIMITS.amountMinor,
 ): AmountReading {
   const plain = plainAmountText(text);
-  if (plain === '') return { problem: 'Enter an amount' };
-  if (/^\D*-/.test(plain)) return NEGATIVE;
+  if (plain === '') return { problem: t('Enter an amount') };
+  if (/^\D*-/.test(plain))
+    return { problem: t('An amount cannot be negative') };
   if (plain.length > LONGEST_SUM) {
-    return { problem: `Use at most ${LONGEST_SUM} characters` };
+    return {
+      problem: t('Use at most {most} characters', { most: LONGEST_SUM }),
+    };
   }
 
   const isSum = isArithmetic(plain);
@@ -107,24 +123,28 @@ export function readAmount(
   }
 
   const result = calculate(tokens);
-  if (!result) return { problem: 'Check the signs and brackets of this sum' };
+  if (!result)
+    return { problem: t('Check the signs and brackets of this sum') };
   const [numerator, denominator] = result;
-  if (denominator === 0n) return { problem: 'Nothing can be divided by 0' };
-  if (numerator < 0n) return NEGATIVE;
+  if (denominator === 0n) return { problem: t('Nothing can be divided by 0') };
+  if (numerator < 0n) return { problem: t('An amount cannot be negative') };
   const scaled = numerator * BigInt(10 ** format.decimals);
   if (scaled % denominator === 0n) {
     return withinLimit(scaled / denominator, format, mostMinor);
   }
   return isSum
     ? {
-        problem: `This does not come to a whole ${formatMoney(1, format)}, and nothing is rounded`,
+        problem: t(
+          'This does not come to a whole {unit}, and nothing is rounded',
+          { unit: formatMoney(1, format) },
+        ),
       }
     : tooManyDecimals(format);
 }
 
 function positive(reading: AmountReading): AmountReading {
   return reading.amountMinor === 0
-    ? { problem: 'Amount must be more than 0' }
+    ? { problem: t('Amount must be more than 0') }
     : reading;
 }
 
@@ -137,6 +157,27 @@ export function readPositiveAmount(
   return positive(readAmount(text, format, mostMinor));
 }
 
+/** For an item of a receipt, where a minus before the number makes it a voucher. */
+export function readSignedAmount(
+  text: string,
+  format: MoneyFormat,
+): AmountReading {
+  const plain = plainAmountText(text);
+  const unsigned = isArithmetic(plain) ? plain : plain.replace(/^(\D*)-/, '$1');
+  const reading = readPositiveAmount(unsigned, format);
+  return reading.amountMinor && unsigned !== plain
+    ? { amountMinor: -reading.amountMinor }
+    : reading;
+}
+
+/** A typed rate as a cost keeps it: "0.8571". */
+export function storedRateOf(rateText: string): string | undefined {
+  const digits = readDigits(toPlainText(rateText), '');
+  const rate =
+    digits && [digits.whole || '0', digits.fraction].filter(Boolean).join('.');
+  return rate && rate.length <= LONGEST_RATE ? rate : undefined;
+}
+
 /** The flat's amount for one in another currency, at a typed rate for one of its units, rounded half up. */
 export function convertAtRate(
   original: { amountMinor: number; decimals: number },
@@ -146,11 +187,18 @@ export function convertAtRate(
   const plain = toPlainText(rateText);
   const digits = readDigits(plain, '');
   if (!digits) {
-    return { problem: `Enter a rate such as 0${format.decimalSeparator}85` };
+    return {
+      problem: t('Enter a rate such as {example}', {
+        example: `0${format.decimalSeparator}85`,
+      }),
+    };
   }
   if (readDigits(plain, format.groupSeparator)?.whole !== digits.whole) {
     return {
-      problem: `Write ${digits.whole}${format.decimalSeparator}${digits.fraction} or ${digits.whole}${digits.fraction}, whichever you mean`,
+      problem: t('Write {small} or {large}, whichever you mean', {
+        small: digits.whole + format.decimalSeparator + digits.fraction,
+        large: digits.whole + digits.fraction,
+      }),
     };
   }
   const [rate, perUnit] = ratioOf(digits);

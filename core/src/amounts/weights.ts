@@ -1,4 +1,5 @@
 import { LIMITS } from '../contract/limits.ts';
+import { t } from '../language/index.ts';
 import type { MoneyFormat } from './amount-format.ts';
 import { readDigits, toPlainText } from './number-reading.ts';
 
@@ -43,16 +44,24 @@ export function readWeights(
   );
   const weights = numbers.map((digits) => {
     if (digits && digits.fraction.length > weightDecimals) {
-      return { problem: `Use at most ${MOST_WEIGHT_DECIMALS} decimals` };
+      return {
+        problem: t(
+          'Use at most {decimals, plural, one {# decimal} other {# decimals}}',
+          { decimals: MOST_WEIGHT_DECIMALS },
+        ),
+      };
     }
     const weight = Number(
       digits && digits.whole + digits.fraction.padEnd(weightDecimals, '0'),
     );
-    if (weight === 0) return { problem: 'Enter a number above 0' };
+    if (weight === 0) return { problem: t('Enter a number above 0') };
     if (weight <= LIMITS.weight) return { weight };
     const most = formatWeight(LIMITS.weight, weightDecimals, format);
     return {
-      problem: `The most is ${most}${weightDecimals > 0 ? ' beside these decimals' : ''}`,
+      problem:
+        weightDecimals > 0
+          ? t('The most is {most} beside these decimals', { most })
+          : t('The most is {most}', { most }),
     };
   });
   return { weightDecimals, weights };

@@ -6,7 +6,7 @@ import type { ExpenseContent } from '../contract/expenses.ts';
 import { sumOf } from '../sum.ts';
 import { formatMoney } from '../amounts/amount-format.ts';
 import { describeChanges } from './changes.ts';
-import { editCost } from './cost-edit.ts';
+import { editExpense } from './cost-edit.ts';
 import type { Books } from './books.ts';
 import { costFrom } from './cost-from.ts';
 import { inputOf } from './cost.ts';
@@ -224,9 +224,9 @@ it('lets a leaver be named for a date or a period that touches their stay', () =
 });
 
 describe('an edit', () => {
-  const rent = costOf({ period: LIVED, payers: paid(30_000, 60_000) });
+  const rent = dated(costOf({ period: LIVED, payers: paid(30_000, 60_000) }));
   const edited = (edit: Partial<CostInput>, books = MOVED) =>
-    editCost(rent, edit, books, []);
+    editExpense(rent, edit, books);
 
   it('counts the days again only when it names the period or changes the split', () => {
     expect(edited({ description: 'April' })).toEqual({
@@ -248,7 +248,7 @@ describe('an edit', () => {
 
   it('removes a period with null, and several payers by naming one', () => {
     expect(edited({ period: null, payerId: 'C' })).toEqual(
-      costOf({ payerId: 'C' }),
+      dated(costOf({ payerId: 'C' })),
     );
   });
 
@@ -258,15 +258,14 @@ describe('an edit', () => {
 
   it('is told field by field', () => {
     const before = costOf({ ...RECEIPT });
-    const after = editCost(
-      before,
+    const after = editExpense(
+      dated(before),
       {
         items: RECEIPT.items.slice(1),
         payers: paid(6000, 420),
         original: { currency: 'USD', amountMinor: 7000 },
       },
       ABC,
-      [],
     );
     expect(
       describeChanges({ before: dated(before), after: dated(after) }, WORDS),
@@ -370,7 +369,7 @@ describe('any cost', () => {
       };
       expect(costFrom(reordered, books)).toStrictEqual(cost);
       expect(costFrom(inputOf(cost), books)).toStrictEqual(cost);
-      expect(editCost(cost, {}, books, [])).toStrictEqual(cost);
+      expect(editExpense(dated(cost), {}, books)).toStrictEqual(dated(cost));
     });
   });
 
@@ -390,7 +389,7 @@ describe('any cost', () => {
         ),
       );
       expect(JSON.stringify(merged)).not.toContain('"C"');
-      expect(editCost(merged, {}, books, []).shares).toEqual(merged.shares);
+      expect(editExpense(merged, {}, books).shares).toEqual(merged.shares);
     });
   });
 

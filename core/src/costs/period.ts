@@ -1,4 +1,4 @@
-import { addDays, daysBetween, type Day } from '../calendar/day.ts';
+import { addDays, addMonths, daysBetween, type Day } from '../calendar/day.ts';
 import type { CostPeriod, DaySpan, Sharer } from '../contract/costs.ts';
 import { LIMITS } from '../contract/limits.ts';
 import { phrase, type Phrase } from '../language/index.ts';
@@ -130,4 +130,16 @@ export function portionsOf(sharers: Sharer[], period?: CostPeriod): bigint[] {
   return sharers.map(
     (sharer) => (perWeight.get(sharer) ?? 0n) * BigInt(sharer.weight ?? 1),
   );
+}
+
+/** The days that follow a span: as many months as it has, or else as many days. */
+export function spanAfter(span: DaySpan): DaySpan {
+  const from = addDays(span.to, 1);
+  const dayCount = dayCountOf([span]);
+  const months = Math.round((dayCount * 12) / 365);
+  const next =
+    addMonths(span.from, months) === from
+      ? addMonths(span.from, 2 * months)
+      : addDays(from, dayCount);
+  return { from, to: addDays(next, -1) };
 }

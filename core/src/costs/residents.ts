@@ -1,5 +1,5 @@
 import type { Day } from '../calendar/day.ts';
-import type { DaySpan } from '../contract/costs.ts';
+import type { DaySpan, SplitInput } from '../contract/costs.ts';
 import { livedHereDuring, type Presence } from '../people/presence.ts';
 
 /** The days that an entry is for: its period, or without one, its date. */
@@ -29,5 +29,17 @@ export function namesExactly(
   return (
     named.length === userIds.length &&
     userIds.every((id) => named.some(({ userId }) => userId === id))
+  );
+}
+
+/** Whether a split is equal among all of its own residents, so that using it again means all of today's. */
+export function isEqualAmongAll(
+  { splitMethod, participants, everyone }: SplitInput & { everyone?: boolean },
+  dated: Dated,
+  people: readonly Presence[],
+): boolean {
+  return (
+    splitMethod === 'equal' &&
+    (everyone ?? namesExactly(participants, residentsOf(dated, people)))
   );
 }

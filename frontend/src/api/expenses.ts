@@ -1,15 +1,17 @@
-import type {
-  Entry,
-  EntryDetail,
-  Expense,
-  ExpenseEdit,
-  HistoryPage,
-  HistoryQuery,
-  NamedSplit,
-  NewExpense,
-  NewNamedSplit,
-  ResplitList,
-  StatementPage,
+import {
+  t,
+  type Entry,
+  type EntryDetail,
+  type Expense,
+  type ExpenseEdit,
+  type HistoryPage,
+  type HistoryQuery,
+  type NamedSplit,
+  type NamedSplitEdit,
+  type NewExpense,
+  type NewNamedSplit,
+  type ResplitList,
+  type StatementPage,
 } from '@flatmate/core';
 import {
   keepPreviousData,
@@ -81,13 +83,23 @@ export function useEntry(id: string): {
   return { entry: synced ?? detail.data?.entry, detail };
 }
 
-const SAVE_ANYWAY = { confirmLabel: 'Save anyway' };
-
-export function useAddExpense(): Write<NewExpense, Expense> {
-  return useWrite((body) => ({ method: 'POST', path: '/expenses', body }), {
-    confirmTitle: 'Save this expense?',
-    ...SAVE_ANYWAY,
+export async function fetchExpense({ id }: Expense): Promise<Expense> {
+  const { entry } = await request<EntryDetail>({
+    path: `/ledger/entries/${id}`,
   });
+  return entry as Expense;
+}
+
+export function useAddExpense(
+  idempotencyKey: string,
+): Write<NewExpense, Expense> {
+  return useWrite(
+    (body) => ({ method: 'POST', path: '/expenses', body, idempotencyKey }),
+    {
+      confirmTitle: t('Save this expense?'),
+      confirmLabel: t('Save anyway'),
+    },
+  );
 }
 
 export function useEditExpense(): Write<
@@ -101,8 +113,8 @@ export function useEditExpense(): Write<
       body: edit,
     }),
     {
-      confirmTitle: 'Save this change?',
-      ...SAVE_ANYWAY,
+      confirmTitle: t('Save this change?'),
+      confirmLabel: t('Save anyway'),
     },
   );
 }
@@ -111,9 +123,9 @@ export function useNamedSplits(): NamedSplit[] {
   return useSnapshot(({ ledger }) => ledger.splits) ?? [];
 }
 
-/** Adds a named split, or replaces the one with this id. */
+/** Adds a named split, or changes the one with this id. */
 export function useSaveNamedSplit(): Write<
-  NewNamedSplit & { id?: string },
+  (NewNamedSplit & { id?: string }) | (NamedSplitEdit & { id: string }),
   NamedSplit
 > {
   return useWrite(({ id, ...body }) =>

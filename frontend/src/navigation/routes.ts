@@ -32,6 +32,8 @@ interface ExpenseStart {
   potId?: string;
   shoppingItemIds?: string[];
   duplicateOf?: string;
+  refundOf?: string;
+  draftId?: string;
 }
 
 export const TAB_NAMES = [
@@ -74,7 +76,7 @@ export const FLAT_ROUTES = {
   EvenOut: route('chores/even-out', msg('Even out the rota')),
   Absences: route<With<'userId'> | undefined>('chores/away', msg('Away')),
 
-  AddExpense: route<ExpenseStart | undefined>('expenses/new', msg('Add expense')),
+  AddExpense: route<ExpenseStart | undefined>('expenses/new', (start) => (start?.refundOf ? msg('Add refund') : msg('Add expense'))),
   Entry: route<With<'entryId'>>('expenses/entries/:entryId', msg('Details')),
   EditExpense: route<With<'entryId'>>('expenses/entries/:entryId/edit', msg('Edit expense')),
   SearchHistory: route('expenses/search', msg('Search history')),

@@ -18,7 +18,7 @@ interface Attempt {
   confirmed?: string;
 }
 
-/** Sends one form's or button's writes so that retries and double taps store once. */
+/** Sends one form's or button's writes so that retries and double taps store once. A request's own key makes that outlast a restart. */
 export function createWriter({
   send,
   newId,
@@ -29,11 +29,11 @@ export function createWriter({
   const underWay = new Map<string, Promise<unknown>>();
 
   async function deliver(
-    request: ApiRequest,
+    { idempotencyKey: firstKey, ...request }: ApiRequest,
     target: string,
     identity: string,
   ): Promise<unknown> {
-    const attempt = unfinished.get(target) ?? { key: newId() };
+    const attempt = unfinished.get(target) ?? { key: firstKey ?? newId() };
     unfinished.set(target, attempt);
     const isConfirmed = attempt.confirmed === identity;
     try {

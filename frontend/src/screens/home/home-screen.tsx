@@ -11,6 +11,7 @@ import { SPACE } from '../../theme';
 import { ActivityLine } from '../activity/activity-line';
 import { ChoreCard } from '../chores/chore-card';
 import { BillsWaiting } from '../expenses/bills/bills-waiting';
+import { DraftsWaiting } from '../expenses/drafts-waiting';
 import { ResplitPrompt } from '../expenses/resplit/resplit-prompt';
 import { InstallOffer } from '../install/install-offer';
 import { PeopleCards } from '../people/home-cards';
@@ -140,6 +141,7 @@ export function HomeScreen(): ReactNode {
         label={t('Add expense')}
         onPress={() => navigation.navigate('AddExpense')}
       />
+      <DraftsWaiting />
       <NoticesPanel />
       <BillsWaiting />
       <ResplitPrompt />

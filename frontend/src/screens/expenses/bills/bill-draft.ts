@@ -6,9 +6,11 @@ import {
   newBillSchema,
   peopleOnBill,
   periodOf,
+  residentsOf,
   staysPaused,
   type BillCover,
   type BillEdit,
+  type Dated,
   type Day,
   type Member,
   type MoneyFormat,
@@ -16,11 +18,13 @@ import {
 } from '@flatmate/core';
 import * as z from 'zod';
 import {
-  changedCost,
+  blankCostDraft,
   costDraftOf,
+  withoutPayers,
   type CostDraft,
-  type OpenCostInput,
 } from '../form/cost-draft';
+import { idsOf, type Roster } from '../form/split-draft';
+import { whoCanBeNamed, type FlatBooks } from '../form/use-books';
 
 export const BILL_FIELDS = newBillSchema
   .pick({
@@ -30,122 +34,151 @@ export const BILL_FIELDS = newBillSchema
     weeksOfMonth: true,
     dueDay: true,
     endDay: true,
-    everyone: true,
   })
   .required()
-  .extend({
-    dayOfMonth: z.int().nullable(),
-    covers: z.custom<BillCover | null>(),
-  });
+  .extend({ dayOfMonth: z.int().nullable() });
 export type BillFields = z.infer<typeof BILL_FIELDS>;
-export type BillDraft = CostDraft & BillFields;
-type BillOutput = OpenCostInput & BillFields;
 
-interface Reader {
-  myId: string;
-  format: MoneyFormat;
+export interface BillDraft extends CostDraft, BillFields {
+  /** Until the user chooses, it goes by how often the bill repeats. */
+  covers: BillCover | null | 'usual';
+}
+
+export const FROM_ITS_DUE_DAY: BillCover = { side: 'after', count: 'lived' };
+
+/** Exact amounts and items take no account of days. */
+export function countsDays({ split: { choice } }: BillDraft): boolean {
+  return choice !== 'exact' && choice !== 'byItems';
+}
+
+/** A monthly bill is for its month unless the user says otherwise, and one by room always has a period. */
+export function coversOf(draft: BillDraft): BillCover | null {
+  const usual = draft.frequency === 'monthly' ? FROM_ITS_DUE_DAY : null;
+  const covers = draft.covers === 'usual' ? usual : draft.covers;
+  if (draft.split.choice === 'byRoom')
+    return { ...(covers ?? FROM_ITS_DUE_DAY), count: 'lived' };
+  return countsDays(draft) ? covers : null;
 }
 
 function billFieldsOf(
-  bill: RecurringBill | undefined,
-  firstDay: Day,
+  bill: Partial<RecurringBill> & { dueDay: Day },
 ): BillFields {
-  const { frequency, dayOfMonth } = bill ?? {};
+  const { frequency, dayOfMonth } = bill;
   return {
     frequency:
       frequency === 'daily' || frequency === 'weekly' ? frequency : 'monthly',
-    interval: bill?.interval ?? 1,
-    weekdays: bill?.weekdays ?? [],
-    weeksOfMonth: bill?.weeksOfMonth ?? [],
+    interval: bill.interval ?? 1,
+    weekdays: bill.weekdays ?? [],
+    weeksOfMonth: bill.weeksOfMonth ?? [],
     dayOfMonth: dayOfMonth === LAST_DAY_OF_MONTH ? dayOfMonth : null,
-    dueDay: bill?.dueDay ?? firstDay,
-    endDay: bill?.endDay ?? null,
-    everyone: bill?.everyone ?? false,
-    covers: bill?.covers ?? null,
+    dueDay: bill.dueDay,
+    endDay: bill.endDay ?? null,
   };
+}
+
+export function newBillDraft(payerId: string, today: Day): BillDraft {
+  const cost = blankCostDraft(payerId);
+  return {
+    ...cost,
+    ...billFieldsOf({ dueDay: addMonths(today, 1, 1) }),
+    covers: 'usual',
+    split: { ...cost.split, everyone: true },
+  };
+}
+
+/** As it is stored, against which a save finds its changes. */
+export function draftOfBill(
+  bill: RecurringBill,
+  format: MoneyFormat,
+): BillDraft {
+  const cost = costDraftOf(bill, format);
+  return {
+    ...cost,
+    ...billFieldsOf(bill),
+    covers: bill.covers,
+    split: { ...cost.split, everyone: bill.everyone || !!bill.byRoom },
+  };
+}
+
+function datedOn(bill: RecurringBill, date: Day): Dated {
+  return { date, period: periodOf(bill, date) };
 }
 
 /** Those who live here, and leavers on the bill who lived here on a day that it is next for. */
-export function whoCanShare(members: Member[], bill?: RecurringBill): Member[] {
+export function whoCanShare(books: FlatBooks, bill?: RecurringBill): Member[] {
   // A paused bill skips its past days.
   const leaverIds =
     bill && !staysPaused(bill)
-      ? leaversOn(
-          { date: bill.dueDay, period: periodOf(bill, bill.dueDay) },
-          members,
-        ).filter((id) => peopleOnBill(bill).includes(id))
+      ? leaversOn(datedOn(bill, bill.dueDay), books.people).filter((id) =>
+          peopleOnBill(bill).includes(id),
+        )
       : [];
-  return members.filter(
-    ({ userId, status }) => status === 'active' || leaverIds.includes(userId),
-  );
+  return whoCanBeNamed(books, leaverIds);
 }
 
-/** The bill's cost without anyone else, which is what a review saves unless more is changed. No leaver pays. */
-function costAmong(
-  people: Member[],
-  bill: RecurringBill | undefined,
-  reader: Reader,
-): CostDraft {
-  const isHere = (id: string): boolean =>
-    people.some(({ userId }) => userId === id);
-  const canPay = (id: string): boolean =>
-    people.some(({ userId, status }) => userId === id && status === 'active');
-  const like = bill && {
-    ...bill,
-    payerId: canPay(bill.payerId) ? bill.payerId : '',
-    payers: bill.payers?.filter(({ userId }) => canPay(userId)),
-    items: bill.items
-      ?.map((item) => ({ ...item, userIds: item.userIds.filter(isHere) }))
-      .filter(({ userIds }) => userIds.length > 0),
-  };
-  return costDraftOf({ like, people, ...reader });
-}
-
-/** What the form opens with, and the bill as it is stored, against which a save finds its changes. */
-export function billDraftsOf(
-  bill: RecurringBill | undefined,
-  members: Member[],
-  { today, ...reader }: Reader & { today: Day },
-): { opened: BillDraft; stored: BillDraft } {
-  const people = whoCanShare(members, bill);
-  const fields = billFieldsOf(bill, addMonths(today, 1, 1));
-  const like = bill;
-  const named = bill?.everyone ? people : members;
+/** The bill without those who are gone by its next day, which is what a review saves unless more is changed. */
+export function draftToReview(
+  bill: RecurringBill,
+  books: FlatBooks,
+): BillDraft {
+  const { date, period } = datedOn(bill, bill.dueDay);
+  const nameableIds = idsOf(whoCanShare(books, bill));
+  const goneBy = (day: Day): string[] =>
+    idsOf(
+      books.people.filter(
+        ({ userId, stays }) =>
+          !nameableIds.includes(userId) || (stays.at(-1)?.to ?? day) < day,
+      ),
+    );
+  const goneIds = goneBy(period?.from ?? date);
+  const isHere = (userId: string): boolean => !goneIds.includes(userId);
+  const draft = withoutPayers(draftOfBill(bill, books.format), goneBy(date));
+  const items = draft.items
+    ?.map((item) => ({ ...item, userIds: item.userIds.filter(isHere) }))
+    .filter(({ userIds }) => userIds.length > 0);
   return {
-    opened: { ...costAmong(people, like, reader), ...fields },
-    stored: { ...costDraftOf({ like, people: named, ...reader }), ...fields },
+    ...draft,
+    items: items?.length ? items : null,
+    split: {
+      ...draft.split,
+      tickedIds: draft.split.tickedIds?.filter(isHere) ?? null,
+    },
+  };
+}
+
+/** A weight can wait for someone who is yet to come, and is still needed by someone who has days in the last entry. */
+export function billRosterOf(
+  next: Dated,
+  books: FlatBooks,
+  bill?: RecurringBill,
+): Roster {
+  const recentIds = bill?.lastPostedDay
+    ? residentsOf(datedOn(bill, bill.lastPostedDay), books.people)
+    : [];
+  return {
+    residentIds: residentsOf(next, books.people),
+    weighableIds: idsOf(
+      whoCanBeNamed(
+        books,
+        recentIds.filter((id) => !idsOf(bill?.shares ?? []).includes(id)),
+      ),
+    ),
   };
 }
 
 /** A new day or frequency resets what refines it, so that goes along as the form shows it. */
 export function changedBillFields(
-  opened: BillFields,
-  fields: BillFields,
+  stored: BillDraft,
+  draft: BillDraft,
 ): BillEdit {
-  const { interval, weekdays, weeksOfMonth, dayOfMonth } = fields;
-  const { frequency, dueDay, endDay, everyone, covers } = fields;
+  const { interval, weekdays, weeksOfMonth, dayOfMonth } = draft;
+  const { frequency, dueDay, endDay } = draft;
   const refinements = { interval, weekdays, weeksOfMonth, dayOfMonth };
-  const changed = changedFields<BillFields>(opened, {
-    ...refinements,
-    ...{ frequency, dueDay, endDay, everyone, covers },
-  });
+  const changed = changedFields<BillFields & Pick<BillEdit, 'covers'>>(
+    { ...stored, covers: coversOf(stored) },
+    { ...refinements, frequency, dueDay, endDay, covers: coversOf(draft) },
+  );
   return changed.dueDay || changed.frequency
     ? { ...changed, ...refinements }
     : changed;
-}
-
-export function billEditOf(
-  stored: BillDraft,
-  output: BillOutput,
-  format: MoneyFormat,
-): BillEdit {
-  const { everyone, splitMethod, participants, weightDecimals } = output;
-  const edit = {
-    ...changedCost(stored, output, format),
-    ...changedBillFields(stored, output),
-  };
-  // Whether it is for everyone is part of the split, which goes whole.
-  return edit.splitMethod || edit.everyone !== undefined
-    ? { ...edit, everyone, splitMethod, participants, weightDecimals }
-    : edit;
 }

@@ -1,36 +1,49 @@
 import {
   addMonths,
-  costFrom,
+  billFactsOf,
+  billFrom,
+  editBill,
+  expenseOfBill,
+  msg,
   REVIEW_CAUSES,
+  t,
+  versionOf,
+  type BillEdit,
+  type NewBill,
   type RecurringBill,
 } from '@flatmate/core';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useEditBill, useSaveBill } from '../../../api/bills';
-import { useMyId, useSection, useToday } from '../../../api/flat';
-import { useMoney } from '../../../api/money';
+import { useMyId, useOpenFlat, useSection, useToday } from '../../../api/flat';
 import {
   ChoiceField,
   DayField,
   Note,
   showToast,
-  SwitchRow,
-  Text,
   useSubmit,
   useZodForm,
 } from '../../../components';
 import { useAppNavigation } from '../../../navigation/hooks';
 import { ScheduleDetails } from '../../schedule/schedule-details';
 import { SchedulePreview } from '../../schedule/schedule-preview';
-import { openCostFormSchema } from '../form/cost-form';
+import { changedCost, readCost, type CostReading } from '../form/cost-draft';
+import { costFormSchema } from '../form/cost-form';
 import { CostFormScreen, type Occasion } from '../form/cost-form-screen';
 import { FormPart } from '../form/form-part';
-import type { MoreOption } from '../form/more-row';
+import { RefundPart } from '../form/refund-part';
+import { useBooks } from '../form/use-books';
+import { useSharedEditing } from '../form/use-shared-editing';
 import {
   BILL_FIELDS,
-  billDraftsOf,
-  billEditOf,
+  billRosterOf,
   changedBillFields,
+  countsDays,
+  coversOf,
+  draftOfBill,
+  draftToReview,
+  FROM_ITS_DUE_DAY,
+  newBillDraft,
   whoCanShare,
   type BillDraft,
   type BillFields,
@@ -39,9 +52,9 @@ import { outlookOf } from './bill-outlook';
 import { CoverPart } from './cover-part';
 
 const FREQUENCIES = [
-  { value: 'daily', label: 'Daily' },
-  { value: 'weekly', label: 'Weekly' },
-  { value: 'monthly', label: 'Monthly' },
+  { value: 'daily', label: msg('Daily') },
+  { value: 'weekly', label: msg('Weekly') },
+  { value: 'monthly', label: msg('Monthly') },
 ];
 const PLAIN_SCHEDULE = {
   interval: 1,
@@ -56,137 +69,188 @@ function isRefined({ interval, weekdays, dayOfMonth }: BillFields): boolean {
 
 function introOf({ review, status }: RecurringBill): string {
   if (review) {
-    return `${REVIEW_CAUSES[review.reason]}. Check ${review.reason === 'behind' ? 'its next day' : 'who pays and shares it'}, then save.`;
+    const cause = t(REVIEW_CAUSES[review.reason]);
+    return review.reason === 'behind'
+      ? t('{cause}. Check its next day, then save.', { cause })
+      : t('{cause}. Check who pays and shares it, then save.', { cause });
   }
   return status === 'ended'
-    ? 'This bill has ended. Give it a later end to go on.'
-    : 'Changes apply from the next one on. What is already posted stays as it is.';
+    ? t('This bill has ended. Give it a later end to go on.')
+    : t('Changes apply from the next one on.');
 }
 
 /** `bill` is as it was when the form opened. */
 export function BillForm({ bill }: { bill?: RecurringBill }): ReactNode {
   const navigation = useAppNavigation();
-  const { format } = useMoney();
+  const { client } = useOpenFlat();
   const today = useToday();
   const myId = useMyId();
-  const members = useSection('members');
-  const people = useMemo(() => whoCanShare(members, bill), [members, bill]);
-  const current = useSection('bills').find(({ id }) => id === bill?.id);
-  const [{ opened, stored }] = useState(() =>
-    billDraftsOf(bill, members, { myId, format, today }),
+  const books = useBooks();
+  const { format } = books;
+  const [opened] = useState(() =>
+    bill ? draftToReview(bill, books) : newBillDraft(myId, today),
   );
   const form = useZodForm(
-    useMemo(() => openCostFormSchema(format, BILL_FIELDS), [format]),
+    useMemo(
+      () =>
+        costFormSchema<BillDraft>(format, BILL_FIELDS, {
+          isAmountOptional: true,
+        }),
+      [format],
+    ),
     opened,
   );
   const { control, formState } = form;
+  const { base, handleClash, clashSheet } = useSharedEditing(form, {
+    opened: bill,
+    draftOf: (stored) => draftOfBill(stored, format),
+    factsOf: billFactsOf,
+    async readLatest(stored) {
+      await client.syncer.sync();
+      return client.view.get()?.bills.find(({ id }) => id === stored.id);
+    },
+  });
+  const current = useSection('bills').find(({ id }) => id === bill?.id) ?? base;
+  const stored = base && draftOfBill(base, format);
   const draft = useWatch({ control }) as BillDraft;
   const [isRefining, setRefining] = useState(isRefined(opened));
-  function set(changes: Partial<Record<keyof BillFields, unknown>>): void {
+  function set(changes: Partial<Record<keyof BillDraft, unknown>>): void {
     for (const [name, value] of Object.entries(changes)) {
-      form.setValue(name as keyof BillFields, value as never, {
+      form.setValue(name as keyof BillDraft, value as never, {
         shouldDirty: true,
       });
     }
   }
 
-  const adding = useSaveBill();
-  const editing = useEditBill();
-  const submission = useSubmit(
-    form,
-    (output) =>
-      bill
-        ? editing.run({ id: bill.id, edit: billEditOf(stored, output, format) })
-        : adding.run(output),
-    ({ description }) => {
-      navigation.goBack();
-      showToast(`“${description}” saved`);
-    },
-  );
-
+  const covers = coversOf(draft);
   const { data: fields } = BILL_FIELDS.safeParse(draft);
   const outlook =
     fields &&
     outlookOf(
       current ?? fields,
-      current ? changedBillFields(stored, fields) : fields,
-      { hasAmount: draft.amount.trim() !== '', today },
+      stored ? changedBillFields(stored, draft) : { ...fields, covers },
+      {
+        hasAmount: draft.amount.trim() !== '',
+        today,
+      },
     );
   const date = outlook?.timetable.dueDay;
   const period = outlook?.period;
+  const roster = billRosterOf(
+    { date: date ?? opened.dueDay, period },
+    books,
+    base,
+  );
+
+  const newBillOf = ({ input }: CostReading): NewBill => ({
+    ...input,
+    ...BILL_FIELDS.parse(draft),
+    kind: draft.kind,
+    covers,
+  });
+  const editOf = (before: BillDraft, reading: CostReading): BillEdit => ({
+    ...changedCost(readCost(before, roster, format), reading),
+    ...changedBillFields(before, draft),
+  });
+
+  const adding = useSaveBill();
+  const editing = useEditBill();
+  function save(typed: BillDraft): Promise<RecurringBill> {
+    const reading = readCost(typed, roster, format);
+    if (!stored) return adding.run(newBillOf(reading));
+    const edit = { ...editOf(stored, reading), version: versionOf(base) };
+    return editing.run({ id: base.id, edit }).catch(handleClash);
+  }
+  const submission = useSubmit(form, save, ({ description }) => {
+    navigation.goBack();
+    showToast(t('“{description}” saved', { description }));
+  });
+
   const occasion: Occasion = {
     date,
     period,
+    roster,
     problem: outlook?.problem ?? null,
-    isRefund: false,
-    isNew: false,
-    costOf: (typed, books) =>
-      costFrom(
-        { ...typed, period, date, everyone: draft.everyone },
-        books,
-        people.map(({ userId }) => userId),
-      ),
+    consequence: outlook?.consequence,
+    hasFixedBooks: !!bill,
+    offersLastSplit: false,
+    costOf(reading) {
+      const { amountMinor } = reading.input;
+      // An amount that is still being typed is not a bill without one.
+      if (!fields || (amountMinor === null && draft.amount.trim() !== ''))
+        return undefined;
+      const setting = { books, today, postedDays: [] };
+      const terms =
+        current && stored
+          ? editBill(current, editOf(stored, reading), setting)
+          : billFrom(newBillOf(reading), setting);
+      return amountMinor === null
+        ? undefined
+        : expenseOfBill(terms, { date: terms.dueDay, amountMinor }, books);
+    },
   };
-  const moreOptions: (MoreOption | false)[] = [
-    !draft.covers && {
-      label: 'Period',
-      hint: 'Pro rata, by the days that each of you lived here or was at home',
-      icon: 'calendar-range',
-      onChoose: () => set({ covers: { side: 'after', count: 'lived' } }),
-    },
-    !isRefining && {
-      label: 'Schedule',
-      hint: 'Every three months, the last day, the first Monday',
-      icon: 'calendar-sync-outline',
-      onChoose: () => setRefining(true),
-    },
-    draft.endDay === null && {
-      label: 'End',
-      hint: 'A day after which nothing is due',
-      icon: 'calendar-end',
-      onChoose: () => set({ endDay: addMonths(fields?.dueDay ?? today, 11) }),
-    },
-  ];
 
   return (
     <CostFormScreen
-      {...{ form, submission, people, occasion }}
-      placeholder="Rent"
-      amountHint="Leave it empty to be asked each time."
+      {...{ form, submission, occasion }}
+      people={whoCanShare(books, base)}
+      placeholder={t('Rent')}
       intro={current && <Note text={introOf(current)} />}
       dayField={
         <DayField
           control={control}
           name="dueDay"
-          label={bill ? 'Next due' : 'First due'}
+          label={bill ? t('Next due') : t('First due')}
         />
       }
-      moreOptions={moreOptions.filter((option) => option !== false)}
-      splitHeader={
-        <SwitchRow
-          label="Everyone who lives here"
-          hint="Follows moves in and out by itself."
-          value={draft.everyone}
-          onChange={(everyone) => set({ everyone })}
-        />
-      }
-      summary={
-        outlook?.consequence !== undefined && (
-          <Text aria-live="polite" bold centered>
-            {outlook.consequence}
-          </Text>
-        )
-      }
+      moreOptions={[
+        !covers &&
+          countsDays(draft) && {
+            label: t('Period'),
+            hint: t('Split by the days that each of you was here'),
+            icon: 'calendar-range',
+            onChoose: () => set({ covers: FROM_ITS_DUE_DAY }),
+          },
+        !isRefining && {
+          label: t('Schedule'),
+          hint: t('Every three months, the last day, the first Monday'),
+          icon: 'calendar-sync-outline',
+          onChoose: () => setRefining(true),
+        },
+        draft.endDay === null && {
+          label: t('End|of a recurring bill'),
+          hint: t('A day after which nothing is due'),
+          icon: 'calendar-end',
+          onChoose: () =>
+            set({ endDay: addMonths(fields?.dueDay ?? today, 11) }),
+        },
+        !bill &&
+          draft.kind === 'expense' && {
+            label: t('Income'),
+            hint: t('Money that comes in, such as for a parking space'),
+            icon: 'cash-refund',
+            onChoose: () => set({ kind: 'refund' }),
+          },
+      ]}
     >
+      {!bill && draft.kind === 'refund' && (
+        <RefundPart
+          title={t('Income')}
+          onRemove={() => set({ kind: 'expense' })}
+        />
+      )}
       <ChoiceField
         control={control}
         name="frequency"
-        label="Repeats"
-        options={FREQUENCIES}
+        label={t('Repeats')}
+        options={FREQUENCIES.map(({ value, label }) => ({
+          value,
+          label: t(label),
+        }))}
       />
       {isRefining && (
         <FormPart
-          title="Schedule"
+          title={t('Schedule')}
           onRemove={() => {
             set(PLAIN_SCHEDULE);
             setRefining(false);
@@ -197,25 +261,30 @@ export function BillForm({ bill }: { bill?: RecurringBill }): ReactNode {
             onChange={set}
             intervalError={formState.errors.interval?.message}
           />
+          {outlook && <SchedulePreview timetable={outlook.timetable} />}
         </FormPart>
       )}
-      {outlook && <SchedulePreview timetable={outlook.timetable} />}
-      {draft.covers && (
+      {covers && outlook && (
         <CoverPart
-          covers={draft.covers}
-          period={period}
-          onChange={(covers) => set({ covers })}
+          covers={covers}
+          timetable={outlook.timetable}
+          isByRoom={draft.split.choice === 'byRoom'}
+          onChange={(chosen) => set({ covers: chosen })}
         />
       )}
       {draft.endDay !== null && (
-        <FormPart title="End" onRemove={() => set({ endDay: null })}>
+        <FormPart
+          title={t('End|of a recurring bill')}
+          onRemove={() => set({ endDay: null })}
+        >
           <DayField
             control={control}
             name="endDay"
-            label="Nothing is due after"
+            label={t('Nothing is due after')}
           />
         </FormPart>
       )}
+      {clashSheet}
     </CostFormScreen>
   );
 }

@@ -1,10 +1,10 @@
 import {
-  countOf,
   dueDayProblem,
   dueDaysUntil,
   formatDay,
   periodOf,
   staysPaused,
+  t,
   timetableFrom,
   type BillEdit,
   type CostPeriod,
@@ -38,15 +38,24 @@ export function outlookOf(
   const { days } = dueDaysUntil({ ...timetable, endDay }, today);
   const [first] = days;
   // Days whose expenses still stand are passed over, and only the server knows which do.
-  const atMost = timetable.dueDay <= (bill.lastPostedDay ?? '') ? 'up to ' : '';
+  const mayBePosted = timetable.dueDay <= (bill.lastPostedDay ?? '');
+  const backlog = first && { count: days.length, day: formatDay(first, today) };
   const consequence = [
     endDay !== null &&
       endDay < timetable.dueDay &&
-      'It ends before it is next due.',
-    staysPaused(bill) && 'It stays paused, so nothing is posted.',
-    !hasAmount && 'With no amount, it asks for one on each due day.',
-    first !== undefined &&
-      `Saving posts ${atMost}${countOf(days.length, 'expense')} now, ${days.length > 1 ? 'from' : 'for'} ${formatDay(first, today)}.`,
+      t('It ends before it is next due.'),
+    staysPaused(bill) && t('It stays paused, so nothing is posted.'),
+    !hasAmount && t('With no amount, it asks each time.'),
+    backlog &&
+      (mayBePosted
+        ? t(
+            '{count, plural, one {Saving posts up to # expense now, for {day}.} other {Saving posts up to # expenses now, from {day}.}}',
+            backlog,
+          )
+        : t(
+            '{count, plural, one {Saving posts # expense now, for {day}.} other {Saving posts # expenses now, from {day}.}}',
+            backlog,
+          )),
   ].find((sentence) => typeof sentence === 'string');
   return { timetable, period, problem, consequence };
 }

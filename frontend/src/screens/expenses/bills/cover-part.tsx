@@ -1,48 +1,65 @@
-import { formatDay, type BillCover, type CostPeriod } from '@flatmate/core';
+import {
+  formatSpan,
+  periodOf,
+  required,
+  t,
+  type BillCover,
+  type Timetable,
+} from '@flatmate/core';
 import type { ReactNode } from 'react';
 import { useToday } from '../../../api/flat';
-import { FieldGroup, SegmentedSwitch } from '../../../components';
+import { SegmentedSwitch } from '../../../components';
 import { CountChoice } from '../form/count-choice';
 import { FormPart } from '../form/form-part';
 
-const SIDES = [
-  { value: 'after', label: 'In advance' },
-  { value: 'before', label: 'Afterwards' },
-] as const;
+const SIDES = ['before', 'after'] as const;
 
 interface CoverPartProps {
   covers: BillCover;
-  /** Of the next due day. */
-  period?: CostPeriod;
+  timetable: Timetable;
+  /** By room there is always a period, and absences never count. */
+  isByRoom: boolean;
   onChange: (covers: BillCover | null) => void;
 }
 
+/** The days that the next one is for: those up to its due day, or those from it. */
 export function CoverPart({
   covers,
-  period,
+  timetable,
+  isByRoom,
   onChange,
 }: CoverPartProps): ReactNode {
   const today = useToday();
+  const title = t('Covers|the days that a bill is for');
+  const options = SIDES.map((side) => ({
+    value: side,
+    label: formatSpan(
+      required(
+        periodOf(
+          { ...timetable, covers: { ...covers, side } },
+          timetable.dueDay,
+        ),
+      ),
+      today,
+    ),
+  }));
   return (
-    <FormPart title="Period" onRemove={() => onChange(null)}>
-      <FieldGroup
-        label="It is paid"
-        hint={
-          period &&
-          `The next one is for ${formatDay(period.from, today)} to ${formatDay(period.to, today)}.`
-        }
-      >
-        <SegmentedSwitch
-          label="It is paid"
-          options={SIDES}
-          value={covers.side}
-          onChange={(side) => onChange({ ...covers, side })}
-        />
-      </FieldGroup>
-      <CountChoice
-        count={covers.count}
-        onChange={(count) => onChange({ ...covers, count })}
+    <FormPart
+      title={title}
+      onRemove={isByRoom ? undefined : () => onChange(null)}
+    >
+      <SegmentedSwitch
+        label={title}
+        options={options}
+        value={covers.side}
+        onChange={(side) => onChange({ ...covers, side })}
       />
+      {!isByRoom && (
+        <CountChoice
+          count={covers.count}
+          onChange={(count) => onChange({ ...covers, count })}
+        />
+      )}
     </FormPart>
   );
 }

@@ -1,7 +1,9 @@
 import {
   currencySymbolOf,
   isArithmetic,
+  msg,
   readPositiveAmount,
+  t,
 } from '@flatmate/core';
 import { useRef, useState, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
@@ -19,20 +21,28 @@ import {
 /** Thousands and decimals are easily confused, so such an amount is spelled out as it was read. */
 const COULD_BE_THOUSANDS = /^[^.,]*[.,]\d{3}\D*$/;
 /** A phone's number pad has none of these. */
-const SIGNS = { '+': 'Plus', '−': 'Minus', '×': 'Times', '÷': 'Divided by' };
+const SIGNS = {
+  '+': msg('Plus'),
+  '−': msg('Minus'),
+  '×': msg('Times|multiplied by'),
+  '÷': msg('Divided by'),
+};
 const KEY_STYLE = { flexGrow: 1 };
 
 interface AmountFieldProps {
   label?: string;
   hint?: string;
+  /** For an amount that may be negative. */
+  read?: typeof readPositiveAmount;
   onTyped?: () => void;
 }
 
 export function AmountField<Values extends FieldValues, Output>({
   control,
   name,
-  label = 'Amount',
+  label = t('Amount'),
   hint,
+  read = readPositiveAmount,
   onTyped,
 }: Binding<Values, Output> & AmountFieldProps): ReactNode {
   const { field, fieldState } = useController({ control, name });
@@ -40,7 +50,7 @@ export function AmountField<Values extends FieldValues, Output>({
   const input = useRef<TextInput | null>(null);
   const [hasKeys, setHasKeys] = useState(false);
   const text: string = field.value;
-  const { amountMinor, problem, currency } = readPositiveAmount(text, format);
+  const { amountMinor, problem, currency } = read(text, format);
   const isSpelledOut = isArithmetic(text) || COULD_BE_THOUSANDS.test(text);
   const isWorthSaying =
     currency || (fieldState.isTouched && !hasKeys && text !== '');
@@ -66,7 +76,7 @@ export function AmountField<Values extends FieldValues, Output>({
         onBlur={field.onBlur}
         hint={
           amountMinor !== undefined && isSpelledOut
-            ? `Read as ${money(amountMinor)}`
+            ? t('Read as {amount}', { amount: money(amountMinor) })
             : hint
         }
         error={
@@ -75,7 +85,7 @@ export function AmountField<Values extends FieldValues, Output>({
         right={
           <IconButton
             icon="calculator-variant-outline"
-            label={hasKeys ? 'Hide the sum keys' : 'Show the sum keys'}
+            label={hasKeys ? t('Hide the sum keys') : t('Show the sum keys')}
             tone={hasKeys ? 'accentText' : 'muted'}
             onPress={() => setHasKeys(!hasKeys)}
           />
@@ -89,7 +99,7 @@ export function AmountField<Values extends FieldValues, Output>({
               repeats
               kind="tonal"
               label={sign}
-              accessibilityLabel={spoken}
+              accessibilityLabel={t(spoken)}
               style={KEY_STYLE}
               onPress={() => {
                 type(text + sign);

@@ -1,19 +1,18 @@
-import { formatAmount, readAmount } from '@flatmate/core';
+import { formatAmount, readAmount, t } from '@flatmate/core';
 import type { ReactNode } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useMoney } from '../../../api/money';
 import { Button } from '../../../components';
 import { AmountField } from './amount-field';
-import { readForeign, type CostDraft, type ForeignDraft } from './cost-draft';
+import type { CostDraft } from './cost-draft';
+import { readForeign, type ForeignDraft } from './foreign-draft';
 import { ForeignPart } from './foreign-part';
 
 /** The flat's amount, under the amount in another currency that it may come from. */
 export function AmountFields({
   form,
-  hint,
 }: {
   form: UseFormReturn<CostDraft>;
-  hint?: string;
 }): ReactNode {
   const { control, setValue, clearErrors } = form;
   const { format } = useMoney();
@@ -27,8 +26,10 @@ export function AmountFields({
 
   function changeForeign(changed: ForeignDraft | null): void {
     setValue('foreign', changed, { shouldDirty: true });
-    // With a rate, the amount follows it; and it must not outlive the rate that it came from.
-    if (!changed || !(changed.rate || foreign?.rate)) return;
+    // With a rate, the amount follows it. It must outlive neither that rate nor the original that it was saved with.
+    const opened = form.formState.defaultValues;
+    const isAsSaved = opened?.foreign && opened.amount === amount;
+    if (!changed || !(changed.rate || foreign?.rate || isAsSaved)) return;
     const { amountMinor } = readForeign(changed, format).converted ?? {};
     setAmount(amountMinor ? formatAmount(amountMinor, format) : '');
   }
@@ -37,9 +38,13 @@ export function AmountFields({
     <>
       {foreign && <ForeignPart foreign={foreign} onChange={changeForeign} />}
       <AmountField
-        {...{ control, hint }}
+        control={control}
         name="amount"
-        label={foreign ? `Amount in ${format.currency}` : undefined}
+        label={
+          foreign
+            ? t('Amount in {currency}', { currency: format.currency })
+            : undefined
+        }
         onTyped={() =>
           foreign?.rate && setValue('foreign', { ...foreign, rate: '' })
         }

@@ -1,137 +1,98 @@
 import {
   changedFields,
-  convertAtRate,
-  findCurrency,
   formatAmount,
-  inCurrency,
-  MOST_ORIGINAL_MINOR,
-  participantsOf,
+  plainRequestOf,
   readAmount,
   readPositiveAmount,
-  type AmountReading,
-  type Cost,
+  storedRateOf,
+  t,
+  type BillCost,
   type CostInput,
   type CostItem,
-  type Member,
   type MoneyFormat,
   type Payer,
-  type SplitInput,
+  type PlainCostInput,
+  type SharingInput,
 } from '@flatmate/core';
 import {
+  foreignDraftOf,
+  readForeign,
+  type ForeignDraft,
+} from './foreign-draft';
+import {
+  EQUAL_AMONG_RESIDENTS,
   readSplit,
   splitDraftOf,
-  splitInForce,
+  splitOf,
+  type Roster,
   type SplitDraft,
 } from './split-draft';
 
-export interface ForeignDraft {
-  currency: string;
-  amount: string;
-  /** When it is typed, it fills in the flat's amount. */
-  rate: string;
-}
-
 /** The fields that the expense form and the bill form share, as typed. Null is a part that is not in use. */
-export interface CostDraft {
-  description: string;
+export interface CostDraft extends PlainCostInput {
+  kind: 'expense' | 'refund';
   amount: string;
+  potId: string | null;
   payerId: string;
   /** What each paid, by person. */
   payers: Record<string, string> | null;
   items: CostItem[] | null;
   foreign: ForeignDraft | null;
   split: SplitDraft;
-  /** A bill for everyone who lives here. */
-  everyone?: boolean;
 }
 
-/** Null for a currency that is not chosen yet, or that only a newer server knows. */
-function foreignFormat(code: string, format: MoneyFormat): MoneyFormat | null {
-  const currency = findCurrency(code);
-  return currency ? inCurrency(format, currency) : null;
-}
-
-export function splitOf(
-  cost: Pick<
-    Cost,
-    'splitMethod' | 'weightDecimals' | 'participants' | 'shares'
-  >,
-): SplitInput {
-  const { splitMethod, weightDecimals } = cost;
-  return { splitMethod, weightDecimals, participants: participantsOf(cost) };
-}
-
-/** Blank, or filled from an earlier cost as far as its people can still be named. */
-export function costDraftOf({
-  like,
-  people,
-  nameableIds,
-  myId,
-  format,
-}: {
-  like:
-    (Omit<Cost, 'amountMinor'> & { amountMinor: number | null }) | undefined;
-  /** Each gets a line in the split. */
-  people: Member[];
-  /** Those of them who can be named at first; all, unless given. */
-  nameableIds?: string[];
-  myId: string;
-  format: MoneyFormat;
-}): CostDraft {
-  const userIds = people.map(({ userId }) => userId);
-  const roster = { userIds, nameableIds: nameableIds ?? userIds };
-  const { payerId = myId, amountMinor, payers, items, original } = like ?? {};
+export function blankCostDraft(payerId: string): CostDraft {
   return {
-    description: like?.description ?? '',
-    amount: amountMinor ? formatAmount(amountMinor, format) : '',
-    payerId: roster.nameableIds.includes(payerId) ? payerId : '',
-    payers: payers
-      ? Object.fromEntries(
-          payers.map(({ userId, paidMinor }) => [
-            userId,
-            formatAmount(paidMinor, format),
-          ]),
-        )
-      : null,
-    items: items ?? null,
-    foreign: original
-      ? {
-          currency: original.currency,
-          amount: formatAmount(
-            original.amountMinor,
-            foreignFormat(original.currency, format) ?? format,
-          ),
-          rate: '',
-        }
-      : null,
-    split: splitDraftOf(roster, format, like && splitOf(like)),
+    ...plainRequestOf({ description: '' }),
+    description: '',
+    kind: 'expense',
+    amount: '',
+    potId: null,
+    payerId,
+    payers: null,
+    items: null,
+    foreign: null,
+    split: EQUAL_AMONG_RESIDENTS,
   };
 }
 
-export interface ForeignReading {
-  original?: AmountReading;
-  /** The flat's amount at the typed rate. */
-  converted?: AmountReading;
+export function costDraftOf(
+  cost: BillCost & { kind: string },
+  format: MoneyFormat,
+): CostDraft {
+  const { amountMinor, payerId, payers, items = null, original } = cost;
+  const paid = payers?.map(({ userId, paidMinor }) => [
+    userId,
+    formatAmount(paidMinor, format),
+  ]);
+  return {
+    ...plainRequestOf(cost),
+    kind: cost.kind === 'refund' ? 'refund' : 'expense',
+    potId: cost.potId ?? null,
+    amount: amountMinor ? formatAmount(amountMinor, format) : '',
+    payerId,
+    payers: paid ? Object.fromEntries(paid) : null,
+    items,
+    foreign: original ? foreignDraftOf(original, amountMinor, format) : null,
+    split: splitDraftOf(splitOf(cost), format),
+  };
 }
 
-export function readForeign(
-  { currency, amount, rate }: ForeignDraft,
-  format: MoneyFormat,
-): ForeignReading {
-  const foreign = foreignFormat(currency, format);
-  if (!foreign) return {};
-  const original = readPositiveAmount(amount, foreign, MOST_ORIGINAL_MINOR);
-  const { amountMinor } = original;
-  return amountMinor === undefined || rate.trim() === ''
-    ? { original }
-    : {
-        original,
-        converted: convertAtRate(
-          { amountMinor, decimals: foreign.decimals },
-          rate,
-          format,
-        ),
-      };
+/** Without these payers, so that the form asks who pays in their place. */
+export function withoutPayers<Draft extends CostDraft>(
+  draft: Draft,
+  goneIds: string[],
+): Draft {
+  const { payerId, payers } = draft;
+  return {
+    ...draft,
+    payerId: goneIds.includes(payerId) ? '' : payerId,
+    payers:
+      payers &&
+      Object.fromEntries(
+        Object.entries(payers).filter(([userId]) => !goneIds.includes(userId)),
+      ),
+  };
 }
 
 /** Blank and zero mean that they paid nothing. */
@@ -155,7 +116,9 @@ export type OpenCostInput = Omit<CostInput, 'amountMinor'> & {
 
 export interface CostReading {
   /** Its amount is null while that is blank or unreadable. */
-  input: OpenCostInput & SplitInput;
+  input: OpenCostInput;
+  /** The part of `input` that says who shares it. */
+  split: SharingInput;
   /** By person. */
   shareProblems: Record<string, string>;
   payerProblems: Record<string, string>;
@@ -163,34 +126,44 @@ export interface CostReading {
   problem: string | null;
 }
 
-export function readCost(draft: CostDraft, format: MoneyFormat): CostReading {
+export function readCost(
+  draft: CostDraft,
+  roster: Roster,
+  format: MoneyFormat,
+): CostReading {
   const { split, problems: shareProblems } = readSplit(
-    splitInForce(draft),
+    draft.split,
+    roster,
     format,
   );
   const paid = draft.payers && readPayers(draft.payers, format);
   const payerProblems = paid?.problems ?? {};
   const foreign = draft.foreign && readForeign(draft.foreign, format);
   const originalMinor = foreign?.original?.amountMinor;
-  const currency = draft.foreign?.currency ?? '';
+  const { currency = '', rate = '' } = draft.foreign ?? {};
   const problem = [
-    foreign && !foreign.original && 'Choose the other currency',
-    foreign?.original?.problem && `Enter the amount in ${currency}`,
-    foreign?.converted?.problem && 'Check the rate',
-    Object.keys(payerProblems).length > 0 && 'Check the marked payer',
-    paid?.payers.length === 0 && 'Enter each person’s amount',
-    split.participants.length === 0 && 'Choose at least one person',
-    Object.keys(shareProblems).length > 0 && 'Check the marked share',
+    foreign && !foreign.original && t('Choose the other currency'),
+    foreign?.original?.problem &&
+      t('Enter the amount in {currency}', { currency }),
+    foreign?.converted?.problem && t('Check the rate'),
+    Object.keys(payerProblems).length > 0 && t('Check the marked payer'),
+    paid?.payers.length === 0 && t('Enter each person’s amount'),
+    split.participants?.length === 0 && t('Choose at least one person'),
+    Object.keys(shareProblems).length > 0 && t('Check the marked share'),
   ].find(Boolean);
   return {
     input: {
-      description: draft.description.trim(),
+      ...plainRequestOf(draft),
       amountMinor: readPositiveAmount(draft.amount, format).amountMinor ?? null,
+      potId: draft.potId ?? undefined,
       ...(paid ? { payers: paid.payers } : { payerId: draft.payerId }),
       ...split,
       items: draft.items ?? [],
-      original: originalMinor ? { currency, amountMinor: originalMinor } : null,
+      original: originalMinor
+        ? { currency, amountMinor: originalMinor, rate: storedRateOf(rate) }
+        : null,
     },
+    split,
     shareProblems,
     payerProblems,
     problem: problem || null,
@@ -198,25 +171,12 @@ export function readCost(draft: CostDraft, format: MoneyFormat): CostReading {
 }
 
 /** What an edit sends of its cost. A split goes whole: half of it could meet someone else's other half. */
-export function changedCost<Input extends OpenCostInput>(
-  opened: CostDraft,
-  input: Input,
-  format: MoneyFormat,
-): Partial<Pick<Input, Exclude<keyof CostInput, 'period'>>> {
-  const { description, amountMinor, payerId, payers, items, original } = input;
-  const { splitMethod, participants, weightDecimals } = input;
-  const before: Partial<OpenCostInput> = readCost(opened, format).input;
-  const split = { splitMethod, participants, weightDecimals };
-  const paid = payers ? { payers } : { payerId };
-  const isSameSplit = Object.keys(changedFields(before, split)).length === 0;
+export function changedCost(
+  before: CostReading,
+  after: CostReading,
+): Partial<OpenCostInput> {
   return {
-    ...changedFields(before, {
-      description,
-      amountMinor,
-      ...paid,
-      items,
-      original,
-    }),
-    ...(!isSameSplit && split),
-  } as Partial<Input>;
+    ...changedFields(before.input, after.input),
+    ...changedFields(before, after).split,
+  };
 }

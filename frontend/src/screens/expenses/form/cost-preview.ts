@@ -3,7 +3,6 @@ import {
   RuleError,
   sumOf,
   type Cost,
-  type CostInput,
   type MoneyFormat,
 } from '@flatmate/core';
 import type { CostReading } from './cost-draft';
@@ -19,15 +18,15 @@ export interface CostPreview {
 
 export function previewCost(
   { input, problem }: CostReading,
-  costOf: (input: CostInput) => Cost,
+  costOf: () => Cost | undefined,
   format: MoneyFormat,
 ): CostPreview {
-  const { amountMinor, splitMethod, participants, items = [] } = input;
+  const { amountMinor, splitMethod, participants = [], items = [] } = input;
   // An empty payer is pointed out at its own field, on saving.
-  if (problem || amountMinor === null || input.payerId === '') {
+  if (problem || input.payerId === '') {
     return { problem };
   }
-  if (splitMethod === 'exact' && items.length === 0) {
+  if (amountMinor && splitMethod === 'exact' && items.length === 0) {
     const unassignedMinor =
       amountMinor - sumOf(participants.map(({ shareMinor = 0 }) => shareMinor));
     if (unassignedMinor !== 0) {
@@ -38,7 +37,7 @@ export function previewCost(
     }
   }
   try {
-    return { cost: costOf({ ...input, amountMinor }), problem: null };
+    return { cost: costOf(), problem: null };
   } catch (error) {
     if (error instanceof RuleError) return { problem: error.message };
     throw error;

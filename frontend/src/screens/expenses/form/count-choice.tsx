@@ -1,15 +1,6 @@
-import type { CostPeriod } from '@flatmate/core';
+import { t, type CostPeriod } from '@flatmate/core';
 import type { ReactNode } from 'react';
-import { FieldGroup, SegmentedSwitch, type Option } from '../../../components';
-
-const COUNTS: Option<CostPeriod['count']>[] = [
-  { value: 'lived', label: 'Days lived here' },
-  { value: 'home', label: 'Days at home' },
-];
-const COUNT_HINTS = {
-  lived: 'For a fixed cost, such as rent. Trips away make no difference.',
-  home: 'For a metered cost, such as gas. Days away are not counted.',
-};
+import { FieldGroup, SegmentedSwitch } from '../../../components';
 
 interface CountChoiceProps {
   count: CostPeriod['count'];
@@ -18,10 +9,17 @@ interface CountChoiceProps {
 
 export function CountChoice({ count, onChange }: CountChoiceProps): ReactNode {
   return (
-    <FieldGroup label="Count" hideLabel hint={COUNT_HINTS[count]}>
+    <FieldGroup
+      label={t('Count|which days count')}
+      hideLabel
+      hint={count === 'home' ? t('Days away are not counted.') : undefined}
+    >
       <SegmentedSwitch
-        label="Count"
-        options={COUNTS}
+        label={t('Count|which days count')}
+        options={[
+          { value: 'lived', label: t('Days lived here') },
+          { value: 'home', label: t('Days at home') },
+        ]}
         value={count}
         onChange={onChange}
       />

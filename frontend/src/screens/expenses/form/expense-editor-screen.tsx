@@ -1,9 +1,11 @@
-import type { Expense } from '@flatmate/core';
+import { t, type Expense } from '@flatmate/core';
 import { useState, type ReactNode } from 'react';
+import { useKeptDrafts, type KeptDraft } from '../../../api/expense-drafts';
 import { useEntry } from '../../../api/expenses';
 import { useSnapshot } from '../../../api/flat';
 import { EmptyState, Screen } from '../../../components';
 import type { ScreenProps } from '../../../navigation/types';
+import { DeadEnd } from '../../dead-end';
 import { AwaitingEntry } from '../history/entry-screen';
 import { ExpenseForm } from './expense-form';
 
@@ -24,7 +26,7 @@ function WithExpense({
       {entry ? (
         <EmptyState
           icon="cash-remove"
-          hint="A payment cannot be edited. Void it and record it again."
+          hint={t('A payment cannot be edited. Void it and record it again.')}
         />
       ) : (
         <AwaitingEntry detail={detail} />
@@ -33,10 +35,38 @@ function WithExpense({
   );
 }
 
+/** Holds on to the draft, which leaves the phone's store as it is saved. */
+function ResumedDraft({ id }: { id: string }): ReactNode {
+  const { drafts } = useKeptDrafts();
+  const [draft, setDraft] = useState<KeptDraft>();
+  const stored = drafts?.find((known) => known.id === id);
+  if (!draft && stored) setDraft(stored);
+  if (draft) {
+    const { refunding, shoppingItemIds } = draft;
+    return <ExpenseForm {...{ refunding, shoppingItemIds }} resuming={draft} />;
+  }
+  return (
+    drafts && (
+      <DeadEnd
+        icon="cash-remove"
+        hint={t('This draft has been saved or discarded.')}
+      />
+    )
+  );
+}
+
 export function AddExpenseScreen({
   route,
 }: ScreenProps<'AddExpense'>): ReactNode {
-  const { duplicateOf, description, payerId, ...params } = route.params ?? {};
+  const {
+    duplicateOf,
+    refundOf,
+    draftId,
+    description,
+    payerId,
+    potId,
+    ...params
+  } = route.params ?? {};
   // After a reload, the address gives the list as one text.
   const shoppingItemIds = params.shoppingItemIds?.toString().split(',');
   const buyerId = useSnapshot(
@@ -45,14 +75,22 @@ export function AddExpenseScreen({
         ({ id, boughtBy }) => boughtBy && shoppingItemIds?.includes(id),
       )?.boughtBy ?? undefined,
   );
-  return duplicateOf === undefined ? (
+  if (draftId) return <ResumedDraft id={draftId} />;
+  const sourceId = refundOf ?? duplicateOf;
+  return sourceId === undefined ? (
     <ExpenseForm
-      {...{ description, shoppingItemIds }}
+      {...{ description, potId, shoppingItemIds }}
       payerId={payerId ?? buyerId}
     />
   ) : (
-    <WithExpense id={duplicateOf}>
-      {(expense) => <ExpenseForm copying={expense} />}
+    <WithExpense id={sourceId}>
+      {(expense) =>
+        refundOf ? (
+          <ExpenseForm refunding={expense} />
+        ) : (
+          <ExpenseForm copying={expense} />
+        )
+      }
     </WithExpense>
   );
 }

@@ -1,105 +1,103 @@
 import {
-  changedFields,
-  costFrom,
+  contentOf,
   dayField,
   editExpense,
+  expenseFrom,
   leaversOn,
   peopleIn,
-  type CostInput,
+  required,
+  t,
+  versionOf,
   type CostPeriod,
-  type Day,
   type Expense,
-  type ExpenseEdit,
-  type Member,
+  type NewExpense,
 } from '@flatmate/core';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import * as z from 'zod';
-import { useAddExpense, useEditExpense } from '../../../api/expenses';
-import { useMyId, useSection, useToday } from '../../../api/flat';
+import { useKeptDrafts, type KeptDraft } from '../../../api/expense-drafts';
+import {
+  fetchExpense,
+  useAddExpense,
+  useEditExpense,
+  useNamedSplits,
+} from '../../../api/expenses';
+import { useMyId, useToday } from '../../../api/flat';
 import { useMoney } from '../../../api/money';
 import {
   DayField,
   showToast,
-  Text,
   useSubmit,
   useZodForm,
 } from '../../../components';
 import { useAppNavigation } from '../../../navigation/hooks';
-import { changedCost, costDraftOf } from './cost-draft';
+import { wentUnanswered } from '../../../offline/transport';
+import { newId } from '../../../platform/new-id';
+import { readCost, type CostReading } from './cost-draft';
 import { costFormSchema } from './cost-form';
 import { CostFormScreen, type Occasion } from './cost-form-screen';
+import { DraftKeeper } from './draft-keeper';
+import {
+  draftOfExpense,
+  expenseEditOf,
+  newExpenseDraft,
+  rosterOf,
+  type ExpenseDraft,
+  type ExpenseStart,
+} from './expense-draft';
 import { confirmFarOffDay } from './far-off-day';
-import { FormPart } from './form-part';
-import type { MoreOption } from './more-row';
 import { monthsAround, PeriodPart, typedPeriodProblem } from './period-part';
+import { PeriodQuestion } from './period-question';
+import { RefundPart } from './refund-part';
+import { useBooks, whoCanBeNamed } from './use-books';
+import { useSharedEditing } from './use-shared-editing';
 
-const OWN_FIELDS = z.object({
-  kind: z.enum(['expense', 'refund']),
-  date: dayField,
-  period: z.custom<CostPeriod | null>(),
-});
+const OWN_FIELDS = z.object({ date: dayField });
 const DIRTY = { shouldDirty: true };
 
-interface Timing {
-  date: Day;
-  period: CostPeriod | null;
-}
-
-function whoCanBeNamed(members: Member[], leaverIds: string[]): Member[] {
-  return members.filter(
-    ({ userId, status }) => status === 'active' || leaverIds.includes(userId),
-  );
-}
-
-export interface ExpenseFormProps {
+interface ExpenseFormProps extends ExpenseStart {
   editing?: Expense;
-  copying?: Expense;
-  description?: string;
-  payerId?: string;
-  shoppingItemIds?: string[];
+  resuming?: KeptDraft;
 }
 
 export function ExpenseForm({
   editing,
-  copying,
-  description,
-  payerId,
-  shoppingItemIds,
+  resuming,
+  ...start
 }: ExpenseFormProps): ReactNode {
+  const { copying, refunding, shoppingItemIds } = start;
   const navigation = useAppNavigation();
   const { format, money } = useMoney();
   const today = useToday();
-  const members = useSection('members');
+  const books = useBooks();
   const myId = useMyId();
-  const alreadyNamed = editing ? peopleIn(editing) : [];
-  const [opened] = useState(() => {
-    const like = editing ?? copying;
-    const draft = costDraftOf({
-      like,
-      people: members,
-      nameableIds: whoCanBeNamed(members, alreadyNamed).map(
-        ({ userId }) => userId,
-      ),
-      myId: payerId ?? myId,
-      format,
-    });
-    return {
-      ...draft,
-      description: description ?? draft.description,
-      kind: like?.kind ?? 'expense',
-      date: editing?.date ?? today,
-      period: like?.period ?? null,
-    };
-  });
+  const usualSplit = useNamedSplits().find(({ isDefault }) => isDefault);
+  const [opened] = useState(() =>
+    editing
+      ? draftOfExpense(editing, format)
+      : {
+          ...newExpenseDraft(start, { books, today, myId, usualSplit }),
+          ...resuming?.typed,
+        },
+  );
   const form = useZodForm(
-    useMemo(() => costFormSchema(format, OWN_FIELDS), [format]),
+    useMemo(() => costFormSchema<ExpenseDraft>(format, OWN_FIELDS), [format]),
     opened,
   );
-  const { control, setValue } = form;
-  const [kind, typedDate, typedPeriod] = useWatch({
+  const { control, getValues, setValue } = form;
+  const { base, handleClash, clashSheet } = useSharedEditing(form, {
+    opened: editing,
+    draftOf: (expense) => draftOfExpense(expense, format),
+    factsOf: contentOf,
+    readLatest: fetchExpense,
+  });
+  const [draftId] = useState(() => resuming?.id ?? newId());
+  const { drafts, keep, drop } = useKeptDrafts();
+  const isKept = drafts?.some(({ id }) => id === draftId) ?? false;
+
+  const [kind, typedDate, typedPeriod, choice] = useWatch({
     control,
-    name: ['kind', 'date', 'period'],
+    name: ['kind', 'date', 'period', 'split.choice'],
   });
   const date = dayField.safeParse(typedDate).data;
   const problem = typedPeriod && typedPeriodProblem(typedPeriod);
@@ -107,89 +105,127 @@ export function ExpenseForm({
     date: date ?? opened.date,
     period: problem ? null : typedPeriod,
   };
-  const leaverIds = [...alreadyNamed, ...leaversOn(timing, members)];
+  const roster = rosterOf(timing, books, base);
+  const earlier = base ?? refunding;
+  const leaverIds = [
+    ...(earlier ? peopleIn(earlier) : []),
+    ...leaversOn(timing, books.people),
+  ];
 
-  function editOf(input: CostInput & Timing): ExpenseEdit {
-    const timingOf = ({ date, period }: Timing): Timing => ({ date, period });
-    return {
-      ...changedCost(opened, input, format),
-      ...changedFields(timingOf(opened), timingOf(input)),
-    };
-  }
+  const setPeriod = (period: CostPeriod | null): void =>
+    setValue('period', period, DIRTY);
+  const addPeriod = useCallback(
+    () =>
+      setValue(
+        'period',
+        getValues('period') ?? { ...monthsAround(timing.date), count: 'lived' },
+        DIRTY,
+      ),
+    [getValues, setValue, timing.date],
+  );
 
-  const add = useAddExpense();
+  const newExpenseOf = ({ input }: CostReading): NewExpense => ({
+    ...input,
+    ...timing,
+    amountMinor: required(input.amountMinor),
+    kind,
+    refundOf: refunding?.id,
+    shoppingItemIds,
+  });
+
+  const add = useAddExpense(draftId);
   const edit = useEditExpense();
+  async function save(typed: ExpenseDraft): Promise<Expense> {
+    if (typed.date !== opened.date) await confirmFarOffDay(typed.date, today);
+    const reading = readCost(typed, roster, format);
+    if (base) {
+      const changes = expenseEditOf(base, reading, timing, books);
+      return edit
+        .run({ id: base.id, edit: { ...changes, version: versionOf(base) } })
+        .catch(handleClash);
+    }
+    return add.run(newExpenseOf(reading)).catch((error: unknown) => {
+      if (wentUnanswered(error))
+        keep({ id: draftId, typed, refunding, shoppingItemIds });
+      throw error;
+    });
+  }
   const submission = useSubmit(
     form,
-    async (input) => {
-      if (input.date !== opened.date) await confirmFarOffDay(input.date, today);
-      return editing
-        ? edit.run({ id: editing.id, edit: editOf(input) })
-        : add.run({ ...input, shoppingItemIds });
-    },
-    (saved) => {
-      navigation.goBack();
-      showToast(`“${saved.description}” saved: ${money(saved.amountMinor)}`);
+    save,
+    ({ id, description, amountMinor }) => {
+      if (isKept) drop(draftId);
+      if (copying ?? refunding) navigation.popTo('Entry', { entryId: id });
+      else navigation.goBack();
+      showToast(
+        t('“{description}” saved: {amount}', {
+          description,
+          amount: money(amountMinor),
+        }),
+      );
     },
   );
 
   const occasion: Occasion = {
     date,
     period: timing.period ?? undefined,
+    roster,
     problem,
-    isRefund: kind === 'refund',
-    isNew: !editing,
-    costOf: (input, books) =>
-      editing
-        ? editExpense(editing, editOf({ ...input, ...timing }), books)
-        : costFrom({ ...input, ...timing }, books, leaverIds),
-  };
-  const moreOptions: (MoreOption | false)[] = [
-    !typedPeriod && {
-      label: 'Period',
-      hint: 'Split by the days that each of you lived here, or was at home',
-      icon: 'calendar-range',
-      onChoose: () =>
-        setValue(
-          'period',
-          { ...monthsAround(timing.date), count: 'lived' },
-          DIRTY,
-        ),
+    consequence: isKept ? t('Kept as a draft on this phone') : undefined,
+    hasFixedBooks: !!earlier,
+    hasExpense: !!refunding || opened.split.choice === 'byExpense',
+    offersLastSplit: !earlier,
+    costOf(reading) {
+      if (reading.input.amountMinor === null) return undefined;
+      return base
+        ? editExpense(base, expenseEditOf(base, reading, timing, books), books)
+        : expenseFrom(newExpenseOf(reading), books, refunding);
     },
-    !editing &&
-      !shoppingItemIds &&
-      kind === 'expense' && {
-        label: 'Refund',
-        hint: 'Money that came back, to be shared out',
-        icon: 'cash-refund',
-        onChoose: () => setValue('kind', 'refund', DIRTY),
-      },
-  ];
+  };
 
   return (
     <CostFormScreen
-      {...{ form, submission, occasion }}
-      people={whoCanBeNamed(members, leaverIds)}
-      placeholder="Groceries"
-      dayField={<DayField control={control} name="date" label="Date" />}
-      moreOptions={moreOptions.filter((option) => option !== false)}
+      {...{ form, occasion }}
+      submission={{ ...submission, isDirty: submission.isDirty && !isKept }}
+      people={whoCanBeNamed(books, leaverIds)}
+      placeholder={t('Groceries')}
+      dayField={<DayField control={control} name="date" label={t('Date')} />}
+      onByRoom={addPeriod}
+      moreOptions={[
+        !typedPeriod && {
+          label: t('Period'),
+          hint: t('Split by the days that each of you was here'),
+          icon: 'calendar-range',
+          onChoose: addPeriod,
+        },
+        !earlier &&
+          !shoppingItemIds &&
+          kind === 'expense' && {
+            label: t('Refund'),
+            hint: t('Money that came back, to be shared out'),
+            icon: 'cash-refund',
+            onChoose: () => setValue('kind', 'refund', DIRTY),
+          },
+      ]}
     >
-      {!editing && kind === 'refund' && (
-        <FormPart
-          title="Refund"
+      {!earlier && kind === 'refund' && (
+        <RefundPart
+          title={t('Refund')}
           onRemove={() => setValue('kind', 'expense', DIRTY)}
-        >
-          <Text tone="muted">
-            Whoever received it owes the others their shares of it.
-          </Text>
-        </FormPart>
+        />
       )}
       {typedPeriod && (
         <PeriodPart
           period={typedPeriod}
-          onChange={(period) => setValue('period', period, DIRTY)}
+          isByRoom={choice === 'byRoom'}
+          onChange={setPeriod}
         />
       )}
+      {copying?.period && (
+        <PeriodQuestion period={copying.period} onChoose={setPeriod} />
+      )}
+      {isKept && <DraftKeeper id={draftId} control={control} />}
+      {clashSheet}
     </CostFormScreen>
   );
 }

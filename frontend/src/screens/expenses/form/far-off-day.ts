@@ -1,4 +1,4 @@
-import { formatDay, isFarOff, type Day } from '@flatmate/core';
+import { formatDay, isFarOff, t, type Day } from '@flatmate/core';
 import { confirm } from '../../../components';
 import { Declined } from '../../../offline/writer';
 
@@ -6,13 +6,15 @@ import { Declined } from '../../../offline/writer';
 export async function confirmFarOffDay(date: Day, today: Day): Promise<void> {
   if (!isFarOff(date, today)) return;
   const isMeant = await confirm({
-    title: `Is ${formatDay(date, today)} right?`,
+    title: t('Is {day} right?', { day: formatDay(date, today) }),
     message:
       date > today
-        ? 'That is more than two months from now. It counts in the balances from today.'
-        : 'That is a year ago or more.',
-    confirmLabel: 'Keep this date',
-    cancelLabel: 'Change it',
+        ? t(
+            'That is more than two months from now. It counts in the balances from today.',
+          )
+        : t('That is a year ago or more.'),
+    confirmLabel: t('Keep this date'),
+    cancelLabel: t('Change it|the date'),
   });
   if (!isMeant) throw new Declined();
 }

@@ -1,8 +1,8 @@
-import { CURRENCIES, currencySymbolOf } from '@flatmate/core';
+import { CURRENCIES, currencySymbolOf, t } from '@flatmate/core';
 import { useMemo, type ReactNode } from 'react';
 import { useMoney } from '../../../api/money';
 import { Select, TextBox } from '../../../components';
-import { readForeign, type ForeignDraft } from './cost-draft';
+import { readForeign, type ForeignDraft } from './foreign-draft';
 import { FormPart } from './form-part';
 
 interface ForeignPartProps {
@@ -25,28 +25,31 @@ export function ForeignPart({
     [format],
   );
   return (
-    <FormPart title="Another currency" onRemove={() => onChange(null)}>
+    <FormPart title={t('Another currency')} onRemove={() => onChange(null)}>
       <Select
-        label="Currency"
+        label={t('Currency')}
         options={options}
         value={currency}
-        onChange={(chosen) => onChange({ ...foreign, currency: chosen })}
+        onChange={(chosen) =>
+          chosen !== currency &&
+          onChange({ ...foreign, currency: chosen, rate: '' })
+        }
       />
       {currency !== '' && (
         <>
           <TextBox
-            label={`Amount in ${currency}`}
+            label={t('Amount in {currency}', { currency })}
             inputMode="decimal"
             value={amount}
             error={amount === '' ? undefined : original?.problem}
             onChangeText={(text) => onChange({ ...foreign, amount: text })}
           />
           <TextBox
-            label={`Rate for 1 ${currency}`}
+            label={t('Rate for 1 {currency}', { currency })}
             prefix={currencySymbolOf(format.currency)}
             inputMode="decimal"
             value={rate}
-            hint={`Give a rate, or the amount charged in ${format.currency} below. Only that amount counts.`}
+            hint={t('Or enter what was charged, below.')}
             error={converted?.problem}
             onChangeText={(text) => onChange({ ...foreign, rate: text })}
           />

@@ -1,3 +1,4 @@
+import { t } from '@flatmate/core';
 import type { ReactNode } from 'react';
 import { IconButton, Row, Text } from '../../../components';
 import { Box } from '../../../drawing/elements';
@@ -13,6 +14,7 @@ const useStyles = makeStyles((colors) => ({
     borderRadius: RADIUS.card,
     borderColor: colors.line,
   },
+  heading: { minHeight: 44 },
 }));
 
 /** Something that "More" added to the form, with the way to take it off again. */
@@ -22,21 +24,24 @@ export function FormPart({
   children,
 }: {
   title: string;
-  onRemove: () => void;
+  onRemove?: () => void;
   children: ReactNode;
 }): ReactNode {
+  const styles = useStyles();
   return (
-    <Box role="group" aria-label={title} style={useStyles().part}>
-      <Row spread>
+    <Box role="group" aria-label={title} style={styles.part}>
+      <Row spread style={styles.heading}>
         <Text variant="title" bold>
           {title}
         </Text>
-        <IconButton
-          icon="close"
-          tone="muted"
-          label={`Remove ${title.toLowerCase()}`}
-          onPress={onRemove}
-        />
+        {onRemove && (
+          <IconButton
+            icon="close"
+            tone="muted"
+            label={t('Remove “{part}”|a part of a form', { part: title })}
+            onPress={onRemove}
+          />
+        )}
       </Row>
       {children}
     </Box>

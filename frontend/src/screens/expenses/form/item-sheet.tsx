@@ -1,6 +1,8 @@
 import {
   formatAmount,
   itemDescriptionField,
+  readSignedAmount,
+  t,
   type CostItem,
   type Member,
 } from '@flatmate/core';
@@ -15,6 +17,7 @@ import {
   FormSheet,
   listedName,
   Row,
+  SwitchRow,
   TextField,
   useSubmit,
   useZodForm,
@@ -42,24 +45,30 @@ export function ItemSheet({
     () =>
       z.object({
         description: itemDescriptionField,
-        amount: amountText(format),
-        userIds: z.array(z.string()).min(1, 'Choose who it is for'),
+        amount: amountText(format, readSignedAmount),
+        isVoucher: z.boolean(),
+        userIds: z.array(z.string()).min(1, t('Choose who it is for')),
       }),
     [format],
   );
   const form = useZodForm(schema, {
     description: item?.description ?? '',
-    amount: item ? formatAmount(item.amountMinor, format) : '',
+    amount: item ? formatAmount(Math.abs(item.amountMinor), format) : '',
+    isVoucher: !!item && item.amountMinor < 0,
     userIds: item?.userIds ?? [],
   });
   const { control } = form;
   const { field, fieldState } = useController({ control, name: 'userIds' });
-  const submission = useSubmit(form, async ({ description, amount, userIds }) =>
-    onDone({
-      ...(description && { description }),
-      amountMinor: amount,
-      userIds,
-    }),
+  // A phone's number pad has no minus.
+  const { field: voucher } = useController({ control, name: 'isVoucher' });
+  const submission = useSubmit(
+    form,
+    async ({ description, amount, isVoucher, userIds }) =>
+      onDone({
+        ...(description && { description }),
+        amountMinor: isVoucher ? -Math.abs(amount) : amount,
+        userIds,
+      }),
   );
   const shownIds = useSection('members')
     .map(({ userId }) => userId)
@@ -76,19 +85,32 @@ export function ItemSheet({
     );
   return (
     <FormSheet
-      title={item ? 'Edit item' : 'Add item'}
-      submitLabel="Done"
+      title={item ? t('Edit item') : t('Add item')}
+      submitLabel={t('Done|closes a sheet')}
       {...{ submission, onClose }}
     >
       <TextField
         control={control}
         name="description"
-        label="Item (optional)"
-        placeholder="Wine"
+        label={t('Item (optional)')}
+        placeholder={t('Wine')}
       />
-      <AmountField control={control} name="amount" label="Price" />
-      <FieldGroup label="For" error={fieldState.error?.message}>
-        <Row wrap gap={8} role="group" aria-label="Who it is for">
+      <AmountField
+        control={control}
+        name="amount"
+        label={t('Price')}
+        read={readSignedAmount}
+      />
+      <SwitchRow
+        label={t('Voucher or discount')}
+        value={voucher.value}
+        onChange={voucher.onChange}
+      />
+      <FieldGroup
+        label={t('For|who an item is for')}
+        error={fieldState.error?.message}
+      >
+        <Row wrap gap={8} role="group" aria-label={t('Who it is for')}>
           {shownIds.map((userId) => (
             <Chip
               key={userId}
@@ -104,7 +126,7 @@ export function ItemSheet({
         <Button
           kind="text"
           destructive
-          label="Remove item"
+          label={t('Remove item')}
           onPress={() => onDone(null)}
         />
       )}

@@ -1,12 +1,19 @@
 import {
-  countOf,
   LIMITS,
   restOf,
+  suitsSplitByItems,
+  t,
   type CostItem,
   type Member,
 } from '@flatmate/core';
 import { memo, useState, type ReactNode } from 'react';
-import { Button, confirm, Text, Touchable } from '../../../components';
+import {
+  Button,
+  confirm,
+  SwitchRow,
+  Text,
+  Touchable,
+} from '../../../components';
 import { ItemRow } from '../shares-list';
 import { useWording } from '../wording';
 import { FormPart } from './form-part';
@@ -33,19 +40,39 @@ interface ItemsPartProps {
   items: CostItem[];
   amountMinor: number | null;
   people: Member[];
+  isProportional: boolean;
   onChange: (items: CostItem[] | null) => void;
+  onProportional: (isProportional: boolean) => void;
 }
 
 export function ItemsPart({
   items,
   amountMinor,
   people,
+  isProportional,
   onChange,
+  onProportional,
 }: ItemsPartProps): ReactNode {
   const { money } = useWording();
   // The place after the last is a new item, which is also how the part begins.
   const [openPlace, setOpenPlace] = useState(items.length === 0 ? 0 : null);
-  const restMinor = amountMinor === null ? -1 : restOf({ amountMinor, items });
+  const restMinor =
+    amountMinor === null ? null : restOf({ amountMinor, items });
+  // Items that exceed the amount can be saved in no other way.
+  const offersProportion =
+    isProportional ||
+    (restMinor ?? 0) < 0 ||
+    (amountMinor !== null && suitsSplitByItems(amountMinor, items));
+
+  function describeRest(minor: number): string {
+    const amount = money(Math.abs(minor));
+    if (minor === 0) return t('The items make up the whole amount.');
+    if (minor < 0)
+      return t('The items come to {amount} more than was paid.', { amount });
+    return isProportional
+      ? t('The other {amount} is shared like the items.', { amount })
+      : t('The other {amount} is split as below.', { amount });
+  }
 
   function finish(changed: CostItem[]): void {
     setOpenPlace(null);
@@ -54,16 +81,17 @@ export function ItemsPart({
 
   async function removeAll(): Promise<void> {
     const isSure = await confirm({
-      title: `Remove ${countOf(items.length, 'item')}?`,
-      message: 'The whole amount is then split as below.',
-      confirmLabel: 'Remove',
+      title: t('Remove {count, plural, one {# item} other {# items}}?', {
+        count: items.length,
+      }),
+      confirmLabel: t('Remove'),
       destructive: true,
     });
     if (isSure) onChange(null);
   }
 
   return (
-    <FormPart title="Items" onRemove={() => void removeAll()}>
+    <FormPart title={t('Items|of a receipt')} onRemove={() => void removeAll()}>
       {items.map((item, place) => (
         <ItemButton key={place} {...{ item, place }} onOpen={setOpenPlace} />
       ))}
@@ -71,20 +99,28 @@ export function ItemsPart({
         <Button
           kind="tonal"
           icon="plus"
-          label="Add item"
+          label={t('Add item')}
           onPress={() => setOpenPlace(items.length)}
         />
       ) : (
         <Text tone="muted">
-          There can be at most {LIMITS.expenseItems} items.
+          {t('There can be at most {most} items.', {
+            most: LIMITS.expenseItems,
+          })}
         </Text>
       )}
-      {restMinor >= 0 && (
+      {restMinor !== null && (
         <Text tone="muted" tabular>
-          {restMinor === 0
-            ? 'The items make up the whole amount.'
-            : `The other ${money(restMinor)} is split as below.`}
+          {describeRest(restMinor)}
         </Text>
+      )}
+      {offersProportion && (
+        <SwitchRow
+          label={t('In proportion to the items')}
+          hint={t('For tax, a tip or a discount')}
+          value={isProportional}
+          onChange={onProportional}
+        />
       )}
       {openPlace !== null && (
         <ItemSheet

@@ -1,3 +1,4 @@
+import { t } from '@flatmate/core';
 import { useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import {
@@ -13,10 +14,12 @@ import {
 
 export interface MoreOption {
   label: string;
-  hint: string;
+  hint?: string;
   icon: IconName;
   onChoose: () => void;
 }
+
+const NAMED_IN_ROW = 4;
 
 /** All that the everyday expense does without. */
 export function MoreRow({ options }: { options: MoreOption[] }): ReactNode {
@@ -31,18 +34,21 @@ export function MoreRow({ options }: { options: MoreOption[] }): ReactNode {
       >
         <Row>
           <Text variant="title" tone="accentText">
-            More
+            {t('More')}
           </Text>
           <Column grow>
             <Text tone="muted" numberOfLines={1}>
-              {options.map(({ label }) => label.toLowerCase()).join(', ')}
+              {options
+                .slice(0, NAMED_IN_ROW)
+                .map(({ label }) => label)
+                .join(' · ')}
             </Text>
           </Column>
           <Chevron />
         </Row>
       </Touchable>
       {isOpen && (
-        <Sheet title="More" onClose={() => setOpen(false)}>
+        <Sheet title={t('More')} onClose={() => setOpen(false)}>
           <Column>
             {options.map(({ label, hint, icon, onChoose }) => (
               <Card

@@ -2,8 +2,9 @@ import {
   describeWeight,
   foldText,
   listInWords,
-  describeMethod,
+  msg,
   splitNameField,
+  t,
   type NamedSplit,
   type SplitInput,
 } from '@flatmate/core';
@@ -19,6 +20,7 @@ import {
   confirm,
   FormSheet,
   IconButton,
+  Select,
   showToast,
   Text,
   TextField,
@@ -26,9 +28,15 @@ import {
   useZodForm,
 } from '../../../components';
 import { Declined } from '../../../offline/writer';
+import { deleteAfterAsking } from '../../delete-after-asking';
 import { useCostWords } from '../cost-words';
 
 const NAME_FORM = z.object({ name: splitNameField });
+const SPLIT_SENTENCES = {
+  equal: msg('Split equally: {people}'),
+  exact: msg('Split by exact amounts: {people}'),
+  shares: msg('Split by shares: {people}'),
+};
 
 function useSplitInWords(): (split: SplitInput) => string {
   const words = useCostWords();
@@ -42,7 +50,7 @@ function useSplitInWords(): (split: SplitInput) => string {
         .filter(Boolean)
         .join(' '),
     );
-    return `Split ${describeMethod({ splitMethod })}: ${listInWords(people)}`;
+    return t(SPLIT_SENTENCES[splitMethod], { people: listInWords(people) });
   };
 }
 
@@ -70,33 +78,37 @@ export function NamedSplitsSheet({
       const isSure =
         !known ||
         (await confirm({
-          title: `Replace “${known.name}”?`,
-          message: 'Expenses that used it stay as they are.',
-          confirmLabel: 'Replace',
+          title: t('Replace “{name}”?', { name: known.name }),
+          message: t('Expenses that used it stay as they are.'),
+          confirmLabel: t('Replace'),
         }));
       if (!split || !isSure) throw new Declined();
       return save.run({ ...split, name, id: known?.id });
     },
     ({ name }) => {
       onClose();
-      showToast(`“${name}” saved for everyone in the flat`);
+      showToast(t('“{name}” saved for everyone in the flat', { name }));
     },
   );
 
-  async function askAndDelete({ id, name }: NamedSplit): Promise<void> {
-    const isSure = await confirm({
-      title: `Delete “${name}”?`,
-      message: 'Expenses that used it stay as they are.',
-      confirmLabel: 'Delete',
-      destructive: true,
+  const askAndDelete = ({ id, name }: NamedSplit): Promise<boolean> =>
+    deleteAfterAsking({
+      name,
+      consequence: t('Expenses that used it stay as they are.'),
+      remove: () => remove.attempt(id),
     });
-    if (isSure && (await remove.attempt(id))) showToast(`“${name}” deleted`);
+
+  const usable = saved.filter(({ splitMethod }) => splitMethod !== 'exact');
+  const usual = saved.find(({ isDefault }) => isDefault);
+  function chooseDefault(id: string): void {
+    const changed = saved.find((named) => named.id === id) ?? usual;
+    if (changed) void save.attempt({ id: changed.id, isDefault: id !== '' });
   }
 
   return (
     <FormSheet
-      title="Named splits"
-      submitLabel="Save this split"
+      title={t('Named splits')}
+      submitLabel={t('Save this split')}
       submitDisabled={!split}
       {...{ submission, onClose }}
     >
@@ -108,24 +120,37 @@ export function NamedSplitsSheet({
           action={
             <IconButton
               icon="trash-can-outline"
-              label={`Delete ${named.name}`}
+              label={t('Delete {name}', { name: named.name })}
               tone="muted"
               onPress={() => void askAndDelete(named)}
             />
           }
         />
       ))}
+      {usable.length > 0 && (
+        <Select
+          label={t('Default for new expenses')}
+          options={[
+            { value: '', label: t('Everyone equally') },
+            ...usable.map(({ id, name }) => ({ value: id, label: name })),
+          ]}
+          value={usual?.id ?? ''}
+          onChange={chooseDefault}
+        />
+      )}
       {split ? (
         <TextField
           control={form.control}
           name="name"
-          label="Name for the split on this form"
-          placeholder="By room"
+          label={t('Name for the split on this form')}
+          placeholder={t('Upstairs|an example of a name for a split')}
           hint={inWords(split)}
         />
       ) : (
         <Text tone="muted">
-          Finish the split on the form, and you can give it a name here.
+          {t(
+            'Split it equally, exactly or by shares on the form, and you can give that a name here.',
+          )}
         </Text>
       )}
     </FormSheet>

@@ -1,9 +1,9 @@
 import {
   addDays,
   addMonths,
-  countOf,
-  dayCountOf,
   dayField,
+  describeDayCount,
+  msg,
   periodProblem,
   say,
   t,
@@ -20,9 +20,9 @@ import { Pair } from './pair';
 
 /** Whole months, counted from this one. */
 const SHORTCUTS = [
-  ['This month', 0, 1],
-  ['Last month', -1, 0],
-  ['Last 3 months', -3, 0],
+  [msg('This month'), 0, 1],
+  [msg('Last month'), -1, 0],
+  [msg('Last 3 months'), -3, 0],
 ] as const;
 
 export function monthsAround(day: Day, first = 0, until = 1): DaySpan {
@@ -45,45 +45,54 @@ export function typedPeriodProblem(period: CostPeriod): string | null {
 
 interface PeriodPartProps {
   period: CostPeriod;
+  /** By room, absences never count. */
+  isByRoom: boolean;
   onChange: (period: CostPeriod | null) => void;
 }
 
-export function PeriodPart({ period, onChange }: PeriodPartProps): ReactNode {
+export function PeriodPart({
+  period,
+  isByRoom,
+  onChange,
+}: PeriodPartProps): ReactNode {
   const today = useToday();
   const change = (changes: Partial<CostPeriod>): void =>
     onChange({ ...period, ...changes });
   return (
-    <FormPart title="Period" onRemove={() => onChange(null)}>
+    <FormPart
+      title={t('Period')}
+      onRemove={isByRoom ? undefined : () => onChange(null)}
+    >
       <Row wrap gap={8}>
         {SHORTCUTS.map(([label, first, until]) => (
           <Chip
             key={label}
-            label={label}
+            label={t(label)}
             onPress={() => change(monthsAround(today, first, until))}
           />
         ))}
       </Row>
       <Pair>
         <DayPicker
-          label="First day"
+          label={t('First day')}
           value={period.from}
           onChange={(from) => change({ from })}
         />
         <DayPicker
-          label="Last day"
+          label={t('Last day')}
           value={period.to}
           hint={
-            typedPeriodProblem(period)
-              ? undefined
-              : countOf(dayCountOf([period]), 'day')
+            typedPeriodProblem(period) ? undefined : describeDayCount([period])
           }
           onChange={(to) => change({ to })}
         />
       </Pair>
-      <CountChoice
-        count={period.count}
-        onChange={(count) => change({ count })}
-      />
+      {!isByRoom && (
+        <CountChoice
+          count={period.count}
+          onChange={(count) => change({ count })}
+        />
+      )}
     </FormPart>
   );
 }

@@ -1,134 +1,216 @@
 import {
   formatAmount,
   formatWeight,
+  isEqualAmongAll,
+  participantsOf,
   readAmount,
   readWeights,
   withRestSpread,
+  type Books,
+  type Cost,
+  type Dated,
   type MoneyFormat,
   type Participant,
+  type SharingInput,
   type SplitInput,
   type SplitMethod,
 } from '@flatmate/core';
 
-/** One person's line in the split editor, as typed. Each method keeps its own text. */
-export interface SplitRow {
-  userId: string;
-  isIncluded: boolean;
-  exact: string;
-  weight: string;
-}
+/** A method, or a rule that finds the people by itself. `byExpense` is a refund's way back. */
+export type SplitChoice = SplitMethod | 'byRoom' | 'byItems' | 'byExpense';
 
 export interface SplitDraft {
-  splitMethod: SplitMethod;
-  /** In join order. */
-  rows: SplitRow[];
-}
-
-/** Who has a line, and which of them can be ticked. */
-export interface Roster {
-  userIds: string[];
-  nameableIds: string[];
-}
-
-/** Everyone equally, or an earlier split as far as its people can still be named. */
-export function splitDraftOf(
-  { userIds, nameableIds }: Roster,
-  format: MoneyFormat,
-  like?: SplitInput,
-): SplitDraft {
-  const {
-    splitMethod = 'equal',
-    participants = [],
-    weightDecimals = 0,
-  } = like ?? {};
-  return {
-    splitMethod,
-    rows: userIds.map((userId) => {
-      const known = participants.find((person) => person.userId === userId);
-      const { shareMinor, weight } = known ?? {};
-      return {
-        userId,
-        isIncluded:
-          nameableIds.includes(userId) &&
-          (participants.length === 0 || known !== undefined),
-        exact:
-          splitMethod === 'exact' && shareMinor !== undefined
-            ? formatAmount(shareMinor, format)
-            : '',
-        weight: weight ? formatWeight(weight, weightDecimals, format) : '1',
-      };
-    }),
-  };
-}
-
-/** For everyone who lives here, nobody can be left out and no amount fixed. */
-export function splitInForce({
-  split,
-  everyone,
-}: {
-  split: SplitDraft;
+  choice: SplitChoice;
+  /** Null until the user changes a tick: till then the ticks follow the residents. */
+  tickedIds: string[] | null;
+  /** The people of the earlier split that filled it in. Only the residents among them are ticked. */
+  copiedIds: string[] | null;
+  /** As typed, by person. Each method keeps its own. */
+  amounts: Record<string, string>;
+  weights: Record<string, string>;
+  /** Only of a bill: whether it is for everyone who lives here. */
   everyone?: boolean;
-}): SplitDraft {
-  if (!everyone) return split;
+}
+
+export const EQUAL_AMONG_RESIDENTS: SplitDraft = {
+  choice: 'equal',
+  tickedIds: null,
+  copiedIds: null,
+  amounts: {},
+  weights: {},
+};
+
+export interface Roster {
+  /** Those who are in until the user says otherwise. */
+  residentIds: string[];
+  /** Others to whom a bill for everyone can already, or still, give a weight. */
+  weighableIds?: string[];
+}
+
+export type StoredSplit = SplitInput & SharingInput;
+
+export function isMethod(choice: SplitChoice): choice is SplitMethod {
+  return !choice.startsWith('by');
+}
+
+export function isForEveryone({
+  everyone = false,
+  choice,
+}: SplitDraft): boolean {
+  return everyone && (choice === 'equal' || choice === 'shares');
+}
+
+export function idsOf(people: readonly { userId: string }[]): string[] {
+  return people.map(({ userId }) => userId);
+}
+
+export function splitOf(cost: Omit<Cost, 'amountMinor'>): StoredSplit {
+  return { ...cost, participants: participantsOf(cost) };
+}
+
+/** A stored split, to be edited. */
+export function splitDraftOf(
+  split: StoredSplit,
+  format: MoneyFormat,
+): SplitDraft {
+  const { splitMethod: choice, participants, weightDecimals = 0 } = split;
+  if (split.byRoom) return { ...EQUAL_AMONG_RESIDENTS, choice: 'byRoom' };
+  if (split.byItems) return { ...EQUAL_AMONG_RESIDENTS, choice: 'byItems' };
+  const texts = (
+    method: SplitMethod,
+    write: (person: Participant) => string,
+  ): Record<string, string> =>
+    choice === method
+      ? Object.fromEntries(
+          participants.map((person) => [person.userId, write(person)]),
+        )
+      : {};
   return {
-    splitMethod: split.splitMethod === 'shares' ? 'shares' : 'equal',
-    rows: split.rows.map((row) => ({ ...row, isIncluded: true })),
+    choice,
+    tickedIds: split.everyone ? null : idsOf(participants),
+    copiedIds: null,
+    amounts: texts('exact', ({ shareMinor = 0 }) =>
+      formatAmount(shareMinor, format),
+    ),
+    weights: texts('shares', ({ weight = 1 }) =>
+      formatWeight(weight, weightDecimals, format),
+    ),
   };
+}
+
+/** An earlier split, to be used again among the residents of a new entry. `dated` is when it was made for. */
+export function splitDraftLike(
+  split: StoredSplit,
+  dated: Dated,
+  { people, format }: Books,
+): SplitDraft {
+  if (isEqualAmongAll(split, dated, people)) return EQUAL_AMONG_RESIDENTS;
+  const draft = splitDraftOf(split, format);
+  return { ...draft, tickedIds: null, copiedIds: draft.tickedIds };
+}
+
+export function tickedIn(
+  draft: SplitDraft,
+  { residentIds, weighableIds = [] }: Roster,
+): string[] {
+  const { choice, tickedIds, copiedIds, weights } = draft;
+  if (!isForEveryone(draft)) {
+    return (
+      tickedIds ??
+      residentIds.filter((userId) => copiedIds?.includes(userId) ?? true)
+    );
+  }
+  const weighedIds = weighableIds.filter(
+    (userId) => choice === 'shares' && weights[userId]?.trim(),
+  );
+  return [...new Set([...residentIds, ...weighedIds])];
+}
+
+/** Shares begin at one each. Whoever comes in after that has none until it is typed. */
+export function withChoice(
+  draft: SplitDraft,
+  choice: SplitChoice,
+  shownIds: string[],
+): SplitDraft {
+  const isUnweighed =
+    choice === 'shares' && Object.keys(draft.weights).length === 0;
+  const weights = isUnweighed
+    ? Object.fromEntries(shownIds.map((userId) => [userId, '1']))
+    : draft.weights;
+  return { ...draft, choice, weights };
 }
 
 export interface SplitReading {
-  split: Required<SplitInput>;
+  split: SharingInput;
   /** By person. */
   problems: Record<string, string>;
 }
 
 export function readSplit(
-  { splitMethod, rows }: SplitDraft,
+  draft: SplitDraft,
+  roster: Roster,
   format: MoneyFormat,
 ): SplitReading {
-  const included = rows.filter(({ isIncluded }) => isIncluded);
+  const { choice } = draft;
+  const problems: SplitReading['problems'] = {};
+  if (!isMethod(choice)) {
+    return {
+      split: choice === 'byExpense' ? {} : { [choice]: true },
+      problems,
+    };
+  }
+  // In any one order, so that two readings can be compared.
+  const userIds = [...tickedIn(draft, roster)].sort();
   const { weights, weightDecimals } = readWeights(
-    splitMethod === 'shares' ? included.map(({ weight }) => weight) : [],
+    choice === 'shares'
+      ? userIds.map((userId) => draft.weights[userId] ?? '')
+      : [],
     format,
   );
-  const problems: SplitReading['problems'] = {};
-  const participants = included.map(({ userId, exact }, place): Participant => {
-    if (splitMethod === 'equal') return { userId };
-    if (splitMethod === 'shares') {
+  const participants = userIds.map((userId, place): Participant => {
+    if (choice === 'equal') return { userId };
+    if (choice === 'shares') {
       const { weight, problem } = weights[place] ?? {};
       if (problem) problems[userId] = problem;
       return { userId, weight };
     }
-    const { amountMinor, problem } = readAmount(exact.trim() || '0', format);
+    const { amountMinor, problem } = readAmount(
+      draft.amounts[userId]?.trim() || '0',
+      format,
+    );
     if (problem) problems[userId] = problem;
     return { userId, shareMinor: amountMinor };
   });
-  return { split: { splitMethod, participants, weightDecimals }, problems };
+  const everyone = draft.everyone && isForEveryone(draft);
+  return {
+    split: { splitMethod: choice, participants, weightDecimals, everyone },
+    problems,
+  };
+}
+
+/** The residents who pay no part of it, and those of an earlier split who no longer do. */
+export function leftOutOf(draft: SplitDraft, roster: Roster): string[] {
+  if (!isMethod(draft.choice)) return [];
+  const tickedIds = tickedIn(draft, roster);
+  return [
+    ...new Set([...roster.residentIds, ...(draft.copiedIds ?? [])]),
+  ].filter((userId) => !tickedIds.includes(userId));
 }
 
 /** "Split the rest equally", for an exact split that does not reach the amount yet. */
 export function spreadRest(
   draft: SplitDraft,
+  roster: Roster,
   amountMinor: number,
   format: MoneyFormat,
 ): SplitDraft {
-  const shares = withRestSpread(
-    amountMinor,
-    draft.rows
-      .filter(({ isIncluded }) => isIncluded)
-      .map(({ userId, exact }) => ({
-        userId,
-        shareMinor: readAmount(exact, format).amountMinor,
-      })),
-  );
-  return {
-    ...draft,
-    rows: draft.rows.map((row) => {
-      const { shareMinor } =
-        shares.find(({ userId }) => userId === row.userId) ?? {};
-      return shareMinor === undefined
-        ? row
-        : { ...row, exact: formatAmount(shareMinor, format) };
-    }),
-  };
+  const typed = tickedIn(draft, roster).map((userId) => ({
+    userId,
+    shareMinor: readAmount(draft.amounts[userId] ?? '', format).amountMinor,
+  }));
+  const amounts = { ...draft.amounts };
+  for (const { userId, shareMinor = 0 } of withRestSpread(amountMinor, typed)) {
+    amounts[userId] = formatAmount(shareMinor, format);
+  }
+  return { ...draft, amounts };
 }

@@ -1,13 +1,18 @@
 import {
   countedDays,
+  dayCountOf,
   formatDay,
   isAwayOn,
+  listInWords,
   livesHereOn,
+  msg,
+  participantsOf,
+  staysHereOn,
+  t,
   type Cost,
   type CostPeriod,
   type Day,
   type Member,
-  type SplitMethod,
 } from '@flatmate/core';
 import { useCallback, useMemo, type ReactNode } from 'react';
 import { useSection, useToday } from '../../../api/flat';
@@ -17,19 +22,35 @@ import {
   FieldGroup,
   Row,
   SegmentedSwitch,
+  SwitchRow,
   Text,
-  type Option,
 } from '../../../components';
 import { writtenShares } from '../shares-list';
 import { useWording } from '../wording';
-import type { SplitDraft, SplitRow } from './split-draft';
+import {
+  idsOf,
+  isForEveryone,
+  isMethod,
+  tickedIn,
+  withChoice,
+  type Roster,
+  type SplitChoice,
+  type SplitDraft,
+} from './split-draft';
 import { SplitLine } from './split-line';
 
-const METHODS: Option<SplitMethod>[] = [
-  { value: 'equal', label: 'Equally' },
-  { value: 'exact', label: 'Exact' },
-  { value: 'shares', label: 'Shares' },
-];
+const CHOICE_LABELS: Record<SplitChoice, string> = {
+  byExpense: msg('As shared|a refund is split as its expense was'),
+  equal: msg('Equally'),
+  exact: msg('Exact|split by exact amounts'),
+  shares: msg('Shares'),
+  byRoom: msg('By room'),
+  byItems: msg('By items'),
+};
+const BOXES: Partial<Record<SplitChoice, 'amounts' | 'weights'>> = {
+  exact: 'amounts',
+  shares: 'weights',
+};
 
 /** Why someone might not share a cost of that day. Under a period, the timeline tells of days away and moves in. */
 function markOf(
@@ -37,22 +58,40 @@ function markOf(
   date: Day | undefined,
   today: Day,
 ): string | undefined {
-  if (member.status === 'left') return 'has left the flat';
+  if (member.status === 'left') return t('has left the flat');
   if (date === undefined) return undefined;
   if (livesHereOn(member, date)) {
-    return isAwayOn(member, date) ? 'away on this date' : undefined;
+    return isAwayOn(member, date) ? t('away on this date') : undefined;
   }
+  if (staysHereOn(member, date)) return t('room is let on this date');
   const moveIn = member.stays.find(({ from }) => from && from > date)?.from;
-  if (!moveIn) return 'moved out by this date';
-  return `${moveIn > today ? 'moves' : 'moved'} in on ${formatDay(moveIn, today)}`;
+  if (!moveIn) return t('moved out by this date');
+  const day = formatDay(moveIn, today);
+  return moveIn > today
+    ? t('moves in on {day}', { day })
+    : t('moved in on {day}', { day });
+}
+
+function roomsOf(
+  { rooms, participants }: Cost,
+  userId: string,
+): string | undefined {
+  const days = participants?.find((sharer) => sharer.userId === userId)?.days;
+  const own = rooms?.filter(({ id }) =>
+    days?.some(({ roomId }) => roomId === id),
+  );
+  return (
+    own &&
+    (listInWords(own.map(({ name }) => name)) || t('no room on these days'))
+  );
 }
 
 interface SplitEditorProps {
   draft: SplitDraft;
+  choices: SplitChoice[];
+  roster: Roster;
   /** Who can be ticked. Anyone else has a line only while they are. */
   people: Member[];
-  /** Nobody is ticked: the days decide who shares it. */
-  isForEveryone: boolean;
   cost: Cost | undefined;
   problems: Record<string, string>;
   date: Day | undefined;
@@ -64,8 +103,9 @@ interface SplitEditorProps {
 
 export function SplitEditor({
   draft,
+  choices,
+  roster,
   people,
-  isForEveryone,
   cost,
   problems,
   date,
@@ -76,21 +116,44 @@ export function SplitEditor({
   const wording = useWording();
   const today = useToday();
   const members = useSection('members');
-  const { splitMethod } = draft;
-  const rows = draft.rows.filter(
-    ({ userId, isIncluded }) =>
-      isIncluded || people.some((person) => person.userId === userId),
+  const { choice, everyone } = draft;
+  const box = BOXES[choice];
+  const isFixed = isForEveryone(draft) || !isMethod(choice);
+  const { shares, footnote } = writtenShares(cost, wording);
+  const askedIds = tickedIn(draft, roster);
+  const includedIds =
+    cost && (isFixed || !draft.tickedIds)
+      ? idsOf(participantsOf(cost))
+      : askedIds;
+  const otherIds = isFixed
+    ? box
+      ? (roster.weighableIds ?? [])
+      : []
+    : idsOf(people);
+  const shown = members.filter(
+    ({ userId }) =>
+      userId in shares ||
+      askedIds.includes(userId) ||
+      otherIds.includes(userId),
   );
-  const isEveryoneIn = rows.every(({ isIncluded }) => isIncluded);
-  const replaceRows = useCallback(
-    (...changed: SplitRow[]) =>
+
+  // As one text, so that typing an amount does not give every line a new `toggle`.
+  const ticks = includedIds.join();
+  const toggle = useCallback(
+    (toggledId: string) =>
       onChange({
         ...draft,
-        rows: draft.rows.map(
-          (row) => changed.find(({ userId }) => userId === row.userId) ?? row,
+        copiedIds: null,
+        tickedIds: idsOf(members).filter(
+          (userId) => ticks.includes(userId) !== (userId === toggledId),
         ),
       }),
-    [draft, onChange],
+    [draft, members, ticks, onChange],
+  );
+  const type = useCallback(
+    (userId: string, text: string) =>
+      box && onChange({ ...draft, [box]: { ...draft[box], [userId]: text } }),
+    [draft, box, onChange],
   );
   const daysToday = useMemo(
     () =>
@@ -100,75 +163,93 @@ export function SplitEditor({
       ),
     [members, period],
   );
-  const { shares, footnote } = writtenShares(cost, wording);
-  const unlistedIds = Object.keys(shares).filter(
-    (userId) => isForEveryone && rows.every((row) => row.userId !== userId),
-  );
-
-  function lineOf(row: SplitRow): ReactNode {
-    const { userId } = row;
-    const member = members.find((known) => known.userId === userId);
-    // An edit that leaves the split alone keeps the days that were counted then.
+  // An edit that leaves the split alone keeps the days that were counted then.
+  const timelines = shown.map(({ userId }) => {
     const days =
       cost?.participants?.find((sharer) => sharer.userId === userId)?.days ??
       daysToday?.get(userId);
+    return period && days && { period, days };
+  });
+  const daysDiffer = timelines.some(
+    (line) => line && dayCountOf(line.days) < dayCountOf([line.period]),
+  );
+  const areResidentsIn = roster.residentIds.every((userId) =>
+    includedIds.includes(userId),
+  );
+
+  function lineOf(member: Member, place: number): ReactNode {
+    const { userId } = member;
+    const isIncluded = includedIds.includes(userId);
     return (
       <SplitLine
         key={userId}
-        {...{ row, splitMethod, wording }}
-        isFixed={isForEveryone}
-        mark={member && markOf(member, period ? undefined : date, today)}
+        {...{ userId, isIncluded, isFixed, wording }}
+        box={isIncluded || isFixed ? box : undefined}
+        text={(box && draft[box][userId]) ?? ''}
+        mark={
+          (cost && roomsOf(cost, userId)) ??
+          markOf(member, period ? undefined : date, today)
+        }
         share={shares[userId]}
-        timeline={period && days && { period, days }}
+        timeline={daysDiffer ? timelines[place] : undefined}
         problem={problems[userId]}
-        onChange={replaceRows}
+        onToggle={toggle}
+        onType={type}
       />
     );
   }
 
+  const label = t('Split|how a cost is divided');
   return (
     <Column>
       <FieldGroup
-        label="Split"
-        hint={[
-          period &&
-            splitMethod === 'exact' &&
-            'Exact amounts take no account of the days.',
-          isForEveryone &&
-            splitMethod === 'shares' &&
-            'A newcomer takes over the shares of whoever moved out, or else gets the average.',
-        ].find((hint) => typeof hint === 'string')}
+        label={label}
+        hint={
+          period && choice === 'exact'
+            ? t('Exact amounts take no account of the days.')
+            : undefined
+        }
       >
         <SegmentedSwitch
-          label="Split"
-          options={METHODS.filter(
-            ({ value }) => !isForEveryone || value !== 'exact',
-          )}
-          value={splitMethod}
-          onChange={(chosen) => onChange({ ...draft, splitMethod: chosen })}
+          label={label}
+          options={[...new Set([...choices, choice])].map((value) => ({
+            value,
+            label: t(CHOICE_LABELS[value]),
+          }))}
+          value={choice}
+          onChange={(chosen) =>
+            onChange(withChoice(draft, chosen, idsOf(shown)))
+          }
         />
       </FieldGroup>
+      {everyone !== undefined &&
+        isForEveryone({ ...draft, everyone: true }) && (
+          <SwitchRow
+            label={t('Everyone who lives here')}
+            value={everyone}
+            onChange={(isOn) =>
+              onChange({ ...draft, everyone: isOn, copiedIds: null })
+            }
+          />
+        )}
       <Row wrap gap={8}>
         {shortcuts}
-        {rows.length > 3 && !isForEveryone && (
+        {shown.length > 3 && !isFixed && (
           <Chip
-            label={isEveryoneIn ? 'Untick all' : 'Tick all'}
+            label={areResidentsIn ? t('Untick all') : t('Tick all')}
             onPress={() =>
-              replaceRows(
-                ...rows.map((row) => ({ ...row, isIncluded: !isEveryoneIn })),
-              )
+              onChange({
+                ...draft,
+                copiedIds: null,
+                tickedIds: areResidentsIn ? [] : null,
+              })
             }
           />
         )}
       </Row>
-      <Column gap={4} role="group" aria-label="Who shares it">
-        {rows.map(lineOf)}
+      <Column gap={4} role="group" aria-label={t('Who shares it')}>
+        {shown.map(lineOf)}
       </Column>
-      {unlistedIds.map((userId) => (
-        <Text key={userId} tone="muted">
-          {wording.nameOf(userId)} also has days in it: {shares[userId]}
-        </Text>
-      ))}
       {footnote !== undefined && <Text tone="muted">{footnote}</Text>}
     </Column>
   );

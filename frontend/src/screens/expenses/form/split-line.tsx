@@ -1,4 +1,4 @@
-import type { CostPeriod, DaySpan, SplitMethod } from '@flatmate/core';
+import { t, type CostPeriod, type DaySpan } from '@flatmate/core';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import {
@@ -15,7 +15,6 @@ import { styleFor } from '../../../theme';
 import { DaysBar } from '../days-bar';
 import type { Wording } from '../wording';
 import { LineBox } from './line-box';
-import type { SplitRow } from './split-draft';
 
 const styles = StyleSheet.create({
   person: {
@@ -33,24 +32,25 @@ const styles = StyleSheet.create({
 const roomForName = styleFor((fontScale) => ({ flexBasis: 110 * fontScale }));
 
 interface PersonProps {
-  row: SplitRow;
+  userId: string;
+  isIncluded: boolean;
   name: string;
   /** "away", "moves in Wed 21 Apr". */
   mark: string | undefined;
   /** They cannot be unticked. */
   isFixed: boolean;
-  onChange: (row: SplitRow) => void;
+  onToggle: (userId: string) => void;
 }
 
 /** Apart from the share beside it, which changes with every digit of the amount. */
 const Person = memo(function Person({
-  row,
+  userId,
+  isIncluded,
   name,
   mark,
   isFixed,
-  onChange,
+  onToggle,
 }: PersonProps): ReactNode {
-  const { isIncluded } = row;
   const { fontScale } = useWindowDimensions();
   const style = [styles.person, roomForName(fontScale)];
   const label = (
@@ -70,7 +70,7 @@ const Person = memo(function Person({
     <Touchable
       role="checkbox"
       aria-checked={isIncluded}
-      onPress={() => onChange({ ...row, isIncluded: !isIncluded })}
+      onPress={() => onToggle(userId)}
       style={style}
     >
       <CheckMark checked={isIncluded} />
@@ -80,52 +80,48 @@ const Person = memo(function Person({
 });
 
 interface SplitLineProps extends Omit<PersonProps, 'name'> {
-  splitMethod: SplitMethod;
+  /** What is typed on this line, if anything. */
+  box: 'amounts' | 'weights' | undefined;
+  text: string;
   /** As it is written. */
   share: string | undefined;
   timeline: { period: CostPeriod; days: DaySpan[] } | undefined;
   problem: string | undefined;
   wording: Wording;
+  onType: (userId: string, text: string) => void;
 }
 
 export const SplitLine = memo(function SplitLine({
-  row,
-  mark,
-  isFixed,
-  splitMethod,
+  box,
+  text,
   share,
   timeline,
   problem,
   wording: { format, myId, nameOf },
-  onChange,
+  onType,
+  ...person
 }: SplitLineProps): ReactNode {
-  const { userId, isIncluded } = row;
+  const { userId, isIncluded } = person;
   const name = nameOf(userId);
-  const isInvalid = problem !== undefined;
+  const isAmount = box === 'amounts';
   return (
     <Box testID="split-line">
       <Row wrap gap={8}>
-        <Person
-          {...{ row, mark, isFixed, onChange }}
-          name={listedName(name, userId === myId)}
-        />
-        {isIncluded && splitMethod === 'exact' && (
+        <Person {...person} name={listedName(name, userId === myId)} />
+        {box && (
           <LineBox
-            {...{ format, isInvalid }}
-            label={`Amount for ${name}`}
-            value={row.exact}
-            onChange={(exact) => onChange({ ...row, exact })}
+            format={isAmount ? format : undefined}
+            isInvalid={problem !== undefined}
+            label={
+              isAmount
+                ? t('Amount for {name}', { name })
+                : t('Shares for {name}', { name })
+            }
+            value={text}
+            onChange={(typed) => onType(userId, typed)}
           />
         )}
-        {isIncluded && splitMethod === 'shares' && (
-          <LineBox
-            isInvalid={isInvalid}
-            label={`Shares for ${name}`}
-            value={row.weight}
-            onChange={(weight) => onChange({ ...row, weight })}
-          />
-        )}
-        {splitMethod !== 'exact' && (isIncluded || share !== undefined) && (
+        {!isAmount && (isIncluded || box || share !== undefined) && (
           <Text variant="title" tabular style={styles.share}>
             {share}
           </Text>

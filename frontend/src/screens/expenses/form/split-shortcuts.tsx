@@ -2,31 +2,40 @@ import {
   formatAmount,
   lastSplitFor,
   sumOf,
-  type Member,
-  type SplitInput,
+  t,
+  type Dated,
 } from '@flatmate/core';
 import type { ReactNode } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useNamedSplits } from '../../../api/expenses';
-import { useMyId, useSection } from '../../../api/flat';
-import { useMoney } from '../../../api/money';
+import { useMyId, useSection, useToday } from '../../../api/flat';
 import { Chip } from '../../../components';
-import { splitOf, type CostDraft } from './cost-draft';
-import { splitDraftOf } from './split-draft';
+import type { CostDraft } from './cost-draft';
+import {
+  splitDraftLike,
+  splitOf,
+  type Roster,
+  type SplitDraft,
+  type StoredSplit,
+} from './split-draft';
+import { useBooks } from './use-books';
 
 interface SplitShortcutsProps {
   form: UseFormReturn<CostDraft>;
-  people: Member[];
+  roster: Roster;
   offersLastSplit: boolean;
+  onChange: (draft: SplitDraft) => void;
 }
 
 /** Chips that fill in a whole split: the flat's named ones, and the one used last time. */
 export function SplitShortcuts({
   form,
-  people,
+  roster,
   offersLastSplit,
+  onChange,
 }: SplitShortcutsProps): ReactNode {
-  const { format } = useMoney();
+  const books = useBooks();
+  const today = useToday();
   const named = useNamedSplits();
   const description = useWatch({ control: form.control, name: 'description' });
   const last = lastSplitFor(useSection('ledger').entries, {
@@ -34,23 +43,19 @@ export function SplitShortcuts({
     description,
   });
 
-  function fillIn(like: SplitInput): void {
+  function fillIn(like: StoredSplit, dated: Dated): void {
     const { split, amount } = form.getValues();
-    const roster = {
-      userIds: split.rows.map(({ userId }) => userId),
-      nameableIds: people
-        .filter(({ status }) => status === 'active')
-        .map(({ userId }) => userId),
-    };
-    form.setValue('split', splitDraftOf(roster, format, like), {
-      shouldDirty: true,
-    });
+    const filled = splitDraftLike(like, dated, books);
+    const leavesNobodyOut = roster.residentIds.every(
+      (userId) => filled.copiedIds?.includes(userId) ?? true,
+    );
+    onChange({ ...filled, everyone: split.everyone && leavesNobodyOut });
     // Exact shares mean nothing without the amount that they add up to.
     if (like.splitMethod === 'exact' && amount === '') {
       const amountMinor = sumOf(
         like.participants.map(({ shareMinor = 0 }) => shareMinor),
       );
-      form.setValue('amount', formatAmount(amountMinor, format), {
+      form.setValue('amount', formatAmount(amountMinor, books.format), {
         shouldValidate: true,
       });
     }
@@ -63,14 +68,14 @@ export function SplitShortcuts({
           key={split.id}
           icon="bookmark-outline"
           label={split.name}
-          onPress={() => fillIn(split)}
+          onPress={() => fillIn(split, { date: today })}
         />
       ))}
       {offersLastSplit && last && (
         <Chip
           icon="history"
-          label="Same split as last time"
-          onPress={() => fillIn(splitOf(last))}
+          label={t('Same split as last time')}
+          onPress={() => fillIn(splitOf(last), last)}
         />
       )}
     </>

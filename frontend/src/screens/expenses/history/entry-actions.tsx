@@ -1,10 +1,19 @@
-import { mayChangeCost, mayRecordOrVoid, type Entry } from '@flatmate/core';
+import {
+  isSpending,
+  mayChangeCost,
+  mayRecordPayment,
+  t,
+  titleOf,
+  type Entry,
+} from '@flatmate/core';
 import type { ReactNode } from 'react';
 import { useStrikeEntry } from '../../../api/expenses';
+import { useSection } from '../../../api/flat';
 import { Button, confirm, Row, showToast, Text } from '../../../components';
 import { useAppNavigation } from '../../../navigation/hooks';
+import { deleteAfterAsking } from '../../delete-after-asking';
 import { useAuthority, useWording } from '../wording';
-import { struckWordFor } from './entry-card';
+import { RefundLinks } from './refund-links';
 
 const ACTION = { kind: 'tonal', style: { flexGrow: 1 } } as const;
 
@@ -12,48 +21,66 @@ export function EntryActions({ entry }: { entry: Entry }): ReactNode {
   const navigation = useAppNavigation();
   const authority = useAuthority();
   const { nameOf } = useWording();
+  const members = useSection('members');
   const strike = useStrikeEntry();
   const isExpense = entry.kind !== 'settlement';
   const isAllowed = isExpense
     ? mayChangeCost(entry, authority)
-    : mayRecordOrVoid(entry, authority);
+    : mayRecordPayment(entry, authority, members);
   const canChange = isAllowed && !entry.deletedAt;
-  const verb = isExpense ? 'Delete' : 'Void';
+  const hasForm = isExpense && !entry.evensCents;
 
-  async function askAndStrike(): Promise<void> {
-    const marked = struckWordFor(entry);
-    const name = isExpense ? `“${entry.description}”` : null;
+  const askAndDelete = (name: string): Promise<boolean> =>
+    deleteAfterAsking({
+      name,
+      consequence: t(
+        'It stays in the history, marked as deleted, and no longer counts in anyone’s balance.',
+      ),
+      remove: () => strike.attempt(entry),
+    });
+
+  async function askAndVoid(): Promise<void> {
     const isSure = await confirm({
-      title: `${verb} ${name ?? 'this payment'}?`,
-      message: `It stays in the history, marked as ${marked}, and no longer counts in anyone’s balance.`,
-      confirmLabel: verb,
+      title: t('Void this payment?'),
+      message: t(
+        'It stays in the history, marked as voided, and no longer counts in anyone’s balance.',
+      ),
+      confirmLabel: t('Void|cancel a payment'),
       destructive: true,
     });
-    if (isSure && (await strike.attempt(entry))) {
-      showToast(`${name ?? 'Payment'} ${marked}`);
-    }
+    if (isSure && (await strike.attempt(entry))) showToast(t('Payment voided'));
   }
 
   return (
     <>
       <Row wrap gap={8}>
-        {isExpense && canChange && (
+        {hasForm && canChange && (
           <Button
             {...ACTION}
             icon="pencil-outline"
-            label="Edit"
+            label={t('Edit')}
             onPress={() =>
               navigation.navigate('EditExpense', { entryId: entry.id })
             }
           />
         )}
-        {isExpense && (
+        {hasForm && !entry.refundOf && (
           <Button
             {...ACTION}
             icon="content-copy"
-            label="Duplicate"
+            label={t('Duplicate|make a copy')}
             onPress={() =>
               navigation.navigate('AddExpense', { duplicateOf: entry.id })
+            }
+          />
+        )}
+        {isSpending(entry) && (
+          <Button
+            {...ACTION}
+            icon="cash-refund"
+            label={t('Refund')}
+            onPress={() =>
+              navigation.navigate('AddExpense', { refundOf: entry.id })
             }
           />
         )}
@@ -61,19 +88,24 @@ export function EntryActions({ entry }: { entry: Entry }): ReactNode {
           <Button
             kind="text"
             destructive
-            label={verb}
+            label={isExpense ? t('Delete') : t('Void|cancel a payment')}
             loading={strike.isPending}
-            onPress={() => void askAndStrike()}
+            onPress={() =>
+              void (isExpense ? askAndDelete(titleOf(entry)) : askAndVoid())
+            }
           />
         )}
       </Row>
       {!isAllowed && !entry.deletedAt && (
         <Text tone="muted">
           {isExpense
-            ? `Only ${nameOf(entry.createdBy)}, who added it, or the admin can change it.`
-            : 'Only these two, or the admin, can void it.'}
+            ? t('Only {name}, who added it, or the admin can change it.', {
+                name: nameOf(entry.createdBy),
+              })
+            : t('Only these two, or the admin, can void it.')}
         </Text>
       )}
+      {isExpense && <RefundLinks expense={entry} />}
     </>
   );
 }
