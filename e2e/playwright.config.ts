@@ -7,6 +7,10 @@ export default defineConfig({
   workers: process.env.CI ? 2 : 1,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
+  projects: [
+    { name: 'chromium', testIgnore: 'webkit/**' },
+    { name: 'webkit', testDir: 'webkit' },
+  ],
   use: {
     ...PHONE,
     actionTimeout: 15_000,

@@ -1,38 +1,21 @@
-import { once } from 'node:events';
-import { connect, createServer, type AddressInfo } from 'node:net';
 import type { Browser, Page } from '@playwright/test';
+import { startRelay } from './relay.ts';
 
 /** What the server sends until a first visit falls quiet. Counted on the wire, so the service worker's downloads are included. */
 export async function firstVisitBytes(
   browser: Browser,
   serverUrl: string,
 ): Promise<number> {
-  const { hostname, port } = new URL(serverUrl);
-  let bytes = 0;
-  const relay = createServer((visitor) => {
-    const server = connect(Number(port), hostname);
-    server.on('data', (chunk) => (bytes += chunk.length));
-    for (const socket of [visitor, server]) {
-      socket.on('error', () => visitor.destroy());
-    }
-    visitor
-      .on('close', () => server.destroy())
-      .pipe(server)
-      .pipe(visitor);
-  }).listen(0, '127.0.0.1');
-  await once(relay, 'listening');
-
+  const relay = await startRelay(serverUrl);
   const page = await browser.newPage();
-  await page.goto(
-    `http://127.0.0.1:${(relay.address() as AddressInfo).port}/app/`,
-  );
+  await page.goto(`${relay.url}/app/`);
   await page.getByRole('heading').first().waitFor();
-  for (let seen = 0; seen < bytes; await page.waitForTimeout(2_000)) {
-    seen = bytes;
+  for (let seen = 0; seen < relay.bytes; await page.waitForTimeout(2_000)) {
+    seen = relay.bytes;
   }
   await page.close();
   relay.close();
-  return bytes;
+  return relay.bytes;
 }
 
 /** Runs in the page, as React's developer tools do. */

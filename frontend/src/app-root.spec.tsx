@@ -1,63 +1,31 @@
-import { fork } from 'node:child_process';
-import { once } from 'node:events';
+import { t } from '@flatmate/core';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import DateTimePicker, {
   DateTimePickerAndroid,
 } from '@react-native-community/datetimepicker';
-import {
-  act,
-  fireEvent,
-  render,
-  screen,
-  waitFor,
-} from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import * as Notifications from 'expo-notifications';
 import * as SecureStore from 'expo-secure-store';
 import { shareAsync } from 'expo-sharing';
 import { BackHandler, Linking, Platform, Share } from 'react-native';
+import {
+  find,
+  launch,
+  press,
+  type,
+  withLivedInFlat,
+} from './testing/phone-app';
 import { signIn } from './session/auth';
-import { followSession, openFlat, startFromCache } from './session/open-flat';
-import { queryClient } from './session/query-client';
-import { currentSession, endSession } from './session/session';
-import { App } from './app-root';
+import { followSession, openFlat } from './session/open-flat';
+import { currentSession } from './session/session';
 import { FLAT_ROUTES } from './navigation/routes';
-// The app loads this later and hides why that failed; here a missing stand-in is named at once.
-import './screens/rest';
 import { changePreferences } from './push/preferences';
 import { disk } from './testing/phone-files';
 import { phone } from './testing/phone-notifications';
 
-// React Native's own networking does not run under Jest.
-jest.mock('axios', () =>
-  jest.requireActual('../node_modules/axios/dist/node/axios.cjs'),
-);
-jest.mock('socket.io-client', () => ({
-  io: () => ({ active: true, on() {}, close() {} }),
-}));
-
-const PATIENTLY = { timeout: 15_000 };
-let server, flat;
+const flat = withLivedInFlat();
 const backHandlers = [];
-const complaints = [];
-
-beforeAll(async () => {
-  server = fork(`${__dirname}/testing/lived-in-server.mts`, {
-    execArgv: ['--import', 'tsx'],
-  });
-  const exit = once(server, 'exit').then(() =>
-    Promise.reject(new Error('The server did not start')),
-  );
-  [flat] = await Promise.race([once(server, 'message'), exit]);
-  queryClient.setDefaultOptions({
-    queries: { ...queryClient.getDefaultOptions().queries, gcTime: Infinity },
-    mutations: {
-      ...queryClient.getDefaultOptions().mutations,
-      gcTime: Infinity,
-    },
-  });
-  await startFromCache();
-});
 
 beforeEach(() => {
   jest
@@ -68,26 +36,8 @@ beforeEach(() => {
         remove: () => backHandlers.splice(backHandlers.indexOf(handler), 1),
       };
     });
-  // Syncs land whenever the server answers; any other complaint from React fails the test.
-  jest.spyOn(console, 'error').mockImplementation((...words) => {
-    if (!/act\(/.test(words[0])) complaints.push(words.join(' '));
-  });
 });
 
-afterEach(() => expect(complaints.splice(0)).toEqual([]));
-
-afterAll(async () => {
-  await endSession();
-  await followSession();
-  server.disconnect();
-  await once(server, 'exit');
-});
-
-const find = (text) => screen.findAllByText(text, {}, PATIENTLY);
-const press = async (role, name) =>
-  fireEvent.press(await screen.findByRole(role, { name }, PATIENTLY));
-const type = (label, text) =>
-  fireEvent.changeText(screen.getByLabelText(label), text);
 const pressBack = () =>
   act(async () => void backHandlers.findLast((handler) => handler()));
 
@@ -104,19 +54,14 @@ async function pick(field, moment) {
   if (Platform.OS === 'ios') await press('button', 'Done');
 }
 
-function launch(path = '') {
-  Linking.getInitialURL.mockResolvedValue(`flatmate://${path}`);
-  render(<App />);
-}
-
 describe('before there is a flat', () => {
   test('an invite link leads through sign-up to its flat, with the token in the keychain', async () => {
     launch(`join/${flat.inviteCode.toLowerCase()}`);
     await find(/You have been invited/);
-    type('Your name', 'Dev');
-    type('E-mail', 'dev@example.com');
-    type('Password', flat.password);
-    type('Server address', flat.serverUrl);
+    await type('Your name', 'Dev');
+    await type('E-mail', 'dev@example.com');
+    await type('Password', flat.password);
+    await type('Server address', flat.serverUrl);
     await press('button', 'Create account');
 
     await find('Join Elm St');
@@ -159,11 +104,10 @@ describe('in a flat', () => {
           .replace(/\/:\w+\?/g, '')
           .replace(/:(\w+)/g, (_match, param) => flat.ids[param]),
       );
-      await screen.findByRole('button', { name: 'Back' }, PATIENTLY);
-      if (typeof title === 'string') await find(title);
-      await waitFor(
-        () => expect(screen.queryAllByLabelText('Loading').length).toBe(0),
-        PATIENTLY,
+      await screen.findByRole('button', { name: 'Back' });
+      if (typeof title === 'string') await find(t(title));
+      await waitFor(() =>
+        expect(screen.queryAllByLabelText('Loading').length).toBe(0),
       );
       expect(screen.queryAllByText('Try again').length).toBe(0);
     },
@@ -171,16 +115,13 @@ describe('in a flat', () => {
 
   test('tabs count what needs me', async () => {
     launch();
-    await screen.findByRole('tab', { name: 'Chores, 1 due' }, PATIENTLY);
+    await screen.findByRole('tab', { name: 'Chores, 1 due' });
     await screen.findByRole('tab', { name: 'Polls, 1 awaiting your vote' });
   });
 
   test('the back button closes a sheet, then asks before a draft is lost', async () => {
     launch('expenses/new');
-    fireEvent.changeText(
-      await screen.findByLabelText('Description', {}, PATIENTLY),
-      'Soap',
-    );
+    await type('Description', 'Soap');
     await press('button', /^Paid by/);
     await screen.findByRole('button', { name: 'Close' });
     await pressBack();
@@ -191,7 +132,7 @@ describe('in a flat', () => {
     expect(screen.getByLabelText('Description').props.value).toBe('Soap');
     await pressBack();
     await press('button', 'Discard');
-    await screen.findByRole('tab', { name: 'Home' }, PATIENTLY);
+    await screen.findByRole('tab', { name: 'Home' });
   });
 
   test('the system’s pickers set the day and time that they show', async () => {
@@ -211,7 +152,7 @@ describe('in a flat', () => {
         listener({ url: `flatmate://polls/${flat.ids.pollId}` });
       }
     });
-    await screen.findByRole('radio', { name: 'Yes' }, PATIENTLY);
+    await screen.findByRole('radio', { name: 'Yes' });
   });
 
   test('the share sheet gets the invite link', async () => {
@@ -227,7 +168,7 @@ describe('in a flat', () => {
   test('an export goes to the share sheet, and comes back through the file picker', async () => {
     launch(FLAT_ROUTES.ImportExport.path);
     await press('button', 'Export CSV');
-    await waitFor(() => expect(shareAsync).toHaveBeenCalled(), PATIENTLY);
+    await waitFor(() => expect(shareAsync).toHaveBeenCalled());
     const csv = disk.get(shareAsync.mock.calls[0][0]);
     expect(csv).toContain('Pizza');
 
@@ -247,14 +188,13 @@ describe('in a flat', () => {
     await changePreferences({ hasAsked: false });
     Notifications.requestPermissionsAsync.mockClear();
     launch();
-    await waitFor(
-      () => expect(Notifications.requestPermissionsAsync).toHaveBeenCalled(),
-      PATIENTLY,
+    await waitFor(() =>
+      expect(Notifications.requestPermissionsAsync).toHaveBeenCalled(),
     );
 
     screen.unmount();
     launch('settings');
-    await screen.findByRole('button', { name: /notifications/i }, PATIENTLY);
+    await screen.findByRole('button', { name: /notifications/i });
     expect(Notifications.requestPermissionsAsync).toHaveBeenCalledTimes(1);
     phone.reset();
   });
