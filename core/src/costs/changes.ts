@@ -5,6 +5,7 @@ import type { RecurringBill } from '../contract/bills.ts';
 import type { CostItem, PlainCost } from '../contract/costs.ts';
 import type { ExpenseContent } from '../contract/expenses.ts';
 import { msg, t } from '../language/index.ts';
+import { withoutEach } from '../rebase-edit.ts';
 import {
   describeCover,
   describeMethod,
@@ -134,15 +135,6 @@ function describeItem(item: CostItem, { name, money }: CostWords): string {
   });
 }
 
-/** What is left of a list once each line of the other has cancelled one like it. */
-function without(lines: string[], others: string[]): string[] {
-  const left = [...lines];
-  for (const line of others) {
-    if (left.includes(line)) left.splice(left.indexOf(line), 1);
-  }
-  return left;
-}
-
 /** What an edit of an expense or a bill changed, from what to what, down to each person's share. */
 export function describeChanges(
   { before, after }: CostChange,
@@ -179,10 +171,10 @@ export function describeChanges(
     ...Object.values(FIELD_WORDS).map((field) =>
       field ? change(t(field[0]), field[1]) : [],
     ),
-    without(itemsBefore, itemsAfter).map((item) =>
+    withoutEach(itemsBefore, itemsAfter).map((item) =>
       t('Item removed: {item}', { item }),
     ),
-    without(itemsAfter, itemsBefore).map((item) =>
+    withoutEach(itemsAfter, itemsBefore).map((item) =>
       t('Item added: {item}', { item }),
     ),
     ...[...new Set(sharerIds)].map((userId) =>

@@ -4,7 +4,6 @@ import type {
   Entry,
   EntryContent,
   Expense,
-  PlannedPayment,
   Settlement,
 } from '../contract/entries.ts';
 import type { ExpenseContent } from '../contract/expenses.ts';
@@ -23,13 +22,6 @@ export function mayChangeCost(
   { userId, adminId }: Authority,
 ): boolean {
   return userId === createdBy || userId === adminId;
-}
-
-export function mayRecordOrVoid(
-  { fromId, toId }: Omit<PlannedPayment, 'amountMinor'>,
-  { userId, adminId }: Authority,
-): boolean {
-  return [fromId, toId, adminId].includes(userId);
 }
 
 export type EntryOrigin = Pick<

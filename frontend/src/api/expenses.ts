@@ -10,7 +10,6 @@ import {
   type NamedSplitEdit,
   type NewExpense,
   type NewNamedSplit,
-  type ResplitList,
   type StatementPage,
 } from '@flatmate/core';
 import {
@@ -137,20 +136,6 @@ export function useSaveNamedSplit(): Write<
 
 export function useDeleteNamedSplit(): Write<string, NamedSplit> {
   return useWrite((id) => ({ method: 'DELETE', path: `/splits/${id}` }));
-}
-
-export function useResplitOffers(): UseQueryResult<ResplitList> {
-  return useQuery({
-    queryKey: ['ledger', 'resplits'],
-    queryFn: () => request<ResplitList>({ path: '/ledger/resplits' }),
-  });
-}
-
-export function useDeclineResplit(): Write<string, Expense> {
-  return useWrite((id) => ({
-    method: 'DELETE',
-    path: `/ledger/resplits/${id}`,
-  }));
 }
 
 /** Deletes an expense or voids a payment. */

@@ -146,23 +146,15 @@ export function draftToReview(
   };
 }
 
-/** A weight can wait for someone who is yet to come, and is still needed by someone who has days in the last entry. */
 export function billRosterOf(
   next: Dated,
   books: FlatBooks,
   bill?: RecurringBill,
 ): Roster {
-  const recentIds = bill?.lastPostedDay
-    ? residentsOf(datedOn(bill, bill.lastPostedDay), books.people)
-    : [];
   return {
     residentIds: residentsOf(next, books.people),
-    weighableIds: idsOf(
-      whoCanBeNamed(
-        books,
-        recentIds.filter((id) => !idsOf(bill?.shares ?? []).includes(id)),
-      ),
-    ),
+    weighableIds: idsOf(whoCanBeNamed(books, [])),
+    awaitedIds: bill?.review?.reason === 'weight' ? bill.review.userIds : [],
   };
 }
 

@@ -43,8 +43,10 @@ export const EQUAL_AMONG_RESIDENTS: SplitDraft = {
 export interface Roster {
   /** Those who are in until the user says otherwise. */
   residentIds: string[];
-  /** Others to whom a bill for everyone can already, or still, give a weight. */
+  /** Others to whom a bill for everyone can give a weight ahead of their days. */
   weighableIds?: string[];
+  /** Those whose weight its review waits for, though they may have left again. */
+  awaitedIds?: string[];
 }
 
 export type StoredSplit = SplitInput & SharingInput;
@@ -111,7 +113,7 @@ export function splitDraftLike(
 
 export function tickedIn(
   draft: SplitDraft,
-  { residentIds, weighableIds = [] }: Roster,
+  { residentIds, weighableIds = [], awaitedIds = [] }: Roster,
 ): string[] {
   const { choice, tickedIds, copiedIds, weights } = draft;
   if (!isForEveryone(draft)) {
@@ -120,10 +122,9 @@ export function tickedIn(
       residentIds.filter((userId) => copiedIds?.includes(userId) ?? true)
     );
   }
-  const weighedIds = weighableIds.filter(
-    (userId) => choice === 'shares' && weights[userId]?.trim(),
-  );
-  return [...new Set([...residentIds, ...weighedIds])];
+  if (choice === 'equal') return residentIds;
+  const weighedIds = weighableIds.filter((userId) => weights[userId]?.trim());
+  return [...new Set([...residentIds, ...awaitedIds, ...weighedIds])];
 }
 
 /** Shares begin at one each. Whoever comes in after that has none until it is typed. */
