@@ -2,6 +2,7 @@ import {
   claimedNameOf,
   claimOpenUntil,
   DAYS_TO_TAKE_BACK,
+  ERASED_NAME,
   findPerson,
   lastDayOf,
   LIMITS,
@@ -28,8 +29,6 @@ import { Writer } from '../write/writer.ts';
 import { underTodaysIds } from './former-selves.ts';
 import { MembersService, openOwnFlat } from './members.service.ts';
 
-/** Stands in, for the admin to correct, where the name went with its claimer's account. */
-const ERASED_NAME = '?';
 const MOST_CLAIMS_SHOWN = 10;
 
 interface Whom {

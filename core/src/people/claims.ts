@@ -3,6 +3,8 @@ import { dayAt } from '../calendar/zone.ts';
 import type { Member } from '../contract/people.ts';
 
 export const DAYS_TO_TAKE_BACK = 30;
+/** Stands in, for the admin to correct, where a claimed name went with its claimer's account. */
+export const ERASED_NAME = '?';
 
 /** An id that once stood for a member: a name that they claimed or were merged with, or someone who wrongly claimed them. */
 export interface FormerSelf {

@@ -9,7 +9,8 @@ import { tooManyStays, uniteStays, withStayDates } from './stays.ts';
 type Days = Pick<Member, 'stays' | 'absences'>;
 type Person = Days & Pick<Member, 'status'>;
 
-function unitedStays(member: Person, name: Person): Stay[] {
+/** Of two last days to come, the earlier stands. */
+export function mergedStays(member: Person, name: Person): Stay[] {
   const stays = uniteStays(member.stays, name.stays);
   const firstDay = stays.at(-1)?.from ?? '';
   const [movedOut] = [member, name]
@@ -20,7 +21,7 @@ function unitedStays(member: Person, name: Person): Stay[] {
   return movedOut ? withStayDates(stays, { movedOut }) : stays;
 }
 
-/** The days of two who turn out to be one person. Of two last days to come, the earlier stands. */
+/** The days of two who turn out to be one person. */
 export function uniteDays(member: Person, name: Person): Days {
   const further = name.absences.filter(
     ({ from, to, letTo }) =>
@@ -37,7 +38,7 @@ export function uniteDays(member: Person, name: Person): Days {
       ),
     );
   }
-  const stays = unitedStays(member, name);
+  const stays = mergedStays(member, name);
   if (stays.length > LIMITS.stays) throw tooManyStays();
   return { stays, absences };
 }

@@ -1,5 +1,5 @@
 import {
-  countOf,
+  t,
   type AccountEdit,
   type DeletionOutlook,
   type EmailChange,
@@ -30,9 +30,12 @@ export async function signOut(): Promise<void> {
   const isAgreed =
     unsent === 0 ||
     (await confirm({
-      title: 'Sign out?',
-      message: `${countOf(unsent, 'change')} on this phone ${unsent === 1 ? 'has' : 'have'} not been sent yet and will be lost.`,
-      confirmLabel: 'Sign out',
+      title: t('Sign out?'),
+      message: t(
+        '{count, plural, one {# change on this phone has} other {# changes on this phone have}} not been sent yet and will be lost.',
+        { count: unsent },
+      ),
+      confirmLabel: t('Sign out'),
       destructive: true,
     }));
   if (!isAgreed) return;
@@ -72,8 +75,8 @@ export function useDeleteAccount(): (
       query: { confirm: String(isBalanceAgreed) },
     }),
     {
-      confirmTitle: 'Delete anyway?',
-      confirmLabel: 'Delete anyway',
+      confirmTitle: t('Delete anyway?'),
+      confirmLabel: t('Delete anyway'),
       syncsAfter: false,
     },
   );

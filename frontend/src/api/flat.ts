@@ -3,6 +3,7 @@ import {
   distinctNames,
   FORMER_FLATMATE,
   required,
+  t,
   type Day,
   type Flat,
   type FlatSnapshot,
@@ -134,7 +135,7 @@ export function useActiveMembers(): Member[] {
 /** Gives any member's or pot's name, former ones included. Stays the same function until a name changes. */
 export function useNameOf(): (userId: string) => string {
   const names = useSnapshotDigest(selectNames);
-  return useCallback((userId) => names[userId] ?? FORMER_FLATMATE, [names]);
+  return useCallback((userId) => names[userId] ?? t(FORMER_FLATMATE), [names]);
 }
 
 function selectNames({

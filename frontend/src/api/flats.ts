@@ -49,6 +49,10 @@ export function readInvite(code: string): Promise<Invite> {
   return queryClient.fetchQuery({ ...inviteQuery(code), staleTime: 0 });
 }
 
+export function knownInvite(code: string): Promise<Invite> {
+  return queryClient.ensureQueryData(inviteQuery(code));
+}
+
 export function useInvite(code: string): UseQueryResult<Invite> {
   return useQuery(inviteQuery(code));
 }

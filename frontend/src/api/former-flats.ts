@@ -1,8 +1,10 @@
-import type {
-  FormerFlat,
-  FormerStatement,
-  NewSettlement,
+import {
+  t,
+  type FormerFlat,
+  type FormerStatement,
+  type NewSettlement,
 } from '@flatmate/core';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import {
   useInfiniteQuery,
   useQuery,
@@ -11,23 +13,41 @@ import {
 } from '@tanstack/react-query';
 import { queryClient } from '../session/query-client';
 import { request } from '../session/request';
+import { FORMER_FLATS_KEY as KEY } from '../session/session';
 import { useUser } from './account';
 import { useWrite, type Write } from './write';
 
-const KEY = 'former-flats';
 const pathOf = (flatId: string): string =>
   `/me/former-flats/${encodeURIComponent(flatId)}`;
 
 /** No live channel reaches a former flat, so it is read again whenever it is opened. */
 const ALWAYS_FRESH = { staleTime: 0, refetchOnMount: 'always' } as const;
 
-export function useFormerFlats(): FormerFlat[] {
-  const { data } = useQuery({
-    queryKey: [KEY, useUser()?.id],
-    queryFn: () => request<FormerFlat[]>({ path: '/me/former-flats' }),
+interface FormerFlats {
+  flats: FormerFlat[];
+  /** Why they could not be read. They are then as this phone last saw them. */
+  error: unknown;
+}
+
+export function useFormerFlats(): FormerFlats {
+  const userId = useUser()?.id ?? '';
+  const stored = useQuery({
+    queryKey: [KEY, 'stored', userId],
+    queryFn: async (): Promise<FormerFlat[]> =>
+      JSON.parse((await AsyncStorage.getItem(KEY)) ?? '{}')[userId] ?? [],
+  });
+  const { data, error } = useQuery({
+    queryKey: [KEY, userId],
+    async queryFn() {
+      const flats = await request<FormerFlat[]>({ path: '/me/former-flats' });
+      AsyncStorage.setItem(KEY, JSON.stringify({ [userId]: flats })).catch(
+        () => undefined,
+      );
+      return flats;
+    },
     ...ALWAYS_FRESH,
   });
-  return data ?? [];
+  return { flats: data ?? stored.data ?? [], error };
 }
 
 export function useFormerStatement(
@@ -52,8 +72,8 @@ export function useFormerPayment(
 ): Write<NewSettlement, unknown> {
   const path = `${pathOf(flatId)}/settlements`;
   return useWrite((body) => ({ method: 'POST', path, body }), {
-    confirmTitle: 'Record it again?',
-    confirmLabel: 'Record anyway',
+    confirmTitle: t('Record it again?'),
+    confirmLabel: t('Record anyway'),
     syncsAfter: false,
   });
 }

@@ -54,9 +54,12 @@ export function useMergeName(userId: string): Write<string, unknown> {
   return useWrite((toUserId) => ({ method: 'POST', path, body: { toUserId } }));
 }
 
-export function useTakeClaimBack(userId: string): Write<void, unknown> {
-  const path = `${useMemberPath(userId)}/claim`;
-  return useWrite(() => ({ method: 'DELETE', path }));
+export function useDeleteName(): Write<string, unknown> {
+  const path = `${useFlatPath()}/members`;
+  return useWrite((userId) => ({
+    method: 'DELETE',
+    path: `${path}/${userId}/name`,
+  }));
 }
 
 export function useAddAbsence(): Write<NewAbsence, AbsenceAnswer> {

@@ -94,6 +94,7 @@ export const FLAT_ROUTES = {
   Member: route<With<'userId'>>('people/:userId', msg('Flatmate')),
   Newcomer: route<With<'userId'>>('people/:userId/moving-in', msg('Moving in')),
   Leaving: route<With<'userId'>>('people/:userId/moving-out', msg('Moving out')),
+  Claims: route<With<'userId'>>('people/:userId/claims', msg('Wrong claim')),
   FormerFlat: SETUP_ROUTES.FormerFlat,
   Rooms: route('rooms', msg('Rooms')),
   Replace: route<With<'userId'> | undefined>('rooms/replace', msg('Replace a flatmate')),

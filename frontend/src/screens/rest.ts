@@ -24,6 +24,7 @@ export { ImportPreviewScreen } from './import/preview-screen';
 export { AbsencesScreen } from './people/absences-screen';
 export { FlatSetupScreen } from './people/arriving/flat-setup-screen';
 export { NewcomerScreen } from './people/arriving/newcomer-screen';
+export { ClaimsScreen } from './people/claims/claims-screen';
 export { FirstEveningScreen } from './people/first-evening/first-evening-screen';
 export { FormerFlatScreen } from './people/leaving/former-flat-screen';
 export { LeavingScreen } from './people/leaving/leaving-screen';

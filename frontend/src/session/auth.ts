@@ -18,7 +18,7 @@ const HOME_HOST =
 export const serverAddressField = z
   .string()
   .trim()
-  .min(1, 'Enter your flat’s server address')
+  .min(1, flaw('serverAddressRequired', 'Enter your flat’s server address'))
   .overwrite((text) =>
     text.includes('://')
       ? text
@@ -32,7 +32,7 @@ export const serverAddressField = z
   )
   .regex(
     /^https?:\/\/[^\s/?#@|]+(\/[^\s?#|]*)?$/,
-    'Enter an address like flat.example.org',
+    flaw('notAServerAddress', 'Enter an address like flat.example.org'),
   )
   // The web app is built for /app/, so under a proxy's path no invite link would open.
   .regex(

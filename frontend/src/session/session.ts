@@ -6,6 +6,8 @@ import { secretStorage } from '../platform/secret-storage';
 
 const TOKEN_KEY = 'session-token';
 const ACCOUNT_KEY = 'account';
+/** Kept so that a debt shows without a connection, and forgotten with the session. */
+export const FORMER_FLATS_KEY = 'former-flats';
 
 export interface SessionState {
   serverUrl: string;
@@ -83,6 +85,7 @@ export async function endSession(expiredEmail?: string): Promise<void> {
   if (await isSuperseded(session)) return;
   await Promise.all([
     secretStorage.removeItem(TOKEN_KEY),
+    AsyncStorage.removeItem(FORMER_FLATS_KEY),
     storeAccount(serverUrl, null),
   ]);
 }

@@ -105,7 +105,7 @@ export const tickItem: ActionKind<
     if (boughtBy === userId) return null;
     const buyer = boughtBy && distinctNames(snapshot.members).get(boughtBy);
     return t('{buyer} had already bought “{name}”', {
-      buyer: buyer ?? FORMER_FLATMATE,
+      buyer: buyer ?? t(FORMER_FLATMATE),
       name,
     });
   },

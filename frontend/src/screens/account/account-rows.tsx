@@ -1,4 +1,4 @@
-import { emailChangeSchema, passwordChangeSchema } from '@flatmate/core';
+import { emailChangeSchema, passwordChangeSchema, t } from '@flatmate/core';
 import { useState, type ReactNode } from 'react';
 import { useChangeEmail, useChangePassword } from '../../api/account';
 import {
@@ -11,40 +11,41 @@ import {
   useZodForm,
 } from '../../components';
 import {
-  EMAIL_INPUT,
+  emailInput,
   PASSWORD_INPUT,
-  REPLACEMENT_PASSWORD_INPUT,
+  replacementPasswordInput,
 } from '../auth/credentials';
 
-const CURRENT_PASSWORD = {
-  ...PASSWORD_INPUT,
-  name: 'current',
-  label: 'Current password',
-  autoComplete: 'current-password',
-} as const;
+const currentPassword = () =>
+  ({
+    ...PASSWORD_INPUT,
+    name: 'current',
+    label: t('Current password'),
+    autoComplete: 'current-password',
+  }) as const;
 
 function PasswordSheet({ onClose }: { onClose: () => void }): ReactNode {
   const form = useZodForm(passwordChangeSchema, { current: '', password: '' });
   const submission = useSubmit(form, useChangePassword().run, () => {
     onClose();
-    showToast('Password changed');
+    showToast(t('Password changed'));
   });
   return (
     <FormSheet
-      title="Change password"
+      title={t('Change password')}
       submission={submission}
       onClose={onClose}
     >
       <TextField
         control={form.control}
-        {...CURRENT_PASSWORD}
+        {...currentPassword()}
         autoFocus
         onSubmitEditing={() => form.setFocus('password')}
       />
       <TextField
         control={form.control}
         name="password"
-        {...REPLACEMENT_PASSWORD_INPUT}
+        {...replacementPasswordInput()}
         onSubmitEditing={submission.submit}
       />
     </FormSheet>
@@ -55,26 +56,26 @@ function EmailSheet({ onClose }: { onClose: () => void }): ReactNode {
   const form = useZodForm(emailChangeSchema, { email: '', current: '' });
   const submission = useSubmit(form, useChangeEmail(), () => {
     onClose();
-    showToast('E-mail address changed');
+    showToast(t('E-mail address changed'));
   });
   return (
     <FormSheet
-      title="Change e-mail address"
+      title={t('Change e-mail address')}
       submission={submission}
       onClose={onClose}
     >
       <TextField
         control={form.control}
         name="email"
-        {...EMAIL_INPUT}
-        label="New e-mail address"
-        hint="You sign in with it, and reset codes go to it."
+        {...emailInput()}
+        label={t('New e-mail address')}
+        hint={t('You sign in with it, and reset codes go to it.')}
         autoFocus
         onSubmitEditing={() => form.setFocus('current')}
       />
       <TextField
         control={form.control}
-        {...CURRENT_PASSWORD}
+        {...currentPassword()}
         onSubmitEditing={submission.submit}
       />
     </FormSheet>
@@ -88,13 +89,13 @@ export function AccountRows(): ReactNode {
     <>
       <Card
         icon="lock-outline"
-        title="Change password"
+        title={t('Change password')}
         right={<Chevron />}
         onPress={() => setOpen('password')}
       />
       <Card
         icon="email-outline"
-        title="Change e-mail address"
+        title={t('Change e-mail address')}
         right={<Chevron />}
         onPress={() => setOpen('email')}
       />

@@ -1,20 +1,22 @@
 import { t, type ActivityEntry } from '@flatmate/core';
 import type { ReactNode } from 'react';
-import { Card, Column, Text } from '../../components';
+import { Card, Chevron, Column, Text } from '../../components';
 import { useMoment } from '../use-moment';
 import { useSentence } from './use-sentence';
 
 export function ActivityCard({
   entry,
   isNew,
+  onPress,
 }: {
   entry: ActivityEntry;
   isNew?: boolean;
+  onPress?: () => void;
 }): ReactNode {
-  const { text, details = [] } = useSentence()(entry);
+  const { text, details = [] } = useSentence(entry);
   const moment = useMoment();
   return (
-    <Card>
+    <Card onPress={onPress} right={onPress && <Chevron />}>
       <Column gap={2}>
         <Text variant="title">{text}</Text>
         {details.map((detail) => (

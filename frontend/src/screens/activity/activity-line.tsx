@@ -10,8 +10,8 @@ import { useSentence } from './use-sentence';
 /** Home's way into the feed, with what others have done since the last look. */
 export function ActivityLine(): ReactNode {
   const navigation = useAppNavigation();
-  const sentenceOf = useSentence();
   const { count = 0, hasMore, latest } = useActivityNews(useIsFocused()) ?? {};
+  const { text } = useSentence(latest);
   return (
     <Card
       icon="history"
@@ -22,7 +22,7 @@ export function ActivityLine(): ReactNode {
             ? t('{count}+ new|entries in Activity', { count })
             : t('{count} new|entries in Activity', { count })),
       )}
-      subtitle={latest ? sentenceOf(latest).text : undefined}
+      subtitle={text}
       right={<Chevron />}
       onPress={() => navigation.navigate('Activity')}
     />

@@ -1,13 +1,14 @@
-import { LIMITS } from '@flatmate/core';
+import { LIMITS, t } from '@flatmate/core';
 import { createStore, type Store } from '../../offline/store';
 
-export const EMAIL_INPUT = {
-  label: 'E-mail',
-  inputMode: 'email',
-  autoComplete: 'email',
-  autoCapitalize: 'none',
-  autoCorrect: false,
-} as const;
+export const emailInput = () =>
+  ({
+    label: t('E-mail'),
+    inputMode: 'email',
+    autoComplete: 'email',
+    autoCapitalize: 'none',
+    autoCorrect: false,
+  }) as const;
 
 export const PASSWORD_INPUT = {
   secureTextEntry: true,
@@ -16,12 +17,16 @@ export const PASSWORD_INPUT = {
   returnKeyType: 'go',
 } as const;
 
-export const REPLACEMENT_PASSWORD_INPUT = {
-  ...PASSWORD_INPUT,
-  label: 'New password',
-  hint: `At least ${LIMITS.passwordMinLength} characters. Your other devices will be signed out.`,
-  autoComplete: 'new-password',
-} as const;
+export const replacementPasswordInput = () =>
+  ({
+    ...PASSWORD_INPUT,
+    label: t('New password'),
+    hint: t(
+      'At least {count} characters. Your other devices will be signed out.',
+      { count: LIMITS.passwordMinLength },
+    ),
+    autoComplete: 'new-password',
+  }) as const;
 
 /** Handed from Sign in to Reset; not as params, which would put them in the browser's address. */
 export const typedAtSignIn: Store<{ email: string; serverUrl: string } | null> =

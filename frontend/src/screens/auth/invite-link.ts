@@ -1,8 +1,9 @@
-import { codeInInviteLink } from '@flatmate/core';
+import { codeInInviteLink, t } from '@flatmate/core';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { addEventListener, getInitialURL, getLinkingURL } from 'expo-linking';
 import { useEffect } from 'react';
 import { Platform } from 'react-native';
+import { knownInvite } from '../../api/flats';
 import { showToast } from '../../components';
 import { createStore, type Store } from '../../offline/store';
 import { startFromCache } from '../../session/open-flat';
@@ -33,14 +34,25 @@ export function rememberInvite(text: string): void {
 
 const isInFlat = (): boolean => !!currentSession()?.user.flatId;
 
+/** In a flat, the only invite of any use is one to a statement. Says whether it was dropped. */
+async function dropIfUseless(): Promise<boolean> {
+  const code = pendingInvite.get();
+  if (code === null || !isInFlat()) return false;
+  const invite = await knownInvite(code).catch(() => null);
+  if (invite?.statementOf !== undefined || !isInFlat()) return false;
+  setPendingInvite(null);
+  return true;
+}
+
 async function accept(url: string): Promise<void> {
   if (codeInInviteLink(url) === null) return;
   await startFromCache();
-  if (isInFlat()) {
+  rememberInvite(url);
+  if (await dropIfUseless()) {
     showToast(
-      'You are already in a flat. Leave it in Settings to join another.',
+      t('You are already in a flat. Leave it in Settings to join another.'),
     );
-  } else rememberInvite(url);
+  }
 }
 
 async function start(): Promise<void> {
@@ -50,13 +62,9 @@ async function start(): Promise<void> {
   await accept((await getInitialURL()) ?? getLinkingURL() ?? '');
 }
 
-function forgetOnceInFlat(): void {
-  if (isInFlat() && pendingInvite.get() !== null) setPendingInvite(null);
-}
-
 /** Reads /app/join/CODE and flatmate://join/CODE. */
 export function useInviteLinks(): void {
-  useEffect(() => sessionState.subscribe(forgetOnceInFlat), []);
+  useEffect(() => sessionState.subscribe(() => void dropIfUseless()), []);
   useEffect(() => {
     void start();
     // A browser opens every link as a new page.

@@ -1,4 +1,4 @@
-import { resetSchema } from '@flatmate/core';
+import { resetSchema, t } from '@flatmate/core';
 import { useState, type ReactNode } from 'react';
 import {
   askForResetCode,
@@ -16,8 +16,8 @@ import {
   useZodForm,
 } from '../../components';
 import {
-  EMAIL_INPUT,
-  REPLACEMENT_PASSWORD_INPUT,
+  emailInput,
+  replacementPasswordInput,
   typedAtSignIn,
 } from './credentials';
 
@@ -43,21 +43,27 @@ function AddressStep({
 
   async function enterCode(): Promise<void> {
     if (await form.trigger('email', { shouldFocus: true })) {
-      next('Enter the code that you were given.');
+      next(t('Enter the code that you were given.'));
     }
   }
 
   return (
     <Screen roomy>
-      <Text variant="title">Ask for a code to set a new password with.</Text>
+      <Text variant="title">
+        {t('Ask for a code to set a new password with.')}
+      </Text>
       <TextField
         control={form.control}
         name="email"
-        {...EMAIL_INPUT}
+        {...emailInput()}
         onSubmitEditing={submission.submit}
       />
-      <SubmitButton submission={submission} submitLabel="Send code" />
-      <Button kind="text" label="I already have a code" onPress={enterCode} />
+      <SubmitButton submission={submission} submitLabel={t('Send code')} />
+      <Button
+        kind="text"
+        label={t('I already have a code')}
+        onPress={enterCode}
+      />
     </Screen>
   );
 }
@@ -75,8 +81,8 @@ function CodeStep({
       <TextField
         control={form.control}
         name="code"
-        label="Code"
-        hint={`For ${known.email}`}
+        label={t('Code')}
+        hint={t('For {email}', { email: known.email })}
         autoCapitalize="characters"
         autoCorrect={false}
         autoComplete="one-time-code"
@@ -84,11 +90,15 @@ function CodeStep({
       <TextField
         control={form.control}
         name="password"
-        {...REPLACEMENT_PASSWORD_INPUT}
+        {...replacementPasswordInput()}
         onSubmitEditing={submission.submit}
       />
-      <SubmitButton submission={submission} submitLabel="Set password" />
-      <Button kind="text" label="Ask for a new code" onPress={onStartOver} />
+      <SubmitButton submission={submission} submitLabel={t('Set password')} />
+      <Button
+        kind="text"
+        label={t('Ask for a new code')}
+        onPress={onStartOver}
+      />
     </Screen>
   );
 }

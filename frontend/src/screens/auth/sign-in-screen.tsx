@@ -3,6 +3,7 @@ import {
   LIMITS,
   signInSchema,
   signUpSchema,
+  t,
 } from '@flatmate/core';
 import { useState, type ReactNode } from 'react';
 import * as z from 'zod';
@@ -21,14 +22,9 @@ import {
   useZodForm,
 } from '../../components';
 import type { ScreenProps } from '../../navigation/types';
-import { EMAIL_INPUT, PASSWORD_INPUT, typedAtSignIn } from './credentials';
+import { emailInput, PASSWORD_INPUT, typedAtSignIn } from './credentials';
 import { pendingInvite, rememberInvite, setPendingInvite } from './invite-link';
 import { WelcomeFrame } from './welcome-frame';
-
-const MODES = [
-  { value: false, label: 'Sign in' },
-  { value: true, label: 'Sign up' },
-];
 
 const atServer = { serverUrl: serverAddressField };
 const signInForm = signInSchema.extend({
@@ -91,18 +87,29 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
   return (
     <WelcomeFrame
       title="Flatmate"
-      subtitle="Chores, bills and shopping, shared fairly."
+      subtitle={t('Chores, bills and shopping, shared fairly.')}
       isOffline={submission.isUnreachable}
     >
       {isInvited && (
-        <Note text="You have been invited to a flat. Sign up or sign in to join it." />
+        <Note
+          text={t(
+            'You have been invited to a flat. Sign up or sign in to join it.',
+          )}
+        />
       )}
       {expiredEmail !== undefined && (
-        <Note text="Your session has ended. Sign in again, and anything unsent will sync." />
+        <Note
+          text={t(
+            'Your session has ended. Sign in again, and anything unsent will sync.',
+          )}
+        />
       )}
       <SegmentedSwitch
-        label="Sign in or sign up"
-        options={MODES}
+        label={t('Sign in or sign up')}
+        options={[
+          { value: false, label: t('Sign in') },
+          { value: true, label: t('Sign up') },
+        ]}
         value={isNew}
         onChange={(mode) => {
           setMode(mode);
@@ -114,7 +121,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
         <TextField
           control={control}
           name="displayName"
-          label="Your name"
+          label={t('Your name')}
           autoComplete="given-name"
           returnKeyType="next"
           onSubmitEditing={() => form.setFocus('email')}
@@ -123,16 +130,20 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
       <TextField
         control={control}
         name="email"
-        {...EMAIL_INPUT}
+        {...emailInput()}
         returnKeyType="next"
         onSubmitEditing={() => form.setFocus('password')}
       />
       <TextField
         control={control}
         name="password"
-        label="Password"
+        label={t('Password')}
         hint={
-          isNew ? `At least ${LIMITS.passwordMinLength} characters` : undefined
+          isNew
+            ? t('At least {count} characters', {
+                count: LIMITS.passwordMinLength,
+              })
+            : undefined
         }
         {...PASSWORD_INPUT}
         autoComplete={isNew ? 'new-password' : 'current-password'}
@@ -142,7 +153,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
         <TextField
           control={control}
           name="inviteCode"
-          label="Invite code"
+          label={t('Invite code')}
           autoCapitalize="characters"
           autoCorrect={false}
           onSubmitEditing={submission.submit}
@@ -152,8 +163,10 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
         <TextField
           control={control}
           name="serverUrl"
-          label="Server address"
-          hint="Where your flat runs Flatmate. You can paste an invite link."
+          label={t('Server address')}
+          hint={t(
+            'Where your flat runs Flatmate. You can paste an invite link.',
+          )}
           placeholder="flat.example.org"
           inputMode="url"
           autoCapitalize="none"
@@ -164,12 +177,12 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
       <Column>
         <SubmitButton
           submission={submission}
-          submitLabel={isNew ? 'Create account' : 'Sign in'}
+          submitLabel={isNew ? t('Create account') : t('Sign in')}
         />
         {!isNew && (
           <Button
             kind="text"
-            label="Forgot your password?"
+            label={t('Forgot your password?')}
             onPress={openReset}
           />
         )}
@@ -177,7 +190,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
           <Button
             kind="text"
             icon="server-outline"
-            label="Use another server"
+            label={t('Use another server')}
             onPress={() => setEditingServer(true)}
           />
         )}

@@ -1,3 +1,4 @@
+import { t } from '@flatmate/core';
 import type { ReactNode } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -32,7 +33,7 @@ export function WelcomeFrame({
   return (
     <View style={[styles.frame, { paddingTop: top }]}>
       {isOffline && (
-        <OfflineBanner text="Offline – this step needs a connection" />
+        <OfflineBanner text={t('Offline – this step needs a connection')} />
       )}
       <Screen roomy>
         <Column gap={SPACE.tight} style={styles.heading}>

@@ -1,4 +1,4 @@
-import { isNewcomer, placesFor } from '@flatmate/core';
+import { isNewcomer, placesFor, t } from '@flatmate/core';
 import { useEffect, type ReactNode } from 'react';
 import {
   useIsAdmin,
@@ -10,6 +10,10 @@ import {
 } from '../../api/flat';
 import { Button, Card, Row } from '../../components';
 import { useAppNavigation } from '../../navigation/hooks';
+import { useStore } from '../../offline/use-store';
+import { pendingInvite } from '../auth/invite-link';
+import { ClaimCards } from './claims/claim-cards';
+import { StatementOffer } from './claims/statement-offer';
 import { arrivalKey, useFirstEvening, useWelcomed } from './memory';
 import { countPlaces } from './wording';
 
@@ -26,17 +30,21 @@ function FirstEveningCard(): ReactNode {
   if (progress === 'new' && !isAlone) return null;
   return (
     <Card
-      title={progress === 'new' ? 'It’s just you so far' : 'Finish setting up'}
-      subtitle="Add who lives here, share out the chores and split the rent. Nobody else has to sign up first."
+      title={
+        progress === 'new' ? t('It’s just you so far') : t('Finish setting up')
+      }
+      subtitle={t(
+        'Add who lives here, share out the chores and split the rent. Nobody else has to sign up first.',
+      )}
     >
       <Row wrap>
         <Button
-          label="Set up the flat"
+          label={t('Set up the flat')}
           onPress={() => navigation.navigate('FirstEvening')}
         />
         <Button
           kind="text"
-          label="No thanks"
+          label={t('No thanks')}
           onPress={() => setProgress('done')}
         />
       </Row>
@@ -82,20 +90,23 @@ function NewcomerCard(): ReactNode {
       icon="account-plus-outline"
       title={
         userId === viewerId
-          ? 'Welcome to the flat'
-          : `${nameOf(userId)} is new here`
+          ? t('Welcome to the flat')
+          : t('{name} is new here', { name: nameOf(userId) })
       }
-      subtitle={`Not yet in ${places}`}
+      subtitle={t(
+        'Not yet in {places}|places is like “2 rotations and 1 bill”',
+        { places },
+      )}
     >
       <Row wrap>
         <Button
           kind="tonal"
-          label="Choose which to join"
+          label={t('Choose which to join')}
           onPress={() => navigation.navigate('Newcomer', { userId })}
         />
         <Button
           kind="text"
-          label="No thanks"
+          label={t('No thanks')}
           onPress={() => setWelcomed([...welcomed, key])}
         />
       </Row>
@@ -104,8 +115,11 @@ function NewcomerCard(): ReactNode {
 }
 
 export function PeopleCards(): ReactNode {
+  const code = useStore(pendingInvite);
   return (
     <>
+      {code !== null && <StatementOffer code={code} />}
+      <ClaimCards />
       <FirstEveningCard />
       <NewcomerCard />
     </>

@@ -1,4 +1,4 @@
-import type { Member } from '@flatmate/core';
+import { t, type Member } from '@flatmate/core';
 import type { ComponentType, ReactNode } from 'react';
 import { useMember } from '../../api/people';
 import { DeadEnd } from '../dead-end';
@@ -17,7 +17,9 @@ export function WithMember({
   ) : (
     <DeadEnd
       icon="account-question-outline"
-      hint="This person is no longer listed. The name may have been claimed or merged."
+      hint={t(
+        'This person is no longer listed. The name may have been claimed or merged.',
+      )}
     />
   );
 }

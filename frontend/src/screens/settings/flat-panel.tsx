@@ -1,4 +1,4 @@
-import { findCurrency, newFlatSchema, type FlatEdit } from '@flatmate/core';
+import { findCurrency, newFlatSchema, t, type FlatEdit } from '@flatmate/core';
 import { useState, type ReactNode } from 'react';
 import { useFlat, useIsAdmin, useSnapshot } from '../../api/flat';
 import { useEditFlat } from '../../api/flats';
@@ -28,31 +28,31 @@ export function FlatPanel(): ReactNode {
 
   return (
     <Panel
-      title="Flat"
-      subtitle={isAdmin ? undefined : 'Only the admin can change these.'}
+      title={t('Flat')}
+      subtitle={isAdmin ? undefined : t('Only the admin can change these.')}
     >
       <Card
         icon="home-outline"
-        title="Flat name"
+        title={t('Flat name')}
         subtitle={name}
         {...opens('name')}
       />
       <Card
         icon="earth"
-        title="Time zone"
+        title={t('Time zone')}
         subtitle={timeZoneLabel(timeZone)}
         {...opens('timeZone')}
       />
       <Card
         icon="cash-multiple"
-        title="Currency"
-        subtitle={`${currency} – ${findCurrency(currency)?.name}${hasEntries ? '\nFixed now that expenses are recorded' : ''}`}
+        title={t('Currency')}
+        subtitle={`${currency} – ${findCurrency(currency)?.name}${hasEntries ? `\n${t('Fixed now that expenses are recorded')}` : ''}`}
         {...(hasEntries ? {} : opens('currency'))}
       />
       {editing === 'name' && (
         <TextSheet
-          title="Rename the flat"
-          label="Flat name"
+          title={t('Rename the flat')}
+          label={t('Flat name')}
           value={name}
           rule={newFlatSchema.shape.name}
           onSave={(text) => editFlat.run({ name: text })}
@@ -61,13 +61,15 @@ export function FlatPanel(): ReactNode {
       )}
       {editing === 'timeZone' && (
         <OptionSheet
-          title="Time zone"
+          title={t('Time zone')}
           options={timeZoneOptions(timeZone)}
           value={timeZone}
           onChange={(zone) =>
             save(
               { timeZone: zone },
-              'Time zone changed. Due days and reminder times read as before.',
+              t(
+                'Time zone changed. Due days and reminder times read as before.',
+              ),
             )
           }
           onClose={close}
@@ -75,11 +77,14 @@ export function FlatPanel(): ReactNode {
       )}
       {editing === 'currency' && (
         <OptionSheet
-          title="Currency"
+          title={t('Currency')}
           options={CURRENCY_OPTIONS}
           value={currency}
           onChange={(code) =>
-            save({ currency: code }, `The flat now counts in ${code}`)
+            save(
+              { currency: code },
+              t('The flat now counts in {code}', { code }),
+            )
           }
           onClose={close}
         />

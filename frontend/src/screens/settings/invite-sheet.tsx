@@ -1,4 +1,4 @@
-import { LIMITS } from '@flatmate/core';
+import { LIMITS, t } from '@flatmate/core';
 import { setStringAsync } from 'expo-clipboard';
 import type { ReactNode } from 'react';
 import { useActiveMembers, useFlat, useIsAdmin } from '../../api/flat';
@@ -26,27 +26,42 @@ export function InviteCode({ withQr }: { withQr?: boolean }): ReactNode {
   const isAdmin = useIsAdmin();
   const members = useActiveMembers();
   const unclaimed = members.filter(({ nameOnly }) => nameOnly);
-  const isFull = members.length >= LIMITS.activeMembers;
+  const limit = LIMITS.activeMembers;
+  const isFull = members.length >= limit;
   const link = inviteLinkFor(inviteCode);
+  const invitation =
+    unclaimed.length > 0
+      ? t(
+          'Join {name} on Flatmate, for our chores, bills and shopping. Sign up and pick your name. The code is {inviteCode}.',
+          { name, inviteCode },
+        )
+      : t(
+          'Join {name} on Flatmate, for our chores, bills and shopping. The code is {inviteCode}.',
+          { name, inviteCode },
+        );
   const newCode = useNewInviteCode();
 
   async function copy(): Promise<void> {
     await setStringAsync(inviteCode);
-    showToast('Invite code copied');
+    showToast(t('Invite code copied'));
   }
 
   async function regenerate(): Promise<void> {
     const isSure = await confirm({
-      title: 'Make a new code?',
-      message: `${inviteCode} and its link will stop working.`,
-      confirmLabel: 'New code',
+      title: t('Make a new code?'),
+      message: t('{code} and its link will stop working.', {
+        code: inviteCode,
+      }),
+      confirmLabel: t('New code'),
     });
     if (isSure) await newCode.attempt();
   }
 
   return (
     <Column>
-      {withQr && <QrCode text={link} label={`QR code that joins ${name}`} />}
+      {withQr && (
+        <QrCode text={link} label={t('QR code that joins {name}', { name })} />
+      )}
       <Text
         variant="display"
         centered
@@ -57,30 +72,37 @@ export function InviteCode({ withQr }: { withQr?: boolean }): ReactNode {
         {inviteCode}
       </Text>
       {withQr && THIS_COMPUTER_ONLY.test(link) && (
-        <Note text="This link works only on this computer. To invite a phone, open Flatmate at the server’s address on your network." />
+        <Note
+          text={t(
+            'This link works only on this computer. To invite a phone, open Flatmate at the server’s address on your network.',
+          )}
+        />
       )}
       {isFull && (
         <Note
-          text={`The flat is full: it holds ${LIMITS.activeMembers} members.${unclaimed.length > 0 ? ' Those added by name can still sign up.' : ''}`}
+          text={
+            unclaimed.length > 0
+              ? t(
+                  'The flat is full: it holds {limit} members. Those added by name can still sign up.',
+                  { limit },
+                )
+              : t('The flat is full: it holds {limit} members.', { limit })
+          }
         />
       )}
       <Row wrap>
         <Button
           kind="tonal"
           icon="content-copy"
-          label="Copy code"
+          label={t('Copy code')}
           onPress={copy}
           style={HALF}
         />
         <Button
           kind="tonal"
           icon="share-variant-outline"
-          label="Share link"
-          onPress={() =>
-            shareText(
-              `Join ${name} on Flatmate, for our chores, bills and shopping${unclaimed.length > 0 ? '. Sign up and pick your name' : ''}. The code is ${inviteCode}.\n${link}`,
-            )
-          }
+          label={t('Share link')}
+          onPress={() => shareText(`${invitation}\n${link}`)}
           style={HALF}
         />
       </Row>
@@ -88,7 +110,7 @@ export function InviteCode({ withQr }: { withQr?: boolean }): ReactNode {
         <Button
           kind="text"
           icon="refresh"
-          label="Make a new code"
+          label={t('Make a new code')}
           loading={newCode.isPending}
           onPress={regenerate}
         />
@@ -99,10 +121,11 @@ export function InviteCode({ withQr }: { withQr?: boolean }): ReactNode {
 
 export function InviteSheet({ onClose }: { onClose: () => void }): ReactNode {
   return (
-    <Sheet title="Invite a flatmate" onClose={onClose}>
+    <Sheet title={t('Invite a flatmate')} onClose={onClose}>
       <Text tone="muted">
-        They scan this or open the link, and sign up. Join flat takes the code
-        too.
+        {t(
+          'They scan this or open the link, and sign up. Join flat takes the code too.',
+        )}
       </Text>
       <InviteCode withQr />
     </Sheet>

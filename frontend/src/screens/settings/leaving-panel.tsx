@@ -1,3 +1,4 @@
+import { t } from '@flatmate/core';
 import type { ReactNode } from 'react';
 import { signOut } from '../../api/account';
 import { useMyId } from '../../api/flat';
@@ -11,15 +12,15 @@ export function LeavingPanel(): ReactNode {
   const deleteAccount = useDeleteAccountAfterAsking();
   return (
     <Panel>
-      <Card icon="logout" title="Sign out" onPress={signOut} />
+      <Card icon="logout" title={t('Sign out')} onPress={signOut} />
       <Card
         left={<Icon name="door-open" tone="negative" />}
-        title="Leave flat"
+        title={t('Leave flat')}
         onPress={() => navigation.navigate('Leaving', { userId })}
       />
       <Card
         left={<Icon name="trash-can-outline" tone="negative" />}
-        title="Delete account"
+        title={t('Delete account')}
         onPress={deleteAccount}
       />
     </Panel>

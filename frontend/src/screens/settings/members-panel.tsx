@@ -1,4 +1,4 @@
-import { countOf, LIMITS, type Member } from '@flatmate/core';
+import { LIMITS, t, type Member } from '@flatmate/core';
 import { useState, type ReactNode } from 'react';
 import {
   useIsAdmin,
@@ -42,7 +42,12 @@ export function MembersPanel(): ReactNode {
   const active = members.filter(({ status }) => status === 'active');
   const leavers = members.filter(({ status }) => status === 'left');
   return (
-    <Panel title="Members" subtitle={countOf(active.length, 'member')}>
+    <Panel
+      title={t('Members')}
+      subtitle={t('{count, plural, one {# member} other {# members}}', {
+        count: active.length,
+      })}
+    >
       {[...active, ...(showsLeavers ? leavers : [])].map((member) => (
         <MemberCard key={member.userId} member={member} />
       ))}
@@ -50,14 +55,17 @@ export function MembersPanel(): ReactNode {
         <Button
           kind="tonal"
           icon="account-plus-outline"
-          label="Add a flatmate by name"
+          label={t('Add a flatmate by name')}
           onPress={() => setAdding(true)}
         />
       )}
       {leavers.length > 0 && !showsLeavers && (
         <Button
           kind="text"
-          label={`Show ${leavers.length} who moved out`}
+          label={t(
+            '{count, plural, one {Show # who moved out} other {Show # who moved out}}',
+            { count: leavers.length },
+          )}
           onPress={() => setShowsLeavers(true)}
         />
       )}

@@ -1,5 +1,5 @@
-import { newMemberSchema } from '@flatmate/core';
-import { useState, type ReactNode } from 'react';
+import { newMemberSchema, t } from '@flatmate/core';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useEditAccount, useUser } from '../../api/account';
 import { useMe } from '../../api/flat';
 import {
@@ -11,6 +11,7 @@ import {
   useHasOpened,
 } from '../../components';
 import { useAppNavigation } from '../../navigation/hooks';
+import { refreshUser } from '../../session/open-flat';
 import { AccountRows } from '../account/account-rows';
 import { FormerFlatsPanel } from '../people/leaving/former-flats-panel';
 import { PayToRow } from '../people/member/pay-to-row';
@@ -27,8 +28,10 @@ function AccountPanel(): ReactNode {
   const { userId, displayName } = me;
   const editAccount = useEditAccount();
   const [isRenaming, setRenaming] = useState(false);
+  // The address may have been changed on another device.
+  useEffect(() => void refreshUser(), []);
   return (
-    <Panel title="You">
+    <Panel title={t('You|a heading in Settings')}>
       <Card
         left={<Avatar userId={userId} name={displayName} />}
         title={displayName}
@@ -41,8 +44,8 @@ function AccountPanel(): ReactNode {
       <AccountRows />
       {isRenaming && (
         <TextSheet
-          title="Change your name"
-          label="Your name"
+          title={t('Change your name')}
+          label={t('Your name')}
           value={displayName}
           rule={newMemberSchema.shape.displayName}
           onSave={(text) => editAccount.run({ displayName: text })}
@@ -62,8 +65,8 @@ function LowerPanels(): ReactNode {
       <Panel>
         <Card
           icon="file-swap-outline"
-          title="Import and export"
-          subtitle="Bring in a Splitwise file, or take the books out"
+          title={t('Import and export')}
+          subtitle={t('Bring in a Splitwise file, or take the books out')}
           right={<Chevron />}
           onPress={() => navigation.navigate('ImportExport')}
         />
@@ -79,7 +82,7 @@ export function SettingsScreen(): ReactNode {
   return (
     <Screen>
       <AccountPanel />
-      <Panel title="Invite code">
+      <Panel title={t('Invite code')}>
         <Card>
           <InviteCode />
         </Card>

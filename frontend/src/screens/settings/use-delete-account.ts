@@ -1,10 +1,8 @@
-import { FORMER_FLATMATE } from '@flatmate/core';
+import { FORMER_FLATMATE, t } from '@flatmate/core';
 import { useRef } from 'react';
 import { readDeletionOutlook, useDeleteAccount } from '../../api/account';
 import { confirm, showError } from '../../components';
 import { messageOf } from '../../offline/failure';
-
-const WHAT_IS_ERASED = `Your name, e-mail and password are erased for good. Records that stay show “${FORMER_FLATMATE}”.`;
 
 /** Asks once, naming everything that follows from it. */
 export function useDeleteAccountAfterAsking(): () => Promise<void> {
@@ -13,10 +11,14 @@ export function useDeleteAccountAfterAsking(): () => Promise<void> {
 
   async function askAndDelete(): Promise<void> {
     const { consequences, hasBalance } = await readDeletionOutlook();
+    const erased = t(
+      'Your name, e-mail and password are erased for good. Records that stay show “{name}”.',
+      { name: t(FORMER_FLATMATE) },
+    );
     const isSure = await confirm({
-      title: 'Delete your account?',
-      message: `${consequences.join(' ')}\n\n${WHAT_IS_ERASED}`.trim(),
-      confirmLabel: 'Delete account',
+      title: t('Delete your account?'),
+      message: `${consequences.join(' ')}\n\n${erased}`.trim(),
+      confirmLabel: t('Delete account'),
       destructive: true,
     });
     if (isSure) await deleteAccount(hasBalance);

@@ -1,4 +1,4 @@
-import { foldText, joinSchema, type Invite } from '@flatmate/core';
+import { foldText, joinSchema, t, type Invite } from '@flatmate/core';
 import { useState, type ReactNode } from 'react';
 import { useUser } from '../../../api/account';
 import { useInvite, useJoinFlat } from '../../../api/flats';
@@ -9,6 +9,7 @@ import {
   ErrorState,
   LoadingState,
   Note,
+  showToast,
   SubmitButton,
   useSubmit,
   useZodForm,
@@ -16,9 +17,10 @@ import {
 import { failedWith } from '../../../offline/transport';
 import { setPendingInvite } from '../../auth/invite-link';
 import { WelcomeFrame } from '../../auth/welcome-frame';
+import { StatementOffer } from '../claims/statement-offer';
 import { FirstDayField } from './first-day-field';
 
-const NEW = { userId: 'new', displayName: 'I’m new' };
+const NEW = { userId: 'new', displayName: '' };
 
 function AnotherCode({ label }: { label: string }): ReactNode {
   return (
@@ -57,25 +59,29 @@ function WhichOne({
       if (failedWith(error, 409)) refresh();
       throw error;
     }
+    if (picked && foldText(picked.displayName) === myName) {
+      // Home asks about any other name.
+      showToast(t('You joined as “{name}”', { name: picked.displayName }));
+    }
   });
 
   return (
     <WelcomeFrame
-      title={`Join ${flatName}`}
+      title={t('Join {flat}', { flat: flatName })}
       subtitle={
         unclaimed.length > 0
-          ? 'Which one are you? That name’s chores and balance become yours.'
-          : 'One question, so that bills are split fairly.'
+          ? t('Which one are you? That name’s chores and balance become yours.')
+          : t('One question, so that bills are split fairly.')
       }
       isOffline={submission.isUnreachable}
     >
       {unclaimed.length > 0 && (
-        <Column role="radiogroup" aria-label="Which one are you?">
+        <Column role="radiogroup" aria-label={t('Which one are you?')}>
           {answers.map((answer) => (
             <CheckboxCard
               key={answer.userId}
               role="radio"
-              title={answer.displayName}
+              title={answer === NEW ? t('I’m new') : answer.displayName}
               checked={answer === picked}
               onToggle={() => {
                 pick(answer.userId);
@@ -89,7 +95,7 @@ function WhichOne({
         <FirstDayField
           control={form.control}
           name="movedIn"
-          label="When do you move in?"
+          label={t('When do you move in?')}
         />
       )}
       <Column>
@@ -97,10 +103,12 @@ function WhichOne({
           submission={submission}
           submitDisabled={!picked}
           submitLabel={
-            picked && picked !== NEW ? `Join as ${picked.displayName}` : 'Join'
+            picked && picked !== NEW
+              ? t('Join as {name}', { name: picked.displayName })
+              : t('Join')
           }
         />
-        <AnotherCode label="This is not my flat" />
+        <AnotherCode label={t('This is not my flat')} />
       </Column>
     </WelcomeFrame>
   );
@@ -110,20 +118,35 @@ function WhichOne({
 export function Arrival({ code }: { code: string }): ReactNode {
   const { data, error, refetch } = useInvite(code);
   const refresh = (): void => void refetch();
+  if (data?.statementOf !== undefined) {
+    return (
+      <WelcomeFrame
+        title={data.flatName}
+        subtitle={t('You have been invited to see your statement.')}
+      >
+        <StatementOffer code={code} />
+      </WelcomeFrame>
+    );
+  }
   if (data) return <WhichOne code={code} invite={data} refresh={refresh} />;
   return (
-    <WelcomeFrame title="Join a flat" subtitle={`Invite code ${code}`}>
+    <WelcomeFrame
+      title={t('Join a flat')}
+      subtitle={t('Invite code {code}', { code })}
+    >
       {error === null ? (
         <LoadingState />
       ) : failedWith(error, 404) ? (
         <Note
           isError
-          text="No flat has this code. It may have been replaced: ask a flatmate for the new one."
+          text={t(
+            'No flat has this code. It may have been replaced: ask a flatmate for the new one.',
+          )}
         />
       ) : (
         <ErrorState error={error} onRetry={refresh} />
       )}
-      <AnotherCode label="Enter another code" />
+      <AnotherCode label={t('Enter another code')} />
     </WelcomeFrame>
   );
 }

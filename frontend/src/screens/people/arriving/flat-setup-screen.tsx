@@ -1,4 +1,4 @@
-import { findCurrency, joinSchema, newFlatSchema } from '@flatmate/core';
+import { findCurrency, joinSchema, newFlatSchema, t } from '@flatmate/core';
 import { getLocales } from 'expo-localization';
 import { useEffect, useState, type ReactNode } from 'react';
 import { signOut, useUser } from '../../../api/account';
@@ -26,11 +26,6 @@ import { FormerFlatsPanel } from '../leaving/former-flats-panel';
 import { Arrival } from './arrival';
 import { phoneTimeZone } from './first-day-field';
 
-const MODES = [
-  { value: false, label: 'Create flat' },
-  { value: true, label: 'Join flat' },
-];
-
 function phoneDefaults(): { currency: string; timeZone: string } {
   const { currencyCode, regionCode } = getLocales()[0];
   return {
@@ -55,16 +50,16 @@ function CreateOrJoin(): ReactNode {
 
   return (
     <WelcomeFrame
-      title={`Hello, ${useUser()?.displayName}`}
-      subtitle="Start a flat, or join one with a flatmate’s code."
+      title={t('Hello, {name}', { name: useUser()?.displayName ?? '' })}
+      subtitle={t('Start a flat, or join one with a flatmate’s code.')}
       isOffline={submission.isUnreachable}
       menu={
         <OverflowMenu
-          label="Account menu"
+          label={t('Account menu')}
           items={[
-            { label: 'Sign out', icon: 'logout', onPress: signOut },
+            { label: t('Sign out'), icon: 'logout', onPress: signOut },
             {
-              label: 'Delete account',
+              label: t('Delete account'),
               icon: 'trash-can-outline',
               destructive: true,
               onPress: deleteAccount,
@@ -75,8 +70,11 @@ function CreateOrJoin(): ReactNode {
     >
       <FormerFlatsPanel />
       <SegmentedSwitch
-        label="Create or join"
-        options={MODES}
+        label={t('Create or join')}
+        options={[
+          { value: false, label: t('Create flat') },
+          { value: true, label: t('Join flat') },
+        ]}
         value={isJoining}
         onChange={setJoining}
       />
@@ -84,8 +82,8 @@ function CreateOrJoin(): ReactNode {
         <TextField
           control={joinForm.control}
           name="code"
-          label="Invite code"
-          hint="Six letters or digits from a flatmate, or their whole link"
+          label={t('Invite code')}
+          hint={t('Six letters or digits from a flatmate, or their whole link')}
           autoCapitalize="characters"
           autoCorrect={false}
           onSubmitEditing={joining.submit}
@@ -95,27 +93,27 @@ function CreateOrJoin(): ReactNode {
           <TextField
             control={createForm.control}
             name="name"
-            label="Flat name"
-            placeholder="Elm St"
+            label={t('Flat name')}
+            placeholder={t('Elm St|an example of a flat’s name')}
             onSubmitEditing={creating.submit}
           />
           <SelectField
             control={createForm.control}
             name="currency"
-            label="Currency"
+            label={t('Currency')}
             options={CURRENCY_OPTIONS}
           />
           <SelectField
             control={createForm.control}
             name="timeZone"
-            label="Time zone"
+            label={t('Time zone')}
             options={timeZoneOptions(defaults.timeZone)}
           />
         </>
       )}
       <SubmitButton
         submission={submission}
-        submitLabel={isJoining ? 'Join flat' : 'Create flat'}
+        submitLabel={isJoining ? t('Join flat') : t('Create flat')}
       />
     </WelcomeFrame>
   );

@@ -5,6 +5,7 @@ import {
   listInWords,
   livesHereOn,
   placesFor,
+  t,
   type Member,
 } from '@flatmate/core';
 import { useState, type ReactNode } from 'react';
@@ -34,7 +35,8 @@ import { countPlaces } from '../wording';
 function Newcomer({ member }: { member: Member }): ReactNode {
   const { userId } = member;
   const navigation = useAppNavigation();
-  const { myId, does, subject, object, money } = useWording();
+  const { myId, nameOf, money } = useWording();
+  const [isMe, name] = [userId === myId, nameOf(userId)];
   const today = useToday();
   const allBills = useSection('bills');
   const { chores, bills } = placesFor(
@@ -53,7 +55,7 @@ function Newcomer({ member }: { member: Member }): ReactNode {
   const places = countPlaces(choreIds.length, billIds.length);
   const forEveryone = allBills
     .filter(({ everyone, status }) => everyone && status !== 'ended')
-    .map(({ description }) => `“${description}”`);
+    .map(({ description }) => t('“{name}”', { name: description }));
 
   function toggle(id: string, along: { id: string }[] = []): void {
     const ids = [id, ...along.map((other) => other.id)];
@@ -77,7 +79,17 @@ function Newcomer({ member }: { member: Member }): ReactNode {
     // A bill by exact amounts keeps the offer on Home until it is edited or declined.
     if (exact.length === 0) setWelcomed([...welcomed, arrivalKey(member)]);
     navigation.goBack();
-    if (places) showToast(`${subject(userId)} joined ${places}`);
+    if (!places) return;
+    showToast(
+      isMe
+        ? t('You joined {places}|places is like “2 rotations and 1 bill”', {
+            places,
+          })
+        : t('{name} joined {places}|places is like “2 rotations and 1 bill”', {
+            name,
+            places,
+          }),
+    );
   }
 
   if (
@@ -88,7 +100,11 @@ function Newcomer({ member }: { member: Member }): ReactNode {
     return (
       <DeadEnd
         icon="check-all"
-        hint={`There is no rotation or bill left to add ${object(userId)} to.`}
+        hint={
+          isMe
+            ? t('There is no rotation or bill left to add you to.')
+            : t('There is no rotation or bill left to add {name} to.', { name })
+        }
       />
     );
   }
@@ -96,7 +112,13 @@ function Newcomer({ member }: { member: Member }): ReactNode {
     <Screen
       footer={
         <Button
-          label={places ? `Add to ${places}` : 'Done'}
+          label={
+            places
+              ? t('Add to {places}|places is like “2 rotations and 1 bill”', {
+                  places,
+                })
+              : t('Done')
+          }
           loading={rotations.isPending || billing.isPending}
           onPress={() => void save()}
         />
@@ -104,15 +126,19 @@ function Newcomer({ member }: { member: Member }): ReactNode {
     >
       {bills.length > 0 && (
         <Panel
-          title="Bills"
-          subtitle={`${does(userId, 'share')} these from their next due day.`}
+          title={t('Bills')}
+          subtitle={
+            isMe
+              ? t('You share these from their next due day.')
+              : t('{name} shares these from their next due day.', { name })
+          }
         >
           {bills.map((bill) =>
             exact.includes(bill) ? (
               <Card
                 key={bill.id}
                 title={bill.description}
-                subtitle="Split by exact amounts: open it to set them"
+                subtitle={t('Split by exact amounts: open it to set them')}
                 right={<Chevron />}
                 onPress={() =>
                   navigation.navigate('BillEditor', { billId: bill.id })
@@ -125,11 +151,10 @@ function Newcomer({ member }: { member: Member }): ReactNode {
                 subtitle={joinParts(
                   bill.amountMinor !== null && money(bill.amountMinor),
                   describeSchedule(bill),
-                  `from ${formatDay(bill.dueDay, today)}`,
+                  t('from {day}', { day: formatDay(bill.dueDay, today) }),
                   !bill.covers &&
                     !livesHereOn(member, bill.dueDay) &&
-                    'before moving in',
-                  bill.splitMethod === 'shares' && 'an average share',
+                    t('before moving in'),
                 )}
                 checked={billIds.includes(bill.id)}
                 onToggle={() => toggle(bill.id)}
@@ -140,13 +165,22 @@ function Newcomer({ member }: { member: Member }): ReactNode {
       )}
       {forEveryone.length > 0 && (
         <Note
-          text={`Shared already, by everyone who lives here: ${listInWords(forEveryone)}.`}
+          text={t('Shared already, by everyone who lives here: {bills}.', {
+            bills: listInWords(forEveryone),
+          })}
         />
       )}
       {chores.length > 0 && (
         <Panel
-          title="Rotations"
-          subtitle={`${does(userId, 'come')} last in each order. Nobody’s current turn changes.`}
+          title={t('Rotations')}
+          subtitle={
+            isMe
+              ? t('You come last in each order. Nobody’s current turn changes.')
+              : t(
+                  '{name} comes last in each order. Nobody’s current turn changes.',
+                  { name },
+                )
+          }
         >
           {chores.map((chore) => (
             <CheckboxCard

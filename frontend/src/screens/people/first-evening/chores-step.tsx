@@ -1,3 +1,4 @@
+import { t } from '@flatmate/core';
 import type { ReactNode } from 'react';
 import { Button, Column } from '../../../components';
 import { useStarterChores } from '../../chores/starter-chores';
@@ -8,9 +9,13 @@ export function ChoresStep({ number, onNext }: StepProps): ReactNode {
   return (
     <Step
       number={number}
-      title="Share out the chores"
-      subtitle="Each goes round everyone, once a week, starting so that the work is even. Change them any time."
-      footer={button ?? <Button kind="tonal" label="Skip" onPress={onNext} />}
+      title={t('Share out the chores')}
+      subtitle={t(
+        'Each goes round everyone, once a week, starting so that the work is even. Change them any time.',
+      )}
+      footer={
+        button ?? <Button kind="tonal" label={t('Skip')} onPress={onNext} />
+      }
     >
       <Column>{cards}</Column>
     </Step>

@@ -1,3 +1,4 @@
+import { t } from '@flatmate/core';
 import { useState, type ReactNode } from 'react';
 import { useFlat, useIsAdmin } from '../../../api/flat';
 import { Button } from '../../../components';
@@ -14,9 +15,11 @@ function InviteStep({ number, onNext }: StepProps): ReactNode {
   return (
     <Step
       number={number}
-      title={`${useFlat().name} is ready`}
-      subtitle="Flatmates scan this or open the link, sign up and pick their name. Anyone who doesn’t still counts."
-      footer={<Button label="Done" onPress={onNext} />}
+      title={t('{flat} is ready', { flat: useFlat().name })}
+      subtitle={t(
+        'Flatmates scan this or open the link, sign up and pick their name. Anyone who doesn’t still counts.',
+      )}
+      footer={<Button label={t('Done')} onPress={onNext} />}
     >
       <InviteCode withQr />
     </Step>
@@ -34,7 +37,9 @@ export function FirstEveningScreen({
   const isAdmin = useIsAdmin();
   const Current = STEPS[index];
   if (!isAdmin || !Current) {
-    return <DeadEnd icon="lock-outline" hint="The admin sets the flat up." />;
+    return (
+      <DeadEnd icon="lock-outline" hint={t('The admin sets the flat up.')} />
+    );
   }
 
   function next(): void {

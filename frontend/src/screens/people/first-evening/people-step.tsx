@@ -1,4 +1,4 @@
-import { LIMITS, newMemberSchema, sayFlaw } from '@flatmate/core';
+import { LIMITS, newMemberSchema, readingOf, sayFlaw, t } from '@flatmate/core';
 import { useState, type ReactNode } from 'react';
 import { useActiveMembers, useMyId, useNameOf } from '../../../api/flat';
 import { useAddName } from '../../../api/people';
@@ -12,6 +12,7 @@ import {
   TextBox,
   useDiscardGuard,
 } from '../../../components';
+import { useDeleteNameAfterAsking } from '../member/use-delete-name';
 import { Step, type StepProps } from './step';
 
 /** Names stay on the phone until Next, so a slip of the thumb is simply taken off the list. */
@@ -20,24 +21,42 @@ export function PeopleStep({ number, onNext }: StepProps): ReactNode {
   const myId = useMyId();
   const nameOf = useNameOf();
   const adding = useAddName();
+  const deleteName = useDeleteNameAfterAsking();
   const [names, setNames] = useState<string[]>([]);
   const [typed, setTyped] = useState('');
   const [error, setError] = useState<string>();
   const [isSaving, setSaving] = useState(false);
-  useDiscardGuard({ isDirty: names.length > 0, isSaved: () => false });
+  useDiscardGuard({
+    isDirty: names.length > 0 || typed.trim() !== '',
+    isSaved: () => false,
+  });
+
+  function problemWith(name: string): string | undefined {
+    const limit = LIMITS.activeMembers;
+    if (members.length + names.length >= limit)
+      return t('A flat holds {limit} members', { limit });
+    const isListed = [
+      ...members.map(({ displayName }) => displayName),
+      nameOf(myId).split(' ')[0] ?? '',
+      ...names,
+    ].some((listed) => readingOf(listed) === readingOf(name));
+    return isListed
+      ? t('{name} is already on the list. For a namesake, add an initial.', {
+          name,
+        })
+      : undefined;
+  }
 
   /** The list with what is typed on it, or null when that is refused. */
   function list(): string[] | null {
     if (typed.trim() === '') return names;
     const { data, error: refusal } =
       newMemberSchema.shape.displayName.safeParse(typed);
-    const isFull = members.length + names.length >= LIMITS.activeMembers;
-    setError(
-      isFull
-        ? `A flat holds ${LIMITS.activeMembers} members`
-        : refusal && sayFlaw(refusal.issues[0]?.message),
-    );
-    if (isFull || data === undefined) return null;
+    const problem = refusal
+      ? sayFlaw(refusal.issues[0]?.message)
+      : problemWith(data);
+    setError(problem);
+    if (problem || data === undefined) return null;
     setNames([...names, data]);
     setTyped('');
     return [...names, data];
@@ -57,14 +76,18 @@ export function PeopleStep({ number, onNext }: StepProps): ReactNode {
   return (
     <Step
       number={number}
-      title="Who lives here?"
-      subtitle="First names are enough. They can sign up later, or never."
+      title={t('Who lives here?')}
+      subtitle={t('First names are enough. They can sign up later, or never.')}
       footer={
-        <Button label="Next" loading={isSaving} onPress={() => void save()} />
+        <Button
+          label={t('Next')}
+          loading={isSaving}
+          onPress={() => void save()}
+        />
       }
     >
       <TextBox
-        label="Flatmate’s name"
+        label={t('Flatmate’s name')}
         value={typed}
         error={error}
         editable={!isSaving}
@@ -80,18 +103,28 @@ export function PeopleStep({ number, onNext }: StepProps): ReactNode {
           <IconButton
             icon="plus"
             tone="accentText"
-            label="Add name"
+            label={t('Add name')}
             onPress={list}
           />
         }
       />
       <Column>
-        {members.map(({ userId }) => (
+        {members.map(({ userId, nameOnly }) => (
           <Card
             key={userId}
             dense
             left={<Avatar userId={userId} name={nameOf(userId)} />}
             title={listedName(nameOf(userId), userId === myId)}
+            action={
+              nameOnly && (
+                <IconButton
+                  icon="close"
+                  label={t('Remove {name}', { name: nameOf(userId) })}
+                  disabled={isSaving}
+                  onPress={() => void deleteName(userId)}
+                />
+              )
+            }
           />
         ))}
         {names.map((name, index) => (
@@ -103,7 +136,7 @@ export function PeopleStep({ number, onNext }: StepProps): ReactNode {
             action={
               <IconButton
                 icon="close"
-                label={`Remove ${name}`}
+                label={t('Remove {name}', { name })}
                 disabled={isSaving}
                 onPress={() => setNames(names.filter((_, at) => at !== index))}
               />

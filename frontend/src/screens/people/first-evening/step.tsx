@@ -1,3 +1,4 @@
+import { t } from '@flatmate/core';
 import type { ReactNode } from 'react';
 import { Bar, Column, Screen, Text } from '../../../components';
 import { SPACE } from '../../../theme';
@@ -32,7 +33,7 @@ export function Step({
         <Column gap={6}>
           <Bar fraction={number / STEP_COUNT} height={4} />
           <Text variant="caption" tone="muted">
-            Step {number} of {STEP_COUNT}
+            {t('Step {number} of {count}', { number, count: STEP_COUNT })}
           </Text>
           <Text variant="heading" role="heading" aria-live="polite">
             {title}

@@ -3,6 +3,7 @@ import {
   linesOf,
   ownLineOf,
   peopleOnBill,
+  t,
   type Member,
 } from '@flatmate/core';
 import type { ReactNode } from 'react';
@@ -24,7 +25,7 @@ export function FinalBalance({
 }): ReactNode {
   const navigation = useAppNavigation();
   const wording = useWording();
-  const { nameOf, position, does, object, money } = wording;
+  const { nameOf, position, owes, money } = wording;
   const flat = useFlat();
   const members = useSection('members');
   const { balances, plan } = useSection('ledger');
@@ -41,17 +42,20 @@ export function FinalBalance({
     const lines = (statement.data?.pages ?? [])
       .flatMap((page) => page.lines)
       .map((line) => ownLineOf(line, nameOf));
-    const heading = `Statement for ${nameOf(userId)} at ${flat.name}`;
+    const heading = t('Statement for {name} at {flat}', {
+      name: nameOf(userId),
+      flat: flat.name,
+    });
     return statementText({ heading, userId, netMinor, debts, lines }, wording);
   }
 
   return (
-    <Panel title="Balance" subtitle={position(userId, netMinor)}>
+    <Panel title={t('Balance')} subtitle={position(userId, netMinor)}>
       {debts.map(({ fromId, toId, amountMinor }) => (
         <Column key={fromId + toId}>
           <Card
-            title={`${does(fromId, 'owe')} ${object(toId)}`}
-            subtitle="Tap to record the payment"
+            title={owes({ fromId, toId })}
+            subtitle={t('Tap to record the payment')}
             right={<Figure amount={money(amountMinor)} />}
             onPress={() => navigation.navigate('SettleUp', { fromId, toId })}
           />
@@ -104,26 +108,28 @@ export function WhatChanges({
   return (
     <>
       <Affected
-        title="Bills"
+        title={t('Bills')}
         groups={[
           [
-            'Put on hold until the admin, or whoever made it, reviews who pays and shares',
+            t(
+              'Put on hold until the admin, or whoever made it, reviews who pays and shares',
+            ),
             naming.map((bill) => bill.description),
           ],
           [
-            'Shared by everyone who lives here, so it follows the last day',
+            t('Shared by everyone who lives here, so it follows the last day'),
             following.map((bill) => bill.description),
           ],
         ]}
       />
       <Affected
-        title="Chores"
+        title={t('Chores')}
         groups={[
           [
-            'Turns pass to the next person in the order',
+            t('Turns pass to the next person in the order'),
             rotating.map((chore) => chore.title),
           ],
-          ['Left for anyone to take', own.map((chore) => chore.title)],
+          [t('Left for anyone to take'), own.map((chore) => chore.title)],
         ]}
       />
     </>

@@ -1,6 +1,7 @@
 import {
   DAYS_SEEN_AFTER_SETTLING,
   formatDay,
+  t,
   type FormerStatement,
   type OwnLine,
 } from '@flatmate/core';
@@ -29,6 +30,7 @@ import type { ScreenProps } from '../../../navigation/types';
 import { FigureRow, Headline } from '../../expenses/figures';
 import { netCaption, toneOf } from '../../expenses/wording';
 import { joinParts } from '../../wording';
+import { DisownButton } from '../claims/disown-button';
 import { OwnDebtCard } from './own-debt-card';
 import { ShareButton } from './share-button';
 import { statementText } from './statement-text';
@@ -54,13 +56,15 @@ function LineCard({
 
   async function voidPayment(): Promise<void> {
     const isSure = await confirm({
-      title: `Void “${description}”?`,
-      message: `The ${money(amountMinor)} then counts as not paid.`,
-      confirmLabel: 'Void',
+      title: t('Void “{description}”?', { description }),
+      message: t('The {amount} then counts as not paid.', {
+        amount: money(amountMinor),
+      }),
+      confirmLabel: t('Void'),
       destructive: true,
     });
     if (!isSure || !(await voiding.attempt(id))) return;
-    showToast('Payment voided');
+    showToast(t('Payment voided'));
     await refreshFormerFlats();
   }
 
@@ -70,7 +74,7 @@ function LineCard({
         line.mayVoid && (
           <IconButton
             icon="trash-can-outline"
-            label={`Void ${description}`}
+            label={t('Void {description}', { description })}
             onPress={voidPayment}
           />
         )
@@ -80,11 +84,15 @@ function LineCard({
         label={description}
         detail={joinParts(
           formatDay(date, flat.today),
-          isDeleted ? 'deleted' : money(amountMinor),
+          isDeleted ? t('deleted') : money(amountMinor),
         )}
         struck={isDeleted}
         amount={isDeleted ? money(amountMinor) : net(changeMinor)}
-        caption={isDeleted ? undefined : `balance ${net(balanceMinor)}`}
+        caption={
+          isDeleted
+            ? undefined
+            : t('balance {amount}', { amount: net(balanceMinor) })
+        }
       />
     </Card>
   );
@@ -115,7 +123,10 @@ export function FormerFlatScreen({
   const { name, netMinor, debts, mayPay } = flat;
   const amounts = moneyIn(flat);
   const lines = pages.flatMap((page) => page.lines);
-  const heading = `Statement for ${user.displayName} at ${name}`;
+  const heading = t('Statement for {name} at {flat}', {
+    name: user.displayName,
+    flat: name,
+  });
   const describe = (): string =>
     statementText(
       { heading, userId: user.id, netMinor, debts, lines },
@@ -138,7 +149,9 @@ export function FormerFlatScreen({
             <Headline amount={amounts.net(netMinor)} tone={toneOf(netMinor)} />
             <Text tone="muted">
               {netMinor === 0
-                ? `Settled up. This statement stays for ${DAYS_SEEN_AFTER_SETTLING} days.`
+                ? t('Settled up. This statement stays for {days} days.', {
+                    days: DAYS_SEEN_AFTER_SETTLING,
+                  })
                 : netCaption(netMinor)}
             </Text>
           </Card>
@@ -150,9 +163,16 @@ export function FormerFlatScreen({
             />
           ))}
           {!mayPay && debts.length > 0 && (
-            <Note text="Someone in the flat records your payments." />
+            <Note text={t('Someone in the flat records your payments.')} />
           )}
           <ShareButton {...{ statement, describe }} />
+          {flat.claimedName !== undefined && (
+            <DisownButton
+              flatId={flat.flatId}
+              userId={user.id}
+              name={flat.claimedName}
+            />
+          )}
         </Panel>
       }
     />

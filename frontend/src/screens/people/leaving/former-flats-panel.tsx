@@ -1,17 +1,22 @@
+import { t } from '@flatmate/core';
 import type { ReactNode } from 'react';
-import { useFormerFlats } from '../../../api/former-flats';
+import { useUser } from '../../../api/account';
+import { refreshFormerFlats, useFormerFlats } from '../../../api/former-flats';
 import { moneyIn } from '../../../api/money';
-import { Card, Panel } from '../../../components';
+import { Button, Card, Note, Panel } from '../../../components';
 import { useAppNavigation } from '../../../navigation/hooks';
+import { messageOf } from '../../../offline/failure';
 import { Figure } from '../../expenses/figures';
 import { netCaption, toneOf } from '../../expenses/wording';
 
 export function FormerFlatsPanel(): ReactNode {
   const navigation = useAppNavigation();
-  const flats = useFormerFlats();
-  if (flats.length === 0) return null;
+  const { flats, error } = useFormerFlats();
+  // In a flat, its banner already says that the server is out of reach.
+  const isInFlat = !!useUser()?.flatId;
+  if (flats.length === 0 && (isInFlat || !error)) return null;
   return (
-    <Panel title="Flats you have left">
+    <Panel title={t('Flats you have left')}>
       {flats.map((flat) => (
         <Card
           key={flat.flatId}
@@ -28,6 +33,16 @@ export function FormerFlatsPanel(): ReactNode {
           }
         />
       ))}
+      {error !== null && (
+        <>
+          <Note isError text={messageOf(error)} />
+          <Button
+            kind="text"
+            label={t('Try again')}
+            onPress={refreshFormerFlats}
+          />
+        </>
+      )}
     </Panel>
   );
 }

@@ -1,8 +1,11 @@
 import {
   balanceOf,
   dayField,
+  flaw,
   formatDay,
   lastDayOf,
+  msg,
+  t,
   type Member,
 } from '@flatmate/core';
 import type { ReactNode } from 'react';
@@ -41,12 +44,35 @@ import { FinalBalance, WhatChanges } from './consequences';
 const FIELDS = { padding: SPACE.page };
 const leaving = z.object({ movedOut: dayField, successorId: z.string() });
 const leavingAsAdmin = leaving.extend({
-  successorId: z.string().min(1, 'Choose who becomes the admin'),
+  successorId: z
+    .string()
+    .min(1, flaw('successorRequired', 'Choose who becomes the admin')),
 });
+
+const GOING = {
+  leave: {
+    verb: msg('Leave|the flat'),
+    button: msg('Leave {name}'),
+    now: msg('Leave {name}?'),
+    later: msg('Leave {name} after {day}?'),
+  },
+  remove: {
+    verb: msg('Remove'),
+    button: msg('Remove {name}'),
+    now: msg('Remove {name}?'),
+    later: msg('Remove {name} after {day}?'),
+  },
+  moveOut: {
+    verb: msg('Move out'),
+    button: msg('Move out {name}'),
+    now: msg('Move out {name}?'),
+    later: msg('Move out {name} after {day}?'),
+  },
+};
 
 /** What to know before someone goes for good. */
 function useWarning(
-  { userId, hasAccount, claimedName }: Member,
+  { userId, hasAccount, claimedName, removalPending }: Member,
   isLast: boolean,
 ): string {
   const { myId, position } = useWording();
@@ -57,13 +83,19 @@ function useWarning(
   const isMe = userId === myId;
   return [
     claimedName !== null &&
-      `If “${claimedName}” was the wrong name to pick, ${isMe ? 'ask the admin to ' : ''}take the claim back instead. After this, its balance and history stay ${isMe ? 'yours' : 'theirs'} for good.`,
+      t(
+        'If “{name}” was the wrong name to pick, take the claim back instead.',
+        { name: claimedName },
+      ),
     netMinor !== 0 &&
-      `${position(userId, netMinor)}. That stays in the flat’s balances${isMe ? ', and you can still see and settle it.' : ' until it is settled.'}`,
+      `${position(userId, netMinor)}. ${isMe && !removalPending ? t('That stays in the flat’s balances, and you can still see and settle it.') : t('That stays in the flat’s balances until it is settled.')}`,
     isLast &&
-      `You are the last member with an account. The records stay, and you can come back with the code ${inviteCode}.`,
-    !isMe && hasAccount && 'They lose access, and the invite code changes.',
-    'History and XP stay.',
+      t(
+        'You are the last member with an account. The records stay, and you can come back with the code {inviteCode}.',
+        { inviteCode },
+      ),
+    !isMe && hasAccount && t('They lose access, and the invite code changes.'),
+    t('History and XP stay.'),
   ]
     .filter(Boolean)
     .join('\n\n');
@@ -90,24 +122,23 @@ function LeavingForm({ member }: { member: Member }): ReactNode {
     successorId: heirs.length === 1 ? heirs[0]?.userId : '',
   });
   const isLater = useWatch({ control: form.control, name: 'movedOut' }) > today;
-  const verb = isMe ? 'Leave' : hasAccount ? 'Remove' : 'Move out';
-  const question = isMe ? `Leave ${flat.name}` : `${verb} ${nameOf(userId)}`;
+  const going = isMe ? 'leave' : hasAccount ? 'remove' : 'moveOut';
+  const words = GOING[going];
+  const name = isMe ? flat.name : nameOf(userId);
+  const isAdminsDecision = !!member.removalPending && myId !== flat.adminId;
 
   // A day to come can be cancelled, but nobody is asked again when it passes.
   const needsWarning =
-    !isLater ||
-    isLast ||
-    member.claimedName !== null ||
-    (!isMe && hasAccount && plannedDay === null);
+    !isLater || isLast || (!isMe && hasAccount && !member.removalPending);
 
   const submission = useSubmit(form, async ({ movedOut, successorId }) => {
-    const when = isLater ? ` after ${formatDay(movedOut, today)}` : '';
+    const day = formatDay(movedOut, today);
     const isSure =
       !needsWarning ||
       (await confirm({
-        title: `${question}${when}?`,
+        title: t(isLater ? words.later : words.now, { name, day }),
         message: warning,
-        confirmLabel: verb,
+        confirmLabel: t(words.verb),
         destructive: true,
       }));
     if (!isSure) throw new Declined();
@@ -120,15 +151,15 @@ function LeavingForm({ member }: { member: Member }): ReactNode {
     navigation.goBack();
     showToast(
       isLater
-        ? `Last day set: ${formatDay(movedOut, today)}`
-        : `${nameOf(userId)} has moved out`,
+        ? t('Last day set: {day}', { day })
+        : t('{name} has moved out', { name }),
     );
   });
 
   async function stay(): Promise<void> {
     if (!(await edit.attempt({ movedOut: null }))) return;
     navigation.goBack();
-    showToast('Last day cancelled');
+    showToast(t('Last day cancelled'));
   }
 
   return (
@@ -136,7 +167,10 @@ function LeavingForm({ member }: { member: Member }): ReactNode {
       footer={
         <SubmitButton
           submission={submission}
-          submitLabel={isLater ? 'Set the last day' : question}
+          submitLabel={
+            isLater ? t('Set the last day') : t(words.button, { name })
+          }
+          submitDisabled={isLater && isAdminsDecision}
         />
       }
     >
@@ -144,25 +178,31 @@ function LeavingForm({ member }: { member: Member }): ReactNode {
         <DayField
           control={form.control}
           name="movedOut"
-          label={isMe ? 'Last day' : `${nameOf(userId)}’s last day`}
+          label={isMe ? t('Last day') : t('{name}’s last day', { name })}
           hint={
-            isLater
-              ? 'Everything goes on as usual until that day has ended.'
-              : 'Bills that go by days count it. You can pick a day to come.'
+            isAdminsDecision
+              ? t(
+                  'The admin set your last day. You can leave today instead, but only the admin moves or cancels it.',
+                )
+              : isLater
+                ? t('Everything goes on as usual until that day has ended.')
+                : t(
+                    'Bills that go by days count it. You can pick a day to come.',
+                  )
           }
         />
         {needsSuccessor && (
           <MemberField
             control={form.control}
             name="successorId"
-            label="Next admin"
+            label={t('Next admin')}
             members={heirs}
           />
         )}
-        {plannedDay !== null && (
+        {plannedDay !== null && !isAdminsDecision && (
           <Button
             kind="tonal"
-            label="Stay after all"
+            label={t('Stay after all')}
             loading={edit.isPending}
             onPress={() => void stay()}
           />
@@ -180,14 +220,17 @@ function Leaving({ member }: { member: Member }): ReactNode {
     return (
       <DeadEnd
         icon="lock-outline"
-        hint="Only the admin can move someone else out."
+        hint={t('Only the admin can move someone else out.')}
       />
     );
   }
   return member.status === 'active' ? (
     <LeavingForm member={member} />
   ) : (
-    <DeadEnd icon="door-open" hint={`${member.displayName} has moved out.`} />
+    <DeadEnd
+      icon="door-open"
+      hint={t('{name} has moved out.', { name: member.displayName })}
+    />
   );
 }
 

@@ -1,6 +1,7 @@
 import {
   currencySymbolOf,
   formatAmount,
+  t,
   type FormerStatement,
   type OwnDebt,
 } from '@flatmate/core';
@@ -16,7 +17,6 @@ import { moneyIn } from '../../../api/money';
 import {
   Button,
   Card,
-  confirm,
   FormSheet,
   Row,
   showToast,
@@ -25,7 +25,6 @@ import {
   useSubmit,
   useZodForm,
 } from '../../../components';
-import { Declined } from '../../../offline/writer';
 import { FigureRow } from '../../expenses/figures';
 import { amountText } from '../../expenses/form/cost-form';
 
@@ -36,28 +35,26 @@ interface DebtProps {
 
 function PaymentSheet({
   flat,
-  debt: { fromId, toId, amountMinor: owedMinor },
+  debt: { fromId, toId, amountMinor: owedMinor, displayName: name },
   title,
   onClose,
 }: DebtProps & { title: string; onClose: () => void }): ReactNode {
   const { format, money } = moneyIn(flat);
+  const owes = fromId === useUser()?.id;
   const payment = useFormerPayment(flat.flatId);
-  const form = useZodForm(z.object({ amount: amountText(format) }), {
-    amount: formatAmount(owedMinor, format),
+  const form = useZodForm(z.object({ amountMinor: amountText(format) }), {
+    amountMinor: formatAmount(owedMinor, format),
   });
   const submission = useSubmit(
     form,
-    async ({ amount: amountMinor }) => {
-      const isSure =
-        amountMinor <= owedMinor ||
-        (await confirm({
-          title: 'More than is owed?',
-          message: `That is ${money(amountMinor - owedMinor)} more than the ${money(owedMinor)} owed.`,
-          confirmLabel: 'Record anyway',
-        }));
-      if (!isSure) throw new Declined();
+    async ({ amountMinor }) => {
       await payment.run({ fromId, toId, amountMinor, date: flat.today });
-      showToast(`${title} ${money(amountMinor)}`);
+      const amount = money(amountMinor);
+      showToast(
+        owes
+          ? t('You paid {name} {amount}', { name, amount })
+          : t('{name} paid you {amount}', { name, amount }),
+      );
       await refreshFormerFlats();
     },
     onClose,
@@ -66,14 +63,14 @@ function PaymentSheet({
     <FormSheet
       title={title}
       submission={submission}
-      submitLabel="Record payment"
+      submitLabel={t('Record payment')}
       onClose={onClose}
     >
       <TextField
         control={form.control}
-        name="amount"
-        label="Amount"
-        hint="This only records the payment. No money moves in the app."
+        name="amountMinor"
+        label={t('Amount')}
+        hint={t('This only records the payment. No money moves in the app.')}
         prefix={currencySymbolOf(flat.currency)}
         inputMode="decimal"
         onSubmitEditing={submission.submit}
@@ -84,14 +81,18 @@ function PaymentSheet({
 
 /** One of a leaver's lines of the payment plan. */
 export function OwnDebtCard({ flat, debt }: DebtProps): ReactNode {
-  const { fromId, displayName, amountMinor, payTo } = debt;
+  const { fromId, displayName: name, amountMinor, payTo } = debt;
   const owes = fromId === useUser()?.id;
   const [isPaying, setPaying] = useState(false);
-  const paid = owes ? `You paid ${displayName}` : `${displayName} paid you`;
+  const paid = owes
+    ? t('You paid {receiver}', { receiver: name })
+    : t('{payer} paid you', { payer: name });
   return (
     <Card>
       <FigureRow
-        label={owes ? `You owe ${displayName}` : `${displayName} owes you`}
+        label={
+          owes ? t('You owe {name}', { name }) : t('{name} owes you', { name })
+        }
         amount={moneyIn(flat).money(amountMinor)}
         tone={owes ? 'negative' : 'positive'}
       />
@@ -100,18 +101,18 @@ export function OwnDebtCard({ flat, debt }: DebtProps): ReactNode {
         {flat.mayPay && (
           <Button
             kind="tonal"
-            label="Record payment"
-            accessibilityLabel={`Record payment with ${displayName}`}
+            label={t('Record payment')}
+            accessibilityLabel={t('Record payment with {name}', { name })}
             onPress={() => setPaying(true)}
           />
         )}
         {payTo !== null && (
           <Button
             kind="text"
-            label="Copy"
-            accessibilityLabel={`Copy how to pay ${displayName}`}
+            label={t('Copy')}
+            accessibilityLabel={t('Copy how to pay {name}', { name })}
             onPress={() =>
-              void setStringAsync(payTo).then(() => showToast('Copied'))
+              void setStringAsync(payTo).then(() => showToast(t('Copied')))
             }
           />
         )}

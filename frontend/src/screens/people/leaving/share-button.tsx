@@ -1,3 +1,4 @@
+import { t } from '@flatmate/core';
 import { useEffect, useState, type ReactNode } from 'react';
 import type { Pages } from '../../../api/expenses';
 import { Button } from '../../../components';
@@ -35,7 +36,7 @@ export function ShareButton({
     <Button
       kind="tonal"
       icon="share-variant-outline"
-      label={isError ? 'Load the statement again' : 'Share the statement'}
+      label={isError ? t('Load the statement again') : t('Share the statement')}
       loading={isReading && (isAsked || isError)}
       onPress={() => (isError ? void statement.refetch() : setAsked(true))}
     />

@@ -1,4 +1,4 @@
-import type { OwnDebt, OwnLine } from '@flatmate/core';
+import { t, type OwnDebt, type OwnLine } from '@flatmate/core';
 import type { Money } from '../../../api/money';
 import { netCaption } from '../../expenses/wording';
 
@@ -20,14 +20,25 @@ export function statementText(
   const earlierMinor = oldest ? oldest.balanceMinor - oldest.changeMinor : 0;
   return [
     heading,
-    `Balance: ${net(netMinor)} (${netCaption(netMinor)})`,
+    t('Balance: {amount} ({caption})', {
+      amount: net(netMinor),
+      caption: netCaption(netMinor),
+    }),
     ...debts.map(({ fromId, displayName, amountMinor, payTo }) =>
       fromId === userId
-        ? `Pay ${displayName} ${money(amountMinor)}${payTo ? `: ${payTo}` : ''}`
-        : `${displayName} owes ${money(amountMinor)}`,
+        ? t('Pay {name} {amount}', {
+            name: displayName,
+            amount: money(amountMinor),
+          }) + (payTo ? `: ${payTo}` : '')
+        : t('{name} owes {amount}', {
+            name: displayName,
+            amount: money(amountMinor),
+          }),
     ),
     '',
-    ...(earlierMinor === 0 ? [] : [`Earlier entries: ${net(earlierMinor)}`]),
+    ...(earlierMinor === 0
+      ? []
+      : [t('Earlier entries: {amount}', { amount: net(earlierMinor) })]),
     ...lines
       .filter(({ isDeleted }) => !isDeleted)
       .reverse()

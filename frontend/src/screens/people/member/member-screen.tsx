@@ -1,4 +1,10 @@
-import { balanceOf, nextAbsence, placesFor, type Member } from '@flatmate/core';
+import {
+  balanceOf,
+  nextAbsence,
+  placesFor,
+  t,
+  type Member,
+} from '@flatmate/core';
 import { useState, type ReactNode } from 'react';
 import { useIsAdmin, useSnapshot, useToday } from '../../../api/flat';
 import {
@@ -18,6 +24,7 @@ import { describeSpan } from '../../chores/wording';
 import { ResplitPrompt } from '../../expenses/resplit/resplit-prompt';
 import { PayTo } from '../../expenses/settling/pay-to';
 import { useWording } from '../../expenses/wording';
+import { OwnClaimCard } from '../claims/claim-cards';
 import { WithMember } from '../with-member';
 import { countPlaces, describeStanding, describeStay } from '../wording';
 import { AdminPanel } from './admin-panel';
@@ -65,22 +72,22 @@ function MemberDetails({ member }: { member: Member }): ReactNode {
       <Panel>
         <Card
           icon="home-clock-outline"
-          title="Days lived here"
+          title={t('Days lived here')}
           subtitle={
             stays.map((stay) => describeStay(stay, today)).join('\n') ||
-            'Last day unknown, so bills count no days'
+            t('Last day unknown, so bills count no days')
           }
           {...((isMe || isAdmin) && leadsTo(() => setEditingStay(true)))}
         />
         <Card
           icon="bag-suitcase-outline"
-          title="Away"
-          subtitle={away ? describeSpan(away, today) : 'Nothing planned'}
+          title={t('Away')}
+          subtitle={away ? describeSpan(away, today) : t('Nothing planned')}
           {...leadsTo(() => navigation.navigate('Absences', { userId }))}
         />
         <Card
           icon="scale-balance"
-          title="Statement"
+          title={t('Statement')}
           subtitle={position(userId, netMinor)}
           {...leadsTo(() => navigation.navigate('Statement', { userId }))}
         />
@@ -92,19 +99,25 @@ function MemberDetails({ member }: { member: Member }): ReactNode {
         {status === 'active' && places !== '' && (
           <Card
             icon="account-plus-outline"
-            title="Rotations and bills"
-            subtitle={`Not in ${places}`}
+            title={t('Rotations and bills')}
+            subtitle={t(
+              'Not in {places}|places is like “2 rotations and 1 bill”',
+              { places },
+            )}
             {...leadsTo(() => navigation.navigate('Newcomer', { userId }))}
           />
         )}
         {isMe && (
           <Card
             icon="door-open"
-            title="Moving out"
+            title={t('Moving out')}
             {...leadsTo(() => navigation.navigate('Leaving', { userId }))}
           />
         )}
       </Panel>
+      {isMe && member.claimedName !== null && (
+        <OwnClaimCard name={member.claimedName} />
+      )}
       {isAdmin && !isMe && <AdminPanel member={member} />}
       {isEditingStay && (
         <StaySheet member={member} onClose={() => setEditingStay(false)} />

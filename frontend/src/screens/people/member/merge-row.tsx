@@ -1,4 +1,4 @@
-import { balanceOf, uniteStays, type Member } from '@flatmate/core';
+import { balanceOf, mergedStays, t, type Member } from '@flatmate/core';
 import { useState, type ReactNode } from 'react';
 import { useSection, useToday } from '../../../api/flat';
 import { useMergeName } from '../../../api/people';
@@ -34,37 +34,52 @@ export function MergeRow({ member }: { member: Member }): ReactNode {
     if (!into) return;
     const before = balanceOf(balances, intoId);
     const after = before + balanceOf(balances, member.userId);
-    const stays = uniteStays(member.stays, into.stays).map((stay) =>
+    const stays = mergedStays(into, member).map((stay) =>
       describeStay(stay, today),
     );
     const isSure = await confirm({
-      title: `Merge ${name} into ${nameOf(intoId)}?`,
+      title: t('Merge {name} into {member}?', { name, member: nameOf(intoId) }),
       message: [
-        `Balance: ${net(before)} → ${net(after)}`,
-        `XP: ${into.xp} → ${into.xp + member.xp}`,
-        `Lives here: ${stays.join('; ') || 'dates unknown'}`,
+        t('Balance: {before} → {after}', {
+          before: net(before),
+          after: net(after),
+        }),
+        t('XP: {before} → {after}', {
+          before: into.xp,
+          after: into.xp + member.xp,
+        }),
+        stays.length > 0
+          ? t('Lives here: {stays}', { stays: stays.join('; ') })
+          : t('Lives here: dates unknown'),
         '',
-        'Shares add up, the earlier place in each rotation stays, and payments between the two are voided. This cannot be undone.',
+        t(
+          'Shares add up, the earlier place in each rotation stays, and payments between the two are voided. This cannot be undone.',
+        ),
       ].join('\n'),
-      confirmLabel: 'Merge',
+      confirmLabel: t('Merge'),
       destructive: true,
     });
     if (!isSure || !(await merging.attempt(intoId))) return;
     navigation.goBack();
-    showToast(`${name} merged into ${into.displayName}`);
+    showToast(
+      t('{name} merged into {member}', { name, member: nameOf(intoId) }),
+    );
   }
 
   return (
     <>
       <Card
         icon="call-merge"
-        title={merging.isPending ? 'Merging…' : 'Merge into a member'}
-        subtitle={`If ${name} is listed twice, or joined without picking this name`}
+        title={merging.isPending ? t('Merging…') : t('Merge into a member')}
+        subtitle={t(
+          'If {name} is listed twice, or joined without picking this name',
+          { name },
+        )}
         onPress={merging.isPending ? undefined : () => setChoosing(true)}
       />
       {isChoosing && (
         <OptionSheet
-          title={`Who is ${name}?`}
+          title={t('Who is {name}?', { name })}
           options={options}
           value={undefined}
           onChange={merge}

@@ -1,4 +1,4 @@
-import { memberEditSchema, type Member } from '@flatmate/core';
+import { memberEditSchema, t, type Member } from '@flatmate/core';
 import { useState, type ReactNode } from 'react';
 import { useEditMember } from '../../../api/people';
 import { Card, Chevron } from '../../../components';
@@ -14,22 +14,26 @@ export function PayToRow({
   member: Member;
 }): ReactNode {
   const edit = useEditMember(userId);
-  const title = `How to pay ${useWording().object(userId)}`;
+  const { myId, nameOf } = useWording();
+  const title =
+    userId === myId
+      ? t('How to pay you')
+      : t('How to pay {name}', { name: nameOf(userId) });
   const [isEditing, setEditing] = useState(false);
   return (
     <>
       <Card
         icon="bank-outline"
         title={title}
-        subtitle={payTo ?? 'Add an IBAN, a link or a phone number'}
+        subtitle={payTo ?? t('Add an IBAN, a link or a phone number')}
         right={<Chevron />}
         onPress={() => setEditing(true)}
       />
       {isEditing && (
         <TextSheet
           title={title}
-          label="IBAN, link or phone number"
-          hint="Flatmates see it when they settle up."
+          label={t('IBAN, link or phone number')}
+          hint={t('Flatmates see it when they settle up.')}
           value={payTo ?? ''}
           rule={RULE}
           onSave={(text) => edit.run({ payTo: text })}
