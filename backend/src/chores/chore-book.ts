@@ -1,28 +1,41 @@
 import { randomUUID } from 'node:crypto';
 import {
+  changesByItselfOn,
+  checkWheelsFit,
   choreEditedEvent,
   choreReminderOf,
   householdOf,
+  isHome,
   keepInStep,
   LIMITS,
   meetCompanions,
+  missedMessageOf,
+  required,
+  reviseWheels,
   RuleError,
   settleChore,
+  startOfDay,
   type Actor,
   type Chore,
+  type ChoreCompletion,
   type Day,
   type FinishedTurn,
   type Household,
   type Move,
+  type Wheel,
+  type WheelsAndChores,
 } from '@flatmate/core';
 import type { Db } from '../db/database.ts';
+import { insertCompletions } from '../db/queries/chore-completions.ts';
 import {
   countPendingChores,
   findChore,
   insertChore,
+  listChoresOnWheels,
   listPendingChores,
   recordTurn,
-  updateChore,
+  updateChores,
+  type ChoreToSave,
 } from '../db/queries/chores.ts';
 import { listResidents } from '../db/queries/memberships.ts';
 import type { FlatChange } from '../write/flat-change.ts';
@@ -32,7 +45,7 @@ import { awardXp } from '../xp/awards.ts';
 /** Open chores with whose turn each is today, for reading outside a write. */
 export async function readChores(
   db: Db,
-  flat: { id: string; timeZone: string },
+  flat: { id: string; timeZone: string; wheels: Wheel[] },
   today: Day,
   list: (where: ChoreBook['where']) => Promise<Chore[]> = (where) =>
     listPendingChores(db, where),
@@ -52,7 +65,7 @@ export async function readChores(
 /** A flat's chores inside one write. Saving through it keeps reminders and sync in step. */
 export class ChoreBook {
   readonly change: FlatChange;
-  readonly household: Household;
+  household: Household;
   readonly where: { flatId: string; timeZone: string };
 
   constructor(change: FlatChange) {
@@ -92,15 +105,49 @@ export class ChoreBook {
   }
 
   async save(chore: Chore): Promise<Chore> {
-    await updateChore(this.change.db, this.#saving(chore));
+    await this.saveAll([chore]);
     return chore;
   }
 
+  async saveAll(chores: Chore[]): Promise<Chore[]> {
+    const rows = chores.map((chore) => this.#saving(chore));
+    if (rows.length > 0)
+      await updateChores(this.change.db, { ...this.where, rows });
+    return chores;
+  }
+
   /** Saves each of `after` that is not the chore at its position in `before`. */
-  async saveChanged(before: Chore[], after: Chore[]): Promise<Chore[]> {
-    const changed = after.filter((chore, at) => chore !== before[at]);
-    for (const chore of changed) await this.save(chore);
-    return changed;
+  saveChanged(before: Chore[], after: Chore[]): Promise<Chore[]> {
+    return this.saveAll(after.filter((chore, at) => chore !== before[at]));
+  }
+
+  async saveWheels(
+    before: Chore[],
+    { wheels, chores }: WheelsAndChores,
+  ): Promise<void> {
+    const stored = this.change.flat.wheels;
+    const isChanged =
+      wheels.length !== stored.length ||
+      wheels.some((wheel, at) => wheel !== stored[at]);
+    if (isChanged) {
+      await this.change.updateFlat({ wheels });
+      this.change.touch('chores');
+    }
+    this.household = { ...this.household, wheels };
+    await this.saveChanged(before, chores);
+  }
+
+  /** Saves a change that a wheel may have to follow: to anything but the turn itself. */
+  async saveEdit({ before, after }: Move): Promise<Chore> {
+    if (before.wheelId === null && after.wheelId === null)
+      return this.save(after);
+    const others = (
+      await listChoresOnWheels(this.change.db, this.where)
+    ).filter(({ id }) => id !== after.id);
+    checkWheelsFit([after, ...others]);
+    const revised = reviseWheels([after, ...others], this.household);
+    await this.saveWheels([before, ...others], revised);
+    return required(revised.chores[0]);
   }
 
   /** After a change to a chore's order or place, moves those that go round with it. */
@@ -116,39 +163,90 @@ export class ChoreBook {
     return saved;
   }
 
-  async record(finished: FinishedTurn): Promise<Chore> {
-    const { entry } = finished;
+  async record({
+    entry,
+    undoPoint,
+    ...finished
+  }: FinishedTurn): Promise<Chore> {
+    const { sharedRotationId, wheelId } = finished.chore;
     const [chore, ...moved] = meetCompanions(
       finished.chore,
-      finished.chore.sharedRotationId ? await this.listPending() : [],
+      sharedRotationId && !wheelId ? await this.listPending() : [],
       this.household,
     );
-    for (const companion of moved) await this.save(companion);
+    await this.saveAll(moved);
     const id = randomUUID();
-    const { choreId, title, userId, assigneeId, isCover } = entry;
-    this.change.record(
-      entry.kind === 'done'
-        ? { kind: 'turnDone', choreId, title, userId, assigneeId, isCover }
-        : { kind: 'turnSkipped', choreId, title },
-    );
     await Promise.all([
-      recordTurn(this.change.db, { id, ...finished, ...this.#saving(chore) }),
-      awardXp(this.change, {
-        userId: entry.userId,
-        reason: 'chore',
-        amount: entry.xpAwarded,
-        sourceId: id,
-        earnedAt: new Date(entry.completedAt),
+      recordTurn(this.change.db, {
+        id,
+        entry,
+        undoPoint,
+        ...this.#saving(chore),
       }),
+      this.credit({ id, ...entry }),
     ]);
     return chore;
   }
 
-  #saving(chore: Chore): { chore: Chore; fireAt: string | null; now: string } {
+  /** Tells the flat of a turn that was done or skipped, and gives its XP. */
+  async credit(entry: ChoreCompletion): Promise<void> {
+    const { choreId, title, userId, assigneeId, ownerId, isCover } = entry;
+    this.change.record(
+      entry.kind === 'done'
+        ? {
+            kind: 'turnDone',
+            choreId,
+            title,
+            userId,
+            assigneeId,
+            ownerId,
+            isCover,
+          }
+        : { kind: 'turnSkipped', choreId, title },
+    );
+    await awardXp(this.change, {
+      userId,
+      reason: 'chore',
+      amount: entry.xpAwarded,
+      sourceId: entry.id,
+      earnedAt: new Date(entry.completedAt),
+    });
+  }
+
+  /** Adds one chore's missed turns to its history. Each holder is told of their latest, unless they were away for it. */
+  async recordMisses(misses: FinishedTurn[]): Promise<void> {
+    const { change } = this;
+    const turns = misses.map(({ entry, undoPoint }) => ({
+      id: randomUUID(),
+      ...entry,
+      undoPoint,
+    }));
+    await insertCompletions(change.db, { ...this.where, turns });
+    for (const { choreId, title, userId, dueDay } of turns) {
+      change.record(
+        { kind: 'turnMissed', choreId, title, userId, dueDay },
+        null,
+      );
+    }
+    for (const [userId, turn] of new Map(
+      turns.map((each) => [each.userId, each]),
+    )) {
+      if (
+        change.accountHolderIds.includes(userId) &&
+        isHome(this.household, userId, turn.dueDay)
+      ) {
+        change.push([userId], missedMessageOf(turn, change.now));
+      }
+    }
+  }
+
+  #saving(chore: Chore): ChoreToSave {
     this.change.touch('chores');
+    const day = changesByItselfOn(chore);
     return {
       chore,
       fireAt: choreReminderOf(chore, this.household)?.message.fireAt ?? null,
+      catchUpAt: day && startOfDay(day, this.where.timeZone).toISOString(),
       now: this.change.now.toISOString(),
     };
   }

@@ -1,12 +1,14 @@
 import {
   choreEditSchema,
   choreHistorySchema,
+  chorePauseSchema,
   choreSchema,
   newChoreSchema,
   pageQuerySchema,
   type Chore,
   type ChoreEdit,
   type ChoreHistory,
+  type ChorePause,
   type NewChore,
   type PageQuery,
 } from '@flatmate/core';
@@ -42,7 +44,7 @@ export class ChoresController {
 
   @Get('history')
   @Answers(
-    'List the flat’s done and skipped turns, latest first',
+    'List the flat’s done, skipped and missed turns, latest first',
     choreHistorySchema,
   )
   flatHistory(
@@ -60,7 +62,7 @@ export class ChoresController {
 
   @Get(':id/history')
   @Answers(
-    'List a chore’s done and skipped turns, latest first',
+    'List a chore’s done, skipped and missed turns, latest first',
     choreHistorySchema,
   )
   choreHistory(
@@ -79,6 +81,28 @@ export class ChoresController {
     @Body({ schema: choreEditSchema }) edit: ChoreEdit,
   ): Promise<Chore> {
     return this.chores.edit(caller, id, edit);
+  }
+
+  @Post(':id/pause')
+  @Answers(
+    'Pause a chore, with or without a day on which it resumes',
+    choreSchema,
+  )
+  pause(
+    @CurrentCaller() caller: Caller,
+    @IdParam() id: string,
+    @Body({ schema: chorePauseSchema }) pause: ChorePause,
+  ): Promise<Chore> {
+    return this.chores.pause(caller, id, pause);
+  }
+
+  @Post(':id/resume')
+  @Answers('Resume a paused chore on its next due day', choreSchema)
+  resume(
+    @CurrentCaller() caller: Caller,
+    @IdParam() id: string,
+  ): Promise<Chore> {
+    return this.chores.resume(caller, id);
   }
 
   @Delete(':id')

@@ -9,6 +9,8 @@ import { RotaController } from './rota.controller.ts';
 import { RotaService } from './rota.service.ts';
 import { TurnsController } from './turns.controller.ts';
 import { TurnsService } from './turns.service.ts';
+import { WheelsController } from './wheels.controller.ts';
+import { WheelsService } from './wheels.service.ts';
 
 @Module({
   controllers: [
@@ -16,6 +18,7 @@ import { TurnsService } from './turns.service.ts';
     TurnsController,
     RotaController,
     FairnessController,
+    WheelsController,
   ],
   providers: [
     ChoresService,
@@ -24,6 +27,7 @@ import { TurnsService } from './turns.service.ts';
     PeopleFollower,
     HistoryService,
     FairnessService,
+    WheelsService,
   ],
 })
 export class ChoresModule {}

@@ -7,9 +7,12 @@ import {
   createChore,
   editChore,
   hasMoved,
+  pauseChore,
+  resumeChore,
   startOfDay,
   type Chore,
   type ChoreEdit,
+  type ChorePause,
   type NewChore,
 } from '@flatmate/core';
 import { Injectable } from '@nestjs/common';
@@ -20,6 +23,7 @@ import type { Caller } from '../write/caller.ts';
 import { Writer } from '../write/writer.ts';
 import { ChoreBook, readChores } from './chore-book.ts';
 import { choreReminderJob } from './chore-reminders.ts';
+import { missedTurnsJob } from './missed-turns.ts';
 
 const DAYS_DONE_CHORES_SYNC = 30;
 
@@ -53,6 +57,7 @@ export class ChoresService {
       );
       return chores;
     });
+    timedWork.add(missedTurnsJob);
     timedWork.add(choreReminderJob);
   }
 
@@ -72,7 +77,10 @@ export class ChoresService {
         choreId: chore.id,
         title: chore.title,
       });
-      return book.add(chore);
+      await book.add(chore);
+      return chore.wheelId
+        ? book.saveEdit({ before: chore, after: chore })
+        : chore;
     });
   }
 
@@ -94,7 +102,42 @@ export class ChoresService {
         const companions = companionsOf(after, await book.listPending());
         await book.bringAlong(companions, { before, after });
       }
-      return book.save(after);
+      return book.saveEdit({ before, after });
+    });
+  }
+
+  pause(
+    caller: Caller,
+    id: string,
+    { until = null }: ChorePause,
+  ): Promise<Chore> {
+    return this.writer.inFlat(caller, async (change) => {
+      const book = new ChoreBook(change);
+      const before = await book.get(id);
+      const after = pauseChore(
+        before,
+        { until, now: change.now },
+        book.household,
+      );
+      if (after === before) return before;
+      change.record({
+        kind: 'chorePaused',
+        choreId: id,
+        title: after.title,
+        until,
+      });
+      return book.saveEdit({ before, after });
+    });
+  }
+
+  resume(caller: Caller, id: string): Promise<Chore> {
+    return this.writer.inFlat(caller, async (change) => {
+      const book = new ChoreBook(change);
+      const before = await book.get(id);
+      const after = resumeChore(before, book.household);
+      if (after === before) return before;
+      change.record({ kind: 'choreResumed', choreId: id, title: after.title });
+      return book.saveEdit({ before, after });
     });
   }
 
@@ -104,7 +147,7 @@ export class ChoresService {
       const chore = await book.get(id);
       if (chore.status === 'archived') return chore;
       change.record({ kind: 'choreDeleted', choreId: id, title: chore.title });
-      return book.save(archiveChore(chore));
+      return book.saveEdit({ before: chore, after: archiveChore(chore) });
     });
   }
 }

@@ -3,20 +3,35 @@ import {
   dropFromChore,
   mergeInChore,
   mergeInStanding,
+  mergeInWheel,
+  noteLostOwner,
   reviseInStep,
+  reviseWheels,
+  type Chore,
 } from '@flatmate/core';
 import { Injectable } from '@nestjs/common';
 import {
   findCompletion,
   moveCompletions,
-  updateUndoPoint,
+  updateCompletion,
 } from '../db/queries/chore-completions.ts';
-import { listChoresInvolving, listChoresNaming } from '../db/queries/chores.ts';
+import {
+  listChoresInvolving,
+  listChoresNaming,
+  listChoresOnWheels,
+} from '../db/queries/chores.ts';
 import type { FlatChange } from '../write/flat-change.ts';
 import { FlatHooks } from '../write/flat-hooks.ts';
 import { ChoreBook } from './chore-book.ts';
+import { catchUpChores } from './missed-turns.ts';
 
 // These read chores as they were last written, since who had a turn before the change decides who inherits it.
+
+async function replanWheels(book: ChoreBook): Promise<void> {
+  if (book.household.wheels.length === 0) return;
+  const stored = await listChoresOnWheels(book.change.db, book.where);
+  await book.saveWheels(stored, reviseWheels(stored, book.household));
+}
 
 async function dropLeaver(
   change: FlatChange,
@@ -24,15 +39,24 @@ async function dropLeaver(
 ): Promise<void> {
   const book = new ChoreBook(change);
   const { household, where } = book;
+  // After downtime a last day can be noticed first, and what they missed before it is still theirs.
+  const members = new Map(household.members).set(userId, change.member(userId));
+  await catchUpChores(book, { ...household, members });
   const stored = await listChoresInvolving(change.db, { ...where, userId });
   await book.saveChanged(
     stored,
     reviseInStep(
       stored,
-      (chore) => dropFromChore(chore, userId, household),
+      (chore) =>
+        noteLostOwner(
+          chore,
+          dropFromChore(chore, userId, household),
+          change.now,
+        ),
       household,
     ),
   );
+  await replanWheels(book);
 }
 
 async function followPresence(
@@ -41,21 +65,31 @@ async function followPresence(
 ): Promise<void> {
   const book = new ChoreBook(change);
   const where = { ...book.where, userId };
+  const changed: Chore[] = [];
   for (const stored of await listChoresInvolving(change.db, where)) {
     if (stored.status !== 'pending') continue;
     // Who holds it today can change although what is stored does not.
     change.touch('chores');
     const chore = applyPresence(stored, book.household);
     // A turn that stays with them still loses, or regains, its reminder.
-    if (chore !== stored || chore.assigneeId === userId) await book.save(chore);
+    if (chore !== stored || chore.assigneeId === userId) {
+      changed.push(noteLostOwner(stored, chore, change.now));
+    }
   }
+  await book.saveAll(changed);
+  await replanWheels(book);
 }
 
 async function followMerge(
   change: FlatChange,
   merge: { fromId: string; intoId: string },
 ): Promise<void> {
-  const { db } = change;
+  const { db, flat } = change;
+  if (flat.wheels.length > 0) {
+    await change.updateFlat({
+      wheels: flat.wheels.map((wheel) => mergeInWheel(wheel, merge)),
+    });
+  }
   const book = new ChoreBook(change);
   await moveCompletions(db, { ...merge, flatId: change.flat.id });
   const where = { ...book.where, userId: merge.fromId };
@@ -71,7 +105,7 @@ async function followMerge(
       undoBy && (await findCompletion(db, { choreId, turn: turn - 1 }));
     if (last) {
       const undoPoint = mergeInStanding(last.undoPoint, merge);
-      await updateUndoPoint(db, { id: last.id, undoPoint });
+      await updateCompletion(db, { id: last.id, undoPoint });
     }
   }
   await followPresence(change, { userId: merge.intoId });
@@ -79,7 +113,7 @@ async function followMerge(
 
 async function moveReminders(change: FlatChange): Promise<void> {
   const book = new ChoreBook(change);
-  for (const chore of await book.listPending()) await book.save(chore);
+  await book.saveAll(await book.listPending());
 }
 
 /** Keeps chores in line with who lives here, who is home, and the flat's clock. */

@@ -54,10 +54,13 @@ export class RotaService {
       const book = new ChoreBook(change);
       const pending = await book.listPending();
       const movedIds = new Set(handovers.map(({ choreId }) => choreId));
-      const changed: Chore[] = [];
+      const open = new Map(pending.map((chore) => [chore.id, chore]));
+      const handed = new Map<string, Chore>();
+      const brought: Chore[] = [];
       for (const handover of handovers) {
         const { choreId, fromId, toId } = handover;
-        const before = await book.get(choreId);
+        const before =
+          handed.get(choreId) ?? open.get(choreId) ?? (await book.get(choreId));
         const after = handOverTurn(before, handover, book.household);
         const { title } = after;
         change.record({ kind: 'turnHandedOver', choreId, title, fromId, toId });
@@ -65,12 +68,10 @@ export class RotaService {
           ({ id }) => !movedIds.has(id),
         );
         for (const { id } of companions) movedIds.add(id);
-        changed.push(
-          await book.save(after),
-          ...(await book.bringAlong(companions, { before, after })),
-        );
+        handed.set(choreId, after);
+        brought.push(...(await book.bringAlong(companions, { before, after })));
       }
-      return changed;
+      return [...(await book.saveAll([...handed.values()])), ...brought];
     });
   }
 }

@@ -5,6 +5,7 @@ import {
   forgivingSchema,
   stepTickSchema,
   swapInputSchema,
+  turnMoveSchema,
   turnSchema,
   undoSchema,
   type Chore,
@@ -14,6 +15,7 @@ import {
   type StepTick,
   type SwapInput,
   type TurnInput,
+  type TurnMove,
   type UndoInput,
 } from '@flatmate/core';
 import { Body, Controller, Post } from '@nestjs/common';
@@ -39,7 +41,10 @@ export class TurnsController {
   }
 
   @Post('skip')
-  @Answers('Skip a turn: the date moves on and the person stays', choreSchema)
+  @Answers(
+    'Skip a turn: the date moves on and, off a wheel, the person stays',
+    choreSchema,
+  )
   skip(
     @CurrentCaller() caller: Caller,
     @IdParam() id: string,
@@ -69,6 +74,16 @@ export class TurnsController {
     @Body({ schema: swapInputSchema }) input: SwapInput,
   ): Promise<Chore> {
     return this.turns.swap(caller, id, input);
+  }
+
+  @Post('move')
+  @Answers('Move the current turn to a day before the next one', choreSchema)
+  move(
+    @CurrentCaller() caller: Caller,
+    @IdParam() id: string,
+    @Body({ schema: turnMoveSchema }) input: TurnMove,
+  ): Promise<Chore> {
+    return this.turns.move(caller, id, input);
   }
 
   @Post('take')

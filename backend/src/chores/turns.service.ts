@@ -1,11 +1,12 @@
 import {
-  completeTurn,
   doerOf,
   forgiveTurn,
   giveTurnBack,
   holderToRemind,
   markNeeded,
+  moveTurn,
   needsDoingMessageOf,
+  personNow,
   required,
   skipTurn,
   swapTurn,
@@ -21,11 +22,12 @@ import {
   type StepTick,
   type SwapInput,
   type TurnInput,
+  type TurnMove,
   type UndoInput,
 } from '@flatmate/core';
 import { Injectable } from '@nestjs/common';
 import {
-  deleteCompletion,
+  deleteCompletionsFrom,
   findCompletion,
 } from '../db/queries/chore-completions.ts';
 import { nudge } from '../notices/nudge.ts';
@@ -33,6 +35,7 @@ import type { Caller } from '../write/caller.ts';
 import { Writer } from '../write/writer.ts';
 import { revokeXp } from '../xp/awards.ts';
 import { ChoreBook } from './chore-book.ts';
+import { complete } from './completing.ts';
 
 const about = ({ id, title }: Chore) => ({ choreId: id, title });
 
@@ -45,7 +48,9 @@ function saveIfChanged(
 ): Promise<Chore> | Chore {
   if (after === before) return before;
   book.change.record(event);
-  return book.save(after);
+  return after.wheelId === before.wheelId
+    ? book.save(after)
+    : book.saveEdit({ before, after });
 }
 
 @Injectable()
@@ -57,26 +62,21 @@ export class TurnsService {
     id: string,
     { completedAt, ...input }: CompletionInput,
   ): Promise<CompletionAnswer> {
-    return this.#onChore(caller, id, async (chore, book) => {
-      const { db, now, members } = book.change;
+    return this.#onChore(caller, id, (chore, book) => {
+      const { now, members } = book.change;
       const tappedAt = tapTimeOf(completedAt, now);
       const doneBy =
         input.doneBy && doerOf(members, { doneBy: input.doneBy, tappedAt });
-      const tap = { userId: caller.userId, tappedAt, ...input, doneBy };
-      const result = completeTurn(chore, tap, book.household);
-      if (result.outcome === 'counted') {
-        const { outcome, ...finished } = result;
-        return book.record(finished);
-      }
-      if (result.outcome === 'justDone') {
-        const { byUserId } = result;
-        return { ...chore, ignored: { reason: 'justDone', byUserId } };
-      }
-      const { kind, userId } = required(
-        await findCompletion(db, { choreId: id, turn: result.turn }),
-      );
-      const reason = kind === 'done' ? 'alreadyDone' : 'alreadySkipped';
-      return { ...chore, ignored: { reason, byUserId: userId } };
+      const ownerId =
+        input.ownerId && personNow(members, input.ownerId)?.userId;
+      const { userId } = caller;
+      return complete(book, chore, {
+        ...input,
+        userId,
+        tappedAt,
+        doneBy,
+        ownerId,
+      });
     });
   }
 
@@ -101,12 +101,15 @@ export class TurnsService {
         book.household,
       );
       if (chore.status === 'done') await book.requireRoom();
-      await deleteCompletion(change.db, required(last));
+      await deleteCompletionsFrom(change.db, {
+        choreId: id,
+        turn: undone.turn,
+      });
       await revokeXp(change, required(last).id);
       change.record({
         kind: 'turnUndone',
         ...about(chore),
-        was: required(last).kind,
+        was: required(last).kind === 'done' ? 'done' : 'skipped',
       });
       return book.save(undone);
     });
@@ -122,6 +125,17 @@ export class TurnsService {
         takerId: input.userId,
       });
     });
+  }
+
+  move(caller: Caller, id: string, input: TurnMove): Promise<Chore> {
+    return this.#onChore(caller, id, (chore, book) =>
+      saveIfChanged(book, chore, moveTurn(chore, input, book.household), {
+        kind: 'turnMoved',
+        ...about(chore),
+        from: required(chore.dueDay),
+        to: input.dueDay,
+      }),
+    );
   }
 
   take(caller: Caller, id: string, { turn }: TurnInput): Promise<Chore> {

@@ -71,7 +71,7 @@ it('undoes a tick that was made before the upgrade', async () => {
   const { ana, ids, path, nextHolders } = await upgradeWithSwap('owed');
   const { swap, turnBalances, dueDay } = await ana.post(`${path}/undo`);
   expect({ swap, turnBalances, dueDay }).toEqual({
-    swap: { giverId: ids[0], takerId: ids[2], stage: 'given' },
+    swap: { giverId: ids[0], takerId: ids[2] },
     turnBalances: {},
     dueDay: '2027-01-25',
   });

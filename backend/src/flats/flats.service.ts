@@ -84,6 +84,7 @@ export class FlatsService {
         inviteCode: await unusedInviteCode(db),
         adminId: caller.userId,
         rooms: [],
+        wheels: [],
         createdAt: now.toISOString(),
         revision: 1,
         sectionRevisions: Object.fromEntries(

@@ -1,5 +1,7 @@
-import { describeTiming } from '../chores/timing.ts';
+import { listInWords, type Day } from '../calendar/index.ts';
+import { describeTiming, timingOf, type Timing } from '../chores/timing.ts';
 import type { Chore } from '../contract/chores.ts';
+import { msg, t } from '../language/index.ts';
 import {
   describeEdit,
   editBetween,
@@ -22,7 +24,17 @@ type ToldFields = Pick<
   | 'dueDay'
   | 'rotation'
   | 'assigneeId'
-> & { schedule: string; isLinked: boolean };
+> & {
+  /** Text only in an entry from 1.1 that could not be read back. */
+  schedule: Omit<Timing, 'dueDay'> | string;
+  isLinked: boolean;
+  isOnWheel: boolean;
+};
+
+interface WheelFields {
+  titles: string[];
+  order: string[] | null;
+}
 
 export interface ChoreEvents {
   choreAdded: About;
@@ -32,8 +44,17 @@ export interface ChoreEvents {
   turnDone: About & {
     userId: string;
     assigneeId: string | null;
+    /** Not in entries from 1.1. */
+    ownerId?: string | null;
     isCover: boolean;
   };
+  turnMissed: About & { userId: string; dueDay: Day };
+  turnMoved: About & { from: Day; to: Day };
+  chorePaused: About & { until: Day | null };
+  choreResumed: About;
+  wheelAdded: WheelFields;
+  wheelEdited: Edited<WheelFields>;
+  wheelDeleted: Pick<WheelFields, 'titles'>;
   turnSkipped: About;
   turnUndone: About & { was: 'done' | 'skipped' };
   turnSwapped: About & { giverId: string; takerId: string };
@@ -47,11 +68,13 @@ export interface ChoreEvents {
 }
 
 function toldFieldsOf(chore: Chore): ToldFields {
-  const { title, xpValue, notes, checklist, dueDay, rotation, assigneeId } =
-    chore;
+  const { title, xpValue, notes, checklist, rotation, assigneeId } = chore;
+  const { dueDay, ...timing } = timingOf(chore);
+  const passesOn = chore.assignment === 'rotation' ? chore.passesOn : 'turn';
   return {
     ...{ title, xpValue, notes, checklist, dueDay, rotation, assigneeId },
-    schedule: describeTiming(chore),
+    schedule: { ...timing, passesOn },
+    isOnWheel: chore.wheelId !== null,
     isLinked: chore.sharedRotationId !== null,
   };
 }
@@ -70,10 +93,16 @@ export function choreEditedEvent(
 
 const SHOWN_LENGTH = 60;
 
+const none = (): string => t('none|a field with no value');
+const yesOrNo = (is: boolean): string => (is ? t('yes') : t('no'));
+const quotedList = (texts: string[]): string => quoted(texts.join(', '));
+
 function quoted(text: string): string {
   const letters = [...text.replace(/\s+/g, ' ')];
   const more = letters.length > SHOWN_LENGTH ? '…' : '';
-  return text ? `“${letters.slice(0, SHOWN_LENGTH).join('')}${more}”` : 'none';
+  return text
+    ? t('“{text}”', { text: letters.slice(0, SHOWN_LENGTH).join('') + more })
+    : none();
 }
 
 function describeChoreEdit(
@@ -81,57 +110,171 @@ function describeChoreEdit(
   { name, day }: ActivityWords,
 ): string[] {
   return describeEdit(edit, {
-    title: ['Title', quoted],
-    xpValue: ['XP', String],
-    notes: ['Notes', quoted],
-    checklist: ['Check-list', (steps) => quoted(steps.join(', '))],
-    schedule: ['Schedule', String],
-    dueDay: ['Due', (dueDay) => (dueDay ? day(dueDay) : 'no day')],
-    rotation: ['Order', (order) => order.map(name).join(', ') || 'none'],
-    assigneeId: ['Turn', (userId) => (userId ? name(userId) : 'anyone')],
-    isLinked: ['Goes round with others', (is) => (is ? 'yes' : 'no')],
+    title: [msg('Title'), quoted],
+    xpValue: [msg('XP'), String],
+    notes: [msg('Notes'), quoted],
+    checklist: [msg('Check-list'), quotedList],
+    schedule: [
+      msg('Schedule'),
+      (timing) =>
+        typeof timing === 'string'
+          ? timing
+          : describeTiming({ ...timing, assignment: 'rotation' }),
+    ],
+    dueDay: [msg('Due'), (dueDay) => (dueDay ? day(dueDay) : t('no day'))],
+    rotation: [
+      msg('Order|of people'),
+      (order) => order.map(name).join(', ') || none(),
+    ],
+    assigneeId: [
+      msg('Turn'),
+      (userId) => (userId ? name(userId) : t('anyone')),
+    ],
+    isLinked: [msg('Goes round with others'), yesOrNo],
+    isOnWheel: [msg('On a wheel'), yesOrNo],
   });
 }
 
+const handedOver = (fromId: string, toId: string, { name }: ActivityWords) => [
+  t('Turn: {from} → {to}', { from: name(fromId), to: name(toId) }),
+];
+
+function describeTick(
+  { userId, assigneeId, ownerId, isCover }: ChoreEvents['turnDone'],
+  { name, actorId }: ActivityWords & { actorId: string | null },
+): string[] | undefined {
+  const forId =
+    isCover || assigneeId === userId ? (ownerId ?? assigneeId) : assigneeId;
+  if (forId === null || forId === userId) {
+    return userId === actorId
+      ? undefined
+      : [t('{name} did it', { name: name(userId) })];
+  }
+  const names = { name: name(userId), other: name(forId) };
+  return [
+    isCover
+      ? t('{name} covered for {other}', names)
+      : t('{name} did it for {other}', names),
+  ];
+}
+
 export const CHORE_SENTENCES: Sentences<ChoreEvents> = {
-  choreAdded: ({ title }) => ({ text: `added “${title}”` }),
+  choreAdded: ({ title }, { actor }) => ({
+    text: t('{actor} added “{title}”', { actor, title }),
+  }),
   choreEdited: (edit, words) => ({
-    text: `edited “${edit.title}”`,
+    text: t('{actor} edited “{title}”', {
+      actor: words.actor,
+      title: edit.title,
+    }),
     details: describeChoreEdit(edit, words),
   }),
-  choreDeleted: ({ title }) => ({ text: `deleted the chore “${title}”` }),
-  choreNeeded: ({ title }) => ({ text: `said that “${title}” needs doing` }),
-  turnDone: ({ title, userId, assigneeId, isCover }, { name }) => ({
-    text: `ticked off “${title}”`,
-    details:
-      assigneeId === null || assigneeId === userId
-        ? undefined
-        : [
-            `${name(userId)} ${isCover ? 'covered' : 'did it'} for ${name(assigneeId)}`,
-          ],
+  choreDeleted: ({ title }, { actor }) => ({
+    text: t('{actor} deleted the chore “{title}”', { actor, title }),
   }),
-  turnSkipped: ({ title }) => ({ text: `skipped “${title}”` }),
-  turnUndone: ({ title, was }) => ({
-    text: `undid the last ${was === 'done' ? 'tick' : 'skip'} of “${title}”`,
+  choreNeeded: ({ title }, { actor }) => ({
+    text: t('{actor} said that “{title}” needs doing', { actor, title }),
   }),
-  turnSwapped: ({ title, giverId, takerId }, { name }) => ({
-    text: `swapped a turn of “${title}”`,
-    details: [`Turn: ${name(giverId)} → ${name(takerId)}`],
+  chorePaused: ({ title, until }, { actor, day }) => ({
+    text: until
+      ? t('{actor} paused “{title}” until {day}', {
+          actor,
+          title,
+          day: day(until),
+        })
+      : t('{actor} paused “{title}”', { actor, title }),
   }),
-  swapTakenBack: ({ title }) => ({ text: `took back the swap of “${title}”` }),
-  turnTaken: ({ title }) => ({ text: `took “${title}”` }),
-  turnGivenBack: ({ title }) => ({ text: `gave “${title}” back` }),
-  turnForgiven: ({ title, userId }, { name }) => ({
-    text: `let ${name(userId)} off a turn of “${title}”`,
+  choreResumed: ({ title }, { actor }) => ({
+    text: t('{actor} resumed “{title}”', { actor, title }),
   }),
-  turnReminded: ({ title, userId }, { name }) => ({
-    text: `reminded ${name(userId)} of “${title}”`,
+  turnDone: (tick, words) => ({
+    text: t('{actor} ticked off “{title}”', {
+      actor: words.actor,
+      title: tick.title,
+    }),
+    details: describeTick(tick, words),
   }),
-  turnHandedOver: ({ title, fromId, toId }, { name }) => ({
-    text: `evened out “${title}”`,
-    details: [`Turn: ${name(fromId)} → ${name(toId)}`],
+  turnSkipped: ({ title }, { actor }) => ({
+    text: t('{actor} skipped “{title}”', { actor, title }),
   }),
-  rotationJoined: ({ title, userId }, { name }) => ({
-    text: `added ${name(userId)} to the rotation of “${title}”`,
+  turnMissed: ({ title, userId, dueDay }, { name, day }) => ({
+    text: t('A turn of “{title}” was missed', { title }),
+    details: [`${name(userId)} · ${day(dueDay)}`],
+  }),
+  turnMoved: ({ title, from, to }, { actor, day }) => ({
+    text: t('{actor} moved a turn of “{title}”', { actor, title }),
+    details: [`${day(from)} → ${day(to)}`],
+  }),
+  turnUndone: ({ title, was }, { actor }) => ({
+    text:
+      was === 'done'
+        ? t('{actor} undid the last tick of “{title}”', { actor, title })
+        : t('{actor} undid the last skip of “{title}”', { actor, title }),
+  }),
+  turnSwapped: ({ title, giverId, takerId }, words) => ({
+    text: t('{actor} swapped a turn of “{title}”', {
+      actor: words.actor,
+      title,
+    }),
+    details: handedOver(giverId, takerId, words),
+  }),
+  swapTakenBack: ({ title }, { actor }) => ({
+    text: t('{actor} took back the swap of “{title}”', { actor, title }),
+  }),
+  turnTaken: ({ title }, { actor }) => ({
+    text: t('{actor} took “{title}”', { actor, title }),
+  }),
+  turnGivenBack: ({ title }, { actor }) => ({
+    text: t('{actor} gave “{title}” back', { actor, title }),
+  }),
+  turnForgiven: ({ title, userId }, { actor, name }) => ({
+    text: t('{actor} let {name} off a turn of “{title}”', {
+      actor,
+      name: name(userId),
+      title,
+    }),
+  }),
+  turnReminded: ({ title, userId }, { actor, name }) => ({
+    text: t('{actor} reminded {name} of “{title}”', {
+      actor,
+      name: name(userId),
+      title,
+    }),
+  }),
+  turnHandedOver: ({ title, fromId, toId }, words) => ({
+    text: t('{actor} evened out “{title}”', { actor: words.actor, title }),
+    details: handedOver(fromId, toId, words),
+  }),
+  rotationJoined: ({ title, userId }, { actor, name }) => ({
+    text: t('{actor} added {name} to the rotation of “{title}”', {
+      actor,
+      name: name(userId),
+      title,
+    }),
+  }),
+  wheelAdded: ({ titles }, { actor }) => ({
+    text: t(
+      '{actor} put {count, plural, one {# chore} other {# chores}} on a wheel',
+      { actor, count: titles.length },
+    ),
+    details: [quotedList(titles)],
+  }),
+  wheelEdited: (edit, { actor, name }) => ({
+    text: t('{actor} changed a wheel', { actor }),
+    details: describeEdit(edit, {
+      titles: [msg('Chores'), quotedList],
+      order: [
+        msg('Order|of people'),
+        (order) =>
+          order ? listInWords(order.map(name)) : t('Everyone who lives here'),
+      ],
+    }),
+  }),
+  wheelDeleted: ({ titles }, { actor }) => ({
+    text: t(
+      '{actor} took {count, plural, one {# chore} other {# chores}} off a wheel',
+      { actor, count: titles.length },
+    ),
+    details: [quotedList(titles)],
   }),
 };

@@ -1,4 +1,4 @@
-import type { TurnBalances } from '../contract/chores.ts';
+import type { Chore, TurnBalances } from '../contract/chores.ts';
 import { required } from '../rule-error.ts';
 import { sumOf } from '../sum.ts';
 
@@ -26,6 +26,34 @@ export function creditTurn(
     [creditedId]: (balances[creditedId] ?? 0) + 1,
     [debitedId]: (balances[debitedId] ?? 0) - 1,
   });
+}
+
+/** The same between two who are both still in the order, and otherwise nothing. */
+export function creditWithin(
+  order: readonly string[],
+  balances: TurnBalances,
+  creditedId: string | null = null,
+  debitedId: string | null = null,
+): TurnBalances {
+  const isBetweenTwo =
+    creditedId !== null &&
+    debitedId !== null &&
+    creditedId !== debitedId &&
+    order.includes(creditedId) &&
+    order.includes(debitedId);
+  return isBetweenTwo ? creditTurn(balances, creditedId, debitedId) : balances;
+}
+
+/** Each person's turns over all open chores: positive for someone who is owed. */
+export function turnsOwedOver(chores: readonly Chore[]): TurnBalances {
+  const totals: TurnBalances = {};
+  for (const { status, turnBalances } of chores) {
+    if (status !== 'pending') continue;
+    for (const [userId, turns] of Object.entries(turnBalances)) {
+      totals[userId] = (totals[userId] ?? 0) + turns;
+    }
+  }
+  return withoutZeros(totals);
 }
 
 /** Whoever is not in `order` loses theirs, and the largest on the other side shrink until the sum is zero. */

@@ -1,4 +1,5 @@
 import type { Chore, StepTick } from '../contract/chores.ts';
+import { phrase } from '../language/index.ts';
 import { RuleError } from '../rule-error.ts';
 import { checkCurrentTurn, checkNotArchived } from './settling.ts';
 
@@ -31,7 +32,11 @@ export function tickStep(
   if (checklist[meant] === undefined) {
     throw new RuleError(
       'missing',
-      `That step is not on the check-list of “${chore.title}”`,
+      phrase(
+        'stepNotFound',
+        'That step is not on the check-list of “{title}”',
+        { title: chore.title },
+      ),
       { field: 'step' },
     );
   }

@@ -1,12 +1,20 @@
 import { dequal } from 'dequal/lite';
 import type { Chore, ChoreEdit, NewChore } from '../contract/chores.ts';
+import { phrase } from '../language/index.ts';
 import { RuleError } from '../rule-error.ts';
 import { checkedTextsOf, stepsReading } from './checklist.ts';
-import { checkLivesHere, type Household } from './household.ts';
+import { checkLivesHere, wheelOf, type Household } from './household.ts';
 import { goRoundWith } from './in-step.ts';
-import { inheritedBy, NO_ROTATION, reorder, startWith } from './order.ts';
+import {
+  inheritedBy,
+  NO_ROTATION,
+  OFF_THE_WHEEL,
+  reorder,
+  startWith,
+} from './order.ts';
 import { changeChore, checkCurrentTurn } from './settling.ts';
-import { editedTiming, isSentBack, NO_TIMING } from './timing.ts';
+import { editedTiming, isSentBack, NO_TIMING, timingOf } from './timing.ts';
+import { checkWheelsFit, putOnWheel, takeOffWheel } from './wheel/editing.ts';
 
 function reassign(
   chore: Chore,
@@ -43,9 +51,13 @@ function reassign(
   const ordered = reorder(chore, rotation, household);
   if (!assigneeId || assigneeId === holderId) return ordered;
   if (!rotation.includes(assigneeId)) {
-    throw new RuleError('invalid', 'Whoever starts must be in the rotation', {
-      field: 'assigneeId',
-    });
+    throw new RuleError(
+      'invalid',
+      phrase('starterNotInRotation', 'Whoever starts must be in the rotation'),
+      {
+        field: 'assigneeId',
+      },
+    );
   }
   return startWith(ordered, assigneeId, household);
 }
@@ -64,7 +76,72 @@ function onModelsDate(edited: Chore, edit: ChoreEdit, model: Model): Chore {
     : edited;
 }
 
-/** `model` is the chore that `sameRotationAs` names. Returns the same object when the edit changes nothing. */
+/** A new schedule starts from the day that the old one gave, not from where this turn was moved to or paused. */
+function retimed(
+  chore: Chore,
+  edit: ChoreEdit,
+  household: Household,
+): Partial<Chore> {
+  const { pause, movedFrom } = chore;
+  if (pause !== null) {
+    const running = { ...chore, dueDay: pause.dueDay };
+    const { dueDay, ...timing } = editedTiming(running, edit, household);
+    return { ...timing, pause: { ...pause, dueDay } };
+  }
+  const timing = editedTiming(chore, edit, household);
+  if (movedFrom === null || dequal(timing, timingOf(chore))) return timing;
+  const { dueAt, dueDay, ...schedule } = edit;
+  return {
+    ...(editedTiming(chore, { dueAt, dueDay }, household).dueDay ===
+    chore.dueDay
+      ? editedTiming({ ...chore, dueDay: movedFrom }, schedule, household)
+      : timing),
+    movedFrom: null,
+    keptOwnerId: chore.swap && chore.keptOwnerId,
+  };
+}
+
+/** The wheel that an edit leaves the chore on. Other people, or another's turn, give it an order of its own. */
+function wheelIdAfter(
+  chore: Chore,
+  { wheelId = chore.wheelId, rotation, assigneeId }: ChoreEdit,
+  model: Model | null,
+): string | null {
+  if (model !== null) return model.wheelId;
+  if (wheelId !== chore.wheelId) return wheelId;
+  const keepsPeople =
+    rotation === undefined
+      ? assigneeId === undefined
+      : dequal(rotation, chore.rotation) &&
+        (assigneeId ?? chore.assigneeId) === chore.assigneeId;
+  return keepsPeople ? wheelId : null;
+}
+
+function onWheel(
+  edited: Chore,
+  before: Chore,
+  wheelId: string,
+  household: Household,
+): Chore {
+  const wheel = wheelOf({ wheelId }, household);
+  if (!wheel) {
+    throw new RuleError(
+      'missing',
+      phrase('wheelGone', 'That wheel is no longer here'),
+      { field: 'wheelId' },
+    );
+  }
+  checkWheelsFit([{ ...edited, wheelId }]);
+  const isAsDealt =
+    before.wheelId === wheelId &&
+    dequal([timingOf(edited), edited.pause], [timingOf(before), before.pause]);
+  return isAsDealt ? edited : putOnWheel(edited, wheel, household);
+}
+
+/**
+ * `model` is the chore that `sameRotationAs` names. Returns the same object when the edit changes nothing.
+ * If the chore was or is on a wheel, follow it with `reviseWheels`.
+ */
 export function editChore(
   chore: Chore,
   edit: ChoreEdit,
@@ -73,6 +150,8 @@ export function editChore(
 ): Chore {
   checkCurrentTurn(chore);
   const checklist = edit.checklist ?? chore.checklist;
+  const wheelId = wheelIdAfter(chore, edit, model);
+  const isParted = edit.sameRotationAs === null || wheelId !== chore.wheelId;
   const described = changeChore(
     chore,
     {
@@ -83,14 +162,20 @@ export function editChore(
       ...(!dequal(checklist, chore.checklist) && {
         checkedSteps: stepsReading(checkedTextsOf(chore), checklist),
       }),
-      ...editedTiming(chore, edit, household),
-      ...(edit.sameRotationAs === null && { sharedRotationId: null }),
+      ...retimed(chore, edit, household),
+      ...(isParted && { sharedRotationId: null }),
     },
     household,
   );
+  if (wheelId !== null) {
+    const { sharedRotationId } = model ?? described;
+    const linked = changeChore(described, { sharedRotationId }, household);
+    return onWheel(linked, chore, wheelId, household);
+  }
+  const plain = takeOffWheel(described, household);
   return model === null
-    ? reassign(described, edit, chore.assigneeId, household)
-    : goRoundWith(onModelsDate(described, edit, model), model, household);
+    ? reassign(plain, edit, chore.assigneeId, household)
+    : goRoundWith(onModelsDate(plain, edit, model), model, household);
 }
 
 export function createChore(
@@ -102,12 +187,15 @@ export function createChore(
   const blank: Chore = {
     ...identity,
     title: input.title,
+    starter: input.starter ?? null,
     xpValue: input.xpValue,
     notes: '',
     checklist: [],
     checkedSteps: [],
     ...NO_TIMING,
     dueAt: null,
+    movedFrom: null,
+    pause: null,
     assignment: 'anyone',
     ...NO_ROTATION,
     ownerId: null,
@@ -125,5 +213,5 @@ export function createChore(
 }
 
 export function archiveChore(chore: Chore): Chore {
-  return { ...chore, status: 'archived', undoBy: null };
+  return { ...chore, ...OFF_THE_WHEEL, status: 'archived', undoBy: null };
 }

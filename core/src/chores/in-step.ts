@@ -1,19 +1,20 @@
 import { dequal } from 'dequal/lite';
 import type { Chore, Handover } from '../contract/chores.ts';
+import { phrase } from '../language/index.ts';
 import { required, RuleError } from '../rule-error.ts';
 import { checkLivesHere, type Household } from './household.ts';
 import { moveToPlace, reorder, startWith } from './order.ts';
 import { changeChore } from './settling.ts';
-import { timingOf } from './timing.ts';
+import { scheduledDayOf, timingOf } from './timing.ts';
 
 export interface Move {
   before: Chore;
   after: Chore;
 }
 
-/** The other chores that go round with `chore`. */
+/** The other chores that go round with `chore`. A wheel keeps its own together, so there it has none to mind. */
 export function companionsOf(chore: Chore, chores: readonly Chore[]): Chore[] {
-  if (chore.sharedRotationId === null) return [];
+  if (chore.sharedRotationId === null || chore.wheelId !== null) return [];
   return chores.filter(
     ({ id, status, sharedRotationId }) =>
       id !== chore.id &&
@@ -24,8 +25,9 @@ export function companionsOf(chore: Chore, chores: readonly Chore[]): Chore[] {
 
 /** Positive when `a` is due first. */
 function leadOf(a: Chore, b: Chore): number {
-  if (a.dueDay === null || b.dueDay === null || a.dueDay === b.dueDay) return 0;
-  return a.dueDay < b.dueDay ? 1 : -1;
+  const [first, second] = [scheduledDayOf(a), scheduledDayOf(b)];
+  if (first === null || second === null || first === second) return 0;
+  return first < second ? 1 : -1;
 }
 
 /** Of two chores, the one that is due first will move on from its owner’s place. */
@@ -142,9 +144,15 @@ export function goRoundWith(
 ): Chore {
   const { rotation, sharedRotationId } = model;
   if (model.status !== 'pending' || model.assignment !== 'rotation') {
-    throw new RuleError('invalid', `“${model.title}” does not rotate`, {
-      field: 'sameRotationAs',
-    });
+    throw new RuleError(
+      'invalid',
+      phrase('doesNotRotate', '“{title}” does not rotate', {
+        title: model.title,
+      }),
+      {
+        field: 'sameRotationAs',
+      },
+    );
   }
   const placed = atPlaceOf(
     model,
@@ -166,12 +174,17 @@ export function handOverTurn(
     chore.turn === turn &&
     chore.assigneeId === fromId &&
     chore.swap === null &&
+    chore.wheelId === null &&
     chore.rotation.includes(toId);
   const moved = isAsProposed ? startWith(chore, toId, household) : null;
   if (moved?.assigneeId !== toId) {
     throw new RuleError(
       'conflict',
-      `“${chore.title}” has changed since this was proposed. Look at the new proposal.`,
+      phrase(
+        'proposalOutdated',
+        '“{title}” has changed since this was proposed. Look at the new proposal.',
+        { title: chore.title },
+      ),
     );
   }
   return moved;

@@ -1,7 +1,7 @@
 import { addDays, type Day } from '../calendar/index.ts';
 import type { Chore } from '../contract/chores.ts';
 import type { Household } from './household.ts';
-import { settleChore } from './settling.ts';
+import { choreToday } from './passing-time.ts';
 
 type Dated = Pick<Chore, 'dueDay'>;
 
@@ -15,8 +15,10 @@ export function byDueDay({ dueDay: a }: Dated, { dueDay: b }: Dated): number {
 export function choresFor(chores: readonly Chore[], userId: string): Chore[] {
   return chores
     .filter(
-      ({ status, assigneeId }) =>
-        status === 'pending' && (assigneeId ?? userId) === userId,
+      ({ status, assigneeId, pause }) =>
+        status === 'pending' &&
+        pause === null &&
+        (assigneeId ?? userId) === userId,
     )
     .sort(byDueDay);
 }
@@ -27,9 +29,12 @@ export function choresDueFor(
   userId: string,
   household: Household,
 ): Chore[] {
+  const isDue = (day: Day | null = null): boolean =>
+    day !== null && day <= household.today;
   const due = chores
-    .filter(({ dueDay }) => dueDay !== null && dueDay <= household.today)
-    .map((chore) => settleChore(chore, household));
+    .filter(({ dueDay, pause }) => isDue(dueDay ?? pause?.until))
+    .map((chore) => choreToday(chore, household))
+    .filter(({ dueDay }) => isDue(dueDay));
   return choresFor(due, userId);
 }
 
@@ -55,10 +60,12 @@ export const DUE_GROUPS = [
   'soon',
   'needed',
   'later',
+  'paused',
 ] as const;
 export type DueGroup = (typeof DUE_GROUPS)[number];
 
-export function dueGroupOf({ dueDay }: Dated, today: Day): DueGroup {
+export function dueGroupOf({ dueDay, pause }: Chore, today: Day): DueGroup {
+  if (pause) return 'paused';
   if (dueDay === null) return 'needed';
   if (dueDay <= today) return dueDay < today ? 'overdue' : 'today';
   return dueDay <= addDays(today, 7) ? 'soon' : 'later';

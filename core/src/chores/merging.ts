@@ -1,4 +1,5 @@
 import type { Chore, TurnBalances } from '../contract/chores.ts';
+import type { Wheel } from '../contract/wheels.ts';
 import { withoutZeros } from './balances.ts';
 import type { UndoPoint } from './undo.ts';
 
@@ -15,12 +16,22 @@ function renamerOf({ fromId, intoId }: Merge) {
     userId === fromId ? intoId : userId;
 }
 
+function withKeysRenamed<Value>(
+  byPerson: Record<string, Value>,
+  merge: Merge,
+): Record<string, Value> {
+  const rename = renamerOf(merge);
+  return Object.fromEntries(
+    Object.entries(byPerson).map(([id, value]) => [rename(id), value]),
+  );
+}
+
 export function mergeInStanding<Value extends Standing>(
   standing: Value,
   merge: Merge,
 ): Value {
   const rename = renamerOf(merge);
-  const { swap, lastCompletion } = standing;
+  const { swap, lastCompletion, missed } = standing;
   const turnBalances: TurnBalances = {};
   for (const [userId, turns] of Object.entries(standing.turnBalances)) {
     turnBalances[rename(userId)] = (turnBalances[rename(userId)] ?? 0) + turns;
@@ -32,17 +43,18 @@ export function mergeInStanding<Value extends Standing>(
     swap:
       swap && rename(swap.giverId) !== rename(swap.takerId)
         ? {
-            ...swap,
             giverId: rename(swap.giverId),
             takerId: rename(swap.takerId),
           }
         : null,
-    inheritedOn: Object.fromEntries(
-      Object.entries(standing.inheritedOn).map(([id, day]) => [
-        rename(id),
-        day,
-      ]),
-    ),
+    keptOwnerId: rename(standing.keptOwnerId),
+    inheritedOn: withKeysRenamed(standing.inheritedOn, merge),
+    ownedUntil: withKeysRenamed(standing.ownedUntil, merge),
+    missed: missed && {
+      ...missed,
+      holderId: rename(missed.holderId),
+      debtorId: rename(missed.debtorId),
+    },
     lastCompletion: lastCompletion && {
       ...lastCompletion,
       userId: rename(lastCompletion.userId),
@@ -65,5 +77,28 @@ export function mergeInChore(chore: Chore, merge: Merge): Chore {
     ownerId: rename(chore.ownerId),
     undoBy: rotation.length === renamed.length ? rename(chore.undoBy) : null,
     createdBy: rename(chore.createdBy),
+  };
+}
+
+/** In a round that has begun they have the jobs of both. Follow it with `reviseWheels`. */
+export function mergeInWheel(wheel: Wheel, merge: Merge): Wheel {
+  const rename = renamerOf(merge);
+  return {
+    ...wheel,
+    order: wheel.order && [...new Set(wheel.order.map(rename))],
+    people: wheel.people.map(({ userId, stays }) => ({
+      userId: rename(userId),
+      stays,
+    })),
+    rounds: wheel.rounds.map((round) => ({
+      ...round,
+      people: round.people.map(rename),
+      jobs: round.jobs.map((job) =>
+        job.addedWhileAway
+          ? { ...job, addedWhileAway: job.addedWhileAway.map(rename) }
+          : job,
+      ),
+    })),
+    standIns: withKeysRenamed(wheel.standIns, merge),
   };
 }

@@ -1,11 +1,22 @@
 import type { Chore, Swap } from '../contract/chores.ts';
+import { phrase } from '../language/index.ts';
 import { required, RuleError } from '../rule-error.ts';
 import { balancesWithin } from './balances.ts';
 import { checkLivesHere, isHome, type Household } from './household.ts';
-import { orderFrom, seatOf } from './rotation.ts';
+import { orderFrom } from './in-order.ts';
+import { seatOf } from './rotation.ts';
 import { changeChore, checkCurrentTurn, settleChore } from './settling.ts';
 
+export const OFF_THE_WHEEL = {
+  wheelId: null,
+  dealtFrom: null,
+  missed: null,
+} satisfies Partial<Chore>;
+
 export const NO_ROTATION = {
+  ...OFF_THE_WHEEL,
+  keptOwnerId: null,
+  ownedUntil: {},
   rotation: [],
   rotationIndex: 0,
   turnBalances: {},
@@ -39,7 +50,7 @@ function swapKeeping(
   household: Household,
 ): Swap | null {
   const { holderId } = seatOf(chore, household);
-  const swap: Swap = { giverId: holderId, takerId: userId, stage: 'given' };
+  const swap: Swap = { giverId: holderId, takerId: userId };
   const isNeeded =
     holderId !== userId &&
     seatOf({ ...chore, swap }, household).holderId === userId;
@@ -58,6 +69,7 @@ export function moveToPlace(
     {
       rotationIndex: ((place % length) + length) % length,
       swap: null,
+      keptOwnerId: null,
       inheritedOn: inheritedBy(chore.rotation, chore, household),
     },
     household,
@@ -77,14 +89,18 @@ export function startWith(
 }
 
 /** The next in line who is still in `rotation` has the place; balances and a swap last while their people do. */
-function inNewOrder(
+export function inNewOrder(
   chore: Chore,
   rotation: string[],
   household: Household,
 ): Chore {
   const stays = (userId: string | null): boolean =>
     userId !== null && rotation.includes(userId);
-  const { swap, ownerId, assigneeId } = chore;
+  const { ownerId, assigneeId, keptOwnerId } = chore;
+  const swap =
+    chore.swap && stays(chore.swap.giverId) && stays(chore.swap.takerId)
+      ? chore.swap
+      : null;
   const placeId = [
     ...orderFrom(chore.rotation, chore.rotationIndex),
     assigneeId,
@@ -105,7 +121,9 @@ function inNewOrder(
     rotation,
     rotationIndex: placeId ? rotation.indexOf(placeId) : 0,
     turnBalances: balancesWithin(chore.turnBalances, rotation),
-    swap: swap && stays(swap.giverId) && stays(swap.takerId) ? swap : null,
+    swap,
+    keptOwnerId:
+      (swap || chore.movedFrom) && stays(keptOwnerId) ? keptOwnerId : null,
     inheritedOn: inheritedBy(heirIds, chore, household),
     isTaken: false,
   };
@@ -145,11 +163,18 @@ export function addToRotation(
   checkCurrentTurn(chore);
   checkLivesHere(household, userId, 'userId');
   if (chore.assignment !== 'rotation') {
-    throw new RuleError('invalid', `“${chore.title}” does not rotate`, {
-      field: 'choreIds',
-    });
+    throw new RuleError(
+      'invalid',
+      phrase('doesNotRotate', '“{title}” does not rotate', {
+        title: chore.title,
+      }),
+      {
+        field: 'choreIds',
+      },
+    );
   }
-  if (chore.rotation.includes(userId)) return chore;
+  // A wheel's order is the wheel's to change.
+  if (chore.rotation.includes(userId) || chore.wheelId !== null) return chore;
   return reorder(chore, [...chore.rotation, userId], household);
 }
 
@@ -181,12 +206,33 @@ export function dropFromChore(
  */
 export function applyPresence(chore: Chore, household: Household): Chore {
   const settled = settleChore(chore, household);
-  if (settled.ownerId === chore.ownerId) return settled;
+  if (settled.ownerId === null) return settled;
   const reached = [...passedOverIds(chore), chore.ownerId];
-  if (reached.includes(required(settled.ownerId))) return settled;
+  if (settled.ownerId === chore.ownerId) {
+    const isStandIn = ![chore.assigneeId, ...reached].includes(
+      settled.assigneeId,
+    );
+    if (!isStandIn) return settled;
+    const heirIds = [required(settled.assigneeId)];
+    return { ...settled, inheritedOn: inheritedBy(heirIds, chore, household) };
+  }
+  if (reached.includes(settled.ownerId)) return settled;
   const heirIds = chore.rotation.filter((id) => !reached.includes(id));
   return settleChore(
     { ...chore, inheritedOn: inheritedBy(heirIds, chore, household) },
     household,
   );
+}
+
+/** Notes when a move or a trip took the turn from its owner, for a tick from before that which is still on its way. */
+export function noteLostOwner(before: Chore, after: Chore, now: Date): Chore {
+  const { ownerId } = before;
+  return ownerId === null ||
+    ownerId === after.ownerId ||
+    after.assignment !== 'rotation'
+    ? after
+    : {
+        ...after,
+        ownedUntil: { ...after.ownedUntil, [ownerId]: now.toISOString() },
+      };
 }

@@ -1,7 +1,8 @@
 import { formatDay, instantAt, type Day } from '../calendar/index.ts';
 import { rememberByDay } from '../calendar/remember.ts';
-import type { Chore } from '../contract/chores.ts';
+import type { Chore, ChoreCompletion } from '../contract/chores.ts';
 import type { NoticeDraft } from '../notices/notices.ts';
+import { phrase, t } from '../language/index.ts';
 import { RuleError } from '../rule-error.ts';
 import type { Household } from './household.ts';
 import { isOverdue } from './lists.ts';
@@ -50,6 +51,19 @@ export function needsDoingMessageOf(
   };
 }
 
+export function missedMessageOf(
+  { choreId: id, turn, title, dueDay }: Omit<ChoreCompletion, 'id'>,
+  now: Date,
+): NoticeDraft {
+  return {
+    key: `chore:${id}:${turn}:missed`,
+    code: 'turnMissed',
+    params: { title, dueDay },
+    fireAt: now.toISOString(),
+    subject: { type: 'chore', id, turn },
+  };
+}
+
 /** Who is to be reminded of an overdue turn. */
 export function holderToRemind(
   chore: Chore,
@@ -58,10 +72,18 @@ export function holderToRemind(
 ): string {
   checkCurrentTurn(chore, turn);
   if (!isOverdue(chore, today)) {
-    throw new RuleError('conflict', `“${chore.title}” is not overdue`);
+    throw new RuleError(
+      'conflict',
+      phrase('notOverdue', '“{title}” is not overdue', { title: chore.title }),
+    );
   }
   if (chore.assigneeId === null) {
-    throw new RuleError('conflict', `Nobody has the turn of “${chore.title}”`);
+    throw new RuleError(
+      'conflict',
+      phrase('nobodyToRemind', 'Nobody has the turn of “{title}”', {
+        title: chore.title,
+      }),
+    );
   }
   return chore.assigneeId;
 }
@@ -72,5 +94,12 @@ export function reminderTextOf(
   holderName: string,
   today: Day,
 ): string {
-  return `Hi ${holderName}, it’s your turn for “${title}”. It was due on ${formatDay(dueDay ?? today, today)}. Thanks!`;
+  return t(
+    'Hi {name}, it’s your turn for “{title}”. It was due on {day}. Thanks!',
+    {
+      name: holderName,
+      title,
+      day: formatDay(dueDay ?? today, today),
+    },
+  );
 }

@@ -7,17 +7,26 @@ import {
 } from '../calendar/index.ts';
 import type { Chore } from '../contract/chores.ts';
 import { required } from '../rule-error.ts';
-import { creditTurn } from './balances.ts';
+import { creditWithin } from './balances.ts';
 import {
   dayToBeHome,
   firstDayHome,
   isHome,
+  wheelOf,
   type Household,
 } from './household.ts';
+import { orderFrom } from './in-order.ts';
+import { wheelOwnerOf } from './wheel/owner.ts';
 
 /** All that decides whose turn it is, besides who is home. */
 export type Rotation = Pick<
   Chore,
+  | 'id'
+  | 'wheelId'
+  | 'dealtFrom'
+  | 'movedFrom'
+  | 'keptOwnerId'
+  | 'missed'
   | 'rotation'
   | 'rotationIndex'
   | 'turnBalances'
@@ -34,11 +43,6 @@ export interface Seat {
   ownerId: string;
   /** Who is to do it. */
   holderId: string;
-}
-
-/** The whole order, beginning at `place`. */
-export function orderFrom(order: readonly string[], place: number): string[] {
-  return [...order.slice(place), ...order.slice(0, place)];
 }
 
 /** The day from which the turn is this member's: its due day, unless they inherited it later. */
@@ -85,7 +89,7 @@ function firstPlaceHome(
 }
 
 function holderOf(
-  { rotation, turnBalances, swap, dueDay }: Rotation,
+  { rotation, turnBalances, swap, dueDay, missed }: Rotation,
   ownerId: string,
   household: Household,
 ): string {
@@ -96,46 +100,85 @@ function holderOf(
   if (balanceOf(ownerId) <= 0 && isIn(ownerId)) return ownerId;
 
   const atHome = orderFrom(rotation, rotation.indexOf(ownerId)).filter(isIn);
-  const mostOwed = Math.min(...atHome.map(balanceOf));
+  // Whoever has just missed this chore is not handed it again.
+  const payerIds = atHome.filter((userId) => userId !== missed?.holderId);
+  const mostOwed = Math.min(...payerIds.map(balanceOf));
   const debtorId =
     balanceOf(ownerId) > 0 && mostOwed < 0
-      ? atHome.find((userId) => balanceOf(userId) === mostOwed)
+      ? payerIds.find((userId) => balanceOf(userId) === mostOwed)
       : undefined;
   return debtorId ?? atHome[0] ?? ownerId;
+}
+
+/** A swap that stands, or a move, keeps the owner whom the turn had then. Otherwise a wheel says. */
+function givenOwnerOf(state: Rotation, household: Household): string | null {
+  const { id, keptOwnerId, movedFrom, swap, dueDay, dealtFrom } = state;
+  const isKept =
+    keptOwnerId !== null &&
+    (movedFrom !== null ||
+      (swap !== null &&
+        isHome(household, swap.takerId, dayToBeHome(dueDay, household))));
+  if (isKept) return keptOwnerId;
+  const wheel = wheelOf(state, household);
+  const day = movedFrom ?? dueDay;
+  return wheel && day !== null && dealtFrom !== null && day >= dealtFrom
+    ? wheelOwnerOf(wheel, id, day, household)
+    : null;
 }
 
 /** The one rule for whose turn it is. It is worked out when read, so an absence or a swap that is cancelled needs no repair. */
 export function seatOf(state: Rotation, household: Household): Seat {
   const { rotation, rotationIndex, passesOn } = state;
-  const place = firstPlaceHome(state, rotationIndex, passesOn, household);
+  const stintPlace =
+    passesOn === 'turn'
+      ? undefined
+      : firstPlaceHome(state, rotationIndex, passesOn, household);
+  const givenId = givenOwnerOf(state, household);
+  const givenPlace = givenId === null ? -1 : rotation.indexOf(givenId);
   // Within somebody's week or month, a day that they are away costs them nothing.
   const ownersPlace =
-    passesOn === 'turn'
-      ? place
-      : firstPlaceHome(state, place, 'turn', household);
+    givenPlace >= 0
+      ? givenPlace
+      : firstPlaceHome(state, stintPlace ?? rotationIndex, 'turn', household);
   const ownerId = required(rotation[ownersPlace]);
-  return { place, ownerId, holderId: holderOf(state, ownerId, household) };
+  return {
+    place: stintPlace ?? ownersPlace,
+    ownerId,
+    holderId: holderOf(state, ownerId, household),
+  };
 }
 
-/** The rotation at its next turn, due on `dueDay`. `creditedId` is null when this one was skipped. */
+/** The rotation at its next turn, due on `dueDay`. `creditedId` is null when this one was skipped or missed. */
 export function rotationAfter(
   state: Rotation,
   { place, ownerId }: Seat,
   creditedId: string | null,
   dueDay: Day | null,
 ): Rotation {
-  const { rotation, rotationIndex, turnBalances, passesOn } = state;
+  const { rotation, rotationIndex, turnBalances, passesOn, wheelId } = state;
   const passes =
     passesOn === 'turn' || state.dueDay === null || dueDay === null
       ? creditedId !== null
       : dueDay > stintAround(state.dueDay, passesOn).to;
+  const keepsSwap =
+    creditedId === null && wheelId === null && state.swap !== null;
+  const credited = creditWithin(rotation, turnBalances, creditedId, ownerId);
   return {
+    id: state.id,
+    wheelId,
+    dealtFrom: state.dealtFrom,
     rotation,
     passesOn,
     dueDay,
     rotationIndex: passes ? (place + 1) % rotation.length : rotationIndex,
-    turnBalances: creditTurn(turnBalances, creditedId ?? ownerId, ownerId),
-    swap: creditedId === null ? state.swap : null,
+    turnBalances:
+      creditedId === null
+        ? turnBalances
+        : creditWithin(rotation, credited, ownerId, state.missed?.debtorId),
+    swap: keepsSwap ? state.swap : null,
+    keptOwnerId: keepsSwap ? state.keptOwnerId : null,
+    movedFrom: null,
+    missed: null,
     inheritedOn: {},
   };
 }

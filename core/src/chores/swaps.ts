@@ -1,9 +1,16 @@
-import type { Chore, Forgiving, Swap, SwapInput } from '../contract/chores.ts';
+import type { Chore, Forgiving, SwapInput } from '../contract/chores.ts';
+import { phrase } from '../language/index.ts';
 import { RuleError } from '../rule-error.ts';
 import { creditTurn } from './balances.ts';
-import { checkLivesHere, type Actor, type Household } from './household.ts';
-import { inheritedBy } from './order.ts';
-import { changeChore, checkCurrentTurn } from './settling.ts';
+import {
+  checkLivesHere,
+  dayToBeHome,
+  hasLeftBy,
+  type Actor,
+  type Household,
+} from './household.ts';
+import { inheritedBy, NO_ROTATION } from './order.ts';
+import { changeChore, checkCurrentTurn, checkOpenTurn } from './settling.ts';
 
 /** A swap to someone who is away lies idle until they are home for the turn. */
 export function isSwapped({ swap, assigneeId }: Chore): boolean {
@@ -24,51 +31,86 @@ export function swapTurn(
   { userId, turn }: SwapInput,
   household: Household,
 ): Chore {
-  checkCurrentTurn(chore, turn);
+  checkOpenTurn(chore, turn);
   checkLivesHere(household, userId, 'userId');
   if (chore.assigneeId === null || !chore.rotation.includes(userId)) {
     throw new RuleError(
       'invalid',
-      `That person is not in the rotation of “${chore.title}”`,
+      phrase(
+        'notInRotation',
+        'That person is not in the rotation of “{title}”',
+        { title: chore.title },
+      ),
       { field: 'userId' },
     );
   }
   if (isSwapped(chore)) {
     throw new RuleError(
       'conflict',
-      'This turn already has an open swap. Take that back first',
+      phrase(
+        'alreadySwapped',
+        'This turn already has an open swap. Take that back first',
+      ),
     );
   }
   if (chore.assigneeId === userId) {
-    throw new RuleError('invalid', 'It is already that person’s turn', {
-      field: 'userId',
-    });
+    throw new RuleError(
+      'invalid',
+      phrase('alreadyTheirTurn', 'It is already that person’s turn'),
+      {
+        field: 'userId',
+      },
+    );
   }
-  const swap: Swap = {
-    giverId: chore.assigneeId,
-    takerId: userId,
-    stage: 'given',
-  };
-  return changeChore(chore, { swap }, household);
+  return changeChore(
+    chore,
+    {
+      swap: { giverId: chore.assigneeId, takerId: userId },
+      keptOwnerId: chore.ownerId,
+      inheritedOn: inheritedBy([userId], chore, household),
+    },
+    household,
+  );
 }
 
-/** A chore for anyone is taken for this turn only; one that a leaver left behind, for good. */
+/** A chore for anyone is taken for this turn only; one that a leaver leaves behind, for good. */
 export function takeTurn(
   chore: Chore,
   { userId, turn }: SwapInput,
   household: Household,
 ): Chore {
-  checkCurrentTurn(chore, turn);
-  if (chore.assigneeId === userId) return chore;
-  if (chore.assigneeId !== null) {
-    throw new RuleError('conflict', 'Someone already has this turn');
+  checkOpenTurn(chore, turn);
+  const { assigneeId, dueDay } = chore;
+  if (assigneeId === userId) return chore;
+  const day = dayToBeHome(dueDay, household);
+  if (assigneeId !== null && !hasLeftBy(household, assigneeId, day)) {
+    throw new RuleError(
+      'conflict',
+      phrase('turnHeld', 'Someone already has this turn'),
+    );
   }
-  const inheritedOn = inheritedBy([userId], chore, household);
-  return changeChore(
+  const taken = changeChore(
     chore,
-    { assigneeId: userId, isTaken: true, inheritedOn },
+    {
+      ...(chore.assignment === 'rotation' && {
+        ...NO_ROTATION,
+        assignment: 'person',
+      }),
+      assigneeId: userId,
+      isTaken: true,
+      inheritedOn: inheritedBy([userId], chore, household),
+    },
     household,
   );
+  if (taken.assigneeId !== userId) {
+    throw new RuleError(
+      'conflict',
+      phrase('awayForTurn', 'You are away when “{title}” is due', {
+        title: chore.title,
+      }),
+    );
+  }
+  return taken;
 }
 
 export function canGiveBack(
@@ -91,19 +133,25 @@ export function giveTurnBack(
 ): Chore {
   checkCurrentTurn(chore, turn);
   if (chore.swap === null && !chore.isTaken) {
-    throw new RuleError('conflict', 'This turn was neither swapped nor taken');
+    throw new RuleError(
+      'conflict',
+      phrase('nothingToGiveBack', 'This turn was neither swapped nor taken'),
+    );
   }
   if (!canGiveBack(chore, actor)) {
     throw new RuleError(
       'forbidden',
-      'Only those who swapped or took this turn, or the admin, can give it back',
+      phrase(
+        'giveBackNotYours',
+        'Only those who swapped or took this turn, or the admin, can give it back',
+      ),
     );
   }
   return changeChore(
     chore,
     chore.isTaken
       ? { assigneeId: null, isTaken: false, inheritedOn: {} }
-      : { swap: null },
+      : { swap: null, keptOwnerId: chore.movedFrom && chore.keptOwnerId },
     household,
   );
 }
@@ -133,7 +181,7 @@ export function forgiveTurn(
   if (!canForgiveFor(forgiverId, actor, household)) {
     throw new RuleError(
       'forbidden',
-      'Only whoever is owed a turn can forgive it',
+      phrase('forgiveNotYours', 'Only whoever is owed a turn can forgive it'),
     );
   }
   const { turnBalances } = chore;
@@ -143,7 +191,11 @@ export function forgiveTurn(
   ) {
     throw new RuleError(
       'conflict',
-      `No such turn of “${chore.title}” is owed, so there is nothing to forgive`,
+      phrase(
+        'nothingToForgive',
+        'No such turn of “{title}” is owed, so there is nothing to forgive',
+        { title: chore.title },
+      ),
     );
   }
   return changeChore(

@@ -12,6 +12,7 @@ import {
   type Schedule,
 } from '../calendar/index.ts';
 import type { Chore, ChoreEdit } from '../contract/chores.ts';
+import { t } from '../language/index.ts';
 import type { Household } from './household.ts';
 
 export type Timing = Schedule &
@@ -85,11 +86,26 @@ export function editedTiming(
   };
 }
 
+type TimedTurn = Timing & Pick<Chore, 'movedFrom' | 'dealtFrom'>;
+
+/** The day that the schedule gave the open turn, wherever it has been moved to. */
+export function scheduledDayOf({ movedFrom, dueDay }: TimedTurn): Day | null {
+  return movedFrom ?? dueDay;
+}
+
 /** Null after a one-off, and until a chore that is done when needed needs doing again. */
-export function dueDayAfter(timing: Timing, doneDay: Day): Day | null {
+export function dueDayAfter(timing: TimedTurn, doneDay: Day): Day | null {
   return timing.repeatFrom === 'done'
     ? nextDueDay(timing, doneDay)
-    : nextDueDayAfter(timing, timing.dueDay ?? doneDay, doneDay);
+    : nextDueDayAfter(timing, scheduledDayOf(timing) ?? doneDay, doneDay);
+}
+
+/** On a wheel, the day of the turn after the open one. Days from before the chore came onto it are no turns. */
+export function nextDealtDayOf(timing: TimedTurn): Day | null {
+  const day = scheduledDayOf(timing);
+  const { dealtFrom } = timing;
+  if (day === null || dealtFrom === null) return null;
+  return day < dealtFrom ? dealtFrom : nextDueDay(timing, day);
 }
 
 /** Whether the turn is a whole period or more away, so that a tap may be a mistake. */
@@ -100,12 +116,17 @@ export function isFarAhead(timing: Timing, today: Day): boolean {
 
 /** "Every 3 weeks from the day it is done", "Every day, passing on each week". */
 export function describeTiming(
-  chore: Timing & Pick<Chore, 'assignment'>,
+  chore: Omit<Timing, 'dueDay'> & Pick<Chore, 'assignment'>,
 ): string {
-  const from = chore.repeatFrom === 'done' ? ' from the day it is done' : '';
-  const passing =
-    chore.assignment === 'rotation' && chore.passesOn !== 'turn'
-      ? `, passing on each ${chore.passesOn}`
-      : '';
-  return describeSchedule(chore) + from + passing;
+  const every = describeSchedule(chore);
+  const schedule =
+    chore.repeatFrom === 'done'
+      ? t('{every} from the day it is done|Every 3 weeks from…', { every })
+      : every;
+  if (chore.assignment !== 'rotation' || chore.passesOn === 'turn') {
+    return schedule;
+  }
+  return chore.passesOn === 'week'
+    ? t('{schedule}, passing on each week|Every day, passing…', { schedule })
+    : t('{schedule}, passing on each month|Every day, passing…', { schedule });
 }

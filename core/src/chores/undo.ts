@@ -1,4 +1,5 @@
-import type { Chore, UndoInput } from '../contract/chores.ts';
+import type { Chore, ChoreCompletion, UndoInput } from '../contract/chores.ts';
+import { phrase } from '../language/index.ts';
 import { RuleError } from '../rule-error.ts';
 import { checkedTextsOf, stepsReading } from './checklist.ts';
 import type { Actor, Household } from './household.ts';
@@ -7,7 +8,12 @@ import { checkNotArchived, settleChore } from './settling.ts';
 /** What a completion or skip changes, kept so that undo is exact. */
 export type UndoPoint = Pick<
   Chore,
+  | 'turn'
   | 'dueDay'
+  | 'movedFrom'
+  | 'keptOwnerId'
+  | 'ownedUntil'
+  | 'missed'
   | 'rotationIndex'
   | 'turnBalances'
   | 'assigneeId'
@@ -17,9 +23,29 @@ export type UndoPoint = Pick<
   | 'lastCompletion'
 > & { checkedTexts: string[] };
 
+export interface FinishedTurn {
+  chore: Chore;
+  entry: Omit<ChoreCompletion, 'id'>;
+  undoPoint: UndoPoint;
+}
+
+/** What belongs to one turn alone. */
+export const FRESH_TURN = {
+  movedFrom: null,
+  keptOwnerId: null,
+  inheritedOn: {},
+  ownedUntil: {},
+  checkedSteps: [],
+} satisfies Partial<Chore>;
+
 export function undoPointOf(chore: Chore): UndoPoint {
   return {
+    turn: chore.turn,
     dueDay: chore.dueDay,
+    movedFrom: chore.movedFrom,
+    keptOwnerId: chore.keptOwnerId,
+    ownedUntil: chore.ownedUntil,
+    missed: chore.missed,
     rotationIndex: chore.rotationIndex,
     turnBalances: chore.turnBalances,
     assigneeId: chore.assigneeId,
@@ -47,26 +73,42 @@ export function undoTurn(
 ): Chore {
   checkNotArchived(chore);
   if (point === undefined || turn >= chore.turn) {
-    throw new RuleError('conflict', 'There is nothing to undo');
+    throw new RuleError(
+      'conflict',
+      phrase('nothingToUndo', 'There is nothing to undo'),
+    );
   }
-  if (turn < chore.turn - 1) {
-    throw new RuleError('conflict', 'Only the latest turn can be undone');
+  if (turn < point.turn) {
+    throw new RuleError(
+      'conflict',
+      phrase('undoOnlyLatest', 'Only the latest turn can be undone'),
+    );
   }
   const assigneeHasLeft =
     point.assigneeId !== null && !household.members.has(point.assigneeId);
   if (chore.undoBy === null || assigneeHasLeft) {
     throw new RuleError(
       'conflict',
-      `“${chore.title}” has changed since, so this can no longer be undone`,
+      phrase(
+        'changedSinceTurn',
+        '“{title}” has changed since, so this can no longer be undone',
+        { title: chore.title },
+      ),
     );
   }
   if (tappedBy !== undefined && tappedBy !== chore.undoBy) {
-    throw new RuleError('conflict', 'Someone else finished that turn');
+    throw new RuleError(
+      'conflict',
+      phrase('finishedByAnother', 'Someone else finished that turn'),
+    );
   }
   if (!canUndoTurn(chore, undoer)) {
     throw new RuleError(
       'forbidden',
-      'Only whoever tapped, or the admin, can undo this',
+      phrase(
+        'undoNotYours',
+        'Only whoever tapped, or the admin, can undo this',
+      ),
     );
   }
   const { checkedTexts, ...standing } = point;
@@ -75,7 +117,6 @@ export function undoTurn(
       ...chore,
       ...standing,
       checkedSteps: stepsReading(checkedTexts, chore.checklist),
-      turn,
       status: 'pending',
       undoBy: null,
     },

@@ -6,6 +6,7 @@ import { idField, instantField, textField } from './fields.ts';
 import { LIMITS } from './limits.ts';
 import { movedInField } from './people.ts';
 import { roomIdField, roomSchema } from './rooms.ts';
+import { wheelSchema } from './wheels.ts';
 
 export * from './people.ts';
 export * from './rooms.ts';
@@ -69,6 +70,7 @@ export const flatSchema = z.object({
   inviteCode: z.string(),
   adminId: idField,
   rooms: z.array(roomSchema),
+  wheels: z.array(wheelSchema),
   createdAt: instantField,
 });
 export type Flat = z.infer<typeof flatSchema>;

@@ -8,6 +8,7 @@ export const LIMITS = {
   amountMinor: 100_000_000,
   weight: 10_000,
   chores: 500,
+  wheels: 10,
   shoppingItems: 2_000,
   openPolls: 50,
   reminders: 200,

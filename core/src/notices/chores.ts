@@ -1,3 +1,4 @@
+import type { Day } from '../calendar/day.ts';
 import { t } from '../language/translate.ts';
 import type { NoticeEntries, NoticeSituation } from './entry.ts';
 
@@ -5,6 +6,7 @@ export interface ChoreNotices {
   turnToday: { title: string };
   choreNeeded: { title: string };
   turnNudged: { title: string };
+  turnMissed: { title: string; dueDay: Day };
 }
 
 function isStillTheirTurn({
@@ -32,6 +34,23 @@ export const CHORE_NOTICES: NoticeEntries<ChoreNotices> = {
     kind: 'chore',
     title: ({ title }) => t('It needs doing: {title}', { title }),
     stillMatters: isStillTheirTurn,
+  },
+  turnMissed: {
+    kind: 'chore',
+    title: ({ title, dueDay }, { day }) =>
+      t('“{title}” has moved on from your turn of {day}', {
+        title,
+        day: day(dueDay),
+      }),
+    // An undo, or a tick that was on its way, can take the miss back.
+    stillMatters: ({ subject, snapshot }) =>
+      snapshot.chores.some(
+        ({ id, turn, lastCompletion }) =>
+          subject.type === 'chore' &&
+          id === subject.id &&
+          turn > subject.turn &&
+          lastCompletion?.turn !== subject.turn,
+      ),
   },
   turnNudged: {
     kind: 'nudge',

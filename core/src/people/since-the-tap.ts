@@ -2,7 +2,7 @@ import type { Member } from '../contract/people.ts';
 import { phrase } from '../language/phrase.ts';
 import { RuleError } from '../rule-error.ts';
 
-type Known = Pick<Member, 'userId' | 'status' | 'hasAccount'> & {
+type Known = Pick<Member, 'userId' | 'status'> & {
   formerSelves: { userId: string }[];
   mergingInto: string | null;
   leftAt: string | null;
@@ -23,7 +23,7 @@ export function personNow<Person extends Known>(
   );
 }
 
-/** Who is credited for `doneBy`, which must have been a flatmate without an account at the time of the tap. */
+/** Who is credited for `doneBy`, which must have been a flatmate at the time of the tap. */
 export function doerOf(
   people: readonly Known[],
   { doneBy, tappedAt }: { doneBy: string; tappedAt: Date },
@@ -40,16 +40,6 @@ export function doerOf(
       {
         field,
       },
-    );
-  }
-  if (doer.hasAccount && doer.userId === doneBy) {
-    throw new RuleError(
-      'invalid',
-      phrase(
-        'ticksOwnChores',
-        'That person has an account, so they tick their own chores',
-      ),
-      { field },
     );
   }
   return doer.userId;

@@ -2,7 +2,7 @@ import type { Day } from '../calendar/index.ts';
 import type { Chore, Effort, Handover } from '../contract/chores.ts';
 import { required } from '../rule-error.ts';
 import { leadOver, loadOf, type MemberLoad } from './fairness.ts';
-import { peopleOn, upcomingDays } from './forecast.ts';
+import { atComingTurn, peopleOn, upcomingDays } from './forecast.ts';
 import { dayToBeHome, isHome, type Household } from '../chores/household.ts';
 import {
   bestOption,
@@ -57,7 +57,8 @@ function scalesFor(household: Household, efforts: readonly Effort[]): Scales {
       repeats: 0,
       lean: 0,
     }));
-    for (const chore of chores) {
+    for (const stored of chores) {
+      const chore = atComingTurn(stored, household);
       // The days are the same whoever starts, so they are worked out once.
       const days = upcomingDays(chore, household, { until: lastDay });
       const weeks = days.map(weekOf);
@@ -106,11 +107,13 @@ function shiftsOf(chores: readonly Chore[], household: Household): number[] {
   return [...required(chores[0]).rotation.keys()].filter(isPossible);
 }
 
-/** An overdue turn stays with whoever let it slip, and a swap or a debt is a promise already made. */
+/** An overdue turn stays with whoever let it slip, and a swap, a move or a debt is a promise already made. A wheel is even as it is. */
 export function canHandOver(chore: Chore, today: Day): boolean {
   return (
     chore.status === 'pending' &&
     chore.rotation.length > 1 &&
+    chore.wheelId === null &&
+    chore.movedFrom === null &&
     chore.swap === null &&
     Object.keys(chore.turnBalances).length === 0 &&
     chore.passesOn === 'turn' &&

@@ -1,6 +1,8 @@
 import type { Day } from '../calendar/index.ts';
 import type { Chore } from '../contract/chores.ts';
-import { dayToBeHome, type Household } from '../chores/household.ts';
+import { dayToBeHome, hasLeftBy, type Household } from '../chores/household.ts';
+import { catchUpChore } from '../chores/passing-time.ts';
+import { resumeChore } from '../chores/pausing.ts';
 import { rotationAfter, seatOf, type Rotation } from '../chores/rotation.ts';
 import { isAssigneeAway } from '../chores/settling.ts';
 import { dueDayAfter } from '../chores/timing.ts';
@@ -24,6 +26,15 @@ export interface UpcomingTurn extends TurnPeople {
 interface Reach {
   count?: number;
   until?: Day;
+}
+
+const NOBODY: TurnPeople = { ownerId: null, assigneeId: null };
+
+/** The chore at its next turn that will come: past any miss, and after a pause that has an end. */
+export function atComingTurn(stored: Chore, household: Household): Chore {
+  const { chore } = catchUpChore(stored, household);
+  const until = chore.status === 'pending' && chore.pause?.until;
+  return until ? resumeChore(chore, household, until) : chore;
 }
 
 /** The days of the coming turns, if each is done on its day and an overdue one today. */
@@ -55,27 +66,33 @@ export function peopleOn(
   days: readonly (Day | null)[],
   household: Household,
 ): TurnPeople[] {
-  if (chore.assignment !== 'rotation') {
-    return days.map((_, at) => {
-      const isOpen = at > 0 && chore.assignment === 'anyone';
-      const assigneeId = isOpen ? null : chore.assigneeId;
-      return { ownerId: assigneeId, assigneeId };
-    });
+  const unlessGone = (ownerId: string, assigneeId: string, day: Day | null) =>
+    hasLeftBy(household, assigneeId, day ?? household.today)
+      ? NOBODY
+      : { ownerId, assigneeId };
+  const { assignment, assigneeId } = chore;
+  if (assignment !== 'rotation') {
+    return days.map((day, at) =>
+      assigneeId === null || (at > 0 && assignment === 'anyone')
+        ? NOBODY
+        : unlessGone(assigneeId, assigneeId, day),
+    );
   }
   let state: Rotation = chore;
-  return days.map((_, at) => {
+  return days.map((day, at) => {
     const seat = seatOf(state, household);
     state = rotationAfter(state, seat, seat.holderId, days[at + 1] ?? null);
-    return { ownerId: seat.ownerId, assigneeId: seat.holderId };
+    return unlessGone(seat.ownerId, seat.holderId, day);
   });
 }
 
 /** Turns with a due day. A chore that is done when needed has at most one. */
 export function upcomingTurns(
-  chore: Chore,
+  stored: Chore,
   household: Household,
   reach: Reach,
 ): UpcomingTurn[] {
+  const chore = atComingTurn(stored, household);
   const days = upcomingDays(chore, household, reach);
   const people = peopleOn(chore, days, household);
   return days.map((dueDay, at) => {
@@ -96,10 +113,12 @@ export type NextTurn = TurnPeople & { dueDay: Day | null };
 
 /** The next `count` turns, those that have no day yet included. */
 export function nextTurnsOf(
-  chore: Chore,
+  stored: Chore,
   household: Household,
   count: number,
 ): NextTurn[] {
+  const chore = atComingTurn(stored, household);
+  if (chore.pause !== null) return [];
   const days =
     chore.frequency === 'needed' && chore.status === 'pending'
       ? Array.from({ length: count }, (_, at) => (at ? null : chore.dueDay))

@@ -57,11 +57,12 @@ export function rotaOf(
     };
   });
 
+  const rows = new Map(userIds.map((userId, row) => [userId, row]));
   for (const chore of chores) {
     const turns = upcomingTurns(chore, household, { until: lastDay });
     for (const turn of turns) {
       const share = weeks[weekOf(turn.dueDay)]?.shares.at(
-        userIds.indexOf(turn.assigneeId),
+        rows.get(turn.assigneeId) ?? -1,
       );
       if (share === undefined) continue;
       share.xp += chore.xpValue;

@@ -1,10 +1,12 @@
 import {
+  choreToday,
   householdOf,
-  settleChore,
   type Actor,
   type Chore,
   type ChoreEdit,
   type ChoreHistory,
+  type ChorePause,
+  type Day,
   type EvenOutInput,
   type Fairness,
   type FlatSnapshot,
@@ -35,6 +37,7 @@ import { useWrite, type Write } from './write';
 // Members change with every XP award; leaving XP out keeps rotas from being worked out again.
 const selectHomeLife = ({ flat, members }: FlatSnapshot) => ({
   timeZone: flat.timeZone,
+  wheels: flat.wheels,
   members: members.map(({ userId, status, hasAccount, stays, absences }) => ({
     userId,
     status,
@@ -73,7 +76,7 @@ export function useChore(choreId: string): {
   // Whose turn it is can change at midnight, with no signal to say so.
   const chore = useMemo(() => {
     const known = synced ?? data;
-    return known && settleChore(known, household);
+    return known && choreToday(known, household);
   }, [synced, data, household]);
   return { chore, error, retry: () => void refetch() };
 }
@@ -124,14 +127,33 @@ export function useArchiveChore(): Write<string, Chore> {
   return useWrite((id) => ({ method: 'DELETE', path: `/chores/${id}` }));
 }
 
+export function usePauseChore(): Write<{ id: string } & ChorePause, Chore> {
+  return useWrite(({ id, ...body }) => ({
+    method: 'POST',
+    path: `/chores/${id}/pause`,
+    body,
+  }));
+}
+
 export interface TurnCall {
-  verb: 'skip' | 'undo' | 'swap' | 'take' | 'give-back' | 'needed' | 'remind';
+  verb:
+    | 'skip'
+    | 'undo'
+    | 'swap'
+    | 'take'
+    | 'give-back'
+    | 'needed'
+    | 'remind'
+    | 'move'
+    | 'resume';
   id: string;
   turn: number;
   /** Who takes a swap. */
   userId?: string;
   /** Whose tap an undo is for. */
   tappedBy?: string;
+  /** Where a move goes. */
+  dueDay?: Day;
 }
 
 export function useTurnWrite(): Write<TurnCall, Chore> {

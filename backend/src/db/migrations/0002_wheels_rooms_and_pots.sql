@@ -51,12 +51,25 @@ ALTER TABLE "users" ADD COLUMN "language" text DEFAULT 'en' NOT NULL;--> stateme
 ALTER TABLE "users" ADD COLUMN "deleted" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "bills" ADD COLUMN "kind" text DEFAULT 'expense' NOT NULL;--> statement-breakpoint
 ALTER TABLE "bills" ADD COLUMN "pauses" jsonb;--> statement-breakpoint
+ALTER TABLE "chore_completions" ADD COLUMN "owner_id" uuid;--> statement-breakpoint
+ALTER TABLE "chore_completions" ADD COLUMN "recorded_by" uuid;--> statement-breakpoint
+ALTER TABLE "chore_completions" ADD COLUMN "missed_by_id" uuid;--> statement-breakpoint
+ALTER TABLE "chores" ADD COLUMN "starter" text;--> statement-breakpoint
+ALTER TABLE "chores" ADD COLUMN "moved_from" date;--> statement-breakpoint
+ALTER TABLE "chores" ADD COLUMN "pause" jsonb;--> statement-breakpoint
+ALTER TABLE "chores" ADD COLUMN "wheel_id" uuid;--> statement-breakpoint
+ALTER TABLE "chores" ADD COLUMN "dealt_from" date;--> statement-breakpoint
+ALTER TABLE "chores" ADD COLUMN "kept_owner_id" uuid;--> statement-breakpoint
+ALTER TABLE "chores" ADD COLUMN "owned_until" jsonb DEFAULT '{}' NOT NULL;--> statement-breakpoint
+ALTER TABLE "chores" ADD COLUMN "missed" jsonb;--> statement-breakpoint
+ALTER TABLE "chores" ADD COLUMN "catch_up_at" timestamp with time zone;--> statement-breakpoint
 ALTER TABLE "entries" ADD COLUMN "pot_id" uuid;--> statement-breakpoint
 ALTER TABLE "entries" ADD COLUMN "comment_count" integer;--> statement-breakpoint
 ALTER TABLE "entries" ADD COLUMN "photo_count" integer;--> statement-breakpoint
 ALTER TABLE "expense_edits" ADD COLUMN "causes" jsonb;--> statement-breakpoint
 ALTER TABLE "resplit_offers" ADD COLUMN "differences" jsonb DEFAULT '[]' NOT NULL;--> statement-breakpoint
 ALTER TABLE "flats" ADD COLUMN "rooms" json DEFAULT '[]' NOT NULL;--> statement-breakpoint
+ALTER TABLE "flats" ADD COLUMN "wheels" json DEFAULT '[]' NOT NULL;--> statement-breakpoint
 ALTER TABLE "memberships" ADD COLUMN "rooms" json DEFAULT '[]' NOT NULL;--> statement-breakpoint
 ALTER TABLE "memberships" ADD COLUMN "former_selves" json DEFAULT '[]' NOT NULL;--> statement-breakpoint
 ALTER TABLE "memberships" ADD COLUMN "claim" jsonb;--> statement-breakpoint
@@ -84,6 +97,7 @@ CREATE INDEX "photos_flat_id_index" ON "photos" USING btree ("flat_id");--> stat
 CREATE INDEX "import_overlaps_import_id_index" ON "import_overlaps" USING btree ("import_id");--> statement-breakpoint
 CREATE INDEX "bill_rosters_flat_id_index" ON "bill_rosters" USING btree ("flat_id");--> statement-breakpoint
 CREATE INDEX "recounts_flat_id_index" ON "recounts" USING btree ("flat_id");--> statement-breakpoint
+CREATE INDEX "chores_catch_up_at_index" ON "chores" USING btree ("catch_up_at") WHERE catch_up_at is not null;--> statement-breakpoint
 CREATE INDEX "entries_by_period" ON "entries" USING btree ("flat_id",(extras -> 'period' ->> 'to'),(extras -> 'period' ->> 'from')) WHERE extras -> 'period' is not null;--> statement-breakpoint
 CREATE INDEX "entries_fixed_by_merge" ON "entries" USING btree ("flat_id") WHERE extras ? 'sharedAs';--> statement-breakpoint
 CREATE UNIQUE INDEX "statement_codes" ON "memberships" USING btree ("statement_code") WHERE statement_code is not null;--> statement-breakpoint
@@ -258,6 +272,38 @@ UPDATE "memberships" SET "claim" = jsonb_build_object(
 WHERE "claimed_name" IS NOT NULL;--> statement-breakpoint
 -- An unticked item kept the expense of its earlier purchase.
 UPDATE "shopping_items" SET "expense_id" = NULL WHERE "bought_by" IS NULL AND "expense_id" IS NOT NULL;--> statement-breakpoint
+UPDATE "chores" SET "swap" = "swap" - 'stage', "kept_owner_id" = "owner_id" WHERE "swap" IS NOT NULL;--> statement-breakpoint
+UPDATE "chores" SET "starter" = "starters"."name" FROM (VALUES
+	('bathroom', 'Clean the bathroom'), ('kitchen', 'Clean the kitchen'), ('vacuum', 'Vacuum'),
+	('floors', 'Mop the floors'), ('livingRoom', 'Tidy the living room'), ('bins', 'Take out the bins')
+) AS "starters"("name", "title") WHERE "chores"."title" = "starters"."title";--> statement-breakpoint
+UPDATE "chore_completions" SET
+	"owner_id" = CASE WHEN "undo_point" #>> '{swap,takerId}' = "assignee_id"::text
+		THEN ("undo_point" #>> '{swap,giverId}')::uuid ELSE "assignee_id" END,
+	"undo_point" = ("undo_point" #- '{swap,stage}') || jsonb_build_object(
+		'turn', "turn", 'movedFrom', NULL, 'keptOwnerId', NULL, 'ownedUntil', '{}'::jsonb, 'missed', NULL);--> statement-breakpoint
+WITH "read" AS (
+	SELECT "flat_id", "position", "side", regexp_match("event" #>> ARRAY["side", 'schedule'],
+		'^(?:(Once)|(When needed)|Every (?:(\d+) )?(day|week|month)s?(?: on the (\d+|last)(?:st|nd|rd|th| day)| on (?:the ([a-z0-9, ]+) )?([MTWFS][a-z]{2}(?:(?:, | and )[MTWFS][a-z]{2})*))?( from the day it is done)?(?:, passing on each (week|month))?)$') AS "part"
+	FROM "activity", unnest(ARRAY['before', 'after']) AS "side"
+	WHERE "chore_id" IS NOT NULL AND "event" ->> 'kind' = 'choreEdited'
+), "timings" AS (
+	SELECT "flat_id", "position", jsonb_object_agg("side", jsonb_build_object(
+		'frequency', CASE WHEN "part"[1] IS NOT NULL THEN 'once' WHEN "part"[2] IS NOT NULL THEN 'needed'
+			WHEN "part"[4] = 'day' THEN 'daily' ELSE "part"[4] || 'ly' END,
+		'interval', coalesce("part"[3]::int, 1),
+		'dayOfMonth', replace("part"[5], 'last', '31')::int,
+		'weeksOfMonth', to_jsonb(ARRAY(SELECT "week" FROM unnest(ARRAY['1st', '2nd', '3rd', '4th', 'last'], ARRAY[1, 2, 3, 4, -1])
+			AS "weeks"("name", "week") WHERE strpos("part"[6], "name") > 0)),
+		'weekdays', to_jsonb(ARRAY(SELECT "weekday" FROM unnest(ARRAY['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'])
+			WITH ORDINALITY AS "days"("name", "weekday") WHERE strpos("part"[7], "name") > 0)),
+		'repeatFrom', CASE WHEN "part"[8] IS NULL THEN 'due' ELSE 'done' END,
+		'passesOn', coalesce("part"[9], 'turn'))) AS "timing"
+	FROM "read" WHERE "part" IS NOT NULL GROUP BY "flat_id", "position" HAVING count(*) = 2
+)
+UPDATE "activity" SET "event" = jsonb_set(jsonb_set("event"::jsonb,
+	'{before,schedule}', "timing" -> 'before'), '{after,schedule}', "timing" -> 'after')::json
+FROM "timings" WHERE ("activity"."flat_id", "activity"."position") = ("timings"."flat_id", "timings"."position");--> statement-breakpoint
 ALTER TABLE "memberships" DROP COLUMN "claimed_id";--> statement-breakpoint
 ALTER TABLE "memberships" DROP COLUMN "claimed_name";--> statement-breakpoint
 ALTER TABLE "imports" DROP COLUMN "known_rows";--> statement-breakpoint

@@ -2,7 +2,7 @@ import {
   required,
   type ChoreCompletion,
   type EffortTotal,
-  type UndoPoint,
+  type StoredTurn,
 } from '@flatmate/core';
 import {
   and,
@@ -15,11 +15,18 @@ import {
   type SQL,
 } from 'drizzle-orm';
 import type { Db } from '../database.ts';
-import { param, prepared } from '../prepared.ts';
+import { param, prepared, rowParams } from '../prepared.ts';
 import { choreCompletions } from '../schema/chores.ts';
 import { replacePerson, type Pair } from './merges.ts';
 
 const PAGE_SIZE = 50;
+const PERSON_FIELDS = [
+  'userId',
+  'assigneeId',
+  'ownerId',
+  'recordedBy',
+  'missedById',
+] as const;
 
 const { flatId, position, undoPoint, ...entryColumns } =
   getTableColumns(choreCompletions);
@@ -36,21 +43,35 @@ const byTurn = prepared((db) =>
 export async function findCompletion(
   db: Db,
   where: { choreId: string; turn: number },
-): Promise<(ChoreCompletion & { undoPoint: UndoPoint }) | undefined> {
+): Promise<StoredTurn | undefined> {
   const [entry] = await byTurn(db, where);
   return entry;
 }
 
-export async function deleteCompletion(
+const insert = prepared((db) =>
+  db.insert(choreCompletions).values(rowParams(choreCompletions, 'position')),
+);
+
+export async function insertCompletions(
   db: Db,
-  { id }: { id: string },
+  { flatId, turns }: { flatId: string; turns: StoredTurn[] },
 ): Promise<void> {
-  await db.delete(choreCompletions).where(eq(choreCompletions.id, id));
+  for (const turn of turns) await insert(db, { ...turn, flatId });
 }
 
-export async function updateUndoPoint(
+/** That turn's, and any later one's. */
+export async function deleteCompletionsFrom(
   db: Db,
-  { id, ...changes }: { id: string; undoPoint: UndoPoint },
+  where: { choreId: string; turn: number },
+): Promise<void> {
+  await db
+    .delete(choreCompletions)
+    .where(and(eq(choreId, where.choreId), gte(turn, where.turn)));
+}
+
+export async function updateCompletion(
+  db: Db,
+  { id, ...changes }: { id: string } & Partial<StoredTurn>,
 ): Promise<void> {
   await db
     .update(choreCompletions)
@@ -59,8 +80,9 @@ export async function updateUndoPoint(
 }
 
 export async function moveCompletions(db: Db, pair: Pair): Promise<void> {
-  await replacePerson(db, choreCompletions, 'userId', pair);
-  await replacePerson(db, choreCompletions, 'assigneeId', pair);
+  for (const field of PERSON_FIELDS) {
+    await replacePerson(db, choreCompletions, field, pair);
+  }
 }
 
 type PlacedCompletion = ChoreCompletion & { position: number };

@@ -26,14 +26,22 @@ interface InFlat {
   timeZone: string;
 }
 
-/** `fireAt` is when the chore's current turn has its reminder, if it has one. */
-interface ReminderTime {
+export interface ChoreToSave {
+  chore: Chore;
+  /** When its current turn has its reminder, if it has one. */
   fireAt: string | null;
+  catchUpAt: string | null;
   now: string;
 }
 
-const { position, finishedAt, remindAt, remindedDay, ...choreColumns } =
-  getTableColumns(chores);
+const {
+  position,
+  finishedAt,
+  remindAt,
+  remindedDay,
+  catchUpAt,
+  ...choreColumns
+} = getTableColumns(chores);
 const inFlat = eq(chores.flatId, param('flatId'));
 const hasId = eq(chores.id, param('id'));
 const isPending = sql`${chores.status} = 'pending'`;
@@ -108,6 +116,25 @@ export async function listFlatIdsToRemind(
   return (await flatsToRemind(db, where)).map(({ id }) => id);
 }
 
+export const listChoresOnWheels = choresWhere(
+  and(isPending, isNotNull(chores.wheelId)),
+);
+
+const isBehind = and(isNotNull(catchUpAt), lte(catchUpAt, param('now')));
+
+export const listChoresToCatchUp = choresWhere<{ now: string }>(isBehind);
+
+const flatsToCatchUp = prepared((db) =>
+  db.selectDistinct({ id: chores.flatId }).from(chores).where(isBehind),
+);
+
+export async function listFlatIdsToCatchUp(
+  db: Db,
+  where: { now: string },
+): Promise<string[]> {
+  return (await flatsToCatchUp(db, where)).map(({ id }) => id);
+}
+
 const markReminded = prepared((db) =>
   db
     .update(chores)
@@ -142,54 +169,67 @@ const insert = prepared((db) =>
 
 export async function insertChore(
   db: Db,
-  { chore, fireAt, now }: { chore: Chore } & ReminderTime,
+  { chore, fireAt, catchUpAt, now }: ChoreToSave,
 ): Promise<void> {
   const isAhead = fireAt !== null && fireAt > now;
-  await insert(db, { ...chore, remindAt: isAhead ? fireAt : null });
+  await insert(db, { ...chore, catchUpAt, remindAt: isAhead ? fireAt : null });
 }
 
-const given = fieldParams(chores, 'chore');
-const isGiven = eq(chores.id, given.id);
-const setFromParams = (
-  ...names: (keyof Chore & keyof typeof given)[]
-): Record<string, SQL> =>
-  Object.fromEntries(names.map((name) => [name, given[name]]));
-
-const fireAt = sql`${param('fireAt')}::timestamptz`;
+type Field = keyof typeof choreColumns;
 
 /** What finishing a turn changes. */
-const turnChanges = {
-  ...setFromParams('dueDay', 'rotationIndex', 'turnBalances', 'inheritedOn'),
-  ...setFromParams('ownerId', 'assigneeId', 'swap', 'isTaken', 'checkedSteps'),
-  ...setFromParams('turn', 'status', 'lastCompletion', 'undoBy'),
-  // A change after 09:00 neither sends a late reminder nor loses one that is about to go.
-  remindAt: sql`case
-    when ${remindedDay} is distinct from ${given.dueDay}::date
-      and (${fireAt} > ${param('now')}::timestamptz or ${fireAt} = ${remindAt})
-    then ${fireAt} end`,
-};
+// prettier-ignore
+const TURN_FIELDS: Field[] = [
+  'dueDay', 'movedFrom', 'pause', 'dealtFrom', 'rotationIndex', 'turnBalances', 'inheritedOn',
+  'ownerId', 'assigneeId', 'keptOwnerId', 'ownedUntil', 'missed', 'swap', 'isTaken',
+  'checkedSteps', 'turn', 'status', 'lastCompletion', 'undoBy',
+];
+const EDITED_FIELDS = (Object.keys(choreColumns) as Field[]).filter(
+  (field) => field !== 'id' && field !== 'flatId',
+);
+
+function changesTo(
+  fields: Field[],
+  valueOf: (field: Field) => SQL,
+  instantOf: (name: Exclude<keyof ChoreToSave, 'chore'>) => SQL,
+): Record<string, SQL> {
+  const fireAt = instantOf('fireAt');
+  return {
+    ...Object.fromEntries(fields.map((field) => [field, valueOf(field)])),
+    catchUpAt: instantOf('catchUpAt'),
+    // A change after 09:00 neither sends a late reminder nor loses one that is about to go.
+    remindAt: sql`case
+      when ${remindedDay} is distinct from ${valueOf('dueDay')}::date
+        and (${fireAt} > ${instantOf('now')} or ${fireAt} = ${remindAt})
+      then ${fireAt} end`,
+  };
+}
+
+const givenField = (field: Field): SQL =>
+  sql.raw(`(given->'chore'->>'${field}')::${choreColumns[field].getSQLType()}`);
 
 const update = prepared((db) =>
   db
     .update(chores)
-    .set({
-      ...turnChanges,
-      ...setFromParams('title', 'xpValue', 'notes', 'checklist', 'createdBy'),
-      ...setFromParams('frequency', 'interval', 'weekdays', 'weeksOfMonth'),
-      ...setFromParams('dayOfMonth', 'repeatFrom', 'passesOn'),
-      ...setFromParams('assignment', 'rotation', 'sharedRotationId'),
-    })
-    .where(isGiven),
+    .set(
+      changesTo(EDITED_FIELDS, givenField, (name) =>
+        sql.raw(`(given->>'${name}')::timestamptz`),
+      ),
+    )
+    .from(sql`jsonb_array_elements(${param('rows')}::text::jsonb) as given`)
+    .where(and(inFlat, eq(chores.id, givenField('id')))),
 );
 
-export async function updateChore(
+/** One statement, however many there are: the embedded database holds up every flat while it works. */
+export async function updateChores(
   db: Db,
-  saving: { chore: Chore } & ReminderTime,
+  { flatId, rows }: { flatId: string; rows: ChoreToSave[] },
 ): Promise<void> {
-  await update(db, saving);
+  await update(db, { flatId, rows: JSON.stringify(rows) });
 }
 
 const finish = prepared((db) => {
+  const given = fieldParams(chores, 'chore');
   const { position, ...entryParams } = fieldParams(choreCompletions, 'entry');
   const entry = db.$with('entry').as(
     db.insert(choreCompletions).values({
@@ -202,14 +242,21 @@ const finish = prepared((db) => {
   return db
     .with(entry)
     .update(chores)
-    .set({ ...turnChanges, finishedAt: rawParam('finishedAt') })
-    .where(isGiven);
+    .set({
+      ...changesTo(
+        TURN_FIELDS,
+        (field) => given[field],
+        (name) => sql`${param(name)}::timestamptz`,
+      ),
+      finishedAt: rawParam('finishedAt'),
+    })
+    .where(eq(chores.id, given.id));
 });
 
 /** Writes the history entry and advances the chore, in one statement. */
 export async function recordTurn(
   db: Db,
-  turn: { id: string } & FinishedTurn & ReminderTime,
+  turn: { id: string } & FinishedTurn & ChoreToSave,
 ): Promise<void> {
   const { chore, entry } = turn;
   const finishedAt = chore.status === 'done' ? entry.completedAt : null;

@@ -2,6 +2,8 @@ import {
   ASSIGNMENTS,
   PASSES_ON,
   REPEATS_FROM,
+  STARTER_NAMES,
+  TURN_ENDINGS,
   type Chore,
   type UndoPoint,
 } from '@flatmate/core';
@@ -29,12 +31,15 @@ export const chores = pgTable(
     flatId: flatReference(),
     position: bigint({ mode: 'number' }).generatedAlwaysAsIdentity(),
     title: text().notNull(),
+    starter: text({ enum: STARTER_NAMES }),
     xpValue: integer().notNull(),
     notes: text().notNull(),
     checklist: jsonDocument().$type<string[]>().notNull(),
     checkedSteps: jsonDocument().$type<number[]>().notNull(),
     ...scheduleColumns,
     dueDay: date(),
+    movedFrom: date(),
+    pause: jsonDocument().$type<Chore['pause']>(),
     repeatFrom: text({ enum: REPEATS_FROM }).notNull(),
     passesOn: text({ enum: PASSES_ON }).notNull(),
     assignment: text({ enum: ASSIGNMENTS }).notNull(),
@@ -42,12 +47,21 @@ export const chores = pgTable(
     rotationIndex: integer().notNull(),
     turnBalances: jsonDocument().$type<Chore['turnBalances']>().notNull(),
     sharedRotationId: uuid(),
+    /** One of the flat's `wheels`. */
+    wheelId: uuid(),
+    dealtFrom: date(),
     /** In a rotation these two are as of the last write; reading works them out again. */
     ownerId: uuid(),
     assigneeId: uuid(),
     isTaken: boolean().notNull(),
     inheritedOn: jsonDocument().$type<Chore['inheritedOn']>().notNull(),
     swap: jsonDocument().$type<Chore['swap']>(),
+    keptOwnerId: uuid(),
+    ownedUntil: jsonDocument()
+      .$type<Chore['ownedUntil']>()
+      .notNull()
+      .default(sql`'{}'`),
+    missed: jsonDocument().$type<Chore['missed']>(),
     turn: integer().notNull(),
     status: text({ enum: ['pending', 'done', 'archived'] }).notNull(),
     lastCompletion: jsonDocument().$type<Chore['lastCompletion']>(),
@@ -58,16 +72,21 @@ export const chores = pgTable(
     /** Set while the current turn's reminder has yet to be sent. */
     remindAt: instant(),
     remindedDay: date(),
+    /** When its pause ends, or its turn is missed. */
+    catchUpAt: instant(),
   },
   (table) => [
     index().on(table.flatId, table.status, table.finishedAt),
     index()
       .on(table.remindAt)
       .where(sql`remind_at is not null`),
+    index()
+      .on(table.catchUpAt)
+      .where(sql`catch_up_at is not null`),
   ],
 );
 
-/** A turn that was done or skipped. Undo deletes the row, so that it counts nowhere. */
+/** A turn that was done, skipped or missed. Undo deletes the row, so that it counts nowhere. */
 export const choreCompletions = pgTable(
   'chore_completions',
   {
@@ -79,9 +98,12 @@ export const choreCompletions = pgTable(
       .references(() => chores.id, { onDelete: 'cascade' }),
     title: text().notNull(),
     turn: integer().notNull(),
-    kind: text({ enum: ['done', 'skipped'] }).notNull(),
+    kind: text({ enum: TURN_ENDINGS }).notNull(),
     userId: uuid().notNull(),
     assigneeId: uuid(),
+    ownerId: uuid(),
+    recordedBy: uuid(),
+    missedById: uuid(),
     isCover: boolean().notNull(),
     dueDay: date().notNull(),
     completedAt: instant().notNull(),

@@ -7,6 +7,7 @@ import type {
   RoomMove,
   SectionName,
   Stay,
+  Wheel,
 } from '@flatmate/core';
 import { sql, type NotNull } from 'drizzle-orm';
 import {
@@ -44,6 +45,10 @@ export const flats = pgTable(
     /** The revision at which each section last changed. */
     sectionRevisions: jsonText().$type<Record<SectionName, number>>().notNull(),
     ledger: jsonText().$type<LedgerState>().notNull(),
+    wheels: jsonText()
+      .$type<Wheel[]>()
+      .notNull()
+      .default(sql`'[]'`),
     nextMidnightAt: instant().notNull(),
   },
   (table) => [index().on(table.nextMidnightAt)],

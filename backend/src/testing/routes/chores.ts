@@ -1,11 +1,28 @@
+import { addDays } from '@flatmate/core';
 import { weeklyChore } from '../samples.ts';
-import { chore, made, on, withBody, type Route } from './sample.ts';
+import { chore, FAR_AHEAD, made, on, withBody, type Route } from './sample.ts';
 
 const choreWith = (fields) =>
   made('/chores', ({ members }) => ({
     ...weeklyChore([members[2]]),
     ...fields,
   }));
+
+const wheelBody = async (scene) => ({
+  choreIds: [(await chore()(scene)).id],
+  order: [scene.members[2].id, scene.members[0].id],
+});
+
+/** A flat has few wheels, and a sample is made many times. */
+async function makeRoomForWheel({ members: [admin] }) {
+  const spare = (await admin.sync()).flat.wheels.at(-8);
+  if (spare) await admin.delete(`/wheels/${spare.id}`);
+}
+
+async function wheel(scene) {
+  await makeRoomForWheel(scene);
+  return scene.members[0].post('/wheels', await wheelBody(scene));
+}
 
 export const CHORES_ROUTES: Record<string, Route> = {
   'POST /chores': [
@@ -43,6 +60,36 @@ export const CHORES_ROUTES: Record<string, Route> = {
       withBody(({ members }) => ({ userId: members[2].id })),
     ),
   ],
+  'POST /chores/{id}/move': [
+    'member',
+    on(
+      chore(),
+      withBody((_scene, { dueDay }) => ({ dueDay: addDays(dueDay, 1) })),
+    ),
+  ],
+  'POST /chores/{id}/pause': [
+    'member',
+    on(
+      chore(),
+      withBody(() => ({ until: FAR_AHEAD })),
+    ),
+  ],
+  'POST /chores/{id}/resume': ['member', on(chore('pause'))],
+  'POST /wheels': [
+    'member',
+    async (scene) => {
+      await makeRoomForWheel(scene);
+      return { body: await wheelBody(scene) };
+    },
+  ],
+  'PATCH /wheels/{id}': [
+    'member',
+    async (scene) => ({
+      id: (await wheel(scene)).id,
+      body: await wheelBody(scene),
+    }),
+  ],
+  'DELETE /wheels/{id}': ['member', on(wheel)],
   'POST /chores/{id}/take': [
     'member',
     on(made('/chores', () => weeklyChore([]))),

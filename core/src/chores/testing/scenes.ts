@@ -26,6 +26,8 @@ export function flatOf(
     timeZone,
     today: '2027-01-04',
     members: new Map([...names].map((name) => [name, memberOf(name)])),
+    leavers: new Map(),
+    wheels: [],
   };
 }
 

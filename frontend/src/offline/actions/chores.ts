@@ -2,15 +2,18 @@ import {
   completeTurn,
   dayAt,
   distinctNames,
-  FORMER_FLATMATE,
   householdOf,
   levelOf,
   meetCompanions,
+  msg,
+  RuleError,
+  t,
   tickStep as tickStepOf,
   type CompletionAnswer,
   type FlatSnapshot,
   type IgnoredTap,
   type StepTick,
+  type TapOutcome,
 } from '@flatmate/core';
 import type { ActionKind } from '../action-kind';
 
@@ -20,12 +23,22 @@ export interface ChoreTap {
   completedAt: string;
   cover?: boolean;
   doneBy?: string;
+  ownerId?: string;
 }
 
-const IGNORED_VERBS: Record<IgnoredTap['reason'], string> = {
-  alreadyDone: 'already did',
-  alreadySkipped: 'already skipped',
-  justDone: 'just did',
+const MISSED = msg('That turn of “{title}” had already moved on');
+
+const IGNORED: Record<IgnoredTap['reason'], [mine: string, theirs: string]> = {
+  alreadyDone: [
+    msg('You already did “{title}”'),
+    msg('{name} already did “{title}”'),
+  ],
+  alreadySkipped: [
+    msg('You already skipped “{title}”'),
+    msg('{name} already skipped “{title}”'),
+  ],
+  alreadyMissed: [MISSED, MISSED],
+  justDone: [msg('You just did “{title}”'), msg('{name} just did “{title}”')],
 };
 
 export function describeIgnoredTap(
@@ -34,8 +47,19 @@ export function describeIgnoredTap(
   { members }: FlatSnapshot,
   myId: string,
 ): string {
-  const name = distinctNames(members).get(byUserId) ?? FORMER_FLATMATE;
-  return `${byUserId === myId ? 'You' : name} ${IGNORED_VERBS[reason]} “${title}”`;
+  const name = distinctNames(members).get(byUserId) ?? t('Former flatmate');
+  const [mine, theirs] = IGNORED[reason];
+  return t(byUserId === myId ? mine : theirs, { name, title });
+}
+
+/** Null for a tap that the server will refuse, and say why: the chore has been paused, or dealt to someone else. */
+function outcomeOf(...tap: Parameters<typeof completeTurn>): TapOutcome | null {
+  try {
+    return completeTurn(...tap);
+  } catch (error) {
+    if (error instanceof RuleError) return null;
+    throw error;
+  }
 }
 
 export const completeChore: ActionKind<ChoreTap, CompletionAnswer> = {
@@ -50,7 +74,7 @@ export const completeChore: ActionKind<ChoreTap, CompletionAnswer> = {
   apply(snapshot, { choreId, completedAt, ...tap }, userId) {
     const { flat, chores, members } = snapshot;
     const chore = chores.find(({ id }) => id === choreId);
-    if (chore?.turn !== tap.turn || chore.status !== 'pending') return snapshot;
+    if (chore?.status !== 'pending') return snapshot;
     const tappedAt = new Date(completedAt);
     const household = householdOf(
       flat,
@@ -58,11 +82,11 @@ export const completeChore: ActionKind<ChoreTap, CompletionAnswer> = {
       dayAt(tappedAt, flat.timeZone),
     );
     // They have left, or their name has been claimed or merged since: only the server knows whom to credit.
-    if (tap.doneBy && household.members.get(tap.doneBy)?.hasAccount !== false) {
+    if (tap.doneBy && !household.members.has(tap.doneBy)) {
       return snapshot;
     }
-    const result = completeTurn(chore, { ...tap, userId, tappedAt }, household);
-    if (result.outcome !== 'counted') return snapshot;
+    const result = outcomeOf(chore, { ...tap, userId, tappedAt }, household);
+    if (result?.outcome !== 'counted') return snapshot;
 
     const changed = meetCompanions(result.chore, chores, household);
     const { xpAwarded, userId: doerId } = result.entry;

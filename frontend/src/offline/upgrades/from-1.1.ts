@@ -10,13 +10,25 @@ interface Sections {
   notices: object[];
 }
 
+const NEW_IN_CHORES = {
+  starter: null,
+  movedFrom: null,
+  pause: null,
+  wheelId: null,
+  dealtFrom: null,
+  keptOwnerId: null,
+  ownedUntil: {},
+  missed: null,
+};
+
 /** Gives 1.1's sections the shapes of 1.2. */
 export function upgradeFrom11(cached: Sections): object {
   return {
     pots: [],
     clearedPurchases: [],
     ...cached,
-    flat: { rooms: [], ...cached.flat },
+    flat: { rooms: [], wheels: [], ...cached.flat },
+    chores: cached.chores.map((chore) => ({ ...NEW_IN_CHORES, ...chore })),
     members: cached.members.map((member) => ({ rooms: [], ...member })),
   };
 }

@@ -1,4 +1,4 @@
-import type { Chore } from '@flatmate/core';
+import { t, type Chore } from '@flatmate/core';
 import type { ReactNode } from 'react';
 import { useQueue } from '../../api/queue';
 import { Card, CheckboxCard, Panel, Text } from '../../components';
@@ -10,10 +10,13 @@ export function ChecklistPanel({ chore }: { chore: Chore }): ReactNode {
   if (notes === '' && checklist.length === 0) return null;
   return (
     <Panel
-      title={checklist.length > 0 ? 'Check-list' : 'Notes'}
+      title={checklist.length > 0 ? t('Check-list') : t('Notes')}
       subtitle={
         checklist.length > 0 && status === 'pending'
-          ? `${checkedSteps.length} of ${checklist.length} done this turn`
+          ? t('{done} of {count} done this turn', {
+              done: checkedSteps.length,
+              count: checklist.length,
+            })
           : undefined
       }
     >

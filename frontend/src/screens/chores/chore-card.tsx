@@ -1,8 +1,9 @@
 import {
+  choreToday,
+  choreTodayFor,
   formatDay,
-  isAssigneeAway,
   isOverdue,
-  settleChore,
+  t,
   type Chore,
   type Day,
 } from '@flatmate/core';
@@ -12,11 +13,18 @@ import { useHousehold, useTurnWrite } from '../../api/chores';
 import { useMyId, useNameOf } from '../../api/flat';
 import { useIsUnsent } from '../../api/queue';
 import { useHeldRow, useIsJustTicked } from '../../api/rows';
-import { Button, CheckboxCard, showToast } from '../../components';
+import { Button, Card, CheckboxCard, showToast } from '../../components';
 import { useAppNavigation } from '../../navigation/hooks';
 import { joinParts } from '../wording';
 import { useTicking } from './use-ticking';
-import { describeDue, describeHolder } from './wording';
+import {
+  describeAbsentHolder,
+  describeDue,
+  describeHolder,
+  describeOwner,
+  describePause,
+  describeXp,
+} from './wording';
 
 /** What the heading above a card says already. */
 export type Under = 'nothing' | 'when' | 'whenAndWho';
@@ -37,14 +45,14 @@ function NeedsDoingButton({ id, turn, title }: Chore): ReactNode {
   const write = useTurnWrite();
   async function say(): Promise<void> {
     if (await write.attempt({ verb: 'needed', id, turn })) {
-      showToast(`“${title}” is due today`);
+      showToast(t('“{title}” is due today', { title }));
     }
   }
   return (
     <Button
       kind="text"
-      label="It needs doing"
-      accessibilityLabel={`It needs doing: ${title}`}
+      label={t('It needs doing')}
+      accessibilityLabel={t('It needs doing: {title}', { title })}
       loading={write.isPending}
       style={styles.needsDoing}
       onPress={() => void say()}
@@ -56,9 +64,11 @@ function NeedsDoingButton({ id, turn, title }: Chore): ReactNode {
 export const ChoreCard = memo(function ChoreCard({
   id,
   under = 'nothing',
+  isInMyList = false,
 }: {
   id: string;
   under?: Under;
+  isInMyList?: boolean;
 }): ReactNode {
   const navigation = useAppNavigation();
   const household = useHousehold();
@@ -70,9 +80,22 @@ export const ChoreCard = memo(function ChoreCard({
   const { tick, question } = useTicking(id);
   if (row === undefined) return null;
 
-  const chore = settleChore(row, household);
-  const { title, checklist, checkedSteps, assigneeId, ownerId } = chore;
+  const chore = isInMyList
+    ? choreTodayFor(myId, row, household)
+    : choreToday(row, household);
+  const { title, checklist, checkedSteps, assigneeId } = chore;
   const { today } = household;
+  const open = (): void => navigation.navigate('Chore', { choreId: id });
+  if (chore.pause) {
+    return (
+      <Card
+        dense
+        title={title}
+        subtitle={describePause(chore.pause.until, today)}
+        onPress={open}
+      />
+    );
+  }
   const namesHolder =
     under === 'when' || (under === 'nothing' && assigneeId !== myId);
   return (
@@ -81,24 +104,25 @@ export const ChoreCard = memo(function ChoreCard({
         dense
         title={title}
         subtitle={joinParts(
-          isUnsent && 'Not sent yet',
+          isUnsent && t('Not sent yet'),
           describeWhen(chore, under, today),
           namesHolder && describeHolder(chore, myId, nameOf),
-          ownerId !== assigneeId &&
-            ownerId &&
-            `for ${ownerId === myId ? 'you' : nameOf(ownerId)}`,
-          isAssigneeAway(chore, household) && 'away',
+          describeOwner(chore, nameOf, myId),
+          describeAbsentHolder(chore, household),
           checkedSteps.length > 0 &&
-            `${checkedSteps.length}/${checklist.length} steps`,
-          `${chore.xpValue} XP`,
+            t('{done}/{count} steps', {
+              done: checkedSteps.length,
+              count: checklist.length,
+            }),
+          describeXp(chore.xpValue),
         )}
         subtitleTone={isOverdue(chore, today) ? 'negative' : 'muted'}
         action={chore.dueDay === null && <NeedsDoingButton {...chore} />}
         checked={isTicked}
         struck={isTicked}
-        checkboxLabel={`Mark ${title} done`}
+        checkboxLabel={t('Mark {title} done', { title })}
         onToggle={() => tick(chore)}
-        onPress={() => navigation.navigate('Chore', { choreId: id })}
+        onPress={open}
       />
       {question}
     </>

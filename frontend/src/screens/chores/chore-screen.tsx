@@ -1,30 +1,27 @@
-import { dayAt, formatDay, type Chore } from '@flatmate/core';
+import { dayAt, formatDay, t, type Chore } from '@flatmate/core';
 import { memo, useMemo, type ReactNode } from 'react';
-import { useChore } from '../../api/chores';
+import { useChore, useHousehold } from '../../api/chores';
 import { useFlat, useNameOf, useToday } from '../../api/flat';
 import {
   Button,
   Card,
   Column,
   ErrorState,
-  IconButton,
   ListScreen,
   LoadingState,
   Panel,
   PanelHeading,
   PanelSlice,
-  Row,
   Screen,
 } from '../../components';
-import { useAppBarAction, useAppNavigation } from '../../navigation/hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { tickFeedback } from '../../platform/haptics';
 import { ChoreActivity } from '../activity/chore-activity';
 import { ChecklistPanel } from './checklist-panel';
-import { Award, describeDoer, withLateness } from './history-entry';
+import { ChoreMenu } from './chore-menu';
+import { Award, describeDoer, withParticulars } from './history-entry';
 import { NextTurns } from './next-turns';
 import { TurnPanel } from './turn/turn-panel';
-import { useDeleteChore } from './use-chore-actions';
 import { historyKey, useHistory } from './use-history';
 import { useTicking } from './use-ticking';
 
@@ -34,13 +31,15 @@ const Overview = memo(function Overview({
 }: {
   chore: Chore;
 }): ReactNode {
+  const household = useHousehold();
   return (
     <>
+      <ChoreMenu chore={chore} />
       <TurnPanel chore={chore} />
       <ChecklistPanel chore={chore} />
       {chore.status === 'pending' && chore.frequency !== 'once' && (
-        <Panel title="Next turns">
-          <NextTurns chore={chore} />
+        <Panel title={t('Next turns')}>
+          <NextTurns chore={chore} household={household} />
         </Panel>
       )}
       <ChoreActivity choreId={chore.id} />
@@ -72,7 +71,9 @@ function ChoreDetail({ chore }: { chore: Chore }): ReactNode {
       keyExtractor={historyKey}
       onEndReached={loadMore}
       footer={
-        isOpen && <Button icon="check" label="Mark done" onPress={markDone} />
+        isOpen && (
+          <Button icon="check" label={t('Mark done')} onPress={markDone} />
+        )
       }
       ListHeaderComponent={
         <Column>
@@ -80,10 +81,10 @@ function ChoreDetail({ chore }: { chore: Chore }): ReactNode {
           {question}
           <PanelSlice first last={entries.length === 0}>
             <PanelHeading
-              title="History"
+              title={t('History')}
               subtitle={
                 entries.length === 0 && !footer
-                  ? 'Nobody has done this yet.'
+                  ? t('Nobody has done this yet.')
                   : undefined
               }
             />
@@ -95,9 +96,15 @@ function ChoreDetail({ chore }: { chore: Chore }): ReactNode {
         <PanelSlice last={index === entries.length - 1}>
           <Card
             title={describeDoer(item, nameOf)}
-            subtitle={withLateness(
-              formatDay(dayAt(new Date(item.completedAt), timeZone), today),
+            subtitle={withParticulars(
+              formatDay(
+                item.kind === 'missed' && item.dueDay
+                  ? item.dueDay
+                  : dayAt(new Date(item.completedAt), timeZone),
+                today,
+              ),
               item,
+              nameOf,
             )}
             right={<Award entry={item} />}
           />
@@ -109,31 +116,7 @@ function ChoreDetail({ chore }: { chore: Chore }): ReactNode {
 
 export function ChoreScreen({ route }: ScreenProps<'Chore'>): ReactNode {
   const { choreId } = route.params;
-  const navigation = useAppNavigation();
   const { chore, error, retry } = useChore(choreId);
-  const deleteChore = useDeleteChore();
-
-  async function remove(doomed: Chore): Promise<void> {
-    if (await deleteChore(doomed)) navigation.goBack();
-  }
-
-  useAppBarAction(
-    chore?.status === 'pending' && (
-      <Row gap={0}>
-        <IconButton
-          icon="pencil-outline"
-          label="Edit chore"
-          onPress={() => navigation.navigate('ChoreEditor', { choreId })}
-        />
-        <IconButton
-          icon="trash-can-outline"
-          label="Delete chore"
-          onPress={() => void remove(chore)}
-        />
-      </Row>
-    ),
-  );
-
   if (chore) return <ChoreDetail chore={chore} />;
   return (
     <Screen>

@@ -1,20 +1,22 @@
+import { msg, t } from '@flatmate/core';
 import { useState, type ReactNode } from 'react';
 import { releaseTickHold } from '../../api/rows';
 import { ScreenFrame, SegmentedSwitch } from '../../components';
 import { useAppNavigation } from '../../navigation/hooks';
 import { DoneList } from './done-list';
 import { OpenList } from './open-list';
+import { inWords } from '../schedule/options';
 
 const FILTERS = [
-  { value: 'mine', label: 'Mine' },
-  { value: 'all', label: 'All' },
-  { value: 'done', label: 'Done' },
+  { value: 'mine', label: msg('Mine|chores') },
+  { value: 'all', label: msg('All|chores') },
+  { value: 'done', label: msg('Done|chores') },
 ] as const;
 
 const LINKS = [
-  { icon: 'calendar-month-outline', label: 'Rota', route: 'Rota' },
-  { icon: 'scale-balance', label: 'Fairness', route: 'Fairness' },
-  { icon: 'bag-suitcase-outline', label: 'Away', route: 'Absences' },
+  { icon: 'calendar-month-outline', label: msg('Rota'), route: 'Rota' },
+  { icon: 'scale-balance', label: msg('Fairness'), route: 'Fairness' },
+  { icon: 'bag-suitcase-outline', label: msg('Away'), route: 'Absences' },
 ] as const;
 
 export function ChoresScreen(): ReactNode {
@@ -26,8 +28,8 @@ export function ChoresScreen(): ReactNode {
     <ScreenFrame
       header={
         <SegmentedSwitch
-          label="Which chores"
-          options={FILTERS}
+          label={t('Which chores')}
+          options={inWords(FILTERS)}
           value={filter}
           onChange={(chosen) => {
             releaseTickHold();
@@ -35,12 +37,12 @@ export function ChoresScreen(): ReactNode {
           }}
         />
       }
-      links={LINKS.map(({ route, ...link }) => ({
+      links={inWords(LINKS).map(({ route, ...link }) => ({
         ...link,
         onPress: () => navigation.navigate(route),
       }))}
       add={{
-        label: 'Add chore',
+        label: t('Add chore'),
         onPress: () => navigation.navigate('ChoreEditor'),
       }}
     >

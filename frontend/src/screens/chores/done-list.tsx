@@ -1,9 +1,9 @@
-import { dayAt, formatDay, type Day } from '@flatmate/core';
+import { dayAt, formatDay, t, type Day } from '@flatmate/core';
 import type { ReactNode } from 'react';
 import { useFlat, useNameOf, useSection, useToday } from '../../api/flat';
 import { Card, ListScreen, PanelHeading, PanelSlice } from '../../components';
 import { useAppNavigation } from '../../navigation/hooks';
-import { Award, describeDoer, withLateness } from './history-entry';
+import { Award, describeDoer, withParticulars } from './history-entry';
 import { historyKey, useHistory } from './use-history';
 
 export function DoneList(): ReactNode {
@@ -31,13 +31,17 @@ export function DoneList(): ReactNode {
           <PanelSlice first={first} last={day !== dayOf(index + 1)}>
             {first && (
               <PanelHeading
-                title={day === today ? 'Today' : formatDay(day, today)}
+                title={day === today ? t('Today') : formatDay(day, today)}
               />
             )}
             <Card
               dense
               title={item.title}
-              subtitle={withLateness(describeDoer(item, nameOf), item)}
+              subtitle={withParticulars(
+                describeDoer(item, nameOf),
+                item,
+                nameOf,
+              )}
               right={<Award entry={item} />}
               onPress={() =>
                 navigation.navigate('Chore', { choreId: item.choreId })

@@ -1,4 +1,9 @@
-import { settleChore, type FlatSnapshot } from '@flatmate/core';
+import {
+  choreToday,
+  choreTodayFor,
+  t,
+  type FlatSnapshot,
+} from '@flatmate/core';
 import { memo, useCallback, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useHousehold } from '../../api/chores';
@@ -26,6 +31,7 @@ const ChoreRow = memo(function ChoreRow({
   heading,
   isLast,
   isTogether,
+  isInMyList,
 }: Placed): ReactNode {
   const deleteChore = useDeleteChore();
   return (
@@ -45,7 +51,11 @@ const ChoreRow = memo(function ChoreRow({
         </Text>
       )}
       <SwipeToDelete onDelete={() => deleteChore({ id, title })}>
-        <ChoreCard id={id} under={isTogether ? 'whenAndWho' : 'when'} />
+        <ChoreCard
+          id={id}
+          isInMyList={isInMyList}
+          under={isTogether ? 'whenAndWho' : 'when'}
+        />
       </SwipeToDelete>
     </PanelSlice>
   );
@@ -67,7 +77,11 @@ export function OpenList({ onlyMine, onShowAll }: OpenListProps): ReactNode {
     useCallback(
       ({ chores }: FlatSnapshot) => ({
         rows: placeInPanels(
-          chores.map((chore) => settleChore(chore, household)),
+          chores.map((chore) =>
+            onlyMine
+              ? choreTodayFor(myId, chore, household)
+              : choreToday(chore, household),
+          ),
           { onlyFor: onlyMine ? myId : null, today: household.today, nameOf },
         ),
         hasAny: chores.some(({ status }) => status === 'pending'),
@@ -86,8 +100,8 @@ export function OpenList({ onlyMine, onShowAll }: OpenListProps): ReactNode {
         hasAny ? (
           <EmptyState
             icon="check-all"
-            hint="Nothing is yours right now."
-            action={{ label: 'See all chores', onPress: onShowAll }}
+            hint={t('Nothing is yours right now.')}
+            action={{ label: t('See all chores'), onPress: onShowAll }}
           />
         ) : (
           <StarterChores onAdded={onShowAll} />

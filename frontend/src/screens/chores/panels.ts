@@ -4,6 +4,8 @@ import {
   describeTiming,
   DUE_GROUPS,
   dueGroupOf,
+  msg,
+  t,
   type Chore,
   type Day,
   type DueGroup,
@@ -11,11 +13,12 @@ import {
 import { describeDue, holderName, type NameOf } from './wording';
 
 const GROUP_TITLES: Record<DueGroup, string> = {
-  overdue: 'Overdue',
-  today: 'Today',
-  soon: 'Next 7 days',
-  needed: 'When needed',
-  later: 'Later',
+  overdue: msg('Overdue'),
+  today: msg('Today'),
+  soon: msg('Next 7 days'),
+  needed: msg('When needed'),
+  later: msg('Later'),
+  paused: msg('Paused|a chore'),
 };
 
 interface Heading {
@@ -34,15 +37,21 @@ export interface Placed {
   heading: Heading | null;
   isLast: boolean;
   isTogether: boolean;
+  isInMyList: boolean;
 }
 
-function placed(chores: Chore[], heading: Heading): Placed[] {
+function placed(
+  chores: Chore[],
+  isInMyList: boolean,
+  heading: Heading,
+): Placed[] {
   return chores.map(({ id, title }, at) => ({
     id,
     title,
     heading: at === 0 ? heading : null,
     isLast: at === chores.length - 1,
     isTogether: heading.highlight !== undefined,
+    isInMyList,
   }));
 }
 
@@ -50,7 +59,7 @@ function placed(chores: Chore[], heading: Heading): Placed[] {
 function setsIn(chores: Chore[]): [Chore, ...Chore[]][] {
   const sets = new Map<string, [Chore, ...Chore[]]>();
   for (const chore of chores) {
-    if (chore.sharedRotationId === null) continue;
+    if (chore.sharedRotationId === null || chore.pause) continue;
     const key = `${chore.sharedRotationId} ${chore.dueDay} ${chore.assigneeId} ${describeTiming(chore)}`;
     sets.set(key, [...(sets.get(key) ?? []), chore] as [Chore, ...Chore[]]);
   }
@@ -77,10 +86,11 @@ export function placeInPanels(
     return [
       ...placed(
         due.filter((chore) => !together.has(chore)),
-        { title: GROUP_TITLES[group], tone },
+        onlyFor !== null,
+        { title: t(GROUP_TITLES[group]), tone },
       ),
       ...sets.flatMap((set) =>
-        placed(set, {
+        placed(set, onlyFor !== null, {
           title: describeTiming(set[0]),
           highlight: holderName(set[0], nameOf),
           subtitle: describeDue(set[0].dueDay, today),

@@ -1,120 +1,101 @@
 import {
   addDays,
-  countOf,
-  createChore,
+  msg,
+  NO_TIMING,
   startOfWeek,
-  suggestStarter,
+  t,
+  usualWheelFor,
   type Chore,
-  type Household,
-  type NewChore,
 } from '@flatmate/core';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useCreateChore, useHousehold } from '../../api/chores';
-import { useMyId, useNameOf, useSection } from '../../api/flat';
+import { useSection } from '../../api/flat';
+import { useCreateWheel } from '../../api/wheels';
 import { Button, CheckboxCard, Panel } from '../../components';
-import { joinParts } from '../wording';
-import { DRAFT_IDENTITY } from './editor/chore-form';
+import { describeXp } from './wording';
 
-// The largest first, so that the small ones even out what is left.
+// prettier-ignore
 const STARTERS = [
-  { title: 'Clean the bathroom', xpValue: 20, icon: 'shower' },
-  { title: 'Clean the kitchen', xpValue: 15, icon: 'stove' },
-  { title: 'Vacuum', xpValue: 15, icon: 'vacuum-outline' },
-  { title: 'Mop the floors', xpValue: 15, icon: 'pail-outline' },
-  { title: 'Tidy the living room', xpValue: 10, icon: 'sofa-outline' },
-  { title: 'Take out the bins', xpValue: 5, icon: 'trash-can-outline' },
+  { starter: 'bathroom', title: msg('Clean the bathroom'), xpValue: 20, icon: 'shower' },
+  { starter: 'kitchen', title: msg('Clean the kitchen'), xpValue: 15, icon: 'stove' },
+  { starter: 'vacuum', title: msg('Vacuum|a chore'), xpValue: 15, icon: 'vacuum-outline' },
+  { starter: 'floors', title: msg('Mop the floors'), xpValue: 15, icon: 'pail-outline' },
+  { starter: 'livingRoom', title: msg('Tidy the living room'), xpValue: 10, icon: 'sofa-outline' },
+  { starter: 'bins', title: msg('Take out the bins'), xpValue: 5, icon: 'trash-can-outline' },
 ] as const;
 type Starter = (typeof STARTERS)[number];
 
-/** Weekly, round everyone, and first due on the coming Sunday. */
-function planStarters(
-  starters: Starter[],
-  existing: Chore[],
-  household: Household,
-): NewChore[] {
-  const chores = [...existing];
-  return starters.map(({ title, xpValue }) => {
-    const input: NewChore = {
-      title,
-      xpValue,
-      frequency: 'weekly',
-      dueDay: addDays(startOfWeek(addDays(household.today, 1)), 6),
-      rotation: [...household.members.keys()],
-    };
-    const draft = createChore(input, DRAFT_IDENTITY, household);
-    const assigneeId = suggestStarter(draft, chores, household);
-    chores.push(
-      createChore({ ...input, assigneeId }, DRAFT_IDENTITY, household),
-    );
-    return { ...input, assigneeId };
-  });
-}
-
-/** The usual chores that the flat lacks, to tick and add. There is no button while none is ticked. */
+/** The usual chores that the flat lacks, to tick and put on a wheel for everyone. There is no button while none is ticked. */
 export function useStarterChores(onAdded: () => void): {
   cards: ReactNode;
   button: ReactNode;
 } {
-  const household = useHousehold();
-  const myId = useMyId();
-  const nameOf = useNameOf();
+  const { today, wheels, members } = useHousehold();
   const create = useCreateChore();
+  const createWheel = useCreateWheel();
   const synced = useSection('chores');
   // The list stands still while its chores arrive one by one.
   const [held, hold] = useState<Chore[] | null>(null);
   const [leftOut, setLeftOut] = useState<Starter[]>([]);
-  const existing = (held ?? synced).filter(
-    ({ status }) => status === 'pending',
+  // Those that were added before a failure go on the wheel at the next try.
+  const addedIds = useRef<string[]>([]);
+  const offered = STARTERS.filter(
+    (each) =>
+      !(held ?? synced).some(
+        ({ starter, status }) =>
+          status === 'pending' && starter === each.starter,
+      ),
   );
-  const offered = STARTERS.filter((starter) =>
-    existing.every(({ title }) => title !== starter.title),
-  );
-  const plan = planStarters(
-    offered.filter((starter) => !leftOut.includes(starter)),
-    existing,
-    household,
-  );
+  const chosen = offered.filter((each) => !leftOut.includes(each));
 
   async function add(): Promise<void> {
     hold(synced);
-    for (const chore of plan) {
-      if (!(await create.attempt(chore))) return hold(null);
+    const frequency = 'weekly';
+    const wheelId = usualWheelFor(
+      { ...NO_TIMING, frequency },
+      wheels.filter(({ order }) => order === null),
+    )?.id;
+    const comingSunday = addDays(startOfWeek(addDays(today, 1)), 6);
+    for (const { starter, title, xpValue } of chosen) {
+      const added = await create.attempt({
+        ...{ starter, title: t(title), xpValue, frequency, wheelId },
+        dueDay: comingSunday,
+        rotation: [...members.keys()],
+      });
+      if (!added) return hold(null);
+      addedIds.current.push(added.answer.id);
     }
+    if (!wheelId) await createWheel.attempt({ choreIds: addedIds.current });
     onAdded();
   }
 
-  const cards = offered.map((starter) => {
-    const firstId = plan.find(
-      ({ title }) => title === starter.title,
-    )?.assigneeId;
-    const isChosen = !leftOut.includes(starter);
+  const cards = offered.map((each) => {
+    const isChosen = chosen.includes(each);
     return (
       <CheckboxCard
-        key={starter.title}
+        key={each.starter}
         dense
-        icon={starter.icon}
-        title={starter.title}
-        subtitle={joinParts(
-          `${starter.xpValue} XP`,
-          firstId &&
-            (firstId === myId ? 'you start' : `${nameOf(firstId)} starts`),
-        )}
+        icon={each.icon}
+        title={t(each.title)}
+        subtitle={describeXp(each.xpValue)}
         checked={isChosen}
         disabled={held !== null}
         onToggle={() =>
           setLeftOut(
             isChosen
-              ? [...leftOut, starter]
-              : leftOut.filter((each) => each !== starter),
+              ? [...leftOut, each]
+              : leftOut.filter((other) => other !== each),
           )
         }
       />
     );
   });
   const button =
-    plan.length === 0 ? null : (
+    chosen.length === 0 ? null : (
       <Button
-        label={`Add ${countOf(plan.length, 'chore')}`}
+        label={t('{count, plural, one {Add # chore} other {Add # chores}}', {
+          count: chosen.length,
+        })}
         loading={held !== null}
         onPress={() => void add()}
       />
@@ -126,8 +107,10 @@ export function StarterChores({ onAdded }: { onAdded: () => void }): ReactNode {
   const { cards, button } = useStarterChores(onAdded);
   return (
     <Panel
-      title="No chores yet"
-      subtitle="Add your own, or start with these. Everyone takes turns, every week."
+      title={t('No chores yet')}
+      subtitle={t(
+        'Add your own, or start with these. Everyone takes turns, every week.',
+      )}
     >
       {cards}
       {button}

@@ -1,4 +1,4 @@
-import type { Chore } from '@flatmate/core';
+import { t, type Chore } from '@flatmate/core';
 import { useArchiveChore, useTurnWrite } from '../../api/chores';
 import { useOpenFlat } from '../../api/flat';
 import { useQueue } from '../../api/queue';
@@ -25,7 +25,7 @@ export function useUndoTurn(): (chore: Chore) => Promise<void> {
     const isUndone =
       (queued !== undefined && (await unqueue(queued.id))) ||
       (await write.attempt({ verb: 'undo', id, turn, tappedBy }));
-    if (isUndone) showToast(`Undone: “${title}”`);
+    if (isUndone) showToast(t('Undone: “{title}”', { title }));
   };
 }
 
@@ -37,7 +37,7 @@ export function useDeleteChore(): (
   return ({ id, title }) =>
     deleteAfterAsking({
       name: title,
-      consequence: 'Its history and the XP that it gave are kept.',
+      consequence: t('Its history and the XP that it gave are kept.'),
       remove: () => archive.attempt(id),
     });
 }

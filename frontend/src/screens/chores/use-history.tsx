@@ -1,4 +1,4 @@
-import { type Chore, type ChoreCompletion } from '@flatmate/core';
+import { t, type Chore, type ChoreCompletion } from '@flatmate/core';
 import { useMemo, type ReactNode } from 'react';
 import { useChoreHistory } from '../../api/chores';
 import { Button, EmptyState, LoadingState, Note } from '../../components';
@@ -50,22 +50,22 @@ export function useHistory(
   if (isError) {
     footer = (
       <>
-        <Note text="The full history could not be loaded." />
+        <Note text={t('The full history could not be loaded.')} />
         <Button
           kind="text"
-          label="Try again"
+          label={t('Try again')}
           loading={isFetching}
           onPress={() => void refetch()}
         />
       </>
     );
   } else if (isPending || hasNextPage) {
-    footer = <LoadingState label="Loading history" />;
+    footer = <LoadingState label={t('Loading history')} />;
   } else if (entries.length === 0 && choreId === undefined) {
     footer = (
       <EmptyState
         icon="history"
-        hint="Nothing done yet. Tick a chore and it shows here."
+        hint={t('Nothing done yet. Tick a chore and it shows here.')}
       />
     );
   }

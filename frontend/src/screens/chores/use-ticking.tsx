@@ -3,7 +3,9 @@ import {
   dayAt,
   householdOf,
   levelOf,
+  overtakerOf,
   required,
+  t,
   turnDebtsOf,
   type Chore,
   type FinishedTurn,
@@ -30,24 +32,34 @@ function describeTick(
   myId: string,
   nameOf: NameOf,
 ): string {
-  const { userId, assigneeId, xpAwarded, isCover } = entry;
-  const xp = members.find((member) => member.userId === userId)?.xp ?? 0;
-  const level = levelOf(xp + xpAwarded);
-  const debt = isCover && turnDebtsOf(chore).find(({ toId }) => toId === myId);
+  const { userId, assigneeId, xpAwarded: xp, isCover, missedById } = entry;
+  const xpBefore = members.find((member) => member.userId === userId)?.xp ?? 0;
+  const level = levelOf(xpBefore + xp);
+  const debt =
+    (isCover || missedById !== null) &&
+    turnDebtsOf(chore).find(({ toId }) => toId === myId);
   const nextId = chore.assigneeId !== assigneeId && chore.assigneeId;
+  const next =
+    nextId &&
+    (nextId === myId
+      ? t('You’re next')
+      : t('{name} is next', { name: nameOf(nextId) }));
   return joinParts(
-    `“${chore.title}” done`,
-    `+${xpAwarded} XP${userId === myId ? '' : ` for ${nameOf(userId)}`}`,
-    debt
-      ? describeDebt(debt, myId, nameOf)
-      : nextId && `${nextId === myId ? 'You’re' : `${nameOf(nextId)} is`} next`,
-    userId === myId && level > levelOf(xp) && `You reached level ${level}!`,
+    t('“{title}” done', { title: chore.title }),
+    userId === myId
+      ? t('+{xp} XP', { xp })
+      : t('+{xp} XP for {name}', { xp, name: nameOf(userId) }),
+    debt ? describeDebt(debt, myId, nameOf) : next,
+    userId === myId &&
+      level > levelOf(xpBefore) &&
+      t('You reached level {level}!', { level }),
   );
 }
 
 /** Reads the flat when it acts, so that the many cards that use it need not watch the flat. Draw `question`. */
 export function useTicking(id: string): {
-  tick: (chore: Chore) => void;
+  /** `doneAt` is for a turn that was done some time ago. */
+  tick: (chore: Chore, doneAt?: Date) => void;
   /** For when it is known already who did it. */
   tickAs: (chore: Chore, credit: Credit) => void;
   question: ReactNode;
@@ -59,13 +71,12 @@ export function useTicking(id: string): {
   const undo = useUndoTurn();
   const hold = useTickHold();
   const isJustTicked = useIsJustTicked(id);
-  const [asked, setAsked] = useState<CoverQuestion>();
+  const [asked, setAsked] = useState<CoverQuestion & { doneAt?: Date }>();
 
-  /** What a tap now would do; null, after saying why, if nothing. */
-  function rehearse(chore: Chore, credit: Credit) {
+  /** What a tap would do; null, after saying why, if nothing. */
+  function rehearse(chore: Chore, credit: Credit, tappedAt = new Date()) {
     const snapshot = required(client.view.get());
     const { flat, members } = snapshot;
-    const tappedAt = new Date();
     const household = householdOf(
       flat,
       members,
@@ -85,56 +96,67 @@ export function useTicking(id: string): {
       : null;
   }
 
-  async function finish(chore: Chore, credit: Credit): Promise<void> {
-    const rehearsed = rehearse(chore, credit);
+  async function finish(
+    chore: Chore,
+    credit: Credit,
+    doneAt?: Date,
+  ): Promise<void> {
+    const rehearsed = rehearse(chore, credit, doneAt);
     if (rehearsed === null) return;
     hold(id);
     const { result, snapshot } = rehearsed;
-    const { choreId, turn, completedAt } = result.entry;
-    const tap = { choreId, turn, completedAt, ...credit };
+    const { choreId, turn, completedAt, ownerId } = result.entry;
+    const tap = {
+      choreId,
+      turn,
+      completedAt,
+      ...credit,
+      ...(ownerId && { ownerId }),
+    };
     if (!(await enqueue('completeChore', tap))) return;
     showToast(describeTick(result, snapshot, userId, nameOf), {
-      label: 'Undo',
+      label: t('Undo'),
       onPress: () => void undo(result.chore),
     });
   }
 
-  async function tick(chore: Chore): Promise<void> {
+  async function tick(chore: Chore, doneAt?: Date): Promise<void> {
     if (isJustTicked) return;
-    const rehearsed = rehearse(chore, { cover: true });
+    const rehearsed = rehearse(chore, {}, doneAt);
     if (rehearsed === null) return;
-    const { members, today } = rehearsed.household;
-    const { assigneeId, isCover: canCover } = rehearsed.result.entry;
-    const canBeTheirs = members.get(assigneeId ?? '')?.hasAccount === false;
-    const warning = warnOfEarlyTick(chore, today);
-    if (canCover || canBeTheirs) {
+    const { household, result } = rehearsed;
+    const isOvertaking = overtakerOf(chore, household) === userId;
+    const { assigneeId } = isOvertaking ? chore : result.entry;
+    const warning = !doneAt && warnOfEarlyTick(chore, household.today);
+    const isAnothers = chore.assigneeId !== null && assigneeId !== userId;
+    if (isAnothers && assigneeId !== null) {
       setAsked({
         chore: { ...chore, assigneeId },
-        canCover,
-        canBeTheirs,
+        isOvertaking,
         warning,
+        doneAt,
       });
       return;
     }
     const isMeant =
       !warning ||
       (await confirm({
-        title: 'Done already?',
+        title: t('Done already?'),
         message: warning,
-        confirmLabel: 'Mark done',
+        confirmLabel: t('Mark done'),
       }));
     // My own turn is credited to me, also if it is swapped away before the tick arrives.
     const isMyTurn = chore.assignment === 'rotation' && assigneeId === userId;
-    if (isMeant) await finish(chore, isMyTurn ? { cover: true } : {});
+    if (isMeant) await finish(chore, isMyTurn ? { cover: true } : {}, doneAt);
   }
 
   return {
-    tick: (chore) => void tick(chore),
+    tick: (chore, doneAt) => void tick(chore, doneAt),
     tickAs: (chore, credit) => void finish(chore, credit),
     question: asked && (
       <CoverSheet
         {...asked}
-        onAnswer={(credit) => void finish(asked.chore, credit)}
+        onAnswer={(credit) => void finish(asked.chore, credit, asked.doneAt)}
         onClose={() => setAsked(undefined)}
       />
     ),

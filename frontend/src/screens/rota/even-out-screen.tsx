@@ -1,8 +1,8 @@
 import {
-  countOf,
   formatDay,
   proposeEvenOut,
   required,
+  t,
   type Effort,
   type MemberLoad,
 } from '@flatmate/core';
@@ -21,6 +21,7 @@ import {
 } from '../../components';
 import { useAppNavigation } from '../../navigation/hooks';
 import { DeadEnd } from '../dead-end';
+import { joinParts } from '../wording';
 import { XpChart } from './xp-chart';
 
 const heaviestOf = (loads: MemberLoad[]): number =>
@@ -37,19 +38,26 @@ function Proposal({ efforts }: { efforts: Effort[] | undefined }): ReactNode {
     () => proposeEvenOut(chores, household, efforts),
     [chores, household, efforts],
   );
-  const turns = countOf(handovers.length, 'turn');
+  const count = handovers.length;
 
   async function apply(): Promise<void> {
     if (!(await evenOut.attempt({ handovers }))) return;
     navigation.goBack();
-    showToast(`Rota evened out: ${turns} moved`);
+    showToast(
+      t(
+        'Rota evened out: {count, plural, one {# turn} other {# turns}} moved',
+        { count },
+      ),
+    );
   }
 
   if (handovers.length === 0) {
     return (
       <DeadEnd
         icon="scale-balance"
-        hint="Nothing to even out. Moving a next turn would not lighten the weeks ahead."
+        hint={t(
+          'Nothing to even out. Moving a next turn would not lighten the weeks ahead.',
+        )}
       />
     );
   }
@@ -61,7 +69,9 @@ function Proposal({ efforts }: { efforts: Effort[] | undefined }): ReactNode {
       keyExtractor={({ choreId }) => choreId}
       footer={
         <Button
-          label={`Move ${turns}`}
+          label={t('{count, plural, one {Move # turn} other {Move # turns}}', {
+            count,
+          })}
           loading={evenOut.isPending}
           onPress={() => void apply()}
         />
@@ -71,10 +81,12 @@ function Proposal({ efforts }: { efforts: Effort[] | undefined }): ReactNode {
           <PanelHeading
             title={
               willBe < was
-                ? `Heaviest week: ${was} → ${willBe} XP`
-                : 'A more even spread'
+                ? t('Heaviest week: {was} → {willBe} XP', { was, willBe })
+                : t('A more even spread')
             }
-            subtitle="These next turns would change hands. Orders and due days stay as they are."
+            subtitle={t(
+              'These next turns would change hands. Orders and due days stay as they are.',
+            )}
           />
         </PanelSlice>
       }
@@ -86,23 +98,28 @@ function Proposal({ efforts }: { efforts: Effort[] | undefined }): ReactNode {
           <PanelSlice last={index === handovers.length - 1}>
             <Card
               title={title}
-              subtitle={`${nameOf(toId)} instead of ${nameOf(fromId)} · ${formatDay(dueDay ?? today, today)}`}
+              subtitle={joinParts(
+                t('{name} instead of {other}', {
+                  name: nameOf(toId),
+                  other: nameOf(fromId),
+                }),
+                formatDay(dueDay ?? today, today),
+              )}
             />
           </PanelSlice>
         );
       }}
       ListFooterComponent={
         <Panel
-          title="Each person’s heaviest week"
-          subtitle="In the next four weeks"
+          title={t('Each person’s heaviest week')}
+          subtitle={t('In the next four weeks')}
         >
           <XpChart
             rows={before.map(({ userId, heaviestWeekXp }, at) => ({
               userId,
-              bars: [
-                { label: 'Before', xp: heaviestWeekXp, faint: true },
-                { label: 'After', xp: required(after[at]).heaviestWeekXp },
-              ],
+              xp: required(after[at]).heaviestWeekXp,
+              markXp: heaviestWeekXp,
+              note: t('Before: {xp} XP', { xp: heaviestWeekXp }),
             }))}
           />
         </Panel>

@@ -1,9 +1,11 @@
 import {
-  countOf,
   leadOver,
   listInWords,
   loadsOf,
+  msg,
   rotaOf,
+  t,
+  turnsOwedOver,
   type Effort,
   type Fairness,
 } from '@flatmate/core';
@@ -19,18 +21,35 @@ import {
   SegmentedSwitch,
 } from '../../components';
 import type { ScreenProps } from '../../navigation/types';
+import { inWords } from '../schedule/options';
+import { joinParts } from '../wording';
+import { useHasOwnOrders } from './use-has-own-orders';
 import { XpChart } from './xp-chart';
 
 const PERIODS = [
-  { value: 'thisMonth', label: 'This month' },
-  { value: 'last90Days', label: 'Last 90 days' },
-  { value: 'ahead', label: 'Next 4 weeks' },
+  { value: 'thisMonth', label: msg('This month') },
+  { value: 'last90Days', label: msg('Last 90 days') },
+  { value: 'ahead', label: msg('Next 4 weeks') },
 ] as const;
 
 function describeLead(effort: Effort): string {
   const lead = leadOver(effort);
-  if (lead === 0) return 'Even';
-  return `${Math.abs(lead)} XP ${lead > 0 ? 'ahead' : 'behind'}`;
+  if (lead === 0) return t('Even|has done a fair share');
+  const xp = Math.abs(lead);
+  return lead > 0
+    ? t('{xp} ahead|XP over a fair share', { xp })
+    : t('{xp} behind|XP under a fair share', { xp });
+}
+
+function describeTurnsOwed(balance = 0): string | null {
+  if (balance === 0) return null;
+  const count = Math.abs(balance);
+  return balance < 0
+    ? t('{count, plural, one {Owes # turn} other {Owes # turns}}', { count })
+    : t(
+        '{count, plural, one {Owed # turn} other {Owed # turns}}|others owe this person',
+        { count },
+      );
 }
 
 /** `efforts` come furthest behind first. */
@@ -41,19 +60,23 @@ function summarise(
   const most = Math.min(0, ...efforts.map(leadOver));
   if (most === 0) {
     return efforts.some(({ doneXp }) => doneXp > 0)
-      ? 'Everyone has done their share'
-      : 'No chores done yet';
+      ? t('Everyone has done their share')
+      : t('No chores done yet');
   }
   const names = efforts
     .filter((effort) => leadOver(effort) === most)
     .map(({ userId }) => nameOf(userId));
-  return `${listInWords(names)} ${names.length > 1 ? 'are' : 'is'} furthest behind`;
+  return t(
+    '{count, plural, one {{names} is furthest behind} other {{names} are furthest behind}}',
+    { count: names.length, names: listInWords(names) },
+  );
 }
 
 function PastEffort({ period }: { period: keyof Fairness }): ReactNode {
   const { data, error, refetch } = useFairness();
   const { members } = useHousehold();
   const nameOf = useNameOf();
+  const owed = turnsOwedOver(useSection('chores'));
   if (data === undefined) {
     return error ? (
       <ErrorState error={error} onRetry={() => void refetch()} />
@@ -65,16 +88,17 @@ function PastEffort({ period }: { period: keyof Fairness }): ReactNode {
   return (
     <Panel
       title={summarise(efforts, nameOf)}
-      subtitle="A fair share is all the XP done, shared out by days at home."
+      subtitle={t('Marks show fair shares, by days home.')}
     >
       <XpChart
         rows={efforts.map((effort) => ({
           userId: effort.userId,
-          subtitle: `${describeLead(effort)} · ${countOf(effort.daysHome, 'day')} at home`,
-          bars: [
-            { label: 'Done', xp: effort.doneXp },
-            { label: 'Fair share', xp: effort.fairXp, faint: true },
-          ],
+          xp: effort.doneXp,
+          markXp: effort.fairXp,
+          note: joinParts(
+            describeLead(effort),
+            describeTurnsOwed(owed[effort.userId]),
+          ),
         }))}
       />
     </Panel>
@@ -89,17 +113,12 @@ function LoadAhead(): ReactNode {
     [chores, household],
   );
   return (
-    <Panel
-      title="Load ahead"
-      subtitle="What the rota has in store for each person."
-    >
+    <Panel title={t('Load ahead')}>
       <XpChart
         rows={loads.map(({ userId, xp, heaviestWeekXp }) => ({
           userId,
-          bars: [
-            { label: 'All four weeks', xp },
-            { label: 'Heaviest week', xp: heaviestWeekXp, faint: true },
-          ],
+          xp,
+          note: t('Heaviest week: {xp} XP', { xp: heaviestWeekXp }),
         }))}
       />
     </Panel>
@@ -111,20 +130,23 @@ export function FairnessScreen({
 }: ScreenProps<'Fairness'>): ReactNode {
   const [period, setPeriod] =
     useState<(typeof PERIODS)[number]['value']>('thisMonth');
+  const hasOwnOrders = useHasOwnOrders();
   return (
     <Screen
       footer={
-        <Button
-          kind="tonal"
-          icon="scale-balance"
-          label="Even out"
-          onPress={() => navigation.navigate('EvenOut')}
-        />
+        hasOwnOrders && (
+          <Button
+            kind="tonal"
+            icon="scale-balance"
+            label={t('Even out')}
+            onPress={() => navigation.navigate('EvenOut')}
+          />
+        )
       }
     >
       <SegmentedSwitch
-        label="Period"
-        options={PERIODS}
+        label={t('Period')}
+        options={inWords(PERIODS)}
         value={period}
         onChange={setPeriod}
       />

@@ -1,9 +1,15 @@
+import { t } from '@flatmate/core';
 import { useMemo, useState, type ReactNode } from 'react';
-import { useFairnessAhead, useHousehold } from '../../api/chores';
+import {
+  useChoreHistory,
+  useFairnessAhead,
+  useHousehold,
+} from '../../api/chores';
 import { useFlat, useNameOf, useSection } from '../../api/flat';
 import {
   Card,
   Chevron,
+  Column,
   EmptyState,
   ListScreen,
   Screen,
@@ -13,34 +19,37 @@ import {
 import { useAppNavigation } from '../../navigation/hooks';
 import { printPage } from '../../platform/print';
 import { shareText } from '../../platform/share-text';
+import { describeXp, holderName } from '../chores/wording';
 import { joinParts } from '../wording';
 import { rotaAsPage, rotaAsText } from './fridge-copy';
-import { describeWeek, gridOf, type Cell } from './grid';
-import { GridRow, WeekHeadings } from './grid-row';
+import { useHasOwnOrders } from './use-has-own-orders';
+import { WeekPanel, WhenNeededPanel } from './week-panel';
+import { weeksOf, whenNeededOf, type Share } from './weeks';
 
-const ROW_GAP = 8;
-
-interface CellSheetProps {
-  name: string;
-  cell: Cell;
+interface ShareSheetProps {
+  share: Share;
+  dates: string;
   onClose: () => void;
 }
 
-function CellSheet({ name, cell, onClose }: CellSheetProps): ReactNode {
+function ShareSheet({ share, dates, onClose }: ShareSheetProps): ReactNode {
   const navigation = useAppNavigation();
-  const { week, lines, xp, away } = cell;
+  const { name, lines, xp, presence } = share;
   return (
-    <Sheet title={`${name}, ${describeWeek(week)}`} onClose={onClose}>
+    <Sheet title={`${name}, ${dates}`} onClose={onClose}>
       <Text tone="muted">
-        {joinParts(xp > 0 ? `${xp} XP` : 'No turns', away)}
+        {joinParts(
+          xp > 0 ? describeXp(xp) : lines.length === 0 && t('No turns'),
+          presence,
+        )}
       </Text>
-      {lines.map(({ choreId, title, days, isOverdue }) => (
+      {lines.map(({ choreId, title, days, state }) => (
         <Card
-          key={choreId}
+          key={choreId + state}
           dense
           title={title}
-          subtitle={days}
-          subtitleTone={isOverdue ? 'negative' : 'muted'}
+          subtitle={days.join(', ')}
+          subtitleTone={state === 'overdue' ? 'negative' : 'muted'}
           right={<Chevron />}
           onPress={() => {
             onClose();
@@ -57,21 +66,28 @@ export function RotaScreen(): ReactNode {
   const chores = useSection('chores');
   const household = useHousehold();
   const flatName = useFlat().name;
-  const memberName = useNameOf();
-  const grid = useMemo(() => gridOf(chores, household), [chores, household]);
-  const [opened, setOpened] = useState<{ userId: string | null; at: number }>();
+  const nameOf = useNameOf();
+  const hasOwnOrders = useHasOwnOrders();
+  const history = useChoreHistory().data?.pages[0]?.entries;
+  const weeks = useMemo(
+    () => weeksOf(chores, history ?? [], household, nameOf),
+    [chores, history, household, nameOf],
+  );
+  const whenNeeded = whenNeededOf(chores, household);
+  const [opened, setOpened] = useState<{ name: string; at: number }>();
   useFairnessAhead();
-  const nameOf = (userId: string | null): string =>
-    userId === null ? 'Anyone' : memberName(userId);
 
-  if (grid.rows.every(({ cells }) => cells.every(({ xp }) => xp === 0))) {
+  const hasTurns = weeks.some(({ shares }) =>
+    shares.some(({ lines }) => lines.length > 0),
+  );
+  if (!hasTurns && whenNeeded.length === 0) {
     return (
       <Screen>
         <EmptyState
           icon="calendar-month-outline"
-          hint="Nothing is due in the next four weeks."
+          hint={t('Nothing is due in the next four weeks.')}
           action={{
-            label: 'Add a chore',
+            label: t('Add a chore'),
             onPress: () => navigation.navigate('ChoreEditor'),
           }}
         />
@@ -79,47 +95,55 @@ export function RotaScreen(): ReactNode {
     );
   }
 
-  const named = { ...grid, flatName, nameOf };
-  const openRow = grid.rows.find(({ userId }) => userId === opened?.userId);
-  const openCell = opened && openRow?.cells[opened.at];
+  const copy = {
+    flatName,
+    weeks,
+    whenNeeded: whenNeeded.map((chore) => ({
+      title: chore.title,
+      name: holderName(chore, nameOf),
+    })),
+  };
+  const evenOut = {
+    label: t('Even out'),
+    icon: 'scale-balance',
+    onPress: () => navigation.navigate('EvenOut'),
+  } as const;
+  const openWeek = opened && weeks[opened.at];
+  const openShare = openWeek?.shares.find(({ name }) => name === opened?.name);
   return (
     <>
       <ListScreen
-        gap={ROW_GAP}
-        data={grid.rows}
-        initialNumToRender={7}
-        keyExtractor={({ userId }) => userId ?? 'anyone'}
-        header={<WeekHeadings weeks={grid.weeks} />}
+        data={weeks}
+        initialNumToRender={2}
+        keyExtractor={({ dates }) => dates}
         links={[
           {
-            label: 'Share',
+            label: t('Share|a verb'),
             icon: 'share-variant-outline',
-            onPress: () => void shareText(rotaAsText(named)),
+            onPress: () => void shareText(rotaAsText(copy)),
           },
           {
-            label: 'Print',
+            label: t('Print'),
             icon: 'printer-outline',
-            onPress: () => void printPage(rotaAsPage(named)),
+            onPress: () => void printPage(rotaAsPage(copy)),
           },
-          {
-            label: 'Even out',
-            icon: 'scale-balance',
-            onPress: () => navigation.navigate('EvenOut'),
-          },
+          ...(hasOwnOrders ? [evenOut] : []),
         ]}
-        renderItem={({ item: { userId, cells } }) => (
-          <GridRow
-            userId={userId}
-            name={nameOf(userId)}
-            cells={cells}
-            onOpen={(at) => setOpened({ userId, at })}
-          />
+        renderItem={({ item, index: at }) => (
+          <Column>
+            <WeekPanel
+              week={item}
+              at={at}
+              onOpen={({ name }) => setOpened({ name, at })}
+            />
+            {at === 0 && <WhenNeededPanel chores={whenNeeded} />}
+          </Column>
         )}
       />
-      {openCell && (
-        <CellSheet
-          name={nameOf(opened.userId)}
-          cell={openCell}
+      {openWeek && openShare && (
+        <ShareSheet
+          share={openShare}
+          dates={openWeek.dates}
           onClose={() => setOpened(undefined)}
         />
       )}

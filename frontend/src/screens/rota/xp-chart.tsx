@@ -9,60 +9,79 @@ import {
   Text,
   useMemberColor,
 } from '../../components';
+import { Box } from '../../drawing/elements';
+import { makeStyles, SPACE } from '../../theme';
+import { describeXp } from '../chores/wording';
 
 export interface XpChartRow {
   userId: string;
-  subtitle?: string;
-  /** A faint bar is what the other is compared with. */
-  bars: { label: string; xp: number; faint?: boolean }[];
+  xp: number;
+  /** What the bar is compared with. `note` says it in words. */
+  markXp?: number;
+  note: string;
 }
 
-const LABEL = { width: '32%' } as const;
-const FIGURE = { minWidth: 56, textAlign: 'right' } as const;
+const useStyles = makeStyles((colors) => ({
+  name: { flex: 1 },
+  mark: {
+    position: 'absolute',
+    top: -3,
+    bottom: -3,
+    width: 3,
+    marginLeft: -1.5,
+    borderRadius: 1.5,
+    backgroundColor: colors.text,
+  },
+}));
 
-function MemberBars({
+function PersonBar({
   userId,
-  subtitle,
-  bars,
+  xp,
+  markXp,
+  note,
   longest,
 }: XpChartRow & { longest: number }): ReactNode {
+  const styles = useStyles();
   const name = useNameOf()(userId);
   const color = useMemberColor(userId);
   return (
-    <Card
-      left={<Avatar userId={userId} name={name} size={28} />}
-      title={name}
-      subtitle={subtitle}
-    >
-      <Column gap={2}>
-        {bars.map(({ label, xp, faint }) => (
-          <Row key={label} gap={6}>
-            <Text tone="muted" style={LABEL}>
-              {label}
-            </Text>
-            <Column grow>
-              <Bar
-                fraction={xp / longest}
-                tone="outline"
-                color={faint ? undefined : color}
-              />
-            </Column>
-            <Text tabular bold={!faint} style={FIGURE}>
-              {xp} XP
-            </Text>
-          </Row>
+    <Row>
+      <Avatar userId={userId} name={name} size={28} />
+      <Column grow gap={4}>
+        <Row>
+          <Text variant="title" style={styles.name}>
+            {name}
+          </Text>
+          <Text tabular bold>
+            {describeXp(xp)}
+          </Text>
+        </Row>
+        <Box>
+          <Bar fraction={xp / longest} color={color} />
+          {!!markXp && (
+            <Box
+              style={[styles.mark, { left: `${(100 * markXp) / longest}%` }]}
+            />
+          )}
+        </Box>
+        <Text tone="muted">{note}</Text>
+      </Column>
+    </Row>
+  );
+}
+
+/** One row and one bar for each member, all on one scale. */
+export function XpChart({ rows }: { rows: XpChartRow[] }): ReactNode {
+  const longest = Math.max(
+    ...rows.flatMap(({ xp, markXp = 0 }) => [xp, markXp]),
+  );
+  return (
+    <Card>
+      <Column gap={SPACE.page}>
+        {rows.map((row) => (
+          <PersonBar key={row.userId} {...row} longest={longest} />
         ))}
       </Column>
     </Card>
   );
-}
-
-/** A card for each member, with every bar on one scale. */
-export function XpChart({ rows }: { rows: XpChartRow[] }): ReactNode {
-  const longest = Math.max(
-    ...rows.flatMap(({ bars }) => bars.map(({ xp }) => xp)),
-  );
-  return rows.map((row) => (
-    <MemberBars key={row.userId} {...row} longest={longest} />
-  ));
 }

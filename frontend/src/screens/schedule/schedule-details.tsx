@@ -2,6 +2,8 @@ import {
   dayOfMonthOf,
   LAST_DAY_OF_MONTH,
   LAST_WEEK,
+  msg,
+  t,
   weekdayName,
   weekdayOf,
   weekOfMonthName,
@@ -11,22 +13,23 @@ import {
 import type { ReactNode } from 'react';
 import { FieldGroup, SegmentedSwitch, TextBox } from '../../components';
 import { ToggleRow } from './toggle-row';
+import { inWords } from './options';
 
 const INTERVAL_LABELS = {
-  daily: 'Every how many days',
-  weekly: 'Every how many weeks',
-  monthly: 'Every how many months',
+  daily: msg('Every how many days'),
+  weekly: msg('Every how many weeks'),
+  monthly: msg('Every how many months'),
 };
 const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
-const WEEKS = WEEKS_OF_MONTH.map((value) => ({
-  value,
-  label: weekOfMonthName(value),
-}));
-const MONTHLY_LABEL = 'Each month on';
+const weekdayOptions = () =>
+  WEEKDAYS.map((value) => ({ value, label: weekdayName(value) }));
+const weekOptions = () =>
+  WEEKS_OF_MONTH.map((value) => ({ value, label: weekOfMonthName(value) }));
+const MONTHLY_LABEL = msg('Each month on');
 const MONTHLY_KINDS = [
-  { value: 'date', label: 'That date' },
-  { value: 'last', label: 'Last day' },
-  { value: 'weekday', label: 'A weekday' },
+  { value: 'date', label: msg('That date') },
+  { value: 'last', label: msg('Last day|of the month') },
+  { value: 'weekday', label: msg('A weekday') },
 ] as const;
 type MonthlyKind = (typeof MONTHLY_KINDS)[number]['value'];
 
@@ -56,10 +59,10 @@ function MonthlyFields({ value, onChange }: ScheduleDetailsProps): ReactNode {
 
   return (
     <>
-      <FieldGroup label={MONTHLY_LABEL}>
+      <FieldGroup label={t(MONTHLY_LABEL)}>
         <SegmentedSwitch
-          label={MONTHLY_LABEL}
-          options={MONTHLY_KINDS}
+          label={t(MONTHLY_LABEL)}
+          options={inWords(MONTHLY_KINDS)}
           value={kind}
           onChange={choose}
         />
@@ -67,19 +70,16 @@ function MonthlyFields({ value, onChange }: ScheduleDetailsProps): ReactNode {
       {kind === 'weekday' && (
         <>
           <ToggleRow
-            label="Which of the month"
-            options={WEEKS}
+            label={t('Which of the month')}
+            options={weekOptions()}
             chosen={weeksOfMonth}
             onChange={(chosen) =>
               chosen.length > 0 && onChange({ weeksOfMonth: chosen })
             }
           />
           <ToggleRow
-            label="On these days"
-            options={WEEKDAYS.map((value) => ({
-              value,
-              label: weekdayName(value),
-            }))}
+            label={t('On these days')}
+            options={weekdayOptions()}
             chosen={weekdays}
             onChange={(chosen) => onChange({ weekdays: chosen })}
           />
@@ -97,7 +97,7 @@ export function ScheduleDetails(props: ScheduleDetailsProps): ReactNode {
   return (
     <>
       <TextBox
-        label={INTERVAL_LABELS[frequency]}
+        label={t(INTERVAL_LABELS[frequency])}
         inputMode="numeric"
         selectTextOnFocus
         error={intervalError}
@@ -108,12 +108,9 @@ export function ScheduleDetails(props: ScheduleDetailsProps): ReactNode {
       />
       {frequency === 'weekly' && (
         <ToggleRow
-          label="On these days"
-          hint="Optional. It is due on each one."
-          options={WEEKDAYS.map((value) => ({
-            value,
-            label: weekdayName(value),
-          }))}
+          label={t('On these days')}
+          hint={t('Optional. It is due on each one.')}
+          options={weekdayOptions()}
           chosen={weekdays}
           onChange={(chosen) => onChange({ weekdays: chosen })}
         />

@@ -6,9 +6,12 @@ import {
   dayField,
   DEFAULT_CHORE_XP,
   editChore,
+  EMPTY_ORDER_MESSAGE,
   frequencyField,
   intervalField,
   LAST_DAY_OF_MONTH,
+  required,
+  reviseWheels,
   RuleError,
   type Chore,
   type ChoreEdit,
@@ -16,9 +19,11 @@ import {
   type Household,
   type NewChore,
   type Timing,
+  type Wheel,
 } from '@flatmate/core';
 import type { UseFormReturn } from 'react-hook-form';
 import * as z from 'zod';
+import { chosenWheelIdOf, OWN_ORDER, USUAL } from './wheel-choice';
 
 export const DRAFT_IDENTITY = { id: 'draft', flatId: '', createdBy: '' };
 
@@ -37,7 +42,7 @@ function reportIssue(
   if (message) context.addIssue({ code: 'custom', message, path });
 }
 
-const { dueAt, assigneeId, checklist, ...fields } = choreFields;
+const { dueAt, assigneeId, checklist, wheelId, ...fields } = choreFields;
 
 export const choreFormSchema = z
   .object({
@@ -56,6 +61,7 @@ export const choreFormSchema = z
     weeksOfMonth: z.array(z.int()),
     dayOfMonth: z.int().nullable(),
     assignment: z.enum(ASSIGNMENTS),
+    wheelChoice: z.string(),
     /** Null only on a chore that a leaver left behind. */
     personId: assigneeId,
     /** Null leaves it to the order: its first person, or whoever has the turn already. */
@@ -73,7 +79,7 @@ export const choreFormSchema = z
       assignment !== 'rotation' || rotation.length > 0,
     {
       path: ['rotation'],
-      message: 'Add at least one person',
+      message: EMPTY_ORDER_MESSAGE,
     },
   );
 export type ChoreValues = z.infer<typeof choreFormSchema>;
@@ -89,7 +95,7 @@ export function timingValues(
   return {
     isWhenNeeded: frequency === 'needed',
     frequency: frequency === 'needed' ? 'weekly' : frequency,
-    dueDay: chore?.dueDay ?? today,
+    dueDay: chore?.dueDay ?? chore?.pause?.dueDay ?? today,
     interval: chore?.interval ?? 1,
     weekdays: chore?.weekdays ?? [],
     weeksOfMonth: chore?.weeksOfMonth ?? [],
@@ -97,6 +103,17 @@ export function timingValues(
     repeatFrom: chore?.repeatFrom ?? 'due',
     passesOn: chore?.passesOn ?? 'turn',
   };
+}
+
+/** Whether it has any of the settings that are under "More". */
+export function isRefined(chore: Chore): boolean {
+  return (
+    chore.interval > 1 ||
+    chore.weekdays.length > 0 ||
+    chore.dayOfMonth === LAST_DAY_OF_MONTH ||
+    chore.repeatFrom !== 'due' ||
+    chore.passesOn !== 'turn'
+  );
 }
 
 export function startingValues(
@@ -111,6 +128,7 @@ export function startingValues(
     checklist: chore?.checklist.join('\n') ?? '',
     ...timingValues(chore, household.today),
     assignment: chore?.assignment ?? 'rotation',
+    wheelChoice: chore ? (chore.wheelId ?? OWN_ORDER) : USUAL,
     rotation: chore?.rotation.length
       ? chore.rotation
       : [...household.members.keys()],
@@ -163,8 +181,16 @@ function detailsOf(values: ChoreValues): Omit<NewChore, 'frequency'> {
   };
 }
 
-export function newChoreOf(values: ChoreValues): NewChore {
-  return { ...detailsOf(values), ...timingOf(values), ...whoOf(values) };
+export function newChoreOf(
+  values: ChoreValues,
+  wheels: readonly Wheel[],
+): NewChore {
+  const wheelId = chosenWheelIdOf(values, wheels);
+  return {
+    ...detailsOf(values),
+    ...timingOf(values),
+    ...(wheelId === null ? whoOf(values) : { wheelId }),
+  };
 }
 
 function whoEditOf(
@@ -186,7 +212,9 @@ export function editOf(
   values: ChoreValues,
   start: ChoreValues,
   chore: Chore,
+  wheels: readonly Wheel[] = [],
 ): ChoreEdit {
+  const wheelId = chosenWheelIdOf(values, wheels, chore.id);
   const timing = changedFields(timingOf(start), timingOf(values));
   const { dueDay, ...schedule } = timingOf(values);
   return {
@@ -196,36 +224,61 @@ export function editOf(
     ...(timing.dueDay && { dayOfMonth: values.dayOfMonth }),
     ...(start.isWhenNeeded && { dueDay }),
     ...timing,
-    ...whoEditOf(values, start, chore),
+    ...(wheelId !== chosenWheelIdOf(start, wheels, chore.id) && { wheelId }),
+    ...(wheelId === null && whoEditOf(values, start, chore)),
   };
 }
 
 interface DraftInput {
   start: ChoreValues;
   chore: Chore | undefined;
-  /** The chore that it is newly to go round with. */
-  model: Chore | undefined;
+  /** All of the flat's. */
+  chores: Chore[];
   household: Household;
 }
 
-/** The chore as saving would leave it; null while its timing or people are not valid. */
+export interface Draft {
+  chore: Chore;
+  household: Household;
+}
+
+/** The chore and its wheel as saving would leave them; null while its timing or people are not valid. */
 export function draftOf(
   typed: ChoreValues,
-  { start, chore, model, household }: DraftInput,
-): Chore | null {
+  { start, chore, chores, household }: DraftInput,
+): Draft | null {
   const { data: values } = choreFormSchema.safeParse({
     ...typed,
     title: 'Draft',
   });
   if (values === undefined) return null;
+  const others = chores.filter(({ id }) => id !== chore?.id);
+  const model = others.find(({ id }) => id === values.sameRotationAs);
   const linked = model && {
     ...model,
     sharedRotationId: model.sharedRotationId ?? model.id,
   };
   try {
-    return chore
-      ? editChore(chore, editOf(values, start, chore), household, linked)
-      : createChore(newChoreOf(values), DRAFT_IDENTITY, household, linked);
+    const { wheels } = household;
+    const draft = chore
+      ? editChore(
+          chore,
+          editOf(values, start, chore, wheels),
+          household,
+          linked,
+        )
+      : createChore(
+          newChoreOf(values, wheels),
+          DRAFT_IDENTITY,
+          household,
+          linked,
+        );
+    if (draft.wheelId === null) return { chore: draft, household };
+    const revised = reviseWheels([draft, ...others], household);
+    return {
+      chore: required(revised.chores[0]),
+      household: { ...household, wheels: revised.wheels },
+    };
   } catch (error) {
     // Someone left, or the chore was finished, while the form was open. Saving will say so.
     if (error instanceof RuleError) return null;

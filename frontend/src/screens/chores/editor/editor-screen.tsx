@@ -1,4 +1,4 @@
-import { formatDay, MAX_CHORE_XP, type Chore } from '@flatmate/core';
+import { formatDay, MAX_CHORE_XP, t, type Chore } from '@flatmate/core';
 import { useState, type ReactNode } from 'react';
 import {
   useCreateChore,
@@ -45,12 +45,24 @@ function Editor({ chore }: { chore: Chore | undefined }): ReactNode {
     form,
     (values) =>
       chore
-        ? edit.run({ id: chore.id, ...editOf(values, start, chore) })
-        : create.run(newChoreOf(values)),
+        ? edit.run({
+            id: chore.id,
+            ...editOf(values, start, chore, household.wheels),
+          })
+        : create.run(newChoreOf(values, household.wheels)),
     (saved) => {
       navigation.goBack();
+      const { title, dueDay, pause } = saved;
+      const name = holderName(saved, nameOf);
+      if (pause) return showToast(t('“{title}” saved', { title }));
       showToast(
-        `“${saved.title}” saved: ${holderName(saved, nameOf)}, ${saved.dueDay ? formatDay(saved.dueDay, household.today) : 'when needed'}`,
+        dueDay
+          ? t('“{title}” saved: {name}, {day}', {
+              title,
+              name,
+              day: formatDay(dueDay, household.today),
+            })
+          : t('“{title}” saved: {name}, when needed', { title, name }),
       );
     },
   );
@@ -62,15 +74,15 @@ function Editor({ chore }: { chore: Chore | undefined }): ReactNode {
       <TextField
         control={control}
         name="title"
-        label="Title"
-        placeholder="Take out the bins"
+        label={t('Title')}
+        placeholder={t('Take out the bins')}
         autoFocus={!chore}
       />
       <NumberField
         control={control}
         name="xpValue"
-        label="XP"
-        hint={`From 1 to ${MAX_CHORE_XP}: how much work it is.`}
+        label={t('XP')}
+        hint={t('Effort, 1–{most}', { most: MAX_CHORE_XP })}
       />
       <WhenFields form={form} />
       <WhoFields form={form} chore={chore} />

@@ -1,4 +1,4 @@
-import { LAST_DAY_OF_MONTH, rotatingChores, type Chore } from '@flatmate/core';
+import { msg, rotatingChores, t, type Chore } from '@flatmate/core';
 import { useState, type ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useNameOf, useSection, useToday } from '../../../api/flat';
@@ -6,20 +6,24 @@ import { Button, ChoiceField, Select } from '../../../components';
 import { ScheduleDetails } from '../../schedule/schedule-details';
 import { summariseRotation } from '../wording';
 import {
+  isRefined,
   setValues,
   timingValues,
   type ChoreForm,
   type ChoreValues,
 } from './chore-form';
+import { useWheelChoice } from './use-wheel-choice';
+import { OWN_ORDER } from './wheel-choice';
+import { inWords } from '../../schedule/options';
 
 const REPEAT_OPTIONS = [
-  { value: 'due', label: 'The due day' },
-  { value: 'done', label: 'The day done' },
+  { value: 'due', label: msg('The due day') },
+  { value: 'done', label: msg('The day done') },
 ];
 const PASSING_OPTIONS = [
-  { value: 'turn', label: 'Turn' },
-  { value: 'week', label: 'Week' },
-  { value: 'month', label: 'Month' },
+  { value: 'turn', label: msg('Turn') },
+  { value: 'week', label: msg('Week') },
+  { value: 'month', label: msg('Month') },
 ];
 
 interface MoreFieldsProps {
@@ -27,7 +31,8 @@ interface MoreFieldsProps {
   chore: Chore | undefined;
 }
 
-function RepeatFields({ form }: { form: ChoreForm }): ReactNode {
+function RepeatFields({ form, chore }: MoreFieldsProps): ReactNode {
+  const { wheelId } = useWheelChoice(form, chore);
   const { control } = form;
   const values = useWatch({
     control,
@@ -55,16 +60,16 @@ function RepeatFields({ form }: { form: ChoreForm }): ReactNode {
         <ChoiceField
           control={control}
           name="repeatFrom"
-          label="Count the next turn from"
-          options={REPEAT_OPTIONS}
+          label={t('Count the next turn from')}
+          options={inWords(REPEAT_OPTIONS)}
         />
       )}
-      {values.assignment === 'rotation' && (
+      {values.assignment === 'rotation' && wheelId === null && (
         <ChoiceField
           control={control}
           name="passesOn"
-          label="Pass it on each"
-          options={PASSING_OPTIONS}
+          label={t('Pass it on each')}
+          options={inWords(PASSING_OPTIONS)}
         />
       )}
     </>
@@ -74,6 +79,7 @@ function RepeatFields({ form }: { form: ChoreForm }): ReactNode {
 function RotationFields({ form, chore }: MoreFieldsProps): ReactNode {
   const nameOf = useNameOf();
   const today = useToday();
+  const { wheelId } = useWheelChoice(form, chore);
   const [rotation, starterId, sameRotationAs] = useWatch({
     control: form.control,
     name: ['rotation', 'starterId', 'sameRotationAs'],
@@ -93,6 +99,7 @@ function RotationFields({ form, chore }: MoreFieldsProps): ReactNode {
     setValues(form, {
       ...timingValues(model, today),
       rotation: model.rotation,
+      wheelChoice: model.wheelId ?? OWN_ORDER,
       starterId: model.ownerId,
       sameRotationAs: model.id,
     });
@@ -100,22 +107,24 @@ function RotationFields({ form, chore }: MoreFieldsProps): ReactNode {
 
   return (
     <>
-      <Select
-        label={chore ? 'Whose turn it is' : 'Who starts'}
-        options={rotation.map((userId) => ({
-          value: userId,
-          label: nameOf(userId),
-        }))}
-        value={starterId ?? chore?.assigneeId ?? rotation[0]}
-        disabled={isLinked && !keepsLink}
-        onChange={(userId) => setValues(form, { starterId: userId })}
-      />
+      {wheelId === null && (
+        <Select
+          label={chore ? t('Whose turn it is') : t('Who starts')}
+          options={rotation.map((userId) => ({
+            value: userId,
+            label: nameOf(userId),
+          }))}
+          value={starterId ?? chore?.assigneeId ?? rotation[0]}
+          disabled={isLinked && !keepsLink}
+          onChange={(userId) => setValues(form, { starterId: userId })}
+        />
+      )}
       {models.length > 0 && (
         <Select
-          label="Same rotation as"
-          hint="For chores that go round together."
+          label={t('Same rotation as')}
+          hint={t('For chores that go round together.')}
           options={[
-            { value: null, label: 'No other chore' },
+            { value: null, label: t('No other chore') },
             ...models.map((model) => ({
               value: model.id,
               label: model.title,
@@ -127,16 +136,6 @@ function RotationFields({ form, chore }: MoreFieldsProps): ReactNode {
         />
       )}
     </>
-  );
-}
-
-function isRefined(chore: Chore): boolean {
-  return (
-    chore.interval > 1 ||
-    chore.weekdays.length > 0 ||
-    chore.dayOfMonth === LAST_DAY_OF_MONTH ||
-    chore.repeatFrom !== 'due' ||
-    chore.passesOn !== 'turn'
   );
 }
 
@@ -153,14 +152,14 @@ export function MoreFields({ form, chore }: MoreFieldsProps): ReactNode {
       <Button
         kind="text"
         icon="chevron-down"
-        label="More"
+        label={t('More')}
         onPress={() => setOpen(true)}
       />
     );
   }
   return (
     <>
-      {repeats && <RepeatFields form={form} />}
+      {repeats && <RepeatFields form={form} chore={chore} />}
       {assignment === 'rotation' && (
         <RotationFields form={form} chore={chore} />
       )}

@@ -1,4 +1,4 @@
-import { LIMITS } from '@flatmate/core';
+import { LIMITS, t } from '@flatmate/core';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, TextField } from '../../../components';
@@ -17,7 +17,7 @@ export function NotesFields({ form }: { form: ChoreForm }): ReactNode {
       <Button
         kind="text"
         icon="format-list-checks"
-        label="Add notes or a check-list"
+        label={t('Notes or check-list')}
         onPress={() => setOpen(true)}
       />
     );
@@ -28,14 +28,16 @@ export function NotesFields({ form }: { form: ChoreForm }): ReactNode {
       <TextField
         {...lines}
         name="notes"
-        label="Notes"
-        placeholder="The gloves are under the sink"
+        label={t('Notes')}
+        placeholder={t('The gloves are under the sink')}
       />
       <TextField
         {...lines}
         name="checklist"
-        label="Check-list"
-        hint={`One step on each line, up to ${LIMITS.checklistSteps}.`}
+        label={t('Check-list')}
+        hint={t('One step on each line, up to {limit}.', {
+          limit: LIMITS.checklistSteps,
+        })}
       />
     </>
   );

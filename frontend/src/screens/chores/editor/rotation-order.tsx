@@ -1,3 +1,4 @@
+import { t } from '@flatmate/core';
 import { memo, useCallback, useEffect, useRef, type ReactNode } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useActiveMembers, useNameOf } from '../../../api/flat';
@@ -52,7 +53,11 @@ const Places = memo(function Places({
     const others = without(userId);
     onChange([...others.slice(0, place), userId, ...others.slice(place)]);
     AccessibilityInfo.announceForAccessibility(
-      `${nameOf(userId)} is now ${place + 1} of ${others.length + 1}`,
+      t('{name} is now {place} of {count}', {
+        name: nameOf(userId),
+        place: place + 1,
+        count: others.length + 1,
+      }),
     );
   }
 
@@ -80,21 +85,21 @@ const Places = memo(function Places({
                     <IconButton
                       icon="arrow-up"
                       tone="muted"
-                      label={`Move ${name} up`}
+                      label={t('Move {name} up', { name })}
                       disabled={place === 0}
                       onPress={() => moveTo(userId, place - 1)}
                     />
                     <IconButton
                       icon="arrow-down"
                       tone="muted"
-                      label={`Move ${name} down`}
+                      label={t('Move {name} down', { name })}
                       disabled={place === order.length - 1}
                       onPress={() => moveTo(userId, place + 1)}
                     />
                     <IconButton
                       icon="close"
                       tone="muted"
-                      label={`Leave ${name} out`}
+                      label={t('Leave {name} out', { name })}
                       onPress={() => onChange(without(userId))}
                     />
                   </Row>
@@ -110,7 +115,7 @@ const Places = memo(function Places({
             <Chip
               key={userId}
               icon="plus"
-              label={`Add ${nameOf(userId)}`}
+              label={t('Add {name}', { name: nameOf(userId) })}
               onPress={() => moveTo(userId, order.length)}
             />
           ))}

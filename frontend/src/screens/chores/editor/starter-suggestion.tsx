@@ -1,24 +1,18 @@
-import { suggestStarter } from '@flatmate/core';
+import { suggestStarter, t } from '@flatmate/core';
 import { useMemo, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 import { useHousehold } from '../../../api/chores';
 import { useNameOf, useSection } from '../../../api/flat';
-import { Button, Row, Text } from '../../../components';
+import { Button, Text } from '../../../components';
 import { setValues } from './chore-form';
 import { useDraft, type DraftProps } from './use-draft';
-
-const styles = StyleSheet.create({
-  reason: { flex: 1 },
-  button: { flexShrink: 1, maxWidth: '60%' },
-});
 
 /** Sits above Save, or every new chore would start with whoever is first in the order. */
 export function StarterSuggestion({ form, start }: DraftProps): ReactNode {
   const chores = useSection('chores');
   const household = useHousehold();
   const nameOf = useNameOf();
-  const draft = useDraft({ form, start });
+  const draft = useDraft({ form, start })?.chore;
   const [chosenId, sameRotationAs] = useWatch({
     control: form.control,
     name: ['starterId', 'sameRotationAs'],
@@ -26,7 +20,7 @@ export function StarterSuggestion({ form, start }: DraftProps): ReactNode {
   const isLinked = sameRotationAs !== null;
   const starterId = useMemo(
     () =>
-      !isLinked && draft?.assignment === 'rotation'
+      !isLinked && draft?.assignment === 'rotation' && draft.wheelId === null
         ? suggestStarter(draft, chores, household)
         : null,
     [isLinked, draft, chores, household],
@@ -36,22 +30,19 @@ export function StarterSuggestion({ form, start }: DraftProps): ReactNode {
     return (
       chosenId === starterId && (
         <Text tone="muted" centered aria-live="polite">
-          {nameOf(starterId)} starts, for a more even rota.
+          {t('{name} starts, for a more even rota.', {
+            name: nameOf(starterId),
+          })}
         </Text>
       )
     );
   }
   return (
-    <Row>
-      <Text tone="muted" style={styles.reason}>
-        For a more even rota
-      </Text>
-      <Button
-        kind="tonal"
-        label={`Start with ${nameOf(starterId)}`}
-        style={styles.button}
-        onPress={() => setValues(form, { starterId })}
-      />
-    </Row>
+    <Button
+      kind="tonal"
+      icon="scale-balance"
+      label={t('Start with {name}', { name: nameOf(starterId) })}
+      onPress={() => setValues(form, { starterId })}
+    />
   );
 }

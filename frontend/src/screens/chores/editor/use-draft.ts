@@ -2,8 +2,13 @@ import type { Chore } from '@flatmate/core';
 import { useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useHousehold } from '../../../api/chores';
-import { useSnapshot } from '../../../api/flat';
-import { draftOf, type ChoreForm, type ChoreValues } from './chore-form';
+import { useSection } from '../../../api/flat';
+import {
+  draftOf,
+  type ChoreForm,
+  type ChoreValues,
+  type Draft,
+} from './chore-form';
 
 export interface DraftProps {
   form: ChoreForm;
@@ -13,7 +18,7 @@ export interface DraftProps {
 }
 
 /** The chore as saving would leave it. */
-export function useDraft({ form, start, chore }: DraftProps): Chore | null {
+export function useDraft({ form, start, chore }: DraftProps): Draft | null {
   const household = useHousehold();
   // Without the text, so that typing it does not weigh the whole rota again at each key.
   const values = useWatch({
@@ -25,12 +30,9 @@ export function useDraft({ form, start, chore }: DraftProps): Chore | null {
       checklist: '',
     }),
   });
-  const { sameRotationAs } = values;
-  const model = useSnapshot(({ chores }) =>
-    chores.find(({ id }) => id === sameRotationAs && id !== chore?.id),
-  );
+  const chores = useSection('chores');
   return useMemo(
-    () => draftOf(values, { start, chore, model, household }),
-    [values, start, chore, model, household],
+    () => draftOf(values, { start, chore, chores, household }),
+    [values, start, chore, chores, household],
   );
 }

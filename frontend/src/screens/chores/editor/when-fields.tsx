@@ -1,13 +1,15 @@
+import { msg, t } from '@flatmate/core';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { ChoiceField, DayField, SwitchRow } from '../../../components';
 import type { ChoreForm } from './chore-form';
+import { inWords } from '../../schedule/options';
 
 const FREQUENCY_OPTIONS = [
-  { value: 'once', label: 'Once' },
-  { value: 'daily', label: 'Daily' },
-  { value: 'weekly', label: 'Weekly' },
-  { value: 'monthly', label: 'Monthly' },
+  { value: 'once', label: msg('Once') },
+  { value: 'daily', label: msg('Daily') },
+  { value: 'weekly', label: msg('Weekly') },
+  { value: 'monthly', label: msg('Monthly') },
 ];
 
 export function WhenFields({ form }: { form: ChoreForm }): ReactNode {
@@ -20,15 +22,15 @@ export function WhenFields({ form }: { form: ChoreForm }): ReactNode {
           <ChoiceField
             control={control}
             name="frequency"
-            label="How often"
-            options={FREQUENCY_OPTIONS}
+            label={t('How often')}
+            options={inWords(FREQUENCY_OPTIONS)}
           />
-          <DayField control={control} name="dueDay" label="Due date" />
+          <DayField control={control} name="dueDay" label={t('Due date')} />
         </>
       )}
       <SwitchRow
-        label="Only when needed"
-        hint="No due day until someone asks."
+        label={t('Only when needed')}
+        hint={field.value ? t('No due day until someone asks.') : undefined}
         value={field.value}
         onChange={field.onChange}
       />

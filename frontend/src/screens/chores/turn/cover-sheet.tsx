@@ -1,6 +1,7 @@
 import {
   coveredIdOf,
   required,
+  t,
   type Chore,
   type CompletionInput,
 } from '@flatmate/core';
@@ -13,9 +14,8 @@ export type Credit = Pick<CompletionInput, 'cover' | 'doneBy'>;
 /** What there is to ask about a tick on somebody else's turn. */
 export interface CoverQuestion {
   chore: Chore;
-  canCover: boolean;
-  /** The holder has no account, so others tick for them. */
-  canBeTheirs: boolean;
+  /** The turn is overdue, and the next one is the tapper's own. */
+  isOvertaking: boolean;
   warning: string | false;
 }
 
@@ -26,8 +26,7 @@ interface CoverSheetProps extends CoverQuestion {
 
 export function CoverSheet({
   chore,
-  canCover,
-  canBeTheirs,
+  isOvertaking,
   warning,
   onAnswer,
   onClose,
@@ -35,32 +34,40 @@ export function CoverSheet({
   const holderId = required(chore.assigneeId);
   const nameOf = useNameOf();
   const name = nameOf(holderId);
-  const coveredId = required(coveredIdOf(chore));
+  const myId = useMyId();
+  const coveredId = coveredIdOf(chore) ?? holderId;
+  const canCover = chore.frequency !== 'once' && chore.rotation.includes(myId);
   // Whoever swapped the turn away can still do it themselves.
-  const isMyOwn = coveredId === useMyId();
+  const ownTitle = isOvertaking
+    ? t('I did it as my own turn')
+    : coveredId === myId && t('I did it after all');
   return (
     <ActionSheet
-      title={`It’s ${name}’s turn`}
+      title={t('It’s {name}’s turn', { name })}
       message={warning}
       actions={[
-        canBeTheirs && {
+        {
           icon: 'account-check-outline',
-          title: 'They did it',
-          subtitle: `${name} gets the XP.`,
+          title: t('{name} did it', { name }),
+          subtitle: t('{name} gets the XP.', { name }),
           onPress: () => onAnswer({ doneBy: holderId }),
         },
         canCover && {
           icon: 'account-arrow-right-outline',
-          title: isMyOwn ? 'I did it after all' : 'They owe me one',
-          subtitle: isMyOwn
-            ? 'You get the XP, and it counts as your turn.'
-            : `You get the XP, and ${nameOf(coveredId)} takes a turn of yours.`,
+          title: ownTitle || t('They owe me one'),
+          subtitle: ownTitle
+            ? t('You get the XP, and it counts as your turn.')
+            : t('You get the XP, and {name} takes a turn of yours.', {
+                name: nameOf(coveredId),
+              }),
           onPress: () => onAnswer({ cover: true }),
         },
-        {
+        !isOvertaking && {
           icon: 'hand-heart-outline',
-          title: 'Just a favour',
-          subtitle: `You get the XP, and it counts as ${name}’s turn.`,
+          title: t('Just a favour'),
+          subtitle: t('You get the XP, and it counts as {name}’s turn.', {
+            name,
+          }),
           onPress: () => onAnswer({}),
         },
       ]}

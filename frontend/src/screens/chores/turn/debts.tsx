@@ -1,5 +1,6 @@
 import {
   canForgiveFor,
+  t,
   turnDebtsOf,
   type Chore,
   type TurnDebt,
@@ -19,7 +20,7 @@ function Debt({ id, debt }: { id: string; debt: TurnDebt }): ReactNode {
 
   async function letOff(): Promise<void> {
     if (await forgive.attempt({ id, userId, owedId })) {
-      showToast(`${nameOf(userId)} is let off a turn`);
+      showToast(t('{name} is let off a turn', { name: nameOf(userId) }));
     }
   }
 
@@ -31,8 +32,10 @@ function Debt({ id, debt }: { id: string; debt: TurnDebt }): ReactNode {
         canForgiveFor(owedId, me, household) && (
           <Button
             kind="text"
-            label="Forgive"
-            accessibilityLabel={`Forgive ${nameOf(userId)} one turn`}
+            label={t('Forgive')}
+            accessibilityLabel={t('Forgive {name} one turn', {
+              name: nameOf(userId),
+            })}
             loading={forgive.isPending}
             onPress={() => void letOff()}
           />

@@ -1,19 +1,10 @@
-import { coveredIdOf, type Chore, type Household } from '@flatmate/core';
+import { coveredIdOf, overtakerOf, t, type Chore } from '@flatmate/core';
 import type { ReactNode } from 'react';
 import { useHousehold } from '../../../api/chores';
-import { useNameOf } from '../../../api/flat';
+import { useMyId, useNameOf } from '../../../api/flat';
 import { warnOfEarlyTick } from '../wording';
 import { ActionSheet, type SheetAction } from './action-sheet';
 import type { Credit } from './cover-sheet';
-
-/** Those who cannot tick for themselves. The holder is left out, since a tick asks about them anyway. */
-export function otherDoersOf(chore: Chore, { members }: Household): string[] {
-  return [...members.values()]
-    .filter(
-      ({ userId, hasAccount }) => !hasAccount && userId !== chore.assigneeId,
-    )
-    .map(({ userId }) => userId);
-}
 
 interface DoneBySheetProps {
   chore: Chore;
@@ -28,23 +19,37 @@ export function DoneBySheet({
 }: DoneBySheetProps): ReactNode {
   const household = useHousehold();
   const nameOf = useNameOf();
+  const myId = useMyId();
+  const ownTurnIds = [chore.assigneeId, overtakerOf(chore, household)];
   const coveredId = coveredIdOf(chore);
 
   function answersFor(doneBy: string): (SheetAction | false)[] {
     const name = nameOf(doneBy);
     const canCover =
-      chore.frequency !== 'once' && chore.rotation.includes(doneBy);
+      !ownTurnIds.includes(doneBy) &&
+      chore.frequency !== 'once' &&
+      chore.rotation.includes(doneBy);
     return [
       canCover && {
         icon: 'account-arrow-right-outline',
-        title: `${name} covered`,
-        subtitle: `${name} gets the XP, and it counts as their turn${coveredId && coveredId !== doneBy ? `: ${nameOf(coveredId)} will owe one` : ''}.`,
+        title: t('{name} covered', { name }),
+        subtitle:
+          coveredId && coveredId !== doneBy
+            ? t(
+                '{name} gets the XP, and it counts as their turn: {debtor} will owe one.',
+                { name, debtor: nameOf(coveredId) },
+              )
+            : t('{name} gets the XP, and it counts as their turn.', { name }),
         onPress: () => onAnswer({ doneBy, cover: true }),
       },
       {
-        icon: 'hand-heart-outline',
-        title: canCover ? `${name}, as a favour` : name,
-        subtitle: `${name} gets the XP.`,
+        icon: ownTurnIds.includes(doneBy)
+          ? 'account-check-outline'
+          : 'hand-heart-outline',
+        title: canCover
+          ? t('{name}, as a favour', { name })
+          : t('{name} did it', { name }),
+        subtitle: t('{name} gets the XP.', { name }),
         onPress: () => onAnswer({ doneBy }),
       },
     ];
@@ -52,9 +57,11 @@ export function DoneBySheet({
 
   return (
     <ActionSheet
-      title="Who did it?"
+      title={t('Who did it?')}
       message={warnOfEarlyTick(chore, household.today)}
-      actions={otherDoersOf(chore, household).flatMap(answersFor)}
+      actions={[
+        ...new Set([...ownTurnIds, ...household.members.keys()]),
+      ].flatMap((id) => (id === null || id === myId ? [] : answersFor(id)))}
       onClose={onClose}
     />
   );

@@ -3,6 +3,7 @@ import {
   canUndoTurn,
   isOverdue,
   isSwapped,
+  t,
   type Chore,
 } from '@flatmate/core';
 import { useState, type ReactNode } from 'react';
@@ -16,8 +17,6 @@ import {
 import { useNameOf } from '../../../api/flat';
 import { Button, Row, showToast, type ButtonProps } from '../../../components';
 import { useUndoTurn } from '../use-chore-actions';
-import { useTicking } from '../use-ticking';
-import { DoneBySheet, otherDoersOf } from './done-by-sheet';
 import { RemindSheet, swapPartnersOf, SwapSheet } from './turn-sheets';
 
 const styles = StyleSheet.create({ button: { flexGrow: 1 } });
@@ -30,10 +29,9 @@ export function TurnButtons({ chore }: { chore: Chore }): ReactNode {
   const nameOf = useNameOf();
   const me = useActor();
   const undo = useUndoTurn();
-  const { tickAs } = useTicking(id);
   const write = useTurnWrite();
   const [busy, setBusy] = useState<Verb>();
-  const [sheet, setSheet] = useState<'swap' | 'remind' | 'doneBy'>();
+  const [sheet, setSheet] = useState<'swap' | 'remind'>();
 
   async function send(
     verb: Verb,
@@ -49,72 +47,80 @@ export function TurnButtons({ chore }: { chore: Chore }): ReactNode {
     if (saved === null) return;
     showToast(
       toast,
-      onUndo && { label: 'Undo', onPress: () => void onUndo(saved.answer) },
+      onUndo && { label: t('Undo'), onPress: () => void onUndo(saved.answer) },
     );
   }
 
   const giveBack = (): Promise<void> =>
-    send('give-back', `“${title}” is as it was`);
+    send('give-back', t('“{title}” is as it was', { title }));
   const swapWith = (userId: string): Promise<void> =>
-    send('swap', `Swapped: it’s ${nameOf(userId)}’s turn`, {
+    send('swap', t('Swapped: it’s {name}’s turn', { name: nameOf(userId) }), {
       userId,
       onUndo: [assigneeId, userId].includes(me.userId) ? giveBack : undefined,
     });
 
-  const isOpen = chore.status === 'pending';
+  const isOpen = chore.status === 'pending' && chore.pause === null;
   const canSwap =
-    isOpen && !isSwapped(chore) && swapPartnersOf(chore, household).length > 0;
+    isOpen &&
+    assigneeId !== null &&
+    !isSwapped(chore) &&
+    swapPartnersOf(chore, household).length > 0;
   const canRemind =
     isOverdue(chore, household.today) &&
     assigneeId !== null &&
     assigneeId !== me.userId;
-  const buttons: ((ButtonProps & { verb: Verb | 'complete' }) | false)[] = [
+  const buttons: ((ButtonProps & { verb: Verb }) | false)[] = [
     isOpen &&
       dueDay === null && {
         verb: 'needed',
         icon: 'bell-ring-outline',
-        label: 'It needs doing',
-        onPress: () => void send('needed', `“${title}” is due today`),
+        label: t('It needs doing'),
+        onPress: () =>
+          void send('needed', t('“{title}” is due today', { title })),
       },
     canRemind && {
       verb: 'remind',
       icon: 'bell-outline',
-      label: 'Remind',
+      label: t('Remind'),
       onPress: () => setSheet('remind'),
     },
     isOpen &&
       assigneeId === null && {
         verb: 'take',
         icon: 'hand-back-right-outline',
-        label: 'Take it',
+        label: t('Take it'),
         onPress: () =>
-          void send('take', `“${title}” is yours`, { onUndo: giveBack }),
+          void send('take', t('“{title}” is yours', { title }), {
+            onUndo: giveBack,
+          }),
       },
     isOpen &&
       dueDay !== null && {
         verb: 'skip',
         icon: 'debug-step-over',
-        label: 'Skip',
+        label: t('Skip|a turn'),
         onPress: () =>
-          void send('skip', `“${title}” skipped`, { onUndo: undo }),
+          void send('skip', t('“{title}” skipped', { title }), {
+            onUndo: undo,
+          }),
       },
     canSwap && {
       verb: 'swap',
       icon: 'swap-horizontal',
-      label: 'Swap',
+      label: t('Swap'),
       onPress: () => setSheet('swap'),
     },
-    isOpen &&
-      otherDoersOf(chore, household).length > 0 && {
-        verb: 'complete',
-        icon: 'account-check-outline',
-        label: 'Someone else did it',
-        onPress: () => setSheet('doneBy'),
+    chore.status === 'pending' &&
+      chore.pause !== null && {
+        verb: 'resume',
+        icon: 'play-outline',
+        label: t('Resume'),
+        onPress: () => void send('resume', t('“{title}” resumed', { title })),
       },
     canGiveBack(chore, me) && {
       verb: 'give-back',
       icon: 'arrow-u-left-top',
-      label: chore.isTaken ? 'Give it back' : 'Take the swap back',
+      label: chore.isTaken ? t('Give it back') : t('Take the swap back'),
       onPress: () => void giveBack(),
     },
     canUndoTurn(chore, me) && {
@@ -122,8 +128,8 @@ export function TurnButtons({ chore }: { chore: Chore }): ReactNode {
       icon: 'undo',
       label:
         chore.lastCompletion?.turn === turn - 1
-          ? 'Undo last tick'
-          : 'Undo skip',
+          ? t('Undo last tick')
+          : t('Undo skip'),
       onPress: () => void undo(chore),
     },
   ];
@@ -150,18 +156,14 @@ export function TurnButtons({ chore }: { chore: Chore }): ReactNode {
           onClose={close}
         />
       )}
-      {sheet === 'doneBy' && isOpen && (
-        <DoneBySheet
-          chore={chore}
-          onAnswer={(credit) => tickAs(chore, credit)}
-          onClose={close}
-        />
-      )}
       {sheet === 'remind' && canRemind && (
         <RemindSheet
           chore={chore}
           onNotify={() =>
-            void send('remind', `${nameOf(assigneeId)} has been reminded`)
+            void send(
+              'remind',
+              t('{name} has been reminded', { name: nameOf(assigneeId) }),
+            )
           }
           onClose={close}
         />

@@ -5,6 +5,7 @@ import {
   reminderTextOf,
   required,
   swapTurn,
+  t,
   type Chore,
   type Household,
 } from '@flatmate/core';
@@ -43,18 +44,26 @@ export function SwapSheet({
     const swapped = swapTurn({ ...chore, swap: null }, { userId }, household);
     const payback = paybackOf(swapped, household);
     const isMine = giverId === myId;
+    const name = nameOf(giverId);
     if (payback === undefined) {
-      return `No turn for ${isMine ? 'you' : nameOf(giverId)} to pay back`;
+      return isMine
+        ? t('No turn for you to pay back')
+        : t('No turn for {name} to pay back', { name });
     }
-    const when = payback.dueDay
-      ? `on ${formatDay(payback.dueDay, household.today)}`
-      : 'when their turn comes';
-    return `${isMine ? 'You pay' : `${nameOf(giverId)} pays`} it back ${when}`;
+    if (payback.dueDay === null) {
+      return isMine
+        ? t('You pay it back when their turn comes')
+        : t('{name} pays it back when their turn comes', { name });
+    }
+    const day = formatDay(payback.dueDay, household.today);
+    return isMine
+      ? t('You pay it back on {day}', { day })
+      : t('{name} pays it back on {day}', { name, day });
   }
 
   return (
     <ActionSheet
-      title="Who takes this turn?"
+      title={t('Who takes this turn?')}
       actions={swapPartnersOf(chore, household).map((userId) => ({
         icon: 'swap-horizontal',
         title: nameOf(userId),
@@ -77,17 +86,17 @@ export function RemindSheet({
   const message = reminderTextOf(chore, name, today);
   return (
     <ActionSheet
-      title={`Remind ${name}`}
+      title={t('Remind {name}', { name })}
       actions={[
         members.get(holderId)?.hasAccount === true && {
           icon: 'bell-outline',
-          title: 'Send a notice',
-          subtitle: 'It shows in their app. Once a day at most.',
+          title: t('Send a notice'),
+          subtitle: t('It shows in their app. Once a day at most.'),
           onPress: onNotify,
         },
         {
           icon: 'share-variant-outline',
-          title: 'Share a message',
+          title: t('Share a message'),
           subtitle: message,
           onPress: () => void shareText(message),
         },
