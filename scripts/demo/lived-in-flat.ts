@@ -11,6 +11,7 @@ import {
   type FlatSnapshot,
 } from '../../core/src/index.ts';
 import { ApiClient, PASSWORD } from '../../backend/src/testing/index.ts';
+import { poolMoney, shopFromKitty } from './shared-money.ts';
 
 /** The last of them moves out owing money. Eli lives here too, without an account. */
 export const DEMO_NAMES = ['Ana', 'Ben', 'Cleo', 'Dev', 'Finn'];
@@ -163,6 +164,7 @@ async function liveOneDay(
       });
     }
   }
+  if (weekdayOf(day) === 1) await shopFromKitty(inTurn(members, count), day);
   if (weekdayOf(day) % 2 === 0) {
     const [description, amountMinor] = inTurn(SPENDING, Math.floor(count / 2));
     const payer = inTurn(members.slice(0, 4), Math.floor(count / 3));
@@ -245,6 +247,7 @@ export async function liveInFlat(story: Story): Promise<ApiClient[]> {
   await story.travelTo(instantAt(firstDay, '08:00', story.timeZone));
   const members = await moveIn(story);
   await setUpHome(members, firstDay);
+  await poolMoney(inTurn(members, 0));
   for (let count = 0; count < DAYS_LIVED; count++) {
     const day = addDays(firstDay, count);
     await story.travelTo(instantAt(day, '18:00', story.timeZone));

@@ -5,6 +5,7 @@ import {
   inLanguage,
   netOf,
   plainMoneyFormat,
+  stakesOf,
   t,
   type DeletionOutlook,
 } from '@flatmate/core';
@@ -14,17 +15,25 @@ import type { FlatChange } from '../write/flat-change.ts';
 function balanceIn({ flat }: FlatChange, userId: string): string[] {
   const netMinor = netOf(flat.ledger, userId);
   const name = flat.name;
-  if (netMinor === 0) {
-    return hasBalance(flat.ledger, userId)
-      ? [t('You still have a stake in a pot of {name}.', { name })]
-      : [];
-  }
+  if (netMinor === 0) return [];
   const amount = formatMoney(Math.abs(netMinor), plainMoneyFormat(flat));
   return [
     netMinor > 0
       ? t('You are owed {amount} in {name}.', { amount, name })
       : t('You owe {amount} in {name}.', { amount, name }),
   ];
+}
+
+function stakesIn({ flat }: FlatChange, userId: string): string[] {
+  return stakesOf(flat.ledger, userId)
+    .filter(({ stakeMinor }) => stakeMinor !== 0)
+    .map(({ name: pot, stakeMinor }) =>
+      t('Your stake in “{pot}” of {name} is {amount}.', {
+        pot,
+        name: flat.name,
+        amount: formatMoney(stakeMinor, plainMoneyFormat(flat)),
+      }),
+    );
 }
 
 function futureOf(change: FlatChange, userId: string): string[] {
@@ -68,6 +77,7 @@ export function deletionOutlook(
     consequences: inLanguage(language, () =>
       changes.flatMap((change) => [
         ...balanceIn(change, userId),
+        ...stakesIn(change, userId),
         ...futureOf(change, userId),
       ]),
     ),

@@ -17,9 +17,6 @@ import type { FlatChange } from '../write/flat-change.ts';
 import { requireOpenBooks } from './books.ts';
 import { askFirst, leaverQuestion, shortfallQuestion } from './questions.ts';
 
-export const MOVES_A_LEAVER =
-  'This changes the balance of someone who has left the flat.';
-
 export function booksOf({
   flat,
   members,

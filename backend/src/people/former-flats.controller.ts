@@ -3,13 +3,13 @@ import {
   formerFlatSchema,
   formerStatementSchema,
   newSettlementSchema,
-  pageQuerySchema,
+  statementQuerySchema,
   settlementSchema,
   type ConfirmQuery,
   type FormerFlat,
   type FormerStatement,
   type NewSettlement,
-  type PageQuery,
+  type StatementQuery,
   type Settlement,
 } from '@flatmate/core';
 import { Body, Controller, Delete, Get, Post, Query } from '@nestjs/common';
@@ -38,9 +38,9 @@ export class FormerFlatsController {
   statement(
     @CurrentCaller() caller: Caller,
     @IdParam() flatId: string,
-    @Query({ schema: pageQuerySchema }) { cursor }: PageQuery,
+    @Query({ schema: statementQuerySchema }) query: StatementQuery,
   ): Promise<FormerStatement> {
-    return this.formerFlats.statement(caller, { flatId, cursor });
+    return this.formerFlats.statement(caller, { flatId, ...query });
   }
 
   @Post(':id/settlements')

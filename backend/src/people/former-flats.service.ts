@@ -6,22 +6,28 @@ import {
   findPerson,
   formatMoney,
   FORMER_FLATMATE,
+  hasBalance,
   inLanguage,
   linesOf,
   netOf,
+  netsOf,
   ownLineOf,
+  paymentClearing,
   phrase,
   plainMoneyFormat,
   RuleError,
   seesFormerFlat,
   shown,
   sideOf,
+  stakesOf,
   t,
   type Entry,
   type FormerFlat,
   type FormerStatement,
   type NewSettlement,
+  type PlannedPayment,
   type Settlement,
+  type StatementQuery,
 } from '@flatmate/core';
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../clock.ts';
@@ -34,8 +40,13 @@ import {
   type Resident,
 } from '../db/queries/memberships.ts';
 import type { FlatRow, MembershipRow } from '../db/schema/flats.ts';
+import { requireOpenBooks } from '../ledger/books.ts';
 import { statementPage } from '../ledger/ledger.service.ts';
-import { recordPayment, voidPayment } from '../settlements/settlements.ts';
+import {
+  recordPayment,
+  requireEnds,
+  voidPayment,
+} from '../settlements/settlements.ts';
 import type { Caller } from '../write/caller.ts';
 import type { FlatChange } from '../write/flat-change.ts';
 import { found } from '../write/refusals.ts';
@@ -55,7 +66,7 @@ function isOpenTo(
     mergingInto === null &&
     (claimOpenUntil(leaver, flat, today) !== null ||
       seesFormerFlat(
-        { netMinor: netOf(flat.ledger, userId), settledOn },
+        { hasBalance: hasBalance(flat.ledger, userId), settledOn },
         today,
       ))
   );
@@ -77,14 +88,27 @@ export function describeFormerFlat(
   const claimedName =
     claimOpenUntil(leaver, flat, dayAt(now, timeZone)) && claimedNameOf(leaver);
   const netMinor = netOf(ledger, leaver.userId);
+  const stakes = stakesOf(ledger, leaver.userId);
   return {
     flatId: id,
     name,
     netMinor,
     currency,
     currencyDecimals,
+    ...(stakes.length > 0 && { stakes }),
     ...(claimedName && { claimedName }),
   };
+}
+
+/** A leaver's lines of the plan, or in a pot the payment that clears their stake. */
+function linesToSettle(
+  { ledger }: FlatRow,
+  userId: string,
+  potId?: string,
+): PlannedPayment[] {
+  if (!potId) return linesOf(ledger.plan, userId);
+  const stakeMinor = netsOf(ledger, potId)[userId];
+  return stakeMinor ? [paymentClearing({ potId, stakeMinor }, userId)] : [];
 }
 
 function requireInPlan(
@@ -92,10 +116,9 @@ function requireInPlan(
   userId: string,
   payment: NewSettlement,
 ): void {
-  const { plan, couples } = flat.ledger;
-  const line = linesOf(plan, userId, couples).find(
+  const { couples } = flat.ledger;
+  const line = linesToSettle(flat, userId, payment.potId).find(
     ({ fromId, toId }) =>
-      !payment.potId &&
       sideOf(fromId, couples).includes(payment.fromId) &&
       sideOf(toId, couples).includes(payment.toId),
   );
@@ -163,7 +186,7 @@ export class FormerFlatsService {
 
   statement(
     caller: Caller,
-    { flatId, cursor }: { flatId: string; cursor?: string },
+    { flatId, cursor, potId }: StatementQuery & { flatId: string },
   ): Promise<FormerStatement> {
     return this.database.snapshot(async (db) => {
       const flat = found(await findFlat(db, { flatId }), 'flat');
@@ -171,20 +194,22 @@ export class FormerFlatsService {
       const now = this.clock.now();
       const leaver = leaverIn({ flat, members, now }, caller);
       const { userId } = leaver;
-      const page = await statementPage(db, { flat, userId, cursor });
+      const page = await statementPage(db, { flat, userId, cursor, potId });
       const names = inLanguage(caller.language, () => distinctNames(members));
       const nameOf = (id: string): string =>
-        names.get(id) ?? t(FORMER_FLATMATE);
+        names.get(id) ??
+        flat.ledger.pots.find((pot) => pot.id === id)?.name ??
+        t(FORMER_FLATMATE);
       return inLanguage(caller.language, () => ({
         ...describeFormerFlat({ flat, now }, leaver),
         today: dayAt(now, flat.timeZone),
         mayPay: !leaver.removed,
-        debts: linesOf(flat.ledger.plan, userId).map((line) => {
+        debts: linesToSettle(flat, userId, potId).map((line) => {
           const owes = line.fromId === userId;
           return {
             ...line,
             displayName: nameOf(owes ? line.toId : line.fromId),
-            payTo: owes ? findPerson(members, line.toId).payTo : null,
+            payTo: owes && !potId ? findPerson(members, line.toId).payTo : null,
           };
         }),
         lines: page.lines.map((line) => ({
@@ -202,8 +227,7 @@ export class FormerFlatsService {
     payment: NewSettlement,
   ): Promise<Settlement> {
     return this.#write(caller, flatId, (change, { userId }) => {
-      change.member(payment.fromId, 'fromId');
-      change.member(payment.toId, 'toId');
+      requireEnds(change, payment);
       requireInPlan(change, userId, payment);
       return recordPayment(change, { payment, confirmed });
     });
@@ -227,6 +251,7 @@ export class FormerFlatsService {
           ),
         );
       }
+      requireOpenBooks(change.flat, settlement);
       return voidPayment(change, { settlement, confirmed: true });
     });
   }

@@ -121,8 +121,25 @@ describe('a payment that payer and receiver each record', () => {
       ),
     });
     expect(await netsOf(ana)).toEqual([0, 0]);
-    await server.advance(2 * DAY_MS + 1);
-    expect((await record(ana)).status).toBe(201);
+  });
+
+  it('is asked about at any later time, if it is dated within three days of the first', async () => {
+    const { ana, ben, record } = await owing();
+    await record(ben);
+    const statusFor = async (date) =>
+      (
+        await ana.send('POST', '/settlements', {
+          ...paymentBody(ben, ana, 1600),
+          date,
+        })
+      ).status;
+    expect(await statusFor('2026-12-01')).toBe(409);
+    await server.advance(3 * DAY_MS + 1);
+    expect([
+      await statusFor('2027-01-04'),
+      await statusFor('2027-01-07'),
+      await statusFor('2027-01-08'),
+    ]).toEqual([409, 409, 201]);
   });
 
   it('goes through once confirmed, after a void, and for another amount', async () => {
@@ -166,5 +183,19 @@ describe('reminding a debtor', () => {
     expect(await remind(ana, ben)).toBe(409);
     await server.advance(DAY_MS);
     expect(await remind(ana, ben)).toBeLessThan(300);
+  });
+
+  it('goes for good once they pay, or the line is gone', async () => {
+    const [ana, ben, cleo] = (await server.createFlat()).members;
+    await spend(ana, [ben], { amountMinor: 3000 });
+    const { id } = await spend(cleo, [ben]);
+    for (const owed of [ana, cleo])
+      await owed.post('/settlements/remind', { userId: ben.id });
+
+    await pay(ben, ana, 3000);
+    expect((await ben.sync()).notices).toMatchObject([{ fromId: cleo.id }]);
+    await cleo.delete(`/expenses/${id}`);
+    await spend(ana, [ben]);
+    expect((await ben.sync()).notices).toEqual([]);
   });
 });

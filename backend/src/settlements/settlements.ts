@@ -33,12 +33,18 @@ import type { FlatChange } from '../write/flat-change.ts';
 
 type Ends = Pick<NewSettlement, 'fromId' | 'toId' | 'potId'>;
 
-/** Both ends are of these books, and the write's actor may record or void a payment between them. */
+/** Each end is a person of the flat, or the open pot whose books these are. */
+export function requireEnds(change: FlatChange, payment: Ends): void {
+  requireOpenBooks(change.flat, payment);
+  for (const end of ['fromId', 'toId'] as const) {
+    if (payment[end] !== payment.potId) change.member(payment[end], end);
+  }
+}
+
+/** The write's actor may record or void this payment. */
 export function requireParty(change: FlatChange, payment: Ends): void {
   const { fromId, toId, potId } = payment;
-  requireOpenBooks(change.flat, payment);
-  if (fromId !== potId) change.member(fromId, 'fromId');
-  if (toId !== potId) change.member(toId, 'toId');
+  requireEnds(change, payment);
   const authority = authorityOf(change, required(change.actorId));
   if (mayRecordPayment(payment, authority, change.members)) return;
   throw new RuleError(

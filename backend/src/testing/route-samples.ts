@@ -4,6 +4,7 @@ import { CHORES_ROUTES } from './routes/chores.ts';
 import { EXPENSES_ROUTES } from './routes/expenses.ts';
 import { HISTORY_ROUTES } from './routes/history.ts';
 import { PEOPLE_ROUTES } from './routes/people.ts';
+import { POTS_ROUTES } from './routes/pots.ts';
 import { REMINDERS_AND_ROTA_ROUTES } from './routes/reminders-and-rota.ts';
 import { ROOMS_ROUTES } from './routes/rooms.ts';
 import { SERVER_ROUTES } from './routes/server.ts';
@@ -18,6 +19,7 @@ export const ROUTES = {
   ...EXPENSES_ROUTES,
   ...HISTORY_ROUTES,
   ...BILLS_ROUTES,
+  ...POTS_ROUTES,
   ...SHOPPING_AND_POLLS_ROUTES,
   ...REMINDERS_AND_ROTA_ROUTES,
 };

@@ -76,6 +76,33 @@ export function sharesToPay(order: Order, flat: BillsOfFlat): Due[] {
     .filter(({ shareMinor }) => shareMinor > 0);
 }
 
+/** The monthly standing order that would pay the most of what someone still pays by hand, to anyone or to `onlyToId`. */
+export function suggestStandingOrder(
+  fromId: string,
+  flat: BillsOfFlat,
+  onlyToId?: string,
+): Pick<StandingOrder, 'toId' | 'amountMinor' | 'dueDay'> | undefined {
+  const live = flat.bills.filter(({ status }) => status !== 'ended');
+  const needsNone = [
+    ...sideOf(fromId, flat.couples),
+    ...live.filter((bill) => bill.fromId === fromId).map(({ toId }) => toId),
+  ];
+  const potIds = live.map(({ potId }) => potId);
+  return [...new Set(live.map(({ payerId }) => payerId))]
+    .filter((toId) =>
+      onlyToId ? toId === onlyToId : !needsNone.includes(toId),
+    )
+    .flatMap((toId) => {
+      const potId = potIds.find((id) => id === toId);
+      const [due] = sharesToPay(
+        { fromId, toId, potId, frequency: 'monthly', interval: 1 },
+        flat,
+      );
+      return due ? { toId, amountMinor: due.shareMinor, dueDay: due.from } : [];
+    })
+    .sort((a, b) => b.amountMinor - a.amountMinor)[0];
+}
+
 /** The share that an order pays, as it now stands. Which one that is, is read from its amount once and then kept. */
 export function paidShareOf(
   order: StandingOrder,

@@ -10,6 +10,7 @@ import {
   textField,
 } from './fields.ts';
 import { LIMITS } from './limits.ts';
+import { ownStakeSchema } from './pots.ts';
 import { roomIdField, roomMoveSchema } from './rooms.ts';
 
 /** Both days included. No first day means "from the start", and no last day "still here". */
@@ -154,6 +155,8 @@ export const formerFlatSchema = z.object({
   flatId: idField,
   name: z.string(),
   netMinor: z.int(),
+  /** In the pots whose entries name them, each of which has a statement of its own; left out when there are none. */
+  stakes: z.array(ownStakeSchema).optional(),
   currency: z.string(),
   currencyDecimals: z.int(),
   /** The name that they claimed there, for as long as that can be taken back. */
@@ -189,7 +192,7 @@ export const formerStatementSchema = formerFlatSchema.extend({
   today: dayField,
   /** False for someone who was removed. */
   mayPay: z.boolean(),
-  /** The leaver's own lines of the payment plan. */
+  /** The leaver's own lines of the payment plan, or in a pot the payment that clears their stake. */
   debts: z.array(ownDebtSchema),
   /** Latest first. */
   lines: z.array(ownLineSchema),

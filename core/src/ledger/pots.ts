@@ -40,17 +40,21 @@ export function stakeIn({ stakes }: Pot, userId: string): number {
   return stakes.find((stake) => stake.userId === userId)?.stakeMinor ?? 0;
 }
 
-/** Those that are not zero. */
+/** In each pot whose entries name them. */
 export function stakesOf(ledger: LedgerState, userId: string): OwnStake[] {
   return ledger.pots.flatMap(({ id: potId, name }) => {
-    const stakeMinor = netsOf(ledger, potId)[userId];
-    return stakeMinor ? [{ potId, name, stakeMinor }] : [];
+    const accounts = ledger.potAccounts[potId] ?? [];
+    if (accounts.every((account) => account.userId !== userId)) return [];
+    return { potId, name, stakeMinor: netsOf(ledger, potId)[userId] ?? 0 };
   });
 }
 
 /** A net, or a stake in any pot. */
 export function hasBalance(ledger: LedgerState, userId: string): boolean {
-  return netOf(ledger, userId) !== 0 || stakesOf(ledger, userId).length > 0;
+  return (
+    netOf(ledger, userId) !== 0 ||
+    stakesOf(ledger, userId).some(({ stakeMinor }) => stakeMinor !== 0)
+  );
 }
 
 /** The payment that brings a stake to zero: with the pot itself, or with whoever takes the stake over. */

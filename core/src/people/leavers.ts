@@ -2,16 +2,17 @@ import { daysBetween, type Day } from '../calendar/day.ts';
 import type { StatementLine } from '../contract/ledger.ts';
 import type { OwnLine } from '../contract/people.ts';
 import { t } from '../language/translate.ts';
+import { titleOf } from '../ledger/even-cents.ts';
 
 export const DAYS_SEEN_AFTER_SETTLING = 30;
 
 /** Whether a leaver still sees their own statement. */
 export function seesFormerFlat(
-  { netMinor, settledOn }: { netMinor: number; settledOn: Day | null },
+  { hasBalance, settledOn }: { hasBalance: boolean; settledOn: Day | null },
   today: Day,
 ): boolean {
   return (
-    netMinor !== 0 ||
+    hasBalance ||
     (settledOn !== null &&
       daysBetween(settledOn, today) <= DAYS_SEEN_AFTER_SETTLING)
   );
@@ -31,7 +32,7 @@ export function ownLineOf(
             payer: nameOf(entry.fromId),
             receiver: nameOf(entry.toId),
           })
-        : entry.description,
+        : titleOf(entry),
     amountMinor: entry.amountMinor,
     changeMinor,
     balanceMinor,

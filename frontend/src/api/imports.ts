@@ -121,14 +121,17 @@ export function useUndoImport(importId: string): Write<UndoPreview, void> {
   );
 }
 
-/** Fetches the ledger and passes it to the share sheet, or downloads it. */
-export function useExport(): UseMutationResult<void, Error, void> {
+/** Fetches the flat's own books, or a pot's, and passes it to the share sheet, or downloads it. */
+export function useExport(
+  potId?: string,
+): UseMutationResult<void, Error, void> {
   const { id } = useFlat();
   const today = useToday();
   return useMutation({
     async mutationFn() {
       const csv = await request<string>({
         path: `/flats/${id}/export`,
+        query: { potId },
         timeoutMs: LONG_TIMEOUT_MS,
       });
       // Decoding the answer may have dropped the mark, which Excel needs.

@@ -61,7 +61,10 @@ export const SIGNED_OUT_ROUTES = {
 
 export const SETUP_ROUTES = {
   FlatSetup: route('setup', msg('Flat setup')),
-  FormerFlat: route<With<'flatId'>>('former-flats/:flatId', msg('Former flat')),
+  FormerFlat: route<With<'flatId'> & { potId?: string }>(
+    'former-flats/:flatId',
+    msg('Former flat'),
+  ),
 };
 
 /** What opens above the tabs. */
@@ -79,7 +82,7 @@ export const FLAT_ROUTES = {
   AddExpense: route<ExpenseStart | undefined>('expenses/new', (start) => (start?.refundOf ? msg('Add refund') : msg('Add expense'))),
   Entry: route<With<'entryId'>>('expenses/entries/:entryId', msg('Details')),
   EditExpense: route<With<'entryId'>>('expenses/entries/:entryId/edit', msg('Edit expense')),
-  SearchHistory: route('expenses/search', msg('Search history')),
+  SearchHistory: route<{ potId?: string } | undefined>('expenses/search', msg('Search history')),
   Resplit: route('expenses/resplit', msg('Re-split')),
   Statement: route<With<'userId'> & { potId?: string }>('expenses/statements/:userId', msg('Statement')),
   PaymentPlan: route('expenses/plan', msg('Payment plan')),
@@ -87,6 +90,10 @@ export const FLAT_ROUTES = {
   Bills: route('expenses/bills', msg('Recurring bills')),
   BillEditor: editor('expenses/bills/edit', 'billId', msg('New bill'), msg('Edit bill')),
   BillAmount: route<With<'billId'>>('expenses/bills/:billId/amount', msg('Bill amount')),
+  StandingOrder: route<With<'toId'> | undefined>('expenses/bills/standing-order', msg('New standing order')),
+  Pots: route('expenses/pots', msg('Pots|of money')),
+  StartPot: route<{ kind?: 'deposit' } | undefined>('expenses/pots/new', msg('Start a pot')),
+  Pot: route<With<'potId'>>('expenses/pots/:potId', msg('Pot|of money')),
   ImportExport: route('expenses/import', msg('Import and export')),
   ImportPreview: route('expenses/import/check', msg('Check the file')),
 

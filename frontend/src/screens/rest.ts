@@ -16,9 +16,13 @@ export {
 } from './expenses/form/expense-editor-screen';
 export { EntryScreen } from './expenses/history/entry-screen';
 export { SearchHistoryScreen } from './expenses/history/search-screen';
+export { PotScreen } from './expenses/pots/pot-screen';
+export { PotsScreen } from './expenses/pots/pots-screen';
+export { StartPotScreen } from './expenses/pots/start-pot-screen';
 export { ResplitScreen } from './expenses/resplit/resplit-screen';
 export { PaymentPlanScreen } from './expenses/settling/plan-screen';
 export { SettleUpScreen } from './expenses/settling/settle-up-screen';
+export { StandingOrderScreen } from './expenses/standing-orders/order-form';
 export { ImportExportScreen } from './import/import-export-screen';
 export { ImportPreviewScreen } from './import/preview-screen';
 export { AbsencesScreen } from './people/absences-screen';

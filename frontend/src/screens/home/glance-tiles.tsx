@@ -1,4 +1,4 @@
-import { balanceOf, t } from '@flatmate/core';
+import { standingOf, t } from '@flatmate/core';
 import type { ReactNode } from 'react';
 import { useSnapshot } from '../../api/flat';
 import {
@@ -11,7 +11,7 @@ import {
 } from '../../components';
 import { useOpenTab } from '../../navigation/hooks';
 import { makeStyles, RADIUS, SPACE } from '../../theme';
-import { toneOf, useWording } from '../expenses/wording';
+import { myStanding, toneOf, useWording } from '../expenses/wording';
 
 const useStyles = makeStyles((colors) => ({
   tiles: { alignItems: 'stretch' },
@@ -58,10 +58,8 @@ function Tile({ icon, label, figure, tone, onPress }: TileProps): ReactNode {
 export function GlanceTiles(): ReactNode {
   const styles = useStyles();
   const openTab = useOpenTab();
-  const { myId, money, standing } = useWording();
-  const netMinor = useSnapshot(({ ledger }) =>
-    balanceOf(ledger.balances, myId),
-  );
+  const { myId, money } = useWording();
+  const netMinor = useSnapshot(({ ledger }) => standingOf(ledger, myId));
   const toBuy = useSnapshot(
     ({ shopping }) =>
       shopping.filter(({ boughtBy }) => boughtBy === null).length,
@@ -70,7 +68,7 @@ export function GlanceTiles(): ReactNode {
     <Row wrap style={styles.tiles}>
       <Tile
         icon="wallet-outline"
-        label={standing(myId, netMinor)}
+        label={myStanding(netMinor)}
         tone={toneOf(netMinor)}
         figure={money(Math.abs(netMinor))}
         onPress={() => openTab('Expenses')}

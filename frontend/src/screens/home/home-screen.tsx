@@ -13,6 +13,7 @@ import { ChoreCard } from '../chores/chore-card';
 import { BillsWaiting } from '../expenses/bills/bills-waiting';
 import { DraftsWaiting } from '../expenses/drafts-waiting';
 import { ResplitPrompt } from '../expenses/resplit/resplit-prompt';
+import { PartingQuestion } from '../expenses/settling/parting-question';
 import { InstallOffer } from '../install/install-offer';
 import { PeopleCards } from '../people/home-cards';
 import { PollCard } from '../polls/poll-card';
@@ -143,6 +144,7 @@ export function HomeScreen(): ReactNode {
       />
       <DraftsWaiting />
       <NoticesPanel />
+      <PartingQuestion />
       <BillsWaiting />
       <ResplitPrompt />
       <EmptyRoomCards onPress={() => navigation.navigate('Rooms')} />

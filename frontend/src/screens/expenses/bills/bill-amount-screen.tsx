@@ -1,6 +1,7 @@
 import {
   asksForAmount,
   formatDay,
+  isStandingOrder,
   readPositiveAmount,
   type RecurringBill,
 } from '@flatmate/core';
@@ -23,6 +24,7 @@ import type { ScreenProps } from '../../../navigation/types';
 import { DeadEnd } from '../../dead-end';
 import { AmountField } from '../form/amount-field';
 import { amountText } from '../form/cost-form';
+import { OrderQuestion } from '../standing-orders/order-question';
 import { useWording } from '../wording';
 import { BillPreview } from './bill-preview';
 
@@ -93,6 +95,7 @@ export function BillAmountScreen({
         known.id === route.params.billId && asksForAmount(known, today),
     ),
   );
+  if (bill && isStandingOrder(bill)) return <OrderQuestion order={bill} />;
   return bill ? (
     <AmountForm bill={bill} />
   ) : (

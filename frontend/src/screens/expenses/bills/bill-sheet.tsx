@@ -1,14 +1,15 @@
 import {
   asksForAmount,
   describeCover,
+  describeMethod,
   describeSchedule,
   formatDay,
+  isStandingOrder,
   listInWords,
   mayAnswerBill,
-  mayChangeCost,
-  describeMethod,
-  payerIdsOf,
+  mayChangeBill,
   REVIEW_CAUSES,
+  t,
   type RecurringBill,
 } from '@flatmate/core';
 import type { ReactNode } from 'react';
@@ -22,6 +23,7 @@ import {
   showToast,
   Text,
 } from '../../../components';
+import { describeOrder } from '../standing-orders/order-words';
 import { useAuthority, useWording } from '../wording';
 import { BillPreview } from './bill-preview';
 import { sharersOf } from './bill-words';
@@ -36,10 +38,19 @@ function Terms({ bill }: { bill: RecurringBill }): ReactNode {
   const wording = useWording();
   const today = useToday();
   const { covers, endDay, review } = bill;
+  const payerIds = bill.payers?.map(({ userId }) => userId) ?? [bill.payerId];
+  const names = listInWords(payerIds.map(wording.nameOf));
   const sentences = [
     describeSchedule(bill) +
       (endDay ? `, until ${formatDay(endDay, today)}` : ''),
-    `Paid by ${listInWords(payerIdsOf(bill).map(wording.object))}, and split ${describeMethod(bill)} among ${sharersOf(bill, wording)}`,
+    ...(isStandingOrder(bill)
+      ? [describeOrder(bill, wording)]
+      : [
+          bill.kind === 'refund'
+            ? t('Received by {names}', { names })
+            : t('Paid by {names}', { names }),
+          `Split ${describeMethod(bill)} among ${sharersOf(bill, wording)}`,
+        ]),
     covers && `It covers ${describeCover(covers)}`,
     bill.amountMinor === null && 'It asks for the amount each time',
     review && `${REVIEW_CAUSES[review.reason]}, so it waits for a review`,
@@ -55,7 +66,7 @@ export function BillSheet({
   const { nameOf } = useWording();
   const today = useToday();
   const authority = useAuthority();
-  const mayChange = mayChangeCost(bill, authority);
+  const mayChange = mayChangeBill(bill, authority);
   const pauseOrResume = usePauseOrResumeBill();
   const stop = useStopBill();
   const { description, status } = bill;
@@ -120,9 +131,11 @@ export function BillSheet({
           it.
         </Text>
       )}
-      {bill.amountMinor !== null && status !== 'ended' && (
-        <BillPreview bill={bill} amountMinor={bill.amountMinor} />
-      )}
+      {bill.amountMinor !== null &&
+        status !== 'ended' &&
+        !isStandingOrder(bill) && (
+          <BillPreview bill={bill} amountMinor={bill.amountMinor} />
+        )}
     </Sheet>
   );
 }

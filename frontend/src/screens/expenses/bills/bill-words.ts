@@ -2,6 +2,7 @@ import {
   asksForAmount,
   formatDay,
   listInWords,
+  t,
   type Day,
   type RecurringBill,
 } from '@flatmate/core';
@@ -15,7 +16,11 @@ export function sharersOf(bill: RecurringBill, { object }: Wording): string {
 }
 
 export function standingOf(bill: RecurringBill, today: Day): string {
-  if (asksForAmount(bill, today)) return 'needs an amount';
+  if (asksForAmount(bill, today)) {
+    return bill.amountMinor === null
+      ? t('needs an amount')
+      : t('needs an answer');
+  }
   return {
     active: `next ${formatDay(bill.dueDay, today)}`,
     paused: 'paused',

@@ -1,9 +1,16 @@
-import { asksForAmount, describeSchedule } from '@flatmate/core';
+import {
+  asksForAmount,
+  describeSchedule,
+  isStandingOrder,
+  t,
+  unmatchedShareOf,
+} from '@flatmate/core';
 import { useState, type ReactNode } from 'react';
 import { useSection, useToday } from '../../../api/flat';
 import { Card, EmptyState, ListScreen, Text } from '../../../components';
 import type { ScreenProps } from '../../../navigation/types';
 import { FigureRow } from '../figures';
+import { describeOrder } from '../standing-orders/order-words';
 import { useWording } from '../wording';
 import { BillSheet } from './bill-sheet';
 import { sharersOf, standingOf } from './bill-words';
@@ -22,6 +29,12 @@ export function BillsScreen({ navigation }: ScreenProps<'Bills'>): ReactNode {
           label: 'Add bill',
           onPress: () => navigation.navigate('BillEditor'),
         }}
+        links={[
+          {
+            label: t('Add standing order'),
+            onPress: () => navigation.navigate('StandingOrder'),
+          },
+        ]}
         ListEmptyComponent={
           <EmptyState
             icon="calendar-sync-outline"
@@ -32,7 +45,11 @@ export function BillsScreen({ navigation }: ScreenProps<'Bills'>): ReactNode {
           <Card onPress={() => setOpenId(bill.id)}>
             <FigureRow
               label={bill.description}
-              detail={describeSchedule(bill)}
+              detail={
+                bill.kind === 'refund'
+                  ? `${t('Income')} · ${describeSchedule(bill)}`
+                  : describeSchedule(bill)
+              }
               amount={
                 bill.amountMinor === null
                   ? 'Varies'
@@ -43,7 +60,13 @@ export function BillsScreen({ navigation }: ScreenProps<'Bills'>): ReactNode {
                 bill.review || asksForAmount(bill, today) ? 'negative' : 'muted'
               }
             />
-            <Text tone="muted">Shared by {sharersOf(bill, wording)}</Text>
+            {isStandingOrder(bill) ? (
+              <Text tone={unmatchedShareOf(bill) ? 'negative' : 'muted'}>
+                {describeOrder(bill, wording)}
+              </Text>
+            ) : (
+              <Text tone="muted">Shared by {sharersOf(bill, wording)}</Text>
+            )}
           </Card>
         )}
       />

@@ -1,4 +1,4 @@
-import { formatDay, REVIEW_CAUSES } from '@flatmate/core';
+import { formatDay, REVIEW_CAUSES, t } from '@flatmate/core';
 import type { ReactNode } from 'react';
 import { useBillsToReview } from '../../../api/bills';
 import { useToday } from '../../../api/flat';
@@ -9,7 +9,7 @@ import { useAppNavigation } from '../../../navigation/hooks';
 export function BillsWaiting(): ReactNode {
   const navigation = useAppNavigation();
   const today = useToday();
-  return useBillsToReview().map(({ id, description, dueDay, review }) =>
+  return useBillsToReview().map(({ id, kind, description, dueDay, review }) =>
     review ? (
       <Card
         key={id}
@@ -24,7 +24,11 @@ export function BillsWaiting(): ReactNode {
       <Card
         key={id}
         icon="receipt-text-outline"
-        title={`How much is “${description}”?`}
+        title={
+          kind === 'settlement'
+            ? t('Was “{description}” paid twice?', { description })
+            : t('How much is “{description}”?', { description })
+        }
         subtitle={`Due ${formatDay(dueDay, today)}`}
         right={<Chevron />}
         onPress={() => navigation.navigate('BillAmount', { billId: id })}
