@@ -8,6 +8,7 @@ import {
   phrase,
   plainMoneyFormat,
   RuleError,
+  withEveningAsPayments,
   type Category,
   type ImportOptions,
   type ImportPreview,
@@ -76,7 +77,7 @@ async function siftRows(
   for await (const page of entriesByDate(db, { flat, ...within })) {
     const entries = page.filter(({ potId }) => !potId);
     known.addEntries(
-      entries.filter(({ deletedAt }) => !deletedAt),
+      withEveningAsPayments(entries.filter(({ deletedAt }) => !deletedAt)),
       memberIds,
     );
     const imported = entries.filter(({ importId }) => importId);
@@ -91,7 +92,8 @@ async function siftRows(
         lacksCategory:
           entry.kind !== 'settlement' && !entry.category && !entry.deletedAt,
       };
-      for (const content of [firstVersions.get(entry.id), entry]) {
+      const asIfCounted = { ...entry, deletedAt: null };
+      for (const content of [firstVersions.get(entry.id), asIfCounted]) {
         if (content) known.addArrival(arrival, content, memberIds);
       }
     }

@@ -58,6 +58,8 @@ describe('the preview', () => {
       problems: [
         {
           kind: 'currency',
+          code: 'rowOtherCurrency',
+          params: { currency: 'CHF', ours: 'EUR' },
           row: 3,
           description: 'Tea',
           message: 'It is in CHF, and this flat counts in EUR',
@@ -66,6 +68,7 @@ describe('the preview', () => {
       totals: 'agree',
       rows: { new: 1, known: 0, withoutEffect: 0, leftOut: 1 },
       lookalikeRows: 0,
+      categorisedRows: 0,
       dates: { first: '2026-11-01', last: '2026-11-01' },
     });
     expect(await ana.sync()).toEqual(before);

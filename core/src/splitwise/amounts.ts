@@ -95,7 +95,7 @@ export function amountReader(
     if (amountMinor !== undefined) {
       return unsigned === undefined ? amountMinor : 0 - amountMinor;
     }
-    if (!/\d/.test(cell)) return notAnAmount(cell);
+    if (!/^[^-]*\d/.test(unsigned ?? text)) return notAnAmount(cell);
     return phrase('rowUnfitAmount', '“{cell}” does not fit. {reason}', {
       cell: excerptOf(cell),
       // Read again, in the reader's language.

@@ -81,6 +81,7 @@ describe('reading a Splitwise file', () => {
         {
           date: '2026-01-03',
           description: 'Rent',
+          category: 'rent',
           isPayment: false,
           costMinor: 145000,
           cells: [96666, -48333, -48333],
@@ -91,6 +92,7 @@ describe('reading a Splitwise file', () => {
           isPayment: false,
           costMinor: 1250,
           cells: [-625, 625, 0],
+          category: 'groceries',
         },
         {
           date: '2026-03-04',

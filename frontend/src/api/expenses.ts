@@ -62,7 +62,7 @@ export function useStatement(
   );
 }
 
-/** A recent entry comes with the sync, so it shows at once and offline; its edits need the server. */
+/** A recent entry comes with the sync, so it shows at once and offline; its edits, comments and photos need the server. */
 export function useEntry(id: string): {
   entry: Entry | undefined;
   detail: UseQueryResult<EntryDetail>;
@@ -77,7 +77,9 @@ export function useEntry(id: string): {
         path: `/ledger/entries/${encodeURIComponent(id)}`,
       }),
     enabled:
-      !synced || (synced.kind !== 'settlement' && synced.editedAt !== null),
+      !synced ||
+      !!(synced.commentCount ?? synced.photoCount) ||
+      (synced.kind !== 'settlement' && synced.editedAt !== null),
   });
   return { entry: synced ?? detail.data?.entry, detail };
 }

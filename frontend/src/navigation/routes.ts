@@ -1,4 +1,4 @@
-import { msg } from '@flatmate/core';
+import { msg, type HistoryQuery } from '@flatmate/core';
 
 export interface Route<Params> {
   /** A `msg`. */
@@ -82,7 +82,8 @@ export const FLAT_ROUTES = {
   AddExpense: route<ExpenseStart | undefined>('expenses/new', (start) => (start?.refundOf ? msg('Add refund') : msg('Add expense'))),
   Entry: route<With<'entryId'>>('expenses/entries/:entryId', msg('Details')),
   EditExpense: route<With<'entryId'>>('expenses/entries/:entryId/edit', msg('Edit expense')),
-  SearchHistory: route<{ potId?: string } | undefined>('expenses/search', msg('Search history')),
+  Spending: route('expenses/spending', msg('Spending')),
+  SearchHistory: route<Omit<HistoryQuery, 'cursor' | 'text'> | undefined>('expenses/search', msg('Search history')),
   Resplit: route('expenses/resplit', msg('Re-split')),
   Statement: route<With<'userId'> & { potId?: string }>('expenses/statements/:userId', msg('Statement')),
   PaymentPlan: route('expenses/plan', msg('Payment plan')),

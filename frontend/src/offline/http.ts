@@ -61,6 +61,7 @@ export function createSend(serverUrl: string, token?: string): Send {
         url: request.path,
         params: request.query,
         data: request.body,
+        responseType: request.responseType,
         timeout: request.timeoutMs ?? TIMEOUT_MS,
         headers: {
           'Accept-Language': currentLanguage(),

@@ -8,6 +8,8 @@ export interface ApiRequest {
   body?: unknown;
   /** For a body that is a file's bytes rather than JSON. */
   contentType?: string;
+  /** For an answer that is a file's bytes. */
+  responseType?: 'blob';
   timeoutMs?: number;
   idempotencyKey?: string;
 }

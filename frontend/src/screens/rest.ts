@@ -22,6 +22,7 @@ export { StartPotScreen } from './expenses/pots/start-pot-screen';
 export { ResplitScreen } from './expenses/resplit/resplit-screen';
 export { PaymentPlanScreen } from './expenses/settling/plan-screen';
 export { SettleUpScreen } from './expenses/settling/settle-up-screen';
+export { SpendingScreen } from './expenses/spending/spending-screen';
 export { StandingOrderScreen } from './expenses/standing-orders/order-form';
 export { ImportExportScreen } from './import/import-export-screen';
 export { ImportPreviewScreen } from './import/preview-screen';

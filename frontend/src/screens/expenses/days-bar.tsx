@@ -1,4 +1,9 @@
-import { countOf, dayCountOf, daysBetween, type DaySpan } from '@flatmate/core';
+import {
+  dayCountOf,
+  daysBetween,
+  describeDayCount,
+  type DaySpan,
+} from '@flatmate/core';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Row, Text, useMemberColor } from '../../components';
@@ -7,13 +12,14 @@ import { makeStyles, useColors } from '../../theme';
 const useStyles = makeStyles((colors) => ({
   track: {
     flex: 1,
+    minWidth: 48,
     height: 8,
     borderRadius: 4,
     overflow: 'hidden',
     backgroundColor: colors.line,
   },
   span: { position: 'absolute', top: 0, bottom: 0, minWidth: 1 },
-  count: { minWidth: 56, textAlign: 'right' },
+  count: { minWidth: 44, textAlign: 'right' },
 }));
 
 interface DaysBarProps {
@@ -38,7 +44,7 @@ export const DaysBar = memo(function DaysBar({
   const percent = (dayCount: number) =>
     `${(100 * dayCount) / length}%` as const;
   return (
-    <Row>
+    <Row gap={6}>
       <View aria-hidden style={styles.track}>
         {days.map((span) => (
           <View
@@ -55,7 +61,7 @@ export const DaysBar = memo(function DaysBar({
         ))}
       </View>
       <Text variant="caption" tone="muted" tabular style={styles.count}>
-        {countOf(dayCountOf(days), 'day')}
+        {describeDayCount(days)}
       </Text>
     </Row>
   );

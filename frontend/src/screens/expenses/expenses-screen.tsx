@@ -1,3 +1,4 @@
+import { t } from '@flatmate/core';
 import type { ReactNode } from 'react';
 import { Column, EmptyState } from '../../components';
 import { useAppNavigation } from '../../navigation/hooks';
@@ -7,7 +8,10 @@ import { SummaryPanel } from './balances/summary-panel';
 import { BillsWaiting } from './bills/bills-waiting';
 import { MonthList } from './history/month-list';
 import { useRecentHistory } from './history/use-recent-history';
+import { PotTiles } from './pots/pot-tiles';
 import { ResplitPrompt } from './resplit/resplit-prompt';
+import { CentsOffer } from './settling/cents-offer';
+import { PartingQuestion } from './settling/parting-question';
 
 export function ExpensesScreen(): ReactNode {
   const navigation = useAppNavigation();
@@ -17,19 +21,25 @@ export function ExpensesScreen(): ReactNode {
     <MonthList
       {...history}
       add={{
-        label: 'Add expense',
+        label: t('Add expense'),
         onPress: () => navigation.navigate('AddExpense'),
       }}
       links={[
         {
-          icon: 'calendar-sync-outline',
-          label: 'Bills',
-          accessibilityLabel: 'Recurring bills',
+          label: t('Bills'),
+          accessibilityLabel: t('Recurring bills'),
           onPress: () => navigation.navigate('Bills'),
         },
+        {
+          label: t('Pots|of money'),
+          onPress: () => navigation.navigate('Pots'),
+        },
         hasEntries && {
-          icon: 'magnify',
-          label: 'Search',
+          label: t('Spending'),
+          onPress: () => navigation.navigate('Spending'),
+        },
+        hasEntries && {
+          label: t('Search'),
           onPress: () => navigation.navigate('SearchHistory'),
         },
       ]}
@@ -37,14 +47,17 @@ export function ExpensesScreen(): ReactNode {
         <Column style={{ marginBottom: SPACE.page }}>
           <BillsWaiting />
           <ResplitPrompt />
+          <PartingQuestion />
           {hasEntries && <SummaryPanel />}
           {hasEntries && <BalancesPanel />}
+          <PotTiles />
+          <CentsOffer />
         </Column>
       }
       empty={
         <EmptyState
           icon="wallet-outline"
-          hint="No expenses yet. Add what you paid for."
+          hint={t('No expenses yet. Add what you paid for.')}
         />
       }
     />

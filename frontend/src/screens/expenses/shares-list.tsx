@@ -1,16 +1,21 @@
 import {
+  describeWeight,
   explainShares,
   listInWords,
   remaindersOf,
   sumOf,
+  t,
   type Cost,
   type CostItem,
+  type CostWords,
+  type Sharer,
 } from '@flatmate/core';
 import type { ReactNode } from 'react';
-import { Column, Text } from '../../components';
+import { Column } from '../../components';
 import { useCostWords } from './cost-words';
-import { DaysBar } from './days-bar';
-import { FigureRow, Rule } from './figures';
+import { FigureRow } from './figures';
+import { ShareLine } from './share-line';
+import { SharesBar } from './shares-bar';
 import { useWording, type Wording } from './wording';
 
 /** Each person's share as it is written, with a star before those that the one footnote is about. */
@@ -28,10 +33,12 @@ export function writtenShares(
   );
   const leftMinor = sumOf(remainders);
   if (leftMinor === 0) return { shares };
-  const each = cost.items ? ' from each uneven part' : ' each';
   return {
     shares,
-    footnote: `* Rounding down leaves ${money(leftMinor)}, which goes to whoever joined the flat first${leftMinor > 1 ? `, ${money(1)}${each}` : ''}.`,
+    footnote: t(
+      '* The {amount} left by rounding goes to whoever joined first.',
+      { amount: money(leftMinor) },
+    ),
   };
 }
 
@@ -42,52 +49,75 @@ export function ItemRow({
   item: CostItem;
   place: number;
 }): ReactNode {
-  const { money, object } = useWording();
+  const { money, nameOf } = useWording();
   return (
     <FigureRow
-      label={item.description ?? `Item ${place + 1}`}
-      detail={`For ${listInWords(item.userIds.map(object))}`}
+      label={item.description ?? t('Item {number}', { number: place + 1 })}
+      detail={t('For {people}', {
+        people: listInWords(item.userIds.map(nameOf)),
+      })}
       amount={money(item.amountMinor)}
     />
   );
 }
 
-/** Who shares an expense or a bill, and how each share comes about. */
+/** Their rooms, or their weight where someone chose it. */
+function basisOf(
+  cost: Cost,
+  { weight, days = [] }: Partial<Sharer>,
+  words: CostWords,
+): string | undefined {
+  if (cost.byRoom) {
+    const names = days.flatMap(
+      ({ roomId }) => cost.rooms?.find(({ id }) => id === roomId)?.name ?? [],
+    );
+    return listInWords([...new Set(names)]);
+  }
+  return weight && !cost.byItems && !('refundOf' in cost)
+    ? describeWeight(weight, cost.weightDecimals, words)
+    : undefined;
+}
+
+/** Who shares an expense or a bill. A tap on someone shows how their share comes about. */
 export function SharesList({ cost }: { cost: Cost }): ReactNode {
-  const wording = useWording();
-  const sentences = explainShares(cost, useCostWords());
-  const { shares, footnote } = writtenShares(cost, wording);
-  const { period, participants } = cost;
-  const isAlike = cost.splitMethod === 'equal' && !participants;
+  const words = useCostWords();
+  const sentences = explainShares(cost, words);
+  const remainders = remaindersOf(cost);
+  const unworked =
+    'evensCents' in cost
+      ? t('This makes up for the cents that rounding gave or spared them.')
+      : t('Entered as an exact amount.');
   return (
     <>
-      {isAlike && (
-        <Text tone="muted" tabular>
-          {sentences[0]} each
-        </Text>
-      )}
-      {cost.shares.map(({ userId }, place) => {
-        const days = participants?.find(
-          (known) => known.userId === userId,
-        )?.days;
-        return (
-          <Column key={userId} gap={4} testID="share">
-            <FigureRow
-              label={wording.subject(userId)}
-              amount={shares[userId] ?? ''}
+      <SharesBar shares={cost.shares} />
+      <Column gap={0}>
+        {cost.shares.map((share, place) => {
+          const { userId } = share;
+          const sharer: Partial<Sharer> =
+            cost.participants?.find((known) => known.userId === userId) ??
+            share;
+          const workings = [sentences[place] ?? unworked];
+          const leftMinor = remainders[place];
+          if (leftMinor) {
+            workings.push(
+              t(
+                'Plus {amount} left by rounding, which goes to whoever joined first.',
+                { amount: words.money(leftMinor) },
+              ),
+            );
+          }
+          return (
+            <ShareLine
+              key={userId}
+              {...{ userId, workings }}
+              amount={words.money(share.shareMinor)}
+              basis={basisOf(cost, sharer, words)}
+              period={cost.period}
+              days={sharer.days}
             />
-            {period && days && <DaysBar {...{ userId, period, days }} />}
-            {!isAlike && sentences[place] !== undefined && (
-              <Text tone="muted" tabular>
-                {sentences[place]}
-              </Text>
-            )}
-          </Column>
-        );
-      })}
-      <Rule />
-      <FigureRow bold label="Total" amount={wording.money(cost.amountMinor)} />
-      {footnote !== undefined && <Text tone="muted">{footnote}</Text>}
+          );
+        })}
+      </Column>
     </>
   );
 }

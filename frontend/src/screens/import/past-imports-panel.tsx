@@ -1,8 +1,9 @@
-import { countOf, dayAt, formatDay, t, type Import } from '@flatmate/core';
+import { dayAt, formatDay, t, type Import } from '@flatmate/core';
 import { useState, type ReactNode } from 'react';
 import { useFlat, useIsAdmin, useNameOf, useToday } from '../../api/flat';
 import { useImports } from '../../api/imports';
 import { Button, Card, ErrorState, Panel } from '../../components';
+import { joinParts } from '../wording';
 import { ImportProgress } from './import-progress';
 import { UndoSheet } from './undo-sheet';
 
@@ -34,7 +35,13 @@ function PastImport(past: Import): ReactNode {
   ) : (
     <Card
       title={past.fileName}
-      subtitle={`${countOf(past.rowCount, 'row')} · ${day} · ${importer}`}
+      subtitle={joinParts(
+        t('{count, plural, one {# row} other {# rows}}', {
+          count: past.rowCount,
+        }),
+        day,
+        importer,
+      )}
       action={isAdmin && <UndoButton {...past} />}
     />
   );

@@ -1,76 +1,140 @@
-import { FORMER_FLATMATE, type FlatSnapshot } from '@flatmate/core';
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { useSection, useSnapshotDigest } from '../../../api/flat';
 import {
-  Avatar,
-  Card,
-  Column,
-  listedName,
-  Panel,
-  Row,
-  Text,
-  Touchable,
-} from '../../../components';
+  linesOf,
+  sideOf,
+  standingOf,
+  t,
+  type FlatSnapshot,
+  type PlannedPayment,
+} from '@flatmate/core';
+import { useState, type ReactNode } from 'react';
+import { useSection, useSnapshotDigest } from '../../../api/flat';
+import { Button, listedName, Row, Text, Touchable } from '../../../components';
+import { Box } from '../../../drawing/elements';
 import { useAppNavigation } from '../../../navigation/hooks';
-import { toneOf, useWording } from '../wording';
+import { makeStyles, RADIUS, raised } from '../../../theme';
+import { joinParts } from '../../wording';
+import { PlanLine } from '../settling/plan-lines';
+import { netCaption, toneOf, useWording } from '../wording';
+import { NetBar } from './net-bar';
 
-const styles = StyleSheet.create({
-  tile: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 8,
-    minWidth: '50%',
-    maxWidth: '100%',
-    paddingVertical: 3,
-    paddingRight: 6,
+/** Past these, the history would be out of reach. */
+const MOST_ROWS = 12;
+
+const useStyles = makeStyles((colors) => ({
+  card: {
+    paddingHorizontal: 12,
+    paddingVertical: 2,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.card,
+    ...raised(colors),
   },
-  words: { flexGrow: 1, flexShrink: 1 },
-});
+  whole: { flex: 1 },
+  who: { flexGrow: 1, flexShrink: 1, flexBasis: 180 },
+  end: { marginLeft: 'auto', maxWidth: '100%' },
+  chart: { minWidth: 112 },
+}));
 
+/** The name of a deleted account says so itself. */
 function selectLeaverIds({ members }: FlatSnapshot): string[] {
   return members
-    .filter(({ status }) => status === 'left')
+    .filter(
+      ({ status, hasAccount, nameOnly }) =>
+        status === 'left' && (hasAccount || nameOnly),
+    )
     .map(({ userId }) => userId);
 }
 
-/** Two to a row where the names allow, so that a flat of twelve still leaves the history in reach. */
-export function BalancesPanel(): ReactNode {
+interface BalanceRowProps {
+  userId: string;
+  name: string;
+  netMinor: number;
+  largestMinor: number;
+  /** What the plan has this person and me pay each other. */
+  line: PlannedPayment | undefined;
+}
+
+function BalanceRow({
+  userId,
+  name,
+  netMinor,
+  largestMinor,
+  line,
+}: BalanceRowProps): ReactNode {
   const navigation = useAppNavigation();
-  const { balances } = useSection('ledger');
-  const leaverIds = useSnapshotDigest(selectLeaverIds);
-  const { myId, nameOf, net } = useWording();
+  const styles = useStyles();
+  const net = useWording().net(netMinor);
   return (
-    <Panel title="Balances" subtitle="+ is owed, − owes. Tap for a statement.">
-      <Card>
+    <Row wrap gap={0} testID="balance">
+      {line && (
+        <Box style={styles.who}>
+          <PlanLine line={line} isNarrow />
+        </Box>
+      )}
+      <Touchable
+        aria-label={joinParts(
+          t('Statement of {name}', { name }),
+          net,
+          netCaption(netMinor),
+        )}
+        onPress={() => navigation.navigate('Statement', { userId })}
+        style={line ? styles.end : styles.whole}
+      >
         <Row wrap gap={0}>
-          {balances.map(({ userId, netMinor }) => {
-            const name = nameOf(userId);
-            const hasLeft =
-              leaverIds.includes(userId) && !name.startsWith(FORMER_FLATMATE);
-            return (
-              <Touchable
-                key={userId}
-                testID="balance"
-                accessibilityHint="Opens the statement"
-                onPress={() => navigation.navigate('Statement', { userId })}
-                style={styles.tile}
-              >
-                <Avatar userId={userId} name={name} size={32} />
-                <Column gap={0} style={styles.words}>
-                  <Text>
-                    {listedName(name, userId === myId)}
-                    {hasLeft && ' (left)'}
-                  </Text>
-                  <Text variant="title" tabular tone={toneOf(netMinor)}>
-                    {net(netMinor)}
-                  </Text>
-                </Column>
-              </Touchable>
-            );
-          })}
+          {!line && <Text>{name}</Text>}
+          <Box style={[styles.chart, styles.end]}>
+            <Text tabular centered tone={toneOf(netMinor)}>
+              {net}
+            </Text>
+            <NetBar fraction={netMinor / largestMinor} />
+          </Box>
         </Row>
-      </Card>
-    </Panel>
+      </Touchable>
+    </Row>
+  );
+}
+
+/** Everyone's net as a bar, beside what they owe me or I owe them. Two who settle together share a row. */
+export function BalancesPanel(): ReactNode {
+  const styles = useStyles();
+  const ledger = useSection('ledger');
+  const { balances, plan, couples } = ledger;
+  const leaverIds = useSnapshotDigest(selectLeaverIds);
+  const { myId, sideName } = useWording(couples);
+  const [showsAll, setShowsAll] = useState(false);
+  const myLines = linesOf(plan, myId, couples);
+  const rows = balances.flatMap(({ userId }) => {
+    const side = sideOf(userId, couples);
+    if (side[0] !== userId) return [];
+    const isMine = side.includes(myId);
+    const name = sideName(userId);
+    return {
+      userId: isMine ? myId : userId,
+      name: leaverIds.includes(userId)
+        ? t('{name} (left)', { name })
+        : listedName(name, isMine && side.length === 1),
+      netMinor: standingOf(ledger, userId),
+      line: myLines.find(
+        ({ fromId, toId }) => !isMine && [fromId, toId].includes(userId),
+      ),
+    };
+  });
+  const largestMinor = Math.max(
+    1,
+    ...rows.map(({ netMinor }) => Math.abs(netMinor)),
+  );
+  const shown = showsAll ? rows : rows.slice(0, MOST_ROWS);
+  return (
+    <Box role="group" aria-label={t('Balances')} style={styles.card}>
+      {shown.map((row) => (
+        <BalanceRow key={row.userId} {...row} largestMinor={largestMinor} />
+      ))}
+      {shown.length < rows.length && (
+        <Button
+          kind="text"
+          label={t('Show everyone')}
+          onPress={() => setShowsAll(true)}
+        />
+      )}
+    </Box>
   );
 }

@@ -1,52 +1,62 @@
-import { balanceOf, linesOf } from '@flatmate/core';
+import { standingOf, t } from '@flatmate/core';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSection } from '../../../api/flat';
-import { Button, Panel, Row, Text } from '../../../components';
+import { useOffered } from '../../../api/offers';
+import { Button, Column, Row, Text } from '../../../components';
 import { useAppNavigation } from '../../../navigation/hooks';
-import { Headline } from '../figures';
-import { PlanLines } from '../settling/plan-lines';
-import { toneOf, useWording } from '../wording';
+import { SPACE } from '../../../theme';
+import { myStanding, toneOf, useWording } from '../wording';
 
 const styles = StyleSheet.create({
-  button: { flexGrow: 1, alignSelf: 'stretch' },
+  standing: { maxWidth: '100%', paddingLeft: 12 },
+  amount: { fontSize: 26, lineHeight: 30 },
+  buttons: { maxWidth: '100%', marginLeft: 'auto' },
 });
 
-/** My net, and every line of the plan that makes it up. */
+/** Where I stand, and how to settle it. */
 export function SummaryPanel(): ReactNode {
   const navigation = useAppNavigation();
-  const { balances, plan } = useSection('ledger');
-  const { myId, money, standing } = useWording();
-  const netMinor = balanceOf(balances, myId);
+  const ledger = useSection('ledger');
+  const { myId, money } = useWording();
+  const netMinor = standingOf(ledger, myId);
+  const isInDoubt = useOffered(myId) !== 0 && netMinor === 0;
   return (
-    <Panel>
-      <Row wrap spread>
-        <Text variant="heading" role="heading" aria-level={2}>
-          {standing(myId, netMinor)}
+    <Row wrap gap={SPACE.tight}>
+      <Column gap={0} style={styles.standing}>
+        <Text
+          variant={netMinor === 0 ? 'heading' : 'body'}
+          role="heading"
+          aria-level={2}
+        >
+          {isInDoubt ? t('Even for now') : myStanding(netMinor)}
         </Text>
         {netMinor !== 0 && (
-          <Headline
-            amount={money(Math.abs(netMinor))}
+          <Text
+            variant="display"
+            tabular
             tone={toneOf(netMinor)}
-          />
+            maxFontSizeMultiplier={1.5}
+            style={styles.amount}
+          >
+            {money(Math.abs(netMinor))}
+          </Text>
         )}
-      </Row>
-      <PlanLines lines={linesOf(plan, myId)} />
-      <Row wrap>
-        <Button
-          label="Settle up"
-          style={styles.button}
-          onPress={() => navigation.navigate('SettleUp')}
-        />
-        {plan.length > 0 && (
+      </Column>
+      <Row wrap gap={SPACE.tight} style={styles.buttons}>
+        {ledger.plan.length > 0 && (
           <Button
-            kind="tonal"
-            label="Payment plan"
-            style={styles.button}
+            kind="text"
+            label={t('Plan|the payment plan')}
+            accessibilityLabel={t('Payment plan')}
             onPress={() => navigation.navigate('PaymentPlan')}
           />
         )}
+        <Button
+          label={t('Settle up')}
+          onPress={() => navigation.navigate('SettleUp')}
+        />
       </Row>
-    </Panel>
+    </Row>
   );
 }

@@ -173,6 +173,7 @@ export function BillForm({ bill }: { bill?: RecurringBill }): ReactNode {
     problem: outlook?.problem ?? null,
     consequence: outlook?.consequence,
     hasFixedBooks: !!bill,
+    isNew: !bill,
     offersLastSplit: false,
     costOf(reading) {
       const { amountMinor } = reading.input;

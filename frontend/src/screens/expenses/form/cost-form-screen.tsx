@@ -15,13 +15,16 @@ import { useFlat } from '../../../api/flat';
 import { usePots } from '../../../api/pots';
 import {
   Chip,
+  Column,
   FormScreen,
+  Row,
   Text,
   TextField,
   type Submission,
 } from '../../../components';
 import { useWording } from '../wording';
 import { AmountFields } from './amount-fields';
+import { CategoryButton } from './category-button';
 import { readCost, type CostDraft, type CostReading } from './cost-draft';
 import { previewCost } from './cost-preview';
 import { ItemsPart } from './items-part';
@@ -89,6 +92,7 @@ export interface Occasion {
   hasFixedBooks: boolean;
   /** A refund that can be split as its expense was. */
   hasExpense?: boolean;
+  isNew: boolean;
   offersLastSplit: boolean;
   /** What the server would make of the form. It throws what the server would refuse. */
   costOf: (reading: CostReading) => Cost | undefined;
@@ -106,6 +110,7 @@ interface CostFormScreenProps<Draft extends CostDraft> {
   dayField?: ReactNode;
   /** Further fields, above "More". */
   children?: ReactNode;
+  besideMore?: ReactNode;
   /** Come first under "More". */
   moreOptions: (MoreOption | false)[];
   /** A split by room needs a period. */
@@ -275,6 +280,7 @@ export function CostFormScreen<Draft extends CostDraft>({
         label={t('Description')}
         placeholder={slots.placeholder}
         autoFocus={formState.defaultValues?.description === ''}
+        right={<CategoryButton form={form} isNew={occasion.isNew} />}
         returnKeyType="next"
         onSubmitEditing={() => setFocus('amount')}
       />
@@ -306,7 +312,12 @@ export function CostFormScreen<Draft extends CostDraft>({
         />
       )}
       {note !== null && <NotePart form={form} />}
-      <MoreRow options={options} />
+      <Row gap={4}>
+        <Column grow>
+          <MoreRow options={options} />
+        </Column>
+        {slots.besideMore}
+      </Row>
       <SplitEditor
         {...{ people, cost, roster, choices }}
         draft={split}

@@ -4,6 +4,7 @@ import {
   editExpense,
   expenseFrom,
   leaversOn,
+  LIMITS,
   peopleIn,
   required,
   t,
@@ -24,6 +25,7 @@ import {
 } from '../../../api/expenses';
 import { useMyId, useToday } from '../../../api/flat';
 import { useMoney } from '../../../api/money';
+import { sendPhotos } from '../../../api/photos';
 import {
   DayField,
   showToast,
@@ -33,6 +35,8 @@ import {
 import { useAppNavigation } from '../../../navigation/hooks';
 import { wentUnanswered } from '../../../offline/transport';
 import { newId } from '../../../platform/new-id';
+import type { PickedPhoto } from '../../../platform/photo-picker';
+import { CameraButton, PickedPhotos } from '../photos/picked-photos';
 import { readCost, type CostReading } from './cost-draft';
 import { costFormSchema } from './cost-form';
 import { CostFormScreen, type Occasion } from './cost-form-screen';
@@ -91,6 +95,7 @@ export function ExpenseForm({
     factsOf: contentOf,
     readLatest: fetchExpense,
   });
+  const [photos, setPhotos] = useState<PickedPhoto[]>([]);
   const [draftId] = useState(() => resuming?.id ?? newId());
   const { drafts, keep, drop } = useKeptDrafts();
   const isKept = drafts?.some(({ id }) => id === draftId) ?? false;
@@ -155,6 +160,7 @@ export function ExpenseForm({
     save,
     ({ id, description, amountMinor }) => {
       if (isKept) drop(draftId);
+      sendPhotos(id, photos);
       if (copying ?? refunding) navigation.popTo('Entry', { entryId: id });
       else navigation.goBack();
       showToast(
@@ -174,6 +180,7 @@ export function ExpenseForm({
     consequence: isKept ? t('Kept as a draft on this phone') : undefined,
     hasFixedBooks: !!earlier,
     hasExpense: !!refunding || opened.split.choice === 'byExpense',
+    isNew: !editing,
     offersLastSplit: !earlier,
     costOf(reading) {
       if (reading.input.amountMinor === null) return undefined;
@@ -186,11 +193,22 @@ export function ExpenseForm({
   return (
     <CostFormScreen
       {...{ form, occasion }}
-      submission={{ ...submission, isDirty: submission.isDirty && !isKept }}
+      submission={{
+        ...submission,
+        isDirty: (submission.isDirty && !isKept) || photos.length > 0,
+      }}
       people={whoCanBeNamed(books, leaverIds)}
       placeholder={t('Groceries')}
       dayField={<DayField control={control} name="date" label={t('Date')} />}
       onByRoom={addPeriod}
+      besideMore={
+        <CameraButton
+          room={
+            LIMITS.photosPerEntry - (editing?.photoCount ?? 0) - photos.length
+          }
+          onPicked={(more) => setPhotos([...photos, ...more])}
+        />
+      }
       moreOptions={[
         !typedPeriod && {
           label: t('Period'),
@@ -225,6 +243,7 @@ export function ExpenseForm({
         <PeriodQuestion period={copying.period} onChoose={setPeriod} />
       )}
       {isKept && <DraftKeeper id={draftId} control={control} />}
+      <PickedPhotos photos={photos} onChange={setPhotos} />
       {clashSheet}
     </CostFormScreen>
   );

@@ -9,7 +9,14 @@ import {
 import type { ReactNode } from 'react';
 import { useStrikeEntry } from '../../../api/expenses';
 import { useSection } from '../../../api/flat';
-import { Button, confirm, Row, showToast, Text } from '../../../components';
+import {
+  Button,
+  confirm,
+  IconButton,
+  Row,
+  showToast,
+  Text,
+} from '../../../components';
 import { useAppNavigation } from '../../../navigation/hooks';
 import { deleteAfterAsking } from '../../delete-after-asking';
 import { useAuthority, useWording } from '../wording';
@@ -57,7 +64,6 @@ export function EntryActions({ entry }: { entry: Entry }): ReactNode {
         {hasForm && canChange && (
           <Button
             {...ACTION}
-            icon="pencil-outline"
             label={t('Edit')}
             onPress={() =>
               navigation.navigate('EditExpense', { entryId: entry.id })
@@ -67,7 +73,6 @@ export function EntryActions({ entry }: { entry: Entry }): ReactNode {
         {hasForm && !entry.refundOf && (
           <Button
             {...ACTION}
-            icon="content-copy"
             label={t('Duplicate|make a copy')}
             onPress={() =>
               navigation.navigate('AddExpense', { duplicateOf: entry.id })
@@ -77,7 +82,6 @@ export function EntryActions({ entry }: { entry: Entry }): ReactNode {
         {isSpending(entry) && (
           <Button
             {...ACTION}
-            icon="cash-refund"
             label={t('Refund')}
             onPress={() =>
               navigation.navigate('AddExpense', { refundOf: entry.id })
@@ -85,11 +89,11 @@ export function EntryActions({ entry }: { entry: Entry }): ReactNode {
           />
         )}
         {canChange && (
-          <Button
-            kind="text"
-            destructive
+          <IconButton
+            icon="trash-can-outline"
+            tone="negative"
             label={isExpense ? t('Delete') : t('Void|cancel a payment')}
-            loading={strike.isPending}
+            disabled={strike.isPending}
             onPress={() =>
               void (isExpense ? askAndDelete(titleOf(entry)) : askAndVoid())
             }

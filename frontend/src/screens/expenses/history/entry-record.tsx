@@ -1,72 +1,79 @@
 import {
-  dayAt,
+  describeCause,
   describeChanges,
-  formatDay,
-  timeAt,
+  msg,
+  t,
   type EditRecord,
   type Entry,
 } from '@flatmate/core';
 import type { ReactNode } from 'react';
-import { useFlat, useToday } from '../../../api/flat';
-import { Card, Panel, Text } from '../../../components';
+import { Card, Panel, Text, type CardProps } from '../../../components';
+import { joinParts } from '../../wording';
 import { useCostWords } from '../cost-words';
 import { useWording } from '../wording';
+import { useMoment } from './use-moment';
 
-interface EntryRecordProps {
-  entry: Entry;
-  edits: EditRecord[];
-  /** Stands in for edits that have not loaded. */
-  children?: ReactNode;
-}
+const DEEDS = {
+  added: [msg('Added by you'), msg('Added by {name}')],
+  imported: [msg('Imported by you'), msg('Imported by {name}')],
+  edited: [msg('Edited by you'), msg('Edited by {name}')],
+  deleted: [msg('Deleted by you'), msg('Deleted by {name}')],
+  voided: [msg('Voided by you'), msg('Voided by {name}')],
+} as const;
 
-/** Who added, edited and deleted an entry, and when, oldest first. */
+/** Who edited and deleted an entry, oldest first, and where it came from. */
 export function EntryRecord({
   entry,
   edits,
-  children,
-}: EntryRecordProps): ReactNode {
-  const { object } = useWording();
+}: {
+  entry: Entry;
+  edits: EditRecord[];
+}): ReactNode {
+  const { myId, nameOf } = useWording();
   const words = useCostWords();
-  const { timeZone } = useFlat();
-  const today = useToday();
-  const when = (instant: string): string => {
-    const moment = new Date(instant);
-    return `${formatDay(dayAt(moment, timeZone), today)}, ${timeAt(moment, timeZone).slice(0, 5)}`;
+  const when = useMoment();
+  const by = (deed: keyof typeof DEEDS, userId: string): string =>
+    t(DEEDS[deed][userId === myId ? 0 : 1], { name: nameOf(userId) });
+  const headingOf = ({ editedBy, editedAt, causes }: EditRecord): CardProps => {
+    const [title, ...rest] = [
+      ...(causes ?? []).map((cause) => describeCause(cause, nameOf)),
+      by('edited', editedBy),
+      when(editedAt),
+    ];
+    return { title, subtitle: joinParts(...rest) };
   };
-  const isExpense = entry.kind !== 'settlement';
-  const origin =
-    isExpense && entry.billId
-      ? 'Posted by a recurring bill'
-      : `${entry.importId ? 'Imported' : 'Added'} by ${object(entry.createdBy)}`;
+  const isPayment = entry.kind === 'settlement';
+  const posted = isPayment
+    ? t('Posted by a standing order')
+    : t('Posted by a recurring bill');
+  const origin = entry.billId
+    ? posted
+    : by(entry.importId ? 'imported' : 'added', entry.createdBy);
   return (
-    <Panel title="Record">
-      <Card
-        icon="plus-circle-outline"
-        title={origin}
-        subtitle={when(entry.createdAt)}
-      />
-      {edits.map((edit, order) => (
-        <Card
-          key={order}
-          icon="pencil-outline"
-          title={`Edited by ${object(edit.editedBy)}`}
-          subtitle={when(edit.editedAt)}
-        >
-          {describeChanges(edit, words).map((change, place) => (
-            <Text key={place} tabular>
-              {change}
-            </Text>
+    <>
+      {(edits.length > 0 || entry.deletedAt !== null) && (
+        <Panel title={t('Changes')}>
+          {edits.map((edit, order) => (
+            <Card key={order} icon="pencil-outline" {...headingOf(edit)}>
+              {describeChanges(edit, words).map((change, place) => (
+                <Text key={place} tabular>
+                  {change}
+                </Text>
+              ))}
+            </Card>
           ))}
-        </Card>
-      ))}
-      {children}
-      {entry.deletedAt && entry.deletedBy && (
-        <Card
-          icon="trash-can-outline"
-          title={`${isExpense ? 'Deleted' : 'Voided'} by ${object(entry.deletedBy)}`}
-          subtitle={when(entry.deletedAt)}
-        />
+          {entry.deletedAt && entry.deletedBy && (
+            <Card
+              icon="trash-can-outline"
+              title={by(isPayment ? 'voided' : 'deleted', entry.deletedBy)}
+              subtitle={when(entry.deletedAt)}
+            />
+          )}
+        </Panel>
       )}
-    </Panel>
+      <Text variant="caption" tone="muted" centered>
+        {joinParts(origin, when(entry.createdAt))}
+      </Text>
+    </>
   );
 }

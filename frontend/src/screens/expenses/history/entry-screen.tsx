@@ -1,32 +1,25 @@
-import {
-  describePeriod,
-  formatDay,
-  listInWords,
-  describeMethod,
-  type Entry,
-  type Expense,
-} from '@flatmate/core';
+import { formatSpan, t, type Expense } from '@flatmate/core';
 import type { ReactNode } from 'react';
 import { useEntry } from '../../../api/expenses';
 import { useToday } from '../../../api/flat';
 import {
   Card,
-  Column,
   ErrorState,
   LoadingState,
   Note,
   Panel,
   Screen,
-  Text,
 } from '../../../components';
 import type { ScreenProps } from '../../../navigation/types';
-import { useCostWords } from '../cost-words';
-import { Headline } from '../figures';
+import { joinParts } from '../../wording';
+import { EntryPhotos } from '../photos/entry-photos';
+import { EntryOffer } from '../resplit/offer-panel';
 import { ItemRow, SharesList } from '../shares-list';
-import { useWording, type Wording } from '../wording';
+import { Comments } from './comments';
 import { EntryActions } from './entry-actions';
-import { struckWordFor, titleOf } from './entry-card';
+import { EntryHeading } from './entry-heading';
 import { EntryRecord } from './entry-record';
+import { splitHeadingOf } from './split-heading';
 
 export function AwaitingEntry({
   detail,
@@ -39,21 +32,22 @@ export function AwaitingEntry({
   return detail.isLoading ? <LoadingState /> : null;
 }
 
-function whoAndWhat(entry: Entry, { object, money }: Wording): string {
-  if (entry.kind === 'settlement') return 'Payment';
-  const names = entry.payers?.map(
-    ({ userId, paidMinor }) => `${object(userId)} (${money(paidMinor)})`,
-  ) ?? [object(entry.payerId)];
-  return `${entry.kind === 'refund' ? 'Refund received' : 'Paid'} by ${listInWords(names)}`;
-}
-
 function SplitPanels({ expense }: { expense: Expense }): ReactNode {
-  const words = useCostWords();
-  const { kind, items, period, splitMethod } = expense;
+  const today = useToday();
+  const { items, period, everyone } = expense;
+  const scope = joinParts(
+    period && formatSpan(period, today),
+    everyone && t('For everyone'),
+  );
   return (
     <>
+      <Panel title={splitHeadingOf(expense)} subtitle={scope || undefined}>
+        <Card>
+          <SharesList cost={expense} />
+        </Card>
+      </Panel>
       {items && (
-        <Panel title="Items">
+        <Panel title={t('Items|of a receipt')}>
           <Card>
             {items.map((item, place) => (
               <ItemRow key={place} {...{ item, place }} />
@@ -61,23 +55,12 @@ function SplitPanels({ expense }: { expense: Expense }): ReactNode {
           </Card>
         </Panel>
       )}
-      <Panel
-        title={`${kind === 'refund' ? 'Credited' : 'Split'} ${describeMethod({ splitMethod })}${items ? ', after the items' : ''}`}
-        subtitle={period && describePeriod(period, words)}
-      >
-        <Card>
-          <SharesList cost={expense} />
-        </Card>
-      </Panel>
     </>
   );
 }
 
 export function EntryScreen({ route }: ScreenProps<'Entry'>): ReactNode {
   const { entry, detail } = useEntry(route.params.entryId);
-  const wording = useWording();
-  const today = useToday();
-  const words = useCostWords();
   if (!entry) {
     return (
       <Screen>
@@ -87,37 +70,31 @@ export function EntryScreen({ route }: ScreenProps<'Entry'>): ReactNode {
   }
 
   const isExpense = entry.kind !== 'settlement';
+  const { edits = [], comments = [], photos = [] } = detail.data ?? {};
   return (
     <Screen>
       {entry.deletedAt && (
         <Note
-          text={`This was ${struckWordFor(entry)}. It counts for nothing.`}
+          text={
+            isExpense
+              ? t('This was deleted. It counts for nothing.')
+              : t('This was voided. It counts for nothing.')
+          }
         />
       )}
       <Panel>
-        <Column gap={2}>
-          <Text variant="heading" role="heading" aria-level={2}>
-            {titleOf(entry, wording)}
-          </Text>
-          <Headline
-            amount={wording.money(entry.amountMinor)}
-            tone={entry.deletedAt ? 'muted' : 'text'}
-          />
-          {isExpense && entry.original && (
-            <Text tone="muted" tabular>
-              Originally {words.original(entry.original)}
-            </Text>
-          )}
-          <Text tone="muted">
-            {whoAndWhat(entry, wording)} on {formatDay(entry.date, today)}
-          </Text>
-        </Column>
+        <EntryHeading entry={entry} />
+        <EntryPhotos entry={entry} photos={entry.photoCount ? photos : []} />
         <EntryActions entry={entry} />
       </Panel>
       {isExpense && <SplitPanels expense={entry} />}
-      <EntryRecord entry={entry} edits={detail.data?.edits ?? []}>
-        <AwaitingEntry detail={detail} />
-      </EntryRecord>
+      {isExpense && <EntryOffer id={entry.id} />}
+      <AwaitingEntry detail={detail} />
+      <Comments
+        entryId={entry.id}
+        comments={entry.commentCount ? comments : []}
+      />
+      <EntryRecord entry={entry} edits={edits} />
     </Screen>
   );
 }

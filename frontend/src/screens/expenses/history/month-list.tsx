@@ -1,22 +1,25 @@
-import { formatMonth, monthOf } from '@flatmate/core';
+import { formatMonth, monthOf, t } from '@flatmate/core';
 import {
   useMemo,
   type ComponentProps,
   type ReactElement,
   type ReactNode,
 } from 'react';
+import { StyleSheet } from 'react-native';
 import type { Pages } from '../../../api/expenses';
-import { useToday } from '../../../api/flat';
 import {
   ErrorState,
   ListScreen,
   LoadingState,
-  PanelHeading,
   PanelSlice,
+  Row,
+  Text,
   type AddAction,
 } from '../../../components';
 import { useWording } from '../wording';
 import { EntryCard, type ListedEntry } from './entry-card';
+
+const styles = StyleSheet.create({ heading: { marginVertical: -3 } });
 
 export interface Paging {
   isLoading: boolean;
@@ -49,7 +52,8 @@ export interface EntryListing {
 }
 
 interface MonthListProps extends EntryListing {
-  totalCaption?: string;
+  /** The totals are of what a search matches. */
+  isNarrowed?: boolean;
   /** Scrolls with the list, above it. */
   intro?: ReactElement;
   empty: ReactElement;
@@ -85,14 +89,13 @@ function rowsOf(items: ListedEntry[]): ListRow[] {
 export function MonthList({
   items,
   monthTotals,
-  totalCaption = 'spent',
+  isNarrowed,
   paging,
   intro,
   empty,
   ...frame
 }: MonthListProps): ReactNode {
   const wording = useWording();
-  const today = useToday();
   const rows = useMemo(() => rowsOf(items), [items]);
 
   function renderRow({
@@ -101,19 +104,24 @@ export function MonthList({
     item: ListRow;
   }): ReactElement {
     if (listed) {
-      return <EntryCard {...listed} {...{ isLast, wording, today }} />;
+      return <EntryCard {...listed} {...{ isLast, wording }} />;
     }
     const total = monthTotals?.[month];
+    const amount = wording.money(total ?? 0);
     return (
       <PanelSlice first>
-        <PanelHeading
-          title={formatMonth(month)}
-          subtitle={
-            total === undefined
-              ? undefined
-              : `${wording.money(total)} ${totalCaption}`
-          }
-        />
+        <Row wrap spread gap={0} style={styles.heading}>
+          <Text variant="title" bold role="heading" aria-level={2}>
+            {formatMonth(month)}
+          </Text>
+          {total !== undefined && (
+            <Text tone="muted" tabular>
+              {isNarrowed
+                ? t('{amount} in these', { amount })
+                : t('{amount} spent', { amount })}
+            </Text>
+          )}
+        </Row>
       </PanelSlice>
     );
   }

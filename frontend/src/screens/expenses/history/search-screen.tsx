@@ -1,63 +1,97 @@
-import { LIMITS } from '@flatmate/core';
-import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import {
+  CATEGORIES,
+  categoryName,
+  formatMonth,
+  LIMITS,
+  t,
+} from '@flatmate/core';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useHistory } from '../../../api/expenses';
 import { useSection } from '../../../api/flat';
 import {
+  Chip,
   EmptyState,
+  Row,
   Select,
   TextBox,
   useMemberOptions,
 } from '../../../components';
+import type { ScreenProps } from '../../../navigation/types';
+import { Pair } from '../form/pair';
+import { useSettledText } from '../use-settled-text';
 import { MonthList, pagingOf } from './month-list';
 import { joinPages, useRecentHistory } from './use-recent-history';
 
-const TYPING_PAUSE_MS = 250;
-const ANYONE = { value: undefined, label: 'Anyone' };
-
-export function SearchHistoryScreen(): ReactNode {
+export function SearchHistoryScreen({
+  route,
+}: ScreenProps<'SearchHistory'>): ReactNode {
   const people = useMemberOptions(useSection('members'));
   const [typed, setTyped] = useState('');
-  const [text, setText] = useState('');
-  const [userId, setUserId] = useState<string>();
-  useEffect(() => {
-    const timer = setTimeout(() => setText(typed.trim()), TYPING_PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [typed]);
+  const [userId, setUserId] = useState(route.params?.userId);
+  const [category, setCategory] = useState(route.params?.category);
+  const [month, setMonth] = useState(route.params?.month);
+  const text = useSettledText(typed.trim()) || undefined;
 
-  const isNarrowed = text !== '' || userId !== undefined;
+  const search = { text, userId, category, month, potId: route.params?.potId };
+  const isNarrowed = Object.values(search).some(Boolean);
   const recent = useRecentHistory();
-  const history = useHistory({ text: text || undefined, userId }, isNarrowed);
+  const history = useHistory(search, isNarrowed);
   const pages = history.data?.pages;
   const listing = useMemo(() => joinPages(pages ?? []), [pages]);
   return (
     <MonthList
       {...(isNarrowed ? { ...listing, paging: pagingOf(history) } : recent)}
-      totalCaption={isNarrowed ? 'in matching expenses' : undefined}
+      isNarrowed={isNarrowed}
       header={
         <>
           <TextBox
-            label="Search descriptions and items"
-            placeholder="Search descriptions and items"
+            label={t('Search by word or amount')}
+            placeholder={t('Search by word or amount')}
             hideLabel
-            autoFocus
+            autoFocus={!route.params}
             autoCorrect={false}
             returnKeyType="search"
             maxLength={LIMITS.titleLength}
             value={typed}
             onChangeText={setTyped}
           />
-          <Select<string | undefined>
-            label="Involving"
-            options={[ANYONE, ...people]}
-            value={userId}
-            onChange={setUserId}
-          />
+          <Pair>
+            <Select
+              label={t('Involving')}
+              options={[{ value: undefined, label: t('Anyone') }, ...people]}
+              value={userId}
+              onChange={setUserId}
+            />
+            <Select
+              label={t('Category')}
+              options={[
+                { value: undefined, label: t('Any|category') },
+                ...CATEGORIES.map((value) => ({
+                  value,
+                  label: categoryName(value),
+                })),
+              ]}
+              value={category}
+              onChange={setCategory}
+            />
+          </Pair>
+          {month !== undefined && (
+            <Row>
+              <Chip
+                role="checkbox"
+                selected
+                icon="close"
+                label={formatMonth(month)}
+                onPress={() => setMonth(undefined)}
+              />
+            </Row>
+          )}
         </>
       }
       empty={
         <EmptyState
           icon="magnify"
-          hint="Nothing matches. Try fewer letters, or anyone."
+          hint={t('Nothing matches. Try fewer letters, or anyone.')}
         />
       }
     />

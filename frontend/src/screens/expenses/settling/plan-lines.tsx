@@ -19,11 +19,18 @@ import { RemindSheet } from './remind-sheet';
 const styles = StyleSheet.create({
   lines: { marginVertical: -8, marginRight: -10 },
   line: { flex: 1, paddingVertical: 8 },
+  narrow: { paddingVertical: 2 },
   label: { flexShrink: 1 },
 });
 
 /** A tap pre-fills Settle up for those who may record the payment, and explains it to the others. */
-function PlanLine({ line }: { line: PlannedPayment }): ReactNode {
+export function PlanLine({
+  line,
+  isNarrow,
+}: {
+  line: PlannedPayment;
+  isNarrow?: boolean;
+}): ReactNode {
   const navigation = useAppNavigation();
   const authority = useAuthority();
   const couples = useSnapshot(({ ledger }) => ledger.couples);
@@ -39,21 +46,30 @@ function PlanLine({ line }: { line: PlannedPayment }): ReactNode {
   return (
     <Row gap={0}>
       <Touchable
-        style={styles.line}
+        style={[styles.line, isNarrow && styles.narrow]}
         onPress={() =>
           mayRecordPayment(line, authority)
             ? navigation.navigate('SettleUp', { fromId, toId })
             : setSheet('why')
         }
       >
-        <Row wrap spread gap={4}>
-          <Text variant="title" style={styles.label}>
-            {owes(line)}
-          </Text>
-          <Text variant="title" tabular tone={tone}>
-            {money(amountMinor)}
-          </Text>
-        </Row>
+        {isNarrow ? (
+          <>
+            <Text>{owes(line)}</Text>
+            <Text bold tabular>
+              {money(amountMinor)}
+            </Text>
+          </>
+        ) : (
+          <Row wrap spread gap={4}>
+            <Text variant="title" style={styles.label}>
+              {owes(line)}
+            </Text>
+            <Text variant="title" tabular tone={tone}>
+              {money(amountMinor)}
+            </Text>
+          </Row>
+        )}
       </Touchable>
       {toId === myId && (
         <IconButton

@@ -102,6 +102,7 @@ export function RentStep({ number, onNext }: StepProps): ReactNode {
           ? { byRoom: true, amountMinor: await listRooms(rent.rents) }
           : { everyone: true, amountMinor: rent.amount }),
         description: t('Rent'),
+        category: 'rent',
         payerId: rent.payerId,
         dueDay: rent.dueDay,
         covers: { side: 'after', count: 'lived' },
