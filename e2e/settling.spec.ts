@@ -47,10 +47,7 @@ test('Settle up says why it suggests nothing, asks before overpaying, and can be
   await button(page, 'Settle up').click();
   await choose(page, 'Settle with', /^Cleo/);
   await expect(
-    text(
-      page,
-      'You and Cleo both owe money, so there is no amount to suggest.',
-    ),
+    text(page, 'Both owe money, so no amount is suggested.'),
   ).toBeVisible();
   await expect(field(page, 'Amount')).toHaveValue('');
 
@@ -59,7 +56,7 @@ test('Settle up says why it suggests nothing, asks before overpaying, and can be
   await field(page, 'Amount').fill('5');
   await button(page, 'Record payment').click();
   await expect(page.getByRole('dialog')).toContainText(
-    '€1.67 more than is owed. After it: You are owed €1.67. Ana is owed €1.66.',
+    '€1.67 more than is owed. After it: You are owed €1.67 Ana is owed €1.66',
   );
   await answer(page, 'Record anyway');
   await expectBalances(page, { Ben: '+€1.67' });
@@ -130,11 +127,9 @@ test('a statement shows how a balance adds up', async ({
   await page.getByTestId('balance').filter({ hasText: 'Ana' }).click();
 
   await expect(page.getByTestId('statement-totals')).toContainText(
-    'Paid for expenses€10.00+ Payments sent€0.00− Own shares€3.68− Payments received€3.00= Balance+€3.32',
+    'Paid for expenses€10.00− Own shares€3.68− Payments received€3.00= Balance+€3.32',
   );
-  await expect(
-    text(page, 'These shares include €0.02 in remainders from uneven splits.'),
-  ).toBeVisible();
+  await expect(text(page, 'Rounding in own shares: +€0.01')).toBeVisible();
   await expect(card(page, 'Cleo paid Ana')).toContainText(
     '−€3.00balance +€3.32',
   );
@@ -156,14 +151,17 @@ test('with several debts, Settle up offers each with its own amount and how to p
   const page = await openDevice(cleo, { path });
 
   await button(page, 'Settle up').click();
-  await expect(radio(page, 'You owe Ben €32.11')).toBeChecked();
+  await expect(radio(page, 'You owe Ben · €32.11')).toBeChecked();
   await expect(field(page, 'Amount')).toHaveValue('32.11');
   await radio(page, 'Someone else').click();
   await choose(page, 'Settle with', /^Ben/);
   await expect(field(page, 'Amount')).toHaveValue('32.11');
 
-  await radio(page, 'You owe Ana €12.54').click();
+  await radio(page, 'You owe Ana · €12.54').click();
   await expect(field(page, 'Amount')).toHaveValue('12.54');
+  await expect(
+    page.getByRole('img', { name: 'QR code for a bank transfer to Ana' }),
+  ).toBeVisible();
   await expectAccessible(page, 'settle-lines');
   await button(page, 'Copy how to pay Ana').click();
   expect(await clipboard(page)).toBe('DE89 3704 0044 0532 0130 00');

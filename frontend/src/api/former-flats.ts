@@ -52,11 +52,15 @@ export function useFormerFlats(): FormerFlats {
 
 export function useFormerStatement(
   flatId: string,
+  potId?: string,
 ): UseInfiniteQueryResult<InfiniteData<FormerStatement>> {
   return useInfiniteQuery({
-    queryKey: [KEY, useUser()?.id, flatId],
+    queryKey: [KEY, useUser()?.id, flatId, potId],
     queryFn: ({ pageParam: cursor }) =>
-      request<FormerStatement>({ path: pathOf(flatId), query: { cursor } }),
+      request<FormerStatement>({
+        path: pathOf(flatId),
+        query: { cursor, potId },
+      }),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: ({ nextCursor }) => nextCursor,
     ...ALWAYS_FRESH,

@@ -27,6 +27,7 @@ export function upgradeFrom11(cached: Sections): object {
     pots: [],
     clearedPurchases: [],
     ...cached,
+    bills: cached.bills.map((bill) => ({ kind: 'expense', ...bill })),
     flat: { rooms: [], wheels: [], ...cached.flat },
     chores: cached.chores.map((chore) => ({ ...NEW_IN_CHORES, ...chore })),
     members: cached.members.map((member) => ({ rooms: [], ...member })),

@@ -7,6 +7,7 @@ import {
   NEWCOMER_ID,
   placesFor,
   planOfReplacement,
+  stakeIn,
   t,
 } from '@flatmate/core';
 import type { ReactNode } from 'react';
@@ -19,6 +20,7 @@ import {
   useSnapshot,
   useToday,
 } from '../../api/flat';
+import { usePots } from '../../api/pots';
 import { useReplace } from '../../api/rooms';
 import {
   DayField,
@@ -53,6 +55,7 @@ function ReplaceForm({ navigation, route }: ScreenProps<'Replace'>): ReactNode {
     });
     return chores.length + bills.length > 0;
   });
+  const pots = usePots();
   const replace = useReplace();
   const form = useZodForm(replacing, {
     userId: named?.userId ?? '',
@@ -71,8 +74,11 @@ function ReplaceForm({ navigation, route }: ScreenProps<'Replace'>): ReactNode {
     form,
     ({ comingId, ...rest }) => replace.run({ ...rest, byUserId: comingId }),
     (coming) => {
-      if (hasPlaces) navigation.replace('Newcomer', { userId: coming.userId });
-      else navigation.goBack();
+      // The leaver's own screen hands their stakes over.
+      if (pots.some((pot) => stakeIn(pot, userId) !== 0)) {
+        navigation.popTo('Member', { userId });
+      } else navigation.goBack();
+      if (hasPlaces) navigation.navigate('Newcomer', { userId: coming.userId });
       showToast(t('{name} moves in', { name: coming.displayName }));
     },
   );

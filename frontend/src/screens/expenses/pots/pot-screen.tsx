@@ -1,4 +1,4 @@
-import { t, type Pot } from '@flatmate/core';
+import { lastDayOf, t, type Pot } from '@flatmate/core';
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useHistory } from '../../../api/expenses';
@@ -67,7 +67,7 @@ function StakeRow({
 function PotSummary({ pot }: { pot: Pot }): ReactNode {
   const navigation = useAppNavigation();
   const { myId, money } = useWording();
-  const active = useActiveMembers();
+  const staying = useActiveMembers().filter((member) => !lastDayOf(member));
   const { id: potId, name, balanceMinor, stakes } = pot;
   const record = (fromId: string, toId: string) => (): void =>
     navigation.navigate('SettleUp', { potId, fromId, toId });
@@ -105,7 +105,7 @@ function PotSummary({ pot }: { pot: Pot }): ReactNode {
         </Row>
         {stakes
           .filter((stake) =>
-            active.every(({ userId }) => userId !== stake.userId),
+            staying.every(({ userId }) => userId !== stake.userId),
           )
           .map(({ userId }) => (
             <StakeToClear key={userId} pot={pot} userId={userId} />

@@ -1,4 +1,4 @@
-import { partnerOf, t, type Member } from '@flatmate/core';
+import { partnerOf, t } from '@flatmate/core';
 import { useState, type ReactNode } from 'react';
 import { useActiveMembers, useIsAdmin, useSnapshot } from '../../../api/flat';
 import { useEditSettling } from '../../../api/settling';
@@ -14,17 +14,17 @@ import { useWording } from '../wording';
 import { PartingQuestion } from './parting-question';
 
 /** Whom a flatmate settles together with. They or the admin say so, and either of the two ends it. */
-export function SettlesWithRow({ member }: { member: Member }): ReactNode {
-  const { userId, status } = member;
+export function SettlesWithRow({ userId }: { userId: string }): ReactNode {
   const couples = useSnapshot(({ ledger }) => ledger.couples);
   const { myId, nameOf } = useWording();
   const partnerId = partnerOf(userId, couples);
   const mayChange = useIsAdmin() || [userId, partnerId].includes(myId);
   const editing = useEditSettling(partnerId === myId ? myId : userId);
   const [isChoosing, setChoosing] = useState(false);
-  const singleIds = useActiveMembers()
-    .map((other) => other.userId)
-    .filter((id) => id !== userId && !partnerOf(id, couples));
+  const activeIds = useActiveMembers().map((member) => member.userId);
+  const singleIds = activeIds.filter(
+    (id) => id !== userId && !partnerOf(id, couples),
+  );
   const title = t('Settle together with');
 
   async function part(): Promise<void> {
@@ -54,7 +54,7 @@ export function SettlesWithRow({ member }: { member: Member }): ReactNode {
   return (
     <>
       <PartingQuestion userId={userId} />
-      {status === 'active' && singleIds.length > 0 && (
+      {activeIds.includes(userId) && singleIds.length > 0 && (
         <Card
           icon="account-multiple-outline"
           title={t('Settle together')}

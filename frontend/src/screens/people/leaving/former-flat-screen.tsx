@@ -31,6 +31,7 @@ import { FigureRow, Headline } from '../../expenses/figures';
 import { netCaption, toneOf } from '../../expenses/wording';
 import { joinParts } from '../../wording';
 import { DisownButton } from '../claims/disown-button';
+import { FormerStakes } from './former-stakes';
 import { OwnDebtCard } from './own-debt-card';
 import { ShareButton } from './share-button';
 import { statementText } from './statement-text';
@@ -102,7 +103,8 @@ export function FormerFlatScreen({
   route,
 }: ScreenProps<'FormerFlat'>): ReactNode {
   const user = useUser();
-  const statement = useFormerStatement(route.params.flatId);
+  const { flatId, potId } = route.params;
+  const statement = useFormerStatement(flatId, potId);
   const pages = statement.data?.pages ?? [];
   const [flat] = pages;
   if (!flat || !user || statement.isError) {
@@ -120,7 +122,12 @@ export function FormerFlatScreen({
     );
   }
 
-  const { name, netMinor, debts, mayPay } = flat;
+  const { debts, mayPay } = flat;
+  const stake = flat.stakes?.find((own) => own.potId === potId);
+  const name = joinParts(flat.name, stake?.name);
+  const netMinor = stake?.stakeMinor ?? flat.netMinor;
+  const isAllSettled =
+    flat.netMinor === 0 && !flat.stakes?.some((own) => own.stakeMinor !== 0);
   const amounts = moneyIn(flat);
   const lines = pages.flatMap((page) => page.lines);
   const heading = t('Statement for {name} at {flat}', {
@@ -148,7 +155,7 @@ export function FormerFlatScreen({
           <Card>
             <Headline amount={amounts.net(netMinor)} tone={toneOf(netMinor)} />
             <Text tone="muted">
-              {netMinor === 0
+              {isAllSettled
                 ? t('Settled up. This statement stays for {days} days.', {
                     days: DAYS_SEEN_AFTER_SETTLING,
                   })
@@ -160,8 +167,10 @@ export function FormerFlatScreen({
               key={debt.fromId + debt.toId}
               flat={flat}
               debt={debt}
+              potId={potId}
             />
           ))}
+          {!potId && <FormerStakes flat={flat} />}
           {!mayPay && debts.length > 0 && (
             <Note text={t('Someone in the flat records your payments.')} />
           )}

@@ -1,4 +1,4 @@
-import { t } from '@flatmate/core';
+import { t, type FormerFlat } from '@flatmate/core';
 import type { ReactNode } from 'react';
 import { useUser } from '../../../api/account';
 import { refreshFormerFlats, useFormerFlats } from '../../../api/former-flats';
@@ -8,6 +8,15 @@ import { useAppNavigation } from '../../../navigation/hooks';
 import { messageOf } from '../../../offline/failure';
 import { Figure } from '../../expenses/figures';
 import { netCaption, toneOf } from '../../expenses/wording';
+
+function describeStakes(flat: FormerFlat): string | undefined {
+  const open = (flat.stakes ?? [])
+    .filter(({ stakeMinor }) => stakeMinor !== 0)
+    .map(
+      ({ name, stakeMinor }) => `${name} ${moneyIn(flat).money(stakeMinor)}`,
+    );
+  return open.join(' · ') || undefined;
+}
 
 export function FormerFlatsPanel(): ReactNode {
   const navigation = useAppNavigation();
@@ -21,6 +30,7 @@ export function FormerFlatsPanel(): ReactNode {
         <Card
           key={flat.flatId}
           title={flat.name}
+          subtitle={describeStakes(flat)}
           right={
             <Figure
               amount={moneyIn(flat).net(flat.netMinor)}

@@ -27,15 +27,18 @@ import {
 } from '../../../components';
 import { FigureRow } from '../../expenses/figures';
 import { amountText } from '../../expenses/form/cost-form';
+import { TransferQr } from '../../expenses/settling/transfer-qr';
 
 interface DebtProps {
   flat: FormerStatement;
   debt: OwnDebt;
+  potId?: string;
 }
 
 function PaymentSheet({
   flat,
   debt: { fromId, toId, amountMinor: owedMinor, displayName: name },
+  potId,
   title,
   onClose,
 }: DebtProps & { title: string; onClose: () => void }): ReactNode {
@@ -48,7 +51,7 @@ function PaymentSheet({
   const submission = useSubmit(
     form,
     async ({ amountMinor }) => {
-      await payment.run({ fromId, toId, amountMinor, date: flat.today });
+      await payment.run({ fromId, toId, amountMinor, potId, date: flat.today });
       const amount = money(amountMinor);
       showToast(
         owes
@@ -80,9 +83,10 @@ function PaymentSheet({
 }
 
 /** One of a leaver's lines of the payment plan. */
-export function OwnDebtCard({ flat, debt }: DebtProps): ReactNode {
+export function OwnDebtCard({ flat, debt, potId }: DebtProps): ReactNode {
   const { fromId, displayName: name, amountMinor, payTo } = debt;
-  const owes = fromId === useUser()?.id;
+  const user = useUser();
+  const owes = fromId === user?.id;
   const [isPaying, setPaying] = useState(false);
   const paid = owes
     ? t('You paid {receiver}', { receiver: name })
@@ -117,10 +121,18 @@ export function OwnDebtCard({ flat, debt }: DebtProps): ReactNode {
           />
         )}
       </Row>
+      {payTo !== null && (
+        <TransferQr
+          {...{ payTo, name, amountMinor }}
+          currency={flat.currency}
+          reference={`${flat.name}, ${user?.displayName}`}
+        />
+      )}
       {isPaying && (
         <PaymentSheet
           flat={flat}
           debt={debt}
+          potId={potId}
           title={paid}
           onClose={() => setPaying(false)}
         />
