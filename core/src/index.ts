@@ -13,6 +13,7 @@ export * from './history/index.ts';
 export * from './language/index.ts';
 export * from './ledger/index.ts';
 export * from './notices/index.ts';
+export * from './offers/index.ts';
 export * from './people/index.ts';
 export * from './polls/index.ts';
 export * from './rebase-edit.ts';

@@ -106,6 +106,27 @@ describe('1,500.00 for 20 January to 19 February', () => {
     expect(await offersOf(ana)).toHaveLength(1);
   });
 
+  it('loses its offer when the change is taken back or the entry deleted, and keeps a refusal while the result stands', async () => {
+    const { ana, ben, cleo } = await flatWithRent(RENT, '02-05');
+    const count = async () => (await ledgerOf(ana)).resplits?.[0].count ?? 0;
+    await setDates(ben, ben, { movedIn: '2027-01-25' });
+    await setDates(ben, ben, { movedIn: null });
+    expect(await count()).toBe(0);
+
+    await setDates(ben, ben, { movedIn: '2027-01-25' });
+    const [{ expense }] = await offersOf(ana);
+    await ana.delete(`/ledger/resplits/${expense.id}`);
+    await ben.post('/absences', { from: '2027-02-01', to: '2027-02-02' });
+    expect(await count()).toBe(0);
+
+    await setDates(cleo, cleo, { movedOut: '2027-02-01' });
+    await expect(
+      ana.post('/ledger/resplits', { decision: 'apply' }),
+    ).rejects.toThrow('movesALeaver');
+    await ana.delete(`/expenses/${expense.id}?confirm=true`);
+    expect(await count()).toBe(0);
+  });
+
   it('is not decided on figures that no longer hold', async () => {
     const { ana, ben } = await flatWithRent(RENT, '02-05');
     await setDates(ben, ben, { movedIn: '2027-01-25' });

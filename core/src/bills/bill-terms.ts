@@ -24,11 +24,13 @@ import {
   staysPaused,
   unplacedOn,
 } from './bill-review.ts';
-import { dueDayRefusal, dueDaysUntil, periodOf } from './bill-timing.ts';
+import { dueDayProblem, dueDaysUntil, periodOf } from './bill-timing.ts';
 import { isStandingOrder, orderTermsFrom } from './standing-orders.ts';
 import { mergeCostEdit } from '../costs/cost-edit.ts';
 import { everybodyIn, type Books } from '../costs/books.ts';
 import { withoutUnused } from '../costs/cost.ts';
+import { leaversOn } from '../costs/entry-rules.ts';
+import { joinersOf } from '../costs/recount.ts';
 import { mergePersonInInput, type PersonMerge } from '../costs/merge-person.ts';
 import { periodProblem } from '../costs/period.ts';
 import { checkOneWayToShare, SHARING_RULES } from '../costs/sharers.ts';
@@ -67,7 +69,7 @@ function checkTiming(
   isMoved: boolean,
   { postedDays, today }: BillSetting,
 ): void {
-  const problem = isMoved && dueDayRefusal(bill.dueDay, postedDays, today);
+  const problem = isMoved && dueDayProblem(bill.dueDay, postedDays, today);
   if (problem) refuseBill('dueDay', problem);
   const period = periodOf(bill, bill.dueDay);
   const tooLong = period && periodProblem(period);
@@ -120,6 +122,7 @@ export function billFrom(input: NewBill, setting: BillSetting): BillTerms {
     covers,
     endDay,
     lastPostedDay: null,
+    pauses: null,
     status: 'active',
     review: null,
   };
@@ -131,6 +134,25 @@ export function billFrom(input: NewBill, setting: BillSetting): BillTerms {
     );
   }
   return bill;
+}
+
+/** Someone who has left keeps their part of the days that the bill has yet to post, if an edit does not name them. */
+function weightsOfLeavers(
+  bill: BillTerms,
+  edited: BillCostInput,
+  { people }: Books,
+): Participant[] {
+  if (!bill.everyone || !edited.everyone) return [];
+  const leaverIds = leaversOn(
+    { date: bill.dueDay, period: periodOf(bill, bill.dueDay) },
+    people,
+  );
+  return joinersOf(edited, billInputOf(bill))
+    .filter(({ userId }) => leaverIds.includes(userId))
+    .map(({ userId, weight = 1 }) => ({
+      userId,
+      weight: Math.max(1, Math.round(weight)),
+    }));
 }
 
 function withEditedCost<Bill extends BillTerms>(
@@ -166,6 +188,10 @@ function withEditedCost<Bill extends BillTerms>(
   }
   const { amountMinor: _, ...stored } = billInputOf(bill);
   const input = { ...mergeCostEdit(stored, rest), amountMinor };
+  input.participants = [
+    ...input.participants,
+    ...weightsOfLeavers(bill, input, books),
+  ];
   const sharing = { everyone: input.everyone ?? false, covers };
   const cost = billCostFrom(input, sharing, books, peopleOnBill(bill));
   return { ...withCost(bill, cost), ...sharing };

@@ -7,7 +7,7 @@ import {
 import { formatDay, formatMonth, formatSpan } from '../calendar/wording.ts';
 import type { RecurringBill } from '../contract/bills.ts';
 import type { CostPeriod } from '../contract/costs.ts';
-import { phrase, say, shown, type Phrase } from '../language/index.ts';
+import { phrase, shown, type Phrase } from '../language/index.ts';
 import { required } from '../rule-error.ts';
 
 /** A longer gap is as likely to be a wrong clock as downtime. */
@@ -52,7 +52,7 @@ export function shownDay(day: Day, today: Day): ReturnType<typeof shown> {
 }
 
 /** Why a bill cannot next be due on that day, or null when it can. */
-export function dueDayRefusal(
+export function dueDayProblem(
   dueDay: Day,
   postedDays: Day[],
   today: Day,
@@ -131,13 +131,4 @@ export function coverageWarning(
         days: daysUntil(next, due),
       })
     : null;
-}
-
-export function dueDayProblem(
-  dueDay: Day,
-  postedDays: Day[],
-  today: Day,
-): string | null {
-  const refusal = dueDayRefusal(dueDay, postedDays, today);
-  return refusal && say(refusal);
 }

@@ -1,16 +1,19 @@
 import { describe, expect, it } from 'vitest';
 import type { NewBill } from '../contract/bills.ts';
 import {
+  answerBill,
   billFrom,
+  coverageWarning,
   dueDaysUntil,
   editBill,
   expenseOfBill,
   holdForReview,
-  periodOf,
   pauseBill,
+  periodOf,
   resumeBill,
 } from './index.ts';
 import { among, booksOf } from '../costs/testing/fixtures.ts';
+import { say } from '../language/index.ts';
 
 const TODAY = '2027-01-04';
 const books = booksOf('ABC');
@@ -110,14 +113,64 @@ describe('a recurring bill', () => {
   );
 
   it('skips the days of a pause', () => {
-    expect(resumeBill(pauseBill(rent()), '2027-04-02')).toMatchObject({
+    expect(resumeBill(pauseBill(rent(), TODAY), '2027-04-02')).toMatchObject({
       status: 'active',
       dueDay: '2027-05-01',
     });
-    expect(resumeBill(pauseBill(rent()), '2027-04-01').dueDay).toBe(
+    expect(resumeBill(pauseBill(rent(), TODAY), '2027-04-01').dueDay).toBe(
       '2027-04-01',
     );
   });
+
+  it('still asks after a pause for the days before it, and not for those in it', () => {
+    const asking = rent({ amountMinor: null, dueDay: '2026-12-01' });
+    const today = '2027-04-02';
+    let bill = resumeBill(pauseBill(asking, TODAY), today);
+    const asked = [];
+    while (bill.dueDay <= today) {
+      asked.push(bill.dueDay);
+      ({ bill } = answerBill(
+        bill,
+        { dueDay: bill.dueDay, amountMinor: 900 },
+        { books, today },
+      ));
+    }
+    expect([asked, bill.dueDay]).toEqual([
+      ['2026-12-01', '2027-01-01'],
+      '2027-05-01',
+    ]);
+  });
+
+  it.each([
+    ['after', { dueDay: '2027-04-15' }, '1–14 April would go unbilled.'],
+    ['before', { dueDay: '2027-04-15' }, '1–14 March would go unbilled.'],
+    [
+      'before',
+      { covers: { side: 'after', count: 'lived' } },
+      '1–31 March would go unbilled.',
+    ],
+    ['before', { interval: 2 }, '1–28 February would be billed twice.'],
+    ['after', { interval: 2 }, null],
+  ] as const)(
+    'that covers the month %s says what %j leaves out',
+    (side, edit, words) => {
+      const before = {
+        ...rent({ dueDay: '2027-04-01', covers: { side, count: 'lived' } }),
+        lastPostedDay: '2027-03-01',
+      };
+      const inMarch = {
+        books,
+        today: '2027-03-10',
+        postedDays: ['2027-03-01'],
+      };
+      const warning = coverageWarning(
+        before,
+        editBill(before, edit, inMarch),
+        inMarch,
+      );
+      expect(warning && say(warning)).toBe(words);
+    },
+  );
 
   it('cannot go back to a day that is posted, or start more than a year ago', () => {
     const posted = { ...rent(), lastPostedDay: '2027-01-01' };

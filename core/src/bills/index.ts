@@ -8,4 +8,3 @@ export * from './bill-wording.ts';
 export * from './paid-share.ts';
 export * from './rent.ts';
 export * from './standing-orders.ts';
-export * from '../offers/index.ts';

@@ -7,6 +7,7 @@ import type { PlannedDays, Room } from '../contract/rooms.ts';
 import type { Books } from '../costs/books.ts';
 import { residentsOf } from '../costs/residents.ts';
 import { divide } from '../costs/split.ts';
+import { reversed, sumDifferences } from '../offers/differences.ts';
 import {
   occupancyOf,
   peopleToHouse,
@@ -160,19 +161,15 @@ function extrasOf(
     rooms: [{ from: null, roomId: room.id }],
   };
   const filled = { ...housing, people: [...housing.people, standIn] };
-  const extras = new Map<string, number>();
-  for (const period of to
-    ? periodsOver(bill, { from, to })
-    : [{ from, to: from }]) {
-    const usual = rentsByRoom(bill, filled, period);
-    for (const [userId, rentMinor] of rentsByRoom(bill, housing, period)) {
-      extras.set(
-        userId,
-        (extras.get(userId) ?? 0) + rentMinor - (usual.get(userId) ?? 0),
-      );
-    }
-  }
-  return [...extras].map(([userId, changeMinor]) => ({ userId, changeMinor }));
+  const periods = to ? periodsOver(bill, { from, to }) : [{ from, to: from }];
+  const paidIn = (flat: Housing): Difference[] =>
+    periods
+      .flatMap((period) => [...rentsByRoom(bill, flat, period)])
+      .map(([userId, changeMinor]) => ({ userId, changeMinor }));
+  return sumDifferences([
+    ...paidIn(housing),
+    ...reversed(paidIn(filled)),
+  ]).filter(({ changeMinor }) => changeMinor > 0);
 }
 
 /** The rooms that will be empty from today or soon after. */

@@ -5,6 +5,7 @@ import {
   distinctNames,
   isHomeOn,
   livesHereOn,
+  staysHereOn,
   readingOf,
   readInviteCode,
   uniteStays,
@@ -43,10 +44,10 @@ describe('stays', () => {
         const united = uniteStays(first, second);
         for (let at = -1; at < 42; at++) {
           const covering = united.filter((stay) =>
-            livesHereOn({ stays: [stay] }, day(at)),
+            staysHereOn({ stays: [stay] }, day(at)),
           );
           expect(covering).toHaveLength(
-            Number(livesHereOn({ stays: [...first, ...second] }, day(at))),
+            Number(staysHereOn({ stays: [...first, ...second] }, day(at))),
           );
         }
       }),

@@ -13,7 +13,6 @@ import { useNameOf, useToday } from '../../api/flat';
 import { useDeleteAbsence, useEditAbsence } from '../../api/people';
 import {
   Card,
-  confirm,
   FormSheet,
   OverflowMenu,
   showToast,
@@ -23,6 +22,7 @@ import {
 import { describeSpan } from '../chores/wording';
 import { deleteAfterAsking } from '../delete-after-asking';
 import {
+  confirmDays,
   DayChanges,
   useDayChangesInWords,
 } from '../expenses/resplit/day-changes';
@@ -86,13 +86,7 @@ export function AbsenceCard({
     const effects = await effectsOf([
       { userId, absenceId, absence: { from, to: yesterday, letTo } },
     ]);
-    const isSure =
-      effects.length === 0 ||
-      (await confirm({
-        title: t('Back home today?'),
-        message: effects.join('\n\n'),
-        confirmLabel: t('Save'),
-      }));
+    const isSure = await confirmDays(t('Back home today?'), effects);
     if (isSure && (await edit.attempt({ to: yesterday })))
       showToast(t('Back in the rota'));
   }

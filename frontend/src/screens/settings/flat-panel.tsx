@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useFlat, useIsAdmin, useSnapshot } from '../../api/flat';
 import { useEditFlat } from '../../api/flats';
 import { Card, Chevron, OptionSheet, Panel, showToast } from '../../components';
+import { useAppNavigation } from '../../navigation/hooks';
 import {
   CURRENCY_OPTIONS,
   timeZoneLabel,
@@ -13,7 +14,8 @@ import { TextSheet } from './text-sheet';
 type Setting = 'name' | 'timeZone' | 'currency';
 
 export function FlatPanel(): ReactNode {
-  const { name, timeZone, currency } = useFlat();
+  const { name, timeZone, currency, rooms } = useFlat();
+  const navigation = useAppNavigation();
   const isAdmin = useIsAdmin();
   const hasEntries = useSnapshot(({ ledger }) => ledger.entries.length > 0);
   const editFlat = useEditFlat();
@@ -36,6 +38,16 @@ export function FlatPanel(): ReactNode {
         title={t('Flat name')}
         subtitle={name}
         {...opens('name')}
+      />
+      <Card
+        icon="bed-outline"
+        title={t('Rooms')}
+        subtitle={t(
+          '{count, plural, =0 {For rent by room} one {# room} other {# rooms}}',
+          { count: rooms.length },
+        )}
+        right={<Chevron />}
+        onPress={() => navigation.navigate('Rooms')}
       />
       <Card
         icon="earth"

@@ -3,6 +3,7 @@ import {
   dueDaysUntil,
   formatDay,
   periodOf,
+  say,
   staysPaused,
   t,
   timetableFrom,
@@ -33,7 +34,7 @@ export function outlookOf(
   const timetable = timetableFrom({ ...edit, frequency, dueDay }, bill);
   const period = periodOf({ ...timetable, covers }, timetable.dueDay);
   const problem = edit.dueDay ? dueDayProblem(dueDay, [], today) : null;
-  if (problem) return { timetable, problem };
+  if (problem) return { timetable, problem: say(problem) };
 
   const { days } = dueDaysUntil({ ...timetable, endDay }, today);
   const [first] = days;

@@ -8,7 +8,7 @@ import {
 import type { ReactNode } from 'react';
 import { useMoney } from '../../../api/money';
 import { previewDays, useDayPreview } from '../../../api/offers';
-import { Card, Note } from '../../../components';
+import { Card, confirm, Note } from '../../../components';
 import { isRefusal } from '../../../offline/transport';
 import { Differences, useListedName } from './differences';
 import { moreOrLess } from './offer-words';
@@ -67,4 +67,15 @@ export function useDayChangesInWords(): (
       return lines.length > 0 ? [t(title), ...lines].join('\n') : [];
     });
   };
+}
+
+/** For a change that is one tap: it asks only when a share would move. */
+export async function confirmDays(
+  title: string,
+  effects: string[],
+): Promise<boolean> {
+  return (
+    effects.length === 0 ||
+    confirm({ title, message: effects.join('\n\n'), confirmLabel: t('Save') })
+  );
 }

@@ -26,6 +26,7 @@ import { useAppNavigation } from '../../../navigation/hooks';
 import type { ScreenProps } from '../../../navigation/types';
 import { summariseRotation } from '../../chores/wording';
 import { DeadEnd } from '../../dead-end';
+import { useJoiningWeights } from '../../expenses/bills/joining-weights';
 import { useWording } from '../../expenses/wording';
 import { joinParts } from '../../wording';
 import { arrivalKey, useWelcomed } from '../memory';
@@ -52,9 +53,15 @@ function Newcomer({ member }: { member: Member }): ReactNode {
   const exact = bills.filter(({ splitMethod }) => splitMethod === 'exact');
   const choreIds = chosen(chores);
   const billIds = chosen(bills.filter((bill) => !exact.includes(bill)));
+  const weighing = useJoiningWeights(
+    bills.filter(({ id }) => billIds.includes(id)),
+  );
   const places = countPlaces(choreIds.length, billIds.length);
   const forEveryone = allBills
-    .filter(({ everyone, status }) => everyone && status !== 'ended')
+    .filter(
+      ({ everyone, byRoom, status }) =>
+        (everyone || byRoom) && status === 'active',
+    )
     .map(({ description }) => t('“{name}”', { name: description }));
 
   function toggle(id: string, along: { id: string }[] = []): void {
@@ -67,7 +74,12 @@ function Newcomer({ member }: { member: Member }): ReactNode {
   }
 
   async function save(): Promise<void> {
-    if (billIds.length > 0 && !(await billing.attempt({ userId, billIds }))) {
+    const weights = weighing.read();
+    if (!weights) return;
+    if (
+      billIds.length > 0 &&
+      !(await billing.attempt({ userId, billIds, weights }))
+    ) {
       return;
     }
     if (
@@ -161,6 +173,7 @@ function Newcomer({ member }: { member: Member }): ReactNode {
               />
             ),
           )}
+          {weighing.fields}
         </Panel>
       )}
       {forEveryone.length > 0 && (

@@ -99,7 +99,7 @@ export function WhatChanges({
   );
   const naming = bills.filter((bill) => peopleOnBill(bill).includes(userId));
   const following = bills.filter(
-    (bill) => bill.everyone && !naming.includes(bill),
+    (bill) => (bill.everyone || bill.byRoom) && !naming.includes(bill),
   );
   const rotating = chores.filter(({ rotation }) => rotation.includes(userId));
   const own = chores.filter(

@@ -37,6 +37,11 @@ import type { ScreenProps } from '../../../navigation/types';
 import { Declined } from '../../../offline/writer';
 import { SPACE } from '../../../theme';
 import { DeadEnd } from '../../dead-end';
+import {
+  confirmDays,
+  DayChanges,
+  useDayChangesInWords,
+} from '../../expenses/resplit/day-changes';
 import { useWording } from '../../expenses/wording';
 import { WithMember } from '../with-member';
 import { FinalBalance, WhatChanges } from './consequences';
@@ -121,7 +126,9 @@ function LeavingForm({ member }: { member: Member }): ReactNode {
     movedOut: plannedDay ?? today,
     successorId: heirs.length === 1 ? heirs[0]?.userId : '',
   });
-  const isLater = useWatch({ control: form.control, name: 'movedOut' }) > today;
+  const typedDay = useWatch({ control: form.control, name: 'movedOut' });
+  const isLater = typedDay > today;
+  const effectsOf = useDayChangesInWords();
   const going = isMe ? 'leave' : hasAccount ? 'remove' : 'moveOut';
   const words = GOING[going];
   const name = isMe ? flat.name : nameOf(userId);
@@ -157,7 +164,11 @@ function LeavingForm({ member }: { member: Member }): ReactNode {
   });
 
   async function stay(): Promise<void> {
-    if (!(await edit.attempt({ movedOut: null }))) return;
+    const isSure = await confirmDays(
+      t('Stay after all?'),
+      await effectsOf([{ userId, movedOut: null }]),
+    );
+    if (!isSure || !(await edit.attempt({ movedOut: null }))) return;
     navigation.goBack();
     showToast(t('Last day cancelled'));
   }
@@ -208,6 +219,7 @@ function LeavingForm({ member }: { member: Member }): ReactNode {
           />
         )}
       </Column>
+      <DayChanges changes={[{ userId, movedOut: typedDay }]} />
       <FinalBalance member={member} />
       <WhatChanges member={member} />
     </Screen>

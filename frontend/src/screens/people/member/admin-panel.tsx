@@ -89,6 +89,13 @@ export function AdminPanel({ member }: { member: Member }): ReactNode {
           <MergeRow member={member} />
         </>
       )}
+      {isActive && (
+        <Card
+          icon="account-switch-outline"
+          title={t('Replace with someone new')}
+          onPress={() => navigation.navigate('Replace', { userId })}
+        />
+      )}
       {isActive ? (
         <Card
           left={<Icon name="account-remove-outline" tone="negative" />}

@@ -25,6 +25,7 @@ import { ResplitPrompt } from '../../expenses/resplit/resplit-prompt';
 import { PayTo } from '../../expenses/settling/pay-to';
 import { useWording } from '../../expenses/wording';
 import { OwnClaimCard } from '../claims/claim-cards';
+import { RoomRow } from '../../rooms/room-row';
 import { WithMember } from '../with-member';
 import { countPlaces, describeStanding, describeStay } from '../wording';
 import { AdminPanel } from './admin-panel';
@@ -79,6 +80,7 @@ function MemberDetails({ member }: { member: Member }): ReactNode {
           }
           {...((isMe || isAdmin) && leadsTo(() => setEditingStay(true)))}
         />
+        <RoomRow member={member} />
         <Card
           icon="bag-suitcase-outline"
           title={t('Away')}
