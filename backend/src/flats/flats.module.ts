@@ -19,8 +19,10 @@ import { MovesService } from '../rooms/moves.service.ts';
 import { RoomsController } from '../rooms/rooms.controller.ts';
 import { RoomsService } from '../rooms/rooms.service.ts';
 import { SubLetsService } from '../rooms/sub-lets.service.ts';
+import { OffersModule } from '../offers/offers.module.ts';
 
 @Module({
+  imports: [OffersModule],
   controllers: [
     FlatsController,
     JoiningController,

@@ -4,6 +4,8 @@ import {
   ENDS_BEFORE_IT_BEGINS,
   inDayOrder,
   LIMITS,
+  phrase,
+  phraseOfFlaw,
   required,
   RuleError,
   type AbsenceAnswer,
@@ -94,7 +96,9 @@ export class AbsencesService {
       const after = { ...before, ...edit };
       if (after.to < after.from) {
         const field = edit.to ? 'to' : 'from';
-        throw new RuleError('invalid', ENDS_BEFORE_IT_BEGINS, { field });
+        throw new RuleError('invalid', phraseOfFlaw(ENDS_BEFORE_IT_BEGINS), {
+          field,
+        });
       }
       await this.#replace(change, { member, before, after });
       return { ...after, userId: member.userId };
@@ -117,7 +121,11 @@ export class AbsencesService {
     if (!before && absences.length >= LIMITS.absences) {
       throw new RuleError(
         'conflict',
-        `A member can have at most ${LIMITS.absences} absences. Delete an old one first`,
+        phrase(
+          'tooManyAbsences',
+          'A member can have at most {most} absences. Delete an old one first',
+          { most: LIMITS.absences },
+        ),
       );
     }
     await this.subLets.follow(change, member, replacement);

@@ -1,13 +1,18 @@
 import {
   distinctNames,
+  NEWCOMER_ID,
   personNow,
   phrase,
   required,
+  roomsToChooseFrom,
   RuleError,
+  sumOf,
   withStayDates,
   type Flat,
   type Invite,
   type JoinInput,
+  type OwnChange,
+  type PlannedArrival,
 } from '@flatmate/core';
 import { Injectable } from '@nestjs/common';
 import { AttemptLimits, type Attempts } from '../auth/attempt-limits.ts';
@@ -15,7 +20,9 @@ import { Database } from '../db/database.ts';
 import { findFlat, findFlatIdByCode } from '../db/queries/flats.ts';
 import { listResidents, type Resident } from '../db/queries/memberships.ts';
 import { findInvitedLeaver } from '../db/queries/names.ts';
+import type { FlatRow } from '../db/schema/flats.ts';
 import { UnknownCode } from '../flats/invite-code.ts';
+import { OffersService } from '../offers/offers.service.ts';
 import { chooseRoom } from '../rooms/choose-room.ts';
 import type { Caller } from '../write/caller.ts';
 import type { FlatChange } from '../write/flat-change.ts';
@@ -52,6 +59,19 @@ function claimableName(change: FlatChange, nameId: string): Resident {
   return name;
 }
 
+function termsOfJoining(
+  { ledger, rooms, currency, currencyDecimals }: FlatRow,
+  people: Resident[],
+): Partial<Invite> {
+  const hasEntries = ledger.entryCount > 0;
+  if (!hasEntries && rooms.length === 0) return {};
+  return {
+    hasEntries,
+    rooms: roomsToChooseFrom({ people, rooms }),
+    money: { currency, currencyDecimals },
+  };
+}
+
 @Injectable()
 export class JoiningService {
   constructor(
@@ -61,6 +81,7 @@ export class JoiningService {
     private readonly members: MembersService,
     private readonly claims: ClaimsService,
     private readonly hooks: FlatHooks,
+    private readonly offers: OffersService,
   ) {}
 
   readInvite(caller: Caller, code: string): Promise<Invite> {
@@ -69,7 +90,8 @@ export class JoiningService {
         const leaver = await findInvitedLeaver(db, { code });
         const flatId = leaver?.flatId ?? (await findFlatIdByCode(db, { code }));
         if (flatId === undefined) throw new UnknownCode();
-        const flatName = required(await findFlat(db, { flatId })).name;
+        const flat = required(await findFlat(db, { flatId }));
+        const flatName = flat.name;
         const members = await listResidents(db, { flatId });
         const names = distinctNames(members);
         if (leaver) {
@@ -83,6 +105,7 @@ export class JoiningService {
         const isKnown = members.some(({ userId }) => userId === caller.userId);
         return {
           flatName,
+          ...termsOfJoining(flat, members),
           unclaimed: (isKnown ? [] : members.filter(isClaimable)).map(
             ({ userId }) => ({
               userId,
@@ -92,6 +115,34 @@ export class JoiningService {
         };
       }),
     );
+  }
+
+  /** Only the joiner's own figure, since they are no member yet. */
+  async preview(
+    caller: Caller,
+    code: string,
+    { movedIn, roomId }: PlannedArrival,
+  ): Promise<OwnChange> {
+    const { db } = this.database;
+    const { flatId, members } = await this.#wrongCodesOf(caller).guess(
+      async () => {
+        const id = await findFlatIdByCode(db, { code });
+        if (id === undefined) throw new UnknownCode();
+        const residents = await listResidents(db, { flatId: id });
+        requireOpenTo(residents, caller);
+        return { flatId: id, members: residents };
+      },
+    );
+    const comesBack = members.some((member) => member.userId === caller.userId);
+    const userId = comesBack ? caller.userId : NEWCOMER_ID;
+    const room = roomId === undefined ? undefined : { roomId };
+    const { atOnce, offered } = await this.offers.preview(flatId, [
+      { userId, comesBack, movedIn, room },
+    ]);
+    const own = [...atOnce, ...offered].filter(
+      (moved) => moved.userId === userId,
+    );
+    return { changeMinor: sumOf(own.map(({ changeMinor }) => changeMinor)) };
   }
 
   join(caller: Caller, input: JoinInput): Promise<Flat> {

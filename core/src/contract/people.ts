@@ -11,7 +11,7 @@ import {
 } from './fields.ts';
 import { LIMITS } from './limits.ts';
 import { ownStakeSchema } from './pots.ts';
-import { roomIdField, roomMoveSchema } from './rooms.ts';
+import { roomIdField, roomMoveSchema, roomOnOfferSchema } from './rooms.ts';
 
 /** Both days included. No first day means "from the start", and no last day "still here". */
 const staySchema = z.object({
@@ -23,7 +23,10 @@ export type Stay = z.infer<typeof staySchema>;
 /** Both days included. */
 const daysSchema = z.object({ from: dayField, to: dayField });
 
-export const ENDS_BEFORE_IT_BEGINS = 'The last day cannot be before the first';
+export const ENDS_BEFORE_IT_BEGINS = flaw(
+  'endsBeforeItBegins',
+  'The last day cannot be before the first',
+);
 
 export const absenceDaysSchema = daysSchema.refine(
   ({ from, to }) => from <= to,
@@ -148,8 +151,21 @@ export const inviteSchema = z.object({
   /** The code is not the flat's: it is for this leaver to claim their statement with. */
   statementOf: z.string().optional(),
   unclaimed: z.array(z.object({ userId: idField, displayName: z.string() })),
+  /** These three are left out while the flat has neither entries nor rooms. */
+  hasEntries: z.boolean().optional(),
+  rooms: z.array(roomOnOfferSchema).optional(),
+  money: z
+    .object({ currency: z.string(), currencyDecimals: z.int() })
+    .optional(),
 });
 export type Invite = z.infer<typeof inviteSchema>;
+
+export const arrivalSchema = newMemberSchema.omit({ displayName: true });
+export type PlannedArrival = z.infer<typeof arrivalSchema>;
+
+/** How much more someone would bear of the entries that are posted; negative for less. */
+export const ownChangeSchema = z.object({ changeMinor: z.int() });
+export type OwnChange = z.infer<typeof ownChangeSchema>;
 
 export const formerFlatSchema = z.object({
   flatId: idField,
@@ -161,6 +177,10 @@ export const formerFlatSchema = z.object({
   currencyDecimals: z.int(),
   /** The name that they claimed there, for as long as that can be taken back. */
   claimedName: z.string().optional(),
+  /** Their part of the offers to re-split, and the names of those who decide them. */
+  offered: ownChangeSchema
+    .extend({ waitingFor: z.array(z.string()) })
+    .optional(),
 });
 export type FormerFlat = z.infer<typeof formerFlatSchema>;
 

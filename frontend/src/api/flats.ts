@@ -4,6 +4,7 @@ import type {
   Invite,
   JoinInput,
   NewFlat,
+  OwnChange,
 } from '@flatmate/core';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { failedWith, type ApiRequest } from '../offline/transport';
@@ -55,6 +56,25 @@ export function knownInvite(code: string): Promise<Invite> {
 
 export function useInvite(code: string): UseQueryResult<Invite> {
   return useQuery(inviteQuery(code));
+}
+
+/** The joiner's part of what is posted; 0 until that is known. */
+export function useJoiningPreview(
+  { code, ...body }: JoinInput,
+  enabled: boolean,
+): number {
+  const { data } = useQuery({
+    queryKey: ['invite', code, body],
+    queryFn: () =>
+      request<OwnChange>({
+        method: 'POST',
+        path: `/invites/${code}/preview`,
+        body,
+      }),
+    enabled,
+    retry: false,
+  });
+  return data?.changeMinor ?? 0;
 }
 
 export function useJoinFlat(): (invite: JoinInput) => Promise<void> {

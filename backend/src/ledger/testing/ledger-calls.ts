@@ -47,16 +47,3 @@ export const mismatchesIn = (server, flatId) =>
 export async function expectSoundLedger(server, flatId) {
   expect(await mismatchesIn(server, flatId)).toEqual([]);
 }
-
-/** What the 1.0.0 app sends on saving a cost in which nothing was changed. */
-export const wholeFormOf = ({
-  description,
-  amountMinor,
-  payerId,
-  date,
-  splitMethod,
-  shares,
-}) => ({
-  ...{ description, amountMinor, payerId, date, splitMethod },
-  participants: shares.map(({ userId, weight = 1 }) => ({ userId, weight })),
-});

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { LIMITS } from '@flatmate/core';
-import { expense, FAR_AHEAD, on, type Route } from './sample.ts';
+import { expense, FAR_AHEAD, newcomer, on, type Route } from './sample.ts';
 
 /** A flat holds only so many, so a full one is emptied first. */
 async function newRoom({ members: [admin] }) {
@@ -69,6 +69,14 @@ export const ROOMS_ROUTES: Record<string, Route> = {
     'member',
     ({ members }) => ({
       body: { changes: [{ userId: members[2].id, movedOut: FAR_AHEAD }] },
+    }),
+  ],
+  'POST /invites/{code}/preview': [
+    'account',
+    async (scene) => ({
+      as: await newcomer(scene),
+      code: scene.flat.inviteCode,
+      body: { movedIn: FAR_AHEAD },
     }),
   ],
 };

@@ -1,6 +1,7 @@
 import {
   formatWeight,
   readWeights,
+  required,
   t,
   type BillJoining,
   type RecurringBill,
@@ -30,7 +31,7 @@ export function useJoiningWeights(bills: RecurringBill[]): JoiningWeights {
         [texts[bill.id] ?? ''],
         format,
       );
-      return { bill, weightDecimals, ...weights[0] };
+      return { bill, weightDecimals, ...required(weights[0]) };
     });
   return {
     fields: readings.map(

@@ -1,4 +1,4 @@
-import { foldText, joinSchema, t, type Invite } from '@flatmate/core';
+import { foldText, t, type Invite } from '@flatmate/core';
 import { useState, type ReactNode } from 'react';
 import { useUser } from '../../../api/account';
 import { useInvite, useJoinFlat } from '../../../api/flats';
@@ -12,13 +12,12 @@ import {
   showToast,
   SubmitButton,
   useSubmit,
-  useZodForm,
 } from '../../../components';
 import { failedWith } from '../../../offline/transport';
 import { setPendingInvite } from '../../auth/invite-link';
 import { WelcomeFrame } from '../../auth/welcome-frame';
 import { StatementOffer } from '../claims/statement-offer';
-import { FirstDayField } from './first-day-field';
+import { JoiningFields, useJoiningForm } from './joining-fields';
 
 const NEW = { userId: 'new', displayName: '' };
 
@@ -30,13 +29,14 @@ function AnotherCode({ label }: { label: string }): ReactNode {
 
 function WhichOne({
   code,
-  invite: { flatName, unclaimed },
+  invite,
   refresh,
 }: {
   code: string;
   invite: Invite;
   refresh: () => unknown;
 }): ReactNode {
+  const { flatName, unclaimed, rooms } = invite;
   const myName = foldText(useUser()?.displayName ?? '');
   const join = useJoinFlat();
   const [pickedId, pick] = useState(
@@ -48,11 +48,11 @@ function WhichOne({
     unclaimed.length === 0
       ? NEW
       : answers.find(({ userId }) => userId === pickedId);
-  const form = useZodForm(joinSchema, { code, movedIn: null });
-  const submission = useSubmit(form, async ({ movedIn }) => {
+  const form = useJoiningForm(invite, picked === NEW);
+  const submission = useSubmit(form, async (joining) => {
     try {
       await join(
-        picked === NEW ? { code, movedIn } : { code, as: picked?.userId },
+        picked === NEW ? { code, ...joining } : { code, as: picked?.userId },
       );
     } catch (error) {
       // Somebody else may have picked the name meanwhile.
@@ -71,7 +71,9 @@ function WhichOne({
       subtitle={
         unclaimed.length > 0
           ? t('Which one are you? That name’s chores and balance become yours.')
-          : t('One question, so that bills are split fairly.')
+          : rooms?.length
+            ? t('Two questions, so that bills are split fairly.')
+            : t('One question, so that bills are split fairly.')
       }
       isOffline={submission.isUnreachable}
     >
@@ -92,11 +94,7 @@ function WhichOne({
         </Column>
       )}
       {picked === NEW && (
-        <FirstDayField
-          control={form.control}
-          name="movedIn"
-          label={t('When do you move in?')}
-        />
+        <JoiningFields {...{ code, invite }} control={form.control} />
       )}
       <Column>
         <SubmitButton
