@@ -316,10 +316,13 @@ class Home {
     const from = addDays(flat.today, offset);
     switch (kind) {
       case 'away':
-        member.absences.push({ from, to: addDays(from, days) });
+        member.absences = [
+          ...member.absences,
+          { from, to: addDays(from, days) },
+        ];
         return this.followPresence();
       case 'cancelTrip':
-        member.absences.pop();
+        member.absences = member.absences.slice(0, -1);
         return this.followPresence();
       case 'moveIn':
         member.stays = [{ from, to: null }];

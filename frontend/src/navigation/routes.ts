@@ -74,6 +74,7 @@ export const FLAT_ROUTES = {
 
   Chore: route<With<'choreId'>>('chores/:choreId', msg('Chore')),
   ChoreEditor: editor('chores/editor', 'choreId', msg('New chore'), msg('Edit chore')),
+  WheelEditor: editor('chores/wheel', 'wheelId', msg('New wheel'), msg('Edit wheel')),
   Rota: route('chores/rota', msg('Rota')),
   Fairness: route('chores/fairness', msg('Fairness')),
   EvenOut: route('chores/even-out', msg('Even out the rota')),

@@ -5,6 +5,7 @@ export { SignInScreen } from './auth/sign-in-screen';
 export { ChoreScreen } from './chores/chore-screen';
 export { ChoresScreen } from './chores/chores-screen';
 export { ChoreEditorScreen } from './chores/editor/editor-screen';
+export { WheelEditorScreen } from './chores/wheel/wheel-screen';
 export { StatementScreen } from './expenses/balances/statement-screen';
 export { BillAmountScreen } from './expenses/bills/bill-amount-screen';
 export { BillEditorScreen } from './expenses/bills/bill-editor-screen';

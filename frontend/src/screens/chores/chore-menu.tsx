@@ -12,7 +12,7 @@ type SheetName = 'move' | 'pause' | 'doneOn' | 'doneBy';
 
 /** Puts the chore's menu in the app bar, and draws the sheets that it opens. */
 export function ChoreMenu({ chore }: { chore: Chore }): ReactNode {
-  const { id: choreId, dueDay, pause, status } = chore;
+  const { id: choreId, wheelId, dueDay, pause, status } = chore;
   const navigation = useAppNavigation();
   const hasFlatmates = useHousehold().members.size > 1;
   const deleteChore = useDeleteChore();
@@ -55,6 +55,11 @@ export function ChoreMenu({ chore }: { chore: Chore }): ReactNode {
               icon: 'pause',
               label: t('Pause|a verb'),
               onPress: opener('pause'),
+            },
+            wheelId !== null && {
+              icon: 'ship-wheel',
+              label: t('Edit wheel'),
+              onPress: () => navigation.navigate('WheelEditor', { wheelId }),
             },
             {
               icon: 'trash-can-outline',

@@ -21,6 +21,7 @@ import { ChoreCard } from './chore-card';
 import { placeInPanels, type Placed } from './panels';
 import { StarterChores } from './starter-chores';
 import { useDeleteChore } from './use-chore-actions';
+import { WheelOffer } from './wheel/wheel-cards';
 
 // Smaller than a chore's name, which is what the eye should find.
 const styles = StyleSheet.create({ when: { marginVertical: -3 } });
@@ -96,6 +97,7 @@ export function OpenList({ onlyMine, onShowAll }: OpenListProps): ReactNode {
       initialNumToRender={9}
       keyExtractor={keyOf}
       renderItem={drawRow}
+      ListFooterComponent={<WheelOffer />}
       ListEmptyComponent={
         hasAny ? (
           <EmptyState

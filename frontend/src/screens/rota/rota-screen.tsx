@@ -19,6 +19,7 @@ import {
 import { useAppNavigation } from '../../navigation/hooks';
 import { printPage } from '../../platform/print';
 import { shareText } from '../../platform/share-text';
+import { WheelCards, WheelOffer } from '../chores/wheel/wheel-cards';
 import { describeXp, holderName } from '../chores/wording';
 import { joinParts } from '../wording';
 import { rotaAsPage, rotaAsText } from './fridge-copy';
@@ -137,8 +138,10 @@ export function RotaScreen(): ReactNode {
               onOpen={({ name }) => setOpened({ name, at })}
             />
             {at === 0 && <WhenNeededPanel chores={whenNeeded} />}
+            {at === 0 && <WheelOffer />}
           </Column>
         )}
+        ListFooterComponent={<WheelCards />}
       />
       {openWeek && openShare && (
         <ShareSheet
