@@ -1,4 +1,4 @@
-import { countOf, RuleError } from '@flatmate/core';
+import { phrase, RuleError } from '@flatmate/core';
 import { Injectable } from '@nestjs/common';
 import { Clock, instantAfter, MINUTE_MS } from '../clock.ts';
 import { Database } from '../db/database.ts';
@@ -6,17 +6,94 @@ import { addAttempts } from '../db/queries/attempts.ts';
 import { SigningKey } from './signing-key.ts';
 
 const ATTEMPT_LIMITS = {
-  'wrong passwords': { most: 10, minutes: 15 },
-  'wrong invite codes': { most: 10, minutes: 15 },
-  'sign-ups from this address': { most: 100, minutes: 60 },
-  'reset mails from this address': { most: 100, minutes: 60 },
-  'reset mails to this account from here': { most: 3, minutes: 60 },
-  'reset mails to this account': { most: 20, minutes: 60 },
-  'wrong codes for this account from here': { most: 5, minutes: 60 },
-  'wrong codes for this account': { most: 100, minutes: 60 },
-  'changes of address': { most: 10, minutes: 60 },
-  'confirmation mails': { most: 5, minutes: 60 },
-  'wrong confirmation codes': { most: 10, minutes: 15 },
+  wrongPasswords: {
+    most: 10,
+    minutes: 15,
+    refusal: phrase(
+      'tooManyWrongPasswords',
+      'Too many wrong passwords: the limit is {most} in {minutes} minutes. Try again in {left, plural, one {# minute} other {# minutes}}',
+    ),
+  },
+  wrongInviteCodes: {
+    most: 10,
+    minutes: 15,
+    refusal: phrase(
+      'tooManyWrongInviteCodes',
+      'Too many wrong invite codes: the limit is {most} in {minutes} minutes. Try again in {left, plural, one {# minute} other {# minutes}}',
+    ),
+  },
+  signUpsFromThisAddress: {
+    most: 100,
+    minutes: 60,
+    refusal: phrase(
+      'tooManySignUpsFromThisAddress',
+      'Too many sign-ups from this address: the limit is {most} in {minutes} minutes. Try again in {left, plural, one {# minute} other {# minutes}}',
+    ),
+  },
+  resetMailsFromThisAddress: {
+    most: 100,
+    minutes: 60,
+    refusal: phrase(
+      'tooManyResetMailsFromThisAddress',
+      'Too many reset mails from this address: the limit is {most} in {minutes} minutes. Try again in {left, plural, one {# minute} other {# minutes}}',
+    ),
+  },
+  resetMailsToThisAccountFromHere: {
+    most: 3,
+    minutes: 60,
+    refusal: phrase(
+      'tooManyResetMailsToThisAccountFromHere',
+      'Too many reset mails to this account from here: the limit is {most} in {minutes} minutes. Try again in {left, plural, one {# minute} other {# minutes}}',
+    ),
+  },
+  resetMailsToThisAccount: {
+    most: 20,
+    minutes: 60,
+    refusal: phrase(
+      'tooManyResetMailsToThisAccount',
+      'Too many reset mails to this account: the limit is {most} in {minutes} minutes. Try again in {left, plural, one {# minute} other {# minutes}}',
+    ),
+  },
+  wrongCodesForThisAccountFromHere: {
+    most: 5,
+    minutes: 60,
+    refusal: phrase(
+      'tooManyWrongCodesForThisAccountFromHere',
+      'Too many wrong codes for this account from here: the limit is {most} in {minutes} minutes. Try again in {left, plural, one {# minute} other {# minutes}}',
+    ),
+  },
+  wrongCodesForThisAccount: {
+    most: 100,
+    minutes: 60,
+    refusal: phrase(
+      'tooManyWrongCodesForThisAccount',
+      'Too many wrong codes for this account: the limit is {most} in {minutes} minutes. Try again in {left, plural, one {# minute} other {# minutes}}',
+    ),
+  },
+  changesOfAddress: {
+    most: 10,
+    minutes: 60,
+    refusal: phrase(
+      'tooManyChangesOfAddress',
+      'Too many changes of address: the limit is {most} in {minutes} minutes. Try again in {left, plural, one {# minute} other {# minutes}}',
+    ),
+  },
+  confirmationMails: {
+    most: 5,
+    minutes: 60,
+    refusal: phrase(
+      'tooManyConfirmationMails',
+      'Too many confirmation mails: the limit is {most} in {minutes} minutes. Try again in {left, plural, one {# minute} other {# minutes}}',
+    ),
+  },
+  wrongConfirmationCodes: {
+    most: 10,
+    minutes: 15,
+    refusal: phrase(
+      'tooManyWrongConfirmationCodes',
+      'Too many wrong confirmation codes: the limit is {most} in {minutes} minutes. Try again in {left, plural, one {# minute} other {# minutes}}',
+    ),
+  },
 };
 
 /** The one refusal that counts against a guess. */
@@ -40,7 +117,7 @@ export class AttemptLimits {
   ) {}
 
   of(kind: keyof typeof ATTEMPT_LIMITS, ...who: string[]): Attempts {
-    const { most, minutes } = ATTEMPT_LIMITS[kind];
+    const { most, minutes, refusal } = ATTEMPT_LIMITS[kind];
     const key = this.signingKey.digest(kind, ...who);
     const add = (step: number): ReturnType<typeof addAttempts> => {
       const now = this.clock.now();
@@ -58,10 +135,10 @@ export class AttemptLimits {
       const left = Math.ceil(
         (Date.parse(expiresAt) - this.clock.now().getTime()) / MINUTE_MS,
       );
-      throw new RuleError(
-        'tooFast',
-        `Too many ${kind}: the limit is ${most} in ${minutes} minutes. Try again in ${countOf(left, 'minute')}`,
-      );
+      throw new RuleError('tooFast', {
+        ...refusal,
+        params: { most, minutes, left },
+      });
     };
     return {
       count: countOne,

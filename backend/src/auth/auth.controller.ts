@@ -14,6 +14,7 @@ import { Body, Controller, Ip, Post, Res } from '@nestjs/common';
 import { ApiAcceptedResponse } from '@nestjs/swagger';
 import type { FastifyReply } from 'fastify';
 import { Answers, CurrentCaller, NoSession } from '../http/decorators.ts';
+import { languageAskedBy } from '../http/request-language.ts';
 import type { Caller } from '../write/caller.ts';
 import { ResetService } from './reset.service.ts';
 import { SignInService } from './sign-in.service.ts';
@@ -66,7 +67,11 @@ export class AuthController {
     if (code !== undefined && password !== undefined) {
       return this.resets.setPassword({ email, code, password }, address);
     }
-    const answer = await this.resets.requestCode(email, address);
+    const answer = await this.resets.requestCode(
+      email,
+      address,
+      languageAskedBy(reply.request) ?? 'en',
+    );
     void reply.status(202);
     return answer;
   }

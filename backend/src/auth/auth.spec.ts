@@ -310,17 +310,27 @@ describe('changing credentials', () => {
     );
     expect((await signIn(phone.email, PASSWORD)).status).toBe(401);
     expect((await signIn(phone.email, password)).status).toBe(200);
-    const repeat = (headers?) =>
-      phone.send(
-        'POST',
-        '/me/password',
-        { current: PASSWORD, password },
-        headers,
-      );
-    expect((await repeat({ 'idempotency-key': randomUUID() })).status).toBe(
-      200,
+  });
+
+  it('answers a repeat of the change, and no other request with a wrong current password', async () => {
+    const phone = await server.signUp();
+    const [key, otherKey] = [randomUUID(), randomUUID()];
+    const statusOf = async (idempotencyKey, body) =>
+      (
+        await phone.send('POST', '/me/password', body, {
+          'idempotency-key': idempotencyKey,
+        })
+      ).status;
+    expect(await statusOf(key, { current: PASSWORD, password })).toBe(200);
+    const { token } = (await signIn(phone.email, password)).body;
+    expect([
+      await statusOf(key, { current: PASSWORD, password }),
+      await statusOf(key, { current: PASSWORD, password: 'a third horse' }),
+      await statusOf(otherKey, { current: 'not the one', password }),
+    ]).toEqual([200, 403, 403]);
+    expect((await new ApiClient(server.url, token).get('/me')).id).toBe(
+      phone.id,
     );
-    expect((await repeat()).status).toBe(403);
   });
 
   it('sets an address that is free, and voids codes sent to the old one', async () => {

@@ -1,5 +1,6 @@
 import {
   inLanguage,
+  phrase,
   required,
   RuleError,
   type EmailChange,
@@ -12,6 +13,8 @@ import { Database, type Db } from '../db/database.ts';
 import { isDuplicate } from '../db/failure.ts';
 import {
   endOtherSessions,
+  hasChangedPassword,
+  notePasswordChange,
   updateCredentials,
 } from '../db/queries/credentials.ts';
 import { lockAccount } from '../db/queries/users.ts';
@@ -29,12 +32,16 @@ import { describeUser } from './user-answer.ts';
 
 // Not 401, which tells an app that its session has ended.
 const wrongCurrent = (): RuleError =>
-  new RuleError('forbidden', 'That is not your current password', {
-    field: 'current',
-  });
+  new RuleError(
+    'forbidden',
+    phrase('wrongCurrentPassword', 'That is not your current password'),
+    {
+      field: 'current',
+    },
+  );
 
 /**
- * These keep no idempotency key, whose hash of the request would be a quick way to guess the password.
+ * These keep no hash of the request, which would be a quick way to guess the password.
  * A repeat of either is harmless, and succeeds.
  */
 @Injectable()
@@ -54,20 +61,33 @@ export class CredentialsService {
     { current, password }: PasswordChange,
     address: string,
   ): Promise<Session> {
+    const { userId, sessionId, idempotency } = caller;
     // After a lost answer, the new password is already the current one.
+    const isRepeat =
+      !!idempotency &&
+      (await hasChangedPassword(this.database.db, {
+        sessionId,
+        key: idempotency.key,
+      }));
     const user = await this.#accountProvedBy(
-      caller,
-      { current, ifRepeated: password },
+      userId,
+      isRepeat ? password : current,
       address,
     );
+    const answerIn = async (db: Db): Promise<Session> => ({
+      token: this.sessions.tokenOf(sessionId),
+      user: await describeUser(db, user),
+    });
+    if (isRepeat) return answerIn(this.database.db);
     const passwordHash = await this.passwords.hash(password, address);
     const answer = await this.#change(user, async (db) => {
-      await updateCredentials(db, { userId: user.id, passwordHash });
+      await updateCredentials(db, { userId, passwordHash });
+      await notePasswordChange(db, {
+        sessionId,
+        key: idempotency?.key ?? null,
+      });
       await endOtherSessions(db, caller);
-      return {
-        token: this.sessions.tokenOf(caller.sessionId),
-        user: await describeUser(db, user),
-      };
+      return answerIn(db);
     });
     this.announcer.announce({ type: 'access', userId: user.id });
     return answer;
@@ -78,16 +98,17 @@ export class CredentialsService {
     { current, email }: EmailChange,
     address: string,
   ): Promise<User> {
-    const user = await this.#accountProvedBy(caller, { current }, address);
+    const user = await this.#accountProvedBy(caller.userId, current, address);
     const oldEmail = required(user.email);
     if (email === oldEmail) return describeUser(this.database.db, user);
-    await this.limits.of('changes of address', user.id).count();
+    await this.limits.of('changesOfAddress', user.id).count();
     const answer = await this.#change(user, async (db) => {
       await updateCredentials(db, { userId: user.id, email });
       return describeUser(db, { ...user, email });
     }).catch((error: unknown) => {
       throw isDuplicate(error) ? addressTaken() : error;
     });
+    this.announcer.announce({ type: 'account', userId: user.id });
     await this.mailer.forget(oldEmail);
     if (this.mailer.sendsMail) {
       this.mailer.send({
@@ -99,18 +120,14 @@ export class CredentialsService {
   }
 
   async #accountProvedBy(
-    { userId, idempotency }: Caller,
-    { current, ifRepeated }: { current: string; ifRepeated?: string },
+    userId: string,
+    password: string,
     address: string,
   ): Promise<UserRow> {
     const user = await lockAccount(this.database.db, { userId });
     if (!user) throw sessionEnded();
     const account = { ...user, email: required(user.email) };
-    const isProved =
-      (await this.signIn.isPasswordOf(account, current, address)) ||
-      (idempotency !== null &&
-        ifRepeated !== undefined &&
-        (await this.passwords.matches(ifRepeated, user.passwordHash, address)));
+    const isProved = await this.signIn.isPasswordOf(account, password, address);
     if (!isProved) throw wrongCurrent();
     return user;
   }

@@ -1,4 +1,4 @@
-import { RuleError } from '@flatmate/core';
+import { phrase, RuleError } from '@flatmate/core';
 import { Injectable } from '@nestjs/common';
 import bcrypt from 'bcrypt';
 import pLimit, { type LimitFunction } from 'p-limit';
@@ -52,7 +52,11 @@ export class Passwords {
     ) {
       throw new RuleError(
         'tooFast',
-        `Too many sign-ins at once: at most ${WAITING_PER_ADDRESS} wait from each of ${WAITING_ADDRESSES} addresses. Try again in a moment`,
+        phrase(
+          'tooManySignIns',
+          'Too many sign-ins at once: at most {each} wait from each of {addresses} addresses. Try again in a moment',
+          { each: WAITING_PER_ADDRESS, addresses: WAITING_ADDRESSES },
+        ),
       );
     }
     const queue = known ?? { inTurn: pLimit(HASHES_AT_ONCE), length: 0 };

@@ -3,6 +3,9 @@ import { setTimeout as pause } from 'node:timers/promises';
 import {
   inLanguage,
   INVITE_CODE_ALPHABET,
+  phrase,
+  say,
+  type Language,
   type ResetAnswer,
   type Session,
 } from '@flatmate/core';
@@ -26,22 +29,30 @@ import { SigningKey } from './signing-key.ts';
 const CODE_LENGTH = 10;
 const MAILED = {
   lifetimeMs: 15 * MINUTE_MS,
-  message:
+  message: phrase(
+    'resetCodeMailed',
     'If that address has an account, a code is on its way. It works for 15 minutes.',
+  ),
 };
 /** Someone has to fetch it from the server's disk. */
 const FILED = {
   lifetimeMs: DAY_MS,
-  message:
+  message: phrase(
+    'resetCodeFiled',
     'This server sends no mail: ask whoever runs it for your code. It works for a day.',
+  ),
 };
 /** Long enough to hide whether there was an account to store a code for. */
 const ANSWER_AFTER_MS = 150;
 
 const wrongCode = (): WrongGuess =>
-  new WrongGuess('unauthenticated', 'That code is wrong or has expired', {
-    field: 'code',
-  });
+  new WrongGuess(
+    'unauthenticated',
+    phrase('wrongCode', 'That code is wrong or has expired'),
+    {
+      field: 'code',
+    },
+  );
 
 @Injectable()
 export class ResetService {
@@ -56,17 +67,24 @@ export class ResetService {
     private readonly announcer: Announcer,
   ) {}
 
-  async requestCode(email: string, address: string): Promise<ResetAnswer> {
+  async requestCode(
+    email: string,
+    address: string,
+    language: Language,
+  ): Promise<ResetAnswer> {
     // Narrowest first: what one address is refused must not use up the account's allowance.
-    await this.limits.of('reset mails from this address', address).count();
+    await this.limits.of('resetMailsFromThisAddress', address).count();
     await this.limits
-      .of('reset mails to this account from here', email, address)
+      .of('resetMailsToThisAccountFromHere', email, address)
       .count();
-    await this.limits.of('reset mails to this account', email).count();
+    await this.limits.of('resetMailsToThisAccount', email).count();
     const isMailed = this.mailer.sendsMail;
     const terms = isMailed ? MAILED : FILED;
     await Promise.all([this.#mailCode(email, terms), pause(ANSWER_AFTER_MS)]);
-    return { message: terms.message, isMailed };
+    return {
+      message: inLanguage(language, () => say(terms.message)),
+      isMailed,
+    };
   }
 
   async setPassword(
@@ -78,11 +96,11 @@ export class ResetService {
     address: string,
   ): Promise<Session> {
     const fromHere = this.limits.of(
-      'wrong codes for this account from here',
+      'wrongCodesForThisAccountFromHere',
       email,
       address,
     );
-    const fromAnywhere = this.limits.of('wrong codes for this account', email);
+    const fromAnywhere = this.limits.of('wrongCodesForThisAccount', email);
     await fromHere.guess(() =>
       fromAnywhere.guess(() =>
         this.#ownerOfCode(this.database.db, email, code),

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import {
+  phrase,
   RuleError,
   type Session,
   type SignInInput,
@@ -9,7 +10,6 @@ import { Injectable } from '@nestjs/common';
 import { Clock } from '../clock.ts';
 import { Database, type Db } from '../db/database.ts';
 import { hasAnyFlat } from '../db/queries/credentials.ts';
-import { findFlatIdByCode } from '../db/queries/flats.ts';
 import { endSession } from '../db/queries/sessions.ts';
 import {
   createUser,
@@ -17,6 +17,7 @@ import {
   lockAccount,
 } from '../db/queries/users.ts';
 import type { UserRow } from '../db/schema/accounts.ts';
+import { isInviteCode, UNKNOWN_CODE } from '../flats/invite-code.ts';
 import { Announcer } from '../live/announcer.ts';
 import { Settings } from '../settings.ts';
 import type { Caller } from '../write/caller.ts';
@@ -26,14 +27,22 @@ import { Sessions } from './sessions.ts';
 import { describeUser } from './user-answer.ts';
 
 const wrongPassword = (): WrongGuess =>
-  new WrongGuess('unauthenticated', 'Wrong e-mail or password', {
-    field: 'password',
-  });
+  new WrongGuess(
+    'unauthenticated',
+    phrase('wrongPassword', 'Wrong e-mail or password'),
+    {
+      field: 'password',
+    },
+  );
 
 export const addressTaken = (): RuleError =>
-  new RuleError('conflict', 'That e-mail address already has an account', {
-    field: 'email',
-  });
+  new RuleError(
+    'conflict',
+    phrase('emailTaken', 'That e-mail address already has an account'),
+    {
+      field: 'email',
+    },
+  );
 
 @Injectable()
 export class SignInService {
@@ -51,7 +60,7 @@ export class SignInService {
     { email, password, displayName, inviteCode }: SignUpInput,
     address: string,
   ): Promise<Session> {
-    await this.limits.of('sign-ups from this address', address).count();
+    await this.limits.of('signUpsFromThisAddress', address).count();
     await this.#requireInvite(inviteCode, address);
     const passwordHash = await this.passwords.hash(password, address);
     return this.database.transaction(async (db) => {
@@ -98,7 +107,7 @@ export class SignInService {
     address: string,
   ): Promise<boolean> {
     const wrongPasswords = this.limits.of(
-      'wrong passwords',
+      'wrongPasswords',
       email,
       address,
       passwordHash ?? '',
@@ -132,17 +141,16 @@ export class SignInService {
     if (!code) {
       throw new RuleError(
         'forbidden',
-        'This server is for invited people. Enter your flat’s invite code',
+        phrase(
+          'invitedOnly',
+          'This server is for invited people. Enter your flat’s invite code',
+        ),
         details,
       );
     }
-    await this.limits.of('wrong invite codes', address).guess(async () => {
-      if ((await findFlatIdByCode(db, { code })) === undefined) {
-        throw new WrongGuess(
-          'forbidden',
-          'No flat has that invite code',
-          details,
-        );
+    await this.limits.of('wrongInviteCodes', address).guess(async () => {
+      if (!(await isInviteCode(db, code))) {
+        throw new WrongGuess('forbidden', UNKNOWN_CODE, details);
       }
     });
   }

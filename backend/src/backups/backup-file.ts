@@ -1,6 +1,7 @@
 import { createReadStream, createWriteStream, rmSync } from 'node:fs';
 import { access, mkdir, open, rename } from 'node:fs/promises';
 import { dirname } from 'node:path';
+import type { Writable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { isDeepStrictEqual } from 'node:util';
 import { createGunzip, createGzip } from 'node:zlib';
@@ -35,33 +36,39 @@ async function syncFolder(folder: string): Promise<void> {
 }
 
 /** The file appears whole or not at all. It holds password hashes and the signing key, so only its owner may read it. */
-export async function writeBackup(
-  { driver }: Database,
+export async function writeWhole(
   file: string,
-  now: Date,
-  { format, signal }: { format?: DumpFormat; signal?: AbortSignal } = {},
+  fill: (openDraft: () => Writable) => Promise<void>,
 ): Promise<void> {
   await mkdir(dirname(file), { recursive: true, mode: 0o700 });
   const draft = draftOf(file);
   const removeDraft = (): void => rmSync(draft, { force: true });
   process.once('exit', removeDraft);
   try {
-    await driver.transaction('snapshot', async (run) => {
-      const lines = dumpLines(run, now, format);
-      // A failed pipeline does not wait for the query under way, which must end within this transaction.
-      await pipeline(
-        lines,
-        createGzip(),
-        createWriteStream(draft, { mode: 0o600, flush: true }),
-        { signal },
-      ).finally(() => lines.return(undefined));
-    });
+    await fill(() => createWriteStream(draft, { mode: 0o600, flush: true }));
     await rename(draft, file);
     await syncFolder(dirname(file));
   } finally {
     process.off('exit', removeDraft);
     removeDraft();
   }
+}
+
+export function writeBackup(
+  { driver }: Database,
+  file: string,
+  now: Date,
+  { format }: { format?: DumpFormat } = {},
+): Promise<void> {
+  return writeWhole(file, (openDraft) =>
+    driver.transaction('snapshot', async (run) => {
+      const lines = dumpLines(run, now, format);
+      // A failed pipeline does not wait for the query under way, which must end within this transaction.
+      await pipeline(lines, createGzip(), openDraft()).finally(() =>
+        lines.return(undefined),
+      );
+    }),
+  );
 }
 
 export function refusalOf(file: string, reason: string): OperatorError {

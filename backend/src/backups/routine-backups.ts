@@ -1,12 +1,14 @@
 import { statSync } from 'node:fs';
+import { pipeline } from 'node:stream/promises';
 import { HOUR_MS, MINUTE_MS } from '../clock.ts';
 import type { Database } from '../db/database.ts';
 import { readWriteCounter } from '../db/queries/upkeep.ts';
-import { writeBackup } from './backup-file.ts';
+import { writeWhole } from './backup-file.ts';
 import { backupPath } from './backup-folder.ts';
 import { listRoutineBackups, thinOutBackups } from './retention.ts';
+import { backUpInPieces } from './running-backup.ts';
 
-/** A backup holds up the embedded database and wears the disk, so the larger it is, the longer the pause after it. */
+/** A backup takes the server's time and wears the disk, so the larger it is, the longer the pause after it. */
 const BYTES_PER_MINUTE_OF_PAUSE = 20_000;
 
 /** Keeps the day's backup close behind the data. */
@@ -31,9 +33,10 @@ export class RoutineBackups {
     const { database, dataDir } = this;
     const writes = await readWriteCounter(database.db);
     if (writes === this.#savedWrites) return;
-    await writeBackup(database, backupPath(dataDir, 'daily', now), now, {
-      signal,
-    });
+    const parts = await backUpInPieces(database, now, signal);
+    await writeWhole(backupPath(dataDir, 'daily', now), (openDraft) =>
+      pipeline(parts, openDraft(), { signal }),
+    );
     this.#savedWrites = writes;
     thinOutBackups(dataDir, now);
   }

@@ -1,14 +1,20 @@
 import { expect, it } from 'vitest';
 import {
+  addName,
+  claim,
   documentedRoutes,
   dumpText,
   equalExpense,
+  memberOf,
+  memberPath,
   ROUTES,
   sampleRequest,
 } from '../testing/index.ts';
 import { useServer } from '../testing/use-server.ts';
 
 const server = useServer();
+const LAST_DAY = '2027-03-31';
+const LEAVING = 'DELETE /flats/{id}/members/{userId}';
 const UUID = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
 const idsIn = ({ path, body }) =>
   JSON.stringify([path, body]).match(UUID) ?? [];
@@ -28,12 +34,27 @@ async function scene() {
     'Third',
     'Leaver',
     'Debtor',
+    'Going',
   ]);
-  const [leaver, debtor] = members.splice(3);
+  const [leaver, debtor, going] = members.splice(3);
   await members[0].post('/expenses', equalExpense([members[0], debtor]));
   await leaver.leave();
   await debtor.leave();
-  return { url: server.url, flat, members, leaver, debtor };
+  return { url: server.url, flat, members, leaver, debtor, going };
+}
+
+/** Adds someone whose claim was taken back, and makes a removal of Going's last day. */
+async function homeScene() {
+  const home = await scene();
+  const [admin] = home.members;
+  const disowned = await claim(
+    await server.signUp('Disowned'),
+    home.flat,
+    await addName(admin, 'Name'),
+  );
+  await admin.delete(`${memberPath(admin, disowned)}/claim`);
+  await admin.delete(`${memberPath(admin, home.going)}?movedOut=${LAST_DAY}`);
+  return { ...home, disowned };
 }
 
 async function rowsOf({ flat }) {
@@ -68,7 +89,7 @@ it('has an expectation for every documented route, and no other', async () => {
 });
 
 it.each(Object.entries(ROUTES))('%s', async (route, [audience]) => {
-  const home = await scene();
+  const home = await homeScene();
   const request = await sampleRequest(route, home);
   const [admin, member] = home.members;
   if (audience === 'anyone') {
@@ -82,7 +103,9 @@ it.each(Object.entries(ROUTES))('%s', async (route, [audience]) => {
   await expectOutcome('stranger', send(server.stranger, request), 401);
   if (audience === 'account') {
     // One that names a record is for that record's person alone.
-    for (const other of request.path.match(UUID) ? [admin, home.debtor] : []) {
+    for (const other of request.path.match(UUID)
+      ? [admin, home.debtor, home.going, home.disowned]
+      : []) {
       await expectOutcome(other.name, send(other, request), 404);
     }
     return void (await expectOutcome(
@@ -99,6 +122,7 @@ it.each(Object.entries(ROUTES))('%s', async (route, [audience]) => {
 
   await expectOutcome('leaver', send(home.leaver, request), 404);
   await expectOutcome('leaver with a balance', send(home.debtor, request), 404);
+  await expectOutcome('disowned claimer', send(home.disowned, request), 404);
   const { body } = await expectOutcome(
     'neighbour',
     send(neighbour, request),
@@ -116,15 +140,29 @@ it.each(Object.entries(ROUTES))('%s', async (route, [audience]) => {
   }
   if (audience === 'admin') {
     await expectOutcome('member', send(member, request), 403);
+    await expectOutcome('member being removed', send(home.going, request), 403);
   }
   expect(await rowsOf(home)).toEqual(before);
 
   await expectOutcome('admin', send(admin, request), 'done');
-  if (audience === 'member') {
+  for (const each of audience === 'member' ? [member, home.going] : []) {
     await expectOutcome(
-      'member',
-      send(member, await sampleRequest(route, home)),
+      each.name,
+      send(each, await sampleRequest(route, home)),
       'done',
     );
   }
+
+  // Whatever they send about themselves, short of leaving, their removal stands.
+  if (route.includes('{userId}') && route !== LEAVING) {
+    const aboutThem = withId(request, 1, home.going.id);
+    await send(home.going, {
+      ...aboutThem,
+      body: aboutThem.body && { ...aboutThem.body, movedOut: '2027-12-31' },
+    });
+  }
+  expect(await memberOf(admin, home.going)).toMatchObject({
+    removalPending: true,
+    stays: [{ to: LAST_DAY }],
+  });
 });

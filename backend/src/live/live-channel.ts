@@ -90,6 +90,9 @@ export class LiveChannel
       case 'push':
         this.send(announcement.userIds, announcement.message);
         break;
+      case 'account':
+        this.#server.to(announcement.userId).emit('account');
+        break;
       case 'access': {
         const { adapter, sockets } = this.#server.sockets;
         for (const id of adapter.rooms.get(announcement.userId) ?? []) {

@@ -103,7 +103,7 @@ export class MailChoiceService {
     { userId, language }: Caller,
     address: string,
   ): Promise<MailStatus> {
-    await this.limits.of('confirmation mails', userId).count();
+    await this.limits.of('confirmationMails', userId).count();
     const [code] = this.tokens.confirmationCodes(userId, address);
     this.mailer.send({
       to: address,
@@ -117,7 +117,7 @@ export class MailChoiceService {
     address: string,
     code: string,
   ): Promise<void> {
-    await this.limits.of('wrong confirmation codes', userId).guess(async () => {
+    await this.limits.of('wrongConfirmationCodes', userId).guess(async () => {
       const codes = this.tokens.confirmationCodes(userId, address);
       if (!codes.includes(code.replace(/\s/g, ''))) {
         throw new WrongGuess(

@@ -9,12 +9,12 @@ import {
   type NoticesSeen,
 } from '@flatmate/core';
 import { Injectable } from '@nestjs/common';
-import { DAY_MS, HOUR_MS, instantAfter } from '../clock.ts';
+import { DAY_MS, instantAfter } from '../clock.ts';
 import { listResidents, type Resident } from '../db/queries/memberships.ts';
 import {
   deleteNoticesOf,
-  deleteNoticesOutside,
-  listFlatIdsWithNoticesOutside,
+  deleteOldNotices,
+  listFlatIdsWithOldNotices,
   listUnseenNotices,
   markNoticesSeen,
   renameInNotices,
@@ -34,12 +34,8 @@ import { Writer } from '../write/writer.ts';
 const KEPT_MS = 60 * DAY_MS;
 const MOST_SHOWN = 50;
 
-/** One sent later than this came from a wrong clock, and would keep the real occurrence from being stored. */
-function spanKeptAt(now: Date): { earliest: string; latest: string } {
-  return {
-    earliest: instantAfter(now, -KEPT_MS),
-    latest: instantAfter(now, HOUR_MS),
-  };
+function keptAt(now: Date): { earliest: string } {
+  return { earliest: instantAfter(now, -KEPT_MS) };
 }
 
 interface Unseen {
@@ -103,10 +99,10 @@ export class NoticesService {
     timedWork.add({
       name: 'Clearing old notices',
       listDueFlatIds: (db, { now }) =>
-        listFlatIdsWithNoticesOutside(db, spanKeptAt(new Date(now))),
+        listFlatIdsWithOldNotices(db, keptAt(new Date(now))),
       async run(change) {
-        const where = { flatId: change.flat.id, ...spanKeptAt(change.now) };
-        if (await deleteNoticesOutside(change.db, where)) {
+        const where = { flatId: change.flat.id, ...keptAt(change.now) };
+        if (await deleteOldNotices(change.db, where)) {
           change.touch('notices');
         }
       },

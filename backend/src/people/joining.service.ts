@@ -183,6 +183,6 @@ export class JoiningService {
   }
 
   #wrongCodesOf({ userId }: Caller): Attempts {
-    return this.limits.of('wrong invite codes', userId);
+    return this.limits.of('wrongInviteCodes', userId);
   }
 }

@@ -60,7 +60,7 @@ export class StatementInvitesService {
 
   accept(caller: Caller, { code }: StatementInvite): Promise<FormerFlat> {
     const { userId } = caller;
-    return this.limits.of('wrong invite codes', userId).guess(() =>
+    return this.limits.of('wrongInviteCodes', userId).guess(() =>
       this.writer.asUser(caller, async ({ db, openFlat }) => {
         const { flatId } = (await findInvitedLeaver(db, { code })) ?? {};
         if (!flatId) throw new UnknownCode();

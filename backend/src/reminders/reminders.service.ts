@@ -10,7 +10,6 @@ import {
   reminderMessageOf,
   reminderSet,
   reminderTimingFrom,
-  rolledBack,
   RuleError,
   type FlatClock,
   type NewReminder,
@@ -18,13 +17,11 @@ import {
   type ReminderEdit,
 } from '@flatmate/core';
 import { Injectable } from '@nestjs/common';
-import { DAY_MS, HOUR_MS, instantAfter } from '../clock.ts';
+import { DAY_MS, instantAfter } from '../clock.ts';
 import {
   deleteReminder,
   findReminder,
   listFlatIdsWithDueReminders,
-  listFlatIdsWithRemindersSentAfter,
-  listRemindersSentAfter,
   listPendingReminders,
   listReminders,
   moveReminders,
@@ -90,18 +87,6 @@ async function sendDue(change: FlatChange): Promise<void> {
   }
 }
 
-/** Servers' clocks differ by less than an hour, unless one was wrong. */
-function latestPossibleAt(now: Date): { after: string } {
-  return { after: instantAfter(now, HOUR_MS) };
-}
-
-async function takeBackEarlySending(change: FlatChange): Promise<void> {
-  const where = { flatId: change.flat.id, ...latestPossibleAt(change.now) };
-  for (const reminder of await listRemindersSentAfter(change.db, where)) {
-    await save(change, rolledBack(reminder, clockOf(change)));
-  }
-}
-
 @Injectable()
 export class RemindersService {
   constructor(
@@ -124,12 +109,6 @@ export class RemindersService {
       for (const reminder of await pendingIn(change)) {
         await save(change, inTimeZone(reminder, change.flat.timeZone));
       }
-    });
-    timedWork.add({
-      name: 'Bringing reminders back from a wrong clock',
-      listDueFlatIds: (db, { now }) =>
-        listFlatIdsWithRemindersSentAfter(db, latestPossibleAt(new Date(now))),
-      run: takeBackEarlySending,
     });
     timedWork.add({
       name: 'Sending reminders',

@@ -1,35 +1,46 @@
 import { z } from 'zod';
+import { flaw } from '../language/phrase.ts';
+import { msg } from '../language/translate.ts';
 import { idField, instantField, lineField, textField } from './fields.ts';
 import { LIMITS } from './limits.ts';
 
-const emailField = textField('E-mail', LIMITS.emailLength)
+const emailField = textField(msg('E-mail'), LIMITS.emailLength)
   .overwrite((text) => text.replace(/\s/g, '').toLowerCase())
   .regex(
     /^[^@,;:<>()[\]"\\]+@[^@,;:<>()[\]"\\]+\.[^@,;:<>()[\]"\\.]{2,}$/,
-    'Enter a valid e-mail address',
+    flaw('notAnEmail', 'Enter a valid e-mail address'),
   );
+
+const PASSWORD_REQUIRED = flaw('passwordRequired', 'Password is required');
 
 // bcrypt reads 72 bytes; anything after them would be silently ignored.
 const passwordField = z
-  .string('Password is required')
-  .min(1, 'Password is required')
+  .string(PASSWORD_REQUIRED)
+  .min(1, PASSWORD_REQUIRED)
   .normalize('NFC')
   .refine(
     (password) => !password.includes('\0'),
-    'Password contains a character that cannot be saved',
+    flaw(
+      'passwordUnsavable',
+      'Password contains a character that cannot be saved',
+    ),
   )
   .refine(
     (password) =>
       new TextEncoder().encode(password).length <= LIMITS.passwordBytes,
-    `Password can be at most ${LIMITS.passwordBytes} bytes`,
+    flaw('passwordTooLong', 'Password can be at most {limit} bytes', {
+      limit: LIMITS.passwordBytes,
+    }),
   );
 
 const newPasswordField = passwordField.min(
   LIMITS.passwordMinLength,
-  `Password needs at least ${LIMITS.passwordMinLength} characters`,
+  flaw('passwordTooShort', 'Password needs at least {limit} characters', {
+    limit: LIMITS.passwordMinLength,
+  }),
 );
 
-const displayNameField = textField('Name', LIMITS.nameLength);
+const displayNameField = textField(msg('Name'), LIMITS.nameLength);
 
 const asCode = (typed: string): string =>
   typed.replace(/[\s-]/g, '').toUpperCase();
@@ -39,7 +50,7 @@ export const signUpSchema = z.object({
   password: newPasswordField,
   displayName: displayNameField,
   /** Needed only where the server takes invited people alone. */
-  inviteCode: lineField('Invite code', 40).overwrite(asCode).optional(),
+  inviteCode: lineField(msg('Invite code'), 40).overwrite(asCode).optional(),
 });
 export type SignUpInput = z.infer<typeof signUpSchema>;
 
@@ -53,21 +64,21 @@ export type SignInInput = z.infer<typeof signInSchema>;
 export const resetSchema = z
   .object({
     email: emailField,
-    code: textField('Code', 40).overwrite(asCode).optional(),
+    code: textField(msg('Code'), 40).overwrite(asCode).optional(),
     password: newPasswordField.optional(),
   })
   .refine(
     ({ code, password }) => code === undefined || password !== undefined,
     {
       path: ['password'],
-      message: 'Password is required',
+      message: PASSWORD_REQUIRED,
     },
   )
   .refine(
     ({ code, password }) => password === undefined || code !== undefined,
     {
       path: ['code'],
-      message: 'Code is required',
+      message: flaw('codeRequired', 'Code is required'),
     },
   );
 export type ResetInput = z.infer<typeof resetSchema>;
@@ -100,7 +111,7 @@ export type DeletionOutlook = z.infer<typeof deletionOutlookSchema>;
 
 export const accountEditSchema = z.object({
   displayName: displayNameField.optional(),
-  pushToken: textField('Push token', 200).nullable().optional(),
+  pushToken: textField(msg('Push token'), 200).nullable().optional(),
 });
 export type AccountEdit = z.infer<typeof accountEditSchema>;
 

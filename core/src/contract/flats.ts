@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { readTimeZone } from '../calendar/zone.ts';
 import { findCurrency } from '../amounts/currency.ts';
+import { flaw } from '../language/phrase.ts';
+import { msg } from '../language/translate.ts';
 import { readInviteCode } from '../people/invites.ts';
 import { idField, instantField, textField } from './fields.ts';
 import { LIMITS } from './limits.ts';
@@ -15,21 +17,21 @@ export * from './rooms.ts';
 export const INVITE_CODE_ALPHABET = 'ABCDEFGHJKLMNPQRSTUVWXYZ23456789';
 export const INVITE_CODE_LENGTH = 6;
 
-const flatNameField = textField('Flat name', LIMITS.nameLength);
+const flatNameField = textField(msg('Flat name'), LIMITS.nameLength);
 
 const currencyField = z
-  .string('Currency is required')
+  .string(flaw('currencyRequired', 'Currency is required'))
   .trim()
   .toUpperCase()
   .refine(
     (code) => findCurrency(code) !== undefined,
-    'Choose a currency by its ISO code, such as EUR',
+    flaw('notACurrency', 'Choose a currency by its ISO code, such as EUR'),
   );
 
 const timeZoneField = z
-  .string('Time zone is required')
+  .string(flaw('timeZoneRequired', 'Time zone is required'))
   .overwrite((name) => readTimeZone(name.trim()) ?? '')
-  .min(1, 'Choose a time zone such as Europe/London');
+  .min(1, flaw('unknownTimeZone', 'Choose a time zone such as Europe/London'));
 
 export const newFlatSchema = z.object({
   name: flatNameField,
@@ -48,11 +50,13 @@ export type FlatEdit = z.infer<typeof flatEditSchema>;
 
 export const joinSchema = z.object({
   code: z
-    .string('Invite code is required')
+    .string(flaw('inviteCodeRequired', 'Invite code is required'))
     .overwrite(readInviteCode)
     .regex(
       new RegExp(`^[A-Z0-9]{${INVITE_CODE_LENGTH}}$`),
-      `An invite code has ${INVITE_CODE_LENGTH} letters or digits`,
+      flaw('notAnInviteCode', 'An invite code has {length} letters or digits', {
+        length: INVITE_CODE_LENGTH,
+      }),
     ),
   /** The unclaimed name that the joiner is. */
   as: idField.optional(),

@@ -40,4 +40,6 @@ export interface PushMessage {
 export interface LiveEvents {
   changed: (change: { revision: number }) => void;
   push: (message: PushMessage) => void;
+  /** The user's e-mail address has changed. */
+  account: () => void;
 }

@@ -3,6 +3,7 @@ import type { PersonMerge } from '../costs/merge-person.ts';
 import { partnerOf, sideOf, type Parties } from './couples.ts';
 import { advanceLedger, netOf, type LedgerState } from './ledger-state.ts';
 import {
+  addTallies,
   netsOf,
   renameInTally,
   tallyEntries,
@@ -58,7 +59,7 @@ export function moveInLedger(
   change: EntryChange,
   merge: PersonMerge,
 ): LedgerState {
-  const tally = tallyEntries(change, ledger);
+  const tally = addTallies(ledger, tallyEntries(change));
   const nets = netsOf(tally);
   const atTheEnd = renameInLedger({ ...ledger, ...tally }, merge);
   const [oldId, [newId]] = [

@@ -155,20 +155,6 @@ export function latestDue(reminder: Reminder, clock: FlatClock): Reminder {
   return latest && latest.day > reminder.day ? latest : reminder;
 }
 
-/** Undoes what a clock that ran ahead sent too early. */
-export function rolledBack(
-  reminder: Reminder,
-  { now, timeZone }: FlatClock,
-): Reminder {
-  let next = reminder;
-  for (;;) {
-    const earlier = occurrenceBefore(next, timeZone);
-    if (earlier === null || new Date(earlier.fireAt) <= now) break;
-    next = earlier;
-  }
-  return { ...next, status: 'pending', lastSentAt: null };
-}
-
 export function editReminder(
   reminder: Reminder,
   edit: ReminderEdit,

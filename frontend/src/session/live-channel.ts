@@ -19,6 +19,7 @@ export function openLiveChannel(
   serverUrl: string,
   token: string,
   syncer: Syncer,
+  onAccountChanged: () => void,
 ): () => void {
   // socket.io would take the address's path for a namespace.
   const origin = serverUrl.split('/', 3).join('/');
@@ -31,6 +32,7 @@ export function openLiveChannel(
   socket.on('connect', () => syncer.setLive(true));
   socket.on('disconnect', () => syncer.setLive(false));
   socket.on('changed', ({ revision }) => void syncer.noteRevision(revision));
+  socket.on('account', onAccountChanged);
   socket.on('push', (message) =>
     pushHandlers.forEach((handler) => handler(message)),
   );

@@ -80,7 +80,12 @@ async function open({ token, user }: Session): Promise<void> {
     });
   });
   await client.start();
-  const disconnect = openLiveChannel(scope.serverUrl, token, client.syncer);
+  const disconnect = openLiveChannel(
+    scope.serverUrl,
+    token,
+    client.syncer,
+    () => void refreshUser(),
+  );
   openFlat.set({ client, scope, token, key: newId(), disconnect });
 }
 

@@ -47,6 +47,8 @@ CREATE TABLE "spending" (
 	CONSTRAINT "spending_flat_id_month_category_source_id_pk" PRIMARY KEY("flat_id","month","category","source_id")
 );--> statement-breakpoint
 DROP INDEX "entries_with_period";--> statement-breakpoint
+DROP INDEX "reminders_last_sent_at_index";--> statement-breakpoint
+ALTER TABLE "sessions" ADD COLUMN "password_change_key" uuid;--> statement-breakpoint
 ALTER TABLE "users" ADD COLUMN "language" text DEFAULT 'en' NOT NULL;--> statement-breakpoint
 ALTER TABLE "users" ADD COLUMN "deleted" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "bills" ADD COLUMN "kind" text DEFAULT 'expense' NOT NULL;--> statement-breakpoint

@@ -16,6 +16,28 @@ export async function updateCredentials(
   await deleteResetCodes(db, { userId });
 }
 
+export async function notePasswordChange(
+  db: Db,
+  { sessionId, key }: { sessionId: string; key: string | null },
+): Promise<void> {
+  await db
+    .update(sessions)
+    .set({ passwordChangeKey: key })
+    .where(eq(sessions.id, sessionId));
+}
+
+export async function hasChangedPassword(
+  db: Db,
+  { sessionId, key }: { sessionId: string; key: string },
+): Promise<boolean> {
+  const { id, passwordChangeKey } = sessions;
+  const rows = await db
+    .select({ id })
+    .from(sessions)
+    .where(and(eq(id, sessionId), eq(passwordChangeKey, key)));
+  return rows.length > 0;
+}
+
 export async function endOtherSessions(
   db: Db,
   { userId, sessionId }: { userId: string; sessionId: string },

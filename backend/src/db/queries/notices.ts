@@ -8,11 +8,9 @@ import {
   and,
   desc,
   eq,
-  gt,
   inArray,
   lt,
   not,
-  or,
   sql,
   type Column,
   type SQL,
@@ -174,41 +172,34 @@ export async function deleteNoticesAbout(
   await db.delete(notices).where(and(eq(notices.flatId, flatId), isAbout(id)));
 }
 
-interface Span {
+interface Kept {
   earliest: string;
-  latest: string;
 }
 
-const isOutsideSpan = or(
-  lt(notices.sentAt, param('earliest')),
-  gt(notices.sentAt, param('latest')),
+const isOld = lt(notices.sentAt, param('earliest'));
+
+const flatsWithOldNotices = prepared((db) =>
+  db.selectDistinct({ flatId: notices.flatId }).from(notices).where(isOld),
 );
 
-const flatsWithNoticesOutside = prepared((db) =>
-  db
-    .selectDistinct({ flatId: notices.flatId })
-    .from(notices)
-    .where(isOutsideSpan),
-);
-
-export async function listFlatIdsWithNoticesOutside(
+export async function listFlatIdsWithOldNotices(
   db: Db,
-  span: Span,
+  kept: Kept,
 ): Promise<string[]> {
-  return (await flatsWithNoticesOutside(db, span)).map(({ flatId }) => flatId);
+  return (await flatsWithOldNotices(db, kept)).map(({ flatId }) => flatId);
 }
 
-const deletionOutside = prepared((db) =>
+const deletionOfOld = prepared((db) =>
   db
     .delete(notices)
-    .where(and(eq(notices.flatId, param('flatId')), isOutsideSpan))
+    .where(and(eq(notices.flatId, param('flatId')), isOld))
     .returning({ isSeen: notices.isSeen }),
 );
 
 /** Says whether any of them was still waiting. */
-export async function deleteNoticesOutside(
+export async function deleteOldNotices(
   db: Db,
-  where: Span & { flatId: string },
+  where: Kept & { flatId: string },
 ): Promise<boolean> {
-  return (await deletionOutside(db, where)).some(({ isSeen }) => !isSeen);
+  return (await deletionOfOld(db, where)).some(({ isSeen }) => !isSeen);
 }

@@ -1,5 +1,5 @@
 import type { Reminder } from '@flatmate/core';
-import { and, eq, gt, gte, lte, or, sql } from 'drizzle-orm';
+import { and, eq, gte, lte, or, sql } from 'drizzle-orm';
 import type { Db } from '../database.ts';
 import { param, prepared } from '../prepared.ts';
 import { reminders } from '../schema/reminders.ts';
@@ -79,31 +79,6 @@ export async function listFlatIdsWithDueReminders(
   where: { now: string },
 ): Promise<string[]> {
   return (await flatsWithDueReminders(db, where)).map(({ flatId }) => flatId);
-}
-
-const flatsWithRemindersSentAfter = prepared((db) =>
-  db
-    .selectDistinct({ flatId: reminders.flatId })
-    .from(reminders)
-    .where(gt(reminders.lastSentAt, param('after'))),
-);
-
-export async function listFlatIdsWithRemindersSentAfter(
-  db: Db,
-  where: { after: string },
-): Promise<string[]> {
-  const rows = await flatsWithRemindersSentAfter(db, where);
-  return rows.map(({ flatId }) => flatId);
-}
-
-export function listRemindersSentAfter(
-  db: Db,
-  { flatId, after }: { flatId: string; after: string },
-): Promise<Reminder[]> {
-  return db
-    .select()
-    .from(reminders)
-    .where(and(eq(reminders.flatId, flatId), gt(reminders.lastSentAt, after)));
 }
 
 export function moveReminders(db: Db, pair: Pair): Promise<void> {

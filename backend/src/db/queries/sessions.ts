@@ -53,7 +53,7 @@ export function listSessionStates(
 
 export async function createSession(
   db: Db,
-  session: SessionRow,
+  session: Omit<SessionRow, 'passwordChangeKey'>,
 ): Promise<void> {
   await db.insert(sessions).values(session);
 }

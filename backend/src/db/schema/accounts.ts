@@ -35,6 +35,8 @@ export const sessions = pgTable(
       .notNull()
       .references(() => users.id),
     expiresAt: instant().notNull(),
+    /** The idempotency key with which it last changed the password. */
+    passwordChangeKey: uuid(),
   },
   (table) => [index().on(table.userId)],
 );

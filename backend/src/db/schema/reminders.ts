@@ -26,7 +26,6 @@ export const reminders = pgTable(
   },
   (table) => [
     index().on(table.flatId, table.status, table.lastSentAt),
-    index().on(table.lastSentAt),
     index('reminders_to_send')
       .on(table.fireAt)
       .where(sql`status = 'pending'`),

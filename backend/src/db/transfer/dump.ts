@@ -4,6 +4,7 @@ import { listTables, MIGRATION_LOG, readSchemaVersion } from '../migrate.ts';
 /** Format 1 lacks the closing line of row counts. */
 export type DumpFormat = 1 | 2;
 
+export const FIRST_BATCH_SIZE = 4;
 const BYTES_PER_LINE = 200_000;
 const MOST_ROWS_PER_LINE = 500;
 
@@ -32,19 +33,49 @@ export const quoted = (name: string): string =>
   `"${name.replaceAll('"', '""')}"`;
 
 /** A row is tens of bytes in one table and a hundred thousand in another, so each batch is sized by the one before. */
+export function nextBatchSize(rows: string[]): number {
+  const bytes = rows.reduce((total, json) => total + json.length, 0);
+  const fitting = Math.ceil((rows.length * BYTES_PER_LINE) / bytes);
+  return Math.min(fitting, 4 * rows.length, MOST_ROWS_PER_LINE);
+}
+
+export async function listDumpedTables(run: Run): Promise<string[]> {
+  return (await listTables(run)).filter((table) => table !== MIGRATION_LOG);
+}
+
+export async function headerLine(
+  run: Run,
+  now: Date,
+  format: DumpFormat = 2,
+): Promise<string> {
+  const header: DumpHeader = {
+    flatmateBackup: format,
+    schemaVersion: await readSchemaVersion(run),
+    createdAt: now.toISOString(),
+  };
+  return `${JSON.stringify(header)}\n`;
+}
+
+export function batchLine(table: string, rows: string[]): string {
+  return `{"table":${JSON.stringify(table)},"rows":[${rows.join()}]}\n`;
+}
+
+export function endLine(end: DumpEnd): string {
+  return `${JSON.stringify(end)}\n`;
+}
+
 async function* batchesOf(run: Run, table: string): AsyncGenerator<string[]> {
   await run({
     text: `declare dump cursor for select row_to_json(source)::text as json from ${quoted(table)} source`,
   });
-  for (let count = 4; ;) {
+  for (let count = FIRST_BATCH_SIZE; ;) {
     const rows = await run<{ json: string }>({
       text: `fetch ${count} from dump`,
     });
     if (rows.length === 0) break;
-    yield rows.map(({ json }) => json);
-    const bytes = rows.reduce((total, { json }) => total + json.length, 0);
-    const fitting = Math.ceil((count * BYTES_PER_LINE) / bytes);
-    count = Math.min(fitting, 4 * count, MOST_ROWS_PER_LINE);
+    const batch = rows.map(({ json }) => json);
+    yield batch;
+    count = nextBatchSize(batch);
   }
   await run({ text: 'close dump' });
 }
@@ -58,19 +89,13 @@ export async function* dumpLines(
   now: Date,
   format: DumpFormat = 2,
 ): AsyncGenerator<string> {
-  const header: DumpHeader = {
-    flatmateBackup: format,
-    schemaVersion: await readSchemaVersion(run),
-    createdAt: now.toISOString(),
-  };
-  yield `${JSON.stringify(header)}\n`;
+  yield await headerLine(run, now, format);
   const end: DumpEnd = { rowCounts: {} };
-  for (const table of await listTables(run)) {
-    if (table === MIGRATION_LOG) continue;
+  for (const table of await listDumpedTables(run)) {
     for await (const rows of batchesOf(run, table)) {
       end.rowCounts[table] = (end.rowCounts[table] ?? 0) + rows.length;
-      yield `{"table":${JSON.stringify(table)},"rows":[${rows.join()}]}\n`;
+      yield batchLine(table, rows);
     }
   }
-  if (format > 1) yield `${JSON.stringify(end)}\n`;
+  if (format > 1) yield endLine(end);
 }

@@ -1,0 +1,104 @@
+import { promisify } from 'node:util';
+import { gzip } from 'node:zlib';
+import { sumOf } from '@flatmate/core';
+import type { Database } from '../db/database.ts';
+import { readWriteCounter } from '../db/queries/upkeep.ts';
+import {
+  batchLine,
+  endLine,
+  headerLine,
+  listDumpedTables,
+} from '../db/transfer/dump.ts';
+import {
+  readInPieces,
+  readStamps,
+  WHOLE_TABLE,
+  type InOneMoment,
+  type Stretch,
+} from '../db/transfer/pieces.ts';
+import { letOthersIn } from '../let-others-in.ts';
+
+const ROUNDS_BESIDE_OTHERS = 3;
+
+const compress = promisify(gzip);
+
+interface Piece extends Stretch {
+  rowCount: number;
+  /** Null when it has no rows. */
+  line: Buffer | null;
+}
+
+/** Reads again the pieces that have changed. */
+async function catchUp(
+  copy: Map<string, Piece[]>,
+  inOneMoment: InOneMoment,
+): Promise<void> {
+  for (const [table, known] of copy) {
+    const isUnread = known.some(({ stamp }) => stamp === undefined);
+    const stamps = isUnread
+      ? []
+      : await inOneMoment((run) => readStamps(run, table, known));
+    const pieces: Piece[] = [];
+    for (const [index, piece] of known.entries()) {
+      if (!isUnread && piece.stamp === stamps[index]) {
+        pieces.push(piece);
+        continue;
+      }
+      for await (const { rows, ...stretch } of readInPieces(
+        inOneMoment,
+        table,
+        piece,
+      )) {
+        const line =
+          rows.length > 0 ? await compress(batchLine(table, rows)) : null;
+        pieces.push({ ...stretch, rowCount: rows.length, line });
+      }
+    }
+    copy.set(table, pieces);
+  }
+}
+
+/**
+ * A backup's bytes, made without holding up the embedded database's one connection. It is copied in short pieces while
+ * others go on writing, and one last transaction brings the few that have changed up to the same moment.
+ */
+export async function backUpInPieces(
+  { db, driver }: Database,
+  now: Date,
+  signal?: AbortSignal,
+): Promise<Buffer[]> {
+  const tables = await listDumpedTables(driver.run);
+  const copy = new Map<string, Piece[]>(
+    tables.map((table) => [
+      table,
+      [{ ...WHOLE_TABLE, rowCount: 0, line: null }],
+    ]),
+  );
+  let isCurrent = false;
+  for (let round = 0; round < ROUNDS_BESIDE_OTHERS && !isCurrent; round++) {
+    const writes = await readWriteCounter(db);
+    await catchUp(copy, async (work) => {
+      signal?.throwIfAborted();
+      await letOthersIn();
+      return driver.transaction('snapshot', work);
+    });
+    isCurrent = writes === (await readWriteCounter(db));
+  }
+  if (!isCurrent) {
+    await driver.transaction('snapshot', (run) =>
+      catchUp(copy, (work) => work(run)),
+    );
+  }
+  const rowCounts = [...copy]
+    .map(
+      ([table, pieces]) =>
+        [table, sumOf(pieces.map(({ rowCount }) => rowCount))] as const,
+    )
+    .filter(([, count]) => count > 0);
+  // Compressed parts, one after another, are one gzip file.
+  return [
+    await compress(await headerLine(driver.run, now)),
+    ...[...copy.values()].flat().flatMap(({ line }) => (line ? [line] : [])),
+    await compress(endLine({ rowCounts: Object.fromEntries(rowCounts) })),
+  ];
+}
