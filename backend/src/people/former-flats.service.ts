@@ -42,6 +42,7 @@ import {
 import type { FlatRow, MembershipRow } from '../db/schema/flats.ts';
 import { requireOpenBooks } from '../ledger/books.ts';
 import { statementPage } from '../ledger/ledger.service.ts';
+import { offeredToLeaver } from '../offers/own-offers.ts';
 import {
   recordPayment,
   requireEnds,
@@ -56,7 +57,7 @@ import { openOwnFlat } from './members.service.ts';
 function isOpenTo(
   leaver: Resident | MembershipRow,
   flat: FlatRow,
-  now: Date,
+  { now, offered }: { now: Date; offered: FormerFlat['offered'] },
 ): boolean {
   const { userId, status, mergingInto, settledOn } = leaver;
   const today = dayAt(now, flat.timeZone);
@@ -64,7 +65,8 @@ function isOpenTo(
     status === 'left' &&
     // A claim that was taken back is nobody's former life.
     mergingInto === null &&
-    (claimOpenUntil(leaver, flat, today) !== null ||
+    (offered !== undefined ||
+      claimOpenUntil(leaver, flat, today) !== null ||
       seesFormerFlat(
         { hasBalance: hasBalance(flat.ledger, userId), settledOn },
         today,
@@ -75,9 +77,13 @@ function isOpenTo(
 function leaverIn(
   { flat, members, now }: Pick<FlatChange, 'flat' | 'members' | 'now'>,
   caller: Caller,
+  offered?: FormerFlat['offered'],
 ): Resident {
   const member = members.find(({ userId }) => userId === caller.userId);
-  return found(member && isOpenTo(member, flat, now) ? member : null, 'flat');
+  return found(
+    member && isOpenTo(member, flat, { now, offered }) ? member : null,
+    'flat',
+  );
 }
 
 export function describeFormerFlat(
@@ -177,8 +183,13 @@ export class FormerFlatsService {
       for (const membership of await listMembershipsOf(db, { userId })) {
         const { flatId, status } = membership;
         const flat = status === 'left' && (await findFlat(db, { flatId }));
-        if (!flat || !isOpenTo(membership, flat, now)) continue;
-        formerFlats.push(describeFormerFlat({ flat, now }, membership));
+        if (!flat) continue;
+        const offered = await offeredToLeaver(db, flat, userId);
+        if (!isOpenTo(membership, flat, { now, offered })) continue;
+        formerFlats.push({
+          ...describeFormerFlat({ flat, now }, membership),
+          offered,
+        });
       }
       return formerFlats;
     });
@@ -192,7 +203,8 @@ export class FormerFlatsService {
       const flat = found(await findFlat(db, { flatId }), 'flat');
       const members = await listResidents(db, { flatId });
       const now = this.clock.now();
-      const leaver = leaverIn({ flat, members, now }, caller);
+      const offered = await offeredToLeaver(db, flat, caller.userId);
+      const leaver = leaverIn({ flat, members, now }, caller, offered);
       const { userId } = leaver;
       const page = await statementPage(db, { flat, userId, cursor, potId });
       const names = inLanguage(caller.language, () => distinctNames(members));
@@ -202,6 +214,7 @@ export class FormerFlatsService {
         t(FORMER_FLATMATE);
       return inLanguage(caller.language, () => ({
         ...describeFormerFlat({ flat, now }, leaver),
+        offered,
         today: dayAt(now, flat.timeZone),
         mayPay: !leaver.removed,
         debts: linesToSettle(flat, userId, potId).map((line) => {

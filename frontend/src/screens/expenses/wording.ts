@@ -1,26 +1,22 @@
 import {
   listInWords,
+  offeredTo,
   sideOf,
   t,
   type Authority,
   type Couple,
+  type FlatSnapshot,
+  type Offered,
   type Parties,
 } from '@flatmate/core';
 import { useMemo } from 'react';
-import { useFlat, useMyId, useNameOf } from '../../api/flat';
+import { useFlat, useMyId, useNameOf, useSnapshotDigest } from '../../api/flat';
 import { useMoney, type Money } from '../../api/money';
 import type { Tone } from '../../components';
 
 export interface Wording extends Money {
   myId: string;
   nameOf: (userId: string) => string;
-  /** To begin a sentence: "You" or a name. */
-  subject: (userId: string) => string;
-  /** Within one: "you" or a name. */
-  object: (userId: string) => string;
-  /** "You owe", "Ben owes". */
-  does: (userId: string, verb: string) => string;
-  standing: (userId: string, netMinor: number) => string;
   /** "Ben and Cleo" */
   sideName: (userId: string) => string;
   /** "You owe Ben" */
@@ -80,11 +76,15 @@ function paymentInWords(
     : t('{payer} paid {receiver}', { payer, receiver });
 }
 
+const selectOffered = ({ ledger }: FlatSnapshot): Offered[] | undefined =>
+  ledger.offered;
+
 /** Money and people, put into words for the person holding the phone. Given `couples`, each owes and is owed as one. */
 export function useWording(couples?: Couple[]): Wording {
   const myId = useMyId();
   const nameOf = useNameOf();
   const amounts = useMoney();
+  const offered = useSnapshotDigest(selectOffered);
   return useMemo(() => {
     const isMine = (userId: string): boolean =>
       sideOf(userId, couples).includes(myId);
@@ -92,17 +92,10 @@ export function useWording(couples?: Couple[]): Wording {
       const names = sideOf(userId, couples).map(nameOf);
       return { name: listInWords(names), count: names.length };
     };
-    const subject = (userId: string): string =>
-      userId === myId ? 'You' : nameOf(userId);
     return {
       ...amounts,
       myId,
       nameOf,
-      subject,
-      object: (userId) => (userId === myId ? 'you' : nameOf(userId)),
-      does: (userId, verb) =>
-        `${subject(userId)} ${verb}${userId === myId ? '' : 's'}`,
-      standing: (_, netMinor) => myStanding(netMinor),
       sideName: (userId) => side(userId).name,
       owes({ fromId, toId }) {
         const receiver = side(toId).name;
@@ -119,13 +112,21 @@ export function useWording(couples?: Couple[]): Wording {
       },
       paid: (payment) => paymentInWords(payment, { myId, nameOf }),
       position(userId, netMinor) {
+        if (netMinor === 0 && offeredTo(offered, userId) !== 0) {
+          return isMine(userId)
+            ? t('You are even for now')
+            : t(
+                '{count, plural, one {{name} is even for now} other {{name} are even for now}}',
+                side(userId),
+              );
+        }
         const amount = amounts.money(Math.abs(netMinor));
         return isMine(userId)
           ? myPosition(netMinor, amount)
           : theirPosition(netMinor, { ...side(userId), amount });
       },
     };
-  }, [amounts, myId, nameOf, couples]);
+  }, [amounts, myId, nameOf, couples, offered]);
 }
 
 export function useAuthority(): Authority {
@@ -137,14 +138,16 @@ export function toneOf(netMinor: number): Tone {
   return netMinor > 0 ? 'positive' : 'negative';
 }
 
-/** Stands above my amount. */
-export function myStanding(netMinor: number): string {
-  if (netMinor === 0) return t('You are settled up');
+/** Stands above my amount. Nobody is settled up while an offer would change their share. */
+export function myStanding(netMinor: number, offeredMinor = 0): string {
+  if (netMinor === 0)
+    return offeredMinor === 0 ? t('You are settled up') : t('Even for now');
   return netMinor > 0 ? t('You are owed') : t('You owe');
 }
 
 /** Goes with a signed net, beside which "owes" would be a double negative. */
-export function netCaption(netMinor: number): string {
-  if (netMinor === 0) return t('settled up');
+export function netCaption(netMinor: number, offeredMinor = 0): string {
+  if (netMinor === 0)
+    return offeredMinor === 0 ? t('settled up') : t('even for now');
   return netMinor > 0 ? t('to get back') : t('to pay');
 }

@@ -1,6 +1,7 @@
 import { standingOf, t } from '@flatmate/core';
 import type { ReactNode } from 'react';
 import { useSnapshot } from '../../api/flat';
+import { useOffered } from '../../api/offers';
 import {
   Icon,
   Row,
@@ -60,6 +61,7 @@ export function GlanceTiles(): ReactNode {
   const openTab = useOpenTab();
   const { myId, money } = useWording();
   const netMinor = useSnapshot(({ ledger }) => standingOf(ledger, myId));
+  const offeredMinor = useOffered(myId);
   const toBuy = useSnapshot(
     ({ shopping }) =>
       shopping.filter(({ boughtBy }) => boughtBy === null).length,
@@ -68,7 +70,7 @@ export function GlanceTiles(): ReactNode {
     <Row wrap style={styles.tiles}>
       <Tile
         icon="wallet-outline"
-        label={myStanding(netMinor)}
+        label={myStanding(netMinor, offeredMinor)}
         tone={toneOf(netMinor)}
         figure={money(Math.abs(netMinor))}
         onPress={() => openTab('Expenses')}

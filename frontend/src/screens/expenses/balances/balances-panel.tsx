@@ -16,6 +16,7 @@ import { joinParts } from '../../wording';
 import { PlanLine } from '../settling/plan-lines';
 import { netCaption, toneOf, useWording } from '../wording';
 import { NetBar } from './net-bar';
+import { useOffered } from '../../../api/offers';
 
 /** Past these, the history would be out of reach. */
 const MOST_ROWS = 12;
@@ -62,6 +63,7 @@ function BalanceRow({
 }: BalanceRowProps): ReactNode {
   const navigation = useAppNavigation();
   const styles = useStyles();
+  const offeredMinor = useOffered(userId);
   const net = useWording().net(netMinor);
   return (
     <Row wrap gap={0} testID="balance">
@@ -74,7 +76,7 @@ function BalanceRow({
         aria-label={joinParts(
           t('Statement of {name}', { name }),
           net,
-          netCaption(netMinor),
+          netCaption(netMinor, offeredMinor),
         )}
         onPress={() => navigation.navigate('Statement', { userId })}
         style={line ? styles.end : styles.whole}

@@ -9,6 +9,7 @@ import { SPACE } from '../../../theme';
 import { FigureRow, Rule } from '../figures';
 import { MonthList, pagingOf } from '../history/month-list';
 import { netCaption, toneOf, useWording } from '../wording';
+import { useOffered } from '../../../api/offers';
 
 const styles = StyleSheet.create({ totals: { marginBottom: SPACE.page } });
 
@@ -20,6 +21,7 @@ function Totals({
   roundingMinor,
 }: StatementPage & { potId?: string }): ReactNode {
   const { money, net, nameOf } = useWording();
+  const offeredMinor = useOffered(userId);
   const parts: [label: string, amountMinor: number][] = [
     [t('Paid for expenses'), totals.paidMinor],
     [`+ ${t('Payments sent')}`, totals.sentMinor],
@@ -47,7 +49,7 @@ function Totals({
               label={`= ${t('Balance')}`}
               amount={net(netMinor)}
               tone={toneOf(netMinor)}
-              caption={netCaption(netMinor)}
+              caption={netCaption(netMinor, offeredMinor)}
             />
           )}
         </Card>

@@ -20,7 +20,7 @@ export function SummaryPanel(): ReactNode {
   const ledger = useSection('ledger');
   const { myId, money } = useWording();
   const netMinor = standingOf(ledger, myId);
-  const isInDoubt = useOffered(myId) !== 0 && netMinor === 0;
+  const offeredMinor = useOffered(myId);
   return (
     <Row wrap gap={SPACE.tight}>
       <Column gap={0} style={styles.standing}>
@@ -29,7 +29,7 @@ export function SummaryPanel(): ReactNode {
           role="heading"
           aria-level={2}
         >
-          {isInDoubt ? t('Even for now') : myStanding(netMinor)}
+          {myStanding(netMinor, offeredMinor)}
         </Text>
         {netMinor !== 0 && (
           <Text

@@ -3,6 +3,7 @@ import {
   formatDay,
   isStandingOrder,
   readPositiveAmount,
+  t,
   type RecurringBill,
 } from '@flatmate/core';
 import { useMemo, useState, type ReactNode } from 'react';
@@ -22,15 +23,17 @@ import {
 import { useAppNavigation } from '../../../navigation/hooks';
 import type { ScreenProps } from '../../../navigation/types';
 import { DeadEnd } from '../../dead-end';
+import { joinParts } from '../../wording';
 import { AmountField } from '../form/amount-field';
 import { amountText } from '../form/cost-form';
 import { OrderQuestion } from '../standing-orders/order-question';
 import { useWording } from '../wording';
 import { BillPreview } from './bill-preview';
+import { describePayers } from './bill-words';
 
 function AmountForm({ bill }: { bill: RecurringBill }): ReactNode {
   const navigation = useAppNavigation();
-  const { format, object } = useWording();
+  const { format, nameOf } = useWording();
   const { description, dueDay } = bill;
   const day = formatDay(dueDay, useToday());
   const answering = useAnswerBill(bill.id);
@@ -46,27 +49,30 @@ function AmountForm({ bill }: { bill: RecurringBill }): ReactNode {
     ({ amount }) => answering.run({ dueDay, amountMinor: amount }),
     () => {
       navigation.goBack();
-      showToast(`“${description}” posted`);
+      showToast(t('“{description}” posted', { description }));
     },
   );
 
   async function skip(): Promise<void> {
     const isMeant = await confirm({
-      title: `Skip “${description}”?`,
-      message: `Nothing is posted for ${day}.`,
-      confirmLabel: 'Skip',
+      title: t('Skip “{description}”?', { description }),
+      message: t('Nothing is posted for {day}.', { day }),
+      confirmLabel: t('Skip'),
     });
     if (isMeant && (await answering.attempt({ dueDay, amountMinor: null }))) {
       navigation.goBack();
-      showToast(`“${description}” skipped`);
+      showToast(t('“{description}” skipped', { description }));
     }
   }
 
   return (
-    <FormScreen submission={submission} submitLabel="Post expense">
+    <FormScreen submission={submission} submitLabel={t('Post expense')}>
       <PanelHeading
         title={description}
-        subtitle={`Due ${day}, paid by ${object(bill.payerId)}`}
+        subtitle={joinParts(
+          t('Due {day}', { day }),
+          describePayers(bill, nameOf),
+        )}
       />
       <AmountField control={form.control} name="amount" />
       {amountMinor !== undefined && (
@@ -75,7 +81,7 @@ function AmountForm({ bill }: { bill: RecurringBill }): ReactNode {
       {typed === '' && (
         <Button
           kind="text"
-          label="Nothing to pay this time"
+          label={t('Nothing to pay this time')}
           onPress={() => void skip()}
         />
       )}
@@ -101,7 +107,7 @@ export function BillAmountScreen({
   ) : (
     <DeadEnd
       icon="check-circle-outline"
-      hint="This bill is not waiting for an amount."
+      hint={t('This bill is not waiting for an amount.')}
     />
   );
 }

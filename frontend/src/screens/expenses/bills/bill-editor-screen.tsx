@@ -1,4 +1,4 @@
-import { isStandingOrder } from '@flatmate/core';
+import { isStandingOrder, t } from '@flatmate/core';
 import { useState, type ReactNode } from 'react';
 import { useSection } from '../../../api/flat';
 import type { ScreenProps } from '../../../navigation/types';
@@ -19,7 +19,7 @@ export function BillEditorScreen({
   ) : (
     <DeadEnd
       icon="calendar-remove-outline"
-      hint="This bill has been stopped."
+      hint={t('This bill has been stopped.')}
     />
   );
 }

@@ -1,13 +1,15 @@
 import {
   expenseOfBill,
   formatDay,
+  formatSpan,
   RuleError,
+  t,
   type BillTerms,
 } from '@flatmate/core';
 import type { ReactNode } from 'react';
-import { useSection, useToday } from '../../../api/flat';
-import { useMoney } from '../../../api/money';
+import { useToday } from '../../../api/flat';
 import { Column, Note, Text } from '../../../components';
+import { useBooks } from '../form/use-books';
 import { SharesList } from '../shares-list';
 
 interface BillPreviewProps {
@@ -20,13 +22,12 @@ export function BillPreview({
   bill,
   amountMinor,
 }: BillPreviewProps): ReactNode {
-  const people = useSection('members');
-  const { format } = useMoney();
+  const books = useBooks();
   const today = useToday();
   let expense;
   try {
     const due = { date: bill.dueDay, amountMinor };
-    expense = expenseOfBill(bill, due, { people, format });
+    expense = expenseOfBill(bill, due, books);
   } catch (error) {
     if (!(error instanceof RuleError)) throw error;
     return <Note isError text={error.message} />;
@@ -36,8 +37,10 @@ export function BillPreview({
     <Column>
       <Text tone="muted">
         {period
-          ? `Shares for ${formatDay(period.from, today)} to ${formatDay(period.to, today)}`
-          : `Shares on ${formatDay(date, today)}`}
+          ? t('Shares for {days}|1–31 March', {
+              days: formatSpan(period, today),
+            })
+          : t('Shares on {day}', { day: formatDay(date, today) })}
       </Text>
       <SharesList cost={expense} />
     </Column>

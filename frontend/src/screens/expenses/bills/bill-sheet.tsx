@@ -5,9 +5,9 @@ import {
   describeSchedule,
   formatDay,
   isStandingOrder,
-  listInWords,
   mayAnswerBill,
   mayChangeBill,
+  msg,
   REVIEW_CAUSES,
   t,
   type RecurringBill,
@@ -23,10 +23,11 @@ import {
   showToast,
   Text,
 } from '../../../components';
+import { joinParts } from '../../wording';
 import { describeOrder } from '../standing-orders/order-words';
 import { useAuthority, useWording } from '../wording';
 import { BillPreview } from './bill-preview';
-import { sharersOf } from './bill-words';
+import { describePayers, describeSharers } from './bill-words';
 
 interface BillSheetProps {
   bill: RecurringBill;
@@ -38,24 +39,35 @@ function Terms({ bill }: { bill: RecurringBill }): ReactNode {
   const wording = useWording();
   const today = useToday();
   const { covers, endDay, review } = bill;
-  const payerIds = bill.payers?.map(({ userId }) => userId) ?? [bill.payerId];
-  const names = listInWords(payerIds.map(wording.nameOf));
-  const sentences = [
-    describeSchedule(bill) +
-      (endDay ? `, until ${formatDay(endDay, today)}` : ''),
+  const schedule = describeSchedule(bill);
+  const terms = [
+    endDay
+      ? t('{schedule}, until {day}', {
+          schedule,
+          day: formatDay(endDay, today),
+        })
+      : schedule,
     ...(isStandingOrder(bill)
       ? [describeOrder(bill, wording)]
       : [
-          bill.kind === 'refund'
-            ? t('Received by {names}', { names })
-            : t('Paid by {names}', { names }),
-          `Split ${describeMethod(bill)} among ${sharersOf(bill, wording)}`,
+          describePayers(bill, wording.nameOf),
+          joinParts(
+            describeSharers(bill, wording),
+            !bill.byRoom && describeMethod(bill),
+          ),
         ]),
-    covers && `It covers ${describeCover(covers)}`,
-    bill.amountMinor === null && 'It asks for the amount each time',
-    review && `${REVIEW_CAUSES[review.reason]}, so it waits for a review`,
+    covers &&
+      t('{label}: {value}', {
+        label: t('Period'),
+        value: describeCover(covers),
+      }),
+    bill.amountMinor === null && t('It asks for the amount each time'),
+    review &&
+      t('{cause}. It waits for a review.', {
+        cause: t(REVIEW_CAUSES[review.reason]),
+      }),
   ];
-  return <Text tone="muted">{sentences.filter(Boolean).join('. ')}.</Text>;
+  return <Text tone="muted">{terms.filter(Boolean).join('\n')}</Text>;
 }
 
 export function BillSheet({
@@ -76,23 +88,30 @@ export function BillSheet({
     if (!changed) return;
     onClose();
     const hasPosted = changed.lastPostedDay !== bill.lastPostedDay;
+    const result = {
+      active: hasPosted
+        ? msg('“{description}” resumed and posted: next due {day}')
+        : msg('“{description}” resumed: next due {day}'),
+      paused: msg('“{description}” paused'),
+      review: msg('“{description}” waits for your review'),
+      ended: msg('“{description}” ended'),
+    }[changed.status];
     showToast(
-      changed.status === 'active'
-        ? `“${description}” resumed${hasPosted ? ' and posted' : ''}: next due ${formatDay(changed.dueDay, today)}`
-        : `“${description}” ${changed.status}`,
+      t(result, { description, day: formatDay(changed.dueDay, today) }),
     );
   }
 
   async function askAndStop(): Promise<void> {
     const isMeant = await confirm({
-      title: `Stop “${description}”?`,
-      message:
+      title: t('Stop “{description}”?', { description }),
+      message: t(
         'It will not be posted again. What it has posted stays in the history.',
-      confirmLabel: 'Stop bill',
+      ),
+      confirmLabel: t('Stop bill'),
       destructive: true,
     });
     if (isMeant && (await stop.attempt(bill))) {
-      showToast(`“${description}” stopped`);
+      showToast(t('“{description}” stopped', { description }));
     }
   }
 
@@ -100,19 +119,22 @@ export function BillSheet({
     <Sheet title={description} onClose={onClose}>
       <Terms bill={bill} />
       {asksForAmount(bill, today) && mayAnswerBill(bill, authority) && (
-        <Button label="Give the amount" onPress={() => onOpen('BillAmount')} />
+        <Button
+          label={t('Give the amount')}
+          onPress={() => onOpen('BillAmount')}
+        />
       )}
       {mayChange ? (
         <Row wrap gap={8}>
           <Button
             kind="tonal"
-            label={status === 'review' ? 'Review' : 'Edit'}
+            label={status === 'review' ? t('Review') : t('Edit')}
             onPress={() => onOpen('BillEditor')}
           />
           {(status === 'active' || status === 'paused') && (
             <Button
               kind="tonal"
-              label={status === 'active' ? 'Pause' : 'Resume'}
+              label={status === 'active' ? t('Pause') : t('Resume')}
               loading={pauseOrResume.isPending}
               onPress={() => void toggle()}
             />
@@ -120,15 +142,16 @@ export function BillSheet({
           <Button
             kind="text"
             destructive
-            label="Stop"
+            label={t('Stop')}
             loading={stop.isPending}
             onPress={() => void askAndStop()}
           />
         </Row>
       ) : (
         <Text tone="muted">
-          Only {nameOf(bill.createdBy)}, who added it, or the admin can change
-          it.
+          {t('Only {name}, who added it, or the admin can change it.', {
+            name: nameOf(bill.createdBy),
+          })}
         </Text>
       )}
       {bill.amountMinor !== null &&

@@ -6,13 +6,31 @@ import {
   type Day,
   type RecurringBill,
 } from '@flatmate/core';
+import { listedName } from '../../../components';
 import type { Wording } from '../wording';
 
-/** "everyone who lives here", "you, Ben and Cleo". */
-export function sharersOf(bill: RecurringBill, { object }: Wording): string {
-  return bill.everyone
-    ? 'everyone who lives here'
-    : listInWords(bill.shares.map(({ userId }) => object(userId)));
+export function describeSharers(
+  { everyone, byRoom, shares }: RecurringBill,
+  { nameOf, myId }: Wording,
+): string {
+  if (byRoom) return t('Shared by room');
+  if (everyone) return t('Shared by everyone who lives here');
+  const names = shares.map(({ userId }) =>
+    listedName(nameOf(userId), userId === myId),
+  );
+  return t('Shared by {names}', { names: listInWords(names) });
+}
+
+export function describePayers(
+  { kind, payers, payerId }: RecurringBill,
+  nameOf: Wording['nameOf'],
+): string {
+  const names = listInWords(
+    payers?.map(({ userId }) => nameOf(userId)) ?? [nameOf(payerId)],
+  );
+  return kind === 'refund'
+    ? t('Received by {names}', { names })
+    : t('Paid by {names}', { names });
 }
 
 export function standingOf(bill: RecurringBill, today: Day): string {
@@ -22,9 +40,11 @@ export function standingOf(bill: RecurringBill, today: Day): string {
       : t('needs an answer');
   }
   return {
-    active: `next ${formatDay(bill.dueDay, today)}`,
-    paused: 'paused',
-    review: 'needs review',
-    ended: 'ended',
+    active: t('next {day}|when a bill is due', {
+      day: formatDay(bill.dueDay, today),
+    }),
+    paused: t('paused'),
+    review: t('needs review'),
+    ended: t('ended'),
   }[bill.status];
 }

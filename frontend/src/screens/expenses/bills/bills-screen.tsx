@@ -9,11 +9,12 @@ import { useState, type ReactNode } from 'react';
 import { useSection, useToday } from '../../../api/flat';
 import { Card, EmptyState, ListScreen, Text } from '../../../components';
 import type { ScreenProps } from '../../../navigation/types';
+import { RoomsLink } from '../../rooms/rent-by-room';
 import { FigureRow } from '../figures';
 import { describeOrder } from '../standing-orders/order-words';
 import { useWording } from '../wording';
 import { BillSheet } from './bill-sheet';
-import { sharersOf, standingOf } from './bill-words';
+import { describeSharers, standingOf } from './bill-words';
 
 export function BillsScreen({ navigation }: ScreenProps<'Bills'>): ReactNode {
   const bills = useSection('bills');
@@ -26,7 +27,7 @@ export function BillsScreen({ navigation }: ScreenProps<'Bills'>): ReactNode {
       <ListScreen
         data={bills}
         add={{
-          label: 'Add bill',
+          label: t('Add bill'),
           onPress: () => navigation.navigate('BillEditor'),
         }}
         links={[
@@ -35,10 +36,13 @@ export function BillsScreen({ navigation }: ScreenProps<'Bills'>): ReactNode {
             onPress: () => navigation.navigate('StandingOrder'),
           },
         ]}
+        ListHeaderComponent={<RoomsLink />}
         ListEmptyComponent={
           <EmptyState
             icon="calendar-sync-outline"
-            hint="Add rent or internet once, and it posts itself when it is due."
+            hint={t(
+              'Add rent or internet once, and it posts itself when it is due.',
+            )}
           />
         }
         renderItem={({ item: bill }) => (
@@ -52,7 +56,7 @@ export function BillsScreen({ navigation }: ScreenProps<'Bills'>): ReactNode {
               }
               amount={
                 bill.amountMinor === null
-                  ? 'Varies'
+                  ? t('Varies')
                   : wording.money(bill.amountMinor)
               }
               caption={standingOf(bill, today)}
@@ -65,7 +69,7 @@ export function BillsScreen({ navigation }: ScreenProps<'Bills'>): ReactNode {
                 {describeOrder(bill, wording)}
               </Text>
             ) : (
-              <Text tone="muted">Shared by {sharersOf(bill, wording)}</Text>
+              <Text tone="muted">{describeSharers(bill, wording)}</Text>
             )}
           </Card>
         )}

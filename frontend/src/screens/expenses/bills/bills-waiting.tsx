@@ -13,23 +13,29 @@ export function BillsWaiting(): ReactNode {
     review ? (
       <Card
         key={id}
+        dense
         icon="alert-circle-outline"
-        title={`Review “${description}”`}
-        subtitle={REVIEW_CAUSES[review.reason]}
+        title={t('Review “{description}”', { description })}
+        subtitle={t(REVIEW_CAUSES[review.reason])}
         subtitleTone="negative"
         right={<Chevron />}
-        onPress={() => navigation.navigate('BillEditor', { billId: id })}
+        onPress={() =>
+          review.reason === 'room'
+            ? navigation.navigate('Rooms')
+            : navigation.navigate('BillEditor', { billId: id })
+        }
       />
     ) : (
       <Card
         key={id}
+        dense
         icon="receipt-text-outline"
         title={
           kind === 'settlement'
             ? t('Was “{description}” paid twice?', { description })
             : t('How much is “{description}”?', { description })
         }
-        subtitle={`Due ${formatDay(dueDay, today)}`}
+        subtitle={t('Due {day}', { day: formatDay(dueDay, today) })}
         right={<Chevron />}
         onPress={() => navigation.navigate('BillAmount', { billId: id })}
       />

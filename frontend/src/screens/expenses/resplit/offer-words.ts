@@ -12,13 +12,12 @@ export function moreOrLess(changeMinor: number, money: Money): string {
 
 /** "€290.33 less, waiting for Ana" */
 export function describeWait(
-  changeMinor: number,
-  deciders: string[],
+  { changeMinor, waitingFor }: { changeMinor: number; waitingFor: string[] },
   money: Money,
 ): string {
   const values = {
     amount: money(Math.abs(changeMinor)),
-    names: listInWords(deciders),
+    names: listInWords(waitingFor),
   };
   return changeMinor > 0
     ? t('{amount} more, waiting for {names}', values)

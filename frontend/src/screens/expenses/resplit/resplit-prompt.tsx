@@ -34,7 +34,10 @@ function OffersCard(): ReactNode {
     count === 0
       ? {
           title: t('Your share would change'),
-          subtitle: describeWait(changeMinor, deciders.map(nameOf), money),
+          subtitle: describeWait(
+            { changeMinor, waitingFor: deciders.map(nameOf) },
+            money,
+          ),
         }
       : {
           title: t(

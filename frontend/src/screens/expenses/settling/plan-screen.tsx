@@ -2,10 +2,11 @@ import { linesOf, sideOf, t } from '@flatmate/core';
 import type { ReactNode } from 'react';
 import { useMyId, useSection } from '../../../api/flat';
 import { EmptyState, Panel, Screen } from '../../../components';
+import { ResplitPrompt } from '../resplit/resplit-prompt';
 import { PlanLines } from './plan-lines';
 
 export function PaymentPlanScreen(): ReactNode {
-  const { plan, couples } = useSection('ledger');
+  const { plan, couples, resplits } = useSection('ledger');
   const myId = useMyId();
   const [mySideId] = sideOf(myId, couples);
   const groups = [
@@ -19,10 +20,15 @@ export function PaymentPlanScreen(): ReactNode {
   ];
   return (
     <Screen>
+      <ResplitPrompt />
       {plan.length === 0 && (
         <EmptyState
           icon="check-circle-outline"
-          hint={t('Everyone is settled up.')}
+          hint={
+            resplits
+              ? t('Everyone is even for now.')
+              : t('Everyone is settled up.')
+          }
         />
       )}
       {groups

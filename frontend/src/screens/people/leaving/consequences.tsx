@@ -9,6 +9,7 @@ import {
 import type { ReactNode } from 'react';
 import { useStatement } from '../../../api/expenses';
 import { useFlat, useSection } from '../../../api/flat';
+import { useOffered } from '../../../api/offers';
 import { Card, Column, Panel, Text } from '../../../components';
 import { useAppNavigation } from '../../../navigation/hooks';
 import { Figure } from '../../expenses/figures';
@@ -29,6 +30,7 @@ export function FinalBalance({
   const flat = useFlat();
   const members = useSection('members');
   const { balances, plan } = useSection('ledger');
+  const offeredMinor = useOffered(userId);
   const statement = useStatement(userId);
   const netMinor = balanceOf(balances, userId);
   const debts = linesOf(plan, userId).map((line) => {
@@ -46,7 +48,10 @@ export function FinalBalance({
       name: nameOf(userId),
       flat: flat.name,
     });
-    return statementText({ heading, userId, netMinor, debts, lines }, wording);
+    return statementText(
+      { heading, userId, netMinor, offeredMinor, debts, lines },
+      wording,
+    );
   }
 
   return (

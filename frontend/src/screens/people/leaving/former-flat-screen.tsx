@@ -28,6 +28,7 @@ import {
 } from '../../../components';
 import type { ScreenProps } from '../../../navigation/types';
 import { FigureRow, Headline } from '../../expenses/figures';
+import { describeWait } from '../../expenses/resplit/offer-words';
 import { netCaption, toneOf } from '../../expenses/wording';
 import { joinParts } from '../../wording';
 import { DisownButton } from '../claims/disown-button';
@@ -126,8 +127,11 @@ export function FormerFlatScreen({
   const stake = flat.stakes?.find((own) => own.potId === potId);
   const name = joinParts(flat.name, stake?.name);
   const netMinor = stake?.stakeMinor ?? flat.netMinor;
+  const offeredMinor = flat.offered?.changeMinor;
   const isAllSettled =
-    flat.netMinor === 0 && !flat.stakes?.some((own) => own.stakeMinor !== 0);
+    !offeredMinor &&
+    flat.netMinor === 0 &&
+    !flat.stakes?.some((own) => own.stakeMinor !== 0);
   const amounts = moneyIn(flat);
   const lines = pages.flatMap((page) => page.lines);
   const heading = t('Statement for {name} at {flat}', {
@@ -136,7 +140,7 @@ export function FormerFlatScreen({
   });
   const describe = (): string =>
     statementText(
-      { heading, userId: user.id, netMinor, debts, lines },
+      { heading, userId: user.id, netMinor, offeredMinor, debts, lines },
       amounts,
     );
   return (
@@ -159,9 +163,16 @@ export function FormerFlatScreen({
                 ? t('Settled up. This statement stays for {days} days.', {
                     days: DAYS_SEEN_AFTER_SETTLING,
                   })
-                : netCaption(netMinor)}
+                : netCaption(netMinor, offeredMinor)}
             </Text>
           </Card>
+          {flat.offered && (
+            <Card
+              icon="calendar-sync-outline"
+              title={t('Your share would change')}
+              subtitle={describeWait(flat.offered, amounts.money)}
+            />
+          )}
           {debts.map((debt) => (
             <OwnDebtCard
               key={debt.fromId + debt.toId}

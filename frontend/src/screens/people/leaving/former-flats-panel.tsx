@@ -7,14 +7,17 @@ import { Button, Card, Note, Panel } from '../../../components';
 import { useAppNavigation } from '../../../navigation/hooks';
 import { messageOf } from '../../../offline/failure';
 import { Figure } from '../../expenses/figures';
+import { describeWait } from '../../expenses/resplit/offer-words';
 import { netCaption, toneOf } from '../../expenses/wording';
 
-function describeStakes(flat: FormerFlat): string | undefined {
+function describeOpen(flat: FormerFlat): string | undefined {
   const open = (flat.stakes ?? [])
     .filter(({ stakeMinor }) => stakeMinor !== 0)
     .map(
       ({ name, stakeMinor }) => `${name} ${moneyIn(flat).money(stakeMinor)}`,
     );
+  if (flat.offered)
+    open.unshift(describeWait(flat.offered, moneyIn(flat).money));
   return open.join(' · ') || undefined;
 }
 
@@ -30,12 +33,12 @@ export function FormerFlatsPanel(): ReactNode {
         <Card
           key={flat.flatId}
           title={flat.name}
-          subtitle={describeStakes(flat)}
+          subtitle={describeOpen(flat)}
           right={
             <Figure
               amount={moneyIn(flat).net(flat.netMinor)}
               tone={toneOf(flat.netMinor)}
-              caption={netCaption(flat.netMinor)}
+              caption={netCaption(flat.netMinor, flat.offered?.changeMinor)}
             />
           }
           onPress={() =>

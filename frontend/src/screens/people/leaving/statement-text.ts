@@ -6,6 +6,7 @@ export interface SharedStatement {
   heading: string;
   userId: string;
   netMinor: number;
+  offeredMinor?: number;
   debts: OwnDebt[];
   /** Latest first. */
   lines: Omit<OwnLine, 'mayVoid'>[];
@@ -13,7 +14,7 @@ export interface SharedStatement {
 
 /** A statement as a message, oldest line first, that adds up by hand. */
 export function statementText(
-  { heading, userId, netMinor, debts, lines }: SharedStatement,
+  { heading, userId, netMinor, offeredMinor, debts, lines }: SharedStatement,
   { money, net }: Money,
 ): string {
   const oldest = lines.at(-1);
@@ -22,7 +23,7 @@ export function statementText(
     heading,
     t('Balance: {amount} ({caption})', {
       amount: net(netMinor),
-      caption: netCaption(netMinor),
+      caption: netCaption(netMinor, offeredMinor),
     }),
     ...debts.map(({ fromId, displayName, amountMinor, payTo }) =>
       fromId === userId
