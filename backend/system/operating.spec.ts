@@ -15,6 +15,7 @@ import { backupFolder, listBackups } from '../src/backups/backup-folder.ts';
 import {
   createFlat,
   launchFlatmate,
+  openInbox,
   runFlatmate,
 } from '../src/testing/index.ts';
 import { pointAt, scratchFolder, serve } from './workload.ts';
@@ -56,9 +57,22 @@ it('says who can sign up, whether mail is sent, and when the last backup was mad
   });
   await second.stop();
   expect(second.output()).toMatch(
-    /Sign-up: only people with an invite code.*\nMail: sent.*\nLast backup: \d{4}-\d\d-\d\d \d\d:\d\d UTC\n$/,
+    /Sign-up: only people with an invite code.*\nMail: FAILING.*ECONNREFUSED.*set MAIL_FROM.*\nLast backup: \d{4}-\d\d-\d\d \d\d:\d\d UTC\n$/,
   );
   expect(second.output()).not.toContain('secret');
+
+  const inbox = await openInbox();
+  const mailing = {
+    DATA_DIR,
+    SMTP_URL: inbox.smtpUrl,
+    MAIL_FROM: 'home@example.com',
+  };
+  expect((await runFlatmate(['check'], mailing)).code).toBe(0);
+  await inbox.close();
+  expect(await runFlatmate(['check'], mailing)).toEqual({
+    code: 1,
+    output: expect.stringContaining('SMTP_URL cannot be used'),
+  });
 });
 
 it("refuses to start empty beside backups, and the command that it prints brings the first day's data back", async () => {

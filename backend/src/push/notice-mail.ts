@@ -28,7 +28,7 @@ export function noticeMailOf(
   const { title } = wordNotice(notice as NoticeContent, words);
   const stopUrl = `${serverUrl}/stop-mails/${userId}/${stopToken}`;
   return {
-    id: `${userId} ${key}`,
+    id: `${userId} ${key} ${notice.sentAt}`,
     to: address,
     subject: title,
     text: [

@@ -56,6 +56,8 @@ export async function startPostgres() {
   await start();
   return {
     url: `postgres://postgres@127.0.0.1:${port}/postgres`,
+    dataFolder: join(folder, 'data'),
+    owner,
     start,
     stop,
     async remove() {

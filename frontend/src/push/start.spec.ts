@@ -1,4 +1,4 @@
-import { reminderTimingFrom } from '@flatmate/core';
+import { reminderTimingFrom, SECTION_NAMES } from '@flatmate/core';
 import { waitFor } from '@testing-library/react-native';
 import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
@@ -24,16 +24,11 @@ const rent = {
   ...reminderTimingFrom({ fireAt, repeat: 'none' }, { now, timeZone: 'UTC' }),
 };
 const sync = {
+  ...Object.fromEntries(SECTION_NAMES.map((name) => [name, []])),
   revision: 1,
   flat: { id: 'elm', timeZone: 'UTC' },
-  members: [],
-  chores: [],
   ledger: {},
-  bills: [],
-  shopping: [],
-  polls: [],
   reminders: [rent],
-  notices: [],
 };
 const runTask = () => (defineTask as any).mock.calls[0][1]();
 
