@@ -9,6 +9,15 @@ export function nextMidnight(now: Date, timeZone: string): string {
 
 /** Stamps the sections whose content depends on the date. */
 export async function beginNewDay(change: FlatChange): Promise<void> {
+  const since = dayAt(
+    new Date(change.flat.nextMidnightAt),
+    change.flat.timeZone,
+  );
+  const hasArrival = change.members.some(({ stays }) =>
+    stays.some(({ from }) => from && since <= from && from <= change.today),
+  );
+  // The cents are evened out among those who live here today.
+  if (hasArrival) change.touch('ledger');
   await change.updateFlat({
     nextMidnightAt: nextMidnight(change.now, change.flat.timeZone),
   });

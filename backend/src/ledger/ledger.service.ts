@@ -40,6 +40,7 @@ import type { FlatRow } from '../db/schema/flats.ts';
 import { numberPart, readCursor, writeCursor } from '../http/cursor.ts';
 import { SectionRegistry, type FlatView } from '../sync/section-registry.ts';
 import type { Caller } from '../write/caller.ts';
+import { FlatHooks } from '../write/flat-hooks.ts';
 import { flatIdOf, found } from '../write/refusals.ts';
 import { potIn } from './books.ts';
 import { centsToEven } from './even-cents.ts';
@@ -190,7 +191,9 @@ export class LedgerService {
   constructor(
     private readonly database: Database,
     sections: SectionRegistry,
+    hooks: FlatHooks,
   ) {
+    hooks.on('presenceChanged', async (change) => change.touch('ledger'));
     sections.provide('ledger', ledgerSection);
   }
 

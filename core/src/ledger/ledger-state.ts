@@ -129,5 +129,12 @@ export function applyTally(
   change: Tally,
   joinOrder: string[],
 ): LedgerState {
-  return advanceLedger({ ...ledger, ...addTallies(ledger, change) }, joinOrder);
+  // Undoing an import takes the names that it brought along.
+  const couples = ledger.couples.filter((couple) =>
+    couple.every((id) => joinOrder.includes(id)),
+  );
+  return advanceLedger(
+    { ...ledger, ...addTallies(ledger, change), couples },
+    joinOrder,
+  );
 }

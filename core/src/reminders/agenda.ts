@@ -111,10 +111,14 @@ function pastEntries(
 
 /** A member's turns for the next three months, and the flat's reminders and bills from last month on, soonest first. */
 export function agendaOf(
-  { userId, household, chores, reminders, bills }: AgendaSources,
+  { userId, household, chores, reminders, bills: allBills }: AgendaSources,
   now: Date,
 ): AgendaEvent[] {
   const { timeZone } = household;
+  const bills = allBills.filter(
+    ({ kind, fromId, toId }) =>
+      kind !== 'settlement' || [fromId, toId].includes(userId),
+  );
   const today = dayAt(now, timeZone);
   const until = addDays(today, DAYS_AHEAD);
   const entries: Entry[] = [

@@ -1,7 +1,8 @@
-import { t, type StatementPage } from '@flatmate/core';
+import { partnerOf, t, type StatementPage } from '@flatmate/core';
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStatement } from '../../../api/expenses';
+import { useSnapshot } from '../../../api/flat';
 import { Card, EmptyState, Panel, Text } from '../../../components';
 import type { ScreenProps } from '../../../navigation/types';
 import { Box } from '../../../drawing/elements';
@@ -22,6 +23,9 @@ function Totals({
 }: StatementPage & { potId?: string }): ReactNode {
   const { money, net, nameOf } = useWording();
   const offeredMinor = useOffered(userId);
+  const partnerId = useSnapshot(({ ledger }) =>
+    partnerOf(userId, ledger.couples),
+  );
   const parts: [label: string, amountMinor: number][] = [
     [t('Paid for expenses'), totals.paidMinor],
     [`+ ${t('Payments sent')}`, totals.sentMinor],
@@ -48,8 +52,14 @@ function Totals({
               bold
               label={`= ${t('Balance')}`}
               amount={net(netMinor)}
-              tone={toneOf(netMinor)}
-              caption={netCaption(netMinor, offeredMinor)}
+              tone={partnerId ? 'text' : toneOf(netMinor)}
+              caption={
+                partnerId
+                  ? t('settles together with {name}', {
+                      name: nameOf(partnerId),
+                    })
+                  : netCaption(netMinor, offeredMinor)
+              }
             />
           )}
         </Card>

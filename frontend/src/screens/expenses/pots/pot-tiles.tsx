@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { usePots } from '../../../api/pots';
 import { Row, Text, Touchable } from '../../../components';
 import { useAppNavigation } from '../../../navigation/hooks';
+import { SPACE } from '../../../theme';
 import { useWording } from '../wording';
 
 const styles = StyleSheet.create({
@@ -12,6 +13,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     flexBasis: 140,
     justifyContent: 'center',
+    paddingLeft: SPACE.inset,
   },
 });
 

@@ -41,10 +41,11 @@ export function StakeToClear({
       payment: paymentClearing(stake, userId, newcomer.userId),
     })),
     {
-      label: stake.stakeMinor > 0 ? t('Take out') : t('Pay in'),
+      label: stake.stakeMinor > 0 ? t('Pay it out') : t('Pay it in'),
       payment: paymentClearing(stake, userId),
     },
   ].filter(({ payment }) => mayRecordPayment(payment, authority, members));
+  if (stake.stakeMinor === 0 || choices.length === 0) return null;
 
   async function record(payment: NewSettlement): Promise<void> {
     const message = `${paid(payment)} · ${money(payment.amountMinor)}`;
@@ -81,7 +82,7 @@ export function StakeToClear({
 }
 
 export function StakesToClear({ userId }: { userId: string }): ReactNode {
-  return usePots()
-    .filter((pot) => stakeIn(pot, userId) !== 0)
-    .map((pot) => <StakeToClear key={pot.id} pot={pot} userId={userId} />);
+  return usePots().map((pot) => (
+    <StakeToClear key={pot.id} pot={pot} userId={userId} />
+  ));
 }

@@ -24,7 +24,8 @@ import { AmountField } from '../form/amount-field';
 import { amountText } from '../form/cost-form';
 import { useAuthority, useWording } from '../wording';
 
-const NEW_POT = 'new pot';
+/** Stands for the id that the pot will have. */
+const NEW_POT = 'newPot';
 
 function potFormSchema(format: MoneyFormat) {
   const optionalAmount = z

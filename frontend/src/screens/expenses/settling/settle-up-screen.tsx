@@ -215,6 +215,9 @@ export function SettleUpScreen({
             />
           </Row>
         )}
+      {parties.toId !== myId && (
+        <PayTo userId={parties.toId} payment={{ ...parties, amountMinor }} />
+      )}
       <DayField control={control} name="date" label={t('Date')} />
       {!chosenLine && represented.length > 1 && people.length > 2 && (
         <Select
@@ -225,9 +228,6 @@ export function SettleUpScreen({
             fill(chosen, chosen === otherId ? (potId ?? '') : otherId)
           }
         />
-      )}
-      {parties.toId !== myId && (
-        <PayTo userId={parties.toId} payment={{ ...parties, amountMinor }} />
       )}
       <Text tone="muted">{t('No money moves in the app.')}</Text>
     </FormScreen>

@@ -1,8 +1,11 @@
 import {
   balanceOf,
+  isStandingOrder,
   linesOf,
   ownLineOf,
+  partnerOf,
   peopleOnBill,
+  standingOf,
   t,
   type Member,
 } from '@flatmate/core';
@@ -13,7 +16,11 @@ import { useOffered } from '../../../api/offers';
 import { Card, Column, Panel, Text } from '../../../components';
 import { useAppNavigation } from '../../../navigation/hooks';
 import { Figure } from '../../expenses/figures';
+import { StakesToClear } from '../../expenses/pots/stakes-to-clear';
+import { CentsOffer } from '../../expenses/settling/cents-offer';
+import { PartingQuestion } from '../../expenses/settling/parting-question';
 import { PayTo } from '../../expenses/settling/pay-to';
+import { SettlesWithRow } from '../../expenses/settling/settles-with-row';
 import { useWording } from '../../expenses/wording';
 import { ShareButton } from './share-button';
 import { statementText } from './statement-text';
@@ -25,15 +32,15 @@ export function FinalBalance({
   member: Member;
 }): ReactNode {
   const navigation = useAppNavigation();
-  const wording = useWording();
+  const { balances, plan, couples } = useSection('ledger');
+  const wording = useWording(couples);
   const { nameOf, position, owes, money } = wording;
   const flat = useFlat();
   const members = useSection('members');
-  const { balances, plan } = useSection('ledger');
   const offeredMinor = useOffered(userId);
   const statement = useStatement(userId);
   const netMinor = balanceOf(balances, userId);
-  const debts = linesOf(plan, userId).map((line) => {
+  const debts = linesOf(plan, userId, couples).map((line) => {
     const otherId = line.fromId === userId ? line.toId : line.fromId;
     const payTo =
       members.find((other) => other.userId === otherId)?.payTo ?? null;
@@ -55,7 +62,10 @@ export function FinalBalance({
   }
 
   return (
-    <Panel title={t('Balance')} subtitle={position(userId, netMinor)}>
+    <Panel
+      title={t('Balance')}
+      subtitle={position(userId, standingOf({ balances, couples }, userId))}
+    >
       {debts.map(({ fromId, toId, amountMinor }) => (
         <Column key={fromId + toId}>
           <Card
@@ -67,6 +77,13 @@ export function FinalBalance({
           {fromId === userId && <PayTo userId={toId} />}
         </Column>
       ))}
+      {partnerOf(userId, couples) ? (
+        <SettlesWithRow userId={userId} />
+      ) : (
+        <PartingQuestion userId={userId} />
+      )}
+      <StakesToClear userId={userId} />
+      <CentsOffer always />
       <ShareButton {...{ statement, describe }} />
     </Panel>
   );
@@ -119,7 +136,13 @@ export function WhatChanges({
             t(
               'Put on hold until the admin, or whoever made it, reviews who pays and shares',
             ),
-            naming.map((bill) => bill.description),
+            naming
+              .filter((bill) => !isStandingOrder(bill))
+              .map((bill) => bill.description),
+          ],
+          [
+            t('Stops with the last day'),
+            naming.filter(isStandingOrder).map((bill) => bill.description),
           ],
           [
             t('Shared by everyone who lives here, so it follows the last day'),

@@ -5,6 +5,7 @@ import {
   formatDay,
   lastDayOf,
   msg,
+  stakeIn,
   t,
   type Member,
 } from '@flatmate/core';
@@ -20,6 +21,7 @@ import {
   useToday,
 } from '../../../api/flat';
 import { useEditMember, useMoveOut } from '../../../api/people';
+import { usePots } from '../../../api/pots';
 import {
   Button,
   Column,
@@ -80,7 +82,8 @@ function useWarning(
   { userId, hasAccount, claimedName, removalPending }: Member,
   isLast: boolean,
 ): string {
-  const { myId, position } = useWording();
+  const { myId, money, position } = useWording();
+  const pots = usePots().filter((pot) => stakeIn(pot, userId) !== 0);
   const { inviteCode } = useFlat();
   const netMinor = useSnapshot(({ ledger }) =>
     balanceOf(ledger.balances, userId),
@@ -94,6 +97,12 @@ function useWarning(
       ),
     netMinor !== 0 &&
       `${position(userId, netMinor)}. ${isMe && !removalPending ? t('That stays in the flat’s balances, and you can still see and settle it.') : t('That stays in the flat’s balances until it is settled.')}`,
+    ...pots.map((pot) =>
+      t('A stake of {amount} stays in “{pot}” until it is cleared.', {
+        amount: money(stakeIn(pot, userId)),
+        pot: pot.name,
+      }),
+    ),
     isLast &&
       t(
         'You are the last member with an account. The records stay, and you can come back with the code {inviteCode}.',

@@ -1,5 +1,6 @@
 import {
-  balanceOf,
+  standingOf,
+  lastDayOf,
   nextAbsence,
   placesFor,
   t,
@@ -22,7 +23,9 @@ import type { ScreenProps } from '../../../navigation/types';
 import { SPACE } from '../../../theme';
 import { describeSpan } from '../../chores/wording';
 import { ResplitPrompt } from '../../expenses/resplit/resplit-prompt';
+import { StakesToClear } from '../../expenses/pots/stakes-to-clear';
 import { PayTo } from '../../expenses/settling/pay-to';
+import { SettlesWithRow } from '../../expenses/settling/settles-with-row';
 import { useWording } from '../../expenses/wording';
 import { OwnClaimCard } from '../claims/claim-cards';
 import { RoomRow } from '../../rooms/room-row';
@@ -39,10 +42,10 @@ function MemberDetails({ member }: { member: Member }): ReactNode {
   const navigation = useAppNavigation();
   const today = useToday();
   const isAdmin = useIsAdmin();
-  const { myId, nameOf, position } = useWording();
-  const netMinor = useSnapshot(({ ledger }) =>
-    balanceOf(ledger.balances, userId),
+  const { myId, nameOf, position } = useWording(
+    useSnapshot(({ ledger }) => ledger.couples),
   );
+  const netMinor = useSnapshot(({ ledger }) => standingOf(ledger, userId));
   const places = useSnapshot((snapshot) => {
     const { chores, bills } = placesFor(snapshot, { userId, viewerId: myId });
     return countPlaces(chores.length, bills.length);
@@ -70,6 +73,9 @@ function MemberDetails({ member }: { member: Member }): ReactNode {
         )}
       </Column>
       <ResplitPrompt />
+      {(status === 'left' || lastDayOf(member) !== null) && (
+        <StakesToClear userId={userId} />
+      )}
       <Panel>
         <Card
           icon="home-clock-outline"
@@ -98,6 +104,7 @@ function MemberDetails({ member }: { member: Member }): ReactNode {
         ) : (
           <PayTo userId={userId} />
         )}
+        <SettlesWithRow userId={userId} />
         {status === 'active' && places !== '' && (
           <Card
             icon="account-plus-outline"
