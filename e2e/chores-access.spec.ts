@@ -1,4 +1,4 @@
-import { addChore, openChore } from './support/chores.ts';
+import { addChore, nextTurns, openChore } from './support/chores.ts';
 import {
   answer,
   button,
@@ -71,7 +71,7 @@ for (const [size, names] of Object.entries(FLATS)) {
       dueDay: '2027-01-20',
       rotation: [],
     });
-    await second.put('/me/away', { from: '2027-01-11', to: '2027-01-15' });
+    await second.post('/absences', { from: '2027-01-11', to: '2027-01-15' });
     await expect(text(page, 'Clean the kitchen')).toBeVisible();
     await check('mine');
     await radio(page, 'All').click();
@@ -99,8 +99,8 @@ for (const [size, names] of Object.entries(FLATS)) {
     await button(page, 'Add chore').click();
     await check('editor');
     await button(page, 'More').click();
-    await button(page, 'Add notes or a check-list').click();
-    await text(page, 'The next five turns').scrollIntoViewIfNeeded();
+    await button(page, 'Notes or check-list').click();
+    await nextTurns(page).last().scrollIntoViewIfNeeded();
     await check('editor-more');
   });
 }

@@ -77,7 +77,7 @@ test('a turn of someone without an account is ticked as theirs', async ({
   const page = await openDevice(members[0], { path: 'chores' });
   await radio(page, 'All').click();
   await tick(page, 'Bins');
-  await chooseAction(page, 'They did it');
+  await chooseAction(page, 'Dev did it');
   await expect(toast(page)).toContainText('+10 XP for Dev · You’re next');
   await expect
     .poll(async () => (await members[0].sync()).members)
@@ -93,6 +93,7 @@ test('someone without an account is recorded as covering a turn that was not the
   const rotation = [members[0].id, members[1].id, userId];
   const { id } = await addChore(members, { rotation });
   const ben = await openDevice(members[1], { path: `chores/${id}` });
+  await button(ben, 'More for this chore').click();
   await button(ben, 'Someone else did it').click();
   await chooseAction(ben, 'Dev covered');
   await expect(text(ben, 'Ana owes Dev a turn')).toBeVisible();
@@ -154,7 +155,7 @@ test('notes and a check-list are shared, tick offline, and clear with the turn',
   const step = (page, name) =>
     page.getByRole('checkbox', { name, exact: true });
   await button(ana, 'Edit chore').click();
-  await button(ana, 'Add notes or a check-list').click();
+  await button(ana, 'Notes or check-list').click();
   await field(ana, 'Notes').fill('Blue bags');
   await field(ana, 'Check-list').fill('Step\n'.repeat(31));
   await button(ana, 'Save').click();

@@ -175,6 +175,7 @@ test('a leaver’s chore is taken, given back and deleted', async ({
   await expect(text(page, 'Your turn')).toBeVisible();
   await button(page, 'Give it back').click();
   await expect(text(page, 'Unassigned').first()).toBeVisible();
+  await button(page, 'More for this chore').click();
   await button(page, 'Delete chore').click();
   await answer(page, 'Delete');
   await expect(heading(page, 'No chores yet')).toBeVisible();

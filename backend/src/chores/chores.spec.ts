@@ -361,7 +361,7 @@ describe('the 09:00 reminder', () => {
     const dueDay = '2027-01-11';
     await add({ title: 'Plants', dueDay, rotation: [], assigneeId: cleo.id });
     await add({ title: 'Post', dueDay, rotation: [] });
-    await cleo.put('/me/away', { from: dueDay, to: dueDay });
+    await cleo.post('/absences', { from: dueDay, to: dueDay });
     await ana.post(`${path}/complete`);
     const [toAna, toBen, toCleo] = await Promise.all(
       [ana, ben, cleo].map((member) => member.listen()),
@@ -383,9 +383,12 @@ describe('the 09:00 reminder', () => {
 
   it('follows a new time zone and an early return', async () => {
     const { flat, ana, add } = await createChoreFlat(server, ['Ana']);
-    await ana.put('/me/away', { from: '2027-01-05', to: '2027-01-09' });
+    const trip = await ana.post('/absences', {
+      from: '2027-01-05',
+      to: '2027-01-09',
+    });
     await add({ title: 'Plants', dueDay: '2027-01-06' });
-    await ana.delete('/me/away');
+    await ana.delete(`/absences/${trip.id}`);
     await ana.patch(`/flats/${flat.id}`, { timeZone: 'Europe/Berlin' });
     const live = await ana.listen();
     await server.setTime('2027-01-06T08:00:00Z');

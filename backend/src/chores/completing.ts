@@ -1,6 +1,7 @@
 import {
   cancelMiss,
   completeTurn,
+  missedKeyOf,
   type Chore,
   type ChoreCompletion,
   type CompletionAnswer,
@@ -11,6 +12,7 @@ import {
   findCompletion,
   updateCompletion,
 } from '../db/queries/chore-completions.ts';
+import { withdrawNotice } from '../notices/withdraw.ts';
 import type { ChoreBook } from './chore-book.ts';
 
 const REASONS: Record<ChoreCompletion['kind'], IgnoredTap['reason']> = {
@@ -57,6 +59,7 @@ async function completePastTurn(
     case 'counted':
       await updateCompletion(db, late.done);
       if (late.next) await updateCompletion(db, late.next);
+      await withdrawNotice(book.change, missedKeyOf(choreId, tap.turn));
       await book.credit(late.done);
       return book.save(late.chore);
   }

@@ -1,8 +1,10 @@
 import {
   addToRotation,
   companionsOf,
+  editWheel,
   handOverTurn,
   reviseInStep,
+  wheelOf,
   type Chore,
   type EvenOutInput,
   type RotationJoin,
@@ -11,6 +13,25 @@ import { Injectable } from '@nestjs/common';
 import type { Caller } from '../write/caller.ts';
 import { Writer } from '../write/writer.ts';
 import { ChoreBook } from './chore-book.ts';
+
+/** Puts someone at the end of the named order of each wheel that one of `chores` is on. Returns those wheels' chores. */
+async function addToWheels(
+  book: ChoreBook,
+  chores: Chore[],
+  userId: string,
+): Promise<Chore[]> {
+  const joined: Chore[] = [];
+  for (const id of new Set(chores.map(({ wheelId }) => wheelId))) {
+    const wheel = wheelOf({ wheelId: id }, book.household);
+    if (!wheel?.order || wheel.order.includes(userId)) continue;
+    const open = await book.listPending();
+    const order = [...wheel.order, userId];
+    const edited = editWheel(wheel, { order }, open, book.household);
+    await book.saveWheels(open, edited);
+    joined.push(...edited.chores.filter(({ wheelId }) => wheelId === id));
+  }
+  return joined;
+}
 
 /** Changes that reach many chores at once. */
 @Injectable()
@@ -41,6 +62,7 @@ export class RotaService {
           book.household,
         ),
       );
+      joined.push(...(await addToWheels(book, [...chosen], userId)));
       for (const { id: choreId, title } of joined) {
         change.record({ kind: 'rotationJoined', choreId, title, userId });
       }

@@ -4,6 +4,7 @@ import {
   giveTurnBack,
   holderToRemind,
   markNeeded,
+  missedKeyOf,
   moveTurn,
   needsDoingMessageOf,
   personNow,
@@ -31,6 +32,7 @@ import {
   findCompletion,
 } from '../db/queries/chore-completions.ts';
 import { nudge } from '../notices/nudge.ts';
+import { withdrawNotice } from '../notices/withdraw.ts';
 import type { Caller } from '../write/caller.ts';
 import { Writer } from '../write/writer.ts';
 import { revokeXp } from '../xp/awards.ts';
@@ -105,6 +107,9 @@ export class TurnsService {
         choreId: id,
         turn: undone.turn,
       });
+      if (undone.turn < required(last).turn) {
+        await withdrawNotice(change, missedKeyOf(id, undone.turn));
+      }
       await revokeXp(change, required(last).id);
       change.record({
         kind: 'turnUndone',

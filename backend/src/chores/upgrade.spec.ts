@@ -83,3 +83,38 @@ it('still has a swap repaid after undoing a tick from before the upgrade', async
   expect((await ana.post(`${path}/undo`)).swap).toBeNull();
   expect(await nextHolders(5)).toBe('BAABC');
 });
+
+it('reads the schedules in 1.1’s activity back into data, and puts no chore on a wheel', async () => {
+  const edit = {
+    kind: 'choreEdited',
+    title: 'Oven',
+    before: {
+      schedule: 'Every month on the 1st and last Tue, passing on each month',
+    },
+    after: { schedule: 'Every 3 weeks from the day it is done' },
+  };
+  const { ana, sql } = await upgradeFrom('1.1.0', {
+    prepare: (sql) =>
+      sql(
+        `insert into activity (flat_id, at, event) select id, '2027-01-04', $1::text::json from flats`,
+        json(edit),
+      ),
+  });
+  const [{ text }] = await sql(
+    `select event::text as text from activity where event ->> 'title' = 'Oven' order by position desc`,
+  );
+  expect(JSON.parse(text)).toMatchObject({
+    before: {
+      schedule: {
+        frequency: 'monthly',
+        weekdays: [2],
+        weeksOfMonth: [1, -1],
+        passesOn: 'month',
+      },
+    },
+    after: {
+      schedule: { frequency: 'weekly', interval: 3, repeatFrom: 'done' },
+    },
+  });
+  expect((await ana.sync()).flat.wheels).toEqual([]);
+});

@@ -29,7 +29,10 @@ export function placesFor(
   const authority = { userId: viewerId, adminId: flat.adminId };
   return {
     chores: rotatingChores(chores).filter(
-      ({ rotation }) => !rotation.includes(userId),
+      ({ rotation, wheelId }) =>
+        !rotation.includes(userId) &&
+        // A wheel of everyone takes them in by itself.
+        flat.wheels.find(({ id }) => id === wheelId)?.order !== null,
     ),
     bills: bills.filter(
       (bill) =>

@@ -49,6 +49,7 @@ export function mergeInStanding<Value extends Standing>(
         : null,
     keptOwnerId: rename(standing.keptOwnerId),
     inheritedOn: withKeysRenamed(standing.inheritedOn, merge),
+    handedOn: withKeysRenamed(standing.handedOn, merge),
     ownedUntil: withKeysRenamed(standing.ownedUntil, merge),
     missed: missed && {
       ...missed,

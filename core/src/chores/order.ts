@@ -17,6 +17,7 @@ export const NO_ROTATION = {
   ...OFF_THE_WHEEL,
   keptOwnerId: null,
   ownedUntil: {},
+  handedOn: {},
   rotation: [],
   rotationIndex: 0,
   turnBalances: {},
@@ -35,6 +36,15 @@ export function inheritedBy(
     ...inheritedOn,
     ...Object.fromEntries(heirIds.map((userId) => [userId, today])),
   };
+}
+
+/** Whoever is handed an overdue turn is not late for the days before. */
+export function handedTo(
+  userId: string,
+  { dueDay, handedOn }: Chore,
+  { today }: Household,
+): Chore['handedOn'] {
+  return dueDay !== null && dueDay < today ? { [userId]: today } : handedOn;
 }
 
 /** From the place up to the owner, who is left out. */
@@ -207,15 +217,18 @@ export function dropFromChore(
 export function applyPresence(chore: Chore, household: Household): Chore {
   const settled = settleChore(chore, household);
   if (settled.ownerId === null) return settled;
-  const reached = [...passedOverIds(chore), chore.ownerId];
   if (settled.ownerId === chore.ownerId) {
-    const isStandIn = ![chore.assigneeId, ...reached].includes(
-      settled.assigneeId,
-    );
-    if (!isStandIn) return settled;
-    const heirIds = [required(settled.assigneeId)];
-    return { ...settled, inheritedOn: inheritedBy(heirIds, chore, household) };
+    const holderId = required(settled.assigneeId);
+    return [chore.assigneeId, chore.ownerId].includes(holderId)
+      ? settled
+      : { ...settled, handedOn: handedTo(holderId, chore, household) };
   }
+  if (chore.wheelId !== null) {
+    if (settled.ownerId in chore.ownedUntil) return settled;
+    const inheritedOn = inheritedBy([settled.ownerId], chore, household);
+    return settleChore({ ...settled, inheritedOn }, household);
+  }
+  const reached = [...passedOverIds(chore), chore.ownerId];
   if (reached.includes(settled.ownerId)) return settled;
   const heirIds = chore.rotation.filter((id) => !reached.includes(id));
   return settleChore(

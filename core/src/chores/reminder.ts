@@ -51,12 +51,16 @@ export function needsDoingMessageOf(
   };
 }
 
+export function missedKeyOf(choreId: string, turn: number): string {
+  return `chore:${choreId}:${turn}:missed`;
+}
+
 export function missedMessageOf(
   { choreId: id, turn, title, dueDay }: Omit<ChoreCompletion, 'id'>,
   now: Date,
 ): NoticeDraft {
   return {
-    key: `chore:${id}:${turn}:missed`,
+    key: missedKeyOf(id, turn),
     code: 'turnMissed',
     params: { title, dueDay },
     fireAt: now.toISOString(),

@@ -126,7 +126,10 @@ export function lateAfter(chore: Chore, household: Household): Day | null {
   if (dueDay === null) return null;
   const owned = turnDayFor({ dueDay, inheritedOn }, ownerId);
   if (assigneeId === ownerId) return owned;
-  const given = turnDayFor({ dueDay: owned, inheritedOn }, assigneeId);
+  const given = turnDayFor(
+    { dueDay: owned, inheritedOn: { ...inheritedOn, ...chore.handedOn } },
+    assigneeId,
+  );
   // A trip hands a turn over at midnight, with no write to note the day.
   let since = household.today;
   for (let back = 0; back < MOST_DAYS_STOOD_IN && since > given; back += 1) {

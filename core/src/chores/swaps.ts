@@ -9,7 +9,7 @@ import {
   type Actor,
   type Household,
 } from './household.ts';
-import { inheritedBy, NO_ROTATION } from './order.ts';
+import { handedTo, inheritedBy, NO_ROTATION } from './order.ts';
 import { changeChore, checkCurrentTurn, checkOpenTurn } from './settling.ts';
 
 /** A swap to someone who is away lies idle until they are home for the turn. */
@@ -67,7 +67,7 @@ export function swapTurn(
     {
       swap: { giverId: chore.assigneeId, takerId: userId },
       keptOwnerId: chore.ownerId,
-      inheritedOn: inheritedBy([userId], chore, household),
+      handedOn: handedTo(userId, chore, household),
     },
     household,
   );
@@ -151,7 +151,11 @@ export function giveTurnBack(
     chore,
     chore.isTaken
       ? { assigneeId: null, isTaken: false, inheritedOn: {} }
-      : { swap: null, keptOwnerId: chore.movedFrom && chore.keptOwnerId },
+      : {
+          swap: null,
+          handedOn: {},
+          keptOwnerId: chore.movedFrom && chore.keptOwnerId,
+        },
     household,
   );
 }

@@ -20,6 +20,7 @@ export type UndoPoint = Pick<
   | 'swap'
   | 'isTaken'
   | 'inheritedOn'
+  | 'handedOn'
   | 'lastCompletion'
 > & { checkedTexts: string[] };
 
@@ -34,6 +35,7 @@ export const FRESH_TURN = {
   movedFrom: null,
   keptOwnerId: null,
   inheritedOn: {},
+  handedOn: {},
   ownedUntil: {},
   checkedSteps: [],
 } satisfies Partial<Chore>;
@@ -52,6 +54,7 @@ export function undoPointOf(chore: Chore): UndoPoint {
     swap: chore.swap,
     isTaken: chore.isTaken,
     inheritedOn: chore.inheritedOn,
+    handedOn: chore.handedOn,
     lastCompletion: chore.lastCompletion,
     checkedTexts: checkedTextsOf(chore),
   };

@@ -102,6 +102,8 @@ export const choreSchema = z.object({
   isTaken: z.boolean(),
   /** The day from which an overdue turn counts as each member's, where that is not its due day. */
   inheritedOn: z.record(z.string(), dayField),
+  /** The same for someone who was handed it by a swap or a backdated trip, and holds it without owning it. */
+  handedOn: z.record(z.string(), dayField),
   turn: z.int(),
   status: z.enum(['pending', 'done', 'archived']),
   lastCompletion: z

@@ -42,15 +42,8 @@ export const CHORE_NOTICES: NoticeEntries<ChoreNotices> = {
         title,
         day: day(dueDay),
       }),
-    // An undo, or a tick that was on its way, can take the miss back.
     stillMatters: ({ subject, snapshot }) =>
-      snapshot.chores.some(
-        ({ id, turn, lastCompletion }) =>
-          subject.type === 'chore' &&
-          id === subject.id &&
-          turn > subject.turn &&
-          lastCompletion?.turn !== subject.turn,
-      ),
+      snapshot.chores.some(({ id }) => id === subject.id),
   },
   turnNudged: {
     kind: 'nudge',

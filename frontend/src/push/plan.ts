@@ -1,6 +1,8 @@
 import {
   bySoonest,
+  changesByItselfOn,
   choreReminderOf,
+  choreToday,
   dayAt,
   householdOf,
   nextOccurrences,
@@ -42,6 +44,14 @@ export function planNotifications(
 ): PushMessage[] {
   const household = householdOf(flat, members, dayAt(now, flat.timeZone));
   const myChores = chores
+    .flatMap((stored) => {
+      // A wheel's next turn comes, and a pause ends, whether or not this phone hears of it.
+      const chore = choreToday(stored, household);
+      const today = changesByItselfOn(chore);
+      return today
+        ? [chore, choreToday(chore, { ...household, today })]
+        : chore;
+    })
     .filter(({ assigneeId }) => assigneeId === userId)
     .flatMap((chore) => choreReminderOf(chore, household)?.message ?? []);
   const occurrences = nextOccurrences(

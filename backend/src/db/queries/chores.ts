@@ -182,7 +182,7 @@ type Field = keyof typeof choreColumns;
 const TURN_FIELDS: Field[] = [
   'dueDay', 'movedFrom', 'pause', 'dealtFrom', 'rotationIndex', 'turnBalances', 'inheritedOn',
   'ownerId', 'assigneeId', 'keptOwnerId', 'ownedUntil', 'missed', 'swap', 'isTaken',
-  'checkedSteps', 'turn', 'status', 'lastCompletion', 'undoBy',
+  'handedOn', 'checkedSteps', 'turn', 'status', 'lastCompletion', 'undoBy',
 ];
 const EDITED_FIELDS = (Object.keys(choreColumns) as Field[]).filter(
   (field) => field !== 'id' && field !== 'flatId',

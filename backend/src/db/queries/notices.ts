@@ -165,6 +165,15 @@ export async function renameInNotices(
     .where(eq(notices.flatId, flatId));
 }
 
+export async function deleteNoticesWithKey(
+  db: Db,
+  { flatId, key }: { flatId: string; key: string },
+): Promise<void> {
+  await db
+    .delete(notices)
+    .where(and(eq(notices.flatId, flatId), eq(notices.key, key)));
+}
+
 export async function deleteNoticesAbout(
   db: Db,
   { flatId, id }: { flatId: string; id: string },

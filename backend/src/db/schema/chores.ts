@@ -56,6 +56,10 @@ export const chores = pgTable(
     isTaken: boolean().notNull(),
     inheritedOn: jsonDocument().$type<Chore['inheritedOn']>().notNull(),
     swap: jsonDocument().$type<Chore['swap']>(),
+    handedOn: jsonDocument()
+      .$type<Chore['handedOn']>()
+      .notNull()
+      .default(sql`'{}'`),
     keptOwnerId: uuid(),
     ownedUntil: jsonDocument()
       .$type<Chore['ownedUntil']>()

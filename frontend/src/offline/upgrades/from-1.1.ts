@@ -18,6 +18,7 @@ const NEW_IN_CHORES = {
   dealtFrom: null,
   keptOwnerId: null,
   ownedUntil: {},
+  handedOn: {},
   missed: null,
 };
 

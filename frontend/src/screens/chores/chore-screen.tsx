@@ -56,7 +56,7 @@ function ChoreDetail({ chore }: { chore: Chore }): ReactNode {
     useMemo(() => [chore], [chore]),
     chore.id,
   );
-  const isOpen = chore.status === 'pending';
+  const isOpen = chore.status === 'pending' && chore.pause === null;
 
   function markDone(): void {
     tickFeedback();

@@ -6,12 +6,19 @@ import {
   instantAt,
   moveLimitOf,
   required,
+  scheduledDayOf,
+  startOfDay,
   t,
   type Chore,
   type Day,
 } from '@flatmate/core';
 import type { ReactNode } from 'react';
-import { useHousehold, usePauseChore, useTurnWrite } from '../../../api/chores';
+import {
+  useChoreHistory,
+  useHousehold,
+  usePauseChore,
+  useTurnWrite,
+} from '../../../api/chores';
 import { useQueue } from '../../../api/queue';
 import { Button, showToast } from '../../../components';
 import { DaySheet } from './day-sheet';
@@ -93,26 +100,41 @@ export function PauseSheet({ chore, onClose }: TimingSheetProps): ReactNode {
   );
 }
 
+/** What the chore itself knows of turns that are over, for when its history cannot be loaded. */
+function latestEndingsOf(
+  chore: Chore,
+  timeZone: string,
+): { turn: number; completedAt: string }[] {
+  const day = scheduledDayOf(chore);
+  const miss = chore.missed &&
+    day !== null && {
+      turn: chore.turn - 1,
+      completedAt: startOfDay(day, timeZone).toISOString(),
+    };
+  return [chore.lastCompletion, miss].flatMap((ending) => ending || []);
+}
+
 export function DoneOnSheet({
   chore,
   onTick,
   onClose,
 }: TimingSheetProps & { onTick: (doneAt?: Date) => void }): ReactNode {
-  const { id: choreId, title, turn, dueDay, missed, lastCompletion } = chore;
+  const { id: choreId, title } = chore;
   const { today, timeZone } = useHousehold();
   const { enqueue } = useQueue();
-  const min = lastCompletion
-    ? dayAt(new Date(lastCompletion.completedAt), timeZone)
-    : undefined;
+  const history = useChoreHistory(choreId).data?.pages[0]?.entries ?? [];
 
   async function tickOn(day: Day): Promise<void> {
     onClose();
     if (day === today) return onTick();
     const doneAt = instantAt(day, '23:00', timeZone);
-    const isForMissedTurn =
-      missed !== null && day < (chore.movedFrom ?? dueDay ?? day);
-    if (!isForMissedTurn) return onTick(doneAt);
-    const tap = { choreId, turn: turn - 1, completedAt: doneAt.toISOString() };
+    // A day from before a turn ended is a day of that turn, which may have been marked missed.
+    const ended = [...latestEndingsOf(chore, timeZone), ...history]
+      .filter(({ completedAt }) => doneAt < new Date(completedAt))
+      .map(({ turn }) => turn);
+    if (ended.length === 0) return onTick(doneAt);
+    const turn = Math.min(...ended);
+    const tap = { choreId, turn, completedAt: doneAt.toISOString() };
     if (await enqueue('completeChore', tap)) {
       showToast(t('“{title}” done', { title }));
     }
@@ -122,8 +144,7 @@ export function DoneOnSheet({
     <DaySheet
       title={t('When was it done?')}
       label={t('Done on')}
-      start={min === today ? today : addDays(today, -1)}
-      min={min}
+      start={addDays(today, -1)}
       max={today}
       confirmLabel={t('Mark done')}
       onConfirm={(day) => void tickOn(day)}
