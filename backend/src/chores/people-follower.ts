@@ -23,6 +23,7 @@ import {
 import type { FlatChange } from '../write/flat-change.ts';
 import { FlatHooks } from '../write/flat-hooks.ts';
 import { ChoreBook } from './chore-book.ts';
+import { keepPlaces, restorePlaces } from './kept-places.ts';
 import { catchUpChores } from './missed-turns.ts';
 
 // These read chores as they were last written, since who had a turn before the change decides who inherits it.
@@ -43,6 +44,7 @@ async function dropLeaver(
   const members = new Map(household.members).set(userId, change.member(userId));
   await catchUpChores(book, { ...household, members });
   const stored = await listChoresInvolving(change.db, { ...where, userId });
+  await keepPlaces(change, userId, stored);
   await book.saveChanged(
     stored,
     reviseInStep(
@@ -121,6 +123,8 @@ async function moveReminders(change: FlatChange): Promise<void> {
 export class PeopleFollower {
   constructor(hooks: FlatHooks) {
     hooks.on('memberLeft', dropLeaver);
+    hooks.on('leavingUndone', restorePlaces);
+    hooks.on('leavingUndone', followPresence);
     hooks.on('presenceChanged', followPresence);
     hooks.on('personMerged', followMerge);
     hooks.on('timeZoneChanged', moveReminders);

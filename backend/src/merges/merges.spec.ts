@@ -152,6 +152,21 @@ describe('claiming a name', () => {
     await expectSoundLedger(server, flat.id);
   });
 
+  it('keeps a plan that is partly paid, also when the history takes several batches', async () => {
+    const { flat, ana, ben, dan } = await withImported(longFile());
+    await ana.post(`${memberPath(ana, dan)}/move-back`);
+    const eve = await addName(ana, 'Eve');
+    await spend(ana, [ben], { payerId: eve.id, amountMinor: 70_000 });
+    await spend(ana, [ben], { payerId: dan.id, amountMinor: 60_000 });
+    await pay(ana, dan, 50_000);
+    const { plan } = (await ana.sync()).ledger;
+    const danny = await claim(await server.signUp('Danny'), flat, dan);
+    expect(JSON.stringify((await ana.sync()).ledger.plan)).toBe(
+      JSON.stringify(plan).replaceAll(dan.id, danny.id),
+    );
+    await expectSoundLedger(server, flat.id);
+  });
+
   it('gives a repeated request the first answer', async () => {
     const { flat, dan } = await livedIn();
     const [user, key] = [

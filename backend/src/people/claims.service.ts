@@ -203,7 +203,7 @@ export class ClaimsService {
     claimer: Resident,
     claim: Claim,
   ): Promise<void> {
-    const { nameId, claimedAt } = claim;
+    const { nameId, claimedAt, places = {} } = claim;
     const name = nameAfter(change, claimer, claim);
     const { userId, status, removed, leftAt } = claimer;
     // Or this would be a way out of a removal, and back in with the old code.
@@ -234,7 +234,7 @@ export class ClaimsService {
       await this.hooks.fire(
         status === 'active' ? 'memberLeft' : 'leavingUndone',
         change,
-        { userId: nameId },
+        { userId: nameId, places },
       );
     }
   }

@@ -132,6 +132,49 @@ describe('a wrong claim', () => {
     ]);
   });
 
+  it('gives the name its turns back after the claimer has left', async () => {
+    const { ana, ben, dan, eve } = await wronglyClaimed();
+    const add = (title, details = {}) =>
+      ana.post('/chores', weeklyChore([ana, eve, ben], { title, ...details }));
+    await add('Bins');
+    await add('Plants', { rotation: undefined, assigneeId: eve.id });
+    const choreIds = [(await add('Hall')).id, (await add('Oven')).id];
+    await ana.post('/wheels', { choreIds, order: [eve.id, ana.id] });
+    await eve.leave();
+    await takeBack(ana, eve);
+    const { chores, flat } = await ana.sync();
+    const titled = (title) => chores.find((chore) => chore.title === title);
+    expect(titled('Bins').rotation).toEqual([ana.id, dan.id, ben.id]);
+    expect(titled('Plants').assigneeId).toBe(dan.id);
+    expect(flat.wheels[0].people.map(({ userId }) => userId)).toEqual([
+      dan.id,
+      ana.id,
+    ]);
+  });
+
+  it('takes a stake in a pot along, there and back', async () => {
+    const { flat, ana, dan } = await withNames();
+    const pot = await ana.post('/pots', { name: 'Kitty' });
+    await ana.post('/settlements', {
+      ...paymentBody(dan, pot, 2_000),
+      potId: pot.id,
+    });
+    const stakeOf = async ({ id }) =>
+      (await ana.sync()).pots[0].stakes.find(({ userId }) => userId === id)
+        ?.stakeMinor;
+    const eve = await claim(await server.signUp('Eve'), flat, dan);
+    expect([await stakeOf(dan), await stakeOf(eve)]).toEqual([
+      undefined,
+      2_000,
+    ]);
+    await takeBack(eve, eve);
+    expect([await stakeOf(dan), await stakeOf(eve)]).toEqual([
+      2_000,
+      undefined,
+    ]);
+    await expectSoundLedger(server, flat.id);
+  });
+
   it('is no way out of a removal', async () => {
     const { flat, ana, eve } = await wronglyClaimed();
     await ana.delete(`${memberPath(ana, eve)}?movedOut=2027-01-31`);
@@ -242,7 +285,8 @@ describe('a name that was added by mistake', () => {
       await statusOf(typo),
     ]).toEqual([400, 409, 409, 204]);
 
-    expect(JSON.stringify(await ana.sync())).not.toContain(typo.id);
+    expect(await memberOf(ana, typo)).toBeUndefined();
+    expect((await ana.sync()).chores[0].rotation).toEqual([ana.id, ben.id]);
     expect(await activeNames(ana)).toEqual(['Ana', 'Ben', 'Dan', 'Cleo']);
     expect((await storyOf(ana)).at(-1)).toBe(
       'Ana deleted a name that was added by mistake',

@@ -181,6 +181,7 @@ export class PeopleService {
       requireNotMerging(change, userId);
       // First, so that what is for everyone who lives here lets go of it.
       await this.members.moveOut(change, userId, { stays: [] });
+      await change.runLastSteps();
       await requireNoMoneyOn(change, name);
       await deleteActivityAbout(change.db, { flatId, userId });
       await change.dropMember(userId);

@@ -1,3 +1,4 @@
+import type { Places } from '@flatmate/core';
 import { Injectable } from '@nestjs/common';
 import type { FlatChange } from './flat-change.ts';
 
@@ -5,7 +6,7 @@ interface FlatEvents {
   /** The member is already marked as left. */
   memberLeft: { userId: string };
   /** A name lives here again, because whoever left under it had claimed it wrongly. */
-  leavingUndone: { userId: string };
+  leavingUndone: { userId: string; places: Places };
   /** The member already has their new stays, absences or room. Joining and leaving count too. */
   presenceChanged: { userId: string };
   /** A claim, a merge, or a claim taken back. Both are still members; `fromId` is about to go, so nothing may keep it. */

@@ -8,6 +8,7 @@ export * from './merging.ts';
 export * from './order.ts';
 export * from './passing-time.ts';
 export * from './pausing.ts';
+export * from './places.ts';
 export * from './reminder.ts';
 export * from './settling.ts';
 export * from './swaps.ts';

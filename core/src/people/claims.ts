@@ -14,11 +14,16 @@ export interface FormerSelf {
   wrongClaim?: { claimedAt: string; takenBackAt: string };
 }
 
+/** Where someone stood in each order, by the id of its chore or wheel. */
+export type Places = Record<string, number>;
+
 export interface Claim {
   nameId: string;
   claimedAt: string;
   /** What the name gets back. */
   name: Pick<Member, 'status' | 'stays' | 'absences' | 'rooms' | 'payTo'>;
+  /** Once the claimer has left. */
+  places?: Places;
 }
 
 /** The last day on which a claim can be taken back. Null when that has passed, or there is no claim. */

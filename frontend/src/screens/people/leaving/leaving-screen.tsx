@@ -145,7 +145,10 @@ function LeavingForm({ member }: { member: Member }): ReactNode {
 
   // A day to come can be cancelled, but nobody is asked again when it passes.
   const needsWarning =
-    !isLater || isLast || (!isMe && hasAccount && !member.removalPending);
+    !isLater ||
+    isLast ||
+    member.claimedName !== null ||
+    (!isMe && hasAccount && !member.removalPending);
 
   const submission = useSubmit(form, async ({ movedOut, successorId }) => {
     const day = formatDay(movedOut, today);
