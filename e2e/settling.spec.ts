@@ -124,7 +124,7 @@ test('a statement shows how a balance adds up', async ({
   });
   const page = await openDevice(ben, { path });
 
-  await page.getByTestId('balance').filter({ hasText: 'Ana' }).click();
+  await card(page, 'Statement of Ana').click();
 
   await expect(page.getByTestId('statement-totals')).toContainText(
     'Paid for expenses€10.00− Own shares€3.68− Payments received€3.00= Balance+€3.32',

@@ -13,6 +13,7 @@ import {
   type DumpBatch,
   type DumpEnd,
   type DumpFormat,
+  type DumpHeader,
 } from '../db/transfer/dump.ts';
 import { OperatorError } from '../operator-error.ts';
 import { draftOf } from './backup-folder.ts';
@@ -21,6 +22,7 @@ const headerSchema = z.object({
   flatmateBackup: z.literal([1, 2]),
   schemaVersion: z.int().positive(),
   createdAt: z.string(),
+  photoIds: z.array(z.string()).optional(),
 });
 const batchSchema = z.object({
   table: z.string(),
@@ -133,4 +135,14 @@ export async function readBackup(file: string): Promise<Dump> {
     header,
     batches: countedBatches(file, lines, header.flatmateBackup),
   };
+}
+
+/** Undefined for a file that cannot be read as a backup. */
+export async function readBackupHeader(
+  file: string,
+): Promise<DumpHeader | undefined> {
+  const lines = readJsonLines(file);
+  const first = await lines.next().catch(() => null);
+  await lines.return(undefined);
+  return headerSchema.safeParse(first?.value).data;
 }

@@ -19,6 +19,7 @@ import { completeLedgers } from '../ledger/recount.ts';
 import { OperatorError } from '../operator-error.ts';
 import { readBackup, refusalOf, writeBackup } from './backup-file.ts';
 import { backupPath } from './backup-folder.ts';
+import { restorePhotos } from './photo-copies.ts';
 
 interface Restore {
   file: string;
@@ -49,6 +50,7 @@ async function replaceWithBackup(
   }
   await migrate(run, migrations);
   await completeLedgers(database.within(run).db);
+  await restorePhotos(database.within(run).db, { file, force });
   // Phones may have seen revisions that the backup lacks; none has seen one this high.
   await resendEverySection(run, now.getTime());
   if (force) return;

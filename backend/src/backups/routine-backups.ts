@@ -5,6 +5,7 @@ import type { Database } from '../db/database.ts';
 import { readWriteCounter } from '../db/queries/upkeep.ts';
 import { writeWhole } from './backup-file.ts';
 import { backupPath } from './backup-folder.ts';
+import { copyPhotos, prunePhotos } from './photo-copies.ts';
 import { listRoutineBackups, thinOutBackups } from './retention.ts';
 import { backUpInPieces } from './running-backup.ts';
 
@@ -33,11 +34,15 @@ export class RoutineBackups {
     const { database, dataDir } = this;
     const writes = await readWriteCounter(database.db);
     if (writes === this.#savedWrites) return;
-    const parts = await backUpInPieces(database, now, signal);
+    const { parts, photoIds } = await backUpInPieces(database, now, signal);
+    if (!(await copyPhotos(database.db, { dataDir, photoIds }, signal))) {
+      return this.refresh(now, signal);
+    }
     await writeWhole(backupPath(dataDir, 'daily', now), (openDraft) =>
       pipeline(parts, openDraft(), { signal }),
     );
     this.#savedWrites = writes;
     thinOutBackups(dataDir, now);
+    await prunePhotos(dataDir);
   }
 }

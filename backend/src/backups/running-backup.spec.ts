@@ -44,7 +44,7 @@ it.skipIf(postgresUrl)(
       return driver.transaction(mode, work);
     }
 
-    const parts = await backUpInPieces(
+    const { parts } = await backUpInPieces(
       { db, driver: { ...driver, transaction } },
       server.now(),
     );

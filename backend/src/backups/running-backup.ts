@@ -8,6 +8,7 @@ import {
   endLine,
   headerLine,
   listDumpedTables,
+  PHOTO_FILES,
 } from '../db/transfer/dump.ts';
 import {
   readInPieces,
@@ -26,6 +27,7 @@ interface Piece extends Stretch {
   rowCount: number;
   /** Null when it has no rows. */
   line: Buffer | null;
+  photoIds?: string[];
 }
 
 /** Reads again the pieces that have changed. */
@@ -51,7 +53,11 @@ async function catchUp(
       )) {
         const line =
           rows.length > 0 ? await compress(batchLine(table, rows)) : null;
-        pieces.push({ ...stretch, rowCount: rows.length, line });
+        const photoIds =
+          table === 'photos'
+            ? rows.map((row): string => JSON.parse(row).id)
+            : [];
+        pieces.push({ ...stretch, rowCount: rows.length, line, photoIds });
       }
     }
     copy.set(table, pieces);
@@ -66,7 +72,7 @@ export async function backUpInPieces(
   { db, driver }: Database,
   now: Date,
   signal?: AbortSignal,
-): Promise<Buffer[]> {
+): Promise<{ parts: Buffer[]; photoIds: string[] }> {
   const tables = await listDumpedTables(driver.run);
   const copy = new Map<string, Piece[]>(
     tables.map((table) => [
@@ -74,6 +80,7 @@ export async function backUpInPieces(
       [{ ...WHOLE_TABLE, rowCount: 0, line: null }],
     ]),
   );
+  copy.delete(PHOTO_FILES);
   let isCurrent = false;
   for (let round = 0; round < ROUNDS_BESIDE_OTHERS && !isCurrent; round++) {
     const writes = await readWriteCounter(db);
@@ -95,10 +102,13 @@ export async function backUpInPieces(
         [table, sumOf(pieces.map(({ rowCount }) => rowCount))] as const,
     )
     .filter(([, count]) => count > 0);
+  const pieces = [...copy.values()].flat();
+  const photoIds = pieces.flatMap((piece) => piece.photoIds ?? []);
   // Compressed parts, one after another, are one gzip file.
-  return [
-    await compress(await headerLine(driver.run, now)),
-    ...[...copy.values()].flat().flatMap(({ line }) => (line ? [line] : [])),
+  const parts = [
+    await compress(await headerLine(driver.run, now, { photoIds })),
+    ...pieces.flatMap(({ line }) => (line ? [line] : [])),
     await compress(endLine({ rowCounts: Object.fromEntries(rowCounts) })),
   ];
+  return { parts, photoIds };
 }

@@ -8,3 +8,4 @@ export * from './server-process.ts';
 export * from './route-samples.ts';
 export * from './inbox.ts';
 export * from './route-walk.ts';
+export { jpegOf } from './routes/history.ts';

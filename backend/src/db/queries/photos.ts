@@ -1,5 +1,5 @@
 import type { Photo } from '@flatmate/core';
-import { and, eq, getTableColumns, sql, sum } from 'drizzle-orm';
+import { and, eq, getTableColumns, isNull, sql, sum } from 'drizzle-orm';
 import type { Db } from '../database.ts';
 import { photoFiles, photos } from '../schema/attached.ts';
 import { entries } from '../schema/entries.ts';
@@ -14,15 +14,22 @@ async function recount(db: Db, entryId: string): Promise<void> {
     .where(eq(entries.id, entryId));
 }
 
+export async function storeJpeg(
+  db: Db,
+  id: string,
+  jpeg: Buffer,
+): Promise<void> {
+  await db
+    .insert(photoFiles)
+    .values({ id, jpeg: sql`decode(${jpeg.toString('base64')}, 'base64')` });
+}
+
 export async function createPhoto(
   db: Db,
   { jpeg, ...photo }: Photo & { flatId: string; jpeg: Buffer },
 ): Promise<void> {
   await db.insert(photos).values(photo);
-  await db.insert(photoFiles).values({
-    id: photo.id,
-    jpeg: sql`decode(${jpeg.toString('base64')}, 'base64')`,
-  });
+  await storeJpeg(db, photo.id, jpeg);
   await recount(db, photo.entryId);
 }
 
@@ -38,9 +45,13 @@ export function listPhotos(
     .orderBy(position);
 }
 
-/** Of every flat. */
-export async function listPhotoIds(db: Db): Promise<string[]> {
-  return (await db.select({ id: photos.id }).from(photos)).map(({ id }) => id);
+/** Of every flat. There are any only while a routine backup is being restored. */
+export function listPhotosWithoutJpeg(db: Db): Promise<Photo[]> {
+  return db
+    .select(answered)
+    .from(photos)
+    .leftJoin(photoFiles, eq(photoFiles.id, photos.id))
+    .where(isNull(photoFiles.id));
 }
 
 export async function sumPhotoBytes(

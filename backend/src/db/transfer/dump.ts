@@ -4,6 +4,8 @@ import { listTables, MIGRATION_LOG, readSchemaVersion } from '../migrate.ts';
 /** Format 1 lacks the closing line of row counts. */
 export type DumpFormat = 1 | 2;
 
+/** Its rows differ too much in size for one to say how many of the next will fit. */
+export const PHOTO_FILES = 'photo_files';
 export const FIRST_BATCH_SIZE = 4;
 const BYTES_PER_LINE = 200_000;
 const MOST_ROWS_PER_LINE = 500;
@@ -12,6 +14,8 @@ export interface DumpHeader {
   flatmateBackup: DumpFormat;
   schemaVersion: number;
   createdAt: string;
+  /** Of a routine backup: the photos whose bytes lie beside it. */
+  photoIds?: string[];
 }
 
 export interface DumpBatch {
@@ -46,12 +50,13 @@ export async function listDumpedTables(run: Run): Promise<string[]> {
 export async function headerLine(
   run: Run,
   now: Date,
-  format: DumpFormat = 2,
+  more: Partial<DumpHeader> = {},
 ): Promise<string> {
   const header: DumpHeader = {
-    flatmateBackup: format,
+    flatmateBackup: 2,
     schemaVersion: await readSchemaVersion(run),
     createdAt: now.toISOString(),
+    ...more,
   };
   return `${JSON.stringify(header)}\n`;
 }
@@ -70,7 +75,7 @@ async function* batchesOf(run: Run, table: string): AsyncGenerator<string[]> {
   });
   for (let count = FIRST_BATCH_SIZE; ;) {
     const rows = await run<{ json: string }>({
-      text: `fetch ${count} from dump`,
+      text: `fetch ${table === PHOTO_FILES ? 1 : count} from dump`,
     });
     if (rows.length === 0) break;
     const batch = rows.map(({ json }) => json);
@@ -89,7 +94,7 @@ export async function* dumpLines(
   now: Date,
   format: DumpFormat = 2,
 ): AsyncGenerator<string> {
-  yield await headerLine(run, now, format);
+  yield await headerLine(run, now, { flatmateBackup: format });
   const end: DumpEnd = { rowCounts: {} };
   for (const table of await listDumpedTables(run)) {
     for await (const rows of batchesOf(run, table)) {

@@ -1,8 +1,9 @@
+import { randomBytes } from 'node:crypto';
 import { expense, on, withBody, type Route } from './sample.ts';
 
 /** The server looks no further than how a file begins. */
 export function jpegOf(byteCount = 200) {
-  const jpeg = Buffer.alloc(byteCount, 'receipt');
+  const jpeg = randomBytes(byteCount);
   jpeg.set([0xff, 0xd8, 0xff]);
   return jpeg;
 }

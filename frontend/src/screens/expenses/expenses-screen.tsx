@@ -1,21 +1,28 @@
 import { t } from '@flatmate/core';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Column, EmptyState } from '../../components';
 import { useAppNavigation } from '../../navigation/hooks';
-import { SPACE } from '../../theme';
 import { BalancesPanel } from './balances/balances-panel';
 import { SummaryPanel } from './balances/summary-panel';
 import { BillsWaiting } from './bills/bills-waiting';
 import { MonthList } from './history/month-list';
 import { useRecentHistory } from './history/use-recent-history';
 import { PotTiles } from './pots/pot-tiles';
-import { ResplitPrompt } from './resplit/resplit-prompt';
+import { ResplitPrompt, useHasOffers } from './resplit/resplit-prompt';
 import { CentsOffer } from './settling/cents-offer';
 import { PartingQuestion } from './settling/parting-question';
+
+/** Tight, so that six people, their pots and one prompt leave room for three entries. */
+const GAP = 6;
+const styles = StyleSheet.create({
+  intro: { marginTop: -8, marginBottom: GAP },
+});
 
 export function ExpensesScreen(): ReactNode {
   const navigation = useAppNavigation();
   const history = useRecentHistory();
+  const hasOffers = useHasOffers();
   const hasEntries = history.items.length > 0;
   return (
     <MonthList
@@ -44,14 +51,14 @@ export function ExpensesScreen(): ReactNode {
         },
       ]}
       intro={
-        <Column style={{ marginBottom: SPACE.page }}>
+        <Column gap={GAP} style={styles.intro}>
           <BillsWaiting />
           <ResplitPrompt />
           <PartingQuestion />
           {hasEntries && <SummaryPanel />}
           {hasEntries && <BalancesPanel />}
           <PotTiles />
-          <CentsOffer />
+          {!hasOffers && <CentsOffer />}
         </Column>
       }
       empty={

@@ -18,7 +18,7 @@ import type { CostDraft } from './cost-draft';
 
 const styles = StyleSheet.create({
   button: { alignItems: 'center', marginRight: 2 },
-  choice: { flexGrow: 1, minWidth: '45%', justifyContent: 'flex-start' },
+  choice: { minWidth: '48%', justifyContent: 'flex-start' },
 });
 
 /** What the flat chose for this description lately, or else ever, or else what its words suggest. */

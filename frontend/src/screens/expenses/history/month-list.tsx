@@ -117,7 +117,7 @@ export function MonthList({
           {total !== undefined && (
             <Text tone="muted" tabular>
               {isNarrowed
-                ? t('{amount} in these', { amount })
+                ? t('{amount} in matching expenses', { amount })
                 : t('{amount} spent', { amount })}
             </Text>
           )}
@@ -138,7 +138,7 @@ export function MonthList({
       gap={0}
       data={rows}
       renderItem={renderRow}
-      initialNumToRender={intro ? 3 : 8}
+      initialNumToRender={intro && !frame.header ? 3 : 8}
       onEndReached={paging.loadMore}
       onEndReachedThreshold={1}
       ListHeaderComponent={intro}

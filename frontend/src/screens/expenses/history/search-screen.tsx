@@ -10,6 +10,7 @@ import { useHistory } from '../../../api/expenses';
 import { useSection } from '../../../api/flat';
 import {
   Chip,
+  Column,
   EmptyState,
   Row,
   Select,
@@ -17,6 +18,7 @@ import {
   useMemberOptions,
 } from '../../../components';
 import type { ScreenProps } from '../../../navigation/types';
+import { SPACE } from '../../../theme';
 import { Pair } from '../form/pair';
 import { useSettledText } from '../use-settled-text';
 import { MonthList, pagingOf } from './month-list';
@@ -43,18 +45,20 @@ export function SearchHistoryScreen({
       {...(isNarrowed ? { ...listing, paging: pagingOf(history) } : recent)}
       isNarrowed={isNarrowed}
       header={
-        <>
-          <TextBox
-            label={t('Search by word or amount')}
-            placeholder={t('Search by word or amount')}
-            hideLabel
-            autoFocus={!route.params}
-            autoCorrect={false}
-            returnKeyType="search"
-            maxLength={LIMITS.titleLength}
-            value={typed}
-            onChangeText={setTyped}
-          />
+        <TextBox
+          label={t('Search by word or amount')}
+          placeholder={t('Search by word or amount')}
+          hideLabel
+          autoFocus={!route.params}
+          autoCorrect={false}
+          returnKeyType="search"
+          maxLength={LIMITS.titleLength}
+          value={typed}
+          onChangeText={setTyped}
+        />
+      }
+      intro={
+        <Column style={{ marginBottom: SPACE.page }}>
           <Pair>
             <Select
               label={t('Involving')}
@@ -86,7 +90,7 @@ export function SearchHistoryScreen({
               />
             </Row>
           )}
-        </>
+        </Column>
       }
       empty={
         <EmptyState

@@ -81,7 +81,7 @@ export function PlanLine({
       )}
       <IconButton
         icon="help-circle-outline"
-        tone="accentText"
+        tone="muted"
         label={question}
         onPress={() => setSheet('why')}
       />

@@ -62,16 +62,7 @@ function CategoriesPanel({
       />
     );
   return (
-    <Panel
-      title={t('By category')}
-      action={
-        <Button
-          kind="text"
-          label={t('All entries')}
-          onPress={() => navigation.navigate('SearchHistory', filter)}
-        />
-      }
-    >
+    <Panel title={t('By category')}>
       <Card>
         {categories.map(({ category, amountMinor }) => (
           <Touchable
@@ -96,6 +87,11 @@ function CategoriesPanel({
           </Touchable>
         ))}
       </Card>
+      <Button
+        kind="text"
+        label={t('All entries')}
+        onPress={() => navigation.navigate('SearchHistory', filter)}
+      />
     </Panel>
   );
 }
@@ -150,9 +146,6 @@ export function SpendingScreen(): ReactNode {
                 <Text variant="title" role="heading" aria-level={2}>
                   {formatMonth(month)}
                 </Text>
-                <Headline
-                  amount={money(totalSpent(totalsIn(month), spender))}
-                />
               </Column>
               <IconButton
                 repeats
@@ -171,6 +164,7 @@ export function SpendingScreen(): ReactNode {
                 onPress={() => turn(1)}
               />
             </Row>
+            <Headline amount={money(totalSpent(totalsIn(month), spender))} />
             <MonthsChart
               label={t('Spending by month')}
               months={months}
