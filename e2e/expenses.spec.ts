@@ -100,14 +100,16 @@ test('a split by shares is edited, reused, duplicated and deleted', async ({
 
   await button(page, 'Duplicate').click();
   await button(page, 'Save').click();
+  await expect(text(page, 'Added by you')).toBeVisible();
+  await expect(text(page, 'Edited by you')).toBeHidden();
   await button(page, 'Delete').click();
   await answer(page, 'Delete');
   await expect(text(page, 'Deleted by you')).toBeVisible();
   await button(page, 'Back').click();
 
   await expect(card(page, 'Water')).toContainText([
-    'you lent €42.00',
     'deleted',
+    'you lent €42.00',
   ]);
   await expectBalances(page, { Ben: '−€521.14' });
 });

@@ -13,6 +13,14 @@ import {
 import { useServer } from '../testing/use-server.ts';
 
 const server = useServer();
+const rentOf = ({ id }) => ({
+  description: 'Rent',
+  amountMinor: 900,
+  payerId: id,
+  everyone: true,
+  frequency: 'monthly',
+  dueDay: '2027-02-01',
+});
 const weighed = (members, weights) => ({
   splitMethod: 'shares',
   participants: members.map(({ id }, place) => ({
@@ -70,14 +78,7 @@ describe('an edit with a version', () => {
 
   it('guards a bill too', async () => {
     const [ana, ben] = (await server.createFlat()).members;
-    const bill = await ben.post('/bills', {
-      description: 'Rent',
-      amountMinor: 900,
-      payerId: ben.id,
-      everyone: true,
-      frequency: 'monthly',
-      dueDay: '2027-02-01',
-    });
+    const bill = await ben.post('/bills', rentOf(ben));
     const edit = (member, changes) =>
       member.send('PATCH', `/bills/${bill.id}`, {
         ...changes,
@@ -89,6 +90,16 @@ describe('an edit with a version', () => {
       amountMinor: 930,
     });
   });
+});
+
+it('takes an edit that names a bill’s people at its word', async () => {
+  const { members } = await server.createFlat();
+  const [ana] = members;
+  const { id } = await ana.post('/bills', rentOf(ana));
+  const named = await ana.patch(`/bills/${id}`, {
+    participants: among(members),
+  });
+  expect([named.everyone, sharesOf(named)]).toEqual([false, [300, 300, 300]]);
 });
 
 it('keeps a note of up to 1,000 characters, with its lines', async () => {

@@ -8,7 +8,7 @@ import { refuseCost, type Books, type Naming } from './books.ts';
 import { costFrom, outlayFrom } from './cost-from.ts';
 import { inputOf, peopleIn, readByMethod, withoutUnused } from './cost.ts';
 import { leaversOn } from './entry-rules.ts';
-import { withResidentsChecked } from './expense-from.ts';
+import { withSplitChecked } from './expense-from.ts';
 import { residentsOf } from './residents.ts';
 import {
   checkOneWayToShare,
@@ -139,7 +139,7 @@ export function editExpense(
   );
   const choosesSplit =
     edit.participants || edit.splitMethod || (edit.byRoom && !expense.byRoom);
-  return choosesSplit ? withResidentsChecked(content, edit, books) : content;
+  return choosesSplit ? withSplitChecked(content, edit, books) : content;
 }
 
 export function contentOf(expense: Expense): ExpenseContent {

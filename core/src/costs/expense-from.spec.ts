@@ -313,6 +313,7 @@ it.each([
   [{ byItems: true, participants: among('A') }, 'one way to split'],
   [{ everyone: true, participants: among('AB') }, 'not everyone'],
   [{ everyone: true, splitMethod: 'exact' }, 'equally or by shares'],
+  [{ refundOf: 'id', ...byShares({ A: 1 }) }, 'as that was shared'],
   [{}, 'Choose equal, exact or shares'],
 ])('refuses %j', (request, message) => {
   expect(() => entry(request)).toThrow(message);

@@ -13,11 +13,17 @@ import {
   type SharingInput,
 } from './sharers.ts';
 
+function namesSplit(request: SharingInput): boolean {
+  return (['splitMethod', 'participants', ...SHARING_RULES] as const).some(
+    (name) => request[name],
+  );
+}
+
 /**
- * Holds a split that a request has just chosen against who lives here. Equally among exactly its residents, an entry is
+ * Checks a split that a request has just chosen. Equally among exactly its residents, an entry is
  * for everyone, unless the request says that it is not.
  */
-export function withResidentsChecked(
+export function withSplitChecked(
   content: ExpenseContent,
   request: SharingInput,
   books: Books,
@@ -33,6 +39,19 @@ export function withResidentsChecked(
         'roomNotChosen',
         'A room is empty, and none is chosen for {people}. Choose it first',
         { people: shownPeople(roomless, books) },
+      ),
+    );
+  }
+  if (
+    content.refundOf &&
+    content.splitMethod === 'shares' &&
+    namesSplit(request)
+  ) {
+    refuseCost(
+      'splitMethod',
+      phrase(
+        'refundWithOwnShares',
+        'A refund made from an expense goes back as that was shared, equally or by exact amounts',
       ),
     );
   }
@@ -79,12 +98,12 @@ function refundCostFrom(
       ),
     );
   }
-  const hasOwnSplit =
-    request.splitMethod ||
-    request.participants ||
-    SHARING_RULES.some((rule) => request[rule]);
   return costFrom(
-    { ...request, potId, ...(!hasOwnSplit && splitOfRefund(refunded, books)) },
+    {
+      ...request,
+      potId,
+      ...(!namesSplit(request) && splitOfRefund(refunded, books)),
+    },
     books,
     [...peopleIn(refunded), ...leaversOn(request, books.people)],
   );
@@ -107,7 +126,7 @@ export function expenseFrom(
   const cost = refunded
     ? refundCostFrom(request, refunded, books)
     : costFrom(request, books, leaversOn(request, books.people));
-  return withResidentsChecked(
+  return withSplitChecked(
     withoutUnused({ kind, date, refundOf, ...cost }),
     request,
     books,

@@ -154,6 +154,7 @@ export function readCost(
   return {
     input: {
       ...plainRequestOf(draft),
+      description: draft.description,
       amountMinor: readPositiveAmount(draft.amount, format).amountMinor ?? null,
       potId: draft.potId ?? undefined,
       ...(paid ? { payers: paid.payers } : { payerId: draft.payerId }),

@@ -1,4 +1,5 @@
 import {
+  inJoinOrder,
   listInWords,
   msg,
   SPLIT_METHODS,
@@ -36,6 +37,7 @@ import { PayerField } from './payer-field';
 import { PayersPart } from './payers-part';
 import { PotPart } from './pot-part';
 import {
+  idsOf,
   leftOutOf,
   spreadRest,
   type Roster,
@@ -216,11 +218,9 @@ export function CostFormScreen<Draft extends CostDraft>({
     if (!changed && isProportional) setProportional(false);
   }
 
-  const choices: SplitChoice[] = [
-    ...(occasion.hasExpense ? (['byExpense'] as const) : []),
-    ...SPLIT_METHODS,
-    ...(rooms.length > 0 && !occasion.hasExpense ? (['byRoom'] as const) : []),
-  ];
+  const choices: SplitChoice[] = occasion.hasExpense
+    ? ['byExpense', 'equal', 'exact']
+    : [...SPLIT_METHODS, ...(rooms.length > 0 ? (['byRoom'] as const) : [])];
   const options: MoreOption[] = [
     ...slots.moreOptions.filter((option) => option !== false),
     ...PARTS.filter(({ name }) => draft[name] === null).map(
@@ -336,11 +336,13 @@ export function CostFormScreen<Draft extends CostDraft>({
                 }
               />
             )}
-            <SplitShortcuts
-              {...{ form, roster }}
-              offersLastSplit={occasion.offersLastSplit}
-              onChange={setSplit}
-            />
+            {!occasion.hasExpense && (
+              <SplitShortcuts
+                {...{ form, roster }}
+                offersLastSplit={occasion.offersLastSplit}
+                onChange={setSplit}
+              />
+            )}
           </>
         }
       />
@@ -348,7 +350,11 @@ export function CostFormScreen<Draft extends CostDraft>({
         <NamedSplitsSheet
           split={
             isSplitSound && splitMethod
-              ? { splitMethod, participants, weightDecimals }
+              ? {
+                  splitMethod,
+                  participants: inJoinOrder(participants, idsOf(people)),
+                  weightDecimals,
+                }
               : null
           }
           onClose={() => setNaming(false)}

@@ -177,7 +177,7 @@ export function ExpenseForm({
     period: timing.period ?? undefined,
     roster,
     problem,
-    consequence: isKept ? t('Kept as a draft on this phone') : undefined,
+    consequence: isKept ? t('Kept as a draft') : undefined,
     hasFixedBooks: !!earlier,
     hasExpense: !!refunding || opened.split.choice === 'byExpense',
     isNew: !editing,

@@ -189,13 +189,11 @@ export function readSplit(
   };
 }
 
-/** The residents who pay no part of it, and those of an earlier split who no longer do. */
+/** The residents who pay no part of it. */
 export function leftOutOf(draft: SplitDraft, roster: Roster): string[] {
   if (!isMethod(draft.choice)) return [];
   const tickedIds = tickedIn(draft, roster);
-  return [
-    ...new Set([...roster.residentIds, ...(draft.copiedIds ?? [])]),
-  ].filter((userId) => !tickedIds.includes(userId));
+  return roster.residentIds.filter((userId) => !tickedIds.includes(userId));
 }
 
 /** "Split the rest equally", for an exact split that does not reach the amount yet. */
