@@ -90,6 +90,7 @@ export function EntryActions({ entry }: { entry: Entry }): ReactNode {
         )}
         {canChange && (
           <IconButton
+            icon="trash-can-outline"
             tone="negative"
             label={isExpense ? t('Delete') : t('Void|cancel a payment')}
             disabled={strike.isPending}
