@@ -13,28 +13,31 @@ import { ToastHost } from './components';
 import { CrashBoundary } from './navigation/crash-boundary';
 import { Root } from './navigation/root';
 import { GestureRoot } from './drawing/gesture-root';
-import { THEMES } from './theme';
+import { IsDarkContext, THEMES } from './theme';
 
 const FILL = { flex: 1 };
 
 void preventAutoHideAsync();
 
 export function App(): ReactNode {
-  const { paper } = THEMES[useColorScheme() === 'dark' ? 'dark' : 'light'];
+  const isDark = useColorScheme() === 'dark';
+  const { paper } = THEMES[isDark ? 'dark' : 'light'];
   return (
     <GestureRoot style={[FILL, { backgroundColor: paper.colors.background }]}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <QueryClientProvider client={queryClient}>
-          <PaperProvider theme={paper}>
-            <StatusBar style="auto" />
-            {/* One for every screen, sheet and toast. Edge-to-edge Android needs it as iOS does. */}
-            <KeyboardAvoidingView behavior="padding" style={FILL}>
-              <CrashBoundary isRoot>
-                <Root />
-              </CrashBoundary>
-              <ToastHost />
-            </KeyboardAvoidingView>
-          </PaperProvider>
+          <IsDarkContext value={isDark}>
+            <PaperProvider theme={paper}>
+              <StatusBar style="auto" />
+              {/* One for every screen, sheet and toast. Edge-to-edge Android needs it as iOS does. */}
+              <KeyboardAvoidingView behavior="padding" style={FILL}>
+                <CrashBoundary isRoot>
+                  <Root />
+                </CrashBoundary>
+                <ToastHost />
+              </KeyboardAvoidingView>
+            </PaperProvider>
+          </IsDarkContext>
         </QueryClientProvider>
       </SafeAreaProvider>
     </GestureRoot>

@@ -47,6 +47,7 @@ import {
   requireMeantItem,
   requireOnList,
 } from './items.ts';
+import { ListReader } from './list-reader.ts';
 import { buyItem, followExpenses } from './purchases.ts';
 
 const OFF_LIST_SECTIONS = ['earlierItems', 'clearedPurchases'] as const;
@@ -85,9 +86,8 @@ export class ShoppingService {
     sections: SectionRegistry,
     hooks: FlatHooks,
   ) {
-    sections.provide('shopping', ({ db, flat }) =>
-      listItems(db, { flatId: flat.id }),
-    );
+    const reader = new ListReader();
+    sections.provide('shopping', (view) => reader.read(view));
     sections.provide('earlierItems', ({ db, flat }) =>
       listEarlierNames(db, { flatId: flat.id }),
     );

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { itemFrom, shoppingItemSchema } from '@flatmate/core';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
-import { createItem } from '../db/queries/shopping.ts';
+import { createItem, listItems } from '../db/queries/shopping.ts';
 import { addName, claim, memberOf } from '../people/testing/people-calls.ts';
 import { useServer } from '../testing/use-server.ts';
 
@@ -414,6 +414,28 @@ describe('an item that a flatmate listed meanwhile', () => {
     });
     expect((await rename(milk)).status).toBe(200);
   });
+});
+
+it('syncs every kind of change to a long list', async () => {
+  const { flatId } = ana;
+  await server.database.driver.run({
+    text: `insert into shopping_items (id, flat_id, name, added_by)
+      select gen_random_uuid(), '${flatId}', 'Item ' || n, '${ana.id}' from generate_series(1, 450) n`,
+  });
+  const [first, second, third] = await listOf(ben);
+  for (const change of [
+    () => tick(ana, first),
+    () => spend(ana, first),
+    () => Promise.all([untick(ana, first), tick(ben, second)]),
+    () => ana.patch(`/shopping/${third.id}`, { name: 'Tea' }),
+    () => Promise.all([ana.delete(`/shopping/${third.id}`), add(ben)]),
+    () => ana.post('/shopping/clear', { itemIds: [second.id] }),
+  ]) {
+    await change();
+    expect(await listOf(ben)).toEqual(
+      await listItems(server.database.db, { flatId }),
+    );
+  }
 });
 
 it("neither shows nor changes another flat's item", async () => {

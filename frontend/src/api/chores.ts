@@ -23,14 +23,8 @@ import {
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useMemo } from 'react';
-import {
-  useIsAdmin,
-  useMyId,
-  useSnapshot,
-  useSnapshotDigest,
-  useToday,
-} from './flat';
+import { useCallback, useMemo } from 'react';
+import { useIsAdmin, useMyId, useSnapshotDigest, useToday } from './flat';
 import { request } from '../session/request';
 import { useWrite, type Write } from './write';
 
@@ -47,24 +41,40 @@ const selectHomeLife = ({ flat, members }: FlatSnapshot) => ({
   })),
 });
 
+// One for all the rows that ask.
+const households = new WeakMap<object, Household>();
+
 export function useHousehold(): Household {
   const home = useSnapshotDigest(selectHomeLife);
   const today = useToday();
-  return useMemo(() => householdOf(home, home.members, today), [home, today]);
+  const known = households.get(home);
+  if (known?.today === today) return known;
+  const household = householdOf(home, home.members, today);
+  households.set(home, household);
+  return household;
 }
 
 export function useActor(): Actor {
   return { userId: useMyId(), isAdmin: useIsAdmin() };
 }
 
-/** From the last sync, or from the server when it is too old for that or was deleted. */
+/**
+ * From the last sync, or from the server when it is too old for that or was deleted.
+ * It has no `checkedSteps`, so that ticking one redraws only what reads them with `useRow`.
+ */
 export function useChore(choreId: string): {
   chore: Chore | undefined;
   error: Error | null;
   retry: () => void;
 } {
-  const synced = useSnapshot(
-    ({ chores }) => chores.find(({ id }) => id === choreId) ?? null,
+  const synced = useSnapshotDigest(
+    useCallback(
+      ({ chores }) => {
+        const listed = chores.find(({ id }) => id === choreId);
+        return listed ? { ...listed, checkedSteps: [] } : null;
+      },
+      [choreId],
+    ),
   );
   const { data, error, refetch } = useQuery({
     queryKey: ['chores', 'one', choreId],

@@ -27,7 +27,8 @@ function heldOn(view: FlatView): Hold | undefined {
   return held?.view === view ? held : undefined;
 }
 
-const indexes = new WeakMap<object, Map<string, object>>();
+/** Where each row was last seen. Rows seldom move, so a change seldom costs a search. */
+const places = new Map<string, number>();
 
 function findRow<Name extends ListName>(
   snapshot: FlatSnapshot | null | undefined,
@@ -36,9 +37,12 @@ function findRow<Name extends ListName>(
 ): RowOf<Name> | undefined {
   if (!snapshot) return undefined;
   const rows: { id: string }[] = snapshot[name];
-  const index = indexes.get(rows) ?? new Map(rows.map((row) => [row.id, row]));
-  indexes.set(rows, index);
-  return index.get(id) as RowOf<Name> | undefined;
+  let place = places.get(id) ?? -1;
+  if (rows[place]?.id !== id) {
+    place = rows.findLastIndex((row) => row.id === id);
+    places.set(id, place);
+  }
+  return rows[place] as RowOf<Name> | undefined;
 }
 
 function latestRow<Name extends ListName>(

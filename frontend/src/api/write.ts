@@ -1,6 +1,5 @@
 import { t } from '@flatmate/core';
-import { useMutation } from '@tanstack/react-query';
-import { useCallback, useState } from 'react';
+import { useLayoutEffect, useRef, useState } from 'react';
 import { confirm } from '../feedback/confirm';
 import { showError } from '../feedback/toast';
 import {
@@ -61,45 +60,58 @@ async function writeOnline<Answer>(
   }
 }
 
-/** A change that needs a connection. It resolves once the snapshot shows it. */
+function writerAsking(optionsNow: () => WriteOptions): Send {
+  return createWriter({
+    send: request,
+    newId,
+    askToGoOn(message) {
+      const { confirmTitle = t('Go ahead?'), confirmLabel = t('Go ahead') } =
+        optionsNow();
+      return confirm({ title: confirmTitle, message, confirmLabel });
+    },
+    askToSaveAnother: () =>
+      confirm({
+        title: t('Already saved'),
+        message: t(
+          'Your earlier try reached the server after all, without the changes you made since.',
+        ),
+        confirmLabel: t('Save this as well'),
+        cancelLabel: t('Keep the first'),
+      }),
+  });
+}
+
+/**
+ * A change that needs a connection. It resolves once the snapshot shows it.
+ * Not `useMutation`: every chore's row has two, and each would set up an observer.
+ */
 export function useWrite<Input = void, Answer = unknown>(
   describe: (input: Input) => ApiRequest,
-  {
-    confirmTitle = t('Go ahead?'),
-    confirmLabel = t('Go ahead'),
-    syncsAfter = true,
-  }: WriteOptions = {},
+  options: WriteOptions = {},
 ): Write<Input, Answer> {
-  const [send] = useState(() =>
-    createWriter({
-      send: request,
-      newId,
-      askToGoOn: (message) =>
-        confirm({ title: confirmTitle, message, confirmLabel }),
-      askToSaveAnother: () =>
-        confirm({
-          title: 'Already saved',
-          message:
-            'Your earlier try reached the server after all, without the changes you made since.',
-          confirmLabel: 'Save this as well',
-          cancelLabel: 'Keep the first',
-        }),
-    }),
-  );
-  const { mutateAsync: run, isPending } = useMutation({
-    mutationFn: (input: Input) =>
-      writeOnline<Answer>(send, describe(input), syncsAfter),
+  const latest = useRef({ describe, ...options });
+  useLayoutEffect(() => void (latest.current = { describe, ...options }));
+  const [pendingCount, setPendingCount] = useState(0);
+  const [actions] = useState(() => {
+    const send = writerAsking(() => latest.current);
+    async function run(input: Input): Promise<Answer> {
+      const { describe, syncsAfter = true } = latest.current;
+      setPendingCount((count) => count + 1);
+      try {
+        return await writeOnline<Answer>(send, describe(input), syncsAfter);
+      } finally {
+        setPendingCount((count) => count - 1);
+      }
+    }
+    async function attempt(input: Input): Promise<{ answer: Answer } | null> {
+      try {
+        return { answer: await run(input) };
+      } catch (error) {
+        if (!(error instanceof Declined)) showError(messageOf(error));
+        return null;
+      }
+    }
+    return { run, attempt };
   });
-  const attempt = useCallback(
-    (input: Input) =>
-      run(input).then(
-        (answer) => ({ answer }),
-        (error: unknown) => {
-          if (!(error instanceof Declined)) showError(messageOf(error));
-          return null;
-        },
-      ),
-    [run],
-  );
-  return { run, attempt, isPending };
+  return { ...actions, isPending: pendingCount > 0 };
 }

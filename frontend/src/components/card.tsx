@@ -3,7 +3,7 @@ import { tickFeedback } from '../platform/haptics';
 import { Box } from '../drawing/elements';
 import { makeStyles, RADIUS, raised, SPACE } from '../theme';
 import { Icon, type IconName } from './icon';
-import { Column, Row } from './layout';
+import { Row } from './layout';
 import { Text, type Tone } from './text';
 import { Touchable, type TouchableProps } from './touchable';
 
@@ -48,6 +48,8 @@ const useStyles = makeStyles((colors) => ({
     borderRadius: RADIUS.card,
   },
   dense: { minHeight: 52, paddingVertical: 6 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  words: { flex: 1, minWidth: 0, gap: 2 },
   action: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -74,10 +76,10 @@ function CardContent({
   return (
     <>
       {title !== undefined && (
-        <Row gap={12}>
+        <Box style={styles.line}>
           {icon && <Icon name={icon} tone="accentText" />}
           {left}
-          <Column gap={2} grow>
+          <Box style={styles.words}>
             <Text
               variant="title"
               tone={struck ? 'muted' : 'text'}
@@ -90,9 +92,9 @@ function CardContent({
                 {subtitle}
               </Text>
             ) : null}
-          </Column>
+          </Box>
           {right ? <Box style={styles.right}>{right}</Box> : null}
-        </Row>
+        </Box>
       )}
       {children}
     </>

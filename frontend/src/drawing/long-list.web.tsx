@@ -54,7 +54,11 @@ export function LongList<Item>({
     ref,
     () =>
       ({
-        scrollToOffset: ({ offset }) => scroll.current?.scrollTo({ y: offset }),
+        scrollToOffset({ offset }) {
+          // Asking a browser to scroll lays the page out, even if nothing moves.
+          if (offset === 0 && pace === 'filling') return;
+          scroll.current?.scrollTo({ y: offset });
+        },
       }) as FlatList<Item>,
   );
 

@@ -2,10 +2,9 @@ import { t } from '@flatmate/core';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { memo, useEffect, useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
-import { Badge as Count } from 'react-native-paper';
 import { Icon, Text, Touchable, type IconName } from '../components';
 import { Box } from '../drawing/elements';
-import { makeStyles, SIZE, STILL } from '../theme';
+import { makeStyles, SIZE } from '../theme';
 import { useBadges, type Badge } from './badges';
 import { TAB_TITLES } from './routes';
 import type { TabName } from './types';
@@ -42,9 +41,12 @@ const useStyles = makeStyles((colors) => ({
     top: 4,
     left: '50%',
     marginLeft: 6,
-    color: colors.onFill,
-    fontSize: 12,
-    fontWeight: '600',
+    minWidth: 18,
+    height: 18,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 3,
+    borderRadius: 9,
     backgroundColor: colors.dangerFill,
   },
 }));
@@ -106,14 +108,12 @@ const Tab = memo(function Tab({
       </Text>
       {/* After the label, in the order of the tab's spoken name. */}
       {count > 0 && (
-        <Count
-          theme={STILL}
-          size={18}
-          allowFontScaling={false}
-          style={styles.badge}
-        >
-          {count > 99 ? '99+' : count}
-        </Count>
+        <Box style={styles.badge}>
+          <Text variant="caption" tone="onFill" bold allowFontScaling={false}>
+            {' '}
+            {count > 99 ? '99+' : count}
+          </Text>
+        </Box>
       )}
     </Touchable>
   );

@@ -1,6 +1,7 @@
 import { DarkTheme, DefaultTheme, type Theme } from '@react-navigation/native';
+import { createContext, use } from 'react';
 import { Appearance, StyleSheet, type TextStyle } from 'react-native';
-import { useTheme, type MD3Theme } from 'react-native-paper';
+import { type MD3Theme } from 'react-native-paper';
 // Paper's Babel plugin does not know these two, and would bring in the whole library for them.
 import {
   MD3DarkTheme,
@@ -69,7 +70,7 @@ const MEMBER_COLORS = {
 };
 
 export function useMemberColors(): string[] {
-  return MEMBER_COLORS[useTheme().dark ? 'dark' : 'light'];
+  return MEMBER_COLORS[use(IsDarkContext) ? 'dark' : 'light'];
 }
 
 export const SPACE = {
@@ -116,8 +117,11 @@ export function raised(colors: Colors): { boxShadow: string } {
   return { boxShadow: `0 1px 4px ${colors.shadow}` };
 }
 
+/** Every text and icon asks, and Paper's `useTheme` would cost each of them a memo. */
+export const IsDarkContext = createContext(false);
+
 export function useColors(): Colors {
-  return useTheme().dark ? DARK : LIGHT;
+  return use(IsDarkContext) ? DARK : LIGHT;
 }
 
 /** Returns the hook that gives the theme's styles. */
@@ -133,7 +137,7 @@ export function makeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   // Now, because a browser restyles the whole page for each style that is new to it.
   stylesFor(Appearance.getColorScheme() === 'dark');
   return function useStyles() {
-    return stylesFor(useTheme().dark);
+    return stylesFor(use(IsDarkContext));
   };
 }
 
@@ -190,9 +194,6 @@ function libraryThemes(
     },
   };
 }
-
-/** For a Paper component that would animate in script each time that it is drawn. */
-export const STILL = { animation: { scale: 0 } };
 
 export const THEMES = {
   light: libraryThemes(LIGHT, MD3LightTheme, DefaultTheme),

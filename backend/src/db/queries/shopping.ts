@@ -1,4 +1,4 @@
-import { LIMITS, type ShoppingItem } from '@flatmate/core';
+import { LIMITS, required, type ShoppingItem } from '@flatmate/core';
 import {
   and,
   count,
@@ -40,6 +40,36 @@ export function listItems(
   where: { flatId: string },
 ): Promise<ShoppingItem[]> {
   return itemsOnList(db, where);
+}
+
+const oldestUnfinished = prepared((db) =>
+  db
+    .select({
+      mark: sql<string>`xid(pg_snapshot_xmin(pg_current_snapshot()))::text`,
+    })
+    .from(sql`(select) as once`),
+);
+
+/** Whatever this transaction cannot see yet is written by one with this id or a later one. */
+export async function markOfReading(db: Db): Promise<string> {
+  return required((await oldestUnfinished(db, {}))[0]).mark;
+}
+
+const itemsWrittenSince = prepared((db) =>
+  db
+    .select(itemColumns)
+    .from(shoppingItems)
+    .where(
+      and(onList, sql`age(xmin) <= (select age(${param('mark')}::text::xid))`),
+    ),
+);
+
+/** By the database's own record of who wrote each row, so that no write can be missed. */
+export function listItemsWrittenSince(
+  db: Db,
+  where: { flatId: string; mark: string },
+): Promise<ShoppingItem[]> {
+  return itemsWrittenSince(db, where);
 }
 
 const PURCHASES_REMEMBERED = 1_000;

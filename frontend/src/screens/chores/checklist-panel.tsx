@@ -1,11 +1,14 @@
 import { t, type Chore } from '@flatmate/core';
 import type { ReactNode } from 'react';
 import { useQueue } from '../../api/queue';
+import { useRow } from '../../api/rows';
 import { Card, CheckboxCard, Panel, Text } from '../../components';
 
 /** What the sheet on the fridge used to say. */
 export function ChecklistPanel({ chore }: { chore: Chore }): ReactNode {
-  const { id: choreId, turn, notes, checklist, checkedSteps, status } = chore;
+  const { id: choreId, turn, notes, checklist, status } = chore;
+  const row = useRow('chores', choreId);
+  const { checkedSteps } = row?.turn === turn ? row : chore;
   const { enqueue } = useQueue();
   if (notes === '' && checklist.length === 0) return null;
   return (

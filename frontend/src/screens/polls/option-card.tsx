@@ -1,5 +1,5 @@
 import { t, type Poll } from '@flatmate/core';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Bar, Card, CheckboxCard } from '../../components';
 import { joinParts } from '../wording';
 
@@ -8,10 +8,10 @@ interface OptionCardProps {
   option: Poll['options'][number];
   isChosen: boolean;
   /** Left out once the poll has closed. */
-  onChoose?: () => void;
+  onChoose?: (optionId: string) => void;
 }
 
-export function OptionCard({
+export const OptionCard = memo(function OptionCard({
   poll,
   option,
   isChosen,
@@ -39,9 +39,9 @@ export function OptionCard({
       title={option.text}
       subtitle={votes}
       checked={isChosen}
-      onToggle={onChoose}
+      onToggle={() => onChoose(option.id)}
     >
       {bar}
     </CheckboxCard>
   );
-}
+});

@@ -68,7 +68,7 @@ function Ballot({ poll }: { poll: Poll }): ReactNode {
               poll={poll}
               option={option}
               isChosen={chosen.includes(option.id)}
-              onChoose={isOpen ? () => choose(option.id) : undefined}
+              onChoose={isOpen ? choose : undefined}
             />
           ))}
         </Column>

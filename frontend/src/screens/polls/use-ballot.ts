@@ -1,5 +1,5 @@
 import type { Poll } from '@flatmate/core';
-import { useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { useVote } from '../../api/polls';
 import { useDiscardGuard } from '../../components';
 
@@ -12,44 +12,53 @@ interface Ballot {
   isSending: boolean;
 }
 
+function toggled(ids: string[], id: string): string[] {
+  return ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id];
+}
+
 export function useBallot(poll: Poll, isOpen: boolean): Ballot {
-  const vote = useVote(poll.id);
+  const { multi, myOptionIds } = poll;
+  const { attempt, isPending } = useVote(poll.id);
   const [draft, setDraft] = useState<string[] | null>(null);
   const lastCast = useRef<string[]>([]);
   const sending = useRef(Promise.resolve());
-  const chosen = (isOpen && draft) || poll.myOptionIds;
+  const chosen = (isOpen && draft) || myOptionIds;
   const hasUnsentChoices =
-    poll.multi &&
-    [...chosen].sort().join() !== [...poll.myOptionIds].sort().join();
+    multi && [...chosen].sort().join() !== [...myOptionIds].sort().join();
   useDiscardGuard({ isDirty: hasUnsentChoices, isSaved: () => false });
 
   /** One request at a time, so that on a slow connection the last tap is the vote. */
-  function cast(optionIds: string[]): void {
-    lastCast.current = optionIds;
-    sending.current = sending.current.then(async () => {
-      if (lastCast.current !== optionIds) return;
-      const isSaved = await vote.attempt(optionIds);
-      // Several ticks are worth keeping for another try; a single choice must not look cast.
-      if (isSaved || !poll.multi) {
-        setDraft((latest) => (latest === optionIds ? null : latest));
-      }
-    });
-  }
+  const cast = useCallback(
+    (optionIds: string[]) => {
+      lastCast.current = optionIds;
+      sending.current = sending.current.then(async () => {
+        if (lastCast.current !== optionIds) return;
+        const isSaved = await attempt(optionIds);
+        // Several ticks are worth keeping for another try; a single choice must not look cast.
+        if (isSaved || !multi) {
+          setDraft((latest) => (latest === optionIds ? null : latest));
+        }
+      });
+    },
+    [attempt, multi],
+  );
 
-  function choose(optionId: string): void {
-    const others = chosen.filter((id) => id !== optionId);
-    const toggled =
-      others.length < chosen.length ? others : [...chosen, optionId];
-    const optionIds = poll.multi ? toggled : [optionId];
-    setDraft(optionIds);
-    if (!poll.multi) cast(optionIds);
-  }
+  const choose = useCallback(
+    (optionId: string) => {
+      if (multi)
+        return setDraft((ids) => toggled(ids ?? myOptionIds, optionId));
+      const optionIds = [optionId];
+      setDraft(optionIds);
+      cast(optionIds);
+    },
+    [cast, multi, myOptionIds],
+  );
 
   return {
     chosen,
     choose,
     hasUnsentChoices,
     send: () => cast(chosen),
-    isSending: vote.isPending,
+    isSending: isPending,
   };
 }

@@ -14,15 +14,16 @@ function byLatestPurchase(a: ShoppingItem, b: ShoppingItem): number {
 }
 
 function selectList({ shopping }: FlatSnapshot): ShoppingList {
-  const newestFirst = [...shopping].reverse();
+  const toBuyIds: string[] = [];
+  const bought: ShoppingItem[] = [];
+  for (const item of shopping) {
+    if (item.boughtBy) bought.push(item);
+    else toBuyIds.push(item.id);
+  }
+  bought.reverse().sort(byLatestPurchase);
   return {
-    toBuyIds: newestFirst
-      .filter(({ boughtBy }) => !boughtBy)
-      .map(({ id }) => id),
-    boughtIds: newestFirst
-      .filter(({ boughtBy }) => boughtBy)
-      .sort(byLatestPurchase)
-      .map(({ id }) => id),
+    toBuyIds: toBuyIds.reverse(),
+    boughtIds: bought.map(({ id }) => id),
   };
 }
 
