@@ -12,7 +12,7 @@ import { upcomingTurns } from '../rota/forecast.ts';
 import type { RecurringBill } from '../contract/bills.ts';
 import type { Chore } from '../contract/chores.ts';
 import type { Reminder } from '../contract/reminders.ts';
-import { t } from '../language/translate.ts';
+import { msg, t } from '../language/translate.ts';
 import { reminderTimetableOf } from './timing.ts';
 
 const DAYS_AHEAD = 92;
@@ -21,6 +21,11 @@ const MOST_EVENTS = 1_000;
 /** So that the past crowds nothing out. */
 const MOST_PAST_EVENTS = 200;
 const MORNING = '09:00';
+const BILL_TITLES: Record<RecurringBill['kind'], string> = {
+  expense: msg('Bill due: {description}'),
+  refund: msg('Income due: {description}'),
+  settlement: msg('Standing order: {description}'),
+};
 
 export interface AgendaEvent {
   /** The same for as long as the occurrence exists. */
@@ -76,10 +81,10 @@ function reminderEntry({ id, title, time }: Reminder, day: Day): Entry {
   return { id: `reminder-${id}-${day}`, title: () => title, day, time };
 }
 
-function billEntry({ id, description }: RecurringBill, day: Day): Entry {
+function billEntry({ id, kind, description }: RecurringBill, day: Day): Entry {
   return {
     id: `bill-${id}-${day}`,
-    title: () => t('Bill due: {description}', { description }),
+    title: () => t(BILL_TITLES[kind], { description }),
     day,
   };
 }

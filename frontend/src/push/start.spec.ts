@@ -39,7 +39,11 @@ beforeAll(() => {
 
 beforeEach(async () => {
   phone.reset();
-  mockSend.mockResolvedValue(sync);
+  mockSend.mockImplementation(async ({ path }) =>
+    path === '/health'
+      ? { version: require('../../app.json').expo.version }
+      : sync,
+  );
   await beginSession('https://flat.example', {
     token: 'token',
     user: { id: 'ana', flatId: 'elm' },

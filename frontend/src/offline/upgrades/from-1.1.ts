@@ -1,3 +1,5 @@
+import { upgradeNotice, type CachedNotice } from './notices-from-1.1';
+
 // The shapes that 1.1 cached, as far as they are read here. They must not follow today's contract.
 
 interface Sections {
@@ -7,7 +9,7 @@ interface Sections {
   ledger: object;
   bills: object[];
   shopping: object[];
-  notices: object[];
+  notices: CachedNotice[];
 }
 
 const NEW_IN_CHORES = {
@@ -28,6 +30,7 @@ export function upgradeFrom11(cached: Sections): object {
     pots: [],
     clearedPurchases: [],
     ...cached,
+    notices: cached.notices.map(upgradeNotice),
     bills: cached.bills.map((bill) => ({ kind: 'expense', ...bill })),
     flat: { rooms: [], wheels: [], ...cached.flat },
     chores: cached.chores.map((chore) => ({ ...NEW_IN_CHORES, ...chore })),
