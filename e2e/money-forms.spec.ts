@@ -260,3 +260,58 @@ test('an expense typed without a signal waits on Home, and is stored once', asyn
   await expect(card(page, 'Finish')).toBeHidden();
   expect(await entriesOf(ana)).toMatchObject([{ amountMinor: 450 }]);
 });
+
+test('two people change the weights of one income', async ({
+  server,
+  openDevice,
+}) => {
+  const { members } = await server.createFlat();
+  const [ana, ben] = members;
+  const page = await openDevice(ben, { path: 'expenses/bills' });
+  await button(page, 'Add bill').click();
+  await field(page, 'Description').fill('Parking');
+  await field(page, 'Amount').fill('60');
+  await chooseMore(page, 'Income');
+  await radio(page, 'Shares').click();
+  await save(page);
+
+  await card(page, 'Parking').click();
+  await answer(page, 'Edit');
+  await field(page, 'Shares for Ben').fill('2');
+  await ana.patch(`/bills/${(await ana.sync()).bills[0].id}`, {
+    everyone: true,
+    participants: members.map(({ id }) => ({
+      userId: id,
+      weight: id === ana.id ? 3 : 1,
+    })),
+  });
+  await button(page, 'Save').click();
+  await expect(text(page, 'Ana’s share: 1 share → 3 shares')).toBeVisible();
+  await answer(page, 'Back to the form');
+  await save(page);
+
+  await server.setTime('2027-02-01T09:00:00Z');
+  expect(await latestOf(ana)).toMatchObject({
+    kind: 'refund',
+    everyone: true,
+    period: { from: '2027-02-01', to: '2027-02-28', count: 'lived' },
+  });
+  expect(sharesOf(await latestOf(ana))).toEqual([3000, 2000, 1000]);
+});
+
+test('a copy of a receipt leaves out the items of someone who has gone', async ({
+  server,
+  openDevice,
+}) => {
+  const { members } = await server.createFlat();
+  const [ana, ben, cleo] = members;
+  const { id } = await spend(ana, members, {
+    items: [{ amountMinor: 400, userIds: [ben.id, cleo.id] }],
+  });
+  await cleo.leave();
+  await server.setTime('2027-01-05T10:00:00Z');
+  const page = await openDevice(ana, { path: `expenses/entries/${id}` });
+  await button(page, 'Duplicate').click();
+  await save(page);
+  expect(sharesOf(await latestOf(ana))).toEqual([300, 700]);
+});

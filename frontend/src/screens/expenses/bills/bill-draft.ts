@@ -20,6 +20,7 @@ import * as z from 'zod';
 import {
   blankCostDraft,
   costDraftOf,
+  itemsAmong,
   withoutPayers,
   type CostDraft,
 } from '../form/cost-draft';
@@ -133,12 +134,9 @@ export function draftToReview(
   const goneIds = goneBy(period?.from ?? date);
   const isHere = (userId: string): boolean => !goneIds.includes(userId);
   const draft = withoutPayers(draftOfBill(bill, books.format), goneBy(date));
-  const items = draft.items
-    ?.map((item) => ({ ...item, userIds: item.userIds.filter(isHere) }))
-    .filter(({ userIds }) => userIds.length > 0);
   return {
     ...draft,
-    items: items?.length ? items : null,
+    items: itemsAmong(draft.items, isHere),
     split: {
       ...draft.split,
       tickedIds: draft.split.tickedIds?.filter(isHere) ?? null,

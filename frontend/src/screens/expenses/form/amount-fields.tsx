@@ -53,7 +53,7 @@ export function AmountFields({
         <Button
           kind="tonal"
           icon="swap-horizontal"
-          label="Enter it in another currency"
+          label={t('Enter it in another currency')}
           onPress={() => {
             changeForeign({ currency, amount, rate: '' });
             setAmount('');

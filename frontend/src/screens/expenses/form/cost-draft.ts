@@ -95,6 +95,17 @@ export function withoutPayers<Draft extends CostDraft>(
   };
 }
 
+/** Items without anyone else, and without those that were only for others. */
+export function itemsAmong(
+  items: CostItem[] | null,
+  isHere: (userId: string) => boolean,
+): CostItem[] | null {
+  const left = items
+    ?.map((item) => ({ ...item, userIds: item.userIds.filter(isHere) }))
+    .filter(({ userIds }) => userIds.length > 0);
+  return left?.length ? left : null;
+}
+
 /** Blank and zero mean that they paid nothing. */
 function readPayers(
   texts: Record<string, string>,

@@ -18,7 +18,6 @@ export function DraftKeeper({
     if (kept && JSON.stringify(kept.typed) !== JSON.stringify(typed))
       keep({ ...kept, typed });
     // Only typing is a reason to store it.
-    // eslint-disable-next-line react-hooks/exhaustive-deps
   }, [typed]);
   return null;
 }

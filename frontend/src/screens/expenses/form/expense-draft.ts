@@ -16,6 +16,7 @@ import {
   blankCostDraft,
   changedCost,
   costDraftOf,
+  itemsAmong,
   readCost,
   withoutPayers,
   type CostDraft,
@@ -90,12 +91,17 @@ export function newExpenseDraft(
     };
   }
   if (copying) {
-    const { period } = copying;
+    const { period, items = null } = copying;
+    const timing = {
+      date: today,
+      period: period ? { ...period, ...spanAfter(period) } : null,
+    };
+    const residentIds = residentsOf(timing, books.people);
     const leavers = books.people.filter(({ status }) => status === 'left');
     return {
       ...withoutPayers(draftOfExpense(copying, books.format), idsOf(leavers)),
-      date: today,
-      period: period ? { ...period, ...spanAfter(period) } : null,
+      ...timing,
+      items: itemsAmong(items, (userId) => residentIds.includes(userId)),
       split: splitDraftLike(splitOf(copying), copying, books),
     };
   }
