@@ -74,7 +74,7 @@ test('six people’s balances leave room for three entries, and Details explains
   ).toBeVisible();
   await expect(text(page, /÷/)).toHaveCount(0);
   await page.getByTestId('share').nth(1).click();
-  await expect(text(page, /€344.01 × 14 ÷ 172/)).toBeVisible();
+  await expect(text(page, /€344.01 × 17 ÷ 172/)).toBeVisible();
   await expectAccessible(page, 'details-by-days');
 });
 

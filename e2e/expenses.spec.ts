@@ -37,7 +37,7 @@ test('check 4: equal split with remainder', async ({
     /Ben€3.33$/,
     /Cleo€3.33$/,
   ]);
-  await expect(text(page, /^\* Rounding down leaves €0.01/)).toBeVisible();
+  await expect(text(page, /^\* The €0.01 left by rounding/)).toBeVisible();
   await button(page, 'Save').click();
 
   await expectBalances(page, { Ana: '+€6.66', Ben: '−€3.33', Cleo: '−€3.33' });
@@ -243,7 +243,7 @@ test('history scrolls back without end, and is searched by text and person', asy
   await page.goto('expenses/search');
   await expect(text(page, '€500.00 spent')).toBeVisible();
   await page.unrouteAll();
-  await field(page, 'Search descriptions and items').fill('CAFE');
+  await field(page, 'Search by word or amount').fill('CAFE');
   await expect(text(page, '€10.00 in matching expenses')).toBeVisible();
   await expect(card(page, 'Groceries')).toHaveCount(0);
   await choose(page, 'Involving', 'Ben');

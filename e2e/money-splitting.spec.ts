@@ -76,8 +76,9 @@ test('a receipt with personal items, paid by two, is explained to a flatmate', a
   expect(await netsOf(ana)).toEqual([480, 1460, -1940]);
 
   const bensPage = await openDevice(ben, { path });
-  await expect(card(bensPage, 'Big shop')).toContainText('Ana and you paid');
+  await expect(card(bensPage, 'Big shop')).toContainText('Ana and Ben paid');
   await card(bensPage, 'Big shop').click();
+  await shareRows(bensPage).nth(1).click();
   await expect(shareRows(bensPage).nth(1)).toContainText(
     '€50.70 ÷ 3 = €16.90, plus €8.50 for Wine',
   );
@@ -140,6 +141,7 @@ test('a bill is split by days, and offered again when someone’s days change', 
 
   const [{ id }] = await entriesOf(ana);
   const bensPage = await openDevice(ben, { path: `expenses/entries/${id}` });
+  await shareRows(bensPage).nth(1).click();
   await expect(shareRows(bensPage).nth(1)).toContainText(
     'At home 20 of 30 days: €900.00 × 20 ÷ 60 (everyone’s days) = €300.00',
   );

@@ -7,7 +7,7 @@ import { DaysBar } from './days-bar';
 import { useWording } from './wording';
 
 const styles = StyleSheet.create({
-  facts: { columnGap: 8 },
+  facts: { columnGap: 8, paddingVertical: 3 },
   name: { flexGrow: 1, minWidth: 64, maxWidth: '100%' },
   days: { minWidth: 104, maxWidth: '100%' },
   amount: { minWidth: 72, marginLeft: 'auto', textAlign: 'right' },

@@ -58,6 +58,13 @@ export function EntryActions({ entry }: { entry: Entry }): ReactNode {
     if (isSure && (await strike.attempt(entry))) showToast(t('Payment voided'));
   }
 
+  const striking = {
+    icon: 'trash-can-outline',
+    label: isExpense ? t('Delete') : t('Void|cancel a payment'),
+    disabled: strike.isPending,
+    onPress: () =>
+      void (isExpense ? askAndDelete(titleOf(entry)) : askAndVoid()),
+  } as const;
   return (
     <>
       <Row wrap gap={8}>
@@ -88,17 +95,12 @@ export function EntryActions({ entry }: { entry: Entry }): ReactNode {
             }
           />
         )}
-        {canChange && (
-          <IconButton
-            icon="trash-can-outline"
-            tone="negative"
-            label={isExpense ? t('Delete') : t('Void|cancel a payment')}
-            disabled={strike.isPending}
-            onPress={() =>
-              void (isExpense ? askAndDelete(titleOf(entry)) : askAndVoid())
-            }
-          />
-        )}
+        {canChange &&
+          (hasForm ? (
+            <IconButton {...striking} tone="negative" />
+          ) : (
+            <Button {...ACTION} {...striking} destructive />
+          ))}
       </Row>
       {!isAllowed && !entry.deletedAt && (
         <Text tone="muted">
