@@ -1,4 +1,10 @@
-import { addChore, nextTurns, openChore, tick } from './support/chores.ts';
+import {
+  addChore,
+  nextTurns,
+  openChore,
+  rotaRow,
+  tick,
+} from './support/chores.ts';
 import {
   answer,
   button,
@@ -41,7 +47,7 @@ test('the starter chores go on a wheel, which a weekly chore joins and Rota and 
   await server.setTime('2027-01-10T10:00:00Z');
   await button(page, 'Rota').click();
   await expect(
-    button(page, 'Finn, 10 January: Take out the bins (Sun)'),
+    rotaRow(page, 'Finn', '10 January').getByText('Take out the bins'),
   ).toBeInViewport({ ratio: 1 });
   await expect(heading(page, '1–6 February')).toBeAttached();
   await expect(button(page, 'Even out')).toBeHidden();

@@ -14,3 +14,9 @@ export const openChore = (page: Page, title: string) =>
 
 export const nextTurns = (page: Page) =>
   page.getByTestId('next-turn').filter({ visible: true });
+
+/** One person's row in one week of the rota. */
+export const rotaRow = (page: Page, name: string, week: string) =>
+  page
+    .getByRole('group', { name: week, exact: true })
+    .getByRole('button', { name: new RegExp(`^${name}`) });

@@ -102,22 +102,25 @@ async function setUpHome(members: ApiClient[], firstDay: Day): Promise<void> {
       title: 'Vacuum the hall',
       xpValue: 15,
       frequency: 'weekly',
-      interval: 2,
       dueDay: addDays(firstDay, 5),
     },
     {
-      title: 'Empty the dishwasher',
-      xpValue: 3,
-      frequency: 'needed',
+      title: 'Mop the floors',
+      xpValue: 15,
+      frequency: 'weekly',
+      dueDay: addDays(firstDay, 5),
     },
   ];
-  for (const [index, chore] of chores.entries()) {
-    await admin.post('/chores', {
-      ...chore,
-      rotation,
-      assigneeId: inTurn(rotation, index + 2),
-    });
-  }
+  const choreIds: string[] = [];
+  for (const chore of chores)
+    choreIds.push((await admin.post('/chores', chore)).id);
+  await admin.post('/wheels', { choreIds });
+  await admin.post('/chores', {
+    title: 'Empty the dishwasher',
+    xpValue: 3,
+    frequency: 'needed',
+    rotation,
+  });
   await admin.post('/chores', {
     title: 'Water the plants',
     xpValue: 5,

@@ -43,12 +43,11 @@ function describeDays({ days, state }: Line): string {
 
 interface ShareRowProps {
   share: Share;
-  dates: string;
   onPress: () => void;
 }
 
 /** A title wraps and is never cut, since two may differ only in their last word. */
-function ShareRow({ share, dates, onPress }: ShareRowProps): ReactNode {
+function ShareRow({ share, onPress }: ShareRowProps): ReactNode {
   const { userId, name, lines, presence } = share;
   const styles = useStyles();
   const isMine = useMyId() === userId;
@@ -59,17 +58,8 @@ function ShareRow({ share, dates, onPress }: ShareRowProps): ReactNode {
     rest > 0
       ? t('+{count} more', { count: rest })
       : !presence && lines.length === 0 && t('No turns');
-  const spoken = [
-    presence,
-    ...shown.map((line) => `${line.title} (${describeDays(line)})`),
-    note,
-  ];
   return (
-    <Touchable
-      aria-label={`${name}, ${dates}: ${spoken.filter(Boolean).join(', ')}`}
-      onPress={onPress}
-      style={[styles.row, isMine && styles.mine]}
-    >
+    <Touchable onPress={onPress} style={[styles.row, isMine && styles.mine]}>
       <Row gap={6} style={styles.person}>
         <Avatar userId={userId} name={userId ? name : '?'} size={24} />
         <Text bold numberOfLines={2} style={styles.shrinks}>
@@ -112,12 +102,12 @@ export function WeekPanel({ week, at, onOpen }: WeekPanelProps): ReactNode {
         </Text>
         {name !== undefined && <Text tone="muted">{dates}</Text>}
       </Row>
-      <Column gap={GAP}>
+      <Column gap={GAP} role="group" aria-label={dates}>
         {shares.map((share) => (
           <ShareRow
             key={share.userId ?? share.name}
             share={share}
-            dates={dates}
+
             onPress={() => onOpen(share)}
           />
         ))}
