@@ -38,10 +38,15 @@ export function rebaseEdit<Value>(versions: Versions<Value>): Value {
   const { opened, mine, theirs } = versions;
   if (dequal(mine, opened)) return theirs;
   const all = [opened, mine, theirs];
-  if (dequal(theirs, opened) || !all.every((value) => value instanceof Object))
+  if (
+    dequal(theirs, opened) ||
+    !all.every((value) => value instanceof Object)
+  ) {
     return mine;
-  if (Array.isArray(mine))
+  }
+  if (Array.isArray(mine)) {
     return rebaseList(versions as Versions<unknown[]>) as Value;
+  }
   const names = Object.keys({
     ...theirs,
     ...mine,

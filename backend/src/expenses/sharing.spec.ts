@@ -50,8 +50,9 @@ describe('an edit with a version', () => {
     const path = `/expenses/${id}`;
     const version = versionOf((await ledgerOf(ben)).entries[0]);
     let latest;
-    for (const edit of editsBy(2))
+    for (const edit of editsBy(2)) {
       latest = await ana.patch(path, { ...edit, version });
+    }
 
     for (const edit of editsBy(3)) {
       expect(
@@ -67,8 +68,9 @@ describe('an edit with a version', () => {
       description: 'Agreed',
       version,
     });
-    for (const edit of editsBy(3))
+    for (const edit of editsBy(3)) {
       await ben.patch(path, { ...edit, version: versionOf(latest) });
+    }
     expect(await ana.patch(path, { amountMinor: 4000 })).toMatchObject({
       amountMinor: 4000,
       description: 'Agreed',

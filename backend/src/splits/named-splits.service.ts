@@ -159,8 +159,9 @@ export class NamedSplitsService {
           formerName: before.name,
         });
       }
-      if (split.isDefault !== before.isDefault)
+      if (split.isDefault !== before.isDefault) {
         await moveDefault(change, split, splits);
+      }
       return store(change, split);
     });
   }

@@ -104,8 +104,9 @@ export function readAmount(
 ): AmountReading {
   const plain = plainAmountText(text);
   if (plain === '') return { problem: t('Enter an amount') };
-  if (/^\D*-/.test(plain))
+  if (/^\D*-/.test(plain)) {
     return { problem: t('An amount cannot be negative') };
+  }
   if (plain.length > LONGEST_SUM) {
     return {
       problem: t('Use at most {most} characters', { most: LONGEST_SUM }),
@@ -123,8 +124,9 @@ export function readAmount(
   }
 
   const result = calculate(tokens);
-  if (!result)
+  if (!result) {
     return { problem: t('Check the signs and brackets of this sum') };
+  }
   const [numerator, denominator] = result;
   if (denominator === 0n) return { problem: t('Nothing can be divided by 0') };
   if (numerator < 0n) return { problem: t('An amount cannot be negative') };

@@ -121,8 +121,9 @@ function spellShare(userId: string): Spell {
       !refundOf &&
       describeWeight(share.weight, weightDecimals, words);
     // A bill's shares have no amounts while those depend on the day.
-    if (shares.every(({ shareMinor }) => shareMinor === 0))
+    if (shares.every(({ shareMinor }) => shareMinor === 0)) {
       return weight || t('included');
+    }
     const amount = words.money(share.shareMinor);
     return weight ? `${amount} (${weight})` : amount;
   };

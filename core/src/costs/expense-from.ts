@@ -55,11 +55,13 @@ export function withSplitChecked(
       ),
     );
   }
-  if (content.splitMethod !== 'equal' || request.everyone === false)
+  if (content.splitMethod !== 'equal' || request.everyone === false) {
     return content;
+  }
   const named = request.participants ?? participantsOf(content);
-  if (namesExactly(named, residentsOf(content, books.people)))
+  if (namesExactly(named, residentsOf(content, books.people))) {
     return { ...content, everyone: true };
+  }
   if (request.everyone) {
     refuseCost(
       'participants',

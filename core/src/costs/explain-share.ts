@@ -45,10 +45,12 @@ function workingsWithoutDays(cost: Cost, words: CostWords): Workings {
   return ({ weight = 1 }) => {
     if (cost.splitMethod === 'equal') return { steps: `÷ ${whole}` };
     const ofAmounts = `× ${words.money(weight)} ÷ ${words.money(whole)}`;
-    if (cost.byItems)
+    if (cost.byItems) {
       return { basis: t('In proportion to the items'), steps: ofAmounts };
-    if ('refundOf' in cost)
+    }
+    if ('refundOf' in cost) {
       return { basis: t('In proportion to the expense'), steps: ofAmounts };
+    }
     return {
       steps: `× ${spellWeight(weight, cost, words)} ÷ ${describeWeight(whole, cost.weightDecimals, words)}`,
     };

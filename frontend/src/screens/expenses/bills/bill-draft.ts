@@ -56,8 +56,9 @@ export function countsDays({ split: { choice } }: BillDraft): boolean {
 export function coversOf(draft: BillDraft): BillCover | null {
   const usual = draft.frequency === 'monthly' ? FROM_ITS_DUE_DAY : null;
   const covers = draft.covers === 'usual' ? usual : draft.covers;
-  if (draft.split.choice === 'byRoom')
+  if (draft.split.choice === 'byRoom') {
     return { ...(covers ?? FROM_ITS_DUE_DAY), count: 'lived' };
+  }
   return countsDays(draft) ? covers : null;
 }
 

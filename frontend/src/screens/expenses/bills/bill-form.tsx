@@ -178,8 +178,9 @@ export function BillForm({ bill }: { bill?: RecurringBill }): ReactNode {
     costOf(reading) {
       const { amountMinor } = reading.input;
       // An amount that is still being typed is not a bill without one.
-      if (!fields || (amountMinor === null && draft.amount.trim() !== ''))
+      if (!fields || (amountMinor === null && draft.amount.trim() !== '')) {
         return undefined;
+      }
       const setting = { books, today, postedDays: [] };
       const terms =
         current && stored

@@ -15,9 +15,9 @@ export function DraftKeeper({
   const { drafts, keep } = useKeptDrafts();
   const kept = drafts?.find((draft) => draft.id === id);
   useEffect(() => {
-    if (kept && JSON.stringify(kept.typed) !== JSON.stringify(typed))
+    if (kept && JSON.stringify(kept.typed) !== JSON.stringify(typed)) {
       keep({ ...kept, typed });
-    // Only typing is a reason to store it.
-  }, [typed]);
+    }
+  });
   return null;
 }

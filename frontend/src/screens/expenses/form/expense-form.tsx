@@ -150,8 +150,9 @@ export function ExpenseForm({
         .catch(handleClash);
     }
     return add.run(newExpenseOf(reading)).catch((error: unknown) => {
-      if (wentUnanswered(error))
+      if (wentUnanswered(error)) {
         keep({ id: draftId, typed, refunding, shoppingItemIds });
+      }
       throw error;
     });
   }

@@ -67,8 +67,9 @@ export function ItemsPart({
   function describeRest(minor: number): string {
     const amount = money(Math.abs(minor));
     if (minor === 0) return t('The items make up the whole amount.');
-    if (minor < 0)
+    if (minor < 0) {
       return t('The items come to {amount} more than was paid.', { amount });
+    }
     return isProportional
       ? t('The other {amount} is shared like the items.', { amount })
       : t('The other {amount} is split as below.', { amount });

@@ -27,8 +27,9 @@ export function PayerField({
 
   function choose(payerId: string): void {
     if (potIds.includes(payerId)) form.setValue('potId', payerId);
-    else if (potIds.includes(field.value))
+    else if (potIds.includes(field.value)) {
       form.setValue('potId', form.formState.defaultValues?.potId ?? null);
+    }
     field.onChange(payerId);
   }
 
