@@ -20,14 +20,16 @@ const START = `    DispatchQueue.main.asyncAfter(deadline: .now() + 1) {
 module.exports = (config) =>
   withAppDelegate(config, (project) => {
     const { contents } = project.modResults;
-    if (!contents.includes(LAST_LINE))
+    if (!contents.includes(LAST_LINE)) {
       throw new Error(
         'AppDelegate.swift is not the one that this plugin knows',
       );
-    if (!contents.includes(START))
+    }
+    if (!contents.includes(START)) {
       project.modResults.contents = contents.replace(
         LAST_LINE,
         START + LAST_LINE,
       );
+    }
     return project;
   });

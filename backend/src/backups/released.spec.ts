@@ -1,4 +1,4 @@
-import { SECTION_NAMES } from '@flatmate/core';
+import { describeSchedule, SECTION_NAMES } from '@flatmate/core';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { findProblems } from '../cli/check.ts';
 import { readMigrations } from '../db/migrate.ts';
@@ -20,6 +20,26 @@ import {
 } from './testing/releases.ts';
 import { upgradeFrom } from './testing/upgraded-server.ts';
 
+/** An old answer, less what the changelog lists as removed, and with data where it had a schedule in words. */
+function asAnsweredToday(stored) {
+  if (Array.isArray(stored)) return stored.map(asAnsweredToday);
+  if (typeof stored !== 'object' || stored === null) return stored;
+  const { away, stage, ...kept } = stored;
+  return {
+    ...Object.fromEntries(
+      Object.entries(kept).map(([name, value]) => [
+        name,
+        asAnsweredToday(value),
+      ]),
+    ),
+    ...(stored.kind === 'reminderSet' && {
+      repeat: expect.toSatisfy(
+        (repeat) => describeSchedule(repeat) === stored.repeat,
+      ),
+    }),
+  };
+}
+
 describe.each(releasedVersions())('what %s stored', (version) => {
   const released = recordOf(version);
 
@@ -33,7 +53,7 @@ describe.each(releasedVersions())('what %s stored', (version) => {
     for (const [path, { revision, ...stored }] of Object.entries<any>(
       released.answers,
     )) {
-      expect(await phone.get(path)).toMatchObject(stored);
+      expect(await phone.get(path)).toMatchObject(asAnsweredToday(stored));
     }
     await server.stranger.post('/auth/login', {
       email: released.email,

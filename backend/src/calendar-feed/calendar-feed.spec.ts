@@ -70,6 +70,21 @@ it('keeps a reminder’s local time and its text, and lists bills that are not p
   ]);
 });
 
+it('lists a standing order as one', async () => {
+  await ben.post('/bills', {
+    kind: 'settlement',
+    description: 'Rent',
+    fromId: ben.id,
+    toId: ana.id,
+    amountMinor: 30_000,
+    frequency: 'monthly',
+    dueDay: '2027-02-01',
+  });
+  expect((await read(await subscribe(ben))).events[0].summary).toBe(
+    'Standing order: Rent',
+  );
+});
+
 it('lists a bill only until its end', async () => {
   await ana.post('/bills', {
     ...equalExpense([ana, ben]),

@@ -8,8 +8,9 @@ const markerIn = (dataDir: string): string => join(dataDir, 'uses-postgresql');
 
 /** Without the user, the password or any option. */
 export function describeDatabase({ databaseUrl, dataDir }: Settings): string {
-  if (databaseUrl === undefined)
+  if (databaseUrl === undefined) {
     return `embedded, in ${embeddedFolder(dataDir)}`;
+  }
   return `PostgreSQL at ${databaseUrl.replace(/^\w+:\/\/([^/?]*@)?|\?.*/g, '')}`;
 }
 

@@ -27,10 +27,12 @@ function explain({
 }: RelayError): string | null {
   if (name === 'AbortError') return 'The server at SMTP_URL does not answer.';
   const cause = (response || message).replace(/\s+/g, ' ');
-  if (code === 'EAUTH')
+  if (code === 'EAUTH') {
     return `The user or password in SMTP_URL is refused (${cause}).`;
-  if (code !== 'EENVELOPE')
+  }
+  if (code !== 'EENVELOPE') {
     return `The server at SMTP_URL cannot be used (${cause}).`;
+  }
   // Postfix judges the sender only at the recipient, but a sender such as noreply@ need have no mailbox.
   return command === 'RCPT TO' && !/sender|relay|auth|client/i.test(response)
     ? null

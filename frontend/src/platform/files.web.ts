@@ -37,8 +37,9 @@ async function shareFromTap(file: File): Promise<void> {
 export async function shareCsv(name: string, content: string): Promise<void> {
   const file = new File([content], name, { type: 'text/csv' });
   // An app on an iPhone's home screen has no downloads.
-  if ('standalone' in navigator && navigator.standalone)
+  if ('standalone' in navigator && navigator.standalone) {
     return shareFromTap(file);
+  }
   const link = document.createElement('a');
   link.href = URL.createObjectURL(file);
   link.download = name;
