@@ -109,7 +109,7 @@ test('a replacement, a swap and a sub-let each show the rent before and after', 
   await field(page, 'First day').fill('2027-04-29');
   await button(page, 'Replace').click();
   await expect(formError(page)).toHaveText('Name is required');
-  await field(page, 'Who moves in').fill('Dev');
+  await field(page, 'Name').fill('Dev');
   await expect(text(page, 'was €300.00')).toBeVisible();
   await text(page, '€10.00 more').scrollIntoViewIfNeeded();
   await expectAccessible(page, 'rooms-replace');

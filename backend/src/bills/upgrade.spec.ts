@@ -8,7 +8,7 @@ it('gives a 1.1 bill the weights that it would have posted, and changes no store
   const sharesIn = (sql) =>
     sql('select id, shares::text from entries order by 1');
   let billId, stored;
-  const { server, sql, ana } = await upgradeFrom('1.1.0', {
+  const { server, sql, ana, signIn } = await upgradeFrom('1.1.0', {
     async prepare(sql) {
       const [bill] = await sql(
         "select id, flat_id from bills where status = 'active' order by position limit 1",
@@ -67,7 +67,7 @@ it('gives a 1.1 bill the weights that it would have posted, and changes no store
 
   const { dueDay } = (await ana.sync()).bills.find(({ id }) => id === billId);
   await server.setTime(`${dueDay}T10:00:00Z`);
-  const posted = (await historyOf(ana)).find(
+  const posted = (await historyOf(await signIn(ana.name))).find(
     (entry) => entry.billId === billId,
   );
   expect(posted.shares.map(({ shareMinor }) => shareMinor)).toEqual([

@@ -8,8 +8,8 @@ import { letOthersIn } from '../let-others-in.ts';
 import type { FlatChange } from '../write/flat-change.ts';
 
 /** No batch keeps another flat waiting for long, however large its entries are. */
-const BATCH_BYTES = 60_000;
-export const MOST_IN_BATCH = 100;
+const BATCH_BYTES = 30_000;
+export const MOST_IN_BATCH = 50;
 
 export function inBatches<Row extends Sized>(rows: Row[]): Row[][] {
   const batches: Row[][] = [];

@@ -25,14 +25,15 @@ export interface DayChange {
   following: Following | null;
 }
 
+function subLetterOn(person: Tenant, day: Day): string | undefined {
+  return subLetsOf(person).find(({ from, to }) => from <= day && day <= to)
+    ?.letTo;
+}
+
 /** Each hides those after it: someone who is not here is neither in a room nor away. */
 const ASPECTS: [DayCause['change'], (person: Tenant, day: Day) => unknown][] = [
   ['stay', staysHereOn],
-  [
-    'subLet',
-    (person, day) =>
-      subLetsOf(person).find(({ from, to }) => from <= day && day <= to)?.letTo,
-  ],
+  ['subLet', subLetterOn],
   ['room', ownRoomOn],
   ['absence', isAwayOn],
 ];
@@ -51,7 +52,10 @@ function differingDays(before: Tenant, after: Tenant): (DayCause & DaySpan)[] {
   ]);
   const days = [START_OF_TIME, ...new Set(turns.sort())];
   return days.flatMap((from, place) => {
-    if (!staysHereOn(before, from) && !staysHereOn(after, from)) return [];
+    const matters = [before, after].some(
+      (person) => staysHereOn(person, from) || subLetterOn(person, from),
+    );
+    if (!matters) return [];
     const [change] =
       ASPECTS.find(([, read]) => read(before, from) !== read(after, from)) ??
       [];

@@ -14,16 +14,19 @@ import { moreOrLess } from '../expenses/resplit/offer-words';
 import { joinParts } from '../wording';
 
 /** Without what a tick changes in the members. */
-const selectRent = ({ bills, members, flat }: FlatSnapshot) => ({
-  bill: rentBillOf(bills),
-  rooms: flat.rooms,
-  people: members.map(({ userId, stays, absences, rooms }) => ({
-    userId,
-    stays,
-    absences,
-    rooms,
-  })),
-});
+const selectRent = ({ bills, members, flat }: FlatSnapshot) =>
+  flat.rooms.length === 0
+    ? null
+    : {
+        bill: rentBillOf(bills),
+        rooms: flat.rooms,
+        people: members.map(({ userId, stays, absences, rooms }) => ({
+          userId,
+          stays,
+          absences,
+          rooms,
+        })),
+      };
 
 /** Rooms that will soon stand empty, with what that adds to each person's rent. */
 export function EmptyRoomCards({
@@ -36,7 +39,7 @@ export function EmptyRoomCards({
   const { money } = useMoney();
   const rent = useSnapshotDigest(selectRent);
   const vacancies = useMemo(
-    () => (rent.bill ? vacanciesOf(rent.bill, rent, today) : []),
+    () => (rent?.bill ? vacanciesOf(rent.bill, rent, today) : []),
     [rent, today],
   );
   return vacancies.map(({ room: { id, name }, from, to, extras }) => (

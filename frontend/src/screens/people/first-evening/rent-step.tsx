@@ -152,13 +152,18 @@ export function RentStep({ number, onNext }: StepProps): ReactNode {
       />
       {byRoom ? (
         <>
-          {rents.map((_, place) => {
+          {rents.map((typed, place) => {
             const userId = tenantIds[place];
             return (
               <AmountField
                 key={place}
                 control={control}
                 name={`rents.${place}`}
+                hint={
+                  userId && !isBlank && typed === ''
+                    ? t('Left blank, they pay no rent until they have a room.')
+                    : undefined
+                }
                 label={
                   userId
                     ? t('{name}’s room', { name: nameOf(userId) })
