@@ -1,5 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { AGENDA_DAYS_BACK, agendaOf, dayAt, inLanguage } from '@flatmate/core';
+import {
+  AGENDA_DAYS_BACK,
+  agendaOf,
+  agendaTurnsOf,
+  dayAt,
+  inLanguage,
+  type UpcomingTurn,
+} from '@flatmate/core';
 import { Injectable } from '@nestjs/common';
 import { LRUCache } from 'lru-cache';
 import { readChores } from '../chores/chore-book.ts';
@@ -92,8 +99,14 @@ export class CalendarFeedService {
         bills: await listBills(db, { flatId }),
       };
     });
-    await letOthersIn();
-    const events = inLanguage(language, () => agendaOf(sources, now));
+    const turns: UpcomingTurn[] = [];
+    for (const chore of sources.chores) {
+      await letOthersIn();
+      turns.push(...agendaTurnsOf(chore, sources));
+    }
+    const events = inLanguage(language, () =>
+      agendaOf({ ...sources, turns }, now),
+    );
     await letOthersIn();
     return writeCalendar(sources.flat, events, now);
   }

@@ -10,6 +10,7 @@ import {
   LIMITS,
   meetCompanions,
   missedMessageOf,
+  phrase,
   required,
   reviseWheels,
   RuleError,
@@ -93,7 +94,9 @@ export class ChoreBook {
     if (pending >= LIMITS.chores) {
       throw new RuleError(
         'conflict',
-        `A flat can have at most ${LIMITS.chores} open chores`,
+        phrase('tooManyChores', 'A flat can have at most {limit} open chores', {
+          limit: LIMITS.chores,
+        }),
       );
     }
   }
@@ -111,8 +114,9 @@ export class ChoreBook {
 
   async saveAll(chores: Chore[]): Promise<Chore[]> {
     const rows = chores.map((chore) => this.#saving(chore));
-    if (rows.length > 0)
+    if (rows.length > 0) {
       await updateChores(this.change.db, { ...this.where, rows });
+    }
     return chores;
   }
 
@@ -139,8 +143,9 @@ export class ChoreBook {
 
   /** Saves a change that a wheel may have to follow: to anything but the turn itself. */
   async saveEdit({ before, after }: Move): Promise<Chore> {
-    if (before.wheelId === null && after.wheelId === null)
+    if (before.wheelId === null && after.wheelId === null) {
       return this.save(after);
+    }
     const others = (
       await listChoresOnWheels(this.change.db, this.where)
     ).filter(({ id }) => id !== after.id);

@@ -38,10 +38,12 @@ async function completePastTurn(
   const choreId = chore.id;
   const over = await findCompletion(db, { choreId, turn: tap.turn });
   // It was missed a moment ago, and timed work has yet to say so.
-  if (!over)
+  if (!over) {
     return ignore(chore, 'alreadyMissed', chore.assigneeId ?? tap.userId);
-  if (over.kind !== 'missed')
+  }
+  if (over.kind !== 'missed') {
     return ignore(chore, REASONS[over.kind], over.userId);
+  }
 
   const next = await findCompletion(db, { choreId, turn: tap.turn + 1 });
   const late = cancelMiss(chore, { missed: over, next }, tap, book.household);

@@ -20,8 +20,9 @@ export async function catchUpChores(
   for (const stored of await listChoresToCatchUp(change.db, due)) {
     const { chore, misses } = catchUpChore(stored, household);
     const { id: choreId, title } = chore;
-    if (stored.pause)
+    if (stored.pause) {
       change.record({ kind: 'choreResumed', choreId, title }, null);
+    }
     await book.recordMisses(misses);
     await book.save(chore);
     count += 1 + misses.length;

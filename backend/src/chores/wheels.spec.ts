@@ -18,8 +18,9 @@ async function setUp(names?) {
       weeklyChore(members, { title, dueDay: '2027-01-10', ...more }),
     );
   const choreIds: string[] = [];
-  for (const title of ['Bath', 'Kitchen', 'Floors'])
+  for (const title of ['Bath', 'Kitchen', 'Floors']) {
     choreIds.push((await add(title)).id);
+  }
   const wheel = await ana.post('/wheels', { choreIds });
   const bath = `/chores/${choreIds[0]}`;
   const letterOf = (userId) =>
@@ -115,8 +116,9 @@ describe('a wheel', () => {
     expect(await refusal('PATCH', bath, { interval: 2 })).toBe(
       '400 wheelMixesPeriods',
     );
-    for (let count = 1; count < 10; count += 1)
+    for (let count = 1; count < 10; count += 1) {
       await ana.post('/wheels', await alone());
+    }
     expect(await refusal('POST', '/wheels', await alone())).toBe(
       '409 tooManyWheels',
     );

@@ -8,7 +8,7 @@ import {
   type Timetable,
 } from '../calendar/index.ts';
 import type { Household } from '../chores/household.ts';
-import { upcomingTurns } from '../rota/forecast.ts';
+import { upcomingTurns, type UpcomingTurn } from '../rota/forecast.ts';
 import type { RecurringBill } from '../contract/bills.ts';
 import type { Chore } from '../contract/chores.ts';
 import type { Reminder } from '../contract/reminders.ts';
@@ -39,7 +39,8 @@ export interface AgendaEvent {
 export interface AgendaSources {
   userId: string;
   household: Household;
-  chores: readonly Chore[];
+  /** As `agendaTurnsOf` gives them. */
+  turns: readonly UpcomingTurn[];
   /** The pending ones, and those sent lately. */
   reminders: readonly Reminder[];
   bills: readonly RecurringBill[];
@@ -114,9 +115,20 @@ function pastEntries(
     .slice(-MOST_PAST_EVENTS);
 }
 
+/** A member's coming turns of one chore. This is the slow part, so a server can let others in between chores. */
+export function agendaTurnsOf(
+  chore: Chore,
+  { userId, household }: Pick<AgendaSources, 'userId' | 'household'>,
+): UpcomingTurn[] {
+  const until = addDays(household.today, DAYS_AHEAD);
+  return upcomingTurns(chore, household, {
+    until: chore.dueDay && chore.dueDay > until ? chore.dueDay : until,
+  }).filter(({ assigneeId, isAway }) => assigneeId === userId && !isAway);
+}
+
 /** A member's turns for the next three months, and the flat's reminders and bills from last month on, soonest first. */
 export function agendaOf(
-  { userId, household, chores, reminders, bills: allBills }: AgendaSources,
+  { userId, household, turns, reminders, bills: allBills }: AgendaSources,
   now: Date,
 ): AgendaEvent[] {
   const { timeZone } = household;
@@ -127,17 +139,11 @@ export function agendaOf(
   const today = dayAt(now, timeZone);
   const until = addDays(today, DAYS_AHEAD);
   const entries: Entry[] = [
-    ...chores.flatMap((chore) =>
-      upcomingTurns(chore, household, {
-        until: chore.dueDay && chore.dueDay > until ? chore.dueDay : until,
-      })
-        .filter(({ assigneeId, isAway }) => assigneeId === userId && !isAway)
-        .map(({ turn, dueDay }) => ({
-          id: `chore-${chore.id}-${turn}`,
-          title: () => t('Your turn: {title}', { title: chore.title }),
-          day: dueDay,
-        })),
-    ),
+    ...turns.map(({ chore, turn, dueDay }) => ({
+      id: `chore-${chore.id}-${turn}`,
+      title: () => t('Your turn: {title}', { title: chore.title }),
+      day: dueDay,
+    })),
     ...reminders
       .filter(({ status }) => status === 'pending')
       .flatMap((reminder) =>

@@ -152,8 +152,9 @@ export function suggestWheel(
   const sets = new Map<string, Chore[]>();
   for (const chore of chores) {
     const { status, wheelId, rotation } = chore;
-    if (status !== 'pending' || wheelId !== null || rotation.length < 2)
+    if (status !== 'pending' || wheelId !== null || rotation.length < 2) {
       continue;
+    }
     if (wheelMisfitOf([chore])) continue;
     const { frequency, interval } = roundLengthOf([chore]);
     const key = [frequency, interval, ...[...rotation].sort()].join();

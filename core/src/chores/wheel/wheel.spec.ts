@@ -168,8 +168,9 @@ describe('a miss', () => {
 
   it('is not owed if nobody was home, or the next turn is skipped', () => {
     const [empty, skipped] = [new WheelFlat(), new WheelFlat()];
-    for (const name of 'ABC')
+    for (const name of 'ABC') {
       empty.setTrips(name, [{ from: '2027-01-08', to: '2027-01-12' }]);
+    }
     empty.liveRounds(1, [BATH]);
     skipped.liveRounds(2, [BATH]);
     skipped.skip(BATH);

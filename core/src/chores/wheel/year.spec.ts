@@ -120,8 +120,12 @@ class Year {
     [flat, twin].forEach(apply);
     this.hasChanged = true;
     before.forEach(({ id, day, ownerId }, at) => {
-      if (leaverId && (ownerId === leaverId || ownerId !== dealt[at]?.ownerId))
+      if (
+        leaverId &&
+        (ownerId === leaverId || ownerId !== dealt[at]?.ownerId)
+      ) {
         return;
+      }
       assert.equal(wheelOwnerOf(flat.wheel, id, day, flat.household), ownerId);
       this.count('promise 5');
     });

@@ -23,14 +23,18 @@ const useStyles = makeStyles((colors) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 8,
+    flexWrap: 'wrap',
+    justifyContent: 'flex-start',
+    columnGap: 8,
     paddingHorizontal: SPACE.page,
     paddingVertical: SPACE.tight,
     borderRadius: RADIUS.panel,
     backgroundColor: colors.card,
   },
   mine: { backgroundColor: colors.accentWash },
-  person: { width: '32%' },
+  // A long name, or large text, puts the jobs on a line of their own.
+  person: { minWidth: '33%', maxWidth: '100%' },
+  jobs: { flexGrow: 1, flexShrink: 1, flexBasis: 180 },
   shrinks: { flexShrink: 1 },
   fills: { flex: 1 },
   next: { maxWidth: '50%' },
@@ -66,7 +70,7 @@ function ShareRow({ share, onPress }: ShareRowProps): ReactNode {
           {name}
         </Text>
       </Row>
-      <Column grow gap={0}>
+      <Column gap={0} style={styles.jobs}>
         {presence !== '' && <Text tone="muted">{presence}</Text>}
         {shown.map((line) => {
           const { choreId, title, state } = line;

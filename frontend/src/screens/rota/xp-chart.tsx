@@ -23,6 +23,7 @@ export interface XpChartRow {
 
 const useStyles = makeStyles((colors) => ({
   name: { flex: 1 },
+  track: { position: 'relative' },
   mark: {
     position: 'absolute',
     top: -3,
@@ -56,7 +57,7 @@ function PersonBar({
             {describeXp(xp)}
           </Text>
         </Row>
-        <Box>
+        <Box style={styles.track}>
           <Bar fraction={xp / longest} color={color} />
           {!!markXp && (
             <Box

@@ -104,7 +104,7 @@ export function ChoreEditorScreen({
   const [atOpening] = useState(current);
   const chore = current ?? atOpening ?? undefined;
   if (choreId !== undefined && chore === undefined) {
-    return <DeadEnd icon="broom" hint="This chore is no longer here." />;
+    return <DeadEnd icon="broom" hint={t('This chore is no longer here.')} />;
   }
   return <Editor chore={chore} />;
 }

@@ -1,6 +1,5 @@
 import {
   addDays,
-  dayAt,
   dayToBeHome,
   formatDay,
   instantAt,

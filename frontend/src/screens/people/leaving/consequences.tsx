@@ -116,8 +116,12 @@ export function WhatChanges({
   member: Member;
 }): ReactNode {
   const bills = useSection('bills').filter(({ status }) => status !== 'ended');
+  const { wheels } = useFlat();
+  // A wheel of everyone follows the move by itself.
   const chores = useSection('chores').filter(
-    ({ status }) => status === 'pending',
+    ({ status, wheelId }) =>
+      status === 'pending' &&
+      wheels.find(({ id }) => id === wheelId)?.order !== null,
   );
   const naming = bills.filter((bill) => peopleOnBill(bill).includes(userId));
   const following = bills.filter(
