@@ -36,8 +36,9 @@ it('posts income as a refund', async () => {
 describe('a standing order', () => {
   it('keeps everyone settled up, month after month', async () => {
     const { flat, ana, ben, cleo } = await flatWithRent();
-    for (const payer of [ben, cleo])
+    for (const payer of [ben, cleo]) {
       await payer.post('/bills', orderBody(payer, ana));
+    }
     for (const day of ['2027-02-01', '2027-03-01']) {
       await goTo(day);
       expect((await ledgerOf(ana)).plan).toEqual([]);
@@ -140,8 +141,9 @@ describe('a standing order', () => {
       '2027-02-01',
       '2027-02-01',
     ]);
-    for (const order of orders)
+    for (const order of orders) {
       expect((await stored(ana, order)).status).toBe('ended');
+    }
   });
 
   it('follows a claim', async () => {

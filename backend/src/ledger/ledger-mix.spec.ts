@@ -12,13 +12,13 @@ import {
   netsOf,
   spend,
 } from './testing/ledger-calls.ts';
-import { ACTION_NAMES, anyStep, takeStep } from './testing/money-steps.ts';
+import { ACTION_NAMES, anyRound, takeStep } from './testing/money-steps.ts';
 
 const server = useServer();
 const NAMES = ['Ana', 'Ben', 'Cleo', 'Dev', 'Eli', 'Fay'];
-const STEPS = 160;
-/** A restore rebuilds the whole schema, which costs as much as thirty steps. */
-const STEPS_BETWEEN_RESTORES = 80;
+const ROUNDS = 3;
+/** A restore rebuilds the whole schema, which costs as much as dozens of steps. */
+const STEPS_BETWEEN_RESTORES = 72;
 
 /** Paid + sent − shares − received, written out afresh so that it shares no code with the server. */
 function netsFrom(entries) {
@@ -104,14 +104,16 @@ describe('the ledger', () => {
       const { members: phones } = await server.createFlat(NAMES);
       const [admin] = phones;
       await admin.post('/pots', { name: 'Kitty' });
-      const steps = fc.sample(anyStep, {
-        seed: 2027 + together,
-        numRuns: STEPS,
-        unbiased: true,
-      });
+      const steps = fc
+        .sample(anyRound, {
+          seed: 2027 + together,
+          numRuns: ROUNDS,
+          unbiased: true,
+        })
+        .flat();
       const untried = new Set(ACTION_NAMES);
       let snapshot = await admin.sync();
-      for (let taken = together; taken <= STEPS; taken += together) {
+      for (let taken = together; taken <= steps.length; taken += together) {
         await Promise.all(
           steps.slice(taken - together, taken).map(async (step) => {
             const answer = await takeStep(step, { server, phones, snapshot });
@@ -122,8 +124,9 @@ describe('the ledger', () => {
         );
         snapshot = await admin.sync();
         await expectRightBooks(admin, snapshot);
-        if (taken % STEPS_BETWEEN_RESTORES === 0)
+        if (taken % STEPS_BETWEEN_RESTORES === 0) {
           await expectSameAfterRestore(database);
+        }
       }
       // Steps that race may all lose.
       if (together === 1) expect([...untried]).toEqual([]);

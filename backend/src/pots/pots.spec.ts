@@ -205,8 +205,9 @@ describe('a pot', () => {
       409,
       'potNameTaken',
     ]);
-    for (let count = 2; count <= 10; count++)
+    for (let count = 2; count <= 10; count++) {
       await startPot(ana, `Pot ${count}`);
+    }
     expect(await refusal(ana, 'POST', '/pots', { name: 'More' })).toEqual([
       409,
       'tooManyPots',

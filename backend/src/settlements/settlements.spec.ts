@@ -189,8 +189,9 @@ describe('reminding a debtor', () => {
     const [ana, ben, cleo] = (await server.createFlat()).members;
     await spend(ana, [ben], { amountMinor: 3000 });
     const { id } = await spend(cleo, [ben]);
-    for (const owed of [ana, cleo])
+    for (const owed of [ana, cleo]) {
       await owed.post('/settlements/remind', { userId: ben.id });
+    }
 
     await pay(ben, ana, 3000);
     expect((await ben.sync()).notices).toMatchObject([{ fromId: cleo.id }]);

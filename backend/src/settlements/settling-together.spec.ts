@@ -95,10 +95,12 @@ describe('settling together', () => {
     const { ana, ben, cleo } = await flatWithCouple();
     const reminder = 'Please settle up: €1,081.59';
     await ana.post('/settlements/remind', { userId: cleo.id });
-    for (const member of [ben, cleo])
+    for (const member of [ben, cleo]) {
       expect(await titlesFor(member)).toContain(reminder);
+    }
     await pay(cleo, ana, 108_159);
-    for (const member of [ben, cleo])
+    for (const member of [ben, cleo]) {
       expect(await titlesFor(member)).not.toContain(reminder);
+    }
   });
 });

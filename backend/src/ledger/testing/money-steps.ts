@@ -69,7 +69,7 @@ function paymentOf({ amountMinor, pick }, { ids, payerId, potId, today }) {
 
 const weekly = ({ today }) => ({ frequency: 'weekly', dueDay: today });
 
-/** Each with how often it is drawn. One that has nothing to act on sends no request. */
+/** Each with how often it comes in a round. One that has nothing to act on sends no request. */
 const ACTIONS: Record<string, [number, (step: any, scene: any) => any]> = {
   add: [
     12,
@@ -229,20 +229,13 @@ const ACTIONS: Record<string, [number, (step: any, scene: any) => any]> = {
   ],
   deleteAccount: [
     1,
-    ({ pick }, { phone }) =>
-      pick % 3 === 0 && phone.send('DELETE', '/me?confirm=true'),
+    (_, { phone }) => phone.send('DELETE', '/me?confirm=true'),
   ],
 };
 
 export const ACTION_NAMES = Object.keys(ACTIONS);
 
-export const anyStep = fc.record({
-  action: fc.oneof(
-    ...Object.entries(ACTIONS).map(([name, [weight]]) => ({
-      weight,
-      arbitrary: fc.constant(name),
-    })),
-  ),
+const anyDetails = fc.record({
   actor: fc.nat(11),
   people: fc.array(fc.nat(11), { minLength: 1, maxLength: 6 }),
   books: fc.constantFrom('own', 'own', 'own', 'forPot', 'byPot'),
@@ -254,6 +247,21 @@ export const anyStep = fc.record({
   additions: fc.subarray(['refund', 'payers', 'items', 'period']),
   pick: fc.nat(),
 });
+
+const DECK = Object.entries(ACTIONS).flatMap(([name, [count]]) =>
+  Array(count).fill(name),
+);
+
+/** Every action, shuffled, so that no seed leaves one out. */
+export const anyRound = fc
+  .shuffledSubarray(DECK, { minLength: DECK.length })
+  .chain((actions) =>
+    fc.tuple(
+      ...actions.map((action) =>
+        anyDetails.map((details) => ({ ...details, action })),
+      ),
+    ),
+  );
 
 /** `phones` begins with the admin's, and grows with each claim. */
 export function takeStep(step, { server, phones, snapshot }) {

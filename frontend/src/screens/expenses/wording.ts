@@ -140,14 +140,16 @@ export function toneOf(netMinor: number): Tone {
 
 /** Stands above my amount. Nobody is settled up while an offer would change their share. */
 export function myStanding(netMinor: number, offeredMinor = 0): string {
-  if (netMinor === 0)
+  if (netMinor === 0) {
     return offeredMinor === 0 ? t('You are settled up') : t('Even for now');
+  }
   return netMinor > 0 ? t('You are owed') : t('You owe');
 }
 
 /** Goes with a signed net, beside which "owes" would be a double negative. */
 export function netCaption(netMinor: number, offeredMinor = 0): string {
-  if (netMinor === 0)
+  if (netMinor === 0) {
     return offeredMinor === 0 ? t('settled up') : t('even for now');
+  }
   return netMinor > 0 ? t('to get back') : t('to pay');
 }

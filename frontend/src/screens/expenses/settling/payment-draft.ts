@@ -87,9 +87,11 @@ export function whyNothingIsSuggested(
 ): string | undefined {
   const balances = balancesBetween(books, partyId, otherId);
   const { reason } = suggestSettlement(balances, partyId, otherId);
-  if (reason === 'bothOwe')
+  if (reason === 'bothOwe') {
     return t('Both owe money, so no amount is suggested.');
-  if (reason === 'bothAreOwed')
+  }
+  if (reason === 'bothAreOwed') {
     return t('Both are owed money, so no amount is suggested.');
+  }
   return reason && t('Nothing is owed here, so no amount is suggested.');
 }

@@ -55,8 +55,9 @@ function startOf(
   { plan, couples }: BooksToSettle,
   { myId, myLines }: { myId: string; myLines: PlannedPayment[] },
 ): Prefill | undefined {
-  if (!fromId || !toId)
+  if (!fromId || !toId) {
     return potId ? { fromId: myId, toId: potId } : myLines[0];
+  }
   const wanted = betweenSides({ fromId, toId }, couples);
   const isWanted = (line: PlannedPayment): boolean =>
     findLine([betweenSides(line, couples)], wanted) !== undefined;
