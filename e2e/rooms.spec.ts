@@ -173,8 +173,9 @@ test('a leaver who has paid sees the offer, and is not settled up until it is de
   await expect(card(home, 'Your share would change')).toContainText(
     'more, waiting for Ana',
   );
-  for (const reader of [former, home])
+  for (const reader of [former, home]) {
     await expect(text(reader, /settled up/i)).toHaveCount(0);
+  }
 
   const page = await openDevice(ana, { path: 'expenses/resplit' });
   await button(page, 'Re-split all').waitFor();

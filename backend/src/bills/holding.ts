@@ -12,8 +12,9 @@ export function recordHold(change: FlatChange, bill: RecurringBill): void {
   if (
     deciderId === change.actorId ||
     !change.accountHolderIds.includes(deciderId)
-  )
+  ) {
     return;
+  }
   change.push([deciderId], {
     key: `review:${id}:${dueDay}`,
     code: 'reviewAsked',

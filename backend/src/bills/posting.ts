@@ -145,8 +145,9 @@ export async function saveAndPost(
   const { obstacle, entries } = progress;
   if (obstacle && entries.length === 0) throw obstacle;
   await requireRoom(change, entries.length);
-  if (progress.bill.asksAbout !== bill.asksAbout)
+  if (progress.bill.asksAbout !== bill.asksAbout) {
     askForAmount(change, progress.bill);
+  }
   const saved = heldWhileUnplaced(progress.bill, booksOf(change));
   recordHold(change, saved);
   return storeProgress(change, { bill: saved, entries });

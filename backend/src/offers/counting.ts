@@ -17,9 +17,9 @@ export function inBatches<Row extends Sized>(rows: Row[]): Row[][] {
   for (const row of rows) {
     const batch = batches.at(-1);
     bytes += row.bytes;
-    if (batch && batch.length < MOST_IN_BATCH && bytes <= BATCH_BYTES)
+    if (batch && batch.length < MOST_IN_BATCH && bytes <= BATCH_BYTES) {
       batch.push(row);
-    else {
+    } else {
       batches.push([row]);
       bytes = row.bytes;
     }

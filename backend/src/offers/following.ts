@@ -18,8 +18,9 @@ const merges = new WeakMap<FlatChange, Merge>();
 function peopleBefore(change: FlatChange): readonly Resident[] {
   const people = change.membersBefore;
   const merge = merges.get(change);
-  if (!merge || people.some(({ userId }) => userId === merge.intoId))
+  if (!merge || people.some(({ userId }) => userId === merge.intoId)) {
     return people;
+  }
   const renamed = (id: string): string =>
     id === merge.fromId ? merge.intoId : id;
   return people.map((person) => ({

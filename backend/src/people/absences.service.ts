@@ -57,8 +57,9 @@ function eventOf({
     return { kind: 'absenceEdited', userId, ...editBetween(before, after) };
   }
   const { from, to } = required(before ?? after);
-  if (after?.letTo)
+  if (after?.letTo) {
     return { kind: 'roomLet', userId, letTo: after.letTo, from, to };
+  }
   return { kind: after ? 'absenceAdded' : 'absenceDeleted', userId, from, to };
 }
 
@@ -79,12 +80,13 @@ export class AbsencesService {
       if (days.letTo || letToName) requireRightToLet(change, caller, member);
       else requireOwnSay(change, caller, { member, what: 'absences' });
       const after = { id: randomUUID(), ...days };
-      if (letToName)
+      if (letToName) {
         after.letTo ??= await this.subLets.addSubLetter(
           change,
           letToName,
           days,
         );
+      }
       await this.#replace(change, { member, before: null, after });
       return { ...after, userId };
     });

@@ -33,8 +33,9 @@ async function followMerge(
   { fromId, intoId }: { fromId: string; intoId: string },
 ): Promise<void> {
   for (const { userId, absences } of [...change.members]) {
-    if (!absences.some(({ letTo }) => letTo === fromId || letTo === intoId))
+    if (!absences.some(({ letTo }) => letTo === fromId || letTo === intoId)) {
       continue;
+    }
     await change.updateMember(userId, {
       absences: absences
         .map((absence) =>
@@ -85,8 +86,9 @@ export class SubLetsService {
     stays: Stay[],
   ): Promise<void> {
     const isOver = (stays.at(-1)?.to ?? '') < change.today;
-    if (isOver && status === 'active')
+    if (isOver && status === 'active') {
       return this.members.moveOut(change, userId, { stays });
+    }
     if (!isOver && status === 'left') change.requireRoom();
     await change.updateMember(userId, {
       stays,

@@ -1,12 +1,7 @@
 import type { Day } from '../calendar/day.ts';
 import type { Timetable } from '../calendar/schedule.ts';
 import type { BillCost, NewBill, RecurringBill } from '../contract/bills.ts';
-import type {
-  Cost,
-  CostInput,
-  Participant,
-  SplitInput,
-} from '../contract/costs.ts';
+import type { CostInput, Participant, SplitInput } from '../contract/costs.ts';
 import type { ExpenseContent } from '../contract/expenses.ts';
 import { LIMITS } from '../contract/limits.ts';
 import { phrase, type Phrase } from '../language/index.ts';

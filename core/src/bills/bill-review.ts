@@ -86,8 +86,9 @@ export function heldWhileUnplaced<Bill extends Held & Shared>(
   books: Books,
 ): Bill {
   const { reason, userIds = [] } = bill.review ?? {};
-  if (bill.status !== 'active' && reason !== 'room' && reason !== 'weight')
+  if (bill.status !== 'active' && reason !== 'room' && reason !== 'weight') {
     return bill;
+  }
   const unplaced = unplacedOn(bill, books);
   if (unplaced) {
     return unplaced.userIds.join() === userIds.join()
@@ -98,8 +99,9 @@ export function heldWhileUnplaced<Bill extends Held & Shared>(
     userIds.includes(userId) &&
     stays.length > 0 &&
     bill.shares.every((share) => share.userId !== userId);
-  if (!reason || (reason === 'weight' && books.people.some(isAwaited)))
+  if (!reason || (reason === 'weight' && books.people.some(isAwaited))) {
     return bill;
+  }
   return {
     ...bill,
     status: staysPaused(bill) ? 'paused' : 'active',

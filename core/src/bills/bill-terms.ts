@@ -93,8 +93,9 @@ function newCost(input: NewBill, books: Books): BillCost {
         label: { text: msg('Description') },
       }),
     );
-  if (kind === 'settlement')
+  if (kind === 'settlement') {
     return orderTermsFrom({ ...input, description }, books);
+  }
   if (input.fromId || input.toId) {
     refuseBill(
       'kind',
@@ -254,8 +255,9 @@ export function pauseBill<Bill extends BillTerms>(
   today: Day,
 ): Bill {
   checkRunning(bill);
-  if (bill.status === 'paused' || bill.dueDay > today)
+  if (bill.status === 'paused' || bill.dueDay > today) {
     return { ...bill, status: 'paused' };
+  }
   const pause = { from: addDays(today, 1), to: null };
   return { ...bill, status: 'paused', pauses: [...(bill.pauses ?? []), pause] };
 }

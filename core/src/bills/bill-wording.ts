@@ -1,7 +1,7 @@
 import { scheduleOf } from '../calendar/schedule.ts';
 import type { BillReview, RecurringBill } from '../contract/bills.ts';
 import type { CostFacts } from '../costs/changes.ts';
-import { msg, t } from '../language/index.ts';
+import { msg } from '../language/index.ts';
 import { billInputOf } from './bill-cost.ts';
 
 export const REVIEW_CAUSES: Record<BillReview['reason'], string> = {

@@ -116,8 +116,9 @@ export function freshCountOf(
     deletedAt ||
     shared.splitMethod === 'exact' ||
     closedPotIds.includes(potId)
-  )
+  ) {
     return null;
+  }
   const lacksWeights = unweighedIn(shared, counting).length > 0;
   if (lacksWeights && weightsAwaited(expense, counting).length > 0) return null;
   const joiners = joinersFrom(
@@ -125,8 +126,9 @@ export function freshCountOf(
     shared,
     books.people,
   );
-  if (!dependsOnDays(shared) && !expense.sharedAs && joiners.length === 0)
+  if (!dependsOnDays(shared) && !expense.sharedAs && joiners.length === 0) {
     return null;
+  }
 
   try {
     const counted = lacksWeights

@@ -81,8 +81,9 @@ export function joinersFrom(
       const person = people.find((known) => known.userId === userId);
       if (!person) return false;
       // These only show the scale, and nobody retypes the weight of someone who is leaving.
-      if (posted.participants.some((known) => known.userId === userId))
+      if (posted.participants.some((known) => known.userId === userId)) {
         return lastDayOf(person) === null;
+      }
       if (everyone) return true;
       if (period) return date <= joinedAfter;
       return (

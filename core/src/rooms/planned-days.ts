@@ -57,8 +57,9 @@ export function withPlannedDays(
         .flatMap(({ absences }) => absences)
         .find(({ id }) => id === change.absenceId);
       return planned.map((person) => {
-        if (person.userId === change.userId)
+        if (person.userId === change.userId) {
           return withOwnChange(person, change, today);
+        }
         const stays =
           replaced?.letTo === person.userId &&
           staysFollowingSubLet(person, replaced, change.absence ?? null);

@@ -87,8 +87,9 @@ export function AbsenceCard({
       { userId, absenceId, absence: { from, to: yesterday, letTo } },
     ]);
     const isSure = await confirmDays(t('Back home today?'), effects);
-    if (isSure && (await edit.attempt({ to: yesterday })))
+    if (isSure && (await edit.attempt({ to: yesterday }))) {
       showToast(t('Back in the rota'));
+    }
   }
 
   async function remove(): Promise<void> {

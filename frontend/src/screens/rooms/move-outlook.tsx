@@ -65,8 +65,9 @@ function Rents({ changes, newcomer, around }: MoveOutlookProps): ReactNode {
 /** Everyone's rent before and after a move, and what it does to the entries that are posted. */
 export function MoveOutlook(props: MoveOutlookProps): ReactNode {
   const { changes, newcomer } = props;
-  if (changes.length === 0 || !dayPlanSchema.safeParse(props).success)
+  if (changes.length === 0 || !dayPlanSchema.safeParse(props).success) {
     return null;
+  }
   return (
     <>
       <Rents {...props} />

@@ -36,10 +36,11 @@ function describeTenancy(
   today: Day,
 ): string {
   const hasEnd = to !== END_OF_TIME;
-  if (from === today)
+  if (from === today) {
     return hasEnd
       ? t('{name}, until {day}', { name, day: formatDay(to, today) })
       : name;
+  }
   return hasEnd
     ? joinParts(name, formatSpan({ from, to }, today))
     : t('{name}, from {day}', { name, day: formatDay(from, today) });

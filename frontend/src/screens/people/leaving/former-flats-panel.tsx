@@ -16,8 +16,9 @@ function describeOpen(flat: FormerFlat): string | undefined {
     .map(
       ({ name, stakeMinor }) => `${name} ${moneyIn(flat).money(stakeMinor)}`,
     );
-  if (flat.offered)
+  if (flat.offered) {
     open.unshift(describeWait(flat.offered, moneyIn(flat).money));
+  }
   return open.join(' · ') || undefined;
 }
 
