@@ -68,11 +68,11 @@ test('every tick that did not count is reported', async ({
     'Milk',
     'Tea',
   ]);
-  await ana.delete(`/shopping/${items[0].id}`);
+  await ana.post(`/shopping/${items[0].id}/bought`);
   await ana.post(`/shopping/${items[1].id}/bought`);
   await page.context().setOffline(false);
   await expect(toast(page)).toContainText(
-    /“Milk” is no longer on the list\s+Ana .*Tea/,
+    /Ana had already bought “Milk”\s+Ana .*Tea/,
   );
 });
 

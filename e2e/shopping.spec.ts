@@ -349,8 +349,9 @@ test('two shops can each be logged after a flatmate has cleared them', async ({
 }) => {
   const [ana, ben] = await flatNeeding(server, 'Milk', 'Eggs', 'Tea', 'Rice');
   const itemIds = (await stored(ana)).map(({ id }) => id);
-  for (const id of itemIds.slice(0, 2))
+  for (const id of itemIds.slice(0, 2)) {
     await ben.post(`/shopping/${id}/bought`);
+  }
   await server.advance(24 * 3_600_000);
   await ben.post(`/shopping/${itemIds[2]}/bought`);
   await ana.post('/shopping/clear', { itemIds });

@@ -6,6 +6,7 @@ import {
   doubleTap,
   expect,
   field,
+  heading,
   item,
   openTab,
   tapHastily,
@@ -119,4 +120,14 @@ test('a double tap on a suggestion only adds it, while quick ticks and keys all 
   await button(page, 'Show the sum keys').tap();
   await doubleTap(button(page, 'Plus'));
   await expect(field(page, 'Amount')).toHaveValue('++');
+});
+
+test('a double tap on Skip skips one step of the set-up', async ({
+  openNewFlat,
+}) => {
+  const { page } = await openNewFlat({ path: 'first-evening', hasTouch: true });
+  await button(page, /^(Next|Continue)/).tap();
+  await heading(page, 'Share out the chores').waitFor();
+  await doubleTap(button(page, 'Skip'));
+  await expect(heading(page, 'Split the rent')).toBeVisible();
 });

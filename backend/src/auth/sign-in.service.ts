@@ -114,8 +114,9 @@ export class SignInService {
     );
     return wrongPasswords
       .guess(async () => {
-        if (await this.passwords.matches(password, passwordHash, address))
+        if (await this.passwords.matches(password, passwordHash, address)) {
           return true;
+        }
         throw wrongPassword();
       })
       .catch((error: unknown) => {

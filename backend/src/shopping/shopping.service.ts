@@ -151,8 +151,9 @@ export class ShoppingService {
           await listItems(change.db, { flatId: change.flat.id }),
         );
       }
-      if (isRenamed && stored.repeatOf)
+      if (isRenamed && stored.repeatOf) {
         return saveEdit(change, stored.item, edit);
+      }
       const meant = await requireMeantItem(change, id);
       requireOnList(meant);
       return saveEdit(change, meant.item, edit);
@@ -179,6 +180,7 @@ export class ShoppingService {
   untick(caller: Caller, id: string): Promise<ShoppingItem> {
     return this.writer.inFlat(caller, async (change) => {
       const stored = await requireMeantItem(change, id);
+      requireOnList(stored);
       if (stored.item.boughtBy === null) return stored.item;
       if (!mayUntick(stored.item, caller.userId, change.members)) {
         throw new RuleError(
@@ -191,7 +193,6 @@ export class ShoppingService {
       const item = untickedItem(stored.item);
       await savePurchase(change.db, { ...item, purchaseId: null });
       await revokeXp(change, required(stored.purchaseId));
-      if (stored.removedAt !== null) change.touch(...OFF_LIST_SECTIONS);
       change.touch('shopping');
       return item;
     });

@@ -52,8 +52,9 @@ export function checkRenaming(
   name: string,
   list: readonly Listed[],
 ): void {
-  if (item.boughtBy !== null || spellingOf(name) === spellingOf(item.name))
+  if (item.boughtBy !== null || spellingOf(name) === spellingOf(item.name)) {
     return;
+  }
   if (listedTwin({ id: item.id, name }, list)) {
     throw new RuleError('conflict', alreadyListed(name), { field: 'name' });
   }

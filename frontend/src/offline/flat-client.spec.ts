@@ -155,7 +155,10 @@ describe('the queue', () => {
   test('drops a refused action with its message, and goes on', async () => {
     const milk = await listedByAna('Milk');
     await goOffline();
-    const refused = await tick(milk.id);
+    const refused = await phone.client.enqueue('editItem', {
+      id: milk.id,
+      quantity: '2 l',
+    });
     await add('Rice');
     await ana.delete(`/shopping/${milk.id}`);
     phone.isAirplaneMode = false;

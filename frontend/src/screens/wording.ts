@@ -4,7 +4,3 @@ export function joinParts(
 ): string {
   return parts.filter(Boolean).join(' · ');
 }
-
-export function countPeople(count: number): string {
-  return `${count} ${count === 1 ? 'person' : 'people'}`;
-}

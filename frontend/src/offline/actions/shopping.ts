@@ -63,8 +63,9 @@ export const addItem: ActionKind<NewItem & { id: string }, ShoppingItem> = {
   rowId,
   apply(snapshot, input, userId) {
     if (snapshot.shopping.some(({ id }) => id === input.id)) return snapshot;
-    if (input.unlessListed && listedTwin(input, snapshot.shopping))
+    if (input.unlessListed && listedTwin(input, snapshot.shopping)) {
       return snapshot;
+    }
     const item = itemFrom(input, {
       id: input.id,
       flatId: snapshot.flat.id,

@@ -1,13 +1,6 @@
-import {
-  dayAt,
-  formatDayAndTime,
-  t,
-  timeAt,
-  type Notice,
-  type NoticeKind,
-} from '@flatmate/core';
+import { t, type Notice, type NoticeKind } from '@flatmate/core';
 import { useState, type ReactNode } from 'react';
-import { useFlat, useNameOf, useToday } from '../../api/flat';
+import { useNameOf } from '../../api/flat';
 import { useSeeNotices, useWaitingNotices } from '../../api/notices';
 import {
   Button,
@@ -16,6 +9,7 @@ import {
   Panel,
   type IconName,
 } from '../../components';
+import { useMoment } from '../use-moment';
 import { WrappingHeading } from './home-panel';
 import { useOpenNotice } from './use-open-notice';
 
@@ -30,16 +24,10 @@ const ICONS: Record<NoticeKind, IconName> = {
 
 function NoticeCard({ notice }: { notice: Notice }): ReactNode {
   const { key, kind, title, fireAt, fromId } = notice;
-  const { timeZone } = useFlat();
   const nameOf = useNameOf();
   const open = useOpenNotice();
   const see = useSeeNotices();
-  const instant = new Date(fireAt);
-  const when = formatDayAndTime(
-    dayAt(instant, timeZone),
-    timeAt(instant, timeZone),
-    useToday(),
-  );
+  const when = useMoment()(fireAt);
   return (
     <Card
       dense

@@ -16,8 +16,9 @@ function describeProgress(
   isOpen: boolean,
 ): string {
   if (voterCount === null) {
-    if (!isOpen)
+    if (!isOpen) {
       return t('Voting has ended. Results show once you are connected.');
+    }
     return multi
       ? t('Choose any that suit you. Results show once you have voted.')
       : t('Choose one. Results show once you have voted.');

@@ -45,8 +45,9 @@ export function useBallot(poll: Poll, isOpen: boolean): Ballot {
 
   const choose = useCallback(
     (optionId: string) => {
-      if (multi)
+      if (multi) {
         return setDraft((ids) => toggled(ids ?? myOptionIds, optionId));
+      }
       const optionIds = [optionId];
       setDraft(optionIds);
       cast(optionIds);

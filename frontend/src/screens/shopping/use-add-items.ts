@@ -39,8 +39,9 @@ export function useAddItems(): (items: NewItem[]) => Promise<boolean> {
       required(view.get()).shopping,
     );
     // The server looks again, as a flatmate may have added one meanwhile.
-    if (!(await add(fresh.map((item) => ({ ...item, unlessListed: true })))))
+    if (!(await add(fresh.map((item) => ({ ...item, unlessListed: true }))))) {
       return false;
+    }
     const added =
       items.length > 1 &&
       t('{count, plural, one {# item added} other {# items added}}', {
