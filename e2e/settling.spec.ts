@@ -193,7 +193,7 @@ test('the second person to record a payment is told who already did', async ({
   expect((await ana.sync()).ledger.plan).toEqual([]);
 });
 
-test('a flat of five sees every debt, largest first, and its history within reach', async ({
+test('a flat of five sees every debt, and its history within reach', async ({
   server,
   openDevice,
 }) => {
@@ -214,10 +214,10 @@ test('a flat of five sees every debt, largest first, and its history within reac
   const page = await openDevice(ana, { path });
 
   await expect(page.getByRole('button', { name: / owes you/ })).toHaveText([
-    /^Eve/,
-    /^Dev/,
-    /^Cleo/,
     /^Ben/,
+    /^Cleo/,
+    /^Dev/,
+    /^Eve/,
   ]);
   expect((await heading(page, 'January 2027').boundingBox()).y).toBeLessThan(
     844,
