@@ -46,6 +46,8 @@ jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-file-system', () => require('./phone-files').expoFileSystem);
 jest.mock('expo-print', () => ({ printAsync: jest.fn() }));
+jest.mock('expo-image-manipulator', () => ({}));
+jest.mock('expo-image-picker', () => ({}));
 // Otherwise each icon redraws once its font has loaded, after the test has ended.
 jest.mock('expo-font', () => ({
   ...jest.requireActual('expo-font'),
