@@ -4,6 +4,7 @@ import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import tseslint from 'typescript-eslint';
+import * as messages from './scripts/messages/lint-rules.js';
 
 const tests = [
   '**/*.spec.{ts,tsx}',
@@ -154,6 +155,28 @@ export default defineConfig(
         'error',
         { basePath: import.meta.dirname, zones: appBorders },
       ],
+    },
+  },
+  {
+    files: ['{core,backend,frontend}/src/**/*.{ts,tsx}'],
+    ignores: [
+      ...tests,
+      // For whoever runs the server.
+      'backend/src/*.ts',
+      'backend/src/{backups,cli,db}/**',
+      'backend/src/**/{openapi,unknown-proxy,ledger-check,relay-check,mailer}.ts',
+      'core/src/ledger/audit.ts',
+      // Formats, keys and class names.
+      'core/src/splitwise/{categories,known-rows,write-file}.ts',
+      'core/src/amounts/currency.ts',
+      'backend/src/notices/mail-tokens.ts',
+      'frontend/src/offline/upgrades/**',
+      'frontend/src/drawing/elements.web.tsx',
+    ],
+    plugins: { messages },
+    rules: {
+      'messages/no-bare-text': 'error',
+      'messages/translate-when-shown': 'error',
     },
   },
   {

@@ -9,7 +9,7 @@ export default defineConfig({
     projects: [
       {
         extends: true,
-        test: { name: 'core', include: ['core/src/**/*.spec.ts'] },
+        test: { name: 'core', include: ['{core/src,scripts}/**/*.spec.ts'] },
       },
       {
         extends: true,

@@ -17,13 +17,9 @@ export class RuleError extends Error {
 
   constructor(
     kind: RuleErrorKind,
-    reason: Phrase | string,
+    phrase: Phrase,
     details: RuleErrorDetails = {},
   ) {
-    const phrase =
-      typeof reason === 'string'
-        ? { code: kind, text: '{reason}', params: { reason } }
-        : reason;
     super(say(phrase));
     this.phrase = phrase;
     this.kind = kind;

@@ -119,3 +119,12 @@ test('both carry the version of the server that they are released with', () => {
     read('android/app/build.gradle').includes(`versionName "${version}"`),
   );
 });
+
+test('iOS gives its reasons for a permission in the phone’s language', () => {
+  const german = require('../../core/locales/de.json');
+  const strings = read('ios/Flatmate/Supporting/de.lproj/InfoPlist.strings');
+  for (const kind of ['Camera', 'PhotoLibrary', 'LocalNetwork']) {
+    const english = info[`NS${kind}UsageDescription`];
+    assert.ok(german[english] && strings.includes(german[english]), kind);
+  }
+});

@@ -37,6 +37,15 @@ export function messagesIn(file: string): Found[] {
   return found;
 }
 
+function permissionReasons(): Found[] {
+  const { expo } = JSON.parse(
+    readFileSync(join(ROOT, 'frontend/app.json'), 'utf8'),
+  );
+  return Object.entries<string>(expo.ios.infoPlist)
+    .filter(([key]) => key.endsWith('UsageDescription'))
+    .map(([, text]) => ({ text }));
+}
+
 /** In the order of the source, which keeps a screen's messages together for translators. */
 export function everyMessage(): Found[] {
   const files = ['frontend/src', 'core/src', 'backend/src'].flatMap((folder) =>
@@ -46,5 +55,8 @@ export function everyMessage(): Found[] {
       .sort()
       .map((file) => join(folder, file)),
   );
-  return files.flatMap((file) => messagesIn(join(ROOT, file)));
+  return [
+    ...files.flatMap((file) => messagesIn(join(ROOT, file))),
+    ...permissionReasons(),
+  ];
 }

@@ -88,7 +88,7 @@ function requireOwnDecision(
     throw new RuleError(
       'forbidden',
       phrase(
-        'adminOnlyRemoval',
+        'lastDaySetByAdmin',
         'The admin set this last day, so only the admin can change it',
       ),
       { field: 'movedOut' },

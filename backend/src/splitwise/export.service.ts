@@ -2,6 +2,7 @@ import { Readable } from 'node:stream';
 import {
   exportFileNameOf,
   netsOf,
+  phrase,
   plainMoneyFormat,
   RuleError,
   withEveningAsPayments,
@@ -59,7 +60,10 @@ async function* csvPiecesOf(
   if (!addsUpTo(flat) && !addsUpTo(await findFlat(db, { flatId: flat.id }))) {
     throw new RuleError(
       'conflict',
-      'The expenses changed during the export. Try again',
+      phrase(
+        'changedDuringExport',
+        'The expenses changed during the export. Try again',
+      ),
     );
   }
   yield writer.totals(today);
@@ -88,7 +92,11 @@ export class ExportService {
     if (running.filter((id) => id === userId).length >= MOST_AT_ONCE) {
       throw new RuleError(
         'tooFast',
-        `Too many exports at once: the limit is ${MOST_AT_ONCE}`,
+        phrase(
+          'tooManyExports',
+          'Too many exports at once: the limit is {limit}',
+          { limit: MOST_AT_ONCE },
+        ),
       );
     }
     running.push(userId);

@@ -39,7 +39,7 @@ export function flatIdOf(
   return caller.flatId;
 }
 
-export function needsConfirmation(question: Phrase | string): RuleError {
+export function needsConfirmation(question: Phrase): RuleError {
   return new RuleError('conflict', question, { needsConfirmation: true });
 }
 

@@ -76,11 +76,9 @@ export function describeActivity(
   const sentenceOf = SENTENCES[entry.kind] ?? SENTENCES.changed;
   const { actorId } = entry;
   const actor = actorId === null ? 'Flatmate' : words.name(actorId);
-  const { text, details } = sentenceOf(entry as never, {
+  return sentenceOf(entry as never, {
     ...words,
     actorId,
     actor,
   });
-  const isWhole = text.startsWith(actor) || !/^[a-z]/.test(text);
-  return { text: isWhole ? text : `${actor} ${text}`, details };
 }

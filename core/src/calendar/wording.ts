@@ -3,10 +3,6 @@ import { dayOfMonthOf, daysBetween, weekdayOf, type Day } from './day.ts';
 import { monthName, weekdayName } from './names.ts';
 import { LAST_DAY_OF_MONTH, LAST_WEEK, type Schedule } from './schedule.ts';
 
-export function countOf(count: number, noun: string): string {
-  return `${count} ${noun}${count === 1 ? '' : 's'}`;
-}
-
 /** "A, B and C". Hermes has no `Intl.ListFormat`. */
 export function listInWords(items: string[]): string {
   const [others, last = ''] = [items.slice(0, -1).join(', '), items.at(-1)];

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { flaw } from '../language/index.ts';
 import { recurringBillSchema } from './bills.ts';
 import { choreSchema } from './chores.ts';
 import { flatSchema, memberSchema } from './flats.ts';
@@ -32,7 +33,7 @@ export type Sections = z.infer<typeof sectionsSchema>;
 export const syncQuerySchema = z.object({
   since: z
     .string()
-    .regex(/^\d{0,16}$/, 'since must be a revision')
+    .regex(/^\d{0,16}$/, flaw('badSince', 'since must be a revision'))
     .transform(Number)
     .default(0),
 });

@@ -1,5 +1,6 @@
 import {
   billsWaitingFor,
+  t,
   type BillAnswer,
   type BillEdit,
   type BillJoining,
@@ -38,7 +39,7 @@ export function useEditBill(): Write<
 > {
   return useWrite(
     ({ id, edit }) => ({ method: 'PATCH', path: `/bills/${id}`, body: edit }),
-    { confirmTitle: 'Save this bill?', confirmLabel: 'Save anyway' },
+    { confirmTitle: t('Save this bill?'), confirmLabel: t('Save anyway') },
   );
 }
 

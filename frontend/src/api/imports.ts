@@ -1,5 +1,6 @@
 import {
   exportFileNameOf,
+  t,
   type Import,
   type ImportList,
   type ImportOptions,
@@ -72,8 +73,8 @@ export function useImportFile(
   return useWrite(
     (options) => sending(file, path, { ...options, fileName: file.name }),
     {
-      confirmTitle: 'Add rows that look alike?',
-      confirmLabel: 'Add them',
+      confirmTitle: t('Add rows that look alike?'),
+      confirmLabel: t('Add them'),
     },
   );
 }
@@ -117,7 +118,7 @@ export function useUndoImport(importId: string): Write<UndoPreview, void> {
       query: { confirm: warnings.length > 0 ? 'true' : undefined },
       timeoutMs: LONG_TIMEOUT_MS,
     }),
-    { confirmTitle: 'Undo it anyway?', confirmLabel: 'Undo import' },
+    { confirmTitle: t('Undo it anyway?'), confirmLabel: t('Undo import') },
   );
 }
 

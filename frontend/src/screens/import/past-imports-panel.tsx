@@ -15,7 +15,7 @@ function UndoButton(past: Import): ReactNode {
         kind="text"
         destructive
         label={t('Undo')}
-        accessibilityLabel={`Undo ${past.fileName}`}
+        accessibilityLabel={t('Undo {fileName}', { fileName: past.fileName })}
         onPress={() => setOpen(true)}
       />
       {isOpen && <UndoSheet past={past} onClose={() => setOpen(false)} />}

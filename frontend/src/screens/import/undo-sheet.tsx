@@ -68,7 +68,7 @@ export function UndoSheet({ past, onClose }: UndoSheetProps): ReactNode {
         <FigureRow
           key={userId}
           label={nameOf(userId)}
-          detail={`Now ${net(netMinor)}`}
+          detail={t('Now {net}', { net: net(netMinor) })}
           amount={net(afterMinor)}
           tone={toneOf(afterMinor)}
           caption={netCaption(afterMinor)}

@@ -5,7 +5,7 @@ import { useEditFlat } from '../../api/flats';
 import { Card, Chevron, OptionSheet, Panel, showToast } from '../../components';
 import { useAppNavigation } from '../../navigation/hooks';
 import {
-  CURRENCY_OPTIONS,
+  currencyOptions,
   timeZoneLabel,
   timeZoneOptions,
 } from './region-options';
@@ -90,7 +90,7 @@ export function FlatPanel(): ReactNode {
       {editing === 'currency' && (
         <OptionSheet
           title={t('Currency')}
-          options={CURRENCY_OPTIONS}
+          options={currencyOptions()}
           value={currency}
           onChange={(code) =>
             save(

@@ -1,14 +1,28 @@
-import { CURRENCIES } from '@flatmate/core';
+import {
+  CURRENCIES,
+  currentLanguage,
+  remember,
+  type Language,
+} from '@flatmate/core';
 import TIME_ZONES from '@vvo/tzdb/time-zones-names.json';
 import CURRENCY_BY_REGION from 'country-to-currency';
 import type { Option } from '../../components';
 
-export const CURRENCY_OPTIONS: Option<string>[] = CURRENCIES.map(
-  ({ code, name }) => ({
+const currenciesIn = remember((language: Language): Option<string>[] => {
+  // Hermes has no `Intl.DisplayNames`, so phones show the standard's English names.
+  const names =
+    language !== 'en' && Intl.DisplayNames
+      ? new Intl.DisplayNames(language, { type: 'currency', fallback: 'none' })
+      : undefined;
+  return CURRENCIES.map(({ code, name }) => ({
     value: code,
-    label: `${code} – ${name}`,
-  }),
-);
+    label: `${code} – ${names?.of(code) ?? name}`,
+  }));
+});
+
+export function currencyOptions(): Option<string>[] {
+  return currenciesIn(currentLanguage());
+}
 
 /** Browsers, unlike phones, do not name the user's currency. */
 export function currencyOfRegion(regionCode: string | null): string {

@@ -249,7 +249,7 @@ export function draftOf(
 ): Draft | null {
   const { data: values } = choreFormSchema.safeParse({
     ...typed,
-    title: 'Draft',
+    title: '…',
   });
   if (values === undefined) return null;
   const others = chores.filter(({ id }) => id !== chore?.id);

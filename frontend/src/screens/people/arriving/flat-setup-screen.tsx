@@ -16,7 +16,7 @@ import {
 } from '../../../components';
 import {
   currencyOfRegion,
-  CURRENCY_OPTIONS,
+  currencyOptions,
   timeZoneOptions,
 } from '../../settings/region-options';
 import { useDeleteAccountAfterAsking } from '../../settings/use-delete-account';
@@ -101,7 +101,7 @@ function CreateOrJoin(): ReactNode {
             control={createForm.control}
             name="currency"
             label={t('Currency')}
-            options={CURRENCY_OPTIONS}
+            options={currencyOptions()}
           />
           <SelectField
             control={createForm.control}
