@@ -51,7 +51,7 @@ async function settingOf(
   const { dueDay, lastPostedDay } = bill;
   const isBack = lastPostedDay !== null && dueDay <= lastPostedDay;
   const days = isBack ? await listPostedDays(change.db, bill) : [];
-  const { today, now } = change;
+  const { believedDay: today, now } = change;
   const payments =
     isStandingOrder(bill) && isDue(bill, today)
       ? await paymentsLike(change, bill, { from: dueDay, to: today })

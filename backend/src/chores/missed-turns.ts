@@ -15,6 +15,7 @@ export async function catchUpChores(
   household: Household = book.household,
 ): Promise<void> {
   const { change } = book;
+  if (!change.isClockBelieved) return;
   const due = { ...book.where, now: change.now.toISOString() };
   let count = 0;
   for (const stored of await listChoresToCatchUp(change.db, due)) {

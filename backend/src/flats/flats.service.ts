@@ -15,7 +15,6 @@ import { Clock } from '../clock.ts';
 import { createFlat } from '../db/queries/flats.ts';
 import type { FlatRow } from '../db/schema/flats.ts';
 import { SectionRegistry } from '../sync/section-registry.ts';
-import { ClockCheck } from '../timed-work/clock-check.ts';
 import { TimedWork } from '../timed-work/timed-work.ts';
 import type { Caller } from '../write/caller.ts';
 import { FlatHooks } from '../write/flat-hooks.ts';
@@ -53,7 +52,6 @@ export class FlatsService {
   constructor(
     private readonly writer: Writer,
     private readonly clock: Clock,
-    private readonly clockCheck: ClockCheck,
     private readonly hooks: FlatHooks,
     private readonly members: MembersService,
     private readonly leaving: LeavingService,
@@ -115,9 +113,8 @@ export class FlatsService {
           "Only the admin can change the flat's settings",
         ),
       );
-      const { flat } = change;
+      const { flat, isClockBelieved } = change;
       const before = settingsOf(flat);
-      const isClockBelieved = this.clockCheck.isBelievedIn(change);
       if (name !== undefined) await change.updateFlat({ name });
       if (currency !== undefined && currency !== flat.currency) {
         await this.hooks.fire('currencyChanging', change, undefined);

@@ -72,8 +72,9 @@ function nameAfter(
   { name }: Claim,
 ): Claim['name'] {
   const others = activeMemberIds.filter((id) => id !== claimer.userId);
-  if (name.status === 'left' || (lastDayOf(name) ?? today) < today)
+  if (name.status === 'left' || (lastDayOf(name) ?? today) < today) {
     return { ...name, status: 'left' };
+  }
   if (others.length < LIMITS.activeMembers) return name;
   return {
     ...name,
@@ -132,8 +133,9 @@ export class ClaimsService {
     return this.writer.asUser(caller, async (write) => {
       const change = await openOwnFlat(write, caller, flatId);
       const isOwn = userId === caller.userId;
-      if (!isOwn && !change.activeMemberIds.includes(caller.userId))
+      if (!isOwn && !change.activeMemberIds.includes(caller.userId)) {
         throw notInFlat();
+      }
       const claimer = change.member(userId);
       if (!isOwn) {
         requireAdmin(

@@ -192,8 +192,9 @@ describe('a wrong claim', () => {
   it('never makes a thirteenth member', async () => {
     const { ana, dan, eve } = await wronglyClaimed();
     await eve.leave();
-    for (let count = 3; count <= 12; count++)
+    for (let count = 3; count <= 12; count++) {
       await addName(ana, `No. ${count}`);
+    }
     await takeBack(ana, eve);
     expect(await memberOf(ana, dan)).toMatchObject({
       status: 'left',

@@ -44,7 +44,7 @@ export class ClockCheck {
     return agrees(this.#agreedByAnyone, now);
   }
 
-  isBelievedIn({ flat, now }: { flat: FlatRow; now: Date }): boolean {
+  isBelievedIn(flat: FlatRow, now: Date): boolean {
     return (
       flat.nextMidnightAt > leapBefore(now) || this.isAgreedIn(flat.id, now)
     );

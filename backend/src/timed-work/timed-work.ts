@@ -60,7 +60,7 @@ export class TimedWork implements BeforeApplicationShutdown {
       for (const flatId of flatIds ?? []) {
         await this.writer
           .asServer(flatId, async (change) => {
-            if (this.clockCheck.isBelievedIn(change)) await job.run(change);
+            if (change.isClockBelieved) await job.run(change);
           })
           .catch(report);
         await letOthersIn();

@@ -46,6 +46,8 @@ export class FlatChange {
   /** In join order, leavers included. */
   readonly members: Resident[];
   readonly now: Date;
+  /** False after a leap of the clock that no phone has agreed with. Nothing then happens by itself. */
+  readonly isClockBelieved: boolean;
   /** Null for timed work. */
   readonly actorId: string | null;
   /** Each is run once, when the write has made all its own changes and before it commits. */
@@ -67,19 +69,32 @@ export class FlatChange {
     flat,
     members,
     now,
+    isClockBelieved,
     actorId,
-  }: Pick<FlatChange, 'db' | 'flat' | 'members' | 'now' | 'actorId'>) {
+  }: Pick<
+    FlatChange,
+    'db' | 'flat' | 'members' | 'now' | 'isClockBelieved' | 'actorId'
+  >) {
     this.#activity = new ActivityRecord(actorId);
     this.#ledgerBefore = flat.ledger;
     this.db = db;
     this.flat = flat;
     this.members = members;
     this.now = now;
+    this.isClockBelieved = isClockBelieved;
     this.actorId = actorId;
   }
 
   get today(): Day {
     return dayAt(this.now, this.flat.timeZone);
+  }
+
+  /** Today, or while the clock is not believed, the day that the flat was last on. */
+  get believedDay(): Day {
+    const { nextMidnightAt, timeZone } = this.flat;
+    return this.isClockBelieved
+      ? this.today
+      : dayAt(new Date(Date.parse(nextMidnightAt) - 1), timeZone);
   }
 
   /** As they were when the write began. */
@@ -297,8 +312,9 @@ export class FlatChange {
     if (this.#isErased) return this.#announcements;
     const { db, flat, now } = this;
     // Stakes list the same people as the balances, and move with the same entries.
-    if (this.#touched.has('ledger') && flat.ledger.pots.length > 0)
+    if (this.#touched.has('ledger') && flat.ledger.pots.length > 0) {
       this.touch('pots');
+    }
     for (const line of this.#lapsedReminders) {
       await endDebtReminder(db, { flatId: flat.id, ...line });
       this.touch('notices');

@@ -6,6 +6,7 @@ import { isDuplicate } from '../db/failure.ts';
 import { letOthersIn } from '../let-others-in.ts';
 import { Announcer } from '../live/announcer.ts';
 import { logFailure } from '../log.ts';
+import { ClockCheck } from '../timed-work/clock-check.ts';
 import type { Caller } from './caller.ts';
 import { FlatChange } from './flat-change.ts';
 import { FlatLocks } from './flat-locks.ts';
@@ -26,6 +27,7 @@ export class Writer {
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
+    private readonly clockCheck: ClockCheck,
     private readonly announcer: Announcer,
   ) {}
 
@@ -78,11 +80,13 @@ export class Writer {
       async (db) => {
         const openFlat = async (flatId: string): Promise<FlatChange> => {
           const state = await this.#locks.lock(db, flatId);
+          const now = this.clock.now();
           const change = new FlatChange({
             db,
             ...state,
             actorId: caller?.userId ?? null,
-            now: this.clock.now(),
+            now,
+            isClockBelieved: this.clockCheck.isBelievedIn(state.flat, now),
           });
           changes.push(change);
           return change;

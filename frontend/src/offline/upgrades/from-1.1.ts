@@ -4,7 +4,7 @@ import { upgradeNotice, type CachedNotice } from './notices-from-1.1';
 
 interface Sections {
   flat: object;
-  members: object[];
+  members: { hasAccount?: boolean; nameOnly?: boolean }[];
   chores: object[];
   ledger: object;
   bills: object[];
@@ -34,6 +34,10 @@ export function upgradeFrom11(cached: Sections): object {
     bills: cached.bills.map((bill) => ({ kind: 'expense', ...bill })),
     flat: { rooms: [], wheels: [], ...cached.flat },
     chores: cached.chores.map((chore) => ({ ...NEW_IN_CHORES, ...chore })),
-    members: cached.members.map((member) => ({ rooms: [], ...member })),
+    members: cached.members.map((member) => ({
+      rooms: [],
+      ...(!member.hasAccount && !member.nameOnly && { accountDeleted: true }),
+      ...member,
+    })),
   };
 }

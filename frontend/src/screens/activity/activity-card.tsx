@@ -1,6 +1,6 @@
 import { t, type ActivityEntry } from '@flatmate/core';
 import type { ReactNode } from 'react';
-import { Card, Chevron, Column, Text } from '../../components';
+import { Card, Chevron, Column, Row, Text } from '../../components';
 import { useMoment } from '../use-moment';
 import { useSentence } from './use-sentence';
 
@@ -16,18 +16,21 @@ export function ActivityCard({
   const { text, details = [] } = useSentence(entry);
   const moment = useMoment();
   return (
-    <Card onPress={onPress} right={onPress && <Chevron />}>
-      <Column gap={2}>
-        <Text variant="title">{text}</Text>
-        {details.map((detail) => (
-          <Text key={detail}>{detail}</Text>
-        ))}
-        <Text tone="muted" bold={isNew}>
-          {isNew
-            ? t('New · {when}', { when: moment(entry.at) })
-            : moment(entry.at, 'alone')}
-        </Text>
-      </Column>
+    <Card onPress={onPress}>
+      <Row>
+        <Column gap={2} grow>
+          <Text variant="title">{text}</Text>
+          {details.map((detail) => (
+            <Text key={detail}>{detail}</Text>
+          ))}
+          <Text tone="muted" bold={isNew}>
+            {isNew
+              ? t('New · {when}', { when: moment(entry.at) })
+              : moment(entry.at, 'alone')}
+          </Text>
+        </Column>
+        {onPress && <Chevron />}
+      </Row>
     </Card>
   );
 }
