@@ -27,8 +27,9 @@ async function cameraFile(page) {
     pen.fillStyle = 'ivory';
     pen.fillRect(0, 0, 1500, 2000);
     Object.assign(pen, { fillStyle: 'black', font: '90px monospace' });
-    for (let line = 1; line < 12; line++)
+    for (let line = 1; line < 12; line++) {
       pen.fillText(`ITEM ${line} ....... 1.${line}0`, 150, 160 * line);
+    }
     return canvas.toDataURL('image/jpeg').split(',')[1];
   });
   const jpeg = Buffer.from(picture, 'base64');

@@ -102,3 +102,10 @@ it('is worked out for what 1.1 stored', async () => {
   ).toMatchObject(monthTotals);
   await expectSoundLedger(upgraded, ana.flatId);
 });
+
+it('takes a refund off the category of its expense', async () => {
+  const [ana] = (await server.createFlat(['Ana'])).members;
+  const { id } = await spend(ana, [ana], { category: 'furniture' });
+  await spend(ana, [ana], { refundOf: id, amountMinor: 400 });
+  expect(await totalsOf(ana)).toEqual([['2027-01', 'furniture', 600, 600]]);
+});

@@ -80,10 +80,12 @@ describe('undoing the first of two overlapping imports', () => {
       const [ana] = await newFlat();
       const sizes = [105, 110, 115];
       const results = [];
-      for (const size of sizes)
+      for (const size of sizes) {
         results.push(await importFile(ana, longFile(size)));
-      for (const place of undone)
+      }
+      for (const place of undone) {
         await ana.delete(undoPath(ana, results[place]));
+      }
       const left = sizes.find((_, place) => !undone.includes(place));
       expect((await netsByName(ana)).Ana).toBe(-100 * left);
       await expectSoundLedger(server, ana.flatId);

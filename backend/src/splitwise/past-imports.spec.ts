@@ -19,7 +19,6 @@ import {
   REPAID,
   SOFA,
   storedEntryCount,
-  TEA,
   undoPath,
 } from './testing/import-calls.ts';
 

@@ -126,7 +126,11 @@ export function expenseFrom(
     );
   }
   const cost = refunded
-    ? refundCostFrom(request, refunded, books)
+    ? refundCostFrom(
+        { category: refunded.category, ...request },
+        refunded,
+        books,
+      )
     : costFrom(request, books, leaversOn(request, books.people));
   return withSplitChecked(
     withoutUnused({ kind, date, refundOf, ...cost }),

@@ -61,7 +61,8 @@ export async function pickPhotos(
       }));
   const photos: PickedPhoto[] = [];
   // One at a time: each takes some 50 MB while it is open.
-  for (const asset of assets?.slice(0, most) ?? [])
+  for (const asset of assets?.slice(0, most) ?? []) {
     photos.push(await shrink(asset));
+  }
   return photos;
 }

@@ -39,8 +39,7 @@ const useStyles = makeStyles((colors) => ({
 function selectLeaverIds({ members }: FlatSnapshot): string[] {
   return members
     .filter(
-      ({ status, hasAccount, nameOnly }) =>
-        status === 'left' && (hasAccount || nameOnly),
+      ({ status, accountDeleted }) => status === 'left' && !accountDeleted,
     )
     .map(({ userId }) => userId);
 }

@@ -56,8 +56,9 @@ function marksOf(entry: Entry): [IconName, string][] {
   const { photoCount, commentCount } = entry;
   const marks: [IconName, string][] = [];
   if (entry.billId) marks.push(['repeat', t('recurring')]);
-  if (entry.kind !== 'settlement' && entry.editedAt)
+  if (entry.kind !== 'settlement' && entry.editedAt) {
     marks.push(['pencil-outline', t('edited')]);
+  }
   if (photoCount) {
     marks.push([
       'paperclip',

@@ -49,8 +49,9 @@ function StoredPhoto({
       confirmLabel: t('Delete'),
       destructive: true,
     });
-    if (isSure && (await deleting.attempt(photo.id)))
+    if (isSure && (await deleting.attempt(photo.id))) {
       showToast(t('Photo deleted'));
+    }
   }
 
   return (

@@ -54,13 +54,14 @@ function CategoriesPanel({
   const filter = { month, ...(spender === 'myMinor' && { userId: myId }) };
   const categories = spendingByCategory(totals, spender);
   const [largest] = categories;
-  if (!largest)
+  if (!largest) {
     return (
       <EmptyState
         icon="chart-bar"
         hint={t('Nothing in this month. Choose another.')}
       />
     );
+  }
   return (
     <Panel title={t('By category')}>
       <Card>
