@@ -20,7 +20,10 @@ import { forgetInStoredAnswers } from '../db/queries/stored-answers.ts';
 import type { FlatChange } from '../write/flat-change.ts';
 
 /** Of entries rewritten in one transaction, as JSON. */
-const BYTES_PER_BATCH = 600_000;
+const BYTES_PER_BATCH = 200_000;
+/** For a history that may fit into one transaction. */
+const BYTES_AT_ONCE = 600_000;
+const MOST_SHARES_AT_ONCE = 8_000;
 /** Looking through an entry costs about this much of rewriting it. */
 const COST_OF_LOOKING = 0.05;
 
@@ -95,6 +98,9 @@ async function moveBatch(
   start: Place | null,
 ): Promise<Place | null> {
   const { db, flat } = change;
+  const mayFit =
+    !start &&
+    flat.ledger.entryCount * change.members.length <= MOST_SHARES_AT_ONCE;
   const batch: Entry[] = [];
   let after = start;
   let bytes = 0;
@@ -106,7 +112,7 @@ async function moveBatch(
       bytesOf(stretch.entries) +
       COST_OF_LOOKING * stretch.bytesLookedAt;
     after = stretch.next;
-  } while (after && bytes < BYTES_PER_BATCH);
+  } while (after && bytes < (mayFit ? BYTES_AT_ONCE : BYTES_PER_BATCH));
   await moveEntries(change, merge, batch);
   return after;
 }
