@@ -59,9 +59,6 @@ export class PhotosService {
   }
 
   add(caller: Caller, entryId: string, jpeg: Buffer): Promise<Photo> {
-    if (!jpeg.subarray(0, JPEG_START.length).equals(JPEG_START)) {
-      throw new RuleError('invalid', NOT_JPEG);
-    }
     return this.writer.inFlat(caller, async (change) => {
       const flatId = change.flat.id;
       const { photoCount = 0 } = await recordOnEntry(
@@ -69,6 +66,9 @@ export class PhotosService {
         'photoAdded',
         entryId,
       );
+      if (!jpeg.subarray(0, JPEG_START.length).equals(JPEG_START)) {
+        throw new RuleError('invalid', NOT_JPEG);
+      }
       if (photoCount >= LIMITS.photosPerEntry) {
         throw new RuleError('conflict', TOO_MANY);
       }
