@@ -32,7 +32,7 @@ const differencesByCreator = prepared((db) => {
     .from(resplitOffers)
     .innerJoin(entries, ofItsExpense)
     .innerJoin(
-      sql`jsonb_to_recordset(${differences}) as moved("userId" text, "changeMinor" integer)`,
+      sql`jsonb_to_recordset(${differences}) as moved("userId" uuid, "changeMinor" integer)`,
       sql`true`,
     )
     .where(isOpen)

@@ -32,7 +32,10 @@ function conditionsOf(flatId: string, reach: Reach): SQL[] {
     ];
   }
   if ('billId' in reach) return [sql`bill_id = ${reach.billId}`];
-  if ('expenseIds' in reach) return [inArray(entries.id, reach.expenseIds)];
+  if ('expenseIds' in reach) {
+    // One value, since there may be thousands.
+    return [sql`id = any(${sql.param(reach.expenseIds)}::uuid[])`];
+  }
   const { from, to } = reach.span;
   return [
     sql`flat_id = ${flatId} and extras -> 'period' is not null
