@@ -24,6 +24,7 @@ const useStyles = makeStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     flexWrap: 'wrap',
+    alignContent: 'center',
     justifyContent: 'flex-start',
     columnGap: 8,
     paddingHorizontal: SPACE.page,
