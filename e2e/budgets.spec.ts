@@ -1,21 +1,28 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { WEB_APP_DIR } from '@flatmate/backend/paths';
-import { countRenders, firstVisitBytes } from './support/budgets.ts';
+import {
+  countRenders,
+  FIRST_VISIT_BYTES,
+  firstVisitBytes,
+} from './support/budgets.ts';
 import { addChore } from './support/chores.ts';
 import { expect, test, toast } from './support/index.ts';
 
-/** 0.35 of what release 1.0.0 sent. */
-const FIRST_VISIT_BYTES = 510_000;
 /** Its row twice (ticked, then sent), the toast and a tab's badge. */
 const RENDERS_PER_TICK = 100;
 const ROWS = 30;
 
-test('a first visit stays within its bytes', async ({ server, browser }) => {
-  const bytes = await firstVisitBytes(browser, server.url);
-  expect(bytes).toBeGreaterThan(100_000);
-  expect(bytes).toBeLessThan(FIRST_VISIT_BYTES);
-});
+for (const locale of ['en-GB', 'de-DE']) {
+  test(`a first visit in ${locale} stays within its bytes`, async ({
+    server,
+    browser,
+  }) => {
+    const bytes = await firstVisitBytes(browser, server.url, locale);
+    expect(bytes).toBeGreaterThan(100_000);
+    expect(bytes).toBeLessThan(FIRST_VISIT_BYTES);
+  });
+}
 
 test('the launch runs no schema and no form library', () => {
   const assets = join(WEB_APP_DIR, 'assets');

@@ -14,6 +14,7 @@ const BARE = { ground: 'none', radius: 0 };
 const PICTURES = [
   { name: 'assets/icon.png', size: 1024, ...SQUARE },
   { name: 'assets/logo.png', size: 384, ...ROUNDED },
+  { name: 'assets/logo-small.png', size: 192, ...ROUNDED },
   { name: 'assets/adaptive-icon.png', size: 1024, ...BARE, zoom: 0.9 },
   { name: 'assets/notification-icon.png', size: 96, ...BARE, zoom: 1.9 },
   { name: 'public/icons/192.png', size: 192, ...ROUNDED },

@@ -3,6 +3,7 @@ import { defineConfig } from 'vite';
 import { catalogues } from './web-build/catalogues.mts';
 import { classicScripts } from './web-build/classic-scripts.mts';
 import { iconsInUse } from './web-build/icons-in-use.mts';
+import { leftOut } from './web-build/left-out.mts';
 import { precompress } from './web-build/precompress.mts';
 
 const EXTENSIONS = ['.tsx', '.ts', '.mjs', '.js', '.jsx'];
@@ -11,7 +12,13 @@ const EXTENSIONS = ['.tsx', '.ts', '.mjs', '.js', '.jsx'];
 export default defineConfig({
   base: '/app/',
   logLevel: 'warn',
-  plugins: [iconsInUse(), catalogues(), classicScripts(), precompress()],
+  plugins: [
+    leftOut(),
+    iconsInUse(),
+    catalogues(),
+    classicScripts(),
+    precompress(),
+  ],
   define: {
     __DEV__: 'false',
     global: 'globalThis',
@@ -21,8 +28,6 @@ export default defineConfig({
   },
   resolve: {
     alias: {
-      // Metro's loader of split bundles. Its `eval` would keep the minifier from shortening any name.
-      './async-require': join(import.meta.dirname, 'web-build/nothing.mts'),
       'react-native': 'react-native-web',
       // Paper's icons, which would bring the font.
       '@expo/vector-icons/MaterialCommunityIcons': join(
@@ -41,12 +46,11 @@ export default defineConfig({
     modulePreload: false,
     rolldownOptions: {
       input: { launch: 'index.ts' },
-      // Expo's sources import some types as if they were values.
+      // Expo's sources import some types as if they were values, and what is left out exports nothing.
       shimMissingExports: true,
       checks: {
         shimmedExport: false,
         moduleLevelDirective: false,
-        eval: false,
       },
       moduleTypes: { '.js': 'jsx' },
     },

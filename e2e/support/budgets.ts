@@ -1,13 +1,16 @@
 import type { Browser, Page } from '@playwright/test';
 import { startRelay } from './relay.ts';
 
+export const FIRST_VISIT_BYTES = 500_000;
+
 /** What the server sends until a first visit falls quiet. Counted on the wire, so the service worker's downloads are included. */
 export async function firstVisitBytes(
   browser: Browser,
   serverUrl: string,
+  locale: string,
 ): Promise<number> {
   const relay = await startRelay(serverUrl);
-  const page = await browser.newPage();
+  const page = await browser.newPage({ locale });
   await page.goto(`${relay.url}/app/`);
   await page.getByRole('heading').first().waitFor();
   for (let seen = 0; seen < relay.bytes; await page.waitForTimeout(2_000)) {

@@ -1,6 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import * as everyIcon from '@mdi/js';
+import svgPath from 'svgpath';
 import type { Plugin } from 'vite';
 
 const SOURCE = join(import.meta.dirname, '../src');
@@ -17,6 +18,11 @@ function quotedNames(): Set<string> {
   );
 }
 
+/** Relative steps repeat from icon to icon, and so compress better than positions. */
+function shortened(path: string): string {
+  return svgPath(path).rel().round(2).toString().replace(/\b0\./g, '.');
+}
+
 /** Of 7,000 icons, keeps those whose name stands in quotes somewhere in the source. */
 export function iconsInUse(): Plugin {
   return {
@@ -29,7 +35,7 @@ export function iconsInUse(): Plugin {
         );
         return Object.entries(everyIcon)
           .filter(([name]) => wanted.has(name.toLowerCase()))
-          .map(([name, path]) => `export const ${name} = "${path}";`)
+          .map(([name, path]) => `export const ${name} = "${shortened(path)}";`)
           .join('\n');
       },
     },

@@ -1,4 +1,9 @@
-import { Temporal } from 'temporal-polyfill';
+// Unlike Temporal's classes, its functions cost a browser only what is used.
+import { getISO } from 'temporal-polyfill/fns/Calendar';
+import * as Instant from 'temporal-polyfill/fns/Instant';
+import * as PlainDate from 'temporal-polyfill/fns/PlainDate';
+import * as PlainDateTime from 'temporal-polyfill/fns/PlainDateTime';
+import type * as ZonedDateTime from 'temporal-polyfill/fns/ZonedDateTime';
 import { addDays, type Day } from './day.ts';
 import { rememberByDay } from './remember.ts';
 
@@ -7,13 +12,15 @@ export type LocalTime = string;
 
 const dayStartOf = rememberByDay(
   (day, timeZone) =>
-    Temporal.PlainDate.from(day).toZonedDateTime(timeZone).epochMilliseconds,
+    PlainDate.toZonedDateTime(PlainDate.fromString(day, getISO), timeZone)
+      .epochMilliseconds,
 );
 
-function zoned(instant: Date, timeZone: string): Temporal.ZonedDateTime {
-  return Temporal.Instant.fromEpochMilliseconds(
-    instant.getTime(),
-  ).toZonedDateTimeISO(timeZone);
+function zoned(instant: Date, timeZone: string): ZonedDateTime.Record {
+  return Instant.toZonedDateTimeISO(
+    Instant.fromEpochMilliseconds(instant.getTime()),
+    timeZone,
+  );
 }
 
 export function startOfDay(day: Day, timeZone: string): Date {
@@ -30,16 +37,17 @@ export function dayAt(instant: Date, timeZone: string): Day {
 
 /** As `HH:MM:SS`. */
 export function timeAt(instant: Date, timeZone: string): LocalTime {
-  return zoned(instant, timeZone)
-    .toPlainTime()
-    .toString({ smallestUnit: 'second' });
+  const { hour, minute, second } = zoned(instant, timeZone);
+  return [hour, minute, second]
+    .map((part) => String(part).padStart(2, '0'))
+    .join(':');
 }
 
 /** A time that a clock change skips moves forward; one that it repeats is taken the first time. */
 export function instantAt(day: Day, time: LocalTime, timeZone: string): Date {
+  const wallClock = PlainDateTime.fromString(`${day}T${time}`, getISO);
   return new Date(
-    Temporal.PlainDateTime.from(`${day}T${time}`).toZonedDateTime(timeZone)
-      .epochMilliseconds,
+    PlainDateTime.toZonedDateTime(wallClock, timeZone).epochMilliseconds,
   );
 }
 

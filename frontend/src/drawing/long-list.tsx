@@ -8,6 +8,7 @@ export interface LongListProps<Item> extends Pick<
   | 'initialNumToRender'
   | 'windowSize'
   | 'onEndReachedThreshold'
+  | 'style'
   | 'contentContainerStyle'
   | 'ListFooterComponentStyle'
 > {

@@ -42,6 +42,7 @@ export function LongList<Item>({
   ListFooterComponentStyle,
   ListEmptyComponent,
   onEndReached,
+  style,
   contentContainerStyle,
   ref,
 }: LongListProps<Item>): ReactNode {
@@ -81,6 +82,7 @@ export function LongList<Item>({
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       onScroll={() => setPace('scrolling')}
+      style={style}
       contentContainerStyle={contentContainerStyle}
     >
       {ListHeaderComponent && <Box>{ListHeaderComponent}</Box>}

@@ -1,7 +1,8 @@
 import { t } from '@flatmate/core';
 import { useState, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { LongList } from '../../drawing/long-list';
 import { SPACE } from '../../theme';
 import { CheckMark } from '../card';
 import { Column } from '../layout';
@@ -87,10 +88,9 @@ function OptionList<Value>({
           />
         </View>
       )}
-      <FlatList
+      <LongList
         data={shown}
         keyExtractor={(option) => String(option.value)}
-        keyboardShouldPersistTaps="handled"
         initialNumToRender={SEARCHABLE_FROM}
         style={[AS_TALL_AS_CONTENT, isSearchable && styles.searchedList]}
         contentContainerStyle={styles.list}

@@ -2,7 +2,7 @@ import { t } from '@flatmate/core';
 import type { ReactNode } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import LOGO from '../../../assets/logo.png';
+import LOGO from '../../../assets/logo-small.png';
 import { Column, OfflineBanner, Screen, Text } from '../../components';
 import { SPACE } from '../../theme';
 
