@@ -35,7 +35,10 @@ export function iconsInUse(): Plugin {
         );
         return Object.entries(everyIcon)
           .filter(([name]) => wanted.has(name.toLowerCase()))
-          .map(([name, path]) => `export const ${name} = "${shortened(path)}";`)
+          .map(
+            ([name, path]) =>
+              `export const ${name} = "${shortened(path as string)}";`,
+          )
           .join('\n');
       },
     },
