@@ -1,20 +1,16 @@
-import { firstSpoken, remember, type Language } from '@flatmate/core';
+import { firstSpoken, LANGUAGES, type Language } from '@flatmate/core';
 import type { FastifyRequest } from 'fastify';
 import Negotiator from 'negotiator';
 
 type Request = Pick<FastifyRequest, 'headers'>;
 
-/** Every request asks, and a device always sends the same. */
-const bestOf = remember(
-  (header: string) =>
-    firstSpoken(
-      new Negotiator({ headers: { 'accept-language': header } }).languages(),
-    ) ?? null,
-);
-
 /** Undefined when the request names none that is spoken here. */
 export function languageAskedBy({ headers }: Request): Language | undefined {
-  return bestOf(headers['accept-language'] ?? '') ?? undefined;
+  // The app sends a bare code with every request, which needs no parsing.
+  return (
+    LANGUAGES.find((code) => code === headers['accept-language']) ??
+    firstSpoken(new Negotiator({ headers }).languages())
+  );
 }
 
 export function languageOf(request: Request): Language {
