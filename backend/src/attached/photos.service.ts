@@ -7,6 +7,7 @@ import {
   type Photo,
 } from '@flatmate/core';
 import { Injectable } from '@nestjs/common';
+import pLimit from 'p-limit';
 import { Database } from '../db/database.ts';
 import { replacePerson } from '../db/queries/merges.ts';
 import {
@@ -18,6 +19,7 @@ import {
 } from '../db/queries/photos.ts';
 import { photos } from '../db/schema/attached.ts';
 import { authorityOf } from '../ledger/bookkeeping.ts';
+import { letOthersIn } from '../let-others-in.ts';
 import type { Caller } from '../write/caller.ts';
 import { FlatHooks } from '../write/flat-hooks.ts';
 import { flatIdOf, found } from '../write/refusals.ts';
@@ -48,6 +50,8 @@ const NOT_YOURS = phrase(
 
 @Injectable()
 export class PhotosService {
+  readonly #inTurn = pLimit(1);
+
   constructor(
     private readonly database: Database,
     private readonly writer: Writer,
@@ -58,7 +62,15 @@ export class PhotosService {
     );
   }
 
+  /** One at a time, so that other writes queue behind one photo at most. */
   add(caller: Caller, entryId: string, jpeg: Buffer): Promise<Photo> {
+    return this.#inTurn(async () => {
+      await letOthersIn();
+      return this.#store(caller, entryId, jpeg);
+    });
+  }
+
+  #store(caller: Caller, entryId: string, jpeg: Buffer): Promise<Photo> {
     return this.writer.inFlat(caller, async (change) => {
       const flatId = change.flat.id;
       const { photoCount = 0 } = await recordOnEntry(

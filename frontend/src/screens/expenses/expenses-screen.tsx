@@ -37,13 +37,13 @@ export function ExpensesScreen(): ReactNode {
           accessibilityLabel: t('Recurring bills'),
           onPress: () => navigation.navigate('Bills'),
         },
-        {
-          label: t('Pots|of money'),
-          onPress: () => navigation.navigate('Pots'),
-        },
         hasEntries && {
           label: t('Spending'),
           onPress: () => navigation.navigate('Spending'),
+        },
+        {
+          label: t('Pots|of money'),
+          onPress: () => navigation.navigate('Pots'),
         },
         hasEntries && {
           label: t('Search'),
