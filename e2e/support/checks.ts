@@ -19,7 +19,7 @@ async function seriousViolations(page: Page) {
 }
 
 /** Controls under 44 points, and text or controls that reach past the screen's sides. */
-function layoutFaults(page: Page) {
+export function layoutFaults(page: Page) {
   return page.evaluate(() => {
     const CONTROLS =
       'button, input, textarea, a, [role=button], [role=checkbox], [role=radio], [role=switch], [role=tab]';
