@@ -126,8 +126,11 @@ test('a double tap on Skip skips one step of the set-up', async ({
   openNewFlat,
 }) => {
   const { page } = await openNewFlat({ path: 'first-evening', hasTouch: true });
-  await button(page, /^(Next|Continue)/).tap();
+  await button(page, 'Next').tap();
   await heading(page, 'Share out the chores').waitFor();
+  for (const starter of await page.getByRole('checkbox').all()) {
+    await starter.uncheck();
+  }
   await doubleTap(button(page, 'Skip'));
   await expect(heading(page, 'Split the rent')).toBeVisible();
 });

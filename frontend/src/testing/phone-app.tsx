@@ -9,6 +9,7 @@ import {
 } from '@testing-library/react-native';
 import { FlatList, Linking } from 'react-native';
 import { App } from '../app-root';
+import { answer } from '../feedback/confirm';
 // The app loads this later and hides why that failed; here a missing stand-in is named at once.
 import '../screens/rest';
 import { followSession, startFromCache } from '../session/open-flat';
@@ -57,7 +58,11 @@ export function withLivedInFlat() {
     });
   });
 
-  afterEach(() => expect(complaints.splice(0)).toEqual([]));
+  afterEach(() => {
+    // A question that a failed test left open would cover the next one's screen.
+    answer(false);
+    expect(complaints.splice(0)).toEqual([]);
+  });
 
   afterAll(async () => {
     await endSession();
