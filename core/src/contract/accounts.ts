@@ -40,7 +40,7 @@ const newPasswordField = passwordField.min(
   }),
 );
 
-const displayNameField = textField(msg('Name'), LIMITS.nameLength);
+const displayNameField = textField(msg('Name|of a person'), LIMITS.nameLength);
 
 const asCode = (typed: string): string =>
   typed.replace(/[\s-]/g, '').toUpperCase();

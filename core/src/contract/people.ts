@@ -34,7 +34,7 @@ export const absenceDaysSchema = daysSchema.refine(
 );
 export type AbsenceDays = z.infer<typeof absenceDaysSchema>;
 
-const displayNameField = textField(msg('Name'), LIMITS.nameLength);
+const displayNameField = textField(msg('Name|of a person'), LIMITS.nameLength);
 
 export const newAbsenceSchema = absenceDaysSchema.safeExtend({
   /** The caller, unless the admin names someone without an account. */

@@ -75,7 +75,7 @@ export const replacementSchema = z.object({
   /** Who comes, if they are a member already. */
   byUserId: idField.optional(),
   /** In place of `byUserId`: adds them by name. */
-  displayName: textField(msg('Name'), LIMITS.nameLength).optional(),
+  displayName: textField(msg('Name|of a person'), LIMITS.nameLength).optional(),
 });
 export type Replacement = z.infer<typeof replacementSchema>;
 

@@ -38,7 +38,7 @@ export function AppBar({ title, onBack, action }: AppBarProps): ReactNode {
           variant="heading"
           role="heading"
           centered
-          numberOfLines={1}
+          numberOfLines={2}
           maxFontSizeMultiplier={1.5}
           style={styles.title}
         >

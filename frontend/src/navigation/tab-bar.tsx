@@ -22,13 +22,18 @@ const useStyles = makeStyles((colors) => ({
   bar: { flexDirection: 'row', backgroundColor: colors.tabBar },
   tab: {
     position: 'relative',
-    flex: 1,
+    // A long label takes the room that the short ones leave.
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: SIZE.target,
+    paddingHorizontal: 1,
     minHeight: SIZE.tabBar,
     alignItems: 'center',
     gap: 4,
   },
   pill: {
     width: 50,
+    marginHorizontal: -4,
     height: 30,
     alignItems: 'center',
     justifyContent: 'center',

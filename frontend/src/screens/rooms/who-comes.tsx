@@ -45,7 +45,7 @@ export function WhoComes<
         <TextField
           control={control}
           name={'displayName' as FieldPath<Values>}
-          label={members.length > 0 ? t('Name') : label}
+          label={members.length > 0 ? t('Name|of a person') : label}
           hint={t(
             'They need no account. If they sign up later, they pick this name.',
           )}

@@ -37,7 +37,7 @@ export function MoreRow({ options }: { options: MoreOption[] }): ReactNode {
             {t('More')}
           </Text>
           <Column grow>
-            <Text tone="muted" numberOfLines={1}>
+            <Text tone="muted">
               {options
                 .slice(0, NAMED_IN_ROW)
                 .map(({ label }) => label)

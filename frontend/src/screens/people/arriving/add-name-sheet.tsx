@@ -66,7 +66,7 @@ export function AddNameSheet({ onClose }: { onClose: () => void }): ReactNode {
       <TextField
         control={control}
         name="displayName"
-        label={t('Name')}
+        label={t('Name|of a person')}
         hint={t(
           'They need no account. If they sign up later, they pick this name.',
         )}

@@ -83,7 +83,7 @@ export function AdminPanel({ member }: { member: Member }): ReactNode {
         <>
           <Card
             icon="pencil-outline"
-            title={t('Rename')}
+            title={t('Rename|a person')}
             onPress={() => setSheet('rename')}
           />
           <MergeRow member={member} />
@@ -124,7 +124,7 @@ export function AdminPanel({ member }: { member: Member }): ReactNode {
       {sheet === 'rename' && (
         <TextSheet
           title={t('Rename {name}', { name })}
-          label={t('Name')}
+          label={t('Name|of a person')}
           value={member.displayName}
           rule={newMemberSchema.shape.displayName}
           onSave={(displayName) => edit.run({ displayName })}
