@@ -8,7 +8,8 @@ export default defineConfig({
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   projects: [
-    { name: 'chromium', testIgnore: 'webkit/**' },
+    { name: 'chromium', testIgnore: ['webkit/**', 'pictures/**'] },
+    { name: 'pictures', testDir: 'pictures' },
     { name: 'webkit', testDir: 'webkit' },
   ],
   use: {

@@ -8,6 +8,7 @@ const fromRoot = (path: string): string =>
 export const MIGRATIONS_DIR = fromRoot('backend/src/db/migrations');
 export const LOCALES_DIR = fromRoot('core/locales');
 export const EMPTY_CLUSTER_FILE = fromRoot('dist/empty-cluster.tar.gz');
+export const MANUAL_DIR = fromRoot('dist/manual');
 export const WEB_APP_DIR = fromRoot('frontend/dist');
 
 export const VERSION: string = JSON.parse(

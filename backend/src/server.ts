@@ -9,6 +9,7 @@ import {
 import { AppModule, type Surroundings } from './app.module.ts';
 import { trackConnections } from './http/connections.ts';
 import { ErrorAnswers, Validation } from './http/error-answers.ts';
+import { manual } from './http/manual.ts';
 import { serveOpenApi } from './http/openapi.ts';
 import { readRequestBodies } from './http/request-bodies.ts';
 import { warnOfUnknownProxy } from './http/unknown-proxy.ts';
@@ -71,6 +72,7 @@ export async function startServer(
     globalDecompression: false,
   });
   await app.register(webApp, { prefix: '/app' });
+  await app.register(manual);
   // Sessions are bearer tokens, never cookies, so another origin gains nothing by asking.
   app.enableCors({
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],

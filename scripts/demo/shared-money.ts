@@ -48,6 +48,7 @@ export async function shopFromKitty(
   const { id } = required(pots[0]);
   await shopper.post('/expenses', {
     description: 'Milk and toilet roll',
+    category: 'household',
     amountMinor: 1140,
     potId: id,
     payerId: id,

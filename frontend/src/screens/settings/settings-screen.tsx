@@ -20,6 +20,7 @@ import { FlatPanel } from './flat-panel';
 import { InviteCode } from './invite-sheet';
 import { LanguageRow } from './language-row';
 import { LeavingPanel } from './leaving-panel';
+import { ManualRow } from './manual-row';
 import { MembersPanel } from './members-panel';
 import { TextSheet } from './text-sheet';
 
@@ -70,6 +71,7 @@ function LowerPanels(): ReactNode {
           right={<Chevron />}
           onPress={() => navigation.navigate('ImportExport')}
         />
+        <ManualRow />
       </Panel>
       <FormerFlatsPanel />
       <LeavingPanel />
