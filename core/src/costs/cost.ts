@@ -24,9 +24,9 @@ export function inJoinOrder<Named extends { userId: string }>(
   people: Named[],
   joinOrder: string[],
 ): Named[] {
-  return [...people].sort(
-    (a, b) => joinOrder.indexOf(a.userId) - joinOrder.indexOf(b.userId),
-  );
+  const places = new Map(joinOrder.map((userId, place) => [userId, place]));
+  const placeOf = ({ userId }: Named): number => places.get(userId) ?? -1;
+  return [...people].sort((a, b) => placeOf(a) - placeOf(b));
 }
 
 export function signOf(kind: ExpenseContent['kind']): 1 | -1 {

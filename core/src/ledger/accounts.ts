@@ -21,13 +21,18 @@ const NO_TOTALS: AccountTotals = {
 };
 const TOTAL_NAMES = Object.keys(NO_TOTALS) as (keyof AccountTotals)[];
 
-function accountIn(accounts: Account[], userId: string): Account {
-  let account = accounts.find((known) => known.userId === userId);
-  if (!account) {
-    account = { userId, ...NO_TOTALS, owes: accounts.map(() => 0) };
-    accounts.push(account);
-  }
-  return account;
+/** Finds a party's account, and opens one if they have none. */
+function finderIn(accounts: Account[]): (userId: string) => Account {
+  const byId = new Map(accounts.map((account) => [account.userId, account]));
+  return (userId) => {
+    let account = byId.get(userId);
+    if (!account) {
+      account = { userId, ...NO_TOTALS, owes: accounts.map(() => 0) };
+      accounts.push(account);
+      byId.set(userId, account);
+    }
+    return account;
+  };
 }
 
 function addDebt(
@@ -52,10 +57,11 @@ export function postToAccounts(
   entry: EntryContent,
   sign: 1 | -1,
 ): void {
+  const accountOf = finderIn(accounts);
   if (entry.kind === 'settlement') {
     const amountMinor = sign * entry.amountMinor;
-    const sender = accountIn(accounts, entry.fromId);
-    const receiver = accountIn(accounts, entry.toId);
+    const sender = accountOf(entry.fromId);
+    const receiver = accountOf(entry.toId);
     sender.sentMinor += amountMinor;
     receiver.receivedMinor += amountMinor;
     addDebt(receiver, sender, amountMinor);
@@ -64,18 +70,18 @@ export function postToAccounts(
 
   const times = sign * signOf(entry.kind);
   for (const { userId, paidMinor } of payersOf(entry)) {
-    accountIn(accounts, userId).paidMinor += times * paidMinor;
+    accountOf(userId).paidMinor += times * paidMinor;
   }
   const remainders = remaindersOf(entry);
   entry.shares.forEach(({ userId, shareMinor }, place) => {
-    const account = accountIn(accounts, userId);
+    const account = accountOf(userId);
     account.sharesMinor += times * shareMinor;
     account.remainderMinor += times * required(remainders[place]);
   });
   for (const { fromId, toId, amountMinor } of debtsIn(entry)) {
     addDebt(
-      accountIn(accounts, fromId),
-      accountIn(accounts, toId),
+      accountOf(fromId),
+      accountOf(toId),
       times * amountMinor,
     );
   }
@@ -84,12 +90,13 @@ export function postToAccounts(
 /** Leaves out the parties whom no entry names any more. */
 export function addAccounts(base: Account[], change: Account[]): Account[] {
   const accounts = copyAccounts(base);
+  const accountOf = finderIn(accounts);
   for (const changed of change) {
-    const account = accountIn(accounts, changed.userId);
+    const account = accountOf(changed.userId);
     for (const name of TOTAL_NAMES) account[name] += changed[name];
     changed.owes.forEach((amountMinor, place) => {
       const { userId } = required(change[place]);
-      addDebt(account, accountIn(accounts, userId), amountMinor);
+      addDebt(account, accountOf(userId), amountMinor);
     });
   }
 
