@@ -19,7 +19,8 @@ import {
 } from '../db/transfer/pieces.ts';
 import { letOthersIn } from '../let-others-in.ts';
 
-const ROUNDS_BESIDE_OTHERS = 3;
+/** Beside a long write, such as a merge, each round finds a lot to read again, and would in the last transaction too. */
+const PIECES_IN_A_SHORT_ROUND = 12;
 
 const compress = promisify(gzip);
 
@@ -30,11 +31,12 @@ interface Piece extends Stretch {
   photoIds?: string[];
 }
 
-/** Reads again the pieces that have changed. */
+/** Reads again the pieces that have changed, and says how many that was. */
 async function catchUp(
   copy: Map<string, Piece[]>,
   inOneMoment: InOneMoment,
-): Promise<void> {
+): Promise<number> {
+  let count = 0;
   for (const [table, known] of copy) {
     const isUnread = known.some(({ stamp }) => stamp === undefined);
     const stamps = isUnread
@@ -58,10 +60,12 @@ async function catchUp(
             ? rows.map((row): string => JSON.parse(row).id)
             : [];
         pieces.push({ ...stretch, rowCount: rows.length, line, photoIds });
+        count += 1;
       }
     }
     copy.set(table, pieces);
   }
+  return count;
 }
 
 /**
@@ -82,14 +86,16 @@ export async function backUpInPieces(
   );
   copy.delete(PHOTO_FILES);
   let isCurrent = false;
-  for (let round = 0; round < ROUNDS_BESIDE_OTHERS && !isCurrent; round++) {
+  for (let round = 0; !isCurrent; round++) {
     const writes = await readWriteCounter(db);
-    await catchUp(copy, async (work) => {
+    const count = await catchUp(copy, async (work) => {
       signal?.throwIfAborted();
       await letOthersIn();
       return driver.transaction('snapshot', work);
     });
     isCurrent = writes === (await readWriteCounter(db));
+    // A server that is never quiet still gets its backup, since more and more counts as short.
+    if (count <= PIECES_IN_A_SHORT_ROUND + round) break;
   }
   if (!isCurrent) {
     await driver.transaction('snapshot', (run) =>

@@ -1,12 +1,15 @@
 import {
   afterLeaving,
+  afterTakingBack,
   heldWhileUnplaced,
+  isStandingOrder,
   mergePersonInBill,
   peopleOnBill,
   phrase,
   RuleError,
 } from '@flatmate/core';
 import { booksOf } from '../ledger/bookkeeping.ts';
+import { noteOnClaim } from '../people/claim-notes.ts';
 import type { FlatChange } from '../write/flat-change.ts';
 import type { FlatHooks } from '../write/flat-hooks.ts';
 import { recordHold } from './holding.ts';
@@ -25,8 +28,24 @@ async function holdOrRelease(change: FlatChange): Promise<void> {
   }
 }
 
+async function noteOrders(
+  change: FlatChange,
+  { userId }: { userId: string },
+): Promise<void> {
+  const { claim } = change.members.find((each) => each.userId === userId) ?? {};
+  if (!claim) return;
+  const running = (await billsIn(change))
+    .filter((bill) => isStandingOrder(bill) && bill.status !== 'ended')
+    .map(({ id, status }) => [id, status]);
+  await noteOnClaim(change, userId, () => ({
+    orders: { ...claim.orders, ...Object.fromEntries(running) },
+  }));
+}
+
 /** What bills do when their flat changes. */
 export function followTheFlat(hooks: FlatHooks): void {
+  hooks.on('presenceChanged', noteOrders);
+  hooks.on('memberLeft', noteOrders);
   hooks.on('memberLeft', async (change, { userId }) => {
     for (const stored of await billsIn(change)) {
       if (!peopleOnBill(stored).includes(userId)) continue;
@@ -38,6 +57,16 @@ export function followTheFlat(hooks: FlatHooks): void {
     }
   });
 
+  hooks.on('claimTakenBack', async (change, claim) => {
+    for (const stored of await billsIn(change)) {
+      const bill = afterTakingBack(stored, claim, booksOf(change));
+      if (bill === stored) continue;
+      await bringUpToDate(
+        change,
+        await storeProgress(change, { bill, entries: [] }),
+      );
+    }
+  });
   for (const event of ['presenceChanged', 'roomsChanged'] as const) {
     hooks.on(event, async ({ lastSteps }) => {
       lastSteps.add(holdOrRelease).add(matchStandingOrders);

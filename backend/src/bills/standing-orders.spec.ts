@@ -116,6 +116,30 @@ describe('a standing order', () => {
     expect(await titlesFor(cleo)).toEqual([]);
   });
 
+  it.each([
+    ['two of three bills', 40_000, '€420.00'],
+    ['the rent, and something towards bills that vary', 34_500, '€320.00'],
+    ['a couple who say so afterwards', 60_000, '€640.00'],
+  ])(
+    'tells of a change to the rent when it pays for %s',
+    async (what, amountMinor, share) => {
+      const { members, ana, ben, cleo, path } = await flatWithRent();
+      await cleo.post('/bills', orderBody(cleo, ana, { amountMinor }));
+      for (const other of [30_000, 75_000]) {
+        await ana.post(
+          '/bills',
+          rentBody(ana, members, { amountMinor: other }),
+        );
+      }
+      if (what.includes('couple')) {
+        await cleo.patch(memberPath(cleo, cleo), { settlesWith: ben.id });
+      }
+      expect(await titlesFor(cleo)).toEqual([]);
+      await ana.patch(path, { amountMinor: 96_000 });
+      expect(await titlesFor(cleo)).toEqual([expect.stringContaining(share)]);
+    },
+  );
+
   it('tells its payer when someone moves in to share the rent', async () => {
     const { ana, ben } = await flatWithRent({
       everyone: true,

@@ -1,35 +1,62 @@
 import {
-  claimOpenUntil,
   inPlaceAgain,
   reviseInStep,
+  todaysIdOf,
+  turnsLapsingWith,
   withPlace,
+  withTurnsBack,
   type Chore,
+  type Claim,
+  type Household,
   type Places,
+  type Wheel,
 } from '@flatmate/core';
+import { noteOnClaim } from '../people/claim-notes.ts';
 import type { FlatChange } from '../write/flat-change.ts';
 import { ChoreBook } from './chore-book.ts';
 
-/** Notes where a leaver stood, in case their claim is taken back and the name lives here after all. */
-export async function keepPlaces(
-  change: FlatChange,
-  userId: string,
-  chores: Chore[],
-): Promise<void> {
-  const { claim } = change.member(userId);
-  if (!claim || !claimOpenUntil({ claim }, change.flat, change.today)) return;
+function placesOf(userId: string, wheels: Wheel[], chores: Chore[]): Places {
   const orders = [
-    ...change.flat.wheels.map(({ id, order }) => ({ id, order: order ?? [] })),
+    ...wheels.map(({ id, order }) => ({ id, order: order ?? [] })),
     ...chores.map(({ id, assignment, assigneeId, rotation }) => ({
       id,
       order: assignment === 'person' ? [assigneeId] : rotation,
     })),
   ];
-  const places = orders
-    .map(({ id, order }) => [id, order.indexOf(userId)] as const)
-    .filter(([, place]) => place >= 0);
-  await change.updateMember(userId, {
-    claim: { ...claim, places: Object.fromEntries(places) },
-  });
+  return Object.fromEntries(
+    orders
+      .map(({ id, order }) => [id, order.indexOf(userId)] as const)
+      .filter(([, place]) => place >= 0),
+  );
+}
+
+/** Notes where a leaver stood, in case their claim is taken back and the name lives here after all. */
+export function keepPlaces(
+  change: FlatChange,
+  userId: string,
+  chores: Chore[],
+): Promise<void> {
+  return noteOnClaim(change, userId, () => ({
+    places: placesOf(userId, change.flat.wheels, chores),
+    lapsedTurns: Object.fromEntries(
+      chores
+        .filter(({ turnBalances }) => turnBalances[userId])
+        .map((chore) => [chore.id, turnsLapsingWith(chore, userId)]),
+    ),
+  }));
+}
+
+async function revisePending(
+  change: FlatChange,
+  revise: (chore: Chore, household: Household) => Chore,
+): Promise<void> {
+  const book = new ChoreBook(change);
+  const stored = await book.listPending();
+  const { household } = book;
+  await book.saveChanged(
+    stored,
+    reviseInStep(stored, (chore) => revise(chore, household), household),
+  );
 }
 
 export async function restorePlaces(
@@ -42,19 +69,25 @@ export async function restorePlaces(
       order: wheel.order && withPlace(wheel.order, userId, places[wheel.id]),
     })),
   });
-  const book = new ChoreBook(change);
-  const stored = await book.listPending();
-  await book.saveChanged(
-    stored,
-    reviseInStep(
-      stored,
-      (chore) =>
-        inPlaceAgain(
-          chore,
-          { userId, place: places[chore.id] },
-          book.household,
-        ),
-      book.household,
+  await revisePending(change, (chore, household) =>
+    inPlaceAgain(chore, { userId, place: places[chore.id] }, household),
+  );
+}
+
+export async function restoreTurns(
+  change: FlatChange,
+  { nameId, lapsedTurns }: Claim,
+): Promise<void> {
+  if (!lapsedTurns || !change.activeMemberIds.includes(nameId)) return;
+  const members = change.members.filter(({ mergingInto }) => !mergingInto);
+  await revisePending(change, (chore, household) =>
+    withTurnsBack(
+      chore,
+      Object.entries(lapsedTurns[chore.id] ?? {}).map(([userId, turns]) => [
+        todaysIdOf(userId, members),
+        turns,
+      ]),
+      household,
     ),
   );
 }

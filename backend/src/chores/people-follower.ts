@@ -23,7 +23,7 @@ import {
 import type { FlatChange } from '../write/flat-change.ts';
 import { FlatHooks } from '../write/flat-hooks.ts';
 import { ChoreBook } from './chore-book.ts';
-import { keepPlaces, restorePlaces } from './kept-places.ts';
+import { keepPlaces, restorePlaces, restoreTurns } from './kept-places.ts';
 import { catchUpChores } from './missed-turns.ts';
 
 // These read chores as they were last written, since who had a turn before the change decides who inherits it.
@@ -125,6 +125,7 @@ export class PeopleFollower {
     hooks.on('memberLeft', dropLeaver);
     hooks.on('leavingUndone', restorePlaces);
     hooks.on('leavingUndone', followPresence);
+    hooks.on('claimTakenBack', restoreTurns);
     hooks.on('presenceChanged', followPresence);
     hooks.on('personMerged', followMerge);
     hooks.on('timeZoneChanged', moveReminders);

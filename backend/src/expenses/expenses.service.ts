@@ -32,7 +32,7 @@ import {
   strikeEntry,
 } from '../ledger/bookkeeping.ts';
 import { requireOpenBooks } from '../ledger/books.ts';
-import { reconsiderOffer } from '../offers/recounting.ts';
+import { reconsiderOffer, resplitRefunds } from '../offers/recounting.ts';
 import {
   confirmRefundSize,
   expenseToRefund,
@@ -155,6 +155,7 @@ export class ExpensesService {
         await confirmRefundSize(change, after);
       }
       await rewriteEntry(change, { before, after, confirmed });
+      await resplitRefunds(change, after, { confirmed });
       await reconsiderOffer(change, before);
       await createEditRecord(change.db, {
         expenseId: id,

@@ -26,7 +26,7 @@ interface Pair {
 }
 
 function requireMergeable(change: FlatChange, { from, into }: Pair): void {
-  const name = change.nameOf(from.userId);
+  const name = change.shownName(from.userId);
   const field = 'toUserId';
   if (!from.nameOnly) {
     throw new RuleError(
@@ -51,7 +51,7 @@ function requireMergeable(change: FlatChange, { from, into }: Pair): void {
       phrase(
         'mergeIntoLeaver',
         '{name} lives here, and {leaver} has left the flat',
-        { name, leaver: change.nameOf(into.userId) },
+        { name, leaver: change.shownName(into.userId) },
       ),
       { field },
     );

@@ -47,7 +47,7 @@ export function requireNotMerging(change: FlatChange, userId: string): void {
       phrase(
         'stillMerging',
         'The history of {name} is still being moved. Try again in a moment',
-        { name: change.nameOf(userId) },
+        { name: change.shownName(userId) },
       ),
     );
   }

@@ -57,8 +57,8 @@ export class OffersService {
     const offers: ResplitList['offers'] = [];
     if (page.length === 0) return { offers };
     const { counting } = await this.#read(flatId);
-    for await (const { expense } of standingsOf(db, page)) {
-      const offer = offerOn(expense, counting);
+    for await (const standing of standingsOf(db, page)) {
+      const offer = offerOn(standing, counting);
       if (offer) offers.push(offer);
     }
     return { offers };

@@ -1,6 +1,7 @@
 import {
   decidersFor,
   distinctNames,
+  offeredOnBalance,
   offeredTo,
   required,
   type FormerFlat,
@@ -23,6 +24,7 @@ export async function offeredToLeaver(
   const names = distinctNames(members);
   return {
     changeMinor,
+    isInPots: offeredOnBalance({ offered }, userId) === 0 || undefined,
     waitingFor: decidersFor(offered, userId, { members, adminId }).map((id) =>
       required(names.get(id)),
     ),

@@ -4,6 +4,7 @@ import {
   contentOf,
   isRecountable,
   outcomeOf,
+  refundsFollowing,
   required,
   weightsAwaited,
   withContent,
@@ -11,10 +12,11 @@ import {
   type DayCause,
   type Expense,
   type OfferRecord,
+  type Resplit,
   type Warrant,
 } from '@flatmate/core';
 import { holdForWeights } from '../bills/holding.ts';
-import { replaceEntries } from '../db/queries/entries.ts';
+import { listRefundsOf, replaceEntries } from '../db/queries/entries.ts';
 import { createEditRecords, replaceOffers } from '../db/queries/offers.ts';
 import {
   addRecounts,
@@ -25,7 +27,7 @@ import {
   type Reach,
   type Recount,
 } from '../db/queries/recounts.ts';
-import { moveLedger } from '../ledger/bookkeeping.ts';
+import { booksOf, confirmEntry, moveLedger } from '../ledger/bookkeeping.ts';
 import type { TimedJob } from '../timed-work/timed-work.ts';
 import type { FlatChange } from '../write/flat-change.ts';
 import { countingOf, inBatches, MOST_IN_BATCH } from './counting.ts';
@@ -33,15 +35,13 @@ import { countingOf, inBatches, MOST_IN_BATCH } from './counting.ts';
 /** More than these are told in one line of the activity. Each still has its own edit. */
 const MOST_TOLD_SINGLY = 5;
 
-interface Resplit {
-  before: Expense;
-  after: Expense;
+interface MadeResplit extends Resplit {
   editedBy: string;
   causes?: DayCause[];
 }
 
 /** What followed a change of days is nobody's own doing. */
-function tell(change: FlatChange, resplits: Resplit[]): void {
+function tell(change: FlatChange, resplits: MadeResplit[]): void {
   const count = resplits.length;
   const told = count > MOST_TOLD_SINGLY ? resplits.slice(0, 1) : resplits;
   for (const { before, after, editedBy, causes } of told) {
@@ -64,7 +64,7 @@ function tell(change: FlatChange, resplits: Resplit[]): void {
 
 async function storeResplits(
   change: FlatChange,
-  resplits: Resplit[],
+  resplits: MadeResplit[],
 ): Promise<void> {
   if (resplits.length === 0) return;
   const editedAt = change.now.toISOString();
@@ -81,7 +81,6 @@ async function storeResplits(
       after: contentOf(after),
     })),
   );
-  tell(change, resplits);
 }
 
 async function askForWeights(
@@ -101,7 +100,8 @@ async function countBatch(change: FlatChange, batch: Recount[]): Promise<void> {
   const { db, flat } = change;
   const counting = await countingOf(change);
   const standings = await listStandings(db, batch);
-  const resplits: Resplit[] = [];
+  const resplits: MadeResplit[] = [];
+  const refunds: MadeResplit[] = [];
   const offers = new Map<string, OfferRecord | null>();
   for (const standing of standings) {
     const { expense: before } = standing;
@@ -118,9 +118,13 @@ async function countBatch(change: FlatChange, batch: Recount[]): Promise<void> {
       editedBy,
       causes,
     });
+    refunds.push(
+      ...applied.refunds.map((each) => ({ ...each, editedBy, causes })),
+    );
   }
 
-  await storeResplits(change, resplits);
+  await storeResplits(change, [...resplits, ...refunds]);
+  tell(change, resplits);
   if (offers.size > 0) {
     await replaceOffers(db, { flatId: flat.id, offers });
     change.touch('ledger');
@@ -173,6 +177,22 @@ export async function reconsiderOffer(
   before: Expense,
 ): Promise<void> {
   if (isRecountable(before)) await recount(change, { expenseIds: [before.id] });
+}
+
+/** After an edit of their expense. */
+export async function resplitRefunds(
+  change: FlatChange,
+  expense: Expense,
+  { confirmed }: { confirmed: boolean },
+): Promise<void> {
+  const refunds = await listRefundsOf(change.db, [expense]);
+  const resplits = refundsFollowing(expense, refunds, booksOf(change));
+  if (!confirmed) for (const each of resplits) confirmEntry(change, each);
+  const editedBy = required(change.actorId);
+  await storeResplits(
+    change,
+    resplits.map((each) => ({ ...each, editedBy })),
+  );
 }
 
 export const recountingJob: TimedJob = {

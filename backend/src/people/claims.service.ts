@@ -6,6 +6,7 @@ import {
   findPerson,
   lastDayOf,
   LIMITS,
+  partnerOf,
   phrase,
   RuleError,
   withStayEnded,
@@ -45,7 +46,7 @@ function openClaimOf(change: FlatChange, claimer: Resident): Claim {
       phrase(
         'noOpenClaim',
         '{name} has no claim that can be taken back. One stands for good after {days} days',
-        { name: change.nameOf(userId), days: DAYS_TO_TAKE_BACK },
+        { name: change.shownName(userId), days: DAYS_TO_TAKE_BACK },
       ),
     );
   }
@@ -121,6 +122,8 @@ export class ClaimsService {
         nameId: name.userId,
         claimedAt: change.now.toISOString(),
         name: { status, stays: name.stays, absences, rooms, payTo },
+        partnerId:
+          partnerOf(name.userId, change.flat.ledger.couples) ?? undefined,
       },
     });
     await change.updateMember(name.userId, { stays });
@@ -212,7 +215,7 @@ export class ClaimsService {
     if (status === 'active' && removed) await changeInviteCode(change);
     const into = await change.addName({
       userId: nameId,
-      displayName: claimedNameOf(claimer) ?? ERASED_NAME,
+      displayName: claimedNameOf(claimer) ?? claim.keptName ?? ERASED_NAME,
       livesHere: false,
     });
     await change.updateMember(nameId, { ...name, leftAt });
@@ -239,5 +242,6 @@ export class ClaimsService {
         { userId: nameId, places },
       );
     }
+    await this.hooks.fire('claimTakenBack', change, claim);
   }
 }

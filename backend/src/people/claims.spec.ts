@@ -152,6 +152,88 @@ describe('a wrong claim', () => {
     ]);
   });
 
+  it('gives back what lapsed when the claimer left: turns owed, a partner, bills and standing orders', async () => {
+    const { flat, ana, ben, dan } = await withNames();
+    const monthly = { frequency: 'monthly', dueDay: '2027-01-10' };
+    const orderOf = (payer, amountMinor) => ({
+      ...paymentBody(payer, ana, amountMinor),
+      ...monthly,
+      kind: 'settlement',
+    });
+    await ana.patch(memberPath(ana, dan), { settlesWith: ben.id });
+    await ana.post('/bills', equalExpense([ana, dan], monthly));
+    await ana.post('/bills', orderOf(dan, 700));
+    const paused = await ana.post('/bills', orderOf(dan, 30));
+    await ana.post(`/bills/${paused.id}/pause`);
+    const bins = await ana.post('/chores', weeklyChore([dan, ana, ben]));
+    const hall = await ana.post('/chores', weeklyChore([dan, ana, ben]));
+    await ana.post('/wheels', { choreIds: [hall.id], order: hall.rotation });
+    for (const { id } of [bins, hall]) {
+      await ben.post(`/chores/${id}/complete`, { cover: true });
+    }
+    const eve = await claim(await server.signUp('Eve'), flat, dan);
+    await eve.post('/bills', orderOf(eve, 4_000));
+    await eve.leave();
+    await server.setTime('2027-01-10T10:00:00Z');
+    await takeBack(ana, eve);
+
+    const { chores, ledger, bills } = await ana.sync();
+    const owed = { [dan.id]: -1, [ben.id]: 1 };
+    expect(chores.map(({ turnBalances }) => turnBalances)).toEqual([
+      owed,
+      owed,
+    ]);
+    expect(ledger.couples).toEqual([[ben.id, dan.id]]);
+    expect(ledger.partings).toBeUndefined();
+    expect(bills.map(({ status }) => status)).toEqual([
+      'active',
+      'active',
+      'paused',
+      'ended',
+    ]);
+    expect(await netsOf(ana)).toEqual([-30_200, -30_000, 60_200]);
+    await expectSoundLedger(server, flat.id);
+  });
+
+  it('ends the couple and the standing order that the claimer began', async () => {
+    const { ana, ben, eve } = await wronglyClaimed();
+    await eve.patch(memberPath(eve, eve), { settlesWith: ben.id });
+    await eve.post('/bills', {
+      ...paymentBody(eve, ana, 4_000),
+      kind: 'settlement',
+      frequency: 'monthly',
+      dueDay: '2027-02-01',
+    });
+    await takeBack(eve, eve);
+    const { ledger, bills } = await ana.sync();
+    expect(ledger.couples).toBeUndefined();
+    expect(bills).toMatchObject([{ status: 'ended' }]);
+  });
+
+  it('keeps another’s name past the deletion of the account only until the claim stands', async () => {
+    const { flat, ana } = await withNames();
+    const name = await addName(ana, 'Zebedee');
+    const eve = await claim(await server.signUp('Eve'), flat, name);
+    await eve.delete('/me?confirm=true');
+    expect(JSON.stringify(await ana.sync())).not.toContain('Zebedee');
+    await server.setTime('2027-02-04T00:00:00Z');
+    expect(await dumpText(server.database)).not.toContain('Zebedee');
+  });
+
+  it('names a deleted account in the reader’s language when it is refused', async () => {
+    const { ana, ben } = await withNames();
+    await ben.delete('/me?confirm=true');
+    const path = `${memberPath(ana, ben)}/claim`;
+    const refusalIn = async (language) =>
+      (
+        await ana.send('DELETE', path, undefined, {
+          'accept-language': language,
+        })
+      ).body.message;
+    expect(await refusalIn('en')).toContain('Former flatmate');
+    expect(await refusalIn('de')).not.toContain('Former flatmate');
+  });
+
   it('takes a stake in a pot along, there and back', async () => {
     const { flat, ana, dan } = await withNames();
     const pot = await ana.post('/pots', { name: 'Kitty' });
@@ -213,6 +295,7 @@ describe('a wrong claim', () => {
         /Evangeline|Former flatmate/,
       );
       expect(await memberOf(ana, dan)).toMatchObject({
+        displayName: 'Dan',
         status: 'active',
         nameOnly: true,
       });

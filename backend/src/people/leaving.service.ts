@@ -66,7 +66,7 @@ function requireWarned(change: FlatChange, member: Resident): void {
       : phrase(
           'balanceOpen',
           "{name}'s balance is not settled. It stays in the flat's balances until it is.",
-          { name: change.nameOf(userId) },
+          { name: change.shownName(userId) },
         );
   askFirst(
     hasBalance(flat.ledger, userId) ? unsettled : null,
@@ -122,7 +122,7 @@ export class LeavingService {
         throw new RuleError(
           'missing',
           phrase('alreadyLeft', '{name} has already left', {
-            name: change.nameOf(userId),
+            name: change.shownName(userId),
           }),
         );
       }

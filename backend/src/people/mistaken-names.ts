@@ -21,7 +21,7 @@ export async function requireNoMoneyOn(
     phrase(
       'nameHasMoney',
       '{name} is in an entry, a bill, a named split or a sub-let. Merge the name or move it out instead',
-      { name: change.nameOf(userId) },
+      { name: change.shownName(userId) },
     ),
   );
 }

@@ -99,7 +99,7 @@ export class PeopleService {
           phrase(
             'adminOnlyDetails',
             "Only the admin can change {name}'s details",
-            { name: member.displayName },
+            { name: change.shownName(userId) },
           ),
         );
       }

@@ -16,6 +16,7 @@ import { Injectable } from '@nestjs/common';
 import { listBills } from '../db/queries/bills.ts';
 import { listResidents } from '../db/queries/memberships.ts';
 import { potIn } from '../ledger/books.ts';
+import { recount } from '../offers/recounting.ts';
 import { recordPayment, requireParty } from '../settlements/settlements.ts';
 import { SectionRegistry, type FlatView } from '../sync/section-registry.ts';
 import type { Caller } from '../write/caller.ts';
@@ -148,6 +149,8 @@ export class PotsService {
       if (!pot.isClosed) {
         storePot(change, { ...pot, isClosed: true });
         change.record({ kind: 'potClosed', name });
+        // Its entries can no longer change, so their offers go.
+        await recount(change, 'unsettled');
       }
       return describePot(flat.ledger, pot, members);
     });

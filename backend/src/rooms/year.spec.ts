@@ -1,10 +1,11 @@
-import { addDays, addMonths } from '@flatmate/core';
+import { addDays } from '@flatmate/core';
 import { expect, it } from 'vitest';
 import {
   expectSoundLedger,
   historyOf,
   ledgerOf,
 } from '../ledger/testing/ledger-calls.ts';
+import { diceOf, rentOnPaper } from '../ledger/testing/paper-books.ts';
 import {
   addRent,
   addRooms,
@@ -18,55 +19,6 @@ import { useServer } from '../testing/use-server.ts';
 const FIRST_DAY = '2027-01-01';
 const RENT = 140_000;
 const server = useServer({ now: `${FIRST_DAY}T10:00:00Z` });
-
-/** Whole numbers from `least` to `most`, the same ones for the same seed. */
-function diceOf(seed) {
-  let state = seed;
-  return (least, most) => {
-    state = (state * 48_271) % 2_147_483_647;
-    return least + (state % (most - least + 1));
-  };
-}
-
-function roomOn(person, day, people) {
-  const isLet = ({ subLet }) =>
-    subLet && subLet.from <= day && day <= subLet.to;
-  if (day < person.from || day > person.to || isLet(person)) return undefined;
-  const holder =
-    people.find((other) => isLet(other) && other.subLet.letTo === person.id) ??
-    person;
-  return holder.moves.findLast(({ from }) => from <= day)?.room;
-}
-
-/** The month's rent counted one day at a time, with none of the product's own rules. */
-function plainCount(firstDay, people) {
-  // Every sum of rents, times every number of people in a room, divides this.
-  const oneDay = 10_000n * 27_720n * 27_720n;
-  const owed = people.map(() => 0n);
-  for (
-    let day = firstDay;
-    day < addMonths(firstDay, 1);
-    day = addDays(day, 1)
-  ) {
-    const held = people.map((person) => roomOn(person, day, people));
-    const rents = [...new Set<any>(held.filter(Boolean))].reduce(
-      (sum, room) => sum + room.rentMinor,
-      0,
-    );
-    for (const [place, room] of held.entries()) {
-      if (!room) continue;
-      const sharing = held.filter((other) => other === room).length;
-      owed[place] +=
-        (oneDay * BigInt(room.rentMinor)) / BigInt(rents * sharing);
-    }
-  }
-  const whole = owed.reduce((sum, part) => sum + part);
-  const floors = owed.map((part) => Number((BigInt(RENT) * part) / whole));
-  let left = RENT - floors.reduce((sum, part) => sum + part);
-  return floors.map((part, place) =>
-    owed[place] > 0n && left-- > 0 ? part + 1 : part,
-  );
-}
 
 /** What can happen in a flat. Each is entered up to six weeks early or late, and noted in `people`. */
 function movesIn(admin, people, rooms, roll) {
@@ -198,7 +150,7 @@ it.each([20_271, 77_003, 912_559])(
       const stale = (await historyOf(admin))
         .map((entry) => [
           entry.date,
-          plainCount(entry.date, people),
+          rentOnPaper(RENT, entry.date, people),
           partsOf(entry, people),
         ])
         .filter(([, right, posted]) => String(right) !== String(posted));
@@ -217,7 +169,7 @@ it.each([20_271, 77_003, 912_559])(
     const entries = await historyOf(admin);
     expect(entries).toHaveLength(12);
     expect(entries.map((entry) => partsOf(entry, people))).toEqual(
-      entries.map(({ date }) => plainCount(date, people)),
+      entries.map(({ date }) => rentOnPaper(RENT, date, people)),
     );
     expect(offerCount).toBeGreaterThan(10);
     await expectSoundLedger(server, flat.id);

@@ -15,7 +15,7 @@ import { FlatHooks } from '../write/flat-hooks.ts';
 import { found } from '../write/refusals.ts';
 import { Writer } from '../write/writer.ts';
 import { recordPayment, requireParty, voidPayment } from './settlements.ts';
-import { part } from './settling-together.ts';
+import { part, restoreCouple } from './settling-together.ts';
 
 @Injectable()
 export class SettlementsService {
@@ -24,6 +24,9 @@ export class SettlementsService {
     hooks: FlatHooks,
   ) {
     hooks.on('memberLeft', async (change, { userId }) => part(change, userId));
+    hooks.on('claimTakenBack', async (change, claim) =>
+      restoreCouple(change, claim),
+    );
   }
 
   record(

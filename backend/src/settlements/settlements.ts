@@ -53,7 +53,7 @@ export function requireParty(change: FlatChange, payment: Ends): void {
       ? phrase(
           'notYourPotPayment',
           'Only {name} or the admin can record or void this payment',
-          { name: change.nameOf(potId === fromId ? toId : fromId) },
+          { name: change.shownName(potId === fromId ? toId : fromId) },
         )
       : phrase(
           'notYourPayment',
@@ -99,7 +99,7 @@ async function duplicateQuestion(
         'paymentAlreadyRecorded',
         '{name} already recorded this payment of {amount} {when}. Record it again only if it was paid twice.',
         {
-          name: change.nameOf(earlier.createdBy),
+          name: change.shownName(earlier.createdBy),
           amount,
           when: shown(
             dayAt(new Date(earlier.createdAt), flat.timeZone),

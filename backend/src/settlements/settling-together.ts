@@ -5,10 +5,13 @@ import {
   RuleError,
   settleApart,
   settleTogether,
+  todaysIdOf,
   withoutParting,
+  type Claim,
   type Couple,
   type MemberEdit,
 } from '@flatmate/core';
+import { matchStandingOrders } from '../bills/standing-orders.ts';
 import { joinOrderOf } from '../ledger/bookkeeping.ts';
 import type { FlatChange } from '../write/flat-change.ts';
 import { recordPayment } from './settlements.ts';
@@ -55,12 +58,16 @@ function pair(change: FlatChange, userIds: Couple): void {
       phrase(
         'alreadySettlesWith',
         '{name} already settles together with {partner}. End that first',
-        { name: change.nameOf(userId), partner: change.nameOf(partnerId) },
+        {
+          name: change.shownName(userId),
+          partner: change.shownName(partnerId),
+        },
       ),
       { field },
     );
   }
   change.setLedger(settleTogether(ledger, userIds, joinOrderOf(change)));
+  change.lastSteps.add(matchStandingOrders);
   change.record({ kind: 'settlingTogether', userIds });
   tellTheOther(change, 'settlingTogether', userIds);
 }
@@ -71,7 +78,24 @@ export function part(change: FlatChange, userId: string): void {
   const partnerId = partnerOf(userId, ledger.couples);
   if (!partnerId) return;
   change.setLedger(settleApart(ledger, userId, joinOrderOf(change)));
+  change.lastSteps.add(matchStandingOrders);
   tellTheOther(change, 'settlingApart', [userId, partnerId]);
+}
+
+/** A name settles as it did before a wrong claim, unless its partner has left or has another. */
+export function restoreCouple(
+  change: FlatChange,
+  { nameId, partnerId }: Claim,
+): void {
+  const formerId = partnerId && todaysIdOf(partnerId, change.members);
+  if (partnerOf(nameId, change.flat.ledger.couples) === formerId) return;
+  part(change, nameId);
+  const isFree = (userId: string): boolean =>
+    change.activeMemberIds.includes(userId) &&
+    !partnerOf(userId, change.flat.ledger.couples);
+  if (formerId && formerId !== nameId && [nameId, formerId].every(isFree)) {
+    pair(change, [nameId, formerId]);
+  }
 }
 
 async function answerParting(

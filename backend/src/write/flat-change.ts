@@ -8,6 +8,7 @@ import {
   phrase,
   required,
   RuleError,
+  shown,
   type ActivityEvent,
   type Day,
   type LedgerState,
@@ -130,11 +131,19 @@ export class FlatChange {
     return required(distinctNames(this.members).get(userId));
   }
 
+  /** The same for a refusal, whose reader's language is not known yet. */
+  shownName(userId: string): ReturnType<typeof shown> {
+    const members = [...this.members];
+    return shown(this.nameOf(userId), () =>
+      required(distinctNames(members).get(userId)),
+    );
+  }
+
   activeMember(userId: string, field?: string): Resident {
     const member = this.member(userId, field);
     if (member.status !== 'active') {
       const message = phrase('hasLeft', '{name} has left the flat', {
-        name: this.nameOf(userId),
+        name: this.shownName(userId),
       });
       throw new RuleError('invalid', message, { field });
     }
@@ -145,7 +154,7 @@ export class FlatChange {
     const member = this.activeMember(userId, field);
     if (!member.hasAccount) {
       const message = phrase('hasNoAccount', '{name} has no account yet', {
-        name: this.nameOf(userId),
+        name: this.shownName(userId),
       });
       throw new RuleError('invalid', message, { field });
     }

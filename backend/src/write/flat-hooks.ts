@@ -1,4 +1,4 @@
-import type { Places } from '@flatmate/core';
+import type { Claim, Places } from '@flatmate/core';
 import { Injectable } from '@nestjs/common';
 import type { FlatChange } from './flat-change.ts';
 
@@ -7,6 +7,8 @@ interface FlatEvents {
   memberLeft: { userId: string };
   /** A name lives here again, because whoever left under it had claimed it wrongly. */
   leavingUndone: { userId: string; places: Places };
+  /** The name has its days and its places again. */
+  claimTakenBack: Claim;
   /** The member already has their new stays, absences or room. Joining and leaving count too. */
   presenceChanged: { userId: string };
   /** A claim, a merge, or a claim taken back. Both are still members; `fromId` is about to go, so nothing may keep it. */
@@ -34,6 +36,7 @@ export class FlatHooks {
   readonly #handlers: { [Name in keyof FlatEvents]: Handler<Name>[] } = {
     memberLeft: [],
     leavingUndone: [],
+    claimTakenBack: [],
     presenceChanged: [],
     personMerged: [],
     itemsExpensed: [],

@@ -1,4 +1,11 @@
-import { phrase, RuleError, type Phrase } from '@flatmate/core';
+import {
+  FORMER_FLATMATE,
+  phrase,
+  RuleError,
+  shown,
+  t,
+  type Phrase,
+} from '@flatmate/core';
 import type { Resident } from '../db/queries/memberships.ts';
 import type { Caller } from './caller.ts';
 import { NOT_FOUND } from './not-found.ts';
@@ -53,7 +60,10 @@ export function requireAdmin(
   }
 }
 
-const OWN_SAY = {
+const OWN_SAY: Record<
+  'absences' | 'payTo',
+  (name: ReturnType<typeof shown>) => [Phrase, Phrase]
+> = {
   absences: (name) => [
     phrase('notYourAbsences', 'Only {name} can change their absences', {
       name,
@@ -72,7 +82,7 @@ const OWN_SAY = {
       { name },
     ),
   ],
-} satisfies Record<string, (name: string) => [Phrase, Phrase]>;
+};
 
 /** Some things only a member says of themselves, or the admin of someone without an account. */
 export function requireOwnSay(
@@ -81,7 +91,11 @@ export function requireOwnSay(
   { member, what }: { member: Resident; what: keyof typeof OWN_SAY },
 ): void {
   if (member.userId === caller.userId) return;
-  const [onlyThey, onlyAdmin] = OWN_SAY[what](member.displayName);
+  const [onlyThey, onlyAdmin] = OWN_SAY[what](
+    shown(member.displayName, (name) =>
+      member.accountDeleted ? t(FORMER_FLATMATE) : name,
+    ),
+  );
   if (member.hasAccount) throw new RuleError('forbidden', onlyThey);
   requireAdmin({ flat }, caller, onlyAdmin);
 }

@@ -9,6 +9,7 @@ import type {
 import type { Participant } from '../contract/costs.ts';
 import { LIMITS } from '../contract/limits.ts';
 import { msg, phrase } from '../language/index.ts';
+import type { Claim } from '../people/claims.ts';
 import { RuleError } from '../rule-error.ts';
 import {
   billCostFrom,
@@ -285,6 +286,30 @@ export function afterLeaving<Bill extends BillTerms>(bill: Bill): Bill {
   return isStandingOrder(bill)
     ? { ...bill, status: 'ended', review: null }
     : holdForReview(bill, 'left');
+}
+
+/** What the claimer's leaving stopped runs again. A standing order that they set up for themselves is not the name's, and ends. */
+export function afterTakingBack(
+  bill: RecurringBill,
+  { nameId, claimedAt, orders = {} }: Claim,
+  books: Books,
+): RecurringBill {
+  if (!peopleOnBill(bill).includes(nameId)) return bill;
+  const isClaimers = bill.createdBy === nameId && bill.createdAt >= claimedAt;
+  if (isStandingOrder(bill) && isClaimers) return afterLeaving(bill);
+  if (namesSomeoneGone(bill, books)) return bill;
+  if (bill.review?.reason === 'left') {
+    const hasLeaver = books.people.some(
+      ({ userId, status }) =>
+        status === 'left' && peopleOnBill(bill).includes(userId),
+    );
+    const status = staysPaused(bill) ? 'paused' : 'active';
+    return hasLeaver ? bill : { ...bill, status, review: null };
+  }
+  const status = orders[bill.id];
+  return status && bill.status === 'ended'
+    ? endIfOver({ ...bill, status })
+    : bill;
 }
 
 /** Whether a newcomer would pay no part of this bill as it stands. */

@@ -8,8 +8,8 @@ import { sumOf } from '../sum.ts';
 import { expenseOfBill } from './bill-cost.ts';
 import { isStandingOrder, type StandingOrder } from './standing-orders.ts';
 
-/** People round their standing orders, so one that is this close to a share is taken to pay it. */
-const NEAR_ENOUGH = 0.1;
+/** People round their standing orders, so one is taken to pay a share of up to this much more. */
+const MOST_ROUNDED_OFF = 0.1;
 
 type Order = Pick<
   StandingOrder,
@@ -63,13 +63,17 @@ function billsOfReceiver(
   );
 }
 
+/** The values that `isJoint` can have. */
+function waysToPay({ fromId }: Order, { couples }: BillsOfFlat): boolean[] {
+  return sideOf(fromId, couples).length > 1 ? [false, true] : [false];
+}
+
 /** What an order could be meant to pay: the payer's next share of all the receiver's bills, or of one; alone, or with a partner's. */
 export function sharesToPay(order: Order, flat: BillsOfFlat): Due[] {
   const bills = billsOfReceiver(order, flat);
-  const hasPartner = sideOf(order.fromId, flat.couples).length > 1;
   const choices =
     bills.length > 1 ? [bills, ...bills.map((bill) => [bill])] : [bills];
-  return (hasPartner ? [false, true] : [false])
+  return waysToPay(order, flat)
     .flatMap((isJoint) =>
       choices.flatMap((paid) => dueFor(order, { paid, isJoint }, flat) ?? []),
     )
@@ -103,28 +107,73 @@ export function suggestStandingOrder(
     .sort((a, b) => b.amountMinor - a.amountMinor)[0];
 }
 
-/** The share that an order pays, as it now stands. Which one that is, is read from its amount once and then kept. */
+const gapBetween = ({ amountMinor }: StandingOrder, due: Due): number =>
+  Math.abs(due.shareMinor - amountMinor);
+
+/**
+ * What an order's amount pays for: of the shares that it is enough for, the nearest. That may be several bills, taken
+ * largest first. What is left over may be for something else, such as bills that vary.
+ */
+function shareCoveredBy(
+  order: StandingOrder,
+  flat: BillsOfFlat,
+): Due | undefined {
+  const isCovered = (due: Due | null): due is Due =>
+    due !== null &&
+    due.shareMinor > 0 &&
+    due.shareMinor <= order.amountMinor * (1 + MOST_ROUNDED_OFF);
+  const largestFirst = (isJoint: boolean): Due | null =>
+    billsOfReceiver(order, flat)
+      .map((bill) => dueFor(order, { paid: [bill], isJoint }, flat))
+      .filter(isCovered)
+      .sort((a, b) => b.shareMinor - a.shareMinor)
+      .reduce<Due | null>((taken, due) => {
+        if (!taken) return due;
+        const both = {
+          isJoint,
+          billIds: [...taken.billIds, ...due.billIds],
+          from: taken.from < due.from ? taken.from : due.from,
+          shareMinor: taken.shareMinor + due.shareMinor,
+        };
+        const isNearer = gapBetween(order, both) < gapBetween(order, taken);
+        return isNearer && isCovered(both) ? both : taken;
+      }, null);
+  return [
+    ...sharesToPay(order, flat),
+    ...waysToPay(order, flat).map(largestFirst),
+  ]
+    .filter(isCovered)
+    .sort((a, b) => gapBetween(order, a) - gapBetween(order, b))[0];
+}
+
+/** The share that an order pays, as it now stands. Which one that is, is read from its amount, and kept once it has moved. */
 export function paidShareOf(
   order: StandingOrder,
   flat: BillsOfFlat,
 ): PaidShare | undefined {
-  const { paysFor, amountMinor } = order;
+  const { paysFor } = order;
+  if (!paysFor) return agreedOn(shareCoveredBy(order, flat));
+
   const paid = billsOfReceiver(order, flat).filter(({ id }) =>
-    paysFor?.billIds.includes(id),
-  );
-  if (paysFor && paid.length > 0) {
-    return { ...paysFor, ...dueFor(order, { ...paysFor, paid }, flat) };
-  }
-  const distance = ({ shareMinor }: Due): number =>
-    Math.abs(shareMinor - amountMinor);
-  const [nearest] = sharesToPay(order, flat).sort(
-    (a, b) => distance(a) - distance(b),
+    paysFor.billIds.includes(id),
   );
   // Its bills were stopped, and perhaps others took their place.
-  if (paysFor) return { ...paysFor, shareMinor: 0, ...nearest };
-  return nearest && distance(nearest) <= amountMinor * NEAR_ENOUGH
-    ? { ...nearest, agreedMinor: nearest.shareMinor }
-    : undefined;
+  if (paid.length === 0) {
+    const [nearest] = sharesToPay(order, flat).sort(
+      (a, b) => gapBetween(order, a) - gapBetween(order, b),
+    );
+    return { ...paysFor, shareMinor: 0, ...nearest };
+  }
+  const share = { ...paysFor, ...dueFor(order, { ...paysFor, paid }, flat) };
+  const gap = gapBetween(order, share);
+  if (gap === 0 || share.shareMinor !== share.agreedMinor) return share;
+  // A bill that was entered later, or a partner, may explain the rest of it.
+  const better = shareCoveredBy(order, flat);
+  return better && gapBetween(order, better) < gap ? agreedOn(better) : share;
+}
+
+function agreedOn(due: Due | undefined): PaidShare | undefined {
+  return due && { ...due, agreedMinor: due.shareMinor };
 }
 
 /** The share that a standing order was set up for, if it has since moved away from what the order pays. */

@@ -1,4 +1,5 @@
-import type { Chore } from '../contract/chores.ts';
+import type { Chore, TurnBalances } from '../contract/chores.ts';
+import { balancesWithin, withoutZeros } from './balances.ts';
 import type { Household } from './household.ts';
 import { reorder } from './order.ts';
 import { changeChore } from './settling.ts';
@@ -27,4 +28,36 @@ export function inPlaceAgain(
   return isUnassigned
     ? changeChore(chore, { assigneeId: userId }, household)
     : chore;
+}
+
+/** What someone's leaving takes from each turn balance of a chore. */
+export function turnsLapsingWith(
+  { rotation, turnBalances }: Chore,
+  userId: string,
+): TurnBalances {
+  const kept = balancesWithin(
+    turnBalances,
+    rotation.filter((id) => id !== userId),
+  );
+  return withoutZeros(
+    Object.fromEntries(
+      Object.entries(turnBalances).map(([id, turns]) => [
+        id,
+        turns - (kept[id] ?? 0),
+      ]),
+    ),
+  );
+}
+
+export function withTurnsBack(
+  chore: Chore,
+  lapsed: [userId: string, turns: number][],
+  household: Household,
+): Chore {
+  if (lapsed.length === 0) return chore;
+  const sums = { ...chore.turnBalances };
+  for (const [userId, turns] of lapsed)
+    sums[userId] = (sums[userId] ?? 0) + turns;
+  const turnBalances = balancesWithin(sums, chore.rotation);
+  return changeChore(chore, { turnBalances }, household);
 }

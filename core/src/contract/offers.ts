@@ -5,10 +5,19 @@ import { expenseSchema } from './entries.ts';
 import { expenseEditSchema } from './expenses.ts';
 import { idField } from './fields.ts';
 
+const differenceSchema = z.object({
+  userId: idField,
+  /** How much more they would bear; negative for less. */
+  changeMinor: z.int(),
+});
+export type Difference = z.infer<typeof differenceSchema>;
+
 const resplitOfferSchema = z.object({
   expense: expenseSchema,
   /** What it would come to by today's stays, rooms and absences. */
   shares: z.array(shareSchema),
+  /** Less what changes in its refunds, which follow it. */
+  differences: z.array(differenceSchema),
   /** The same as an edit, for `PATCH /expenses/{id}`. */
   edit: expenseEditSchema,
 });
@@ -23,15 +32,11 @@ export type ResplitList = z.infer<typeof resplitListSchema>;
 export const offersQuerySchema = z.object({ expenseId: idField.optional() });
 export type OffersQuery = z.infer<typeof offersQuerySchema>;
 
-const differenceSchema = z.object({
-  userId: idField,
-  /** How much more they would bear; negative for less. */
-  changeMinor: z.int(),
+/** Someone's difference over the offers on one creator's entries, in one set of books. */
+export const offeredSchema = differenceSchema.extend({
+  createdBy: idField,
+  potId: idField.optional(),
 });
-export type Difference = z.infer<typeof differenceSchema>;
-
-/** Someone's difference over the offers on one creator's entries. */
-export const offeredSchema = differenceSchema.extend({ createdBy: idField });
 export type Offered = z.infer<typeof offeredSchema>;
 
 export const offerDecisionSchema = z.object({

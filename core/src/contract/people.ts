@@ -179,7 +179,11 @@ export const formerFlatSchema = z.object({
   claimedName: z.string().optional(),
   /** Their part of the offers to re-split, and the names of those who decide them. */
   offered: ownChangeSchema
-    .extend({ waitingFor: z.array(z.string()) })
+    .extend({
+      waitingFor: z.array(z.string()),
+      /** True when it is only their stakes that would change. */
+      isInPots: z.boolean().optional(),
+    })
     .optional(),
 });
 export type FormerFlat = z.infer<typeof formerFlatSchema>;

@@ -34,10 +34,10 @@ export function shownPeople(
   userIds: string[],
   { people }: Books,
 ): ReturnType<typeof shown> {
-  const names = distinctNames(people);
-  return shown(userIds, (ids) =>
-    listInWords(ids.map((id) => required(names.get(id)))),
-  );
+  return shown(userIds, (ids) => {
+    const names = distinctNames(people);
+    return listInWords(ids.map((id) => required(names.get(id))));
+  });
 }
 
 export function findPerson<Known extends Person>(

@@ -13,21 +13,37 @@ import { residentsOf } from './residents.ts';
 import {
   checkOneWayToShare,
   SHARING_RULES,
+  type Sharing,
   type SharingInput,
 } from './sharers.ts';
 
-/** What the shares depend on, apart from the days, whatever order the people are in. */
-function basisOf(input: CostInput): object {
-  const { amountMinor, splitMethod, participants = [], items = [] } = input;
+/** Whatever order the people are in. */
+function splitOf(input: CostInput): object {
+  const { splitMethod, participants = [] } = input;
   return {
-    amountMinor,
     splitMethod,
     rules: [!!input.byRoom, !!input.byItems],
     weightDecimals: (splitMethod === 'shares' && input.weightDecimals) || 0,
     participants: readByMethod(participants, splitMethod).sort((a, b) =>
       a.userId < b.userId ? -1 : 1,
     ),
+  };
+}
+
+function amountsOf({ amountMinor, items = [] }: CostInput): object {
+  return {
+    amountMinor,
     items: items.map((item) => [item.amountMinor, [...item.userIds].sort()]),
+  };
+}
+
+function daysAsPosted(cost: Cost, input: CostInput): Sharing | undefined {
+  const { splitMethod, weightDecimals, participants, period } = cost;
+  const { byRoom, rooms } = cost;
+  if (!period || !participants) return undefined;
+  return {
+    ...{ splitMethod, weightDecimals, participants, period, byRoom, rooms },
+    everyone: input.everyone || undefined,
   };
 }
 
@@ -92,7 +108,7 @@ function withSameShares(cost: Cost, input: CostInput, naming: Naming): Cost {
 }
 
 /**
- * The stored shares stay, unless the amount or the split changed, the edit names the period or a rule, or an entry for
+ * The days stay as they were posted, unless the split changed, the edit names the period or a rule, or an entry for
  * everyone moves to a date with other residents. Leavers whom the expense already names may stay in it.
  */
 export function editExpense(
@@ -120,7 +136,8 @@ export function editExpense(
       !dequal(residentsOf(dated, people), residentsOf(expense, people)));
   const contentWith = (cost: Cost): ExpenseContent =>
     withoutUnused({ kind, date, refundOf, ...cost });
-  if (!countsAfresh && dequal(basisOf(input), basisOf(stored))) {
+  const keepsDays = !countsAfresh && dequal(splitOf(input), splitOf(stored));
+  if (keepsDays && dequal(amountsOf(input), amountsOf(stored))) {
     return contentWith(
       withSameShares(expense, input, { ...books, allowedLeavers }),
     );
@@ -135,6 +152,7 @@ export function editExpense(
       { ...input, date: countsAfresh ? date : undefined },
       asPosted,
       allowedLeavers,
+      keepsDays ? daysAsPosted(expense, input) : undefined,
     ),
   );
   const choosesSplit =

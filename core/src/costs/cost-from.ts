@@ -20,7 +20,7 @@ import {
 import { payerFields, withoutUnused } from './cost.ts';
 import { periodProblem } from './period.ts';
 import { plainFieldsOf } from './plain-fields.ts';
-import { refuseNegativeShares, sharingFrom } from './sharers.ts';
+import { refuseNegativeShares, sharingFrom, type Sharing } from './sharers.ts';
 import { restOf, sharesOf } from './split.ts';
 import { mismatchOf } from './unassigned.ts';
 
@@ -133,11 +133,15 @@ export function outlayFrom(
   };
 }
 
-/** Checks a request and works out its shares. The server decides with this, and the form previews with it. */
+/**
+ * Checks a request and works out its shares. The server decides with this, and the form previews with it. With `kept`,
+ * the people and their days are not counted again.
+ */
 export function costFrom(
   input: CostInput & { date?: Day },
   books: Books,
   allowedLeavers: string[] = [],
+  kept?: Sharing,
 ): Cost {
   const { amountMinor } = input;
   const naming = { ...books, allowedLeavers };
@@ -147,7 +151,7 @@ export function costFrom(
 
   const outlay = outlayFrom(input, naming);
   const items = itemsFrom(input, naming);
-  const sharing = sharingFrom({ ...input, items, period }, naming);
+  const sharing = kept ?? sharingFrom({ ...input, items, period }, naming);
   const shares = sharesOf(
     { ...sharing, amountMinor, items },
     everybodyIn(books),

@@ -75,7 +75,7 @@ export function withSplitChecked(
 }
 
 /** Back to those who shared an expense, in proportion to their shares. */
-function splitOfRefund({ shares }: Cost, { format }: Books): SplitInput {
+export function splitOfRefund({ shares }: Cost, { format }: Books): SplitInput {
   return {
     splitMethod: 'shares',
     weightDecimals: format.decimals,

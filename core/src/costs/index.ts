@@ -11,6 +11,7 @@ export * from './merge-person.ts';
 export * from './period.ts';
 export * from './plain-fields.ts';
 export * from './recount.ts';
+export * from './refunds.ts';
 export * from './residents.ts';
 export * from './sharers.ts';
 export * from './split.ts';

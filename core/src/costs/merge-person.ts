@@ -56,7 +56,7 @@ function renamedItem(item: CostItem, merge: PersonMerge): CostItem {
 
 /** The split to offer in place of the exact amounts, with the two counted once. */
 function splitToOffer(cost: Cost, merge: PersonMerge): Cost['sharedAs'] {
-  if (cost.splitMethod === 'exact' || cost.byItems || 'refundOf' in cost) {
+  if (cost.splitMethod === 'exact' || cost.byItems) {
     return undefined;
   }
   const { splitMethod, weightDecimals, everyone, byRoom, rooms, items } = cost;

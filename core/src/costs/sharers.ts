@@ -32,7 +32,7 @@ export type SharingInput = Pick<
   (typeof SHARING_RULES)[number] | keyof SplitInput
 >;
 
-type Sharing = Pick<
+export type Sharing = Pick<
   Cost,
   | (typeof SHARING_RULES)[number]
   | 'splitMethod'

@@ -79,11 +79,7 @@ export function postToAccounts(
     account.remainderMinor += times * required(remainders[place]);
   });
   for (const { fromId, toId, amountMinor } of debtsIn(entry)) {
-    addDebt(
-      accountOf(fromId),
-      accountOf(toId),
-      times * amountMinor,
-    );
+    addDebt(accountOf(fromId), accountOf(toId), times * amountMinor);
   }
 }
 

@@ -1,5 +1,7 @@
+import type { Ledger } from '../contract/ledger.ts';
 import type { Difference, Offered } from '../contract/offers.ts';
 import type { Member } from '../contract/people.ts';
+import { sideOf } from '../ledger/couples.ts';
 import { sumOf } from '../sum.ts';
 
 /** One for each person whose differences do not cancel out. */
@@ -30,6 +32,15 @@ export function offeredTo(
       line.userId === userId ? line.changeMinor : 0,
     ),
   );
+}
+
+/** The same for what they have to settle: with their partner's part, and without the pots'. */
+export function offeredOnBalance(
+  { offered = [], couples }: Pick<Ledger, 'offered' | 'couples'>,
+  userId: string,
+): number {
+  const ofFlat = offered.filter(({ potId }) => !potId);
+  return sumOf(sideOf(userId, couples).map((id) => offeredTo(ofFlat, id)));
 }
 
 interface Deciders {

@@ -11,6 +11,11 @@ import {
   withoutUnused,
 } from '../costs/cost.ts';
 import { recountExpense } from '../costs/recount.ts';
+import {
+  goesBackAsShared,
+  refundsFollowing,
+  type Resplit,
+} from '../costs/refunds.ts';
 import { residentsOf } from '../costs/residents.ts';
 import { peopleToHouse } from '../rooms/occupancy.ts';
 import { RuleError } from '../rule-error.ts';
@@ -26,9 +31,17 @@ export interface Counting {
   closedPotIds: string[];
 }
 
+export interface Refunded {
+  expense: Expense;
+  /** Those that were made from it. */
+  refunds: Expense[];
+}
+
 /** An entry as it would be split today, when that moves a share. */
 export interface FreshCount {
   content: ExpenseContent;
+  refunds: Resplit[];
+  /** Those of its refunds included. */
   differences: Difference[];
   /** False when it rests on something that nobody has said. */
   isCertain: boolean;
@@ -37,7 +50,7 @@ export interface FreshCount {
 export function shareDifferences({
   expense,
   shares,
-}: Omit<ResplitOffer, 'edit'>): Difference[] {
+}: Pick<ResplitOffer, 'expense' | 'shares'>): Difference[] {
   const signed = (list: Share[], sign: number): Difference[] =>
     list.map(({ userId, shareMinor }) => ({
       userId,
@@ -106,7 +119,7 @@ function withoutWeights(expense: Expense, bill?: RecurringBill): Expense {
 }
 
 export function freshCountOf(
-  expense: Expense,
+  { expense, refunds }: Refunded,
   counting: Counting,
 ): FreshCount | null {
   const { books, rosters, closedPotIds } = counting;
@@ -115,6 +128,7 @@ export function freshCountOf(
   if (
     deletedAt ||
     shared.splitMethod === 'exact' ||
+    (goesBackAsShared(expense) && !period) ||
     closedPotIds.includes(potId)
   ) {
     return null;
@@ -135,13 +149,22 @@ export function freshCountOf(
       ? withoutWeights(shared, runningBillOf(expense, counting))
       : shared;
     const content = recountExpense(counted, books, { joiners });
-    const differences = shareDifferences({ expense, shares: content.shares });
-    if (differences.length === 0) return null;
+    const own = shareDifferences({ expense, shares: content.shares });
+    if (own.length === 0) return null;
+    const following = refundsFollowing(content, refunds, books);
+    const ofRefunds = following.flatMap(({ before, after }) =>
+      shareDifferences({ expense: before, shares: after.shares }),
+    );
     const lacksRooms =
       period &&
       content.byRoom &&
       peopleToHouse({ ...books, rooms: content.rooms }, period).length > 0;
-    return { content, differences, isCertain: !lacksWeights && !lacksRooms };
+    return {
+      content,
+      refunds: following,
+      differences: sumDifferences([...own, ...ofRefunds]),
+      isCertain: !lacksWeights && !lacksRooms,
+    };
   } catch (error) {
     // Nobody has a day in it any more, so there is nothing to offer.
     if (error instanceof RuleError) return null;
@@ -167,11 +190,17 @@ function editTo(content: ExpenseContent): ExpenseEdit {
 }
 
 export function offerOn(
-  expense: Expense,
+  entry: Refunded,
   counting: Counting,
 ): ResplitOffer | null {
-  const { content } = freshCountOf(expense, counting) ?? {};
-  return content
-    ? { expense, shares: content.shares, edit: editTo(content) }
-    : null;
+  const count = freshCountOf(entry, counting);
+  if (!count) return null;
+  const { content, differences } = count;
+  const { expense } = entry;
+  return {
+    expense,
+    shares: content.shares,
+    differences,
+    edit: editTo(content),
+  };
 }

@@ -1,9 +1,13 @@
 import { dequal } from 'dequal/lite';
-import type { Expense } from '../contract/entries.ts';
 import type { Difference } from '../contract/offers.ts';
 import { findPerson } from '../costs/books.ts';
 import type { Following } from './day-change.ts';
-import { freshCountOf, type Counting, type FreshCount } from './fresh-count.ts';
+import {
+  freshCountOf,
+  type Counting,
+  type FreshCount,
+  type Refunded,
+} from './fresh-count.ts';
 
 export interface OfferRecord {
   /** The amounts that the entry would come to. A declined offer is made again only when they change. */
@@ -12,8 +16,7 @@ export interface OfferRecord {
   isDeclined: boolean;
 }
 
-export interface Standing {
-  expense: Expense;
+export interface Standing extends Refunded {
   offer: OfferRecord | null;
 }
 
@@ -30,11 +33,11 @@ const amountsIn = (shares: number[]): number[] =>
 
 /** What becomes of an entry that is counted afresh. */
 export function outcomeOf(
-  { expense, offer }: Standing,
+  { offer, ...entry }: Standing,
   counting: Counting,
   warrant: Warrant,
 ): Outcome {
-  const count = freshCountOf(expense, counting);
+  const count = freshCountOf(entry, counting);
   if (!count) {
     // The refusal is remembered, so that the entry is only ever offered again.
     return {

@@ -1,9 +1,12 @@
 import { addDays, type Day } from '../calendar/day.ts';
 import { dayAt } from '../calendar/zone.ts';
+import type { RecurringBill } from '../contract/bills.ts';
+import type { TurnBalances } from '../contract/chores.ts';
 import type { Member } from '../contract/people.ts';
+import { readingOf } from './names.ts';
 
 export const DAYS_TO_TAKE_BACK = 30;
-/** Stands in, for the admin to correct, where a claimed name went with its claimer's account. */
+/** Stands in, for the admin to correct, where a claimed name read like its claimer's own, and went with their account. */
 export const ERASED_NAME = '?';
 
 /** An id that once stood for a member: a name that they claimed or were merged with, or someone who wrongly claimed them. */
@@ -22,8 +25,16 @@ export interface Claim {
   claimedAt: string;
   /** What the name gets back. */
   name: Pick<Member, 'status' | 'stays' | 'absences' | 'rooms' | 'payTo'>;
-  /** Once the claimer has left. */
+  /** Whom the name settled together with. */
+  partnerId?: string;
+  /** The status of each standing order, by its id, before the claimer's last day could end it. */
+  orders?: Record<string, RecurringBill['status']>;
+  /** Only from the deletion of the claimer's account until the claim stands, and never shown. */
+  keptName?: string;
+  /** This and the next are what went when the claimer left. */
   places?: Places;
+  /** By chore. */
+  lapsedTurns?: Record<string, TurnBalances>;
 }
 
 /** The last day on which a claim can be taken back. Null when that has passed, or there is no claim. */
@@ -47,4 +58,26 @@ export function claimedNameOf(member: {
     formerSelves.find(({ userId }) => userId === claim?.nameId)?.displayName ??
     null
   );
+}
+
+/** The name that someone claimed, if it may well be another person's and so must outlast their account. */
+export function claimedNameOfAnother(
+  member: Parameters<typeof claimedNameOf>[0] & { displayName: string },
+): string | undefined {
+  const name = claimedNameOf(member) ?? '';
+  const [claimed, own] = [readingOf(name), readingOf(member.displayName)];
+  return own.includes(claimed) || claimed.includes(own) ? undefined : name;
+}
+
+/** The id that someone goes by after any claims and merges. */
+export function todaysIdOf(
+  userId: string,
+  members: readonly { userId: string; formerSelves: FormerSelf[] }[],
+): string {
+  const member =
+    members.find((known) => known.userId === userId) ??
+    members.find(({ formerSelves }) =>
+      formerSelves.some((self) => self.userId === userId),
+    );
+  return member?.userId ?? userId;
 }

@@ -1,5 +1,5 @@
 import {
-  offeredTo,
+  offeredOnBalance,
   type DayPreview,
   type OfferDecision,
   type PlannedDays,
@@ -10,9 +10,9 @@ import { request } from '../session/request';
 import { useSnapshot } from './flat';
 import { useWrite, type Write } from './write';
 
-/** How much more someone would bear if every offer were applied. */
+/** How much more someone would owe if every offer were applied. */
 export function useOffered(userId: string): number {
-  return useSnapshot(({ ledger }) => offeredTo(ledger.offered, userId));
+  return useSnapshot(({ ledger }) => offeredOnBalance(ledger, userId));
 }
 
 /** All of them, or one entry's. */

@@ -1,4 +1,4 @@
-import type { EditRecord, Entry } from '@flatmate/core';
+import type { EditRecord, Entry, Expense } from '@flatmate/core';
 import { eq, getTableColumns, inArray, sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { Db } from '../database.ts';
@@ -93,6 +93,16 @@ export async function findEntry(
   const [row] = await entryById(db, { id });
   if (row?.flatId !== flat.id) return undefined;
   return isPublished(row, flat) ? entryOf(row) : undefined;
+}
+
+export async function listRefundsOf(
+  db: Db,
+  expenses: Expense[],
+): Promise<Expense[]> {
+  const ids = expenses.flatMap(({ refundIds = [] }) => refundIds);
+  if (ids.length === 0) return [];
+  const rows = await db.select().from(entries).where(inArray(entries.id, ids));
+  return rows.map((row) => entryOf(row) as Expense);
 }
 
 export async function createEditRecord(

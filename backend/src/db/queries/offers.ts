@@ -7,7 +7,7 @@ import { resplitOffers } from '../schema/offers.ts';
 import { bytesOfEntry, type Sized } from './recounts.ts';
 
 const { expenseId, differences } = resplitOffers;
-const { createdBy } = entries;
+const { createdBy, potId } = entries;
 const ofItsExpense = eq(expenseId, entries.id);
 const isOpen = and(
   eq(resplitOffers.flatId, param('flatId')),
@@ -28,7 +28,12 @@ const differencesByCreator = prepared((db) => {
   const userId = sql<string>`moved."userId"`;
   const changeMinor = sql`sum(moved."changeMinor")`;
   return db
-    .select({ userId, createdBy, changeMinor: changeMinor.mapWith(Number) })
+    .select({
+      userId,
+      createdBy,
+      potId,
+      changeMinor: changeMinor.mapWith(Number),
+    })
     .from(resplitOffers)
     .innerJoin(entries, ofItsExpense)
     .innerJoin(
@@ -36,16 +41,17 @@ const differencesByCreator = prepared((db) => {
       sql`true`,
     )
     .where(isOpen)
-    .groupBy(createdBy, userId)
+    .groupBy(createdBy, userId, potId)
     .having(sql`${changeMinor} <> 0`)
-    .orderBy(createdBy, userId);
+    .orderBy(createdBy, userId, potId);
 });
 
-export function listOffered(
+export async function listOffered(
   db: Db,
   where: { flatId: string },
 ): Promise<Offered[]> {
-  return differencesByCreator(db, where);
+  const lines = await differencesByCreator(db, where);
+  return lines.map(({ potId, ...line }) => (potId ? { ...line, potId } : line));
 }
 
 /** What the ledger's section says of the offers: nothing while there are none. */

@@ -4,6 +4,7 @@ import type { Db } from '../database.ts';
 import { param, prepared } from '../prepared.ts';
 import { entries } from '../schema/entries.ts';
 import { recounts, resplitOffers } from '../schema/offers.ts';
+import { listRefundsOf } from './entries.ts';
 import { entryOf } from './entry-rows.ts';
 
 /** Which of a flat's expenses: those for any of some days, a bill's, these, or those that are on offer or that a merge fixed. */
@@ -120,7 +121,7 @@ export async function withdrawWarrants(
     .where(eq(recounts.flatId, flatId));
 }
 
-/** These expenses, in this order, each with its offer. */
+/** These expenses, in this order, each with its refunds and its offer. */
 export async function listStandings(
   db: Db,
   batch: Sized[],
@@ -132,7 +133,15 @@ export async function listStandings(
     .from(entries)
     .leftJoin(resplitOffers, eq(resplitOffers.expenseId, entries.id))
     .where(inArray(entries.id, ids));
-  return rows
+  const standings = rows
     .sort((a, b) => ids.indexOf(a.row.id) - ids.indexOf(b.row.id))
     .map(({ row, offer }) => ({ expense: entryOf(row) as Expense, offer }));
+  const refunds = await listRefundsOf(
+    db,
+    standings.map(({ expense }) => expense),
+  );
+  return standings.map((standing) => ({
+    ...standing,
+    refunds: refunds.filter(({ refundOf }) => refundOf === standing.expense.id),
+  }));
 }

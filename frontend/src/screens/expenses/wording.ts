@@ -1,6 +1,6 @@
 import {
   listInWords,
-  offeredTo,
+  offeredOnBalance,
   sideOf,
   t,
   type Authority,
@@ -20,7 +20,7 @@ export interface Wording extends Money {
   /** "Ben and Cleo" */
   sideName: (userId: string) => string;
   /** "You owe Ben" */
-  owes: (line: Parties) => string;
+  owes: (line: Parties, otherName?: string) => string;
   /** "You paid Ben", "Ben paid into Kitty" */
   paid: (payment: Parties & { potId?: string }) => string;
   /** "You are owed €6.66", "Ben is settled up" */
@@ -97,14 +97,14 @@ export function useWording(couples?: Couple[]): Wording {
       myId,
       nameOf,
       sideName: (userId) => side(userId).name,
-      owes({ fromId, toId }) {
-        const receiver = side(toId).name;
+      owes({ fromId, toId }, otherName) {
+        const receiver = otherName ?? side(toId).name;
         if (isMine(fromId)) return t('You owe {receiver}', { receiver });
         return isMine(toId)
-          ? t(
-              '{count, plural, one {{name} owes you} other {{name} owe you}}',
-              side(fromId),
-            )
+          ? t('{count, plural, one {{name} owes you} other {{name} owe you}}', {
+              ...side(fromId),
+              ...(otherName && { name: otherName }),
+            })
           : t(
               '{count, plural, one {{name} owes {receiver}} other {{name} owe {receiver}}}',
               { ...side(fromId), receiver },
@@ -112,7 +112,10 @@ export function useWording(couples?: Couple[]): Wording {
       },
       paid: (payment) => paymentInWords(payment, { myId, nameOf }),
       position(userId, netMinor) {
-        if (netMinor === 0 && offeredTo(offered, userId) !== 0) {
+        if (
+          netMinor === 0 &&
+          offeredOnBalance({ offered, couples }, userId) !== 0
+        ) {
           return isMine(userId)
             ? t('You are even for now')
             : t(

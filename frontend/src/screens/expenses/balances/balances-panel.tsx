@@ -47,6 +47,7 @@ function selectLeaverIds({ members }: FlatSnapshot): string[] {
 interface BalanceRowProps {
   userId: string;
   name: string;
+  hasLeft: boolean;
   netMinor: number;
   largestMinor: number;
   /** What the plan has this person and me pay each other. */
@@ -56,6 +57,7 @@ interface BalanceRowProps {
 function BalanceRow({
   userId,
   name,
+  hasLeft,
   netMinor,
   largestMinor,
   line,
@@ -68,7 +70,11 @@ function BalanceRow({
     <Row wrap gap={0} testID="balance">
       {line && (
         <Box style={styles.who}>
-          <PlanLine line={line} isNarrow />
+          <PlanLine
+            line={line}
+            isNarrow
+            otherName={hasLeft ? name : undefined}
+          />
         </Box>
       )}
       <Touchable
@@ -108,9 +114,11 @@ export function BalancesPanel(): ReactNode {
     if (side[0] !== userId) return [];
     const isMine = side.includes(myId);
     const name = sideName(userId);
+    const hasLeft = leaverIds.includes(userId);
     return {
+      hasLeft,
       userId: isMine ? myId : userId,
-      name: leaverIds.includes(userId)
+      name: hasLeft
         ? t('{name} (left)', { name })
         : listedName(name, isMine && side.length === 1),
       netMinor: standingOf(ledger, userId),

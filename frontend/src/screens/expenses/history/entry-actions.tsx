@@ -18,8 +18,9 @@ import {
   Text,
 } from '../../../components';
 import { useAppNavigation } from '../../../navigation/hooks';
+import { useAnyName } from '../../activity/use-sentence';
 import { deleteAfterAsking } from '../../delete-after-asking';
-import { useAuthority, useWording } from '../wording';
+import { useAuthority } from '../wording';
 import { RefundLinks } from './refund-links';
 
 const ACTION = { kind: 'tonal', style: { flexGrow: 1 } } as const;
@@ -27,7 +28,7 @@ const ACTION = { kind: 'tonal', style: { flexGrow: 1 } } as const;
 export function EntryActions({ entry }: { entry: Entry }): ReactNode {
   const navigation = useAppNavigation();
   const authority = useAuthority();
-  const { nameOf } = useWording();
+  const nameOf = useAnyName([entry.createdBy]);
   const members = useSection('members');
   const strike = useStrikeEntry();
   const isExpense = entry.kind !== 'settlement';

@@ -8,6 +8,7 @@ import {
 } from '@flatmate/core';
 import type { ReactNode } from 'react';
 import { Card, Panel, Text, type CardProps } from '../../../components';
+import { useAnyName } from '../../activity/use-sentence';
 import { joinParts } from '../../wording';
 import { useCostWords } from '../cost-words';
 import { useWording } from '../wording';
@@ -29,7 +30,12 @@ export function EntryRecord({
   entry: Entry;
   edits: EditRecord[];
 }): ReactNode {
-  const { myId, nameOf } = useWording();
+  const { myId } = useWording();
+  const nameOf = useAnyName([
+    entry.createdBy,
+    entry.deletedBy,
+    ...edits.map(({ editedBy }) => editedBy),
+  ]);
   const words = useCostWords();
   const when = useMoment();
   const by = (deed: keyof typeof DEEDS, userId: string): string =>

@@ -52,17 +52,16 @@ interface OfferPanelProps {
 }
 
 export function OfferPanel({ offer, ...heading }: OfferPanelProps): ReactNode {
-  const { expense } = offer;
+  const { expense, differences: expected } = offer;
   const { id: expenseId, description } = expense;
   const { money, nameOf } = useWording();
   const authority = useAuthority();
   const members = useSection('members');
-  const expected = shareDifferences(offer);
   return (
     <Panel {...heading}>
       <Card>
         <Differences
-          differences={expected}
+          differences={shareDifferences(offer)}
           detailOf={(userId) =>
             `${money(shareOf(expense, userId))} → ${money(shareOf(offer, userId))}`
           }

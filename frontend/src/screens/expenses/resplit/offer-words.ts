@@ -1,4 +1,4 @@
-import { listInWords, t } from '@flatmate/core';
+import { listInWords, t, type FormerFlat } from '@flatmate/core';
 
 type Money = (amountMinor: number) => string;
 
@@ -22,4 +22,9 @@ export function describeWait(
   return changeMinor > 0
     ? t('{amount} more, waiting for {names}', values)
     : t('{amount} less, waiting for {names}', values);
+}
+
+/** What the offers would do to a leaver's net, as far as its caption needs to know. */
+export function offeredOnNet({ offered }: Pick<FormerFlat, 'offered'>): number {
+  return !offered || offered.isInPots ? 0 : offered.changeMinor;
 }

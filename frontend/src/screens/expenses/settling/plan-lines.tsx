@@ -27,9 +27,12 @@ const styles = StyleSheet.create({
 export function PlanLine({
   line,
   isNarrow,
+  otherName,
 }: {
   line: PlannedPayment;
   isNarrow?: boolean;
+  /** In a line of mine, what to call the other end. */
+  otherName?: string;
 }): ReactNode {
   const navigation = useAppNavigation();
   const authority = useAuthority();
@@ -55,7 +58,7 @@ export function PlanLine({
       >
         {isNarrow ? (
           <>
-            <Text>{owes(line)}</Text>
+            <Text>{owes(line, otherName)}</Text>
             <Text bold tabular>
               {money(amountMinor)}
             </Text>
@@ -63,7 +66,7 @@ export function PlanLine({
         ) : (
           <Row wrap spread gap={4}>
             <Text variant="title" style={styles.label}>
-              {owes(line)}
+              {owes(line, otherName)}
             </Text>
             <Text variant="title" tabular tone={tone}>
               {money(amountMinor)}

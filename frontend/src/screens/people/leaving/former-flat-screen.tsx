@@ -28,7 +28,7 @@ import {
 } from '../../../components';
 import type { ScreenProps } from '../../../navigation/types';
 import { FigureRow, Headline } from '../../expenses/figures';
-import { describeWait } from '../../expenses/resplit/offer-words';
+import { describeWait, offeredOnNet } from '../../expenses/resplit/offer-words';
 import { netCaption, toneOf } from '../../expenses/wording';
 import { joinParts } from '../../wording';
 import { DisownButton } from '../claims/disown-button';
@@ -127,9 +127,9 @@ export function FormerFlatScreen({
   const stake = flat.stakes?.find((own) => own.potId === potId);
   const name = joinParts(flat.name, stake?.name);
   const netMinor = stake?.stakeMinor ?? flat.netMinor;
-  const offeredMinor = flat.offered?.changeMinor;
+  const offeredMinor = offeredOnNet(flat);
   const isAllSettled =
-    !offeredMinor &&
+    !flat.offered &&
     flat.netMinor === 0 &&
     !flat.stakes?.some((own) => own.stakeMinor !== 0);
   const amounts = moneyIn(flat);

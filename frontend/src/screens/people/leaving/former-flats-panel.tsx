@@ -7,7 +7,7 @@ import { Button, Card, Note, Panel } from '../../../components';
 import { useAppNavigation } from '../../../navigation/hooks';
 import { messageOf } from '../../../offline/failure';
 import { Figure } from '../../expenses/figures';
-import { describeWait } from '../../expenses/resplit/offer-words';
+import { describeWait, offeredOnNet } from '../../expenses/resplit/offer-words';
 import { netCaption, toneOf } from '../../expenses/wording';
 
 function describeOpen(flat: FormerFlat): string | undefined {
@@ -39,7 +39,7 @@ export function FormerFlatsPanel(): ReactNode {
             <Figure
               amount={moneyIn(flat).net(flat.netMinor)}
               tone={toneOf(flat.netMinor)}
-              caption={netCaption(flat.netMinor, flat.offered?.changeMinor)}
+              caption={netCaption(flat.netMinor, offeredOnNet(flat))}
             />
           }
           onPress={() =>
