@@ -8,6 +8,7 @@ const IMAGES = join(import.meta.dirname, '../../docs/images');
 const SETTLE_MS = 1_000;
 
 test('pictures for the docs', async ({ server, openDevice, browser }) => {
+  test.slow();
   const [ana, ben] = await liveInDemoFlat(server);
   const { ledger, pots } = await ana.sync();
   const entry = (name) =>

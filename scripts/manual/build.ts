@@ -45,7 +45,7 @@ function render(source: string): string {
 <link rel="icon" href="../app/icons/192.png">
 <link rel="stylesheet" href="manual.css">
 <nav><a href="./">Manual</a><a href="../app/">Open Flatmate</a></nav>
-<main>${body.replaceAll(/<(table|pre)>/g, '<$1 tabindex="0">')}</main>
+<main data-page="${pageNameOf(source)}">${body.replaceAll(/<(table|pre)>/g, '<$1 tabindex="0">')}</main>
 </html>
 `;
 }

@@ -83,3 +83,16 @@ td {
   text-align: left;
   vertical-align: top;
 }
+[data-page='index.html'] ul {
+  padding: 0;
+  list-style: none;
+}
+[data-page='index.html'] li {
+  margin: 0;
+  border-bottom: 1px solid var(--line);
+}
+[data-page='index.html'] li a {
+  display: block;
+  padding: 0.7rem 0;
+  text-decoration: none;
+}
