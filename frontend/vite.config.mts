@@ -48,6 +48,18 @@ export default defineConfig({
       input: { launch: 'index.ts' },
       // Expo's sources import some types as if they were values, and what is left out exports nothing.
       shimMissingExports: true,
+      // So that the schemas which only the server parses with are neither sent nor built.
+      treeshake: {
+        manualPureFunctions: [
+          'z',
+          'idField',
+          'dayField',
+          'instantField',
+          'textField',
+          'flaw',
+          'msg',
+        ],
+      },
       checks: {
         shimmedExport: false,
         moduleLevelDirective: false,
