@@ -1,6 +1,5 @@
 import { addDays, dayAt, startOfDay } from '@flatmate/core';
 import { listFlatIdsOnAnotherDay } from '../db/queries/midnight.ts';
-import { eraseKeptNames } from '../people/claim-notes.ts';
 import type { TimedJob } from '../timed-work/timed-work.ts';
 import type { FlatChange } from '../write/flat-change.ts';
 
@@ -19,7 +18,6 @@ export async function beginNewDay(change: FlatChange): Promise<void> {
   );
   // The cents are evened out among those who live here today.
   if (hasArrival) change.touch('ledger');
-  await eraseKeptNames(change);
   await change.updateFlat({
     nextMidnightAt: nextMidnight(change.now, change.flat.timeZone),
   });

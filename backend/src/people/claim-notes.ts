@@ -11,16 +11,3 @@ export async function noteOnClaim(
   if (!claim || !claimOpenUntil({ claim }, change.flat, change.today)) return;
   await change.updateMember(userId, { claim: { ...claim, ...notes() } });
 }
-
-/** Once a claim stands, the name was the deleted account's own after all. */
-export async function eraseKeptNames(change: FlatChange): Promise<void> {
-  for (const { userId, claim } of [...change.members]) {
-    if (
-      claim?.keptName &&
-      !claimOpenUntil({ claim }, change.flat, change.today)
-    ) {
-      const { keptName, ...rest } = claim;
-      await change.updateMember(userId, { claim: rest });
-    }
-  }
-}

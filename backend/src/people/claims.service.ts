@@ -215,7 +215,7 @@ export class ClaimsService {
     if (status === 'active' && removed) await changeInviteCode(change);
     const into = await change.addName({
       userId: nameId,
-      displayName: claimedNameOf(claimer) ?? claim.keptName ?? ERASED_NAME,
+      displayName: claimedNameOf(claimer) ?? ERASED_NAME,
       livesHere: false,
     });
     await change.updateMember(nameId, { ...name, leftAt });

@@ -1,7 +1,6 @@
-import { claimedNameOfAnother, type ActivityEntry } from '@flatmate/core';
+import type { ActivityEntry } from '@flatmate/core';
 import type { Resident } from '../db/queries/memberships.ts';
 import type { FlatChange } from '../write/flat-change.ts';
-import { noteOnClaim } from './claim-notes.ts';
 
 /** Any id but a `nameId`, which says what a name was before it became someone. */
 const PERSON_ID = /(?<!"nameId":")[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/g;
@@ -33,11 +32,6 @@ export async function forgetFormerSelves(
       (self) => (self.wrongClaim ? self : member).userId === deletedId,
     );
     if (theirs.length === 0) continue;
-    if (member.userId === deletedId) {
-      await noteOnClaim(change, deletedId, () => ({
-        keptName: claimedNameOfAnother(member),
-      }));
-    }
     await change.updateMember(member.userId, {
       formerSelves: member.formerSelves.map((self) =>
         theirs.includes(self) ? { ...self, displayName: null } : self,

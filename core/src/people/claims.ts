@@ -3,10 +3,9 @@ import { dayAt } from '../calendar/zone.ts';
 import type { RecurringBill } from '../contract/bills.ts';
 import type { TurnBalances } from '../contract/chores.ts';
 import type { Member } from '../contract/people.ts';
-import { readingOf } from './names.ts';
 
 export const DAYS_TO_TAKE_BACK = 30;
-/** Stands in, for the admin to correct, where a claimed name read like its claimer's own, and went with their account. */
+/** Stands in, for the admin to correct, where a claimed name went with its claimer's account. */
 export const ERASED_NAME = '?';
 
 /** An id that once stood for a member: a name that they claimed or were merged with, or someone who wrongly claimed them. */
@@ -29,8 +28,6 @@ export interface Claim {
   partnerId?: string;
   /** The status of each standing order, by its id, before the claimer's last day could end it. */
   orders?: Record<string, RecurringBill['status']>;
-  /** Only from the deletion of the claimer's account until the claim stands, and never shown. */
-  keptName?: string;
   /** This and the next are what went when the claimer left. */
   places?: Places;
   /** By chore. */
@@ -58,15 +55,6 @@ export function claimedNameOf(member: {
     formerSelves.find(({ userId }) => userId === claim?.nameId)?.displayName ??
     null
   );
-}
-
-/** The name that someone claimed, if it may well be another person's and so must outlast their account. */
-export function claimedNameOfAnother(
-  member: Parameters<typeof claimedNameOf>[0] & { displayName: string },
-): string | undefined {
-  const name = claimedNameOf(member) ?? '';
-  const [claimed, own] = [readingOf(name), readingOf(member.displayName)];
-  return own.includes(claimed) || claimed.includes(own) ? undefined : name;
 }
 
 /** The id that someone goes by after any claims and merges. */
