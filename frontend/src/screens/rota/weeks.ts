@@ -98,6 +98,14 @@ function pastTurnsOf(
   return [...latestMisses, ...recent];
 }
 
+/** "Mon, Thu", or "Tue–Sun" for several in a row. */
+function weekdaysOf(days: Day[]): string {
+  const [first = '', last] = [days[0], days.at(-1)];
+  return days.length > 2 && addDays(first, days.length - 1) === last
+    ? `${weekdayName(first)}–${weekdayName(last)}`
+    : days.map(weekdayName).join(', ');
+}
+
 function describePresence(
   userId: string,
   { from, to }: { from: Day; to: Day },
@@ -120,7 +128,7 @@ function describePresence(
       (away.length === days.length
         ? t('Away|on a trip')
         : t('Away {days}|Away Mon, Tue', {
-            days: away.map(weekdayName).join(', '),
+            days: weekdaysOf(away),
           })),
     lastDay && t('Last day {day}', { day: formatDay(lastDay, today) }),
   );

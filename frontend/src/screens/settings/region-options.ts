@@ -8,20 +8,27 @@ import TIME_ZONES from '@vvo/tzdb/time-zones-names.json';
 import CURRENCY_BY_REGION from 'country-to-currency';
 import type { Option } from '../../components';
 
-const currenciesIn = remember((language: Language): Option<string>[] => {
+const currenciesIn = remember((language: Language) => {
   // Hermes has no `Intl.DisplayNames`, so phones show the standard's English names.
   const names =
     language !== 'en' && Intl.DisplayNames
       ? new Intl.DisplayNames(language, { type: 'currency', fallback: 'none' })
       : undefined;
   return CURRENCIES.map(({ code, name }) => ({
-    value: code,
-    label: `${code} – ${names?.of(code) ?? name}`,
+    code,
+    name: names?.of(code) ?? name,
   }));
 });
 
-export function currencyOptions(): Option<string>[] {
+export function namedCurrencies(): { code: string; name: string }[] {
   return currenciesIn(currentLanguage());
+}
+
+export function currencyOptions(): Option<string>[] {
+  return namedCurrencies().map(({ code, name }) => ({
+    value: code,
+    label: `${code} – ${name}`,
+  }));
 }
 
 /** Browsers, unlike phones, do not name the user's currency. */

@@ -1,7 +1,8 @@
-import { CURRENCIES, currencySymbolOf, t } from '@flatmate/core';
+import { currencySymbolOf, t } from '@flatmate/core';
 import { useMemo, type ReactNode } from 'react';
 import { useMoney } from '../../../api/money';
 import { Select, TextBox } from '../../../components';
+import { namedCurrencies } from '../../settings/region-options';
 import { readForeign, type ForeignDraft } from './foreign-draft';
 import { FormPart } from './form-part';
 
@@ -19,9 +20,9 @@ export function ForeignPart({
   const { original, converted } = readForeign(foreign, format);
   const options = useMemo(
     () =>
-      CURRENCIES.filter(({ code }) => code !== format.currency).map(
-        ({ code, name }) => ({ value: code, label: code, detail: name }),
-      ),
+      namedCurrencies()
+        .filter(({ code }) => code !== format.currency)
+        .map(({ code, name }) => ({ value: code, label: code, detail: name })),
     [format],
   );
   return (

@@ -19,7 +19,7 @@ export interface MoreOption {
   onChoose: () => void;
 }
 
-const NAMED_IN_ROW = 4;
+const NAMED_IN_ROW = 3;
 
 /** All that the everyday expense does without. */
 export function MoreRow({ options }: { options: MoreOption[] }): ReactNode {
