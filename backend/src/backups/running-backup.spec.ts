@@ -14,7 +14,8 @@ function contentOf(text) {
     .split('\n')
     .map((line) => JSON.parse(line))
     .flatMap(
-      ({ table, rows, ...rest }) => rows?.map((row) => [table, row]) ?? [rest],
+      ({ table, rows, photoIds, ...rest }) =>
+        rows?.map((row) => [table, row]) ?? [rest],
     )
     .map((row) => JSON.stringify(row))
     .sort();

@@ -153,7 +153,7 @@ describe('claiming a name', () => {
   });
 
   it('keeps a plan that is partly paid, also when the history takes several batches', async () => {
-    const { flat, ana, ben, dan } = await withImported(longFile());
+    const { flat, ana, ben, dan } = await withImported(longFile(2_000));
     await ana.post(`${memberPath(ana, dan)}/move-back`);
     const eve = await addName(ana, 'Eve');
     await spend(ana, [ben], { payerId: eve.id, amountMinor: 70_000 });
@@ -389,18 +389,18 @@ describe('merging a name into a member', () => {
   });
 
   it('keeps the books right between batches, and takes along what is recorded meanwhile', async () => {
-    const { flat, ana, ben, dan } = await withImported(longFile());
+    const { flat, ana, ben, dan } = await withImported(longFile(2_000));
     beforeTransaction(server, 2, async () => {
       await expectSoundLedger(server, flat.id);
       await pay(dan, ana, 200, ana);
     });
     await merge(ana, dan, ben);
-    expect(await netsByName(ana)).toEqual({ Ana: -120200, Ben: 120200 });
+    expect(await netsByName(ana)).toEqual({ Ana: -200200, Ben: 200200 });
     await expectSoundLedger(server, flat.id);
   });
 
   it('is finished by the server after an interruption', async () => {
-    const { flat, ana, ben, dan } = await withImported(longFile());
+    const { flat, ana, ben, dan } = await withImported(longFile(2_000));
     // As a merge stands when the server stops after its first write.
     await server.database.driver.run({
       text: `with stamped as (update flats set revision = revision + 1 where id = $1)
@@ -409,7 +409,7 @@ describe('merging a name into a member', () => {
     });
     await server.runDueWork();
     await expectSoundLedger(server, flat.id);
-    expect(await netsByName(ana)).toEqual({ Ana: -120000, Ben: 120000 });
+    expect(await netsByName(ana)).toEqual({ Ana: -200000, Ben: 200000 });
     expect(await memberOf(ana, dan)).toBeUndefined();
   });
 
