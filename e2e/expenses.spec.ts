@@ -150,7 +150,8 @@ test('amounts follow the currency and the phone, and days the flat', async ({
     });
     const page = await openDevice(members[0], {
       path,
-      locale: 'de-DE',
+      // A decimal comma, in a language that the app does not speak.
+      locale: 'nl-NL',
       timezoneId: 'Europe/Berlin',
     });
     await startExpense(page, 'Tea', '1,2345');

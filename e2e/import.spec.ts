@@ -173,7 +173,7 @@ test('a large import shows its progress, and outlasts the usual timeout', async 
     if (++count === 3) await held;
     return transaction.call(database, work);
   };
-  await button(page, 'Import 2000 rows').click();
+  await button(page, 'Import 2,000 rows').click();
   await expect(
     page.getByRole('progressbar', { name: 'Importing' }),
   ).toContainText(/Adding row [1-9]\d* of 2000/);
@@ -181,7 +181,7 @@ test('a large import shows its progress, and outlasts the usual timeout', async 
     expectAccessible(page, 'import-progress'),
     page.waitForTimeout(16_000),
   ]).finally(release);
-  await expect(toast(page)).toHaveText('Imported 2000 rows', {
+  await expect(toast(page)).toHaveText('Imported 2,000 rows', {
     timeout: 30_000,
   });
   expect(await netsOf(ana)).toEqual([120_000_000, -60_000_000, -60_000_000]);
@@ -237,7 +237,7 @@ test('any member exports, and only the admin imports', async ({
       .filter(Boolean),
   ).toEqual([
     '\ufeffDate,Description,Category,Cost,Currency,Ana,Benny,Dan',
-    "2026-11-01,'=Café,General,900.00,EUR,600.00,-300.00,-300.00",
+    "2026-11-01,'=Café,Rent,900.00,EUR,600.00,-300.00,-300.00",
     '2027-01-04,Total balance,,,EUR,600.00,-300.00,-300.00',
   ]);
 });

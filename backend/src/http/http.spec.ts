@@ -69,18 +69,21 @@ it('refuses a stranger before reading the body', async () => {
   ]).toEqual([401, 401, 404]);
 });
 
-it('reads two files at a time, and passes on the turn of one that breaks off', async () => {
+it.each([
+[2, 1_100_000],
+[12, 1_000]])('reads %i files of %i bytes at a time, and passes on the turn of one that breaks off', async (atOnce, bytes) => {
   const { flat, members } = await server.createFlat(['Ana']);
   const [ana] = members;
   const path = `/flats/${flat.id}/import/preview`;
   const stalled = [];
-  for (let count = 0; count < 4; count++) {
-    stalled.push(beginUpload(ana, path, 1_000));
+  for (let count = 0; count < atOnce + 2; count++) {
+    stalled.push(beginUpload(ana, path, bytes));
     await once(stalled.at(-1), 'continue');
     await ana.get('/me');
   }
   const answered = vi.fn();
-  const waiting = ana.post(path, splitwiseFile(members)).then(answered);
+  const file = splitwiseFile(members).padEnd(bytes, `\n${' '.repeat(999)}`);
+  const waiting = ana.post(path, file).then(answered);
   for (let count = 0; count < 10; count++) await ana.get('/me');
   expect(answered).not.toHaveBeenCalled();
 

@@ -54,6 +54,8 @@ describe('sending', () => {
       title: 'Bins out',
       fireAt: SOON,
       subject: { type: 'reminder', id: reminder.id },
+      code: 'reminderDue',
+      params: { title: 'Bins out' },
     };
     expect([await toAna(), await toBen(), await toCleo()]).toEqual([
       [message],
