@@ -110,6 +110,12 @@ export function formatMoney(amountMinor: number, format: MoneyFormat): string {
   return (amountMinor < 0 ? MINUS : '') + money;
 }
 
+/** "5,00 €" against "€5.00", in the reader's language. */
+export function isSymbolLast(currency: string): boolean {
+  const format = plainMoneyFormat({ currency, currencyDecimals: 0 });
+  return formatMoney(0, format).startsWith('0');
+}
+
 /** "+€6.66", "−€3.33", "€0.00". */
 export function formatNet(netMinor: number, format: MoneyFormat): string {
   return (netMinor > 0 ? '+' : '') + formatMoney(netMinor, format);

@@ -1,4 +1,4 @@
-import { t } from '@flatmate/core';
+import { currencySymbolOf, isSymbolLast, t } from '@flatmate/core';
 import { useState, type ReactNode, type Ref } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { TextInput, type TextInputProps } from 'react-native';
@@ -9,8 +9,8 @@ import { FieldFrame, type Binding, type Labelled } from './field-frame';
 
 export interface TextBoxProps extends Labelled, TextInputProps {
   hideLabel?: boolean;
-  /** A currency sign, say. */
-  prefix?: string;
+  /** Its symbol stands beside what is typed. */
+  currency?: string;
   right?: ReactNode;
   ref?: Ref<TextInput>;
 }
@@ -23,7 +23,12 @@ const useStyles = makeStyles((colors) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  prefix: {
+  symbolLast: {
+    flexShrink: 0,
+    marginLeft: -6,
+    marginRight: FIELD_INPUT.paddingLeft,
+  },
+  symbolFirst: {
     flexShrink: 0,
     marginLeft: FIELD_INPUT.paddingLeft,
     marginRight: -6,
@@ -35,7 +40,7 @@ export function TextBox({
   hint,
   error,
   hideLabel,
-  prefix,
+  currency,
   right,
   secureTextEntry,
   style,
@@ -45,13 +50,19 @@ export function TextBox({
   const colors = useColors();
   const [isFocused, setFocused] = useState(false);
   const [isRevealed, setRevealed] = useState(false);
+  const isLast = !!currency && isSymbolLast(currency);
+  const symbol = !!currency && (
+    <Text
+      variant="title"
+      tone="muted"
+      style={isLast ? styles.symbolLast : styles.symbolFirst}
+    >
+      {currencySymbolOf(currency)}
+    </Text>
+  );
   return (
     <FieldFrame {...{ label, hint, error, hideLabel, isFocused }}>
-      {prefix !== undefined && (
-        <Text variant="title" tone="muted" style={styles.prefix}>
-          {prefix}
-        </Text>
-      )}
+      {!isLast && symbol}
       <TextInput
         aria-label={label}
         aria-invalid={error !== undefined}
@@ -68,6 +79,7 @@ export function TextBox({
         }}
         style={[styles.input, style]}
       />
+      {isLast && symbol}
       {secureTextEntry && (
         <IconButton
           icon={isRevealed ? 'eye-off-outline' : 'eye-outline'}

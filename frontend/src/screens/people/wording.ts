@@ -10,8 +10,9 @@ import { joinParts } from '../wording';
 
 export function describeStay({ from, to }: Stay, today: Day): string {
   const first = from && formatDay(from, today);
-  if (to === null)
+  if (to === null) {
     return first ? t('From {first}', { first }) : t('From the start');
+  }
   const last = formatDay(to, today);
   return first
     ? t('{from} to {to}', { from: first, to: last })

@@ -1,10 +1,4 @@
-import {
-  currencySymbolOf,
-  isArithmetic,
-  msg,
-  readPositiveAmount,
-  t,
-} from '@flatmate/core';
+import { isArithmetic, msg, readPositiveAmount, t } from '@flatmate/core';
 import { useRef, useState, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import type { TextInput } from 'react-native';
@@ -68,7 +62,7 @@ export function AmountField<Values extends FieldValues, Output>({
           input.current = box;
         }}
         label={label}
-        prefix={currencySymbolOf(format.currency)}
+        currency={format.currency}
         inputMode="decimal"
         autoCorrect={false}
         value={text}

@@ -1,4 +1,4 @@
-import { currencySymbolOf, t } from '@flatmate/core';
+import { t } from '@flatmate/core';
 import { useMemo, type ReactNode } from 'react';
 import { useMoney } from '../../../api/money';
 import { Select, TextBox } from '../../../components';
@@ -47,7 +47,7 @@ export function ForeignPart({
           />
           <TextBox
             label={t('Rate for 1 {currency}', { currency })}
-            prefix={currencySymbolOf(format.currency)}
+            currency={format.currency}
             inputMode="decimal"
             value={rate}
             hint={t('Or enter what was charged, below.')}

@@ -1,8 +1,4 @@
-import {
-  currencySymbolOf,
-  formatAmount,
-  type MoneyFormat,
-} from '@flatmate/core';
+import { formatAmount, type MoneyFormat } from '@flatmate/core';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { TextBox } from '../../../components';
@@ -37,7 +33,7 @@ export function LineBox({
         hideLabel
         {...{ label, value }}
         aria-invalid={isInvalid}
-        prefix={format && currencySymbolOf(format.currency)}
+        currency={format?.currency}
         placeholder={format && formatAmount(0, format)}
         inputMode="decimal"
         selectTextOnFocus={!format}

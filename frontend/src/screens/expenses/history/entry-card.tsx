@@ -115,9 +115,9 @@ export const EntryCard = memo(function EntryCard({
   const spoken = joinParts(
     title,
     facts,
-    ...marks.map(([, meaning]) => meaning),
     figure.amount,
     figure.caption,
+    ...marks.map(([, meaning]) => meaning),
     expense?.category && categoryName(expense.category),
   );
   return (

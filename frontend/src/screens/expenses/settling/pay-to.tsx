@@ -11,6 +11,25 @@ interface PayToProps {
   payment?: { fromId: string; amountMinor?: number };
 }
 
+export function CopyPayTo({
+  payTo,
+  name,
+}: {
+  payTo: string;
+  name: string;
+}): ReactNode {
+  return (
+    <Button
+      kind="text"
+      label={t('Copy')}
+      accessibilityLabel={t('Copy how to pay {name}', { name })}
+      onPress={() =>
+        void setStringAsync(payTo).then(() => showToast(t('Copied')))
+      }
+    />
+  );
+}
+
 /** Where someone wants their money, if they have said. */
 export function PayTo({ userId, payment }: PayToProps): ReactNode {
   const flat = useFlat();
@@ -26,16 +45,7 @@ export function PayTo({ userId, payment }: PayToProps): ReactNode {
       <Card
         title={payTo}
         subtitle={t('How to pay {name}', { name })}
-        action={
-          <Button
-            kind="text"
-            label={t('Copy')}
-            accessibilityLabel={t('Copy how to pay {name}', { name })}
-            onPress={() =>
-              void setStringAsync(payTo).then(() => showToast(t('Copied')))
-            }
-          />
-        }
+        action={<CopyPayTo {...{ payTo, name }} />}
       />
       {payment && (
         <TransferQr

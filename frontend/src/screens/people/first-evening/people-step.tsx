@@ -33,8 +33,9 @@ export function PeopleStep({ number, onNext }: StepProps): ReactNode {
 
   function problemWith(name: string): string | undefined {
     const limit = LIMITS.activeMembers;
-    if (members.length + names.length >= limit)
+    if (members.length + names.length >= limit) {
       return t('A flat holds {limit} members', { limit });
+    }
     const isListed = [
       ...members.map(({ displayName }) => displayName),
       nameOf(myId).split(' ')[0] ?? '',

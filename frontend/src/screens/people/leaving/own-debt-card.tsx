@@ -1,11 +1,9 @@
 import {
-  currencySymbolOf,
   formatAmount,
   t,
   type FormerStatement,
   type OwnDebt,
 } from '@flatmate/core';
-import { setStringAsync } from 'expo-clipboard';
 import { useState, type ReactNode } from 'react';
 import * as z from 'zod';
 import { useUser } from '../../../api/account';
@@ -27,6 +25,7 @@ import {
 } from '../../../components';
 import { FigureRow } from '../../expenses/figures';
 import { amountText } from '../../expenses/form/cost-form';
+import { CopyPayTo } from '../../expenses/settling/pay-to';
 import { TransferQr } from '../../expenses/settling/transfer-qr';
 
 interface DebtProps {
@@ -74,7 +73,7 @@ function PaymentSheet({
         name="amountMinor"
         label={t('Amount')}
         hint={t('This only records the payment. No money moves in the app.')}
-        prefix={currencySymbolOf(flat.currency)}
+        currency={flat.currency}
         inputMode="decimal"
         onSubmitEditing={submission.submit}
       />
@@ -110,16 +109,7 @@ export function OwnDebtCard({ flat, debt, potId }: DebtProps): ReactNode {
             onPress={() => setPaying(true)}
           />
         )}
-        {payTo !== null && (
-          <Button
-            kind="text"
-            label={t('Copy')}
-            accessibilityLabel={t('Copy how to pay {name}', { name })}
-            onPress={() =>
-              void setStringAsync(payTo).then(() => showToast(t('Copied')))
-            }
-          />
-        )}
+        {payTo !== null && <CopyPayTo {...{ payTo, name }} />}
       </Row>
       {payTo !== null && (
         <TransferQr
