@@ -54,8 +54,9 @@ test('leavers without accounts get their statements, which show offline and can 
   const [ana] = (await server.createFlat(['Ana'])).members;
   const [dan, eve] = [await addName(ana, 'Dan'), await addName(ana, 'Eve')];
   await spend(ana, [dan, eve]);
-  for (const name of [dan, eve])
+  for (const name of [dan, eve]) {
     await ana.delete(`${memberPath(ana, name)}?confirm=true`);
+  }
   const admin = await openDevice(ana, { path: `people/${dan.id}` });
   await expectAccessible(admin, 'leaver without an account');
   await card(admin, 'Invite to their statement').click();

@@ -62,5 +62,7 @@ test('a language chosen in Settings stands over the device’s, once it can be l
     .getByRole('radio', { name: polish['Same as this device'] })
     .click();
   await expect(card(page, 'Language')).toContainText('English');
-  expect([...asked].filter((url) => url.includes('/catalogues/'))).toEqual([expect.stringMatching(/\/pl\.json$/)]);
+  expect([...asked].filter((url) => url.includes('/catalogues/'))).toEqual([
+    expect.stringMatching(/\/pl\.json$/),
+  ]);
 });

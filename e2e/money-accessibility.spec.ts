@@ -68,7 +68,7 @@ for (const [kind, { names, rentMinor }] of Object.entries(FLATS)) {
     await button(page, 'Payment plan').click();
     await check('plan');
     await card(page, 'Why do I pay').first().click();
-    await expect(text(page, /^If each expense/)).toBeVisible();
+    await expect(text(page, 'Expense by expense')).toBeVisible();
     await check('why');
     await answer(page, 'Close');
     await card(page, 'You owe').first().click();

@@ -311,8 +311,9 @@ it.each([20_271, 912_559])(
     }
 
     const { ledger, chores } = await ana.sync();
-    for (const line of ledger.plan)
+    for (const line of ledger.plan) {
       await scene.pay(ana, { ...line, date: LAST_DAY });
+    }
     await expectBooksAsOnPaper(scene, LAST_DAY);
     const betweenPartners = paper.sums()[ben.id];
     expect(paper.sums()).toEqual({
@@ -326,8 +327,9 @@ it.each([20_271, 912_559])(
       JOBS.map(() => ({})),
     );
     expect(paper.people).toHaveLength(8);
-    for (const { ahead } of paper.people)
+    for (const { ahead } of paper.people) {
       expect(Math.abs(ahead)).toBeLessThan(3);
+    }
   },
   120_000,
 );

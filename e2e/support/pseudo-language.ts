@@ -19,8 +19,9 @@ function lengthen(text: string): string {
 function spell(tokens): string {
   return tokens
     .map((token) => {
-      if (typeof token === 'string')
+      if (typeof token === 'string') {
         return lengthen(token).replaceAll("'", '’');
+      }
       const [name, type, format] = token;
       if (typeof format !== 'object') return `{${token.filter(Boolean)}}`;
       const { offset, ...cases } = format;

@@ -113,8 +113,9 @@ async function setUpHome(members: ApiClient[], firstDay: Day): Promise<void> {
     },
   ];
   const choreIds: string[] = [];
-  for (const chore of chores)
+  for (const chore of chores) {
     choreIds.push((await admin.post('/chores', chore)).id);
+  }
   await admin.post('/wheels', { choreIds });
   await admin.post('/chores', {
     title: 'Empty the dishwasher',

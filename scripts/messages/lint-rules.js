@@ -11,8 +11,9 @@ const WORD = /(?:^|\s)[a-z’]{2,}\s|\s[a-z’]{2,}$/;
 const SHOWN = /(label|title|text|hint|message|placeholder|detail|error)$/i;
 
 function isShown({ parent }) {
-  if (/Conditional|Logical|JSXExpression/.test(parent.type))
+  if (/Conditional|Logical|JSXExpression/.test(parent.type)) {
     return isShown(parent);
+  }
   return (
     SHOWN.test((parent.key ?? parent.name ?? parent.id)?.name ?? '') ||
     /^show/.test(parent.callee?.name)

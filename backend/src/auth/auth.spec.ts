@@ -188,7 +188,9 @@ describe('resetting a password', () => {
         'This server sends no mail: ask whoever runs it',
       ),
     });
-    const warn = vi.spyOn(Logger.prototype, 'warn').mockImplementation(() => {});
+    const warn = vi
+      .spyOn(Logger.prototype, 'warn')
+      .mockImplementation(() => {});
     const other = await server.signUp();
     const [code, othersCode] = [
       await mailedCode(user),

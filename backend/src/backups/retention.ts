@@ -59,7 +59,8 @@ export function thinOutBackups(dataDir: string, now: Date): void {
 export function deleteOldSafetyCopies(dataDir: string, now: Date): void {
   for (const { file, occasion, madeAt } of listBackups(dataDir)) {
     const isOld = dayOf(now) - dayOf(madeAt) > DAYS_A_YEAR;
-    if (isOld && SAFETY_COPIES.includes(occasion))
+    if (isOld && SAFETY_COPIES.includes(occasion)) {
       rmSync(file, { force: true });
+    }
   }
 }

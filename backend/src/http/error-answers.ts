@@ -85,8 +85,9 @@ function answerTo(
   }
 
   const status = frameworkStatusOf(error);
-  if (status === 404)
+  if (status === 404) {
     return [status, answerOf(phrase('noSuchRoute', 'There is no such route'))];
+  }
   if (status === 413) {
     const { takesFile } = request.routeOptions.config;
     const limit = takesFile

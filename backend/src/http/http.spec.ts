@@ -60,6 +60,26 @@ it('refuses a body past 100 kB and a file past 10 MB, naming the limit', async (
   });
 });
 
+it.each([
+  ['de-AT,de;q=0.9,en;q=0.8', 'Die Person schuldet dir nichts'],
+  ['nl, pl;q=0.7, en;q=0.3', 'Ta osoba nie ma ci nic do oddania'],
+  ['ja', 'They owe you nothing'],
+])(
+  'words an error for Accept-Language: %s, under the same code',
+  async (accepted, message) => {
+    const {
+      members: [ana, ben],
+    } = await server.createFlat(['Ana', 'Ben']);
+    const { body } = await ana.send(
+      'POST',
+      '/settlements/remind',
+      { userId: ben.id },
+      { 'accept-language': accepted },
+    );
+    expect(body).toMatchObject({ code: 'owesYouNothing', message });
+  },
+);
+
 it('refuses a stranger before reading the body', async () => {
   const preview = `/flats/${crypto.randomUUID()}/import/preview`;
   expect([
@@ -70,27 +90,31 @@ it('refuses a stranger before reading the body', async () => {
 });
 
 it.each([
-[2, 1_100_000],
-[12, 1_000]])('reads %i files of %i bytes at a time, and passes on the turn of one that breaks off', async (atOnce, bytes) => {
-  const { flat, members } = await server.createFlat(['Ana']);
-  const [ana] = members;
-  const path = `/flats/${flat.id}/import/preview`;
-  const stalled = [];
-  for (let count = 0; count < atOnce + 2; count++) {
-    stalled.push(beginUpload(ana, path, bytes));
-    await once(stalled.at(-1), 'continue');
-    await ana.get('/me');
-  }
-  const answered = vi.fn();
-  const file = splitwiseFile(members).padEnd(bytes, `\n${' '.repeat(999)}`);
-  const waiting = ana.post(path, file).then(answered);
-  for (let count = 0; count < 10; count++) await ana.get('/me');
-  expect(answered).not.toHaveBeenCalled();
+  [2, 1_100_000],
+  [12, 1_000],
+])(
+  'reads %i files of %i bytes at a time, and passes on the turn of one that breaks off',
+  async (atOnce, bytes) => {
+    const { flat, members } = await server.createFlat(['Ana', 'Ben']);
+    const [ana, ben] = members;
+    const path = `/flats/${flat.id}/import/preview`;
+    const stalled = [];
+    for (let count = 0; count < atOnce + 2; count++) {
+      stalled.push(beginUpload(ana, path, bytes));
+      await once(stalled.at(-1), 'continue');
+      await ben.get('/me');
+    }
+    const answered = vi.fn();
+    const file = splitwiseFile(members).padEnd(bytes, `\n${' '.repeat(999)}`);
+    const waiting = ana.post(path, file).then(answered);
+    for (let count = 0; count < 10; count++) await ben.get('/me');
+    expect(answered).not.toHaveBeenCalled();
 
-  for (const upload of stalled.slice(1).reverse()) upload.destroy();
-  await waiting;
-  expect(answered.mock.calls).toMatchObject([[{ rows: { new: 1 } }]]);
-});
+    for (const upload of stalled.slice(1).reverse()) upload.destroy();
+    await waiting;
+    expect(answered.mock.calls).toMatchObject([[{ rows: { new: 1 } }]]);
+  },
+);
 
 it('reports its version, and a disk that is nearly full', async () => {
   expect(await server.stranger.get('/health')).toEqual({ version: VERSION });

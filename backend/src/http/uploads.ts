@@ -31,11 +31,12 @@ export function takeUploadsInTurns(fastify: FastifyInstance): void {
       );
     });
     const { raw: body, socket } = request;
-    if (body.destroyed)
+    if (body.destroyed) {
       throw new RuleError(
         'invalid',
         phrase('uploadBrokeOff', 'The upload broke off'),
       );
+    }
     socket.setTimeout(STALLED_AFTER_MS);
     body.once('end', () => socket.setTimeout(0));
   }

@@ -22,7 +22,7 @@ const nothingWaits = () =>
     ).toBeUndefined(),
   );
 
-/** Flatmates who all get mail, and a reminder for the evening. The relay answers recipients with `refusals` first. */
+/** Flatmates who all get mail. The relay answers recipients with `refusals` first. */
 async function scene(names, relay = {}) {
   const refusals = [];
   const inbox = await openInbox({
@@ -52,9 +52,15 @@ async function scene(names, relay = {}) {
     );
     await member.put('/me/mail', { isOn: true, code });
   }
-  await members[0].post('/reminders', { title: 'Bins out', fireAt: EVENING });
   return {
     ...{ server, members, inbox, refusals },
+    async remind() {
+      await members[0].post('/reminders', {
+        title: 'Bins out',
+        fireAt: EVENING,
+      });
+      await server.setTime(EVENING);
+    },
     failed: (times) =>
       soon(() => expect(failures).toHaveBeenCalledTimes(times)),
     async restartAt(now) {
@@ -68,10 +74,10 @@ const remindersIn = (inbox, member) =>
   inbox.mailsTo(member).filter((mail) => mail.includes('Bins out')).length;
 
 it('reaches six flatmates through a relay that takes one connection', async () => {
-  const { server, members, inbox } = await scene([...'ABCDEF'], {
+  const { remind, members, inbox } = await scene([...'ABCDEF'], {
     maxClients: 1,
   });
-  await server.setTime(EVENING);
+  await remind();
   await nothingWaits();
   expect(members.map((member) => remindersIn(inbox, member))).toEqual([
     1, 1, 1, 1, 1, 1,
@@ -102,14 +108,16 @@ it('sends a reset code again within a minute of a 451', async () => {
 });
 
 it('retries a notice after a 451 but not after a 550, and holds up no other', async () => {
-  const { server, members, inbox, refusals, failed } = await scene([...'ABC']);
+  const { server, remind, members, inbox, refusals, failed } = await scene([
+    ...'ABC',
+  ]);
   const arrived = () =>
     members.map((member) => remindersIn(inbox, member)).sort();
   refusals.push(
     smtpRefusal(451, 'Greylisted'),
     smtpRefusal(550, 'No such mailbox'),
   );
-  await server.setTime(EVENING);
+  await remind();
   await failed(2);
   await soon(() => expect(arrived()).toEqual([0, 0, 1]));
   await server.advance(59_000);
@@ -130,14 +138,14 @@ it.each([
   'when the relay was down for a notice, %s',
   async (_, later, isOn, count) => {
     const {
-      server,
+      remind,
       members: [ana],
       inbox,
       failed,
       restartAt,
     } = await scene(['Ana']);
     await inbox.close();
-    await server.setTime(EVENING);
+    await remind();
     await failed(1);
     await ana.put('/me/mail', { isOn });
     const reopened = await openInbox({}, Number(new URL(inbox.smtpUrl).port));

@@ -1,7 +1,6 @@
 import { reminderSchema } from '@flatmate/core';
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import { upgradeFrom } from '../backups/testing/upgraded-server.ts';
-import { findReminder } from '../db/queries/reminders.ts';
 import { useServer } from '../testing/use-server.ts';
 
 const server = useServer();

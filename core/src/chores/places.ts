@@ -22,8 +22,9 @@ export function inPlaceAgain(
   household: Household,
 ): Chore {
   if (place === undefined || chore.wheelId !== null) return chore;
-  if (chore.assignment === 'rotation')
+  if (chore.assignment === 'rotation') {
     return reorder(chore, withPlace(chore.rotation, userId, place), household);
+  }
   const isUnassigned = chore.assignment === 'person' && !chore.assigneeId;
   return isUnassigned
     ? changeChore(chore, { assigneeId: userId }, household)
@@ -56,8 +57,9 @@ export function withTurnsBack(
 ): Chore {
   if (lapsed.length === 0) return chore;
   const sums = { ...chore.turnBalances };
-  for (const [userId, turns] of lapsed)
+  for (const [userId, turns] of lapsed) {
     sums[userId] = (sums[userId] ?? 0) + turns;
+  }
   const turnBalances = balancesWithin(sums, chore.rotation);
   return changeChore(chore, { turnBalances }, household);
 }

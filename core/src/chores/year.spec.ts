@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { addDays, dayAt } from '../calendar/index.ts';
 import type { Chore } from '../contract/index.ts';
+import { phrase } from '../language/index.ts';
 import { RuleError } from '../rule-error.ts';
 import { sumOf } from '../sum.ts';
 import {
@@ -312,7 +313,7 @@ class Home {
       return reviseInStep([before, ...companions], add, flat);
     }
     const member = flat.members.get(userId);
-    if (!member) throw new RuleError('missing', 'Not here');
+    if (!member) throw new RuleError('missing', phrase('missing', 'Not here'));
     const from = addDays(flat.today, offset);
     switch (kind) {
       case 'away':
@@ -329,7 +330,7 @@ class Home {
         return this.followPresence();
       case 'merge': {
         if (userId === otherId || !flat.members.has(otherId)) {
-          throw new RuleError('invalid', 'No pair');
+          throw new RuleError('invalid', phrase('noPair', 'No pair'));
         }
         flat.members.delete(userId);
         const merge = { fromId: userId, intoId: otherId };

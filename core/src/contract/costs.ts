@@ -187,7 +187,10 @@ const sharingRuleShape = {
 };
 
 /** `versionOf` the record that an edit was made from. With it, overwriting a later change is refused with 409. */
-export const versionField = z.string().max(500).optional();
+export const versionField = z
+  .string()
+  .regex(/^[\w.-]{1,500}$/)
+  .optional();
 
 /** What an expense and a recurring bill both say: what for, how much, who pays and who shares it. */
 export const costInputSchema = z.object({

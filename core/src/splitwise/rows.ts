@@ -42,7 +42,7 @@ export function effectsOf(
 export function contentOfRow(
   row: Row,
   userIds: string[],
-  joinOrder: string[] = userIds,
+  joinOrder: string[] = [...new Set(userIds)],
 ): EntryContent | undefined {
   const { date, description, category } = row;
   const kind = row.costMinor < 0 ? 'refund' : 'expense';

@@ -3,6 +3,7 @@ import { useMemo, useSyncExternalStore } from 'react';
 import { showError } from '../feedback/toast';
 import type { ActionName, AnswerOf, PayloadOf } from '../offline/actions';
 import type { Enqueued } from '../offline/flat-client';
+import { disputedDay } from '../offline/http';
 import { OUTDATED_SERVER_MESSAGE } from '../offline/server-version';
 import { useStore } from '../offline/use-store';
 import { useOpenFlat } from './flat';
@@ -55,6 +56,10 @@ export function useSyncTrouble(): string | null {
     case null:
       return null;
   }
+}
+
+export function useDisputedDay(): string | null {
+  return useStore(disputedDay);
 }
 
 /** Whether a change to this row is held up. One that is simply on its way is not. */

@@ -1,10 +1,8 @@
 import { formatDay, t } from '@flatmate/core';
 import { use, type ReactNode } from 'react';
 import { OpenFlatContext } from '../api/flat';
-import { useSyncTrouble } from '../api/queue';
+import { useDisputedDay, useSyncTrouble } from '../api/queue';
 import { Box } from '../drawing/elements';
-import { disputedDay } from '../offline/http';
-import { useStore } from '../offline/use-store';
 import { makeStyles, SPACE } from '../theme';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
@@ -41,7 +39,7 @@ export function OfflineBanner({
 
 function BannerWhileInTrouble(): ReactNode {
   const trouble = useSyncTrouble();
-  const serverDay = useStore(disputedDay);
+  const serverDay = useDisputedDay();
   if (trouble !== null) return <OfflineBanner text={trouble} />;
   if (serverDay === null) return null;
   const day = formatDay(serverDay, new Date().toISOString().slice(0, 10));

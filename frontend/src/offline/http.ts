@@ -76,8 +76,9 @@ export function createSend(serverUrl: string, token?: string): Send {
         throw toApiError(error);
       });
     if (isWebPage(response)) throw unreachable();
-    if (token)
+    if (token) {
       disputedDay.set(response.headers['x-server-time']?.slice(0, 10) ?? null);
+    }
     return response.data;
   };
 }

@@ -9,8 +9,9 @@ it.skipIf(postgresUrl)(
     const { database, dispose } = await openEmptyDatabase();
     onTestFinished(() => dispose().finally(() => vi.restoreAllMocks()));
     // Statements in quick succession make PostgreSQL put off its statistics for ten seconds.
-    for (let count = 0; count < 3; count++)
+    for (let count = 0; count < 3; count++) {
       await database.driver.run({ text: 'select from pg_class' });
+    }
     const [fire] = timers.mock.calls.findLast(([, delayMs]) => delayMs > 9_000);
 
     vi.spyOn(Date, 'now').mockReturnValue(Date.now() - 30 * DAY_MS);

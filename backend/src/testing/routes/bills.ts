@@ -16,13 +16,13 @@ const pastImport = async ({ flat, members }) => ({
   importId: (await importSample(members)).importId,
 });
 
-/** A debtor is reminded once a day, so a flat that has been sampled before gives way to a new one. */
-async function unremindedDebtor({ url, members: known }) {
+/** Each creditor reminds once a day, so where only the admin calls, a used flat gives way to a new one. */
+async function unremindedDebtor({ url, members: known, going = null }) {
   const { ledger } = await known[0].sync();
-  const isUsed = ledger.entries.length > 3;
+  const isUsed = !going && ledger.entries.length > 3;
   const members = isUsed ? (await createFlat(url)).members : known;
   const userId = members[2].id;
-  for (const creditor of members.slice(0, 2)) {
+  for (const creditor of [members[0], members[1], going].filter(Boolean)) {
     await creditor.post(
       '/expenses',
       equalExpense([creditor], {
