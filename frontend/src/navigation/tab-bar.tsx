@@ -1,7 +1,7 @@
 import { t } from '@flatmate/core';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { memo, useEffect, useState, type ReactNode } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, useWindowDimensions } from 'react-native';
 import { Icon, Text, Touchable, type IconName } from '../components';
 import { Box } from '../drawing/elements';
 import { makeStyles, SIZE } from '../theme';
@@ -17,6 +17,8 @@ const ICONS: Record<TabName, [resting: IconName, active: IconName]> = {
   Polls: ['vote-outline', 'vote'],
   Profile: ['account-outline', 'account'],
 };
+
+const NARROW_BELOW = 360;
 
 const useStyles = makeStyles((colors) => ({
   bar: { flexDirection: 'row', backgroundColor: colors.tabBar },
@@ -41,6 +43,7 @@ const useStyles = makeStyles((colors) => ({
   },
   activePill: { backgroundColor: colors.accent },
   label: { fontSize: 11 },
+  narrowLabel: { fontSize: 10 },
   badge: {
     position: 'absolute',
     top: 4,
@@ -71,12 +74,14 @@ function useIsKeyboardOpen(): boolean {
 interface TabProps extends Partial<Badge> {
   name: TabName;
   isActive: boolean;
+  isNarrow: boolean;
   navigation: BottomTabBarProps['navigation'];
 }
 
 const Tab = memo(function Tab({
   name,
   isActive,
+  isNarrow,
   count = 0,
   meaning,
   navigation,
@@ -107,7 +112,7 @@ const Tab = memo(function Tab({
         variant="caption"
         numberOfLines={1}
         allowFontScaling={false}
-        style={styles.label}
+        style={isNarrow ? styles.narrowLabel : styles.label}
       >
         {title}
       </Text>
@@ -131,6 +136,7 @@ export function TabBar({
 }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
   const badges = useBadges();
+  const isNarrow = useWindowDimensions().width < NARROW_BELOW;
   if (useIsKeyboardOpen()) return null;
   return (
     <Box role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
@@ -139,6 +145,7 @@ export function TabBar({
           key={key}
           name={name as TabName}
           isActive={index === state.index}
+          isNarrow={isNarrow}
           navigation={navigation}
           {...badges[name as TabName]}
         />
