@@ -68,9 +68,13 @@ test('one flatmate leaves and another joins, typing only the two dates, and two 
   });
   await field(leaver, 'Last day').fill('2027-04-20');
   await expect(text(leaver, '€100.00 less')).toBeVisible();
+  await expect(text(leaver, /settle up once it is set/)).toBeVisible();
+  await expect(card(leaver, 'You owe')).toBeHidden();
   await expectAccessible(leaver, 'rooms-leaving');
   await button(leaver, 'Set the last day').click();
   await expect(toast(leaver)).toContainText('Last day set');
+  await leaver.goto(`people/${cleo.id}/moving-out`);
+  await expect(card(leaver, 'You owe')).toContainText('€200.00');
 
   const page = await openDevice(await server.signUp('Dev'), {
     path: `join/${flat.inviteCode}`,

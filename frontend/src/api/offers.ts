@@ -44,10 +44,12 @@ export function previewDays(changes: PlannedDays[]): Promise<DayPreview> {
 
 export function useDayPreview(
   changes: PlannedDays[],
+  isComplete: boolean,
 ): UseQueryResult<DayPreview> {
   return useQuery({
     queryKey: ['ledger', 'preview', changes],
     queryFn: () => previewDays(changes),
-    enabled: useSnapshot(({ ledger }) => ledger.entries.length > 0),
+    enabled:
+      useSnapshot(({ ledger }) => ledger.entries.length > 0) && isComplete,
   });
 }

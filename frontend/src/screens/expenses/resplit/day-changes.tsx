@@ -5,6 +5,7 @@ import {
   type DayPreview,
   type PlannedDays,
 } from '@flatmate/core';
+import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useMoney } from '../../../api/money';
 import { previewDays, useDayPreview } from '../../../api/offers';
@@ -24,8 +25,25 @@ interface DayChangesProps {
   newcomer?: string;
 }
 
-function Preview({ changes, newcomer }: DayChangesProps): ReactNode {
-  const { data, error } = useDayPreview(changes);
+/** Nothing is asked while a day is half typed. */
+function usePreview(changes: PlannedDays[]): UseQueryResult<DayPreview> {
+  return useDayPreview(changes, dayPlanSchema.safeParse({ changes }).success);
+}
+
+/** Whether saving these days would change what is posted for this person, at once or by an offer. */
+export function useMovesShareOf(
+  userId: string,
+  changes: PlannedDays[],
+): boolean {
+  const { data } = usePreview(changes);
+  return OUTCOMES.some(([outcome]) =>
+    data?.[outcome].some((each) => each.userId === userId),
+  );
+}
+
+/** Each person's difference, for a form that changes days. */
+export function DayChanges({ changes, newcomer }: DayChangesProps): ReactNode {
+  const { data, error } = usePreview(changes);
   // A refusal is the save's to explain, at the field that it is about.
   if (error && !isRefusal(error)) {
     return (
@@ -41,11 +59,6 @@ function Preview({ changes, newcomer }: DayChangesProps): ReactNode {
       </Card>
     ) : null,
   );
-}
-
-/** Each person's difference, for a form that changes days. Nothing shows while a day is half typed. */
-export function DayChanges(props: DayChangesProps): ReactNode {
-  return dayPlanSchema.safeParse(props).success && <Preview {...props} />;
 }
 
 /** The same as paragraphs, for a question. There are none when no share would move. */

@@ -2,6 +2,7 @@ import {
   balanceOf,
   isStandingOrder,
   linesOf,
+  msg,
   ownLineOf,
   partnerOf,
   peopleOnBill,
@@ -25,11 +26,18 @@ import { useWording } from '../../expenses/wording';
 import { ShareButton } from './share-button';
 import { statementText } from './statement-text';
 
+export const BALANCE_WILL_CHANGE = msg(
+  'The last day changes the balance, so settle up once it is set.',
+);
+
 /** Who pays whom to settle up, and the statement to take along. */
 export function FinalBalance({
   member: { userId },
+  isChanging,
 }: {
   member: Member;
+  /** A last day that is not saved yet will change it, so today's figures would mislead. */
+  isChanging: boolean;
 }): ReactNode {
   const navigation = useAppNavigation();
   const { balances, plan, couples } = useSection('ledger');
@@ -64,19 +72,24 @@ export function FinalBalance({
   return (
     <Panel
       title={t('Balance')}
-      subtitle={position(userId, standingOf({ balances, couples }, userId))}
+      subtitle={
+        isChanging
+          ? t(BALANCE_WILL_CHANGE)
+          : position(userId, standingOf({ balances, couples }, userId))
+      }
     >
-      {debts.map(({ fromId, toId, amountMinor }) => (
-        <Column key={fromId + toId}>
-          <Card
-            title={owes({ fromId, toId })}
-            subtitle={t('Tap to record the payment')}
-            right={<Figure amount={money(amountMinor)} />}
-            onPress={() => navigation.navigate('SettleUp', { fromId, toId })}
-          />
-          {fromId === userId && <PayTo userId={toId} />}
-        </Column>
-      ))}
+      {!isChanging &&
+        debts.map(({ fromId, toId, amountMinor }) => (
+          <Column key={fromId + toId}>
+            <Card
+              title={owes({ fromId, toId })}
+              subtitle={t('Tap to record the payment')}
+              right={<Figure amount={money(amountMinor)} />}
+              onPress={() => navigation.navigate('SettleUp', { fromId, toId })}
+            />
+            {fromId === userId && <PayTo userId={toId} />}
+          </Column>
+        ))}
       {partnerOf(userId, couples) ? (
         <SettlesWithRow userId={userId} />
       ) : (
@@ -84,7 +97,7 @@ export function FinalBalance({
       )}
       <StakesToClear userId={userId} />
       <CentsOffer always />
-      <ShareButton {...{ statement, describe }} />
+      {!isChanging && <ShareButton {...{ statement, describe }} />}
     </Panel>
   );
 }

@@ -43,10 +43,11 @@ import {
   confirmDays,
   DayChanges,
   useDayChangesInWords,
+  useMovesShareOf,
 } from '../../expenses/resplit/day-changes';
 import { useWording } from '../../expenses/wording';
 import { WithMember } from '../with-member';
-import { FinalBalance, WhatChanges } from './consequences';
+import { BALANCE_WILL_CHANGE, FinalBalance, WhatChanges } from './consequences';
 
 const FIELDS = { padding: SPACE.page };
 const leaving = z.object({ movedOut: dayField, successorId: z.string() });
@@ -80,7 +81,7 @@ const GOING = {
 /** What to know before someone goes for good. */
 function useWarning(
   { userId, hasAccount, claimedName, removalPending }: Member,
-  isLast: boolean,
+  { isLast, isChanging }: { isLast: boolean; isChanging: boolean },
 ): string {
   const { myId, money, position } = useWording();
   const pots = usePots().filter((pot) => stakeIn(pot, userId) !== 0);
@@ -95,8 +96,10 @@ function useWarning(
         'If “{name}” was the wrong name to pick, take the claim back instead.',
         { name: claimedName },
       ),
-    netMinor !== 0 &&
-      `${position(userId, netMinor)}. ${isMe && !removalPending ? t('That stays in the flat’s balances, and you can still see and settle it.') : t('That stays in the flat’s balances until it is settled.')}`,
+    isChanging
+      ? t(BALANCE_WILL_CHANGE)
+      : netMinor !== 0 &&
+        `${position(userId, netMinor)}. ${isMe && !removalPending ? t('That stays in the flat’s balances, and you can still see and settle it.') : t('That stays in the flat’s balances until it is settled.')}`,
     ...pots.map((pot) =>
       t('A stake of {amount} stays in “{pot}” until it is cleared.', {
         amount: money(stakeIn(pot, userId)),
@@ -127,7 +130,6 @@ function LeavingForm({ member }: { member: Member }): ReactNode {
   );
   const isLast = heirs.length === 0;
   const needsSuccessor = role === 'admin' && !isLast;
-  const warning = useWarning(member, isLast);
   const moveOut = useMoveOut(userId);
   const edit = useEditMember(userId);
   const plannedDay = lastDayOf(member);
@@ -137,6 +139,9 @@ function LeavingForm({ member }: { member: Member }): ReactNode {
   });
   const typedDay = useWatch({ control: form.control, name: 'movedOut' });
   const isLater = typedDay > today;
+  const changes = [{ userId, movedOut: typedDay }];
+  const isChanging = useMovesShareOf(userId, changes);
+  const warning = useWarning(member, { isLast, isChanging });
   const effectsOf = useDayChangesInWords();
   const going = isMe ? 'leave' : hasAccount ? 'remove' : 'moveOut';
   const words = GOING[going];
@@ -231,8 +236,8 @@ function LeavingForm({ member }: { member: Member }): ReactNode {
           />
         )}
       </Column>
-      <DayChanges changes={[{ userId, movedOut: typedDay }]} />
-      <FinalBalance member={member} />
+      <DayChanges changes={changes} />
+      <FinalBalance member={member} isChanging={isChanging} />
       <WhatChanges member={member} />
     </Screen>
   );
