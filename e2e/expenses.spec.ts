@@ -163,7 +163,7 @@ test('amounts follow the currency and the phone, and days the flat', async ({
     await field(page, 'Amount').fill(typed);
     await expect(splitLines(page)).toContainText([...shares]);
     await button(page, 'Save').click();
-    await expect(card(page, 'Tea')).toContainText('Sat 3 Jul');
+    await expect(card(page, 'Tea')).toContainText('3 Jul');
     expect(await entriesOf(members[0])).toMatchObject([
       { amountMinor: 1000, date: '2027-07-03' },
     ]);

@@ -119,7 +119,10 @@ test('removing a member wipes the flat from their phone', async ({
   await expect(flatSetup(removed)).toBeVisible();
   await expect
     .poll(() => storedKeys(removed))
-    .toEqual(['account', 'session-token']);
+    .toEqual(['account', 'former-flats', 'session-token']);
+  expect(
+    await removed.evaluate(() => JSON.parse(localStorage['former-flats'])),
+  ).toEqual({ [ben.id]: [] });
 });
 
 test('an admin hands over on leaving, and the last member is asked first', async ({
