@@ -1,8 +1,10 @@
 import { PASSWORD } from '@flatmate/backend/testing';
 import STORED_BY_1_0 from '../frontend/src/offline/testing/stored-by-1.0.json' with { type: 'json' };
+import STORED_BY_1_2 from '../frontend/src/offline/testing/stored-by-1.2.json' with { type: 'json' };
 import {
   answer,
   button,
+  card,
   expect,
   field,
   storedKeys,
@@ -76,11 +78,8 @@ test('every tick that did not count is reported', async ({
   );
 });
 
-test('what 1.0 stored opens on every tab with no network', async ({
-  server,
-  openDevice,
-}) => {
-  const [, oldUrl, id, flatId] = Object.keys(STORED_BY_1_0)[0].split('|');
+async function offlineDeviceWith({ server, openDevice }, stored) {
+  const [, oldUrl, id, flatId] = Object.keys(stored)[0].split('|');
   const user = { id, flatId, email: 'ana@example.com', displayName: 'Ana' };
   const page = await openDevice(null, { blockSocket: true });
   await page.route(
@@ -95,11 +94,34 @@ test('what 1.0 stored opens on every tab with no network', async ({
       localStorage.setItem('session-token', 'unused');
     },
     JSON.stringify({
-      ...STORED_BY_1_0,
+      ...stored,
       account: { serverUrl: oldUrl, user },
     }).replaceAll(oldUrl, server.url),
   );
   await page.goto('');
+  return page;
+}
+
+test('what 1.2 stored opens with no network, its draft too', async ({
+  server,
+  openDevice,
+}) => {
+  const page = await offlineDeviceWith({ server, openDevice }, STORED_BY_1_2);
+  const [draft] = Object.values(STORED_BY_1_2).at(-1);
+  await page.goto(`expenses/new?draftId=${draft.id}`);
+  await expect(field(page, 'Description')).toHaveValue('Market');
+  await expect(text(page, '€4.10')).toHaveCount(3);
+  await page.goto('expenses');
+  await expect(card(page, 'Kitty')).toContainText('€30.00');
+  await page.goto('rooms');
+  await expect(card(page, 'Garden')).toContainText('Ben');
+});
+
+test('what 1.0 stored opens on every tab with no network', async ({
+  server,
+  openDevice,
+}) => {
+  const page = await offlineDeviceWith({ server, openDevice }, STORED_BY_1_0);
   await expect(text(page, /Bin night/)).toBeVisible();
   for (const [path, content] of [
     ['chores/5c23c48d-4b1e-4a06-8a7e-feeec5a87807', /Ben/],

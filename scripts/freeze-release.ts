@@ -18,6 +18,7 @@ import {
   openInbox,
   prepareSample,
   ROUTES,
+  splitwiseFile,
   startTestServer,
   weeklyChore,
 } from '../backend/src/testing/index.ts';
@@ -59,7 +60,65 @@ for (const schedule of [
 ]) {
   await ana.post('/chores', weeklyChore(members, schedule));
 }
-await ana.post(`/flats/${ana.flatId}/members`, { displayName: 'Elif' });
+const elif = await ana.post(`/flats/${ana.flatId}/members`, {
+  displayName: 'Elif',
+  movedIn: '2027-02-01',
+});
+await ben.post('/absences', {
+  from: '2027-02-01',
+  to: '2027-02-28',
+  letTo: elif.userId,
+});
+const file = splitwiseFile(members);
+const [, row] = splitwiseFile(members).split('\n');
+for (const overlapping of [file, file + row]) {
+  await ana.post(`/flats/${ana.flatId}/import`, overlapping);
+}
+await ana.post(
+  `/chores/${(await ana.post('/chores', weeklyChore(members))).id}/pause`,
+  { until: '2027-03-01' },
+);
+
+for (const { id } of [cleo, dev]) {
+  await ana.put(`/flats/${ana.flatId}/members/${id}/room`, { roomId: null });
+}
+const { id: potId } = await ana.post('/pots', { name: 'Joint account' });
+const intoPot = { potId, fromId: ana.id, toId: potId, amountMinor: 5_000 };
+await ana.post('/bills', {
+  ...intoPot,
+  kind: 'settlement',
+  frequency: 'monthly',
+  dueDay: unpaid.date,
+});
+const cost = {
+  description: 'Shop',
+  amountMinor: 2_700,
+  payerId,
+  date: unpaid.date,
+};
+const december = { from: '2026-12-01', to: '2026-12-31' };
+for (const details of [
+  { everyone: true, potId, payerId: potId, note: 'Two\nlines' },
+  { everyone: true, period: { ...december, count: 'home' } },
+  {
+    byRoom: true,
+    period: { from: '2027-01-10', to: '2027-01-31', count: 'lived' },
+    category: 'rent',
+  },
+  { ...unpaid, kind: 'refund', refundOf: sharedCost.id },
+  {
+    byItems: true,
+    items: [
+      { amountMinor: 2_000, userIds: [ana.id] },
+      { amountMinor: 1_000, userIds: [ben.id] },
+      { amountMinor: -200, userIds: [ben.id] },
+    ],
+  },
+]) {
+  await ana.post('/expenses?confirm=true', { ...cost, ...details });
+}
+// A trip in the past leaves an offer.
+await ben.post('/absences', { ...december, to: '2026-12-10' });
 await ana.patch(`/flats/${ana.flatId}/members/${ana.id}`, { payTo: 'Cash' });
 await ana.put('/me/mail', { isOn: true });
 while (inbox.mailsTo(ana).length === 0) await pause(50);
@@ -84,6 +143,8 @@ const paths = [
   `/ledger/entries/${expense.id}`,
   `/ledger/entries/${sharedCost.id}`,
   `/ledger/statements/${ana.id}`,
+  '/ledger/resplits',
+  '/ledger/spending',
 ];
 const answers = Object.fromEntries(
   await Promise.all(paths.map(async (path) => [path, await ana.get(path)])),

@@ -32,11 +32,12 @@ function asAnsweredToday(stored) {
         asAnsweredToday(value),
       ]),
     ),
-    ...(stored.kind === 'reminderSet' && {
-      repeat: expect.toSatisfy(
-        (repeat) => describeSchedule(repeat) === stored.repeat,
-      ),
-    }),
+    ...(stored.kind === 'reminderSet' &&
+      typeof stored.repeat === 'string' && {
+        repeat: expect.toSatisfy(
+          (repeat) => describeSchedule(repeat) === stored.repeat,
+        ),
+      }),
   };
 }
 
