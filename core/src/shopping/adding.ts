@@ -1,3 +1,4 @@
+import { remember } from '../calendar/remember.ts';
 import type { ShoppingItem } from '../contract/shopping.ts';
 import { foldText } from '../fold-text.ts';
 import { phrase, type Phrase } from '../language/index.ts';
@@ -6,10 +7,10 @@ import { RuleError } from '../rule-error.ts';
 const LIST_MARK =
   /^(?:[-*–](?:\s+|$)|[•◦▪]\s*)?(?:\[[ x]?\]\s*|[☐☑✓]\s*|\d+[.)]\s+)?/i;
 
-// Accents count here: pâte is not pâté.
-function spellingOf(name: string): string {
-  return name.normalize().toLowerCase().replace(/\s+/g, ' ').trim();
-}
+// Accents count here: pâte is not pâté. Each key and each addition asks about the whole list.
+const spellingOf = remember((name: string): string =>
+  name.normalize().toLowerCase().replace(/\s+/g, ' ').trim(),
+);
 
 /** One name for each line that holds any, without the bullets and numbers of a notes app. */
 export function namesInLines(text: string): string[] {

@@ -26,6 +26,7 @@ export function ExpensesScreen(): ReactNode {
   const hasEntries = history.items.length > 0;
   return (
     <MonthList
+      rowsInView={4}
       {...history}
       add={{
         label: t('Add expense'),

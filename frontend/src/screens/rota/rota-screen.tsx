@@ -25,7 +25,9 @@ import { joinParts } from '../wording';
 import { rotaAsPage, rotaAsText } from './fridge-copy';
 import { useHasOwnOrders } from './use-has-own-orders';
 import { WeekPanel, WhenNeededPanel } from './week-panel';
-import { weeksOf, whenNeededOf, type Share } from './weeks';
+import { weeksOf, whenNeededOf, withPastTurns, type Share } from './weeks';
+
+const ROWS_IN_VIEW = 12;
 
 interface ShareSheetProps {
   share: Share;
@@ -70,9 +72,13 @@ export function RotaScreen(): ReactNode {
   const nameOf = useNameOf();
   const hasOwnOrders = useHasOwnOrders();
   const history = useChoreHistory().data?.pages[0]?.entries;
+  const coming = useMemo(
+    () => weeksOf(chores, household, nameOf),
+    [chores, household, nameOf],
+  );
   const weeks = useMemo(
-    () => weeksOf(chores, history ?? [], household, nameOf),
-    [chores, history, household, nameOf],
+    () => withPastTurns(coming, chores, history ?? [], household),
+    [coming, chores, history, household],
   );
   const whenNeeded = whenNeededOf(chores, household);
   const [opened, setOpened] = useState<{ name: string; at: number }>();
@@ -115,7 +121,7 @@ export function RotaScreen(): ReactNode {
     <>
       <ListScreen
         data={weeks}
-        initialNumToRender={2}
+        initialNumToRender={Math.ceil(ROWS_IN_VIEW / household.members.size)}
         keyExtractor={({ dates }) => dates}
         links={[
           {

@@ -112,7 +112,6 @@ export function WeekPanel({ week, at, onOpen }: WeekPanelProps): ReactNode {
           <ShareRow
             key={share.userId ?? share.name}
             share={share}
-
             onPress={() => onOpen(share)}
           />
         ))}

@@ -5,6 +5,7 @@ import {
   formatDay,
   formatSpan,
   isHome,
+  required,
   rotaOf,
   startOfWeek,
   staysHereOn,
@@ -136,13 +137,10 @@ function describePresence(
 
 /** The next 28 days, cut on Mondays. */
 export function weeksOf(
-  synced: readonly Chore[],
-  history: readonly ChoreCompletion[],
+  chores: readonly Chore[],
   household: Household,
   nameOf: NameOf,
 ): Week[] {
-  const chores = synced.map((chore) => choreToday(chore, household));
-  const past = pastTurnsOf(chores, history, household);
   const shareOf = (name: string, turns: UpcomingTurn[]): Share => ({
     userId: null,
     name,
@@ -150,7 +148,7 @@ export function weeksOf(
     xp: sumOf(turns.map(({ chore }) => chore.xpValue)),
     presence: '',
   });
-  return rotaOf(synced, household).map((week, at) => ({
+  return rotaOf(chores, household).map((week) => ({
     dates: formatSpan(week, household.today),
     shares: week.shares.flatMap(({ userId, turns }): Share[] => {
       if (userId === null) {
@@ -164,18 +162,34 @@ export function weeksOf(
           ),
         ].filter(({ lines }) => lines.length > 0);
       }
-      const share = shareOf(nameOf(userId), turns);
-      const own = at === 0 ? past.filter((turn) => turn.userId === userId) : [];
       return [
         {
-          ...share,
+          ...shareOf(nameOf(userId), turns),
           userId,
-          lines: [...share.lines, ...pastLinesOf(own)],
           presence: describePresence(userId, week, household),
         },
       ];
     }),
   }));
+}
+
+/** Adds to this week what is already done or missed. */
+export function withPastTurns(
+  [thisWeek, ...later]: Week[],
+  synced: readonly Chore[],
+  history: readonly ChoreCompletion[],
+  household: Household,
+): Week[] {
+  const { dates, shares } = required(thisWeek);
+  const chores = synced.map((chore) => choreToday(chore, household));
+  const past = pastTurnsOf(chores, history, household);
+  const withOwn = (share: Share): Share => {
+    const own = past.filter(
+      ({ userId }) => userId !== null && userId === share.userId,
+    );
+    return { ...share, lines: [...share.lines, ...pastLinesOf(own)] };
+  };
+  return [{ dates, shares: shares.map(withOwn) }, ...later];
 }
 
 /** Who is next for each chore that waits until it is needed. */

@@ -43,6 +43,7 @@ import { holderName } from '../wording';
 import { WeeksTable } from './weeks-table';
 
 const NAMED_TURNS = 4;
+const FIRST_CHORES = 12;
 
 /** What was changed in the form, on top of what others did to the wheel while it was open. */
 function editOf(values: NewWheel, start: NewWheel, wheel: Wheel): NewWheel {
@@ -149,13 +150,15 @@ function WheelForm({ wheel }: { wheel: Wheel | undefined }): ReactNode {
     );
   }, [choreIds, order, start, wheel, chores, household]);
 
+  const [showsAll, setShowsAll] = useState(false);
+  const concernedIds = new Set([...choreIds, ...(wheel?.choreIds ?? [])]);
   const isChosen = ({ id }: Chore): boolean => choreIds.includes(id);
-  const isConcerned = (chore: Chore): boolean =>
-    isChosen(chore) || !!wheel?.choreIds.includes(chore.id);
+  const isConcerned = ({ id }: Chore): boolean => concernedIds.has(id);
   const offered = after.chores.filter(
     (chore) =>
       isConcerned(chore) || (chore.wheelId === null && !wheelMisfitOf([chore])),
   );
+  const shown = showsAll ? offered : offered.slice(0, FIRST_CHORES);
   const describeTurns = (chore: Chore): string =>
     nextTurnsOf(chore, after.household, NAMED_TURNS)
       .map(({ assigneeId }) => holderName({ ...chore, assigneeId }, nameOf))
@@ -188,7 +191,7 @@ function WheelForm({ wheel }: { wheel: Wheel | undefined }): ReactNode {
       </FieldGroup>
       <FieldGroup label={t('On the wheel')} error={chosenState.error?.message}>
         <Column>
-          {offered.map((chore) => (
+          {shown.map((chore) => (
             <CheckboxCard
               key={chore.id}
               dense
@@ -207,6 +210,13 @@ function WheelForm({ wheel }: { wheel: Wheel | undefined }): ReactNode {
               }
             />
           ))}
+          {shown.length < offered.length && (
+            <Button
+              kind="text"
+              label={t('Show all {count}', { count: offered.length })}
+              onPress={() => setShowsAll(true)}
+            />
+          )}
         </Column>
       </FieldGroup>
       <SwitchRow

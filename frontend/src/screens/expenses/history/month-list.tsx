@@ -56,6 +56,8 @@ interface MonthListProps extends EntryListing {
   isNarrowed?: boolean;
   /** Scrolls with the list, above it. */
   intro?: ReactElement;
+  /** About as many as the first screen holds. */
+  rowsInView?: number;
   empty: ReactElement;
   header?: ReactNode;
   add?: AddAction;
@@ -92,6 +94,7 @@ export function MonthList({
   isNarrowed,
   paging,
   intro,
+  rowsInView = 10,
   empty,
   ...frame
 }: MonthListProps): ReactNode {
@@ -138,7 +141,7 @@ export function MonthList({
       gap={0}
       data={rows}
       renderItem={renderRow}
-      initialNumToRender={intro && !frame.header ? 3 : 8}
+      initialNumToRender={rowsInView}
       onEndReached={paging.loadMore}
       onEndReachedThreshold={1}
       ListHeaderComponent={intro}

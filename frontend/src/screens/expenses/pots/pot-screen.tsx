@@ -131,6 +131,7 @@ export function PotScreen({
   return (
     <>
       <MonthList
+        rowsInView={4}
         {...listing}
         paging={pagingOf(history)}
         intro={<PotSummary pot={pot} />}
