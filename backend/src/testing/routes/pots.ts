@@ -1,18 +1,20 @@
-import { createFlat } from '../api-client.ts';
 import { equalExpense } from '../samples.ts';
 import { on, withBody, type Route } from './sample.ts';
 
 let count = 0;
 const named = () => ({ name: `Kitty ${(count += 1)}` });
 
-/** A flat has few pots, so one that is there is used again. */
-const pot = async ({ members: [admin] }) =>
-  (await admin.sync()).pots[0] ?? admin.post('/pots', named());
+/** A flat has few pots, so the empty ones of earlier samples are closed. */
+async function roomForAPot({ members: [admin] }) {
+  for (const { id, name } of (await admin.sync()).pots) {
+    if (name.startsWith('Kitty ')) await admin.delete(`/pots/${id}`);
+  }
+  return { body: named() };
+}
 
-async function roomForAPot({ url, members: [admin] }) {
-  const isFull = (await admin.sync()).pots.length > 5;
-  const as = isFull ? (await createFlat(url)).members[0] : undefined;
-  return { as, body: named() };
+async function pot(scene) {
+  const { body } = await roomForAPot(scene);
+  return scene.members[0].post('/pots', body);
 }
 
 async function unevenCents({ members }) {
