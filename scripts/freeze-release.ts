@@ -69,8 +69,8 @@ await ben.post('/absences', {
   to: '2027-02-28',
   letTo: elif.userId,
 });
-const file = splitwiseFile(members);
-const [, row] = splitwiseFile(members).split('\n');
+const file = splitwiseFile([ana]);
+const [, row] = splitwiseFile([ana]).split('\n');
 for (const overlapping of [file, file + row]) {
   await ana.post(`/flats/${ana.flatId}/import`, overlapping);
 }
