@@ -35,6 +35,16 @@ export interface RuleErrorDetails {
   saved?: unknown;
 }
 
+/** Null when a rule refuses the work. Any other failure is a bug, and is thrown on. */
+export function unlessRefused<Result>(work: () => Result): Result | null {
+  try {
+    return work();
+  } catch (error) {
+    if (error instanceof RuleError) return null;
+    throw error;
+  }
+}
+
 /** For lookups that the surrounding logic guarantees; a miss is a bug, not bad input. */
 export function required<Value>(value: Value | null | undefined): Value {
   if (value === undefined || value === null) {

@@ -3,7 +3,7 @@ import type { Couple } from '../contract/ledger.ts';
 import type { Books } from '../costs/books.ts';
 import { sideOf } from '../ledger/couples.ts';
 import { effectOn } from '../ledger/statement.ts';
-import { RuleError } from '../rule-error.ts';
+import { unlessRefused } from '../rule-error.ts';
 import { sumOf } from '../sum.ts';
 import { expenseOfBill } from './bill-cost.ts';
 import { isStandingOrder, type StandingOrder } from './standing-orders.ts';
@@ -32,7 +32,7 @@ function dueFor(
   const [from] = paid.map(({ dueDay }) => dueDay).sort();
   if (!from || paid.some(({ status }) => status === 'review')) return null;
   const payerIds = isJoint ? sideOf(fromId, couples) : [fromId];
-  try {
+  return unlessRefused(() => {
     const effects = paid.flatMap((bill) => {
       const due = { date: bill.dueDay, amountMinor: bill.amountMinor ?? 0 };
       const entry = expenseOfBill(bill, due, books);
@@ -40,10 +40,7 @@ function dueFor(
     });
     const billIds = paid.map(({ id }) => id);
     return { billIds, isJoint, from, shareMinor: 0 - sumOf(effects) };
-  } catch (error) {
-    if (error instanceof RuleError) return null;
-    throw error;
-  }
+  });
 }
 
 /** Those of a fixed amount that the order's receiver pays, as often as the order runs. */

@@ -16,7 +16,7 @@ import {
   type Housing,
 } from '../rooms/occupancy.ts';
 import { withPlannedDays } from '../rooms/planned-days.ts';
-import { required, RuleError } from '../rule-error.ts';
+import { required, unlessRefused } from '../rule-error.ts';
 import { dayAfterDue } from './bill-timing.ts';
 
 const DAYS_OF_NOTICE = 45;
@@ -107,24 +107,20 @@ export function rentsAround(
     today,
   }: { changes: PlannedDays[]; days: [Day, Day]; today: Day },
 ): { userId: string; before: number | null; after: number | null }[] {
-  try {
-    const planned = withPlannedDays(people, changes, today);
-    const rents = days.map((day) =>
-      rentsOn(bill, { people: planned, rooms }, day),
+  const planned = unlessRefused(() => withPlannedDays(people, changes, today));
+  if (!planned) return [];
+  const rents = days.map((day) =>
+    rentsOn(bill, { people: planned, rooms }, day),
+  );
+  const userIds = new Set(
+    days.flatMap((date) => residentsOf({ date }, planned)),
+  );
+  return [...userIds].map((userId) => {
+    const [before = null, after = null] = rents.map(
+      (known) => known && (known.get(userId) ?? 0),
     );
-    const userIds = new Set(
-      days.flatMap((date) => residentsOf({ date }, planned)),
-    );
-    return [...userIds].map((userId) => {
-      const [before = null, after = null] = rents.map(
-        (known) => known && (known.get(userId) ?? 0),
-      );
-      return { userId, before, after };
-    });
-  } catch (error) {
-    if (error instanceof RuleError) return [];
-    throw error;
-  }
+    return { userId, before, after };
+  });
 }
 
 export interface Vacancy {

@@ -1,7 +1,7 @@
 import { dequal } from 'dequal/lite';
 import type { Cost } from '../contract/costs.ts';
 import type { Expense } from '../contract/entries.ts';
-import { RuleError } from '../rule-error.ts';
+import { unlessRefused } from '../rule-error.ts';
 import { everybodyIn, type Books } from './books.ts';
 import { withContent } from './cost-edit.ts';
 import { costFrom } from './cost-from.ts';
@@ -30,15 +30,12 @@ export function refundsFollowing(
   return refunds.filter(goesBackAsShared).flatMap((before) => {
     const { kind, date, refundOf } = before;
     const input = { ...inputOf(before), ...splitOfRefund(expense, books) };
-    try {
-      const cost = costFrom(input, books, everybodyIn(books));
-      if (dequal(amountsIn(cost), amountsIn(before))) return [];
-      const after = withContent(before, { kind, date, refundOf, ...cost });
-      return { before, after };
-    } catch (error) {
-      // Its own period or items do not fit the new people.
-      if (error instanceof RuleError) return [];
-      throw error;
-    }
+    // Its own period or items may not fit the new people.
+    const cost = unlessRefused(() =>
+      costFrom(input, books, everybodyIn(books)),
+    );
+    if (!cost || dequal(amountsIn(cost), amountsIn(before))) return [];
+    const after = withContent(before, { kind, date, refundOf, ...cost });
+    return { before, after };
   });
 }

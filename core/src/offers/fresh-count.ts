@@ -18,7 +18,7 @@ import {
 } from '../costs/refunds.ts';
 import { residentsOf } from '../costs/residents.ts';
 import { peopleToHouse } from '../rooms/occupancy.ts';
-import { RuleError } from '../rule-error.ts';
+import { unlessRefused } from '../rule-error.ts';
 import { sumDifferences } from './differences.ts';
 import { joinersFrom, type Roster } from './roster.ts';
 
@@ -144,7 +144,8 @@ export function freshCountOf(
     return null;
   }
 
-  try {
+  // Once nobody has a day in it, there is nothing to offer.
+  return unlessRefused(() => {
     const counted = lacksWeights
       ? withoutWeights(shared, runningBillOf(expense, counting))
       : shared;
@@ -165,11 +166,7 @@ export function freshCountOf(
       differences: sumDifferences([...own, ...ofRefunds]),
       isCertain: !lacksWeights && !lacksRooms,
     };
-  } catch (error) {
-    // Nobody has a day in it any more, so there is nothing to offer.
-    if (error instanceof RuleError) return null;
-    throw error;
-  }
+  });
 }
 
 function editTo(content: ExpenseContent): ExpenseEdit {

@@ -2,18 +2,18 @@ import {
   completeTurn,
   dayAt,
   distinctNames,
+  FORMER_FLATMATE,
   householdOf,
   levelOf,
   meetCompanions,
   msg,
-  RuleError,
   t,
   tickStep as tickStepOf,
+  unlessRefused,
   type CompletionAnswer,
   type FlatSnapshot,
   type IgnoredTap,
   type StepTick,
-  type TapOutcome,
 } from '@flatmate/core';
 import type { ActionKind } from '../action-kind';
 
@@ -47,19 +47,9 @@ export function describeIgnoredTap(
   { members }: FlatSnapshot,
   myId: string,
 ): string {
-  const name = distinctNames(members).get(byUserId) ?? t('Former flatmate');
+  const name = distinctNames(members).get(byUserId) ?? t(FORMER_FLATMATE);
   const [mine, theirs] = IGNORED[reason];
   return t(byUserId === myId ? mine : theirs, { name, title });
-}
-
-/** Null for a tap that the server will refuse, and say why: the chore has been paused, or dealt to someone else. */
-function outcomeOf(...tap: Parameters<typeof completeTurn>): TapOutcome | null {
-  try {
-    return completeTurn(...tap);
-  } catch (error) {
-    if (error instanceof RuleError) return null;
-    throw error;
-  }
 }
 
 export const completeChore: ActionKind<ChoreTap, CompletionAnswer> = {
@@ -85,7 +75,10 @@ export const completeChore: ActionKind<ChoreTap, CompletionAnswer> = {
     if (tap.doneBy && !household.members.has(tap.doneBy)) {
       return snapshot;
     }
-    const result = outcomeOf(chore, { ...tap, userId, tappedAt }, household);
+    // If the chore has been paused, or dealt to someone else, the server will refuse the tap too, and say why.
+    const result = unlessRefused(() =>
+      completeTurn(chore, { ...tap, userId, tappedAt }, household),
+    );
     if (result?.outcome !== 'counted') return snapshot;
 
     const changed = meetCompanions(result.chore, chores, household);

@@ -12,7 +12,7 @@ import {
   LAST_DAY_OF_MONTH,
   required,
   reviseWheels,
-  RuleError,
+  unlessRefused,
   type Chore,
   type ChoreEdit,
   type Day,
@@ -258,7 +258,8 @@ export function draftOf(
     ...model,
     sharedRotationId: model.sharedRotationId ?? model.id,
   };
-  try {
+  // Someone may have left, or the chore been finished, while the form was open. Saving will say so.
+  return unlessRefused(() => {
     const { wheels } = household;
     const draft = chore
       ? editChore(
@@ -279,11 +280,7 @@ export function draftOf(
       chore: required(revised.chores[0]),
       household: { ...household, wheels: revised.wheels },
     };
-  } catch (error) {
-    // Someone left, or the chore was finished, while the form was open. Saving will say so.
-    if (error instanceof RuleError) return null;
-    throw error;
-  }
+  });
 }
 
 export function setValues(form: ChoreForm, values: Partial<ChoreValues>): void {
