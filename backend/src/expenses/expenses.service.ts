@@ -15,7 +15,7 @@ import {
   type NewExpense,
 } from '@flatmate/core';
 import { Injectable } from '@nestjs/common';
-import { createEditRecord } from '../db/queries/entries.ts';
+import { createEditRecords } from '../db/queries/entries.ts';
 import type { Caller } from '../write/caller.ts';
 import type { FlatChange } from '../write/flat-change.ts';
 import { FlatHooks } from '../write/flat-hooks.ts';
@@ -157,13 +157,15 @@ export class ExpensesService {
       await rewriteEntry(change, { before, after, confirmed });
       await resplitRefunds(change, after, { confirmed });
       await reconsiderOffer(change, before);
-      await createEditRecord(change.db, {
-        expenseId: id,
-        editedBy: caller.userId,
-        editedAt,
-        before: contentOf(before),
-        after: content,
-      });
+      await createEditRecords(change.db, [
+        {
+          expenseId: id,
+          editedBy: caller.userId,
+          editedAt,
+          before: contentOf(before),
+          after: content,
+        },
+      ]);
       change.record({
         kind: 'expenseEdited',
         entryId: id,

@@ -16,8 +16,12 @@ import {
   type Warrant,
 } from '@flatmate/core';
 import { holdForWeights } from '../bills/holding.ts';
-import { listRefundsOf, replaceEntries } from '../db/queries/entries.ts';
-import { createEditRecords, replaceOffers } from '../db/queries/offers.ts';
+import {
+  createEditRecords,
+  listRefundsOf,
+  replaceEntries,
+} from '../db/queries/entries.ts';
+import { replaceOffers } from '../db/queries/offers.ts';
 import {
   addRecounts,
   deleteRecounts,

@@ -8,6 +8,7 @@ import type {
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { request } from '../session/request';
 import { useFlatPath } from './flats';
+import { useMemberPath } from './people';
 import { useWrite, type Write } from './write';
 
 /** The flat may be one that the claimer has left. */
@@ -22,7 +23,7 @@ export function useTakeClaimBack(
 export function useClaimRecords(
   userId: string,
 ): UseQueryResult<ClaimRecord<ActivityEntry>[]> {
-  const path = `${useFlatPath()}/members/${userId}/claims`;
+  const path = `${useMemberPath(userId)}/claims`;
   return useQuery({
     queryKey: ['members', path],
     queryFn: () => request<ClaimRecord<ActivityEntry>[]>({ path }),
@@ -46,7 +47,7 @@ export function useFormerNames(
 export function useInviteToStatement(
   userId: string,
 ): Write<void, StatementInvite> {
-  const path = `${useFlatPath()}/members/${userId}/statement-invite`;
+  const path = `${useMemberPath(userId)}/statement-invite`;
   return useWrite(() => ({ method: 'POST', path }));
 }
 

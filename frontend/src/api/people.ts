@@ -17,7 +17,7 @@ export function useMember(userId: string): Member | undefined {
   );
 }
 
-function useMemberPath(userId: string): string {
+export function useMemberPath(userId: string): string {
   return `${useFlatPath()}/members/${userId}`;
 }
 

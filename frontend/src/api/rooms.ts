@@ -8,6 +8,7 @@ import type {
   RoomSwap,
 } from '@flatmate/core';
 import { useFlatPath } from './flats';
+import { useMemberPath } from './people';
 import { useWrite, type Write } from './write';
 
 /** Adds a room, or edits the one with this id. */
@@ -33,7 +34,7 @@ export function usePlanRooms(): Write<RoomPlan, Room[]> {
 }
 
 export function useChooseRoom(userId: string): Write<RoomChoice, Member> {
-  const path = `${useFlatPath()}/members/${userId}/room`;
+  const path = `${useMemberPath(userId)}/room`;
   return useWrite((body) => ({ method: 'PUT', path, body }));
 }
 

@@ -1,12 +1,9 @@
 import {
   t,
   type Expense,
-  type Member,
-  type MemberEdit,
   type NewSettlement,
   type Settlement,
 } from '@flatmate/core';
-import { useFlat } from './flat';
 import { useWrite, type Write } from './write';
 
 export function useRecordPayment(): Write<NewSettlement, Settlement> {
@@ -21,17 +18,6 @@ export function useRemindDebtor(): Write<string, void> {
     method: 'POST',
     path: '/settlements/remind',
     body: { userId },
-  }));
-}
-
-export function useEditSettling(
-  userId: string,
-): Write<Pick<MemberEdit, 'settlesWith' | 'callItEven'>, Member> {
-  const { id } = useFlat();
-  return useWrite((body) => ({
-    method: 'PATCH',
-    path: `/flats/${id}/members/${userId}`,
-    body,
   }));
 }
 

@@ -105,11 +105,11 @@ export async function listRefundsOf(
   return rows.map((row) => entryOf(row) as Expense);
 }
 
-export async function createEditRecord(
+export async function createEditRecords(
   db: Db,
-  edit: EditRecord & { expenseId: string },
+  edits: (EditRecord & { expenseId: string })[],
 ): Promise<void> {
-  await db.insert(expenseEdits).values(edit);
+  await db.insert(expenseEdits).values(edits);
 }
 
 /** Oldest first. */

@@ -1,4 +1,4 @@
-import type { EditRecord, Ledger, Offered, OfferRecord } from '@flatmate/core';
+import type { Ledger, Offered, OfferRecord } from '@flatmate/core';
 import { and, count, desc, eq, inArray, sql } from 'drizzle-orm';
 import type { Db } from '../database.ts';
 import { param, prepared } from '../prepared.ts';
@@ -111,13 +111,6 @@ export async function declineOffers(
     .update(resplitOffers)
     .set({ isDeclined: true })
     .where(inArray(expenseId, expenseIds));
-}
-
-export async function createEditRecords(
-  db: Db,
-  edits: (EditRecord & { expenseId: string })[],
-): Promise<void> {
-  await db.insert(expenseEdits).values(edits);
 }
 
 export async function replacePersonInCauses(

@@ -2,7 +2,7 @@ import {
   absenceDaysSchema,
   addDays,
   changedFields,
-  daysBetween,
+  describeDayCount,
   t,
   type AbsenceDays,
   type MemberAbsence,
@@ -111,9 +111,7 @@ export function AbsenceCard({
         icon={letTo ? 'key-outline' : 'bag-suitcase-outline'}
         title={span}
         subtitle={joinParts(
-          t('{count, plural, one {# day} other {# days}}', {
-            count: daysBetween(from, to) + 1,
-          }),
+          describeDayCount([absence]),
           letTo && t('let to {name}', { name: nameOf(letTo) }),
           isUnderWay && t('away now'),
         )}

@@ -29,6 +29,7 @@ import {
 import { useAppNavigation } from '../../navigation/hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { DeadEnd } from '../dead-end';
+import { inWords } from '../schedule/options';
 import { ScheduleDetails } from '../schedule/schedule-details';
 import { SchedulePreview } from '../schedule/schedule-preview';
 import {
@@ -82,10 +83,7 @@ function RepeatFields({ form, reminder }: RepeatFieldsProps): ReactNode {
       <FieldGroup label={t('Repeat')}>
         <SegmentedSwitch
           label={t('Repeat')}
-          options={REPEAT_OPTIONS.map(({ value, label }) => ({
-            value,
-            label: t(label),
-          }))}
+          options={inWords(REPEAT_OPTIONS)}
           value={values.repeat}
           onChange={(repeat) =>
             repeat !== values.repeat && change({ repeat, ...UNREFINED })

@@ -25,6 +25,7 @@ import {
   useZodForm,
 } from '../../../components';
 import { useAppNavigation } from '../../../navigation/hooks';
+import { inWords } from '../../schedule/options';
 import { ScheduleDetails } from '../../schedule/schedule-details';
 import { SchedulePreview } from '../../schedule/schedule-preview';
 import { changedCost, readCost, type CostReading } from '../form/cost-draft';
@@ -245,10 +246,7 @@ export function BillForm({ bill }: { bill?: RecurringBill }): ReactNode {
         control={control}
         name="frequency"
         label={t('Repeats')}
-        options={FREQUENCIES.map(({ value, label }) => ({
-          value,
-          label: t(label),
-        }))}
+        options={inWords(FREQUENCIES)}
       />
       {isRefining && (
         <FormPart

@@ -18,6 +18,16 @@ export function amountText(
   });
 }
 
+/** A blank gives undefined. */
+export function optionalAmountText(
+  format: MoneyFormat,
+): z.ZodType<number | undefined, string> {
+  return z
+    .string()
+    .transform((text) => text.trim() || undefined)
+    .pipe(amountText(format).optional());
+}
+
 /**
  * Checks the fields that show their own errors, and those of `ownFields`. The form shows the other parts' problems as
  * they are typed, and keeps Save disabled meanwhile.

@@ -21,17 +21,14 @@ import {
 } from '../../../components';
 import type { ScreenProps } from '../../../navigation/types';
 import { AmountField } from '../form/amount-field';
-import { amountText } from '../form/cost-form';
+import { optionalAmountText } from '../form/cost-form';
 import { useAuthority, useWording } from '../wording';
 
 /** Stands for the id that the pot will have. */
 const NEW_POT = 'newPot';
 
 function potFormSchema(format: MoneyFormat) {
-  const optionalAmount = z
-    .string()
-    .transform((text) => text.trim() || undefined)
-    .pipe(amountText(format).optional());
+  const optionalAmount = optionalAmountText(format);
   return z.object({
     name: potNameField,
     date: dayField,

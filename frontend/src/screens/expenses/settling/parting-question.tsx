@@ -1,7 +1,7 @@
 import { partingOf, t } from '@flatmate/core';
 import type { ReactNode } from 'react';
 import { useSnapshot } from '../../../api/flat';
-import { useEditSettling } from '../../../api/settling';
+import { useEditMember } from '../../../api/people';
 import { Button, Card, Row, showToast } from '../../../components';
 import { useWording } from '../wording';
 
@@ -10,7 +10,7 @@ export function PartingQuestion(props: { userId?: string }): ReactNode {
   const { myId, money, owes, paid } = useWording();
   const { userId = myId } = props;
   const debt = useSnapshot(({ ledger }) => partingOf(ledger, userId));
-  const editing = useEditSettling(userId);
+  const editing = useEditMember(userId);
   if (!debt) return null;
   const amount = money(debt.amountMinor);
 

@@ -1,7 +1,7 @@
 import { partnerOf, t } from '@flatmate/core';
 import { useState, type ReactNode } from 'react';
 import { useActiveMembers, useIsAdmin, useSnapshot } from '../../../api/flat';
-import { useEditSettling } from '../../../api/settling';
+import { useEditMember } from '../../../api/people';
 import {
   Avatar,
   Card,
@@ -19,7 +19,7 @@ export function SettlesWithRow({ userId }: { userId: string }): ReactNode {
   const { myId, nameOf } = useWording();
   const partnerId = partnerOf(userId, couples);
   const mayChange = useIsAdmin() || [userId, partnerId].includes(myId);
-  const editing = useEditSettling(partnerId === myId ? myId : userId);
+  const editing = useEditMember(partnerId === myId ? myId : userId);
   const [isChoosing, setChoosing] = useState(false);
   const activeIds = useActiveMembers().map((member) => member.userId);
   const singleIds = activeIds.filter(

@@ -20,7 +20,7 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import * as z from 'zod';
 import { useEditBill, useSaveBill } from '../../../api/bills';
-import { useFlat, useSection, useToday } from '../../../api/flat';
+import { useSection, useToday } from '../../../api/flat';
 import { usePots } from '../../../api/pots';
 import {
   Chip,
@@ -41,6 +41,7 @@ import { useAppNavigation } from '../../../navigation/hooks';
 import type { ScreenProps } from '../../../navigation/types';
 import { AmountField } from '../form/amount-field';
 import { amountText } from '../form/cost-form';
+import { useBooks } from '../form/use-books';
 import { useAuthority, useWording } from '../wording';
 import { describeOrder } from './order-words';
 
@@ -73,10 +74,10 @@ export function OrderForm({ order, toId: givenId }: OrderFormProps): ReactNode {
   const authority = useAuthority();
   const today = useToday();
   const pots = usePots();
-  const people = useSection('members');
+  const books = useBooks();
   const flat = {
     bills: useSection('bills'),
-    books: { people, format, rooms: useFlat().rooms },
+    books,
     couples: useSection('ledger').couples,
   };
   const typed = (minor?: number): string =>
@@ -129,7 +130,7 @@ export function OrderForm({ order, toId: givenId }: OrderFormProps): ReactNode {
   const payers = members.filter(
     ({ value }) =>
       value === fromId ||
-      mayRecordPayment({ fromId: value, toId, potId }, authority, people),
+      mayRecordPayment({ fromId: value, toId, potId }, authority, books.people),
   );
   const receivers = [
     ...members,

@@ -34,7 +34,7 @@ import {
 } from '../../../components';
 import { FigureRow } from '../../expenses/figures';
 import { AmountField } from '../../expenses/form/amount-field';
-import { amountText } from '../../expenses/form/cost-form';
+import { amountText, optionalAmountText } from '../../expenses/form/cost-form';
 import { numberedRoomName } from '../../rooms/rent-by-room';
 import { Step, type StepProps } from './step';
 
@@ -42,10 +42,7 @@ const rentSchema = (format: MoneyFormat) => {
   const amount = amountText(format);
   const shared = { payerId: z.string(), dueDay: dayField };
   // A blank is someone who has no room of their own.
-  const rent = z
-    .string()
-    .transform((text) => text.trim() || undefined)
-    .pipe(amount.optional());
+  const rent = optionalAmountText(format);
   return z.discriminatedUnion('byRoom', [
     z.object({
       ...shared,
